@@ -1,0 +1,49 @@
+"""English letter-to-sound rules, from libflite."""
+
+import ctypes
+import re
+from functools import cache
+
+from keepsong.engine.errors import MissingDependencyError
+
+FLITE_LIBRARY = "libflite.so.1"
+LEXICON_LIBRARY = "libflite_cmulex.so.1"
+
+
+@cache
+def load_flite() -> tuple[ctypes.CDLL, int]:
+    """Return libflite and a pointer to its English lexicon."""
+    try:
+        flite = ctypes.CDLL(FLITE_LIBRARY, mode=ctypes.RTLD_GLOBAL)
+        lexicon_library = ctypes.CDLL(LEXICON_LIBRARY)
+    except OSError as error:
+        raise MissingDependencyError(f"Flite is required (Debian: libflite1): {error}") from error
+    pointer, string = ctypes.c_void_p, ctypes.c_char_p
+    for function, result_type, argument_types in (
+        (lexicon_library.cmu_lex_init, pointer, ()),
+        (flite.lex_lookup, pointer, (pointer, string, string, pointer)),
+        (flite.val_car, pointer, (pointer,)),
+        (flite.val_cdr, pointer, (pointer,)),
+        (flite.val_string, string, (pointer,)),
+        (flite.delete_val, None, (pointer,)),
+    ):
+        function.restype = result_type
+        function.argtypes = argument_types
+    return flite, lexicon_library.cmu_lex_init()
+
+
+def predict_transcription(spelling: str) -> str:
+    """Return Flite's transcription of the lowercase ASCII letters in spelling.
+
+    The result may have no vowel.
+    """
+    flite, lexicon = load_flite()
+    letters = re.sub("[^a-z]", "", spelling)
+    phone_list = flite.lex_lookup(lexicon, letters.encode(), None, None)
+    phones = []
+    node = phone_list
+    while node:
+        phones.append(flite.val_string(flite.val_car(node)).decode())
+        node = flite.val_cdr(node)
+    flite.delete_val(phone_list)
+    return " ".join(phones).replace("0", "")
