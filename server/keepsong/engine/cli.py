@@ -1,0 +1,109 @@
+"""The engine's command line. It needs no database."""
+
+import argparse
+import sys
+from collections.abc import Sequence
+from pathlib import Path
+
+from pydantic import ValidationError
+from pydantic.alias_generators import to_camel
+
+from keepsong.engine.errors import MissingDependencyError, RequestRefusedError
+from keepsong.engine.generator import SONG_FILE_NAME
+from keepsong.engine.lyrics.formatter import format_lyrics
+from keepsong.engine.lyrics.stage import prepare_lyrics
+from keepsong.engine.request import SongRequest
+
+EXIT_SUCCESS = 0
+EXIT_FAILURE = 1
+EXIT_REFUSED = 2
+LYRICS_FILE_NAME = "lyrics.txt"
+TIMINGS_FILE_NAME = "timings.json"
+
+
+def run_command_line(argv: Sequence[str]) -> int:
+    """Generate the song that argv describes, and return the exit status."""
+    arguments = _build_parser().parse_args(argv)
+    try:
+        print(_generate_files(arguments))
+    except ValidationError as error:
+        for detail in error.errors():
+            field = ".".join(to_camel(str(part)) for part in detail["loc"])
+            _print_error("invalid_request", field or "request", detail["msg"])
+        return EXIT_REFUSED
+    except RequestRefusedError as error:
+        _print_error(error.code, error.field, error.message)
+        return EXIT_REFUSED
+    except (MissingDependencyError, OSError) as error:
+        _print_error("error", str(error))
+        return EXIT_FAILURE
+    return EXIT_SUCCESS
+
+
+def _build_parser() -> argparse.ArgumentParser:
+    parser = argparse.ArgumentParser(
+        prog="npm run generate:song --", description="Generate a song from a request file."
+    )
+    parser.add_argument(
+        "request_json", metavar="REQUEST.json", type=_read_text_file, help="a POST /songs body"
+    )
+    parser.add_argument(
+        "--output-directory", metavar="DIR", type=Path, required=True, help="created if missing"
+    )
+    parser.add_argument(
+        "--seed", metavar="N", type=int, default=0, help="selects the version (default: 0)"
+    )
+    parser.add_argument(
+        "--stems", action="store_true", help="also write vocals.wav, backing.wav and score.mid"
+    )
+    parser.add_argument("--lyrics-only", action="store_true", help="write only lyrics.txt")
+    return parser
+
+
+def _read_text_file(path: str) -> str:
+    try:
+        return Path(path).read_text(encoding="utf-8-sig")
+    except OSError as error:
+        raise argparse.ArgumentTypeError(f"cannot read {path}: {error.strerror}") from error
+    except UnicodeDecodeError as error:
+        raise argparse.ArgumentTypeError(f"{path} is not UTF-8 text") from error
+
+
+def _generate_files(arguments: argparse.Namespace) -> Path:
+    """Write the output files, and return the path of the main one."""
+    request = SongRequest.model_validate_json(arguments.request_json)
+    lyrics_text = format_lyrics(prepare_lyrics(request, arguments.seed))
+    output_directory: Path = arguments.output_directory
+    output_directory.mkdir(parents=True, exist_ok=True)
+    _write_text_file(output_directory / LYRICS_FILE_NAME, lyrics_text)
+    if arguments.lyrics_only:
+        return output_directory / LYRICS_FILE_NAME
+    _render_audio_files(request, lyrics_text, arguments)
+    return output_directory / SONG_FILE_NAME
+
+
+def _render_audio_files(
+    request: SongRequest, lyrics_text: str, arguments: argparse.Namespace
+) -> None:
+    # Imported here so that --lyrics-only and refusals do not load the audio libraries.
+    from keepsong.engine.pipeline import SongEngine, check_audio_dependencies
+
+    check_audio_dependencies()
+    song = SongEngine().render_song(
+        request,
+        lyrics_text,
+        arguments.seed,
+        arguments.output_directory,
+        report_progress=lambda _fraction: None,
+        include_stems=arguments.stems,
+    )
+    timings_json = song.timings.model_dump_json(indent=2)
+    _write_text_file(arguments.output_directory / TIMINGS_FILE_NAME, timings_json)
+
+
+def _write_text_file(path: Path, text: str) -> None:
+    path.write_text(text.rstrip("\n") + "\n", encoding="utf-8")
+
+
+def _print_error(*parts: str) -> None:
+    print(": ".join(parts), file=sys.stderr)

@@ -1,0 +1,67 @@
+"""Equalization and convolution."""
+
+from collections.abc import Sequence
+
+import numpy as np
+from numpy.typing import NDArray
+from scipy import fft
+
+from keepsong.engine.audio import SAMPLE_RATE, Audio
+
+# Points of (frequency in Hz, gain in dB), joined by straight lines on a logarithmic frequency
+# axis and flat beyond both ends.
+Curve = tuple[tuple[float, float], ...]
+
+FLAT_CURVE: Curve = ((1000, 0),)
+EQUALIZER_TAP_COUNT = 2048
+MIN_FFT_SIZE = 16_384
+# SciPy transforms several rows at once with SIMD instructions.
+BLOCKS_PER_BATCH = 8
+
+
+def compute_response(curves: Sequence[Curve], fft_size: int) -> NDArray[np.float32]:
+    """Return the amplitude response of curves in series, at each bin of a real FFT."""
+    octaves = np.log2(np.maximum(fft.rfftfreq(fft_size, 1 / SAMPLE_RATE), 1))
+    response_db = np.zeros(len(octaves), np.float32)
+    for curve in curves:
+        frequencies, gains_db = np.transpose(curve)
+        response_db += np.interp(octaves, np.log2(frequencies), gains_db)
+    return np.asarray(10 ** (response_db / 20))
+
+
+def equalize_audio(audio: Audio, *curves: Curve) -> Audio:
+    """Return audio filtered by curves, at minimum phase so that transients do not pre-ring."""
+    fft_size = 4 * EQUALIZER_TAP_COUNT
+    cepstrum = fft.irfft(np.log(compute_response(curves, fft_size)))[: fft_size // 2]
+    cepstrum[1:] *= 2
+    taps = fft.irfft(np.exp(fft.rfft(cepstrum, fft_size)))[:EQUALIZER_TAP_COUNT]
+    return convolve_audio(audio, taps)
+
+
+def convolve_audio(audio: Audio, impulse_response: Audio) -> Audio:
+    """Return the convolution, cut to the length of audio. It is stereo if either argument is.
+
+    This is overlap-save in small batches. scipy.signal.oaconvolve gives the same result, but it
+    transforms the whole song at once, which takes several times the time and memory.
+    """
+    frame_count, overlap = audio.shape[-1], impulse_response.shape[-1] - 1
+    fft_size = fft.next_fast_len(max(MIN_FFT_SIZE, 3 * overlap), real=True)
+    hop = fft_size - overlap
+    response = fft.rfft(impulse_response, fft_size)[..., np.newaxis, :]
+    channel_shape = np.broadcast_shapes(audio.shape[:-1], impulse_response.shape[:-1])
+    output = np.zeros((*channel_shape, frame_count), np.float32)
+    for start in range(0, frame_count, hop * BLOCKS_PER_BATCH):
+        end = min(start + hop * BLOCKS_PER_BATCH, frame_count)
+        padded = _slice_with_padding(audio, start - overlap, end + (start - end) % hop)
+        blocks = np.lib.stride_tricks.sliding_window_view(padded, fft_size, axis=-1)[..., ::hop, :]
+        filtered = fft.irfft(fft.rfft(blocks) * response, fft_size)[..., overlap:]
+        output[..., start:end] = filtered.reshape(*channel_shape, -1)[..., : end - start]
+    return output
+
+
+def _slice_with_padding(audio: Audio, start: int, end: int) -> Audio:
+    """Return frames start to end of audio, with silence for indices outside it."""
+    padded = np.zeros((*audio.shape[:-1], end - start), np.float32)
+    frames = audio[..., max(0, start) : end]
+    padded[..., max(0, -start) :][..., : frames.shape[-1]] = frames
+    return padded

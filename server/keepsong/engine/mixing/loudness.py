@@ -1,0 +1,62 @@
+"""Loudness (ITU-R BS.1770) and band power, from the spectra of 100 ms blocks."""
+
+import math
+
+import numpy as np
+from numpy.typing import NDArray
+from scipy import fft
+
+from keepsong.engine.audio import Audio, count_frames
+from keepsong.engine.mixing.filters import Curve, compute_response
+
+# The mean square of each consecutive block, summed over channels.
+BlockPowers = NDArray[np.float32]
+
+BLOCK_SECONDS = 0.1
+BLOCKS_PER_GATING_WINDOW = 4
+BATCH_FRAME_COUNT = 2**17
+LUFS_OFFSET = -0.691
+SILENCE_LUFS = -70.0
+SILENCE_POWER = 10 ** ((SILENCE_LUFS - LUFS_OFFSET) / 10)
+RELATIVE_GATE_RATIO = 0.1
+K_WEIGHTING: Curve = (
+    *((10, -23.8), (20, -13.3), (30, -8.3), (40, -5.6), (60, -2.9), (100, -1.1), (200, -0.25)),
+    *((500, 0.05), (700, 0.2), (1000, 0.7), (1500, 2.0), (2000, 3.05), (3000, 3.8), (5000, 4.0)),
+)
+# The band that carries the intelligibility of words.
+PRESENCE_BAND: Curve = ((900, -80), (1000, 0), (4000, 0), (4400, -80))
+
+
+def measure_block_powers(
+    audio: Audio, *curves: Curve, block_seconds: float = BLOCK_SECONDS
+) -> BlockPowers:
+    """Return the power of each whole block of audio, as if it were filtered by curves."""
+    block_size = count_frames(block_seconds)
+    block_count = audio.shape[-1] // block_size
+    batch_size = BATCH_FRAME_COUNT // block_size
+    # Parseval's theorem, with one weight for each bin's real part and one for its imaginary part.
+    weights = np.repeat(2 * (compute_response(curves, block_size) / block_size) ** 2, 2)
+    powers = np.zeros(block_count, np.float32)
+    for channel in np.atleast_2d(audio):
+        blocks = channel[: block_count * block_size].reshape(block_count, block_size)
+        for start in range(0, block_count, batch_size):
+            spectra = fft.rfft(blocks[start : start + batch_size]).view(np.float32)
+            powers[start : start + batch_size] += np.einsum("ij,j", np.square(spectra), weights)
+    return powers
+
+
+def integrate_loudness(powers: BlockPowers) -> float:
+    """Return the gated loudness of K-weighted powers in LUFS, or SILENCE_LUFS for silence."""
+    if len(powers) < BLOCKS_PER_GATING_WINDOW:
+        return SILENCE_LUFS
+    windows = np.lib.stride_tricks.sliding_window_view(powers, BLOCKS_PER_GATING_WINDOW).mean(1)
+    audible = windows[windows > SILENCE_POWER]
+    if len(audible) == 0:
+        return SILENCE_LUFS
+    gated = audible[audible > audible.mean() * RELATIVE_GATE_RATIO]
+    return LUFS_OFFSET + 10 * math.log10(gated.mean())
+
+
+def measure_loudness(audio: Audio, *curves: Curve) -> float:
+    """Return the integrated loudness of audio in LUFS, as if it were filtered by curves."""
+    return integrate_loudness(measure_block_powers(audio, K_WEIGHTING, *curves))
