@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 
 import numpy as np
+from numpy.lib.stride_tricks import sliding_window_view
 from numpy.typing import NDArray
 from scipy import fft
 
@@ -12,7 +13,6 @@ from keepsong.engine.audio import SAMPLE_RATE, Audio
 # axis and flat beyond both ends.
 Curve = tuple[tuple[float, float], ...]
 
-FLAT_CURVE: Curve = ((1000, 0),)
 EQUALIZER_TAP_COUNT = 2048
 MIN_FFT_SIZE = 16_384
 # SciPy transforms several rows at once with SIMD instructions.
@@ -53,7 +53,9 @@ def convolve_audio(audio: Audio, impulse_response: Audio) -> Audio:
     for start in range(0, frame_count, hop * BLOCKS_PER_BATCH):
         end = min(start + hop * BLOCKS_PER_BATCH, frame_count)
         padded = _slice_with_padding(audio, start - overlap, end + (start - end) % hop)
-        blocks = np.lib.stride_tricks.sliding_window_view(padded, fft_size, axis=-1)[..., ::hop, :]
+        if not padded.any():
+            continue
+        blocks = sliding_window_view(padded, fft_size, axis=-1)[..., ::hop, :]
         filtered = fft.irfft(fft.rfft(blocks) * response, fft_size)[..., overlap:]
         output[..., start:end] = filtered.reshape(*channel_shape, -1)[..., : end - start]
     return output

@@ -11,6 +11,7 @@ from keepsong.engine.mixing.filters import Curve, compute_response
 
 # The mean square of each consecutive block, summed over channels.
 BlockPowers = NDArray[np.float32]
+BlockMask = NDArray[np.bool_]
 
 BLOCK_SECONDS = 0.1
 BLOCKS_PER_GATING_WINDOW = 4
@@ -19,6 +20,7 @@ LUFS_OFFSET = -0.691
 SILENCE_LUFS = -70.0
 SILENCE_POWER = 10 ** ((SILENCE_LUFS - LUFS_OFFSET) / 10)
 RELATIVE_GATE_RATIO = 0.1
+ACTIVITY_POWER_RATIO = 0.003
 K_WEIGHTING: Curve = (
     *((10, -23.8), (20, -13.3), (30, -8.3), (40, -5.6), (60, -2.9), (100, -1.1), (200, -0.25)),
     *((500, 0.05), (700, 0.2), (1000, 0.7), (1500, 2.0), (2000, 3.05), (3000, 3.8), (5000, 4.0)),
@@ -60,3 +62,12 @@ def integrate_loudness(powers: BlockPowers) -> float:
 def measure_loudness(audio: Audio, *curves: Curve) -> float:
     """Return the integrated loudness of audio in LUFS, as if it were filtered by curves."""
     return integrate_loudness(measure_block_powers(audio, K_WEIGHTING, *curves))
+
+
+def slice_blocks(powers: BlockPowers, start_seconds: float, end_seconds: float) -> BlockPowers:
+    return powers[round(start_seconds / BLOCK_SECONDS) : round(end_seconds / BLOCK_SECONDS)]
+
+
+def find_active_blocks(powers: BlockPowers) -> BlockMask:
+    """Return which blocks of a dry stem contain a performance rather than a rest."""
+    return np.asarray(powers > powers.max() * ACTIVITY_POWER_RATIO)

@@ -3,13 +3,41 @@
 import numpy as np
 from pedalboard import BrickwallLimiter
 
-from keepsong.engine.audio import SAMPLE_RATE, Audio, convert_db_to_gain
-from keepsong.engine.mixing.loudness import measure_loudness
+from keepsong.engine.audio import SAMPLE_RATE, Audio, convert_db_to_gain, count_frames
+from keepsong.engine.mixing.automation import fade_edges
+from keepsong.engine.mixing.loudness import (
+    BLOCK_SECONDS,
+    K_WEIGHTING,
+    integrate_loudness,
+    measure_block_powers,
+)
+from keepsong.engine.mixing.stereo import scale_stereo_width
 
 TARGET_LUFS = -14.0
+# A sample peak. Inter-sample peaks and AAC's coding error must fit between it and -1 dBTP.
 CEILING_DB = -2.5
+LIMITER_RELEASE_MS = 60
+GAIN_ITERATION_COUNT = 4
+FADE_IN_SECONDS = 0.003
+FADE_OUT_SECONDS = 0.8
 
 
-def master_audio(mix: Audio) -> Audio:
-    gain = convert_db_to_gain(TARGET_LUFS - measure_loudness(mix))
-    return np.asarray(BrickwallLimiter(CEILING_DB)(mix * gain, SAMPLE_RATE))
+def master_audio(mix: Audio, stereo_width: float) -> Audio:
+    """Return the master of a stereo mix, which this function overwrites."""
+    scale_stereo_width(mix, stereo_width)
+    fade_edges(mix, FADE_IN_SECONDS, FADE_OUT_SECONDS)
+    mix *= _compute_master_gain(mix)
+    return np.asarray(BrickwallLimiter(CEILING_DB, LIMITER_RELEASE_MS)(mix, SAMPLE_RATE))
+
+
+def _compute_master_gain(mix: Audio) -> float:
+    """Return the gain that reaches TARGET_LUFS, allowing for the loudness that limiting removes."""
+    powers = measure_block_powers(mix, K_WEIGHTING)
+    blocks = mix[:, : len(powers) * count_frames(BLOCK_SECONDS)].reshape(2, len(powers), -1)
+    peak_ratios = np.maximum(blocks.max(axis=2), -blocks.min(axis=2)).max(axis=0)
+    peak_ratios /= convert_db_to_gain(CEILING_DB)
+    gain = 1.0
+    for _ in range(GAIN_ITERATION_COUNT):
+        limited_gains = gain / np.maximum(1, gain * peak_ratios)
+        gain *= convert_db_to_gain(TARGET_LUFS - integrate_loudness(powers * limited_gains**2))
+    return gain

@@ -1,5 +1,7 @@
 """Metadata tags of an m4a file. This module loads no audio library."""
 
+# mypy: allow-untyped-calls
+
 from pathlib import Path
 from typing import BinaryIO
 

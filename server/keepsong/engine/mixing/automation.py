@@ -1,0 +1,62 @@
+"""Gain that changes over time, and the section levels that give a song its build."""
+
+from collections.abc import Sequence
+from typing import NamedTuple
+
+import numpy as np
+from numpy.typing import NDArray
+
+from keepsong.engine.audio import Audio, count_frames
+from keepsong.engine.mixing.loudness import (
+    BLOCK_SECONDS,
+    K_WEIGHTING,
+    integrate_loudness,
+    measure_block_powers,
+    slice_blocks,
+)
+
+# One value for each block of audio.
+Envelope = NDArray[np.floating]
+
+# Limits how far one section moves against the others, so that the arrangement's dynamics remain.
+MAX_CORRECTION_DB = 4.0
+
+
+class LoudnessTarget(NamedTuple):
+    start_seconds: float
+    end_seconds: float
+    lufs: float
+
+
+def apply_gain_envelope(
+    audio: Audio, gains: Envelope, block_seconds: float = BLOCK_SECONDS
+) -> None:
+    """Multiply audio in place by gains, interpolated linearly between the centres of blocks."""
+    block_size = count_frames(block_seconds)
+    # The padding holds the outer gains through the first half block and the last partial block.
+    points = np.pad(gains.astype(np.float32), (1, 2), mode="edge")[:, np.newaxis]
+    ramps = np.diff(points, axis=0) * np.linspace(0, 1, block_size, False, dtype=np.float32)
+    ramps += points[:-1]
+    audio *= ramps.ravel()[block_size // 2 :][: audio.shape[-1]]
+
+
+def automate_loudness(audio: Audio, targets: Sequence[LoudnessTarget]) -> None:
+    """Move each span of audio towards its target in place, with ramps between the spans."""
+    powers = measure_block_powers(audio, K_WEIGHTING)
+    corrections_db = [
+        lufs - integrate_loudness(slice_blocks(powers, start_seconds, end_seconds))
+        for start_seconds, end_seconds, lufs in targets
+    ]
+    median_db = np.median(corrections_db)
+    gains_db = np.clip(corrections_db, median_db - MAX_CORRECTION_DB, median_db + MAX_CORRECTION_DB)
+    boundaries = np.ravel([(target.start_seconds, target.end_seconds) for target in targets])
+    block_times = (np.arange(len(powers)) + 0.5) * BLOCK_SECONDS
+    envelope_db = np.interp(block_times, boundaries, np.repeat(gains_db, 2))
+    apply_gain_envelope(audio, 10 ** (envelope_db / 20))
+
+
+def fade_edges(audio: Audio, fade_in_seconds: float, fade_out_seconds: float) -> None:
+    """Fade audio in from silence and out to silence, in place."""
+    for view, seconds in ((audio, fade_in_seconds), (audio[..., ::-1], fade_out_seconds)):
+        edge = view[..., : count_frames(seconds)]
+        edge *= np.sin(np.linspace(0, np.pi / 2, edge.shape[-1])) ** 2

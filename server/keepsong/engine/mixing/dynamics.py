@@ -1,0 +1,98 @@
+"""Level-dependent processing: compression, saturation, de-essing and ducking."""
+
+import numpy as np
+from pedalboard import Compressor
+from scipy import ndimage
+
+from keepsong.engine.audio import SAMPLE_RATE, Audio, convert_db_to_gain
+from keepsong.engine.mixing.automation import Envelope, apply_gain_envelope
+from keepsong.engine.mixing.filters import Curve, equalize_audio
+from keepsong.engine.mixing.loudness import (
+    BLOCK_SECONDS,
+    PRESENCE_BAND,
+    SILENCE_POWER,
+    find_active_blocks,
+    measure_block_powers,
+    measure_loudness,
+)
+from keepsong.engine.mixing.production import REFERENCE_LUFS, Compression
+
+SIBILANCE_BAND: Curve = ((4000, -60), (5000, 0))
+SIBILANCE_CUT: Curve = ((3000, 0), (5500, -9), (11000, -9), (18000, -5))
+SIBILANCE_BLOCK_SECONDS = 0.01
+SIBILANCE_THRESHOLD_DB = REFERENCE_LUFS - 8
+
+PRESENCE_CUT: Curve = ((450, 0), (1050, -9), (3800, -9), (7500, 0))
+PRESENCE_MARGIN_DB = 6.5
+BROADBAND_DUCKING_DB = 1.0
+PHRASE_BLOCK_COUNT = 21
+# Ducking holds through rests shorter than this, so that the band does not pump between words.
+HOLD_BLOCK_COUNT = 7
+RAMP_BLOCK_COUNT = 3
+
+
+def compress_audio(audio: Audio, compression: Compression) -> Audio:
+    """Return audio compressed, with the make-up gain that restores its loudness."""
+    input_lufs = measure_loudness(audio)
+    compressor = Compressor(
+        threshold_db=input_lufs + compression.threshold_db,
+        ratio=compression.ratio,
+        attack_ms=compression.attack_ms,
+        release_ms=compression.release_ms,
+    )
+    compressed: Audio = compressor(audio, SAMPLE_RATE)
+    compressed *= convert_db_to_gain(input_lufs - measure_loudness(compressed))
+    return compressed
+
+
+def saturate_audio(audio: Audio, ceiling_db: float | None) -> None:
+    """Soft-clip audio in place at ceiling_db above REFERENCE_LUFS, unless ceiling_db is None."""
+    if ceiling_db is not None:
+        ceiling = convert_db_to_gain(REFERENCE_LUFS + ceiling_db)
+        audio /= ceiling
+        np.tanh(audio, out=audio)
+        audio *= ceiling
+
+
+def reduce_sibilance(voice: Audio) -> None:
+    """Cut the treble of a levelled voice in place, wherever it exceeds SIBILANCE_THRESHOLD_DB."""
+    powers = measure_block_powers(voice, SIBILANCE_BAND, block_seconds=SIBILANCE_BLOCK_SECONDS)
+    excess_db = _smooth_to_db(powers, RAMP_BLOCK_COUNT) - SIBILANCE_THRESHOLD_DB
+    _apply_dynamic_cut(voice, SIBILANCE_CUT, excess_db, SIBILANCE_BLOCK_SECONDS)
+
+
+def detect_singing(voice: Audio) -> Envelope:
+    """Return an envelope that is 1 during the phrases of a dry voice and ramps to 0 in rests."""
+    is_active = find_active_blocks(measure_block_powers(voice))
+    held = ndimage.grey_closing(is_active.astype(np.float32), HOLD_BLOCK_COUNT)
+    return np.asarray(ndimage.uniform_filter1d(held, RAMP_BLOCK_COUNT))
+
+
+def duck_audio(audio: Audio, singing: Envelope, depth_db: float) -> None:
+    apply_gain_envelope(audio, convert_db_to_gain(-depth_db) ** singing)
+
+
+def duck_band(band: Audio, lead: Audio) -> None:
+    """Lower band in place under lead, cutting 1-4 kHz only as far as each phrase needs."""
+    singing = detect_singing(lead)
+    duck_audio(band, singing, BROADBAND_DUCKING_DB)
+    lead_db, band_db = (
+        _smooth_to_db(measure_block_powers(stem, PRESENCE_BAND) * singing, PHRASE_BLOCK_COUNT)
+        for stem in (lead, band)
+    )
+    shortfall_db = PRESENCE_MARGIN_DB - (lead_db - band_db)
+    _apply_dynamic_cut(band, PRESENCE_CUT, shortfall_db * singing, BLOCK_SECONDS)
+
+
+def _smooth_to_db(powers: Envelope, block_count: int) -> Envelope:
+    return np.asarray(10 * np.log10(ndimage.uniform_filter1d(powers, block_count) + SILENCE_POWER))
+
+
+def _apply_dynamic_cut(audio: Audio, cut: Curve, depth_db: Envelope, block_seconds: float) -> None:
+    """Crossfade audio in place towards its filtered copy, for a cut of depth_db in each block."""
+    full_cut_gain = convert_db_to_gain(min(gain_db for _, gain_db in cut))
+    wet_fractions = np.clip((1 - 10 ** (-depth_db / 20)) / (1 - full_cut_gain), 0, 1)
+    difference = equalize_audio(audio, cut)
+    difference -= audio
+    apply_gain_envelope(difference, wet_fractions, block_seconds)
+    audio += difference

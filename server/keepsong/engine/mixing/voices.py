@@ -1,0 +1,131 @@
+"""Mix dry vocal stems into the vocal bus."""
+
+from dataclasses import dataclass
+
+from keepsong.engine.audio import Audio, convert_db_to_gain, count_frames
+from keepsong.engine.composition.model import Score, ScoreSection
+from keepsong.engine.lyrics.model import SectionKind
+from keepsong.engine.mixing.automation import LoudnessTarget, automate_loudness, fade_edges
+from keepsong.engine.mixing.dynamics import (
+    compress_audio,
+    detect_singing,
+    duck_audio,
+    reduce_sibilance,
+)
+from keepsong.engine.mixing.filters import Curve, convolve_audio, equalize_audio
+from keepsong.engine.mixing.impulse_responses import (
+    build_echo_response,
+    build_reverb_response,
+    sum_responses,
+)
+from keepsong.engine.mixing.loudness import (
+    K_WEIGHTING,
+    BlockPowers,
+    find_active_blocks,
+    integrate_loudness,
+    measure_block_powers,
+)
+from keepsong.engine.mixing.production import (
+    REFERENCE_LUFS,
+    Compression,
+    Production,
+    load_production,
+)
+from keepsong.engine.mixing.stereo import compute_pan_gains, create_doubles, fold_to_mono
+from keepsong.engine.vocals.renderer import VocalStems
+
+LEAD_LUFS = REFERENCE_LUFS + 0.0
+# The lead's loudness difference between section intensities 0 and 1.
+INTENSITY_RANGE_DB = 4.0
+LEAD_TONE: Curve = (
+    *((40, -24), (90, -3), (160, -1), (350, -2), (800, 0)),
+    *((1500, 1), (3000, 2), (6000, 1), (12000, 2.5)),
+)
+LEAD_COMPRESSION = Compression(threshold_db=-2, ratio=2.5, attack_ms=8, release_ms=120)
+# Supporting voices leave the consonants to the lead.
+PARTNER_TONE: Curve = ((3500, 0), (6000, -5))
+HARMONY_TONE: Curve = ((100, -8), (300, -1), (1200, 0), (3000, -2), (6500, -7), (12000, -3))
+PARTNER_DB = -2.5
+PARTNER_PAN = 0.25
+HARMONY_DB = -7.5
+DOUBLE_FADE_SECONDS = 0.15
+# Reverb and echo are lower under the words, and rise to their full level in the rests.
+AMBIENCE_DUCKING_DB = 3.0
+
+
+@dataclass(frozen=True)
+class VocalMix:
+    lead: Audio  # Mono, at its level in bus, without doubles, reverb or echo.
+    bus: Audio  # Stereo: every voice and effect.
+
+
+def mix_voices(stems: VocalStems, score: Score) -> VocalMix:
+    production = load_production(score.genre, score.era)
+    lead = _process_lead(stems.lead, score, production)
+    bus = _mix_supporting_voices(stems, lead, production)
+    bus += lead * compute_pan_gains(0)
+    _add_chorus_doubles(bus, lead, score, production)
+    bus += _render_ambience(bus, lead, score, production)
+    return VocalMix(lead, bus)
+
+
+def _process_lead(stem: Audio, score: Score, production: Production) -> Audio:
+    lead = compress_audio(equalize_audio(stem, LEAD_TONE, production.era.tone), LEAD_COMPRESSION)
+    targets = [
+        LoudnessTarget(
+            *_get_sung_span(section), LEAD_LUFS - INTENSITY_RANGE_DB * (1 - section.intensity)
+        )
+        for section in score.sections
+        if section.lines
+    ]
+    automate_loudness(lead, targets)
+    reduce_sibilance(lead)
+    return lead
+
+
+def _mix_supporting_voices(stems: VocalStems, lead: Audio, production: Production) -> Audio:
+    lead_powers = measure_block_powers(lead, K_WEIGHTING)
+    bus = equalize_audio(stems.harmonies.T, LEAD_TONE, HARMONY_TONE, production.era.tone)
+    _match_lead_level(bus, lead_powers, HARMONY_DB)
+    if stems.partner.any():
+        partner = equalize_audio(stems.partner, LEAD_TONE, PARTNER_TONE, production.era.tone)
+        _match_lead_level(partner, lead_powers, PARTNER_DB)
+        bus += partner * compute_pan_gains(PARTNER_PAN)
+    return bus
+
+
+def _match_lead_level(voice: Audio, lead_powers: BlockPowers, offset_db: float) -> None:
+    """Scale voice in place to offset_db from the lead's loudness in the passages they share."""
+    powers = measure_block_powers(voice, K_WEIGHTING)
+    is_active = find_active_blocks(powers)
+    target_lufs = integrate_loudness(lead_powers[is_active]) + offset_db
+    voice *= convert_db_to_gain(target_lufs - integrate_loudness(powers[is_active]))
+
+
+def _add_chorus_doubles(bus: Audio, lead: Audio, score: Score, production: Production) -> None:
+    for section in score.sections:
+        if section.kind is SectionKind.CHORUS and section.lines:
+            start_seconds, end_seconds = _get_sung_span(section)
+            start = max(0, count_frames(start_seconds - DOUBLE_FADE_SECONDS))
+            end = count_frames(end_seconds + DOUBLE_FADE_SECONDS)
+            doubles = create_doubles(lead[start:end])
+            fade_edges(doubles, DOUBLE_FADE_SECONDS, DOUBLE_FADE_SECONDS)
+            bus[:, start:end] += doubles * convert_db_to_gain(production.era.double_db)
+
+
+def _render_ambience(bus: Audio, lead: Audio, score: Score, production: Production) -> Audio:
+    reverb_db = production.era.voice_reverb_db + production.genre.reverb_db
+    response = sum_responses(
+        build_reverb_response(production.reverb, reverb_db),
+        build_echo_response(production.era.echo, score.beats_per_minute),
+    )
+    ambience = convolve_audio(fold_to_mono(bus), response)
+    duck_audio(ambience, detect_singing(lead), AMBIENCE_DUCKING_DB)
+    return ambience
+
+
+def _get_sung_span(section: ScoreSection) -> tuple[float, float]:
+    """Return the times of the first and last note, which pickups can place outside section."""
+    first_note = section.lines[0].lead.syllable_notes[0][0]
+    last_note = section.lines[-1].lead.syllable_notes[-1][-1]
+    return first_note.start_seconds, last_note.end_seconds
