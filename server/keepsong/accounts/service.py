@@ -1,0 +1,29 @@
+from uuid import UUID
+
+from sqlalchemy.dialects.postgresql import insert
+from sqlmodel import Session, select
+
+from keepsong.accounts.identity import Identity, ProviderName
+from keepsong.accounts.models import User
+from keepsong.accounts.sessions import InvalidSessionError
+from keepsong.credits.service import create_wallet
+
+
+def get_or_create_user(session: Session, provider: ProviderName, identity: Identity) -> User:
+    """Return the user for identity. Concurrent first sign-ins create one user and one wallet."""
+    new_user = User(provider=provider, auth_subject=identity.subject)
+    session.exec(insert(User).values(new_user.model_dump()).on_conflict_do_nothing())
+    user = session.exec(
+        select(User).where(User.provider == provider, User.auth_subject == identity.subject)
+    ).one()
+    if user.id == new_user.id:
+        create_wallet(session, user.id)
+    user.email = identity.email or user.email
+    return user
+
+
+def get_user(session: Session, user_id: UUID) -> User:
+    user = session.get(User, user_id)
+    if user is None:
+        raise InvalidSessionError
+    return user

@@ -1,0 +1,35 @@
+"""The plans and packs on sale. Prices come from the stores."""
+
+from enum import StrEnum
+
+from keepsong.schema import Schema
+
+
+class PlanId(StrEnum):
+    CREATOR = "creator"
+    CREATOR_PLUS = "creator_plus"
+    STUDIO = "studio"
+
+
+class Plan(Schema):
+    id: PlanId
+    name: str
+    monthly_credits: int
+    rollover_cap: int
+
+
+class Pack(Schema):
+    id: str
+    credits: int
+
+
+PLANS = (
+    Plan(id=PlanId.CREATOR, name="Creator", monthly_credits=12, rollover_cap=36),
+    Plan(id=PlanId.CREATOR_PLUS, name="Creator Plus", monthly_credits=28, rollover_cap=84),
+    Plan(id=PlanId.STUDIO, name="Studio", monthly_credits=45, rollover_cap=135),
+)
+PACKS = (
+    Pack(id="pack_5", credits=5),
+    Pack(id="pack_11", credits=11),
+    Pack(id="pack_24", credits=24),
+)

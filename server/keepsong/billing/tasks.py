@@ -1,0 +1,3 @@
+from keepsong.context import TaskTable
+
+TASKS: TaskTable = {}

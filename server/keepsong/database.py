@@ -1,0 +1,67 @@
+"""Database connections, transactions and shared column types."""
+
+from collections.abc import Callable, Iterator
+from contextlib import contextmanager
+from datetime import UTC, datetime
+from enum import StrEnum
+from typing import Any
+
+import structlog
+from sqlalchemy import Engine, Enum, make_url
+from sqlmodel import Session, create_engine
+
+POOL_SIZE = 10
+CONNECT_TIMEOUT_SECONDS = 5
+CALLBACKS_KEY = "after_commit_callbacks"
+
+logger = structlog.get_logger()
+
+
+def get_utc_now() -> datetime:
+    return datetime.now(UTC)
+
+
+def create_enum_type(enum_class: type[StrEnum]) -> Any:  # noqa: ANN401 - Field's sa_type
+    """Return a VARCHAR type that stores enum values, so that a new member needs no migration."""
+    return Enum(
+        enum_class,
+        native_enum=False,
+        length=32,
+        values_callable=lambda members: [member.value for member in members],
+    )
+
+
+def create_database_engine(database_url: str) -> Engine:
+    return create_engine(
+        make_url(database_url).set(drivername="postgresql+psycopg"),
+        pool_size=POOL_SIZE,
+        pool_pre_ping=True,
+        hide_parameters=True,
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+    )
+
+
+def create_session(engine: Engine) -> Session:
+    return Session(engine, expire_on_commit=False)
+
+
+def run_after_commit(session: Session, callback: Callable[[], object]) -> None:
+    """Defer a side effect until commit_session. A rollback discards it; a failure is logged."""
+    session.info.setdefault(CALLBACKS_KEY, []).append(callback)
+
+
+def commit_session(session: Session) -> None:
+    session.commit()
+    for callback in session.info.pop(CALLBACKS_KEY, []):
+        try:
+            callback()
+        except Exception:
+            logger.exception("after_commit_callback_failed")
+
+
+@contextmanager
+def open_transaction(engine: Engine) -> Iterator[Session]:
+    """Yield a session that commits on success and rolls back on an exception."""
+    with create_session(engine) as session:
+        yield session
+        commit_session(session)

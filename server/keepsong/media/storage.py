@@ -1,0 +1,66 @@
+"""The layout of the media directory."""
+
+import contextlib
+import os
+import shutil
+from dataclasses import dataclass
+from pathlib import Path
+from uuid import UUID
+
+
+@dataclass(frozen=True)
+class MediaStorage:
+    root_directory: Path
+
+    @property
+    def users_directory(self) -> Path:
+        return self.root_directory / "users"
+
+    @property
+    def staging_directory(self) -> Path:
+        """Holds unfinished output, on the same file system so that publishing it is one rename."""
+        return self.root_directory / "staging"
+
+    @property
+    def beats_directory(self) -> Path:
+        return self.root_directory / "beats"
+
+    @property
+    def previews_directory(self) -> Path:
+        return self.root_directory / "previews"
+
+    def get_user_directory(self, user_id: UUID) -> Path:
+        return self.users_directory / str(user_id)
+
+    def get_cover_directory(self, user_id: UUID, cover_id: UUID) -> Path:
+        return self.get_user_directory(user_id) / "covers" / str(cover_id)
+
+    def get_song_directory(self, user_id: UUID, song_id: UUID) -> Path:
+        return self.get_user_directory(user_id) / "songs" / str(song_id)
+
+    def get_attempt_directory(self, version_id: UUID, attempt_number: int) -> Path:
+        return self.staging_directory / f"{version_id}.{attempt_number}"
+
+
+def remove_directory(directory: Path) -> None:
+    with contextlib.suppress(FileNotFoundError):
+        shutil.rmtree(directory)
+
+
+def sync_path(path: Path) -> None:
+    """Flush a file, or a directory's entries, to disk."""
+    descriptor = os.open(path, os.O_RDONLY)
+    try:
+        os.fsync(descriptor)
+    finally:
+        os.close(descriptor)
+
+
+def replace_directory(source_directory: Path, target_directory: Path) -> None:
+    """Move source_directory to target_directory and flush it, so that a commit may refer to it."""
+    for path in source_directory.iterdir():
+        sync_path(path)
+    remove_directory(target_directory)
+    target_directory.parent.mkdir(parents=True, exist_ok=True)
+    source_directory.rename(target_directory)
+    sync_path(target_directory.parent)

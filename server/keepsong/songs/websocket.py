@@ -1,0 +1,80 @@
+"""WS /ws. The client sends {"token"}, receives {"type": "subscribed"} and then status events."""
+
+import asyncio
+from contextlib import suppress
+from uuid import UUID
+
+from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
+from fastapi.concurrency import run_in_threadpool
+from pydantic import ValidationError
+from redis import RedisError
+from redis.asyncio import Redis
+
+from keepsong.accounts.sessions import authenticate_token
+from keepsong.context import Context
+from keepsong.database import open_transaction
+from keepsong.errors import UnauthorizedError
+from keepsong.http.dependencies import AppContext, AsyncRedis
+from keepsong.schema import Schema
+from keepsong.songs.events import get_event_channel
+
+AUTHENTICATION_TIMEOUT_SECONDS = 10
+# Bounds the time for which a revoked session still receives events. Clients reconnect.
+MAX_CONNECTION_SECONDS = 300
+
+router = APIRouter()
+
+
+class AuthenticationMessage(Schema):
+    token: str
+
+
+async def receive_payload(websocket: WebSocket) -> str:
+    """Return the next text frame, or an empty string for a binary frame."""
+    message = await websocket.receive()
+    if message["type"] == "websocket.disconnect":
+        raise WebSocketDisconnect
+    return message.get("text") or ""
+
+
+def authenticate_message(context: Context, payload: str) -> UUID:
+    message = AuthenticationMessage.model_validate_json(payload)
+    with open_transaction(context.database) as session:
+        return authenticate_token(context, session, message.token).user_id
+
+
+async def forward_events(websocket: WebSocket, redis: Redis, channel: str) -> None:
+    """Forward the channel's messages, and close websocket when Redis fails or its time is up."""
+    with suppress(RedisError, TimeoutError):
+        async with redis.pubsub() as subscription, asyncio.timeout(MAX_CONNECTION_SECONDS):
+            await subscription.subscribe(channel)
+            async for message in subscription.listen():
+                if message["type"] == "subscribe":
+                    await websocket.send_json({"type": "subscribed"})
+                else:
+                    await websocket.send_text(message["data"].decode())
+    await websocket.close(status.WS_1013_TRY_AGAIN_LATER)
+
+
+async def serve_client(websocket: WebSocket, context: Context, redis: Redis) -> None:
+    try:
+        payload = await asyncio.wait_for(receive_payload(websocket), AUTHENTICATION_TIMEOUT_SECONDS)
+        user_id = await run_in_threadpool(authenticate_message, context, payload)
+    except (TimeoutError, UnauthorizedError, ValidationError):
+        await websocket.close(status.WS_1008_POLICY_VIOLATION)
+        return
+    async with asyncio.TaskGroup() as tasks:
+        tasks.create_task(forward_events(websocket, redis, get_event_channel(context, user_id)))
+        while True:  # Ends with WebSocketDisconnect, which cancels the forwarding task.
+            await receive_payload(websocket)
+
+
+@router.websocket("/ws")
+async def stream_status_events(
+    websocket: WebSocket, context: AppContext, redis: AsyncRedis
+) -> None:
+    await websocket.accept()
+    try:
+        await serve_client(websocket, context, redis)
+    except* WebSocketDisconnect:
+        pass
