@@ -1,33 +1,55 @@
 """Conversion of pasted text to sections and lines."""
 
-import re
+from collections.abc import Sequence
+from dataclasses import replace
 
-from keepsong.engine.lyrics.model import Line, Lyrics, Section, SectionKind, Singer
-from keepsong.engine.pronunciation.pronouncer import pronounce_line
-from keepsong.text import normalize_text
+from keepsong.engine.lyrics.model import Line, Lyrics, Section, SectionKind
+from keepsong.engine.lyrics.rows import parse_rows
+from keepsong.engine.lyrics.stanzas import Stanza, check_repeat_limit, group_stanzas
+from keepsong.engine.lyrics.structure import infer_structure
 
-MAX_LINE_SYLLABLE_COUNT = 16
+# What a header becomes when it has no lines and repeats none. Other kinds are dropped.
+INSTRUMENTAL_KINDS = {
+    SectionKind.INTRO: SectionKind.INTRO,
+    SectionKind.BRIDGE: SectionKind.INSTRUMENTAL,
+    SectionKind.INSTRUMENTAL: SectionKind.INSTRUMENTAL,
+    SectionKind.OUTRO: SectionKind.OUTRO,
+}
 
 
 def parse_lyrics(text: str) -> Lyrics:
-    sections = []
-    for stanza in re.split(r"\n\s*\n", normalize_text(text)):
-        kind, singer, lines = SectionKind.VERSE, None, []
-        for row in stanza.splitlines():
-            label = row.strip("[] 0123456789").lower().replace("-", "_")
-            if label in list(SectionKind):
-                kind = SectionKind(label)
-            elif label in list(Singer):
-                singer = Singer(label)
-            else:
-                lines += [Line(line, singer) for line in break_line(row)]
-        sections.append(Section(kind, tuple(lines)))
+    """Return every sung word of text in order, with its directions followed.
+
+    Raise RepeatLimitError if one repeat direction alone makes the lyrics too long.
+    """
+    stanzas = infer_structure(group_stanzas(parse_rows(text)))
+    sections: list[Section] = []
+    for index, stanza in enumerate(stanzas):
+        kind = stanza.header.kind or SectionKind.VERSE
+        if lines := stanza.lines or find_repeated_lines(stanzas, index):
+            check_repeat_limit(len(lines), stanza.play_count)
+            sections += [Section(kind, tuple(lines))] * stanza.play_count
+        elif kind in INSTRUMENTAL_KINDS:
+            section = Section(INSTRUMENTAL_KINDS[kind], ())
+            if sections[-1:] != [section]:
+                sections.append(section)
     return Lyrics(tuple(sections))
 
 
-def break_line(text: str) -> list[str]:
-    words = pronounce_line(text)
-    if len(words) < 2 or sum(len(word.syllables) for word in words) <= MAX_LINE_SYLLABLE_COUNT:
-        return [" ".join(text.split())] if words else []
-    halves = (words[: len(words) // 2], words[len(words) // 2 :])
-    return [line for half in halves for line in break_line(" ".join(word.text for word in half))]
+def find_repeated_lines(stanzas: Sequence[Stanza], index: int) -> list[Line]:
+    """Return the lines that the bare header at index refers to, preferring the last earlier ones."""
+    header = stanzas[index].header
+    if header.is_instrumental or header.kind in (SectionKind.INTRO, SectionKind.OUTRO):
+        return []
+    sources = [
+        stanza
+        for stanza in (*reversed(stanzas[:index]), *stanzas[index:])
+        if stanza.header.kind is header.kind and stanza.lines
+    ]
+    if header.kind is SectionKind.VERSE and header.number:
+        verses = [stanza for stanza in stanzas[:index] if stanza in sources]
+        sources = verses[header.number - 1 : header.number]
+    elif header.kind is SectionKind.VERSE and not header.is_repeat:
+        return []
+    lines = sources[0].lines if sources else []
+    return [replace(line, singer=header.singer) for line in lines] if header.sets_singer else lines

@@ -1,0 +1,135 @@
+"""The vocabulary of performance directions, such as "Verse 2", "female" and "repeat twice"."""
+
+import re
+from dataclasses import dataclass
+
+from keepsong.engine.lyrics.model import SectionKind, Singer
+
+# In order of precedence: "pre-chorus" is not a chorus, and "instrumental intro" is an intro.
+KIND_PATTERNS = {
+    SectionKind.PRE_CHORUS: "pre ?(?:chorus|hook)|build ?up",
+    SectionKind.CHORUS: "(?:post ?)?chorus|chorous|refrain|hook",
+    SectionKind.BRIDGE: "bridge|middle (?:8|eight)|breakdown",
+    SectionKind.INTRO: "intro|introduction",
+    SectionKind.OUTRO: "outro|coda|ending",
+    SectionKind.VERSE: r"verse|stanza|rap|v(?= \d)",
+    SectionKind.INSTRUMENTAL: "instrumental|interlude|solo|break|riff",
+}
+SINGER_PATTERNS = {
+    Singer.MALE: "male|man|men|boy|guy|him|he|m",
+    Singer.FEMALE: "female|woman|women|girl|her|she|f",
+    Singer.BOTH: "both|duet|together|all|everyone|everybody|unison",
+}
+ANY_VOICE_LABEL = "Any voice"
+INSTRUMENTS = """instrumental music musical guitar guitars piano keys organ synth sax saxophone
+    trumpet horns brass fiddle violin cello strings banjo harmonica flute bass drum drums""".split()
+DELIVERY_WORDS = """soft softly softer gentle gently quiet quietly loud loudly slow slowly slower
+    faster spoken sung whisper whispered whispering shouted hum hums humming laugh laughs laughing
+    sigh sighs claps clapping applause pause fade fades fading harmony harmonies falsetto acapella
+    cappella crescendo acoustic electric upbeat modulation vocal vocals voice voices singer choir
+    end repeat repeats repeated""".split()
+# Words that are directions only beside one of the above.
+MODIFIERS = """x times once twice thrice final last first second third fourth st nd rd th one two
+    three four five six i ii iii iv v part double again reprise lead backing only any""".split()
+FILLERS = "a the and with in out to till until by of line plays starts stops".split()
+NUMBERS = {
+    **dict.fromkeys(["one", "first", "i"], 1),
+    **dict.fromkeys(["two", "second", "ii", "twice", "double"], 2),
+    **dict.fromkeys(["three", "third", "iii", "thrice"], 3),
+    **dict.fromkeys(["four", "fourth", "iv"], 4),
+    "five": 5,
+    "six": 6,
+}
+
+NUMBER = rf"\d{{1,9}}|{'|'.join(NUMBERS)}"
+COUNT = rf"x (\d{{1,9}})|({NUMBER}) (?:x(?! \d)|times)|(twice|thrice|double)"
+KEYWORD = "|".join(
+    [*KIND_PATTERNS.values(), *SINGER_PATTERNS.values(), *INSTRUMENTS, *DELIVERY_WORDS]
+)
+VOCABULARY = "|".join([KEYWORD, *MODIFIERS, *FILLERS, r"\d+"])
+# Terms that mark a direction whatever accompanies them, unless a LYRIC_WORD does.
+TECHNICAL_TERM = (
+    "chorus|verse|intro|outro|instrumental|interlude|riff|repeat|vocals?|sung|spoken|tempo|bpm"
+    f"|key change|ad libs?|beat drops?|(?:{'|'.join(INSTRUMENTS)}) (?:solo|break|fades?)"
+)
+LYRIC_WORD = "i|me|my|you|your|we|us|our|oh|yeah|baby"
+HEADER_TERM = (
+    f"{TECHNICAL_TERM}|prechorus|chorous|refrain|hook|bridge|middle|coda|stanza"
+    r"|male|female|v \d|x \d+|\d+ x"
+)
+
+
+@dataclass(frozen=True)
+class Direction:
+    """The effect of a direction. One that cannot be followed, such as "softly", has none."""
+
+    kind: SectionKind | None = None
+    number: int | None = None  # The 2 of "Verse 2".
+    is_instrumental: bool = False
+    sets_singer: bool = False
+    singer: Singer | None = None
+    is_repeat: bool = False  # The word "repeat" is present.
+    play_count: int | None = None  # The 3 of "x3".
+
+
+def parse_direction(text: str) -> Direction:
+    """Return the effect of text that is known to be a direction. Unknown words are ignored."""
+    words = normalize_words(text)
+    singers = [
+        singer for singer, pattern in SINGER_PATTERNS.items() if search_words(pattern, words)
+    ]
+    kind = next(
+        (kind for kind, pattern in KIND_PATTERNS.items() if search_words(pattern, words)), None
+    )
+    if singers and kind is SectionKind.INSTRUMENTAL:  # "Female solo"
+        kind = None
+    return Direction(
+        kind=kind,
+        number=find_number(f"({NUMBER})", re.sub(rf"\b(?:{COUNT})\b", "", words)) if kind else None,
+        is_instrumental=kind is SectionKind.INSTRUMENTAL
+        or bool(search_words("instrumental", words)),
+        sets_singer=bool(singers) or words == ANY_VOICE_LABEL.lower(),
+        singer=Singer.BOTH if len(singers) > 1 else next(iter(singers), None),
+        is_repeat=bool(search_words("repeat(?:s|ed)?|again", words)),
+        play_count=find_number(COUNT, words),
+    )
+
+
+def is_direction(text: str) -> bool:
+    """Return whether delimited text is a direction, like "guitar solo" and unlike "oh yeah"."""
+    words = normalize_words(text)
+    if search_words(TECHNICAL_TERM, words) and not search_words(LYRIC_WORD, words):
+        return True
+    return is_in_vocabulary(words) and bool(
+        search_words(rf"{KEYWORD}|x \d+|\d+ (?:x|times)|twice", words)
+    )
+
+
+def is_bare_header(text: str) -> bool:
+    """Return whether an undelimited row is a direction, like "Chorus" and unlike "The bridge"."""
+    words = normalize_words(text)
+    if search_words("|".join(FILLERS), words) and not words.startswith("repeat"):
+        return False
+    return words != "repeat" and is_in_vocabulary(words) and bool(search_words(HEADER_TERM, words))
+
+
+def is_in_vocabulary(words: str) -> bool:
+    return not re.sub(rf"\b(?:{VOCABULARY})\b", "", words).strip()
+
+
+def normalize_words(text: str) -> str:
+    """Return the lowercase words and numbers of text, space-separated and without apostrophes."""
+    return " ".join(re.findall(r"[^\W\d_]+|\d+", text.lower().replace("×", "x").replace("'", "")))
+
+
+def search_words(pattern: str, words: str) -> re.Match[str] | None:
+    return re.search(rf"\b(?:{pattern})\b", words)
+
+
+def find_number(pattern: str, words: str) -> int | None:
+    """Return the number that a group of pattern captures in words, if pattern matches."""
+    match = search_words(pattern, words)
+    if not match:
+        return None
+    number = next(filter(None, match.groups()))
+    return NUMBERS.get(number) or int(number)

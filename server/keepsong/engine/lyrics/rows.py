@@ -1,0 +1,118 @@
+"""Separation of pasted lyrics into sung text, directions and blank rows."""
+
+import re
+from collections.abc import Iterator
+from dataclasses import dataclass, replace
+
+from keepsong.engine.lyrics.cleanup import clean_rows
+from keepsong.engine.lyrics.directions import (
+    Direction,
+    is_bare_header,
+    is_direction,
+    is_in_vocabulary,
+    normalize_words,
+    parse_direction,
+    search_words,
+)
+from keepsong.engine.pronunciation.expansion import expand_text
+
+# Text that may be a direction. The group's name gives its delimiter.
+CANDIDATE_PATTERN = re.compile(
+    r"[\[{](?P<bracket>[^\[\]{}]*)[\]}]:?"
+    r"|(?<![\w*])[(<*](?P<parenthesis>[^()<>*]+)[)>*]:?"
+    r"|\((?P<attached>[^()]+)\)"
+    r"|^(?P<label>\w[\w &/()-]{0,30}?)(?::| [-–—] )"
+    r"|(?P<inner_label>\b(?:(?=[A-Z])|(?<=[.!?] ))"
+    r"(?i:verse \w+|(?:pre-?)?chorus|bridge|outro|male|female|both)):"
+    r"|(?<!\S)(?P<count>[xX×] ?\d+|\d+[xX×])$"
+)
+# In parentheses after sung words these are ad-libs, not directions.
+AD_LIB_PATTERN = re.compile(
+    r"(?:(?:all|together|every\w+|girl|boy|man|woman|her|him|she|he|again|end|the|and|a|one) ?)+"
+)
+
+
+@dataclass(frozen=True)
+class SungRow:
+    text: str
+    play_count: int = 1
+
+
+@dataclass(frozen=True)
+class BlankRow:
+    pass
+
+
+Row = SungRow | Direction | BlankRow
+
+
+def extract_sung_texts(text: str) -> list[str]:
+    return [row.text for row in parse_rows(text) if isinstance(row, SungRow)]
+
+
+def parse_rows(text: str) -> list[Row]:
+    return [row for row_text in clean_rows(text) for row in parse_row(row_text)]
+
+
+def parse_row(text: str) -> list[Row]:
+    if not expand_text(text):
+        return [BlankRow()]
+    if is_bare_header(text):
+        return [parse_direction(text)]
+    return attach_trailing_directions(list(split_row(text)))
+
+
+def split_row(text: str) -> Iterator[Row]:
+    """Yield the sung parts of text, and the directions between them that have an effect."""
+    sung_text, position = "", 0
+    for match in CANDIDATE_PATTERN.finditer(text):
+        if not is_direction_match(match):
+            continue
+        sung_text += text[position : match.start()]
+        position = match.end()
+        direction = parse_direction(match[0])
+        if direction != Direction():
+            yield from build_sung_rows(sung_text)
+            yield direction
+            sung_text = ""
+    yield from build_sung_rows(sung_text + text[position:])
+
+
+def build_sung_rows(text: str) -> list[SungRow]:
+    return [SungRow(" ".join(text.split()))] if expand_text(text) else []
+
+
+def is_direction_match(match: re.Match[str]) -> bool:
+    words = normalize_words(match[0])
+    words_before = normalize_words(CANDIDATE_PATTERN.sub("", match.string[: match.start()]))
+    text_after = match.string[match.end() :]
+    match match.lastgroup:
+        case "bracket":
+            # Brackets inside a sentence hold a filled-in word: "Happy birthday [Sarah]".
+            is_in_sentence = words_before or re.match(r"[,']| [a-z]", text_after)
+            return is_direction(words) or not is_in_sentence
+        case "parenthesis" | "attached" if words_before:
+            is_echo = search_words(re.escape(words), words_before)
+            return is_direction(words) and not is_echo and not AD_LIB_PATTERN.fullmatch(words)
+        case "label" if match[0].endswith(":"):
+            return is_direction(words) and is_in_vocabulary(words) and not words.startswith("the ")
+        case "label":
+            return is_bare_header(words)
+        case _:
+            return is_direction(words)
+
+
+def attach_trailing_directions(parts: list[Row]) -> list[Row]:
+    """Apply "(x2)" after sung text, and "(male)" at the end of a row, to that text."""
+    rows: list[Row] = []
+    for index, part in enumerate(parts):
+        previous_row = rows[-1] if rows else None
+        if not (isinstance(previous_row, SungRow) and isinstance(part, Direction)) or part.kind:
+            rows.append(part)
+        elif part.play_count or part.is_repeat:
+            rows[-1] = replace(previous_row, play_count=part.play_count or 2)
+        elif index == len(parts) - 1:
+            rows.insert(-1, part)
+        else:
+            rows.append(part)
+    return rows

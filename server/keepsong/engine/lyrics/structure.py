@@ -1,0 +1,75 @@
+"""Inference of verses and choruses for stanzas that have no header."""
+
+from collections.abc import Sequence
+from difflib import SequenceMatcher
+from itertools import pairwise
+
+from keepsong.engine.lyrics.directions import Direction, normalize_words
+from keepsong.engine.lyrics.model import Line, SectionKind
+from keepsong.engine.lyrics.stanzas import Stanza
+
+MAX_SECTION_LINE_COUNT = 8
+VERSE_LINE_COUNT = 4
+MIN_CHORUS_LINE_COUNT = 2
+MIN_CHORUS_SIMILARITY = 0.8
+
+
+def infer_structure(stanzas: Sequence[Stanza]) -> list[Stanza]:
+    """Return stanzas that all have a kind. A headerless stanza is a chorus if it recurs."""
+    parts = [part for stanza in stanzas for part in split_stanza(stanza)]
+    return [
+        part
+        if part.header.kind
+        else Stanza(Direction(infer_kind(part, parts)), part.lines, part.play_count)
+        for part in parts
+    ]
+
+
+def infer_kind(stanza: Stanza, stanzas: Sequence[Stanza]) -> SectionKind:
+    matcher = SequenceMatcher(b=list_words(stanza.lines), autojunk=False)
+    for other in stanzas:
+        if other is not stanza and other.header.kind in (None, SectionKind.CHORUS):
+            matcher.set_seq1(list_words(other.lines))
+            if matcher.ratio() >= MIN_CHORUS_SIMILARITY:
+                return SectionKind.CHORUS
+    return SectionKind.CHORUS if stanza.play_count > 1 else SectionKind.VERSE
+
+
+def list_words(lines: Sequence[Line]) -> list[str]:
+    return normalize_words(" ".join(line.text for line in lines)).split()
+
+
+def split_stanza(stanza: Stanza) -> list[Stanza]:
+    """Split a long headerless stanza around its recurring lines, and the rest into verses."""
+    lines = stanza.lines
+    if stanza.header.kind or stanza.play_count > 1 or len(lines) <= MAX_SECTION_LINE_COUNT:
+        return [stanza]
+    boundaries = sorted({0, *find_chorus_boundaries(lines), len(lines)})
+    return [
+        Stanza(lines=verse)
+        for start, end in pairwise(boundaries)
+        for verse in split_verses(lines[start:end])
+    ]
+
+
+def find_chorus_boundaries(lines: Sequence[Line]) -> list[int]:
+    """Return the start and end of each occurrence of the longest run of lines that recurs."""
+    keys = tuple(normalize_words(line.text) for line in lines)
+    for length in range(MAX_SECTION_LINE_COUNT, MIN_CHORUS_LINE_COUNT - 1, -1):
+        starts_by_run: dict[tuple[str, ...], list[int]] = {}
+        for start in range(len(keys) - length + 1):
+            starts = starts_by_run.setdefault(keys[start : start + length], [])
+            if not starts or start >= starts[-1] + length:
+                starts.append(start)
+        starts = max(starts_by_run.values(), key=len)
+        if len(starts) > 1:
+            return [index for start in starts for index in (start, start + length)]
+    return []
+
+
+def split_verses(lines: list[Line]) -> list[list[Line]]:
+    """Split lines into verses of VERSE_LINE_COUNT lines; the last verse takes the remainder."""
+    if len(lines) <= MAX_SECTION_LINE_COUNT:
+        return [lines]
+    starts = range(0, len(lines) - VERSE_LINE_COUNT + 1, VERSE_LINE_COUNT)
+    return [lines[start:end] for start, end in pairwise([*starts, len(lines)])]

@@ -1,0 +1,58 @@
+"""Readings that depend on the neighbouring words, such as "St. Mary" and "Main St."."""
+
+import re
+from collections.abc import Sequence
+from dataclasses import dataclass
+from functools import cache, lru_cache
+
+from keepsong.engine.pronunciation.data_files import read_toml
+from keepsong.engine.pronunciation.expansion import APOSTROPHE_PATTERN, OUTER_PUNCTUATION
+
+
+@dataclass(frozen=True)
+class Reading:
+    text: str  # Replaces the token.
+    transcription: str | None  # Set for a homograph.
+
+
+@dataclass(frozen=True)
+class ContextRule:
+    """An entry of context_rules.toml, which describes the fields."""
+
+    token: str
+    before: str = ""
+    after: str = ""
+    text: str = r"\g<0>"
+    transcription: str | None = None
+
+
+@cache
+def load_rules() -> tuple[tuple[re.Pattern[str], ContextRule], ...]:
+    rules = (ContextRule(**fields) for fields in read_toml("context_rules.toml")["rules"])
+    return tuple((re.compile(rule.token, re.IGNORECASE), rule) for rule in rules)
+
+
+@lru_cache(maxsize=20_000)
+def find_candidates(token: str) -> tuple[tuple[ContextRule, Reading], ...]:
+    bare_token = token.strip(OUTER_PUNCTUATION)
+    return tuple(
+        (rule, Reading(match.expand(rule.text), rule.transcription))
+        for pattern, rule in load_rules()
+        if (match := pattern.fullmatch(bare_token))
+    )
+
+
+def find_context_reading(tokens: Sequence[str], index: int) -> Reading | None:
+    """Return the reading that the first matching rule gives to tokens[index], if any."""
+    for rule, reading in find_candidates(tokens[index]):
+        text_before = APOSTROPHE_PATTERN.sub("'", " ".join(tokens[max(index - 3, 0) : index]))
+        text_after = APOSTROPHE_PATTERN.sub("'", " ".join(tokens[index + 1 : index + 4]))
+        if matches_context(rule, text_before, text_after):
+            return reading
+    return None
+
+
+def matches_context(rule: ContextRule, text_before: str, text_after: str) -> bool:
+    if rule.before and not re.search(rf"(?i)(?<![\w'])(?:{rule.before})$", text_before):
+        return False
+    return not rule.after or re.match(rf"(?i)(?:{rule.after})(?!\w)", text_after) is not None

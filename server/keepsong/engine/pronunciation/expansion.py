@@ -1,0 +1,65 @@
+"""Division of displayed text into terms.
+
+A term is one word to pronounce, in its typed case and script. A letter that is sung by its name
+has a trailing period: "U.S." has the terms "u." and "s.".
+"""
+
+import unicodedata
+from functools import lru_cache
+
+import regex
+from anyascii import anyascii
+
+from keepsong.engine.pronunciation.data_files import load_table
+from keepsong.engine.pronunciation.numerals import spell_numerals
+from keepsong.engine.pronunciation.spelling import fold_spelling
+
+APOSTROPHE_PATTERN = regex.compile("[‘’‛ʼʻ`´′]")
+# Variation selectors, the keycap mark and format characters, such as joiners.
+IGNORED_PATTERN = regex.compile(r"[\p{Variation_Selector}\u20e3\p{Format}]")
+EMOJI_PATTERN = regex.compile(
+    r"\p{Extended_Pictographic}|</?3+(?!\d)|[:;=]-?[DPp]+$|^[:;]-?[Oo3Ss]$|^[xX]D+$"
+)
+OUTER_PUNCTUATION = '.,;:!?…"“”()[]{}*_~'
+MASKED_WORD_PATTERN = regex.compile(r"\b([A-Za-z])[A-Za-z]?\*+[A-Za-z]+")
+TERM_PATTERN = regex.compile(
+    r"(?P<letters>[A-Za-z](?:[.-][A-Za-z](?![\p{Letter}']))+)"
+    r"|\p{Letter}[\p{Letter}\p{Mark}]*(?:'[\p{Letter}\p{Mark}]+)*(?:(?<=[iI][nN])')?"
+)
+
+
+def expand_text(text: str) -> list[str]:
+    return [term for token in text.split() for term in expand_token(token)]
+
+
+@lru_cache(maxsize=20_000)
+def expand_token(token: str) -> tuple[str, ...]:
+    """Return the terms of token. Punctuation, emoji and emoticons have none."""
+    terms = []
+    for match in TERM_PATTERN.finditer(spell_symbols(normalize_token(token))):
+        if match["letters"]:
+            terms += spell_letters(match["letters"])
+        elif fold_spelling(match[0]):
+            terms.append(match[0])
+    return tuple(terms)
+
+
+def spell_letters(text: str) -> list[str]:
+    return [f"{letter}." for letter in text.lower() if letter.isalpha()]
+
+
+def normalize_token(token: str) -> str:
+    """Return token in NFC with ASCII apostrophes and digits, and without emoji."""
+    text = IGNORED_PATTERN.sub("", unicodedata.normalize("NFC", token))
+    text = EMOJI_PATTERN.sub(" ", APOSTROPHE_PATTERN.sub("'", text))
+    text = regex.sub(r"(?<=\d)(?=[¼½¾⅓])", " and ", text)
+    return regex.sub(r"\p{Number}", lambda match: anyascii(match[0]), text)
+
+
+def spell_symbols(token: str) -> str:
+    """Replace the digits and symbols that people read aloud with words."""
+    if words := load_table("symbols.txt").get(token.strip(OUTER_PUNCTUATION + " ").lower()):
+        return words
+    if regex.search("[0-9]", token):
+        token = spell_numerals(token)
+    return MASKED_WORD_PATTERN.sub(r"\1", token).replace("&", " and ")

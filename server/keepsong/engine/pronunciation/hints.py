@@ -1,0 +1,120 @@
+"""Interpretation of the user's pronunciation hints."""
+
+from collections.abc import Sequence
+from difflib import SequenceMatcher
+from functools import cache
+
+import regex
+
+from keepsong.engine.pronunciation.english import look_up_word
+from keepsong.engine.pronunciation.expansion import expand_text
+from keepsong.engine.pronunciation.model import VOWELS
+from keepsong.engine.pronunciation.phones import count_vowels, split_phones
+from keepsong.engine.pronunciation.respelling import split_segments, transcribe_respelling
+from keepsong.engine.pronunciation.spelling import (
+    build_name_key,
+    fold_spelling,
+    has_non_latin_letter,
+    is_common_word,
+    split_clitic,
+)
+from keepsong.engine.pronunciation.terms import transcribe_term
+from keepsong.engine.request import PronunciationHint
+
+MAX_NAME_SYLLABLE_COUNT = 16
+# "Siobhan → ", "it's pronounced ", "sounds like "
+PREFIX_PATTERN = regex.compile(
+    r"^(?:.*(?:→|->|=|:)\s*)?\W*"
+    r"(?:(?:it['’]?s? )?(?:pronounced?(?: it)?|say it|sounds)(?: as| like)? |like (?=\S{3}))?",
+    regex.IGNORECASE,
+)
+# A description, from its first word to the end: "(rhymes with Steve)", ", not NEE-am"
+COMMENT_PATTERN = regex.compile(
+    r"(?:\s\(|(?:^|[\s,;])(?:rhymes?|as in|not|stress|emphasis|accent|same as)\s"
+    r"|\s(?:sounds )?like\s|\sor\s(?=\S*(?-i:[-A-Z]))).*",
+    regex.IGNORECASE,
+)
+# Descriptions that modify the rest of the hint, digits, and phonetic symbols.
+UNREADABLE_PATTERN = regex.compile(
+    r"\b(?:silent|without|with an?|but|spell\w*|spelt|sounds?|looks|written|normal\w*|usual|idk)\s"
+    r"|^(?:the|hard|soft|long|short)\s\w\s|^the\s|\bn/a\b|\p{Number}|[\u0250-\u02af\u02c8\u02d0æðθŋ]",
+    regex.IGNORECASE,
+)
+
+Alignment = tuple[float, tuple[str | None, ...]]  # Cost, and a transcription for each name part.
+
+
+class InvalidHintError(ValueError):
+    """The hint is not a respelling of its name."""
+
+
+def transcribe_hint(hint: PronunciationHint) -> dict[str, str]:
+    """Return transcriptions by name key for the parts of hint.name that hint.hint respells.
+
+    A hint that is blank or repeats the name gives none.
+    """
+    if not hint.hint or hint.hint in (hint.name, hint.name.lower(), hint.name.capitalize()):
+        return {}
+    parts = [split_clitic(term)[0] for term in expand_text(hint.name) if build_name_key(term)]
+    if not parts:
+        raise InvalidHintError(f"name={hint.name!r} contains no word")
+    transcriptions = align_segments(parts, extract_segments(hint.hint))
+    return {
+        build_name_key(part): transcription
+        for part, transcription in zip(parts, transcriptions, strict=True)
+        if transcription
+    }
+
+
+def extract_segments(hint_text: str) -> list[str]:
+    respelling = COMMENT_PATTERN.sub("", PREFIX_PATTERN.sub("", hint_text))
+    segments = split_segments(respelling)
+    is_unreadable = UNREADABLE_PATTERN.search(f"{respelling} ") or has_non_latin_letter(respelling)
+    if is_unreadable or not segments:
+        raise InvalidHintError(f"hint_text={hint_text!r} is not a respelling")
+    if count_vowels(transcribe_respelling(segments)) > MAX_NAME_SYLLABLE_COUNT:
+        raise InvalidHintError(f"hint_text={hint_text!r} exceeds MAX_NAME_SYLLABLE_COUNT")
+    return segments
+
+
+def align_segments(parts: Sequence[str], segments: Sequence[str]) -> tuple[str | None, ...]:
+    """Divide segments among the parts of a name, so that each part changes as little as possible.
+
+    A part that gets no segment is None: "shi-VAWN" respells only the second part of "Aunt Siobhan".
+    """
+    defaults = [transcribe_term(part, is_name=True) for part in parts]
+
+    @cache
+    def align_from(part_index: int, start: int) -> Alignment:
+        if part_index == len(parts):
+            return (0 if start == len(segments) else float("inf"), ())
+        default = defaults[part_index]
+        cost, remainder = align_from(part_index + 1, start)
+        omission_cost = measure_omission_cost(parts[part_index], default)
+        alignments: list[Alignment] = [(cost + omission_cost, (None, *remainder))]
+        for end in range(start + 1, len(segments) + 1):
+            transcription = transcribe_respelling(segments[start:end], default)
+            cost, remainder = align_from(part_index + 1, end)
+            cost += measure_distance(transcription, default)
+            alignments.append((cost, (transcription, *remainder)))
+        return min(alignments, key=lambda alignment: alignment[0])
+
+    return align_from(0, 0)[1]
+
+
+def measure_omission_cost(part: str, transcription: str) -> float:
+    """Return a cost that is higher for parts that are more likely to need a hint."""
+    spelling = fold_spelling(part)
+    if is_common_word(spelling):
+        return 0.5
+    return len(transcription.split()) * (0.4 if look_up_word(spelling) else 0.8)
+
+
+def measure_distance(first_transcription: str, second_transcription: str) -> int:
+    """Return the number of phones that differ, with all vowels counted as equal."""
+    first, second = (
+        ["vowel" if phone in VOWELS else phone for phone in split_phones(transcription)]
+        for transcription in (first_transcription, second_transcription)
+    )
+    blocks = SequenceMatcher(a=first, b=second).get_matching_blocks()
+    return max(len(first), len(second)) - sum(block.size for block in blocks)

@@ -1,0 +1,73 @@
+"""Letter-to-sound rules for names and words from other languages."""
+
+from functools import cache
+from typing import Literal
+
+import regex
+from pydantic import BaseModel
+
+from keepsong.engine.pronunciation.data_files import read_toml
+from keepsong.engine.pronunciation.rewrite_rules import (
+    RewriteRules,
+    apply_stress,
+    find_stress,
+    is_vowel,
+)
+from keepsong.engine.pronunciation.spelling import has_non_latin_letter
+from keepsong.engine.pronunciation.transliteration import romanize_word
+
+ENGLISH = "english"
+GENERAL = "general"
+
+
+class Language(BaseModel, frozen=True, extra="forbid"):
+    """A table of name_rules.toml, which describes the fields."""
+
+    pattern: str
+    stress: Literal["first", "penultimate", "last"] = "penultimate"
+    final_stress_pattern: str | None = None
+    rules: dict[str, str] = {}
+
+
+@cache
+def load_languages() -> dict[str, Language]:
+    return {name: Language(**fields) for name, fields in read_toml("name_rules.toml").items()}
+
+
+@cache
+def load_rules(language_name: str) -> RewriteRules:
+    """Return the rules of language_name, followed by the general rules that it does not replace."""
+    rules = dict(load_languages()[language_name].rules)
+    for pattern, phones in load_languages()[GENERAL].rules.items():
+        rules.setdefault(pattern, phones)
+    return RewriteRules(rules)
+
+
+def detect_language(word: str) -> str:
+    for name, language in load_languages().items():
+        if regex.search(language.pattern, word.lower(), regex.VERBOSE):
+            return name
+    return ENGLISH
+
+
+def transcribe_foreign_word(word: str) -> str | None:
+    """Return the transcription of word in any script, or None if word looks English."""
+    language_name = detect_language(word)
+    if language_name == ENGLISH:
+        return None
+    letters = romanize_word(word) if has_non_latin_letter(word) else word.lower()
+    phones = load_rules(language_name).convert_letters(letters)
+    syllable_count = sum(map(is_vowel, phones))
+    if not syllable_count:
+        return None
+    stress_index = find_stress(phones)
+    if stress_index is None:
+        stress_index = select_stress(load_languages()[language_name], letters, syllable_count)
+    return apply_stress(phones, stress_index)
+
+
+def select_stress(language: Language, letters: str, syllable_count: int) -> int:
+    pattern = language.final_stress_pattern
+    if language.stress == "last" or (pattern and regex.search(pattern, letters)):
+        return syllable_count - 1
+    return 0 if language.stress == "first" else max(syllable_count - 2, 0)

@@ -1,0 +1,49 @@
+"""Reduction of text to the plain form that the policy's patterns match.
+
+The result is lowercase ASCII words with one separator between them: a space, a newline for a comma
+or line break, or " . " for the end of a sentence.
+"""
+
+import re
+
+import regex
+from anyascii import anyascii
+
+from keepsong.engine.safety.policy import load_policy
+
+LOOKALIKE_LETTERS = str.maketrans("013457@$!", "oieastasi")
+SPACED_LETTERS_PATTERN = re.compile(r"(?<![a-z])[a-z]([ ._-])[a-z](?:\1[a-z])+(?![a-z])")
+TOKEN_PATTERN = re.compile(r"[a-z0-9@$]+(?:[!*#]+[a-z0-9@$]+)*\**|[.!?;]|[,\n:(\"]")
+SEPARATORS = {**dict.fromkeys(".!?;", "."), **dict.fromkeys(',\n:("', "\n")}
+
+
+def normalize_for_screening(text: str) -> str:
+    ascii_text = anyascii(regex.sub(r"\p{Extended_Pictographic}", ",", text)).lower()
+    ascii_text = SPACED_LETTERS_PATTERN.sub(join_spaced_letters, re.sub("['`]", "", ascii_text))
+    tokens = TOKEN_PATTERN.findall(ascii_text)
+    words = " ".join(SEPARATORS.get(token) or normalize_word(token) for token in tokens)
+    return re.sub(r"\s*\n\s*", "\n", words)
+
+
+def join_spaced_letters(match: re.Match[str]) -> str:
+    """Join "k i l l", and keep apart a neighbouring one-letter word such as "a" or "u"."""
+    letters = match[0][::2]
+    word = next((word for word in load_policy().disguised_words if word in letters), None)
+    return letters.replace(word, f" {word} ") if word else match[0]
+
+
+def normalize_word(token: str) -> str:
+    if disguised_word := find_disguised_word(token):
+        return disguised_word
+    expansions = load_policy().expansions
+    words = re.findall(r"[a-z0-9]+|\.", token.replace("!", "."))
+    return " ".join(expansions.get(word, word) for word in words)
+
+
+def find_disguised_word(token: str) -> str | None:
+    """Return the listed word that token spells with look-alikes, asterisks or elongation."""
+    if token.isdigit() or not re.search(r"[^a-z]|(.)\1\1", token):
+        return None
+    letters = token.translate(LOOKALIKE_LETTERS)
+    pattern = re.sub("[*#]", ".", re.sub(r"([a-z])\1{2,}", r"\1{1,2}", letters))
+    return next(filter(re.compile(pattern).fullmatch, load_policy().disguised_words), None)
