@@ -37,7 +37,7 @@ def parse_lyrics(text: str) -> Lyrics:
 
 
 def find_repeated_lines(stanzas: Sequence[Stanza], index: int) -> list[Line]:
-    """Return the lines that the bare header at index refers to, preferring the last earlier ones."""
+    """Return the lines that the bare header at index refers to, or an empty list."""
     header = stanzas[index].header
     if header.is_instrumental or header.kind in (SectionKind.INTRO, SectionKind.OUTRO):
         return []

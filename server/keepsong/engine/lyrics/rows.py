@@ -24,7 +24,7 @@ CANDIDATE_PATTERN = re.compile(
     r"|^(?P<label>\w[\w &/()-]{0,30}?)(?::| [-–—] )"
     r"|(?P<inner_label>\b(?:(?=[A-Z])|(?<=[.!?] ))"
     r"(?i:verse \w+|(?:pre-?)?chorus|bridge|outro|male|female|both)):"
-    r"|(?<!\S)(?P<count>[xX×] ?\d+|\d+[xX×])$"
+    r"|(?<!\S)(?P<count>[xX×]\d+|(?<!\d )[xX×] \d+|\d+[xX×])$"
 )
 # In parentheses after sung words these are ad-libs, not directions.
 AD_LIB_PATTERN = re.compile(

@@ -1,10 +1,11 @@
 """Inference of verses and choruses for stanzas that have no header."""
 
 from collections.abc import Sequence
+from dataclasses import replace
 from difflib import SequenceMatcher
 from itertools import pairwise
 
-from keepsong.engine.lyrics.directions import Direction, normalize_words
+from keepsong.engine.lyrics.directions import normalize_words
 from keepsong.engine.lyrics.model import Line, SectionKind
 from keepsong.engine.lyrics.stanzas import Stanza
 
@@ -17,12 +18,25 @@ MIN_CHORUS_SIMILARITY = 0.8
 def infer_structure(stanzas: Sequence[Stanza]) -> list[Stanza]:
     """Return stanzas that all have a kind. A headerless stanza is a chorus if it recurs."""
     parts = [part for stanza in stanzas for part in split_stanza(stanza)]
+    kinds = [part.header.kind or infer_kind(part, parts) for part in parts]
+    if (index := find_implied_chorus(parts, kinds)) is not None:
+        kinds[index] = SectionKind.CHORUS
     return [
-        part
-        if part.header.kind
-        else Stanza(Direction(infer_kind(part, parts)), part.lines, part.play_count)
-        for part in parts
+        replace(part, header=replace(part.header, kind=kind))
+        for part, kind in zip(parts, kinds, strict=True)
     ]
+
+
+def find_implied_chorus(stanzas: Sequence[Stanza], kinds: Sequence[SectionKind]) -> int | None:
+    """Return the index that "repeat chorus" refers to when no chorus has lines.
+
+    By convention that is the second headerless stanza, or the only one.
+    """
+    chorus_indexes = [index for index, kind in enumerate(kinds) if kind is SectionKind.CHORUS]
+    if not chorus_indexes or any(stanzas[index].lines for index in chorus_indexes):
+        return None
+    candidates = [index for index in range(chorus_indexes[0]) if not stanzas[index].header.kind]
+    return max(candidates[:2], default=None)
 
 
 def infer_kind(stanza: Stanza, stanzas: Sequence[Stanza]) -> SectionKind:

@@ -8,6 +8,8 @@ from functools import cache, lru_cache
 from keepsong.engine.pronunciation.data_files import read_toml
 from keepsong.engine.pronunciation.expansion import APOSTROPHE_PATTERN, OUTER_PUNCTUATION
 
+CONTEXT_TOKEN_COUNT = 3
+
 
 @dataclass(frozen=True)
 class Reading:
@@ -45,14 +47,19 @@ def find_candidates(token: str) -> tuple[tuple[ContextRule, Reading], ...]:
 def find_context_reading(tokens: Sequence[str], index: int) -> Reading | None:
     """Return the reading that the first matching rule gives to tokens[index], if any."""
     for rule, reading in find_candidates(tokens[index]):
-        text_before = APOSTROPHE_PATTERN.sub("'", " ".join(tokens[max(index - 3, 0) : index]))
-        text_after = APOSTROPHE_PATTERN.sub("'", " ".join(tokens[index + 1 : index + 4]))
-        if matches_context(rule, text_before, text_after):
+        if matches_context(rule, tokens, index):
             return reading
     return None
 
 
-def matches_context(rule: ContextRule, text_before: str, text_after: str) -> bool:
+def matches_context(rule: ContextRule, tokens: Sequence[str], index: int) -> bool:
+    ends_clause = tokens[index].endswith((",", ";", "!", "?"))
+    text_before = join_tokens(tokens[max(index - CONTEXT_TOKEN_COUNT, 0) : index])
+    text_after = "" if ends_clause else join_tokens(tokens[index + 1 :][:CONTEXT_TOKEN_COUNT])
     if rule.before and not re.search(rf"(?i)(?<![\w'])(?:{rule.before})$", text_before):
         return False
     return not rule.after or re.match(rf"(?i)(?:{rule.after})(?!\w)", text_after) is not None
+
+
+def join_tokens(tokens: Sequence[str]) -> str:
+    return APOSTROPHE_PATTERN.sub("'", " ".join(tokens))

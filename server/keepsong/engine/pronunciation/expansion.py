@@ -21,6 +21,8 @@ EMOJI_PATTERN = regex.compile(
     r"\p{Extended_Pictographic}|</?3+(?!\d)|[:;=]-?[DPp]+$|^[:;]-?[Oo3Ss]$|^[xX]D+$"
 )
 OUTER_PUNCTUATION = '.,;:!?…"“”()[]{}*_~'
+PLURAL_INITIALISM_PATTERN = regex.compile(r"(?<=\b[A-Z]{2,})s\b")
+# A masked word, such as "f**k", is sung as its first letter.
 MASKED_WORD_PATTERN = regex.compile(r"\b([A-Za-z])[A-Za-z]?\*+[A-Za-z]+")
 TERM_PATTERN = regex.compile(
     r"(?P<letters>[A-Za-z](?:[.-][A-Za-z](?![\p{Letter}']))+)"
@@ -62,4 +64,5 @@ def spell_symbols(token: str) -> str:
         return words
     if regex.search("[0-9]", token):
         token = spell_numerals(token)
+    token = PLURAL_INITIALISM_PATTERN.sub("'s", token)
     return MASKED_WORD_PATTERN.sub(r"\1", token).replace("&", " and ")

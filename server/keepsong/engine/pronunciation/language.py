@@ -47,10 +47,10 @@ def is_english_evidence(term: str) -> bool:
 
 def weigh_foreign_evidence(term: str) -> float:
     spelling = fold_spelling(term)
-    if term.endswith("."):
+    if term.endswith(".") or term.istitle():
         return 0
     if spelling in load_word_set("foreign_words.txt"):
         return 1
-    if term.istitle() or look_up_name(term) or expand_abbreviation(term, is_name=False):
+    if look_up_name(term) or expand_abbreviation(term, is_name=False):
         return 0
     return 0 if transcribe_english(spelling) else UNKNOWN_WORD_WEIGHT

@@ -15,7 +15,8 @@ def load_flite() -> tuple[ctypes.CDLL, int]:
     """Return libflite and a pointer to its English lexicon."""
     try:
         flite = ctypes.CDLL(FLITE_LIBRARY, mode=ctypes.RTLD_GLOBAL)
-        lexicon_library = ctypes.CDLL(LEXICON_LIBRARY)
+        # PyDLL holds the GIL, because cmu_lex_init is not thread-safe.
+        lexicon_library = ctypes.PyDLL(LEXICON_LIBRARY)
     except OSError as error:
         raise MissingDependencyError(f"Flite is required (Debian: libflite1): {error}") from error
     pointer, string = ctypes.c_void_p, ctypes.c_char_p

@@ -113,6 +113,7 @@ READINGS: tuple[tuple[str, Callable[[re.Match[str]], str]], ...] = (
     (AMOUNT + CURRENCY, spell_money),
     (r"(?:\d{3}-){1,2}\d{4}(?!\d)(?<!00)", lambda match: spell_digits(match[0].replace("-", ""))),
     (rf"(\d{{1,9}}(?:,000)?)(?:st|nd|rd|th){WORD_END}", lambda match: spell_ordinal(match[1])),
+    (r"([3-7])(?:'|ft)(?=\d)", lambda match: f"{spell_number(match[1])} foot"),
     (rf"(\d+)'?s{WORD_END}", spell_plural),
     (rf"(?:{'|'.join(FRACTIONS)})(?![\d/])", lambda match: FRACTIONS[match[0]]),
     # A range has two different numbers, unlike "50-50" and "1-2-3".

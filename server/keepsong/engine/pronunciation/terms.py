@@ -33,7 +33,7 @@ DISTINCT_LETTER_PATTERN = re.compile("[čćçđğłńñřśşšșțźżžãõå�
 INITIALISM_PATTERN = re.compile(
     r"(?i:[b-df-hj-np-tv-xz]{2,6})|[A-Z]{2,3}|(?=[A-Z]{4,5}$).*[^AEIOUY]{3}.*"
 )
-INITIALS_PATTERN = re.compile(r"(?i:[b-df-hj-np-tv-xz]{2,3})|[AEO][B-DJKPTZ]")
+INITIALS_PATTERN = re.compile(r"[b-df-hj-np-tv-xz]{2,3}|[aeo]j", re.IGNORECASE)
 
 
 @lru_cache(maxsize=20_000)

@@ -1,0 +1,171 @@
+import pytest
+
+from keepsong.engine.lyrics.model import Singer
+from keepsong.engine.lyrics.parser import parse_lyrics
+from keepsong.engine.lyrics.stanzas import RepeatLimitError
+from tests.support.text_stages import parse_lines, parse_sections
+
+
+def parse_singers(text):
+    return [line.singer for section in parse_lyrics(text).sections for line in section.lines]
+
+
+@pytest.mark.parametrize(
+    ("header", "kind"),
+    [
+        ("[Chorus]", "chorus"),
+        ("(chorus)", "chorus"),
+        ("CHORUS", "chorus"),
+        ("**Chorus:**", "chorus"),
+        ("## Final Chorus", "chorus"),
+        ("--- Hook ---", "chorus"),
+        ("{Refrain}", "chorus"),
+        ("[Chorus: big and bright]", "chorus"),
+        ("Verse 2:", "verse"),
+        ("2nd verse", "verse"),
+        ("V1", "verse"),
+        ("Pre-Chorus", "pre_chorus"),
+        ("Middle 8", "bridge"),
+        ("<Bridge>", "bridge"),
+        ("[Intro]", "intro"),
+        ("Outro:", "outro"),
+    ],
+)
+def test_header_starts_a_section(header, kind):
+    assert parse_sections(f"We met\n{header}\nHold on") == [
+        ("verse", ["We met"]),
+        (kind, ["Hold on"]),
+    ]
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "Verse 1: We met.\nChorus: Hold on",
+        "Verse 1 - We met.\nChorus - Hold on",
+        "[Verse] We met. [Chorus] Hold on",
+        "Verse 1: We met. Chorus: Hold on",
+        "[Verse]\n\nWe met.\n\n[Chorus]\n\nHold on",
+    ],
+)
+def test_header_may_share_a_row_or_stand_apart(text):
+    assert parse_sections(text) == [("verse", ["We met."]), ("chorus", ["Hold on"])]
+
+
+@pytest.mark.parametrize(
+    "reference", ["[Chorus]", "Chorus", "(Repeat chorus)", "repeat the chorus"]
+)
+def test_bare_header_repeats_the_chorus(reference):
+    text = f"[Chorus]\nHold on\n\n[Verse]\nWe met\n\n{reference}\n\nWe left"
+    assert parse_lines(text) == ["Hold on", "We met", "Hold on", "We left"]
+
+
+def test_numbered_verse_is_repeated():
+    text = "[Verse 1]\nWe met\n[Verse 2]\nWe left\n(repeat verse 1)"
+    assert parse_lines(text) == ["We met", "We left", "We met"]
+
+
+def test_second_stanza_is_the_chorus_if_only_its_repeat_is_tagged():
+    text = "We met\n\nHold on\n\nWe left\n\n(repeat chorus)"
+    assert parse_lines(text) == ["We met", "Hold on", "We left", "Hold on"]
+
+
+@pytest.mark.parametrize(
+    "marker", ["(x2)", "x2", "[2x]", "×2", "(X 2)", "(repeat)", "(twice)", "(2 times)"]
+)
+def test_repeat_after_a_line_repeats_the_line(marker):
+    assert parse_lines(f"We met\nHold on {marker}") == ["We met", "Hold on", "Hold on"]
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "[Chorus x2]\nHold on\nTo me",
+        "Chorus (x2):\nHold on\nTo me",
+        "[Chorus] x2\nHold on\nTo me",
+        "Hold on\nTo me\n(x2)",
+    ],
+)
+def test_repeat_in_a_header_or_own_row_repeats_the_section(text):
+    assert parse_sections(text) == [("chorus", ["Hold on", "To me"])] * 2
+
+
+@pytest.mark.parametrize("text", ["Hold on (x999999999)", "[Chorus x150]\nHold on (x150)"])
+def test_excessive_repeat_is_an_error(text):
+    with pytest.raises(RepeatLimitError):
+        parse_lyrics(text)
+
+
+@pytest.mark.parametrize(
+    "direction", ["(guitar solo)", "[Instrumental]", "*epic sax solo*", "Piano solo", "[Break]"]
+)
+def test_instrumental_direction_adds_a_passage(direction):
+    assert parse_sections(f"We met\n{direction}\nHold on") == [
+        ("verse", ["We met"]),
+        ("instrumental", []),
+        ("verse", ["Hold on"]),
+    ]
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "(softly) Hold on",
+        "Hold (whispered) on",
+        "Hold on\n(fade out)",
+        "[dreamy synth pads]\nHold on",
+        "Hold on *laughs*",
+        "Hold on\n[End]",
+    ],
+)
+def test_delivery_direction_is_not_sung(text):
+    assert parse_sections(text) == [("verse", ["Hold on"])]
+
+
+@pytest.mark.parametrize(
+    "line",
+    [
+        "Hold on (oh yeah)",
+        "(oh yeah)",
+        "(one more time)",
+        "We'll make it (together)",
+        "Flying solo (solo)",
+        "(across the bridge)",
+        "The bridge",
+        "Repeat",
+        "Sing the chorus with me",
+        "Dear Mum: thank you",
+        "Happy birthday [Sarah]",
+        "I *really* do",
+        "1, 2, 3, 4",
+        "Driving your 4 x 4",
+        "Man - what a ride",
+        "It's f**king great",
+    ],
+)
+def test_lyric_that_resembles_a_direction_is_sung(line):
+    assert parse_sections(line) == [("verse", [line])]
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "[Male]\nWe met\n[Female]\nWe left\n[Both]\nHold on",
+        "Him: We met\nHer: We left\nTogether: Hold on",
+        "(M) We met\n(F) We left\n(M & F) Hold on",
+        "We met (male)\nWe left (female)\nHold on (both)",
+        "[Verse 1: Male vocal]\nWe met\nVerse 2 (Female)\nWe left\n[Chorus - Male / Female]\nHold on",
+        "[Male] We met [Female] We left [Duet] Hold on",
+    ],
+)
+def test_voice_directions_assign_singers(text):
+    assert parse_singers(text) == [Singer.MALE, Singer.FEMALE, Singer.BOTH]
+
+
+def test_voice_lasts_until_the_next_header():
+    text = "[Male]\n[Verse]\nWe met\nWe left\n[Chorus]\nHold on"
+    assert parse_singers(text) == [Singer.MALE, Singer.MALE, None]
+
+
+def test_repeated_chorus_takes_the_voice_of_its_header():
+    assert parse_singers("[Chorus: Male]\nHold on\n[Chorus: Both]") == [Singer.MALE, Singer.BOTH]

@@ -1,0 +1,138 @@
+import pytest
+
+from tests.support.text_stages import format_spellings
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("7", "seven"),
+        ("0", "zero"),
+        ("365", "three hundred and sixty five"),
+        ("1,000,000", "one million"),
+        ("26.2", "twenty six point two"),
+        ("21st", "twenty first"),
+        ("100TH", "one hundredth"),
+        ("#1", "number one"),
+        ("our No. 1", "our number one"),
+        ("-5", "minus five"),
+        ("2½", "two and a half"),
+        ("24/7", "twenty four seven"),
+        ("a 100 times", "a hundred times"),
+        ("40-year-old", "forty year old"),
+        ("４０", "forty"),
+        ("4️⃣0️⃣", "forty"),
+        ("007", "oh oh seven"),
+        ("555-0123", "five five five oh one two three"),
+    ],
+)
+def test_numbers_are_sung_as_spoken(text, expected):
+    assert format_spellings(text) == expected
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("1987", "nineteen eighty seven"),
+        ("1905", "nineteen oh five"),
+        ("2000", "two thousand"),
+        ("2024", "twenty twenty four"),
+        ("'05", "oh five"),
+        ("'90s", "nineties"),
+        ("80’s", "eighties"),
+        ("1960s", "nineteen sixties"),
+        ("1950–2020", "nineteen fifty to twenty twenty"),
+        ("1950 - 2020", "nineteen fifty to twenty twenty"),
+    ],
+)
+def test_years_and_decades_are_sung_as_spoken(text, expected):
+    assert format_spellings(text) == expected
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("May 5", "may fifth"),
+        ("Dec. 25", "december twenty fifth"),
+        ("the 14th March", "the fourteenth of march"),
+        ("3/14/1987", "march fourteenth nineteen eighty seven"),
+        ("14.03.87", "march fourteenth eighty seven"),
+        ("2027-03-04", "march fourth twenty twenty seven"),
+        ("in May 5 years ago", "in may five years ago"),
+    ],
+)
+def test_dates_are_sung_as_spoken(text, expected):
+    assert format_spellings(text) == expected
+
+
+def test_ambiguous_date_names_no_month():
+    assert format_spellings("03/04/1987") == "three four nineteen eighty seven"
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("5:30", "five thirty"),
+        ("6:05", "six oh five"),
+        ("9:00", "nine o'clock"),
+        ("5.30pm", "five thirty p m"),
+        ("3 am", "three a m"),
+        ("9-5", "nine to five"),
+        ("$1", "one dollar"),
+        ("£2.50", "two pounds fifty"),
+        ("$0.99", "ninety nine cents"),
+        ("20€", "twenty euros"),
+        ("$5k", "five thousand dollars"),
+        ("$2 million", "two million dollars"),
+        ("100%", "one hundred percent"),
+        ("7lbs", "seven pounds"),
+        ("6'2\"", "six foot two"),
+    ],
+)
+def test_times_amounts_and_measures_are_sung_as_spoken(text, expected):
+    assert format_spellings(text) == expected
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("Dr. Lee", "doctor lee"),
+        ("Elm Dr.", "elm drive"),
+        ("at St. Mary's", "at saint mary's"),
+        ("on Main St.", "on main street"),
+        ("Mr & Mrs", "mister and missus"),
+        ("5 & 6", "five and six"),
+        ("Xmas", "christmas"),
+        ("U.S.A.", "u s a"),
+        ("the US", "the u s"),
+        ("just US", "just us"),
+        ("in LA", "in l a"),
+        ("NHS", "n h s"),
+        ("BFFs", "b f f's"),
+        ("NASA", "nasa"),
+        ("L-O-V-E", "l o v e"),
+    ],
+)
+def test_abbreviations_are_sung_as_spoken(text, expected):
+    assert format_spellings(text) == expected
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("u r gr8", "you are great"),
+        ("bday", "birthday"),
+        ("4ever!", "forever"),
+        ("w/ ppl", "with people"),
+        ("I ❤️ you", "i love you"),
+    ],
+)
+def test_chat_spellings_are_sung_as_words(text, expected):
+    assert format_spellings(text) == expected
+
+
+@pytest.mark.parametrize(
+    "symbol", ["🎣😂", "👨‍👩‍👧", "🇮🇪", "❤️", ":)", ":D", ";-P", "<3", "xD", "™", "—"]
+)
+def test_emoji_and_emoticons_are_not_sung(symbol):
+    assert format_spellings(f"cake {symbol} time") == "cake time"

@@ -1,0 +1,89 @@
+import pytest
+
+from keepsong.engine.pronunciation.name_detection import find_names
+from keepsong.engine.request import MAX_HINT_COUNT
+from tests.support.text_stages import build_request, format_phones
+
+
+@pytest.mark.parametrize(
+    ("name", "expected"),
+    [
+        ("José", "hh.ow-Z.EY"),
+        ("Zoë", "Z.OW-iy"),
+        ("O'Brien", "ow-B.R.AY-ih.n"),
+        ("Mary-Kate", "M.EH-r.iy K.EY.T"),
+        ("Priya", "P.R.IY-y.ax"),
+        ("Nguyễn", "N.W.IH.N"),
+        ("Niamh's", "N.IY.V.Z"),
+        ("SAOIRSE", "S.IH.R-sh.ax"),
+        ("Jesús", "hh.ey-S.UW.S"),
+        ("Jesus", "JH.IY-z.ax.s"),
+        ("AJ", "EY JH.EY"),
+    ],
+)
+def test_listed_name_needs_no_hint(name, expected):
+    assert format_phones(name, names=[name]) == expected
+
+
+@pytest.mark.parametrize(
+    ("name", "expected"),
+    [
+        ("Xiaoming", "sh.aw-M.IH.NG"),
+        ("Hyejin", "HH.Y.EH-jh.ih.n"),
+        ("Haruki", "hh.aa-R.UW-k.iy"),
+        ("Mahesh", "m.ax-HH.EH.SH"),
+        ("Waleed", "w.aa-L.IY.D"),
+        ("Ndidi", "ax.n-D.IY-d.iy"),
+        ("Czesia", "CH.EH-sh.ax"),
+        ("Dušan", "D.UW-sh.aa.n"),
+        ("Caoimhín", "K.IY-v.iy.n"),
+        ("Toñito", "t.ow.n-Y.IY-t.ow"),
+        ("Braxtyn", "B.R.AE.K-s.t.ih.n"),
+    ],
+)
+def test_unlisted_name_follows_the_rules_of_its_language(name, expected):
+    assert format_phones(name, names=[name]) == expected
+
+
+@pytest.mark.parametrize(
+    ("name", "expected"),
+    [
+        ("美玲", "m.ey-L.IH.NG"),
+        ("민준", "M.IH.N-jh.uw.n"),
+        ("はるか", "hh.aa-R.UW-k.aa"),
+        ("Наташа", "n.aa-T.AA-sh.ax"),
+        ("Ελένη", "eh-L.EH-n.iy"),
+        ("سارة", "S.AA-r.ax"),
+        ("תמר", "T.AA-m.aa.r"),
+        ("कमल", "K.AH-m.ax.l"),
+    ],
+)
+def test_name_in_another_script_is_transliterated(name, expected):
+    assert format_phones(name, names=[name]) == expected
+
+
+@pytest.mark.parametrize(
+    ("story", "expected"),
+    [
+        ("She walks Rex's puppy in Galway every Sunday. Baking is her thing.", ("Rex", "Galway")),
+        ("Aoife and Dr. Okonkwo met Mary-Kate", ("Aoife", "Okonkwo", "Mary-Kate")),
+        ("me and niamh love 美玲", ("niamh", "美玲")),
+        ("SHE ADORES CINNAMON AND TADHG", ("TADHG",)),
+        ("We love SIOBHÁN and her BBQ", ()),
+    ],
+)
+def test_names_are_found_in_stories_after_the_recipient(story, expected):
+    assert find_names(build_request(stories=[story])) == ("Siobhan", *expected)
+
+
+def test_only_sung_text_is_searched_for_names():
+    request = build_request(
+        stories=["We met Aoife"],
+        own_lyrics="[Verse 1: Eoin]\nWe danced with Niamh until the morning came",
+    )
+    assert find_names(request) == ("Siobhan", "Niamh")
+
+
+def test_names_are_limited_to_the_number_of_hints():
+    story = "with Ann, Bob, Cal, Dan, Eve, Fay, Gus, Hal, Ian, Jo, Kim and Lou"
+    assert len(find_names(build_request(stories=[story]))) == MAX_HINT_COUNT
