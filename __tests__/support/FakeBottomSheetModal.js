@@ -1,0 +1,11 @@
+import {useImperativeHandle, useState} from 'react';
+
+/** Renders its children only while presented, unlike the library's own mock. */
+export default function FakeBottomSheetModal({ref, children}) {
+  const [isPresented, setIsPresented] = useState(false);
+  useImperativeHandle(ref, () => ({
+    present: () => setIsPresented(true),
+    dismiss: () => setIsPresented(false),
+  }));
+  return isPresented ? children : null;
+}

@@ -1,0 +1,19 @@
+import {useQuery} from '@tanstack/react-query';
+import {client} from '../client';
+
+/** @typedef {import('../schema').components['schemas']['Catalog']} Catalog */
+
+const STALE_TIME_MS = 10 * 60 * 1000;
+
+/** @returns {Promise<Catalog>} */
+async function fetchCatalog() {
+  return (await client.get('/catalog')).data;
+}
+
+export function useCatalogQuery() {
+  return useQuery({
+    queryKey: ['catalog'],
+    queryFn: fetchCatalog,
+    staleTime: STALE_TIME_MS,
+  });
+}

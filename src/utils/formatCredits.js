@@ -1,0 +1,3 @@
+export default function formatCredits(creditCount) {
+  return creditCount === 1 ? '1 credit' : `${creditCount} credits`;
+}
