@@ -1,129 +1,110 @@
 """The composition stage: pronounced lyrics in, a score out."""
 
-import random
 from collections.abc import Sequence
+from dataclasses import dataclass, replace
 
-from keepsong.engine.composition.limits import TARGET_DURATION_SECONDS
-from keepsong.engine.composition.model import (
-    Delivery,
-    Note,
-    Score,
-    ScoreSection,
-    Track,
-    TrackRole,
-    VocalLine,
-    VocalPart,
-    Voice,
+from keepsong.engine.composition import limits
+from keepsong.engine.composition.arrangement.arranger import arrange_tracks
+from keepsong.engine.composition.context import SongContext, create_context
+from keepsong.engine.composition.form.excerpts import plan_beat_example, plan_name_preview
+from keepsong.engine.composition.form.model import SongPlan
+from keepsong.engine.composition.form.planner import plan_song
+from keepsong.engine.composition.lead_sheet import (
+    LeadSheet,
+    give_vocals_to_instrument,
+    write_lead_sheet,
 )
-from keepsong.engine.lyrics.model import SectionKind, Singer
-from keepsong.engine.options import Era, Genre, Vocal
+from keepsong.engine.composition.model import Score, ScoreSection
+from keepsong.engine.composition.style.resolver import Style, resolve_style
+from keepsong.engine.composition.vocal_parts import cast_vocal_lines
+from keepsong.engine.options import Era, Genre, LyricsMode, Mood, Tempo, Vocal
 from keepsong.engine.pronunciation.model import PronouncedLine, PronouncedSection
-from keepsong.engine.randomness import create_random_stream
 from keepsong.engine.request import SongRequest
 
-SCALE = (0, 2, 4, 5, 7, 9, 11, 12)
-CHORDS = ((0, 4, 7), (7, 11, 2), (9, 0, 4), (5, 9, 0))
-TONICS = {Voice.MALE: 48, Voice.FEMALE: 60}
-DECAY_SECONDS = 1.5
+FINAL_CHORD_HELD_SHARE = 0.52  # The rest of the final chord's time is decay.
+# Lyrics that the engine wrote are within this range, unless the user edited the preview.
+WRITTEN_LINE_COUNTS = range(20, 57)
+
+
+@dataclass(frozen=True)
+class Song:
+    """A composed song in musical time, before it is cast and arranged."""
+
+    plan: SongPlan
+    sheet: LeadSheet
+    context: SongContext
+    vocal: Vocal
 
 
 def compose_score(sections: Sequence[PronouncedSection], request: SongRequest, seed: int) -> Score:
-    form = [
-        PronouncedSection(SectionKind.INTRO, ()),
-        *sections,
-        PronouncedSection(SectionKind.OUTRO, ()),
-    ]
-    while sum(map(_count_section_bars, form)) < 50:
-        form[-1:-1] = sections
-    beat_seconds = TARGET_DURATION_SECONDS / (4 * sum(map(_count_section_bars, form)))
-    return _compose_form(form, request.genre, request.era, _get_voice(request), beat_seconds, seed)
+    return build_score(write_song(sections, request, seed))
 
 
 def compose_beat_example(genre: Genre, era: Era) -> Score:
-    form = [PronouncedSection(SectionKind.INSTRUMENTAL, ())] * 2
-    return _compose_form(form, genre, era, Voice.FEMALE, beat_seconds=0.5, seed=0)
+    """Return 15 to 20 s of a verse and a chorus, with an instrument in place of the voice."""
+    style = resolve_style(genre, era, Mood.JOYFUL, Tempo.MEDIUM)
+    song = _write_planned_song(
+        plan_beat_example(style), style, Vocal.FEMALE, seed=list(Era).index(era)
+    )
+    return build_score(replace(song, sheet=give_vocals_to_instrument(song.sheet)))
 
 
 def compose_name_preview(line: PronouncedLine, request: SongRequest) -> Score:
-    form = [PronouncedSection(SectionKind.CHORUS, (line,))]
-    return _compose_form(form, request.genre, request.era, _get_voice(request), 0.6, seed=0)
+    """Return 4 to 7 s in which one voice sings line as a hook."""
+    style = _resolve_request_style(request)
+    vocal = Vocal.FEMALE if request.vocal is Vocal.DUET else request.vocal
+    return build_score(_write_planned_song(plan_name_preview(line, style), style, vocal, seed=0))
 
 
-def _get_voice(request: SongRequest) -> Voice:
-    return Voice.MALE if request.vocal is Vocal.MALE else Voice.FEMALE
+def write_song(sections: Sequence[PronouncedSection], request: SongRequest, seed: int) -> Song:
+    style = _resolve_request_style(request)
+    plan = plan_song(sections, style, _choose_duration_range(sections, request))
+    return _write_planned_song(plan, style, request.vocal, seed)
 
 
-def _count_line_bars(line: PronouncedLine) -> int:
-    return max(2, (len(line.syllables) + 10) // 8)
-
-
-def _count_section_bars(section: PronouncedSection) -> int:
-    return sum(map(_count_line_bars, section.lines)) or 4
-
-
-def _compose_form(
-    form: Sequence[PronouncedSection],
-    genre: Genre,
-    era: Era,
-    voice: Voice,
-    beat_seconds: float,
-    seed: int,
-) -> Score:
-    sections = []
-    bar_index = 0
-    for section in form:
-        stream = create_random_stream(seed, section.kind)
-        end_bar = bar_index + _count_section_bars(section)
-        start_seconds = 4 * bar_index * beat_seconds
-        lines = []
-        for line in section.lines:
-            lines.append(_set_line(line, voice, bar_index, beat_seconds, stream))
-            bar_index += _count_line_bars(line)
-        bar_index = end_bar
-        intensity = 0.85 if section.kind is SectionKind.CHORUS else 0.4
-        sections.append(
-            ScoreSection(
-                section.kind, start_seconds, 4 * end_bar * beat_seconds, intensity, tuple(lines)
-            )
+def build_score(song: Song) -> Score:
+    context = song.context
+    convert_beat = context.tempo_map.convert_beat
+    section_lines = cast_vocal_lines(song.sheet, song.vocal, context)
+    sections = tuple(
+        ScoreSection(
+            section.plan.kind,
+            convert_beat(section.start_beat),
+            convert_beat(section.end_beat),
+            section.plan.intensity,
+            lines,
         )
-    duration = sections[-1].end_seconds + DECAY_SECONDS
+        for section, lines in zip(song.sheet.sections, section_lines, strict=True)
+    )
+    final_chord_start_seconds = sections[-1].end_seconds
+    duration_seconds = final_chord_start_seconds + song.plan.final_chord_seconds
+    release_seconds = (
+        final_chord_start_seconds + FINAL_CHORD_HELD_SHARE * song.plan.final_chord_seconds
+    )
     return Score(
-        genre,
-        era,
-        60 / beat_seconds,
-        duration,
-        tuple(sections),
-        _arrange_bars(bar_index, beat_seconds),
+        genre=context.style.genre_id,
+        era=context.style.era_id,
+        beats_per_minute=context.tempo_map.beats_per_minute,
+        duration_seconds=duration_seconds,
+        sections=(*sections[:-1], replace(sections[-1], end_seconds=duration_seconds)),
+        tracks=arrange_tracks(song.sheet, release_seconds, context),
     )
 
 
-def _set_line(
-    line: PronouncedLine, voice: Voice, bar_index: int, beat_seconds: float, stream: random.Random
-) -> VocalLine:
-    notes = []
-    degree = 2
-    for index in range(len(line.syllables)):
-        chord = CHORDS[(bar_index + index // 8) % 4]
-        allowed = [step for step, pitch in enumerate(SCALE) if index % 2 or pitch % 12 in chord]
-        degree = min((abs(step - degree) + 2 * stream.random(), step) for step in allowed)[1]
-        beats = 1.5 if index == len(line.syllables) - 1 else 0.5
-        start_seconds = (4 * bar_index + index / 2) * beat_seconds + 0.25
-        notes.append(
-            (Note(start_seconds, beats * beat_seconds, TONICS[voice] + SCALE[degree], 90),)
-        )
-    return VocalLine(line.words, Singer(voice), VocalPart(voice, Delivery.SUNG, tuple(notes)))
+def _resolve_request_style(request: SongRequest) -> Style:
+    is_light = request.vocal is Vocal.INSTRUMENTAL_LIGHT
+    return resolve_style(request.genre, request.era, request.mood, request.tempo, is_light=is_light)
 
 
-def _arrange_bars(bar_count: int, beat_seconds: float) -> tuple[Track, ...]:
-    drums, bass, chords = [], [], []
-    for beat in range(4 * bar_count):
-        chord = CHORDS[beat // 4 % 4]
-        start_seconds = beat * beat_seconds + 0.25
-        drums += [Note(start_seconds, 0.1, key, 90) for key in (42, 38 if beat % 2 else 36)]
-        bass.append(Note(start_seconds, 0.9 * beat_seconds, 36 + chord[0], 90))
-        chords += [Note(start_seconds, 0.9 * beat_seconds, 60 + pitch, 75) for pitch in chord]
-    return (
-        Track("drums", TrackRole.DRUMS, 0, 0.0, tuple(drums)),
-        Track("bass", TrackRole.BASS, 33, 0.0, tuple(bass)),
-        Track("piano", TrackRole.CHORDS, 0, -0.2, tuple(chords)),
-    )
+def _choose_duration_range(
+    sections: Sequence[PronouncedSection], request: SongRequest
+) -> tuple[float, float]:
+    line_count = sum(len(section.lines) for section in sections)
+    if request.lyrics_mode is LyricsMode.GENERATED and line_count in WRITTEN_LINE_COUNTS:
+        return limits.WRITTEN_DURATION_RANGE
+    return limits.MIN_DURATION_SECONDS, limits.MAX_DURATION_SECONDS
+
+
+def _write_planned_song(plan: SongPlan, style: Style, vocal: Vocal, seed: int) -> Song:
+    context = create_context(style, plan.tempo_map, vocal, seed)
+    return Song(plan, write_lead_sheet(plan, context), context, vocal)

@@ -53,6 +53,10 @@ class VocalPart:
     delivery: Delivery
     syllable_notes: tuple[tuple[Note, ...], ...]
 
+    @property
+    def notes(self) -> tuple[Note, ...]:
+        return tuple(note for notes in self.syllable_notes for note in notes)
+
 
 @dataclass(frozen=True)
 class VocalLine:

@@ -1,0 +1,80 @@
+"""Plays bass patterns, whose symbols name degrees of the current chord."""
+
+import random
+from collections.abc import Sequence
+from itertools import groupby
+
+from keepsong.engine.composition.arrangement.part_rhythm import ChordHit
+from keepsong.engine.composition.arrangement.walking_bass import choose_walking_pitches
+from keepsong.engine.composition.notation import BeatNote, ChordChart
+from keepsong.engine.composition.theory import OCTAVE, Chord, find_pitch_from, find_scale_neighbor
+
+BASS_SYMBOLS = frozenset("135678vaw")
+WALKING_SYMBOL = "w"
+VELOCITIES = (98, 86)  # On and off the beat.
+MAJOR_SIXTH = 9
+MINOR_SEVENTH = 10
+LOWEST_PITCH = 28  # The open E string.
+
+
+def play_bass(
+    hits: Sequence[ChordHit], center_pitch: int, chart: ChordChart, stream: random.Random
+) -> list[BeatNote]:
+    pitches: list[int] = []
+    for is_walking, run in groupby(hits, key=lambda hit: hit.symbol == WALKING_SYMBOL):
+        if is_walking:
+            pitches += choose_walking_pitches(list(run), center_pitch, stream)
+        else:
+            pitches += _choose_pattern_pitches(list(run), center_pitch - OCTAVE // 2, chart)
+    return [
+        BeatNote(hit.start_beat, hit.end_beat, pitch, VELOCITIES[hit.start_beat % 1 != 0])
+        for hit, pitch in zip(hits, pitches, strict=True)
+    ]
+
+
+def _choose_pattern_pitches(
+    hits: Sequence[ChordHit], lowest_root: int, chart: ChordChart
+) -> list[int]:
+    """Whatever its symbol, the first note on a new chord is that chord's bass note."""
+    pitches: list[int] = []
+    previous_bass = None
+    for hit in hits:
+        chord = hit.span.chord
+        bass_pitch = find_pitch_from(lowest_root, chord.bass)
+        if chord.bass != previous_bass:
+            pitches.append(bass_pitch)
+        elif hit.symbol == "a":
+            next_pitch = find_pitch_from(lowest_root, chart.get_chord(hit.span.end_beat).bass)
+            pitches.append(_find_approach_pitch(bass_pitch, next_pitch, chord))
+        else:
+            pitches.append(_find_degree_pitch(hit.symbol, bass_pitch, chord))
+        previous_bass = chord.bass
+    return pitches
+
+
+def _find_degree_pitch(symbol: str, bass_pitch: int, chord: Chord) -> int:
+    root, third, fifth = chord.triad
+    sixth, seventh = (root + MAJOR_SIXTH) % OCTAVE, (root + MINOR_SEVENTH) % OCTAVE
+    # Under an inverted chord, the root takes the place of the fifth as the alternate note.
+    alternate = fifth if chord.bass == root else root
+    if symbol == "8":
+        return bass_pitch + OCTAVE
+    if symbol == "v":
+        return find_pitch_from(max(LOWEST_PITCH, bass_pitch - OCTAVE), alternate)
+    pitch_classes = {
+        "1": chord.bass,
+        "3": third,
+        "5": alternate,
+        "6": sixth if sixth in chord.scale else seventh,
+        "7": seventh if seventh in chord.scale else sixth,
+    }
+    return find_pitch_from(bass_pitch, pitch_classes[symbol])
+
+
+def _find_approach_pitch(bass_pitch: int, next_pitch: int, chord: Chord) -> int:
+    """Return the scale step before next_pitch, or the fifth if the bass moves by a step or less."""
+    if abs(next_pitch - bass_pitch) <= 2:
+        return (
+            _find_degree_pitch("v", bass_pitch, chord) if next_pitch == bass_pitch else bass_pitch
+        )
+    return find_scale_neighbor(next_pitch, -1 if next_pitch > bass_pitch else 1, chord.scale)

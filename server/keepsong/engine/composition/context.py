@@ -1,0 +1,54 @@
+"""The decisions that hold for a whole song."""
+
+import random
+from dataclasses import dataclass
+
+from keepsong.engine.composition.limits import VOICE_RANGES
+from keepsong.engine.composition.model import Voice
+from keepsong.engine.composition.style.resolver import Style
+from keepsong.engine.composition.style.schema import Theme
+from keepsong.engine.composition.tempo_map import TempoMap
+from keepsong.engine.composition.theory import OCTAVE, Key, find_pitch_from
+from keepsong.engine.options import Vocal
+from keepsong.engine.randomness import create_random_stream
+
+# Tunes are written in the female voice's octave.
+VOICE_TRANSPOSITIONS = {Voice.FEMALE: 0, Voice.MALE: -OCTAVE}
+LEAD_VOICES = {
+    Vocal.FEMALE: (Voice.FEMALE,),
+    Vocal.MALE: (Voice.MALE,),
+    Vocal.DUET: (Voice.FEMALE, Voice.MALE),
+    Vocal.INSTRUMENTAL_LIGHT: (Voice.FEMALE,),
+}
+# The center of each theme's register, in semitones above the lowest singable pitch.
+REGISTER_OFFSETS = {Theme.VERSE: 4, Theme.PRE_CHORUS: 7, Theme.BRIDGE: 8, Theme.CHORUS: 10}
+# The tonic lies between the verse and chorus registers, so that either can end on it.
+TONIC_OFFSETS = range(3, 9)
+
+
+@dataclass(frozen=True)
+class SongContext:
+    style: Style
+    key: Key
+    tempo_map: TempoMap
+    pitch_range: range  # What every lead voice can sing, also after the key change.
+    seed: int
+
+    @property
+    def tonic_pitch(self) -> int:
+        return find_pitch_from(self.pitch_range.start, self.key.tonic)
+
+    def create_stream(self, *stream_key: str | int) -> random.Random:
+        return create_random_stream(self.seed, "composition", self.style.genre_id, *stream_key)
+
+    def get_center_pitch(self, theme: Theme) -> int:
+        return self.pitch_range.start + REGISTER_OFFSETS[theme]
+
+
+def create_context(style: Style, tempo_map: TempoMap, vocal: Vocal, seed: int) -> SongContext:
+    voices = LEAD_VOICES[vocal]
+    start = max(VOICE_RANGES[voice].start - VOICE_TRANSPOSITIONS[voice] for voice in voices)
+    stop = min(VOICE_RANGES[voice].stop - VOICE_TRANSPOSITIONS[voice] for voice in voices)
+    tonic = start + create_random_stream(seed, "key", style.genre_id).choice(TONIC_OFFSETS)
+    pitch_range = range(start, stop - style.key_change_semitones)
+    return SongContext(style, Key(tonic % OCTAVE, style.mode), tempo_map, pitch_range, seed)

@@ -1,0 +1,59 @@
+"""The forms of the two short scores: a beat example and a name preview."""
+
+from dataclasses import replace
+
+from keepsong.engine.composition.form.model import SectionPlan, SongPlan
+from keepsong.engine.composition.form.outline import OutlineSection
+from keepsong.engine.composition.form.pacing import SQUARE, Pacing, lay_out_section
+from keepsong.engine.composition.form.planner import build_tempo_map, fit_tempo
+from keepsong.engine.composition.limits import MIN_CLEAR_NOTE_SECONDS
+from keepsong.engine.composition.notation import EIGHTH
+from keepsong.engine.composition.style.resolver import Style
+from keepsong.engine.composition.style.schema import Texture, Theme
+from keepsong.engine.lyrics.model import SectionKind
+from keepsong.engine.pronunciation.model import PronouncedLine, SpokenWord, Syllable, Word
+
+# Each range excludes the final chord.
+EXAMPLE_SECONDS_RANGE = (13.0, 17.5)
+EXAMPLE_FINAL_CHORD_SECONDS = 2.4
+PREVIEW_SECONDS_RANGE = (3.0, 5.5)
+PREVIEW_FINAL_CHORD_SECONDS = 1.4
+
+MIN_EIGHT_BAR_BEATS_PER_MINUTE = 110
+MAX_PREVIEW_BEATS_PER_MINUTE = int(60 * EIGHTH / MIN_CLEAR_NOTE_SECONDS)
+# The tail also covers the late entry, because a preview has no intro to hold a pickup.
+PREVIEW_PACING = Pacing(multiple_steps=8, padding_share=0, tail_steps=8)
+
+# A line of seven alternating stresses, which gives a beat example's tune its meter.
+WORDLESS_LINE = PronouncedLine(
+    tuple(
+        Word("la", (SpokenWord("la", (Syllable(("l", "aa"), is_stressed=index % 2 == 0),)),))
+        for index in range(7)
+    )
+)
+
+
+def plan_beat_example(style: Style) -> SongPlan:
+    """Return two or four bars of verse that build into four bars of chorus."""
+    has_eight_bars = style.preferred_tempo.beats_per_minute >= MIN_EIGHT_BAR_BEATS_PER_MINUTE
+    form = (
+        _plan_section(Theme.VERSE, (WORDLESS_LINE,) * (2 if has_eight_bars else 1), SQUARE),
+        _plan_section(Theme.CHORUS, (WORDLESS_LINE,) * 2, SQUARE),
+    )
+    bar_count = sum(section.bar_count for section in form)
+    tempo_map = build_tempo_map(form, style, fit_tempo(style, bar_count, *EXAMPLE_SECONDS_RANGE))
+    return SongPlan(form, tempo_map, EXAMPLE_FINAL_CHORD_SECONDS)
+
+
+def plan_name_preview(line: PronouncedLine, style: Style) -> SongPlan:
+    """Return one chorus line over a soft band. A line of over 16 syllables can exceed 7 s."""
+    section = _plan_section(Theme.CHORUS, (line,), PREVIEW_PACING)
+    form = (replace(section, texture=Texture.SOFT, earliest_entry_beat=EIGHTH),)
+    beats_per_minute = fit_tempo(style, section.bar_count, *PREVIEW_SECONDS_RANGE)
+    tempo_map = build_tempo_map(form, style, min(beats_per_minute, MAX_PREVIEW_BEATS_PER_MINUTE))
+    return SongPlan(form, tempo_map, PREVIEW_FINAL_CHORD_SECONDS)
+
+
+def _plan_section(theme: Theme, lines: tuple[PronouncedLine, ...], pacing: Pacing) -> SectionPlan:
+    section = lay_out_section(OutlineSection(SectionKind(theme), theme, lines), pacing)
+    return replace(section, texture=Texture(theme))

@@ -1,0 +1,127 @@
+"""Joins the sections into a lead sheet: the song's melody and chords on one timeline."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass, replace
+from itertools import accumulate, pairwise
+
+from keepsong.engine.composition.context import SongContext
+from keepsong.engine.composition.form.model import SectionPlan, SongPlan
+from keepsong.engine.composition.melody.phrasing import find_breath_beat
+from keepsong.engine.composition.notation import (
+    BeatNote,
+    ChordChart,
+    ChordSpan,
+    LineMelody,
+    flatten_melodies,
+)
+from keepsong.engine.composition.section_writer import SectionMusic, SectionWriter
+from keepsong.engine.composition.style.schema import Theme
+from keepsong.engine.composition.theory import OCTAVE, is_semitone_apart
+
+SUSTAIN_BEATS = 2  # How far a section's last note carries into an instrumental passage.
+MAX_SUSTAINED_SECONDS = 3.6
+
+
+@dataclass(frozen=True)
+class SheetSection:
+    """Beats count from the start of the song, and pitches include the key change."""
+
+    plan: SectionPlan
+    start_beat: int
+    chords: tuple[ChordSpan, ...]
+    vocal_melodies: tuple[LineMelody, ...]
+    instrumental_melody: tuple[BeatNote, ...]
+
+    @property
+    def end_beat(self) -> int:
+        return self.start_beat + self.plan.beat_count
+
+
+@dataclass(frozen=True)
+class LeadSheet:
+    sections: tuple[SheetSection, ...]
+    chart: ChordChart
+
+    @property
+    def final_chord_beat(self) -> int:
+        return self.sections[-1].end_beat
+
+    def is_before_chorus(self, section_index: int) -> bool:
+        """Return whether a louder, sung chorus follows the section at section_index."""
+        if section_index + 1 == len(self.sections):
+            return False
+        current, following = (
+            section.plan for section in self.sections[section_index : section_index + 2]
+        )
+        is_chorus = following.theme is Theme.CHORUS and following.passage is None
+        return is_chorus and following.intensity > current.intensity
+
+
+def write_lead_sheet(plan: SongPlan, context: SongContext) -> LeadSheet:
+    writer = SectionWriter(plan.sections, context)
+    start_beats = accumulate((section.beat_count for section in plan.sections[:-1]), initial=0)
+    sections = [
+        _position_section(section, writer.write_section(section), start_beat)
+        for section, start_beat in zip(plan.sections, start_beats, strict=True)
+    ]
+    joined = [
+        _join_section(section, following, context) for section, following in pairwise(sections)
+    ]
+    chart = ChordChart(span for section in sections for span in section.chords)
+    return LeadSheet((*joined, sections[-1]), chart)
+
+
+def give_vocals_to_instrument(sheet: LeadSheet) -> LeadSheet:
+    sections = tuple(
+        replace(
+            section,
+            vocal_melodies=(),
+            instrumental_melody=tuple(flatten_melodies(section.vocal_melodies)),
+        )
+        for section in sheet.sections
+    )
+    return replace(sheet, sections=sections)
+
+
+def _position_section(plan: SectionPlan, music: SectionMusic, start_beat: int) -> SheetSection:
+    def shift_notes(notes: Sequence[BeatNote]) -> tuple[BeatNote, ...]:
+        return tuple(note.shift(start_beat, plan.transposition) for note in notes)
+
+    return SheetSection(
+        plan,
+        start_beat,
+        chords=tuple(span.shift(start_beat, plan.transposition) for span in music.chart.spans),
+        vocal_melodies=tuple(tuple(map(shift_notes, melody)) for melody in music.vocal_melodies),
+        instrumental_melody=shift_notes(music.instrumental_melody),
+    )
+
+
+def _join_section(
+    section: SheetSection, following: SheetSection, context: SongContext
+) -> SheetSection:
+    """End section's last note before the next pickup, or sustain it into an instrumental."""
+    if not section.vocal_melodies:
+        return section
+    *earlier_lines, (*earlier_syllables, (*run, note)) = section.vocal_melodies
+    if following.vocal_melodies:
+        next_entry_beat = following.vocal_melodies[0][0][0].start_beat
+        if run and next_entry_beat - note.start_beat < 1:
+            run, note = [], note._replace(start_beat=run[0].start_beat)
+        note = note._replace(
+            end_beat=min(note.end_beat, find_breath_beat(note.start_beat, next_entry_beat))
+        )
+    elif not section.plan.is_rapped:
+        note = _sustain_note(note, following, context.tempo_map.beat_seconds)
+    return replace(section, vocal_melodies=(*earlier_lines, (*earlier_syllables, (*run, note))))
+
+
+def _sustain_note(note: BeatNote, following: SheetSection, beat_seconds: float) -> BeatNote:
+    chord = following.chords[0].chord
+    sustained = note._replace(end_beat=following.start_beat + SUSTAIN_BEATS)
+    has_clash = any(is_semitone_apart(note.pitch, tone) for tone in chord.tones)
+    is_consonant = note.pitch % OCTAVE in chord.triad and not has_clash
+    return (
+        sustained
+        if is_consonant and sustained.beat_count * beat_seconds <= MAX_SUSTAINED_SECONDS
+        else note
+    )

@@ -1,0 +1,159 @@
+"""Finds the pitches closest to a target shape that suit a rhythm and its chords."""
+
+from collections.abc import Sequence
+from enum import Enum, auto
+
+import numpy as np
+
+from keepsong.engine.composition.context import SongContext
+from keepsong.engine.composition.limits import MIN_HELD_NOTE_SECONDS
+from keepsong.engine.composition.melody import pitch_costs
+from keepsong.engine.composition.melody.phrasing import TimedSyllable
+from keepsong.engine.composition.melody.pitch_costs import MAX_STEP
+from keepsong.engine.composition.notation import ChordChart
+from keepsong.engine.composition.search import (
+    FORBIDDEN_COST,
+    Costs,
+    find_cheapest_second_order_path,
+)
+from keepsong.engine.composition.style.schema import MelodyScale
+from keepsong.engine.composition.theory import OCTAVE
+
+HELD_DISSONANCE_COST = 9.0
+STRONG_BEAT_DISSONANCE_COST = 1.4
+BACKBEAT_DISSONANCE_COST = 0.4
+PASSING_DISSONANCE_COST = 0.05
+UNRESOLVED_DISSONANCE_COST = 2.5
+UNPREPARED_DISSONANCE_COST = 0.8
+REPEATED_DISSONANCE_COST = 0.4
+UNSTRESSED_RISE_COST = 0.2  # For each squared semitone beyond a step.
+TONIC_ON_QUESTION_COST = 1.0
+TENDENCY_TONE_DISSONANCE = 0.2
+TENDENCY_TONE_SKIP_COST = 0.6
+MAX_CORRECTION_COST = 3.0
+
+TARGET_DISTANCE_COST = 0.14  # For each semitone.
+TARGET_INTERVAL_COST = 0.2  # For each semitone beyond the first, which only changes quality.
+TARGET_DIRECTION_COST = 0.3
+TARGET_REPETITION_WEIGHT = 0.3  # A target repeats a pitch mostly to cover an extra syllable.
+
+
+class Ending(Enum):
+    FREE = auto()
+    QUESTION = auto()  # Avoids the tonic.
+    TONIC = auto()
+
+
+class PitchSearch:
+    """The pitch costs of one phrase, which can be fitted to several targets."""
+
+    def __init__(
+        self,
+        syllables: Sequence[TimedSyllable],
+        chart: ChordChart,
+        context: SongContext,
+        ending: Ending = Ending.FREE,
+    ) -> None:
+        self._context = context
+        self._intervals = pitch_costs.compute_intervals(context.pitch_range)
+        scale_costs, dissonances = zip(
+            *(self._rate_harmony(syllable, chart) for syllable in syllables), strict=True
+        )
+        weights = [*map(self._weigh_dissonance, syllables[:-1]), HELD_DISSONANCE_COST]
+        self._note_costs = np.array(scale_costs) + np.array(weights)[:, None] * dissonances
+        self._note_costs += np.array(weights)[:, None] * self._compute_instability_costs()
+        self._note_costs[-1] += self._compute_ending_costs(ending)
+        self._motion_costs = self._compute_motion_costs(syllables, np.array(dissonances))
+
+    def estimate_costs(self, targets: Sequence[Sequence[int]]) -> Costs:
+        """Return for each target a cheap measure of how much fit_target would have to change it."""
+        pitch_range = self._context.pitch_range
+        unclipped_states = np.array(targets) - pitch_range.start
+        states = unclipped_states.clip(0, len(pitch_range) - 1)
+        steps = np.arange(states.shape[1])
+        costs = np.hstack(
+            (
+                self._note_costs[steps, states] + np.abs(states - unclipped_states),
+                self._motion_costs[steps[:-1], states[:, :-1], states[:, 1:]],
+            )
+        )
+        totals: Costs = costs.clip(max=MAX_CORRECTION_COST).sum(axis=1)
+        return totals
+
+    def fit_target(
+        self, target_pitches: Sequence[int], fidelity: float = 1.0
+    ) -> tuple[float, tuple[int, ...]]:
+        """Return the best phrase's cost and pitches. fidelity scales the cost of any departure."""
+        pitch_range = self._context.pitch_range
+        distances = np.abs(np.array(pitch_range) - np.array(target_pitches)[:, None])
+        target_intervals = np.diff(target_pitches)[:, None, None]
+        interval_errors = np.maximum(0, np.abs(self._intervals - target_intervals) - 1)
+        direction_errors = np.abs(np.sign(self._intervals) - np.sign(target_intervals))
+        shape_costs = (
+            TARGET_INTERVAL_COST * interval_errors + TARGET_DIRECTION_COST * direction_errors
+        )
+        shape_costs *= np.where(target_intervals == 0, TARGET_REPETITION_WEIGHT, 1.0)
+        path = find_cheapest_second_order_path(
+            list(self._note_costs + fidelity * TARGET_DISTANCE_COST * distances),
+            list(self._motion_costs + fidelity * shape_costs),
+            pitch_costs.compute_triple_costs(pitch_range),
+        )
+        return path.cost, tuple(pitch_range[state] for state in path.states)
+
+    def _rate_harmony(self, syllable: TimedSyllable, chart: ChordChart) -> tuple[Costs, Costs]:
+        """Return the worst scale cost and dissonance of each pitch over syllable's chords."""
+        context = self._context
+        scale = context.style.genre.melody_scale
+        chords = [span.chord for span in chart.list_spans(syllable.start_beat, syllable.end_beat)]
+        scale_costs = [
+            pitch_costs.compute_scale_costs(context.pitch_range, chord, context.key, scale)
+            for chord in chords
+        ]
+        dissonances = [
+            pitch_costs.compute_dissonances(context.pitch_range, chord) for chord in chords
+        ]
+        return np.maximum.reduce(scale_costs), np.maximum.reduce(dissonances)
+
+    def _weigh_dissonance(self, syllable: TimedSyllable) -> float:
+        convert_beat = self._context.tempo_map.convert_beat
+        seconds = convert_beat(syllable.end_beat) - convert_beat(syllable.start_beat)
+        if seconds >= MIN_HELD_NOTE_SECONDS or syllable.prosody.is_name_stress:
+            return HELD_DISSONANCE_COST
+        if syllable.start_beat % 2 == 0 or syllable.end_beat - syllable.start_beat >= 1:
+            return STRONG_BEAT_DISSONANCE_COST
+        return BACKBEAT_DISSONANCE_COST if syllable.start_beat % 1 == 0 else PASSING_DISSONANCE_COST
+
+    def _compute_instability_costs(self) -> Costs:
+        is_unstable = pitch_costs.find_tendency_tones(self._context.pitch_range, self._context.key)
+        return np.where(is_unstable, TENDENCY_TONE_DISSONANCE, 0.0)
+
+    def _compute_ending_costs(self, ending: Ending) -> Costs:
+        is_tonic = np.array(self._context.pitch_range) % OCTAVE == self._context.key.tonic
+        if ending is Ending.TONIC:
+            return np.where(is_tonic, 0.0, 2 * FORBIDDEN_COST)
+        return np.where(is_tonic & (ending is Ending.QUESTION), TONIC_ON_QUESTION_COST, 0.0)
+
+    def _compute_motion_costs(
+        self, syllables: Sequence[TimedSyllable], dissonances: Costs
+    ) -> Costs:
+        """A dissonance is reached and left by step, and a skip upwards lands on a stress."""
+        style = self._context.style
+        # A minor third is one step of a pentatonic or blues scale.
+        max_step = MAX_STEP if style.genre.melody_scale is MelodyScale.DIATONIC else MAX_STEP + 1
+        is_skip = np.abs(self._intervals) > max_step
+        is_dissonant = dissonances >= 1
+        is_unstressed = np.array([not syllable.prosody.is_stressed for syllable in syllables[1:]])
+        rise_costs = UNSTRESSED_RISE_COST * np.maximum(0, self._intervals - MAX_STEP) ** 2
+        exit_costs = UNRESOLVED_DISSONANCE_COST * is_skip + REPEATED_DISSONANCE_COST * (
+            self._intervals == 0
+        )
+        costs: Costs = is_dissonant[:-1, :, None] * exit_costs
+        costs += UNPREPARED_DISSONANCE_COST * (is_dissonant[1:, None, :] & is_skip)
+        costs += is_unstressed[:, None, None] * rise_costs
+        is_unstable = pitch_costs.find_tendency_tones(self._context.pitch_range, self._context.key)
+        costs += TENDENCY_TONE_SKIP_COST * (
+            (is_unstable[:, None] | is_unstable[None, :]) & (np.abs(self._intervals) > MAX_STEP)
+        )
+        return costs + pitch_costs.compute_interval_costs(
+            self._context.pitch_range, style.mood.leap_cost_factor
+        )

@@ -1,0 +1,239 @@
+"""Sets each line of a section to the rhythm that best reconciles its stresses with a motif."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from itertools import groupby, pairwise
+
+import numpy as np
+
+from keepsong.engine.composition.context import SongContext
+from keepsong.engine.composition.form.model import SECTION_PICKUP_BEATS, LineSlot, SectionPlan
+from keepsong.engine.composition.form.pacing import count_natural_steps
+from keepsong.engine.composition.melody.prosody import (
+    SyllableProsody,
+    analyze_prosody,
+    list_stress_indexes,
+)
+from keepsong.engine.composition.melody.rhythm_costs import RhythmGrid
+from keepsong.engine.composition.notation import BEATS_PER_BAR
+from keepsong.engine.composition.patterns import parse_pattern
+from keepsong.engine.composition.search import Costs, find_cheapest_path
+from keepsong.engine.composition.style.schema import Theme
+
+SYLLABLE_SECONDS = {
+    Theme.VERSE: 0.29,
+    Theme.PRE_CHORUS: 0.33,
+    Theme.CHORUS: 0.35,
+    Theme.BRIDGE: 0.38,
+}
+RAPPED_SYLLABLE_SECONDS = 0.2
+MAX_USUAL_SYLLABLE_SECONDS = 0.55
+SUNG_SLOT_SHARE = 0.42  # Short lines stretch to fill about this much of their slot.
+
+MIN_LINE_GAP_STEPS = 2  # From a line's last onset to the next line's first.
+MAX_PICKUP_STEPS = 4
+USUAL_PICKUP_STEPS = 2
+LINE_GAP_STEPS = (2, 3, 4, 5, 7)
+LINE_GAP_COSTS = (8.0, 3.5, 1.2, 0.5, 0.0)
+RAPPED_LINE_GAP_COSTS = (2.0, 0.6, 0.0, 0.0, 0.0)
+
+OFF_MOTIF_COST = 0.55
+ENTRY_SHIFT_COST_PER_STEP = 0.3
+CADENCE_SHIFT_COST_PER_STEP = 0.3
+UNPLANNED_SYNCOPATION_COSTS = (2.4, 0.7)  # At a genre syncopation of 0 and of 1.
+MAX_EVEN_RUN_LENGTH = 4
+EVEN_RUN_COST_PER_NOTE = 0.5
+# The search is cubic in the syllable count. Only a single long number or name exceeds this.
+MAX_SEARCHED_SYLLABLE_COUNT = 32
+
+
+@dataclass(frozen=True)
+class LineRhythm:
+    """The onsets of a line or a motif, in beats from the start of a slot of slot_beats."""
+
+    onset_beats: tuple[float, ...]
+    stress_beats: tuple[float, ...]  # Never empty. The last one is the cadence.
+    slot_beats: float
+
+    @property
+    def has_weak_ending(self) -> bool:
+        return self.onset_beats[-1] != self.stress_beats[-1]
+
+    def fit_slot(self, slot_beats: float, step_beats: float) -> "LineRhythm":
+        """Repeat the first bar if the slot is at least a bar longer; otherwise scale the onsets."""
+
+        def scale_beats(beats: tuple[float, ...]) -> tuple[float, ...]:
+            return tuple(
+                round(beat * slot_beats / self.slot_beats / step_beats) * step_beats
+                for beat in beats
+            )
+
+        def repeat_first_bar(beats: tuple[float, ...]) -> tuple[float, ...]:
+            delayed = (beat + BEATS_PER_BAR for beat in beats if beat >= 0)
+            return (*(beat for beat in beats if beat < BEATS_PER_BAR), *delayed)
+
+        if slot_beats == self.slot_beats:
+            return self
+        fit_beats = (
+            repeat_first_bar if slot_beats >= self.slot_beats + BEATS_PER_BAR else scale_beats
+        )
+        return LineRhythm(fit_beats(self.onset_beats), fit_beats(self.stress_beats), slot_beats)
+
+
+@dataclass(frozen=True)
+class _LineWindow:
+    """Bounds on a line's onsets, in beats from the start of its section."""
+
+    earliest_beat: float
+    latest_beat: float
+    previous_onset_beat: float  # The last onset of the previous line.
+    next_entry_beat: float  # Where the next line is expected to start.
+
+
+def parse_rhythm_motif(text: str) -> LineRhythm:
+    """Parse a pattern of one pickup beat and two bars."""
+    pattern = parse_pattern(text)
+    onset_beats = tuple(hit.start_beat - SECTION_PICKUP_BEATS for hit in pattern.hits)
+    stress_beats = (
+        *(beat for beat in onset_beats[:-1] if beat >= 0 and beat % 1 == 0),
+        onset_beats[-1],
+    )
+    return LineRhythm(onset_beats, stress_beats, pattern.beat_count - SECTION_PICKUP_BEATS)
+
+
+def fit_section_rhythms(
+    section: SectionPlan, line_motifs: Sequence[Sequence[LineRhythm]], context: SongContext
+) -> list[LineRhythm]:
+    """Return a rhythm for each slot of section, based on the best of that line's motifs."""
+    rhythms = []
+    previous_onset_beat = -np.inf
+    limits = _list_line_limits(section)
+    for slot, motifs, (latest_beat, next_entry_beat) in zip(
+        section.slots, line_motifs, limits, strict=True
+    ):
+        earliest_beat = max(
+            section.earliest_entry_beat,
+            slot.start_beat - MAX_PICKUP_STEPS * section.step_beats,
+            previous_onset_beat + MIN_LINE_GAP_STEPS * section.step_beats,
+        )
+        window = _LineWindow(earliest_beat, latest_beat, previous_onset_beat, next_entry_beat)
+        rhythms.append(_fit_line(slot, motifs, window, section, context))
+        previous_onset_beat = slot.start_beat + rhythms[-1].onset_beats[-1]
+    return rhythms
+
+
+def _list_line_limits(section: SectionPlan) -> list[tuple[float, float]]:
+    """Return each line's latest onset and the expected entry of the line after it.
+
+    The latest onset leaves every later line one step for each syllable.
+    """
+    step_beats = section.step_beats
+    latest_entry_beat = section.beat_count - SECTION_PICKUP_BEATS
+    expected_entry_beat = latest_entry_beat
+    limits = []
+    for slot in reversed(section.slots):
+        slot_end_beat = slot.start_beat + slot.beat_count
+        latest_beat = min(latest_entry_beat - MIN_LINE_GAP_STEPS * step_beats, slot_end_beat)
+        limits.append((latest_beat, expected_entry_beat))
+        latest_entry_beat = latest_beat - (len(slot.line.syllables) - 1) * step_beats
+        natural_entry_beat = expected_entry_beat - count_natural_steps(slot.line) * step_beats
+        pickup_beats = list_stress_indexes(analyze_prosody(slot.line))[0] * step_beats
+        pickup_beats = max(pickup_beats, slot.start_beat - natural_entry_beat)
+        expected_entry_beat = slot.start_beat - min(pickup_beats, USUAL_PICKUP_STEPS * step_beats)
+    return limits[::-1]
+
+
+def _fit_line(
+    slot: LineSlot,
+    motifs: Sequence[LineRhythm],
+    window: _LineWindow,
+    section: SectionPlan,
+    context: SongContext,
+) -> LineRhythm:
+    syllables = analyze_prosody(slot.line)
+    if len(syllables) > MAX_SEARCHED_SYLLABLE_COUNT:
+        beats = [
+            window.earliest_beat + index * section.step_beats for index in range(len(syllables))
+        ]
+    else:
+        search = _LineSearch(syllables, slot, window, section, context)
+        _, beats = min(
+            search.fit_motif(motif.fit_slot(slot.beat_count, section.step_beats))
+            for motif in motifs
+        )
+    onset_beats = tuple(beat - slot.start_beat for beat in beats)
+    stress_beats = tuple(onset_beats[index] for index in list_stress_indexes(syllables))
+    return LineRhythm(onset_beats, stress_beats, slot.beat_count)
+
+
+class _LineSearch:
+    def __init__(
+        self,
+        syllables: list[SyllableProsody],
+        slot: LineSlot,
+        window: _LineWindow,
+        section: SectionPlan,
+        context: SongContext,
+    ) -> None:
+        self._syllables = syllables
+        self._stress_indexes = list_stress_indexes(syllables)
+        self._grid = RhythmGrid(
+            window.earliest_beat, window.latest_beat, section.step_beats, context
+        )
+        self._slot_beats = self._grid.beats - slot.start_beat
+        self._usual_seconds = _compute_usual_seconds(slot, section, context)
+        self._syncopation_cost = np.interp(
+            context.style.genre.syncopation, (0, 1), UNPLANNED_SYNCOPATION_COSTS
+        )
+        self._onset_costs = self._compute_onset_costs(window, section.is_rapped)
+
+    def fit_motif(self, motif: LineRhythm) -> tuple[float, list[float]]:
+        """Return the cost of the best rhythm for motif, and its onsets in section beats."""
+        grid = self._grid
+        is_off_motif = (self._slot_beats[:, None] != motif.onset_beats).all(axis=1)
+        syncopation_costs = self._syncopation_cost * is_off_motif
+        entry_shift_steps = np.abs(self._slot_beats - motif.stress_beats[0]) / grid.step_beats
+        cadence_shift_steps = np.abs(self._slot_beats - motif.stress_beats[-1]) / grid.step_beats
+        onset_costs = self._onset_costs + OFF_MOTIF_COST * is_off_motif
+        onset_costs[self._stress_indexes[0]] += ENTRY_SHIFT_COST_PER_STEP * entry_shift_steps
+        onset_costs[self._stress_indexes[-1]] += CADENCE_SHIFT_COST_PER_STEP * cadence_shift_steps
+        onset_costs[-1] += grid.compute_last_onset_costs(syncopation_costs)
+        length_costs = {
+            syllable: grid.compute_length_costs(syllable, self._usual_seconds, syncopation_costs)
+            for syllable in set(self._syllables[:-1])
+        }
+        path = find_cheapest_path(
+            list(onset_costs), [length_costs[syllable] for syllable in self._syllables[:-1]]
+        )
+        beats = grid.beats[path.states].tolist()
+        return path.cost + _compute_monotony_cost(beats), beats
+
+    def _compute_onset_costs(self, window: _LineWindow, is_rapped: bool) -> Costs:
+        grid = self._grid
+        gap_costs = RAPPED_LINE_GAP_COSTS if is_rapped else LINE_GAP_COSTS
+        steps_before = (grid.beats - window.previous_onset_beat) / grid.step_beats
+        steps_after = (window.next_entry_beat - grid.beats) / grid.step_beats
+        costs = np.array([grid.compute_onset_costs(syllable) for syllable in self._syllables])
+        costs[0] += np.interp(steps_before, LINE_GAP_STEPS, gap_costs)
+        costs[-1] += np.interp(steps_after, LINE_GAP_STEPS, gap_costs)
+        costs[self._stress_indexes[-1]] += grid.compute_cadence_costs()
+        return costs
+
+
+def _compute_usual_seconds(slot: LineSlot, section: SectionPlan, context: SongContext) -> float:
+    """Return the preferred length of an unstressed syllable."""
+    beat_seconds = context.tempo_map.beat_seconds
+    speech_seconds = (
+        RAPPED_SYLLABLE_SECONDS if section.is_rapped else SYLLABLE_SECONDS[section.theme]
+    )
+    stretched_seconds = SUNG_SLOT_SHARE * slot.beat_count * beat_seconds / len(slot.line.syllables)
+    usual_seconds = max(speech_seconds, min(stretched_seconds, MAX_USUAL_SYLLABLE_SECONDS))
+    return usual_seconds * context.style.mood.note_length_factor
+
+
+def _compute_monotony_cost(onset_beats: Sequence[float]) -> float:
+    lengths = (end - start for start, end in pairwise(onset_beats))
+    run_lengths = (len(list(run)) for _, run in groupby(lengths))
+    return EVEN_RUN_COST_PER_NOTE * sum(
+        max(0, length - MAX_EVEN_RUN_LENGTH) for length in run_lengths
+    )

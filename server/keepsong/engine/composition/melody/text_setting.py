@@ -1,0 +1,85 @@
+"""Sets the lines of a section to their theme's tune."""
+
+from keepsong.engine.composition.context import SongContext
+from keepsong.engine.composition.form.model import SectionPlan
+from keepsong.engine.composition.form.phrase_roles import PhraseRole, assign_phrase_roles
+from keepsong.engine.composition.melody.ornaments import add_melisma
+from keepsong.engine.composition.melody.phrasing import TimedSyllable, time_section
+from keepsong.engine.composition.melody.pitch import PitchSearch
+from keepsong.engine.composition.melody.rhythm import fit_section_rhythms, parse_rhythm_motif
+from keepsong.engine.composition.melody.tune import REPEAT_FIDELITY, Tune, choose_ending
+from keepsong.engine.composition.notation import BeatNote, ChordChart, LineMelody
+from keepsong.engine.composition.style.data_files import load_motifs
+from keepsong.engine.composition.style.schema import Texture
+
+VELOCITIES = {
+    Texture.SOFT: 76,
+    Texture.VERSE: 82,
+    Texture.BRIDGE: 88,
+    Texture.CHORUS: 98,
+    Texture.FINALE: 98,
+}
+RAPPED_VELOCITY = 90
+STRESS_VELOCITY = 4
+NAME_VELOCITY = 4
+
+RAP_FLOW_COUNT = 3
+RAP_REGISTER_OFFSET = 1  # Semitones above the lowest singable pitch.
+RAP_STRESS_SEMITONES = 2
+RAP_DECLINATION_SEMITONES = 2
+
+
+def set_sung_section(
+    section: SectionPlan, tune: Tune, chart: ChordChart, context: SongContext
+) -> tuple[LineMelody, ...]:
+    """Return a melody for each line, in beats from the start of section.
+
+    Each line is fitted to tune alone, so equal words get equal notes, and a change to one line
+    reaches the others only by taking time from its neighbours.
+    """
+    roles = assign_phrase_roles(len(section.slots))
+    rhythms = fit_section_rhythms(section, [[tune[role].rhythm] for role in roles], context)
+    timed_lines = time_section(section, rhythms, context.tempo_map.beat_seconds)
+    melodies = []
+    for index, (role, syllables) in enumerate(zip(roles, timed_lines, strict=True)):
+        search = PitchSearch(syllables, chart, context, choose_ending(section, index, role))
+        _, pitches = search.fit_target(tune[role].map_pitches(rhythms[index]), REPEAT_FIDELITY)
+        melody = _build_melody(syllables, pitches, VELOCITIES[section.texture])
+        melisma_draw = context.create_stream("melisma", section.theme, role).random()
+        has_melisma = melisma_draw < context.style.genre.melisma_probability
+        if has_melisma and not section.slots[index].line.words[-1].is_name:
+            melody = add_melisma(melody, chart, context, is_cadence=role is PhraseRole.CADENCE)
+        melodies.append(melody)
+    return tuple(melodies)
+
+
+def set_rapped_section(section: SectionPlan, context: SongContext) -> tuple[LineMelody, ...]:
+    """Return lines that share a few flows, with the falling intonation of speech."""
+    texts = context.create_stream("flows").sample(load_motifs().rap_rhythms, RAP_FLOW_COUNT)
+    flows = [parse_rhythm_motif(text) for text in texts]
+    rhythms = fit_section_rhythms(section, [flows] * len(section.slots), context)
+    lowest_pitch = context.pitch_range.start + RAP_REGISTER_OFFSET
+    return tuple(
+        _build_melody(syllables, _list_spoken_pitches(syllables, lowest_pitch), RAPPED_VELOCITY)
+        for syllables in time_section(section, rhythms, context.tempo_map.beat_seconds)
+    )
+
+
+def _list_spoken_pitches(syllables: list[TimedSyllable], lowest_pitch: int) -> tuple[int, ...]:
+    return tuple(
+        lowest_pitch
+        + RAP_STRESS_SEMITONES * syllable.prosody.is_stressed
+        + round(RAP_DECLINATION_SEMITONES * (1 - number / len(syllables)))
+        for number, syllable in enumerate(syllables, start=1)
+    )
+
+
+def _build_melody(
+    syllables: list[TimedSyllable], pitches: tuple[int, ...], velocity: int
+) -> LineMelody:
+    melody = []
+    for (start_beat, end_beat, prosody), pitch in zip(syllables, pitches, strict=True):
+        accent = STRESS_VELOCITY if prosody.is_stressed else -STRESS_VELOCITY
+        accent += NAME_VELOCITY * prosody.is_name_stress
+        melody.append((BeatNote(start_beat, end_beat, pitch, velocity + accent),))
+    return tuple(melody)

@@ -1,0 +1,127 @@
+"""Writes the chords and melody of each section, in the home key and starting at beat 0."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+from keepsong.engine.composition.context import SongContext
+from keepsong.engine.composition.form.model import Passage, SectionPlan
+from keepsong.engine.composition.form.phrase_roles import PhraseRole
+from keepsong.engine.composition.harmony import (
+    harmonize_build,
+    harmonize_ending,
+    harmonize_section,
+    remove_clashing_extensions,
+)
+from keepsong.engine.composition.limits import MIN_HELD_NOTE_SECONDS
+from keepsong.engine.composition.melody.instrumental import compose_instrumental_phrase
+from keepsong.engine.composition.melody.ornaments import embellish_melody
+from keepsong.engine.composition.melody.pitch import Ending
+from keepsong.engine.composition.melody.text_setting import set_rapped_section, set_sung_section
+from keepsong.engine.composition.melody.tune import compose_tune
+from keepsong.engine.composition.notation import (
+    BEATS_PER_BAR,
+    BeatNote,
+    ChordChart,
+    LineMelody,
+    flatten_melodies,
+)
+from keepsong.engine.composition.patterns import parse_pattern
+from keepsong.engine.composition.style.data_files import load_motifs
+from keepsong.engine.composition.style.schema import Theme
+from keepsong.engine.lyrics.model import SectionKind
+
+
+@dataclass(frozen=True)
+class SectionMusic:
+    chart: ChordChart  # An ending's chart continues into the bar of the final chord.
+    vocal_melodies: tuple[LineMelody, ...] = ()
+    instrumental_melody: tuple[BeatNote, ...] = ()
+
+
+class SectionWriter:
+    def __init__(self, sections: Sequence[SectionPlan], context: SongContext) -> None:
+        self._context = context
+        self._model_sections = _choose_model_sections(sections)
+        self._tunes = {
+            theme: compose_tune(section, context) for theme, section in self._model_sections.items()
+        }
+        self._sung_sections: dict[SectionPlan, SectionMusic] = {}
+
+    def write_section(self, section: SectionPlan) -> SectionMusic:
+        match section.passage:
+            case None:
+                if section not in self._sung_sections:
+                    self._sung_sections[section] = self._write_sung_section(section)
+                return self._sung_sections[section]
+            case Passage.HOOK | Passage.SOLO:
+                return self._quote_theme(section)
+            case Passage.BUILD | Passage.BREAK:
+                return SectionMusic(harmonize_build(section.bar_count, self._context))
+            case Passage.ENDING:
+                return self._write_ending()
+
+    def _write_sung_section(self, section: SectionPlan) -> SectionMusic:
+        context = self._context
+        chart = harmonize_section(section, context)
+        if section.is_rapped:
+            return SectionMusic(chart, set_rapped_section(section, context))
+        melodies = set_sung_section(section, self._tunes[section.theme], chart, context)
+        held_notes = [
+            note
+            for note in flatten_melodies(melodies)
+            if context.tempo_map.convert_note(note).duration_seconds >= MIN_HELD_NOTE_SECONDS
+        ]
+        last_note = melodies[-1][-1][-1]
+        return SectionMusic(remove_clashing_extensions(chart, [*held_notes, last_note]), melodies)
+
+    def _quote_theme(self, section: SectionPlan) -> SectionMusic:
+        """Loop the sung tune of section's theme, or of the chorus if that theme is never sung."""
+        model = self._model_sections.get(section.theme, self._model_sections[Theme.CHORUS])
+        music = self.write_section(model)
+        offsets = range(0, section.beat_count, model.beat_count)
+        spans = (span.shift(offset) for offset in offsets for span in music.chart.spans)
+        chart = ChordChart(span for span in spans if span.start_beat < section.beat_count)
+        notes = [
+            note.shift(offset)
+            for offset in offsets
+            for slot, melody in zip(model.slots, music.vocal_melodies, strict=True)
+            if offset + slot.start_beat + BEATS_PER_BAR <= section.beat_count
+            for note in flatten_melodies([melody])
+        ]
+        notes = _cut_off_notes(notes, section.beat_count)
+        if section.passage is Passage.SOLO:
+            notes = embellish_melody(notes, chart, self._context.tempo_map)
+        return SectionMusic(chart, instrumental_melody=tuple(notes))
+
+    def _write_ending(self) -> SectionMusic:
+        motifs = load_motifs()
+        stream = self._context.create_stream("ending melody")
+        hits = parse_pattern(stream.choice(motifs.ending_rhythms)).hits
+        chart = harmonize_ending(self._context)
+        notes = compose_instrumental_phrase(
+            hits, stream.choice(motifs.cadence_contours), chart, self._context, Ending.TONIC
+        )
+        return SectionMusic(
+            remove_clashing_extensions(chart, notes), instrumental_melody=tuple(notes)
+        )
+
+
+def _choose_model_sections(sections: Sequence[SectionPlan]) -> dict[Theme, SectionPlan]:
+    """Return for each theme the first sung section that has the most phrase roles."""
+
+    def rank_section(section: SectionPlan) -> tuple[int, bool]:
+        return min(len(section.slots), len(PhraseRole)), section.kind is SectionKind(section.theme)
+
+    sung = [section for section in sections if section.slots and not section.is_rapped]
+    return {
+        theme: max((section for section in sung if section.theme is theme), key=rank_section)
+        for theme in dict.fromkeys(section.theme for section in sung)
+    }
+
+
+def _cut_off_notes(notes: Sequence[BeatNote], end_beat: float) -> list[BeatNote]:
+    return [
+        note._replace(end_beat=min(note.end_beat, end_beat))
+        for note in notes
+        if note.start_beat < end_beat
+    ]

@@ -1,0 +1,68 @@
+"""Combines a genre, an era, a mood and a tempo into one style."""
+
+from dataclasses import dataclass
+
+from keepsong.engine.composition.style.data_files import (
+    load_eras,
+    load_genre,
+    load_harmony,
+    load_moods,
+)
+from keepsong.engine.composition.style.schema import (
+    GenreStyle,
+    GrooveLayer,
+    MoodStyle,
+    Palette,
+    Part,
+    Progressions,
+)
+from keepsong.engine.composition.tempo_map import TempoMap
+from keepsong.engine.composition.theory import Mode
+from keepsong.engine.options import Era, Genre, Mood, Tempo
+
+SHUFFLE_RATIO = 2 / 3
+
+
+@dataclass(frozen=True)
+class Style:
+    genre_id: Genre
+    era_id: Era
+    genre: GenreStyle
+    mood: MoodStyle
+    preferred_tempo: TempoMap  # The planner departs from it only to fit the duration limits.
+    progressions: Progressions
+    grooves: tuple[GrooveLayer, ...]
+    parts: tuple[Part, ...]
+    is_light: bool  # The instrumental-light vocal direction.
+
+    @property
+    def mode(self) -> Mode:
+        return Mode.MINOR if self.mood.palette is Palette.MINOR else Mode.MAJOR
+
+    @property
+    def key_change_semitones(self) -> int:
+        return max(self.genre.key_change_semitones, self.mood.key_change_semitones)
+
+
+def resolve_style(
+    genre: Genre, era: Era, mood: Mood, tempo: Tempo, *, is_light: bool = False
+) -> Style:
+    genre_style, era_style, mood_style = load_genre(genre), load_eras()[era], load_moods()[mood]
+    preferred_tempo = TempoMap(
+        round(genre_style.beats_per_minute[tempo] * mood_style.tempo_factor),
+        SHUFFLE_RATIO if genre in era_style.shuffled_genres else genre_style.swing_ratio,
+        genre_style.swing_pair_beats,
+    )
+    grooves = genre_style.grooves + era_style.grooves
+    parts = genre_style.parts + era_style.parts
+    return Style(
+        genre_id=genre,
+        era_id=era,
+        genre=genre_style,
+        mood=mood_style,
+        preferred_tempo=preferred_tempo,
+        progressions=load_harmony(genre_style.harmony)[mood_style.palette],
+        grooves=tuple(layer for layer in grooves if layer.matches_options(genre, era, tempo)),
+        parts=tuple(part for part in parts if part.matches_options(genre, era, tempo)),
+        is_light=is_light,
+    )
