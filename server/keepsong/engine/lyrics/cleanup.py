@@ -19,14 +19,16 @@ CHORD_ROW_PATTERN = re.compile(rf"[\s|]*(?:{CHORD}(?:[\s|]+|$))+")
 # "D A D" may be spelled letters, and "Am" a word. Wide gaps or chord symbols rule that out.
 CHORD_EVIDENCE_PATTERN = re.compile(r"\S\s{2,}\S|\S\S\s+\S|\S\s+\S\S")
 METADATA_ROW_PATTERN = re.compile(
-    r"\W*(?:(?:(?:song )?title|artist|genre|style|tempo|key|capo|by)\W{0,3}:"
-    r"|(?:written|lyrics|words|music)(?: (?:and|&) \w+)? by:? (?-i:[A-Z])|©|copyright \W*\d{4})",
+    r"\W*(?:(?:(?:song )?title|artist|genre|style|tempo)\W{0,3}:"
+    rf"|key: {CHORD}(?: m\w+)?$|capo:? \d"
+    r"|(?:(?:written|lyrics|\w+ (?:and|&) (?:music|lyrics)) by:?|by:) (?-i:[A-Z])"
+    r"|©|copyright \W*\d{4})",
     re.IGNORECASE,
 )
 MARKUP_PATTERN = re.compile(
     r"(?:https?://|www\.)\S+"
     r"|\[\d+:\d\d(?:[.:]\d+)?\]"  # The time stamps of karaoke files.
-    r"|\*\*(?=\w)(?<![\w*]\*\*)|(?<=\w\w|\w[^\w\s*])\*\*(?![\w*])"  # Bold, but not "f**k".
+    r"|(?<![\w*])\*{2,}|\*{2,}(?![\w*])"  # Bold, but not "f**k".
     r"|^\s*(?:(?:[-–—•·*>]|#+)\s+)+"  # Bullets, quotation marks and headings.
 )
 # A slash separates lines, except inside brackets: "[Male / Female]".

@@ -30,7 +30,8 @@ DELIVERY_WORDS = """soft softly softer gentle gently quiet quietly loud loudly s
     end repeat repeats repeated""".split()
 # Words that are directions only beside one of the above.
 MODIFIERS = """x times once twice thrice final last first second third fourth st nd rd th one two
-    three four five six i ii iii iv v part double again reprise lead backing only any""".split()
+    three four five six i ii iii iv v part double again reprise lead backing only any
+    sing sings""".split()
 FILLERS = "a the and with in out to till until by of line plays starts stops".split()
 NUMBERS = {
     **dict.fromkeys(["one", "first", "i"], 1),
@@ -51,6 +52,7 @@ VOCABULARY = "|".join([KEYWORD, *MODIFIERS, *FILLERS, r"\d+"])
 TECHNICAL_TERM = (
     "chorus|verse|intro|outro|instrumental|interlude|riff|repeat|vocals?|sung|spoken|tempo|bpm"
     f"|key change|ad libs?|beat drops?|(?:{'|'.join(INSTRUMENTS)}) (?:solo|break|fades?)"
+    "|^(?:bridge|refrain)(?! over| of| to| from)"
 )
 LYRIC_WORD = "i|me|my|you|your|we|us|our|oh|yeah|baby"
 HEADER_TERM = (
@@ -69,6 +71,7 @@ class Direction:
     sets_singer: bool = False
     singer: Singer | None = None
     is_repeat: bool = False  # The word "repeat" is present.
+    is_line_repeat: bool = False  # "Repeat last line"
     play_count: int | None = None  # The 3 of "x3".
 
 
@@ -91,6 +94,7 @@ def parse_direction(text: str) -> Direction:
         sets_singer=bool(singers) or words == ANY_VOICE_LABEL.lower(),
         singer=Singer.BOTH if len(singers) > 1 else next(iter(singers), None),
         is_repeat=bool(search_words("repeat(?:s|ed)?|again", words)),
+        is_line_repeat=bool(search_words("last line", words)),
         play_count=find_number(COUNT, words),
     )
 

@@ -26,6 +26,7 @@ CANDIDATE_PATTERN = re.compile(
     r"(?i:verse \w+|(?:pre-?)?chorus|bridge|outro|male|female|both)):"
     r"|(?<!\S)(?P<count>[xX×]\d+|(?<!\d )[xX×] \d+|\d+[xX×])$"
 )
+ANNOTATION_PATTERN = re.compile(r"\([^()]*\)")  # As in "Verse 2 (Sarah sings)".
 # In parentheses after sung words these are ad-libs, not directions.
 AD_LIB_PATTERN = re.compile(
     r"(?:(?:all|together|every\w+|girl|boy|man|woman|her|him|she|he|again|end|the|and|a|one) ?)+"
@@ -57,7 +58,7 @@ def parse_rows(text: str) -> list[Row]:
 def parse_row(text: str) -> list[Row]:
     if not expand_text(text):
         return [BlankRow()]
-    if is_bare_header(text):
+    if is_bare_header(text) or is_bare_header(ANNOTATION_PATTERN.sub("", text)):
         return [parse_direction(text)]
     return attach_trailing_directions(list(split_row(text)))
 
@@ -94,10 +95,11 @@ def is_direction_match(match: re.Match[str]) -> bool:
         case "parenthesis" | "attached" if words_before:
             is_echo = search_words(re.escape(words), words_before)
             return is_direction(words) and not is_echo and not AD_LIB_PATTERN.fullmatch(words)
-        case "label" if match[0].endswith(":"):
-            return is_direction(words) and is_in_vocabulary(words) and not words.startswith("the ")
+        case "label" if is_bare_header(ANNOTATION_PATTERN.sub("", match[0])):
+            return True
         case "label":
-            return is_bare_header(words)
+            is_name_of_part = is_in_vocabulary(words) and not words.startswith("the ")
+            return match[0].endswith(":") and is_name_of_part and is_direction(words)
         case _:
             return is_direction(words)
 

@@ -91,8 +91,7 @@ class StanzaBuilder:
         if direction.sets_singer:
             self._singer, self._is_singer_pending = direction.singer, True
         if (direction.play_count or direction.is_repeat) and self.stanzas:
-            self.stanzas[-1].play_count = direction.play_count or 2
-            self._is_open = self._is_open and not self.stanzas[-1].lines
+            self._add_repeat(direction.play_count or 2, direction.is_line_repeat)
 
     def add_blank_row(self) -> None:
         if not self._is_open:
@@ -101,6 +100,15 @@ class StanzaBuilder:
             self._is_open = False
         else:
             self._has_spaced_headers = True
+
+    def _add_repeat(self, play_count: int, is_line_repeat: bool) -> None:
+        stanza = self.stanzas[-1]
+        if is_line_repeat:
+            check_repeat_limit(1, play_count)
+            stanza.lines += stanza.lines[-1:] * (play_count - 1)
+        else:
+            stanza.play_count = play_count
+            self._is_open = self._is_open and not stanza.lines
 
     def _is_header_complete(self) -> bool:
         """Return whether the last header needs no lines, as an intro or a repeated chorus."""

@@ -2,8 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import replace
-from difflib import SequenceMatcher
-from itertools import pairwise
+from itertools import combinations, pairwise, takewhile
 
 from keepsong.engine.lyrics.directions import normalize_words
 from keepsong.engine.lyrics.model import Line, SectionKind
@@ -12,18 +11,31 @@ from keepsong.engine.lyrics.stanzas import Stanza
 MAX_SECTION_LINE_COUNT = 8
 VERSE_LINE_COUNT = 4
 MIN_CHORUS_LINE_COUNT = 2
-MIN_CHORUS_SIMILARITY = 0.8
+MIN_SHARED_WORD_RATIO = 0.8
 
 
 def infer_structure(stanzas: Sequence[Stanza]) -> list[Stanza]:
     """Return stanzas that all have a kind. A headerless stanza is a chorus if it recurs."""
     parts = [part for stanza in stanzas for part in split_stanza(stanza)]
-    kinds = [part.header.kind or infer_kind(part, parts) for part in parts]
+    kinds = infer_kinds(parts)
+    for index in find_preamble(parts):
+        kinds[index] = SectionKind.INTRO
     if (index := find_implied_chorus(parts, kinds)) is not None:
         kinds[index] = SectionKind.CHORUS
     return [
         replace(part, header=replace(part.header, kind=kind))
         for part, kind in zip(parts, kinds, strict=True)
+    ]
+
+
+def find_preamble(stanzas: Sequence[Stanza]) -> list[int]:
+    """Return the indexes of the lone lines, such as a title, above the first header."""
+    preamble = list(takewhile(lambda stanza: not stanza.header.kind, stanzas))
+    has_numbered_verse = any(stanza.header.number == 1 for stanza in stanzas)
+    return [
+        index
+        for index, stanza in enumerate(preamble)
+        if has_numbered_verse and len(stanza.lines) == 1
     ]
 
 
@@ -39,18 +51,29 @@ def find_implied_chorus(stanzas: Sequence[Stanza], kinds: Sequence[SectionKind])
     return max(candidates[:2], default=None)
 
 
-def infer_kind(stanza: Stanza, stanzas: Sequence[Stanza]) -> SectionKind:
-    matcher = SequenceMatcher(b=list_words(stanza.lines), autojunk=False)
-    for other in stanzas:
-        if other is not stanza and other.header.kind in (None, SectionKind.CHORUS):
-            matcher.set_seq1(list_words(other.lines))
-            if matcher.ratio() >= MIN_CHORUS_SIMILARITY:
-                return SectionKind.CHORUS
-    return SectionKind.CHORUS if stanza.play_count > 1 else SectionKind.VERSE
+def infer_kinds(stanzas: Sequence[Stanza]) -> list[SectionKind]:
+    word_sets = {
+        index: collect_words(stanza.lines)
+        for index, stanza in enumerate(stanzas)
+        if stanza.header.kind in (None, SectionKind.CHORUS)
+    }
+    chorus_indexes = {index for index in word_sets if stanzas[index].play_count > 1}
+    for first_index, second_index in combinations(word_sets, 2):
+        if are_similar(word_sets[first_index], word_sets[second_index]):
+            chorus_indexes |= {first_index, second_index}
+    return [
+        stanza.header.kind or (SectionKind.CHORUS if index in chorus_indexes else SectionKind.VERSE)
+        for index, stanza in enumerate(stanzas)
+    ]
 
 
-def list_words(lines: Sequence[Line]) -> list[str]:
-    return normalize_words(" ".join(line.text for line in lines)).split()
+def collect_words(lines: Sequence[Line]) -> set[str]:
+    return set(normalize_words(" ".join(line.text for line in lines)).split())
+
+
+def are_similar(first_words: set[str], second_words: set[str]) -> bool:
+    shared_count = len(first_words & second_words)
+    return shared_count >= MIN_SHARED_WORD_RATIO * max(len(first_words), len(second_words))
 
 
 def split_stanza(stanza: Stanza) -> list[Stanza]:

@@ -31,9 +31,6 @@ def look_up_word(spelling: str) -> str | None:
 @lru_cache(maxsize=20_000)
 def transcribe_english(spelling: str) -> str | None:
     """Return the transcription of a listed word or of a form of one, or else None."""
-    # The dictionary reads "makin" as a surname.
-    if spelling.endswith("in") and len(spelling) > 4 and is_common_word_form(f"{spelling}g"):
-        return transcribe_dropped_g(spelling) or look_up_word(spelling)
     return (
         look_up_word(spelling)
         or transcribe_dropped_g(spelling)

@@ -22,6 +22,7 @@ from keepsong.engine.pronunciation.terms import transcribe_term
 from keepsong.engine.request import PronunciationHint
 
 MAX_NAME_SYLLABLE_COUNT = 16
+MAX_NAME_PART_COUNT = 8
 # "Siobhan → ", "it's pronounced ", "sounds like "
 PREFIX_PATTERN = regex.compile(
     r"^(?:.*(?:→|->|=|:)\s*)?\W*"
@@ -56,8 +57,8 @@ def transcribe_hint(hint: PronunciationHint) -> dict[str, str]:
     if not hint.hint or hint.hint in (hint.name, hint.name.lower(), hint.name.capitalize()):
         return {}
     parts = [split_clitic(term)[0] for term in expand_text(hint.name) if build_name_key(term)]
-    if not parts:
-        raise InvalidHintError(f"name={hint.name!r} contains no word")
+    if not 1 <= len(parts) <= MAX_NAME_PART_COUNT:
+        raise InvalidHintError(f"name={hint.name!r} must have 1 to {MAX_NAME_PART_COUNT} words")
     transcriptions = align_segments(parts, extract_segments(hint.hint))
     return {
         build_name_key(part): transcription

@@ -5,6 +5,7 @@ import re
 from functools import cache
 
 from keepsong.engine.errors import MissingDependencyError
+from keepsong.engine.pronunciation.rewrite_rules import apply_stress, is_vowel
 
 FLITE_LIBRARY = "libflite.so.1"
 LEXICON_LIBRARY = "libflite_cmulex.so.1"
@@ -47,4 +48,11 @@ def predict_transcription(spelling: str) -> str:
         phones.append(flite.val_string(flite.val_car(node)).decode())
         node = flite.val_cdr(node)
     flite.delete_val(phone_list)
-    return " ".join(phones).replace("0", "")
+    return select_primary_stress([phone.removesuffix("0") for phone in phones])
+
+
+def select_primary_stress(phones: list[str]) -> str:
+    """Flite may stress several syllables. Keep the last of them that is not the word's last."""
+    non_final_vowels = list(filter(is_vowel, phones))[:-1]
+    indexes = [index for index, vowel in enumerate(non_final_vowels) if vowel.endswith("1")]
+    return apply_stress(phones, indexes[-1]) if indexes else " ".join(phones)

@@ -16,6 +16,7 @@ from keepsong.engine.pronunciation.name_rules import transcribe_foreign_word
 from keepsong.engine.pronunciation.phones import (
     append_suffix,
     build_syllables,
+    count_vowels,
     ensure_stress,
     ensure_vowel,
 )
@@ -29,6 +30,8 @@ from keepsong.engine.pronunciation.spelling import (
 
 # Letters whose sound is lost in the dictionary's unaccented spelling of a name.
 DISTINCT_LETTER_PATTERN = re.compile("[čćçđğłńñřśşšșțźżžãõåø]|é$")
+# Runs of vowel letters, except a lone "e" that may be silent.
+SOUNDED_VOWEL_PATTERN = re.compile("[aeiouy]{2,}|[aiouy]|e(?=[lnrt]$)")
 # No vowel, or capitals that are too few or too clustered to form a word.
 INITIALISM_PATTERN = re.compile(
     r"(?i:[b-df-hj-np-tv-xz]{2,6})|[A-Z]{2,3}|(?=[A-Z]{4,5}$).*[^AEIOUY]{3}.*"
@@ -89,9 +92,17 @@ def transcribe_word(word: str, is_name: bool) -> str:
         or look_up_english(word, is_name)
         or transcribe_foreign_word(word)
         or transcribe_english(spelling)
-        or predict_transcription(spelling)
+        or predict_english(spelling)
     )
     return ensure_stress(ensure_vowel(transcription))
+
+
+def predict_english(spelling: str) -> str:
+    """Return Flite's transcription, or read spelling as a respelling if Flite drops a syllable."""
+    transcription = predict_transcription(spelling)
+    if count_vowels(transcription) < len(SOUNDED_VOWEL_PATTERN.findall(spelling)):
+        return transcribe_respelling([spelling])
+    return transcription
 
 
 def look_up_name(word: str) -> str | None:

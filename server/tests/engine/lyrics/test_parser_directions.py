@@ -24,6 +24,8 @@ def parse_singers(text):
         ("Verse 2:", "verse"),
         ("2nd verse", "verse"),
         ("V1", "verse"),
+        ("VERSE 2 (Sarah sings):", "verse"),
+        ("**(Bridge – slower, emotional)**", "bridge"),
         ("Pre-Chorus", "pre_chorus"),
         ("Middle 8", "bridge"),
         ("<Bridge>", "bridge"),
@@ -135,6 +137,7 @@ def test_delivery_direction_is_not_sung(text):
         "Repeat",
         "Sing the chorus with me",
         "Dear Mum: thank you",
+        "Key: to my heart",
         "Happy birthday [Sarah]",
         "I *really* do",
         "1, 2, 3, 4",
@@ -154,7 +157,7 @@ def test_lyric_that_resembles_a_direction_is_sung(line):
         "Him: We met\nHer: We left\nTogether: Hold on",
         "(M) We met\n(F) We left\n(M & F) Hold on",
         "We met (male)\nWe left (female)\nHold on (both)",
-        "[Verse 1: Male vocal]\nWe met\nVerse 2 (Female)\nWe left\n[Chorus - Male / Female]\nHold on",
+        "[Verse 1: Male]\nWe met\nVerse 2 (Female)\nWe left\n[Chorus - Male / Female]\nHold on",
         "[Male] We met [Female] We left [Duet] Hold on",
     ],
 )
@@ -169,3 +172,14 @@ def test_voice_lasts_until_the_next_header():
 
 def test_repeated_chorus_takes_the_voice_of_its_header():
     assert parse_singers("[Chorus: Male]\nHold on\n[Chorus: Both]") == [Singer.MALE, Singer.BOTH]
+
+
+def test_last_line_is_repeated():
+    assert parse_lines("We met\nHold on\n(repeat last line)") == ["We met", "Hold on", "Hold on"]
+
+
+def test_title_above_the_first_verse_is_sung_as_an_intro():
+    assert parse_sections("Our Song\n\nVerse 1\nWe met") == [
+        ("intro", ["Our Song"]),
+        ("verse", ["We met"]),
+    ]

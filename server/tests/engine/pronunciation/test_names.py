@@ -38,6 +38,8 @@ def test_listed_name_needs_no_hint(name, expected):
         ("Dušan", "D.UW-sh.aa.n"),
         ("Caoimhín", "K.IY-v.iy.n"),
         ("Toñito", "t.ow.n-Y.IY-t.ow"),
+        ("Kaiden", "K.EY-d.ax.n"),
+        ("Finleigh", "F.IH.N-l.iy"),
         ("Braxtyn", "B.R.AE.K-s.t.ih.n"),
     ],
 )
@@ -87,3 +89,7 @@ def test_only_sung_text_is_searched_for_names():
 def test_names_are_limited_to_the_number_of_hints():
     story = "with Ann, Bob, Cal, Dan, Eve, Fay, Gus, Hal, Ian, Jo, Kim and Lou"
     assert len(find_names(build_request(stories=[story]))) == MAX_HINT_COUNT
+
+
+def test_unknown_name_loses_no_syllable():
+    assert format_phones("Kaison") == "K.EY-s.ax.n"
