@@ -1,0 +1,62 @@
+"""The facts of one request that select and fill phrases."""
+
+import calendar
+from collections.abc import Mapping, Sequence
+from dataclasses import dataclass
+from itertools import combinations
+
+from keepsong.engine.lyrics.writing.prosody import count_syllables
+from keepsong.engine.lyrics.writing.stories.hook import find_hook
+from keepsong.engine.lyrics.writing.stories.model import Story, StoryKind
+from keepsong.engine.lyrics.writing.stories.recipient import Recipient
+from keepsong.engine.options import Occasion
+from keepsong.engine.request import SongRequest
+
+MAX_NAME_SYLLABLES = 10
+MAX_MOTIF_SYLLABLES = 8
+
+
+@dataclass(frozen=True)
+class SongContext:
+    tags: frozenset[str]  # Matched against the conditions of the phrase bank.
+    slots: Mapping[str, str]  # An empty value rules out the phrases that have the slot.
+
+
+def build_song_context(
+    request: SongRequest, recipient: Recipient, stories: Sequence[Story]
+) -> SongContext:
+    is_idea = request.occasion is Occasion.FREE_IDEA
+    flags = {"couple": recipient.is_plural, "named": recipient.name, "dated": request.event_date}
+    tags = {request.occasion.value, request.mood.value, *(tag for tag in flags if flags[tag])}
+    if recipient.bond and not is_idea:
+        tags.add(recipient.bond)
+    slots = {
+        "name": shorten_name(recipient.name) or ("" if is_idea else "my dear"),
+        "month": calendar.month_name[request.event_date.month] if request.event_date else "",
+        "motifs": join_motifs(stories),
+        "hook": find_hook(request) if is_idea else "",
+    }
+    return SongContext(frozenset(tags), slots)
+
+
+def shorten_name(name: str) -> str:
+    """Drop trailing words until name leaves room for other words in a line."""
+    words = name.split()
+    while len(words) > 1 and (
+        count_syllables(" ".join(words)) > MAX_NAME_SYLLABLES or words[-1].islower()
+    ):
+        words.pop()
+    return " ".join(words).rstrip(",")
+
+
+def join_motifs(stories: Sequence[Story]) -> str:
+    """Return the first two motifs that fit half a line, as in "the lake and the toast"."""
+    statements = [statement for story in stories for statement in story]
+    motifs = {
+        motif.split()[-1]: motif
+        for statement in statements
+        if statement.kind is not StoryKind.WISH
+        for motif in statement.motifs
+    }
+    pairs = (f"{first} and {second}" for first, second in combinations(motifs.values(), 2))
+    return next((pair for pair in pairs if count_syllables(pair) <= MAX_MOTIF_SYLLABLES), "")

@@ -1,0 +1,66 @@
+"""The order of a song's sections, and the limits on its length."""
+
+from dataclasses import dataclass, field
+
+from keepsong.engine.lyrics.model import Line, Lyrics, Section, SectionKind
+from keepsong.engine.lyrics.writing.prosody import count_syllables
+from keepsong.engine.options import Genre, Tempo, Vocal
+from keepsong.engine.request import SongRequest
+
+MAX_LINE_COUNT = 44
+# A sung line takes two bars, so these counts give about three minutes at each tempo.
+TARGET_LINE_COUNTS = {Tempo.SLOW: 26, Tempo.MEDIUM: 30, Tempo.FAST: 34}
+MAX_SYLLABLE_COUNTS = {Tempo.SLOW: 330, Tempo.MEDIUM: 400, Tempo.FAST: 400}
+RAPPED_EXTRA_LINE_COUNT = 6  # A rapped line takes one bar.
+LIGHT_VOCAL_OMITTED_LINE_COUNT = 2
+
+
+@dataclass(frozen=True)
+class SongLength:
+    target_line_count: int  # Bank lines fill a song up to this; only stories take it further.
+    max_syllable_count: int
+
+
+def choose_length(request: SongRequest) -> SongLength:
+    line_count = TARGET_LINE_COUNTS[request.tempo]
+    if request.vocal is Vocal.INSTRUMENTAL_LIGHT and request.tempo is not Tempo.SLOW:
+        line_count -= LIGHT_VOCAL_OMITTED_LINE_COUNT
+    elif request.genre is Genre.HIP_HOP and request.tempo is not Tempo.FAST:
+        line_count += RAPPED_EXTRA_LINE_COUNT
+    return SongLength(line_count, MAX_SYLLABLE_COUNTS[request.tempo])
+
+
+@dataclass
+class Draft:
+    chorus: list[str]
+    verses: list[list[str]]
+    bridge: list[str]
+    outro: list[str] = field(default_factory=list)
+
+    def list_sections(self) -> list[tuple[SectionKind, list[str]]]:
+        chorus = (SectionKind.CHORUS, self.chorus)
+        first, second, *others = ((SectionKind.VERSE, verse) for verse in self.verses)
+        outros = [(SectionKind.OUTRO, self.outro)] if self.outro else []
+        bridge = (SectionKind.BRIDGE, self.bridge)
+        return [first, chorus, second, chorus, *others, bridge, chorus, *outros]
+
+    def list_lines(self) -> list[str]:
+        return [line for _, lines in self.list_sections() for line in lines]
+
+    def fits(self, length: SongLength) -> bool:
+        lines = self.list_lines()
+        syllable_count = sum(map(count_syllables, lines))
+        return len(lines) <= MAX_LINE_COUNT and syllable_count <= length.max_syllable_count
+
+    def build_lyrics(self) -> Lyrics:
+        return Lyrics(
+            tuple(
+                Section(kind, tuple(Line(capitalize_line(line)) for line in lines))
+                for kind, lines in self.list_sections()
+            )
+        )
+
+
+def capitalize_line(line: str) -> str:
+    index = int(line.startswith('"'))
+    return line[:index] + line[index].upper() + line[index + 1 :]

@@ -1,0 +1,75 @@
+"""Letter case: after normalization, only names have capitals."""
+
+from keepsong.engine.lyrics.writing.parsing.spelling import correct_spelling, is_common_word
+from keepsong.engine.lyrics.writing.parsing.vocabulary import (
+    FUNCTION_WORDS,
+    PROPER_SPELLINGS,
+    RESPELLINGS,
+)
+
+MAX_CAPITALIZED_SHARE = 0.75
+MAX_ACRONYM_LENGTH = 4
+# Months that are also verbs, and the words after which they are months.
+AMBIGUOUS_MONTHS = frozenset({"may", "march"})
+MONTH_MARKERS = frozenset("in last this next since of every until".split())
+# Function words that are also given names.
+AMBIGUOUS_NAMES = frozenset({"May", "Will"})
+TITLES = frozenset("mr mrs ms dr st mt".split())
+
+
+def has_reliable_capitals(text: str) -> bool:
+    """Return False for text in all capitals or in title case."""
+    words = [word for word in text.split() if word[0].isalpha()]
+    capitalized_words = [word for word in words[1:] if word[0].isupper() and word != "I"]
+    has_capitalized_function_word = any(
+        word.lower() in FUNCTION_WORDS for word in capitalized_words
+    )
+    is_mostly_capitalized = len(capitalized_words) > MAX_CAPITALIZED_SHARE * (len(words) - 1)
+    return not (text.isupper() or (is_mostly_capitalized and has_capitalized_function_word))
+
+
+def normalize_case(words: list[str], keeps_capitals: bool) -> list[str]:
+    """Return the words of one sentence with every word but the names in lowercase."""
+    result: list[str] = []
+    for index, word in enumerate(words):
+        previous_key = result[-1].lower().rstrip(".") if result else ""
+        is_month = word.lower() in AMBIGUOUS_MONTHS and previous_key in MONTH_MARKERS
+        if word.startswith('"') or (keeps_capitals and is_typed_name(words, index)):
+            result.append(word)
+        elif is_month or word.lower().rstrip(".") in TITLES or is_surname(word, previous_key):
+            result.append(word.capitalize())
+        else:
+            result.append(word.lower())
+    return result
+
+
+def is_surname(word: str, previous_key: str) -> bool:
+    return previous_key in TITLES and word.lower() not in FUNCTION_WORDS
+
+
+def is_typed_name(words: list[str], index: int) -> bool:
+    word = words[index]
+    key = word.lower()
+    stem = key if key.endswith("n't") else key.partition("'")[0]
+    if word in AMBIGUOUS_NAMES:
+        return index > 0
+    if word == key or stem in FUNCTION_WORDS or stem in RESPELLINGS:
+        return False
+    if word.isupper():
+        return len(word) <= MAX_ACRONYM_LENGTH and not is_common_word(stem)
+    if index > 0:
+        return True
+    is_name_prefix = len(stem) == 1 and stem != key  # As in "O'Brien".
+    return is_name_prefix or not is_common_word(correct_spelling(stem.partition("-")[0]))
+
+
+def merge_proper_nouns(words: list[str]) -> list[str]:
+    """Capitalize the listed proper nouns, and join those of two words into one."""
+    result: list[str] = []
+    for word in words:
+        pair = f"{result[-1]} {word}".lower() if result else ""
+        if pair in PROPER_SPELLINGS:
+            result[-1] = PROPER_SPELLINGS[pair]
+        else:
+            result.append(PROPER_SPELLINGS.get(word.lower(), word))
+    return result

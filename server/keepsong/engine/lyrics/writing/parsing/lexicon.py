@@ -1,0 +1,180 @@
+"""The possible lexical categories of a word, each with a cost."""
+
+import re
+from collections.abc import Iterator
+from functools import lru_cache
+
+from keepsong.engine.lyrics.writing.parsing.morphology import (
+    CACHE_SIZE,
+    find_lemmas,
+    find_verb_forms,
+    is_mass_noun,
+)
+from keepsong.engine.lyrics.writing.parsing.tokens import Reading, Token
+from keepsong.engine.lyrics.writing.parsing.vocabulary import (
+    CONTENT_WORDS,
+    FUNCTION_WORDS,
+    HOMOGRAPHS,
+    WORD_CLASSES,
+)
+
+COMMON_COST = 0.7
+UNUSUAL_COST = 2.5
+RARE_COST = 4.0
+CONVERSION_COST = 6.0  # Of a verb reading that the inflection lexicon does not list.
+NUMBER_PATTERN = re.compile(r"[$£€]?\d[\d,.:/-]*%?")
+ORDINAL_PATTERN = re.compile(r"\d+(st|nd|rd|th)")
+# The verbs of each list in content_words.toml take the complement that the category names.
+COMPLEMENT_CATEGORIES = {
+    "ditransitive_verbs": "DITRANSITIVE",
+    "receiver_verbs": "TAKES_RECEIVER",
+    "list_verbs": "TAKES_LIST",
+    "object_gerund_verbs": "TAKES_OBJECT_GERUND",
+    "speech_verbs": "TAKES_SPEECH",
+    "clause_verbs": "TAKES_CLAUSE",
+    "object_clause_verbs": "TAKES_OBJECT_CLAUSE",
+    "object_infinitive_verbs": "TAKES_OBJECT_INFINITIVE",
+    "object_adjective_verbs": "TAKES_OBJECT_ADJECTIVE",
+    "infinitive_verbs": "TAKES_INFINITIVE",
+    "gerund_verbs": "TAKES_GERUND",
+    "linking_verbs": "LINKING",
+}
+
+
+@lru_cache(CACHE_SIZE)
+def create_token(word: str) -> Token:
+    return Token(word, tuple(list_readings(word)))
+
+
+def list_readings(word: str) -> Iterator[Reading]:
+    key = word.lower()
+    if {key, key.removesuffix("s")} & CONTENT_WORDS["time_nouns"]:
+        yield Reading("TIME")
+    if word.startswith('"'):
+        yield Reading("QUOTE")
+    elif any(character.isdigit() for character in word):
+        yield from list_numeral_readings(key)
+    elif word != key and word != "I":
+        yield from list_name_readings(word, 0.0)
+    else:
+        yield from list_common_readings(key)
+    yield from list_homograph_readings(word)
+
+
+def list_homograph_readings(word: str) -> Iterator[Reading]:
+    for alternative in filter(None, HOMOGRAPHS.get(word, "").split(",")):
+        respelling, category, cost = alternative.split()
+        yield Reading(category, float(cost), respelling)
+
+
+def list_numeral_readings(word: str) -> list[Reading]:
+    if NUMBER_PATTERN.fullmatch(word):
+        return [Reading("NUMBER")]
+    if ORDINAL_PATTERN.fullmatch(word):
+        return [Reading("ADJECTIVE"), Reading("NOUN.s", COMMON_COST), Reading("NUMBER", RARE_COST)]
+    return [Reading("NOUN.s"), Reading("MASS")]
+
+
+def list_name_readings(word: str, cost: float) -> Iterator[Reading]:
+    yield Reading("NAME", cost)
+    if word.endswith("s") and not word.endswith(("ss", "us", "is", "as")):
+        yield Reading("OWNER", cost + UNUSUAL_COST, f"{word[:-1]}'s")
+
+
+def list_common_readings(word: str) -> Iterator[Reading]:
+    yield Reading(f"'{word}'")
+    for class_name, members in WORD_CLASSES.items():
+        if word in members:
+            category, _, cost = class_name.partition(" ")
+            yield Reading(category, float(cost or 0))
+    if word in FUNCTION_WORDS and word not in CONTENT_WORDS["open_function_words"]:
+        return
+    lemmas = find_lemmas(word)
+    if not lemmas:
+        yield from list_unknown_readings(word)
+    for lemma in lemmas.get("NOUN", ()):
+        yield from list_noun_readings(word, lemma)
+    for lemma in lemmas.get("VERB", ()):
+        yield from list_verb_readings(word, lemma)
+    if lemmas.keys() <= {"NOUN"} and word.endswith("s") and not word.endswith(("ss", "us")):
+        yield from list_complement_readings(word, "s", CONVERSION_COST)
+    if word.removesuffix("s") in CONTENT_WORDS["family_titles"] | {"pop"}:
+        yield from list_title_readings(word)
+    yield from list_modifier_readings(word)
+
+
+def list_title_readings(word: str) -> Iterator[Reading]:
+    if word in CONTENT_WORDS["family_titles"]:
+        yield Reading("NAME", COMMON_COST)
+    elif word.endswith("s"):
+        yield Reading("OWNER", COMMON_COST, f"{word[:-1]}'s")
+        yield Reading("OWNER_NOUN", COMMON_COST, f"{word[:-1]}'s")
+
+
+def list_unknown_readings(word: str) -> Iterator[Reading]:
+    if word.endswith("s"):
+        yield Reading("NOUN.p", COMMON_COST)
+    yield from (Reading("NOUN.s", 1.0), Reading("MASS", 1.0))
+    yield from list_name_readings(word, 1.0)
+    is_adjective_like = "-" in word or word.endswith(("y", "est", "ed", "ish", "ful", "ous"))
+    yield Reading("ADJECTIVE", COMMON_COST if is_adjective_like else RARE_COST)
+    if word.endswith("ly"):
+        yield Reading("MANNER", UNUSUAL_COST)
+    for suffix, form in (("ed", "past"), ("ed", "en"), ("ing", "ing")):
+        if word.endswith(suffix):
+            yield from list_complement_readings(word, form, COMMON_COST)
+
+
+def list_noun_readings(word: str, lemma: str) -> Iterator[Reading]:
+    cost = get_noun_cost(word, lemma)
+    if word != lemma or word in CONTENT_WORDS["plural_nouns"]:
+        yield Reading("NOUN.p", cost)
+    if word == lemma:
+        yield Reading("NOUN.s", cost)
+        if is_mass_noun(lemma):
+            yield Reading("MASS", cost)
+
+
+def get_noun_cost(word: str, lemma: str) -> float:
+    lemmas = find_lemmas(word)
+    verb_lemmas = set(lemmas.get("VERB", ()))
+    if lemma in CONTENT_WORDS["mostly_nouns"]:
+        return 0.0
+    if verb_lemmas & CONTENT_WORDS["mostly_verbs"] or "ADJ" in lemmas:
+        return UNUSUAL_COST
+    return COMMON_COST if verb_lemmas & CONTENT_WORDS["noun_or_verb"] else 0.0
+
+
+def list_verb_readings(word: str, lemma: str) -> Iterator[Reading]:
+    cost = get_verb_cost(word, lemma)
+    for form in find_verb_forms(word, lemma):
+        yield from list_complement_readings(lemma, form, cost)
+        if form == "ing":
+            yield from (Reading("NOUN.s", 1.5), Reading("MASS", 1.5))
+
+
+def get_verb_cost(word: str, lemma: str) -> float:
+    is_ambiguous = bool(find_lemmas(word).keys() & {"NOUN", "ADJ"})
+    if not is_ambiguous or lemma in CONTENT_WORDS["mostly_verbs"] or word.endswith("ed"):
+        return 0.0
+    return COMMON_COST if lemma in CONTENT_WORDS["noun_or_verb"] else RARE_COST
+
+
+def list_complement_readings(lemma: str, form: str, cost: float) -> Iterator[Reading]:
+    yield Reading(f"VERB.{form}", cost)
+    object_cost = UNUSUAL_COST if lemma in CONTENT_WORDS["intransitive_verbs"] else 0.0
+    yield Reading(f"TRANSITIVE.{form}", cost + object_cost)
+    no_object_cost = UNUSUAL_COST if lemma in CONTENT_WORDS["transitive_verbs"] else 0.3
+    yield Reading(f"INTRANSITIVE.{form}", cost + no_object_cost)
+    for list_name, category in COMPLEMENT_CATEGORIES.items():
+        if lemma in CONTENT_WORDS[list_name]:
+            yield Reading(f"{category}.{form}", cost)
+
+
+def list_modifier_readings(word: str) -> Iterator[Reading]:
+    lemmas = find_lemmas(word)
+    if "ADJ" in lemmas or word in CONTENT_WORDS["participle_adjectives"]:
+        yield Reading("ADJECTIVE", COMMON_COST if word in CONTENT_WORDS["mostly_nouns"] else 0.0)
+    if "ADV" in lemmas:
+        is_manner = word.endswith("ly") and "ADJ" not in lemmas
+        yield Reading("MANNER") if is_manner else Reading("ADVERB", UNUSUAL_COST)

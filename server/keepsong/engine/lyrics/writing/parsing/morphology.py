@@ -1,0 +1,68 @@
+"""Lemmas and inflections, from the LemmInflect lexicon."""
+
+from functools import lru_cache
+
+from lemminflect import getAllInflections, getAllInflectionsOOV, getAllLemmas
+
+from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS
+
+CACHE_SIZE = 20_000
+PENN_TAGS = {"p": "VB", "s": "VBZ", "past": "VBD", "ing": "VBG", "en": "VBN"}
+EXTRA_VERB_LEMMAS = {
+    spelling: lemma
+    for lemma in CONTENT_WORDS["extra_verbs"]
+    for spellings in getAllInflectionsOOV(lemma, "VERB").values()
+    for spelling in spellings
+}
+
+
+@lru_cache(CACHE_SIZE)
+def find_lemmas(word: str) -> dict[str, tuple[str, ...]]:
+    """Return the lemmas of a lowercase word by part of speech: NOUN, VERB, ADJ or ADV."""
+    lemmas: dict[str, tuple[str, ...]] = dict(getAllLemmas(word))
+    if word in EXTRA_VERB_LEMMAS:
+        lemmas.setdefault("VERB", (EXTRA_VERB_LEMMAS[word],))
+    for singular in sorted({word, word.removesuffix("s")} & CONTENT_WORDS["extra_nouns"]):
+        lemmas.setdefault("NOUN", (singular,))
+    return lemmas
+
+
+@lru_cache(CACHE_SIZE)
+def conjugate_verb(lemma: str) -> dict[str, tuple[str, ...]]:
+    """Return the spellings of lemma for each verb form of grammar.txt."""
+    inflections = getAllInflections(lemma, "VERB")
+    if "VBD" in inflections:
+        inflections.setdefault("VBN", inflections["VBD"])
+    inflections = getAllInflectionsOOV(lemma, "VERB") | inflections
+    return {form: inflections[tag] for form, tag in PENN_TAGS.items()}
+
+
+def find_verb_forms(word: str, lemma: str) -> list[str]:
+    forms = [form for form, spellings in conjugate_verb(lemma).items() if word in spellings]
+    is_participle = word.endswith(("ed", "nt")) or word in CONTENT_WORDS["extra_participles"]
+    return [*forms, "en"] if forms == ["past"] and is_participle and word != "went" else forms
+
+
+def inflect_verb(word: str, source_form: str, target_form: str) -> str:
+    """Return word, a verb in source_form, in target_form."""
+    for lemma in find_lemmas(word).get("VERB", ()):
+        if source_form in find_verb_forms(word, lemma):
+            return conjugate_verb(lemma)[target_form][0]
+    # A noun that is used as a verb, as in "she microwaves it".
+    lemma = find_lemmas(word).get("NOUN", (word.removesuffix("s"),))[0]
+    return conjugate_verb(lemma)[target_form][0] if source_form == "s" else word
+
+
+def list_lemmas(word: str) -> frozenset[str]:
+    """Return lowercase word and its noun and verb lemmas."""
+    key = word.lower()
+    lemmas = find_lemmas(key)
+    return frozenset({key, *lemmas.get("NOUN", ()), *lemmas.get("VERB", ())})
+
+
+def is_mass_noun(lemma: str) -> bool:
+    if lemma in CONTENT_WORDS["count_nouns"]:
+        return False
+    # The lexicon lists an uncountable noun as one of its own plurals.
+    plurals = getAllInflections(lemma, "NOUN").get("NNS", (lemma,))
+    return lemma in CONTENT_WORDS["bare_nouns"] or lemma in plurals

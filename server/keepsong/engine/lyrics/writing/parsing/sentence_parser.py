@@ -1,0 +1,74 @@
+"""The parser's entry point."""
+
+from collections.abc import Sequence
+from dataclasses import replace
+
+from keepsong.engine.lyrics.writing.parsing.lexicon import create_token
+from keepsong.engine.lyrics.writing.parsing.segmentation import segment_tokens
+from keepsong.engine.lyrics.writing.parsing.tokenizer import split_clitic
+from keepsong.engine.lyrics.writing.parsing.tokens import Token
+from keepsong.engine.lyrics.writing.parsing.tree import Node
+from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS
+
+LIST_ITEM_VERB_COST = 1.2
+NAME_MARKERS = frozenset("called named in at to from".split())
+
+
+def parse_sentence(tokens: Sequence[Token]) -> list[Node]:
+    """Return the segments of a sentence, with homographs respelled and names capitalized."""
+    segments = segment_tokens(prefer_list_nouns(tokens))
+    leaves = [leaf for segment in segments for leaf in segment.leaves]
+    respelled_tokens = [
+        token for leaf in leaves for token in respell_token(tokens[leaf.start], leaf)
+    ]
+    if respelled_tokens != list(tokens):
+        return parse_sentence(respelled_tokens)
+    for previous_leaf, leaf in zip([None, *leaves], leaves, strict=False):
+        if leaf.word.islower() and is_in_name_position(leaf, previous_leaf):
+            leaf.word = leaf.word.capitalize()
+    return segments
+
+
+def prefer_list_nouns(tokens: Sequence[Token]) -> list[Token]:
+    """Raise the verb cost of each word that could end a list item, as in "hugs and kisses"."""
+    next_keys = [*(token.key for token in tokens[1:]), ","]
+    return [
+        penalize_verb(token) if next_key in (",", "and") else token
+        for token, next_key in zip(tokens, next_keys, strict=True)
+    ]
+
+
+def penalize_verb(token: Token) -> Token:
+    readings = (
+        replace(reading, cost=reading.cost + LIST_ITEM_VERB_COST)
+        if reading.category == "INTRANSITIVE.s"
+        else reading
+        for reading in token.readings
+    )
+    return Token(token.text, tuple(readings))
+
+
+def respell_token(token: Token, leaf: Node) -> list[Token]:
+    """Return the tokens that token stands for under the reading that the parser chose for leaf."""
+    readings = [reading for reading in token.readings if reading.category == leaf.symbol]
+    chosen_reading = min(readings, key=lambda reading: reading.cost, default=None)
+    if not (chosen_reading and chosen_reading.respelling):
+        return [token]
+    return [
+        remove_homographs(create_token(word)) for word in split_clitic(chosen_reading.respelling)
+    ]
+
+
+def remove_homographs(token: Token) -> Token:
+    return Token(token.text, tuple(reading for reading in token.readings if not reading.respelling))
+
+
+def is_in_name_position(leaf: Node, previous_leaf: Node | None) -> bool:
+    if leaf.label != "NAME" or leaf.find_role("Modifier", "Nominal"):
+        return False
+    is_title = leaf.word in CONTENT_WORDS["family_titles"]
+    if is_title or leaf.find_role("Subject", "Conjunct") or leaf.find_ancestor("Owner"):
+        return True
+    return previous_leaf is not None and (
+        previous_leaf.key in NAME_MARKERS or previous_leaf.label == "NOUN"
+    )

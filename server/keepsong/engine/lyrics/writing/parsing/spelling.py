@@ -1,0 +1,69 @@
+"""Conservative correction of typing errors."""
+
+import re
+from functools import cache, lru_cache
+
+from spellchecker import SpellChecker
+
+from keepsong.engine.lyrics.writing.parsing.morphology import CACHE_SIZE, find_lemmas
+from keepsong.engine.lyrics.writing.parsing.vocabulary import (
+    FUNCTION_WORDS,
+    HOMOGRAPHS,
+    PROPER_SPELLINGS,
+    RESPELLINGS,
+)
+
+CORRECTABLE_PATTERN = re.compile("[a-z]{4,20}")
+STRETCHED_LETTER_PATTERN = re.compile(r"([a-z])\1{2,}")
+DOUBLE_LETTER_PATTERN = re.compile(r"(.)\1")
+# Shorter unknown words are often names or dishes that are one letter away from a common word.
+MIN_LENGTH_FOR_ANY_EDIT = 7
+MIN_LENGTH_FOR_OMISSION = 5
+MIN_CORRECTION_FREQUENCY = 3000
+
+
+@cache
+def load_spell_checker() -> SpellChecker:
+    return SpellChecker(distance=1)
+
+
+def is_common_word(word: str) -> bool:
+    """Return whether a lowercase word is a known word other than a name."""
+    is_listed = word in FUNCTION_WORDS or word in RESPELLINGS or word in HOMOGRAPHS
+    return is_listed or bool(find_lemmas(word))
+
+
+@lru_cache(CACHE_SIZE)
+def correct_spelling(word: str) -> str:
+    """Return the intended spelling of a lowercase word; return any other word unchanged."""
+    if not CORRECTABLE_PATTERN.fullmatch(word) or is_common_word(word) or word in PROPER_SPELLINGS:
+        return word
+    for variant in list_informal_variants(word):
+        if is_common_word(variant):
+            return variant
+    checker = load_spell_checker()
+    candidates = [
+        candidate
+        for candidate in sorted(checker.candidates(word) or ())
+        if checker[candidate] >= MIN_CORRECTION_FREQUENCY and is_likely_typo(word, candidate)
+    ]
+    return max(candidates, key=checker.__getitem__, default=word)
+
+
+def list_informal_variants(word: str) -> list[str]:
+    """Return the standard spellings that word may stand for, as in "sooo", "dancin" and "crys"."""
+    variants = [STRETCHED_LETTER_PATTERN.sub(repeat, word) for repeat in (r"\1\1", r"\1")]
+    if word in load_spell_checker():
+        return variants
+    return [*variants, re.sub("in$", "ing", word), re.sub("ys$", "ies", word)]
+
+
+def is_likely_typo(word: str, candidate: str) -> bool:
+    """Return whether word is plausibly a mistyping of candidate, which is one edit away."""
+    is_transposition = sorted(word) == sorted(candidate)
+    is_doubling = DOUBLE_LETTER_PATTERN.sub(r"\1", word) == DOUBLE_LETTER_PATTERN.sub(
+        r"\1", candidate
+    )
+    is_omission = len(candidate) > len(word) >= MIN_LENGTH_FOR_OMISSION
+    is_likely_edit = is_transposition or is_doubling or is_omission
+    return word[0] == candidate[0] and (is_likely_edit or len(word) >= MIN_LENGTH_FOR_ANY_EDIT)

@@ -1,0 +1,117 @@
+"""Conversion of typed text to sentences of standard words."""
+
+import unicodedata
+from collections.abc import Iterator, Sequence
+
+import regex
+
+from keepsong.engine.lyrics.writing.parsing.casing import (
+    has_reliable_capitals,
+    merge_proper_nouns,
+    normalize_case,
+)
+from keepsong.engine.lyrics.writing.parsing.spelling import correct_spelling, is_common_word
+from keepsong.engine.lyrics.writing.parsing.vocabulary import RESPELLINGS, WORD_CLASSES
+
+PLAIN_PUNCTUATION = str.maketrans("‘’´`“”„«»–—", '\'\'\'\'"""""——')
+ADDRESS_PATTERN = regex.compile(r"https?://\S+|www\.\S+|\S+@\S+\.\w+|</?\p{L}[^<>]*>|#\p{L}\w*")
+HEART_VERB_PATTERN = regex.compile(r"(?i)\b(?:(s?he)|i|we|they)\s*\K(?:<3|[❤♥💕💖💗]\ufe0f?)+")
+SINGLE_QUOTATION_PATTERN = regex.compile(r"(?<!\S)'(\p{L}.{2,}?)'(?!\w)")
+TOKEN_PATTERN = regex.compile(
+    r"""
+      (?P<quotation> "[^"\n]*\p{L}[^"\n]*" )
+    | (?P<decoration> \p{Extended_Pictographic} | <3 | [:;]-?[()DP](?!\w)
+        | \b(?i: a?(?:ha){2,}h? | (?:he){2,} | x{2,} | (?:xo)+x? | x$ | lol | lmao )\b )
+    | (?P<word> \b(?i: mrs? | ms | dr | st | mt | jr )\. | (?:\p{L}\.){2,}
+        | \b(?i: w/o\b | w/ | b/c\b ) | '\d\ds?\b | [$£€]?\d+(?:[.,:/]\d+)+\w*
+        | \b\p{L}&\p{L}\b | [$£€]?[\p{L}\p{N}][\p{L}\p{M}\p{N}]*(?:['-][\p{L}\p{N}]+)*(?:%|(?<=s)')?
+        | [&+@] )
+    | (?P<stop> [.!?;\n•] )
+    | (?P<pause> [,:()\[\]—/|-] )
+    """,
+    regex.VERBOSE,
+)
+CLITIC_PATTERN = regex.compile(r"(?i)(?<=\w)(?<!^let)(?='(?:s|re|ve|ll|d|m|)$)")
+# A decoration such as an emoji separates two phrases unless one of these words is beside it.
+LINKING_WORDS = WORD_CLASSES["PREPOSITION"] | {"and", "or", "but", "of", "&", ","}
+OPENING_WORDS = LINKING_WORDS | WORD_CLASSES["POSSESSIVE"] - {"her"} | {"a", "an", "the", "is"}
+DECORATION = "*"
+
+
+def split_sentences(text: str, names: Sequence[str] = ()) -> list[list[str]]:
+    """Return the words and commas of each sentence. Words in names are never corrected."""
+    plain_text = simplify_text(text)
+    keeps_capitals = has_reliable_capitals(plain_text)
+    sentences = (
+        standardize_words(normalize_case(replace_decorations(words), keeps_capitals), names)
+        for words in scan_sentences(plain_text)
+    )
+    return [sentence for sentence in map(trim_commas, sentences) if sentence]
+
+
+def simplify_text(text: str) -> str:
+    text = unicodedata.normalize("NFKC", text.translate(PLAIN_PUNCTUATION))
+    text = ADDRESS_PATTERN.sub(" ", text)
+    text = HEART_VERB_PATTERN.sub(lambda match: " loves " if match[1] else " love ", text)
+    return SINGLE_QUOTATION_PATTERN.sub(r'"\1"', text)
+
+
+def scan_sentences(text: str) -> Iterator[list[str]]:
+    words: list[str] = []
+    for match in TOKEN_PATTERN.finditer(text):
+        if match["quotation"]:
+            words.append(clean_quotation(match[0]))
+        elif not match["stop"]:
+            words.append(match["word"] or (DECORATION if match["decoration"] else ","))
+        if match["stop"] or match[0].endswith('."'):
+            yield words
+            words = []
+    yield words
+
+
+def clean_quotation(quotation: str) -> str:
+    """Return quotation with only its words and inner commas."""
+    sentences = (
+        trim_commas(replace_decorations(words)) for words in scan_sentences(quotation[1:-1])
+    )
+    text = ", ".join(" ".join(words) for words in sentences if words).replace(" ,", ",")
+    return '"{}"'.format(regex.sub(r"\bi\b", "I", text.lower() if text.isupper() else text))
+
+
+def replace_decorations(words: list[str]) -> list[str]:
+    result: list[str] = []
+    for word, next_word in zip(words, [*words[1:], ","], strict=False):
+        if word != DECORATION:
+            result.append(word)
+        elif result and next_word != DECORATION:
+            is_inside_phrase = result[-1].lower() in OPENING_WORDS or next_word in LINKING_WORDS
+            result.extend([] if is_inside_phrase else [","])
+    return result
+
+
+def standardize_words(words: list[str], names: Sequence[str]) -> list[str]:
+    name_spellings = {name.lower(): name for name in names if not is_common_word(name.lower())}
+    name_spellings |= {f"{key}s": f"{name}'s" for key, name in name_spellings.items()}
+    standard_words: list[str] = []
+    for word in words:
+        if word.startswith('"'):
+            standard_words.append(word)
+            continue
+        spelling = name_spellings.get(word.lower()) or RESPELLINGS.get(word, correct_spelling(word))
+        for part in spelling.split():
+            standard_words.extend(split_clitic(part))
+    return merge_proper_nouns(["I" if word == "i" else word for word in standard_words])
+
+
+def split_clitic(word: str) -> list[str]:
+    """Split "she's" into "she" and "'s". Negations such as "doesn't" stay whole."""
+    return CLITIC_PATTERN.split(word)
+
+
+def trim_commas(words: list[str]) -> list[str]:
+    """Remove leading, trailing and repeated commas."""
+    result: list[str] = []
+    for word in words:
+        if word != "," or (result and result[-1] != ","):
+            result.append(word)
+    return result[:-1] if result[-1:] == [","] else result

@@ -1,0 +1,74 @@
+"""Parse trees."""
+
+from collections.abc import Iterator
+from dataclasses import dataclass, field
+
+from keepsong.engine.lyrics.writing.parsing.tokens import join_words
+
+
+@dataclass(eq=False)
+class Node:
+    """A phrase or, without children, the word at index start of its sentence."""
+
+    symbol: str  # As in grammar.txt, such as "Verb.past".
+    start: int
+    end: int
+    children: tuple["Node", ...] = ()
+    word: str = ""
+    replacement: str | None = None  # The text to sing instead of word.
+    parent: "Node | None" = field(default=None, repr=False)
+
+    def __post_init__(self) -> None:
+        for child in self.children:
+            child.parent = self
+
+    @property
+    def label(self) -> str:
+        return self.symbol.partition(".")[0]
+
+    @property
+    def form(self) -> str:
+        return self.symbol.partition(".")[2]
+
+    @property
+    def key(self) -> str:
+        return self.word.lower()
+
+    @property
+    def text(self) -> str:
+        if self.children:
+            return join_words(leaf.text for leaf in self.leaves)
+        return self.word if self.replacement is None else self.replacement
+
+    @property
+    def leaves(self) -> list["Node"]:
+        return [node for node in self.walk() if not node.children]
+
+    @property
+    def keys(self) -> list[str]:
+        return [leaf.key for leaf in self.leaves]
+
+    def walk(self) -> Iterator["Node"]:
+        """Yield this node and its descendants in pre-order."""
+        yield self
+        for child in self.children:
+            yield from child.walk()
+
+    def list_ancestors(self) -> list["Node"]:
+        """Return the ancestors, innermost first."""
+        return [self.parent, *self.parent.list_ancestors()] if self.parent else []
+
+    def find_ancestor(self, *labels: str) -> "Node | None":
+        return next((node for node in self.list_ancestors() if node.label in labels), None)
+
+    def find_child(self, *labels: str) -> "Node | None":
+        return next((child for child in self.children if child.label in labels), None)
+
+    def find_role(self, *labels: str) -> "Node | None":
+        """Return the innermost ancestor with one of labels that spans only this node."""
+        ancestor = self.find_ancestor(*labels)
+        is_same_span = ancestor and (ancestor.start, ancestor.end) == (self.start, self.end)
+        return ancestor if is_same_span else None
+
+    def __str__(self) -> str:
+        return f"({self.symbol} {self.word or ' '.join(map(str, self.children))})"

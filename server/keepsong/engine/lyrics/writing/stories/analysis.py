@@ -1,0 +1,66 @@
+"""The entry point of story analysis."""
+
+import random
+from dataclasses import replace
+
+from keepsong.engine.lyrics.writing.parsing.lexicon import create_token
+from keepsong.engine.lyrics.writing.parsing.sentence_parser import parse_sentence
+from keepsong.engine.lyrics.writing.parsing.tokenizer import split_sentences
+from keepsong.engine.lyrics.writing.stories.frames import FrameContext
+from keepsong.engine.lyrics.writing.stories.instructions import remove_instructions
+from keepsong.engine.lyrics.writing.stories.lengths import lengthen_statements
+from keepsong.engine.lyrics.writing.stories.mentions import create_tokens
+from keepsong.engine.lyrics.writing.stories.model import IDEA_KINDS, PERSONAL_KINDS, Story
+from keepsong.engine.lyrics.writing.stories.recipient import Recipient
+from keepsong.engine.lyrics.writing.stories.references import (
+    ReferenceResolver,
+    References,
+    Sentence,
+    infer_gender,
+)
+from keepsong.engine.lyrics.writing.stories.second_person import (
+    address_recipient,
+    name_couple_member,
+)
+from keepsong.engine.lyrics.writing.stories.statements import FramePicker, build_statements
+from keepsong.engine.options import Occasion
+from keepsong.engine.request import MAX_STORY_COUNT, SongRequest
+
+
+def analyze_stories(
+    request: SongRequest, recipient: Recipient, stream: random.Random
+) -> list[Story]:
+    """Return the statements for each of the three prompts. A skipped prompt has none."""
+    is_idea = request.occasion is Occasion.FREE_IDEA
+    texts = (*request.stories, *[""] * (MAX_STORY_COUNT - len(request.stories)))
+    parsed_stories = [parse_story(text, None if is_idea else recipient) for text in texts]
+    recipient = replace(recipient, gender=recipient.gender or infer_gender(parsed_stories))
+    picker = FramePicker(stream)
+    stories = []
+    for kind, sentences in zip(
+        IDEA_KINDS if is_idea else PERSONAL_KINDS, parsed_stories, strict=True
+    ):
+        references = {} if is_idea else rewrite_references(sentences, recipient)
+        context = FrameContext(kind, is_memorial=request.occasion is Occasion.MEMORIAL)
+        statements = build_statements(sentences, references, context, picker)
+        stories.append(lengthen_statements(statements, picker))
+    return stories
+
+
+def parse_story(text: str, recipient: Recipient | None = None) -> list[Sentence]:
+    """Return the parsed sentences of text, with any mentions of recipient marked."""
+    if not (recipient and recipient.name):
+        sentences = split_sentences(remove_instructions(text))
+        return [parse_sentence(list(map(create_token, words))) for words in sentences]
+    sentences = split_sentences(remove_instructions(text), recipient.name.split())
+    return [parse_sentence(create_tokens(words, recipient)) for words in sentences]
+
+
+def rewrite_references(sentences: list[Sentence], recipient: Recipient) -> References:
+    references = ReferenceResolver(recipient).resolve_story(sentences)
+    for sentence in sentences:
+        for segment in sentence:
+            address_recipient(segment, references, recipient.is_plural)
+            if recipient.is_plural:
+                name_couple_member(segment, recipient)
+    return references

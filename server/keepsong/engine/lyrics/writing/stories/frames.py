@@ -1,0 +1,175 @@
+"""Choice of the frame that turns a fragment into a sentence. frames.toml has the wording."""
+
+from dataclasses import dataclass
+
+from keepsong.engine.lyrics.writing.parsing.syntax import (
+    find_head_noun,
+    find_subject,
+    list_head_verbs,
+    list_items,
+)
+from keepsong.engine.lyrics.writing.parsing.tree import Node
+from keepsong.engine.lyrics.writing.stories.model import StoryKind
+from keepsong.engine.lyrics.writing.stories.repairs import insert_article, is_superlative
+from keepsong.engine.lyrics.writing.stories.vocabulary import (
+    CUES,
+    PEOPLE,
+    PERSON_NOUNS,
+    list_relations,
+    list_terms,
+)
+
+NOUN_LABELS = ("Noun", "Undetermined")
+INDEFINITE_FRAMES = frozenset("you_are you_were gift desire subject conclusion".split())
+SINGER_WORDS = frozenset({"me", "my", "us"})
+JOINT_WORDS = frozenset({"we", "us", "our", "together", "each other"})
+
+
+@dataclass(frozen=True)
+class FrameContext:
+    kind: StoryKind  # The prompt that the story answers.
+    is_memorial: bool
+    previous_subject: str | None = None  # "i", "we" or "you", if the last statement had one.
+    follows_hope: bool = False  # The segment continues a sentence that began "I hope".
+
+
+def choose_frame(segment: Node, context: FrameContext) -> str:
+    """Return a key of frames.toml."""
+    if context.kind.is_idea:
+        return choose_idea_frame(segment, context.kind)
+    if is_formula(segment):
+        return "none"
+    match segment.label:
+        case "Clause" | "Content":
+            return choose_clause_frame(segment, context)
+        case "Verb":
+            return choose_subject(segment, context)
+        case "Infinitive":
+            return choose_infinitive_frame(segment)
+        case "Adjective" | "Predicate":
+            return choose_predicate_frame(segment, context)
+        case "Noun" | "Undetermined" | "Gerund":
+            return choose_noun_frame(segment, context)
+        case "Embedded" | "Subordinate" if segment.keys[0] in ("how", "when"):
+            is_living_trait = context.kind is StoryKind.TRAIT and not context.is_memorial
+            return "appreciation" if is_living_trait else "recollection"
+        case "Prepositional" | "Adjunct" if segment.keys[0] == "for":
+            return "wished_event" if context.kind is StoryKind.WISH else "thanks"
+    return "none"
+
+
+def is_formula(segment: Node) -> bool:
+    keys = segment.keys
+    is_greeting = keys[0] == "happy" and any(key[0].isdigit() for key in keys[1:2])
+    return is_greeting or bool({keys[0], " ".join(keys[:2])} & CUES["formulas"])
+
+
+def mentions_recipient(segment: Node) -> bool:
+    """Return whether the recipient is an object in segment, and so cannot be its subject."""
+    return any(
+        leaf.text == "you" and not leaf.find_ancestor("Clause", "GapClause", "Relative", "Embedded")
+        for leaf in segment.leaves
+    )
+
+
+def choose_idea_frame(segment: Node, kind: StoryKind) -> str:
+    is_topic = segment.label in (*NOUN_LABELS, "Gerund", "Embedded")
+    if kind is StoryKind.ENDING and segment.label == "Adjective":
+        return "feeling"
+    if kind is StoryKind.ENDING and is_topic:
+        return "conclusion"
+    return "subject" if kind is StoryKind.SUBJECT and is_topic and not segment.start else "none"
+
+
+def choose_clause_frame(segment: Node, context: FrameContext) -> str:
+    """Return "hope" for a wish that was typed as a fact, such as "she gets the job"."""
+    if segment.keys[:2] in (["that", "time"], ["the", "time"]):
+        return "recollection"
+    if context.kind is not StoryKind.WISH:
+        return "none"
+    if segment.label == "Content":
+        return "hope"
+    subject, verbs = find_subject(segment), list_head_verbs(segment)
+    if not subject or subject.text == "I" or segment.keys[0] in ("may", "hopefully", "here"):
+        return "none"
+    verb = verbs[0]
+    if verb.form == "past" or list_terms([verb.word]) & CUES["stative_verbs"]:
+        return "none"
+    is_event = subject.text == "you" and verb.label not in ("BE", "HAVE", "DO")
+    return "hope" if context.follows_hope or (is_event and not segment.start) else "none"
+
+
+def choose_subject(phrase: Node, context: FrameContext) -> str:
+    """Return the omitted subject of a verb phrase, or "none" for an imperative."""
+    verbs = list_terms([list_head_verbs(phrase)[0].word])
+    if phrase.form == "s":
+        is_wish = context.kind is StoryKind.WISH and not verbs & CUES["stative_verbs"]
+        return "hoped_action" if is_wish else "you"
+    if phrase.form == "p":
+        return "i" if verbs & CUES["singer_verbs"] else "none"
+    if mentions_recipient(phrase) or context.kind is StoryKind.WISH:
+        return "we" if context.previous_subject == "we" else "i"
+    terms = list_terms(leaf.text for leaf in phrase.leaves)
+    if phrase.start and context.previous_subject:
+        return context.previous_subject
+    if context.kind is StoryKind.TRAIT or terms & {*SINGER_WORDS, "your"}:
+        return "you"
+    is_joint = terms & JOINT_WORDS or (verbs & CUES["joint_verbs"] and not context.previous_subject)
+    return "we" if is_joint else context.previous_subject or "you"
+
+
+def choose_infinitive_frame(segment: Node) -> str:
+    is_singers_wish = list_terms(segment.keys) & {*JOINT_WORDS, "say", "thank"}
+    return "intention" if is_singers_wish or mentions_recipient(segment) else "wished_action"
+
+
+def choose_predicate_frame(segment: Node, context: FrameContext) -> str:
+    is_pride = "proud" in segment.keys and context.kind is StoryKind.WISH
+    if mentions_recipient(segment) or is_pride:
+        return "i_am"
+    if context.kind is StoryKind.WISH:
+        return "blessed_state"
+    if context.is_memorial or segment.keys[0] == "born":
+        return "you_were"
+    return "it_was" if context.kind is StoryKind.MEMORY and segment.start else "you_are"
+
+
+def choose_noun_frame(segment: Node, context: FrameContext) -> str:
+    terms = list_terms(leaf.text for leaf in segment.leaves)
+    if segment.leaves[0].label == "QUOTE":
+        return "none" if context.kind is StoryKind.WISH else "quotation"
+    if context.kind is StoryKind.WISH:
+        is_gift = segment.label != "Gerund" and not (
+            terms & {*JOINT_WORDS, "one more", "more years", "another"}
+            or mentions_recipient(segment)
+            or segment.leaves[0].label == "NAME"
+            or (segment.text.startswith(("the ", "your ")) and not is_superlative(segment.keys[1]))
+        )
+        return "gift" if is_gift else "desire" if context.is_memorial else "toast"
+    if context.kind is StoryKind.MEMORY:
+        return "recollection"
+    if is_description(segment):
+        return "you_were" if context.is_memorial else "you_are"
+    if terms & (CUES["hardship"] | CUES["death"]):
+        return "association"
+    if context.is_memorial:
+        return "longing"
+    return "admiration" if segment.text.startswith(("your ", "the way ")) else "toast"
+
+
+def is_description(segment: Node) -> bool:
+    """Return whether segment says what the recipient is: "terrible driver", "always singing"."""
+    if segment.label == "Gerund":
+        return segment.leaves[0].label in ("PREVERB", "MANNER")
+    head = find_head_noun(list_items(segment)[0])
+    if head is None or head.form == "p" or segment.text.startswith("your "):
+        return False
+    return bool(list_relations(head.word) & (PERSON_NOUNS | PEOPLE["descriptions"]))
+
+
+def add_determiners(segment: Node, frame: str) -> None:
+    """Give each item of a noun fragment the determiner that it needs after frame."""
+    if segment.label not in NOUN_LABELS or frame == "none":
+        return
+    for item in list_items(segment):
+        insert_article(item, is_indefinite=frame in INDEFINITE_FRAMES)

@@ -1,0 +1,71 @@
+"""Mentions of the recipient by name or by relationship, such as "my big sister Ana"."""
+
+import re
+from collections.abc import Sequence
+
+from anyascii import anyascii
+
+from keepsong.engine.lyrics.writing.parsing.lexicon import create_token
+from keepsong.engine.lyrics.writing.parsing.spelling import is_common_word
+from keepsong.engine.lyrics.writing.parsing.tokens import Reading, Token
+from keepsong.engine.lyrics.writing.stories.recipient import Recipient
+from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE, STANDARD_RELATIONS, SYNONYMS
+
+# After one of these words, "mum" or "rose" is an ordinary noun.
+DETERMINERS = frozenset("a an the her his their your 's best another".split())
+TITLED_BONDS = ("parent", "grandparent")
+
+
+def create_tokens(words: Sequence[str], recipient: Recipient) -> list[Token]:
+    """Return a token for each word, with each mention of recipient merged into one token."""
+    pattern = re.compile(f"(?:{build_mention_pattern(recipient)})(?= |$)")
+    keys = [fold_word(word) for word in words]
+    tokens: list[Token] = []
+    index = 0
+    while index < len(words):
+        match = pattern.match(" ".join(keys[index:]))
+        if match and not (index and keys[index - 1] in DETERMINERS and " " not in match[0]):
+            mention_words = words[index : index + match[0].count(" ") + 1]
+            tokens.append(create_mention_token(mention_words, recipient))
+            index += len(mention_words)
+        else:
+            tokens.append(create_token(words[index]))
+            index += 1
+    return tokens
+
+
+def fold_word(word: str) -> str:
+    return anyascii(word).lower().replace(" ", "_")
+
+
+def build_mention_pattern(recipient: Recipient) -> str:
+    name = "|".join(list_name_patterns(recipient))
+    if not recipient.relationship:
+        return f"(?:my )?(?:{name})"
+    adjectives = "|".join(sorted(PEOPLE["mention_adjectives"]))
+    *modifiers, noun = recipient.relationship
+    words = [word for word in modifiers if word not in PEOPLE["mention_adjectives"]]
+    relation = "[ -]".join(map(build_word_pattern, [*words, noun]))
+    description = f"(?:my|our) (?:(?:{adjectives}) )*{relation}"
+    title = f"|{relation}" if recipient.bond in TITLED_BONDS else ""
+    return f"{description} , (?:{name}) ,|{description}(?: (?:{name}))?|(?:my )?(?:{name}){title}"
+
+
+def list_name_patterns(recipient: Recipient) -> list[str]:
+    words = [build_word_pattern(fold_word(word)) for word in recipient.name.split()]
+    if recipient.is_plural:
+        return [" ".join(words), " ".join(reversed(words))]
+    return [" ".join(words), words[0], words[-1]]
+
+
+def build_word_pattern(word: str) -> str:
+    synonyms = SYNONYMS.get(STANDARD_RELATIONS.get(word, word), {word})
+    return f"(?:{'|'.join(map(re.escape, sorted(synonyms)))})"
+
+
+def create_mention_token(words: Sequence[str], recipient: Recipient) -> Token:
+    text = " ".join(words).replace(" ,", ",")
+    readings = [Reading("RECIPIENT.p" if recipient.is_plural else "RECIPIENT.s")]
+    if is_common_word(text):  # As for the names Will, Hope and Mum.
+        readings.extend(create_token(text).readings)
+    return Token(text, tuple(readings))

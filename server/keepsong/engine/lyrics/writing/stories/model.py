@@ -1,0 +1,48 @@
+"""The output of story analysis."""
+
+from dataclasses import dataclass
+from enum import StrEnum
+
+
+class StoryKind(StrEnum):
+    MEMORY = "memory"
+    TRAIT = "trait"
+    WISH = "wish"
+    # The three prompts of the free idea occasion.
+    SUBJECT = "subject"
+    IMAGES = "images"
+    ENDING = "ending"
+
+    @property
+    def is_idea(self) -> bool:
+        return self in IDEA_KINDS
+
+
+PERSONAL_KINDS = (StoryKind.MEMORY, StoryKind.TRAIT, StoryKind.WISH)
+IDEA_KINDS = (StoryKind.SUBJECT, StoryKind.IMAGES, StoryKind.ENDING)
+
+
+@dataclass(frozen=True)
+class StoryWord:
+    text: str  # Includes any clitic and comma.
+    break_cost: float  # How unnatural it is to start a line with this word; 0 at a clause start.
+
+
+@dataclass(frozen=True)
+class Statement:
+    """One singable sentence of a story."""
+
+    words: tuple[StoryWord, ...]
+    kind: StoryKind  # By its content, which may differ from the prompt that it answers.
+    tones: frozenset[str] = frozenset()  # Any of death, hardship, comic and shared.
+    topics: frozenset[str] = frozenset()
+    details: frozenset[str] = frozenset()  # Its concrete words, in lowercase.
+    motifs: tuple[str, ...] = ()  # Short noun phrases that a chorus can repeat.
+    needs_previous: bool = False  # It refers back, as in "he barks all day".
+
+    @property
+    def text(self) -> str:
+        return " ".join(word.text for word in self.words)
+
+
+Story = tuple[Statement, ...]

@@ -1,0 +1,91 @@
+"""Who the song is for, as far as the name and relationship fields tell."""
+
+from dataclasses import dataclass
+from enum import StrEnum
+
+import regex
+
+from keepsong.engine.lyrics.writing.parsing.vocabulary import RESPELLINGS
+from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE, list_relations
+from keepsong.engine.options import Mood, Occasion
+from keepsong.engine.request import SongRequest
+
+BONDS = ("partner", "grandparent", "parent", "child", "sibling", "friend")
+NAME_WORD_PATTERN = regex.compile(r"[\p{L}\p{N}][\p{L}\p{M}\p{N}'’.-]*,?|[&+]")
+BRACKETED_PATTERN = regex.compile(r"(?<=\w.*)[(\[].*")
+NAME_JOINERS = frozenset({"and", "&", "+", "n"})
+NAME_PARTICLES = frozenset("the of de van von la".split())
+MAX_INITIALS_LENGTH = 2
+
+
+class Gender(StrEnum):
+    """Identifies a set of third-person pronouns."""
+
+    FEMALE = "female"
+    MALE = "male"
+    NEUTRAL = "neutral"  # Singular or plural "they".
+
+
+@dataclass(frozen=True)
+class Recipient:
+    name: str  # As sung; empty for a free idea without a name.
+    relationship: tuple[str, ...]  # Lowercase words.
+    bond: str | None  # One of BONDS, or "pet".
+    gender: Gender | None
+    is_plural: bool
+
+
+def describe_recipient(request: SongRequest) -> Recipient:
+    name = clean_name(request.recipient_name or "")
+    relationship = split_relationship(request.relationship or "")
+    is_plural = "and" in name.split() or bool(PEOPLE["plural"] & set(relationship))
+    name_words = split_relationship(name)
+    bond = find_bond(relationship) if relationship else find_bond(name_words[:1])
+    is_romance = request.occasion is Occasion.ANNIVERSARY and request.mood is Mood.ROMANTIC
+    if is_romance and not (relationship or bond):
+        bond = "partner"
+    if is_plural:
+        return Recipient(name, relationship, None, Gender.NEUTRAL, is_plural)
+    genders = filter(None, map(find_gender, (*reversed(relationship), *name_words[:1])))
+    return Recipient(name, relationship, bond, next(genders, None), is_plural)
+
+
+def clean_name(typed_name: str) -> str:
+    """Return typed_name without emoji or a bracketed note, and with conventional capitals."""
+    words = NAME_WORD_PATTERN.findall(BRACKETED_PATTERN.sub("", typed_name))
+    if len(words) > 1 and words[0].lower() == "my" and find_gender(words[1]):
+        words = words[1:]
+    return " ".join(map(capitalize_name_word, words)).rstrip(",.")
+
+
+def capitalize_name_word(word: str) -> str:
+    if word.lower() in NAME_JOINERS:
+        return "and"
+    is_shouted = word.isupper() and len(word.replace(".", "")) > MAX_INITIALS_LENGTH
+    return word.title() if is_shouted or (word.islower() and word not in NAME_PARTICLES) else word
+
+
+def split_relationship(relationship: str) -> tuple[str, ...]:
+    """Return the words that describe the recipient: "my wife's mum" gives ("mum",)."""
+    description = regex.split(r"['’]s\s", relationship.lower())[-1]
+    words = regex.findall(r"\p{L}+", regex.split(r"\sof\s", description)[0])
+    return tuple(" ".join(RESPELLINGS.get(word, word) for word in words if word != "my").split())
+
+
+def find_gender(word: str) -> Gender | None:
+    relations = list_relations(word)
+    return next(
+        (gender for gender in (Gender.FEMALE, Gender.MALE) if relations & PEOPLE[gender]), None
+    )
+
+
+def find_bond(words: tuple[str, ...]) -> str | None:
+    if PEOPLE["bond_qualifiers"] & set(words):
+        return None
+    for relations in map(list_relations, reversed(words)):
+        if relations & PEOPLE["pet"]:
+            return "pet"
+        for bond in BONDS:
+            if relations & PEOPLE[f"bond_{bond}"]:
+                return bond
+    return None

@@ -1,0 +1,93 @@
+"""Rewriting of references to the recipient as "you"."""
+
+from keepsong.engine.lyrics.writing.parsing.syntax import (
+    find_noun_function,
+    find_subject,
+    list_head_verbs,
+)
+from keepsong.engine.lyrics.writing.parsing.tree import Node
+from keepsong.engine.lyrics.writing.stories.conjugation import (
+    conjugate_for_plural,
+    conjugate_for_singer,
+)
+from keepsong.engine.lyrics.writing.stories.recipient import Recipient, find_gender
+from keepsong.engine.lyrics.writing.stories.references import (
+    PRONOUN_GENDERS,
+    References,
+    Referent,
+    has_recipient_subject,
+)
+from keepsong.engine.lyrics.writing.stories.vocabulary import CUES, list_terms
+
+FIRST_PERSON_PRONOUNS = {"you": "me", "your": "my", "yours": "mine", "yourself": "myself"}
+
+
+def address_recipient(segment: Node, references: References, is_plural: bool) -> None:
+    """Set the replacements that turn segment towards the recipient."""
+    for leaf in segment.leaves:
+        if references.get(leaf) is Referent.RECIPIENT:
+            replace_reference(leaf, references, is_plural)
+        elif leaf.key in FIRST_PERSON_PRONOUNS and is_generic_you(leaf, segment, references):
+            replace_generic_you(leaf)
+
+
+def name_couple_member(segment: Node, recipient: Recipient) -> None:
+    """Replace the subject of "he makes the tea" with "Dad" in a song for "Mum and Dad"."""
+    subject = find_subject(segment)
+    gender = PRONOUN_GENDERS.get(subject.text) if subject else None
+    members = recipient.name.split(" and ")
+    names = [name for name in members if gender and find_gender(name.split()[0]) is gender]
+    if subject and len(names) == 1:
+        subject.leaves[0].replacement = names[0]
+
+
+def replace_reference(leaf: Node, references: References, is_plural: bool) -> None:
+    leaf.replacement = choose_pronoun(leaf, references, is_plural)
+    if is_bound_by_relative(leaf):
+        leaf.replacement = {"your": "their", "yourself": "themselves"}.get(leaf.text, leaf.text)
+    function = find_noun_function(leaf)
+    if function and function.label == "Subject" and function.parent:
+        conjugate_for_plural(function.parent)
+    noun = leaf.find_role("Noun")
+    if noun and noun.parent and (relative := noun.parent.find_child("Relative")):
+        conjugate_for_plural(relative)
+
+
+def choose_pronoun(leaf: Node, references: References, is_plural: bool) -> str:
+    function = find_noun_function(leaf)
+    if function and (genitive := function.find_child("GENITIVE")):
+        genitive.replacement = ""
+        return "your"
+    if leaf.key.endswith(("self", "selves")):
+        return "yourselves" if is_plural else "yourself"
+    if leaf.label == "PRONOUN":
+        return "yours"
+    # In "she makes her dresses", the recipient cannot also be the indirect object.
+    is_indirect = leaf.key == "her" and function and function.label in ("Receiver", "Verb")
+    is_possessive = is_indirect and has_recipient_subject(leaf, references)
+    return "your" if leaf.label == "POSSESSIVE" or is_possessive else "you"
+
+
+def is_bound_by_relative(leaf: Node) -> bool:
+    """Return whether leaf is as "her" in "she is someone who speaks her mind"."""
+    scope = leaf.find_ancestor("Relative", "Clause", "GapClause")
+    return bool(scope and scope.label == "Relative" and scope.find_ancestor("Predicate"))
+
+
+def is_generic_you(leaf: Node, segment: Node, references: References) -> bool:
+    """Return whether leaf is as "you" in "she makes you feel welcome"."""
+    is_about_recipient = has_recipient_subject(segment, references) or segment.symbol == "Verb.s"
+    verbs = [verb for node in leaf.list_ancestors() for verb in list_head_verbs(node)]
+    is_speech = any(
+        list_terms([verb.word]) & CUES["speech_verbs"]
+        and not (verb.end == leaf.start and leaf.label == "OBJECT")
+        for verb in verbs
+    )
+    return is_about_recipient and not is_speech
+
+
+def replace_generic_you(leaf: Node) -> None:
+    subject = leaf.find_role("Subject")
+    leaf.replacement = "I" if subject else FIRST_PERSON_PRONOUNS[leaf.key]
+    if subject and subject.parent:
+        conjugate_for_singer(subject.parent)

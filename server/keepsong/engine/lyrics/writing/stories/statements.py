@@ -1,0 +1,96 @@
+"""Conversion of one parsed story to statements."""
+
+import random
+from collections.abc import Iterator, Sequence
+from dataclasses import replace
+from itertools import cycle
+
+from keepsong.engine.lyrics.writing.parsing.syntax import find_subject
+from keepsong.engine.lyrics.writing.parsing.tree import Node
+from keepsong.engine.lyrics.writing.stories import content
+from keepsong.engine.lyrics.writing.stories.conjugation import conjugate_for_plural, shift_to_past
+from keepsong.engine.lyrics.writing.stories.frames import (
+    FrameContext,
+    add_determiners,
+    choose_frame,
+)
+from keepsong.engine.lyrics.writing.stories.grouping import Group, group_segments
+from keepsong.engine.lyrics.writing.stories.model import Statement, StoryKind, StoryWord
+from keepsong.engine.lyrics.writing.stories.references import References, Referent, Sentence
+from keepsong.engine.lyrics.writing.stories.repairs import repair_segment
+from keepsong.engine.lyrics.writing.stories.vocabulary import CUES, FRAMES, list_terms
+from keepsong.engine.lyrics.writing.stories.wording import word_group, word_noun_phrases
+
+BACK_REFERENCES = frozenset("he she it they him them there".split())
+
+
+class FramePicker:
+    """Deals the wordings of each frame in a random rotation, so that a song rarely repeats one."""
+
+    def __init__(self, stream: random.Random) -> None:
+        self._rotations = {
+            name: cycle(stream.sample(wordings, len(wordings))) for name, wordings in FRAMES.items()
+        }
+
+    def pick_wording(self, frame: str) -> str:
+        return next(self._rotations[frame])
+
+
+def build_statements(
+    sentences: Sequence[Sentence],
+    references: References,
+    context: FrameContext,
+    picker: FramePicker,
+) -> Iterator[Statement]:
+    for sentence in sentences:
+        is_hoping = False
+        for group in group_segments(sentence):
+            context = replace(context, follows_hope=is_hoping and "and" in group.connectors)
+            if any(references.get(leaf) is Referent.UNCERTAIN for leaf in group.leaves):
+                words = word_noun_phrases(group, picker.pick_wording("association"))
+            else:
+                words = rewrite_group(group, context, picker)
+            if words:
+                yield describe_statement(group, words, context)
+                is_hoping = "hope" in (word.text for word in words[:3])
+                context = replace(context, previous_subject=find_personal_subject(group, words))
+
+
+def rewrite_group(group: Group, context: FrameContext, picker: FramePicker) -> list[StoryWord]:
+    frame = choose_frame(group.head, context)
+    if group.head.label == "Verb" and frame in ("you", "we", "hoped_action"):
+        conjugate_for_plural(group.head)
+    if group.head.label == "Content":
+        group.head.leaves[0].replacement = ""
+    is_continuing = list_terms(leaf.word for leaf in group.leaves) & CUES["continuing"]
+    for segment in (group.head, *group.tail):
+        repair_segment(segment)
+        if context.is_memorial and context.kind is not StoryKind.WISH and not is_continuing:
+            shift_to_past(segment)
+    add_determiners(group.head, frame)
+    return word_group(group, picker.pick_wording(frame))
+
+
+def find_personal_subject(group: Group, words: Sequence[StoryWord]) -> str | None:
+    subject = find_subject(group.head)
+    candidates = [subject.text] if subject else [word.text for word in words[:2]]
+    if not subject and group.head.label != "Verb":
+        return None
+    return next((text.lower() for text in candidates if text in ("I", "we", "you")), None)
+
+
+def describe_statement(group: Group, words: list[StoryWord], context: FrameContext) -> Statement:
+    leaves = group.leaves
+    return Statement(
+        words=tuple(words),
+        kind=content.classify_statement(group.head, context.kind, context.is_memorial),
+        tones=content.find_tones(leaves),
+        topics=content.find_topics(leaves),
+        details=content.find_details(leaves),
+        motifs=content.find_motifs(leaves),
+        needs_previous=refers_back(leaves) or bool({"but", "so"} & set(group.connectors)),
+    )
+
+
+def refers_back(leaves: Sequence[Node]) -> bool:
+    return any(leaf.text in BACK_REFERENCES for leaf in leaves)

@@ -1,0 +1,72 @@
+"""The sung words of a group of segments."""
+
+from dataclasses import replace
+
+from keepsong.engine.lyrics.writing.parsing.segmentation import CONNECTOR, UNPARSED
+from keepsong.engine.lyrics.writing.parsing.syntax import find_head_noun
+from keepsong.engine.lyrics.writing.parsing.tree import Node
+from keepsong.engine.lyrics.writing.stories.break_costs import (
+    AFTER_COMMA_COST,
+    INSIDE_PHRASE_COST,
+    list_story_words,
+    split_words,
+)
+from keepsong.engine.lyrics.writing.stories.content import find_details
+from keepsong.engine.lyrics.writing.stories.grouping import Group
+from keepsong.engine.lyrics.writing.stories.model import StoryWord
+from keepsong.engine.lyrics.writing.stories.references import PRONOUN_GENDERS
+
+SUNG_CONNECTORS = ("and", "but", "so", "or", "then")
+AFTER_FRAME_COST = 4.0
+BETWEEN_SEGMENTS_COST = 1.0
+
+
+def word_group(group: Group, frame_text: str) -> list[StoryWord]:
+    """Return the connectors, frame_text and the segments of group."""
+    connectors = [connector for connector in group.connectors if connector in SUNG_CONNECTORS]
+    words = split_words(" ".join([*connectors[-2:], frame_text]), 0.0)
+    append_words(words, list_story_words(group.head), AFTER_FRAME_COST if words else 0.0)
+    previous_segment = group.head
+    for segment in group.tail:
+        if segment.word == ",":
+            append_comma(words)
+        else:
+            if {segment.label, previous_segment.label} <= {"Noun"} or segment.label == "Vocative":
+                append_comma(words)
+            is_cut_off = previous_segment.label in (CONNECTOR, UNPARSED)
+            cost = INSIDE_PHRASE_COST if is_cut_off else BETWEEN_SEGMENTS_COST
+            append_words(words, list_story_words(segment), cost)
+            previous_segment = segment
+    return words
+
+
+def word_noun_phrases(group: Group, frame_text: str) -> list[StoryWord]:
+    """Return only the concrete noun phrases of group after frame_text, or nothing if it has none.
+
+    This is the safe wording of a group whose rewrite is uncertain.
+    """
+    phrases = dict.fromkeys(filter(None, (leaf.find_ancestor("Noun") for leaf in group.leaves)))
+    concrete_phrases = [phrase for phrase in phrases if is_concrete_phrase(phrase)]
+    words = split_words(frame_text, 0.0) if concrete_phrases else []
+    for index, phrase in enumerate(concrete_phrases):
+        if phrase.leaves[0].text in PRONOUN_GENDERS:
+            phrase.leaves[0].replacement = "the"
+        text = f"and {phrase.text}" if index else phrase.text
+        words.extend(split_words(text, AFTER_COMMA_COST if index else AFTER_FRAME_COST))
+    return words
+
+
+def is_concrete_phrase(phrase: Node) -> bool:
+    head = find_head_noun(phrase)
+    is_simple = not any(node.label in ("Noun", "Subject") for node in list(phrase.walk())[1:])
+    return is_simple and head is not None and bool(find_details([head]))
+
+
+def append_words(words: list[StoryWord], new_words: list[StoryWord], break_cost: float) -> None:
+    if new_words:
+        words.extend([replace(new_words[0], break_cost=break_cost), *new_words[1:]])
+
+
+def append_comma(words: list[StoryWord]) -> None:
+    if words and not words[-1].text.endswith(","):
+        words[-1] = replace(words[-1], text=f"{words[-1].text},")
