@@ -12,6 +12,19 @@ down_revision = None
 def upgrade() -> None:
     op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
     op.create_table(
+        "account_deletions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column(
+            "provider",
+            sa.Enum("apple", "google", name="providername", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("email", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("refresh_token", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
@@ -22,6 +35,7 @@ def upgrade() -> None:
         ),
         sa.Column("auth_subject", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("email", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("refresh_token", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
         sa.Column("notify_on_ready", sa.Boolean(), nullable=False),
         sa.PrimaryKeyConstraint("id"),
         sa.UniqueConstraint("provider", "auth_subject"),
@@ -53,6 +67,22 @@ def upgrade() -> None:
         sa.CheckConstraint("plan_credits >= 0 AND pack_credits >= 0", name="credits_not_negative"),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("user_id"),
+    )
+    op.create_table(
+        "devices",
+        sa.Column("token", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column(
+            "platform",
+            sa.Enum("ios", "android", name="platform", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("auth_session_id", sa.Uuid(), nullable=False),
+        sa.Column("registered_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(["auth_session_id"], ["auth_sessions.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("token"),
+    )
+    op.create_index(
+        op.f("ix_devices_auth_session_id"), "devices", ["auth_session_id"], unique=False
     )
     op.create_table(
         "songs",
@@ -303,7 +333,9 @@ def downgrade() -> None:
     op.drop_table("song_versions")
     op.drop_table("content_reports")
     op.drop_table("songs")
+    op.drop_table("devices")
     op.drop_table("credit_wallets")
     op.drop_table("covers")
     op.drop_table("auth_sessions")
     op.drop_table("users")
+    op.drop_table("account_deletions")
