@@ -69,6 +69,96 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id"),
     )
     op.create_table(
+        "store_transactions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "store",
+            sa.Enum("apple", "google", name="storename", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("transaction_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("purchase_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("product_id", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("is_sandbox", sa.Boolean(), nullable=False),
+        sa.Column("needs_acknowledgement", sa.Boolean(), nullable=False),
+        sa.Column("credited_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("granted_credits", sa.Integer(), nullable=False),
+        sa.Column("is_refunded", sa.Boolean(), nullable=False),
+        sa.Column("refund_observed_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("reclaimed_credits", sa.Integer(), nullable=False),
+        sa.Column("waived_credits", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="SET NULL"),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("store", "transaction_id"),
+    )
+    op.create_index(
+        "ix_store_transactions_unacknowledged",
+        "store_transactions",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("needs_acknowledgement"),
+    )
+    op.create_index(
+        op.f("ix_store_transactions_user_id"), "store_transactions", ["user_id"], unique=False
+    )
+    op.create_table(
+        "subscriptions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "store",
+            sa.Enum("apple", "google", name="storename", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("purchase_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("observed_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column(
+            "plan",
+            sa.Enum(
+                "creator", "creator_plus", "studio", name="planid", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "active",
+                "grace",
+                "canceled",
+                "expired",
+                name="subscriptionstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("started_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("period_end", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column(
+            "next_plan",
+            sa.Enum(
+                "creator", "creator_plus", "studio", name="planid", native_enum=False, length=32
+            ),
+            nullable=True,
+        ),
+        sa.Column("replaced_purchase_id", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("is_closed", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="SET NULL"),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("store", "purchase_id"),
+    )
+    op.create_index(
+        "ix_subscriptions_expiring",
+        "subscriptions",
+        ["period_end"],
+        unique=False,
+        postgresql_where=sa.text("status = 'expired' AND NOT is_closed"),
+    )
+    op.create_index(op.f("ix_subscriptions_user_id"), "subscriptions", ["user_id"], unique=False)
+    op.create_table(
         "devices",
         sa.Column("token", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column(
@@ -334,6 +424,8 @@ def downgrade() -> None:
     op.drop_table("content_reports")
     op.drop_table("songs")
     op.drop_table("devices")
+    op.drop_table("subscriptions")
+    op.drop_table("store_transactions")
     op.drop_table("credit_wallets")
     op.drop_table("covers")
     op.drop_table("auth_sessions")
