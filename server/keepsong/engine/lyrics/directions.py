@@ -70,7 +70,7 @@ class Direction:
     is_instrumental: bool = False
     sets_singer: bool = False
     singer: Singer | None = None
-    is_repeat: bool = False  # The word "repeat" is present.
+    is_repeat: bool = False  # "Repeat" or "Repeat chorus"
     is_line_repeat: bool = False  # "Repeat last line"
     play_count: int | None = None  # The 3 of "x3".
 
@@ -93,7 +93,7 @@ def parse_direction(text: str) -> Direction:
         or bool(search_words("instrumental", words)),
         sets_singer=bool(singers) or words == ANY_VOICE_LABEL.lower(),
         singer=Singer.BOTH if len(singers) > 1 else next(iter(singers), None),
-        is_repeat=bool(search_words("repeat(?:s|ed)?|again", words)),
+        is_repeat=bool(search_words("^repeat" if kind else "repeat(?:s|ed)?", words)),
         is_line_repeat=bool(search_words("last line", words)),
         play_count=find_number(COUNT, words),
     )

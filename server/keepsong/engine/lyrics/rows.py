@@ -28,9 +28,11 @@ CANDIDATE_PATTERN = re.compile(
 )
 ANNOTATION_PATTERN = re.compile(r"\([^()]*\)")  # As in "Verse 2 (Sarah sings)".
 # In parentheses after sung words these are ad-libs, not directions.
-AD_LIB_PATTERN = re.compile(
-    r"(?:(?:all|together|every\w+|girl|boy|man|woman|her|him|she|he|again|end|the|and|a|one) ?)+"
+AD_LIB_WORDS = frozenset(
+    "all together everyone everybody girl boy man woman her him she he again end the and".split()
 )
+# What follows these is sung even if it consists of direction words: "[Intro] One two three".
+LEADING_TAG_PATTERN = re.compile(r"\[.*\]|(?:fe)?male:", re.IGNORECASE)
 
 
 @dataclass(frozen=True)
@@ -58,7 +60,8 @@ def parse_rows(text: str) -> list[Row]:
 def parse_row(text: str) -> list[Row]:
     if not expand_text(text):
         return [BlankRow()]
-    if is_bare_header(text) or is_bare_header(ANNOTATION_PATTERN.sub("", text)):
+    is_header = is_bare_header(text) or is_bare_header(ANNOTATION_PATTERN.sub("", text))
+    if is_header and not LEADING_TAG_PATTERN.match(text):
         return [parse_direction(text)]
     return attach_trailing_directions(list(split_row(text)))
 
@@ -94,7 +97,7 @@ def is_direction_match(match: re.Match[str]) -> bool:
             return is_direction(words) or not is_in_sentence
         case "parenthesis" | "attached" if words_before:
             is_echo = search_words(re.escape(words), words_before)
-            return is_direction(words) and not is_echo and not AD_LIB_PATTERN.fullmatch(words)
+            return is_direction(words) and not is_echo and not set(words.split()) <= AD_LIB_WORDS
         case "label" if is_bare_header(ANNOTATION_PATTERN.sub("", match[0])):
             return True
         case "label":

@@ -68,9 +68,7 @@ class StanzaBuilder:
         self._is_open = False  # Whether the next line joins the last stanza.
         self._singer: Singer | None = None
         self._is_singer_pending = False  # Whether no line has followed the voice direction yet.
-        self._has_spaced_headers = (
-            False  # Whether a blank row has separated a header and its lines.
-        )
+        self._has_spaced_headers = False  # Whether a blank row has followed a header.
 
     def add_text(self, row: SungRow) -> None:
         if not self._is_open:

@@ -20,8 +20,8 @@ def infer_structure(stanzas: Sequence[Stanza]) -> list[Stanza]:
     kinds = infer_kinds(parts)
     for index in find_preamble(parts):
         kinds[index] = SectionKind.INTRO
-    if (index := find_implied_chorus(parts, kinds)) is not None:
-        kinds[index] = SectionKind.CHORUS
+    if (chorus_index := find_implied_chorus(parts, kinds)) is not None:
+        kinds[chorus_index] = SectionKind.CHORUS
     return [
         replace(part, header=replace(part.header, kind=kind))
         for part, kind in zip(parts, kinds, strict=True)
