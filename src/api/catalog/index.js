@@ -1,4 +1,5 @@
 import {useQuery} from '@tanstack/react-query';
+import {useCallback} from 'react';
 import {client} from '../client';
 
 /** @typedef {import('../schema').components['schemas']['Catalog']} Catalog */
@@ -16,4 +17,14 @@ export function useCatalogQuery() {
     queryFn: fetchCatalog,
     staleTime: STALE_TIME_MS,
   });
+}
+
+/** Returns `getLabel(listName, id)`, whose result is empty until the catalog has loaded. */
+export function useOptionLabel() {
+  const {data: catalog} = useCatalogQuery();
+  return useCallback(
+    (listName, id) =>
+      catalog?.[listName].find(option => option.id === id)?.label ?? '',
+    [catalog],
+  );
 }

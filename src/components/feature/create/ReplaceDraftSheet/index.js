@@ -1,0 +1,26 @@
+import useDraftDescription from '../../../../hooks/useDraftDescription';
+import Button from '../../../common/Button';
+import Sheet from '../../../common/Sheet';
+import Text from '../../../common/Text';
+
+export default function ReplaceDraftSheet({
+  onContinue,
+  onReplace,
+  ...sheetProps
+}) {
+  const description = useDraftDescription();
+  return (
+    <Sheet title="Replace your draft?" {...sheetProps}>
+      <Text color="textSecondary">
+        Your <Text variant="bodyStrong">{description ?? 'song'}</Text> isn't
+        finished. Starting a new song deletes it.
+      </Text>
+      <Button title="Continue my draft" onPress={onContinue} />
+      <Button
+        title="Start a new song"
+        variant="destructive"
+        onPress={onReplace}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,82 @@
+// Upper bounds of advance widths in em, over the app's display and regular fonts.
+const GLYPH_WIDTHS = [
+  [/[\u0300-\u036f\u200d\ufe0f]/, 0],
+  [/[ Iijl.,:;!'’|]/, 0.32],
+  [/[frt1()-]/, 0.46],
+  [/[mwM%&]/, 0.96],
+  [/[a-z]/, 0.63],
+  [/[EFJLTZ0-9?]/, 0.67],
+  [/[A-VXY]/, 0.79],
+  [/[ -\u1fff\u3000-\ud7ff]/, 1.08],
+];
+const EMOJI_WIDTH = 1.4;
+const FONT_SIZE_STEP = 0.96;
+// A word that is wider than this many em may be broken across lines.
+const MAX_WORD_WIDTH = 13;
+// A character with its combining marks, skin tone and joined emoji, or a flag.
+const GRAPHEME_PATTERN =
+  /[\u{1f1e6}-\u{1f1ff}]{2}|.(?:[\p{M}\u{1f3fb}-\u{1f3ff}]|\u200d.)*/gu;
+
+function getGlyphWidth(character) {
+  const entry = GLYPH_WIDTHS.find(([pattern]) => pattern.test(character));
+  return entry ? entry[1] : EMOJI_WIDTH;
+}
+
+function createSegment(text, separator) {
+  const baseCharacters = [...text].map(
+    character => character.normalize('NFD')[0],
+  );
+  const width = baseCharacters.reduce(
+    (sum, character) => sum + getGlyphWidth(character),
+    0,
+  );
+  return {text, separator, width};
+}
+
+/** Returns the parts of `word` that are never broken. */
+function splitWord(word) {
+  const segment = createSegment(word, ' ');
+  if (segment.width <= MAX_WORD_WIDTH) {
+    return [segment];
+  }
+  return word
+    .match(GRAPHEME_PATTERN)
+    .map((grapheme, index) => createSegment(grapheme, index === 0 ? ' ' : ''));
+}
+
+function wrapSegments([firstSegment, ...segments], maxWidth) {
+  const lines = [{...firstSegment}];
+  for (const segment of segments) {
+    const line = lines.at(-1);
+    const separatorWidth = segment.separator
+      ? getGlyphWidth(segment.separator)
+      : 0;
+    const width = line.width + separatorWidth + segment.width;
+    if (width <= maxWidth) {
+      line.text += segment.separator + segment.text;
+      line.width = width;
+    } else {
+      lines.push({...segment});
+    }
+  }
+  return lines;
+}
+
+/**
+ * Returns `{fontSize, lines}` for the largest size, up to `maxFontSize`, at which the single-line
+ * `text` fits a box. It uses no text measurement, so every platform and scale breaks lines alike.
+ */
+export default function fitText(
+  text,
+  {width, height, maxFontSize, lineHeight},
+) {
+  const segments = text.split(' ').flatMap(splitWord);
+  for (let fontSize = maxFontSize; ; fontSize *= FONT_SIZE_STEP) {
+    const maxLineWidth = width / fontSize;
+    const lines = wrapSegments(segments, maxLineWidth);
+    const fitsWidth = lines.every(line => line.width <= maxLineWidth);
+    if (fitsWidth && lines.length * lineHeight * fontSize <= height) {
+      return {fontSize, lines: lines.map(line => line.text)};
+    }
+  }
+}
