@@ -1,0 +1,6 @@
+export default function createShare() {
+  return {
+    shareLink: jest.fn(async () => {}),
+    shareAudioFile: jest.fn(async () => {}),
+  };
+}

@@ -1,0 +1,36 @@
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback} from 'react';
+import {useSelector} from 'react-redux';
+import usePlayer from './usePlayer';
+
+// A clip has no Resume control, so one that a call or the lock screen paused counts as idle.
+function selectClipStatus({player}) {
+  return player.track?.clipId && player.status !== 'paused'
+    ? player.status
+    : 'idle';
+}
+
+/**
+ * Plays a short clip, such as a beat example, in place of any song. The clip stops when the screen
+ * loses focus. `status` is "idle", "loading", "playing" or "failed"; `clipId` is null while idle.
+ */
+export default function useClipPlayer() {
+  const player = usePlayer();
+  const status = useSelector(selectClipStatus);
+  const clipId = useSelector(state => state.player.track?.clipId);
+
+  const playClip = useCallback(clip => player.playClip(clip), [player]);
+  const stopClip = useCallback(() => {
+    if (player.state.track?.clipId) {
+      player.stopPlayback();
+    }
+  }, [player]);
+  useFocusEffect(useCallback(() => stopClip, [stopClip]));
+
+  return {
+    clipId: status === 'idle' ? null : clipId,
+    status,
+    playClip,
+    stopClip,
+  };
+}
