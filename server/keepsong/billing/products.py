@@ -33,3 +33,8 @@ PACKS = (
     Pack(id="pack_11", credits=11),
     Pack(id="pack_24", credits=24),
 )
+PLANS_BY_ID: dict[str, Plan] = {plan.id: plan for plan in PLANS}
+CREDITS_BY_PRODUCT_ID: dict[str, int] = {
+    **{plan.id: plan.monthly_credits for plan in PLANS},
+    **{pack.id: pack.credits for pack in PACKS},
+}

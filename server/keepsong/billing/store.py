@@ -1,7 +1,13 @@
-"""The interface of an app store."""
+"""The interface of an app store, and the store-neutral values that it returns."""
 
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import datetime
 from enum import StrEnum
 from typing import Protocol
+from uuid import UUID
+
+from keepsong.billing.products import PlanId
 
 
 class StoreName(StrEnum):
@@ -9,5 +15,64 @@ class StoreName(StrEnum):
     GOOGLE = "google"
 
 
+class SubscriptionStatus(StrEnum):
+    ACTIVE = "active"
+    GRACE = "grace"  # Billing retry, account hold or pause.
+    CANCELED = "canceled"  # Automatic renewal is off.
+    EXPIRED = "expired"
+
+
+@dataclass(frozen=True)
+class VerifiedTransaction:
+    """One payment: a pack, or one period of a plan."""
+
+    transaction_id: str
+    product_id: str
+    quantity: int = 1  # 0 for a plan change that charged nothing.
+    is_sandbox: bool = False
+    needs_acknowledgement: bool = False
+
+
+@dataclass(frozen=True)
+class SubscriptionState:
+    plan: PlanId
+    status: SubscriptionStatus
+    started_at: datetime
+    period_end: datetime
+    next_plan: PlanId | None = None  # Set if the next renewal changes the plan.
+    replaced_purchase_id: str | None = None
+
+
+@dataclass(frozen=True)
+class RefundState:
+    transaction_id: str
+    is_refunded: bool = True  # False if the store reversed the refund.
+
+
+@dataclass(frozen=True)
+class PurchaseUpdate:
+    """A store's verified statement about one purchase, which was true at observed_at."""
+
+    store: StoreName
+    purchase_id: str  # Apple's originalTransactionId or Google's purchase token.
+    observed_at: datetime
+    buyer_id: UUID | None = None  # The user id that the app attached to the purchase.
+    transaction: VerifiedTransaction | None = None
+    subscription: SubscriptionState | None = None  # Accompanies every plan transaction.
+    refund: RefundState | None = None
+
+
 class Store(Protocol):
-    pass
+    """Each method raises an error of keepsong.billing.errors on failure."""
+
+    def verify_receipt(self, receipt: str, product_id: str) -> PurchaseUpdate:
+        """Verify a receipt from the app. product_id is untrusted and only locates the purchase."""
+
+    def verify_event(self, payload: str, bearer_token: str) -> PurchaseUpdate | None:
+        """Authenticate a server notification. Return None if it concerns no product on sale."""
+
+    def acknowledge_purchase(self, purchase_id: str, product_id: str) -> None:
+        """Confirm delivery of a transaction that needs acknowledgement. Idempotent."""
+
+    def fetch_refunds(self) -> Sequence[PurchaseUpdate]:
+        """Return recent refunds, if the store lists them."""

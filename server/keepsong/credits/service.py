@@ -1,24 +1,32 @@
 """The only code that changes a wallet. Each bucket always equals the sum of its ledger entries."""
 
+from datetime import datetime
 from uuid import UUID
 
-from sqlmodel import Session, select
+from sqlmodel import Session, col, func, select
 
 from keepsong.credits.models import Bucket, CreditWallet, LedgerEntry, LedgerReason
 from keepsong.errors import NotFoundError, PaymentRequiredError
+
+FORFEITURE_REASONS = (LedgerReason.ROLLOVER_TRIM, LedgerReason.PLAN_EXPIRY)
 
 
 def create_wallet(session: Session, user_id: UUID) -> None:
     session.add(CreditWallet(user_id=user_id))
 
 
-def lock_wallet(session: Session, user_id: UUID) -> CreditWallet:
-    """Lock the wallet until the transaction ends. Raise NotFoundError if the user was deleted.
+def lock_wallet_if_exists(session: Session, user_id: UUID) -> CreditWallet | None:
+    """Lock the wallet until the transaction ends.
 
     To avoid deadlocks, a transaction that needs the wallet locks it before the user's other rows.
     """
     session.flush()
-    wallet = session.get(CreditWallet, user_id, with_for_update=True, populate_existing=True)
+    return session.get(CreditWallet, user_id, with_for_update=True, populate_existing=True)
+
+
+def lock_wallet(session: Session, user_id: UUID) -> CreditWallet:
+    """Like lock_wallet_if_exists, but raise NotFoundError if the user was deleted."""
+    wallet = lock_wallet_if_exists(session, user_id)
     if wallet is None:
         raise NotFoundError("account")
     return wallet
@@ -35,6 +43,8 @@ def change_balance(
     store_transaction_id: str | None = None,
 ) -> None:
     """Add delta to a bucket of the locked wallet and record it in the ledger."""
+    if delta == 0:
+        return
     entry = LedgerEntry(
         user_id=wallet.user_id,
         delta=delta,
@@ -68,3 +78,70 @@ def refund_credit(session: Session, wallet: CreditWallet, version_id: UUID) -> N
     change_balance(
         session, wallet, charge.bucket, 1, LedgerReason.REFUND_FAILED, song_version_id=version_id
     )
+
+
+def deduct_credits(
+    session: Session,
+    wallet: CreditWallet,
+    bucket: Bucket,
+    credit_count: int,
+    reason: LedgerReason,
+    transaction_id: str | None = None,
+) -> int:
+    """Remove up to credit_count credits, never going below zero. Return the number removed."""
+    balance = wallet.plan_credits if bucket is Bucket.PLAN else wallet.pack_credits
+    delta = -min(credit_count, balance)
+    change_balance(session, wallet, bucket, delta, reason, store_transaction_id=transaction_id)
+    return -delta
+
+
+def grant_pack_credits(
+    session: Session, wallet: CreditWallet, credit_count: int, transaction_id: str
+) -> None:
+    reason = LedgerReason.PACK_PURCHASE
+    change_balance(
+        session, wallet, Bucket.PACK, credit_count, reason, store_transaction_id=transaction_id
+    )
+
+
+def grant_plan_credits(
+    session: Session,
+    wallet: CreditWallet,
+    credit_count: int,
+    rollover_cap: int | None,
+    transaction_id: str,
+) -> None:
+    """Log the full grant, then trim to rollover_cap. None means that the plan has ended."""
+    if credit_count == 0:
+        return
+    reason = LedgerReason.PLAN_GRANT
+    change_balance(
+        session, wallet, Bucket.PLAN, credit_count, reason, store_transaction_id=transaction_id
+    )
+    if rollover_cap is None:
+        excess, excess_reason = credit_count, LedgerReason.PLAN_EXPIRY
+    else:
+        excess = max(0, wallet.plan_credits - rollover_cap)
+        excess_reason = LedgerReason.ROLLOVER_TRIM
+    deduct_credits(session, wallet, Bucket.PLAN, excess, excess_reason, transaction_id)
+
+
+def count_forfeited_credits(
+    session: Session,
+    user_id: UUID,
+    since: datetime,
+    reasons: tuple[LedgerReason, ...] = FORFEITURE_REASONS,
+) -> int:
+    """Count the plan credits that were trimmed or expired from since onwards."""
+    query = select(func.sum(LedgerEntry.delta)).where(
+        LedgerEntry.user_id == user_id,
+        LedgerEntry.created_at >= since,
+        col(LedgerEntry.reason).in_(reasons),
+    )
+    return max(0, -(session.exec(query).one() or 0))
+
+
+def restore_forfeited_credits(session: Session, wallet: CreditWallet, since: datetime) -> None:
+    for reason in FORFEITURE_REASONS:
+        credit_count = count_forfeited_credits(session, wallet.user_id, since, (reason,))
+        change_balance(session, wallet, Bucket.PLAN, credit_count, reason)

@@ -1,0 +1,128 @@
+"""Grants the credits of a store transaction once, and reclaims them after a store refund."""
+
+from datetime import datetime
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import ColumnElement
+from sqlmodel import Session, col, func, select
+
+from keepsong.billing.models import StoreTransaction
+from keepsong.billing.products import CREDITS_BY_PRODUCT_ID, PLANS_BY_ID
+from keepsong.billing.store import PurchaseUpdate, RefundState, VerifiedTransaction
+from keepsong.billing.subscriptions import find_primary_subscription
+from keepsong.credits.models import Bucket, CreditWallet, LedgerReason
+from keepsong.credits.service import (
+    count_forfeited_credits,
+    deduct_credits,
+    grant_pack_credits,
+    grant_plan_credits,
+)
+from keepsong.database import get_utc_now
+
+# App Review and testers pay nothing. This lets one account buy every product once.
+MAX_SANDBOX_CREDITS = 150
+
+
+def get_or_create_transaction(
+    session: Session, update: PurchaseUpdate, transaction_id: str
+) -> StoreTransaction:
+    query = select(StoreTransaction).filter_by(store=update.store, transaction_id=transaction_id)
+    transaction = session.exec(query).one_or_none() or StoreTransaction(
+        store=update.store, transaction_id=transaction_id, purchase_id=update.purchase_id
+    )
+    session.add(transaction)
+    return transaction
+
+
+def credit_transaction(
+    session: Session, wallet: CreditWallet, update: PurchaseUpdate, verified: VerifiedTransaction
+) -> StoreTransaction | None:
+    """Grant the transaction's credits. Return None if it was already credited or is refunded."""
+    transaction = get_or_create_transaction(session, update, verified.transaction_id)
+    if transaction.credited_at or transaction.is_refunded:
+        return None
+    transaction.granted_credits = count_credits_to_grant(session, wallet.user_id, verified)
+    transaction.user_id = wallet.user_id
+    transaction.product_id = verified.product_id
+    transaction.is_sandbox = verified.is_sandbox
+    transaction.needs_acknowledgement = verified.needs_acknowledgement
+    transaction.credited_at = get_utc_now()
+    grant_credits(session, wallet, transaction, transaction.granted_credits)
+    return transaction
+
+
+def count_credits_to_grant(session: Session, user_id: UUID, verified: VerifiedTransaction) -> int:
+    credit_count = CREDITS_BY_PRODUCT_ID[verified.product_id] * verified.quantity
+    if not verified.is_sandbox:
+        return credit_count
+    is_sandbox = col(StoreTransaction.is_sandbox).is_(True)
+    sandbox_credits = sum_column(session, user_id, StoreTransaction.granted_credits, is_sandbox)
+    return min(credit_count, MAX_SANDBOX_CREDITS - sandbox_credits)
+
+
+def get_bucket(transaction: StoreTransaction) -> Bucket:
+    return Bucket.PLAN if transaction.product_id in PLANS_BY_ID else Bucket.PACK
+
+
+def grant_credits(
+    session: Session, wallet: CreditWallet, transaction: StoreTransaction, credit_count: int
+) -> None:
+    if get_bucket(transaction) is Bucket.PACK:
+        grant_pack_credits(session, wallet, credit_count, transaction.transaction_id)
+        return
+    # The cap in force now, not that of the transaction's plan: the transaction may be an old one.
+    subscription = find_primary_subscription(session, wallet.user_id)
+    rollover_cap = PLANS_BY_ID[subscription.plan].rollover_cap if subscription else None
+    grant_plan_credits(session, wallet, credit_count, rollover_cap, transaction.transaction_id)
+
+
+def record_refund(
+    session: Session, wallet: CreditWallet | None, update: PurchaseUpdate, refund: RefundState
+) -> None:
+    """Store refund unless a newer state is known, and adjust the wallet that was credited."""
+    transaction = get_or_create_transaction(session, update, refund.transaction_id)
+    if transaction.refund_observed_at and transaction.refund_observed_at >= update.observed_at:
+        return
+    transaction.refund_observed_at = update.observed_at
+    if transaction.is_refunded == refund.is_refunded:
+        return
+    transaction.is_refunded = refund.is_refunded
+    transaction.needs_acknowledgement = False
+    if not (wallet and transaction.credited_at and transaction.user_id == wallet.user_id):
+        return
+    if refund.is_refunded:
+        reclaim_credits(session, wallet, transaction, transaction.credited_at)
+    else:
+        grant_credits(session, wallet, transaction, transaction.reclaimed_credits)
+        transaction.reclaimed_credits = transaction.waived_credits = 0
+
+
+def reclaim_credits(
+    session: Session, wallet: CreditWallet, transaction: StoreTransaction, credited_at: datetime
+) -> None:
+    bucket = get_bucket(transaction)
+    if bucket is Bucket.PLAN:
+        waivable_credits = count_waivable_credits(session, wallet.user_id, credited_at)
+        transaction.waived_credits = min(transaction.granted_credits, waivable_credits)
+    credit_count = transaction.granted_credits - transaction.waived_credits
+    transaction.reclaimed_credits = deduct_credits(
+        session, wallet, bucket, credit_count, LedgerReason.STORE_REFUND, transaction.transaction_id
+    )
+
+
+def count_waivable_credits(session: Session, user_id: UUID, since: datetime) -> int:
+    """Count the credits trimmed or expired since a grant that no other refund has waived."""
+    is_later_refund = col(StoreTransaction.refund_observed_at) >= since
+    waived_credits = sum_column(session, user_id, StoreTransaction.waived_credits, is_later_refund)
+    return max(0, count_forfeited_credits(session, user_id, since) - waived_credits)
+
+
+def sum_column(
+    session: Session,
+    user_id: UUID,
+    column: Any,  # noqa: ANN401 - SQLModel types a column as its value
+    condition: ColumnElement[bool],
+) -> int:
+    query = select(func.sum(column)).where(StoreTransaction.user_id == user_id, condition)
+    return session.exec(query).one() or 0
