@@ -1,0 +1,51 @@
+import {View} from 'react-native';
+import Text from '../../../common/Text';
+import OfferCard from '../OfferCard';
+import {formatSaving, MISSING_PRICE} from '../offers';
+import styles from './style';
+
+function getBadge(plan, subscription) {
+  if (plan.id === subscription?.plan) {
+    return 'Your plan';
+  }
+  return plan.id === subscription?.nextPlan ? 'Up next' : formatSaving(plan);
+}
+
+export default function PlanCard({plan, subscription, isSelected, ...props}) {
+  const selectedColor = isSelected ? 'textOnAccent' : undefined;
+  const badge = getBadge(plan, subscription);
+  const allowance = `${plan.credits} songs a month · keep up to ${plan.rolloverCap}`;
+
+  return (
+    <OfferCard
+      labelParts={[
+        plan.name,
+        badge,
+        allowance,
+        plan.displayPrice && `${plan.displayPrice} a month`,
+      ]}
+      isSelected={isSelected}
+      style={styles.card}
+      {...props}>
+      <View style={styles.titleRow}>
+        <Text variant="cardTitle" color={selectedColor}>
+          {plan.name}
+        </Text>
+        {badge && (
+          <Text
+            variant="footnote"
+            color={selectedColor ?? 'accentLight'}
+            style={styles.badge}>
+            {badge}
+          </Text>
+        )}
+        <Text variant="bodyStrong" color={selectedColor} style={styles.price}>
+          {plan.displayPrice ?? MISSING_PRICE}
+        </Text>
+      </View>
+      <Text variant="caption" color={selectedColor ?? 'textSecondary'}>
+        {allowance}
+      </Text>
+    </OfferCard>
+  );
+}

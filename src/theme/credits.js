@@ -1,0 +1,1 @@
+export const selectedOfferGradient = ['#DDB48A', '#FFD5A9', '#DDB48A'];
