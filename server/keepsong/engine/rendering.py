@@ -5,7 +5,6 @@ The audio libraries release the GIL, and a Celery worker's child cannot use mult
 """
 
 from concurrent.futures import ThreadPoolExecutor
-from itertools import count
 from pathlib import Path
 
 import soundfile
@@ -41,13 +40,9 @@ def render_song_files(
     include_stems: bool = False,
 ) -> Timings:
     """Write the song and its instrumental to output_directory, and return the word timings."""
-    track_numbers = count(1)
     with ThreadPoolExecutor(max_workers=1) as executor:
         voices_future = executor.submit(_render_voices, score, seed)
-        band = mix_band(
-            score,
-            lambda: report_progress(TRACKS_PROGRESS * next(track_numbers) / len(score.tracks)),
-        )
+        band = mix_band(score, lambda fraction: report_progress(TRACKS_PROGRESS * fraction))
         voices, timings = voices_future.result()
         report_progress(VOICES_PROGRESS)
         instrumental_future = executor.submit(

@@ -22,9 +22,9 @@ SIBILANCE_CUT: Curve = ((3000, 0), (5500, -9), (11000, -9), (18000, -5))
 SIBILANCE_BLOCK_SECONDS = 0.01
 SIBILANCE_THRESHOLD_DB = REFERENCE_LUFS - 8
 
-PRESENCE_CUT: Curve = ((450, 0), (1050, -9), (3800, -9), (7500, 0))
-PRESENCE_MARGIN_DB = 6.5
-BROADBAND_DUCKING_DB = 1.0
+PRESENCE_CUT: Curve = ((550, 0), (1100, -10), (3700, -10), (6500, 0))
+PRESENCE_MARGIN_DB = 5.5
+MIN_DUCKING_DB = 2.0
 PHRASE_BLOCK_COUNT = 21
 # Ducking holds through rests shorter than this, so that the band does not pump between words.
 HOLD_BLOCK_COUNT = 7
@@ -32,17 +32,13 @@ RAMP_BLOCK_COUNT = 3
 
 
 def compress_audio(audio: Audio, compression: Compression) -> Audio:
-    """Return audio compressed, with the make-up gain that restores its loudness."""
-    input_lufs = measure_loudness(audio)
     compressor = Compressor(
-        threshold_db=input_lufs + compression.threshold_db,
+        threshold_db=measure_loudness(audio) + compression.threshold_db,
         ratio=compression.ratio,
         attack_ms=compression.attack_ms,
         release_ms=compression.release_ms,
     )
-    compressed: Audio = compressor(audio, SAMPLE_RATE)
-    compressed *= convert_db_to_gain(input_lufs - measure_loudness(compressed))
-    return compressed
+    return np.asarray(compressor(audio, SAMPLE_RATE))
 
 
 def saturate_audio(audio: Audio, ceiling_db: float | None) -> None:
@@ -73,15 +69,14 @@ def duck_audio(audio: Audio, singing: Envelope, depth_db: float) -> None:
 
 
 def duck_band(band: Audio, lead: Audio) -> None:
-    """Lower band in place under lead, cutting 1-4 kHz only as far as each phrase needs."""
+    """Cut 1-4 kHz of band in place, as far as each phrase of lead needs. The rest stays full."""
     singing = detect_singing(lead)
-    duck_audio(band, singing, BROADBAND_DUCKING_DB)
     lead_db, band_db = (
         _smooth_to_db(measure_block_powers(stem, PRESENCE_BAND) * singing, PHRASE_BLOCK_COUNT)
         for stem in (lead, band)
     )
-    shortfall_db = PRESENCE_MARGIN_DB - (lead_db - band_db)
-    _apply_dynamic_cut(band, PRESENCE_CUT, shortfall_db * singing, BLOCK_SECONDS)
+    depth_db = np.maximum(MIN_DUCKING_DB, PRESENCE_MARGIN_DB - (lead_db - band_db))
+    _apply_dynamic_cut(band, PRESENCE_CUT, depth_db * singing, BLOCK_SECONDS)
 
 
 def _smooth_to_db(powers: Envelope, block_count: int) -> Envelope:

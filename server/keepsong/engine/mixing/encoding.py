@@ -13,7 +13,7 @@ from keepsong.engine.errors import MissingDependencyError
 TIMEOUT_SECONDS = 120
 CHUNK_FRAME_COUNT = 2**16
 INPUT_OPTIONS = f"-loglevel error -f f32le -ar {SAMPLE_RATE} -ac 2 -i pipe:0".split()
-OUTPUT_OPTIONS = "-c:a aac -aac_coder fast -b:a 192k -movflags +faststart -f ipod -y".split()
+OUTPUT_OPTIONS = "-c:a aac -aac_coder fast -aac_is 0 -aac_pns 0 -b:a 192k -movflags +faststart -f ipod -y".split()
 
 
 def find_ffmpeg() -> str:

@@ -1,5 +1,6 @@
 """The mix settings of a genre and era, from the files in data/."""
 
+import math
 import tomllib
 from dataclasses import dataclass
 from functools import cache
@@ -19,6 +20,13 @@ REFERENCE_LUFS = -23.0
 
 class MixSettings(BaseModel):
     model_config = ConfigDict(frozen=True, extra="forbid")
+
+
+class OctaveLimit(MixSettings):
+    """Bounds on one octave's share of a track's power, before any other equalization."""
+
+    min_db: float = -math.inf
+    max_db: float = 0
 
 
 class Compression(MixSettings):
@@ -49,6 +57,7 @@ class ChannelStrip(MixSettings):
 
     level_db: float  # The loudness of each track while it plays.
     tone: Curve
+    octave_limits: dict[int, OctaveLimit]  # Keyed by centre frequency in Hz.
     is_mono: bool = False
     compression: Compression | None = None
     saturation_ceiling_db: float | None = None
@@ -74,8 +83,7 @@ class EraProduction(MixSettings):
     role_tone: dict[TrackRole, Curve] = {}  # In series with the channel strip's tone.
 
 
-class GenreBalance(MixSettings):
-    level_db: dict[TrackRole, float] = {}  # Added to the channel strip's level_db.
+class GenreProduction(MixSettings):
     reverb_db: float = 0  # Added to the era's reverb levels.
     reverb_decay_ratio: float = 1
 
@@ -83,7 +91,7 @@ class GenreBalance(MixSettings):
 @dataclass(frozen=True)
 class Production:
     strips: dict[TrackRole, ChannelStrip]
-    genre: GenreBalance
+    genre: GenreProduction
     era: EraProduction
 
     @property
@@ -92,8 +100,7 @@ class Production:
         return self.era.reverb.model_copy(update={"decay_seconds": decay_seconds})
 
     def get_target_lufs(self, role: TrackRole) -> float:
-        offset_db = self.genre.level_db.get(role, 0) + self.era.level_db.get(role, 0)
-        return REFERENCE_LUFS + self.strips[role].level_db + offset_db
+        return REFERENCE_LUFS + self.strips[role].level_db + self.era.level_db.get(role, 0)
 
     def get_tone_curves(self, role: TrackRole) -> tuple[Curve, ...]:
         curves = (self.strips[role].tone, self.era.tone, self.era.role_tone.get(role))
@@ -105,7 +112,7 @@ def load_production(genre: Genre, era: Era) -> Production:
     strips = _read_data_file("roles.toml")
     return Production(
         strips={role: ChannelStrip.model_validate(strips[role]) for role in TrackRole},
-        genre=GenreBalance.model_validate(_read_data_file("genres.toml")[genre]),
+        genre=GenreProduction.model_validate(_read_data_file("genres.toml")[genre]),
         era=EraProduction.model_validate(_read_data_file("eras.toml")[era]),
     )
 

@@ -18,6 +18,14 @@ def compute_pan_gains(pan: float) -> Audio:
     return np.array([[math.cos(angle)], [math.sin(angle)]], np.float32)
 
 
+def pan_audio(audio: Audio, pan: float) -> Audio:
+    """Return audio in stereo at pan, with its loudness unchanged. Stereo input is overwritten."""
+    if audio.ndim == 1:
+        return audio * compute_pan_gains(pan)
+    audio *= compute_pan_gains(pan) / compute_pan_gains(0)
+    return audio
+
+
 def fold_to_mono(audio: Audio, gain: float = 1) -> Audio:
     """Return the sum of both channels, scaled so that a centred signal keeps its loudness."""
     mono: Audio = audio[0] + audio[1]

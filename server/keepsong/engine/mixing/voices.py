@@ -28,26 +28,33 @@ from keepsong.engine.mixing.loudness import (
 from keepsong.engine.mixing.production import (
     REFERENCE_LUFS,
     Compression,
+    OctaveLimit,
     Production,
     load_production,
 )
-from keepsong.engine.mixing.stereo import compute_pan_gains, create_doubles, fold_to_mono
+from keepsong.engine.mixing.stereo import create_doubles, fold_to_mono, pan_audio
+from keepsong.engine.mixing.tone import design_corrective_curve
 from keepsong.engine.vocals.renderer import VocalStems
 
-LEAD_LUFS = REFERENCE_LUFS + 0.0
+LEAD_LUFS = REFERENCE_LUFS - 1.0
 # The lead's loudness difference between section intensities 0 and 1.
 INTENSITY_RANGE_DB = 4.0
-LEAD_TONE: Curve = (
-    *((40, -24), (90, -3), (160, -1), (350, -2), (800, 0)),
-    *((1500, 1), (3000, 2), (6000, 1), (12000, 2.5)),
-)
-LEAD_COMPRESSION = Compression(threshold_db=-2, ratio=2.5, attack_ms=8, release_ms=120)
+VOICE_TONE: Curve = ((40, -24), (90, -3), (160, -1), (350, -1.5), (800, 0), (7000, 0), (12000, 1.5))
+VOICE_OCTAVE_LIMITS = {
+    125: OctaveLimit(max_db=-10),
+    250: OctaveLimit(max_db=-5),
+    1000: OctaveLimit(min_db=-8),
+    2000: OctaveLimit(min_db=-10, max_db=-8),
+    4000: OctaveLimit(min_db=-14, max_db=-12),
+    8000: OctaveLimit(min_db=-22, max_db=-17),
+}
+LEAD_COMPRESSION = Compression(threshold_db=-3, ratio=3, attack_ms=8, release_ms=120)
 # Supporting voices leave the consonants to the lead.
 PARTNER_TONE: Curve = ((3500, 0), (6000, -5))
 HARMONY_TONE: Curve = ((100, -8), (300, -1), (1200, 0), (3000, -2), (6500, -7), (12000, -3))
-PARTNER_DB = -2.5
+PARTNER_DB = -3.0
 PARTNER_PAN = 0.25
-HARMONY_DB = -7.5
+HARMONY_DB = -8.0
 DOUBLE_FADE_SECONDS = 0.15
 # Reverb and echo are lower under the words, and rise to their full level in the rests.
 AMBIENCE_DUCKING_DB = 3.0
@@ -63,14 +70,14 @@ def mix_voices(stems: VocalStems, score: Score) -> VocalMix:
     production = load_production(score.genre, score.era)
     lead = _process_lead(stems.lead, score, production)
     bus = _mix_supporting_voices(stems, lead, production)
-    bus += lead * compute_pan_gains(0)
+    bus += pan_audio(lead, 0)
     _add_chorus_doubles(bus, lead, score, production)
     bus += _render_ambience(bus, lead, score, production)
     return VocalMix(lead, bus)
 
 
 def _process_lead(stem: Audio, score: Score, production: Production) -> Audio:
-    lead = compress_audio(equalize_audio(stem, LEAD_TONE, production.era.tone), LEAD_COMPRESSION)
+    lead = compress_audio(_equalize_voice(stem, production.era.tone), LEAD_COMPRESSION)
     targets = [
         LoudnessTarget(
             *_get_sung_span(section), LEAD_LUFS - INTENSITY_RANGE_DB * (1 - section.intensity)
@@ -83,14 +90,19 @@ def _process_lead(stem: Audio, score: Score, production: Production) -> Audio:
     return lead
 
 
+def _equalize_voice(stem: Audio, *curves: Curve) -> Audio:
+    correction = design_corrective_curve(stem, VOICE_OCTAVE_LIMITS)
+    return equalize_audio(stem, correction, VOICE_TONE, *curves)
+
+
 def _mix_supporting_voices(stems: VocalStems, lead: Audio, production: Production) -> Audio:
     lead_powers = measure_block_powers(lead, K_WEIGHTING)
-    bus = equalize_audio(stems.harmonies.T, LEAD_TONE, HARMONY_TONE, production.era.tone)
+    bus = _equalize_voice(stems.harmonies.T, HARMONY_TONE, production.era.tone)
     _match_lead_level(bus, lead_powers, HARMONY_DB)
     if stems.partner.any():
-        partner = equalize_audio(stems.partner, LEAD_TONE, PARTNER_TONE, production.era.tone)
+        partner = _equalize_voice(stems.partner, PARTNER_TONE, production.era.tone)
         _match_lead_level(partner, lead_powers, PARTNER_DB)
-        bus += partner * compute_pan_gains(PARTNER_PAN)
+        bus += pan_audio(partner, PARTNER_PAN)
     return bus
 
 
@@ -126,6 +138,6 @@ def _render_ambience(bus: Audio, lead: Audio, score: Score, production: Producti
 
 def _get_sung_span(section: ScoreSection) -> tuple[float, float]:
     """Return the times of the first and last note, which pickups can place outside section."""
-    first_note = section.lines[0].lead.syllable_notes[0][0]
-    last_note = section.lines[-1].lead.syllable_notes[-1][-1]
+    first_note = section.lines[0].lead.notes[0]
+    last_note = section.lines[-1].lead.notes[-1]
     return first_note.start_seconds, last_note.end_seconds

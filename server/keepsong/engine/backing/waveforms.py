@@ -1,0 +1,68 @@
+"""Synthesis and calibration of single notes."""
+
+import math
+from typing import NamedTuple
+
+import numpy as np
+
+from keepsong.engine.audio import Audio, convert_db_to_gain, count_frames
+from keepsong.engine.backing.synthesizer import Synthesizer
+from keepsong.engine.composition.model import Note
+
+VELOCITY_STEP = 16
+DURATION_STEPS_PER_DOUBLING = 8
+# A drum rings for its natural length, whatever the duration of its note.
+DRUM_HOLD_SECONDS = 3.0
+MAX_RELEASE_SECONDS = 4.0
+RELEASE_CHUNK_FRAME_COUNT = 8192
+# A waveform ends when it has decayed this far below its peak.
+DECAY_FLOOR_GAIN = convert_db_to_gain(-54)
+CALIBRATION_VELOCITY = 100
+CALIBRATION_FRAME_COUNT = 16_384
+CALIBRATION_RMS = 0.05
+
+
+class Articulation(NamedTuple):
+    """What determines a note's waveform, apart from its exact level."""
+
+    pitch: int
+    velocity: int
+    hold_frame_count: int
+
+
+def quantize_note(note: Note, is_drum: bool) -> Articulation:
+    """Return an articulation within half a VELOCITY_STEP and 5% of the duration of note."""
+    velocity = note.velocity // VELOCITY_STEP * VELOCITY_STEP + VELOCITY_STEP // 2
+    hold_frame_count = count_frames(DRUM_HOLD_SECONDS if is_drum else note.duration_seconds)
+    step = round(math.log2(max(1, hold_frame_count)) * DURATION_STEPS_PER_DOUBLING)
+    return Articulation(note.pitch, velocity, round(2 ** (step / DURATION_STEPS_PER_DOUBLING)))
+
+
+def synthesize_note(synthesizer: Synthesizer, articulation: Articulation) -> Audio:
+    """Return one note from its attack to the end of its decay."""
+    synthesizer.start_note(articulation.pitch, articulation.velocity)
+    chunks = [synthesizer.render_frames(articulation.hold_frame_count)]
+    synthesizer.release_note(articulation.pitch)
+    floor = chunks[0].max() * DECAY_FLOOR_GAIN
+    for _ in range(count_frames(MAX_RELEASE_SECONDS) // RELEASE_CHUNK_FRAME_COUNT):
+        chunks.append(synthesizer.render_frames(RELEASE_CHUNK_FRAME_COUNT))
+        if chunks[-1].max() <= floor:
+            break
+    synthesizer.stop_all_sound()
+    waveform = np.concatenate(chunks, axis=1)
+    return waveform[:, : np.flatnonzero((waveform > floor).any(axis=0)).max(initial=0)]
+
+
+def measure_calibration_gains(synthesizer: Synthesizer, pitch: int) -> Audio:
+    """Return channel gains, of shape (2, 1), that bring pitch to CALIBRATION_RMS and in phase.
+
+    A SoundFont's neighbouring samples differ by up to 6 dB, and its drum kits by more. Some
+    stereo samples have channels of opposite phase, which cancel on a phone's single speaker.
+    """
+    synthesizer.start_note(pitch, CALIBRATION_VELOCITY)
+    attack = synthesizer.render_frames(CALIBRATION_FRAME_COUNT)
+    synthesizer.stop_all_sound()
+    if not attack.any():
+        return np.zeros((2, 1), np.float32)
+    polarity = math.copysign(1, np.sum(attack[0] * attack[1]))
+    return np.array([[1], [polarity]], np.float32) * (CALIBRATION_RMS / float(attack.std()))

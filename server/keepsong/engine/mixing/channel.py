@@ -1,0 +1,35 @@
+"""The channel strip, which takes one track from the synthesizer to its place in the band."""
+
+from keepsong.engine.audio import Audio, convert_db_to_gain
+from keepsong.engine.backing.drums import select_pieces
+from keepsong.engine.backing.renderer import render_track
+from keepsong.engine.composition.model import Track, TrackRole
+from keepsong.engine.mixing.dynamics import compress_audio, saturate_audio
+from keepsong.engine.mixing.filters import convolve_audio, equalize_audio
+from keepsong.engine.mixing.impulse_responses import build_gated_response
+from keepsong.engine.mixing.loudness import measure_loudness
+from keepsong.engine.mixing.production import Production
+from keepsong.engine.mixing.stereo import fold_to_mono, pan_audio
+from keepsong.engine.mixing.tone import design_corrective_curve
+
+
+def render_channel(track: Track, frame_count: int, production: Production) -> Audio:
+    """Return track in stereo, at its role's loudness plus gain_db over the time that it plays."""
+    strip = production.strips[track.role]
+    audio = _render_source(track, frame_count, production)
+    correction = design_corrective_curve(audio, strip.octave_limits)
+    audio = equalize_audio(audio, correction, *production.get_tone_curves(track.role))
+    if strip.compression:
+        audio = compress_audio(audio, strip.compression)
+    target_lufs = production.get_target_lufs(track.role) + track.gain_db
+    audio *= convert_db_to_gain(target_lufs - measure_loudness(audio))
+    saturate_audio(audio, strip.saturation_ceiling_db)
+    return pan_audio(audio, track.pan * production.era.pan_ratio)
+
+
+def _render_source(track: Track, frame_count: int, production: Production) -> Audio:
+    audio = render_track(track, frame_count)
+    if track.role is TrackRole.DRUMS and production.era.gated_snare_db is not None:
+        send = fold_to_mono(render_track(select_pieces(track, "snare", "clap", "tom"), frame_count))
+        audio += convolve_audio(send, build_gated_response(production.era.gated_snare_db))
+    return fold_to_mono(audio) if production.strips[track.role].is_mono else audio
