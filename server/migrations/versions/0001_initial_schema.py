@@ -25,6 +25,20 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id"),
     )
     op.create_table(
+        "pending_acknowledgements",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column(
+            "store",
+            sa.Enum("apple", "google", name="storename", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("purchase_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("product_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("store", "purchase_id"),
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
@@ -79,10 +93,8 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("transaction_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
-        sa.Column("purchase_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("product_id", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
         sa.Column("is_sandbox", sa.Boolean(), nullable=False),
-        sa.Column("needs_acknowledgement", sa.Boolean(), nullable=False),
         sa.Column("credited_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
         sa.Column("granted_credits", sa.Integer(), nullable=False),
         sa.Column("is_refunded", sa.Boolean(), nullable=False),
@@ -92,13 +104,6 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="SET NULL"),
         sa.PrimaryKeyConstraint("id"),
         sa.UniqueConstraint("store", "transaction_id"),
-    )
-    op.create_index(
-        "ix_store_transactions_unacknowledged",
-        "store_transactions",
-        ["created_at"],
-        unique=False,
-        postgresql_where=sa.text("needs_acknowledgement"),
     )
     op.create_index(
         op.f("ix_store_transactions_user_id"), "store_transactions", ["user_id"], unique=False
@@ -430,4 +435,5 @@ def downgrade() -> None:
     op.drop_table("covers")
     op.drop_table("auth_sessions")
     op.drop_table("users")
+    op.drop_table("pending_acknowledgements")
     op.drop_table("account_deletions")
