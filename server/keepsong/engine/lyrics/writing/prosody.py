@@ -22,6 +22,7 @@ MERGED_VOWELS = {"ax": "ah", "ao": "aa"}
 FULL_VOWELS = frozenset("ey ay ow aw oy uw ae aa ao eh".split())
 
 Phones = tuple[str, ...]
+RhymeClass = tuple[str, bool]  # A vowel, and whether an unstressed syllable follows it.
 
 
 class RhymeQuality(IntEnum):
@@ -40,10 +41,14 @@ class LineEnding:
     weak_syllable: Phones  # The vowel and coda of a final unstressed syllable, if there is one.
 
     @cached_property
-    def rhyme_class(self) -> tuple[str, bool]:
+    def rhyme_class(self) -> RhymeClass:
         """Endings can rhyme only if their classes are equal."""
         is_before_r = self.consonants[:1] == ("r",)
-        vowel = f"{self.vowel}r" if is_before_r else MERGED_VOWELS.get(self.vowel, self.vowel)
+        vowel = (
+            f"{self.vowel.replace('iy', 'ih')}r"
+            if is_before_r
+            else MERGED_VOWELS.get(self.vowel, self.vowel)
+        )
         return vowel, bool(self.weak_syllable)
 
 
@@ -95,7 +100,7 @@ def rate_rhyme(first_line: str, second_line: str) -> RhymeQuality:
 
 @lru_cache(CACHE_SIZE)
 def compare_endings(first: LineEnding, second: LineEnding) -> RhymeQuality:
-    is_same_word = first.word.removesuffix("s") == second.word.removesuffix("s")
+    is_same_word = first.word.rstrip("sd") == second.word.rstrip("sd")
     if is_same_word or first.rhyme_class != second.rhyme_class:
         return RhymeQuality.NONE
     if (first.consonants, first.weak_syllable) == (second.consonants, second.weak_syllable):

@@ -1,10 +1,15 @@
 """Entry points of the lyrics writer."""
 
 from keepsong.engine.lyrics.model import Line, Lyrics
+from keepsong.engine.lyrics.writing.assembly.catalog import PhraseCatalog
 from keepsong.engine.lyrics.writing.assembly.drafting import assemble_lyrics
-from keepsong.engine.lyrics.writing.assembly.phrase_picker import PhraseCatalog
 from keepsong.engine.lyrics.writing.assembly.song_context import build_song_context
 from keepsong.engine.lyrics.writing.assembly.song_form import choose_length
+from keepsong.engine.lyrics.writing.bank.phrases import list_all_lines
+from keepsong.engine.lyrics.writing.parsing.grammar import load_grammar
+from keepsong.engine.lyrics.writing.parsing.morphology import inflect_verb
+from keepsong.engine.lyrics.writing.parsing.spelling import load_spell_checker
+from keepsong.engine.lyrics.writing.prosody import count_syllables, find_line_ending
 from keepsong.engine.lyrics.writing.stories.analysis import analyze_stories
 from keepsong.engine.lyrics.writing.stories.model import Story
 from keepsong.engine.lyrics.writing.stories.recipient import describe_recipient
@@ -19,6 +24,16 @@ RECIPIENT_GREETINGS = {
 }
 
 
+def load_writer() -> None:
+    """Load the lexicons and the phrase bank, which the first song would otherwise wait for."""
+    load_grammar()
+    load_spell_checker()
+    inflect_verb("sings", "s", "p")
+    for line in list_all_lines():
+        count_syllables(line)
+        find_line_ending(line)
+
+
 def write_lyrics(request: SongRequest, seed: int) -> Lyrics:
     """Return lyrics that depend only on seed and on request without its pronunciations."""
     recipient = describe_recipient(request)
@@ -26,8 +41,7 @@ def write_lyrics(request: SongRequest, seed: int) -> Lyrics:
     context = build_song_context(request, recipient, stories)
     # Two requests with one seed still get different phrases.
     stream = create_random_stream(seed, "lyrics", recipient.name, *list_statement_texts(stories))
-    catalog = PhraseCatalog(context, stream)
-    return assemble_lyrics(stories, catalog, choose_length(request))
+    return assemble_lyrics(stories, PhraseCatalog(context), choose_length(request), stream)
 
 
 def list_statement_texts(stories: list[Story]) -> list[str]:

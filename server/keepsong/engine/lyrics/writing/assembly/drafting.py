@@ -1,42 +1,46 @@
 """Assembly of a whole song from its stories and the phrase bank."""
 
+import random
 from collections.abc import Sequence
 
 from keepsong.engine.lyrics.model import Lyrics
-from keepsong.engine.lyrics.writing.assembly.phrase_picker import (
-    Candidate,
-    PhraseCatalog,
-    PhrasePicker,
-    add_cost,
+from keepsong.engine.lyrics.writing.assembly.catalog import Candidate, PhraseCatalog
+from keepsong.engine.lyrics.writing.assembly.closings import (
+    list_motif_couplets,
+    list_stanza_tags,
+    list_topic_couplets,
 )
+from keepsong.engine.lyrics.writing.assembly.picker import PhrasePicker
 from keepsong.engine.lyrics.writing.assembly.planning import (
+    BRIDGE_INDEX,
     MAX_BRIDGE_LINES,
+    MAX_VERSE_COUNT,
     MAX_VERSE_LINES,
     SongPlan,
     StoryOptions,
     plan_song,
 )
 from keepsong.engine.lyrics.writing.assembly.song_form import Draft, SongLength
-from keepsong.engine.lyrics.writing.assembly.stanzas import (
-    Stanza,
-    list_stanzas,
-    list_topic_couplets,
-    write_stanza,
-)
+from keepsong.engine.lyrics.writing.assembly.stanzas import Stanza, list_stanzas
 from keepsong.engine.lyrics.writing.stories.model import Story
 
 MIN_VERSE_COUNT = 2
 MIN_VERSE_LINES = 4
 # Tried in order until the song fits its length.
 SYLLABLE_COSTS = (0.05, 0.3, 0.6, 1.0, 1.6, 2.2, 2.6, 3.0, 3.5, 4.5, 8.0, 50.0)
-MOTIF_CHORUS_BONUS = 0.5
-TOPIC_BONUS = 2.0
+# A song that lacks this many lines gets a longer chorus instead of more general verse couplets.
+MIN_SHORTFALL_FOR_CHORUS_TAG = 10
+MOTIF_CHORUS_BONUS = 0.8
+RELATED_COUPLET_BONUS = 2.0
 
 
-def assemble_lyrics(stories: Sequence[Story], catalog: PhraseCatalog, length: SongLength) -> Lyrics:
+def assemble_lyrics(
+    stories: Sequence[Story], catalog: PhraseCatalog, length: SongLength, stream: random.Random
+) -> Lyrics:
     options = [StoryOptions(story, list_stanzas(story, catalog)) for story in stories]
     for syllable_cost in SYLLABLE_COSTS:
-        draft = DraftWriter(plan_song(options, syllable_cost), catalog).write_draft(length)
+        plan = plan_song(options, syllable_cost)
+        draft = DraftWriter(plan, catalog, PhrasePicker(stream)).write_draft(length)
         if draft.fits(length):
             break
     return draft.build_lyrics()
@@ -45,17 +49,20 @@ def assemble_lyrics(stories: Sequence[Story], catalog: PhraseCatalog, length: So
 class DraftWriter:
     """Writes out one plan, and fills it up with bank couplets."""
 
-    def __init__(self, plan: SongPlan, catalog: PhraseCatalog) -> None:
+    def __init__(self, plan: SongPlan, catalog: PhraseCatalog, picker: PhrasePicker) -> None:
         self._catalog = catalog
-        self._picker = PhrasePicker()
-        self._verse_plans = [*plan.verses, *[()] * (MIN_VERSE_COUNT - len(plan.verses))]
-        for stanzas in (*plan.verses, plan.bridge):
-            for stanza in stanzas:
-                self._picker.record_lines(stanza.story_lines)
+        self._picker = picker
+        self._verse_plans = [
+            stanzas
+            for index in range(MAX_VERSE_COUNT)
+            if (stanzas := plan.list_stanzas(index)) or index < MIN_VERSE_COUNT
+        ]
+        for _, stanza in plan.placements:
+            picker.record_lines(stanza.story_lines)
         self._draft = Draft(
             chorus=self._pick_chorus(),
             verses=[self._write_stanzas(stanzas) for stanzas in self._verse_plans],
-            bridge=self._write_stanzas(plan.bridge),
+            bridge=self._write_stanzas(plan.list_stanzas(BRIDGE_INDEX)),
         )
 
     def write_draft(self, length: SongLength) -> Draft:
@@ -67,6 +74,8 @@ class DraftWriter:
             self._extend_shortest_verse()
         if not draft.bridge:
             self._extend_bridge()
+        if length.target_line_count - len(draft.list_lines()) >= MIN_SHORTFALL_FOR_CHORUS_TAG:
+            draft.chorus.extend(self._pick_from("chorus_tags"))
         additions = [self._add_outro, *([] if has_opener else [self._add_opener])]
         additions += [self._extend_bridge, *[self._extend_shortest_verse] * 4]
         for add_lines in additions:
@@ -76,16 +85,20 @@ class DraftWriter:
 
     def _pick_chorus(self) -> list[str]:
         candidates = (
-            add_cost(chorus, -MOTIF_CHORUS_BONUS * ("<motifs>" in chorus.template))
+            chorus.add_cost(-MOTIF_CHORUS_BONUS * ("<motifs>" in chorus.template))
             for chorus in self._catalog.list_candidates("choruses")
         )
         return list(self._picker.pick_lines(candidates))
 
     def _write_stanzas(self, stanzas: Sequence[Stanza]) -> list[str]:
-        return [line for stanza in stanzas for line in write_stanza(stanza, self._picker)]
+        return [
+            line
+            for stanza in stanzas
+            for line in (*stanza.story_lines, *stanza.closing.write_lines(self._picker))
+        ]
 
-    def _pick_from(self, collection: str, others: Sequence[Candidate] = ()) -> list[str]:
-        return list(self._picker.pick_lines([*self._catalog.list_candidates(collection), *others]))
+    def _pick_from(self, collection: str) -> list[str]:
+        return list(self._picker.pick_lines(self._catalog.list_candidates(collection)))
 
     def _add_opener(self) -> None:
         if len(self._draft.verses[0]) < MAX_VERSE_LINES:
@@ -102,16 +115,18 @@ class DraftWriter:
         verses = self._draft.verses
         index = min(range(len(verses)), key=lambda index: len(verses[index]))
         if len(verses[index]) < MAX_VERSE_LINES:
-            verses[index].extend(self._pick_from("verse_couplets", self._list_topical(index)))
+            verses[index].extend(self._picker.pick_lines(self._list_verse_couplets(index)))
 
-    def _list_topical(self, verse_index: int) -> list[Candidate]:
-        """Return couplets on the topics of a verse or, in a free idea, of any verse."""
-        statements = [
-            statement
-            for index, stanzas in enumerate(self._verse_plans)
-            for stanza in stanzas
-            for statement in stanza.statements
-            if index == verse_index or statement.kind.is_idea
+    def _list_verse_couplets(self, verse_index: int) -> list[Candidate]:
+        """Return couplets on a verse's own story or, if it has none, on the stories before it."""
+        own_stanzas = self._verse_plans[verse_index]
+        stanzas = own_stanzas or [item for plan in self._verse_plans[:verse_index] for item in plan]
+        statements = [statement for stanza in stanzas for statement in stanza.statements]
+        tags = list_stanza_tags(own_stanzas[-1].statements) if own_stanzas else frozenset()
+        related = list_topic_couplets(statements, self._catalog)
+        if "hardship" not in tags:
+            related += list_motif_couplets(statements, self._catalog)
+        return [
+            *self._catalog.list_candidates("verse_couplets", tags),
+            *(couplet.add_cost(-RELATED_COUPLET_BONUS) for couplet in related),
         ]
-        couplets = list_topic_couplets(statements, self._catalog)
-        return [add_cost(couplet, -TOPIC_BONUS) for couplet in couplets]

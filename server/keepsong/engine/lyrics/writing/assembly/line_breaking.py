@@ -1,5 +1,6 @@
 """Division of a statement into singable lines."""
 
+import math
 from dataclasses import dataclass
 from itertools import accumulate
 
@@ -13,6 +14,7 @@ from keepsong.engine.lyrics.writing.stories.model import Statement
 
 # The cost of a line by its syllable count. Lines of 7 to 10 syllables sing best.
 LENGTH_COSTS = {5: 0.9, 6: 0.3, 11: 0.4, 12: 1.2, 13: 2.2}
+STRADDLE_WEIGHT = 0.8
 
 
 @dataclass(frozen=True)
@@ -46,7 +48,12 @@ def build_line(statement: Statement, start: int, end: int) -> Layout | None:
     syllable_count = count_syllables(text)
     if not MIN_LINE_SYLLABLES <= syllable_count <= MAX_LINE_SYLLABLES:
         return None
-    return Layout((text,), statement.words[start].break_cost + LENGTH_COSTS.get(syllable_count, 0))
+    start_cost, *inner_costs = (word.break_cost for word in statement.words[start:end])
+    end_cost = statement.words[end].break_cost if end < len(statement.words) else 0
+    # A line should not run across a stronger boundary than those at its own ends.
+    straddle = max(start_cost, end_cost) - min(inner_costs, default=math.inf)
+    cost = start_cost + max(straddle, 0) * STRADDLE_WEIGHT + LENGTH_COSTS.get(syllable_count, 0)
+    return Layout((text,), cost)
 
 
 def keep_cheapest(layouts: list[Layout]) -> list[Layout]:

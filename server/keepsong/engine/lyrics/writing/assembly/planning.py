@@ -1,7 +1,8 @@
 """Choice of the stanzas to sing, and their distribution over the verses and the bridge."""
 
-from collections.abc import Iterator, Sequence
+from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import dataclass
+from typing import NamedTuple
 
 from keepsong.engine.lyrics.writing.assembly.stanzas import Stanza
 from keepsong.engine.lyrics.writing.stories.model import Story
@@ -9,13 +10,15 @@ from keepsong.engine.lyrics.writing.stories.model import Story
 MAX_VERSE_COUNT = 3
 MAX_VERSE_LINES = 8
 MAX_BRIDGE_LINES = 4
+BRIDGE_INDEX = MAX_VERSE_COUNT  # The verses are the sections before it.
 OMISSION_COST = 14.0
 OMITTED_DETAIL_COST = 9.0
-OMITTED_STORY_COST = 1000.0
+OMITTED_STORY_COST = 5000.0
 THIRD_VERSE_COST = 2.0
-SHARED_VERSE_COST = 3.0  # For a story that starts in the middle of a verse.
+SHARED_VERSE_COST = 5.0  # For a story that starts in the middle of a verse.
 SPLIT_STORY_COST = 1.0  # For a story that continues in the next verse.
 EMPTY_BRIDGE_COST = 5.0
+UNRHYMED_SECTION_COST = 45.0  # For a section that does not end with a rhyme.
 
 
 @dataclass(frozen=True)
@@ -24,69 +27,94 @@ class StoryOptions:
     stanzas: Sequence[Sequence[Stanza]]  # By the index of their first statement.
 
 
-@dataclass(frozen=True)
-class SongPlan:
-    verses: tuple[tuple[Stanza, ...], ...] = ()
-    bridge: tuple[Stanza, ...] = ()
-    cost: float = 0.0
+class Position(NamedTuple):
+    """All that the rest of a plan depends on."""
+
+    section_index: int
+    line_count: int
+    ends_with_rhyme: bool
 
     @property
-    def shape(self) -> tuple[int, int, int]:
-        """Plans of equal shape have the same room for further stanzas."""
-        last_verse = self.verses[-1] if self.verses else ()
-        return len(self.verses), count_lines(last_verse), count_lines(self.bridge)
+    def section_end_cost(self) -> float:
+        return 0 if self.ends_with_rhyme else UNRHYMED_SECTION_COST
 
 
-def count_lines(stanzas: Sequence[Stanza]) -> int:
-    return sum(stanza.line_count for stanza in stanzas)
+class SongPlan(NamedTuple):
+    cost: float
+    placements: tuple[tuple[int, Stanza], ...]  # Each stanza after the index of its section.
+
+    def list_stanzas(self, section_index: int) -> list[Stanza]:
+        return [stanza for index, stanza in self.placements if index == section_index]
+
+
+Plans = dict[Position, SongPlan]  # The cheapest plan that reaches each position.
 
 
 def plan_song(stories: Sequence[StoryOptions], syllable_cost: float) -> SongPlan:
     """Return the cheapest plan. A higher syllable_cost gives a denser and then a shorter song."""
-    plans = [SongPlan()]
+    plans = {Position(0, 0, ends_with_rhyme=True): SongPlan(0, ())}
     for options in stories:
-        plans = add_story(plans, options, syllable_cost, is_last=options is stories[-1])
-    return min(plans, key=lambda plan: plan.cost + (not plan.bridge) * EMPTY_BRIDGE_COST)
+        plans = add_story(plans, options, syllable_cost, allows_bridge=options is stories[-1])
+
+    def get_final_cost(position: Position) -> float:
+        bridge_cost = 0 if position.section_index == BRIDGE_INDEX else EMPTY_BRIDGE_COST
+        return plans[position].cost + position.section_end_cost + bridge_cost
+
+    return plans[min(plans, key=get_final_cost)]
 
 
 def add_story(
-    plans: list[SongPlan], options: StoryOptions, syllable_cost: float, is_last: bool
-) -> list[SongPlan]:
-    plans_by_index: list[list[SongPlan]] = [plans, *([] for _ in options.story)]
+    plans: Plans, options: StoryOptions, syllable_cost: float, allows_bridge: bool
+) -> Plans:
+    plans_by_index: list[Plans] = [plans, *({} for _ in options.story)]
     for index, stanzas in enumerate(options.stanzas):
         omission_cost = get_omission_cost(options.story, index)
-        for plan in keep_cheapest_plans(plans_by_index[index]):
-            plans_by_index[index + 1].append(
-                SongPlan(plan.verses, plan.bridge, plan.cost + omission_cost)
-            )
-            for stanza in stanzas:
-                cost = plan.cost + stanza.cost + stanza.syllable_count * syllable_cost
-                plans_by_index[index + len(stanza.statements)].extend(
-                    place_stanza(
-                        SongPlan(plan.verses, plan.bridge, cost), stanza, index == 0, is_last
+        priced_stanzas = price_stanzas(stanzas, syllable_cost)
+        for position, (cost, placements) in plans_by_index[index].items():
+            offer_plan(plans_by_index[index + 1], position, cost + omission_cost, placements)
+            for stanza, stanza_cost in priced_stanzas:
+                for target, move_cost in list_moves(position, stanza, index == 0, allows_bridge):
+                    offer_plan(
+                        plans_by_index[index + len(stanza.statements)],
+                        target,
+                        cost + stanza_cost + move_cost,
+                        (*placements, (target.section_index, stanza)),
                     )
-                )
-    return keep_cheapest_plans(plans_by_index[-1])
+    return plans_by_index[-1]
 
 
-def place_stanza(
-    plan: SongPlan, stanza: Stanza, starts_story: bool, allows_bridge: bool
-) -> Iterator[SongPlan]:
-    verse_count, verse_line_count, bridge_line_count = plan.shape
-    if allows_bridge and bridge_line_count + stanza.line_count <= MAX_BRIDGE_LINES:
-        yield SongPlan(plan.verses, (*plan.bridge, stanza), plan.cost)
-    if plan.bridge:
-        return
-    if verse_count and verse_line_count + stanza.line_count <= MAX_VERSE_LINES:
-        verses = (*plan.verses[:-1], (*plan.verses[-1], stanza))
-        yield SongPlan(verses, (), plan.cost + starts_story * SHARED_VERSE_COST)
-    if verse_count < MAX_VERSE_COUNT:
-        cost = (not starts_story) * SPLIT_STORY_COST + (verse_count == 2) * THIRD_VERSE_COST
-        yield SongPlan((*plan.verses, (stanza,)), (), plan.cost + cost)
+def offer_plan(
+    plans: Plans, position: Position, cost: float, placements: tuple[tuple[int, Stanza], ...]
+) -> None:
+    if position not in plans or cost < plans[position].cost:
+        plans[position] = SongPlan(cost, placements)
 
 
-def keep_cheapest_plans(plans: list[SongPlan]) -> list[SongPlan]:
-    return list({plan.shape: plan for plan in sorted(plans, key=lambda plan: -plan.cost)}.values())
+def price_stanzas(stanzas: Iterable[Stanza], syllable_cost: float) -> list[tuple[Stanza, float]]:
+    """Return the cheapest of each set of interchangeable stanzas, with its cost."""
+    priced = [(stanza, stanza.cost + stanza.syllable_count * syllable_cost) for stanza in stanzas]
+    cheapest = {
+        (len(stanza.statements), stanza.line_count, stanza.closing.has_rhyme): (stanza, cost)
+        for stanza, cost in sorted(priced, key=lambda item: -item[1])
+    }
+    return list(cheapest.values())
+
+
+def list_moves(
+    position: Position, stanza: Stanza, starts_story: bool, allows_bridge: bool
+) -> Iterator[tuple[Position, float]]:
+    """Yield the position after each possible placement of stanza, with the placement's cost."""
+    section_index, line_count, _ = position
+    added_count, has_rhyme = stanza.line_count, stanza.closing.has_rhyme
+    is_in_bridge = section_index == BRIDGE_INDEX
+    if line_count + added_count <= (MAX_BRIDGE_LINES if is_in_bridge else MAX_VERSE_LINES):
+        cost = SHARED_VERSE_COST if starts_story and line_count else 0
+        yield Position(section_index, line_count + added_count, has_rhyme), cost
+    if line_count and section_index + 1 < MAX_VERSE_COUNT:
+        cost = (not starts_story) * SPLIT_STORY_COST + (section_index > 0) * THIRD_VERSE_COST
+        yield Position(section_index + 1, added_count, has_rhyme), cost + position.section_end_cost
+    if allows_bridge and not is_in_bridge and added_count <= MAX_BRIDGE_LINES:
+        yield Position(BRIDGE_INDEX, added_count, has_rhyme), position.section_end_cost
 
 
 def get_omission_cost(story: Story, index: int) -> float:

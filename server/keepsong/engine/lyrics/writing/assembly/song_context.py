@@ -28,8 +28,10 @@ def build_song_context(
     is_idea = request.occasion is Occasion.FREE_IDEA
     flags = {"couple": recipient.is_plural, "named": recipient.name, "dated": request.event_date}
     tags = {request.occasion.value, request.mood.value, *(tag for tag in flags if flags[tag])}
-    if recipient.bond and not is_idea:
-        tags.add(recipient.bond)
+    if not is_idea:
+        # A memorial may speak of love for anyone.
+        is_distant = request.occasion is not Occasion.MEMORIAL
+        tags.add(recipient.bond or ("distant" if is_distant else "relative"))
     slots = {
         "name": shorten_name(recipient.name) or ("" if is_idea else "my dear"),
         "month": calendar.month_name[request.event_date.month] if request.event_date else "",

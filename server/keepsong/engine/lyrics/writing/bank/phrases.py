@@ -13,12 +13,13 @@ from dataclasses import dataclass
 from functools import cache
 from pathlib import Path
 
+from keepsong.engine.lyrics.writing.word_lists import load_table
+
 DATA_DIRECTORY = Path(__file__).parent / "data"
 LINE_SEPARATOR = " / "
 OPTIONAL_PATTERN = re.compile(r"\((.+?)\)")
 TENSE_PATTERN = re.compile(r"\{(.+?)\|(.+?)\}")
 SLOT_PATTERN = re.compile(r"<(\w+)>")
-SECOND_PERSON_PATTERN = re.compile(r"\byou(rs?|rself)?\b", re.IGNORECASE)
 
 Lines = tuple[str, ...]
 
@@ -56,9 +57,14 @@ def list_templates(collection: str, tags: Set[str]) -> Iterator[tuple[str, int]]
     """Yield each template of collection that suits tags, with the specificity of its group."""
     for group in load_groups(collection):
         for template in group.templates if group.matches(tags) else ():
-            # A free idea has no listener to address.
-            if not ("free_idea" in tags and SECOND_PERSON_PATTERN.search(template)):
+            if find_excluding_tags(template).isdisjoint(tags):
                 yield template, group.specificity
+
+
+@cache
+def find_excluding_tags(template: str) -> frozenset[str]:
+    patterns = load_table(DATA_DIRECTORY / "exclusions.toml")
+    return frozenset(tag for tag in patterns if re.search(patterns[tag], template, re.IGNORECASE))
 
 
 @cache
@@ -68,6 +74,18 @@ def list_wordings(template: str, is_past: bool) -> tuple[Lines, ...]:
     choices = [("", part) if index % 2 else (part,) for index, part in enumerate(parts)]
     texts = (" ".join("".join(selection).split()) for selection in itertools.product(*choices))
     return tuple(tuple(text.split(LINE_SEPARATOR)) for text in texts)
+
+
+def list_all_lines() -> set[str]:
+    """Return every wording of every line in the bank, with its slots unfilled."""
+    groups = [group for path in DATA_DIRECTORY.glob("*.txt") for group in load_groups(path.stem)]
+    templates = [template for group in groups for template in group.templates]
+    return {
+        line
+        for template, is_past in itertools.product(templates, (False, True))
+        for lines in list_wordings(template, is_past)
+        for line in lines
+    }
 
 
 def fill_slots(lines: Lines, slots: Mapping[str, str]) -> Lines | None:

@@ -51,7 +51,7 @@ def is_typed_name(words: list[str], index: int) -> bool:
     word = words[index]
     key = word.lower()
     stem = key if key.endswith("n't") else key.partition("'")[0]
-    if word in AMBIGUOUS_NAMES:
+    if word in AMBIGUOUS_NAMES or words[max(index - 1, 0) : index + 1] == ["the", "US"]:
         return index > 0
     if word == key or stem in FUNCTION_WORDS or stem in RESPELLINGS:
         return False

@@ -1,4 +1,4 @@
-"""A Viterbi CKY parser, vectorized over rules and span positions."""
+"""A Viterbi CKY parser, vectorized over rules, span positions and split points."""
 
 from collections.abc import Sequence
 
@@ -9,7 +9,13 @@ from keepsong.engine.lyrics.writing.parsing.tokens import Token
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 
 # Bounds the parse time, which is quadratic in the length of the longest phrase.
-MAX_PHRASE_LENGTH = 34
+MAX_PHRASE_LENGTH = 30
+# For each token of a left child, so that a modifier attaches to the nearest phrase.
+DISTANCE_COST = 0.01
+
+
+def create_costs(*shape: int) -> Costs:
+    return np.full(shape, np.inf, dtype=np.float32)
 
 
 class Chart:
@@ -19,91 +25,86 @@ class Chart:
         self._tokens = tokens
         self._grammar = load_grammar()
         self._lexical_costs = self._build_lexical_costs()
-        # Each maps a span length to an array of shape (symbols or binary rules, span starts).
-        self._costs: dict[int, Costs] = {}
-        self._left_costs: dict[int, Costs] = {}
-        self._right_costs: dict[int, Costs] = {}
+        max_length = min(len(tokens), MAX_PHRASE_LENGTH)
+        span_shape = (max_length + 1, len(tokens) + 1)
+        rule_shape = (*span_shape, len(self._grammar.binary_rules.parents))
+        # Indexed by span length, span start and symbol.
+        self._costs = create_costs(*span_shape, len(self._grammar.symbols))
+        # The costs of each binary rule's children: by span start on the left, by end on the right.
+        self._left_costs = np.empty(rule_shape, dtype=np.float32)
+        self._right_costs = np.empty(rule_shape, dtype=np.float32)
         self._store_costs(1, self._lexical_costs.copy())
-        for length in range(2, min(len(tokens), MAX_PHRASE_LENGTH) + 1):
+        for length in range(2, max_length + 1):
             self._store_costs(length, self._apply_binary_rules(length))
 
-    def list_phrases(self, symbols: Sequence[str], start: int, end: int) -> list[tuple[str, float]]:
-        """Return those of symbols that can cover the span, each with its cost."""
+    def get_costs_ending_at(self, symbols: Sequence[str], end: int) -> Costs:
+        """Return the costs of symbols over the spans before end. Row i has length i + 1."""
+        lengths = np.arange(1, min(end, MAX_PHRASE_LENGTH) + 1)
         symbol_ids = [self._grammar.symbol_ids[symbol] for symbol in symbols]
-        costs = self._costs[end - start][symbol_ids, start].tolist()
-        return [phrase for phrase in zip(symbols, costs, strict=True) if phrase[1] < np.inf]
+        return self._costs[lengths, end - lengths][:, symbol_ids]
 
     def build_tree(self, symbol: str, start: int, end: int) -> Node:
         """Return the cheapest parse of the span as symbol, whose cost must be finite."""
         symbol_id = self._grammar.symbol_ids[symbol]
-        cost = self._costs[end - start][symbol_id, start]
-        if end - start == 1 and self._lexical_costs[symbol_id, start] == cost:
+        cost = self._costs[end - start, start, symbol_id]
+        if end - start == 1 and self._lexical_costs[start, symbol_id] == cost:
             return Node(symbol, start, end, word=self._tokens[start].text)
-        children = self._find_unary_child(symbol_id, start, end) or self._find_binary_children(
-            symbol_id, start, end
-        )
-        *leading_children, last_child = children
-        if SEQUENCE_SEPARATOR in last_child.symbol:
-            children = (*leading_children, *last_child.children)
-        return Node(symbol, start, end, children)
-
-    def _create_costs(self, row_count: int, length: int) -> Costs:
-        return np.full((row_count, len(self._tokens) - length + 1), np.inf, dtype=np.float32)
+        if child := self._find_unary_child(symbol_id, start, end):
+            return Node(symbol, start, end, (child,))
+        left, right = self._find_binary_children(symbol_id, start, end)
+        is_sequence = SEQUENCE_SEPARATOR in right.symbol
+        return Node(symbol, start, end, (left, *right.children) if is_sequence else (left, right))
 
     def _build_lexical_costs(self) -> Costs:
-        costs = self._create_costs(len(self._grammar.symbols), 1)
+        costs = create_costs(len(self._tokens), len(self._grammar.symbols))
         for index, token in enumerate(self._tokens):
             for reading in token.readings:
                 if (symbol_id := self._grammar.symbol_ids.get(reading.category)) is not None:
-                    costs[symbol_id, index] = min(costs[symbol_id, index], reading.cost)
+                    costs[index, symbol_id] = min(costs[index, symbol_id], reading.cost)
         return costs
 
     def _apply_binary_rules(self, length: int) -> Costs:
         rules = self._grammar.binary_rules
-        child_costs = self._create_costs(len(rules.parents), length)
-        span_count = child_costs.shape[1]
+        span_count = len(self._tokens) - length + 1
+        child_costs = create_costs(span_count, len(rules.parents))
         for split in range(1, length):
-            left = self._left_costs[split][:, :span_count]
-            right = self._right_costs[length - split][:, split:]
+            left = self._left_costs[split, :span_count]
+            right = self._right_costs[length - split, length:]
             np.minimum(child_costs, left + right, out=child_costs)
-        costs = self._create_costs(len(self._grammar.symbols), length)
-        costs[rules.distinct_parents] = rules.minimize_by_parent(child_costs)
+        costs = create_costs(span_count, len(self._grammar.symbols))
+        costs[:, rules.distinct_parents] = rules.minimize_by_parent(child_costs)
         return costs
 
     def _store_costs(self, length: int, costs: Costs) -> None:
         """Apply the unary rules to costs until no cost falls, and store the result."""
         rules = self._grammar.unary_rules
         while True:
-            parent_costs = rules.minimize_by_parent(costs[rules.children[:, 0]])
-            current_costs = costs[rules.distinct_parents]
+            parent_costs = rules.minimize_by_parent(costs.take(rules.children[0], axis=1))
+            current_costs = costs.take(rules.distinct_parents, axis=1)
             if not (parent_costs < current_costs).any():
                 break
-            costs[rules.distinct_parents] = np.minimum(parent_costs, current_costs)
-        self._costs[length] = costs
-        self._left_costs[length] = costs[self._grammar.binary_rules.children[:, 0]]
-        self._right_costs[length] = costs[self._grammar.binary_rules.children[:, 1]]
+            costs[:, rules.distinct_parents] = np.minimum(parent_costs, current_costs)
+        left_ids, right_ids = self._grammar.binary_rules.children
+        self._costs[length, : len(costs)] = costs
+        self._left_costs[length, : len(costs)] = costs.take(left_ids, 1) + length * DISTANCE_COST
+        self._right_costs[length, length:] = costs.take(right_ids, 1)
 
-    def _find_unary_child(self, symbol_id: int, start: int, end: int) -> tuple[Node, ...]:
+    def _find_unary_child(self, symbol_id: int, start: int, end: int) -> Node | None:
         rules = self._grammar.unary_rules
-        costs = self._costs[end - start][:, start]
+        costs = self._costs[end - start, start]
         for index in np.flatnonzero(rules.parents == symbol_id):
-            child_id = rules.children[index, 0]
+            child_id = rules.children[0, index]
             if costs[child_id] + rules.costs[index] == costs[symbol_id]:
-                return (self.build_tree(self._grammar.symbols[child_id], start, end),)
-        return ()
+                return self.build_tree(self._grammar.symbols[child_id], start, end)
+        return None
 
-    def _find_binary_children(self, symbol_id: int, start: int, end: int) -> tuple[Node, ...]:
+    def _find_binary_children(self, symbol_id: int, start: int, end: int) -> tuple[Node, Node]:
         rules = self._grammar.binary_rules
         indexes = np.flatnonzero(rules.parents == symbol_id)
-        costs = [
-            self._left_costs[middle - start][indexes, start]
-            + self._right_costs[end - middle][indexes, middle]
-            + rules.costs[indexes]
-            for middle in range(start + 1, end)
-        ]
-        split_index, rule_index = divmod(int(np.argmin(costs)), len(indexes))
+        left_costs = self._left_costs[1 : end - start, start, indexes]
+        right_costs = self._right_costs[end - start - 1 : 0 : -1, end, indexes]
+        costs = left_costs + right_costs + rules.costs[indexes]
+        split_index, rule_index = divmod(int(costs.argmin()), len(indexes))
         middle = start + 1 + split_index
-        left, right = (
-            self._grammar.symbols[child] for child in rules.children[indexes[rule_index]]
-        )
+        left, right = (self._grammar.symbols[id_] for id_ in rules.children[:, indexes[rule_index]])
         return self.build_tree(left, start, middle), self.build_tree(right, middle, end)

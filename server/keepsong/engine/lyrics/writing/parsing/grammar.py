@@ -32,13 +32,13 @@ class RuleTable:
         self.parents: Indexes = np.array([symbol_ids[rule.parent] for rule in rules])
         self.children: Indexes = np.array(
             [[symbol_ids[child] for child in rule.children] for rule in rules]
-        )
+        ).T
         self.costs: Costs = np.array([rule.cost for rule in rules], dtype=np.float32)
         self.distinct_parents, self.group_starts = np.unique(self.parents, return_index=True)
 
     def minimize_by_parent(self, child_costs: Costs) -> Costs:
-        """Reduce child_costs (rules, spans) to the best cost of each of distinct_parents."""
-        return np.minimum.reduceat(child_costs + self.costs[:, None], self.group_starts)
+        """Reduce child_costs (spans, rules) to the best cost of each of distinct_parents."""
+        return np.minimum.reduceat(child_costs + self.costs, self.group_starts, axis=1)
 
 
 @dataclass(frozen=True)

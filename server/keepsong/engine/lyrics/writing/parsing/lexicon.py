@@ -6,9 +6,11 @@ from functools import lru_cache
 
 from keepsong.engine.lyrics.writing.parsing.morphology import (
     CACHE_SIZE,
+    can_be_mass_noun,
     find_lemmas,
     find_verb_forms,
     is_mass_noun,
+    is_mostly_adjective,
 )
 from keepsong.engine.lyrics.writing.parsing.tokens import Reading, Token
 from keepsong.engine.lyrics.writing.parsing.vocabulary import (
@@ -21,13 +23,20 @@ from keepsong.engine.lyrics.writing.parsing.vocabulary import (
 COMMON_COST = 0.7
 UNUSUAL_COST = 2.5
 RARE_COST = 4.0
-CONVERSION_COST = 6.0  # Of a verb reading that the inflection lexicon does not list.
+CONVERSION_COST = 6.0  # Of a noun or verb reading that the inflection lexicon does not list.
 NUMBER_PATTERN = re.compile(r"[$£€]?\d[\d,.:/-]*%?")
 ORDINAL_PATTERN = re.compile(r"\d+(st|nd|rd|th)")
+WORD_CATEGORIES = {
+    "pastimes": "PASTIME",
+    "endearments": "ENDEARMENT",
+    "sort_nouns": "SORT",
+    "feelings": "FEELING",
+}
 # The verbs of each list in content_words.toml take the complement that the category names.
 COMPLEMENT_CATEGORIES = {
     "ditransitive_verbs": "DITRANSITIVE",
     "receiver_verbs": "TAKES_RECEIVER",
+    "direction_verbs": "TAKES_DIRECTION",
     "list_verbs": "TAKES_LIST",
     "object_gerund_verbs": "TAKES_OBJECT_GERUND",
     "speech_verbs": "TAKES_SPEECH",
@@ -83,6 +92,11 @@ def list_name_readings(word: str, cost: float) -> Iterator[Reading]:
 
 def list_common_readings(word: str) -> Iterator[Reading]:
     yield Reading(f"'{word}'")
+    yield from (
+        Reading(category)
+        for name, category in WORD_CATEGORIES.items()
+        if word in CONTENT_WORDS[name]
+    )
     for class_name, members in WORD_CLASSES.items():
         if word in members:
             category, _, cost = class_name.partition(" ")
@@ -98,7 +112,9 @@ def list_common_readings(word: str) -> Iterator[Reading]:
         yield from list_verb_readings(word, lemma)
     if lemmas.keys() <= {"NOUN"} and word.endswith("s") and not word.endswith(("ss", "us")):
         yield from list_complement_readings(word, "s", CONVERSION_COST)
-    if word.removesuffix("s") in CONTENT_WORDS["family_titles"] | {"pop"}:
+    if lemmas and "NOUN" not in lemmas and word not in FUNCTION_WORDS:
+        yield Reading("NOUN.p" if word.endswith("s") else "NOUN.s", CONVERSION_COST)
+    if word.removesuffix("s") in CONTENT_WORDS["family_titles"] or word == "pops":
         yield from list_title_readings(word)
     yield from list_modifier_readings(word)
 
@@ -126,21 +142,20 @@ def list_unknown_readings(word: str) -> Iterator[Reading]:
 
 
 def list_noun_readings(word: str, lemma: str) -> Iterator[Reading]:
-    cost = get_noun_cost(word, lemma)
+    cost = get_noun_cost(word)
     if word != lemma or word in CONTENT_WORDS["plural_nouns"]:
         yield Reading("NOUN.p", cost)
     if word == lemma:
         yield Reading("NOUN.s", cost)
-        if is_mass_noun(lemma):
+        if is_mass_noun(lemma) or lemma in CONTENT_WORDS["bare_nouns"]:
             yield Reading("MASS", cost)
+        elif can_be_mass_noun(lemma):
+            yield Reading("MASS", cost + 2 * COMMON_COST)
 
 
-def get_noun_cost(word: str, lemma: str) -> float:
-    lemmas = find_lemmas(word)
-    verb_lemmas = set(lemmas.get("VERB", ()))
-    if lemma in CONTENT_WORDS["mostly_nouns"]:
-        return 0.0
-    if verb_lemmas & CONTENT_WORDS["mostly_verbs"] or "ADJ" in lemmas:
+def get_noun_cost(word: str) -> float:
+    verb_lemmas = set(find_lemmas(word).get("VERB", ()))
+    if verb_lemmas & CONTENT_WORDS["mostly_verbs"] or is_mostly_adjective(word):
         return UNUSUAL_COST
     return COMMON_COST if verb_lemmas & CONTENT_WORDS["noun_or_verb"] else 0.0
 
@@ -148,12 +163,15 @@ def get_noun_cost(word: str, lemma: str) -> float:
 def list_verb_readings(word: str, lemma: str) -> Iterator[Reading]:
     cost = get_verb_cost(word, lemma)
     for form in find_verb_forms(word, lemma):
-        yield from list_complement_readings(lemma, form, cost)
+        is_adjectival = word in CONTENT_WORDS["participle_adjectives"]
+        yield from list_complement_readings(lemma, form, cost + is_adjectival * 2 * COMMON_COST)
         if form == "ing":
             yield from (Reading("NOUN.s", 1.5), Reading("MASS", 1.5))
 
 
 def get_verb_cost(word: str, lemma: str) -> float:
+    if word in CONTENT_WORDS["rarely_verbs"]:
+        return RARE_COST
     is_ambiguous = bool(find_lemmas(word).keys() & {"NOUN", "ADJ"})
     if not is_ambiguous or lemma in CONTENT_WORDS["mostly_verbs"] or word.endswith("ed"):
         return 0.0
@@ -174,7 +192,9 @@ def list_complement_readings(lemma: str, form: str, cost: float) -> Iterator[Rea
 def list_modifier_readings(word: str) -> Iterator[Reading]:
     lemmas = find_lemmas(word)
     if "ADJ" in lemmas or word in CONTENT_WORDS["participle_adjectives"]:
-        yield Reading("ADJECTIVE", COMMON_COST if word in CONTENT_WORDS["mostly_nouns"] else 0.0)
+        is_mostly_noun = "NOUN" in lemmas and not is_mostly_adjective(word)
+        noun_cost = COMMON_COST if word in CONTENT_WORDS["noun_or_adjective"] else UNUSUAL_COST
+        yield Reading("ADJECTIVE", noun_cost if is_mostly_noun else 0.0)
     if "ADV" in lemmas:
         is_manner = word.endswith("ly") and "ADJ" not in lemmas
         yield Reading("MANNER") if is_manner else Reading("ADVERB", UNUSUAL_COST)

@@ -7,6 +7,7 @@ from lemminflect import getAllInflections, getAllInflectionsOOV, getAllLemmas
 from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS
 
 CACHE_SIZE = 20_000
+ADJECTIVE_SUFFIXES = tuple("able al ant ate ect ed ent ful ic ing ish ite ive less ous ar".split())
 PENN_TAGS = {"p": "VB", "s": "VBZ", "past": "VBD", "ing": "VBG", "en": "VBN"}
 EXTRA_VERB_LEMMAS = {
     spelling: lemma
@@ -60,9 +61,26 @@ def list_lemmas(word: str) -> frozenset[str]:
     return frozenset({key, *lemmas.get("NOUN", ()), *lemmas.get("VERB", ())})
 
 
-def is_mass_noun(lemma: str) -> bool:
-    if lemma in CONTENT_WORDS["count_nouns"]:
+def is_mostly_adjective(word: str) -> bool:
+    """Return False for a noun that the lexicon also lists as an adjective, such as "house"."""
+    lemmas = find_lemmas(word).get("ADJ", ())
+    if not lemmas or word in CONTENT_WORDS["noun_or_adjective"]:
         return False
-    # The lexicon lists an uncountable noun as one of its own plurals.
-    plurals = getAllInflections(lemma, "NOUN").get("NNS", (lemma,))
-    return lemma in CONTENT_WORDS["bare_nouns"] or lemma in plurals
+    is_gradable = "JJR" in getAllInflections(lemmas[0], "ADJ")
+    return is_gradable or word.endswith(ADJECTIVE_SUFFIXES)
+
+
+def is_mass_noun(lemma: str) -> bool:
+    """Return whether lemma is usually uncountable, or is not a known noun."""
+    return lemma in CONTENT_WORDS["mass_nouns"] or list_plurals(lemma) == (lemma,)
+
+
+def can_be_mass_noun(lemma: str) -> bool:
+    return lemma in list_plurals(lemma) and lemma not in CONTENT_WORDS["count_nouns"]
+
+
+def list_plurals(lemma: str) -> tuple[str, ...]:
+    """Return the plurals of lemma. The lexicon lists an uncountable noun as its own plural."""
+    if lemma in CONTENT_WORDS["extra_nouns"]:
+        return (f"{lemma}s",)
+    return tuple(getAllInflections(lemma, "NOUN").get("NNS", (lemma,)))

@@ -1,10 +1,12 @@
 """Division of a sentence into clauses and fragments, with or without punctuation."""
 
-from collections.abc import Iterator, Sequence
+from collections.abc import Sequence
 from typing import NamedTuple
 
+import numpy as np
+
 from keepsong.engine.lyrics.writing.parsing.chart import MAX_PHRASE_LENGTH, Chart
-from keepsong.engine.lyrics.writing.parsing.tokens import Token
+from keepsong.engine.lyrics.writing.parsing.tokens import CLITICS, Token
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.parsing.vocabulary import FUNCTION_WORDS
 
@@ -32,7 +34,8 @@ SEGMENT_COSTS = {
     "Prepositional": 6.0,
     "Predicate": 6.0,
     "Adjunct": 6.5,
-    "Vocative": 2.0,
+    "Vocative": 3.0,
+    "Scene": 4.0,
 }
 SEGMENT_SYMBOLS = tuple(SEGMENT_COSTS)
 # Added for a subject without a determiner, so that "endless belly rubs" is a noun phrase.
@@ -41,6 +44,7 @@ BARE_SUBJECT_COST = 2.5
 RUN_ON_COSTS = {"Clause": 1.7, "Verb.s": 1.0, "Vocative": 0.5}
 DEFAULT_RUN_ON_COST = 3.0
 PRONOUN_RUN_ON_COST = 0.7
+SUBJECTLESS_VERBS = frozenset("love miss hope wish thank".split())
 SUBJECT_PRONOUNS = frozenset("i you he she it we they".split())
 
 
@@ -53,9 +57,7 @@ class Step(NamedTuple):
 def segment_tokens(tokens: Sequence[Token]) -> list[Node]:
     """Return the cheapest sequence of phrases, connectors and unparsed words that covers tokens."""
     chart = Chart(tokens)
-    steps = [Step(0.0, CONNECTOR, 0)]
-    for end in range(1, len(tokens) + 1):
-        steps.append(min(list_steps(chart, tokens, steps, end)))
+    steps = find_best_steps(chart, tokens)
     segments: list[Node] = []
     end = len(tokens)
     while end:
@@ -68,24 +70,35 @@ def segment_tokens(tokens: Sequence[Token]) -> list[Node]:
     return segments[::-1]
 
 
-def list_steps(
-    chart: Chart, tokens: Sequence[Token], steps: list[Step], end: int
-) -> Iterator[Step]:
-    """Yield each segment that ends at index end, given the best step to each earlier index."""
-    if tokens[end - 1].key in CONNECTOR_WORDS:
-        yield Step(steps[-1].total_cost + CONNECTOR_COST, CONNECTOR, end - 1)
-    yield Step(steps[-1].total_cost + UNPARSED_COST, UNPARSED, end - 1)
-    for start in range(max(0, end - MAX_PHRASE_LENGTH), end):
-        is_run_on = steps[start].symbol != CONNECTOR
-        for symbol, phrase_cost in chart.list_phrases(SEGMENT_SYMBOLS, start, end):
-            cost = phrase_cost + get_segment_cost(symbol, tokens[start], is_run_on)
-            yield Step(steps[start].total_cost + cost, symbol, start)
+def find_best_steps(chart: Chart, tokens: Sequence[Token]) -> list[Step]:
+    """Return, for each token boundary, the last segment of the cheapest path to it."""
+    steps = [Step(0.0, CONNECTOR, 0)]
+    start_costs = np.zeros((len(tokens), len(SEGMENT_SYMBOLS)))
+    for index, token in enumerate(tokens):
+        path_cost, last_symbol, _ = steps[-1]
+        start_costs[index] = list_start_costs(token, is_run_on=last_symbol != CONNECTOR)
+        start_costs[index] += path_cost
+        phrase_costs = chart.get_costs_ending_at(SEGMENT_SYMBOLS, index + 1)
+        costs = phrase_costs + start_costs[index::-1][: len(phrase_costs)]
+        row, column = divmod(int(costs.argmin()), len(SEGMENT_SYMBOLS))
+        phrase_step = Step(float(costs[row, column]), SEGMENT_SYMBOLS[column], index - row)
+        if token.key in CONNECTOR_WORDS:
+            steps.append(min(phrase_step, Step(path_cost + CONNECTOR_COST, CONNECTOR, index)))
+        else:
+            steps.append(min(phrase_step, Step(path_cost + UNPARSED_COST, UNPARSED, index)))
+    return steps
 
 
-def get_segment_cost(symbol: str, first_token: Token, is_run_on: bool) -> float:
-    cost = SEGMENT_COSTS[symbol]
+def list_start_costs(first_token: Token, is_run_on: bool) -> list[float]:
+    return [get_start_cost(symbol, first_token, is_run_on) for symbol in SEGMENT_SYMBOLS]
+
+
+def get_start_cost(symbol: str, first_token: Token, is_run_on: bool) -> float:
+    cost = SEGMENT_COSTS[symbol] + (first_token.key in CLITICS) * UNPARSED_COST
     if symbol == "Clause" and first_token.key in SUBJECT_PRONOUNS:
         return cost + is_run_on * PRONOUN_RUN_ON_COST
+    if symbol == "Verb.p" and first_token.key in SUBJECTLESS_VERBS:
+        return SEGMENT_COSTS["Verb.s"] + is_run_on * PRONOUN_RUN_ON_COST
     if symbol == "Clause" and is_bare_word(first_token):
         cost += BARE_SUBJECT_COST
     return cost + is_run_on * RUN_ON_COSTS.get(symbol, DEFAULT_RUN_ON_COST)
@@ -95,4 +108,6 @@ def is_bare_word(token: Token) -> bool:
     categories = {reading.category.partition(".")[0] for reading in token.readings}
     is_pronoun_like = any(category.startswith("SUBJECT") for category in categories)
     is_name = "RECIPIENT" in categories or "NAME" in categories
-    return not (token.key in FUNCTION_WORDS or is_pronoun_like or is_name)
+    return not (
+        token.key in FUNCTION_WORDS or token.key.endswith("ing") or is_pronoun_like or is_name
+    )

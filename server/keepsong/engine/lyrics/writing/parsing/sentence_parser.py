@@ -8,15 +8,16 @@ from keepsong.engine.lyrics.writing.parsing.segmentation import segment_tokens
 from keepsong.engine.lyrics.writing.parsing.tokenizer import split_clitic
 from keepsong.engine.lyrics.writing.parsing.tokens import Token
 from keepsong.engine.lyrics.writing.parsing.tree import Node
-from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS
+from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS, FUNCTION_WORDS
 
 LIST_ITEM_VERB_COST = 1.2
+NOUN_CONTRACTION_COST = 2.5
 NAME_MARKERS = frozenset("called named in at to from".split())
 
 
 def parse_sentence(tokens: Sequence[Token]) -> list[Node]:
     """Return the segments of a sentence, with homographs respelled and names capitalized."""
-    segments = segment_tokens(prefer_list_nouns(tokens))
+    segments = segment_tokens(apply_context_costs(tokens))
     leaves = [leaf for segment in segments for leaf in segment.leaves]
     respelled_tokens = [
         token for leaf in leaves for token in respell_token(tokens[leaf.start], leaf)
@@ -29,20 +30,22 @@ def parse_sentence(tokens: Sequence[Token]) -> list[Node]:
     return segments
 
 
-def prefer_list_nouns(tokens: Sequence[Token]) -> list[Token]:
-    """Raise the verb cost of each word that could end a list item, as in "hugs and kisses"."""
-    next_keys = [*(token.key for token in tokens[1:]), ","]
-    return [
-        penalize_verb(token) if next_key in (",", "and") else token
-        for token, next_key in zip(tokens, next_keys, strict=True)
-    ]
+def apply_context_costs(tokens: Sequence[Token]) -> list[Token]:
+    """Favor a noun in "hugs and kisses", and a possessive in "Ana's wedding day"."""
+    keys = ["", *(token.key for token in tokens), ","]
+    result = []
+    for previous_key, token, next_key in zip(keys, tokens, keys[2:], strict=False):
+        if token.key == "'s" and previous_key not in FUNCTION_WORDS:
+            token = raise_costs(token, ("BE.s", "HAVE.s"), NOUN_CONTRACTION_COST)
+        elif next_key in (",", "and"):
+            token = raise_costs(token, ("INTRANSITIVE.s",), LIST_ITEM_VERB_COST)
+        result.append(token)
+    return result
 
 
-def penalize_verb(token: Token) -> Token:
+def raise_costs(token: Token, categories: tuple[str, ...], cost: float) -> Token:
     readings = (
-        replace(reading, cost=reading.cost + LIST_ITEM_VERB_COST)
-        if reading.category == "INTRANSITIVE.s"
-        else reading
+        replace(reading, cost=reading.cost + cost) if reading.category in categories else reading
         for reading in token.readings
     )
     return Token(token.text, tuple(readings))
@@ -64,6 +67,8 @@ def remove_homographs(token: Token) -> Token:
 
 
 def is_in_name_position(leaf: Node, previous_leaf: Node | None) -> bool:
+    if leaf.label == "RECIPIENT":
+        return " " not in leaf.word
     if leaf.label != "NAME" or leaf.find_role("Modifier", "Nominal"):
         return False
     is_title = leaf.word in CONTENT_WORDS["family_titles"]

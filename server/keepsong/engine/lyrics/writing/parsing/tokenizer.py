@@ -11,7 +11,11 @@ from keepsong.engine.lyrics.writing.parsing.casing import (
     normalize_case,
 )
 from keepsong.engine.lyrics.writing.parsing.spelling import correct_spelling, is_common_word
-from keepsong.engine.lyrics.writing.parsing.vocabulary import RESPELLINGS, WORD_CLASSES
+from keepsong.engine.lyrics.writing.parsing.vocabulary import (
+    FUNCTION_WORDS,
+    RESPELLINGS,
+    WORD_CLASSES,
+)
 
 PLAIN_PUNCTUATION = str.maketrans("‘’´`“”„«»–—", '\'\'\'\'"""""——')
 ADDRESS_PATTERN = regex.compile(r"https?://\S+|www\.\S+|\S+@\S+\.\w+|</?\p{L}[^<>]*>|#\p{L}\w*")
@@ -19,7 +23,7 @@ HEART_VERB_PATTERN = regex.compile(r"(?i)\b(?:(s?he)|i|we|they)\s*\K(?:<3|[❤�
 SINGLE_QUOTATION_PATTERN = regex.compile(r"(?<!\S)'(\p{L}.{2,}?)'(?!\w)")
 TOKEN_PATTERN = regex.compile(
     r"""
-      (?P<quotation> "[^"\n]*\p{L}[^"\n]*" )
+      (?P<quotation> "(?=[^"\n]*\p{L})[^"\n]{1,160}" )
     | (?P<decoration> \p{Extended_Pictographic} | <3 | [:;]-?[()DP](?!\w)
         | \b(?i: a?(?:ha){2,}h? | (?:he){2,} | x{2,} | (?:xo)+x? | x$ | lol | lmao )\b )
     | (?P<word> \b(?i: mrs? | ms | dr | st | mt | jr )\. | (?:\p{L}\.){2,}
@@ -27,7 +31,7 @@ TOKEN_PATTERN = regex.compile(
         | \b\p{L}&\p{L}\b | [$£€]?[\p{L}\p{N}][\p{L}\p{M}\p{N}]*(?:['-][\p{L}\p{N}]+)*(?:%|(?<=s)')?
         | [&+@] )
     | (?P<stop> [.!?;\n•] )
-    | (?P<pause> [,:()\[\]—/|-] )
+    | (?P<pause> [,:()\[\]—/|=-] )
     """,
     regex.VERBOSE,
 )
@@ -35,6 +39,7 @@ CLITIC_PATTERN = regex.compile(r"(?i)(?<=\w)(?<!^let)(?='(?:s|re|ve|ll|d|m|)$)")
 # A decoration such as an emoji separates two phrases unless one of these words is beside it.
 LINKING_WORDS = WORD_CLASSES["PREPOSITION"] | {"and", "or", "but", "of", "&", ","}
 OPENING_WORDS = LINKING_WORDS | WORD_CLASSES["POSSESSIVE"] - {"her"} | {"a", "an", "the", "is"}
+NOUN_OR_VERB_MARKERS = frozenset("he she the her his their all other".split())
 DECORATION = "*"
 
 
@@ -91,9 +96,8 @@ def replace_decorations(words: list[str]) -> list[str]:
 
 def standardize_words(words: list[str], names: Sequence[str]) -> list[str]:
     name_spellings = {name.lower(): name for name in names if not is_common_word(name.lower())}
-    name_spellings |= {f"{key}s": f"{name}'s" for key, name in name_spellings.items()}
     standard_words: list[str] = []
-    for word in words:
+    for word in restore_name_apostrophes(words, names):
         if word.startswith('"'):
             standard_words.append(word)
             continue
@@ -101,6 +105,15 @@ def standardize_words(words: list[str], names: Sequence[str]) -> list[str]:
         for part in spelling.split():
             standard_words.extend(split_clitic(part))
     return merge_proper_nouns(["I" if word == "i" else word for word in standard_words])
+
+
+def restore_name_apostrophes(words: list[str], names: Sequence[str]) -> Iterator[str]:
+    """Turn "mikes chili" into "mike's chili", but leave "loves roses" for a Rose."""
+    possessives = {f"{name.lower()}s" for name in names if name.lower() not in FUNCTION_WORDS}
+    for previous_word, word, next_word in zip(["", *words], words, [*words[1:], ","], strict=False):
+        is_free_standing = next_word in LINKING_WORDS or previous_word in NOUN_OR_VERB_MARKERS
+        is_ordinary = is_common_word(word) and is_free_standing
+        yield f"{word[:-1]}'s" if word.lower() in possessives and not is_ordinary else word
 
 
 def split_clitic(word: str) -> list[str]:

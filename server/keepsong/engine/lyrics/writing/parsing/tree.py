@@ -1,7 +1,8 @@
 """Parse trees."""
 
-from collections.abc import Iterator
+from collections.abc import Iterator, Sequence
 from dataclasses import dataclass, field
+from functools import cached_property
 
 from keepsong.engine.lyrics.writing.parsing.tokens import join_words
 
@@ -16,17 +17,18 @@ class Node:
     children: tuple["Node", ...] = ()
     word: str = ""
     replacement: str | None = None  # The text to sing instead of word.
+    suffix: str = ""  # Punctuation to add after the word.
     parent: "Node | None" = field(default=None, repr=False)
 
     def __post_init__(self) -> None:
         for child in self.children:
             child.parent = self
 
-    @property
+    @cached_property
     def label(self) -> str:
         return self.symbol.partition(".")[0]
 
-    @property
+    @cached_property
     def form(self) -> str:
         return self.symbol.partition(".")[2]
 
@@ -42,7 +44,7 @@ class Node:
 
     @property
     def leaves(self) -> list["Node"]:
-        return [node for node in self.walk() if not node.children]
+        return list_leaves(self.children) if self.children else [self]
 
     @property
     def keys(self) -> list[str]:
@@ -72,3 +74,10 @@ class Node:
 
     def __str__(self) -> str:
         return f"({self.symbol} {self.word or ' '.join(map(str, self.children))})"
+
+
+Sentence = Sequence[Node]  # Its segments.
+
+
+def list_leaves(nodes: Sequence[Node]) -> list[Node]:
+    return [leaf for node in nodes for leaf in node.leaves]

@@ -6,6 +6,8 @@ from dataclasses import replace
 from keepsong.engine.lyrics.writing.parsing.lexicon import create_token
 from keepsong.engine.lyrics.writing.parsing.sentence_parser import parse_sentence
 from keepsong.engine.lyrics.writing.parsing.tokenizer import split_sentences
+from keepsong.engine.lyrics.writing.parsing.tree import Sentence
+from keepsong.engine.lyrics.writing.stories.antecedents import infer_gender
 from keepsong.engine.lyrics.writing.stories.frames import FrameContext
 from keepsong.engine.lyrics.writing.stories.instructions import remove_instructions
 from keepsong.engine.lyrics.writing.stories.lengths import lengthen_statements
@@ -15,8 +17,6 @@ from keepsong.engine.lyrics.writing.stories.recipient import Recipient
 from keepsong.engine.lyrics.writing.stories.references import (
     ReferenceResolver,
     References,
-    Sentence,
-    infer_gender,
 )
 from keepsong.engine.lyrics.writing.stories.second_person import (
     address_recipient,
@@ -41,7 +41,12 @@ def analyze_stories(
         IDEA_KINDS if is_idea else PERSONAL_KINDS, parsed_stories, strict=True
     ):
         references = {} if is_idea else rewrite_references(sentences, recipient)
-        context = FrameContext(kind, is_memorial=request.occasion is Occasion.MEMORIAL)
+        context = FrameContext(
+            kind,
+            is_memorial=request.occasion is Occasion.MEMORIAL,
+            is_shared_future=request.occasion is Occasion.ANNIVERSARY
+            and recipient.bond == "partner",
+        )
         statements = build_statements(sentences, references, context, picker)
         stories.append(lengthen_statements(statements, picker))
     return stories

@@ -51,7 +51,7 @@ def list_story_words(phrase: Node) -> list[StoryWord]:
             words[-1] = StoryWord(words[-1].text + leaf.text, words[-1].break_cost)
         elif leaf.text:
             cost = get_break_cost(previous_leaf, leaf) if words and previous_leaf else 0.0
-            words.extend(split_words(leaf.text, cost))
+            words.extend(split_words(leaf.text + leaf.suffix, cost))
         previous_leaf = leaf
     return words
 

@@ -59,7 +59,7 @@ def shift_to_past(segment: Node) -> None:
         )
         if is_finite and not node.find_child("Clause") and not is_about_singer(node):
             for verb in list_head_verbs(node):
-                verb.replacement = get_past_form(verb)
+                shift_verb_to_past(verb)
 
 
 def is_about_singer(clause: Node) -> bool:
@@ -68,9 +68,17 @@ def is_about_singer(clause: Node) -> bool:
     return has_singer_subject and not clause.find_ancestor("Subordinate")
 
 
+def shift_verb_to_past(verb: Node) -> None:
+    if verb.label != "HAVE":
+        verb.replacement = get_past_form(verb)
+    elif verb.text in ("have", "'ve") and verb.parent:  # "You've always been": "you always were".
+        verb.replacement = ""
+        for participle in list_head_verbs(verb.parent.children[-1]):
+            past_form = inflect_verb(participle.key, "en", "past")
+            participle.replacement = {"been": "were", "got": "had"}.get(participle.key, past_form)
+
+
 def get_past_form(verb: Node) -> str:
-    if verb.label == "HAVE":  # The perfect already refers to the past.
-        return verb.text
     if verb.text == "'s":
         return "was"
     if verb.text in PAST_FORMS or verb.form == "past":

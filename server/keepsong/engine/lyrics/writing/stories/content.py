@@ -3,9 +3,17 @@
 from collections.abc import Sequence
 
 from keepsong.engine.lyrics.writing.parsing.morphology import list_lemmas
-from keepsong.engine.lyrics.writing.parsing.syntax import find_head_noun, list_head_verbs
+from keepsong.engine.lyrics.writing.parsing.syntax import (
+    find_head_noun,
+    find_subject,
+    list_head_verbs,
+)
 from keepsong.engine.lyrics.writing.parsing.tree import Node
-from keepsong.engine.lyrics.writing.parsing.vocabulary import FUNCTION_WORDS, PROPER_NOUNS
+from keepsong.engine.lyrics.writing.parsing.vocabulary import (
+    FUNCTION_WORDS,
+    PROPER_NOUNS,
+    PROPER_SPELLINGS,
+)
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
 from keepsong.engine.lyrics.writing.stories.vocabulary import CUES, TOPICS, list_terms
 
@@ -44,10 +52,21 @@ def is_affirmative(leaves: Sequence[Node]) -> bool:
 
 
 def find_topics(leaves: Sequence[Node]) -> frozenset[str]:
+    if "hardship" in find_tones(leaves):
+        return frozenset({"hardship"})
     if not is_affirmative(leaves):
         return frozenset()
-    terms = list_terms(leaf.word for leaf in leaves if leaf.label != "RECIPIENT")
+    pairs = {term for term in list_terms(leaf.word for leaf in leaves) if " " in term}
+    terms = pairs.union(*map(list_topic_terms, leaves))
     return frozenset(topic for topic, keywords in TOPICS.items() if terms & keywords)
+
+
+def list_topic_terms(leaf: Node) -> frozenset[str]:
+    """Return the keywords that leaf can stand for: none for a cat named Biscuit, or "he trains"."""
+    if leaf.label in ("NAME", "RECIPIENT"):
+        return frozenset({leaf.key} & PROPER_SPELLINGS.keys())
+    is_verb = bool(leaf.form) and leaf.label != "NOUN"
+    return list_lemmas(leaf.word) & CUES["topic_verbs"] if is_verb else list_lemmas(leaf.word)
 
 
 def find_details(leaves: Sequence[Node]) -> frozenset[str]:
@@ -72,6 +91,20 @@ def is_motif(phrase: Node) -> bool:
     if phrase.text in PROPER_NOUNS["places"]:
         return True
     head = find_head_noun(phrase)
-    words = phrase.text.split()
-    is_definite = 1 < len(words) <= MAX_MOTIF_LENGTH and words[0] in ("the", "your")
-    return bool(is_definite and head and list_lemmas(head.word) & CUES["motif_nouns"])
+    if not (head and head.label != "NAME" and list_lemmas(head.word) & CUES["motif_nouns"]):
+        return False
+    first_word, *other_words = phrase.text.split()
+    is_generic = first_word not in FUNCTION_WORDS and not phrase.find_child(
+        "Undetermined", "Number"
+    )
+    return len(other_words) < MAX_MOTIF_LENGTH and (is_generic or first_word in ("the", "your"))
+
+
+def find_subject_tones(phrase: Node) -> frozenset[str]:
+    """Return the tone of a clause whose subject is not the recipient."""
+    subject = find_subject(phrase)
+    if subject is None or subject.text.startswith(("you ", "we")) or subject.text == "you":
+        return frozenset()
+    if subject.text != "I":
+        return frozenset({"third_party"})
+    return frozenset({"declaration"} if phrase.leaves[-1].text in ("you", "much") else ())

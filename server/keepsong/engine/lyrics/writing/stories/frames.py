@@ -10,7 +10,11 @@ from keepsong.engine.lyrics.writing.parsing.syntax import (
 )
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
-from keepsong.engine.lyrics.writing.stories.repairs import insert_article, is_superlative
+from keepsong.engine.lyrics.writing.stories.repairs import (
+    insert_article,
+    insert_before,
+    is_superlative,
+)
 from keepsong.engine.lyrics.writing.stories.vocabulary import (
     CUES,
     PEOPLE,
@@ -20,8 +24,9 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import (
 )
 
 NOUN_LABELS = ("Noun", "Undetermined")
-INDEFINITE_FRAMES = frozenset("you_are you_were gift desire subject conclusion".split())
-SINGER_WORDS = frozenset({"me", "my", "us"})
+INDEFINITE_FRAMES = frozenset(
+    "you_are you_were you_have you_had gift desire subject conclusion".split()
+)
 JOINT_WORDS = frozenset({"we", "us", "our", "together", "each other"})
 
 
@@ -29,6 +34,7 @@ JOINT_WORDS = frozenset({"we", "us", "our", "together", "each other"})
 class FrameContext:
     kind: StoryKind  # The prompt that the story answers.
     is_memorial: bool
+    is_shared_future: bool  # The singer's own anniversary, where "to travel" is a wish for both.
     previous_subject: str | None = None  # "i", "we" or "you", if the last statement had one.
     follows_hope: bool = False  # The segment continues a sentence that began "I hope".
 
@@ -45,10 +51,10 @@ def choose_frame(segment: Node, context: FrameContext) -> str:
         case "Verb":
             return choose_subject(segment, context)
         case "Infinitive":
-            return choose_infinitive_frame(segment)
+            return choose_infinitive_frame(segment, context)
         case "Adjective" | "Predicate":
             return choose_predicate_frame(segment, context)
-        case "Noun" | "Undetermined" | "Gerund":
+        case "Noun" | "Undetermined" | "Gerund" | "Scene":
             return choose_noun_frame(segment, context)
         case "Embedded" | "Subordinate" if segment.keys[0] in ("how", "when"):
             is_living_trait = context.kind is StoryKind.TRAIT and not context.is_memorial
@@ -100,27 +106,49 @@ def choose_clause_frame(segment: Node, context: FrameContext) -> str:
 
 
 def choose_subject(phrase: Node, context: FrameContext) -> str:
-    """Return the omitted subject of a verb phrase, or "none" for an imperative."""
+    """Return the frame with the omitted subject of a verb phrase."""
     verbs = list_terms([list_head_verbs(phrase)[0].word])
+    is_wish = context.kind is StoryKind.WISH
+    is_impersonal = phrase.keys[0] in ("seems", "feels") and context.kind is StoryKind.MEMORY
+    if phrase.form == "s" and (is_impersonal or mentions_recipient(phrase)):
+        return "none"
     if phrase.form == "s":
-        is_wish = context.kind is StoryKind.WISH and not verbs & CUES["stative_verbs"]
-        return "hoped_action" if is_wish else "you"
-    if phrase.form == "p":
-        return "i" if verbs & CUES["singer_verbs"] else "none"
+        return "hoped_action" if is_wish and not verbs & CUES["stative_verbs"] else "you"
+    if phrase.form == "past":
+        return choose_past_subject(phrase, verbs, context)
+    if verbs & CUES["singer_verbs"]:
+        return "i"
+    if not is_wish or verbs & CUES["imperative_verbs"] or phrase.keys[0] in ("please", "go"):
+        return "none"
+    if mentions_recipient(phrase):
+        return "hoped_own_action"
+    return "hoped_joint_action" if list_terms(phrase.keys) & JOINT_WORDS else "hoped_action"
+
+
+def choose_past_subject(phrase: Node, verbs: set[str], context: FrameContext) -> str:
+    """Without evidence for a subject, leave it out, as songs often do."""
     if mentions_recipient(phrase) or context.kind is StoryKind.WISH:
         return "we" if context.previous_subject == "we" else "i"
     terms = list_terms(leaf.text for leaf in phrase.leaves)
     if phrase.start and context.previous_subject:
-        return context.previous_subject
-    if context.kind is StoryKind.TRAIT or terms & {*SINGER_WORDS, "your"}:
+        is_impersonal = context.previous_subject != "you" and terms & {
+            "me",
+            "us",
+        }  # "Took us ages".
+        return "none" if is_impersonal else context.previous_subject
+    if context.kind is StoryKind.TRAIT or terms & {"me", "us"}:
         return "you"
-    is_joint = terms & JOINT_WORDS or (verbs & CUES["joint_verbs"] and not context.previous_subject)
-    return "we" if is_joint else context.previous_subject or "you"
+    return "we" if terms & JOINT_WORDS or verbs & CUES["joint_verbs"] else "none"
 
 
-def choose_infinitive_frame(segment: Node) -> str:
+def choose_infinitive_frame(segment: Node, context: FrameContext) -> str:
+    if "together" in segment.keys:
+        return "joint_intention"
     is_singers_wish = list_terms(segment.keys) & {*JOINT_WORDS, "say", "thank"}
-    return "intention" if is_singers_wish or mentions_recipient(segment) else "wished_action"
+    if is_singers_wish or mentions_recipient(segment):
+        return "intention"
+    is_shared = context.is_shared_future and " your" not in segment.text
+    return "joint_intention" if is_shared else "wished_action"
 
 
 def choose_predicate_frame(segment: Node, context: FrameContext) -> str:
@@ -129,15 +157,19 @@ def choose_predicate_frame(segment: Node, context: FrameContext) -> str:
         return "i_am"
     if context.kind is StoryKind.WISH:
         return "blessed_state"
+    if context.kind is StoryKind.MEMORY and segment.keys[0] != "born":
+        return "none"  # It may describe the event, as "so funny" does.
     if context.is_memorial or segment.keys[0] == "born":
         return "you_were"
-    return "it_was" if context.kind is StoryKind.MEMORY and segment.start else "you_are"
+    return "you_are"
 
 
 def choose_noun_frame(segment: Node, context: FrameContext) -> str:
     terms = list_terms(leaf.text for leaf in segment.leaves)
     if segment.leaves[0].label == "QUOTE":
         return "none" if context.kind is StoryKind.WISH else "quotation"
+    if segment.keys[0] in CUES["singer_participles"] and context.kind is StoryKind.WISH:
+        return "i_am"
     if context.kind is StoryKind.WISH:
         is_gift = segment.label != "Gerund" and not (
             terms & {*JOINT_WORDS, "one more", "more years", "another"}
@@ -150,6 +182,8 @@ def choose_noun_frame(segment: Node, context: FrameContext) -> str:
         return "recollection"
     if is_description(segment):
         return "you_were" if context.is_memorial else "you_are"
+    if is_attribute(segment):
+        return "you_had" if context.is_memorial else "you_have"
     if terms & (CUES["hardship"] | CUES["death"]):
         return "association"
     if context.is_memorial:
@@ -167,8 +201,23 @@ def is_description(segment: Node) -> bool:
     return bool(list_relations(head.word) & (PERSON_NOUNS | PEOPLE["descriptions"]))
 
 
-def add_determiners(segment: Node, frame: str) -> None:
-    """Give each item of a noun fragment the determiner that it needs after frame."""
+def is_attribute(segment: Node) -> bool:
+    """Return whether each item of segment is something that a person has: "big heart"."""
+    heads = map(find_head_noun, list_items(segment))
+    is_indefinite = not segment.text.startswith(("your ", "that ", "those ", "the way"))
+    return is_indefinite and all(
+        head and list_relations(head.word) & PEOPLE["attributes"] for head in heads
+    )
+
+
+def complete_fragment(segment: Node, frame: str) -> None:
+    """Insert the determiners, or the subject of a gerund, that segment needs after frame."""
+    if (
+        segment.label == "Gerund"
+        and frame == "recollection"
+        and {"me", "us"} & set(segment.keys[:3])
+    ):
+        insert_before(segment, "you")
     if segment.label not in NOUN_LABELS or frame == "none":
         return
     for item in list_items(segment):

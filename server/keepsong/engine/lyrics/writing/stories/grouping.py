@@ -3,10 +3,19 @@
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass, field
 
+from keepsong.engine.lyrics.writing.parsing.morphology import find_lemmas
 from keepsong.engine.lyrics.writing.parsing.segmentation import CONNECTOR, UNPARSED
-from keepsong.engine.lyrics.writing.parsing.tree import Node
+from keepsong.engine.lyrics.writing.parsing.syntax import (
+    find_main_clause,
+    find_subject,
+    list_conjuncts,
+    list_head_verbs,
+)
+from keepsong.engine.lyrics.writing.parsing.tree import Node, list_leaves
+from keepsong.engine.lyrics.writing.prosody import MIN_LINE_SYLLABLES, count_syllables
 
 MAX_GROUP_LENGTH = 36
+REPEATABLE_SUBJECTS = frozenset({"I", "you", "we"})
 # Segments that continue the previous one even after a comma or "and".
 DEPENDENT_LABELS = frozenset({"Subordinate", "Prepositional", "Adjunct", "Vocative", UNPARSED})
 # Segments that start a group even when nothing separates them from the previous one.
@@ -18,10 +27,11 @@ class Group:
     head: Node  # Decides the frame.
     connectors: list[str]  # The connectors before head, such as [",", "but"].
     tail: list[Node] = field(default_factory=list)  # Sung after head, as typed.
+    subject: str | None = None  # For a later conjunct, the subject of the first one.
 
     @property
     def leaves(self) -> list[Node]:
-        return [leaf for segment in (self.head, *self.tail) for leaf in segment.leaves]
+        return list_leaves([self.head, *self.tail])
 
 
 def group_segments(segments: Sequence[Node]) -> Iterator[Group]:
@@ -34,15 +44,52 @@ def group_segments(segments: Sequence[Node]) -> Iterator[Group]:
         if group and continues_group(group, segment, bool(connectors)):
             group.tail.extend([*connectors, segment])
         else:
-            yield from filter(None, [group])
+            yield from split_conjuncts(group) if group else ()
             group = Group(segment, [connector.key for connector in connectors])
         connectors = []
-    yield from filter(None, [group])
+    yield from split_conjuncts(group) if group else ()
 
 
 def continues_group(group: Group, segment: Node, has_connector: bool) -> bool:
     if segment.end - group.head.start > MAX_GROUP_LENGTH:
         return False
+    if segment.symbol == "Verb.past" and any(node.label == UNPARSED for node in group.tail):
+        return True  # Its subject is unknown, and it agrees with any.
     if has_connector:
-        return segment.label in DEPENDENT_LABELS
+        is_lone_name = [leaf.label for leaf in segment.leaves] == ["NAME"]
+        return segment.label in DEPENDENT_LABELS or is_lone_name
+    if segment.label == "Verb" and is_doubtful_verb(list_head_verbs(segment)[0]):
+        return True
     return segment.label not in INDEPENDENT_LABELS or group.leaves[-1].label == UNPARSED
+
+
+def is_doubtful_verb(verb: Node) -> bool:
+    """Return whether a run-on verb more likely shows a parse error than an omitted subject."""
+    return verb.label == "BE" or verb.symbol == "DO.past" or "VERB" not in find_lemmas(verb.key)
+
+
+def split_conjuncts(group: Group) -> list[Group]:
+    """Split "you laugh at my jokes and burn the toast" so that each part can have a subject."""
+    clause = find_main_clause(group.head) if group.head.label == "Clause" else None
+    subject = find_subject(clause) if clause else None
+    predicate = clause.find_child("Verb") if clause else None
+    if not (clause and subject and predicate and subject.text in REPEATABLE_SUBJECTS):
+        return [group]
+    first, *others = list_conjuncts(predicate)
+    joints, conjuncts = others[::2], others[1::2]
+    if not conjuncts or not can_stand_apart([first, *conjuncts], joints):
+        return [group]
+    clause.children = (*clause.children[:-1], first)
+    groups = [Group(group.head, group.connectors)]
+    for joint, conjunct in zip(joints, conjuncts, strict=True):
+        groups.append(Group(conjunct, joint.keys, subject=subject.text.lower()))
+    groups[-1].tail = group.tail
+    return groups
+
+
+def can_stand_apart(conjuncts: Sequence[Node], joints: Sequence[Node]) -> bool:
+    # A negation can extend over "or", as in "you never shout or slam the door".
+    is_alternative = any({"or", "nor"} & set(joint.keys) for joint in joints)
+    is_wish = conjuncts[0].list_ancestors()[-1].keys[0] in ("may", "hopefully")
+    lengths = [count_syllables(conjunct.text) for conjunct in conjuncts]
+    return not (is_alternative or is_wish) and min(lengths) >= MIN_LINE_SYLLABLES

@@ -2,53 +2,57 @@
 
 import re
 
-SENTENCE_START = r"(?:^|(?<=[.!?\n]))\W*"
-REQUEST = r"(?:(?:please|pls|plz|can you|could you|can u|also|and|just|maybe)\s+)*"
+SENTENCE_START = r"(?:^|(?<=[.!?\n]))[^\w\"“]{0,8}"
+POLITENESS = r"(?:(?:please|pls|plz|can you|could you|can u|also|and|just|maybe) ){0,3}"
+REQUEST_START = SENTENCE_START + POLITENESS
+ORDER = r"(?:write|make|create|do|sing|i want|i need|i'?d like|i would like|this is|it'?s)"
 SONG = r"(?:song|ballad|anthem|lullaby|tune|ode|rap|jingle|tribute|something|shanty)"
+ABOUT = r"(?:(?:should be|is|that'?s|all) )?(?:about|abt)\b"
 ENDING = r"(?:feeling|message|moral|idea|note|sense|vibe|thought|reminder)"
-REPLACEMENTS = (
-    (
-        rf"{SENTENCE_START}{REQUEST}(?:(?:write|make|create|do|sing|i want|i need|i'?d like"
-        rf"|i would like|this is|it'?s)\s+(?:me\s+|us\s+)?)?(?:an?\s+(?:[\w-]+,?\s+){{0,3}}?"
-        rf"|[\w-]+\s+)?{SONG}\s+(?:[\w-]+\s+)??(?:(?:should be|is|that'?s|all)\s+)?(?:about|abt)\b",
-        " ",
-    ),
-    (rf"^\W*(?:an?\s+)?(?:[\w-]+\s+)?{SONG}\s+(?:for|to|on)\b", ""),
-    (
-        r"^\W*(?:it'?s\s+|it is\s+|make it\s+)?(?:about|abt)\b(?!\s+(?:\d|a (?:year|month|week)))",
-        "",
-    ),
-    (
-        rf"{SENTENCE_START}{REQUEST}(?:(?:make sure (?:to|you)|be sure to|don'?t forget to|must)\s+)?"
-        r"(?:mention|include|put in|say something about)(?:\s+that\b|\s*:|\b)",
-        " ",
-    ),
-    (
-        rf"{SENTENCE_START}{REQUEST}(?:(?:i want it to|it should|should|make it)\s+)?(?:end|finish)s?"
-        rf"(?:\s+it)?(?!\s+of\b)(?:\s+(?:on|with|by saying|saying))?"
-        rf"(?:\s+(?:the|a)\s+{ENDING}(?:\s+(?:of|that))?)?\b",
-        " ",
-    ),
-    (rf"{SENTENCE_START}(?:the\s+)?{ENDING}(?:\s+(?:is|should be|that)\b|\s*:)", " "),
-    (rf"{SENTENCE_START}(?:i want it to|it should|should)\s+(?:feel|be|sound)\b", " "),
-    (
-        rf"\b{REQUEST}(?:make|keep) (?:it|the song|this) (?:\w+ )?(?:funny|upbeat|rhyme|sad|light|sweet"
-        r"|catchy|cheesy|silly|emotional)(?: please| pls)?\s*(?=[.!,]|$)",
-        " ",
-    ),
-    (
-        rf"{SENTENCE_START}{REQUEST}(?:tell (her|him|them)|let (her|him|them) know)(?: that)?"
-        r"(?= (?:i|im|we|s?he|shes|hes|they|how)\b)",
-        r" I want \1\2 to know",
-    ),
-    (r"\b(born) (?=\d{4}\b)", r"\1 in "),
-    (r"^\W*(?:n/?a|none|nothing|idk|not sure|no idea|skip|dunno)\W*$", ""),
-)
-PATTERNS = [(re.compile(pattern, re.IGNORECASE), text) for pattern, text in REPLACEMENTS]
+EXPECTATION = r"(?:i want it to|it should|the song should|should|make it)"
+REMINDER = r"(?:make sure (?:to|you)|be sure to|don'?t forget to|must)"
+STYLE = r"(?:funny|upbeat|rhyme|sad|light|sweet|catchy|cheesy|silly|emotional|soppy|sappy)"
+FILLER = r"(?:ok(?:ay)?|basically|yeah|yep|hmm+|oh|well,|so(?= (?:basically|yeah|we|i|s?he|one) ))"
+
+REPLACEMENTS = {
+    rf"{SENTENCE_START}(?:{FILLER}(?:[,. ]+|$))+": " ",
+    # "Write me a sad song about", "a lullaby for", "it's about"
+    rf"{REQUEST_START}(?:{ORDER} (?:me |us )?)?(?:an? (?:[\w-]+,? ){{0,3}}?|[\w-]+ )?{SONG} "
+    rf"(?:[\w-]+ )??{ABOUT}": " ",
+    rf"^\W*{POLITENESS}(?:{ORDER} )?an? (?:[\w-]+ ){{0,2}}{SONG} (?:for|to|on)\b": "",
+    r"^\W*(?:it'?s |it is |make it )?(?:about|abt)\b(?! \d| a (?:year|month|week))": "",
+    # "Please mention"; "don't mention" withholds the rest of its sentence.
+    rf"\b{POLITENESS}(?:don'?t|do not) (?:mention|include|bring up)\b[^.!?\n]*": " ",
+    rf"{REQUEST_START}(?:{REMINDER} )?(?:mention|include|talk about)(?: that\b| ?:|\b)": " ",
+    # "It should end on the feeling that", "the message is", "it should feel"
+    rf"{REQUEST_START}(?:{EXPECTATION} )?(?:end|finish)s? (?:it )?on an? (\w+) note\b": r" \1",
+    rf"{REQUEST_START}(?:{EXPECTATION} )?(?:end|finish)s? (?:it )?(?:on|with|by saying|saying)"
+    rf"(?: (?:the|a) {ENDING}(?: of| that)?)?\b": " ",
+    rf"{SENTENCE_START}(?:the )?{ENDING}(?: (?:is|should be|that)\b| ?:)": " ",
+    rf"{SENTENCE_START}{EXPECTATION} (?:feel|sound|end)\b": " ",
+    # "Make it funny"
+    rf"\b{POLITENESS}(?:don'?t )?(?:make|keep) (?:it|the song|this) (?:\w+ )?{STYLE}"
+    r"(?: please| pls)? ?(?=[.!,]|$)": " ",
+    # "Tell her I love her"
+    rf"{REQUEST_START}(?:tell (her|him|them)|let (her|him|them) know)(?: that)?"
+    r"(?= (?:i|im|we|s?he|shes|hes|they|how)\b)": r" I want \1\2 to know",
+    r"\b(?:there are |there'?s )?(?:too|so) many to (?:count|choose|pick|list|name)(?: from)?\W*"
+    r"(?:but )?(?:probably )?": "",
+    # A signature: "Love always, Jen"
+    rf"{SENTENCE_START}(?:lots of |with |all my |much )?love(?: always,?|,| from) \w+"
+    r"(?: (?:and|&) \w+)?[\Wx]*$": "",
+    r"^\W*(?:n/?a|none|nothing|idk|not sure|no idea|skip|dunno)\W*$": "",
+    # Shorthand of more than one word
+    rf"{SENTENCE_START}r\.?i\.?p\b\.?|\brip\W*$": " rest in peace, ",
+    r"\b(born) (?=\d{4}\b)": r"\1 in ",
+    r"\b(?:(\d+)x|x(\d+))\b": r"\1\2 times",
+    r"#1\b": "number one",
+}
+PATTERNS = {re.compile(pattern, re.IGNORECASE): text for pattern, text in REPLACEMENTS.items()}
 
 
 def remove_instructions(story: str) -> str:
-    story = story.replace("’", "'")
-    for pattern, replacement in PATTERNS:
+    story = re.sub(r"[^\S\n]+", " ", story.replace("’", "'"))
+    for pattern, replacement in PATTERNS.items():
         story = pattern.sub(replacement, story)
     return story.strip()

@@ -66,6 +66,6 @@ def build_word_pattern(word: str) -> str:
 def create_mention_token(words: Sequence[str], recipient: Recipient) -> Token:
     text = " ".join(words).replace(" ,", ",")
     readings = [Reading("RECIPIENT.p" if recipient.is_plural else "RECIPIENT.s")]
-    if is_common_word(text):  # As for the names Will, Hope and Mum.
-        readings.extend(create_token(text).readings)
+    if text.islower() and is_common_word(text):  # As for the names Will, Hope and Mum.
+        readings.extend(item for item in create_token(text).readings if item.category != "NAME")
     return Token(text, tuple(readings))

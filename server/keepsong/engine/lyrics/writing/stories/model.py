@@ -17,6 +17,11 @@ class StoryKind(StrEnum):
     def is_idea(self) -> bool:
         return self in IDEA_KINDS
 
+    @property
+    def answer_kind(self) -> str:
+        """The phrase bank's tag for lines that answer this kind."""
+        return "idea" if self.is_idea else self.value
+
 
 PERSONAL_KINDS = (StoryKind.MEMORY, StoryKind.TRAIT, StoryKind.WISH)
 IDEA_KINDS = (StoryKind.SUBJECT, StoryKind.IMAGES, StoryKind.ENDING)
@@ -34,7 +39,7 @@ class Statement:
 
     words: tuple[StoryWord, ...]
     kind: StoryKind  # By its content, which may differ from the prompt that it answers.
-    tones: frozenset[str] = frozenset()  # Any of death, hardship, comic and shared.
+    tones: frozenset[str] = frozenset()  # Phrase bank tags, such as hardship and comic.
     topics: frozenset[str] = frozenset()
     details: frozenset[str] = frozenset()  # Its concrete words, in lowercase.
     motifs: tuple[str, ...] = ()  # Short noun phrases that a chorus can repeat.

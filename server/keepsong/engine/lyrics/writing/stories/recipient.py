@@ -10,7 +10,7 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE, list_relat
 from keepsong.engine.options import Mood, Occasion
 from keepsong.engine.request import SongRequest
 
-BONDS = ("partner", "grandparent", "parent", "child", "sibling", "friend")
+BONDS = ("partner", "grandparent", "parent", "child", "sibling", "friend", "relative")
 NAME_WORD_PATTERN = regex.compile(r"[\p{L}\p{N}][\p{L}\p{M}\p{N}'’.-]*,?|[&+]")
 BRACKETED_PATTERN = regex.compile(r"(?<=\w.*)[(\[].*")
 NAME_JOINERS = frozenset({"and", "&", "+", "n"})

@@ -1,106 +1,37 @@
 """Resolution of third-person pronouns: the recipient, or someone else in the story."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass, replace
+from dataclasses import replace
 from enum import Enum, auto
 
-from keepsong.engine.lyrics.writing.parsing.morphology import list_lemmas
 from keepsong.engine.lyrics.writing.parsing.syntax import (
     CLAUSE_LABELS,
     find_head_noun,
-    find_noun_function,
     find_subject,
     list_head_verbs,
 )
-from keepsong.engine.lyrics.writing.parsing.tree import Node
-from keepsong.engine.lyrics.writing.parsing.vocabulary import PROPER_SPELLINGS
-from keepsong.engine.lyrics.writing.stories.recipient import Gender, Recipient, find_gender
-from keepsong.engine.lyrics.writing.stories.vocabulary import (
-    PEOPLE,
-    PERSON_NOUNS,
-    list_relations,
-    list_terms,
+from keepsong.engine.lyrics.writing.parsing.tree import Node, Sentence, list_leaves
+from keepsong.engine.lyrics.writing.stories.antecedents import (
+    PRONOUN_GENDERS,
+    Antecedent,
+    create_antecedent,
 )
+from keepsong.engine.lyrics.writing.stories.recipient import Gender, Recipient
+from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE, list_terms
 
-Sentence = Sequence[Node]  # Its segments.
-
-PRONOUN_GENDERS = {
-    **dict.fromkeys("she her hers herself".split(), Gender.FEMALE),
-    **dict.fromkeys("he him his himself".split(), Gender.MALE),
-    **dict.fromkeys("they them their theirs themselves themself".split(), Gender.NEUTRAL),
-}
-NAMING_WORDS = frozenset({"call", "name", "nickname", "become", "as", "spell"})
+NAMING_WORDS = frozenset("called named nicknamed became become as spell".split())
+# Prepositions whose object can be the subject, as in "she takes it with her".
+REFLEXIVE_PREPOSITIONS = frozenset({"with", "around", "behind"})
 
 
 class Referent(Enum):
     RECIPIENT = auto()
     OTHER = auto()
+    BOTH = auto()  # The recipient and a third party: "he met my dad and they went fishing".
     UNCERTAIN = auto()
 
 
 References = dict[Node, Referent]
-
-
-@dataclass(frozen=True)
-class Antecedent:
-    """A third party that a later pronoun could refer to."""
-
-    leaf: Node
-    gender: Gender | None  # None if "he" and "she" are both possible.
-    is_pet: bool = False
-    is_animate: bool = True
-
-    @property
-    def is_subject(self) -> bool:
-        function = find_noun_function(self.leaf)
-        return function is None or function.label == "Subject"
-
-    def accepts(self, gender: Gender) -> bool:
-        return self.gender is gender or (self.gender is None and gender is not Gender.NEUTRAL)
-
-
-def create_antecedent(leaf: Node) -> Antecedent | None:
-    function = find_noun_function(leaf)
-    noun = leaf.find_ancestor("Noun")
-    is_specific = leaf.label == "NAME" or bool(noun and noun.find_child("Owner"))
-    is_description = (
-        (function is None and not is_specific and leaf.form != "p")
-        or (function is not None and function.label == "Modifier")
-        or (function is not None and function.find_role("Predicate") is not None)
-    )
-    if leaf.label not in ("NOUN", "MASS", "NAME") or is_description:
-        return None
-    relations = list_relations(leaf.word)
-    is_pet = bool(relations & PEOPLE["pet"])
-    is_animate = is_pet or bool(relations & PERSON_NOUNS) or leaf.key == "people"
-    if leaf.form == "p":
-        return Antecedent(leaf, Gender.NEUTRAL, is_pet, is_animate)
-    is_personal_name = leaf.label == "NAME" and leaf.key not in PROPER_SPELLINGS
-    if is_animate or (is_personal_name and leaf.find_role("Noun")):
-        return Antecedent(leaf, find_gender(leaf.word), is_pet)
-    return None
-
-
-def infer_gender(stories: Sequence[Sequence[Sentence]]) -> Gender | None:
-    """Return the gender of the first pronoun that has no third party before it in its story."""
-    for sentences in stories:
-        antecedents: list[Antecedent] = []
-        is_recipient_subject = False
-        for leaf in (leaf for sentence in sentences for leaf in list_leaves(sentence)):
-            gender = PRONOUN_GENDERS.get(leaf.key)
-            is_bound = leaf.label == "POSSESSIVE" and (
-                is_recipient_subject or not find_subject(leaf)
-            )
-            if gender and (is_bound or not any(other.accepts(gender) for other in antecedents)):
-                return gender
-            if leaf.find_role("Subject"):
-                is_recipient_subject = leaf.label == "RECIPIENT"
-            antecedents.extend(filter(None, [create_antecedent(leaf)]))
-    return None
-
-
-def list_leaves(sentence: Sentence) -> list[Node]:
-    return [leaf for segment in sentence for leaf in segment.leaves]
 
 
 class ReferenceResolver:
@@ -131,31 +62,33 @@ class ReferenceResolver:
         elif antecedent := create_antecedent(leaf):
             self._antecedents.append(antecedent)
 
-    def _is_referring_mention(self, leaf: Node) -> bool:
+    def _is_referring_mention(self, mention: Node) -> bool:
         """Return False for "she is my sister", "we named her Ana" and "love you, Ana"."""
-        if leaf.find_ancestor("Owner") or leaf.find_role("Subject", "Conjunct"):
+        if mention.find_ancestor("Owner") or mention.find_role("Subject", "Conjunct"):
             return True
-        preceding = self._leaves[max(0, leaf.start - 2) : leaf.start]
-        is_after_object = bool(preceding) and preceding[-1].label == "OBJECT"
-        is_after_naming = bool(list_terms(node.word for node in preceding[-1:]) & NAMING_WORDS)
-        is_called_up = is_after_naming and preceding[0].label == "SUBJECT"
-        is_label = is_after_object or (is_after_naming and not is_called_up)
-        is_argument = leaf.find_ancestor("Object", "Receiver", "Subject", "Item") or (
-            leaf.list_ancestors()[-1].end > leaf.end
-        )
-        return bool(is_argument) and not (is_label or leaf.find_role("Predicate", "Vocative"))
+        if mention.find_role("Predicate", "Vocative") or self._is_used_as_label(mention):
+            return False
+        is_alone = len(mention.list_ancestors()[-1].leaves) == 1 if mention.parent else True
+        return not (is_alone or has_recipient_subject(mention, self._references))
+
+    def _is_used_as_label(self, mention: Node) -> bool:
+        preceding = self._leaves[max(0, mention.start - 2) : mention.start]
+        if not preceding:
+            return False
+        is_naming = preceding[-1].key in NAMING_WORDS and preceding[0].label != "SUBJECT"
+        return is_naming or preceding[-1].label == "OBJECT"
 
     def _resolve_pronoun(self, pronoun: Node) -> Referent:
         gender = PRONOUN_GENDERS[pronoun.key]
         if gender is not self._recipient.gender:
-            return Referent.OTHER
+            return Referent.BOTH if self._is_joint_reference(pronoun) else Referent.OTHER
         rival = next((other for other in self._antecedents[::-1] if other.accepts(gender)), None)
-        if pronoun.label == "OBJECT" and not pronoun.key.endswith(("self", "selves")):
-            return self._resolve_object(pronoun, rival)
-        if rival is None:
+        if rival is None and pronoun.key != "them":
             return Referent.RECIPIENT
         if self._is_second_person:
             return Referent.OTHER
+        if rival is None or (pronoun.label == "OBJECT" and not is_reflexive(pronoun)):
+            return self._resolve_object(pronoun)
         if pronoun.label != "SUBJECT":
             return self._resolve_possessive(pronoun, rival)
         referent = self._resolve_subject(pronoun, rival)
@@ -163,44 +96,50 @@ class ReferenceResolver:
             self._antecedents.append(replace(rival, leaf=pronoun))
         return referent
 
-    def _resolve_object(self, pronoun: Node, rival: Antecedent | None) -> Referent:
+    def _is_joint_reference(self, pronoun: Node) -> bool:
+        others = [other.leaf for other in self._antecedents if other.is_animate]
+        has_one_companion = [leaf.symbol for leaf in others] in (["NOUN.s"], ["MASS"])
+        has_plural = any(other.gender is Gender.NEUTRAL for other in self._antecedents)
+        if pronoun.key not in ("they", "their") or has_plural or not has_one_companion:
+            return False
+        return self._mentions_recipient(self._leaves[: pronoun.start])
+
+    def _resolve_object(self, pronoun: Node) -> Referent:
         """An object differs from the subject of its clause, as in "he walks him"."""
-        is_direct = not (pronoun.parent and pronoun.parent.parent) or (
-            pronoun.parent.parent.label != "Prepositional"
-        )
-        if rival is None and pronoun.key != "them":
-            return Referent.RECIPIENT
-        is_distinct = has_recipient_subject(pronoun, self._references) and (
-            is_direct or self._leaves[pronoun.start - 1].key not in ("with", "around", "behind")
-        )
-        return Referent.OTHER if is_distinct or self._is_second_person else Referent.RECIPIENT
+        can_be_subject = self._leaves[pronoun.start - 1].key in REFLEXIVE_PREPOSITIONS
+        is_distinct = has_recipient_subject(pronoun, self._references) and not can_be_subject
+        return Referent.OTHER if is_distinct else Referent.RECIPIENT
 
     def _resolve_possessive(self, pronoun: Node, rival: Antecedent) -> Referent:
-        """Resolve a possessive or reflexive pronoun by the subject of its clause."""
+        """Resolve a possessive or reflexive pronoun by its clause's subject and what it owns."""
         subject = find_subject(pronoun)
-        if not subject or find_head_noun(subject) is not rival.leaf:
-            return Referent.RECIPIENT
-        if pronoun.label == "OBJECT":
+        possessed = list_terms(leaf.word for leaf in self._leaves[pronoun.end : pronoun.end + 2])
+        if rival.is_pet and possessed & PEOPLE["pet_possessions"]:
             return Referent.OTHER
-        possessed = self._leaves[pronoun.end : pronoun.end + 2]
-        if list_terms(leaf.word for leaf in possessed) & PEOPLE["body_parts"]:
+        if not subject or find_head_noun(subject) is not rival.leaf:
+            is_cared_for = rival.gender and possessed & PEOPLE["care_objects"]
+            is_rivals = is_cared_for and rival.is_animate and rival.leaf in self._leaves
+            return Referent.OTHER if is_rivals else Referent.RECIPIENT
+        if is_reflexive(pronoun) or "own" in possessed:
             return Referent.OTHER
         is_relative_of_singer = rival.gender and subject.keys[0] in ("my", "our")
         return Referent.UNCERTAIN if is_relative_of_singer else Referent.RECIPIENT
 
     def _resolve_subject(self, pronoun: Node, rival: Antecedent) -> Referent:
         clause = pronoun.find_ancestor(*CLAUSE_LABELS) or pronoun
-        verbs = set[str]().union(*(list_lemmas(verb.word) for verb in list_head_verbs(clause)))
+        verbs = list_terms(verb.word for verb in list_head_verbs(clause))
         if rival.is_pet and verbs & PEOPLE["animal_verbs"]:
             return Referent.RECIPIENT if self._recipient.bond == "pet" else Referent.OTHER
-        if rival.is_pet and verbs & PEOPLE["human_verbs"]:
-            return Referent.RECIPIENT
+        if any(
+            leaf.label == "RECIPIENT" and not leaf.find_role("Predicate") for leaf in clause.leaves
+        ):
+            return Referent.OTHER
         has_pronoun_object = any(
             leaf.label == "OBJECT" and leaf.key in PRONOUN_GENDERS for leaf in clause.leaves
         )
-        if has_pronoun_object or not self._is_topic(rival, pronoun):
+        if has_pronoun_object or (rival.is_pet and verbs & PEOPLE["human_verbs"]):
             return Referent.RECIPIENT
-        return Referent.UNCERTAIN
+        return Referent.UNCERTAIN if self._is_topic(rival, pronoun) else Referent.RECIPIENT
 
     def _is_topic(self, rival: Antecedent, pronoun: Node) -> bool:
         """Return whether the sentence was about rival, and not the recipient, up to pronoun."""
@@ -209,7 +148,15 @@ class ReferenceResolver:
         if rival.leaf.find_ancestor("Subordinate") or pronoun.find_ancestor("Verb"):
             return False
         between = self._leaves[rival.leaf.end : pronoun.start]
-        return all(self._references.get(leaf) is not Referent.RECIPIENT for leaf in between)
+        is_contrast = bool(between) and between[-1].key in ("but", "so") and not rival.is_pet
+        return not (is_contrast or self._mentions_recipient(between))
+
+    def _mentions_recipient(self, leaves: Sequence[Node]) -> bool:
+        return Referent.RECIPIENT in map(self._references.get, leaves)
+
+
+def is_reflexive(pronoun: Node) -> bool:
+    return pronoun.key.endswith(("self", "selves"))
 
 
 def has_recipient_subject(node: Node, references: References) -> bool:

@@ -1,41 +1,86 @@
-"""Insertion of the small words that people leave out when they type."""
+"""Insertion of the small words and commas that people leave out when they type."""
 
-from keepsong.engine.lyrics.writing.parsing.morphology import find_lemmas
-from keepsong.engine.lyrics.writing.parsing.syntax import list_conjuncts, list_items
+from keepsong.engine.lyrics.writing.parsing.morphology import find_lemmas, is_mass_noun
+from keepsong.engine.lyrics.writing.parsing.syntax import find_head_noun, list_conjuncts, list_items
 from keepsong.engine.lyrics.writing.parsing.tree import Node
+from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS, FUNCTION_WORDS
 from keepsong.engine.lyrics.writing.prosody import starts_with_vowel
+from keepsong.engine.lyrics.writing.stories.conjugation import conjugate_for_plural
+from keepsong.engine.lyrics.writing.stories.vocabulary import (
+    CUES,
+    PEOPLE,
+    PERSON_NOUNS,
+    list_relations,
+)
 
-MIN_LIST_LENGTH = 3
+MIN_LIST_LENGTH = 3  # Two nouns with a comma may be in apposition, as in "Rome, the best week".
 SUPERLATIVES = frozenset("best worst most first last only same".split())
+PLACE_PREPOSITIONS = frozenset("to at in on into from with".split())
 
 
 def repair_segment(segment: Node) -> None:
     for node in segment.walk():
-        is_outermost = node.parent is None or node.parent.label not in (node.label, "Item")
-        if node.label == "List" and not node.find_role("Item") and is_outermost:
-            items = list_items(node)
-            # Two nouns with a comma may be in apposition, as in "Rome, the best week".
-            join_last_item(segment, items if len(items) >= MIN_LIST_LENGTH else [])
-        elif node.label in ("Adjective", "Verb", "Predicate") and is_outermost:
-            join_last_item(segment, list_conjuncts(node)[::2])
-        elif node.label == "Subject" and node.text.lower() in ("me and you", "you and me"):
-            first, _, last = node.leaves
-            first.replacement, last.replacement = "you", "I"
+        match node.label:
+            case "Noun" if len(items := list_items(node)) >= MIN_LIST_LENGTH:
+                join_last_item(segment, items)
+            case "Adjective" | "Verb" | "Predicate" if node.form != "p":
+                join_last_item(segment, list_conjuncts(node)[::2])
+            case "Subject":
+                repair_subject(node)
+            case "Modifier" if node.find_child("NOUN") and node.children[0].form == "p":
+                repair_possessive(node.children[0])
+            case "Prepositional":
+                repair_place(node)
+            case "Opener" if node.find_child("Subordinate"):
+                append_missing_comma(node)
 
 
 def join_last_item(segment: Node, items: list[Node]) -> None:
-    """Turn "tea, cats, naps" into "tea, cats and naps"."""
+    """Turn "tea, cats, naps" into "tea, cats and naps", unless the list goes on."""
     if len(items) < 2:
         return
     separator = segment.leaves[items[-1].start - segment.start - 1]
-    next_keys = segment.keys[items[-1].end - segment.start :][:2]
-    if separator.word == "," and not {"and", ","} & set(next_keys):
+    next_keys = segment.keys[items[-1].end - segment.start :][:1]
+    if separator.word == "," and not {"and", "but", ","} & set(next_keys):
         separator.replacement = "and"
+
+
+def repair_subject(subject: Node) -> None:
+    if subject.text in ("me and you", "you and me"):
+        first, _, last = subject.leaves
+        first.replacement, last.replacement = "you", "I"
+    if subject.text in ("we", "you", "they") and subject.parent:
+        conjugate_for_plural(subject.parent)
+
+
+def repair_possessive(noun: Node) -> None:
+    """Turn "my sisters wedding" into "my sister's wedding"."""
+    if noun.key.endswith("s") and list_relations(noun.word) & PERSON_NOUNS:
+        noun.replacement = (
+            f"{noun.word}'" if noun.key in PEOPLE["plural"] else f"{noun.word[:-1]}'s"
+        )
+
+
+def repair_place(phrase: Node) -> None:
+    """Turn "to beach" into "to the beach"."""
+    preposition, noun = phrase.leaves[:2]
+    is_bare = (
+        noun.find_role("Undetermined", "Mass")
+        and not is_mass_noun(noun.key)
+        and noun.key in CUES["motif_nouns"]
+    )
+    if preposition.key in PLACE_PREPOSITIONS and is_bare:
+        insert_before(noun, "the")
+
+
+def append_missing_comma(opener: Node) -> None:
+    if opener.parent and not opener.parent.find_child("COMMA"):
+        opener.leaves[-1].suffix = ","
 
 
 def insert_before(phrase: Node, words: str) -> None:
     first_leaf = phrase.leaves[0]
-    first_leaf.replacement = f"{words} {first_leaf.text}".strip()
+    first_leaf.replacement = f"{words} {first_leaf.text}"
 
 
 def insert_article(phrase: Node, is_indefinite: bool) -> None:
@@ -43,9 +88,23 @@ def insert_article(phrase: Node, is_indefinite: bool) -> None:
     first_leaf = phrase.leaves[0]
     if is_superlative(first_leaf.key):
         insert_before(phrase, "the")
-    elif first_leaf.find_ancestor("Undetermined"):
+    elif lacks_article(phrase):
         indefinite_article = "an" if starts_with_vowel(first_leaf.word) else "a"
         insert_before(phrase, indefinite_article if is_indefinite else "the")
+
+
+def lacks_article(phrase: Node) -> bool:
+    first_leaf, head = phrase.leaves[0], find_head_noun(phrase)
+    if head is None or head.symbol not in ("NOUN.s", "MASS") or is_mass_noun(head.key):
+        return False
+    # "Life" needs no article, but "good life" does.
+    is_modified = first_leaf.label == "ADJECTIVE" or (
+        first_leaf is not head
+        and first_leaf.key not in FUNCTION_WORDS
+        and head.key not in CONTENT_WORDS["bare_nouns"]
+    )
+    is_owned = first_leaf.find_ancestor("Owner") is not None
+    return bool(first_leaf.find_ancestor("Undetermined")) or (is_modified and not is_owned)
 
 
 def is_superlative(word: str) -> bool:

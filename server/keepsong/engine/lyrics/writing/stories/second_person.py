@@ -6,16 +6,17 @@ from keepsong.engine.lyrics.writing.parsing.syntax import (
     list_head_verbs,
 )
 from keepsong.engine.lyrics.writing.parsing.tree import Node
+from keepsong.engine.lyrics.writing.stories.antecedents import PRONOUN_GENDERS
 from keepsong.engine.lyrics.writing.stories.conjugation import (
     conjugate_for_plural,
     conjugate_for_singer,
 )
 from keepsong.engine.lyrics.writing.stories.recipient import Recipient, find_gender
 from keepsong.engine.lyrics.writing.stories.references import (
-    PRONOUN_GENDERS,
     References,
     Referent,
     has_recipient_subject,
+    is_reflexive,
 )
 from keepsong.engine.lyrics.writing.stories.vocabulary import CUES, list_terms
 
@@ -27,6 +28,8 @@ def address_recipient(segment: Node, references: References, is_plural: bool) ->
     for leaf in segment.leaves:
         if references.get(leaf) is Referent.RECIPIENT:
             replace_reference(leaf, references, is_plural)
+        elif references.get(leaf) is Referent.BOTH:
+            leaf.replacement = "you two" if leaf.label == "SUBJECT" else "your"
         elif leaf.key in FIRST_PERSON_PRONOUNS and is_generic_you(leaf, segment, references):
             replace_generic_you(leaf)
 
@@ -58,7 +61,7 @@ def choose_pronoun(leaf: Node, references: References, is_plural: bool) -> str:
     if function and (genitive := function.find_child("GENITIVE")):
         genitive.replacement = ""
         return "your"
-    if leaf.key.endswith(("self", "selves")):
+    if is_reflexive(leaf):
         return "yourselves" if is_plural else "yourself"
     if leaf.label == "PRONOUN":
         return "yours"
@@ -76,7 +79,11 @@ def is_bound_by_relative(leaf: Node) -> bool:
 
 def is_generic_you(leaf: Node, segment: Node, references: References) -> bool:
     """Return whether leaf is as "you" in "she makes you feel welcome"."""
-    is_about_recipient = has_recipient_subject(segment, references) or segment.symbol == "Verb.s"
+    referents = map(references.get, segment.leaves)
+    is_about_recipient = Referent.RECIPIENT in referents or segment.symbol == "Verb.s"
+    subject = find_subject(leaf)
+    if subject and subject.keys in (["i"], ["we"]):
+        return False
     verbs = [verb for node in leaf.list_ancestors() for verb in list_head_verbs(node)]
     is_speech = any(
         list_terms([verb.word]) & CUES["speech_verbs"]

@@ -6,17 +6,17 @@ from dataclasses import replace
 from itertools import cycle
 
 from keepsong.engine.lyrics.writing.parsing.syntax import find_subject
-from keepsong.engine.lyrics.writing.parsing.tree import Node
+from keepsong.engine.lyrics.writing.parsing.tree import Node, Sentence
 from keepsong.engine.lyrics.writing.stories import content
 from keepsong.engine.lyrics.writing.stories.conjugation import conjugate_for_plural, shift_to_past
 from keepsong.engine.lyrics.writing.stories.frames import (
     FrameContext,
-    add_determiners,
     choose_frame,
+    complete_fragment,
 )
 from keepsong.engine.lyrics.writing.stories.grouping import Group, group_segments
 from keepsong.engine.lyrics.writing.stories.model import Statement, StoryKind, StoryWord
-from keepsong.engine.lyrics.writing.stories.references import References, Referent, Sentence
+from keepsong.engine.lyrics.writing.stories.references import References, Referent
 from keepsong.engine.lyrics.writing.stories.repairs import repair_segment
 from keepsong.engine.lyrics.writing.stories.vocabulary import CUES, FRAMES, list_terms
 from keepsong.engine.lyrics.writing.stories.wording import word_group, word_noun_phrases
@@ -57,7 +57,7 @@ def build_statements(
 
 
 def rewrite_group(group: Group, context: FrameContext, picker: FramePicker) -> list[StoryWord]:
-    frame = choose_frame(group.head, context)
+    frame = group.subject or choose_frame(group.head, context)
     if group.head.label == "Verb" and frame in ("you", "we", "hoped_action"):
         conjugate_for_plural(group.head)
     if group.head.label == "Content":
@@ -67,7 +67,7 @@ def rewrite_group(group: Group, context: FrameContext, picker: FramePicker) -> l
         repair_segment(segment)
         if context.is_memorial and context.kind is not StoryKind.WISH and not is_continuing:
             shift_to_past(segment)
-    add_determiners(group.head, frame)
+    complete_fragment(group.head, frame)
     return word_group(group, picker.pick_wording(frame))
 
 
@@ -84,7 +84,7 @@ def describe_statement(group: Group, words: list[StoryWord], context: FrameConte
     return Statement(
         words=tuple(words),
         kind=content.classify_statement(group.head, context.kind, context.is_memorial),
-        tones=content.find_tones(leaves),
+        tones=content.find_tones(leaves) | content.find_subject_tones(group.head),
         topics=content.find_topics(leaves),
         details=content.find_details(leaves),
         motifs=content.find_motifs(leaves),

@@ -5,6 +5,7 @@ from dataclasses import replace
 from keepsong.engine.lyrics.writing.parsing.segmentation import CONNECTOR, UNPARSED
 from keepsong.engine.lyrics.writing.parsing.syntax import find_head_noun
 from keepsong.engine.lyrics.writing.parsing.tree import Node
+from keepsong.engine.lyrics.writing.parsing.vocabulary import FUNCTION_WORDS
 from keepsong.engine.lyrics.writing.stories.break_costs import (
     AFTER_COMMA_COST,
     INSIDE_PHRASE_COST,
@@ -14,7 +15,7 @@ from keepsong.engine.lyrics.writing.stories.break_costs import (
 from keepsong.engine.lyrics.writing.stories.content import find_details
 from keepsong.engine.lyrics.writing.stories.grouping import Group
 from keepsong.engine.lyrics.writing.stories.model import StoryWord
-from keepsong.engine.lyrics.writing.stories.references import PRONOUN_GENDERS
+from keepsong.engine.lyrics.writing.stories.antecedents import PRONOUN_GENDERS
 
 SUNG_CONNECTORS = ("and", "but", "so", "or", "then")
 AFTER_FRAME_COST = 4.0
@@ -25,7 +26,7 @@ def word_group(group: Group, frame_text: str) -> list[StoryWord]:
     """Return the connectors, frame_text and the segments of group."""
     connectors = [connector for connector in group.connectors if connector in SUNG_CONNECTORS]
     words = split_words(" ".join([*connectors[-2:], frame_text]), 0.0)
-    append_words(words, list_story_words(group.head), AFTER_FRAME_COST if words else 0.0)
+    append_words(words, list_story_words(group.head), get_frame_break_cost(words))
     previous_segment = group.head
     for segment in group.tail:
         if segment.word == ",":
@@ -38,6 +39,14 @@ def word_group(group: Group, frame_text: str) -> list[StoryWord]:
             append_words(words, list_story_words(segment), cost)
             previous_segment = segment
     return words
+
+
+def get_frame_break_cost(frame_words: list[StoryWord]) -> float:
+    if not frame_words:
+        return 0.0
+    return (
+        INSIDE_PHRASE_COST if frame_words[-1].text.lower() in FUNCTION_WORDS else AFTER_FRAME_COST
+    )
 
 
 def word_noun_phrases(group: Group, frame_text: str) -> list[StoryWord]:

@@ -1,0 +1,136 @@
+"""The ways to bring story lines to an even count and a rhyme."""
+
+from collections.abc import Iterator, Sequence
+from dataclasses import dataclass
+
+from keepsong.engine.lyrics.writing.assembly.catalog import (
+    Candidate,
+    PhraseCatalog,
+    Tags,
+    get_pairing_cost,
+)
+from keepsong.engine.lyrics.writing.assembly.picker import PhrasePicker
+from keepsong.engine.lyrics.writing.bank.phrases import Lines
+from keepsong.engine.lyrics.writing.prosody import rate_rhyme
+from keepsong.engine.lyrics.writing.stories.model import Statement, StoryKind
+
+LEAD_IN_COST = 0.5
+TOPIC_COUPLET_COST = 2.8
+GENERAL_COUPLET_COST = 5.0
+UNRHYMED_COST = 9.0
+ALTERNATE_RHYME_COST = 0.3
+# Tones that apply to a whole stanza when any of its statements has them.
+LASTING_TONES = frozenset({"hardship"})
+# Tones that restrict only the answers to a trait.
+TRAIT_TONES = frozenset({"third_party", "declaration"})
+
+
+@dataclass(frozen=True)
+class Closing:
+    cost: float
+    endings: Sequence[Candidate] = ()  # Alternatives: all answer lines, or all couplets.
+    lead_ins: Sequence[Candidate] = ()  # Alternatives for a line before the answer.
+
+    @property
+    def line_count(self) -> int:
+        return (len(self.endings[0].lines) if self.endings else 0) + bool(self.lead_ins)
+
+    @property
+    def has_rhyme(self) -> bool:
+        return self.cost < UNRHYMED_COST
+
+    def write_lines(self, picker: PhrasePicker) -> Lines:
+        ending = picker.pick_lines(self.endings) if self.endings else ()
+        if not self.lead_ins:
+            return ending
+        lead_ins = (
+            item.add_cost(get_pairing_cost(item.lines[0], ending[0])) for item in self.lead_ins
+        )
+        return (*picker.pick_lines(lead_ins), *ending)
+
+
+def list_closings(
+    statements: Sequence[Statement], lines: Lines, catalog: PhraseCatalog
+) -> Iterator[Closing]:
+    tags = list_stanza_tags(statements)
+    collection = f"{statements[-1].kind.answer_kind}_answers"
+    answers = list_answers(lines, collection, tags, catalog)
+    if len(lines) % 2:
+        yield (
+            build_closing(0, answers)
+            if answers
+            else close_without_rhyme(lines, collection, tags, catalog)
+        )
+        return
+    # After a lead-in, the answer is the main clause of the sentence.
+    if main_clauses := [item for item in answers if not item.template.startswith("And ")]:
+        yield build_closing(LEAD_IN_COST, main_clauses, catalog.list_candidates("lead_ins", tags))
+    yield close_with_couplet(statements, tags, catalog)
+    partners = [line for line in lines[-3:-1] if rate_rhyme(line, lines[-1])]
+    yield Closing(
+        min((get_pairing_cost(line, lines[-1]) for line in partners), default=UNRHYMED_COST)
+    )
+
+
+def build_closing(
+    cost: float, endings: Sequence[Candidate], lead_ins: Sequence[Candidate] = ()
+) -> Closing:
+    return Closing(cost + min(ending.cost for ending in endings), endings, lead_ins)
+
+
+def list_stanza_tags(statements: Sequence[Statement]) -> Tags:
+    last = statements[-1]
+    tones = frozenset[str]().union(*(statement.tones for statement in statements))
+    tags = last.tones | (tones & LASTING_TONES) | {last.kind.answer_kind}
+    return tags if last.kind is StoryKind.TRAIT else tags - TRAIT_TONES
+
+
+def list_answers(
+    lines: Lines, collection: str, tags: Tags, catalog: PhraseCatalog
+) -> list[Candidate]:
+    """Return rhymes for the last line and, in a quatrain with three story lines, the second."""
+    answers = catalog.list_rhymes(collection, tags, lines[-1])
+    if len(lines) % 2 == 0 or len(lines) == 1:
+        return answers
+    alternate_rhymes = catalog.list_rhymes(collection, tags, lines[-2])
+    return [*answers, *(answer.add_cost(ALTERNATE_RHYME_COST) for answer in alternate_rhymes)]
+
+
+def close_without_rhyme(
+    lines: Lines, collection: str, tags: Tags, catalog: PhraseCatalog
+) -> Closing:
+    answers = [
+        answer.add_cost(get_pairing_cost(lines[-1], answer.lines[0]))
+        for answer in catalog.list_candidates(collection, tags)
+    ]
+    return Closing(UNRHYMED_COST, answers)
+
+
+def close_with_couplet(
+    statements: Sequence[Statement], tags: Tags, catalog: PhraseCatalog
+) -> Closing:
+    if statements[-1].kind in (StoryKind.WISH, StoryKind.ENDING):
+        return Closing(GENERAL_COUPLET_COST, catalog.list_candidates("bridge_couplets"))
+    hardships = [statement for statement in statements if "hardship" in statement.tones]
+    if couplets := list_topic_couplets(hardships or statements[-1:], catalog):
+        return build_closing(TOPIC_COUPLET_COST, couplets)
+    return Closing(GENERAL_COUPLET_COST, catalog.list_candidates("verse_couplets", tags))
+
+
+def list_topic_couplets(statements: Sequence[Statement], catalog: PhraseCatalog) -> list[Candidate]:
+    """Return couplets on the topics of statements. Only the subject of a free idea may recur."""
+    return [
+        couplet._replace(theme="" if statement.kind is StoryKind.SUBJECT else topic)
+        for statement in statements
+        for topic in sorted(statement.topics)
+        for couplet in catalog.list_candidates("topic_couplets", frozenset({topic}))
+    ]
+
+
+def list_motif_couplets(statements: Sequence[Statement], catalog: PhraseCatalog) -> list[Candidate]:
+    return [
+        couplet._replace(theme="motif")
+        for statement in statements
+        for motif in statement.motifs
+        for couplet in catalog.list_candidates("motif_couplets", motif=motif)
+    ]
