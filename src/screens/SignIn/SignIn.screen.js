@@ -1,0 +1,38 @@
+import {View} from 'react-native';
+import LegalLinks from '../../components/common/LegalLinks';
+import Screen from '../../components/common/Screen';
+import Text from '../../components/common/Text';
+import ProviderButtons from '../../components/feature/account/ProviderButtons';
+import SignInBackdrop from '../../components/feature/account/SignInBackdrop';
+import SignInNotice from '../../components/feature/account/SignInNotice';
+import SleeveFan from '../../components/feature/account/SleeveFan';
+import useSignIn from '../../hooks/useSignIn';
+import styles from './SignIn.style';
+
+export default function SignInScreen() {
+  const {attempt, signInWith} = useSignIn();
+  return (
+    <Screen
+      background={<SignInBackdrop />}
+      alwaysBounceVertical={false}
+      contentStyle={styles.content}>
+      <SleeveFan />
+      <View style={styles.headings}>
+        <Text role="heading" variant="hero">
+          {'Say it with\na song.'}
+        </Text>
+        <Text color="textSecondary">
+          {'Their name, your memories,\nthree minutes to keep.'}
+        </Text>
+      </View>
+      <SignInNotice attempt={attempt} onRetry={signInWith} />
+      <View style={styles.actions}>
+        <ProviderButtons
+          isBusy={attempt?.status === 'pending'}
+          onSelect={signInWith}
+        />
+        <LegalLinks />
+      </View>
+    </Screen>
+  );
+}

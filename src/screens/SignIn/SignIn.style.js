@@ -1,0 +1,8 @@
+import {StyleSheet} from 'react-native';
+import {spacing} from '../../theme';
+
+export default StyleSheet.create({
+  content: {paddingHorizontal: spacing.xl, paddingBottom: 0},
+  headings: {gap: spacing.sm, marginBottom: spacing.sm},
+  actions: {gap: spacing.sm},
+});

@@ -1,0 +1,3 @@
+const PROVIDER_NAMES = {apple: 'Apple', google: 'Google'};
+
+export default PROVIDER_NAMES;
