@@ -66,3 +66,8 @@ export function mergeSong(cachedSong, incomingSong) {
   ];
   return {...incomingSong, versions, status: getSongStatus(versions)};
 }
+
+/** Returns the player's and the downloads' reference to a version's sung mix. */
+export function getSongTrack(songId, versionNumber) {
+  return {songId, versionNumber, variant: 'song'};
+}

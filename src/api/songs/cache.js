@@ -9,7 +9,7 @@ export const songKeys = {
   list: filters => ['songs', 'list', filters],
   details: ['songs', 'detail'],
   detail: songId => ['songs', 'detail', songId],
-  timings: versionId => ['songs', 'timings', versionId],
+  timings: (songId, versionNumber) => ['timings', songId, versionNumber],
 };
 
 const SUMMARY_FIELDS = [

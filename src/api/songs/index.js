@@ -86,10 +86,10 @@ export function useSongListQuery(filters = NO_FILTERS) {
   });
 }
 
-export function useTimingsQuery(songId, version, {enabled}) {
+export function useTimingsQuery(songId, versionNumber, {enabled}) {
   return useQuery({
-    queryKey: songKeys.timings(version.id),
-    queryFn: () => fetchTimings(songId, version.number),
+    queryKey: songKeys.timings(songId, versionNumber),
+    queryFn: () => fetchTimings(songId, versionNumber),
     staleTime: Infinity,
     enabled,
     ...TRANSIENT_QUERY,

@@ -1,9 +1,11 @@
+import clamp from 'lodash/clamp';
 import {
   isActiveStatus,
   playerStopped,
   positionChanged,
   selectIsCurrentVersion,
   selectQueueIndex,
+  selectVersionPosition,
   songDequeued,
   statusChanged,
   trackFailed,
@@ -11,11 +13,13 @@ import {
   trackRequested,
 } from '../slices/player';
 import {
+  findPlayableTrack,
   isTrackAvailable,
   MAX_URL_AGE_MS,
   resolveAudioSource,
 } from './audioSources';
 
+export const SKIP_INTERVAL_SEC = 10;
 // Past this position, Previous restarts the track instead of leaving it.
 const RESTART_THRESHOLD_SEC = 3;
 const OFFLINE_MESSAGE = "You're offline, and this one isn't downloaded.";
@@ -58,14 +62,27 @@ export default class PlayerController {
   }
 
   /** Pauses or resumes the version of `track` if the player holds it, and plays it otherwise. */
-  toggleTrack(track, options) {
+  toggleTrack(track) {
     if (!selectIsCurrentVersion(this.store.getState(), track)) {
-      this.playTrack(track, options);
+      this.playTrack(track);
     } else if (isActiveStatus(this.state.status)) {
       this.pausePlayback();
     } else {
       this.resumePlayback();
     }
+  }
+
+  /** Pauses or resumes `song` if the player holds it, and otherwise plays through `songs` from it. */
+  toggleSong(song, songs) {
+    if (this.state.track?.songId === song.id) {
+      this.toggleTrack(this.state.track);
+      return;
+    }
+    const state = this.store.getState();
+    const queue = songs
+      .map(queuedSong => findPlayableTrack(state, queuedSong))
+      .filter(Boolean);
+    this.playTrack(findPlayableTrack(state, song), {queue});
   }
 
   /** Seeks within the version of `track` if the player holds it, and plays it otherwise. */
@@ -75,6 +92,27 @@ export default class PlayerController {
     } else {
       this.playTrack(track, {positionSec});
     }
+  }
+
+  /** Seeks SKIP_INTERVAL_SEC forwards if `direction` is 1, or backwards if it is -1. */
+  skipWithinTrack(track, direction, durationSec) {
+    const positionSec = selectVersionPosition(this.store.getState(), track);
+    const targetSec = positionSec + direction * SKIP_INTERVAL_SEC;
+    this.seekTrack(track, clamp(targetSec, 0, durationSec));
+  }
+
+  playFromPosition(track, positionSec) {
+    const wasCurrent = selectIsCurrentVersion(this.store.getState(), track);
+    this.seekTrack(track, positionSec);
+    if (wasCurrent && !isActiveStatus(this.state.status)) {
+      this.resumePlayback();
+    }
+  }
+
+  /** Plays `track` from the position of its version, which switches the voice on or off. */
+  switchVariant(track) {
+    const positionSec = selectVersionPosition(this.store.getState(), track);
+    this.playTrack(track, {positionSec});
   }
 
   playNextTrack() {

@@ -4,8 +4,12 @@ import {getSongQueryOptions} from '../../api/songs';
 import {findListedSong} from '../../api/songs/cache';
 import {getDownloadReferences} from '../../utils/fileReferences';
 import formatDedication from '../../utils/formatDedication';
-import {findVersion} from '../../utils/songVersions';
-import {selectDownload} from '../slices/downloads';
+import {
+  findPlayableVersion,
+  findVersion,
+  getSongTrack,
+} from '../../utils/songVersions';
+import {selectDownload, selectDownloadedTrack} from '../slices/downloads';
 
 // A signed URL lasts at least 24 hours. It may spend this long in the cache and again in the player.
 export const MAX_URL_AGE_MS = 6 * 60 * 60 * 1000;
@@ -13,6 +17,15 @@ const DEFAULT_ARTIST = 'Keepsong';
 
 export function isTrackAvailable(state, track) {
   return onlineManager.isOnline() || Boolean(selectDownload(state, track));
+}
+
+/** Returns the song's latest ready version or, offline, its downloaded one. May be undefined. */
+export function findPlayableTrack(state, song) {
+  if (!onlineManager.isOnline()) {
+    return selectDownloadedTrack(state, song.id);
+  }
+  const version = findPlayableVersion(song);
+  return version && getSongTrack(song.id, version.number);
 }
 
 function getMetadata(song) {

@@ -76,4 +76,11 @@ export function selectAnyDownload(state, songId, versionNumber) {
   );
 }
 
+/** Returns the song's most recently downloaded track that has the voice. */
+export function selectDownloadedTrack(state, songId) {
+  return selectDownloads(state).findLast(
+    ({track}) => track.songId === songId && track.variant === 'song',
+  )?.track;
+}
+
 export default downloadsSlice.reducer;

@@ -1,0 +1,11 @@
+import {StyleSheet} from 'react-native';
+import {spacing} from '../../../../theme';
+
+export default StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: spacing.sm,
+  },
+  spinner: {padding: spacing.lg},
+});

@@ -1,0 +1,75 @@
+import {BottomSheetTextInput} from '@gorhom/bottom-sheet';
+import {useController, useForm} from 'react-hook-form';
+import {useCatalogQuery} from '../../../../api/catalog';
+import {useReportSongMutation} from '../../../../api/songs';
+import countCharacters from '../../../../utils/countCharacters';
+import TextField from '../../../common/TextField';
+import {showToast} from '../../../common/Toaster';
+import ChoiceChips from '../ChoiceChips';
+import MutationSheet from '../MutationSheet';
+
+const REASON_OPTIONS = [
+  {value: 'offensive', title: 'Offensive'},
+  {value: 'wrong_lyrics', title: 'Wrong words'},
+  {value: 'poor_audio', title: 'Poor sound'},
+  {value: 'other', title: 'Something else'},
+];
+
+export default function ReportSheet({song, versionNumber, ...sheetProps}) {
+  const maxLength = useCatalogQuery().data?.limits.maxCommentLength;
+  const reportSong = useReportSongMutation(song.id);
+  const {control, handleSubmit, reset} = useForm({
+    mode: 'onChange',
+    defaultValues: {reason: null, comment: ''},
+  });
+  const reason = useController({control, name: 'reason'});
+  const comment = useController({
+    control,
+    name: 'comment',
+    rules: {
+      validate: text =>
+        countCharacters(text) > maxLength
+          ? `Use ${maxLength} characters or fewer.`
+          : true,
+    },
+  });
+
+  function handleSuccess() {
+    reset();
+    sheetProps.onClose();
+    showToast('Thank you. Your report is sent.');
+  }
+
+  function sendReport(values) {
+    reportSong.mutate({versionNumber, ...values}, {onSuccess: handleSuccess});
+  }
+
+  return (
+    <MutationSheet
+      mutation={reportSong}
+      title="Report a problem"
+      message={`What's wrong with version ${versionNumber}?`}
+      confirmTitle="Send report"
+      isConfirmDisabled={!reason.field.value}
+      onConfirm={handleSubmit(sendReport)}
+      {...sheetProps}>
+      <ChoiceChips
+        label="Reason"
+        options={REASON_OPTIONS}
+        value={reason.field.value}
+        onChange={reason.field.onChange}
+      />
+      <TextField
+        label="Details (optional)"
+        counter={
+          maxLength && `${countCharacters(comment.field.value)}/${maxLength}`
+        }
+        error={comment.fieldState.error?.message}
+        InputComponent={BottomSheetTextInput}
+        multiline
+        value={comment.field.value}
+        onChangeText={comment.field.onChange}
+      />
+    </MutationSheet>
+  );
+}
