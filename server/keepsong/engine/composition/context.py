@@ -8,7 +8,7 @@ from keepsong.engine.composition.model import Voice
 from keepsong.engine.composition.style.resolver import Style
 from keepsong.engine.composition.style.schema import Theme
 from keepsong.engine.composition.tempo_map import TempoMap
-from keepsong.engine.composition.theory import OCTAVE, Key, find_pitch_from
+from keepsong.engine.composition.theory import OCTAVE, Key
 from keepsong.engine.options import Vocal
 from keepsong.engine.randomness import create_random_stream
 
@@ -22,21 +22,19 @@ LEAD_VOICES = {
 }
 # The center of each theme's register, in semitones above the lowest singable pitch.
 REGISTER_OFFSETS = {Theme.VERSE: 4, Theme.PRE_CHORUS: 7, Theme.BRIDGE: 8, Theme.CHORUS: 10}
-# The tonic lies between the verse and chorus registers, so that either can end on it.
-TONIC_OFFSETS = range(3, 9)
+# The final tonic, in the same unit. A chorus falls to a low one or rises to a high one.
+TONIC_OFFSETS = (4, 5, 6, 7, 14, 15)
+TONIC_HEADROOM = 2  # A cadence needs the scale degree above the tonic.
 
 
 @dataclass(frozen=True)
 class SongContext:
     style: Style
     key: Key
+    tonic_pitch: int  # The tonic on which a chorus ends.
     tempo_map: TempoMap
     pitch_range: range  # What every lead voice can sing, also after the key change.
     seed: int
-
-    @property
-    def tonic_pitch(self) -> int:
-        return find_pitch_from(self.pitch_range.start, self.key.tonic)
 
     def create_stream(self, *stream_key: str | int) -> random.Random:
         return create_random_stream(self.seed, "composition", self.style.genre_id, *stream_key)
@@ -49,6 +47,8 @@ def create_context(style: Style, tempo_map: TempoMap, vocal: Vocal, seed: int) -
     voices = LEAD_VOICES[vocal]
     start = max(VOICE_RANGES[voice].start - VOICE_TRANSPOSITIONS[voice] for voice in voices)
     stop = min(VOICE_RANGES[voice].stop - VOICE_TRANSPOSITIONS[voice] for voice in voices)
-    tonic = start + create_random_stream(seed, "key", style.genre_id).choice(TONIC_OFFSETS)
     pitch_range = range(start, stop - style.key_change_semitones)
-    return SongContext(style, Key(tonic % OCTAVE, style.mode), tempo_map, pitch_range, seed)
+    offsets = [offset for offset in TONIC_OFFSETS if offset + TONIC_HEADROOM < len(pitch_range)]
+    tonic_pitch = start + create_random_stream(seed, "key", style.genre_id).choice(offsets)
+    key = Key(tonic_pitch % OCTAVE, style.mode)
+    return SongContext(style, key, tonic_pitch, tempo_map, pitch_range, seed)

@@ -96,6 +96,9 @@ def _fit_progression(section: SectionPlan, context: SongContext) -> list[Bar]:
     bars: list[Bar] = []
     for (first_bar, last_bar), bar_count in zip(phrases, bar_counts, strict=True):
         bars += [first_bar, last_bar, last_bar][:bar_count] if bar_count > 1 else [last_bar]
+    if section.slots[-1].beat_count >= 2 * PHRASE_BAR_COUNT * BEATS_PER_BAR:
+        # A four-bar line reaches its last word in its third bar, so the cadence comes a bar early.
+        return [*bars[:-3], *bars[-2:], bars[-1]]
     return bars
 
 

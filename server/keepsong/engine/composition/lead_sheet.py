@@ -46,6 +46,10 @@ class LeadSheet:
     def final_chord_beat(self) -> int:
         return self.sections[-1].end_beat
 
+    @property
+    def vocal_melodies(self) -> list[LineMelody]:
+        return [melody for section in self.sections for melody in section.vocal_melodies]
+
     def is_before_chorus(self, section_index: int) -> bool:
         """Return whether a louder, sung chorus follows the section at section_index."""
         if section_index + 1 == len(self.sections):

@@ -27,11 +27,7 @@ def build_midi_file(score: Score) -> mido.MidiFile:
 
 def _build_vocal_track(score: Score) -> Track:
     notes = tuple(
-        note
-        for section in score.sections
-        for line in section.lines
-        for syllable_notes in line.lead.syllable_notes
-        for note in syllable_notes
+        note for section in score.sections for line in section.lines for note in line.lead.notes
     )
     return Track("lead vocal", TrackRole.MELODY, VOICE_OOHS_PROGRAM, pan=0.0, notes=notes)
 

@@ -18,7 +18,7 @@ HARMONY_RANGE_EXTENSION = 2  # Semitones below the lead range.
 # The lead, the first harmony and the second harmony.
 VOICES = {
     Singer.FEMALE: (Voice.FEMALE, Voice.FEMALE, Voice.MALE),
-    Singer.MALE: (Voice.MALE, Voice.MALE, Voice.FEMALE),
+    Singer.MALE: (Voice.MALE, Voice.FEMALE, Voice.MALE),
     Singer.BOTH: (Voice.FEMALE, Voice.MALE, Voice.FEMALE),
 }
 DUET_SINGERS = (Singer.FEMALE, Singer.MALE)

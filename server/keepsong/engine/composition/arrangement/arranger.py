@@ -5,7 +5,11 @@ from collections.abc import Sequence
 from keepsong.engine.composition.arrangement.bass import play_bass
 from keepsong.engine.composition.arrangement.comping import play_chords
 from keepsong.engine.composition.arrangement.drums import play_drums
-from keepsong.engine.composition.arrangement.melody_lines import play_counter_line, play_lead
+from keepsong.engine.composition.arrangement.melody_lines import (
+    play_counter_line,
+    play_lead,
+    raise_passages,
+)
 from keepsong.engine.composition.arrangement.part_rhythm import list_part_hits
 from keepsong.engine.composition.arrangement.performance import Performer
 from keepsong.engine.composition.context import SongContext
@@ -14,7 +18,6 @@ from keepsong.engine.composition.model import Track, TrackRole
 from keepsong.engine.composition.notation import BeatNote
 from keepsong.engine.composition.style.data_files import load_instruments
 from keepsong.engine.composition.style.schema import Part, Player, Voicing
-from keepsong.engine.composition.theory import OCTAVE
 
 
 def arrange_tracks(
@@ -27,7 +30,7 @@ def arrange_tracks(
     def build_track(name: str, role: TrackRole, player: Player, notes: Sequence[BeatNote]) -> Track:
         instrument = load_instruments()[player.era_instruments.get(style.era_id, player.instrument)]
         if role is TrackRole.MELODY:
-            notes = [note.shift(semitones=OCTAVE * instrument.melody_octave) for note in notes]
+            notes = raise_passages(notes, instrument.highest_melody_pitch)
         performed_notes = performer.perform_notes(notes, name, role)
         return Track(name, role, instrument.program, player.pan, performed_notes, player.gain_db)
 
@@ -51,7 +54,5 @@ def arrange_tracks(
 def _play_part(part: Part, sheet: LeadSheet, context: SongContext) -> list[BeatNote]:
     hits = list_part_hits(part, sheet, context)
     if part.voicing is Voicing.BASS_LINE:
-        return play_bass(
-            hits, part.center_pitch, sheet.chart, context.create_stream("bass", part.name)
-        )
+        return play_bass(hits, part.center_pitch, sheet, context.create_stream("bass", part.name))
     return play_chords(part, hits, context.tempo_map.beat_seconds)

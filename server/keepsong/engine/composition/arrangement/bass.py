@@ -6,7 +6,8 @@ from itertools import groupby
 
 from keepsong.engine.composition.arrangement.part_rhythm import ChordHit
 from keepsong.engine.composition.arrangement.walking_bass import choose_walking_pitches
-from keepsong.engine.composition.notation import BeatNote, ChordChart
+from keepsong.engine.composition.lead_sheet import LeadSheet
+from keepsong.engine.composition.notation import BeatNote, ChordChart, flatten_melodies
 from keepsong.engine.composition.theory import OCTAVE, Chord, find_pitch_from, find_scale_neighbor
 
 BASS_SYMBOLS = frozenset("135678vaw")
@@ -18,14 +19,16 @@ LOWEST_PITCH = 28  # The open E string.
 
 
 def play_bass(
-    hits: Sequence[ChordHit], center_pitch: int, chart: ChordChart, stream: random.Random
+    hits: Sequence[ChordHit], center_pitch: int, sheet: LeadSheet, stream: random.Random
 ) -> list[BeatNote]:
     pitches: list[int] = []
     for is_walking, run in groupby(hits, key=lambda hit: hit.symbol == WALKING_SYMBOL):
         if is_walking:
-            pitches += choose_walking_pitches(list(run), center_pitch, stream)
+            pitches += choose_walking_pitches(
+                list(run), center_pitch, flatten_melodies(sheet.vocal_melodies), stream
+            )
         else:
-            pitches += _choose_pattern_pitches(list(run), center_pitch - OCTAVE // 2, chart)
+            pitches += _choose_pattern_pitches(list(run), center_pitch - OCTAVE // 2, sheet.chart)
     return [
         BeatNote(hit.start_beat, hit.end_beat, pitch, VELOCITIES[hit.start_beat % 1 != 0])
         for hit, pitch in zip(hits, pitches, strict=True)

@@ -2,6 +2,7 @@
 
 import math
 from bisect import bisect_right
+from collections.abc import Sequence
 from dataclasses import replace
 from itertools import pairwise
 
@@ -15,6 +16,8 @@ from keepsong.engine.composition.style.schema import Texture
 from keepsong.engine.composition.theory import OCTAVE, Key
 
 MIN_ANSWER_SPACING_BEATS = 12  # Without call and response, at most every second line is answered.
+PASSAGE_GAP_BEATS = 12
+PHRASE_BEATS = 8
 
 BeatRange = tuple[float, float]
 
@@ -57,12 +60,22 @@ def play_counter_line(sheet: LeadSheet, context: SongContext) -> list[BeatNote]:
     return notes
 
 
+def raise_passages(notes: Sequence[BeatNote], highest_pitch: int) -> list[BeatNote]:
+    """Move each passage to the top octave within highest_pitch, clear of the accompaniment."""
+    passages: list[list[BeatNote]] = []
+    for note in notes:
+        if not passages or note.start_beat - passages[-1][-1].end_beat >= PASSAGE_GAP_BEATS:
+            passages.append([])
+        passages[-1].append(note)
+    raised = []
+    for passage in passages:
+        octave_count = (highest_pitch - max(note.pitch for note in passage)) // OCTAVE
+        raised += [note.shift(semitones=octave_count * OCTAVE) for note in passage]
+    return raised
+
+
 def _list_sung_ranges(sheet: LeadSheet) -> list[BeatRange]:
-    return [
-        (melody[0][0].start_beat, melody[-1][-1].end_beat)
-        for section in sheet.sections
-        for melody in section.vocal_melodies
-    ]
+    return [(melody[0][0].start_beat, melody[-1][-1].end_beat) for melody in sheet.vocal_melodies]
 
 
 def _remove_overlaps(notes: list[BeatNote]) -> list[BeatNote]:
@@ -95,8 +108,8 @@ def _compose_answer(
     hits: list[Hit], section: SheetSection, sheet: LeadSheet, context: SongContext
 ) -> list[BeatNote]:
     """An answer has the same shape wherever its position in a theme returns."""
-    bar_pair_index = int(hits[0].start_beat - section.start_beat) // 8
-    stream = context.create_stream("counter-line", section.plan.theme, bar_pair_index)
+    phrase_index = int(hits[0].start_beat - section.start_beat) // PHRASE_BEATS
+    stream = context.create_stream("counter-line", section.plan.theme, phrase_index)
     contour = stream.choice(load_motifs().counter_line_contours)
     key = Key((context.key.tonic + section.plan.transposition) % OCTAVE, context.key.mode)
     return compose_instrumental_phrase(hits, contour, sheet.chart, replace(context, key=key))

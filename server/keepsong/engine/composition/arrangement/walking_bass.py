@@ -1,5 +1,6 @@
 """Searches for a walking bass line: roots on chord changes, joined by steps and chord tones."""
 
+import math
 import random
 from collections.abc import Sequence
 from itertools import pairwise
@@ -7,68 +8,77 @@ from itertools import pairwise
 import numpy as np
 
 from keepsong.engine.composition.arrangement.part_rhythm import ChordHit
-from keepsong.engine.composition.melody.pitch_costs import compute_intervals
-from keepsong.engine.composition.search import FORBIDDEN_COST, find_cheapest_second_order_path
-from keepsong.engine.composition.theory import OCTAVE, Chord
+from keepsong.engine.composition.melody.pitch_costs import compute_intervals, expand_interval_costs
+from keepsong.engine.composition.notation import BeatNote
+from keepsong.engine.composition.search import (
+    FORBIDDEN_COST,
+    Costs,
+    find_cheapest_second_order_path,
+)
+from keepsong.engine.composition.theory import OCTAVE, Chord, is_semitone_apart
 
 HALF_RANGE = 10
 # By interval in semitones. A new root is approached by a semitone, a tone or a fifth.
 MOTION_COSTS = (3.0, 0.1, 0.0, 0.2, 0.2, 0.7, 2.5, 0.8, 2.5, 2.0, 4.0, 4.0, 1.5, 9.0)
 APPROACH_COSTS = (4.0, 0.0, 0.5, 2.5, 2.5, 1.0, 4.0, 1.0, 9.0)
 RETURN_COST = 0.8
-SCALE_TONE_COST = 0.35
-STRONG_SCALE_TONE_COST = 1.0
-CHROMATIC_APPROACH_COST = 0.4
+PASSING_NOTE_COST = 0.35
+STRONG_PASSING_NOTE_COST = 1.0
+EXPOSED_PASSING_NOTE_COST = 8.0  # Longer than a beat, or a semitone from the singer.
 VARIATION_COST = 0.7  # The upper bound of a random cost that varies repeated progressions.
 
 
 def choose_walking_pitches(
-    hits: Sequence[ChordHit], center_pitch: int, stream: random.Random
+    hits: Sequence[ChordHit], center_pitch: int, melody: Sequence[BeatNote], stream: random.Random
 ) -> list[int]:
     pitch_range = range(center_pitch - HALF_RANGE, center_pitch + HALF_RANGE + 1)
-    intervals = compute_intervals(pitch_range)
-    motion_costs, approach_costs = (
-        np.interp(np.abs(intervals), range(len(costs)), costs)
-        for costs in (MOTION_COSTS, APPROACH_COSTS)
-    )
     changes = [first.span.chord.bass != second.span.chord.bass for first, second in pairwise(hits)]
-    note_costs = [
-        np.array(
-            [
-                _rate_pitch(pitch, hit, is_new_chord, is_approach)
-                + VARIATION_COST * stream.random()
-                for pitch in pitch_range
-            ]
+    sung_pitches = {
+        beat: note.pitch
+        for note in melody
+        for beat in range(math.ceil(note.start_beat), math.ceil(note.end_beat))
+    }
+    note_costs = []
+    for hit, is_new_chord, is_approach in zip(
+        hits, [True, *changes], [*changes, False], strict=True
+    ):
+        sung_pitch = sung_pitches.get(int(hit.start_beat))
+        costs = (
+            _rate_pitch(pitch, hit, sung_pitch, is_new_chord, is_approach) for pitch in pitch_range
         )
-        for hit, is_new_chord, is_approach in zip(
-            hits, [True, *changes], [*changes, False], strict=True
-        )
-    ]
+        note_costs.append(np.array([cost + VARIATION_COST * stream.random() for cost in costs]))
     transition_costs = [
-        approach_costs + _compute_resolution_costs(hit.span.chord, pitch_range)
+        _compute_approach_costs(hit.span.chord, pitch_range)
         if is_change
-        else motion_costs
+        else expand_interval_costs(MOTION_COSTS, pitch_range)
         for hit, is_change in zip(hits, changes, strict=False)
     ]
+    intervals = compute_intervals(pitch_range)
     return_costs = RETURN_COST * (intervals[:, :, None] == -intervals[None, :, :])
     path = find_cheapest_second_order_path(note_costs, transition_costs, return_costs)
     return [pitch_range[state] for state in path.states]
 
 
-def _rate_pitch(pitch: int, hit: ChordHit, is_new_chord: bool, is_approach: bool) -> float:
+def _rate_pitch(
+    pitch: int, hit: ChordHit, sung_pitch: int | None, is_new_chord: bool, is_approach: bool
+) -> float:
     chord, pitch_class = hit.span.chord, pitch % OCTAVE
     if is_new_chord:
         return 0.0 if pitch_class == chord.bass else FORBIDDEN_COST
     if pitch_class in chord.triad:
         return 0.0
-    if pitch_class in chord.scale:
-        return STRONG_SCALE_TONE_COST if hit.start_beat % 2 == 0 else SCALE_TONE_COST
-    return CHROMATIC_APPROACH_COST if is_approach else FORBIDDEN_COST
+    if pitch_class not in chord.scale and not is_approach:
+        return FORBIDDEN_COST
+    is_clashing = sung_pitch is not None and is_semitone_apart(pitch, sung_pitch)
+    if is_clashing or hit.end_beat - hit.start_beat > 1:
+        return EXPOSED_PASSING_NOTE_COST
+    return STRONG_PASSING_NOTE_COST if hit.start_beat % 2 == 0 else PASSING_NOTE_COST
 
 
-def _compute_resolution_costs(chord: Chord, pitch_range: range) -> np.ndarray:
-    """A chromatic approach note must resolve by a semitone."""
+def _compute_approach_costs(chord: Chord, pitch_range: range) -> Costs:
+    """Return the costs of leaving chord. A chromatic approach note must resolve by a semitone."""
     is_chromatic = np.array([pitch % OCTAVE not in chord.scale for pitch in pitch_range])
+    is_unresolved = is_chromatic[:, None] & (np.abs(compute_intervals(pitch_range)) != 1)
     return np.where(
-        is_chromatic[:, None] & (np.abs(compute_intervals(pitch_range)) != 1), FORBIDDEN_COST, 0.0
+        is_unresolved, FORBIDDEN_COST, expand_interval_costs(APPROACH_COSTS, pitch_range)
     )

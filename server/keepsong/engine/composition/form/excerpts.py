@@ -1,5 +1,6 @@
 """The forms of the two short scores: a beat example and a name preview."""
 
+from collections.abc import Sequence
 from dataclasses import replace
 
 from keepsong.engine.composition.form.model import SectionPlan, SongPlan
@@ -10,6 +11,7 @@ from keepsong.engine.composition.limits import MIN_CLEAR_NOTE_SECONDS
 from keepsong.engine.composition.notation import EIGHTH
 from keepsong.engine.composition.style.resolver import Style
 from keepsong.engine.composition.style.schema import Texture, Theme
+from keepsong.engine.composition.tempo_map import TempoMap
 from keepsong.engine.lyrics.model import SectionKind
 from keepsong.engine.pronunciation.model import PronouncedLine, SpokenWord, Syllable, Word
 
@@ -20,7 +22,8 @@ PREVIEW_SECONDS_RANGE = (3.0, 5.5)
 PREVIEW_FINAL_CHORD_SECONDS = 1.4
 
 MIN_EIGHT_BAR_BEATS_PER_MINUTE = 110
-MAX_PREVIEW_BEATS_PER_MINUTE = int(60 * EIGHTH / MIN_CLEAR_NOTE_SECONDS)
+MAX_CLEAR_BEATS_PER_MINUTE = int(60 * EIGHTH / MIN_CLEAR_NOTE_SECONDS)
+PREVIEW_ENTRY_BEAT = 1.0
 # The tail also covers the late entry, because a preview has no intro to hold a pickup.
 PREVIEW_PACING = Pacing(multiple_steps=8, padding_share=0, tail_steps=8)
 
@@ -40,18 +43,24 @@ def plan_beat_example(style: Style) -> SongPlan:
         _plan_section(Theme.VERSE, (WORDLESS_LINE,) * (2 if has_eight_bars else 1), SQUARE),
         _plan_section(Theme.CHORUS, (WORDLESS_LINE,) * 2, SQUARE),
     )
-    bar_count = sum(section.bar_count for section in form)
-    tempo_map = build_tempo_map(form, style, fit_tempo(style, bar_count, *EXAMPLE_SECONDS_RANGE))
+    tempo_map = _fit_tempo_map(form, style, EXAMPLE_SECONDS_RANGE)
     return SongPlan(form, tempo_map, EXAMPLE_FINAL_CHORD_SECONDS)
 
 
 def plan_name_preview(line: PronouncedLine, style: Style) -> SongPlan:
     """Return one chorus line over a soft band. A line of over 16 syllables can exceed 7 s."""
     section = _plan_section(Theme.CHORUS, (line,), PREVIEW_PACING)
-    form = (replace(section, texture=Texture.SOFT, earliest_entry_beat=EIGHTH),)
-    beats_per_minute = fit_tempo(style, section.bar_count, *PREVIEW_SECONDS_RANGE)
-    tempo_map = build_tempo_map(form, style, min(beats_per_minute, MAX_PREVIEW_BEATS_PER_MINUTE))
+    form = (replace(section, texture=Texture.SOFT, earliest_entry_beat=PREVIEW_ENTRY_BEAT),)
+    tempo_map = _fit_tempo_map(form, style, PREVIEW_SECONDS_RANGE)
     return SongPlan(form, tempo_map, PREVIEW_FINAL_CHORD_SECONDS)
+
+
+def _fit_tempo_map(
+    form: Sequence[SectionPlan], style: Style, seconds_range: tuple[float, float]
+) -> TempoMap:
+    bar_count = sum(section.bar_count for section in form)
+    beats_per_minute = fit_tempo(style.preferred_tempo.beats_per_minute, bar_count, *seconds_range)
+    return build_tempo_map(form, style, min(beats_per_minute, MAX_CLEAR_BEATS_PER_MINUTE))
 
 
 def _plan_section(theme: Theme, lines: tuple[PronouncedLine, ...], pacing: Pacing) -> SectionPlan:

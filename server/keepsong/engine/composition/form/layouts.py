@@ -1,6 +1,5 @@
 """Candidate layouts of a group of sections, and how singable each is at a given tempo."""
 
-import math
 from collections.abc import Mapping
 from dataclasses import dataclass, replace
 from statistics import fmean
@@ -14,6 +13,7 @@ from keepsong.engine.composition.notation import SIXTEENTH
 from keepsong.engine.composition.style.resolver import Style
 from keepsong.engine.composition.style.schema import Theme
 from keepsong.engine.lyrics.model import SectionKind
+from keepsong.engine.options import Tempo
 
 PACING_COSTS = {
     pacings.SQUARE: 0.0,
@@ -22,7 +22,7 @@ PACING_COSTS = {
     pacings.DENSE: 2.0,
     pacings.PACKED: 3.0,
 }
-BROAD_COST = 0.4
+BROAD_COST = 1.2
 TWELVE_BAR_COST = -2.5
 VERSE_DOUBLE_TIME_COST = 1.6
 CHORUS_DOUBLE_TIME_COST = 3.0
@@ -30,6 +30,8 @@ RAPPED_DOUBLE_TIME_COST = -1.5
 LOST_SWING_COST = 3.0  # In double time, the swing moves from eighths to sixteenths.
 CROWDING_COST = 1.2  # For each step that the mean line lacks.
 IRREGULAR_PHRASE_COST = 2.0  # If no slot is 1, 2 or 4 bars long.
+UNHURRIED_STEP_SECONDS = {Tempo.SLOW: 0.28, Tempo.MEDIUM: 0.24, Tempo.FAST: 0.2}
+RUSH_COST_PER_SECOND = 30.0
 BLUR_COST_PER_SECOND = 250.0
 MAX_PHRASE_SECONDS = 8.0
 LONG_PHRASE_COST_PER_SECOND = 1.0
@@ -40,24 +42,24 @@ class Layout:
     sections: dict[int, SectionPlan]  # By index in the outline.
     bar_count: int
     step_beats: float
+    unhurried_step_seconds: float
     mean_slot_beats: float
     base_cost: float
 
     def compute_cost(self, beat_seconds: float) -> float:
-        """Add the cost of syllables too short to understand and of phrases that drag."""
-        blur_seconds = max(0, MIN_CLEAR_NOTE_SECONDS - self.step_beats * beat_seconds)
-        excess_seconds = max(0, self.mean_slot_beats * beat_seconds - MAX_PHRASE_SECONDS)
+        """Add the cost of syllables that are rushed or unclear, and of phrases that drag."""
+        step_seconds = self.step_beats * beat_seconds
+        phrase_seconds = self.mean_slot_beats * beat_seconds
         return (
             self.base_cost
-            + BLUR_COST_PER_SECOND * blur_seconds
-            + LONG_PHRASE_COST_PER_SECOND * excess_seconds
+            + RUSH_COST_PER_SECOND * max(0, self.unhurried_step_seconds - step_seconds)
+            + BLUR_COST_PER_SECOND * max(0, MIN_CLEAR_NOTE_SECONDS - step_seconds)
+            + LONG_PHRASE_COST_PER_SECOND * max(0, phrase_seconds - MAX_PHRASE_SECONDS)
         )
 
 
 def list_layouts(sections: Mapping[int, OutlineSection], style: Style) -> list[Layout]:
     """Return one layout for each pacing that suits sections, which are keyed by outline index."""
-    if not sections:
-        return [Layout({}, bar_count=0, step_beats=math.inf, mean_slot_beats=0, base_cost=0)]
     costs = dict(PACING_COSTS)
     double_time_cost = _get_double_time_cost(sections, style)
     for pacing, cost in PACING_COSTS.items():
@@ -101,10 +103,12 @@ def _build_layout(
         for slot in slots
     )
     irregular_share = fmean(slot.beat_count not in (4, 8, 16) for slot in slots)
+    is_rapped = any(plan.is_rapped for plan in plans.values())
     return Layout(
         plans,
         bar_count=sum(plan.bar_count for plan in plans.values()),
         step_beats=pacing.step_beats,
+        unhurried_step_seconds=0 if is_rapped else UNHURRIED_STEP_SECONDS[style.tempo_id],
         mean_slot_beats=fmean(slot.beat_count for slot in slots),
         base_cost=pacing_cost
         + CROWDING_COST * missing_steps

@@ -36,7 +36,7 @@ def outline_song(
         part for section in _select_sections(sections) for part in _split_section(section)
     ]
     outline = _assign_themes(single_pass)
-    pass_count = 0
+    pass_count = 1
     while sum(map(estimate_seconds, outline)) < MIN_SUNG_SECONDS:
         pass_count += 1
         outline = _assign_themes(_fill_single_section(single_pass) * pass_count)

@@ -100,7 +100,7 @@ def _plan_solo(bar_count: int, style: Style) -> SectionPlan:
 
 
 def _plan_outro(hook_bar_count: int, previous_texture: Texture) -> list[SectionPlan]:
-    texture = Texture.CHORUS if previous_texture is Texture.FINALE else Texture.VERSE
+    texture = Texture.CHORUS if previous_texture is Texture.FINALE else previous_texture
     return [
         _plan_passage(Passage.HOOK, hook_bar_count, texture, SectionKind.OUTRO),
         _plan_passage(Passage.ENDING, ENDING_BAR_COUNT, texture, SectionKind.OUTRO),

@@ -21,33 +21,35 @@ from keepsong.engine.composition.notation import BEATS_PER_BAR
 from keepsong.engine.composition.style.resolver import Style
 from keepsong.engine.composition.style.schema import Theme
 from keepsong.engine.composition.tempo_map import STRAIGHT_RATIO, TempoMap
+from keepsong.engine.options import Tempo
 from keepsong.engine.pronunciation.model import PronouncedSection
 
 FINAL_CHORD_SECONDS = 5.0
 DURATION_MARGIN_SECONDS = 1.5  # Covers the ritardando.
 MAX_INTRO_SECONDS = 12.0  # The first line can start up to a bar after the intro.
-TEMPO_CHANGE_COST = 60.0  # Times the squared log ratio to the preferred tempo.
+BALLAD_BEATS_PER_MINUTE = 62
+TEMPO_CHANGE_COST = 120.0  # Times the squared log ratio to the preferred tempo.
 DURATION_COST_PER_SECOND = 0.015
 
-# Each entry has its cost in a normal song and in an instrumental-light one.
-PASSAGE_CHOICES = (
-    (PassageLengths(intro=2, build=0, interlude=0, solo=0, outro=0), 1.3, 7.0),
-    (PassageLengths(intro=2, build=0, interlude=2, solo=0, outro=0), 0.8, 6.0),
-    (PassageLengths(intro=4, build=0, interlude=2, solo=0, outro=0), 0.5, 5.5),
-    (PassageLengths(intro=4, build=0, interlude=2, solo=0, outro=2), 0.3, 5.0),
-    (PassageLengths(intro=2, build=0, interlude=2, solo=4, outro=2), 0.4, 2.5),
-    (PassageLengths(intro=4, build=0, interlude=2, solo=4, outro=2), 0.1, 2.2),
-    (PassageLengths(intro=2, build=0, interlude=4, solo=8, outro=2), 0.4, 1.5),
-    (PassageLengths(intro=4, build=0, interlude=4, solo=8, outro=2), 0.0, 1.2),
-    (PassageLengths(intro=4, build=2, interlude=4, solo=8, outro=6), 0.3, 0.5),
-    (PassageLengths(intro=4, build=2, interlude=8, solo=16, outro=6), 1.5, 0.0),
-)
+# The cost of each choice in a normal song and in an instrumental-light one.
+PASSAGE_COSTS = {
+    PassageLengths(intro=2, build=0, interlude=0, solo=0, outro=0): (1.3, 7.0),
+    PassageLengths(intro=2, build=0, interlude=2, solo=0, outro=0): (0.8, 6.0),
+    PassageLengths(intro=4, build=0, interlude=2, solo=0, outro=0): (0.5, 5.5),
+    PassageLengths(intro=4, build=0, interlude=2, solo=0, outro=2): (0.3, 5.0),
+    PassageLengths(intro=2, build=0, interlude=2, solo=4, outro=2): (0.4, 2.5),
+    PassageLengths(intro=4, build=0, interlude=2, solo=4, outro=2): (0.1, 2.2),
+    PassageLengths(intro=2, build=0, interlude=4, solo=8, outro=2): (0.4, 1.5),
+    PassageLengths(intro=4, build=0, interlude=4, solo=8, outro=2): (0.0, 1.2),
+    PassageLengths(intro=4, build=2, interlude=4, solo=8, outro=6): (0.3, 0.5),
+    PassageLengths(intro=4, build=2, interlude=8, solo=16, outro=6): (1.5, 0.0),
+}
 
 
 @dataclass(frozen=True)
 class _Candidate:
-    cost: float
     beats_per_minute: int
+    bar_count: int
     layouts: tuple[Layout, ...]
     lengths: PassageLengths
 
@@ -60,7 +62,8 @@ def plan_song(
     outline = outline_song(
         sections, lambda section: lay_out_section(section, SQUARE).beat_count * beat_seconds
     )
-    best = min(_list_candidates(outline, style, duration_range), key=lambda item: item.cost)
+    candidates = _list_candidates(outline, style, duration_range)
+    best = min(candidates, key=lambda candidate: _compute_cost(candidate, style))
     form = insert_passages(_merge_layouts(outline, best.layouts), best.lengths, style)
     tempo_map = build_tempo_map(form, style, best.beats_per_minute)
     if style.genre.has_ritardando:
@@ -82,12 +85,12 @@ def build_tempo_map(form: Sequence[SectionPlan], style: Style, beats_per_minute:
     return replace(tempo_map, swing_ratio=swing_ratio, swing_pair_beats=pair_beats)
 
 
-def fit_tempo(style: Style, bar_count: int, min_seconds: float, max_seconds: float) -> int:
-    """Return the beats per minute nearest the style's at which bar_count bars fit the range."""
+def fit_tempo(target: float, bar_count: int, min_seconds: float, max_seconds: float) -> int:
+    """Return the beats per minute nearest target at which bar_count bars fit the range."""
     beat_count = bar_count * BEATS_PER_BAR
     slowest = math.ceil(60 * beat_count / max_seconds)
     fastest = math.floor(60 * beat_count / min_seconds)
-    return max(slowest, min(round(style.preferred_tempo.beats_per_minute), fastest))
+    return max(slowest, min(round(target), fastest))
 
 
 def _list_candidates(
@@ -95,30 +98,27 @@ def _list_candidates(
 ) -> Iterator[_Candidate]:
     min_seconds = duration_range[0] - FINAL_CHORD_SECONDS + DURATION_MARGIN_SECONDS
     max_seconds = duration_range[1] - FINAL_CHORD_SECONDS - DURATION_MARGIN_SECONDS
-    layout_pairs = _list_layout_pairs(outline, style)
-    sections = _merge_layouts(outline, layout_pairs[0])
-    for lengths, normal_cost, light_cost in PASSAGE_CHOICES:
+    layout_combinations = _list_layout_combinations(outline, style)
+    sections = _merge_layouts(outline, layout_combinations[0])
+    for lengths in PASSAGE_COSTS:
         form = insert_passages(sections, lengths, style)
         passage_bar_count = sum(section.bar_count for section in form if section.passage)
-        for layouts in layout_pairs:
+        for layouts in layout_combinations:
             bar_count = passage_bar_count + sum(layout.bar_count for layout in layouts)
-            beats_per_minute = fit_tempo(style, bar_count, min_seconds, max_seconds)
-            beat_seconds = 60 / beats_per_minute
-            if lengths.intro * BEATS_PER_BAR * beat_seconds <= MAX_INTRO_SECONDS:
-                cost = light_cost if style.is_light else normal_cost
-                cost += _compute_timing_cost(style, bar_count, beat_seconds)
-                cost += sum(layout.compute_cost(beat_seconds) for layout in layouts)
-                yield _Candidate(cost, beats_per_minute, layouts, lengths)
+            target = _choose_target_tempo(layouts, style)
+            beats_per_minute = fit_tempo(target, bar_count, min_seconds, max_seconds)
+            if 60 * lengths.intro * BEATS_PER_BAR / beats_per_minute <= MAX_INTRO_SECONDS:
+                yield _Candidate(beats_per_minute, bar_count, layouts, lengths)
 
 
-def _list_layout_pairs(
+def _list_layout_combinations(
     outline: Sequence[OutlineSection], style: Style
-) -> list[tuple[Layout, Layout]]:
+) -> list[tuple[Layout, ...]]:
     """Verses share one pacing, and all other sung sections share another."""
     sung = {index: section for index, section in enumerate(outline) if section.lines}
     verses = {index: section for index, section in sung.items() if section.theme is Theme.VERSE}
     others = {index: section for index, section in sung.items() if index not in verses}
-    return list(product(list_layouts(verses, style), list_layouts(others, style)))
+    return list(product(*(list_layouts(group, style) for group in (verses, others) if group)))
 
 
 def _merge_layouts(
@@ -131,8 +131,25 @@ def _merge_layouts(
     return assign_textures(sections)
 
 
-def _compute_timing_cost(style: Style, bar_count: int, beat_seconds: float) -> float:
-    tempo_change = math.log(beat_seconds / style.preferred_tempo.beat_seconds)
-    duration_seconds = bar_count * BEATS_PER_BAR * beat_seconds + FINAL_CHORD_SECONDS
-    duration_error = abs(duration_seconds - limits.TARGET_DURATION_SECONDS)
-    return TEMPO_CHANGE_COST * tempo_change**2 + DURATION_COST_PER_SECOND * duration_error
+def _choose_target_tempo(layouts: Sequence[Layout], style: Style) -> float:
+    """A slow song whose syllables would be rushed slows down further, into a ballad."""
+    tempo = style.preferred_tempo
+    is_rushed = any(
+        layout.step_beats * tempo.beat_seconds < layout.unhurried_step_seconds for layout in layouts
+    )
+    if style.tempo_id is Tempo.SLOW and is_rushed:
+        return BALLAD_BEATS_PER_MINUTE
+    return tempo.beats_per_minute
+
+
+def _compute_cost(candidate: _Candidate, style: Style) -> float:
+    beat_seconds = 60 / candidate.beats_per_minute
+    tempo_ratio = candidate.beats_per_minute / _choose_target_tempo(candidate.layouts, style)
+    duration_seconds = candidate.bar_count * BEATS_PER_BAR * beat_seconds + FINAL_CHORD_SECONDS
+    normal_cost, light_cost = PASSAGE_COSTS[candidate.lengths]
+    return (
+        (light_cost if style.is_light else normal_cost)
+        + sum(layout.compute_cost(beat_seconds) for layout in candidate.layouts)
+        + TEMPO_CHANGE_COST * math.log(tempo_ratio) ** 2
+        + DURATION_COST_PER_SECOND * abs(duration_seconds - limits.TARGET_DURATION_SECONDS)
+    )

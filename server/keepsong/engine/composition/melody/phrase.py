@@ -24,9 +24,10 @@ EXTRA_LEAP_COST = 0.8
 REGISTER_COST = 0.18  # For each squared semitone between the mean and the register's center.
 MISSING_HOOK_LEAP_COST = 3.0
 LOW_NAME_COST_PER_SEMITONE = 0.35
+UNACCENTED_NAME_COST = 1.2
 MAX_ENTRY_INTERVAL = 5
 ENTRY_COST_PER_SEMITONE = 0.4
-REPEATED_ENDING_COST = 1.2
+REPEATED_ENDING_COST = 2.2
 
 
 @dataclass(frozen=True)
@@ -92,7 +93,8 @@ def compute_shape_cost(pitches: Sequence[int], min_span: int) -> float:
 
 
 def compute_register_cost(pitches: Sequence[int], center_pitch: int) -> float:
-    return REGISTER_COST * (fmean(pitches) - center_pitch) ** 2
+    """Penalize a phrase away from center_pitch. Its last note is held, so it counts twice."""
+    return REGISTER_COST * (fmean([*pitches, pitches[-1]]) - center_pitch) ** 2
 
 
 def compute_hook_cost(pitches: Sequence[int], syllables: Sequence[TimedSyllable]) -> float:
@@ -105,13 +107,14 @@ def compute_hook_cost(pitches: Sequence[int], syllables: Sequence[TimedSyllable]
 
 
 def compute_name_cost(pitches: Sequence[int], syllables: Sequence[TimedSyllable]) -> float:
-    """Penalize a name that lies below the peak of its phrase."""
-    name_pitches = [
-        pitch
-        for pitch, syllable in zip(pitches, syllables, strict=True)
+    """Penalize a name that lies below the peak of its phrase, or that the tune does not rise to."""
+    costs = (
+        LOW_NAME_COST_PER_SEMITONE * (max(pitches) - pitches[index])
+        + UNACCENTED_NAME_COST * (index > 0 and pitches[index - 1] >= pitches[index])
+        for index, syllable in enumerate(syllables)
         if syllable.prosody.is_name_stress
-    ]
-    return LOW_NAME_COST_PER_SEMITONE * (max(pitches) - max(name_pitches or pitches))
+    )
+    return min(costs, default=0.0)
 
 
 def compute_continuity_cost(pitches: Sequence[int], previous: Phrase) -> float:

@@ -12,7 +12,8 @@ from keepsong.engine.composition.style.schema import Theme
 
 HOLD_SECONDS = {Theme.VERSE: 1.0, Theme.PRE_CHORUS: 1.3, Theme.CHORUS: 1.4, Theme.BRIDGE: 1.5}
 SECTION_END_HOLD_SECONDS = 2.0
-RAPPED_HOLD_SECONDS = 0.35
+RAPPED_HOLD_SECONDS = 0.45
+RAPPED_SECTION_END_HOLD_SECONDS = 0.75
 MIN_CLAUSE_END_SECONDS = 0.75  # A shorter clause end has no room for a rest.
 MAX_BREATH_SHARE = 1 / 3
 
@@ -58,7 +59,7 @@ def find_breath_beat(last_onset_beat: float, next_entry_beat: float) -> float:
 
 def _get_hold_seconds(section: SectionPlan, is_last_line: bool) -> float:
     if section.is_rapped:
-        return RAPPED_HOLD_SECONDS
+        return RAPPED_SECTION_END_HOLD_SECONDS if is_last_line else RAPPED_HOLD_SECONDS
     return SECTION_END_HOLD_SECONDS if is_last_line else HOLD_SECONDS[section.theme]
 
 

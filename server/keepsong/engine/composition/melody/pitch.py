@@ -9,7 +9,7 @@ from keepsong.engine.composition.context import SongContext
 from keepsong.engine.composition.limits import MIN_HELD_NOTE_SECONDS
 from keepsong.engine.composition.melody import pitch_costs
 from keepsong.engine.composition.melody.phrasing import TimedSyllable
-from keepsong.engine.composition.melody.pitch_costs import MAX_STEP
+from keepsong.engine.composition.melody.pitch_costs import MAX_PENTATONIC_STEP, MAX_STEP, MIN_LEAP
 from keepsong.engine.composition.notation import ChordChart
 from keepsong.engine.composition.search import (
     FORBIDDEN_COST,
@@ -20,13 +20,14 @@ from keepsong.engine.composition.style.schema import MelodyScale
 from keepsong.engine.composition.theory import OCTAVE
 
 HELD_DISSONANCE_COST = 9.0
-STRONG_BEAT_DISSONANCE_COST = 1.4
+STRONG_BEAT_DISSONANCE_COST = 1.8
 BACKBEAT_DISSONANCE_COST = 0.4
 PASSING_DISSONANCE_COST = 0.05
 UNRESOLVED_DISSONANCE_COST = 2.5
 UNPREPARED_DISSONANCE_COST = 0.8
 REPEATED_DISSONANCE_COST = 0.4
 UNSTRESSED_RISE_COST = 0.2  # For each squared semitone beyond a step.
+UNSTRESSED_FALL_COST = 1.0
 TONIC_ON_QUESTION_COST = 1.0
 TENDENCY_TONE_DISSONANCE = 0.2
 TENDENCY_TONE_SKIP_COST = 0.6
@@ -52,18 +53,19 @@ class PitchSearch:
         syllables: Sequence[TimedSyllable],
         chart: ChordChart,
         context: SongContext,
-        ending: Ending = Ending.FREE,
+        ending: Ending,
     ) -> None:
         self._context = context
         self._intervals = pitch_costs.compute_intervals(context.pitch_range)
-        scale_costs, dissonances = zip(
-            *(self._rate_harmony(syllable, chart) for syllable in syllables), strict=True
-        )
-        weights = [*map(self._weigh_dissonance, syllables[:-1]), HELD_DISSONANCE_COST]
-        self._note_costs = np.array(scale_costs) + np.array(weights)[:, None] * dissonances
-        self._note_costs += np.array(weights)[:, None] * self._compute_instability_costs()
+        self._is_tendency_tone = pitch_costs.find_tendency_tones(context.pitch_range, context.key)
+        ratings = np.array([self._rate_harmony(syllable, chart) for syllable in syllables])
+        scale_costs, dissonances = ratings[:, 0], ratings[:, 1]
+        weights = np.array([*map(self._weigh_dissonance, syllables[:-1]), HELD_DISSONANCE_COST])
+        tensions = dissonances + TENDENCY_TONE_DISSONANCE * self._is_tendency_tone
+        self._note_costs = scale_costs + weights[:, None] * tensions
         self._note_costs[-1] += self._compute_ending_costs(ending)
-        self._motion_costs = self._compute_motion_costs(syllables, np.array(dissonances))
+        self._motion_costs = self._compute_motion_costs(syllables)
+        self._motion_costs += self._compute_resolution_costs(dissonances)
 
     def estimate_costs(self, targets: Sequence[Sequence[int]]) -> Costs:
         """Return for each target a cheap measure of how much fit_target would have to change it."""
@@ -123,37 +125,35 @@ class PitchSearch:
             return STRONG_BEAT_DISSONANCE_COST
         return BACKBEAT_DISSONANCE_COST if syllable.start_beat % 1 == 0 else PASSING_DISSONANCE_COST
 
-    def _compute_instability_costs(self) -> Costs:
-        is_unstable = pitch_costs.find_tendency_tones(self._context.pitch_range, self._context.key)
-        return np.where(is_unstable, TENDENCY_TONE_DISSONANCE, 0.0)
-
     def _compute_ending_costs(self, ending: Ending) -> Costs:
         is_tonic = np.array(self._context.pitch_range) % OCTAVE == self._context.key.tonic
         if ending is Ending.TONIC:
             return np.where(is_tonic, 0.0, 2 * FORBIDDEN_COST)
         return np.where(is_tonic & (ending is Ending.QUESTION), TONIC_ON_QUESTION_COST, 0.0)
 
-    def _compute_motion_costs(
-        self, syllables: Sequence[TimedSyllable], dissonances: Costs
-    ) -> Costs:
-        """A dissonance is reached and left by step, and a skip upwards lands on a stress."""
-        style = self._context.style
-        # A minor third is one step of a pentatonic or blues scale.
-        max_step = MAX_STEP if style.genre.melody_scale is MelodyScale.DIATONIC else MAX_STEP + 1
-        is_skip = np.abs(self._intervals) > max_step
-        is_dissonant = dissonances >= 1
-        is_unstressed = np.array([not syllable.prosody.is_stressed for syllable in syllables[1:]])
+    def _compute_motion_costs(self, syllables: Sequence[TimedSyllable]) -> Costs:
+        """A skip rises to a stress or falls from one, and avoids the tendency tones."""
+        context = self._context
+        is_unstressed = np.array([not syllable.prosody.is_stressed for syllable in syllables])
         rise_costs = UNSTRESSED_RISE_COST * np.maximum(0, self._intervals - MAX_STEP) ** 2
-        exit_costs = UNRESOLVED_DISSONANCE_COST * is_skip + REPEATED_DISSONANCE_COST * (
-            self._intervals == 0
-        )
-        costs: Costs = is_dissonant[:-1, :, None] * exit_costs
-        costs += UNPREPARED_DISSONANCE_COST * (is_dissonant[1:, None, :] & is_skip)
-        costs += is_unstressed[:, None, None] * rise_costs
-        is_unstable = pitch_costs.find_tendency_tones(self._context.pitch_range, self._context.key)
+        fall_costs = UNSTRESSED_FALL_COST * (self._intervals <= -MIN_LEAP)
+        has_tendency_tone = self._is_tendency_tone[:, None] | self._is_tendency_tone[None, :]
+        costs: Costs = is_unstressed[1:, None, None] * rise_costs
+        costs += is_unstressed[:-1, None, None] * fall_costs
         costs += TENDENCY_TONE_SKIP_COST * (
-            (is_unstable[:, None] | is_unstable[None, :]) & (np.abs(self._intervals) > MAX_STEP)
+            has_tendency_tone & (np.abs(self._intervals) > MAX_STEP)
         )
         return costs + pitch_costs.compute_interval_costs(
-            self._context.pitch_range, style.mood.leap_cost_factor
+            context.pitch_range, context.style.mood.leap_cost_factor
         )
+
+    def _compute_resolution_costs(self, dissonances: Costs) -> Costs:
+        """A note outside the chord is reached and left by step."""
+        is_diatonic = self._context.style.genre.melody_scale is MelodyScale.DIATONIC
+        is_skip = np.abs(self._intervals) > (MAX_STEP if is_diatonic else MAX_PENTATONIC_STEP)
+        is_dissonant = dissonances >= 1
+        exit_costs = UNRESOLVED_DISSONANCE_COST * is_skip
+        exit_costs += REPEATED_DISSONANCE_COST * (self._intervals == 0)
+        costs: Costs = is_dissonant[:-1, :, None] * exit_costs
+        costs += UNPREPARED_DISSONANCE_COST * (is_dissonant[1:, None, :] & is_skip)
+        return costs

@@ -9,7 +9,9 @@ from keepsong.engine.composition.search import FORBIDDEN_COST, Costs
 from keepsong.engine.composition.style.schema import MelodyScale
 from keepsong.engine.composition.theory import OCTAVE, Chord, Key, Mode, is_semitone_apart
 
+# Interval sizes in semitones. A skip is wider than a step.
 MAX_STEP = 2
+MAX_PENTATONIC_STEP = 3
 MIN_LEAP = 5
 # By interval in semitones. Steps are free, and the tritone and sevenths are hard to sing.
 INTERVAL_COSTS = (0.12, 0.0, 0.0, 0.3, 0.45, 0.7, 4.0, 1.1, 1.8, 1.6, 5.0, 8.0, 3.0, 12.0)
@@ -44,10 +46,19 @@ def compute_intervals(pitch_range: range) -> Costs:
 
 
 @lru_cache(maxsize=64)
-def compute_interval_costs(pitch_range: range, leap_cost_factor: float) -> Costs:
+def expand_interval_costs(costs_by_size: tuple[float, ...], pitch_range: range) -> Costs:
+    """Return a cost for each pair of pitches. The last of costs_by_size covers wider intervals."""
     sizes = np.abs(compute_intervals(pitch_range))
-    costs: Costs = np.interp(sizes, range(len(INTERVAL_COSTS)), INTERVAL_COSTS)
-    return costs * np.where(sizes > MAX_STEP, leap_cost_factor, 1.0)
+    costs: Costs = np.interp(sizes, range(len(costs_by_size)), costs_by_size)
+    return costs
+
+
+@lru_cache(maxsize=64)
+def compute_interval_costs(pitch_range: range, leap_cost_factor: float) -> Costs:
+    is_skip = np.abs(compute_intervals(pitch_range)) > MAX_STEP
+    return expand_interval_costs(INTERVAL_COSTS, pitch_range) * np.where(
+        is_skip, leap_cost_factor, 1.0
+    )
 
 
 @lru_cache(maxsize=64)

@@ -4,10 +4,10 @@ import re
 from dataclasses import replace
 from typing import NamedTuple
 
-from keepsong.engine.pronunciation.model import PronouncedLine, SpokenWord, Syllable, Word
+from keepsong.engine.pronunciation.model import PronouncedLine, Word
+from keepsong.engine.pronunciation.pronouncer import pronounce_line
 
 CLAUSE_END = re.compile(r"[,;:.!?…—]\W*$")
-GENERIC_NAME = (SpokenWord("anna", (Syllable(("ae",), True), Syllable(("n", "ax"), False))),)
 
 
 class SyllableProsody(NamedTuple):
@@ -29,12 +29,18 @@ def list_stress_indexes(syllables: list[SyllableProsody]) -> list[int]:
     return [index for index, syllable in enumerate(syllables) if syllable.is_stressed]
 
 
-def generalize_names(line: PronouncedLine) -> PronouncedLine:
-    """Give every name in line one fixed pronunciation, so that no hint affects the result."""
-    words = (
-        replace(word, spoken_words=GENERIC_NAME) if word.is_name else word for word in line.words
+def remove_hints(line: PronouncedLine) -> PronouncedLine:
+    """Give every name in line its default pronunciation."""
+    return replace(line, words=tuple(map(_remove_hint, line.words)))
+
+
+def _remove_hint(word: Word) -> Word:
+    if not word.is_name:
+        return word
+    default_words = pronounce_line(word.text, names=(word.text,))
+    return replace(
+        word, spoken_words=tuple(part for default in default_words for part in default.spoken_words)
     )
-    return replace(line, words=tuple(words))
 
 
 def _analyze_word(word: Word) -> list[SyllableProsody]:

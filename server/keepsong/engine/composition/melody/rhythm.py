@@ -38,9 +38,11 @@ LINE_GAP_COSTS = (8.0, 3.5, 1.2, 0.5, 0.0)
 RAPPED_LINE_GAP_COSTS = (2.0, 0.6, 0.0, 0.0, 0.0)
 
 OFF_MOTIF_COST = 0.55
-ENTRY_SHIFT_COST_PER_STEP = 0.3
-CADENCE_SHIFT_COST_PER_STEP = 0.3
-UNPLANNED_SYNCOPATION_COSTS = (2.4, 0.7)  # At a genre syncopation of 0 and of 1.
+STRESS_SHIFT_COST_PER_STEP = 0.3
+EARLY_CADENCE_COST = 0.3  # For each step.
+EARLY_FINAL_CADENCE_COST = 4.0
+PLANNED_SYNCOPATION_COST = 0.15
+UNPLANNED_SYNCOPATION_COSTS = (2.8, 0.9)  # At a genre syncopation of 0 and of 1.
 MAX_EVEN_RUN_LENGTH = 4
 EVEN_RUN_COST_PER_NOTE = 0.5
 # The search is cubic in the syllable count. Only a single long number or name exceeds this.
@@ -186,17 +188,13 @@ class _LineSearch:
             context.style.genre.syncopation, (0, 1), UNPLANNED_SYNCOPATION_COSTS
         )
         self._onset_costs = self._compute_onset_costs(window, section.is_rapped)
+        self._onset_costs[self._stress_indexes[-1]] += self._compute_cadence_costs(slot, section)
 
     def fit_motif(self, motif: LineRhythm) -> tuple[float, list[float]]:
         """Return the cost of the best rhythm for motif, and its onsets in section beats."""
         grid = self._grid
-        is_off_motif = (self._slot_beats[:, None] != motif.onset_beats).all(axis=1)
-        syncopation_costs = self._syncopation_cost * is_off_motif
-        entry_shift_steps = np.abs(self._slot_beats - motif.stress_beats[0]) / grid.step_beats
-        cadence_shift_steps = np.abs(self._slot_beats - motif.stress_beats[-1]) / grid.step_beats
-        onset_costs = self._onset_costs + OFF_MOTIF_COST * is_off_motif
-        onset_costs[self._stress_indexes[0]] += ENTRY_SHIFT_COST_PER_STEP * entry_shift_steps
-        onset_costs[self._stress_indexes[-1]] += CADENCE_SHIFT_COST_PER_STEP * cadence_shift_steps
+        syncopation_costs = self._compute_syncopation_costs(motif)
+        onset_costs = self._onset_costs + self._compute_motif_costs(motif)
         onset_costs[-1] += grid.compute_last_onset_costs(syncopation_costs)
         length_costs = {
             syllable: grid.compute_length_costs(syllable, self._usual_seconds, syncopation_costs)
@@ -208,6 +206,23 @@ class _LineSearch:
         beats = grid.beats[path.states].tolist()
         return path.cost + _compute_monotony_cost(beats), beats
 
+    def _compute_motif_costs(self, motif: LineRhythm) -> Costs:
+        """Draw every syllable to an onset of motif, and the outer stresses to those of motif."""
+        costs = np.zeros_like(self._onset_costs)
+        costs += OFF_MOTIF_COST * ~np.isin(self._slot_beats, motif.onset_beats)
+        for index in (0, -1):
+            shift_steps = (
+                np.abs(self._slot_beats - motif.stress_beats[index]) / self._grid.step_beats
+            )
+            costs[self._stress_indexes[index]] += STRESS_SHIFT_COST_PER_STEP * shift_steps
+        return costs
+
+    def _compute_syncopation_costs(self, motif: LineRhythm) -> Costs:
+        """A syncopation is cheap only where motif has an onset with none on the next step."""
+        is_planned = np.isin(self._slot_beats, motif.onset_beats)
+        is_planned &= ~np.isin(self._slot_beats + self._grid.step_beats, motif.onset_beats)
+        return np.where(is_planned, PLANNED_SYNCOPATION_COST, self._syncopation_cost)
+
     def _compute_onset_costs(self, window: _LineWindow, is_rapped: bool) -> Costs:
         grid = self._grid
         gap_costs = RAPPED_LINE_GAP_COSTS if is_rapped else LINE_GAP_COSTS
@@ -216,8 +231,16 @@ class _LineSearch:
         costs = np.array([grid.compute_onset_costs(syllable) for syllable in self._syllables])
         costs[0] += np.interp(steps_before, LINE_GAP_STEPS, gap_costs)
         costs[-1] += np.interp(steps_after, LINE_GAP_STEPS, gap_costs)
-        costs[self._stress_indexes[-1]] += grid.compute_cadence_costs()
         return costs
+
+    def _compute_cadence_costs(self, slot: LineSlot, section: SectionPlan) -> Costs:
+        """The cadence waits for the phrase's closing chord, halfway through the slot."""
+        early_steps = (slot.beat_count / 2 - self._slot_beats) / section.step_beats - 1
+        cost_per_step = (
+            EARLY_FINAL_CADENCE_COST if slot is section.slots[-1] else EARLY_CADENCE_COST
+        )
+        early_costs: Costs = cost_per_step * early_steps.clip(min=0)
+        return self._grid.compute_cadence_costs() + early_costs
 
 
 def _compute_usual_seconds(slot: LineSlot, section: SectionPlan, context: SongContext) -> float:

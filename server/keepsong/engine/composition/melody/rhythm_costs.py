@@ -8,7 +8,7 @@ from keepsong.engine.composition.notation import BEATS_PER_BAR, EIGHTH, SIXTEENT
 from keepsong.engine.composition.search import FORBIDDEN_COST, Costs
 
 SUBDIVISION_COST = 0.35
-WEAK_STRESS_COST = 3.0
+WEAK_STRESS_COST = 3.6
 WEAK_NAME_COST = 60.0
 NAME_ON_BACKBEAT_COST = 1.5
 UNSTRESSED_ON_PULSE_COST = 0.3

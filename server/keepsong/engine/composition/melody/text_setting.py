@@ -47,7 +47,11 @@ def set_sung_section(
         melody = _build_melody(syllables, pitches, VELOCITIES[section.texture])
         melisma_draw = context.create_stream("melisma", section.theme, role).random()
         has_melisma = melisma_draw < context.style.genre.melisma_probability
-        if has_melisma and not section.slots[index].line.words[-1].is_name:
+        if (
+            has_melisma
+            and syllables[-1].prosody.is_stressed
+            and not syllables[-1].prosody.is_name_stress
+        ):
             melody = add_melisma(melody, chart, context, is_cadence=role is PhraseRole.CADENCE)
         melodies.append(melody)
     return tuple(melodies)

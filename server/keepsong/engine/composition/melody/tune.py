@@ -27,7 +27,7 @@ from keepsong.engine.composition.melody.pitch import (
     Ending,
     PitchSearch,
 )
-from keepsong.engine.composition.melody.prosody import generalize_names
+from keepsong.engine.composition.melody.prosody import remove_hints
 from keepsong.engine.composition.melody.rhythm import (
     LineRhythm,
     fit_section_rhythms,
@@ -44,7 +44,9 @@ FITTED_TARGET_COUNT = 8
 FIT_COST_WEIGHT = 0.7  # Below 1, because the cheapest fit alone is the blandest phrase.
 REPEAT_FIDELITY = 2.5
 CLIMAX_SEMITONES = 2
-MAX_CADENCE_HEIGHT = 4  # Semitones from the tonic to the center of a closing phrase.
+# How far the center of a closing phrase lies above or below the tonic, in semitones.
+MAX_CADENCE_HEIGHT = 5
+MAX_CADENCE_DEPTH = 2
 MIN_PHRASE_SPANS = {Theme.VERSE: 5, Theme.PRE_CHORUS: 5, Theme.CHORUS: 7, Theme.BRIDGE: 7}
 
 Tune = dict[PhraseRole, Phrase]
@@ -72,8 +74,8 @@ SENTENCE_FORMS = (
 
 
 def compose_tune(section: SectionPlan, context: SongContext) -> Tune:
-    """Return a tune shaped by the words of section, apart from how their names are pronounced."""
-    slots = tuple(replace(slot, line=generalize_names(slot.line)) for slot in section.slots)
+    """Return a tune shaped by the words of section. No pronunciation hint affects it."""
+    slots = tuple(replace(slot, line=remove_hints(slot.line)) for slot in section.slots)
     return _TuneComposer(replace(section, slots=slots), context).compose_phrases()
 
 
@@ -207,10 +209,13 @@ class _TuneComposer:
         }[role]
 
     def _get_center_pitch(self, role: PhraseRole) -> int:
-        """A new third phrase is the climax, and a chorus cadence descends towards the tonic."""
+        """The third phrase is the climax, and a chorus's last phrase lies near its final tonic."""
         center_pitch = self._context.get_center_pitch(self._section.theme)
-        if role is PhraseRole.CADENCE and self._section.ends_on_tonic:
-            return min(center_pitch, self._context.tonic_pitch + MAX_CADENCE_HEIGHT)
+        if role is PhraseRole.CADENCE and self._section.theme is Theme.CHORUS:
+            tonic_pitch = self._context.tonic_pitch
+            return min(
+                max(center_pitch, tonic_pitch - MAX_CADENCE_DEPTH), tonic_pitch + MAX_CADENCE_HEIGHT
+            )
         return center_pitch + (CLIMAX_SEMITONES if role is PhraseRole.RESTATEMENT else 0)
 
     def _rate_phrase(

@@ -1,12 +1,14 @@
 """Writes a harmony part in the rhythm of the lead."""
 
 from collections.abc import Sequence
+from functools import lru_cache
 from itertools import pairwise
 
 import numpy as np
 
 from keepsong.engine.composition.limits import MIN_HELD_NOTE_SECONDS
 from keepsong.engine.composition.melody.pitch_costs import (
+    SEMITONE_DISSONANCE,
     compute_dissonances,
     compute_interval_costs,
     compute_intervals,
@@ -14,7 +16,7 @@ from keepsong.engine.composition.melody.pitch_costs import (
 from keepsong.engine.composition.notation import BeatNote, ChordChart, LineMelody, flatten_melodies
 from keepsong.engine.composition.search import FORBIDDEN_COST, Costs, find_cheapest_path
 from keepsong.engine.composition.tempo_map import TempoMap
-from keepsong.engine.composition.theory import OCTAVE
+from keepsong.engine.composition.theory import OCTAVE, Chord, is_semitone_apart
 
 # By the interval between two voices in semitones, modulo the octave. Thirds and sixths are best.
 CONSONANCE_COSTS = np.array((3.0, 40.0, 9.0, 0.0, 0.0, 0.9, 5.0, 1.0, 0.1, 0.1, 9.0, 40.0))
@@ -73,10 +75,21 @@ def _compute_chord_costs(
     weight = STRONG_BEAT_DISSONANCE_COST if note.start_beat % 1 == 0 else PASSING_DISSONANCE_COST
     if tempo_map.convert_note(note).duration_seconds >= MIN_HELD_NOTE_SECONDS:
         weight = HELD_DISSONANCE_COST
-    costs = np.zeros(len(pitch_range))
-    for span in chart.list_spans(note.start_beat, note.end_beat):
-        costs += weight * compute_dissonances(pitch_range, span.chord)
-        costs += [
-            FORBIDDEN_COST * (pitch % OCTAVE not in span.chord.scale) for pitch in pitch_range
-        ]
-    return costs
+    spans = chart.list_spans(note.start_beat, note.end_beat)
+    dissonances: Costs = np.maximum.reduce(
+        [_compute_harmony_dissonances(pitch_range, span.chord) for span in spans]
+    )
+    return weight * dissonances
+
+
+@lru_cache(maxsize=1024)
+def _compute_harmony_dissonances(pitch_range: range, chord: Chord) -> Costs:
+    """Chord extensions give way to the lead, but a harmony part has to avoid them."""
+    is_clashing = [
+        any(is_semitone_apart(pitch, tone) for tone in chord.extensions) for pitch in pitch_range
+    ]
+    is_chromatic = [pitch % OCTAVE not in chord.scale for pitch in pitch_range]
+    dissonances = np.where(
+        is_clashing, SEMITONE_DISSONANCE, compute_dissonances(pitch_range, chord)
+    )
+    return np.where(is_chromatic, FORBIDDEN_COST, dissonances)

@@ -27,6 +27,7 @@ SHUFFLE_RATIO = 2 / 3
 class Style:
     genre_id: Genre
     era_id: Era
+    tempo_id: Tempo
     genre: GenreStyle
     mood: MoodStyle
     preferred_tempo: TempoMap  # The planner departs from it only to fit the duration limits.
@@ -58,6 +59,7 @@ def resolve_style(
     return Style(
         genre_id=genre,
         era_id=era,
+        tempo_id=tempo,
         genre=genre_style,
         mood=mood_style,
         preferred_tempo=preferred_tempo,

@@ -58,7 +58,7 @@ class DataModel(BaseModel):
 
 class Instrument(DataModel):
     program: int = Field(ge=0, le=127)
-    melody_octave: int = 0  # Octaves above the female voice at which it plays a tune.
+    highest_melody_pitch: int = 86
 
 
 class Conditional(DataModel):
