@@ -2,12 +2,10 @@
 
 from fastapi.middleware.cors import CORSMiddleware
 
-from dev.services import create_fake_services
-from dev.settings import DevSettings
+from dev.context import create_dev_context
 from keepsong.api import create_api
-from keepsong.context import create_context
 
-api = create_api(create_context(DevSettings(), create_fake_services()))
+api = create_api(create_dev_context())
 # The browser preview is served from another port.
 api.add_middleware(
     CORSMiddleware,

@@ -15,3 +15,6 @@ class DevSettings(Settings):
     secret_key: SecretStr = SecretStr("insecure-secret-key-for-development-only")
     public_url: str = "http://localhost:8000"
     media_directory: Path = REPOSITORY_DIRECTORY / "build" / "media"
+    operator_name: str = "Keepsong Development"
+    operator_email: str = "support@example.com"
+    sign_ins_per_minute: int = 10_000  # Every test and benchmark user has the same IP address.

@@ -22,6 +22,7 @@ from keepsong.http.rate_limits import RateLimiter
 from keepsong.legal.router import router as legal_router
 from keepsong.media.router import router as media_router
 from keepsong.notifications.router import router as notifications_router
+from keepsong.pages.rendering import create_static_files
 from keepsong.previews.router import router as previews_router
 from keepsong.sharing.router import router as sharing_router
 from keepsong.songs.router import router as songs_router
@@ -70,6 +71,7 @@ def declare_api() -> FastAPI:
     )
     for router in ROUTERS:
         api.include_router(router)
+    api.mount("/static", create_static_files())
     register_error_handlers(api)
     api.add_middleware(BodyLimitMiddleware, max_bytes_by_path={"/covers": MAX_UPLOAD_BODY_BYTES})
     api.add_middleware(RequestLoggingMiddleware)

@@ -33,5 +33,5 @@ def configure_logging() -> None:
     logging.basicConfig(handlers=[handler], level=logging.INFO, force=True)
     # These loggers print URLs, which can contain share, media, purchase and device tokens, or
     # exception messages. The request middleware and the task wrapper log the same events.
-    for logger_name in ("uvicorn.access", "httpx", "celery.app.trace"):
+    for logger_name in ("uvicorn.access", "httpx2", "celery.app.trace"):
         logging.getLogger(logger_name).disabled = True

@@ -1,7 +1,12 @@
 """Base class of every value that is serialized as JSON."""
 
-from pydantic import BaseModel, ConfigDict
+from typing import Annotated
+
+from pydantic import BaseModel, ConfigDict, StringConstraints
 from pydantic.alias_generators import to_camel
+
+# A machine-generated value of printable ASCII, such as a JWT.
+OpaqueToken = Annotated[str, StringConstraints(pattern=r"^[!-~]+$", max_length=8192)]
 
 
 class Schema(BaseModel):

@@ -2,7 +2,7 @@
 
 from pathlib import Path
 
-from pydantic import Field, SecretStr, field_validator
+from pydantic import EmailStr, Field, SecretStr, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
@@ -15,7 +15,10 @@ class Settings(BaseSettings):
     secret_key: SecretStr = Field(min_length=32)
     public_url: str = Field(pattern=r"^https?://")
     media_directory: Path
+    operator_name: str = Field(min_length=1)
+    operator_email: EmailStr
 
+    sign_ins_per_minute: int = Field(default=30, gt=0)  # From one IP address.
     # Versions in flight, over all users, that the workers finish within version_timeout_seconds.
     max_backlog: int = Field(default=100, gt=0)
     version_timeout_seconds: float = Field(default=900, gt=0)

@@ -1,6 +1,10 @@
-"""Generation scripts: a test's instructions for one user's songs, shared through Redis."""
+"""Generation scripts: a test's instructions for one user's songs.
 
-from uuid import UUID
+They are files beside the temporary media directory, so they survive every injected fault.
+"""
+
+from pathlib import Path
+from uuid import UUID, uuid4
 
 from keepsong.context import Context
 from keepsong.schema import Schema
@@ -12,14 +16,17 @@ class GenerationScript(Schema):
     should_fail: bool = False
 
 
-def get_script_key(context: Context, user_id: UUID) -> str:
-    return context.get_redis_key(f"generation_script:{user_id}")
+def get_script_path(context: Context, user_id: UUID) -> Path:
+    return context.settings.media_directory.with_name(f"script-{user_id}.json")
 
 
 def save_script(context: Context, user_id: UUID, script: GenerationScript) -> None:
-    context.redis.set(get_script_key(context, user_id), script.model_dump_json())
+    path = get_script_path(context, user_id)
+    temporary_path = path.with_suffix(f".{uuid4().hex}")
+    temporary_path.write_text(script.model_dump_json())
+    temporary_path.replace(path)
 
 
 def load_script(context: Context, user_id: UUID) -> GenerationScript | None:
-    script_json = context.redis.get(get_script_key(context, user_id))
-    return GenerationScript.model_validate_json(script_json) if script_json else None
+    path = get_script_path(context, user_id)
+    return GenerationScript.model_validate_json(path.read_text()) if path.exists() else None

@@ -8,13 +8,13 @@ import time
 from functools import partial
 from uuid import UUID
 
+from dev.context import create_dev_context
 from dev.fake_generator import FakeGenerator
 from dev.scripted.script import load_script
-from dev.services import create_fake_services
-from dev.settings import DevSettings
-from keepsong.context import WorkerContext, create_context, create_worker_context
+from keepsong.context import WorkerContext, create_worker_context
 from keepsong.database import open_transaction
 from keepsong.engine.pipeline import SongEngine
+from keepsong.previews.jobs import RENDER_MISSING_BEATS
 from keepsong.songs.generation import generate_version
 from keepsong.songs.jobs import GENERATE_VERSION
 from keepsong.songs.models import SongVersion, VersionStatus
@@ -40,7 +40,9 @@ def generate_scripted_version(context: WorkerContext, version_id: str) -> None:
     generate_version(context, version_id)
 
 
+tasks = {**TASKS, GENERATE_VERSION: generate_scripted_version}
+del tasks[RENDER_MISSING_BEATS]  # Tests render only the beat examples that they request.
 celery = create_worker(
-    create_worker_context(create_context(DevSettings(), create_fake_services()), SongEngine()),
-    {**TASKS, GENERATE_VERSION: generate_scripted_version},
+    create_worker_context(create_dev_context(), SongEngine()),
+    tasks,
 )

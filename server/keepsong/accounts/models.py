@@ -14,6 +14,7 @@ class User(Record, table=True):
     provider: ProviderName = Field(sa_type=create_enum_type(ProviderName))
     auth_subject: str
     email: str | None = None
+    refresh_token: str | None = None
     notify_on_ready: bool = True
 
 
@@ -23,3 +24,13 @@ class AuthSession(Record, table=True):
     __tablename__ = "auth_sessions"
 
     user_id: UUID = Field(foreign_key="users.id", ondelete="CASCADE", index=True)
+
+
+class AccountDeletion(Record, table=True):
+    """The unfinished steps of deleting the user with this id. A finished step clears its field."""
+
+    __tablename__ = "account_deletions"
+
+    provider: ProviderName = Field(sa_type=create_enum_type(ProviderName))
+    email: str | None
+    refresh_token: str | None

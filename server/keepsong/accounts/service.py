@@ -19,6 +19,7 @@ def get_or_create_user(session: Session, provider: ProviderName, identity: Ident
     if user.id == new_user.id:
         create_wallet(session, user.id)
     user.email = identity.email or user.email
+    user.refresh_token = identity.refresh_token or user.refresh_token
     return user
 
 

@@ -4,10 +4,11 @@ from datetime import timedelta
 from uuid import UUID
 
 import jwt
-from sqlmodel import Session
+from sqlmodel import Session, col, delete
 
 from keepsong.accounts.models import AuthSession
 from keepsong.context import Context
+from keepsong.database import get_utc_now, open_transaction
 from keepsong.errors import UnauthorizedError
 
 ALGORITHM = "HS256"
@@ -40,3 +41,10 @@ def authenticate_token(context: Context, session: Session, token: str) -> AuthSe
     if auth_session is None:
         raise InvalidSessionError
     return auth_session
+
+
+def purge_expired_sessions(context: Context) -> None:
+    """Delete expired sessions and, by cascade, their push registrations."""
+    is_expired = col(AuthSession.created_at) < get_utc_now() - SESSION_LIFETIME
+    with open_transaction(context.database) as session:
+        session.exec(delete(AuthSession).where(is_expired))

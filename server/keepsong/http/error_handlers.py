@@ -2,6 +2,7 @@
 
 from http import HTTPStatus
 
+import httpx2
 import redis
 import structlog
 from fastapi import FastAPI, Request
@@ -24,6 +25,13 @@ FIELD_MESSAGES = {
     "string_too_long": "Use {max_length} characters or fewer.",
     "too_long": "Use {max_length} or fewer.",
 }
+OUTAGE_ERRORS = (
+    DatabaseError,
+    BrokerError,
+    redis.ConnectionError,
+    redis.TimeoutError,
+    httpx2.HTTPError,
+)
 HTTP_ERROR_CODES = {HTTPStatus.REQUEST_ENTITY_TOO_LARGE: "too_large"}
 
 logger = structlog.get_logger()
@@ -88,5 +96,5 @@ def register_error_handlers(api: FastAPI) -> None:
     api.exception_handler(RequestValidationError)(handle_validation_error)
     api.exception_handler(RequestRefusedError)(handle_refusal)
     api.exception_handler(HTTPException)(handle_http_exception)
-    for error_class in (DatabaseError, BrokerError, redis.ConnectionError, redis.TimeoutError):
+    for error_class in OUTAGE_ERRORS:
         api.exception_handler(error_class)(handle_outage)

@@ -75,6 +75,11 @@ class SignedInUser:
             return [(entry.reason.value, entry.delta) for entry in entries]
 
 
-def sign_in(client, id_token):
-    body = client.post("/auth/session", json={"provider": "apple", "idToken": id_token}).json()
+def start_session(client, sign_in_request):
+    body = client.post("/auth/session", json=sign_in_request).raise_for_status().json()
     return SignedInUser(client, UUID(body["user"]["id"]), body["token"])
+
+
+def sign_in(client, id_token):
+    """Sign in with the test login."""
+    return start_session(client, {"provider": "apple", "idToken": id_token})

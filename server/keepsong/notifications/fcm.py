@@ -1,0 +1,46 @@
+"""Firebase Cloud Messaging, HTTP v1."""
+
+from http import HTTPStatus
+
+import httpx2
+from pydantic import FilePath
+from pydantic_settings import BaseSettings
+
+from keepsong.database import get_utc_now
+from keepsong.integrations.google_client import create_google_client
+from keepsong.notifications.senders import DeviceUnregisteredError, PushMessage
+
+SCOPE = "https://www.googleapis.com/auth/firebase.messaging"
+CHANNEL_ID = "song_ready"  # The app creates this Android notification channel.
+
+
+class FcmSettings(BaseSettings):
+    fcm_project_id: str
+    fcm_service_account_path: FilePath
+    fcm_url: str = "https://fcm.googleapis.com"
+
+
+class FcmSender:
+    def __init__(self, settings: FcmSettings) -> None:
+        self._client = create_google_client(settings.fcm_service_account_path, SCOPE)
+        self._url = f"{settings.fcm_url}/v1/projects/{settings.fcm_project_id}/messages:send"
+
+    def send_push(self, device_token: str, message: PushMessage) -> None:
+        payload = {
+            "token": device_token,
+            "notification": {"title": message.title, "body": message.body},
+            "data": message.data,
+            "android": {"notification": {"channel_id": CHANNEL_ID, "tag": message.collapse_id}},
+        }
+        response = self._client.post(self._url, json={"message": payload})
+        if is_unregistered(response):
+            raise DeviceUnregisteredError(get_utc_now())
+        response.raise_for_status()
+
+
+def is_unregistered(response: httpx2.Response) -> bool:
+    """A 404 alone is not enough: a wrong project id also causes one."""
+    return response.status_code == HTTPStatus.NOT_FOUND and any(
+        detail.get("errorCode") == "UNREGISTERED"
+        for detail in response.json()["error"].get("details", [])
+    )
