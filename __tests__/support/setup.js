@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {notifyManager, onlineManager} from '@tanstack/react-query';
 import {act, configure} from '@testing-library/react-native';
+import './FakeWebSocket';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),

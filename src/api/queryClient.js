@@ -1,9 +1,9 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import {createAsyncStoragePersister} from '@tanstack/query-async-storage-persister';
 import {focusManager, onlineManager, QueryClient} from '@tanstack/react-query';
 import {AppState} from 'react-native';
-import {getAccountStorageKey} from '../utils/accountStorage';
+import {openAccountStorage} from '../utils/accountStorage';
+import limitSongCache from './songs/limitSongCache';
 
 const MAX_RETRY_COUNT = 1;
 
@@ -37,8 +37,10 @@ export function createQueryClient() {
 export function createPersistOptions(userId) {
   return {
     persister: createAsyncStoragePersister({
-      storage: AsyncStorage,
-      key: getAccountStorageKey(userId, 'queries'),
+      storage: openAccountStorage(userId),
+      key: 'queries',
+      serialize: persistedClient =>
+        JSON.stringify(limitSongCache(persistedClient)),
     }),
     maxAge: Infinity,
     dehydrateOptions: {

@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import {configureStore} from '@reduxjs/toolkit';
 import {
   FLUSH,
@@ -10,7 +9,7 @@ import {
   REGISTER,
   REHYDRATE,
 } from 'redux-persist';
-import {getAccountStorageKey} from '../utils/accountStorage';
+import {openAccountStorage} from '../utils/accountStorage';
 import downloadsReducer from './slices/downloads';
 import draftReducer from './slices/draft';
 import playerReducer from './slices/player';
@@ -19,14 +18,15 @@ import playerReducer from './slices/player';
 const FORMAT_VERSION = 1;
 
 export function createAccountStore(userId) {
-  function persistSlice(name, reducer) {
-    const key = getAccountStorageKey(userId, name);
+  const storage = openAccountStorage(userId);
+
+  function persistSlice(key, reducer) {
     // timeout: 0 waits for a slow read; the default would replace the stored state after 5 s.
     return persistReducer(
       {
         key,
         keyPrefix: '',
-        storage: AsyncStorage,
+        storage,
         version: FORMAT_VERSION,
         timeout: 0,
       },

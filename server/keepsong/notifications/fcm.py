@@ -26,12 +26,14 @@ class FcmSender:
         self._url = f"{settings.fcm_url}/v1/projects/{settings.fcm_project_id}/messages:send"
 
     def send_push(self, device_token: str, message: PushMessage) -> None:
-        payload = {
-            "token": device_token,
-            "notification": {"title": message.title, "body": message.body},
-            "data": message.data,
-            "android": {"notification": {"channel_id": CHANNEL_ID, "tag": message.collapse_id}},
+        # A data-only message, which expo-notifications draws unless the app has signed out.
+        data = message.data | {
+            "title": message.title,
+            "message": message.body,
+            "channelId": CHANNEL_ID,
+            "tag": message.collapse_id,
         }
+        payload = {"token": device_token, "data": data, "android": {"priority": "high"}}
         response = self._client.post(self._url, json={"message": payload})
         if is_unregistered(response):
             raise DeviceUnregisteredError(get_utc_now())

@@ -4,17 +4,27 @@ import {spacing} from '../../../theme';
 import Notice from '../Notice';
 import styles from './style';
 
-function renderToast({type, text1}) {
+function renderToast({type, text1, props: {action}}) {
+  function runAction() {
+    Toast.hide();
+    action.onPress();
+  }
+
   return text1 ? (
-    <Notice tone={type} message={text1} style={styles.toast} />
+    <Notice
+      tone={type}
+      message={text1}
+      action={action && {...action, onPress: runAction}}
+      style={styles.toast}
+    />
   ) : null;
 }
 
 const CONFIG = {success: renderToast, error: renderToast, info: renderToast};
 
-/** `tone` is a key of CONFIG. */
-export function showToast(message, tone = 'success') {
-  Toast.show({type: tone, text1: message});
+/** `tone` is a key of CONFIG, and `action` holds the props of a Button. */
+export function showToast(message, tone = 'success', action) {
+  Toast.show({type: tone, text1: message, props: {action}});
 }
 
 export default function Toaster() {
