@@ -162,6 +162,12 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("status = 'expired' AND NOT is_closed"),
     )
+    op.create_index(
+        op.f("ix_subscriptions_replaced_purchase_id"),
+        "subscriptions",
+        ["replaced_purchase_id"],
+        unique=False,
+    )
     op.create_index(op.f("ix_subscriptions_user_id"), "subscriptions", ["user_id"], unique=False)
     op.create_table(
         "devices",
@@ -338,6 +344,17 @@ def upgrade() -> None:
         op.f("ix_content_reports_user_id"), "content_reports", ["user_id"], unique=False
     )
     op.create_table(
+        "share_links",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("song_id", sa.Uuid(), nullable=False),
+        sa.Column("version_number", sa.Integer(), nullable=False),
+        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(["song_id"], ["songs.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(op.f("ix_share_links_song_id"), "share_links", ["song_id"], unique=False)
+    op.create_table(
         "song_versions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
@@ -426,6 +443,7 @@ def upgrade() -> None:
 def downgrade() -> None:
     op.drop_table("credit_ledger")
     op.drop_table("song_versions")
+    op.drop_table("share_links")
     op.drop_table("content_reports")
     op.drop_table("songs")
     op.drop_table("devices")
