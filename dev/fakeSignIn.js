@@ -25,13 +25,9 @@ async function requestCredentials() {
 function createProvider(id) {
   const title = `Sign in with ${PROVIDER_NAMES[id]}`;
 
-  function Button({disabled, onPress}) {
+  function Button({onPress}) {
     return (
-      <Touchable
-        label={title}
-        isDisabled={disabled}
-        style={styles.button}
-        onPress={onPress}>
+      <Touchable label={title} style={styles.button} onPress={onPress}>
         <Text variant="sectionTitle" color="textOnAccent" align="center">
           {title}
         </Text>

@@ -1,61 +1,33 @@
-import {
-  createContext,
-  useCallback,
-  useContext,
-  useEffect,
-  useMemo,
-  useState,
-} from 'react';
-import {configureClient} from '../api/client';
+import {focusManager, onlineManager} from '@tanstack/react-query';
+import {createContext, useContext, useEffect, useMemo, useState} from 'react';
+import createSessionManager from './createSessionManager';
 import {useServices} from './ServicesContext';
 
 const SessionContext = createContext(null);
 
-/** Holds the signed-in `{token, user}` and mirrors it to the keychain. */
+/** Renders its children once the keychain has been read. */
 export function SessionProvider({children}) {
-  const {config, keychain} = useServices();
+  const services = useServices();
   const [state, setState] = useState(null);
-
-  const endSession = useCallback(
-    async endReason => {
-      configureClient({baseUrl: config.apiUrl});
-      setState({session: null, endReason});
-      await keychain.clearSession();
-    },
-    [config, keychain],
-  );
-
-  const activateSession = useCallback(
-    session => {
-      configureClient({
-        baseUrl: config.apiUrl,
-        token: session?.token,
-        onUnauthorized: () => endSession('expired'),
-      });
-      setState({session, endReason: null});
-    },
-    [config, endSession],
-  );
-
-  const startSession = useCallback(
-    async session => {
-      await keychain.saveSession(session);
-      activateSession(session);
-    },
-    [activateSession, keychain],
-  );
+  const [manager] = useState(() => createSessionManager(services, setState));
 
   useEffect(() => {
-    keychain.loadSession().then(activateSession, () => activateSession(null));
-  }, [activateSession, keychain]);
-
-  const value = useMemo(
-    () => ({...state, startSession, endSession}),
-    [state, startSession, endSession],
+    manager.restoreSession().then(manager.revokeSignedOutTokens);
+  }, [manager]);
+  useEffect(
+    () => onlineManager.subscribe(manager.revokeSignedOutTokens),
+    [manager],
   );
+  useEffect(
+    () => focusManager.subscribe(manager.revokeSignedOutTokens),
+    [manager],
+  );
+
+  const value = useMemo(() => ({...state, ...manager}), [state, manager]);
   return state && <SessionContext value={value}>{children}</SessionContext>;
 }
 
+/** Returns `{session, endReason, startSession, signOut, deleteAccount}`. */
 export function useSession() {
   return useContext(SessionContext);
 }

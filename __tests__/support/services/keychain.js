@@ -4,6 +4,7 @@ export default function createKeychain(
   initialSession = {token: 'session-token', user: USER},
 ) {
   let storedSession = initialSession;
+  let pendingRevocations = [];
   return {
     loadSession: jest.fn(async () => storedSession),
     saveSession: jest.fn(async session => {
@@ -11,6 +12,10 @@ export default function createKeychain(
     }),
     clearSession: jest.fn(async () => {
       storedSession = null;
+    }),
+    loadPendingRevocations: jest.fn(async () => pendingRevocations),
+    savePendingRevocations: jest.fn(async tokens => {
+      pendingRevocations = tokens;
     }),
   };
 }

@@ -16,3 +16,12 @@ export async function revokeToken(token) {
     headers: {Authorization: `Bearer ${token}`},
   });
 }
+
+/** Rejects unless the server confirms that the current session is valid. */
+export async function verifySession() {
+  await client.get('/me');
+}
+
+export async function requestAccountDeletion() {
+  await client.delete('/me');
+}

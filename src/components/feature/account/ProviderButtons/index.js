@@ -20,7 +20,6 @@ export default function ProviderButtons({isBusy, onSelect}) {
         {providers.map(provider => (
           <provider.Button
             key={provider.id}
-            disabled={isBusy}
             onPress={() => onSelect(provider)}
           />
         ))}
