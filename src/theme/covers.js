@@ -52,4 +52,5 @@ export const artworkColors = {
   vinyl: '#141414',
   // Darkens the lower part of a gradient, so that light text on it stays legible.
   shade: [colors.transparent, 'rgba(0, 0, 0, 0.08)', 'rgba(0, 0, 0, 0.5)'],
+  tileShade: [colors.transparent, 'rgba(0, 0, 0, 0.2)', 'rgba(0, 0, 0, 0.6)'],
 };

@@ -1,12 +1,14 @@
 // Upper bounds of advance widths in em, over the app's display and regular fonts.
 const GLYPH_WIDTHS = [
-  [/[\u0300-\u036f\u200d\ufe0f]/, 0],
-  [/[ Iijl.,:;!'’|]/, 0.32],
+  [/\p{Mn}|\u200d/u, 0],
+  [/[ Iijl.,:;!'’]/, 0.3],
   [/[frt1()-]/, 0.46],
-  [/[mwM%&]/, 0.96],
-  [/[a-z]/, 0.63],
-  [/[EFJLTZ0-9?]/, 0.67],
-  [/[A-VXY]/, 0.79],
+  [/[acekvxsz?JL]/, 0.59],
+  [/[mMW%@]/, 0.99],
+  [/w/, 0.86],
+  [/[a-z0-9EFPSTZ]/, 0.66],
+  [/[ABKRVXY]/, 0.7],
+  [/[A-Z&]/, 0.78],
   [/[ -\u1fff\u3000-\ud7ff]/, 1.08],
 ];
 const EMOJI_WIDTH = 1.4;

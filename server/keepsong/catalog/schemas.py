@@ -1,5 +1,7 @@
 from typing import Generic, TypeVar
 
+from pydantic import Field
+
 from keepsong.billing.products import Pack, Plan
 from keepsong.engine.options import Era, Genre, Mood, Occasion, Tempo, Vocal
 from keepsong.schema import Schema
@@ -13,10 +15,31 @@ class SoundOption(Schema, Generic[OptionT]):
     description: str
 
 
+class Sound(Schema):
+    genre: Genre
+    mood: Mood
+    tempo: Tempo
+    vocal: Vocal
+    era: Era
+
+
+class StoryPrompt(Schema):
+    label: str
+    example: str
+
+
 class OccasionDetails(Schema):
     id: Occasion
     label: str
     tagline: str
+    heading: str
+    is_name_required: bool = Field(description="If false, a story is required instead.")
+    name_example: str
+    relationship_example: str
+    date_label: str
+    title_template: str = Field(description="The suggested title, with {name} for the name.")
+    prompts: list[StoryPrompt] = Field(description="The memory, trait and wish prompts, in order.")
+    default_sound: Sound
 
 
 class Limits(Schema):

@@ -1,0 +1,84 @@
+import {useNavigation} from '@react-navigation/native';
+import {useBalance} from '../../../../api/credits';
+import {getErrorMessage} from '../../../../api/errors';
+import useIsOnline from '../../../../hooks/useIsOnline';
+import ROUTES from '../../../../navigator/routes';
+import {maxFontScales} from '../../../../theme';
+import Button from '../../../common/Button';
+import Notice from '../../../common/Notice';
+import Text from '../../../common/Text';
+
+function formatCreditLine(balance, isRetry) {
+  if (isRetry) {
+    return "Uses 1 credit. You won't be charged twice.";
+  }
+  if (balance === undefined) {
+    return 'Uses 1 credit';
+  }
+  return balance === 0
+    ? 'Uses 1 credit, balance 0'
+    : `Uses 1 credit, balance ${balance} → ${balance - 1}`;
+}
+
+function CreationError({error, onRetry}) {
+  const navigation = useNavigation();
+  const actionsByCode = {
+    cover_upload_failed: {title: 'Retry', onPress: onRetry},
+    too_many_in_flight: {
+      title: 'Library',
+      onPress: () => navigation.popTo(ROUTES.tabs, {screen: ROUTES.library}),
+    },
+  };
+  return (
+    <Notice
+      tone="error"
+      message={getErrorMessage(error)}
+      action={actionsByCode[error.code]}
+    />
+  );
+}
+
+/**
+ * Review's footer. `isRetry` is true if the same request was sent before and its outcome is unknown;
+ * it may have spent the last credit, so it can be sent again at any balance.
+ */
+export default function CreateAction({error, isRetry, isPending, onCreate}) {
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const balance = useBalance();
+  const needsCredits = balance === 0 && !isRetry && !isPending;
+
+  if (!isOnline) {
+    return (
+      <>
+        <Notice
+          tone="offline"
+          message="You're offline. Your draft is saved until you're connected."
+        />
+        <Button title="Create" isDisabled />
+      </>
+    );
+  }
+  return (
+    <>
+      {error && <CreationError error={error} onRetry={onCreate} />}
+      <Text
+        variant="bodySmall"
+        color="accentPale"
+        align="center"
+        maxFontSizeMultiplier={maxFontScales.bar}>
+        {isPending
+          ? 'Sending your song to the studio…'
+          : formatCreditLine(balance, isRetry)}
+      </Text>
+      {needsCredits ? (
+        <Button
+          title="Get credits"
+          onPress={() => navigation.navigate(ROUTES.getCredits)}
+        />
+      ) : (
+        <Button title="Create" isBusy={isPending} onPress={onCreate} />
+      )}
+    </>
+  );
+}

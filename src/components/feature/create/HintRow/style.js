@@ -1,0 +1,15 @@
+import {StyleSheet} from 'react-native';
+import {colors, spacing} from '../../../../theme';
+
+export default StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    gap: spacing.sm,
+  },
+  field: {flexGrow: 1, flexBasis: 104},
+  input: {paddingHorizontal: spacing.md, backgroundColor: colors.surfaceSunken},
+  previewButton: {minWidth: 104, minHeight: 48},
+  removeButton: {height: 48, marginLeft: -spacing.sm, marginRight: -spacing.md},
+});

@@ -1,0 +1,18 @@
+import {useOptionLabel} from '../../../../api/catalog';
+import Text from '../../../common/Text';
+import SummaryCard from '../SummaryCard';
+
+export default function SoundSummary({sound, onEdit}) {
+  const getLabel = useOptionLabel();
+  const details = [
+    `${getLabel('eras', sound.era)} ${getLabel('genres', sound.genre)}`,
+    getLabel('moods', sound.mood),
+    getLabel('tempos', sound.tempo),
+    `${getLabel('vocals', sound.vocal)} vocals`,
+  ];
+  return (
+    <SummaryCard title="Sound" onEdit={onEdit}>
+      <Text variant="bodySmall">{details.join(' · ')}</Text>
+    </SummaryCard>
+  );
+}

@@ -1,0 +1,47 @@
+import formatEventDate from '../../../../utils/formatEventDate';
+import Notice from '../../../common/Notice';
+import Text from '../../../common/Text';
+import SummaryCard from '../SummaryCard';
+
+const MAX_LINES_PER_TEXT = 4;
+
+function formatDetails({recipientName, relationship, eventDate}, occasion) {
+  const details = [
+    occasion.label,
+    recipientName,
+    relationship,
+    eventDate && formatEventDate(eventDate),
+  ];
+  return details.filter(Boolean).join(' · ');
+}
+
+/** `request` is the draft's song request, and `refusal` is a message about one of its story fields. */
+export default function StorySummary({request, occasion, refusal, onEdit}) {
+  const texts = [request.ownLyrics, ...request.stories].filter(Boolean);
+  return (
+    <SummaryCard title="Story" onEdit={onEdit}>
+      {refusal && (
+        <Notice
+          tone="error"
+          message={refusal}
+          action={{title: 'Fix', onPress: onEdit}}
+        />
+      )}
+      <Text variant="bodySmall">{formatDetails(request, occasion)}</Text>
+      {texts.map((text, index) => (
+        <Text
+          key={index}
+          variant="bodySmall"
+          color="textSecondary"
+          numberOfLines={MAX_LINES_PER_TEXT}>
+          {text}
+        </Text>
+      ))}
+      {texts.length === 0 && (
+        <Text variant="bodySmall" color="textSecondary">
+          No memories yet. Even one makes the song far more personal.
+        </Text>
+      )}
+    </SummaryCard>
+  );
+}

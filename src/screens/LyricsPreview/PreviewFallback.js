@@ -1,0 +1,45 @@
+import {useNavigation} from '@react-navigation/native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import QueryFallback from '../../components/common/QueryFallback';
+import Skeleton from '../../components/common/Skeleton';
+import StateMessage from '../../components/common/StateMessage';
+import useIsOnline from '../../hooks/useIsOnline';
+import ROUTES from '../../navigator/routes';
+import {getRefusalMessage} from '../../utils/draft/refusals';
+import styles from './LyricsPreview.style';
+
+const SKELETON_HEIGHTS = Array(10).fill(24);
+
+/** The loading, offline, refused or failed state of a preview that has no lyrics to show. */
+export default function PreviewFallback({error, onRetry}) {
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const refusal = getRefusalMessage(error, ROUTES.story);
+
+  if (refusal) {
+    const openStory = () =>
+      navigation.replace(ROUTES.story, {
+        isRevision: true,
+        fieldErrors: error.fields,
+      });
+    return (
+      <StateMessage
+        Icon={CircleAlert}
+        title="Something needs a change"
+        message={refusal}
+        action={{title: 'Show me', onPress: openStory}}
+      />
+    );
+  }
+  return (
+    <QueryFallback
+      query={{
+        isPaused: !isOnline,
+        isError: Boolean(error),
+        error,
+        refetch: onRetry,
+      }}>
+      <Skeleton heights={SKELETON_HEIGHTS} style={styles.skeleton} />
+    </QueryFallback>
+  );
+}

@@ -1,0 +1,9 @@
+import {StyleSheet} from 'react-native';
+import {spacing} from '../../theme';
+
+export default StyleSheet.create({
+  content: {gap: spacing.md},
+  locked: {pointerEvents: 'none'},
+  titleRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  title: {flex: 1},
+});

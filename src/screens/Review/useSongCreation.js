@@ -1,0 +1,60 @@
+import {useMutation} from '@tanstack/react-query';
+import {useSelector, useStore} from 'react-redux';
+import {ApiError} from '../../api/errors';
+import {useCreateSongMutation} from '../../api/songs';
+import useCoverUpload from '../../components/feature/cover/useCoverUpload';
+import {selectSubmission, setSubmission} from '../../stores/slices/draft';
+import createIdempotencyKey from '../../utils/createIdempotencyKey';
+import {validateSongRequest} from '../../utils/draft/validation';
+
+/**
+ * Returns the `mutation` that validates `request`, uploads `cover` and creates the song, and the
+ * cover's `canvas`. The idempotency key and cover id are stored before the request is sent, and are
+ * reused while the request and cover are unchanged, so a retry is charged once, even after a restart.
+ */
+export default function useSongCreation({request, cover, occasion, limits}) {
+  const store = useStore();
+  const {mutateAsync: createSong} = useCreateSongMutation();
+  const {sendWithCover, canvas} = useCoverUpload({
+    cover,
+    occasionId: occasion.id,
+    title: request.title,
+  });
+  const fingerprint = JSON.stringify([request, cover]);
+
+  function selectMatchingSubmission(state) {
+    const submission = selectSubmission(state);
+    return submission?.fingerprint === fingerprint ? submission : null;
+  }
+
+  async function sendRequest(coverId) {
+    const idempotencyKey =
+      selectMatchingSubmission(store.getState())?.idempotencyKey ??
+      createIdempotencyKey();
+    store.dispatch(setSubmission({fingerprint, idempotencyKey, coverId}));
+    try {
+      return await createSong({request: {...request, coverId}, idempotencyKey});
+    } catch (error) {
+      if (error.isTransient === false) {
+        store.dispatch(setSubmission(null));
+      }
+      throw error;
+    }
+  }
+
+  function submitDraft() {
+    const fields = validateSongRequest(request, occasion, limits);
+    const [message] = Object.values(fields);
+    if (message) {
+      throw new ApiError({code: 'invalid_request', message, fields});
+    }
+    return sendWithCover(
+      sendRequest,
+      selectMatchingSubmission(store.getState())?.coverId,
+    );
+  }
+
+  const mutation = useMutation({mutationFn: submitDraft});
+  const isRetry = useSelector(selectMatchingSubmission) !== null;
+  return {mutation, isRetry, canvas};
+}
