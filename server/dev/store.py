@@ -34,6 +34,7 @@ class FakeReceipt(Schema):
     subscription_id: StoreIdentifier | None = None  # Defaults to one subscription for each user.
     observed_at: AwareDatetime = Field(default_factory=get_utc_now)
     status: SubscriptionStatus = SubscriptionStatus.ACTIVE
+    period_end: AwareDatetime | None = None
     next_plan: PlanId | None = None
     is_refunded: bool | None = None
 
@@ -51,7 +52,7 @@ class FakeReceipt(Schema):
         return self.subscription_id or sha256(self.user_id.bytes).hexdigest()
 
     @property
-    def period_end(self) -> datetime:
+    def default_period_end(self) -> datetime:
         has_ended = self.status in (SubscriptionStatus.GRACE, SubscriptionStatus.EXPIRED)
         return get_utc_now() if has_ended else self.observed_at + BILLING_PERIOD
 
@@ -60,14 +61,19 @@ class FakeReceipt(Schema):
         if self.product_id not in PLANS_BY_ID:
             return None
         return SubscriptionState(
-            PlanId(self.product_id), self.status, self.observed_at, self.period_end, self.next_plan
+            observed_at=self.observed_at,
+            plan=PlanId(self.product_id),
+            status=self.status,
+            started_at=self.observed_at,
+            period_end=self.period_end or self.default_period_end,
+            next_plan=self.next_plan,
         )
 
     @property
     def refund(self) -> RefundState | None:
         if self.is_refunded is None:
             return None
-        return RefundState(self.transaction_id, self.is_refunded)
+        return RefundState(self.transaction_id, self.observed_at, self.is_refunded)
 
 
 class FakeStore:
@@ -96,7 +102,6 @@ class FakeStore:
         return PurchaseUpdate(
             store=self._name,
             purchase_id=receipt.purchase_id,
-            observed_at=receipt.observed_at,
             buyer_id=receipt.user_id,
             transaction=VerifiedTransaction(receipt.transaction_id, receipt.product_id),
             subscription=receipt.subscription,

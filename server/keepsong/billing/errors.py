@@ -6,6 +6,10 @@ class InvalidReceiptError(InvalidRequestError):
         super().__init__("invalid_receipt", "The store couldn't confirm this purchase.")
 
 
+class VoidPurchaseError(InvalidReceiptError):
+    """The store knows the purchase, but it is cancelled, purged or for no product on sale."""
+
+
 class PendingPurchaseError(ConflictError):
     def __init__(self) -> None:
         super().__init__("purchase_pending", "The store is still waiting for this payment.")

@@ -1,4 +1,4 @@
-"""Both tables outlive an account, without user_id, so that no payment is credited twice."""
+"""These rows outlive an account, without user_id, so that no payment is credited twice."""
 
 from datetime import datetime
 from uuid import UUID
@@ -35,20 +35,13 @@ class Subscription(Record, table=True):
     started_at: datetime
     period_end: datetime
     next_plan: PlanId | None = Field(sa_type=create_enum_type(PlanId))
-    replaced_purchase_id: str | None
+    replaced_purchase_id: str | None = Field(index=True)
     is_closed: bool = False  # True once the expiry has been applied to the wallet.
 
 
 class StoreTransaction(Record, table=True):
     __tablename__ = "store_transactions"
-    __table_args__ = (
-        UniqueConstraint("store", "transaction_id"),
-        Index(
-            "ix_store_transactions_unacknowledged",
-            "created_at",
-            postgresql_where=text("needs_acknowledgement"),
-        ),
-    )
+    __table_args__ = (UniqueConstraint("store", "transaction_id"),)
 
     # The user whose wallet was credited.
     user_id: UUID | None = Field(
@@ -56,10 +49,8 @@ class StoreTransaction(Record, table=True):
     )
     store: StoreName = Field(sa_type=create_enum_type(StoreName))
     transaction_id: str
-    purchase_id: str
     product_id: str | None = None  # None until the transaction is credited.
     is_sandbox: bool = False
-    needs_acknowledgement: bool = False
 
     credited_at: datetime | None = None
     granted_credits: int = 0
@@ -69,3 +60,14 @@ class StoreTransaction(Record, table=True):
     # A refund's split of granted_credits: taken from the wallet, and already trimmed or expired.
     reclaimed_credits: int = 0
     waived_credits: int = 0
+
+
+class PendingAcknowledgement(Record, table=True):
+    """A credited purchase whose delivery the store has yet to be told of."""
+
+    __tablename__ = "pending_acknowledgements"
+    __table_args__ = (UniqueConstraint("store", "purchase_id"),)
+
+    store: StoreName = Field(sa_type=create_enum_type(StoreName))
+    purchase_id: str
+    product_id: str

@@ -38,3 +38,7 @@ CREDITS_BY_PRODUCT_ID: dict[str, int] = {
     **{plan.id: plan.monthly_credits for plan in PLANS},
     **{pack.id: pack.credits for pack in PACKS},
 }
+
+
+def find_plan_id(product_id: str | None) -> PlanId | None:
+    return PlanId(product_id) if product_id in PLANS_BY_ID else None

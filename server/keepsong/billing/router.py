@@ -1,14 +1,18 @@
 from http import HTTPStatus
+from typing import Annotated
+from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Depends
 
-from keepsong.accounts.dependencies import BearerToken, CurrentUserId
+from keepsong.accounts.dependencies import BearerToken
+from keepsong.accounts.sessions import authenticate_token
 from keepsong.billing.errors import StoreNotConfiguredError
 from keepsong.billing.schemas import AppleEvent, GoogleEvent, PurchaseRequest, PurchaseResult
-from keepsong.billing.store import Store, StoreName
+from keepsong.billing.store import PurchaseUpdate, Store, StoreName
 from keepsong.billing.updates import apply_update
 from keepsong.context import Context
 from keepsong.credits.queries import fetch_wallet
+from keepsong.database import open_transaction
 from keepsong.http.dependencies import AppContext, DatabaseSession
 from keepsong.http.rate_limits import AppRateLimiter, RateLimit
 
@@ -23,32 +27,44 @@ def get_store(context: Context, name: StoreName) -> Store:
     return context.services.stores[name]
 
 
+def authenticate_buyer(context: AppContext, token: BearerToken, limiter: AppRateLimiter) -> UUID:
+    with open_transaction(context.database) as session:
+        user_id = authenticate_token(context, session, token).user_id
+    limiter.enforce_limit(VERIFY_RATE_LIMIT, user_id)
+    return user_id
+
+
+def verify_receipt(request: PurchaseRequest, context: AppContext) -> PurchaseUpdate:
+    return get_store(context, request.store).verify_receipt(request.receipt, request.product_id)
+
+
+def verify_event(
+    event: AppleEvent | GoogleEvent, token: BearerToken, context: AppContext
+) -> PurchaseUpdate | None:
+    if isinstance(event, AppleEvent):
+        return get_store(context, StoreName.APPLE).verify_event(event.signed_payload, token)
+    return get_store(context, StoreName.GOOGLE).verify_event(event.message.data, token)
+
+
+# Both routes list the session last, so that no connection is held while a store is answering.
 @router.post("/verify")
 def verify_purchase(
-    request: PurchaseRequest,
-    user_id: CurrentUserId,
+    user_id: Annotated[UUID, Depends(authenticate_buyer)],
+    update: Annotated[PurchaseUpdate, Depends(verify_receipt)],
     context: AppContext,
     session: DatabaseSession,
-    rate_limiter: AppRateLimiter,
 ) -> PurchaseResult:
     """Credits a store transaction once. A replay succeeds and changes nothing."""
-    rate_limiter.enforce_limit(VERIFY_RATE_LIMIT, user_id)
-    update = get_store(context, request.store).verify_receipt(request.receipt, request.product_id)
     granted_credits = apply_update(context, session, update, user_id)
     return PurchaseResult(**dict(fetch_wallet(session, user_id)), granted_credits=granted_credits)
 
 
 @router.post("/events", status_code=HTTPStatus.NO_CONTENT)
 def receive_store_event(
-    event: AppleEvent | GoogleEvent,
-    bearer_token: BearerToken,
+    update: Annotated[PurchaseUpdate | None, Depends(verify_event)],
     context: AppContext,
     session: DatabaseSession,
 ) -> None:
     """Called by the stores, which repeat an event until it is answered with a success."""
-    if isinstance(event, AppleEvent):
-        store_name, payload = StoreName.APPLE, event.signed_payload
-    else:
-        store_name, payload = StoreName.GOOGLE, event.message.data
-    if update := get_store(context, store_name).verify_event(payload, bearer_token):
+    if update:
         apply_update(context, session, update)

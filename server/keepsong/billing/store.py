@@ -30,11 +30,11 @@ class VerifiedTransaction:
     product_id: str
     quantity: int = 1  # 0 for a plan change that charged nothing.
     is_sandbox: bool = False
-    needs_acknowledgement: bool = False
 
 
 @dataclass(frozen=True)
 class SubscriptionState:
+    observed_at: datetime  # When this was true. The newest state wins, whichever arrives last.
     plan: PlanId
     status: SubscriptionStatus
     started_at: datetime
@@ -46,20 +46,21 @@ class SubscriptionState:
 @dataclass(frozen=True)
 class RefundState:
     transaction_id: str
+    observed_at: datetime
     is_refunded: bool = True  # False if the store reversed the refund.
 
 
 @dataclass(frozen=True)
 class PurchaseUpdate:
-    """A store's verified statement about one purchase, which was true at observed_at."""
+    """A store's verified statement about one purchase."""
 
     store: StoreName
     purchase_id: str  # Apple's originalTransactionId or Google's purchase token.
-    observed_at: datetime
     buyer_id: UUID | None = None  # The user id that the app attached to the purchase.
     transaction: VerifiedTransaction | None = None
     subscription: SubscriptionState | None = None  # Accompanies every plan transaction.
     refund: RefundState | None = None
+    needs_acknowledgement: bool = False
 
 
 class Store(Protocol):
@@ -72,7 +73,7 @@ class Store(Protocol):
         """Authenticate a server notification. Return None if it concerns no product on sale."""
 
     def acknowledge_purchase(self, purchase_id: str, product_id: str) -> None:
-        """Confirm delivery of a transaction that needs acknowledgement. Idempotent."""
+        """Confirm delivery of a purchase that needs acknowledgement. Idempotent."""
 
     def fetch_refunds(self) -> Sequence[PurchaseUpdate]:
         """Return recent refunds, if the store lists them."""

@@ -4,7 +4,8 @@ from dataclasses import asdict
 from uuid import UUID
 
 from sqlalchemy import ColumnElement
-from sqlmodel import Session, col, select
+from sqlalchemy.orm import aliased
+from sqlmodel import Session, col, exists, select
 
 from keepsong.billing.models import Subscription
 from keepsong.billing.products import PLANS_BY_ID
@@ -18,18 +19,19 @@ def record_subscription(
     session: Session, wallet: CreditWallet | None, update: PurchaseUpdate, state: SubscriptionState
 ) -> None:
     """Store state unless a newer one is known, and link the subscription to the wallet's user."""
-    key = {"store": update.store, "purchase_id": update.purchase_id}
-    values = {**asdict(state), "observed_at": update.observed_at}
-    subscription = session.exec(select(Subscription).filter_by(**key)).one_or_none()
+    query = select(Subscription).filter_by(store=update.store, purchase_id=update.purchase_id)
+    subscription = session.exec(query).one_or_none()
     if subscription is None:
-        subscription = Subscription(**key, **values)
+        subscription = Subscription(
+            store=update.store, purchase_id=update.purchase_id, **asdict(state)
+        )
         session.add(subscription)
         if wallet and state.status is not SubscriptionStatus.EXPIRED:
             # Another subscription's cap or expiry was applied while this one was unknown.
             restore_forfeited_credits(session, wallet, since=state.started_at)
-    is_newest = update.observed_at >= subscription.observed_at
+    is_newest = state.observed_at >= subscription.observed_at
     if is_newest:
-        subscription.sqlmodel_update(values)
+        subscription.sqlmodel_update(asdict(state))
         if state.status is not SubscriptionStatus.EXPIRED:
             subscription.is_closed = False
     if wallet and (is_newest or subscription.user_id is None):
@@ -38,13 +40,10 @@ def record_subscription(
 
 def fetch_open_subscriptions(session: Session, user_id: UUID) -> list[Subscription]:
     """Return the subscriptions that keep the user's plan credits from expiring."""
-    subscriptions = session.exec(select(Subscription).where(Subscription.user_id == user_id)).all()
-    replaced_ids = {subscription.replaced_purchase_id for subscription in subscriptions}
-    return [
-        subscription
-        for subscription in subscriptions
-        if not subscription.is_closed and subscription.purchase_id not in replaced_ids
-    ]
+    successor = aliased(Subscription)
+    is_replaced = exists().where(col(successor.replaced_purchase_id) == Subscription.purchase_id)
+    query = select(Subscription).filter_by(user_id=user_id, is_closed=False).where(~is_replaced)
+    return list(session.exec(query))
 
 
 def find_primary_subscription(session: Session, user_id: UUID) -> Subscription | None:

@@ -1,31 +1,13 @@
-from uuid import UUID
-
-from sqlmodel import col, select
+from sqlmodel import select
 
 from keepsong.billing import jobs
-from keepsong.billing.models import StoreTransaction, Subscription
+from keepsong.billing.acknowledgements import acknowledge_purchase, recover_acknowledgements
+from keepsong.billing.models import Subscription
 from keepsong.billing.subscriptions import build_expiry_due_condition, close_expired_subscriptions
-from keepsong.billing.updates import apply_update, publish_acknowledgement
+from keepsong.billing.updates import apply_update
 from keepsong.context import Context, TaskTable
 from keepsong.credits.service import lock_wallet_if_exists
 from keepsong.database import open_transaction
-
-
-def acknowledge_transaction(context: Context, record_id: str) -> None:
-    """Confirm delivery to the store. Google refunds a purchase after three days without that."""
-    with open_transaction(context.database) as session:
-        transaction = session.get_one(StoreTransaction, UUID(record_id))
-        if transaction.needs_acknowledgement and transaction.product_id:
-            store = context.services.stores[transaction.store]
-            store.acknowledge_purchase(transaction.purchase_id, transaction.product_id)
-            transaction.needs_acknowledgement = False
-
-
-def recover_acknowledgements(context: Context) -> None:
-    query = select(StoreTransaction).where(col(StoreTransaction.needs_acknowledgement))
-    with open_transaction(context.database) as session:
-        for transaction in session.exec(query):
-            publish_acknowledgement(context, session, transaction)
 
 
 def expire_subscriptions(context: Context) -> None:
@@ -48,7 +30,7 @@ def poll_refunds(context: Context) -> None:
 
 
 TASKS: TaskTable = {
-    jobs.ACKNOWLEDGE_TRANSACTION: acknowledge_transaction,
+    jobs.ACKNOWLEDGE_PURCHASE: acknowledge_purchase,
     jobs.RECOVER_ACKNOWLEDGEMENTS: recover_acknowledgements,
     jobs.EXPIRE_SUBSCRIPTIONS: expire_subscriptions,
     jobs.POLL_REFUNDS: poll_refunds,

@@ -4,6 +4,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
+import structlog
 from sqlalchemy import ColumnElement
 from sqlmodel import Session, col, func, select
 
@@ -23,13 +24,15 @@ from keepsong.database import get_utc_now
 # App Review and testers pay nothing. This lets one account buy every product once.
 MAX_SANDBOX_CREDITS = 150
 
+logger = structlog.get_logger()
+
 
 def get_or_create_transaction(
     session: Session, update: PurchaseUpdate, transaction_id: str
 ) -> StoreTransaction:
     query = select(StoreTransaction).filter_by(store=update.store, transaction_id=transaction_id)
     transaction = session.exec(query).one_or_none() or StoreTransaction(
-        store=update.store, transaction_id=transaction_id, purchase_id=update.purchase_id
+        store=update.store, transaction_id=transaction_id
     )
     session.add(transaction)
     return transaction
@@ -37,19 +40,19 @@ def get_or_create_transaction(
 
 def credit_transaction(
     session: Session, wallet: CreditWallet, update: PurchaseUpdate, verified: VerifiedTransaction
-) -> StoreTransaction | None:
-    """Grant the transaction's credits. Return None if it was already credited or is refunded."""
+) -> int:
+    """Return the number of credits granted: 0 if it is credited or refunded already."""
     transaction = get_or_create_transaction(session, update, verified.transaction_id)
     if transaction.credited_at or transaction.is_refunded:
-        return None
+        return 0
     transaction.granted_credits = count_credits_to_grant(session, wallet.user_id, verified)
     transaction.user_id = wallet.user_id
     transaction.product_id = verified.product_id
     transaction.is_sandbox = verified.is_sandbox
-    transaction.needs_acknowledgement = verified.needs_acknowledgement
     transaction.credited_at = get_utc_now()
     grant_credits(session, wallet, transaction, transaction.granted_credits)
-    return transaction
+    logger.info("transaction_credited", store=update.store, product_id=verified.product_id)
+    return transaction.granted_credits
 
 
 def count_credits_to_grant(session: Session, user_id: UUID, verified: VerifiedTransaction) -> int:
@@ -82,13 +85,12 @@ def record_refund(
 ) -> None:
     """Store refund unless a newer state is known, and adjust the wallet that was credited."""
     transaction = get_or_create_transaction(session, update, refund.transaction_id)
-    if transaction.refund_observed_at and transaction.refund_observed_at >= update.observed_at:
+    if transaction.refund_observed_at and transaction.refund_observed_at >= refund.observed_at:
         return
-    transaction.refund_observed_at = update.observed_at
+    transaction.refund_observed_at = refund.observed_at
     if transaction.is_refunded == refund.is_refunded:
         return
     transaction.is_refunded = refund.is_refunded
-    transaction.needs_acknowledgement = False
     if not (wallet and transaction.credited_at and transaction.user_id == wallet.user_id):
         return
     if refund.is_refunded:

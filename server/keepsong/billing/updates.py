@@ -2,11 +2,10 @@
 
 from uuid import UUID
 
-import structlog
 from sqlmodel import Session, col, func, select
 
+from keepsong.billing.acknowledgements import schedule_acknowledgement
 from keepsong.billing.errors import OwnerMismatchError
-from keepsong.billing.jobs import ACKNOWLEDGE_TRANSACTION
 from keepsong.billing.models import StoreTransaction, Subscription
 from keepsong.billing.store import PurchaseUpdate
 from keepsong.billing.subscriptions import close_expired_subscriptions, record_subscription
@@ -14,9 +13,6 @@ from keepsong.billing.transactions import credit_transaction, record_refund
 from keepsong.context import Context
 from keepsong.credits.models import CreditWallet
 from keepsong.credits.service import lock_wallet_if_exists
-from keepsong.database import run_after_commit
-
-logger = structlog.get_logger()
 
 
 def apply_update(
@@ -37,15 +33,11 @@ def apply_update(
     if wallet is None:
         return 0
     close_expired_subscriptions(session, wallet)
-    credited = update.transaction and credit_transaction(
-        session, wallet, update, update.transaction
-    )
-    if not credited:
+    if update.transaction is None:
         return 0
-    logger.info("transaction_credited", record_id=str(credited.id), product_id=credited.product_id)
-    if credited.needs_acknowledgement:
-        publish_acknowledgement(context, session, credited)
-    return credited.granted_credits
+    if update.needs_acknowledgement:
+        schedule_acknowledgement(context, session, update, update.transaction.product_id)
+    return credit_transaction(session, wallet, update, update.transaction)
 
 
 def lock_purchase(session: Session, update: PurchaseUpdate) -> None:
@@ -89,12 +81,3 @@ def fetch_subscriber_ids(session: Session, update: PurchaseUpdate) -> list[UUID 
         Subscription.store == update.store, col(Subscription.purchase_id).in_(purchase_ids)
     )
     return list(session.exec(query.order_by(col(Subscription.started_at).desc())))
-
-
-def publish_acknowledgement(
-    context: Context, session: Session, transaction: StoreTransaction
-) -> None:
-    """Publish the job after the commit. recover_acknowledgements repeats a lost publication."""
-    run_after_commit(
-        session, lambda: context.job_queue.publish_job(ACKNOWLEDGE_TRANSACTION, str(transaction.id))
-    )

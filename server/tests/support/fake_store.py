@@ -4,7 +4,9 @@ import json
 from uuid import uuid4
 
 from dev.store import EVENT_TOKEN
-from keepsong.database import get_utc_now
+from keepsong.billing.store import StoreName
+from keepsong.billing.updates import apply_update
+from keepsong.database import get_utc_now, open_transaction
 
 
 def create_receipt(user, product_id, **fields):
@@ -42,4 +44,19 @@ def send_event(client, receipt, store="apple"):
     payload = json.dumps(receipt)
     body = {"signedPayload": payload} if store == "apple" else {"message": {"data": payload}}
     headers = {"Authorization": f"Bearer {EVENT_TOKEN}"}
-    client.post("/billing/events", json=body, headers=headers).raise_for_status()
+    return client.post("/billing/events", json=body, headers=headers).raise_for_status()
+
+
+def apply_receipt(context, receipt, store="apple"):
+    """Like send_event, without the cost of a request."""
+    fake_store = context.services.stores[StoreName(store)]
+    with open_transaction(context.database) as session:
+        apply_update(context, session, fake_store.verify_event(json.dumps(receipt), EVENT_TOKEN))
+
+
+def get_subscription(user):
+    return user.get("/credits").json()["subscription"]
+
+
+def get_error(response):
+    return response.status_code, response.json()["code"]
