@@ -62,7 +62,7 @@ export default class FakeBilling {
     return productIds.map(getProduct);
   }
 
-  async purchase(productId, {userId, isUpgrade}) {
+  async purchase(productId, {userId, isDowngrade}) {
     await this.checkReachability();
     const outcome = await this.presentSheet({product: getProduct(productId)});
     if (outcome === 'cancelled' || outcome === 'failed') {
@@ -71,7 +71,7 @@ export default class FakeBilling {
     const {subscriptionReceipt} = await this.loadState();
     const isPlan = !productId.startsWith('pack_');
     const isPlanChange = isPlan && subscriptionReceipt?.userId === userId;
-    if (isPlanChange && !isUpgrade) {
+    if (isPlanChange && isDowngrade) {
       await this.changeSubscription({status: 'active', nextPlan: productId});
       return convertToPurchase(subscriptionReceipt);
     }

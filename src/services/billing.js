@@ -7,7 +7,7 @@ import {NativeEventEmitter, NativeModules, Platform} from 'react-native';
  * @typedef {object} BillingService
  * @property {'apple' | 'google'} store
  * @property {(productIds: string[]) => Promise<{productId: string, displayPrice: string, price: number}[]>} getProducts
- * @property {(productId: string, options: {userId: string, isUpgrade: boolean}) => Promise<Purchase>} purchase
+ * @property {(productId: string, options: {userId: string, isDowngrade: boolean}) => Promise<Purchase>} purchase
  * @property {() => Promise<Purchase[]>} restore Unfinished purchases and the current subscription.
  * @property {() => Promise<void>} openManage Opens the store's subscription settings.
  * @property {() => Promise<Purchase[]>} getUnfinishedPurchases Never prompts the user.
@@ -27,8 +27,8 @@ export default function createBilling() {
   return {
     store: Platform.select({ios: 'apple', android: 'google'}),
     getProducts: productIds => nativeModule.getProducts(productIds),
-    purchase: (productId, {userId, isUpgrade}) =>
-      nativeModule.purchase(productId, userId, isUpgrade),
+    purchase: (productId, {userId, isDowngrade}) =>
+      nativeModule.purchase(productId, userId, isDowngrade),
     restore: () => nativeModule.restore(),
     openManage: () => nativeModule.openManage(),
     getUnfinishedPurchases: () => nativeModule.getUnfinishedPurchases(),

@@ -2,6 +2,7 @@ import {client} from '../client';
 import {creditKeys} from '../credits';
 
 /** @typedef {import('../schema').components['schemas']['PurchaseRequest']} Purchase */
+/** @typedef {import('../schema').components['schemas']['PurchaseResult']} PurchaseResult */
 
 // Sending the same receipt from the same account again cannot change these answers.
 const REFUSAL_CODES = ['invalid_receipt', 'owner_mismatch'];
@@ -12,8 +13,9 @@ export function isRefusal(error) {
 
 /**
  * Has the server credit `purchase`, and only then finishes it. Until it is finished, the store
- * keeps it through crashes and reinstalls. Returns the number of credits granted.
+ * keeps it through crashes and reinstalls.
  * @param {Purchase} purchase
+ * @returns {Promise<PurchaseResult>}
  */
 export async function deliverPurchase(billing, queryClient, purchase) {
   const {data} = await client.post('/billing/verify', purchase);
@@ -23,7 +25,7 @@ export async function deliverPurchase(billing, queryClient, purchase) {
   queryClient.setQueryData(creditKeys.wallet, wallet);
   queryClient.invalidateQueries({queryKey: creditKeys.ledger});
   await billing.finishPurchase(purchase);
-  return grantedCredits;
+  return data;
 }
 
 /** Delivers every purchase, even if some fail. Sequential, so that the last wallet is the newest. */
@@ -31,11 +33,12 @@ export async function deliverPurchases(billing, queryClient, purchases) {
   const result = {deliveredCount: 0, grantedCredits: 0, errors: []};
   for (const purchase of purchases) {
     try {
-      result.grantedCredits += await deliverPurchase(
+      const {grantedCredits} = await deliverPurchase(
         billing,
         queryClient,
         purchase,
       );
+      result.grantedCredits += grantedCredits;
       result.deliveredCount += 1;
     } catch (error) {
       result.errors.push(error);

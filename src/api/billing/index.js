@@ -30,19 +30,19 @@ export function useProductsQuery(catalog) {
   });
 }
 
-/** Opens the store's sheet and delivers the purchase. Variables: `{productId, isUpgrade}`. */
+/** Opens the store's sheet for `{productId, isDowngrade}`, and resolves to the PurchaseResult. */
 export function usePurchaseMutation() {
   const {billing} = useServices();
   const userId = useSession().session.user.id;
   const queryClient = useQueryClient();
   return useMutation({
     mutationKey: billingKeys.purchase,
-    mutationFn: async ({productId, isUpgrade}) => {
+    mutationFn: async ({productId, isDowngrade}) => {
       const purchase = await awaitStore(
-        billing.purchase(productId, {userId, isUpgrade}),
+        billing.purchase(productId, {userId, isDowngrade}),
       );
       try {
-        await deliverPurchase(billing, queryClient, purchase);
+        return await deliverPurchase(billing, queryClient, purchase);
       } catch (error) {
         throw isRefusal(error)
           ? error

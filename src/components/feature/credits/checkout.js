@@ -5,10 +5,10 @@ import {findOffer} from './offers';
 /**
  * What the main button does for the selected offer.
  * @typedef {object} Checkout
- * @property {'buy' | 'upgrade' | 'downgrade' | 'manage' | 'unavailable'} action
+ * @property {'buy' | 'downgrade' | 'manage' | 'unavailable'} action
  * @property {string} title
  * @property {string} [terms]
- * @property {string} [successMessage]
+ * @property {string} [successMessage] Precedes the number of credits added.
  * @property {string} [warning] Must be confirmed before the purchase.
  */
 
@@ -19,23 +19,21 @@ function describePack({credits, displayPrice}) {
     action: 'buy',
     title: `Buy ${formatCredits(credits)}`,
     terms: `${displayPrice}, paid once. No subscription.`,
-    successMessage: `${formatCredits(credits)} added.`,
   };
 }
 
-function describeFirstPlan({name, credits, displayPrice}) {
+function describeFirstPlan({name, displayPrice}) {
   return {
     action: 'buy',
     title: `Start ${name}`,
     terms: `${displayPrice} a month. Renews until you cancel.`,
-    successMessage: `You're on ${name}. ${formatCredits(credits)} added.`,
+    successMessage: `You're on ${name}.`,
   };
 }
 
 function describeUpgrade(plan) {
   return {
     ...describeFirstPlan(plan),
-    action: 'upgrade',
     title: `Switch to ${plan.name}`,
     terms: `${plan.displayPrice} a month from today, until you cancel.`,
   };

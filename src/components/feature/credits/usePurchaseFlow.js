@@ -10,6 +10,18 @@ const INFORMATIONAL_CODES = [
   'purchase_unconfirmed',
 ];
 
+function describeSuccess(checkout, result, previousBalance) {
+  // grantedCredits is 0 if the store's notification reached the server before the receipt did.
+  const addedCredits =
+    result.grantedCredits ||
+    result.planCredits + result.packCredits - previousBalance;
+  const sentences = [
+    checkout.successMessage,
+    addedCredits > 0 && `${formatCredits(addedCredits)} added.`,
+  ];
+  return sentences.filter(Boolean).join(' ') || 'Your purchase is confirmed.';
+}
+
 /** Runs a purchase and holds its outcome as the props of a Notice. */
 export default function usePurchaseFlow(onSuccess) {
   const mutation = usePurchaseMutation();
@@ -19,23 +31,23 @@ export default function usePurchaseFlow(onSuccess) {
 
   useFocusEffect(useCallback(() => clearNotice, [clearNotice]));
 
-  async function purchaseOffer(offer, {action, successMessage}) {
+  async function purchaseOffer(offer, checkout) {
     clearNotice();
     try {
-      await mutation.mutateAsync({
+      const result = await mutation.mutateAsync({
         productId: offer.id,
-        isUpgrade: action === 'upgrade',
+        isDowngrade: checkout.action === 'downgrade',
       });
+      const message = describeSuccess(checkout, result, balance);
+      setOutcome({notice: {tone: 'success', message}});
+      onSuccess(message);
     } catch (error) {
       const tone = INFORMATIONAL_CODES.includes(error.code) ? 'info' : 'error';
       setOutcome({
         notice: {tone, message: getErrorMessage(error)},
         unchangedBalance: balance,
       });
-      return;
     }
-    setOutcome({notice: {tone: 'success', message: successMessage}});
-    onSuccess(successMessage);
   }
 
   // The credits of a pending or unconfirmed purchase arrive later, which outdates its notice.
