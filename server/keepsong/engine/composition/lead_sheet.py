@@ -6,7 +6,6 @@ from itertools import accumulate, pairwise
 
 from keepsong.engine.composition.context import SongContext
 from keepsong.engine.composition.form.model import SectionPlan, SongPlan
-from keepsong.engine.composition.melody.phrasing import find_breath_beat
 from keepsong.engine.composition.notation import (
     BeatNote,
     ChordChart,
@@ -14,6 +13,7 @@ from keepsong.engine.composition.notation import (
     LineMelody,
     flatten_melodies,
 )
+from keepsong.engine.composition.rhythm.phrasing import find_breath_beat
 from keepsong.engine.composition.section_writer import SectionMusic, SectionWriter
 from keepsong.engine.composition.style.schema import Theme
 from keepsong.engine.composition.theory import OCTAVE, is_semitone_apart

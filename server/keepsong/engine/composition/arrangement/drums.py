@@ -45,7 +45,7 @@ def _play_section(
     """Each phrase ends with a fill, and starts with an accent if it is loud."""
     style = context.style
     texture = _get_texture(section, style)
-    groove = {} if section.plan.passage is Passage.BREAK else _merge_grooves(texture, style)
+    groove = {} if section.plan.passage is Passage.BREAK else style.merge_grooves(texture)
     phrase_beats = FINALE_PHRASE_BEATS if texture is Texture.FINALE else PHRASE_BEATS
     notes = []
     for start_beat, end_beat in _list_phrases(section, phrase_beats):
@@ -70,11 +70,6 @@ def _list_phrases(section: SheetSection, phrase_beats: int) -> list[tuple[int, i
     phrase_count = max(1, section.plan.beat_count // phrase_beats)
     start_beats = [section.start_beat + index * phrase_beats for index in range(phrase_count)]
     return list(zip(start_beats, [*start_beats[1:], section.end_beat], strict=True))
-
-
-def _merge_grooves(texture: Texture, style: Style) -> DrumLanes:
-    layers = (layer for layer in style.grooves if texture in layer.textures)
-    return {drum: pattern for layer in layers for drum, pattern in layer.lanes.items()}
 
 
 def _play_lanes(

@@ -4,11 +4,11 @@ from collections.abc import Sequence
 
 from keepsong.engine.composition.context import SongContext
 from keepsong.engine.composition.melody.contour import list_contour_scales, move_along_scale
-from keepsong.engine.composition.melody.phrasing import TimedSyllable
 from keepsong.engine.composition.melody.pitch import Ending, PitchSearch
-from keepsong.engine.composition.melody.prosody import SyllableProsody
 from keepsong.engine.composition.notation import BeatNote, ChordChart
 from keepsong.engine.composition.patterns import Hit
+from keepsong.engine.composition.rhythm.phrasing import TimedSyllable
+from keepsong.engine.composition.rhythm.prosody import SyllableProsody
 from keepsong.engine.composition.style.schema import Contour, Theme
 
 NEUTRAL_PROSODY = SyllableProsody(

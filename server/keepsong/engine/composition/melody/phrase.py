@@ -7,9 +7,10 @@ from statistics import fmean
 
 import numpy as np
 
-from keepsong.engine.composition.melody.phrasing import TimedSyllable
 from keepsong.engine.composition.melody.pitch_costs import MAX_STEP, MIN_LEAP
-from keepsong.engine.composition.melody.rhythm import LineRhythm
+from keepsong.engine.composition.rhythm.model import LineRhythm
+from keepsong.engine.composition.rhythm.phrasing import TimedSyllable
+from keepsong.engine.composition.style.schema import Theme
 
 CADENCE_APPROACH_BEATS = 1.5
 STRESS_MISMATCH_BEATS = 0.6
@@ -22,7 +23,8 @@ REPETITION_COST = 0.7
 TRILL_COST = 0.6
 EXTRA_LEAP_COST = 0.8
 REGISTER_COST = 0.18  # For each squared semitone between the mean and the register's center.
-MISSING_HOOK_LEAP_COST = 3.0
+LOST_CONTRAST_COST = 0.45  # The same, for a low chorus or a high verse.
+MISSING_HOOK_LEAP_COST = 3.5
 LOW_NAME_COST_PER_SEMITONE = 0.35
 UNACCENTED_NAME_COST = 1.2
 MAX_ENTRY_INTERVAL = 5
@@ -92,9 +94,11 @@ def compute_shape_cost(pitches: Sequence[int], min_span: int) -> float:
     )
 
 
-def compute_register_cost(pitches: Sequence[int], center_pitch: int) -> float:
+def compute_register_cost(pitches: Sequence[int], center_pitch: int, theme: Theme) -> float:
     """Penalize a phrase away from center_pitch. Its last note is held, so it counts twice."""
-    return REGISTER_COST * (fmean([*pitches, pitches[-1]]) - center_pitch) ** 2
+    offset = fmean([*pitches, pitches[-1]]) - center_pitch
+    reduces_contrast = theme is (Theme.CHORUS if offset < 0 else Theme.VERSE)
+    return (LOST_CONTRAST_COST if reduces_contrast else REGISTER_COST) * offset**2
 
 
 def compute_hook_cost(pitches: Sequence[int], syllables: Sequence[TimedSyllable]) -> float:

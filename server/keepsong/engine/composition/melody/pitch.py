@@ -8,9 +8,9 @@ import numpy as np
 from keepsong.engine.composition.context import SongContext
 from keepsong.engine.composition.limits import MIN_HELD_NOTE_SECONDS
 from keepsong.engine.composition.melody import pitch_costs
-from keepsong.engine.composition.melody.phrasing import TimedSyllable
 from keepsong.engine.composition.melody.pitch_costs import MAX_PENTATONIC_STEP, MAX_STEP, MIN_LEAP
 from keepsong.engine.composition.notation import ChordChart
+from keepsong.engine.composition.rhythm.phrasing import TimedSyllable
 from keepsong.engine.composition.search import (
     FORBIDDEN_COST,
     Costs,

@@ -4,11 +4,12 @@ from keepsong.engine.composition.context import SongContext
 from keepsong.engine.composition.form.model import SectionPlan
 from keepsong.engine.composition.form.phrase_roles import PhraseRole, assign_phrase_roles
 from keepsong.engine.composition.melody.ornaments import add_melisma
-from keepsong.engine.composition.melody.phrasing import TimedSyllable, time_section
 from keepsong.engine.composition.melody.pitch import PitchSearch
-from keepsong.engine.composition.melody.rhythm import fit_section_rhythms, parse_rhythm_motif
 from keepsong.engine.composition.melody.tune import REPEAT_FIDELITY, Tune, choose_ending
 from keepsong.engine.composition.notation import BeatNote, ChordChart, LineMelody
+from keepsong.engine.composition.rhythm.model import parse_rhythm_motif
+from keepsong.engine.composition.rhythm.phrasing import TimedSyllable, time_section
+from keepsong.engine.composition.rhythm.section_fitting import fit_section_rhythms
 from keepsong.engine.composition.style.data_files import load_motifs
 from keepsong.engine.composition.style.schema import Texture
 

@@ -2,7 +2,6 @@
 
 from collections.abc import Sequence
 from dataclasses import replace
-from enum import Enum, auto
 from itertools import product
 
 from keepsong.engine.composition.context import SongContext
@@ -22,17 +21,12 @@ from keepsong.engine.composition.melody.phrase import (
     compute_register_cost,
     compute_shape_cost,
 )
-from keepsong.engine.composition.melody.phrasing import TimedSyllable, time_section
-from keepsong.engine.composition.melody.pitch import (
-    Ending,
-    PitchSearch,
-)
-from keepsong.engine.composition.melody.prosody import remove_hints
-from keepsong.engine.composition.melody.rhythm import (
-    LineRhythm,
-    fit_section_rhythms,
-    parse_rhythm_motif,
-)
+from keepsong.engine.composition.melody.phrase_forms import Development, choose_phrase_form
+from keepsong.engine.composition.melody.pitch import Ending, PitchSearch
+from keepsong.engine.composition.rhythm.model import LineRhythm, parse_rhythm_motif
+from keepsong.engine.composition.rhythm.phrasing import TimedSyllable, time_section
+from keepsong.engine.composition.rhythm.prosody import remove_hints
+from keepsong.engine.composition.rhythm.section_fitting import fit_section_rhythms
 from keepsong.engine.composition.style.data_files import load_motifs
 from keepsong.engine.composition.style.schema import Contour, Theme
 
@@ -52,25 +46,7 @@ MIN_PHRASE_SPANS = {Theme.VERSE: 5, Theme.PRE_CHORUS: 5, Theme.CHORUS: 7, Theme.
 Tune = dict[PhraseRole, Phrase]
 
 
-class Development(Enum):
-    """How a phrase relates to the opening motif."""
-
-    NEW = auto()
-    REPEAT = auto()
-    SEQUENCE = auto()  # The motif's rhythm and shape on other scale degrees.
-
-
 FIDELITIES = {Development.NEW: 1.5, Development.SEQUENCE: 2.0, Development.REPEAT: REPEAT_FIDELITY}
-
-# One entry per PhraseRole. A period needs the opening chord to return in its third phrase.
-PERIOD_FORMS = (
-    (Development.NEW, Development.NEW, Development.REPEAT, Development.NEW),
-    (Development.NEW, Development.SEQUENCE, Development.REPEAT, Development.NEW),
-)
-SENTENCE_FORMS = (
-    (Development.NEW, Development.SEQUENCE, Development.NEW, Development.NEW),
-    (Development.NEW, Development.NEW, Development.SEQUENCE, Development.NEW),
-)
 
 
 def compose_tune(section: SectionPlan, context: SongContext) -> Tune:
@@ -92,7 +68,7 @@ class _TuneComposer:
         self._chart = harmonize_section(section, context)
         self._roles = assign_phrase_roles(len(section.slots))
         self._stream = context.create_stream("tune", section.theme)
-        self._developments = self._choose_form()
+        self._developments = choose_phrase_form(section, self._chart, self._stream)
         self._scales = list_contour_scales(context.key, context.style.genre.melody_scale)
 
     def compose_phrases(self) -> Tune:
@@ -103,26 +79,6 @@ class _TuneComposer:
             index = self._roles.index(role)
             tune[role] = self._compose_phrase(role, rhythms[index], timed_lines[index], tune)
         return tune
-
-    def _choose_form(self) -> tuple[Development, ...]:
-        """Prefer a form in which lines that start with the same words share the motif."""
-        slots = {role: self._section.slots[self._roles.index(role)] for role in self._roles}
-        opening = slots[self._roles[0]]
-        restated_chord = self._chart.get_chord(
-            slots.get(PhraseRole.RESTATEMENT, opening).start_beat
-        )
-        forms = (
-            PERIOD_FORMS if restated_chord.root == self._chart.get_chord(0).root else SENTENCE_FORMS
-        )
-        echo_roles = [
-            role
-            for role in (PhraseRole.ANSWER, PhraseRole.RESTATEMENT)
-            if role in slots and slots[role].line.words[:2] == opening.line.words[:2]
-        ]
-        matching = [
-            form for form in forms if all(form[role] is not Development.NEW for role in echo_roles)
-        ]
-        return self._stream.choice(matching or forms)
 
     def _compose_rhythms(self) -> list[LineRhythm]:
         """Let each line choose a motif, then give derived phrases the opening's rhythm."""
@@ -195,17 +151,13 @@ class _TuneComposer:
 
     def _get_contours(self, role: PhraseRole) -> tuple[Contour, ...]:
         motifs = load_motifs()
-        is_closed = (
-            self._chart.spans[-1].chord.root == self._context.key.tonic
-            or self._section.ends_on_tonic
-        )
+        if role is PhraseRole.CADENCE and not self._section.ends_on_tonic:
+            return motifs.half_cadence_contours
         return {
             PhraseRole.OPENING: motifs.opening_contours[self._section.theme],
             PhraseRole.ANSWER: motifs.answer_contours,
             PhraseRole.RESTATEMENT: motifs.climax_contours,
-            PhraseRole.CADENCE: motifs.cadence_contours
-            if is_closed
-            else motifs.half_cadence_contours,
+            PhraseRole.CADENCE: motifs.cadence_contours,
         }[role]
 
     def _get_center_pitch(self, role: PhraseRole) -> int:
@@ -222,7 +174,7 @@ class _TuneComposer:
         self, role: PhraseRole, pitches: Sequence[int], syllables: list[TimedSyllable], tune: Tune
     ) -> float:
         cost = compute_shape_cost(pitches, MIN_PHRASE_SPANS[self._section.theme])
-        cost += compute_register_cost(pitches, self._get_center_pitch(role))
+        cost += compute_register_cost(pitches, self._get_center_pitch(role), self._section.theme)
         cost += compute_name_cost(pitches, syllables)
         if tune:
             cost += compute_continuity_cost(pitches, previous=tune[max(tune)])

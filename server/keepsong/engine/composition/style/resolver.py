@@ -9,12 +9,14 @@ from keepsong.engine.composition.style.data_files import (
     load_moods,
 )
 from keepsong.engine.composition.style.schema import (
+    DrumLanes,
     GenreStyle,
     GrooveLayer,
     MoodStyle,
     Palette,
     Part,
     Progressions,
+    Texture,
 )
 from keepsong.engine.composition.tempo_map import TempoMap
 from keepsong.engine.composition.theory import Mode
@@ -43,6 +45,10 @@ class Style:
     @property
     def key_change_semitones(self) -> int:
         return max(self.genre.key_change_semitones, self.mood.key_change_semitones)
+
+    def merge_grooves(self, texture: Texture) -> DrumLanes:
+        layers = (layer for layer in self.grooves if texture in layer.textures)
+        return {drum: pattern for layer in layers for drum, pattern in layer.lanes.items()}
 
 
 def resolve_style(

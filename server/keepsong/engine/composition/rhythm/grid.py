@@ -3,8 +3,8 @@
 import numpy as np
 
 from keepsong.engine.composition.context import SongContext
-from keepsong.engine.composition.melody.prosody import SyllableProsody
 from keepsong.engine.composition.notation import BEATS_PER_BAR, EIGHTH, SIXTEENTH
+from keepsong.engine.composition.rhythm.prosody import SyllableProsody
 from keepsong.engine.composition.search import FORBIDDEN_COST, Costs
 
 SUBDIVISION_COST = 0.35
@@ -23,7 +23,7 @@ STRESS_LENGTH_FACTOR = 1.3
 CLAUSE_END_LENGTH_FACTOR = 2.0
 NAME_LENGTH_FACTOR = 2.6
 MAX_UNSTRESSED_SECONDS = 0.32
-UNSTRESSED_LENGTH_COST = 0.8
+UNSTRESSED_LENGTH_COST = 1.2
 STRESS_LENGTH_COST = 0.5
 NAME_LENGTH_COST = 1.6
 VOWEL_SECONDS = 0.15

@@ -5,9 +5,9 @@ from collections.abc import Sequence
 from typing import NamedTuple
 
 from keepsong.engine.composition.form.model import SectionPlan
-from keepsong.engine.composition.melody.prosody import SyllableProsody, analyze_prosody
-from keepsong.engine.composition.melody.rhythm import LineRhythm
 from keepsong.engine.composition.notation import EIGHTH
+from keepsong.engine.composition.rhythm.model import LineRhythm
+from keepsong.engine.composition.rhythm.prosody import SyllableProsody, analyze_prosody
 from keepsong.engine.composition.style.schema import Theme
 
 HOLD_SECONDS = {Theme.VERSE: 1.0, Theme.PRE_CHORUS: 1.3, Theme.CHORUS: 1.4, Theme.BRIDGE: 1.5}

@@ -1,4 +1,4 @@
-"""Sets each line of a section to the rhythm that best reconciles its stresses with a motif."""
+"""Finds the rhythm that best reconciles a line's stresses with a motif."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass
@@ -7,16 +7,14 @@ from itertools import groupby, pairwise
 import numpy as np
 
 from keepsong.engine.composition.context import SongContext
-from keepsong.engine.composition.form.model import SECTION_PICKUP_BEATS, LineSlot, SectionPlan
-from keepsong.engine.composition.form.pacing import count_natural_steps
-from keepsong.engine.composition.melody.prosody import (
+from keepsong.engine.composition.form.model import LineSlot, SectionPlan
+from keepsong.engine.composition.rhythm.grid import RhythmGrid
+from keepsong.engine.composition.rhythm.model import LineRhythm
+from keepsong.engine.composition.rhythm.prosody import (
     SyllableProsody,
     analyze_prosody,
     list_stress_indexes,
 )
-from keepsong.engine.composition.melody.rhythm_costs import RhythmGrid
-from keepsong.engine.composition.notation import BEATS_PER_BAR
-from keepsong.engine.composition.patterns import parse_pattern
 from keepsong.engine.composition.search import Costs, find_cheapest_path
 from keepsong.engine.composition.style.schema import Theme
 
@@ -30,9 +28,7 @@ RAPPED_SYLLABLE_SECONDS = 0.2
 MAX_USUAL_SYLLABLE_SECONDS = 0.55
 SUNG_SLOT_SHARE = 0.42  # Short lines stretch to fill about this much of their slot.
 
-MIN_LINE_GAP_STEPS = 2  # From a line's last onset to the next line's first.
-MAX_PICKUP_STEPS = 4
-USUAL_PICKUP_STEPS = 2
+# The cost of the time between one line's last onset and the next line's first.
 LINE_GAP_STEPS = (2, 3, 4, 5, 7)
 LINE_GAP_COSTS = (8.0, 3.5, 1.2, 0.5, 0.0)
 RAPPED_LINE_GAP_COSTS = (2.0, 0.6, 0.0, 0.0, 0.0)
@@ -50,40 +46,7 @@ MAX_SEARCHED_SYLLABLE_COUNT = 32
 
 
 @dataclass(frozen=True)
-class LineRhythm:
-    """The onsets of a line or a motif, in beats from the start of a slot of slot_beats."""
-
-    onset_beats: tuple[float, ...]
-    stress_beats: tuple[float, ...]  # Never empty. The last one is the cadence.
-    slot_beats: float
-
-    @property
-    def has_weak_ending(self) -> bool:
-        return self.onset_beats[-1] != self.stress_beats[-1]
-
-    def fit_slot(self, slot_beats: float, step_beats: float) -> "LineRhythm":
-        """Repeat the first bar if the slot is at least a bar longer; otherwise scale the onsets."""
-
-        def scale_beats(beats: tuple[float, ...]) -> tuple[float, ...]:
-            return tuple(
-                round(beat * slot_beats / self.slot_beats / step_beats) * step_beats
-                for beat in beats
-            )
-
-        def repeat_first_bar(beats: tuple[float, ...]) -> tuple[float, ...]:
-            delayed = (beat + BEATS_PER_BAR for beat in beats if beat >= 0)
-            return (*(beat for beat in beats if beat < BEATS_PER_BAR), *delayed)
-
-        if slot_beats == self.slot_beats:
-            return self
-        fit_beats = (
-            repeat_first_bar if slot_beats >= self.slot_beats + BEATS_PER_BAR else scale_beats
-        )
-        return LineRhythm(fit_beats(self.onset_beats), fit_beats(self.stress_beats), slot_beats)
-
-
-@dataclass(frozen=True)
-class _LineWindow:
+class LineWindow:
     """Bounds on a line's onsets, in beats from the start of its section."""
 
     earliest_beat: float
@@ -92,63 +55,10 @@ class _LineWindow:
     next_entry_beat: float  # Where the next line is expected to start.
 
 
-def parse_rhythm_motif(text: str) -> LineRhythm:
-    """Parse a pattern of one pickup beat and two bars."""
-    pattern = parse_pattern(text)
-    onset_beats = tuple(hit.start_beat - SECTION_PICKUP_BEATS for hit in pattern.hits)
-    stress_beats = (
-        *(beat for beat in onset_beats[:-1] if beat >= 0 and beat % 1 == 0),
-        onset_beats[-1],
-    )
-    return LineRhythm(onset_beats, stress_beats, pattern.beat_count - SECTION_PICKUP_BEATS)
-
-
-def fit_section_rhythms(
-    section: SectionPlan, line_motifs: Sequence[Sequence[LineRhythm]], context: SongContext
-) -> list[LineRhythm]:
-    """Return a rhythm for each slot of section, based on the best of that line's motifs."""
-    rhythms = []
-    previous_onset_beat = -np.inf
-    limits = _list_line_limits(section)
-    for slot, motifs, (latest_beat, next_entry_beat) in zip(
-        section.slots, line_motifs, limits, strict=True
-    ):
-        earliest_beat = max(
-            section.earliest_entry_beat,
-            slot.start_beat - MAX_PICKUP_STEPS * section.step_beats,
-            previous_onset_beat + MIN_LINE_GAP_STEPS * section.step_beats,
-        )
-        window = _LineWindow(earliest_beat, latest_beat, previous_onset_beat, next_entry_beat)
-        rhythms.append(_fit_line(slot, motifs, window, section, context))
-        previous_onset_beat = slot.start_beat + rhythms[-1].onset_beats[-1]
-    return rhythms
-
-
-def _list_line_limits(section: SectionPlan) -> list[tuple[float, float]]:
-    """Return each line's latest onset and the expected entry of the line after it.
-
-    The latest onset leaves every later line one step for each syllable.
-    """
-    step_beats = section.step_beats
-    latest_entry_beat = section.beat_count - SECTION_PICKUP_BEATS
-    expected_entry_beat = latest_entry_beat
-    limits = []
-    for slot in reversed(section.slots):
-        slot_end_beat = slot.start_beat + slot.beat_count
-        latest_beat = min(latest_entry_beat - MIN_LINE_GAP_STEPS * step_beats, slot_end_beat)
-        limits.append((latest_beat, expected_entry_beat))
-        latest_entry_beat = latest_beat - (len(slot.line.syllables) - 1) * step_beats
-        natural_entry_beat = expected_entry_beat - count_natural_steps(slot.line) * step_beats
-        pickup_beats = list_stress_indexes(analyze_prosody(slot.line))[0] * step_beats
-        pickup_beats = max(pickup_beats, slot.start_beat - natural_entry_beat)
-        expected_entry_beat = slot.start_beat - min(pickup_beats, USUAL_PICKUP_STEPS * step_beats)
-    return limits[::-1]
-
-
-def _fit_line(
+def fit_line_rhythm(
     slot: LineSlot,
     motifs: Sequence[LineRhythm],
-    window: _LineWindow,
+    window: LineWindow,
     section: SectionPlan,
     context: SongContext,
 ) -> LineRhythm:
@@ -173,7 +83,7 @@ class _LineSearch:
         self,
         syllables: list[SyllableProsody],
         slot: LineSlot,
-        window: _LineWindow,
+        window: LineWindow,
         section: SectionPlan,
         context: SongContext,
     ) -> None:
@@ -182,7 +92,7 @@ class _LineSearch:
         self._grid = RhythmGrid(
             window.earliest_beat, window.latest_beat, section.step_beats, context
         )
-        self._slot_beats = self._grid.beats - slot.start_beat
+        self._relative_beats = self._grid.beats - slot.start_beat
         self._usual_seconds = _compute_usual_seconds(slot, section, context)
         self._syncopation_cost = np.interp(
             context.style.genre.syncopation, (0, 1), UNPLANNED_SYNCOPATION_COSTS
@@ -209,21 +119,21 @@ class _LineSearch:
     def _compute_motif_costs(self, motif: LineRhythm) -> Costs:
         """Draw every syllable to an onset of motif, and the outer stresses to those of motif."""
         costs = np.zeros_like(self._onset_costs)
-        costs += OFF_MOTIF_COST * ~np.isin(self._slot_beats, motif.onset_beats)
+        costs += OFF_MOTIF_COST * ~np.isin(self._relative_beats, motif.onset_beats)
         for index in (0, -1):
             shift_steps = (
-                np.abs(self._slot_beats - motif.stress_beats[index]) / self._grid.step_beats
+                np.abs(self._relative_beats - motif.stress_beats[index]) / self._grid.step_beats
             )
             costs[self._stress_indexes[index]] += STRESS_SHIFT_COST_PER_STEP * shift_steps
         return costs
 
     def _compute_syncopation_costs(self, motif: LineRhythm) -> Costs:
         """A syncopation is cheap only where motif has an onset with none on the next step."""
-        is_planned = np.isin(self._slot_beats, motif.onset_beats)
-        is_planned &= ~np.isin(self._slot_beats + self._grid.step_beats, motif.onset_beats)
+        is_planned = np.isin(self._relative_beats, motif.onset_beats)
+        is_planned &= ~np.isin(self._relative_beats + self._grid.step_beats, motif.onset_beats)
         return np.where(is_planned, PLANNED_SYNCOPATION_COST, self._syncopation_cost)
 
-    def _compute_onset_costs(self, window: _LineWindow, is_rapped: bool) -> Costs:
+    def _compute_onset_costs(self, window: LineWindow, is_rapped: bool) -> Costs:
         grid = self._grid
         gap_costs = RAPPED_LINE_GAP_COSTS if is_rapped else LINE_GAP_COSTS
         steps_before = (grid.beats - window.previous_onset_beat) / grid.step_beats
@@ -235,7 +145,7 @@ class _LineSearch:
 
     def _compute_cadence_costs(self, slot: LineSlot, section: SectionPlan) -> Costs:
         """The cadence waits for the phrase's closing chord, halfway through the slot."""
-        early_steps = (slot.beat_count / 2 - self._slot_beats) / section.step_beats - 1
+        early_steps = (slot.beat_count / 2 - self._relative_beats) / section.step_beats - 1
         cost_per_step = (
             EARLY_FINAL_CADENCE_COST if slot is section.slots[-1] else EARLY_CADENCE_COST
         )
