@@ -1,7 +1,6 @@
 """Entry points of the lyrics writer."""
 
 from keepsong.engine.lyrics.model import Line, Lyrics
-from keepsong.engine.lyrics.writing.assembly.catalog import PhraseCatalog
 from keepsong.engine.lyrics.writing.assembly.drafting import assemble_lyrics
 from keepsong.engine.lyrics.writing.assembly.song_context import build_song_context
 from keepsong.engine.lyrics.writing.assembly.song_form import choose_length
@@ -41,7 +40,7 @@ def write_lyrics(request: SongRequest, seed: int) -> Lyrics:
     context = build_song_context(request, recipient, stories)
     # Two requests with one seed still get different phrases.
     stream = create_random_stream(seed, "lyrics", recipient.name, *list_statement_texts(stories))
-    return assemble_lyrics(stories, PhraseCatalog(context), choose_length(request), stream)
+    return assemble_lyrics(stories, context, choose_length(request), stream)
 
 
 def list_statement_texts(stories: list[Story]) -> list[str]:

@@ -1,5 +1,6 @@
 """The bank phrases that suit one song, each with a cost."""
 
+import re
 from collections import defaultdict
 from collections.abc import Iterator, Mapping
 from typing import NamedTuple
@@ -24,6 +25,9 @@ from keepsong.engine.lyrics.writing.prosody import (
 
 SPECIFICITY_BONUS = 0.5
 OPTIONAL_WORD_COST = 0.5
+# "It" in a one-line answer can be heard as the last thing that the story line named.
+VAGUE_PRONOUN_PATTERN = re.compile(r"(?!.*(/|memor|moment|stor|picture|thought|thing)).*\b[Ii]t\b")
+VAGUE_PRONOUN_COST = 0.8
 NEAR_RHYME_COST = 1.6
 SYLLABLE_DIFFERENCE_COST = 0.25
 UNEVEN_PAIR_COST = 3.0
@@ -73,9 +77,10 @@ class PhraseCatalog:
         )
 
     def _expand_template(self, template: str, slots: Mapping[str, str]) -> Iterator[Candidate]:
+        cost = bool(VAGUE_PRONOUN_PATTERN.match(template)) * VAGUE_PRONOUN_COST
         for index, wording in enumerate(list_wordings(template, "memorial" in self._context.tags)):
             if "<" not in template:
-                yield Candidate(template, wording, bool(index) * OPTIONAL_WORD_COST)
+                yield Candidate(template, wording, cost + bool(index) * OPTIONAL_WORD_COST)
             elif lines := fill_slots(wording, slots):
                 yield Candidate(template, lines, get_fit_cost(lines))
 

@@ -54,17 +54,17 @@ def list_closings(
 ) -> Iterator[Closing]:
     tags = list_stanza_tags(statements)
     collection = f"{statements[-1].kind.answer_kind}_answers"
-    answers = list_answers(lines, collection, tags, catalog)
     if len(lines) % 2:
+        answers = list_answers(lines, collection, tags, catalog)
         yield (
             build_closing(0, answers)
             if answers
             else close_without_rhyme(lines, collection, tags, catalog)
         )
         return
-    # After a lead-in, the answer is the main clause of the sentence.
-    if main_clauses := [item for item in answers if not item.template.startswith("And ")]:
-        yield build_closing(LEAD_IN_COST, main_clauses, catalog.list_candidates("lead_ins", tags))
+    led_tags = tags | {"led", f"led_{statements[-1].kind}"}
+    if answers := catalog.list_rhymes(collection, led_tags, lines[-1]):
+        yield build_closing(LEAD_IN_COST, answers, catalog.list_candidates("lead_ins", tags))
     yield close_with_couplet(statements, tags, catalog)
     partners = [line for line in lines[-3:-1] if rate_rhyme(line, lines[-1])]
     yield Closing(
@@ -90,7 +90,7 @@ def list_answers(
 ) -> list[Candidate]:
     """Return rhymes for the last line and, in a quatrain with three story lines, the second."""
     answers = catalog.list_rhymes(collection, tags, lines[-1])
-    if len(lines) % 2 == 0 or len(lines) == 1:
+    if len(lines) == 1:
         return answers
     alternate_rhymes = catalog.list_rhymes(collection, tags, lines[-2])
     return [*answers, *(answer.add_cost(ALTERNATE_RHYME_COST) for answer in alternate_rhymes)]
@@ -114,7 +114,7 @@ def close_with_couplet(
     hardships = [statement for statement in statements if "hardship" in statement.tones]
     if couplets := list_topic_couplets(hardships or statements[-1:], catalog):
         return build_closing(TOPIC_COUPLET_COST, couplets)
-    return Closing(GENERAL_COUPLET_COST, catalog.list_candidates("verse_couplets", tags))
+    return Closing(GENERAL_COUPLET_COST, catalog.list_candidates("reflections", tags))
 
 
 def list_topic_couplets(statements: Sequence[Statement], catalog: PhraseCatalog) -> list[Candidate]:

@@ -20,10 +20,13 @@ from keepsong.engine.lyrics.writing.assembly.planning import (
     StoryOptions,
     plan_song,
 )
+from keepsong.engine.lyrics.writing.assembly.song_context import SongContext
 from keepsong.engine.lyrics.writing.assembly.song_form import Draft, SongLength
 from keepsong.engine.lyrics.writing.assembly.stanzas import Stanza, list_stanzas
 from keepsong.engine.lyrics.writing.stories.model import Story
+from keepsong.engine.safety.screening import find_violation
 
+MAX_DRAFT_COUNT = 3
 MIN_VERSE_COUNT = 2
 MIN_VERSE_LINES = 4
 # Tried in order until the song fits its length.
@@ -35,15 +38,44 @@ RELATED_COUPLET_BONUS = 2.0
 
 
 def assemble_lyrics(
-    stories: Sequence[Story], catalog: PhraseCatalog, length: SongLength, stream: random.Random
+    stories: Sequence[Story], context: SongContext, length: SongLength, stream: random.Random
 ) -> Lyrics:
+    """Return lyrics that fit length and that pass the content policy if they are sent back."""
+    catalog = PhraseCatalog(context)
     options = [StoryOptions(story, list_stanzas(story, catalog)) for story in stories]
+    for _ in range(MAX_DRAFT_COUNT):
+        draft = write_fitting_draft(options, catalog, length, stream)
+        if is_allowed(draft.list_lines(), context):
+            break
+        options = [remove_refused_stanzas(item, context) for item in options]
+    return draft.build_lyrics()
+
+
+def is_allowed(lines: Sequence[str], context: SongContext) -> bool:
+    return find_violation("\n".join(lines), context.slots["name"]) is None
+
+
+def remove_refused_stanzas(options: StoryOptions, context: SongContext) -> StoryOptions:
+    """A rewrite or a line break can make an innocent story read as abuse."""
+    stanzas = [
+        [stanza for stanza in alternatives if is_allowed(stanza.story_lines, context)]
+        for alternatives in options.stanzas
+    ]
+    return StoryOptions(options.story, stanzas)
+
+
+def write_fitting_draft(
+    options: Sequence[StoryOptions],
+    catalog: PhraseCatalog,
+    length: SongLength,
+    stream: random.Random,
+) -> Draft:
     for syllable_cost in SYLLABLE_COSTS:
         plan = plan_song(options, syllable_cost)
         draft = DraftWriter(plan, catalog, PhrasePicker(stream)).write_draft(length)
         if draft.fits(length):
             break
-    return draft.build_lyrics()
+    return draft
 
 
 class DraftWriter:
@@ -124,9 +156,10 @@ class DraftWriter:
         statements = [statement for stanza in stanzas for statement in stanza.statements]
         tags = list_stanza_tags(own_stanzas[-1].statements) if own_stanzas else frozenset()
         related = list_topic_couplets(statements, self._catalog)
-        if "hardship" not in tags:
-            related += list_motif_couplets(statements, self._catalog)
+        related += list_motif_couplets(statements, self._catalog)
+        reflections = self._catalog.list_candidates("reflections", tags)
         return [
             *self._catalog.list_candidates("verse_couplets", tags),
+            *(couplet._replace(theme="reflection") for couplet in reflections),
             *(couplet.add_cost(-RELATED_COUPLET_BONUS) for couplet in related),
         ]

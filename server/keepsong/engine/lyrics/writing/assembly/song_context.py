@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from itertools import combinations
 
 from keepsong.engine.lyrics.writing.prosody import count_syllables
-from keepsong.engine.lyrics.writing.stories.hook import find_hook
+from keepsong.engine.lyrics.writing.stories.hook import find_hook, find_message
 from keepsong.engine.lyrics.writing.stories.model import Story, StoryKind
 from keepsong.engine.lyrics.writing.stories.recipient import Recipient
 from keepsong.engine.options import Occasion
@@ -36,8 +36,10 @@ def build_song_context(
         "name": shorten_name(recipient.name) or ("" if is_idea else "my dear"),
         "month": calendar.month_name[request.event_date.month] if request.event_date else "",
         "motifs": join_motifs(stories),
-        "hook": find_hook(request) if is_idea else "",
     }
+    if is_idea:
+        slots["hook"] = find_hook(request)
+        slots["refrain"] = find_message(request) or slots["hook"]
     return SongContext(frozenset(tags), slots)
 
 

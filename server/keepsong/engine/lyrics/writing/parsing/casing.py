@@ -14,6 +14,7 @@ AMBIGUOUS_MONTHS = frozenset({"may", "march"})
 MONTH_MARKERS = frozenset("in last this next since of every until".split())
 # Function words that are also given names.
 AMBIGUOUS_NAMES = frozenset({"May", "Will"})
+NAME_PHRASES = frozenset({"the US", "an A", "straight As", "in IT"})
 TITLES = frozenset("mr mrs ms dr st mt".split())
 
 
@@ -51,7 +52,7 @@ def is_typed_name(words: list[str], index: int) -> bool:
     word = words[index]
     key = word.lower()
     stem = key if key.endswith("n't") else key.partition("'")[0]
-    if word in AMBIGUOUS_NAMES or words[max(index - 1, 0) : index + 1] == ["the", "US"]:
+    if word in AMBIGUOUS_NAMES or " ".join(words[index - 1 : index + 1]) in NAME_PHRASES:
         return index > 0
     if word == key or stem in FUNCTION_WORDS or stem in RESPELLINGS:
         return False

@@ -2,6 +2,7 @@
 
 import re
 from collections.abc import Iterator
+from dataclasses import replace
 from functools import lru_cache
 
 from keepsong.engine.lyrics.writing.parsing.morphology import (
@@ -24,7 +25,7 @@ COMMON_COST = 0.7
 UNUSUAL_COST = 2.5
 RARE_COST = 4.0
 CONVERSION_COST = 6.0  # Of a noun or verb reading that the inflection lexicon does not list.
-NUMBER_PATTERN = re.compile(r"[$£€]?\d[\d,.:/-]*%?")
+NUMBER_PATTERN = re.compile(r"[$£€]?\d[\d,.:/& -]*%?")
 ORDINAL_PATTERN = re.compile(r"\d+(st|nd|rd|th)")
 WORD_CATEGORIES = {
     "pastimes": "PASTIME",
@@ -65,6 +66,8 @@ def list_readings(word: str) -> Iterator[Reading]:
         yield from list_numeral_readings(key)
     elif word != key and word != "I":
         yield from list_name_readings(word, 0.0)
+        # Phones capitalize ordinary words by accident, as in "she Loves tea".
+        yield from (replace(item, cost=item.cost + RARE_COST) for item in list_common_readings(key))
     else:
         yield from list_common_readings(key)
     yield from list_homograph_readings(word)

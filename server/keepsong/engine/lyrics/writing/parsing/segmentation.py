@@ -5,7 +5,7 @@ from typing import NamedTuple
 
 import numpy as np
 
-from keepsong.engine.lyrics.writing.parsing.chart import MAX_PHRASE_LENGTH, Chart
+from keepsong.engine.lyrics.writing.parsing.chart import Chart
 from keepsong.engine.lyrics.writing.parsing.tokens import CLITICS, Token
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.parsing.vocabulary import FUNCTION_WORDS
@@ -29,7 +29,7 @@ SEGMENT_COSTS = {
     "Noun.p": 4.0,
     "Undetermined": 5.0,
     "Adjective": 4.5,
-    "Subordinate": 5.0,
+    "Subordinate": 4.0,
     "Embedded": 4.5,
     "Prepositional": 6.0,
     "Predicate": 6.0,

@@ -1,17 +1,15 @@
 """The parser's entry point."""
 
 from collections.abc import Sequence
-from dataclasses import replace
 
+from keepsong.engine.lyrics.writing.parsing.context_costs import apply_context_costs
 from keepsong.engine.lyrics.writing.parsing.lexicon import create_token
 from keepsong.engine.lyrics.writing.parsing.segmentation import segment_tokens
 from keepsong.engine.lyrics.writing.parsing.tokenizer import split_clitic
 from keepsong.engine.lyrics.writing.parsing.tokens import Token
 from keepsong.engine.lyrics.writing.parsing.tree import Node
-from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS, FUNCTION_WORDS
+from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS
 
-LIST_ITEM_VERB_COST = 1.2
-NOUN_CONTRACTION_COST = 2.5
 NAME_MARKERS = frozenset("called named in at to from".split())
 
 
@@ -28,27 +26,6 @@ def parse_sentence(tokens: Sequence[Token]) -> list[Node]:
         if leaf.word.islower() and is_in_name_position(leaf, previous_leaf):
             leaf.word = leaf.word.capitalize()
     return segments
-
-
-def apply_context_costs(tokens: Sequence[Token]) -> list[Token]:
-    """Favor a noun in "hugs and kisses", and a possessive in "Ana's wedding day"."""
-    keys = ["", *(token.key for token in tokens), ","]
-    result = []
-    for previous_key, token, next_key in zip(keys, tokens, keys[2:], strict=False):
-        if token.key == "'s" and previous_key not in FUNCTION_WORDS:
-            token = raise_costs(token, ("BE.s", "HAVE.s"), NOUN_CONTRACTION_COST)
-        elif next_key in (",", "and"):
-            token = raise_costs(token, ("INTRANSITIVE.s",), LIST_ITEM_VERB_COST)
-        result.append(token)
-    return result
-
-
-def raise_costs(token: Token, categories: tuple[str, ...], cost: float) -> Token:
-    readings = (
-        replace(reading, cost=reading.cost + cost) if reading.category in categories else reading
-        for reading in token.readings
-    )
-    return Token(token.text, tuple(readings))
 
 
 def respell_token(token: Token, leaf: Node) -> list[Token]:
@@ -68,7 +45,8 @@ def remove_homographs(token: Token) -> Token:
 
 def is_in_name_position(leaf: Node, previous_leaf: Node | None) -> bool:
     if leaf.label == "RECIPIENT":
-        return " " not in leaf.word
+        is_label = leaf.find_role("Vocative") or (previous_leaf and previous_leaf.label == "OBJECT")
+        return bool(is_label) and " " not in leaf.word
     if leaf.label != "NAME" or leaf.find_role("Modifier", "Nominal"):
         return False
     is_title = leaf.word in CONTENT_WORDS["family_titles"]

@@ -28,7 +28,8 @@ TOKEN_PATTERN = regex.compile(
         | \b(?i: a?(?:ha){2,}h? | (?:he){2,} | x{2,} | (?:xo)+x? | x$ | lol | lmao )\b )
     | (?P<word> \b(?i: mrs? | ms | dr | st | mt | jr )\. | (?:\p{L}\.){2,}
         | \b(?i: w/o\b | w/ | b/c\b ) | '\d\ds?\b | [$£€]?\d+(?:[.,:/]\d+)+\w*
-        | \b\p{L}&\p{L}\b | [$£€]?[\p{L}\p{N}][\p{L}\p{M}\p{N}]*(?:['-][\p{L}\p{N}]+)*(?:%|(?<=s)')?
+        | \b\p{L}&\p{L}\b | \b\d+\ &\ \d+\b
+        | [$£€]?[\p{L}\p{N}][\p{L}\p{M}\p{N}]*(?:['-][\p{L}\p{N}]+)*(?:%|(?<=s)')?
         | [&+@] )
     | (?P<stop> [.!?;\n•] )
     | (?P<pause> [,:()\[\]—/|=-] )

@@ -12,7 +12,12 @@ from keepsong.engine.lyrics.writing.stories.frames import FrameContext
 from keepsong.engine.lyrics.writing.stories.instructions import remove_instructions
 from keepsong.engine.lyrics.writing.stories.lengths import lengthen_statements
 from keepsong.engine.lyrics.writing.stories.mentions import create_tokens
-from keepsong.engine.lyrics.writing.stories.model import IDEA_KINDS, PERSONAL_KINDS, Story
+from keepsong.engine.lyrics.writing.stories.model import (
+    IDEA_KINDS,
+    PERSONAL_KINDS,
+    Story,
+    StoryKind,
+)
 from keepsong.engine.lyrics.writing.stories.recipient import Recipient
 from keepsong.engine.lyrics.writing.stories.references import (
     ReferenceResolver,
@@ -25,6 +30,8 @@ from keepsong.engine.lyrics.writing.stories.second_person import (
 from keepsong.engine.lyrics.writing.stories.statements import FramePicker, build_statements
 from keepsong.engine.options import Occasion
 from keepsong.engine.request import MAX_STORY_COUNT, SongRequest
+
+HARDSHIP = frozenset({"hardship"})
 
 
 def analyze_stories(
@@ -48,8 +55,20 @@ def analyze_stories(
             and recipient.bond == "partner",
         )
         statements = build_statements(sentences, references, context, picker)
-        stories.append(lengthen_statements(statements, picker))
+        stories.append(spread_hardship(lengthen_statements(statements, picker)))
     return stories
+
+
+def spread_hardship(story: Story) -> Story:
+    """Mark every event of a story that tells of hardship, so that none gets a cheerful answer."""
+    if not any("hardship" in statement.tones for statement in story):
+        return story
+    return tuple(
+        replace(statement, tones=statement.tones | HARDSHIP, topics=HARDSHIP, motifs=())
+        if statement.kind is StoryKind.MEMORY
+        else statement
+        for statement in story
+    )
 
 
 def parse_story(text: str, recipient: Recipient | None = None) -> list[Sentence]:
@@ -57,7 +76,7 @@ def parse_story(text: str, recipient: Recipient | None = None) -> list[Sentence]
     if not (recipient and recipient.name):
         sentences = split_sentences(remove_instructions(text))
         return [parse_sentence(list(map(create_token, words))) for words in sentences]
-    sentences = split_sentences(remove_instructions(text), recipient.name.split())
+    sentences = split_sentences(remove_instructions(text), recipient.name_words)
     return [parse_sentence(create_tokens(words, recipient)) for words in sentences]
 
 

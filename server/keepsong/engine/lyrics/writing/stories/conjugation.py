@@ -55,7 +55,7 @@ def shift_to_past(segment: Node) -> None:
     """Put segment in the past tense, except for a main clause about the singer."""
     for node in segment.walk():
         is_finite = node.label in (*CLAUSE_LABELS, "Relative") or (
-            node is segment and node.symbol == "Verb.s"
+            node is segment and node.symbol in ("Verb.s", "Verb.past")
         )
         if is_finite and not node.find_child("Clause") and not is_about_singer(node):
             for verb in list_head_verbs(node):

@@ -15,9 +15,18 @@ from keepsong.engine.lyrics.writing.parsing.vocabulary import (
     PROPER_SPELLINGS,
 )
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
-from keepsong.engine.lyrics.writing.stories.vocabulary import CUES, TOPICS, list_terms
+from keepsong.engine.lyrics.writing.stories.vocabulary import (
+    CUES,
+    PEOPLE,
+    PERSON_NOUNS,
+    TOPICS,
+    list_relations,
+    list_terms,
+)
 
 SINGER_PRONOUNS = frozenset({"we", "us", "our", "me"})
+LOSS_VERBS = frozenset({"lost", "losing"})
+HARDSHIP_TOPICS = frozenset({"heartbreak", "solitude", "perseverance"})
 MAX_MOTIF_LENGTH = 3
 MODALS = frozenset("can can't cannot will won't 'll would 'd could must should".split())
 
@@ -38,27 +47,36 @@ def classify_statement(phrase: Node, prompt_kind: StoryKind, is_memorial: bool) 
 def find_tones(leaves: Sequence[Node]) -> frozenset[str]:
     terms = list_terms(leaf.word for leaf in leaves)
     tones = {tone for tone in ("death", "hardship", "comic") if terms & CUES[tone]}
-    if "death" in tones:
+    if "death" in tones or tells_of_loss(leaves):
         tones.add("hardship")
     if terms & SINGER_PRONOUNS:
         tones.add("shared")
     return frozenset(tones)
 
 
+def tells_of_loss(leaves: Sequence[Node]) -> bool:
+    """Return True for "lost my dad" and "we lost her", but not for "lost her keys"."""
+    objects = [
+        leaf.parent.children[-1] for leaf in leaves if leaf.key in LOSS_VERBS and leaf.parent
+    ]
+    heads = [find_head_noun(phrase) or phrase.leaves[0] for phrase in objects]
+    losses = CUES["losses"] | PERSON_NOUNS | PEOPLE["pet"]
+    return any(list_relations(head.word) & losses for head in heads)
+
+
 def is_affirmative(leaves: Sequence[Node]) -> bool:
     """Return whether the things that leaves name can be celebrated."""
     terms = list_terms(leaf.word for leaf in leaves)
-    return not any(terms & CUES[cue] for cue in ("negation", "dislike", "hardship", "death"))
+    return not (terms & (CUES["negation"] | CUES["dislike"]) or "hardship" in find_tones(leaves))
 
 
 def find_topics(leaves: Sequence[Node]) -> frozenset[str]:
-    if "hardship" in find_tones(leaves):
-        return frozenset({"hardship"})
-    if not is_affirmative(leaves):
-        return frozenset()
     pairs = {term for term in list_terms(leaf.word for leaf in leaves) if " " in term}
     terms = pairs.union(*map(list_topic_terms, leaves))
-    return frozenset(topic for topic, keywords in TOPICS.items() if terms & keywords)
+    topics = frozenset(topic for topic, keywords in TOPICS.items() if terms & keywords)
+    if "hardship" in find_tones(leaves):
+        return topics & HARDSHIP_TOPICS | {"hardship"}
+    return topics if is_affirmative(leaves) else topics & HARDSHIP_TOPICS
 
 
 def list_topic_terms(leaf: Node) -> frozenset[str]:

@@ -72,10 +72,13 @@ def is_formula(segment: Node) -> bool:
 
 def mentions_recipient(segment: Node) -> bool:
     """Return whether the recipient is an object in segment, and so cannot be its subject."""
-    return any(
-        leaf.text == "you" and not leaf.find_ancestor("Clause", "GapClause", "Relative", "Embedded")
-        for leaf in segment.leaves
-    )
+    return "you" in list_outer_terms(segment)
+
+
+def list_outer_terms(segment: Node) -> set[str]:
+    """Return the terms of a fragment, without those of the clauses inside it."""
+    inner_labels = ("Clause", "GapClause", "Relative", "Embedded")
+    return list_terms(leaf.text for leaf in segment.leaves if not leaf.find_ancestor(*inner_labels))
 
 
 def choose_idea_frame(segment: Node, kind: StoryKind) -> str:
@@ -98,6 +101,8 @@ def choose_clause_frame(segment: Node, context: FrameContext) -> str:
     subject, verbs = find_subject(segment), list_head_verbs(segment)
     if not subject or subject.text == "I" or segment.keys[0] in ("may", "hopefully", "here"):
         return "none"
+    if subject.keys[0] == "that" and len(subject.keys) > 1:
+        return "hope"
     verb = verbs[0]
     if verb.form == "past" or list_terms([verb.word]) & CUES["stative_verbs"]:
         return "none"
@@ -144,7 +149,7 @@ def choose_past_subject(phrase: Node, verbs: set[str], context: FrameContext) ->
 def choose_infinitive_frame(segment: Node, context: FrameContext) -> str:
     if "together" in segment.keys:
         return "joint_intention"
-    is_singers_wish = list_terms(segment.keys) & {*JOINT_WORDS, "say", "thank"}
+    is_singers_wish = list_outer_terms(segment) & {*JOINT_WORDS, "say", "thank"}
     if is_singers_wish or mentions_recipient(segment):
         return "intention"
     is_shared = context.is_shared_future and " your" not in segment.text
@@ -186,9 +191,9 @@ def choose_noun_frame(segment: Node, context: FrameContext) -> str:
         return "you_had" if context.is_memorial else "you_have"
     if terms & (CUES["hardship"] | CUES["death"]):
         return "association"
-    if context.is_memorial:
-        return "longing"
-    return "admiration" if segment.text.startswith(("your ", "the way ")) else "toast"
+    if segment.text.startswith(("your ", "the way ")):
+        return "longing" if context.is_memorial else "admiration"
+    return "reminder" if context.is_memorial else "toast"
 
 
 def is_description(segment: Node) -> bool:

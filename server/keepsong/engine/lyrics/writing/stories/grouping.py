@@ -41,7 +41,7 @@ def group_segments(segments: Sequence[Node]) -> Iterator[Group]:
         if segment.label == CONNECTOR:
             connectors.append(segment)
             continue
-        if group and continues_group(group, segment, bool(connectors)):
+        if group and continues_group(group, segment, [node.key for node in connectors]):
             group.tail.extend([*connectors, segment])
         else:
             yield from split_conjuncts(group) if group else ()
@@ -50,12 +50,14 @@ def group_segments(segments: Sequence[Node]) -> Iterator[Group]:
     yield from split_conjuncts(group) if group else ()
 
 
-def continues_group(group: Group, segment: Node, has_connector: bool) -> bool:
+def continues_group(group: Group, segment: Node, connectors: list[str]) -> bool:
     if segment.end - group.head.start > MAX_GROUP_LENGTH:
         return False
     if segment.symbol == "Verb.past" and any(node.label == UNPARSED for node in group.tail):
         return True  # Its subject is unknown, and it agrees with any.
-    if has_connector:
+    if connectors == ["and"] and group.head.label in ("Clause", "Verb"):
+        return segment.label not in (*INDEPENDENT_LABELS, "Content", "Embedded", "Noun")
+    if connectors:
         is_lone_name = [leaf.label for leaf in segment.leaves] == ["NAME"]
         return segment.label in DEPENDENT_LABELS or is_lone_name
     if segment.label == "Verb" and is_doubtful_verb(list_head_verbs(segment)[0]):
@@ -65,7 +67,7 @@ def continues_group(group: Group, segment: Node, has_connector: bool) -> bool:
 
 def is_doubtful_verb(verb: Node) -> bool:
     """Return whether a run-on verb more likely shows a parse error than an omitted subject."""
-    return verb.label == "BE" or verb.symbol == "DO.past" or "VERB" not in find_lemmas(verb.key)
+    return verb.label == "BE" or verb.form == "past" or "VERB" not in find_lemmas(verb.key)
 
 
 def split_conjuncts(group: Group) -> list[Group]:

@@ -1,9 +1,9 @@
-"""The hook of a free idea: the phrase that its chorus repeats."""
+"""The phrases of a free idea that its chorus repeats."""
 
 from collections.abc import Iterator
 
 from keepsong.engine.lyrics.writing.parsing.tokens import join_words
-from keepsong.engine.lyrics.writing.parsing.tree import Node
+from keepsong.engine.lyrics.writing.parsing.tree import Node, Sentence, list_leaves
 from keepsong.engine.lyrics.writing.prosody import MIN_LINE_SYLLABLES, count_syllables
 from keepsong.engine.lyrics.writing.stories.analysis import parse_story
 from keepsong.engine.request import SongRequest
@@ -15,25 +15,44 @@ OPTIONAL_LABELS = frozenset({"Adjunct", "Relative", "Reduced", "Joint", "COMMA"}
 
 
 def find_hook(request: SongRequest) -> str:
-    """Return the longest complete opening of the idea that fits a line, or else of the title."""
-    for text in (*request.stories[:1], request.title, *request.stories[:0:-1]):
-        phrases = [node for sentence in parse_story(text)[:1] for node in sentence if node.children]
-        openings = [opening for phrase in phrases[:1] for opening in list_openings(phrase)]
-        hooks = [hook for hook in openings if 0 < count_syllables(hook) <= MAX_HOOK_SYLLABLES]
-        if hooks:
+    """Return the longest complete opening of the idea that fits a line."""
+    subject, images, message = request.stories[:1], request.stories[1:2], request.stories[2:]
+    for text in (*subject, *message, *images, request.title):
+        openings = [item for sentence in parse_story(text)[:1] for item in list_openings(sentence)]
+        if hooks := [item for item in openings if 0 < count_syllables(item) <= MAX_HOOK_SYLLABLES]:
             return lengthen_hook(max(hooks, key=len))
     return DEFAULT_HOOK
 
 
-def list_openings(phrase: Node) -> Iterator[str]:
-    yield phrase.text
+def find_message(request: SongRequest) -> str | None:
+    """Return the idea's closing message if it is one sentence that fits a line."""
+    sentences = [sentence for text in request.stories[2:] for sentence in parse_story(text)]
+    if len(sentences) != 1 or sentences[0][0].symbol not in ("Clause", "Content", "Verb.p"):
+        return None
+    text = join_words(leaf.text for leaf in list_leaves(sentences[0]))
+    message = text.removeprefix("that ") if sentences[0][0].label == "Content" else text
+    return message if MIN_LINE_SYLLABLES <= count_syllables(message) <= MAX_HOOK_SYLLABLES else None
+
+
+def list_openings(sentence: Sentence) -> Iterator[str]:
+    """Yield sentence, and each prefix of it that is a complete phrase."""
+    leaves = list_leaves(sentence)
+    ends = [len(leaves), *(list_phrase_ends(sentence[0]) if sentence[0].children else ())]
+    for end in ends:
+        yield join_words(leaf.text for leaf in leaves[:end])
+
+
+def list_phrase_ends(phrase: Node) -> Iterator[int]:
+    yield phrase.end
     for node in phrase.walk():
+        subject = node.find_ancestor("Subject")
+        if node.find_ancestor("Opener", "Modifier") or (subject and subject.start):
+            continue
         modifies_noun = node.parent is not None and node.parent.label in ("Noun", "Undetermined")
-        is_optional = node.label in OPTIONAL_LABELS or (
-            node.label == "Prepositional" and modifies_noun
-        )
-        if is_optional and not node.find_ancestor("Subject", "Opener", "Modifier"):
-            yield join_words(leaf.text for leaf in phrase.leaves if leaf.start < node.start)
+        if node.label in OPTIONAL_LABELS or (node.label == "Prepositional" and modifies_noun):
+            yield node.start
+        elif node.label == "Noun" and not node.start:
+            yield node.end
 
 
 def lengthen_hook(hook: str) -> str:

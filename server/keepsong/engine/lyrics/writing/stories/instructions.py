@@ -16,6 +16,7 @@ FILLER = r"(?:ok(?:ay)?|basically|yeah|yep|hmm+|oh|well,|so(?= (?:basically|yeah
 
 REPLACEMENTS = {
     rf"{SENTENCE_START}(?:{FILLER}(?:[,. ]+|$))+": " ",
+    r"^\W*(?:just|only|mostly|mainly|simply) (?=that |to |for )": "",
     # "Write me a sad song about", "a lullaby for", "it's about"
     rf"{REQUEST_START}(?:{ORDER} (?:me |us )?)?(?:an? (?:[\w-]+,? ){{0,3}}?|[\w-]+ )?{SONG} "
     rf"(?:[\w-]+ )??{ABOUT}": " ",
@@ -46,6 +47,7 @@ REPLACEMENTS = {
     rf"{SENTENCE_START}r\.?i\.?p\b\.?|\brip\W*$": " rest in peace, ",
     r"\b(born) (?=\d{4}\b)": r"\1 in ",
     r"\b(?:(\d+)x|x(\d+))\b": r"\1\2 times",
+    r"\b(s?he|we|i|they) use to\b": r"\1 used to",
     r"#1\b": "number one",
 }
 PATTERNS = {re.compile(pattern, re.IGNORECASE): text for pattern, text in REPLACEMENTS.items()}

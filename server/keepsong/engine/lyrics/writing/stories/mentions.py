@@ -2,6 +2,7 @@
 
 import re
 from collections.abc import Sequence
+from dataclasses import replace
 
 from anyascii import anyascii
 
@@ -13,6 +14,7 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE, STANDARD_R
 
 # After one of these words, "mum" or "rose" is an ordinary noun.
 DETERMINERS = frozenset("a an the her his their your 's best another".split())
+COMMON_READING_COST = 1.5
 TITLED_BONDS = ("parent", "grandparent")
 
 
@@ -52,7 +54,7 @@ def build_mention_pattern(recipient: Recipient) -> str:
 
 
 def list_name_patterns(recipient: Recipient) -> list[str]:
-    words = [build_word_pattern(fold_word(word)) for word in recipient.name.split()]
+    words = [build_word_pattern(fold_word(word)) for word in recipient.name_words]
     if recipient.is_plural:
         return [" ".join(words), " ".join(reversed(words))]
     return [" ".join(words), words[0], words[-1]]
@@ -67,5 +69,8 @@ def create_mention_token(words: Sequence[str], recipient: Recipient) -> Token:
     text = " ".join(words).replace(" ,", ",")
     readings = [Reading("RECIPIENT.p" if recipient.is_plural else "RECIPIENT.s")]
     if text.islower() and is_common_word(text):  # As for the names Will, Hope and Mum.
-        readings.extend(item for item in create_token(text).readings if item.category != "NAME")
+        readings.extend(
+            replace(item, cost=item.cost + COMMON_READING_COST)
+            for item in create_token(text).readings
+        )
     return Token(text, tuple(readings))

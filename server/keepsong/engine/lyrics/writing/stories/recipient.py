@@ -13,6 +13,7 @@ from keepsong.engine.request import SongRequest
 BONDS = ("partner", "grandparent", "parent", "child", "sibling", "friend", "relative")
 NAME_WORD_PATTERN = regex.compile(r"[\p{L}\p{N}][\p{L}\p{M}\p{N}'’.-]*,?|[&+]")
 BRACKETED_PATTERN = regex.compile(r"(?<=\w.*)[(\[].*")
+OWNER_PATTERN = regex.compile(r"(?i).*[^s]s['’]?\s(?!in\b|and\b)")  # As in "my brother's wife".
 NAME_JOINERS = frozenset({"and", "&", "+", "n"})
 NAME_PARTICLES = frozenset("the of de van von la".split())
 MAX_INITIALS_LENGTH = 2
@@ -34,20 +35,33 @@ class Recipient:
     gender: Gender | None
     is_plural: bool
 
+    @property
+    def name_words(self) -> list[str]:
+        return split_name(self.name)
+
 
 def describe_recipient(request: SongRequest) -> Recipient:
     name = clean_name(request.recipient_name or "")
     relationship = split_relationship(request.relationship or "")
-    is_plural = "and" in name.split() or bool(PEOPLE["plural"] & set(relationship))
-    name_words = split_relationship(name)
-    bond = find_bond(relationship) if relationship else find_bond(name_words[:1])
-    is_romance = request.occasion is Occasion.ANNIVERSARY and request.mood is Mood.ROMANTIC
-    if is_romance and not (relationship or bond):
-        bond = "partner"
-    if is_plural:
-        return Recipient(name, relationship, None, Gender.NEUTRAL, is_plural)
-    genders = filter(None, map(find_gender, (*reversed(relationship), *name_words[:1])))
-    return Recipient(name, relationship, bond, next(genders, None), is_plural)
+    is_family_name = name.lower().startswith("the ") and name.endswith("s")
+    if is_family_name or "and" in split_name(name) or PEOPLE["plural"] & set(relationship[-1:]):
+        return Recipient(name, relationship, None, Gender.NEUTRAL, is_plural=True)
+    title = split_relationship(name)[:1]  # As in "Dad" and "Uncle Ray".
+    gender = next(filter(None, map(find_gender, (*relationship[-1:], *relationship, *title))), None)
+    return Recipient(name, relationship, choose_bond(request, title), gender, is_plural=False)
+
+
+def choose_bond(request: SongRequest, title: tuple[str, ...]) -> str | None:
+    if not request.relationship:
+        is_romance = request.occasion is Occasion.ANNIVERSARY and request.mood is Mood.ROMANTIC
+        return find_bond(title) or ("partner" if is_romance else None)
+    bond = find_bond(split_relationship(request.relationship))
+    is_indirect = OWNER_PATTERN.match(request.relationship) and bond not in (None, "pet")
+    return "relative" if is_indirect else bond
+
+
+def split_name(name: str) -> list[str]:
+    return name.replace("&", "and").split()
 
 
 def clean_name(typed_name: str) -> str:
@@ -60,14 +74,14 @@ def clean_name(typed_name: str) -> str:
 
 def capitalize_name_word(word: str) -> str:
     if word.lower() in NAME_JOINERS:
-        return "and"
+        return "&" if word == "&" else "and"
     is_shouted = word.isupper() and len(word.replace(".", "")) > MAX_INITIALS_LENGTH
     return word.title() if is_shouted or (word.islower() and word not in NAME_PARTICLES) else word
 
 
 def split_relationship(relationship: str) -> tuple[str, ...]:
     """Return the words that describe the recipient: "my wife's mum" gives ("mum",)."""
-    description = regex.split(r"['’]s\s", relationship.lower())[-1]
+    description = OWNER_PATTERN.sub("", relationship).lower()
     words = regex.findall(r"\p{L}+", regex.split(r"\sof\s", description)[0])
     return tuple(" ".join(RESPELLINGS.get(word, word) for word in words if word != "my").split())
 

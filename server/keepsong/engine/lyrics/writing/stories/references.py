@@ -88,7 +88,7 @@ class ReferenceResolver:
         if self._is_second_person:
             return Referent.OTHER
         if rival is None or (pronoun.label == "OBJECT" and not is_reflexive(pronoun)):
-            return self._resolve_object(pronoun)
+            return self._resolve_object(pronoun, rival)
         if pronoun.label != "SUBJECT":
             return self._resolve_possessive(pronoun, rival)
         referent = self._resolve_subject(pronoun, rival)
@@ -104,11 +104,12 @@ class ReferenceResolver:
             return False
         return self._mentions_recipient(self._leaves[: pronoun.start])
 
-    def _resolve_object(self, pronoun: Node) -> Referent:
+    def _resolve_object(self, pronoun: Node, rival: Antecedent | None) -> Referent:
         """An object differs from the subject of its clause, as in "he walks him"."""
         can_be_subject = self._leaves[pronoun.start - 1].key in REFLEXIVE_PREPOSITIONS
         is_distinct = has_recipient_subject(pronoun, self._references) and not can_be_subject
-        return Referent.OTHER if is_distinct else Referent.RECIPIENT
+        is_rivals = is_distinct or (rival and self._is_sole_candidate(rival, pronoun))
+        return Referent.OTHER if is_rivals else Referent.RECIPIENT
 
     def _resolve_possessive(self, pronoun: Node, rival: Antecedent) -> Referent:
         """Resolve a possessive or reflexive pronoun by its clause's subject and what it owns."""
@@ -128,11 +129,13 @@ class ReferenceResolver:
     def _resolve_subject(self, pronoun: Node, rival: Antecedent) -> Referent:
         clause = pronoun.find_ancestor(*CLAUSE_LABELS) or pronoun
         verbs = list_terms(verb.word for verb in list_head_verbs(clause))
-        if rival.is_pet and verbs & PEOPLE["animal_verbs"]:
+        if (rival.is_pet or not rival.is_animate) and verbs & PEOPLE["animal_verbs"]:
             return Referent.RECIPIENT if self._recipient.bond == "pet" else Referent.OTHER
         if any(
             leaf.label == "RECIPIENT" and not leaf.find_role("Predicate") for leaf in clause.leaves
         ):
+            return Referent.OTHER
+        if self._is_sole_candidate(rival, pronoun) and not rival.is_animate:
             return Referent.OTHER
         has_pronoun_object = any(
             leaf.label == "OBJECT" and leaf.key in PRONOUN_GENDERS for leaf in clause.leaves
@@ -140,6 +143,14 @@ class ReferenceResolver:
         if has_pronoun_object or (rival.is_pet and verbs & PEOPLE["human_verbs"]):
             return Referent.RECIPIENT
         return Referent.UNCERTAIN if self._is_topic(rival, pronoun) else Referent.RECIPIENT
+
+    def _is_sole_candidate(self, rival: Antecedent, pronoun: Node) -> bool:
+        """Return whether the sentence has named only rival, as in "we got a dog and named him"."""
+        is_likely = rival.is_pet or not rival.is_animate
+        if not is_likely or rival.leaf not in self._leaves or rival.is_subject:
+            return False
+        is_recipients_kind = rival.is_pet and self._recipient.bond == "pet"
+        return not (is_recipients_kind or self._mentions_recipient(self._leaves[: pronoun.start]))
 
     def _is_topic(self, rival: Antecedent, pronoun: Node) -> bool:
         """Return whether the sentence was about rival, and not the recipient, up to pronoun."""

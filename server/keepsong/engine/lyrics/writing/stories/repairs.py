@@ -15,7 +15,7 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import (
 
 MIN_LIST_LENGTH = 3  # Two nouns with a comma may be in apposition, as in "Rome, the best week".
 SUPERLATIVES = frozenset("best worst most first last only same".split())
-PLACE_PREPOSITIONS = frozenset("to at in on into from with".split())
+PLACE_PREPOSITIONS = frozenset("at in on into from with".split())
 
 
 def repair_segment(segment: Node) -> None:
@@ -31,8 +31,28 @@ def repair_segment(segment: Node) -> None:
                 repair_possessive(node.children[0])
             case "Prepositional":
                 repair_place(node)
-            case "Opener" if node.find_child("Subordinate"):
+            case "Opener" if any(part.label == "Clause" for part in node.walk()):
                 append_missing_comma(node)
+    separate_list_items(segment.leaves)
+
+
+def separate_list_items(leaves: list[Node]) -> None:
+    """Turn "unicorns rainbows and glitter" into "unicorns, rainbows and glitter"."""
+    for first, second, third in zip(leaves, leaves[1:], leaves[2:], strict=False):
+        keys = {first.key, second.key}
+        is_alike = keys <= CUES["blessings"] or all(key.endswith("ing") for key in keys)
+        is_plural = first.symbol == "NOUN.p" and second.label in ("NOUN", "MASS")
+        is_content = not keys & FUNCTION_WORDS and first.label not in (
+            "ADJECTIVE",
+            "TIME",
+            "TAKES_GERUND",
+        )
+        if (
+            third.key == "and"
+            and is_content
+            and (is_alike or (is_plural and not first.replacement))
+        ):
+            first.suffix = ","
 
 
 def join_last_item(segment: Node, items: list[Node]) -> None:

@@ -38,7 +38,7 @@ def name_couple_member(segment: Node, recipient: Recipient) -> None:
     """Replace the subject of "he makes the tea" with "Dad" in a song for "Mum and Dad"."""
     subject = find_subject(segment)
     gender = PRONOUN_GENDERS.get(subject.text) if subject else None
-    members = recipient.name.split(" and ")
+    members = " ".join(recipient.name_words).split(" and ")
     names = [name for name in members if gender and find_gender(name.split()[0]) is gender]
     if subject and len(names) == 1:
         subject.leaves[0].replacement = names[0]

@@ -5,8 +5,10 @@ from collections.abc import Iterator, Sequence
 from dataclasses import replace
 from itertools import cycle
 
+from keepsong.engine.lyrics.writing.parsing.segmentation import UNPARSED
 from keepsong.engine.lyrics.writing.parsing.syntax import find_subject
 from keepsong.engine.lyrics.writing.parsing.tree import Node, Sentence
+from keepsong.engine.lyrics.writing.prosody import MAX_LINE_SYLLABLES, count_syllables
 from keepsong.engine.lyrics.writing.stories import content
 from keepsong.engine.lyrics.writing.stories.conjugation import conjugate_for_plural, shift_to_past
 from keepsong.engine.lyrics.writing.stories.frames import (
@@ -32,8 +34,11 @@ class FramePicker:
             name: cycle(stream.sample(wordings, len(wordings))) for name, wordings in FRAMES.items()
         }
 
-    def pick_wording(self, frame: str) -> str:
-        return next(self._rotations[frame])
+    def pick_wording(self, frame: str, fragment: str = "") -> str:
+        """Return the next wording, or the shortest if the next overfills a line with fragment."""
+        wording = next(self._rotations[frame])
+        is_too_long = count_syllables(f"{wording} {fragment}") > MAX_LINE_SYLLABLES
+        return min(FRAMES[frame], key=count_syllables) if is_too_long else wording
 
 
 def build_statements(
@@ -46,7 +51,7 @@ def build_statements(
         is_hoping = False
         for group in group_segments(sentence):
             context = replace(context, follows_hope=is_hoping and "and" in group.connectors)
-            if any(references.get(leaf) is Referent.UNCERTAIN for leaf in group.leaves):
+            if any(is_uncertain(leaf, references) for leaf in group.leaves):
                 words = word_noun_phrases(group, picker.pick_wording("association"))
             else:
                 words = rewrite_group(group, context, picker)
@@ -54,6 +59,12 @@ def build_statements(
                 yield describe_statement(group, words, context)
                 is_hoping = "hope" in (word.text for word in words[:3])
                 context = replace(context, previous_subject=find_personal_subject(group, words))
+
+
+def is_uncertain(leaf: Node, references: References) -> bool:
+    """Return whether leaf has an unknown referent, or is a rewritten subject without a verb."""
+    is_verbless = leaf.label == UNPARSED and leaf.key in ("he", "she") and leaf.text == "you"
+    return is_verbless or references.get(leaf) is Referent.UNCERTAIN
 
 
 def rewrite_group(group: Group, context: FrameContext, picker: FramePicker) -> list[StoryWord]:
@@ -68,7 +79,7 @@ def rewrite_group(group: Group, context: FrameContext, picker: FramePicker) -> l
         if context.is_memorial and context.kind is not StoryKind.WISH and not is_continuing:
             shift_to_past(segment)
     complete_fragment(group.head, frame)
-    return word_group(group, picker.pick_wording(frame))
+    return word_group(group, picker.pick_wording(frame, group.head.text))
 
 
 def find_personal_subject(group: Group, words: Sequence[StoryWord]) -> str | None:

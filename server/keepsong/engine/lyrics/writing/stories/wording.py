@@ -6,6 +6,7 @@ from keepsong.engine.lyrics.writing.parsing.segmentation import CONNECTOR, UNPAR
 from keepsong.engine.lyrics.writing.parsing.syntax import find_head_noun
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.parsing.vocabulary import FUNCTION_WORDS
+from keepsong.engine.lyrics.writing.stories.antecedents import PRONOUN_GENDERS
 from keepsong.engine.lyrics.writing.stories.break_costs import (
     AFTER_COMMA_COST,
     INSIDE_PHRASE_COST,
@@ -15,7 +16,6 @@ from keepsong.engine.lyrics.writing.stories.break_costs import (
 from keepsong.engine.lyrics.writing.stories.content import find_details
 from keepsong.engine.lyrics.writing.stories.grouping import Group
 from keepsong.engine.lyrics.writing.stories.model import StoryWord
-from keepsong.engine.lyrics.writing.stories.antecedents import PRONOUN_GENDERS
 
 SUNG_CONNECTORS = ("and", "but", "so", "or", "then")
 AFTER_FRAME_COST = 4.0
@@ -45,7 +45,9 @@ def get_frame_break_cost(frame_words: list[StoryWord]) -> float:
     if not frame_words:
         return 0.0
     return (
-        INSIDE_PHRASE_COST if frame_words[-1].text.lower() in FUNCTION_WORDS else AFTER_FRAME_COST
+        INSIDE_PHRASE_COST - 1
+        if frame_words[-1].text.lower() in FUNCTION_WORDS
+        else AFTER_FRAME_COST
     )
 
 

@@ -1,0 +1,47 @@
+"""Reading costs that depend on the adjacent words."""
+
+from collections.abc import Sequence
+from dataclasses import replace
+
+from keepsong.engine.lyrics.writing.parsing.tokens import Token
+from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS, FUNCTION_WORDS
+
+SLIGHT_COST = 1.2
+STRONG_COST = 2.5
+PROHIBITIVE_COST = 10.0
+OBJECT_STARTS = frozenset("it me them us him her his my our their a an everyone everything".split())
+
+
+def apply_context_costs(tokens: Sequence[Token]) -> list[Token]:
+    keys = [",", *(token.key for token in tokens), ","]
+    return [
+        add_costs(token, find_context_costs(*keys[index : index + 3]))
+        for index, token in enumerate(tokens)
+    ]
+
+
+def find_context_costs(previous_key: str, key: str, next_key: str) -> dict[str, float]:
+    """Return the extra cost of each category that is unlikely for key."""
+    if key == "'s" and next_key in ("been", "got", "had"):
+        return {"BE.s": PROHIBITIVE_COST}
+    if key == "'s" and previous_key not in FUNCTION_WORDS:  # "Ana's wedding day"
+        return {"BE.s": STRONG_COST, "HAVE.s": STRONG_COST}
+    if previous_key == next_key == ",":  # "Sleep"
+        return {"INTRANSITIVE.p": STRONG_COST, "INTRANSITIVE.s": SLIGHT_COST}
+    if next_key in (",", "and"):  # "Hugs and kisses"
+        return {"INTRANSITIVE.s": SLIGHT_COST}
+    has_object = previous_key in (",", "and") and next_key in OBJECT_STARTS  # "And irons it"
+    if has_object or f"{key} {next_key}" in CONTENT_WORDS["verb_collocations"]:
+        return {"NOUN.p": STRONG_COST}
+    if previous_key == "," and key[:-1] in CONTENT_WORDS["family_titles"]:  # "Mums face"
+        return {"NOUN.p": STRONG_COST}
+    return {}
+
+
+def add_costs(token: Token, costs: dict[str, float]) -> Token:
+    if not costs:
+        return token
+    readings = (
+        replace(item, cost=item.cost + costs.get(item.category, 0)) for item in token.readings
+    )
+    return Token(token.text, tuple(readings))

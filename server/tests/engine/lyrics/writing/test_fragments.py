@@ -1,0 +1,95 @@
+import pytest
+
+from tests.engine.lyrics.writing.helpers import FREE_IDEA, MEMORY, TRAIT, WISH, rewrite_story
+
+
+@pytest.mark.parametrize(
+    ("story", "expected"),
+    [
+        ("our trip to vegas", "I remember our trip to Vegas"),
+        ("road trip to maine", "I remember the road trip to Maine"),
+        ("dancing in the kitchen", "I remember dancing in the kitchen"),
+        ("that time we missed the ferry", "I remember that time we missed the ferry"),
+        ("when she fell in the pond", "I remember when you fell in the pond"),
+        ("teaching me to bake", "I remember you teaching me to bake"),
+        ("held my hand and sang to me", "you held my hand and sang to me"),
+        ("took her to the zoo", "I took you to the zoo"),
+        ("met at a bus stop", "we met at a bus stop"),
+    ],
+)
+def test_memory_fragment_becomes_a_sentence(story, expected):
+    assert rewrite_story(story, MEMORY) == expected
+
+
+def test_no_subject_is_invented_for_a_memory():
+    assert rewrite_story("cried when she moved to perth") == "cried when you moved to Perth"
+
+
+@pytest.mark.parametrize(
+    ("story", "expected"),
+    [
+        ("loves fishing, bad jokes, bbq", "you love fishing, bad jokes and BBQ"),
+        ("likes unicorns rainbows and glitter", "you like unicorns, rainbows and glitter"),
+        ("selfless, patient, wise", "you're selfless, patient and wise"),
+        ("terrible driver", "you're a terrible driver"),
+        ("best cook in the family", "you're the best cook in the family"),
+        ("heart of gold", "you've got a heart of gold"),
+        ("always singing in the car", "you're always singing in the car"),
+        ("addicted to podcasts", "you're addicted to podcasts"),
+        ("the way she laughs", "I love the way you laugh"),
+        ("coffee, dogs, hiking", "here's to coffee, dogs and hiking"),
+    ],
+)
+def test_trait_fragment_becomes_a_sentence(story, expected):
+    assert rewrite_story(story, TRAIT) == expected
+
+
+@pytest.mark.parametrize(
+    ("story", "expected"),
+    [
+        ("that she gets the job", "I hope you get the job"),
+        ("she gets the job", "I hope you get the job"),
+        ("gets the job", "I hope you get the job"),
+        ("hope she gets the job", "I hope you get the job"),
+        ("to travel the world", "I want you to travel the world"),
+        ("to see her more often", "I want to see you more often"),
+        ("to grow old together", "I want us to grow old together"),
+        ("for her to rest", "my wish is for you to rest"),
+        ("health and happiness", "I wish you health and happiness"),
+        ("fresh start", "I wish you a fresh start"),
+        ("wishing her luck", "I'm wishing you luck"),
+        ("so proud of her", "I'm so proud of you"),
+        ("never stop dancing", "never stop dancing"),
+        ("she deserves the world", "you deserve the world"),
+    ],
+)
+def test_wish_fragment_becomes_a_sentence(story, expected):
+    assert rewrite_story(story, WISH) == expected
+
+
+@pytest.mark.parametrize(
+    "opening",
+    ["a song about", "Write me a sad country song about", "it's about", "something about", "about"],
+)
+def test_request_for_a_song_is_not_sung(opening):
+    expected = "I'm thinking about losing my truck"
+    assert rewrite_story(f"{opening} losing my truck", **FREE_IDEA) == expected
+
+
+def test_direction_for_the_ending_is_not_sung():
+    story = "it should end on the feeling that home is always there"
+    assert rewrite_story(story, WISH, **FREE_IDEA) == "home is always there"
+
+
+def test_message_to_pass_on_is_said_directly():
+    assert rewrite_story("tell her i kept it", WISH) == "I want you to know I kept it"
+
+
+def test_subject_that_the_user_withholds_is_not_sung():
+    story = "She grows sunflowers. Please don't mention her divorce"
+    assert rewrite_story(story) == "you grow sunflowers"
+
+
+@pytest.mark.parametrize("story", ["", "n/a", "idk", "🎂🎂", "...", "lol"])
+def test_story_without_content_has_no_statements(story):
+    assert rewrite_story(story) == ""

@@ -1,0 +1,165 @@
+import pytest
+
+from tests.engine.lyrics.writing.helpers import BROTHER, PARENTS, TRAIT, WISH, rewrite_story
+
+
+@pytest.mark.parametrize(
+    ("story", "expected"),
+    [
+        ("She always burns the toast", "you always burn the toast"),
+        ("she cries at adverts", "you cry at adverts"),
+        ("she dies laughing every time", "you die laughing every time"),
+        ("she was my maid of honor", "you were my maid of honor"),
+        ("she doesn't eat olives", "you don't eat olives"),
+        ("she isn't afraid of anything", "you aren't afraid of anything"),
+        ("she's obsessed with plants", "you're obsessed with plants"),
+        ("she's always been my rock", "you've always been my rock"),
+        ("she's taught me so much", "you've taught me so much"),
+        ("she works hard, plays hard and naps harder", "you work hard, play hard and nap harder"),
+        ("she thinks she can sing", "you think you can sing"),
+        ("nobody makes lasagna like she does", "nobody makes lasagna like you do"),
+        ("Isn't she amazing?", "aren't you amazing"),
+        ("she microwaves her tea", "you microwave your tea"),
+        ("she no longer smokes", "you no longer smoke"),
+    ],
+)
+def test_verbs_agree_with_you(story, expected):
+    assert rewrite_story(story, TRAIT) == expected
+
+
+@pytest.mark.parametrize(
+    ("story", "expected"),
+    [
+        ("she loves long walks and naps", "you love long walks and naps"),
+        ("she gives the best hugs and kisses", "you give the best hugs and kisses"),
+        ("she loves kids and works at a school", "you love kids and work at a school"),
+        ("she runs marathons and rescues greyhounds", "you run marathons and rescue greyhounds"),
+        ("her kitchen smells like cinnamon", "your kitchen smells like cinnamon"),
+    ],
+)
+def test_only_the_recipients_verbs_change(story, expected):
+    assert rewrite_story(story, TRAIT) == expected
+
+
+@pytest.mark.parametrize(
+    ("story", "expected"),
+    [
+        ("i gave her flowers", "I gave you flowers"),
+        ("i borrowed her bike", "I borrowed your bike"),
+        ("dad always made her laugh", "Dad always made you laugh"),
+        ("i drove her home in the snow", "I drove you home in the snow"),
+        ("i saw her last week", "I saw you last week"),
+        ("she makes her dresses herself", "you make your dresses yourself"),
+        ("we had sleepovers at hers", "we had sleepovers at yours"),
+    ],
+)
+def test_her_becomes_you_or_your_by_its_function(story, expected):
+    assert rewrite_story(story) == expected
+
+
+@pytest.mark.parametrize(
+    "mention", ["Ana", "ana", "my sister", "My big sister Ana", "my sis", "My sister, Ana,", "u"]
+)
+def test_each_way_to_mention_the_recipient_becomes_you(mention):
+    assert rewrite_story(f"{mention} taught me to swim") == "you taught me to swim"
+
+
+@pytest.mark.parametrize("possessive", ["Ana's", "anas", "Ana’s", "my sister's"])
+def test_possessive_mention_becomes_your(possessive):
+    assert rewrite_story(f"{possessive} chili is famous") == "your chili is famous"
+
+
+@pytest.mark.parametrize(
+    ("name", "story", "expected"),
+    [
+        ("Will", "will says he will fix it", "you say you will fix it"),
+        ("Rose", "rose grows roses in pots", "you grow roses in pots"),
+        ("Grace", "she handles everything with grace", "you handle everything with grace"),
+    ],
+)
+def test_name_that_is_also_a_word_changes_only_as_a_name(name, story, expected):
+    assert rewrite_story(story, recipient_name=name, relationship="friend") == expected
+
+
+def test_description_of_the_recipient_is_not_a_mention():
+    assert rewrite_story("she will always be my sister") == "you will always be my sister"
+
+
+def test_me_and_the_recipient_become_you_and_i():
+    assert rewrite_story("me and her got lost in rome") == "you and I got lost in Rome"
+
+
+def test_generic_you_becomes_the_singer():
+    assert rewrite_story("she makes you feel welcome") == "you make me feel welcome"
+
+
+def test_pronoun_in_a_general_description_stays_general():
+    expected = "you're someone who speaks their mind"
+    assert rewrite_story("shes someone who speaks her mind") == expected
+
+
+def test_quotation_is_not_rewritten():
+    expected = 'you always say "she who dares wins"'
+    assert rewrite_story("She always says “she who dares wins”") == expected
+
+
+@pytest.mark.parametrize(
+    ("story", "expected"),
+    [
+        ("his dog Bruno ate my hat and he barked all night", "and he barked all night"),
+        ("he has a dog and he walks him at dawn", "you walk him at dawn"),
+        ("his brother pushed him in and he never forgave him", "and you never forgave him"),
+        ("we got a puppy and named him Scout", "named him Scout"),
+        ("my son hated math until he met Tom", "until he met you"),
+        ("he called my mum and she cried for an hour", "and she cried for an hour"),
+    ],
+)
+def test_third_parties_keep_their_pronouns(story, expected):
+    assert expected in rewrite_story(story, **BROTHER)
+
+
+def test_pronoun_with_two_likely_referents_is_not_sung():
+    expected = "your daughter Lily is 3 | I think about dinosaurs"
+    assert rewrite_story("her daughter Lily is 3 and she loves dinosaurs", TRAIT) == expected
+
+
+def test_they_for_the_recipient_and_one_other_becomes_you_two():
+    story = "my dad didnt like him but now they go fishing"
+    assert rewrite_story(story, **BROTHER).endswith("now you two go fishing")
+
+
+def test_singular_they_becomes_you():
+    story = "they dye their hair blue"
+    assert rewrite_story(story, relationship="friend") == "you dye your hair blue"
+
+
+def test_they_for_things_stays():
+    story = "we built rockets and they always exploded"
+    assert rewrite_story(story, relationship="friend").endswith("they always exploded")
+
+
+def test_couple_is_addressed_together():
+    assert rewrite_story("they built it themselves", **PARENTS) == "you built it yourselves"
+
+
+def test_member_of_a_couple_is_named():
+    assert rewrite_story("he still brings her tea", **PARENTS) == "Dad still brings her tea"
+
+
+@pytest.mark.parametrize(
+    ("story", "expected"),
+    [
+        ("she hums when she cooks", "you hummed when you cooked"),
+        ("she is the bravest woman i know", "you were the bravest woman I know"),
+        ("her house smells of coffee", "your house smelled of coffee"),
+        ("she's never missed a game", "you never missed a game"),
+        ("cant pass a bakery", "you couldn't pass a bakery"),
+    ],
+)
+def test_memorial_traits_are_in_the_past_tense(story, expected):
+    assert rewrite_story(story, TRAIT, occasion="memorial") == expected
+
+
+def test_memorial_wish_keeps_its_tense():
+    story = "i hope shes dancing somewhere"
+    assert rewrite_story(story, WISH, occasion="memorial") == "I hope you're dancing somewhere"

@@ -1,0 +1,68 @@
+import pytest
+
+from tests.engine.lyrics.writing.helpers import rewrite_story
+
+
+@pytest.mark.parametrize(
+    "story",
+    [
+        "She doesn't like Mondays in Paris.",
+        "she doesnt like mondays in paris",
+        "SHE DOESN'T LIKE MONDAYS IN PARIS!!!",
+        "She Doesn’t Like Mondays In Paris",
+        "she  doesn't\u00a0like mondays in paris 😂😂 lol",
+        "ok so she DOESNT like mondays in paris :)",
+        "- she doesn't like mondays in paris https://example.com #mood",
+    ],
+)
+def test_typing_style_does_not_change_the_words(story):
+    assert rewrite_story(story) == "you don't like Mondays in Paris"
+
+
+@pytest.mark.parametrize(
+    ("story", "expected"),
+    [
+        ("im so glad u came", "I'm so glad you came"),
+        ("ur the best at ur job", "you're the best at your job"),
+        ("your the best listener", "you're the best listener"),
+        ("ill never forget it", "I'll never forget it"),
+        ("she was ill for a week", "you were ill for a week"),
+        ("its always sunny there", "it's always sunny there"),
+        ("we danced at my cousins wedding", "we danced at my cousin's wedding"),
+        ("she came w/ soup & bread", "you came with soup and bread"),
+        ("she ❤️ old movies", "you love old movies"),
+    ],
+)
+def test_shorthand_is_written_out(story, expected):
+    assert rewrite_story(story) == expected
+
+
+@pytest.mark.parametrize(
+    ("typo", "expected"),
+    [
+        ("freind", "friend"),
+        ("suprise", "surprise"),
+        ("choclate", "chocolate"),
+        ("partyyy", "party"),
+    ],
+)
+def test_typing_error_is_corrected(typo, expected):
+    assert rewrite_story(f"she loved the little {typo}") == f"you loved the little {expected}"
+
+
+@pytest.mark.parametrize("word", ["jollof", "arepas", "pierogi", "biryani", "matcha", "adobo"])
+def test_unfamiliar_word_is_not_corrected(word):
+    assert rewrite_story(f"she makes the best {word}") == f"you make the best {word}"
+
+
+def test_emoji_between_list_items_separate_them():
+    assert rewrite_story("she loves cats 🐱 wine 🍷 books 📚") == "you love cats, wine and books"
+
+
+def test_run_on_is_divided_between_clauses():
+    story = "we drove to wales in her van she fixed the door with tape then we ate chips outside"
+    assert rewrite_story(story).split(" | ") == [
+        "we drove to Wales in your van",
+        "you fixed the door with tape",
+        "then we ate chips outside",
+    ]
