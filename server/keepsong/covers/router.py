@@ -5,7 +5,7 @@ from uuid import UUID
 from fastapi import APIRouter, Depends
 from fastapi.responses import FileResponse
 
-from keepsong.accounts.dependencies import CurrentUserId
+from keepsong.accounts.dependencies import CurrentUserId, require_user_within
 from keepsong.covers.files import CoverSize, get_artwork_path
 from keepsong.covers.models import Cover
 from keepsong.covers.service import store_cover
@@ -15,7 +15,6 @@ from keepsong.errors import NotFoundError
 from keepsong.http.dependencies import AppContext, DatabaseSession
 from keepsong.http.rate_limits import RateLimit
 from keepsong.media.access import MediaAccess
-from keepsong.previews.router import require_user_within
 from keepsong.schema import Schema
 
 # Leaves room for the multipart boundaries and headers.

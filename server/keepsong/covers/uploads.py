@@ -56,7 +56,7 @@ async def read_cover_upload(request: Request) -> dict[CoverSize, bytes]:
     except HTTPException as error:
         if error.status_code == HTTPStatus.REQUEST_ENTITY_TOO_LARGE:
             raise FileTooLargeError from error
-        raise
+        raise MissingFileError from error
 
 
 async def convert_upload(upload: UploadFile | str | None) -> dict[CoverSize, bytes]:
