@@ -4,92 +4,152 @@ The harmonics of each frame become one period of a wavetable, which a phase accu
 cost per sample is therefore independent of the number of harmonics, and the pitch is exact.
 """
 
+from dataclasses import dataclass
+
 import numpy as np
+from numpy.typing import NDArray
 from scipy import fft
 
+from keepsong.engine.audio import SAMPLE_RATE, Audio
 from keepsong.engine.vocals.frames import (
     BIN_HZ,
     FFT_SIZE,
+    FREQUENCIES,
     HOP_LENGTH,
-    SAMPLE_RATE,
-    Float32Array,
-    Float64Array,
+    Contour,
+    Matrix,
     convert_db_to_amplitude,
 )
 
-MAX_HARMONIC_HZ = 11_000
-ROLLOFF_HZ = 1000
-WAVETABLE_SIZE = 1024
+MAX_HARMONIC_HZ = 11_000  # Only noise is significant above this frequency.
+ROLLOFF_HZ = 2000
+WAVETABLE_SIZE = 1024  # A power of two.
+FORMANT_TUNING = 0.6  # From 0 (none) to 1 (the fundamental gets the full gain of a passed peak).
+NOISE_MODULATION_DEPTH = 0.6  # Noise that pulses with the glottis is heard as part of the voice.
+
+GRAIN_LENGTH = 2 * HOP_LENGTH
+GRAIN_BIN_STEP = FFT_SIZE // GRAIN_LENGTH
+GRAIN_BINS = slice(GRAIN_BIN_STEP, None, GRAIN_BIN_STEP)
+GRAIN_WINDOW = np.sin(np.pi * np.arange(GRAIN_LENGTH) / GRAIN_LENGTH).astype(np.float32)
 HOP_RAMP = np.arange(HOP_LENGTH, dtype=np.float32) / HOP_LENGTH
-NOISE_WINDOW = np.sin(np.pi * np.arange(2 * HOP_LENGTH) / (2 * HOP_LENGTH)).astype(np.float32)
 
 
-def synthesize_waveform(
-    f0_hz: Float64Array,
-    envelope_db: Float32Array,
-    aperiodicity: Float32Array,
-    generator: np.random.Generator,
-) -> Float32Array:
-    """Return HOP_LENGTH samples per frame. aperiodicity is the noise amplitude ratio, 0 to 1."""
-    amplitude = convert_db_to_amplitude(envelope_db)
-    wavetables = _build_wavetables(
-        f0_hz, amplitude * np.sqrt(1 - aperiodicity**2), _compute_minimum_phase(envelope_db)
+@dataclass(frozen=True)
+class VocoderFrames:
+    """Each matrix has one column per value of FREQUENCIES."""
+
+    f0_hz: Contour
+    level_db: Contour  # The RMS level of the output, relative to full scale.
+    envelope_db: Matrix  # Only the shape of a row matters.
+    phase: Matrix
+    noise_share: Matrix  # Of the power, from 0 to 1.
+
+
+def synthesize_voice(frames: VocoderFrames, generator: np.random.Generator) -> Audio:
+    """Return HOP_LENGTH samples per frame."""
+    f0_hz = frames.f0_hz.astype(np.float32)[:, None]
+    harmonic_hz = f0_hz * np.arange(1, MAX_HARMONIC_HZ / f0_hz.min(), dtype=np.float32)
+    voicing = 1 - _sample_bins(frames.noise_share, f0_hz)
+    harmonics = _compute_harmonic_amplitudes(frames, harmonic_hz)
+    noise = _compute_noise_amplitudes(frames, f0_hz, voicing)
+    gains = _compute_gains(frames.level_db, harmonics, noise)
+    phases = _sample_bins(frames.phase, harmonic_hz)
+    wavetables = _sum_sinusoids(gains * harmonics, phases, WAVETABLE_SIZE)
+    cycles = _accumulate_phase(frames.f0_hz)
+    modulation = 1 + NOISE_MODULATION_DEPTH * voicing * np.cos(2 * np.pi * cycles)
+    samples = _read_wavetables(wavetables, cycles)
+    samples += modulation * _generate_noise(gains * noise, generator)
+    return samples.ravel()
+
+
+def synthesize_noise(
+    envelope_db: Matrix, level_db: Contour, generator: np.random.Generator
+) -> Audio:
+    """Return HOP_LENGTH samples per value of level_db. envelope_db may have a single row."""
+    amplitudes = convert_db_to_amplitude(envelope_db[:, GRAIN_BINS])
+    return _generate_noise(_compute_gains(level_db, amplitudes) * amplitudes, generator).ravel()
+
+
+def _sample_bins(matrix: Matrix, frequencies: Matrix) -> Matrix:
+    """Interpolate each row of matrix at the same row of frequencies."""
+    return _interpolate_columns(matrix, np.minimum(frequencies, MAX_HARMONIC_HZ) / BIN_HZ)
+
+
+def _interpolate_columns(matrix: Matrix, positions: Matrix) -> Matrix:
+    whole_positions = np.floor(positions)
+    indexes = whole_positions.astype(np.intp)
+    indexes += matrix.shape[1] * np.arange(len(matrix))[:, None]
+    values = matrix.ravel()
+    lower = values.take(indexes)
+    return np.asarray(lower + (values[1:].take(indexes) - lower) * (positions - whole_positions))
+
+
+def _compute_harmonic_amplitudes(frames: VocoderFrames, harmonic_hz: Matrix) -> Matrix:
+    """Return the RMS amplitude of each harmonic, which carries a band as wide as F0."""
+    f0_hz = harmonic_hz[:, :1]
+    levels_db = _sample_bins(frames.envelope_db, harmonic_hz)
+    # Singers raise a resonance that the pitch has passed, so that it stays on the fundamental.
+    passed_peak_db = _find_peak_below(frames.envelope_db, f0_hz)
+    levels_db[:, 0] += FORMANT_TUNING * np.maximum(passed_peak_db - levels_db[:, 0], 0)
+    periodic_share = np.maximum(1 - _sample_bins(frames.noise_share, harmonic_hz), 0)
+    rolloff = np.clip((MAX_HARMONIC_HZ - harmonic_hz) / ROLLOFF_HZ, 0, 1)
+    return np.asarray(
+        convert_db_to_amplitude(levels_db) * np.sqrt(periodic_share * f0_hz) * rolloff
     )
-    return _read_wavetables(wavetables, f0_hz) + _shape_noise(amplitude * aperiodicity, generator)
 
 
-def _compute_minimum_phase(envelope_db: Float32Array) -> Float32Array:
-    cepstra = fft.irfft(envelope_db * np.float32(np.log(10) / 10))
-    return np.asarray(fft.rfft(cepstra[:, : FFT_SIZE // 2], FFT_SIZE).imag)
+def _find_peak_below(envelope_db: Matrix, limit_hz: Matrix) -> NDArray[np.float32]:
+    bin_count = int(limit_hz.max() / BIN_HZ) + 1
+    is_below = FREQUENCIES[:bin_count] <= limit_hz
+    return np.asarray(np.where(is_below, envelope_db[:, :bin_count], -np.inf).max(axis=1))
 
 
-def _sample_bins(matrix: Float32Array, frequencies: Float32Array) -> Float32Array:
-    positions = np.minimum(frequencies, MAX_HARMONIC_HZ) / BIN_HZ
-    lower_bins = positions.astype(np.intp)
-    lower = np.take_along_axis(matrix, lower_bins, axis=1)
-    upper = np.take_along_axis(matrix, lower_bins + 1, axis=1)
-    return np.asarray(lower + (upper - lower) * (positions - np.floor(positions)))
+def _compute_noise_amplitudes(frames: VocoderFrames, f0_hz: Matrix, voicing: Matrix) -> Matrix:
+    """Return the RMS amplitude of each of GRAIN_BINS. Voiced frames have little noise below F0."""
+    bandwidths_hz = frames.noise_share[:, GRAIN_BINS] * (SAMPLE_RATE / GRAIN_LENGTH)
+    highpass = 1 - voicing * np.maximum(1 - FREQUENCIES[GRAIN_BINS] / f0_hz, 0)
+    densities = convert_db_to_amplitude(frames.envelope_db[:, GRAIN_BINS])
+    return np.asarray(densities * np.sqrt(bandwidths_hz) * highpass)
 
 
-def _build_wavetables(
-    f0_hz: Float64Array, amplitude: Float32Array, phase: Float32Array
-) -> Float32Array:
-    harmonic_numbers = np.arange(int(MAX_HARMONIC_HZ / f0_hz.min()) + 1)
-    frequencies = np.outer(f0_hz, harmonic_numbers).astype(np.float32)
-    rolloff = np.clip((MAX_HARMONIC_HZ - frequencies) / ROLLOFF_HZ, 0, 1)
-    density = np.sqrt(f0_hz / SAMPLE_RATE).astype(np.float32)[:, None]
-    spectra = _sample_bins(amplitude, frequencies) * rolloff * density
-    spectra[:, 0] = 0
-    phases = _sample_bins(phase, frequencies)
-    rotations = np.cos(phases) + 1j * np.sin(phases)
-    return np.asarray(fft.irfft(spectra * rotations, WAVETABLE_SIZE, norm="forward"))
+def _compute_gains(level_db: Contour, *components: Matrix) -> Matrix:
+    """Return a column that scales the components' combined RMS amplitudes to level_db."""
+    power = sum(np.vecdot(amplitudes, amplitudes) for amplitudes in components)
+    return np.asarray(10 ** (level_db / 20) / np.sqrt(power), np.float32)[:, None]
 
 
-def _read_wavetables(wavetables: Float32Array, f0_hz: Float64Array) -> Float32Array:
-    frame_count = len(f0_hz)
-    sample_hz = f0_hz[:, None] + np.diff(f0_hz, append=f0_hz[-1])[:, None] * HOP_RAMP
-    positions = np.cumsum(sample_hz).reshape(frame_count, -1) * (WAVETABLE_SIZE / SAMPLE_RATE)
-    whole_positions = positions.astype(np.intp)
-    fractions = (positions - whole_positions).astype(np.float32)
-    padded = np.pad(wavetables, (0, 1), mode="wrap").ravel()
-    row_length = WAVETABLE_SIZE + 1
-    indices = (whole_positions & (WAVETABLE_SIZE - 1)) + row_length * np.arange(frame_count)[
-        :, None
-    ]
-
-    def read_tables(tables: Float32Array) -> Float32Array:
-        lower = tables.take(indices)
-        return np.asarray(lower + (tables[1:].take(indices) - lower) * fractions)
-
-    current, following = read_tables(padded), read_tables(padded[row_length:])
-    return np.asarray(current + (following - current) * HOP_RAMP).ravel()
+def _sum_sinusoids(amplitudes: Matrix, phases: Matrix, sample_count: int) -> Matrix:
+    """Return sample_count samples per row. Column k of the RMS amplitudes has k + 1 cycles."""
+    spectra = np.zeros((len(amplitudes), amplitudes.shape[1] + 1), np.complex64)
+    spectra.real[:, 1:] = amplitudes * np.cos(phases)
+    spectra.imag[:, 1:] = amplitudes * np.sin(phases)
+    return np.asarray(fft.irfft(spectra * 0.5**0.5, sample_count, norm="forward"))
 
 
-def _shape_noise(amplitude: Float32Array, generator: np.random.Generator) -> Float32Array:
-    amplitude = amplitude[:, :: FFT_SIZE // (2 * HOP_LENGTH)]
-    parts = generator.standard_normal((len(amplitude), 2 * amplitude.shape[1]), np.float32)
-    spectra = parts.view(np.complex64) * amplitude * np.float32(np.sqrt(0.5))
-    grains = fft.irfft(spectra, norm="ortho") * NOISE_WINDOW
+def _accumulate_phase(f0_hz: Contour) -> Matrix:
+    """Return the position in the glottal cycle, in [0, 1), of each sample of each frame."""
+    hop_cycles = f0_hz * HOP_LENGTH / SAMPLE_RATE
+    acceleration = np.diff(hop_cycles, append=hop_cycles[-1]) / 2  # F0 is linear within a frame.
+    starts = np.cumulative_sum(hop_cycles + acceleration, include_initial=True)[:-1] % 1
+    coefficients = np.column_stack([starts, hop_cycles, acceleration]).astype(np.float32)
+    cycles = coefficients @ np.stack([np.ones_like(HOP_RAMP), HOP_RAMP, HOP_RAMP**2])
+    return np.asarray(cycles - np.floor(cycles))
+
+
+def _read_wavetables(wavetables: Matrix, cycles: Matrix) -> Matrix:
+    """Read each frame's wavetable at cycles while crossfading to the next frame's."""
+    padded = np.pad(wavetables, (0, 1))
+    padded[:, -1] = padded[:, 0]
+    positions = cycles * WAVETABLE_SIZE
+    current = _interpolate_columns(padded[:-1], positions)
+    following = _interpolate_columns(padded[1:], positions)
+    return current + (following - current) * HOP_RAMP
+
+
+def _generate_noise(amplitudes: Matrix, generator: np.random.Generator) -> Matrix:
+    """Overlap and add one random-phase grain per frame. Return one row of samples per frame."""
+    phases = 2 * np.pi * generator.random(amplitudes.shape, np.float32)
+    grains = _sum_sinusoids(amplitudes, phases, GRAIN_LENGTH) * GRAIN_WINDOW
     samples = grains[:, HOP_LENGTH:].copy()
     samples[:-1] += grains[1:, :HOP_LENGTH]
-    return np.asarray(samples.ravel())
+    return np.asarray(samples)

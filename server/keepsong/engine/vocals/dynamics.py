@@ -1,0 +1,96 @@
+"""The level contour of a phrase, in dB."""
+
+from collections.abc import Sequence
+
+import numpy as np
+
+from keepsong.engine.composition.model import Note, VocalPart
+from keepsong.engine.pronunciation.model import Syllable
+from keepsong.engine.vocals.alignment import AlignedPhone
+from keepsong.engine.vocals.frames import (
+    Contour,
+    build_ramp,
+    generate_drift,
+    interpolate_knots,
+    smooth_contour,
+)
+from keepsong.engine.vocals.styles import DELIVERY_STYLES
+
+SUSTAIN_KNOT_COUNT = 4
+ARTICULATION_SMOOTHING_SECONDS = 0.004
+
+REFERENCE_VELOCITY = 90
+DB_PER_VELOCITY_STEP = 1 / 8
+DB_PER_SEMITONE = 0.2  # Relative to the phrase's mean pitch.
+NOTE_SMOOTHING_SECONDS = 0.04
+ARCH_DB = 1.2
+SWELL_DB_PER_SECOND = 1.0
+MAX_SWELL_DB = 1.8
+SHIMMER_DB = 0.25
+SHIMMER_SECONDS = 0.03
+
+RELEASE_NOTE_SHARE = 0.45
+MAX_RELEASE_SECONDS = 0.45
+
+
+def build_articulation_level(
+    times: Contour, phones: Sequence[AlignedPhone], spoken_level_db: Contour
+) -> Contour:
+    """Bring every vowel's sustain to 0 dB and keep the spoken shape of the consonants.
+
+    spoken_level_db is the speech's level at times, relative to a typical spoken vowel.
+    """
+    gain_knots: list[tuple[float, float]] = []
+    for phone in phones:
+        if phone.sung.is_vowel:
+            knot_times = np.linspace(*phone.sung_sustain, SUSTAIN_KNOT_COUNT)
+            gains_db = -np.interp(knot_times, times, spoken_level_db)
+            gain_knots += zip(knot_times, gains_db, strict=True)
+        else:
+            gain_knots += [(time, phone.sung.articulation.gain_db) for time in phone.sung_sustain]
+    level_db = np.minimum(spoken_level_db + interpolate_knots(times, gain_knots), 0)
+    return smooth_contour(level_db, ARTICULATION_SMOOTHING_SECONDS)
+
+
+def build_effort(
+    times: Contour, part: VocalPart, syllables: Sequence[Syllable], generator: np.random.Generator
+) -> Contour:
+    """Return the musical dynamics: note levels, an arch over the phrase and swells on notes."""
+    arch = np.sin(np.linspace(0, np.pi, len(times)))
+    return (
+        _build_note_levels(times, part, syllables)
+        + ARCH_DB * (arch - arch.mean())
+        + _build_swells(times, part.notes)
+        + SHIMMER_DB * generate_drift(len(times), SHIMMER_SECONDS, generator)
+    )
+
+
+def build_release(times: Contour, last_note: Note) -> Contour:
+    """Return the progress, from 0 to 1, of the voice's relaxation at the end of a phrase."""
+    seconds = min(RELEASE_NOTE_SHARE * last_note.duration_seconds, MAX_RELEASE_SECONDS)
+    start_seconds = last_note.end_seconds - seconds
+    return build_ramp(times, start_seconds, start_seconds + MAX_RELEASE_SECONDS)
+
+
+def _build_note_levels(times: Contour, part: VocalPart, syllables: Sequence[Syllable]) -> Contour:
+    mean_pitch = np.mean([note.pitch for note in part.notes])
+    levels_db = np.array(
+        [
+            DB_PER_VELOCITY_STEP * (note.velocity - REFERENCE_VELOCITY)
+            + DB_PER_SEMITONE * (note.pitch - mean_pitch)
+            + (0 if syllable.is_stressed else DELIVERY_STYLES[part.delivery].unstressed_db)
+            for syllable, notes in zip(syllables, part.syllable_notes, strict=True)
+            for note in notes
+        ]
+    )
+    change_times = [note.start_seconds - NOTE_SMOOTHING_SECONDS for note in part.notes[1:]]
+    return smooth_contour(levels_db[np.searchsorted(change_times, times)], NOTE_SMOOTHING_SECONDS)
+
+
+def _build_swells(times: Contour, notes: Sequence[Note]) -> Contour:
+    swells_db = np.zeros_like(times)
+    for note in notes:
+        progress = np.clip((times - note.start_seconds) / note.duration_seconds, 0, 1)
+        peak_db = min(SWELL_DB_PER_SECOND * note.duration_seconds, MAX_SWELL_DB)
+        swells_db += peak_db * np.sin(np.pi * progress) ** 2
+    return swells_db

@@ -1,0 +1,64 @@
+"""What distinguishes the voices and the deliveries."""
+
+from dataclasses import dataclass
+
+from keepsong.engine.composition.model import Delivery, Voice
+
+
+@dataclass(frozen=True)
+class VoiceProfile:
+    """Each dictionary is a curve over frequency in Hz."""
+
+    formant_ratios: dict[int, float]  # Sung formant frequency over the speech model's.
+    source_db: dict[int, float]  # The voiced spectrum's gain, including the singer's formant.
+    noise_db: dict[int, float]  # The aspiration noise in vowels, relative to the envelope.
+    vibrato_hz: float
+
+
+@dataclass(frozen=True)
+class DeliveryStyle:
+    vibrato_semitones: float  # Peak deviation.
+    scoop_probability: float
+    brightness_db: float  # Gain of the upper harmonics.
+    breathiness_db: float  # Gain of the aspiration noise.
+    unstressed_db: float  # Level of unstressed syllables.
+
+
+VOICE_PROFILES = {
+    Voice.FEMALE: VoiceProfile(
+        formant_ratios={600: 1.1, 1800: 1.13, 3200: 1.16},
+        source_db={2000: 0, 3300: 4, 4600: 0, 7000: -2, 16_000: -20},
+        noise_db={0: -22, 2000: -20, 4000: -14, 7000: -6, 11_000: -2},
+        vibrato_hz=5.7,
+    ),
+    Voice.MALE: VoiceProfile(
+        formant_ratios={0: 1.0},
+        source_db={1800: 0, 2900: 5, 4000: 0, 7000: -2, 16_000: -22},
+        noise_db={0: -32, 2000: -25, 4000: -16, 7000: -7, 11_000: -2},
+        vibrato_hz=5.3,
+    ),
+}
+
+DELIVERY_STYLES = {
+    Delivery.SUNG: DeliveryStyle(
+        vibrato_semitones=0.42,
+        scoop_probability=0.45,
+        brightness_db=0,
+        breathiness_db=0,
+        unstressed_db=-1,
+    ),
+    Delivery.SOFT: DeliveryStyle(
+        vibrato_semitones=0.28,
+        scoop_probability=0.3,
+        brightness_db=-4,
+        breathiness_db=6,
+        unstressed_db=-1,
+    ),
+    Delivery.RAPPED: DeliveryStyle(
+        vibrato_semitones=0,
+        scoop_probability=0,
+        brightness_db=2,
+        breathiness_db=0,
+        unstressed_db=-3,
+    ),
+}
