@@ -1,6 +1,7 @@
 """The engine's command line. It needs no database."""
 
 import argparse
+import json
 import sys
 from collections.abc import Sequence
 from pathlib import Path
@@ -26,6 +27,9 @@ def run_command_line(argv: Sequence[str]) -> int:
     arguments = _build_parser().parse_args(argv)
     try:
         print(_generate_files(arguments))
+    except (json.JSONDecodeError, UnicodeDecodeError) as error:
+        _print_error("invalid_request", "request", f"The file is not valid JSON: {error}")
+        return EXIT_REFUSED
     except ValidationError as error:
         for detail in error.errors():
             field = ".".join(to_camel(str(part)) for part in detail["loc"])
@@ -45,7 +49,7 @@ def _build_parser() -> argparse.ArgumentParser:
         prog="npm run generate:song --", description="Generate a song from a request file."
     )
     parser.add_argument(
-        "request_json", metavar="REQUEST.json", type=_read_text_file, help="a POST /songs body"
+        "request_path", metavar="REQUEST.json", type=Path, help="a POST /songs body"
     )
     parser.add_argument(
         "--output-directory", metavar="DIR", type=Path, required=True, help="created if missing"
@@ -60,18 +64,9 @@ def _build_parser() -> argparse.ArgumentParser:
     return parser
 
 
-def _read_text_file(path: str) -> str:
-    try:
-        return Path(path).read_text(encoding="utf-8-sig")
-    except OSError as error:
-        raise argparse.ArgumentTypeError(f"cannot read {path}: {error.strerror}") from error
-    except UnicodeDecodeError as error:
-        raise argparse.ArgumentTypeError(f"{path} is not UTF-8 text") from error
-
-
 def _generate_files(arguments: argparse.Namespace) -> Path:
     """Write the output files, and return the path of the main one."""
-    request = SongRequest.model_validate_json(arguments.request_json)
+    request = SongRequest.model_validate(json.loads(arguments.request_path.read_bytes()))
     lyrics_text = format_lyrics(prepare_lyrics(request, arguments.seed))
     output_directory: Path = arguments.output_directory
     output_directory.mkdir(parents=True, exist_ok=True)

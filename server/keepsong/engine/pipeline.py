@@ -18,7 +18,7 @@ from keepsong.engine.generator import (
 from keepsong.engine.lyrics.formatter import format_lyrics
 from keepsong.engine.lyrics.parser import parse_lyrics
 from keepsong.engine.lyrics.stage import prepare_lyrics
-from keepsong.engine.lyrics.writing.writer import write_name_line
+from keepsong.engine.lyrics.writing.writer import load_writer, write_name_line
 from keepsong.engine.mixing.encoding import find_ffmpeg
 from keepsong.engine.mixing.tags import write_tags
 from keepsong.engine.options import Era, Genre
@@ -61,7 +61,8 @@ class SongEngine:
 
     def load_resources(self) -> None:
         check_audio_dependencies()
-        # The text and composition stages load their data on first use.
+        load_writer()
+        # The pronunciation and composition stages load their data on first use.
         compose_song(WARM_UP_REQUEST, self.write_lyrics(WARM_UP_REQUEST, seed=0), seed=0)
 
     def write_lyrics(self, request: SongRequest, seed: int) -> str:

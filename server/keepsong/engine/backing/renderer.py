@@ -5,18 +5,19 @@ synthesized once and added to the track wherever it occurs.
 """
 
 from collections import defaultdict
-from collections.abc import Iterator
 
 import numpy as np
 
-from keepsong.engine.audio import Audio, convert_db_to_gain, count_frames, create_stereo_silence
+from keepsong.engine.audio import Audio, convert_db_to_gain, count_frames, fold_to_mono
 from keepsong.engine.backing.drums import find_choke_delays, get_drum_level_db
 from keepsong.engine.backing.synthesizer import MELODIC_BANK, PERCUSSION_BANK, open_synthesizer
 from keepsong.engine.backing.waveforms import (
     Articulation,
-    measure_calibration_gains,
+    compute_calibration_gains,
+    is_mono_sample,
     quantize_note,
     synthesize_note,
+    synthesize_reference,
 )
 from keepsong.engine.composition.model import Note, Track, TrackRole
 
@@ -30,33 +31,26 @@ def check_soundfont() -> None:
 
 
 def render_track(track: Track, frame_count: int) -> Audio:
-    """Return frame_count frames of track, without its pan and gain."""
-    audio = create_stereo_silence(frame_count)
-    choke_delays = find_choke_delays(track)
-    for note, waveform in _generate_waveforms(track):
-        if note in choke_delays:
-            waveform = _choke_waveform(waveform, choke_delays[note])
-        destination = audio[:, max(0, count_frames(note.start_seconds)) :][:, : waveform.shape[1]]
-        destination += waveform[:, : destination.shape[1]]
+    """Return track without its pan and gain. A bass, or an instrument sampled in mono, is mono."""
+    bank = PERCUSSION_BANK if track.role is TrackRole.DRUMS else MELODIC_BANK
+    with open_synthesizer(bank, track.program) as synthesizer:
+        pitches = sorted({note.pitch for note in track.notes})
+        references = {pitch: synthesize_reference(synthesizer, pitch) for pitch in pitches}
+        gains = {pitch: _compute_gains(track, pitch, references[pitch]) for pitch in pitches}
+        is_mono = track.role is TrackRole.BASS or all(map(is_mono_sample, references.values()))
+        audio = np.zeros(frame_count if is_mono else (2, frame_count), np.float32)
+        choke_delays = find_choke_delays(track)
+        for articulation, notes in _group_notes(track).items():
+            waveform = synthesize_note(synthesizer, articulation) * gains[articulation.pitch]
+            waveform = fold_to_mono(waveform) if is_mono else waveform
+            for note in notes:
+                _add_note(audio, note, waveform, articulation, choke_delays.get(note))
     return audio
 
 
-def _generate_waveforms(track: Track) -> Iterator[tuple[Note, Audio]]:
-    """Yield each note of track with a waveform that the caller may modify."""
-    is_drums = track.role is TrackRole.DRUMS
-    bank = PERCUSSION_BANK if is_drums else MELODIC_BANK
-    with open_synthesizer(bank, track.program) as synthesizer:
-        gains_by_pitch = {
-            pitch: measure_calibration_gains(synthesizer, pitch)
-            * convert_db_to_gain(get_drum_level_db(pitch) if is_drums else 0)
-            for pitch in {note.pitch for note in track.notes}
-        }
-        for articulation, notes in _group_notes(track).items():
-            waveform = synthesize_note(synthesizer, articulation)
-            waveform *= gains_by_pitch[articulation.pitch]
-            for note in notes:
-                # In the SoundFont standard, amplitude follows the square of velocity.
-                yield note, waveform * (note.velocity / articulation.velocity) ** 2
+def _compute_gains(track: Track, pitch: int, reference: Audio) -> Audio:
+    level_db = get_drum_level_db(pitch) if track.role is TrackRole.DRUMS else 0
+    return compute_calibration_gains(reference) * convert_db_to_gain(level_db)
 
 
 def _group_notes(track: Track) -> dict[Articulation, list[Note]]:
@@ -66,9 +60,17 @@ def _group_notes(track: Track) -> dict[Articulation, list[Note]]:
     return notes_by_articulation
 
 
-def _choke_waveform(waveform: Audio, delay_seconds: float) -> Audio:
-    fade_start = count_frames(delay_seconds)
-    choked = waveform[:, : fade_start + len(CHOKE_FADE)]
-    tail = choked[:, fade_start:]
-    tail *= CHOKE_FADE[: tail.shape[1]]
-    return choked
+def _add_note(
+    audio: Audio, note: Note, waveform: Audio, articulation: Articulation, choke_delay: float | None
+) -> None:
+    if choke_delay is not None:
+        waveform = _choke_waveform(waveform, count_frames(choke_delay))
+    # In the SoundFont standard, amplitude follows the square of velocity.
+    gain = (note.velocity / articulation.velocity) ** 2
+    destination = audio[..., max(0, count_frames(note.start_seconds)) :][..., : waveform.shape[-1]]
+    destination += waveform[..., : destination.shape[-1]] * gain
+
+
+def _choke_waveform(waveform: Audio, choke_frame: int) -> Audio:
+    tail = waveform[..., choke_frame : choke_frame + len(CHOKE_FADE)]
+    return np.hstack((waveform[..., :choke_frame], tail * CHOKE_FADE[: tail.shape[-1]]))

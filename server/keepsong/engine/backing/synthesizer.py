@@ -40,7 +40,7 @@ SIGNATURES = {
 
 
 @cache
-def _load_library() -> ctypes.CDLL:
+def load_fluidsynth() -> ctypes.CDLL:
     library_name = ctypes.util.find_library("fluidsynth")
     if library_name is None:
         raise MissingDependencyError("The shared library libfluidsynth is not installed.")
@@ -80,7 +80,7 @@ class Synthesizer:
 @contextmanager
 def open_synthesizer(bank: int, program: int) -> Iterator[Synthesizer]:
     """Yield a synthesizer for one SoundFont preset, or raise MissingDependencyError."""
-    library = _load_library()
+    library = load_fluidsynth()
     with ExitStack() as cleanup:
         settings = library.new_fluid_settings()
         cleanup.callback(library.delete_fluid_settings, settings)

@@ -5,21 +5,24 @@ from typing import NamedTuple
 
 import numpy as np
 
-from keepsong.engine.audio import Audio, convert_db_to_gain, count_frames
+from keepsong.engine.audio import Audio, convert_db_to_gain, count_frames, is_silent
 from keepsong.engine.backing.synthesizer import Synthesizer
 from keepsong.engine.composition.model import Note
 
 VELOCITY_STEP = 16
-DURATION_STEPS_PER_DOUBLING = 8
+# 35 ms. Frame counts here are multiples of FluidSynth's 64-frame block, so that no frames of one
+# note remain in its buffer when the next note starts.
+DURATION_STEP_FRAME_COUNT = 1536
 # A drum rings for its natural length, whatever the duration of its note.
 DRUM_HOLD_SECONDS = 3.0
 MAX_RELEASE_SECONDS = 4.0
 RELEASE_CHUNK_FRAME_COUNT = 8192
 # A waveform ends when it has decayed this far below its peak.
 DECAY_FLOOR_GAIN = convert_db_to_gain(-54)
-CALIBRATION_VELOCITY = 100
-CALIBRATION_FRAME_COUNT = 16_384
-CALIBRATION_RMS = 0.05
+REFERENCE_VELOCITY = 100
+REFERENCE_FRAME_COUNT = 16_384
+REFERENCE_RMS = 0.05
+MONO_CORRELATION = 0.99
 
 
 class Articulation(NamedTuple):
@@ -31,11 +34,11 @@ class Articulation(NamedTuple):
 
 
 def quantize_note(note: Note, is_drum: bool) -> Articulation:
-    """Return an articulation within half a VELOCITY_STEP and 5% of the duration of note."""
+    """Return the articulation that note shares with notes of similar velocity and duration."""
     velocity = note.velocity // VELOCITY_STEP * VELOCITY_STEP + VELOCITY_STEP // 2
     hold_frame_count = count_frames(DRUM_HOLD_SECONDS if is_drum else note.duration_seconds)
-    step = round(math.log2(max(1, hold_frame_count)) * DURATION_STEPS_PER_DOUBLING)
-    return Articulation(note.pitch, velocity, round(2 ** (step / DURATION_STEPS_PER_DOUBLING)))
+    step_count = max(1, round(hold_frame_count / DURATION_STEP_FRAME_COUNT))
+    return Articulation(note.pitch, velocity, step_count * DURATION_STEP_FRAME_COUNT)
 
 
 def synthesize_note(synthesizer: Synthesizer, articulation: Articulation) -> Audio:
@@ -53,16 +56,26 @@ def synthesize_note(synthesizer: Synthesizer, articulation: Articulation) -> Aud
     return waveform[:, : np.flatnonzero((waveform > floor).any(axis=0)).max(initial=0)]
 
 
-def measure_calibration_gains(synthesizer: Synthesizer, pitch: int) -> Audio:
-    """Return channel gains, of shape (2, 1), that bring pitch to CALIBRATION_RMS and in phase.
+def synthesize_reference(synthesizer: Synthesizer, pitch: int) -> Audio:
+    """Return the attack of pitch at a fixed velocity, for calibration."""
+    synthesizer.start_note(pitch, REFERENCE_VELOCITY)
+    reference = synthesizer.render_frames(REFERENCE_FRAME_COUNT)
+    synthesizer.stop_all_sound()
+    return reference
+
+
+def compute_calibration_gains(reference: Audio) -> Audio:
+    """Return channel gains, of shape (2, 1), that bring reference to REFERENCE_RMS and in phase.
 
     A SoundFont's neighbouring samples differ by up to 6 dB, and its drum kits by more. Some
     stereo samples have channels of opposite phase, which cancel on a phone's single speaker.
     """
-    synthesizer.start_note(pitch, CALIBRATION_VELOCITY)
-    attack = synthesizer.render_frames(CALIBRATION_FRAME_COUNT)
-    synthesizer.stop_all_sound()
-    if not attack.any():
+    if is_silent(reference):
         return np.zeros((2, 1), np.float32)
-    polarity = math.copysign(1, np.sum(attack[0] * attack[1]))
-    return np.array([[1], [polarity]], np.float32) * (CALIBRATION_RMS / float(attack.std()))
+    polarity = math.copysign(1, np.sum(reference[0] * reference[1]))
+    return np.array([[1], [polarity]], np.float32) * (REFERENCE_RMS / float(reference.std()))
+
+
+def is_mono_sample(reference: Audio) -> bool:
+    left, right = reference
+    return bool(np.mean(left * right) >= MONO_CORRELATION * left.std() * right.std())

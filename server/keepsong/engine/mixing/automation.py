@@ -9,6 +9,7 @@ from numpy.typing import NDArray
 from keepsong.engine.audio import Audio, count_frames
 from keepsong.engine.mixing.loudness import (
     BLOCK_SECONDS,
+    BLOCK_SIZE,
     K_WEIGHTING,
     integrate_loudness,
     measure_block_powers,
@@ -28,11 +29,8 @@ class LoudnessTarget(NamedTuple):
     lufs: float
 
 
-def apply_gain_envelope(
-    audio: Audio, gains: Envelope, block_seconds: float = BLOCK_SECONDS
-) -> None:
+def apply_gain_envelope(audio: Audio, gains: Envelope, block_size: int = BLOCK_SIZE) -> None:
     """Multiply audio in place by gains, interpolated linearly between the centres of blocks."""
-    block_size = count_frames(block_seconds)
     # The padding holds the outer gains through the first half block and the last partial block.
     points = np.pad(gains.astype(np.float32), (1, 2), mode="edge")[:, np.newaxis]
     ramps = np.diff(points, axis=0) * np.linspace(0, 1, block_size, False, dtype=np.float32)

@@ -1,10 +1,18 @@
 """Mix a score's tracks into the band."""
 
 from collections.abc import Callable
+from concurrent.futures import Executor
 
 import numpy as np
 
-from keepsong.engine.audio import Audio, convert_db_to_gain, count_frames, create_stereo_silence
+from keepsong.engine.audio import (
+    Audio,
+    add_audio,
+    convert_db_to_gain,
+    count_frames,
+    create_stereo_silence,
+    fold_to_mono,
+)
 from keepsong.engine.composition.model import Score, Track
 from keepsong.engine.mixing.automation import LoudnessTarget, automate_loudness
 from keepsong.engine.mixing.channel import render_channel
@@ -12,7 +20,7 @@ from keepsong.engine.mixing.dynamics import saturate_audio
 from keepsong.engine.mixing.filters import convolve_audio
 from keepsong.engine.mixing.impulse_responses import build_reverb_response
 from keepsong.engine.mixing.production import REFERENCE_LUFS, Production, load_production
-from keepsong.engine.mixing.stereo import add_chorus, fold_to_mono
+from keepsong.engine.mixing.stereo import add_chorus, add_panned_audio, scale_stereo_width
 
 # The band's loudness difference between section intensities 0 and 1.
 INTENSITY_RANGE_DB = 7.0
@@ -30,14 +38,14 @@ class BandBus:
         self._reverb_send = np.zeros(frame_count, np.float32)
         self._chorus_send = np.zeros(frame_count, np.float32)
 
-    def add_track(self, track: Track) -> None:
+    def add_channel(self, track: Track, audio: Audio) -> None:
         strip, era = self._production.strips[track.role], self._production.era
-        channel = render_channel(track, self._audio.shape[1], self._production)
-        self._audio += channel
+        add_panned_audio(self._audio, audio, track.pan * era.pan_ratio)
+        mono = fold_to_mono(audio)
         if strip.reverb_db is not None:
-            self._reverb_send += fold_to_mono(channel, convert_db_to_gain(strip.reverb_db))
+            add_audio(self._reverb_send, mono, convert_db_to_gain(strip.reverb_db))
         if strip.has_chorus and era.chorus_db is not None:
-            self._chorus_send += fold_to_mono(channel, convert_db_to_gain(era.chorus_db))
+            add_audio(self._chorus_send, mono, convert_db_to_gain(era.chorus_db))
 
     def apply_effects(self) -> Audio:
         """Return the sum with its chorus and reverb. Call this once, after the last track."""
@@ -50,15 +58,23 @@ class BandBus:
 
 
 def mix_band(
-    score: Score, report_progress: Callable[[float], None] = lambda _fraction: None
+    score: Score,
+    executor: Executor,
+    report_progress: Callable[[float], None] = lambda _fraction: None,
 ) -> Audio:
     """Return the stereo band. report_progress receives the fraction of tracks rendered."""
     production = load_production(score.genre, score.era)
-    bus = BandBus(production, count_frames(score.duration_seconds))
+    frame_count = count_frames(score.duration_seconds)
+    channels = executor.map(
+        lambda track: render_channel(track, frame_count, production), score.tracks
+    )
+    bus = BandBus(production, frame_count)
+    # Summing in score order keeps the result independent of thread timing.
     for track_number, track in enumerate(score.tracks, start=1):
-        bus.add_track(track)
+        bus.add_channel(track, next(channels))
         report_progress(track_number / len(score.tracks))
     band = bus.apply_effects()
+    scale_stereo_width(band, production.era.stereo_width)
     automate_loudness(band, _build_section_targets(score))
     saturate_audio(band, production.era.tape_ceiling_db)
     return band

@@ -1,6 +1,6 @@
 """The channel strip, which takes one track from the synthesizer to its place in the band."""
 
-from keepsong.engine.audio import Audio, convert_db_to_gain
+from keepsong.engine.audio import Audio, convert_db_to_gain, fold_to_mono
 from keepsong.engine.backing.drums import select_pieces
 from keepsong.engine.backing.renderer import render_track
 from keepsong.engine.composition.model import Track, TrackRole
@@ -9,14 +9,16 @@ from keepsong.engine.mixing.filters import convolve_audio, equalize_audio
 from keepsong.engine.mixing.impulse_responses import build_gated_response
 from keepsong.engine.mixing.loudness import measure_loudness
 from keepsong.engine.mixing.production import Production
-from keepsong.engine.mixing.stereo import fold_to_mono, pan_audio
+from keepsong.engine.mixing.stereo import add_panned_audio
 from keepsong.engine.mixing.tone import design_corrective_curve
 
 
 def render_channel(track: Track, frame_count: int, production: Production) -> Audio:
-    """Return track in stereo, at its role's loudness plus gain_db over the time that it plays."""
+    """Return track unpanned, at its role's loudness plus gain_db over the time that it plays."""
     strip = production.strips[track.role]
-    audio = _render_source(track, frame_count, production)
+    audio = render_track(track, frame_count)
+    if track.role is TrackRole.DRUMS and production.era.gated_snare_db is not None:
+        audio = _apply_gated_reverb(audio, track, production.era.gated_snare_db)
     correction = design_corrective_curve(audio, strip.octave_limits)
     audio = equalize_audio(audio, correction, *production.get_tone_curves(track.role))
     if strip.compression:
@@ -24,12 +26,11 @@ def render_channel(track: Track, frame_count: int, production: Production) -> Au
     target_lufs = production.get_target_lufs(track.role) + track.gain_db
     audio *= convert_db_to_gain(target_lufs - measure_loudness(audio))
     saturate_audio(audio, strip.saturation_ceiling_db)
-    return pan_audio(audio, track.pan * production.era.pan_ratio)
+    return audio
 
 
-def _render_source(track: Track, frame_count: int, production: Production) -> Audio:
-    audio = render_track(track, frame_count)
-    if track.role is TrackRole.DRUMS and production.era.gated_snare_db is not None:
-        send = fold_to_mono(render_track(select_pieces(track, "snare", "clap", "tom"), frame_count))
-        audio += convolve_audio(send, build_gated_response(production.era.gated_snare_db))
-    return fold_to_mono(audio) if production.strips[track.role].is_mono else audio
+def _apply_gated_reverb(dry: Audio, drums: Track, level_db: float) -> Audio:
+    send = render_track(select_pieces(drums, "snare", "clap", "tom"), dry.shape[-1])
+    audio = convolve_audio(fold_to_mono(send), build_gated_response(level_db))
+    add_panned_audio(audio, dry, pan=0)
+    return audio

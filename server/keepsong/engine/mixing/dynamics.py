@@ -8,7 +8,7 @@ from keepsong.engine.audio import SAMPLE_RATE, Audio, convert_db_to_gain
 from keepsong.engine.mixing.automation import Envelope, apply_gain_envelope
 from keepsong.engine.mixing.filters import Curve, equalize_audio
 from keepsong.engine.mixing.loudness import (
-    BLOCK_SECONDS,
+    BLOCK_SIZE,
     PRESENCE_BAND,
     SILENCE_POWER,
     find_active_blocks,
@@ -19,7 +19,7 @@ from keepsong.engine.mixing.production import REFERENCE_LUFS, Compression
 
 SIBILANCE_BAND: Curve = ((4000, -60), (5000, 0))
 SIBILANCE_CUT: Curve = ((3000, 0), (5500, -9), (11000, -9), (18000, -5))
-SIBILANCE_BLOCK_SECONDS = 0.01
+SIBILANCE_BLOCK_SIZE = 512
 SIBILANCE_THRESHOLD_DB = REFERENCE_LUFS - 8
 
 PRESENCE_CUT: Curve = ((550, 0), (1100, -10), (3700, -10), (6500, 0))
@@ -52,9 +52,9 @@ def saturate_audio(audio: Audio, ceiling_db: float | None) -> None:
 
 def reduce_sibilance(voice: Audio) -> None:
     """Cut the treble of a levelled voice in place, wherever it exceeds SIBILANCE_THRESHOLD_DB."""
-    powers = measure_block_powers(voice, SIBILANCE_BAND, block_seconds=SIBILANCE_BLOCK_SECONDS)
+    powers = measure_block_powers(voice, SIBILANCE_BAND, block_size=SIBILANCE_BLOCK_SIZE)
     excess_db = _smooth_to_db(powers, RAMP_BLOCK_COUNT) - SIBILANCE_THRESHOLD_DB
-    _apply_dynamic_cut(voice, SIBILANCE_CUT, excess_db, SIBILANCE_BLOCK_SECONDS)
+    _apply_dynamic_cut(voice, SIBILANCE_CUT, excess_db, SIBILANCE_BLOCK_SIZE)
 
 
 def detect_singing(voice: Audio) -> Envelope:
@@ -68,26 +68,25 @@ def duck_audio(audio: Audio, singing: Envelope, depth_db: float) -> None:
     apply_gain_envelope(audio, convert_db_to_gain(-depth_db) ** singing)
 
 
-def duck_band(band: Audio, lead: Audio) -> None:
+def duck_band(band: Audio, lead: Audio, singing: Envelope) -> None:
     """Cut 1-4 kHz of band in place, as far as each phrase of lead needs. The rest stays full."""
-    singing = detect_singing(lead)
     lead_db, band_db = (
         _smooth_to_db(measure_block_powers(stem, PRESENCE_BAND) * singing, PHRASE_BLOCK_COUNT)
         for stem in (lead, band)
     )
     depth_db = np.maximum(MIN_DUCKING_DB, PRESENCE_MARGIN_DB - (lead_db - band_db))
-    _apply_dynamic_cut(band, PRESENCE_CUT, depth_db * singing, BLOCK_SECONDS)
+    _apply_dynamic_cut(band, PRESENCE_CUT, depth_db * singing, BLOCK_SIZE)
 
 
 def _smooth_to_db(powers: Envelope, block_count: int) -> Envelope:
     return np.asarray(10 * np.log10(ndimage.uniform_filter1d(powers, block_count) + SILENCE_POWER))
 
 
-def _apply_dynamic_cut(audio: Audio, cut: Curve, depth_db: Envelope, block_seconds: float) -> None:
+def _apply_dynamic_cut(audio: Audio, cut: Curve, depth_db: Envelope, block_size: int) -> None:
     """Crossfade audio in place towards its filtered copy, for a cut of depth_db in each block."""
     full_cut_gain = convert_db_to_gain(min(gain_db for _, gain_db in cut))
     wet_fractions = np.clip((1 - 10 ** (-depth_db / 20)) / (1 - full_cut_gain), 0, 1)
     difference = equalize_audio(audio, cut)
     difference -= audio
-    apply_gain_envelope(difference, wet_fractions, block_seconds)
+    apply_gain_envelope(difference, wet_fractions, block_size)
     audio += difference

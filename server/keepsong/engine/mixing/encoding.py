@@ -7,13 +7,16 @@ from pathlib import Path
 
 import numpy as np
 
-from keepsong.engine.audio import SAMPLE_RATE, Audio
+from keepsong.engine.audio import CHUNK_FRAME_COUNT, SAMPLE_RATE, Audio
 from keepsong.engine.errors import MissingDependencyError
 
 TIMEOUT_SECONDS = 120
-CHUNK_FRAME_COUNT = 2**16
 INPUT_OPTIONS = f"-loglevel error -f f32le -ar {SAMPLE_RATE} -ac 2 -i pipe:0".split()
-OUTPUT_OPTIONS = "-c:a aac -aac_coder fast -aac_is 0 -aac_pns 0 -b:a 192k -movflags +faststart -f ipod -y".split()
+# At 256 kbit/s, the encoder's bit-saving tools only add time, coding error and peak overshoot.
+OUTPUT_OPTIONS = """
+    -c:a aac -b:a 256k -cutoff 16500 -aac_coder fast -aac_is 0 -aac_ms 0 -aac_pns 0 -aac_tns 0
+    -movflags +faststart -f ipod -y
+""".split()
 
 
 def find_ffmpeg() -> str:

@@ -7,7 +7,7 @@ from numpy.lib.stride_tricks import sliding_window_view
 from numpy.typing import NDArray
 from scipy import fft
 
-from keepsong.engine.audio import SAMPLE_RATE, Audio
+from keepsong.engine.audio import SAMPLE_RATE, Audio, is_silent
 
 # Points of (frequency in Hz, gain in dB), joined by straight lines on a logarithmic frequency
 # axis and flat beyond both ends.
@@ -16,7 +16,7 @@ Curve = tuple[tuple[float, float], ...]
 EQUALIZER_TAP_COUNT = 2048
 MIN_FFT_SIZE = 16_384
 # SciPy transforms several rows at once with SIMD instructions.
-BLOCKS_PER_BATCH = 8
+BLOCKS_PER_BATCH = 4
 
 
 def compute_response(curves: Sequence[Curve], fft_size: int) -> NDArray[np.float32]:
@@ -53,17 +53,17 @@ def convolve_audio(audio: Audio, impulse_response: Audio) -> Audio:
     for start in range(0, frame_count, hop * BLOCKS_PER_BATCH):
         end = min(start + hop * BLOCKS_PER_BATCH, frame_count)
         padded = _slice_with_padding(audio, start - overlap, end + (start - end) % hop)
-        if not padded.any():
+        if is_silent(padded):
             continue
         blocks = sliding_window_view(padded, fft_size, axis=-1)[..., ::hop, :]
-        filtered = fft.irfft(fft.rfft(blocks) * response, fft_size)[..., overlap:]
+        spectra = fft.rfft(blocks) * response
+        filtered = fft.irfft(spectra, fft_size)[..., overlap:]
         output[..., start:end] = filtered.reshape(*channel_shape, -1)[..., : end - start]
     return output
 
 
 def _slice_with_padding(audio: Audio, start: int, end: int) -> Audio:
     """Return frames start to end of audio, with silence for indices outside it."""
-    padded = np.zeros((*audio.shape[:-1], end - start), np.float32)
     frames = audio[..., max(0, start) : end]
-    padded[..., max(0, -start) :][..., : frames.shape[-1]] = frames
-    return padded
+    padding = (max(0, -start), max(0, end - audio.shape[-1]))
+    return np.pad(frames, [(0, 0)] * (audio.ndim - 1) + [padding]) if any(padding) else frames

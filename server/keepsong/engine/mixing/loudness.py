@@ -1,4 +1,4 @@
-"""Loudness (ITU-R BS.1770) and band power, from the spectra of 100 ms blocks."""
+"""Loudness (ITU-R BS.1770) and band power, from the spectra of short blocks."""
 
 import math
 
@@ -6,16 +6,17 @@ import numpy as np
 from numpy.typing import NDArray
 from scipy import fft
 
-from keepsong.engine.audio import Audio, count_frames
+from keepsong.engine.audio import CHUNK_FRAME_COUNT, SAMPLE_RATE, Audio, is_silent
 from keepsong.engine.mixing.filters import Curve, compute_response
 
 # The mean square of each consecutive block, summed over channels.
 BlockPowers = NDArray[np.float32]
 BlockMask = NDArray[np.bool_]
 
-BLOCK_SECONDS = 0.1
+# The fastest FFT size near the standard's 100 ms.
+BLOCK_SIZE = 4096
+BLOCK_SECONDS = BLOCK_SIZE / SAMPLE_RATE
 BLOCKS_PER_GATING_WINDOW = 4
-BATCH_FRAME_COUNT = 2**17
 LUFS_OFFSET = -0.691
 SILENCE_LUFS = -70.0
 SILENCE_POWER = 10 ** ((SILENCE_LUFS - LUFS_OFFSET) / 10)
@@ -29,21 +30,19 @@ K_WEIGHTING: Curve = (
 PRESENCE_BAND: Curve = ((900, -80), (1000, 0), (4000, 0), (4400, -80))
 
 
-def measure_block_powers(
-    audio: Audio, *curves: Curve, block_seconds: float = BLOCK_SECONDS
-) -> BlockPowers:
+def measure_block_powers(audio: Audio, *curves: Curve, block_size: int = BLOCK_SIZE) -> BlockPowers:
     """Return the power of each whole block of audio, as if it were filtered by curves."""
-    block_size = count_frames(block_seconds)
     block_count = audio.shape[-1] // block_size
-    batch_size = BATCH_FRAME_COUNT // block_size
+    batch_size = CHUNK_FRAME_COUNT // block_size
     # Parseval's theorem, with one weight for each bin's real part and one for its imaginary part.
     weights = np.repeat(2 * (compute_response(curves, block_size) / block_size) ** 2, 2)
     powers = np.zeros(block_count, np.float32)
-    for channel in np.atleast_2d(audio):
-        blocks = channel[: block_count * block_size].reshape(block_count, block_size)
-        for start in range(0, block_count, batch_size):
-            spectra = fft.rfft(blocks[start : start + batch_size]).view(np.float32)
-            powers[start : start + batch_size] += np.einsum("ij,j", np.square(spectra), weights)
+    blocks = audio[..., : block_count * block_size].reshape(-1, block_count, block_size)
+    for start in range(0, block_count, batch_size):
+        batch = blocks[:, start : start + batch_size]
+        if not is_silent(batch):
+            squares = np.square(fft.rfft(batch).view(np.float32))
+            powers[start : start + batch_size] = np.einsum("cbf,f->b", squares, weights)
     return powers
 
 

@@ -3,15 +3,14 @@
 import numpy as np
 from pedalboard import BrickwallLimiter
 
-from keepsong.engine.audio import SAMPLE_RATE, Audio, convert_db_to_gain, count_frames
+from keepsong.engine.audio import SAMPLE_RATE, Audio, convert_db_to_gain
 from keepsong.engine.mixing.automation import fade_edges
 from keepsong.engine.mixing.loudness import (
-    BLOCK_SECONDS,
+    BLOCK_SIZE,
     K_WEIGHTING,
     integrate_loudness,
     measure_block_powers,
 )
-from keepsong.engine.mixing.stereo import scale_stereo_width
 
 TARGET_LUFS = -14.0
 # A sample peak. Inter-sample peaks and AAC's coding error must fit between it and -1 dBTP.
@@ -22,9 +21,8 @@ FADE_IN_SECONDS = 0.003
 FADE_OUT_SECONDS = 0.8
 
 
-def master_audio(mix: Audio, stereo_width: float) -> Audio:
+def master_audio(mix: Audio) -> Audio:
     """Return the master of a stereo mix, which this function overwrites."""
-    scale_stereo_width(mix, stereo_width)
     fade_edges(mix, FADE_IN_SECONDS, FADE_OUT_SECONDS)
     mix *= _compute_master_gain(mix)
     return np.asarray(BrickwallLimiter(CEILING_DB, LIMITER_RELEASE_MS)(mix, SAMPLE_RATE))
@@ -33,7 +31,7 @@ def master_audio(mix: Audio, stereo_width: float) -> Audio:
 def _compute_master_gain(mix: Audio) -> float:
     """Return the gain that reaches TARGET_LUFS, allowing for the loudness that limiting removes."""
     powers = measure_block_powers(mix, K_WEIGHTING)
-    blocks = mix[:, : len(powers) * count_frames(BLOCK_SECONDS)].reshape(2, len(powers), -1)
+    blocks = mix[:, : len(powers) * BLOCK_SIZE].reshape(2, len(powers), -1)
     peak_ratios = np.maximum(blocks.max(axis=2), -blocks.min(axis=2)).max(axis=0)
     peak_ratios /= convert_db_to_gain(CEILING_DB)
     gain = 1.0

@@ -58,7 +58,6 @@ class ChannelStrip(MixSettings):
     level_db: float  # The loudness of each track while it plays.
     tone: Curve
     octave_limits: dict[int, OctaveLimit]  # Keyed by centre frequency in Hz.
-    is_mono: bool = False
     compression: Compression | None = None
     saturation_ceiling_db: float | None = None
     reverb_db: float | None = None  # Added to the era's band_reverb_db.
@@ -69,7 +68,7 @@ class EraProduction(MixSettings):
     """Effect levels are relative to the dry signal. None turns an effect off."""
 
     tone: Curve  # Applies to every instrument and voice.
-    stereo_width: float  # Gain of the master's side signal: 0 is mono.
+    stereo_width: float  # Gain of the side signal: 0 is mono.
     pan_ratio: float  # Multiplies each track's pan.
     tape_ceiling_db: float | None = None  # A lower ceiling saturates more.
     reverb: Reverb

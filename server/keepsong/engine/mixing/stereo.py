@@ -5,7 +5,7 @@ import math
 import numpy as np
 from pedalboard import Chorus
 
-from keepsong.engine.audio import SAMPLE_RATE, Audio
+from keepsong.engine.audio import SAMPLE_RATE, Audio, add_audio
 
 # (delay in ms, modulation rate in Hz) of the left and right doubles. Each drifts by about 9 cents.
 DOUBLE_MODULATIONS = ((19, 0.83), (29, 0.61))
@@ -18,19 +18,10 @@ def compute_pan_gains(pan: float) -> Audio:
     return np.array([[math.cos(angle)], [math.sin(angle)]], np.float32)
 
 
-def pan_audio(audio: Audio, pan: float) -> Audio:
-    """Return audio in stereo at pan, with its loudness unchanged. Stereo input is overwritten."""
-    if audio.ndim == 1:
-        return audio * compute_pan_gains(pan)
-    audio *= compute_pan_gains(pan) / compute_pan_gains(0)
-    return audio
-
-
-def fold_to_mono(audio: Audio, gain: float = 1) -> Audio:
-    """Return the sum of both channels, scaled so that a centred signal keeps its loudness."""
-    mono: Audio = audio[0] + audio[1]
-    mono *= gain * math.sqrt(0.5)
-    return mono
+def add_panned_audio(destination: Audio, source: Audio, pan: float) -> None:
+    """Add mono or stereo source to stereo destination at pan, keeping the loudness of source."""
+    gains = compute_pan_gains(pan)
+    add_audio(destination, source, gains if source.ndim == 1 else gains * math.sqrt(2))
 
 
 def add_side_signal(audio: Audio, side: Audio) -> None:

@@ -2,10 +2,15 @@
 
 from dataclasses import dataclass
 
-from keepsong.engine.audio import Audio, convert_db_to_gain, count_frames
+from keepsong.engine.audio import Audio, convert_db_to_gain, count_frames, fold_to_mono, is_silent
 from keepsong.engine.composition.model import Score, ScoreSection
 from keepsong.engine.lyrics.model import SectionKind
-from keepsong.engine.mixing.automation import LoudnessTarget, automate_loudness, fade_edges
+from keepsong.engine.mixing.automation import (
+    Envelope,
+    LoudnessTarget,
+    automate_loudness,
+    fade_edges,
+)
 from keepsong.engine.mixing.dynamics import (
     compress_audio,
     detect_singing,
@@ -32,7 +37,7 @@ from keepsong.engine.mixing.production import (
     Production,
     load_production,
 )
-from keepsong.engine.mixing.stereo import create_doubles, fold_to_mono, pan_audio
+from keepsong.engine.mixing.stereo import add_panned_audio, create_doubles, scale_stereo_width
 from keepsong.engine.mixing.tone import design_corrective_curve
 from keepsong.engine.vocals.renderer import VocalStems
 
@@ -64,16 +69,19 @@ AMBIENCE_DUCKING_DB = 3.0
 class VocalMix:
     lead: Audio  # Mono, at its level in bus, without doubles, reverb or echo.
     bus: Audio  # Stereo: every voice and effect.
+    singing: Envelope  # From detect_singing.
 
 
 def mix_voices(stems: VocalStems, score: Score) -> VocalMix:
     production = load_production(score.genre, score.era)
     lead = _process_lead(stems.lead, score, production)
     bus = _mix_supporting_voices(stems, lead, production)
-    bus += pan_audio(lead, 0)
+    add_panned_audio(bus, lead, pan=0)
     _add_chorus_doubles(bus, lead, score, production)
-    bus += _render_ambience(bus, lead, score, production)
-    return VocalMix(lead, bus)
+    singing = detect_singing(lead)
+    bus += _render_ambience(bus, singing, score, production)
+    scale_stereo_width(bus, production.era.stereo_width)
+    return VocalMix(lead, bus, singing)
 
 
 def _process_lead(stem: Audio, score: Score, production: Production) -> Audio:
@@ -99,10 +107,10 @@ def _mix_supporting_voices(stems: VocalStems, lead: Audio, production: Productio
     lead_powers = measure_block_powers(lead, K_WEIGHTING)
     bus = _equalize_voice(stems.harmonies.T, HARMONY_TONE, production.era.tone)
     _match_lead_level(bus, lead_powers, HARMONY_DB)
-    if stems.partner.any():
+    if not is_silent(stems.partner):
         partner = _equalize_voice(stems.partner, PARTNER_TONE, production.era.tone)
         _match_lead_level(partner, lead_powers, PARTNER_DB)
-        bus += pan_audio(partner, PARTNER_PAN)
+        add_panned_audio(bus, partner, PARTNER_PAN)
     return bus
 
 
@@ -125,14 +133,14 @@ def _add_chorus_doubles(bus: Audio, lead: Audio, score: Score, production: Produ
             bus[:, start:end] += doubles * convert_db_to_gain(production.era.double_db)
 
 
-def _render_ambience(bus: Audio, lead: Audio, score: Score, production: Production) -> Audio:
+def _render_ambience(bus: Audio, singing: Envelope, score: Score, production: Production) -> Audio:
     reverb_db = production.era.voice_reverb_db + production.genre.reverb_db
     response = sum_responses(
         build_reverb_response(production.reverb, reverb_db),
         build_echo_response(production.era.echo, score.beats_per_minute),
     )
     ambience = convolve_audio(fold_to_mono(bus), response)
-    duck_audio(ambience, detect_singing(lead), AMBIENCE_DUCKING_DB)
+    duck_audio(ambience, singing, AMBIENCE_DUCKING_DB)
     return ambience
 
 
