@@ -3,6 +3,7 @@ import {useCallback, useState} from 'react';
 import {usePurchaseMutation} from '../../../api/billing';
 import {useBalance} from '../../../api/credits';
 import {getErrorMessage} from '../../../api/errors';
+import formatCredits from '../../../utils/formatCredits';
 
 const INFORMATIONAL_CODES = [
   'purchase_cancelled',

@@ -10,7 +10,8 @@ import LedgerList from '../LedgerList';
 import OfferList from '../OfferList';
 import {buildOffers, findOffer} from '../offers';
 import PurchaseFooter from '../PurchaseFooter';
-import StoreLinks from '../StoreLinks';
+import RenewalTerms from '../RenewalTerms';
+import StoreActions from '../StoreActions';
 import usePurchaseFlow from '../usePurchaseFlow';
 
 function getAvailabilityNotice(isOnline, productsQuery, offer) {
@@ -84,7 +85,8 @@ export default function CreditShop({
           selectedId={selectedId}
           onSelect={selectOffer}
         />
-        <StoreLinks />
+        <StoreActions />
+        <RenewalTerms />
       </LedgerList>
     </Screen>
   );

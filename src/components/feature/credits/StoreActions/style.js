@@ -1,7 +1,7 @@
 import {StyleSheet} from 'react-native';
-import {colors, spacing} from '../../../../theme';
+import {colors} from '../../../../theme';
 
 export default StyleSheet.create({
-  card: {marginBottom: spacing.md, paddingVertical: 0},
+  card: {paddingVertical: 0},
   lastRow: {borderTopWidth: 1, borderColor: colors.border},
 });
