@@ -1,11 +1,19 @@
 /** The entry point of debug builds on a phone. */
-import {AppRegistry} from 'react-native';
+import {AppRegistry, NativeModules} from 'react-native';
 import {name as appName} from '../app.json';
 import createDeviceServices from '../src/services/deviceServices';
 import createDevRoot from './createDevRoot';
 
+const API_PORT = 8000;
+
+// `npm run dev` serves the API from the computer that Metro runs on.
+function getMetroHostname() {
+  const {scriptURL} = NativeModules.SourceCode.getConstants();
+  return new URL(scriptURL).hostname || 'localhost';
+}
+
 const Root = createDevRoot(createDeviceServices(), {
-  apiUrl: 'http://localhost:8000',
+  apiUrl: `http://${getMetroHostname()}:${API_PORT}`,
 });
 
 AppRegistry.registerComponent(appName, () => Root);

@@ -14,14 +14,17 @@ export function SessionProvider({children}) {
   useEffect(() => {
     manager.restoreSession().then(manager.revokeSignedOutTokens);
   }, [manager]);
-  useEffect(
-    () => onlineManager.subscribe(manager.revokeSignedOutTokens),
-    [manager],
-  );
-  useEffect(
-    () => focusManager.subscribe(manager.revokeSignedOutTokens),
-    [manager],
-  );
+
+  useEffect(() => {
+    const handleChange = isActive =>
+      isActive && manager.revokeSignedOutTokens();
+    const unsubscribeFromOnline = onlineManager.subscribe(handleChange);
+    const unsubscribeFromFocus = focusManager.subscribe(handleChange);
+    return () => {
+      unsubscribeFromOnline();
+      unsubscribeFromFocus();
+    };
+  }, [manager]);
 
   const value = useMemo(() => ({...state, ...manager}), [state, manager]);
   return state && <SessionContext value={value}>{children}</SessionContext>;

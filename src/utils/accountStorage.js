@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 const openStorages = new Map();
 
-export function getAccountStorageKey(userId, name) {
+function getAccountStorageKey(userId, name) {
   return `account:${userId}:${name}`;
 }
 

@@ -12,7 +12,7 @@ export default function SignOutSheet({isOpen, onClose}) {
       title="Sign out?"
       message="Your songs, credits and draft will be here when you sign in again."
       errorMessage={error && getErrorMessage(error)}
-      confirmTitle="Sign out"
+      confirmTitle="Yes, sign out"
       cancelTitle="Stay signed in"
       isBusy={isPending}
       onConfirm={mutate}

@@ -1,0 +1,12 @@
+source 'https://rubygems.org'
+
+ruby '>= 3.1'
+
+gem 'cocoapods', '~> 1.16'
+
+# CocoaPods needs these, and Ruby 3.4 no longer loads them by default.
+gem 'benchmark'
+gem 'bigdecimal'
+gem 'logger'
+gem 'mutex_m'
+gem 'nkf'
