@@ -1,6 +1,10 @@
 import {expect} from '@playwright/test';
+import {API_URL} from './addresses';
 
 export const MEMORY = 'She taught me to swim at the lake in Galway.';
+export const LONGEST_TITLE =
+  'Happy Birthday to the Most Wonderful Grandmother in Wyoming!';
+const PHOTO_PATH = 'server/keepsong/covers/artwork/graduation/full.jpg';
 
 export function getButton(page, name) {
   return page.getByRole('button', {name, exact: true});
@@ -29,6 +33,10 @@ export async function fillStory(
   await getField(page, 'Tell us a memory you share').fill(memory);
 }
 
+export async function continueDraft(page) {
+  await page.getByRole('button', {name: 'Continue your draft'}).click();
+}
+
 async function advanceStep(page, nextStepCounter) {
   await getButton(page, 'Next').click();
   await expect(getVisibleText(page, nextStepCounter)).toBeVisible();
@@ -50,7 +58,7 @@ export async function advanceToReview(page) {
 }
 
 /** `file` is a path or a Playwright file payload. */
-export async function pickPhoto(page, file) {
+export async function pickPhoto(page, file = PHOTO_PATH) {
   const chooserPromise = page.waitForEvent('filechooser');
   await getOption(page, 'Photo').click();
   await (await chooserPromise).setFiles(file);
@@ -63,4 +71,25 @@ export async function createSong(page) {
   );
   await getButton(page, 'Create').click();
   return (await responsePromise).json();
+}
+
+export async function expectAudioToPlay(page, urlPattern) {
+  const audio = page.locator('audio');
+  await expect
+    .poll(() =>
+      audio.evaluate(({src, currentTime}) => (currentTime > 0 ? src : '')),
+    )
+    .toMatch(urlPattern);
+}
+
+/** Leaves requests to the API's `path` pending, until the returned function makes them all fail. */
+export async function holdRequests(page, path) {
+  let abortRequests;
+  const abortSignal = new Promise(resolve => {
+    abortRequests = resolve;
+  });
+  await page.route(API_URL + path, route =>
+    abortSignal.then(() => route.abort()),
+  );
+  return abortRequests;
 }

@@ -1,6 +1,7 @@
 // Upper bounds of advance widths in em, over the app's display and regular fonts.
 const GLYPH_WIDTHS = [
-  [/\p{Mn}|\u200d/u, 0],
+  // Combining marks, the zero-width joiner, and the vowels and finals of a Hangul syllable.
+  [/\p{Mn}|\u200d|[\u1160-\u11ff]/u, 0],
   [/[ Iijl.,:;!'’]/, 0.3],
   [/[frt1()-]/, 0.46],
   [/[acekvxsz?JL]/, 0.59],
@@ -12,7 +13,7 @@ const GLYPH_WIDTHS = [
   [/[ -\u1fff\u3000-\ud7ff]/, 1.08],
 ];
 const EMOJI_WIDTH = 1.4;
-const FONT_SIZE_STEP = 0.96;
+const SHRINK_FACTOR = 0.96;
 // A word that is wider than this many em may be broken across lines.
 const MAX_WORD_WIDTH = 13;
 // A character with its combining marks, skin tone and joined emoji, or a flag.
@@ -24,26 +25,26 @@ function getGlyphWidth(character) {
   return entry ? entry[1] : EMOJI_WIDTH;
 }
 
-function createSegment(text, separator) {
-  const baseCharacters = [...text].map(
-    character => character.normalize('NFD')[0],
-  );
-  const width = baseCharacters.reduce(
+function estimateWidth(text) {
+  return [...text.normalize('NFD')].reduce(
     (sum, character) => sum + getGlyphWidth(character),
     0,
   );
-  return {text, separator, width};
 }
 
-/** Returns the parts of `word` that are never broken. */
+/** Returns the segments of `word` that are never broken, each with the text that precedes it. */
 function splitWord(word) {
-  const segment = createSegment(word, ' ');
-  if (segment.width <= MAX_WORD_WIDTH) {
-    return [segment];
-  }
-  return word
-    .match(GRAPHEME_PATTERN)
-    .map((grapheme, index) => createSegment(grapheme, index === 0 ? ' ' : ''));
+  return (word.match(/[^-]+-*|-+/g) ?? [''])
+    .flatMap(part =>
+      estimateWidth(part) > MAX_WORD_WIDTH
+        ? part.match(GRAPHEME_PATTERN)
+        : part,
+    )
+    .map((text, index) => ({
+      text,
+      separator: index === 0 ? ' ' : '',
+      width: estimateWidth(text),
+    }));
 }
 
 function wrapSegments([firstSegment, ...segments], maxWidth) {
@@ -64,6 +65,16 @@ function wrapSegments([firstSegment, ...segments], maxWidth) {
   return lines;
 }
 
+/** Narrows the lines as far as their count allows, so that the last is not left short. */
+function balanceLines(segments, lines) {
+  const longestWidth = Math.max(...lines.map(line => line.width));
+  const narrowerLines = wrapSegments(segments, longestWidth * SHRINK_FACTOR);
+  const isImproved =
+    narrowerLines.length === lines.length &&
+    narrowerLines.every(line => line.width < longestWidth);
+  return isImproved ? balanceLines(segments, narrowerLines) : lines;
+}
+
 /**
  * Returns `{fontSize, lines}` for the largest size, up to `maxFontSize`, at which the single-line
  * `text` fits a box. It uses no text measurement, so every platform and scale breaks lines alike.
@@ -73,12 +84,15 @@ export default function fitText(
   {width, height, maxFontSize, lineHeight},
 ) {
   const segments = text.split(' ').flatMap(splitWord);
-  for (let fontSize = maxFontSize; ; fontSize *= FONT_SIZE_STEP) {
+  for (let fontSize = maxFontSize; ; fontSize *= SHRINK_FACTOR) {
     const maxLineWidth = width / fontSize;
     const lines = wrapSegments(segments, maxLineWidth);
     const fitsWidth = lines.every(line => line.width <= maxLineWidth);
     if (fitsWidth && lines.length * lineHeight * fontSize <= height) {
-      return {fontSize, lines: lines.map(line => line.text)};
+      return {
+        fontSize,
+        lines: balanceLines(segments, lines).map(line => line.text),
+      };
     }
   }
 }

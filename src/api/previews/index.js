@@ -1,4 +1,9 @@
-import {useMutation, useQuery, useQueryClient} from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 import {client} from '../client';
 
 /** @typedef {import('../schema').components['schemas']} Schemas */
@@ -31,6 +36,7 @@ export function useDraftCheckQuery(request) {
   return useQuery({
     queryKey: ['previews', 'draft', request],
     queryFn: () => checkDraft(request),
+    placeholderData: keepPreviousData,
     ...CACHE_OPTIONS,
   });
 }

@@ -8,7 +8,7 @@ import useDraft from '../../hooks/useDraft';
 import {getLyricsError} from '../../utils/draft/validation';
 import styles from './LyricsPreview.style';
 
-/** Edits the draft's approved lyrics in place. `request` is the draft's preview request. */
+/** Edits the draft's approved lyrics in place. `request` is the draft's song request. */
 export default function LyricsEditor({request, limits, initialError, onDone}) {
   const [{approvedLyrics}, changeDraft] = useDraft();
   const [errorMessage, setErrorMessage] = useState(initialError);

@@ -2,7 +2,7 @@ import {useRoute} from '@react-navigation/native';
 import {useState} from 'react';
 import DraftGate from '../../components/feature/create/DraftGate';
 import useDraft from '../../hooks/useDraft';
-import {buildPreviewRequest} from '../../utils/draft/request';
+import {buildSongRequest} from '../../utils/draft/request';
 import LyricsEditor from './LyricsEditor';
 import OwnLyricsPreview from './OwnLyricsPreview';
 import TakePreview from './TakePreview';
@@ -29,7 +29,7 @@ function GeneratedLyricsPreview({request, limits}) {
 
 function LyricsPreview({catalog}) {
   const [draft] = useDraft();
-  const request = buildPreviewRequest(draft, catalog);
+  const request = buildSongRequest(draft, catalog);
   return draft.lyricsMode === 'own' ? (
     <OwnLyricsPreview request={request} />
   ) : (

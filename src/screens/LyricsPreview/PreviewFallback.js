@@ -5,7 +5,7 @@ import Skeleton from '../../components/common/Skeleton';
 import StateMessage from '../../components/common/StateMessage';
 import useIsOnline from '../../hooks/useIsOnline';
 import ROUTES from '../../navigator/routes';
-import {getRefusalMessage} from '../../utils/draft/refusals';
+import {locateRefusal} from '../../utils/draft/refusals';
 import styles from './LyricsPreview.style';
 
 const SKELETON_HEIGHTS = Array(10).fill(24);
@@ -14,20 +14,26 @@ const SKELETON_HEIGHTS = Array(10).fill(24);
 export default function PreviewFallback({error, onRetry}) {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const refusal = getRefusalMessage(error, ROUTES.story);
+  const refusal = locateRefusal(error);
 
-  if (refusal) {
-    const openStory = () =>
+  function openRefusedField() {
+    if (refusal.route === ROUTES.story) {
       navigation.replace(ROUTES.story, {
         isRevision: true,
         fieldErrors: error.fields,
       });
+    } else {
+      navigation.popTo(ROUTES.review);
+    }
+  }
+
+  if (refusal) {
     return (
       <StateMessage
         Icon={CircleAlert}
         title="Something needs a change"
-        message={refusal}
-        action={{title: 'Show me', onPress: openStory}}
+        message={refusal.message}
+        action={{title: 'Show me', onPress: openRefusedField}}
       />
     );
   }

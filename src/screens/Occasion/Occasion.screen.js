@@ -18,7 +18,7 @@ import {createEmptyDraft} from '../../utils/draft/model';
 import styles from './Occasion.style';
 
 const MIN_TWO_COLUMN_WIDTH = 320;
-const SKELETON_HEIGHTS = Array(6).fill(140);
+const SKELETON_HEIGHTS = Array(6).fill(168);
 
 function OccasionPicker({occasions}) {
   const isOnline = useIsOnline();
@@ -33,7 +33,7 @@ function OccasionPicker({occasions}) {
         />
       )}
       <DraftRow />
-      <Grid columnCount={isNarrow ? 1 : 2} gap={spacing.md}>
+      <Grid columnCount={isNarrow ? 1 : 2} gap={spacing.md} style={styles.grid}>
         {occasions.map(occasion => (
           <OccasionTile
             key={occasion.id}

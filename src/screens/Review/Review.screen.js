@@ -1,9 +1,7 @@
 import {useFocusEffect, useNavigation} from '@react-navigation/native';
-import {useCallback} from 'react';
+import {useCallback, useMemo} from 'react';
 import {Keyboard, View} from 'react-native';
-import {useDraftCheckQuery} from '../../api/previews';
 import Screen from '../../components/common/Screen';
-import Text from '../../components/common/Text';
 import CoverButton from '../../components/feature/cover/CoverButton';
 import CreateAction from '../../components/feature/create/CreateAction';
 import DraftGate from '../../components/feature/create/DraftGate';
@@ -20,9 +18,10 @@ import {
   listHintRefusals,
   locateRefusal,
 } from '../../utils/draft/refusals';
-import {buildPreviewRequest, buildSongRequest} from '../../utils/draft/request';
+import {buildSongRequest} from '../../utils/draft/request';
 import styles from './Review.style';
 import useCreationNavigation from './useCreationNavigation';
+import useDraftCheck from './useDraftCheck';
 import useSongCreation from './useSongCreation';
 import useStaleLyricsCheck from './useStaleLyricsCheck';
 
@@ -30,9 +29,11 @@ function DraftReview({catalog, occasion}) {
   const {limits} = catalog;
   const navigation = useNavigation();
   const [draft, changeDraft] = useDraft();
-  const request = buildSongRequest(draft, catalog);
-  const previewRequest = buildPreviewRequest(draft, catalog);
-  const draftCheck = useDraftCheckQuery(previewRequest);
+  const request = useMemo(
+    () => buildSongRequest(draft, catalog),
+    [draft, catalog],
+  );
+  const draftCheck = useDraftCheck(request);
   const {mutation, isRetry, canvas} = useSongCreation({
     request,
     cover: draft.cover,
@@ -40,6 +41,8 @@ function DraftReview({catalog, occasion}) {
     limits,
   });
   const {error, reset: clearError} = mutation;
+  const isFieldError = locateRefusal(error) !== null;
+  const fieldError = isFieldError ? error : draftCheck.error;
   const isLocked = mutation.isPending || mutation.isSuccess;
   const {confirmLyrics, staleLyricsSheet} = useStaleLyricsCheck(createSong);
   useCreationNavigation(mutation);
@@ -58,8 +61,7 @@ function DraftReview({catalog, occasion}) {
   function openStep(route) {
     navigation.navigate(route, {
       isRevision: true,
-      fieldErrors:
-        getRefusalMessage(draftCheck.error, route) && draftCheck.error.fields,
+      fieldErrors: getRefusalMessage(fieldError, route) && fieldError.fields,
     });
   }
 
@@ -70,7 +72,7 @@ function DraftReview({catalog, occasion}) {
         header={<StepHeader title="Review" />}
         footer={
           <CreateAction
-            error={locateRefusal(error) ? null : error}
+            error={isFieldError ? null : error}
             isRetry={isRetry}
             isPending={isLocked}
             onCreate={confirmLyrics}
@@ -87,7 +89,7 @@ function DraftReview({catalog, occasion}) {
           <TitleField
             draft={draft}
             catalog={catalog}
-            error={error?.fields?.title}
+            error={fieldError?.fields.title}
             style={styles.title}
             onChangeText={title => changeFields({title})}
           />
@@ -95,7 +97,7 @@ function DraftReview({catalog, occasion}) {
         <StorySummary
           request={request}
           occasion={occasion}
-          refusal={getRefusalMessage(draftCheck.error, ROUTES.story)}
+          refusal={getRefusalMessage(fieldError, ROUTES.story)}
           onEdit={() => openStep(ROUTES.story)}
         />
         <SoundSummary
@@ -104,22 +106,17 @@ function DraftReview({catalog, occasion}) {
         />
         <LyricsSummary
           draft={draft}
-          refusal={getRefusalMessage(draftCheck.error, ROUTES.lyricsPreview)}
+          refusal={getRefusalMessage(fieldError, ROUTES.lyricsPreview)}
           onOpen={() => openStep(ROUTES.lyricsPreview)}
         />
         <PronunciationCard
-          previewRequest={previewRequest}
+          request={request}
           hints={draft.pronunciations}
-          songNames={draftCheck.data?.names ?? []}
-          refusals={listHintRefusals(error, request)}
+          songNames={draftCheck.names}
+          refusals={listHintRefusals(fieldError, request)}
           limits={limits}
           onChange={pronunciations => changeFields({pronunciations})}
         />
-        <Text variant="caption" color="textSecondary">
-          The voice is computer-generated, and every song is a little different.
-          Length, pronunciation, lyrics and sound can vary, so we can't promise
-          an exact result.
-        </Text>
       </Screen>
       {staleLyricsSheet}
     </>

@@ -7,10 +7,16 @@ import {selectSubmission, setSubmission} from '../../stores/slices/draft';
 import createIdempotencyKey from '../../utils/createIdempotencyKey';
 import {validateSongRequest} from '../../utils/draft/validation';
 
+// Any other failure, such as a timeout or a 401, leaves open whether an earlier try was charged.
+const CONCLUSIVE_STATUSES = [402, 404, 409, 422];
+
 /**
  * Returns the `mutation` that validates `request`, uploads `cover` and creates the song, and the
- * cover's `canvas`. The idempotency key and cover id are stored before the request is sent, and are
- * reused while the request and cover are unchanged, so a retry is charged once, even after a restart.
+ * cover's `canvas`.
+ *
+ * The idempotency key is stored before the request is sent and kept until the outcome is known, even
+ * across a restart. If a reply was lost, an unchanged request therefore returns the first song, and
+ * a changed one is refused with "idempotency_conflict" instead of being charged silently.
  */
 export default function useSongCreation({request, cover, occasion, limits}) {
   const store = useStore();
@@ -29,13 +35,13 @@ export default function useSongCreation({request, cover, occasion, limits}) {
 
   async function sendRequest(coverId) {
     const idempotencyKey =
-      selectMatchingSubmission(store.getState())?.idempotencyKey ??
+      selectSubmission(store.getState())?.idempotencyKey ??
       createIdempotencyKey();
     store.dispatch(setSubmission({fingerprint, idempotencyKey, coverId}));
     try {
       return await createSong({request: {...request, coverId}, idempotencyKey});
     } catch (error) {
-      if (error.isTransient === false) {
+      if (CONCLUSIVE_STATUSES.includes(error.status)) {
         store.dispatch(setSubmission(null));
       }
       throw error;

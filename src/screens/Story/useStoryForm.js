@@ -53,7 +53,7 @@ export default function useStoryForm(occasion, limits) {
   useFocusEffect(
     useCallback(() => {
       // A second Story screen, opened from Review, may have changed the draft.
-      reset(readStory(), {keepErrors: true});
+      reset(readStory(), {keepErrors: true, keepFieldsRef: true});
       return subscribe({
         formState: {values: true},
         callback: ({values}) => store.dispatch(updateDraft(copyStory(values))),

@@ -2,9 +2,6 @@ import {normalizeLine, normalizeText} from '../normalizeText';
 import {getActiveApprovedLyrics} from './lyrics';
 import {getDraftTitle} from './title';
 
-// The API requires a title, but a preview does not depend on it.
-const PREVIEW_TITLE = 'Preview';
-
 /**
  * Leaves out the fields of the lyrics mode that is not in use.
  * @returns {import('../../api/schema').components['schemas']['SongRequest']}
@@ -25,14 +22,5 @@ export function buildSongRequest(draft, catalog) {
     pronunciations: draft.pronunciations.filter(({hint}) =>
       normalizeLine(hint),
     ),
-  };
-}
-
-/** Returns a request without the title and hints, so that editing those repeats no preview. */
-export function buildPreviewRequest(draft, catalog) {
-  return {
-    ...buildSongRequest(draft, catalog),
-    title: PREVIEW_TITLE,
-    pronunciations: [],
   };
 }

@@ -7,11 +7,13 @@ const SECTION_HEADER_PATTERN =
 const CLAUSE_END_PATTERN = /[.,;:!?…]+(?:\s|$)|\n/;
 
 function findFirstClause(text) {
-  return normalizeText(text)
+  const clauses = normalizeText(text)
     .replace(SECTION_HEADER_PATTERN, '')
     .split(CLAUSE_END_PATTERN)
     .map(normalizeLine)
-    .find(clause => clause.includes(' '));
+    .filter(Boolean);
+  // A clause of one word is usually an interjection.
+  return clauses.find(clause => clause.includes(' ')) ?? clauses[0];
 }
 
 /** Returns a title from the name, or from the opening words of a song that has no name. */

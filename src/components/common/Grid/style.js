@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
 
 export default StyleSheet.create({
-  grid: {flexDirection: 'row', flexWrap: 'wrap'},
+  grid: {flexDirection: 'row', flexWrap: 'wrap', alignContent: 'stretch'},
 });

@@ -7,7 +7,11 @@ export const COVER_SIDE_PIXELS = 1024;
 /** The artwork at its exported resolution, laid out behind the screen so that it can be captured. */
 export default function CoverCanvas({ref, ...artworkProps}) {
   return (
-    <View ref={ref} collapsable={false} style={styles.canvas}>
+    <View
+      ref={ref}
+      testID="cover-canvas"
+      collapsable={false}
+      style={styles.canvas}>
       <CoverArtwork
         {...artworkProps}
         size={COVER_SIDE_PIXELS / PixelRatio.get()}

@@ -85,6 +85,9 @@ export function SleeveTitle({
     lineHeight: fontSize * LINE_HEIGHT,
     marginVertical: -fontSize * TITLE_PADDING_EM,
     paddingVertical: fontSize * TITLE_PADDING_EM,
+    // A line that is slightly wider than its estimate overhangs the box instead of wrapping again.
+    marginLeft: align === 'center' ? -fontSize : 0,
+    marginRight: -fontSize,
     textAlign: align,
   };
   return (

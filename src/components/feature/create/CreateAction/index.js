@@ -22,12 +22,14 @@ function formatCreditLine(balance, isRetry) {
 
 function CreationError({error, onRetry}) {
   const navigation = useNavigation();
+  const libraryAction = {
+    title: 'Library',
+    onPress: () => navigation.popTo(ROUTES.tabs, {screen: ROUTES.library}),
+  };
   const actionsByCode = {
     cover_upload_failed: {title: 'Retry', onPress: onRetry},
-    too_many_in_flight: {
-      title: 'Library',
-      onPress: () => navigation.popTo(ROUTES.tabs, {screen: ROUTES.library}),
-    },
+    idempotency_conflict: libraryAction,
+    too_many_in_flight: libraryAction,
   };
   return (
     <Notice

@@ -12,16 +12,15 @@ import useNamePreview from './useNamePreview';
 
 /** Edits `hints`. `songNames` lists the names in the song, and each refusal is `{name, message}`. */
 export default function PronunciationCard({
-  previewRequest,
+  request,
   hints,
   songNames,
   refusals,
   limits,
   onChange,
 }) {
-  const {playPreview, stopPreview, getPreviewState} =
-    useNamePreview(previewRequest);
-  const {recipientName} = previewRequest;
+  const {playPreview, stopPreview, getPreviewState} = useNamePreview(request);
+  const {recipientName} = request;
   const rows = listHintRows(hints, recipientName);
 
   function changeHints(newHints) {
@@ -31,10 +30,6 @@ export default function PronunciationCard({
 
   return (
     <SummaryCard title="How do you say it?">
-      <Text variant="caption" color="textSecondary">
-        Optional. Spell a name as it sounds, with the stress in capitals:
-        Siobhan → shi‑VAWN.
-      </Text>
       {rows.map(({name, hint}) => (
         <HintRow
           key={name}
@@ -55,6 +50,10 @@ export default function PronunciationCard({
           }
         />
       ))}
+      <Text variant="caption" color="textSecondary">
+        If a name isn't sung right, spell it as it sounds, with the stress in
+        capitals: Siobhan → shi‑VAWN.
+      </Text>
       {rows.length < limits.maxHintCount && (
         <NameSuggestions
           names={songNames.filter(name => !findHint(rows, name))}

@@ -6,8 +6,8 @@ import useClipPlayer from '../../../../hooks/useClipPlayer';
 
 const PLAYBACK_ERROR_MESSAGE = "That didn't play. Try again.";
 
-/** Sings one name at a time in the sound of `previewRequest`. */
-export default function useNamePreview(previewRequest) {
+/** Sings one name at a time in the sound of `request`. */
+export default function useNamePreview(request) {
   const {status: clipStatus, playClip, stopClip} = useClipPlayer();
   const {mutate, reset, variables, isPending, error} =
     usePronunciationPreviewMutation();
@@ -21,8 +21,9 @@ export default function useNamePreview(previewRequest) {
 
   function playPreview({name, hint}) {
     stopClip();
+    // The title and other hints are left out, so that their refusals cannot appear under this name.
     mutate(
-      {...previewRequest, name, pronunciations: [{name, hint}]},
+      {...request, title: name, name, pronunciations: [{name, hint}]},
       {
         onSuccess: ({audioUrl}) =>
           playClip({id: audioUrl, url: audioUrl, title: name}),

@@ -13,6 +13,10 @@ export default function SoundSummary({sound, onEdit}) {
   return (
     <SummaryCard title="Sound" onEdit={onEdit}>
       <Text variant="bodySmall">{details.join(' · ')}</Text>
+      <Text variant="caption" color="textSecondary">
+        The voice is computer-generated. Length, pronunciation, lyrics and sound
+        can vary, so we can't promise an exact result.
+      </Text>
     </SummaryCard>
   );
 }

@@ -1,9 +1,19 @@
-import {useController} from 'react-hook-form';
+import {useController, useFormContext} from 'react-hook-form';
 import CountedField from '../../../common/CountedField';
 
 /** A text field of the story form. It alone re-renders when its value changes. */
 export default function StoryField({name, ...props}) {
   const {field, fieldState} = useController({name});
+  const {trigger} = useFormContext();
+
+  function changeText(text) {
+    field.onChange(text);
+    // The form revalidates by itself only after a submit, and a server's refusal can precede one.
+    if (fieldState.error) {
+      trigger(name);
+    }
+  }
+
   return (
     <CountedField
       ref={field.ref}
@@ -11,7 +21,7 @@ export default function StoryField({name, ...props}) {
       error={fieldState.error?.message}
       // A multiline field grows with its text, and the screen scrolls instead.
       scrollEnabled={false}
-      onChangeText={field.onChange}
+      onChangeText={changeText}
       onBlur={field.onBlur}
       {...props}
     />
