@@ -43,3 +43,7 @@ svg {
   position: relative;
   flex-shrink: 0;
 }
+
+textarea {
+  field-sizing: content;
+}

@@ -1,6 +1,7 @@
 """Checks the product's guarantee: a version is playable and charged, or failed and refunded."""
 
 import subprocess
+from collections import Counter
 from collections.abc import Iterator
 from functools import lru_cache
 
@@ -54,3 +55,10 @@ def find_file_violations(context: Context, session: Session) -> Iterator[str]:
 def find_violations(context: Context) -> list[str]:
     with open_transaction(context.database) as session:
         return [*find_ledger_violations(session), *find_file_violations(context, session)]
+
+
+def count_outcomes(context: Context) -> dict[str, int]:
+    """Count the versions by error code or, without one, by status."""
+    with open_transaction(context.database) as session:
+        versions = session.exec(select(SongVersion))
+        return dict(Counter(version.error_code or version.status.value for version in versions))

@@ -90,11 +90,11 @@ class Cluster:
     def restart_processes(self, *names: str) -> None:
         self.kill_processes(*names)
         self.start_processes(*names)
-        wait_until(self.is_healthy)
+        wait_until(self.is_serving)
 
-    def is_healthy(self) -> bool:
+    def is_serving(self, url: str = "/health") -> bool:
         try:
-            return self.client.get("/health").is_success
+            return self.client.get(url).is_success
         except httpx2.TransportError:
             return False
 

@@ -1,10 +1,13 @@
 """Session tokens: signed JWTs that name a revocable database row."""
 
 from datetime import timedelta
+from functools import lru_cache
 from uuid import UUID
 
 import jwt
-from sqlmodel import Session, col, delete
+from pydantic import SecretStr
+from sqlalchemy import bindparam
+from sqlmodel import Session, col, delete, select
 
 from keepsong.accounts.models import AuthSession
 from keepsong.context import Context
@@ -13,6 +16,8 @@ from keepsong.errors import UnauthorizedError
 
 ALGORITHM = "HS256"
 SESSION_LIFETIME = timedelta(days=180)
+# Built once, because every request runs it.
+SESSION_QUERY = select(AuthSession).where(AuthSession.id == bindparam("session_id"))
 
 
 class InvalidSessionError(UnauthorizedError):
@@ -21,24 +26,30 @@ class InvalidSessionError(UnauthorizedError):
         self.headers["WWW-Authenticate"] = "Bearer"
 
 
-def load_signing_key(context: Context) -> jwt.Key:
-    return jwt.Key.load(context.settings.secret_key.get_secret_value(), ALGORITHM)
-
-
 def create_session_token(context: Context, session: Session, user_id: UUID) -> str:
     auth_session = AuthSession(user_id=user_id)
     session.add(auth_session)
     claims = {"sid": str(auth_session.id), "exp": auth_session.created_at + SESSION_LIFETIME}
-    return jwt.encode(claims, load_signing_key(context), ALGORITHM)
+    return jwt.encode(claims, load_signing_key(context.settings.secret_key), ALGORITHM)
+
+
+def load_signing_key(secret_key: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret_key.get_secret_value(), ALGORITHM)
+
+
+@lru_cache(maxsize=10_000)
+def decode_session_id(secret_key: SecretStr, token: str) -> UUID:
+    """Verify token. The result is cached, so the caller must check the session's age."""
+    try:
+        return UUID(jwt.decode(token, load_signing_key(secret_key), [ALGORITHM])["sid"])
+    except jwt.InvalidTokenError as error:
+        raise InvalidSessionError from error
 
 
 def authenticate_token(context: Context, session: Session, token: str) -> AuthSession:
-    try:
-        claims = jwt.decode(token, load_signing_key(context), [ALGORITHM])
-    except jwt.InvalidTokenError as error:
-        raise InvalidSessionError from error
-    auth_session = session.get(AuthSession, UUID(claims["sid"]))
-    if auth_session is None:
+    session_id = decode_session_id(context.settings.secret_key, token)
+    auth_session = session.exec(SESSION_QUERY, params={"session_id": session_id}).first()
+    if auth_session is None or get_utc_now() > auth_session.created_at + SESSION_LIFETIME:
         raise InvalidSessionError
     return auth_session
 

@@ -5,12 +5,9 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 from fastapi.concurrency import run_in_threadpool
-from fastapi.params import Depends
 from fastapi.responses import FileResponse
 
-from keepsong.accounts.dependencies import BearerToken
-from keepsong.accounts.sessions import authenticate_token
-from keepsong.database import open_transaction
+from keepsong.accounts.dependencies import require_user_within
 from keepsong.engine.options import Era, Genre
 from keepsong.engine.pronunciation.name_detection import find_names
 from keepsong.engine.request import SongRequest
@@ -18,7 +15,7 @@ from keepsong.engine.validation import validate_request
 from keepsong.errors import NotFoundError
 from keepsong.http.dependencies import AppContext, AsyncRedis
 from keepsong.http.pagination import Page
-from keepsong.http.rate_limits import AppRateLimiter, RateLimit
+from keepsong.http.rate_limits import RateLimit
 from keepsong.media.responses import AUDIO_RESPONSES, create_audio_response
 from keepsong.previews.beats import BEAT_STYLES, get_beat_path, serialize_beat
 from keepsong.previews.calls import call_worker
@@ -33,23 +30,11 @@ from keepsong.previews.schemas import (
 )
 from keepsong.previews.service import get_preview_path
 
-router = APIRouter(tags=["previews"])
-
-
-def require_user_within(limit: RateLimit) -> Depends:
-    """Authenticate in a transaction of its own, so no connection is held while the worker runs."""
-
-    def check_user(context: AppContext, token: BearerToken, rate_limiter: AppRateLimiter) -> None:
-        with open_transaction(context.database) as session:
-            user_id = authenticate_token(context, session, token).user_id
-        rate_limiter.enforce_limit(limit, user_id)
-
-    return Depends(check_user)
-
-
 DRAFT_RATE_LIMIT = RateLimit("draft_check", requests_per_minute=60)
 LYRICS_RATE_LIMIT = RateLimit("lyrics_preview", requests_per_minute=20)
 PRONUNCIATION_RATE_LIMIT = RateLimit("pronunciation_preview", requests_per_minute=12)
+
+router = APIRouter(tags=["previews"])
 
 
 @router.post("/previews/draft", dependencies=[require_user_within(DRAFT_RATE_LIMIT)])

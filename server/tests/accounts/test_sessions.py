@@ -16,10 +16,12 @@ def test_sign_out_revokes_only_that_token(client, user, identity_mock):
     assert (user.get("/me").status_code, second_phone.get("/me").status_code) == (401, 200)
 
 
-def test_expired_token_is_refused(client, apple_sign_in, monkeypatch):
-    monkeypatch.setattr(sessions, "SESSION_LIFETIME", timedelta(seconds=-1))
+def test_expired_token_is_refused(user, monkeypatch):
+    user.get("/me").raise_for_status()
 
-    assert start_session(client, apple_sign_in).get("/me").status_code == 401
+    monkeypatch.setattr(sessions, "SESSION_LIFETIME", timedelta(0))
+
+    assert user.get("/me").status_code == 401
 
 
 def test_purge_keeps_a_valid_session(context, user):

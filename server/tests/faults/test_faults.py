@@ -32,7 +32,7 @@ def cluster():
     timeouts = {"lease_seconds": 3, "recovery_interval_seconds": 1, "attempt_timeout_seconds": 20}
     with create_cluster("dev.scripted", **timeouts) as cluster:
         cluster.start_processes("redis", "api", "maintenance", "scheduler", *SONG_WORKERS)
-        wait_until(cluster.is_healthy)
+        wait_until(cluster.is_serving)
         yield cluster
 
 
