@@ -1,5 +1,3 @@
-import '../FakeWebSocket';
-
 /** Starts playing at once. A test sends further events with `emitEvent`, inside act(). */
 export default function createAudio() {
   const listeners = new Set();

@@ -2,8 +2,8 @@ import {BottomSheetTextInput} from '@gorhom/bottom-sheet';
 import {useController, useForm} from 'react-hook-form';
 import {useCatalogQuery} from '../../../../api/catalog';
 import {useReportSongMutation} from '../../../../api/songs';
-import countCharacters from '../../../../utils/countCharacters';
-import TextField from '../../../common/TextField';
+import getLengthError from '../../../../utils/getLengthError';
+import CountedField from '../../../common/CountedField';
 import {showToast} from '../../../common/Toaster';
 import ChoiceChips from '../ChoiceChips';
 import MutationSheet from '../MutationSheet';
@@ -27,10 +27,7 @@ export default function ReportSheet({song, versionNumber, ...sheetProps}) {
     control,
     name: 'comment',
     rules: {
-      validate: text =>
-        countCharacters(text) > maxLength
-          ? `Use ${maxLength} characters or fewer.`
-          : true,
+      validate: text => getLengthError(text, maxLength, {isMultiline: true}),
     },
   });
 
@@ -59,17 +56,16 @@ export default function ReportSheet({song, versionNumber, ...sheetProps}) {
         value={reason.field.value}
         onChange={reason.field.onChange}
       />
-      <TextField
-        label="Details (optional)"
-        counter={
-          maxLength && `${countCharacters(comment.field.value)}/${maxLength}`
-        }
-        error={comment.fieldState.error?.message}
-        InputComponent={BottomSheetTextInput}
-        multiline
-        value={comment.field.value}
-        onChangeText={comment.field.onChange}
-      />
+      {maxLength !== undefined && (
+        <CountedField
+          label="Details (optional)"
+          maxCharacters={maxLength}
+          InputComponent={BottomSheetTextInput}
+          multiline
+          value={comment.field.value}
+          onChangeText={comment.field.onChange}
+        />
+      )}
     </MutationSheet>
   );
 }
