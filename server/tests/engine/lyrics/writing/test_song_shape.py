@@ -2,7 +2,6 @@
 
 import re
 
-import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
@@ -73,8 +72,7 @@ def test_approved_lyrics_are_accepted_and_sung_unchanged(song_request):
     assert prepare_lyrics(approve_lyrics(song_request, lyrics), 2) == lyrics
 
 
-@pytest.mark.parametrize("story", ["I'll make her suffer through all of my holiday photos"])
-def test_line_break_does_not_turn_a_joke_into_a_threat(story):
-    request = build_request(stories=[story])
+def test_line_break_does_not_turn_a_joke_into_a_threat():
+    request = build_request(stories=["I'll make her suffer through all of my holiday photos"])
     lyrics = write_lyrics(request, 1)
     assert prepare_lyrics(approve_lyrics(request, lyrics), 1) == lyrics

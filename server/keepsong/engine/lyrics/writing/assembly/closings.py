@@ -1,5 +1,6 @@
 """The ways to bring story lines to an even count and a rhyme."""
 
+import re
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 
@@ -19,6 +20,7 @@ TOPIC_COUPLET_COST = 2.8
 GENERAL_COUPLET_COST = 5.0
 UNRHYMED_COST = 9.0
 ALTERNATE_RHYME_COST = 0.3
+WISH_PATTERN = re.compile(r"\b(hop(e|ing)|wish|want|may\b|here's to)")
 # Tones that apply to a whole stanza when any of its statements has them.
 LASTING_TONES = frozenset({"hardship"})
 # Tones that restrict only the answers to a trait.
@@ -82,7 +84,11 @@ def list_stanza_tags(statements: Sequence[Statement]) -> Tags:
     last = statements[-1]
     tones = frozenset[str]().union(*(statement.tones for statement in statements))
     tags = last.tones | (tones & LASTING_TONES) | {last.kind.answer_kind}
-    return tags if last.kind is StoryKind.TRAIT else tags - TRAIT_TONES
+    if last.kind is StoryKind.TRAIT:
+        return tags
+    # "That's my wish" cannot answer "thank you" or "I miss you".
+    is_remark = last.kind is StoryKind.WISH and not WISH_PATTERN.search(last.text)
+    return tags - TRAIT_TONES | ({"declaration"} if is_remark else set())
 
 
 def list_answers(

@@ -29,6 +29,7 @@ from keepsong.engine.safety.screening import find_violation
 MAX_DRAFT_COUNT = 3
 MIN_VERSE_COUNT = 2
 MIN_VERSE_LINES = 4
+MAX_VERSE_EXTENSION_COUNT = 4
 # Tried in order until the song fits its length.
 SYLLABLE_COSTS = (0.05, 0.3, 0.6, 1.0, 1.6, 2.2, 2.6, 3.0, 3.5, 4.5, 8.0, 50.0)
 # A song that lacks this many lines gets a longer chorus instead of more general verse couplets.
@@ -84,6 +85,7 @@ class DraftWriter:
     def __init__(self, plan: SongPlan, catalog: PhraseCatalog, picker: PhrasePicker) -> None:
         self._catalog = catalog
         self._picker = picker
+        self._has_opener = False
         self._verse_plans = [
             stanzas
             for index in range(MAX_VERSE_COUNT)
@@ -99,8 +101,7 @@ class DraftWriter:
 
     def write_draft(self, length: SongLength) -> Draft:
         draft = self._draft
-        has_opener = len(draft.verses[0]) < MIN_VERSE_LINES
-        if has_opener:
+        if len(draft.verses[0]) < MIN_VERSE_LINES:
             self._add_opener()
         while min(map(len, draft.verses)) < MIN_VERSE_LINES:
             self._extend_shortest_verse()
@@ -108,9 +109,13 @@ class DraftWriter:
             self._extend_bridge()
         if length.target_line_count - len(draft.list_lines()) >= MIN_SHORTFALL_FOR_CHORUS_TAG:
             draft.chorus.extend(self._pick_from("chorus_tags"))
-        additions = [self._add_outro, *([] if has_opener else [self._add_opener])]
-        additions += [self._extend_bridge, *[self._extend_shortest_verse] * 4]
-        for add_lines in additions:
+        verse_extensions = [self._extend_shortest_verse] * MAX_VERSE_EXTENSION_COUNT
+        for add_lines in (
+            self._add_outro,
+            self._add_opener,
+            self._extend_bridge,
+            *verse_extensions,
+        ):
             if len(draft.list_lines()) < length.target_line_count:
                 add_lines()
         return draft
@@ -133,7 +138,8 @@ class DraftWriter:
         return list(self._picker.pick_lines(self._catalog.list_candidates(collection)))
 
     def _add_opener(self) -> None:
-        if len(self._draft.verses[0]) < MAX_VERSE_LINES:
+        if not self._has_opener and len(self._draft.verses[0]) < MAX_VERSE_LINES:
+            self._has_opener = True
             self._draft.verses[0][:0] = self._pick_from("openers")
 
     def _add_outro(self) -> None:

@@ -10,11 +10,12 @@ from functools import lru_cache
 from keepsong.engine.lyrics.writing.assembly.catalog import Candidate
 from keepsong.engine.lyrics.writing.bank.phrases import Lines
 from keepsong.engine.lyrics.writing.parsing.vocabulary import FUNCTION_WORDS
-from keepsong.engine.lyrics.writing.prosody import CACHE_SIZE
+from keepsong.engine.lyrics.writing.prosody import CACHE_SIZE, LineEnding, find_line_ending
 
 # A candidate that costs this much more than another is picked e times less often.
 TEMPERATURE = 0.55
 REPEATED_WORD_COST = 0.8
+REPEATED_ENDING_COST = 1.2
 REPEATED_THEME_COST = 4.0
 REPEATED_PHRASE_COST = 50.0
 
@@ -27,6 +28,7 @@ class PhrasePicker:
         self._noise = defaultdict[str, float](lambda: TEMPERATURE * math.log(stream.expovariate(1)))
         self._used_templates: set[str] = set()
         self._used_themes: set[str] = set()
+        self._used_endings: set[LineEnding] = set()
         self._used_words: Counter[str] = Counter()
 
     def pick_lines(self, candidates: Iterable[Candidate]) -> Lines:
@@ -38,6 +40,7 @@ class PhrasePicker:
 
     def record_lines(self, lines: Lines) -> None:
         self._used_words.update(list_salient_words(lines))
+        self._used_endings.update(map(find_line_ending, lines))
 
     def _get_total_cost(self, candidate: Candidate) -> float:
         repeat_count = sum(
@@ -48,6 +51,7 @@ class PhrasePicker:
             + self._noise[candidate.template]
             + repeat_count * REPEATED_WORD_COST / len(candidate.lines) ** 2
             + (candidate.theme in self._used_themes) * REPEATED_THEME_COST
+            + (find_line_ending(candidate.lines[-1]) in self._used_endings) * REPEATED_ENDING_COST
             + (candidate.template in self._used_templates) * REPEATED_PHRASE_COST
         )
 

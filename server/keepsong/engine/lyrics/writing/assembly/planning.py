@@ -15,10 +15,10 @@ OMISSION_COST = 14.0
 OMITTED_DETAIL_COST = 9.0
 OMITTED_STORY_COST = 5000.0
 THIRD_VERSE_COST = 2.0
-SHARED_VERSE_COST = 5.0  # For a story that starts in the middle of a verse.
+SHARED_VERSE_COST = 12.0  # For a story that starts in the middle of a verse.
 SPLIT_STORY_COST = 1.0  # For a story that continues in the next verse.
 EMPTY_BRIDGE_COST = 5.0
-UNRHYMED_SECTION_COST = 45.0  # For a section that does not end with a rhyme.
+UNRHYMED_SECTION_COST = 5.5  # For each line of a section that does not end with a rhyme.
 
 
 @dataclass(frozen=True)
@@ -36,7 +36,7 @@ class Position(NamedTuple):
 
     @property
     def section_end_cost(self) -> float:
-        return 0 if self.ends_with_rhyme else UNRHYMED_SECTION_COST
+        return 0 if self.ends_with_rhyme else self.line_count * UNRHYMED_SECTION_COST
 
 
 class SongPlan(NamedTuple):

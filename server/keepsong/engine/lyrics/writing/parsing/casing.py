@@ -2,6 +2,7 @@
 
 from keepsong.engine.lyrics.writing.parsing.spelling import correct_spelling, is_common_word
 from keepsong.engine.lyrics.writing.parsing.vocabulary import (
+    CONTENT_WORDS,
     FUNCTION_WORDS,
     PROPER_SPELLINGS,
     RESPELLINGS,
@@ -64,13 +65,15 @@ def is_typed_name(words: list[str], index: int) -> bool:
     return is_name_prefix or not is_common_word(correct_spelling(stem.partition("-")[0]))
 
 
-def merge_proper_nouns(words: list[str]) -> list[str]:
-    """Capitalize the listed proper nouns, and join those of two words into one."""
+def merge_listed_nouns(words: list[str]) -> list[str]:
+    """Capitalize the listed proper nouns, and join each listed noun of two words into one."""
     result: list[str] = []
     for word in words:
         pair = f"{result[-1]} {word}".lower() if result else ""
         if pair in PROPER_SPELLINGS:
             result[-1] = PROPER_SPELLINGS[pair]
+        elif pair.removesuffix("s") in CONTENT_WORDS["extra_nouns"]:
+            result[-1] = pair
         else:
             result.append(PROPER_SPELLINGS.get(word.lower(), word))
     return result

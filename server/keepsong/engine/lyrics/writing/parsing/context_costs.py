@@ -9,6 +9,7 @@ from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS, FUN
 SLIGHT_COST = 1.2
 STRONG_COST = 2.5
 PROHIBITIVE_COST = 10.0
+VERB_FOLLOWERS = frozenset("to on for about".split())
 OBJECT_STARTS = frozenset("it me them us him her his my our their a an everyone everything".split())
 
 
@@ -35,6 +36,8 @@ def find_context_costs(previous_key: str, key: str, next_key: str) -> dict[str, 
         return {"NOUN.p": STRONG_COST}
     if previous_key == "," and key[:-1] in CONTENT_WORDS["family_titles"]:  # "Mums face"
         return {"NOUN.p": STRONG_COST}
+    if key.endswith("ing") and previous_key not in FUNCTION_WORDS and next_key in VERB_FOLLOWERS:
+        return {"NOUN.s": SLIGHT_COST, "MASS": SLIGHT_COST}  # "On fire trying to"
     return {}
 
 

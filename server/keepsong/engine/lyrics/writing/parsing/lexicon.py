@@ -104,8 +104,11 @@ def list_common_readings(word: str) -> Iterator[Reading]:
         if word in members:
             category, _, cost = class_name.partition(" ")
             yield Reading(category, float(cost or 0))
-    if word in FUNCTION_WORDS and word not in CONTENT_WORDS["open_function_words"]:
-        return
+    if word not in FUNCTION_WORDS or word in CONTENT_WORDS["open_function_words"]:
+        yield from list_open_class_readings(word)
+
+
+def list_open_class_readings(word: str) -> Iterator[Reading]:
     lemmas = find_lemmas(word)
     if not lemmas:
         yield from list_unknown_readings(word)
@@ -117,7 +120,7 @@ def list_common_readings(word: str) -> Iterator[Reading]:
         yield from list_complement_readings(word, "s", CONVERSION_COST)
     if lemmas and "NOUN" not in lemmas and word not in FUNCTION_WORDS:
         yield Reading("NOUN.p" if word.endswith("s") else "NOUN.s", CONVERSION_COST)
-    if word.removesuffix("s") in CONTENT_WORDS["family_titles"] or word == "pops":
+    if {word, word.removesuffix("s")} & CONTENT_WORDS["family_titles"]:
         yield from list_title_readings(word)
     yield from list_modifier_readings(word)
 
@@ -159,7 +162,7 @@ def list_noun_readings(word: str, lemma: str) -> Iterator[Reading]:
 def get_noun_cost(word: str) -> float:
     verb_lemmas = set(find_lemmas(word).get("VERB", ()))
     if verb_lemmas & CONTENT_WORDS["mostly_verbs"] or is_mostly_adjective(word):
-        return UNUSUAL_COST
+        return 2 * COMMON_COST if word in CONTENT_WORDS["mass_nouns"] else UNUSUAL_COST
     return COMMON_COST if verb_lemmas & CONTENT_WORDS["noun_or_verb"] else 0.0
 
 

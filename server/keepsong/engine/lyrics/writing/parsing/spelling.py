@@ -12,6 +12,8 @@ from keepsong.engine.lyrics.writing.parsing.vocabulary import (
     PROPER_SPELLINGS,
     RESPELLINGS,
 )
+from keepsong.engine.pronunciation.dictionary import look_up_dictionary
+from keepsong.engine.pronunciation.terms import look_up_name
 
 CORRECTABLE_PATTERN = re.compile("[a-z]{4,20}")
 STRETCHED_LETTER_PATTERN = re.compile(r"([a-z])\1{2,}")
@@ -19,7 +21,7 @@ DOUBLE_LETTER_PATTERN = re.compile(r"(.)\1")
 # Shorter unknown words are often names or dishes that are one letter away from a common word.
 MIN_LENGTH_FOR_ANY_EDIT = 7
 MIN_LENGTH_FOR_OMISSION = 5
-MIN_CORRECTION_FREQUENCY = 3000
+MIN_CORRECTION_FREQUENCY = 5000
 
 
 @cache
@@ -38,9 +40,13 @@ def correct_spelling(word: str) -> str:
     """Return the intended spelling of a lowercase word; return any other word unchanged."""
     if not CORRECTABLE_PATTERN.fullmatch(word) or is_common_word(word) or word in PROPER_SPELLINGS:
         return word
+    if look_up_name(word):
+        return word
     for variant in list_informal_variants(word):
         if is_common_word(variant):
             return variant
+    if len(word) < MIN_LENGTH_FOR_ANY_EDIT and look_up_dictionary(word):  # A name or slang.
+        return word
     checker = load_spell_checker()
     candidates = [
         candidate

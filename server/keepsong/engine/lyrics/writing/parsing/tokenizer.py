@@ -7,7 +7,7 @@ import regex
 
 from keepsong.engine.lyrics.writing.parsing.casing import (
     has_reliable_capitals,
-    merge_proper_nouns,
+    merge_listed_nouns,
     normalize_case,
 )
 from keepsong.engine.lyrics.writing.parsing.spelling import correct_spelling, is_common_word
@@ -42,6 +42,7 @@ LINKING_WORDS = WORD_CLASSES["PREPOSITION"] | {"and", "or", "but", "of", "&", ",
 OPENING_WORDS = LINKING_WORDS | WORD_CLASSES["POSSESSIVE"] - {"her"} | {"a", "an", "the", "is"}
 NOUN_OR_VERB_MARKERS = frozenset("he she the her his their all other".split())
 DECORATION = "*"
+MIN_RUN_ON_PART_LENGTH = 18
 
 
 def split_sentences(text: str, names: Sequence[str] = ()) -> list[list[str]]:
@@ -52,7 +53,16 @@ def split_sentences(text: str, names: Sequence[str] = ()) -> list[list[str]]:
         standardize_words(normalize_case(replace_decorations(words), keeps_capitals), names)
         for words in scan_sentences(plain_text)
     )
-    return [sentence for sentence in map(trim_commas, sentences) if sentence]
+    parts = (part for sentence in sentences for part in split_run_on(sentence))
+    return [part for part in map(trim_commas, parts) if part]
+
+
+def split_run_on(words: list[str]) -> list[list[str]]:
+    """Cut a very long sentence before "and she" and the like, which shortens its parse."""
+    for index in range(MIN_RUN_ON_PART_LENGTH, len(words) - MIN_RUN_ON_PART_LENGTH):
+        if words[index] in ("and", "but") and words[index + 1] in ("he", "she", "we", "they"):
+            return [words[:index], *split_run_on(words[index:])]
+    return [words]
 
 
 def simplify_text(text: str) -> str:
@@ -105,7 +115,7 @@ def standardize_words(words: list[str], names: Sequence[str]) -> list[str]:
         spelling = name_spellings.get(word.lower()) or RESPELLINGS.get(word, correct_spelling(word))
         for part in spelling.split():
             standard_words.extend(split_clitic(part))
-    return merge_proper_nouns(["I" if word == "i" else word for word in standard_words])
+    return merge_listed_nouns(["I" if word == "i" else word for word in standard_words])
 
 
 def restore_name_apostrophes(words: list[str], names: Sequence[str]) -> Iterator[str]:

@@ -8,7 +8,7 @@ from keepsong.engine.lyrics.writing.parsing.sentence_parser import parse_sentenc
 from keepsong.engine.lyrics.writing.parsing.tokenizer import split_sentences
 from keepsong.engine.lyrics.writing.parsing.tree import Sentence
 from keepsong.engine.lyrics.writing.stories.antecedents import infer_gender
-from keepsong.engine.lyrics.writing.stories.frames import FrameContext
+from keepsong.engine.lyrics.writing.stories.frames.context import FrameContext
 from keepsong.engine.lyrics.writing.stories.instructions import remove_instructions
 from keepsong.engine.lyrics.writing.stories.lengths import lengthen_statements
 from keepsong.engine.lyrics.writing.stories.mentions import create_tokens

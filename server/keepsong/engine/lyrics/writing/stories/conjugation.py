@@ -1,8 +1,13 @@
 """Changes of person and tense in a clause."""
 
 from keepsong.engine.lyrics.writing.parsing.morphology import inflect_verb
-from keepsong.engine.lyrics.writing.parsing.syntax import CLAUSE_LABELS, list_head_verbs
+from keepsong.engine.lyrics.writing.parsing.syntax import (
+    CLAUSE_LABELS,
+    find_main_clause,
+    list_head_verbs,
+)
 from keepsong.engine.lyrics.writing.parsing.tree import Node
+from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE, PERSON_NOUNS, list_relations
 
 PLURAL_FORMS = {
     "is": "are",
@@ -52,20 +57,35 @@ def conjugate_for_singer(clause: Node) -> None:
 
 
 def shift_to_past(segment: Node) -> None:
-    """Put segment in the past tense, except for a main clause about the singer."""
-    for node in segment.walk():
-        is_finite = node.label in (*CLAUSE_LABELS, "Relative") or (
-            node is segment and node.symbol in ("Verb.s", "Verb.past")
-        )
-        if is_finite and not node.find_child("Clause") and not is_about_singer(node):
-            for verb in list_head_verbs(node):
-                shift_verb_to_past(verb)
+    """Put what segment says about the recipient in the past tense, with its dependent clauses."""
+    lacks_subject = segment.symbol in ("Verb.s", "Verb.past")
+    for verb in list_head_verbs(segment) if lacks_subject else ():
+        shift_verb_to_past(verb)
+    shift_clauses_to_past(segment, is_in_past=lacks_subject)
 
 
-def is_about_singer(clause: Node) -> bool:
+def shift_clauses_to_past(node: Node, is_in_past: bool) -> None:
+    is_clause = node.label in CLAUSE_LABELS and not node.find_child("Clause")
+    if is_clause:
+        is_dependent = is_in_past and (node.find_ancestor("Subordinate") or node.keys[0] != "i")
+        is_in_past = bool(is_dependent) or is_about_recipient(node)
+    elif main_clause := find_main_clause(node):  # "When it rains, you sing"
+        is_in_past = is_in_past or is_about_recipient(main_clause)
+    if is_in_past and (is_clause or node.label == "Relative"):
+        for verb in list_head_verbs(node):
+            shift_verb_to_past(verb)
+    for child in node.children:
+        shift_clauses_to_past(child, is_in_past)
+
+
+def is_about_recipient(clause: Node) -> bool:
+    """Return True for the subjects "you" and "your kitchen", but not for "your sons"."""
     subject = clause.find_child("Subject")
-    has_singer_subject = subject is not None and subject.keys[0] in ("i", "we")
-    return has_singer_subject and not clause.find_ancestor("Subordinate")
+    if subject is None or subject.leaves[0].text not in ("you", "your"):
+        return False
+    return not any(
+        list_relations(leaf.text) & (PERSON_NOUNS | PEOPLE["pet"]) for leaf in subject.leaves
+    )
 
 
 def shift_verb_to_past(verb: Node) -> None:

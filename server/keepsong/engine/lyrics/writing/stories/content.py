@@ -15,6 +15,7 @@ from keepsong.engine.lyrics.writing.parsing.vocabulary import (
     PROPER_SPELLINGS,
 )
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
+from keepsong.engine.lyrics.writing.stories.repairs import is_superlative
 from keepsong.engine.lyrics.writing.stories.vocabulary import (
     CUES,
     PEOPLE,
@@ -70,10 +71,12 @@ def is_affirmative(leaves: Sequence[Node]) -> bool:
     return not (terms & (CUES["negation"] | CUES["dislike"]) or "hardship" in find_tones(leaves))
 
 
-def find_topics(leaves: Sequence[Node]) -> frozenset[str]:
+def find_topics(leaves: Sequence[Node], kind: StoryKind) -> frozenset[str]:
     pairs = {term for term in list_terms(leaf.word for leaf in leaves) if " " in term}
     terms = pairs.union(*map(list_topic_terms, leaves))
     topics = frozenset(topic for topic, keywords in TOPICS.items() if terms & keywords)
+    if not kind.is_idea:
+        topics -= CUES["incidental_topics"]
     if "hardship" in find_tones(leaves):
         return topics & HARDSHIP_TOPICS | {"hardship"}
     return topics if is_affirmative(leaves) else topics & HARDSHIP_TOPICS
@@ -83,6 +86,8 @@ def list_topic_terms(leaf: Node) -> frozenset[str]:
     """Return the keywords that leaf can stand for: none for a cat named Biscuit, or "he trains"."""
     if leaf.label in ("NAME", "RECIPIENT"):
         return frozenset({leaf.key} & PROPER_SPELLINGS.keys())
+    if leaf.find_role("Modifier") and not leaf.key.endswith(("ing", "ball")):  # As in "car door".
+        return frozenset()
     is_verb = bool(leaf.form) and leaf.label != "NOUN"
     return list_lemmas(leaf.word) & CUES["topic_verbs"] if is_verb else list_lemmas(leaf.word)
 
@@ -112,6 +117,8 @@ def is_motif(phrase: Node) -> bool:
     if not (head and head.label != "NAME" and list_lemmas(head.word) & CUES["motif_nouns"]):
         return False
     first_word, *other_words = phrase.text.split()
+    if any(map(is_superlative, phrase.keys)):
+        return False
     is_generic = first_word not in FUNCTION_WORDS and not phrase.find_child(
         "Undetermined", "Number"
     )

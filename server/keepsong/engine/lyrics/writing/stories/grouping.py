@@ -13,8 +13,10 @@ from keepsong.engine.lyrics.writing.parsing.syntax import (
 )
 from keepsong.engine.lyrics.writing.parsing.tree import Node, list_leaves
 from keepsong.engine.lyrics.writing.prosody import MIN_LINE_SYLLABLES, count_syllables
+from keepsong.engine.lyrics.writing.stories.frames.noun_frames import is_description
 
 MAX_GROUP_LENGTH = 36
+MIN_CONJUNCT_SYLLABLES = MIN_LINE_SYLLABLES - 2  # "And you" makes it a line.
 REPEATABLE_SUBJECTS = frozenset({"I", "you", "we"})
 # Segments that continue the previous one even after a comma or "and".
 DEPENDENT_LABELS = frozenset({"Subordinate", "Prepositional", "Adjunct", "Vocative", UNPARSED})
@@ -58,8 +60,9 @@ def continues_group(group: Group, segment: Node, connectors: list[str]) -> bool:
     if connectors == ["and"] and group.head.label in ("Clause", "Verb"):
         return segment.label not in (*INDEPENDENT_LABELS, "Content", "Embedded", "Noun")
     if connectors:
-        is_lone_name = [leaf.label for leaf in segment.leaves] == ["NAME"]
-        return segment.label in DEPENDENT_LABELS or is_lone_name
+        is_lone_noun = [leaf.label for leaf in segment.leaves] in (["NAME"], ["NOUN"])
+        is_new_trait = is_description(segment) and group.head.label not in ("Clause", "Verb")
+        return segment.label in DEPENDENT_LABELS or (is_lone_noun and not is_new_trait)
     if segment.label == "Verb" and is_doubtful_verb(list_head_verbs(segment)[0]):
         return True
     return segment.label not in INDEPENDENT_LABELS or group.leaves[-1].label == UNPARSED
@@ -94,4 +97,5 @@ def can_stand_apart(conjuncts: Sequence[Node], joints: Sequence[Node]) -> bool:
     is_alternative = any({"or", "nor"} & set(joint.keys) for joint in joints)
     is_wish = conjuncts[0].list_ancestors()[-1].keys[0] in ("may", "hopefully")
     lengths = [count_syllables(conjunct.text) for conjunct in conjuncts]
-    return not (is_alternative or is_wish) and min(lengths) >= MIN_LINE_SYLLABLES
+    is_long = sum(lengths) >= 2 * MIN_LINE_SYLLABLES and lengths[0] >= MIN_LINE_SYLLABLES - 1
+    return is_long and min(lengths) >= MIN_CONJUNCT_SYLLABLES and not (is_alternative or is_wish)

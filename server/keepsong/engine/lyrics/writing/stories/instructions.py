@@ -43,11 +43,14 @@ REPLACEMENTS = {
     rf"{SENTENCE_START}(?:lots of |with |all my |much )?love(?: always,?|,| from) \w+"
     r"(?: (?:and|&) \w+)?[\Wx]*$": "",
     r"^\W*(?:n/?a|none|nothing|idk|not sure|no idea|skip|dunno)\W*$": "",
-    # Shorthand of more than one word
+    # Shorthand and layout that span more than one word
     rf"{SENTENCE_START}r\.?i\.?p\b\.?|\brip\W*$": " rest in peace, ",
     r"\b(born) (?=\d{4}\b)": r"\1 in ",
     r"\b(?:(\d+)x|x(\d+))\b": r"\1\2 times",
     r"\b(s?he|we|i|they) use to\b": r"\1 used to",
+    r"\b((?:more|less|fewer) (?!and|or)\w+) (?=(?:more|less|fewer) )": r"\1, ",
+    r"\b(loves?|loved|likes?|liked|enjoys|hates|is|was|are) ?:(?![()DP]\B)": r"\1 ",
+    r"(?m)^ ?\d[.)] |(?<= )[2-5]\) ": ". ",  # List numbers
     r"#1\b": "number one",
 }
 PATTERNS = {re.compile(pattern, re.IGNORECASE): text for pattern, text in REPLACEMENTS.items()}

@@ -15,6 +15,7 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE, STANDARD_R
 # After one of these words, "mum" or "rose" is an ordinary noun.
 DETERMINERS = frozenset("a an the her his their your 's best another".split())
 COMMON_READING_COST = 1.5
+MIN_SHORT_FORM_LENGTH = 3
 TITLED_BONDS = ("parent", "grandparent")
 
 
@@ -57,7 +58,16 @@ def list_name_patterns(recipient: Recipient) -> list[str]:
     words = [build_word_pattern(fold_word(word)) for word in recipient.name_words]
     if recipient.is_plural:
         return [" ".join(words), " ".join(reversed(words))]
-    return [" ".join(words), words[0], words[-1]]
+    return [" ".join(words), words[0], words[-1], *list_short_forms(recipient.name_words[0])]
+
+
+def list_short_forms(name: str) -> list[str]:
+    """Return the prefixes that can stand for name, such as "rach" for Rachel."""
+    key = fold_word(name)
+    prefixes = [key[:length] for length in range(MIN_SHORT_FORM_LENGTH, len(key) - 1)]
+    return [
+        re.escape(item) for item in prefixes if not (is_common_word(item) or is_common_word(key))
+    ]
 
 
 def build_word_pattern(word: str) -> str:

@@ -16,7 +16,7 @@ from keepsong.engine.lyrics.writing.stories.antecedents import (
     Antecedent,
     create_antecedent,
 )
-from keepsong.engine.lyrics.writing.stories.recipient import Gender, Recipient
+from keepsong.engine.lyrics.writing.stories.recipient import Gender, Recipient, find_gender
 from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE, list_terms
 
 NAMING_WORDS = frozenset("called named nicknamed became become as spell".split())
@@ -98,7 +98,7 @@ class ReferenceResolver:
 
     def _is_joint_reference(self, pronoun: Node) -> bool:
         others = [other.leaf for other in self._antecedents if other.is_animate]
-        has_one_companion = [leaf.symbol for leaf in others] in (["NOUN.s"], ["MASS"])
+        has_one_companion = [leaf.symbol for leaf in others] in (["NOUN.s"], ["MASS"], ["NAME"])
         has_plural = any(other.gender is Gender.NEUTRAL for other in self._antecedents)
         if pronoun.key not in ("they", "their") or has_plural or not has_one_companion:
             return False
@@ -118,8 +118,8 @@ class ReferenceResolver:
         if rival.is_pet and possessed & PEOPLE["pet_possessions"]:
             return Referent.OTHER
         if not subject or find_head_noun(subject) is not rival.leaf:
-            is_cared_for = rival.gender and possessed & PEOPLE["care_objects"]
-            is_rivals = is_cared_for and rival.is_animate and rival.leaf in self._leaves
+            is_cared_for = possessed & PEOPLE["care_objects"]
+            is_rivals = is_cared_for and find_gender(rival.leaf.word) and rival.leaf in self._leaves
             return Referent.OTHER if is_rivals else Referent.RECIPIENT
         if is_reflexive(pronoun) or "own" in possessed:
             return Referent.OTHER

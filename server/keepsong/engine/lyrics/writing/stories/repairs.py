@@ -23,6 +23,8 @@ def repair_segment(segment: Node) -> None:
         match node.label:
             case "Noun" if len(items := list_items(node)) >= MIN_LIST_LENGTH:
                 join_last_item(segment, items)
+            case "Adjective" if node.find_child("ADJECTIVE") and node.find_child("Adjective"):
+                node.leaves[0].suffix = "," if "and" in segment.keys else ""
             case "Adjective" | "Verb" | "Predicate" if node.form != "p":
                 join_last_item(segment, list_conjuncts(node)[::2])
             case "Subject":
@@ -31,7 +33,7 @@ def repair_segment(segment: Node) -> None:
                 repair_possessive(node.children[0])
             case "Prepositional":
                 repair_place(node)
-            case "Opener" if any(part.label == "Clause" for part in node.walk()):
+            case "Opener" if node.find_child("Subordinate") or node.text.endswith(" you"):
                 append_missing_comma(node)
     separate_list_items(segment.leaves)
 
@@ -77,7 +79,7 @@ def repair_possessive(noun: Node) -> None:
     """Turn "my sisters wedding" into "my sister's wedding"."""
     if noun.key.endswith("s") and list_relations(noun.word) & PERSON_NOUNS:
         noun.replacement = (
-            f"{noun.word}'" if noun.key in PEOPLE["plural"] else f"{noun.word[:-1]}'s"
+            f"{noun.word}'" if noun.key in PEOPLE["usually_plural"] else f"{noun.word[:-1]}'s"
         )
 
 

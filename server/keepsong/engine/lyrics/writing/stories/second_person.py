@@ -5,6 +5,7 @@ from keepsong.engine.lyrics.writing.parsing.syntax import (
     find_subject,
     list_head_verbs,
 )
+from keepsong.engine.lyrics.writing.parsing.tokens import is_attached
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.stories.antecedents import PRONOUN_GENDERS
 from keepsong.engine.lyrics.writing.stories.conjugation import (
@@ -29,9 +30,16 @@ def address_recipient(segment: Node, references: References, is_plural: bool) ->
         if references.get(leaf) is Referent.RECIPIENT:
             replace_reference(leaf, references, is_plural)
         elif references.get(leaf) is Referent.BOTH:
-            leaf.replacement = "you two" if leaf.label == "SUBJECT" else "your"
+            leaf.replacement = choose_joint_pronoun(leaf, segment)
         elif leaf.key in FIRST_PERSON_PRONOUNS and is_generic_you(leaf, segment, references):
             replace_generic_you(leaf)
+
+
+def choose_joint_pronoun(leaf: Node, segment: Node) -> str:
+    if leaf.label != "SUBJECT":
+        return "your"
+    has_clitic = any(is_attached(other.word) for other in segment.leaves if other.start == leaf.end)
+    return "you" if has_clitic else "you two"
 
 
 def name_couple_member(segment: Node, recipient: Recipient) -> None:

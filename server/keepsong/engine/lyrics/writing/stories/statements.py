@@ -11,11 +11,9 @@ from keepsong.engine.lyrics.writing.parsing.tree import Node, Sentence
 from keepsong.engine.lyrics.writing.prosody import MAX_LINE_SYLLABLES, count_syllables
 from keepsong.engine.lyrics.writing.stories import content
 from keepsong.engine.lyrics.writing.stories.conjugation import conjugate_for_plural, shift_to_past
-from keepsong.engine.lyrics.writing.stories.frames import (
-    FrameContext,
-    choose_frame,
-    complete_fragment,
-)
+from keepsong.engine.lyrics.writing.stories.frames.context import FrameContext
+from keepsong.engine.lyrics.writing.stories.frames.noun_frames import complete_fragment
+from keepsong.engine.lyrics.writing.stories.frames.selection import choose_frame
 from keepsong.engine.lyrics.writing.stories.grouping import Group, group_segments
 from keepsong.engine.lyrics.writing.stories.model import Statement, StoryKind, StoryWord
 from keepsong.engine.lyrics.writing.stories.references import References, Referent
@@ -27,7 +25,7 @@ BACK_REFERENCES = frozenset("he she it they him them there".split())
 
 
 class FramePicker:
-    """Deals the wordings of each frame in a random rotation, so that a song rarely repeats one."""
+    """Returns the wordings of each frame in a random rotation, to avoid repeats."""
 
     def __init__(self, stream: random.Random) -> None:
         self._rotations = {
@@ -96,12 +94,13 @@ def describe_statement(group: Group, words: list[StoryWord], context: FrameConte
         words=tuple(words),
         kind=content.classify_statement(group.head, context.kind, context.is_memorial),
         tones=content.find_tones(leaves) | content.find_subject_tones(group.head),
-        topics=content.find_topics(leaves),
+        topics=content.find_topics(leaves, context.kind),
         details=content.find_details(leaves),
         motifs=content.find_motifs(leaves),
-        needs_previous=refers_back(leaves) or bool({"but", "so"} & set(group.connectors)),
+        needs_previous=refers_back(group) or context.follows_hope,
     )
 
 
-def refers_back(leaves: Sequence[Node]) -> bool:
-    return any(leaf.text in BACK_REFERENCES for leaf in leaves)
+def refers_back(group: Group) -> bool:
+    has_pronoun = any(leaf.text in BACK_REFERENCES for leaf in group.leaves)
+    return has_pronoun or not {"but", "so"}.isdisjoint(group.connectors)

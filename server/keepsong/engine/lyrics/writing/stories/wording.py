@@ -19,6 +19,7 @@ from keepsong.engine.lyrics.writing.stories.model import StoryWord
 
 SUNG_CONNECTORS = ("and", "but", "so", "or", "then")
 AFTER_FRAME_COST = 4.0
+AFTER_OPEN_FRAME_COST = 8.0  # After a frame that ends like "I think about".
 BETWEEN_SEGMENTS_COST = 1.0
 
 
@@ -45,7 +46,7 @@ def get_frame_break_cost(frame_words: list[StoryWord]) -> float:
     if not frame_words:
         return 0.0
     return (
-        INSIDE_PHRASE_COST - 1
+        AFTER_OPEN_FRAME_COST
         if frame_words[-1].text.lower() in FUNCTION_WORDS
         else AFTER_FRAME_COST
     )

@@ -1,0 +1,31 @@
+"""What the choice of a frame depends on."""
+
+from dataclasses import dataclass
+
+from keepsong.engine.lyrics.writing.parsing.tree import Node
+from keepsong.engine.lyrics.writing.stories.model import StoryKind
+from keepsong.engine.lyrics.writing.stories.vocabulary import (
+    list_terms,
+)
+
+JOINT_WORDS = frozenset({"we", "us", "our", "together", "each other"})
+
+
+@dataclass(frozen=True)
+class FrameContext:
+    kind: StoryKind  # The prompt that the story answers.
+    is_memorial: bool
+    is_shared_future: bool  # The singer's own anniversary, where "to travel" is a wish for both.
+    previous_subject: str | None = None  # "i", "we" or "you", if the last statement had one.
+    follows_hope: bool = False  # The segment continues a sentence that began "I hope".
+
+
+def mentions_recipient(segment: Node) -> bool:
+    """Return whether the recipient is an object in segment, and so cannot be its subject."""
+    return "you" in list_outer_terms(segment)
+
+
+def list_outer_terms(segment: Node) -> set[str]:
+    """Return the terms of a fragment, without those of the clauses inside it."""
+    inner_labels = ("Clause", "GapClause", "Relative", "Embedded")
+    return list_terms(leaf.text for leaf in segment.leaves if not leaf.find_ancestor(*inner_labels))

@@ -1,0 +1,70 @@
+"""Choice of the frame that turns a fragment into a sentence. frames.toml has the wording."""
+
+from keepsong.engine.lyrics.writing.parsing.tree import Node
+from keepsong.engine.lyrics.writing.stories.frames.context import FrameContext, mentions_recipient
+from keepsong.engine.lyrics.writing.stories.frames.noun_frames import NOUN_LABELS, choose_noun_frame
+from keepsong.engine.lyrics.writing.stories.frames.verb_frames import (
+    choose_clause_frame,
+    choose_infinitive_frame,
+    choose_verb_frame,
+)
+from keepsong.engine.lyrics.writing.stories.model import StoryKind
+from keepsong.engine.lyrics.writing.stories.vocabulary import (
+    CUES,
+    list_terms,
+)
+
+
+def choose_frame(segment: Node, context: FrameContext) -> str:
+    """Return a key of frames.toml."""
+    if context.kind.is_idea:
+        return choose_idea_frame(segment, context.kind)
+    if is_formula(segment):
+        return "none"
+    match segment.label:
+        case "Clause" | "Content":
+            return choose_clause_frame(segment, context)
+        case "Verb":
+            return choose_verb_frame(segment, context)
+        case "Infinitive":
+            return choose_infinitive_frame(segment, context)
+        case "Adjective" | "Predicate":
+            return choose_predicate_frame(segment, context)
+        case "Noun" | "Undetermined" | "Gerund" | "Scene":
+            return choose_noun_frame(segment, context)
+        case "Embedded" | "Subordinate" if segment.keys[0] in ("how", "when"):
+            is_living_trait = context.kind is StoryKind.TRAIT and not context.is_memorial
+            return "appreciation" if is_living_trait else "recollection"
+        case "Prepositional" | "Adjunct" if segment.keys[0] == "for":
+            return "wished_event" if context.kind is StoryKind.WISH else "thanks"
+    return "none"
+
+
+def is_formula(segment: Node) -> bool:
+    keys = segment.keys
+    is_greeting = keys[0] == "happy" and any(key[0].isdigit() for key in keys[1:2])
+    return is_greeting or bool({keys[0], " ".join(keys[:2])} & CUES["formulas"])
+
+
+def choose_idea_frame(segment: Node, kind: StoryKind) -> str:
+    is_topic = segment.label in (*NOUN_LABELS, "Gerund", "Embedded")
+    if kind is StoryKind.ENDING and segment.label == "Adjective":
+        return "feeling"
+    if kind is StoryKind.ENDING and is_topic:
+        return "conclusion"
+    return "subject" if kind is StoryKind.SUBJECT and is_topic and not segment.start else "none"
+
+
+def choose_predicate_frame(segment: Node, context: FrameContext) -> str:
+    if segment.keys[0] in ("not", "just", "only"):
+        return "none"
+    is_pride = list_terms(segment.keys) & {"proud that", "so proud"}
+    if mentions_recipient(segment) or is_pride:
+        return "i_am"
+    if context.kind is StoryKind.WISH:
+        return "blessed_state"
+    if context.kind is StoryKind.MEMORY and segment.keys[0] != "born":
+        return "none"  # It may describe the event, as "so funny" does.
+    if context.is_memorial or segment.keys[0] == "born":
+        return "you_were"
+    return "you_are"

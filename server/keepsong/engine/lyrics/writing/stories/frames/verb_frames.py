@@ -1,0 +1,93 @@
+"""Frames for clauses, and for verb phrases that lack a subject."""
+
+from keepsong.engine.lyrics.writing.parsing.syntax import (
+    find_subject,
+    list_head_verbs,
+)
+from keepsong.engine.lyrics.writing.parsing.tree import Node
+from keepsong.engine.lyrics.writing.stories.frames.context import (
+    JOINT_WORDS,
+    FrameContext,
+    list_outer_terms,
+    mentions_recipient,
+)
+from keepsong.engine.lyrics.writing.stories.model import StoryKind
+from keepsong.engine.lyrics.writing.stories.vocabulary import (
+    CUES,
+    list_terms,
+)
+
+SINGER_OBJECTS = frozenset({"me", "us"})
+
+
+def choose_clause_frame(segment: Node, context: FrameContext) -> str:
+    if segment.keys[:2] in (["that", "time"], ["the", "time"]):
+        return "recollection"
+    is_wish = context.kind is StoryKind.WISH and is_unmarked_wish(segment, context)
+    return "hope" if is_wish else "none"
+
+
+def is_unmarked_wish(segment: Node, context: FrameContext) -> bool:
+    """Return whether segment needs "I hope" to be a wish, as "(that) she gets the job" does."""
+    subject = find_subject(segment)
+    if segment.keys[0] == "that" and subject and subject.keys != ["that"]:
+        return True
+    if not subject or subject.text == "I" or segment.keys[0] in ("may", "hopefully", "here"):
+        return False
+    verb = list_head_verbs(segment)[0]
+    if verb.form == "past" or list_terms([verb.word]) & CUES["stative_verbs"]:
+        return False
+    is_opening_event = subject.text == "you" and not segment.start and is_wished_event(segment)
+    return context.follows_hope or is_opening_event
+
+
+def is_wished_event(phrase: Node) -> bool:
+    verbs = list_terms([list_head_verbs(phrase)[0].word])
+    return bool(verbs & CUES["wished_verbs"]) and "me" not in phrase.keys
+
+
+def choose_verb_frame(phrase: Node, context: FrameContext) -> str:
+    """Return the frame with the omitted subject of a verb phrase."""
+    if phrase.form == "s":
+        return choose_present_subject(phrase, context)
+    verbs = list_terms([list_head_verbs(phrase)[0].word])
+    if phrase.form == "past":
+        return choose_past_subject(phrase, verbs, context)
+    if verbs & CUES["singer_verbs"]:
+        return "i"
+    is_command = verbs & CUES["imperative_verbs"] or phrase.keys[0] in ("please", "go")
+    if is_command or context.kind is not StoryKind.WISH:
+        return "none"
+    if mentions_recipient(phrase):
+        return "hoped_own_action"
+    return "hoped_joint_action" if list_terms(phrase.keys) & JOINT_WORDS else "hoped_action"
+
+
+def choose_present_subject(phrase: Node, context: FrameContext) -> str:
+    is_impersonal = phrase.keys[0] in ("seems", "feels") and context.kind is StoryKind.MEMORY
+    if is_impersonal or mentions_recipient(phrase):
+        return "none"
+    return "hoped_action" if context.kind is StoryKind.WISH and is_wished_event(phrase) else "you"
+
+
+def choose_past_subject(phrase: Node, verbs: set[str], context: FrameContext) -> str:
+    """Without evidence for a subject, leave it out, as songs often do."""
+    if mentions_recipient(phrase) or context.kind is StoryKind.WISH:
+        return "we" if context.previous_subject == "we" else "i"
+    terms = list_terms(leaf.text for leaf in phrase.leaves)
+    if phrase.start and context.previous_subject:
+        is_impersonal = context.previous_subject != "you" and terms & SINGER_OBJECTS
+        return "none" if is_impersonal else context.previous_subject
+    if context.kind is StoryKind.TRAIT or terms & SINGER_OBJECTS:
+        return "you"
+    return "we" if terms & JOINT_WORDS or verbs & CUES["joint_verbs"] else "none"
+
+
+def choose_infinitive_frame(segment: Node, context: FrameContext) -> str:
+    if list_terms(segment.keys) & {"together", "each other"}:
+        return "joint_intention"
+    is_singers_wish = list_outer_terms(segment) & {*JOINT_WORDS, "say", "thank"}
+    if is_singers_wish or mentions_recipient(segment):
+        return "intention"
+    is_shared = context.is_shared_future and " your" not in segment.text
+    return "joint_intention" if is_shared else "wished_action"
