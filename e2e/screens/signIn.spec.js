@@ -1,19 +1,9 @@
 import {API_URL} from '../support/addresses';
 import checkScreen from '../support/checkScreen';
 import {expect, test} from '../support/fixtures';
+import {pressSignIn, setStorageItem} from '../support/session';
 
 const SESSION_URL = `${API_URL}/auth/session`;
-
-async function pressSignIn(page) {
-  await page.getByRole('button', {name: 'Sign in with Apple'}).click();
-}
-
-async function setSignInResult(page, result) {
-  await page.evaluate(
-    value => localStorage.setItem('dev:signInResult', value),
-    result,
-  );
-}
 
 test('Sign-in: at launch, cancelled and refused by the provider', async ({
   page,
@@ -22,12 +12,12 @@ test('Sign-in: at launch, cancelled and refused by the provider', async ({
   await expect(page.getByRole('heading', {name: /Say it with/})).toBeVisible();
   await checkScreen(page, 'sign-in');
 
-  await setSignInResult(page, 'cancel');
+  await setStorageItem(page, 'dev:signInResult', 'cancel');
   await pressSignIn(page);
   await expect(page.getByText('Sign-in was cancelled.')).toBeVisible();
   await checkScreen(page, 'sign-in-cancelled');
 
-  await setSignInResult(page, 'fail');
+  await setStorageItem(page, 'dev:signInResult', 'fail');
   await pressSignIn(page);
   await expect(page.getByRole('alert')).toContainText('with Apple');
   await checkScreen(page, 'sign-in-provider-error');

@@ -8,6 +8,7 @@ import Text from '../../components/common/Text';
 import NotificationSetting from '../../components/feature/account/NotificationSetting';
 import ProfileCard from '../../components/feature/account/ProfileCard';
 import SessionActions from '../../components/feature/account/SessionActions';
+import StoreActions from '../../components/feature/credits/StoreActions';
 import useIsOnline from '../../hooks/useIsOnline';
 
 // The screen never waits for the profile, because signing out must work without the server.
@@ -44,6 +45,7 @@ export default function AccountScreen() {
       <ConnectionNotice profileQuery={profileQuery} />
       <ProfileCard profile={profileQuery.data} />
       <NotificationSetting profile={profileQuery.data} />
+      <StoreActions />
       <SessionActions />
       <LegalLinks />
     </Screen>

@@ -1,3 +1,4 @@
+import Disc from 'lucide-react-native/icons/disc-3';
 import {View} from 'react-native';
 import LegalLinks from '../../components/common/LegalLinks';
 import Screen from '../../components/common/Screen';
@@ -7,6 +8,7 @@ import SignInBackdrop from '../../components/feature/account/SignInBackdrop';
 import SignInNotice from '../../components/feature/account/SignInNotice';
 import SleeveFan from '../../components/feature/account/SleeveFan';
 import useSignIn from '../../hooks/useSignIn';
+import {colors, sizes} from '../../theme';
 import styles from './SignIn.style';
 
 export default function SignInScreen() {
@@ -16,12 +18,16 @@ export default function SignInScreen() {
       background={<SignInBackdrop />}
       alwaysBounceVertical={false}
       contentStyle={styles.content}>
+      <View style={styles.wordmark}>
+        <Disc color={colors.heading} size={sizes.iconLarge} />
+        <Text variant="cardTitle">Keepsong</Text>
+      </View>
       <SleeveFan />
       <View style={styles.headings}>
         <Text role="heading" variant="hero">
           {'Say it with\na song.'}
         </Text>
-        <Text color="textSecondary">
+        <Text color="heading">
           {'Their name, your memories,\nthree minutes to keep.'}
         </Text>
       </View>

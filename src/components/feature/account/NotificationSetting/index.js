@@ -1,5 +1,5 @@
 import Bell from 'lucide-react-native/icons/bell';
-import {Switch, View} from 'react-native';
+import {Pressable, Switch, View} from 'react-native';
 import {getErrorMessage} from '../../../../api/errors';
 import {useUpdateProfileMutation} from '../../../../api/profile';
 import usePushPermission from '../../../../hooks/usePushPermission';
@@ -47,7 +47,11 @@ export default function NotificationSetting({profile}) {
 
   return (
     <Card style={styles.card}>
-      <View style={rowStyles.row}>
+      {/* The whole row is the touch target; screen readers use the switch. */}
+      <Pressable
+        accessible={false}
+        style={rowStyles.row}
+        onPress={() => handleChange(!notifyOnReady)}>
         <Bell color={colors.accentLight} size={sizes.icon} />
         <View style={rowStyles.texts}>
           <Text variant="bodyStrong">{TITLE}</Text>
@@ -63,7 +67,7 @@ export default function NotificationSetting({profile}) {
           ios_backgroundColor={TRACK_COLORS.false}
           onValueChange={handleChange}
         />
-      </View>
+      </Pressable>
       {notifyOnReady && permission === 'denied' && (
         <DeniedPermissionHelp onOpenSettings={openSettings} />
       )}

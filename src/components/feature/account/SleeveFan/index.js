@@ -4,20 +4,26 @@ import CoverArtwork from '../../cover/CoverArtwork';
 import styles from './style';
 
 // The front sleeve's side, as a fraction of the available width and height.
-const WIDTH_FRACTION = 0.58;
-const HEIGHT_FRACTION = 0.72;
+const WIDTH_FRACTION = 0.6;
+const HEIGHT_FRACTION = 0.8;
 
-// From back to front. Offsets are fractions of the front sleeve's side.
+// From back to front. `x` and `y` are fractions of the front sleeve's side.
 const SLEEVES = [
-  {occasionId: 'graduation', x: -0.44, y: 0.13, angle: -13, scale: 0.8},
-  {occasionId: 'anniversary', x: 0.44, y: 0.13, angle: 13, scale: 0.8},
   {
-    occasionId: 'birthday',
-    title: 'Maya at Thirty',
-    x: 0,
-    y: -0.08,
-    angle: 0,
-    scale: 1,
+    artwork: {occasionId: 'graduation', templateId: 'bauhaus'},
+    placement: {x: -0.42, y: 0.13, angle: -13, scale: 0.8},
+  },
+  {
+    artwork: {occasionId: 'anniversary', templateId: 'waves'},
+    placement: {x: 0.42, y: 0.13, angle: 13, scale: 0.8},
+  },
+  {
+    artwork: {
+      occasionId: 'birthday',
+      templateId: 'sunset',
+      title: 'Happy Birthday, Maya',
+    },
+    placement: {x: 0, y: -0.08, angle: 0, scale: 1},
   },
 ];
 
@@ -41,15 +47,11 @@ export default function SleeveFan() {
 
   return (
     <View aria-hidden style={styles.fan} onLayout={handleLayout}>
-      {SLEEVES.map(sleeve => (
+      {SLEEVES.map(({artwork, placement}) => (
         <View
-          key={sleeve.occasionId}
-          style={[styles.sleeve, {transform: getTransform(sleeve, side)}]}>
-          <CoverArtwork
-            occasionId={sleeve.occasionId}
-            title={sleeve.title}
-            size={side}
-          />
+          key={artwork.occasionId}
+          style={[styles.sleeve, {transform: getTransform(placement, side)}]}>
+          <CoverArtwork {...artwork} size={side} />
         </View>
       ))}
     </View>
