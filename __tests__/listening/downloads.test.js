@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {screen} from '@testing-library/react-native';
+import {server} from '../support/mockServer';
 import {pressControl, renderApp} from '../support/renderApp';
 import {
   buildSong,
@@ -112,6 +113,17 @@ describe('a download', () => {
     expect(
       await screen.findByRole('button', {name: 'Download'}),
     ).toBeOnTheScreen();
+  });
+
+  test('is removed when its song turns out to be deleted', async () => {
+    const {files} = await restartWithOnlyDownload();
+    await openSong();
+    server.onGet('/songs/song-1').reply(404, {code: 'not_found'});
+
+    await setOnline(true);
+
+    expect(await screen.findByText('This song is gone')).toBeOnTheScreen();
+    expect(files.contents.size).toBe(0);
   });
 
   test('can be removed', async () => {

@@ -55,7 +55,8 @@ test('a tick to the next word renders only the seek bar and the active line', as
   const audio = await renderPlayingSong();
 
   expect(await recordTickRenders(audio, 16.9, 17)).toEqual({
-    texts: ['0:17', '3:00', 'Always', 'by', 'my', 'side'],
+    // A sung word has a second, highlighted copy.
+    texts: ['0:17', '3:00', 'Always', 'Always', 'by', 'by', 'my', 'side'],
     controls: ['Always by my side'],
   });
 });

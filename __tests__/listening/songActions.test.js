@@ -206,23 +206,28 @@ describe('a report', () => {
 });
 
 describe('deleting a song', () => {
-  async function deleteSong(status = 204) {
-    server.onDelete('/songs/song-1').reply(status);
+  async function deleteSong(status = 204, body) {
+    server.onDelete('/songs/song-1').reply(status, body);
     mockSongs();
     await chooseOption('Delete');
     await pressControl('button', 'Delete song');
   }
 
-  test.each([204, 404])(
-    'returns to the Library after status %d',
-    async status => {
-      await renderSong();
+  test('returns to the Library', async () => {
+    await renderSong();
 
-      await deleteSong(status);
+    await deleteSong();
 
-      expect(await screen.findByText('No songs yet')).toBeOnTheScreen();
-    },
-  );
+    expect(await screen.findByText('No songs yet')).toBeOnTheScreen();
+  });
+
+  test('succeeds if an earlier request already deleted it', async () => {
+    await renderSong();
+
+    await deleteSong(404, {code: 'not_found'});
+
+    expect(await screen.findByText('The song is deleted.')).toBeOnTheScreen();
+  });
 
   test('stops its playback', async () => {
     const {audio} = await renderSong();

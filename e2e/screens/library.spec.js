@@ -1,5 +1,5 @@
 import checkScreen from '../support/checkScreen';
-import {getButton, holdRequests} from '../support/creation';
+import {getButton, holdRequests, LONGEST_TITLE} from '../support/creation';
 import {expect, test} from '../support/fixtures';
 import setOffline from '../support/setOffline';
 import {
@@ -65,4 +65,21 @@ test('a library with every kind of row', async ({page, account, openApp}) => {
   await setOffline(page, true);
   await expect(getButton(page, "Play Grandpa's Garden")).toBeDisabled();
   await checkScreen(page, 'library-offline');
+});
+
+test('a library that is loading its next page', async ({
+  page,
+  account,
+  openApp,
+}) => {
+  await account.buyProduct('pack_5');
+  const song = await account.createReadySong({title: LONGEST_TITLE});
+  await page.route('**/songs', route =>
+    route.fulfill({json: {items: [song], nextCursor: 'next'}}),
+  );
+  await holdRequests(page, '/songs?cursor=next');
+  await openApp('Library');
+
+  await expect(page.getByLabel('Loading more songs')).toBeVisible();
+  await checkScreen(page, 'library-next-page');
 });

@@ -8,6 +8,7 @@ import {
   closeSheet,
   createShareUrl,
   expectAudioToAdvance,
+  getSongRow,
   openSong,
 } from '../support/songs';
 
@@ -131,4 +132,20 @@ test('a long memorial with three versions', async ({
   await page.getByRole('tab', {name: 'Version 1'}).click();
   await expect(page.getByText("This version isn't downloaded")).toBeVisible();
   await checkScreen(page, 'song-offline');
+});
+
+test('a song that was deleted on another device', async ({
+  page,
+  account,
+  openApp,
+}) => {
+  const song = await account.createReadySong();
+  await openApp('Library');
+  await expect(getSongRow(page, title)).toBeVisible();
+  await account.sendRequest('DELETE', `/songs/${song.id}`);
+
+  await getSongRow(page, title).click();
+
+  await expect(page.getByText('This song is gone')).toBeVisible();
+  await checkScreen(page, 'song-deleted');
 });

@@ -20,11 +20,7 @@ export default function useClipPlayer() {
   const clipId = useSelector(state => state.player.track?.clipId);
 
   const playClip = useCallback(clip => player.playClip(clip), [player]);
-  const stopClip = useCallback(() => {
-    if (player.state.track?.clipId) {
-      player.stopPlayback();
-    }
-  }, [player]);
+  const stopClip = useCallback(() => player.stopClip(), [player]);
   useFocusEffect(useCallback(() => stopClip, [stopClip]));
 
   return {

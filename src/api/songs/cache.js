@@ -141,7 +141,7 @@ export function storeProgress(queryClient, event) {
 }
 
 export function isNotFound(error) {
-  return error?.status === 404;
+  return error?.code === 'not_found';
 }
 
 /** Returns `{[versionId]: songId}` for every cached version that is in flight. */

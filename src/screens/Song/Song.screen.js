@@ -1,4 +1,3 @@
-import Disc from 'lucide-react-native/icons/disc-3';
 import {useMemo, useState} from 'react';
 import {useSelector} from 'react-redux';
 import {isNotFound} from '../../api/songs/cache';
@@ -6,7 +5,7 @@ import Header from '../../components/common/Header';
 import QueryFallback from '../../components/common/QueryFallback';
 import Screen from '../../components/common/Screen';
 import Skeleton from '../../components/common/Skeleton';
-import StateMessage from '../../components/common/StateMessage';
+import DeletedSong from '../../components/feature/song/DeletedSong';
 import FullLyrics from '../../components/feature/song/FullLyrics';
 import SongOverview from '../../components/feature/song/SongOverview';
 import SongSheets from '../../components/feature/song/SongSheets';
@@ -66,7 +65,7 @@ function LoadedSong({song, versionNumber, areLyricsExpanded, onExpandLyrics}) {
   );
 }
 
-export default function SongScreen({navigation, route}) {
+export default function SongScreen({route}) {
   const {songId, versionNumber} = route.params;
   const {song, query} = useSong(songId);
   const [areLyricsExpanded, setAreLyricsExpanded] = useState(false);
@@ -74,12 +73,7 @@ export default function SongScreen({navigation, route}) {
   if (isNotFound(query.error)) {
     return (
       <Screen header={<Header title="Song" />}>
-        <StateMessage
-          Icon={Disc}
-          title="This song is gone"
-          message="It was deleted from your library."
-          action={{title: 'Go back', onPress: navigation.goBack}}
-        />
+        <DeletedSong songId={songId} />
       </Screen>
     );
   }

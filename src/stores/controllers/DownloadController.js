@@ -14,8 +14,6 @@ import {
   selectDownload,
 } from '../slices/downloads';
 
-export const VARIANTS = ['song', 'instrumental'];
-
 // By directory. They are not per instance, because a download outlives the screen that started it.
 const abortControllers = new Map();
 
@@ -65,15 +63,13 @@ export default class DownloadController {
     await this.files.deleteDirectory(directory);
   }
 
-  removeSongDownloads(song) {
-    const tracks = song.versions.flatMap(({number}) =>
-      VARIANTS.map(variant => ({
-        songId: song.id,
-        versionNumber: number,
-        variant,
-      })),
+  removeSongDownloads(songId) {
+    const {completed, running} = this.store.getState().downloads;
+    return Promise.all(
+      Object.values({...completed, ...running})
+        .filter(({track}) => track.songId === songId)
+        .map(({track}) => this.removeDownload(track)),
     );
-    return Promise.all(tracks.map(track => this.removeDownload(track)));
   }
 
   /** Resolves to the URI of an m4a for other apps. Online, it has the song's current tags. */

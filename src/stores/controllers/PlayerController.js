@@ -1,74 +1,48 @@
 import clamp from 'lodash/clamp';
 import {
   isActiveStatus,
-  playerStopped,
-  positionChanged,
   selectIsCurrentVersion,
   selectQueueIndex,
   selectVersionPosition,
   songDequeued,
-  statusChanged,
-  trackFailed,
-  trackLoaded,
-  trackRequested,
 } from '../slices/player';
-import {
-  findPlayableTrack,
-  isTrackAvailable,
-  MAX_URL_AGE_MS,
-  resolveAudioSource,
-} from './audioSources';
+import {findPlayableTrack, isTrackAvailable} from './audioSources';
+import PlaybackTransport from './PlaybackTransport';
 
 export const SKIP_INTERVAL_SEC = 10;
 // Past this position, Previous restarts the track instead of leaving it.
 const RESTART_THRESHOLD_SEC = 3;
-const OFFLINE_MESSAGE = "You're offline, and this one isn't downloaded.";
-const FAILURE_MESSAGE =
-  "That didn't play. Check your connection and try again.";
 
-/** Drives the audio service. All state is in the player slice, so instances are interchangeable. */
+/** The user's playback commands. All state is in the store, so instances are interchangeable. */
 export default class PlayerController {
-  /** `dependencies` is `{audio, files, queryClient, store, showError}`. */
   constructor(dependencies) {
-    this.dependencies = dependencies;
-    this.audio = dependencies.audio;
     this.store = dependencies.store;
+    this.transport = new PlaybackTransport(dependencies);
   }
 
   get state() {
     return this.store.getState().player;
   }
 
-  /** False while the audio service still holds the previous track, or none. */
-  get isLoaded() {
-    return this.state.loadedAt !== null;
+  isCurrentVersion(track) {
+    return selectIsCurrentVersion(this.store.getState(), track);
   }
 
-  /** Plays a song track. Without `queue`, the current queue stays only if it contains the song. */
-  playTrack(track, {queue, positionSec = 0} = {}) {
-    if (!isTrackAvailable(this.store.getState(), track)) {
-      this.dependencies.showError(OFFLINE_MESSAGE);
-      return;
-    }
-    const isQueued = this.state.queue.some(
-      ({songId}) => songId === track.songId,
-    );
-    const defaultQueue = isQueued ? this.state.queue : [];
-    this.loadTrack(track, queue ?? defaultQueue, positionSec);
-  }
-
-  playClip({id, url, title}) {
-    this.loadTrack({clipId: id, url, title}, [], 0);
+  /** Keeps the queue only if it contains the song of `track`. */
+  playTrack(track, positionSec = 0) {
+    const {queue} = this.state;
+    const isQueued = queue.some(({songId}) => songId === track.songId);
+    this.transport.startTrack(track, isQueued ? queue : [], positionSec);
   }
 
   /** Pauses or resumes the version of `track` if the player holds it, and plays it otherwise. */
   toggleTrack(track) {
-    if (!selectIsCurrentVersion(this.store.getState(), track)) {
+    if (!this.isCurrentVersion(track)) {
       this.playTrack(track);
     } else if (isActiveStatus(this.state.status)) {
-      this.pausePlayback();
+      this.transport.pausePlayback();
     } else {
-      this.resumePlayback();
+      this.transport.resumePlayback();
     }
   }
 
@@ -82,15 +56,15 @@ export default class PlayerController {
     const queue = songs
       .map(queuedSong => findPlayableTrack(state, queuedSong))
       .filter(Boolean);
-    this.playTrack(findPlayableTrack(state, song), {queue});
+    this.transport.startTrack(findPlayableTrack(state, song), queue);
   }
 
   /** Seeks within the version of `track` if the player holds it, and plays it otherwise. */
   seekTrack(track, positionSec) {
-    if (selectIsCurrentVersion(this.store.getState(), track)) {
-      this.seekTo(positionSec);
+    if (this.isCurrentVersion(track)) {
+      this.transport.seekTo(positionSec);
     } else {
-      this.playTrack(track, {positionSec});
+      this.playTrack(track, positionSec);
     }
   }
 
@@ -101,23 +75,32 @@ export default class PlayerController {
     this.seekTrack(track, clamp(targetSec, 0, durationSec));
   }
 
+  /** Like seekTrack, but also resumes a paused track. */
   playFromPosition(track, positionSec) {
-    const wasCurrent = selectIsCurrentVersion(this.store.getState(), track);
     this.seekTrack(track, positionSec);
-    if (wasCurrent && !isActiveStatus(this.state.status)) {
-      this.resumePlayback();
+    if (this.isCurrentVersion(track) && !isActiveStatus(this.state.status)) {
+      this.transport.resumePlayback();
     }
   }
 
   /** Plays `track` from the position of its version, which switches the voice on or off. */
   switchVariant(track) {
-    const positionSec = selectVersionPosition(this.store.getState(), track);
-    this.playTrack(track, {positionSec});
+    this.playTrack(track, selectVersionPosition(this.store.getState(), track));
+  }
+
+  /** Returns whether one of `tracks` was available. */
+  playFirstAvailableTrack(tracks) {
+    const state = this.store.getState();
+    const track = tracks.find(candidate => isTrackAvailable(state, candidate));
+    if (track) {
+      this.playTrack(track);
+    }
+    return Boolean(track);
   }
 
   playNextTrack() {
     const index = selectQueueIndex(this.store.getState());
-    return this.playFirstAvailable(this.state.queue.slice(index + 1));
+    return this.playFirstAvailableTrack(this.state.queue.slice(index + 1));
   }
 
   playPreviousTrack() {
@@ -125,16 +108,23 @@ export default class PlayerController {
     const index = selectQueueIndex(this.store.getState());
     const hasLeftTrack =
       positionSec < RESTART_THRESHOLD_SEC &&
-      this.playFirstAvailable(queue.slice(0, index).reverse());
+      this.playFirstAvailableTrack(queue.slice(0, index).reverse());
     if (!hasLeftTrack) {
-      this.seekTo(0);
+      this.transport.seekTo(0);
     }
   }
 
   stopPlayback() {
-    if (this.state.track) {
-      this.store.dispatch(playerStopped());
-      this.audio.stop();
+    this.transport.stopPlayback();
+  }
+
+  playClip(clip) {
+    this.transport.startClip(clip);
+  }
+
+  stopClip() {
+    if (this.state.track?.clipId) {
+      this.stopPlayback();
     }
   }
 
@@ -146,107 +136,21 @@ export default class PlayerController {
     this.store.dispatch(songDequeued(songId));
   }
 
-  /** Mirrors the audio service's events to the store until the returned function is called. */
+  /** Reacts to the audio service's events until the returned function is called. */
   subscribeToAudio() {
-    const handlers = {
-      status: ({status}) => this.handleStatus(status),
-      position: ({positionSec}) =>
-        this.store.dispatch(positionChanged(positionSec)),
+    return this.transport.subscribeToAudio({
       end: () => this.handleEnd(),
       next: () => this.playNextTrack(),
       previous: () => this.playPreviousTrack(),
-    };
-    return this.audio.subscribe(event => {
-      if (this.isLoaded) {
-        handlers[event.type](event);
-      }
     });
-  }
-
-  async loadTrack(requestedTrack, queue, positionSec) {
-    // The copy's identity tells this request apart from a later one for the same track.
-    const track = {...requestedTrack};
-    const isLatestRequest = () => this.state.track === track;
-    this.store.dispatch(trackRequested({track, queue, positionSec}));
-    this.audio.pause();
-    try {
-      const source = await resolveAudioSource(this.dependencies, track);
-      if (isLatestRequest()) {
-        await this.audio.load(source, this.state.positionSec);
-      }
-      if (isLatestRequest()) {
-        this.handleLoad();
-      }
-    } catch {
-      if (isLatestRequest()) {
-        this.reportFailure();
-      }
-    }
-  }
-
-  playFirstAvailable(tracks) {
-    const state = this.store.getState();
-    const track = tracks.find(candidate => isTrackAvailable(state, candidate));
-    if (track) {
-      this.playTrack(track);
-    }
-    return Boolean(track);
-  }
-
-  pausePlayback() {
-    this.store.dispatch(statusChanged('paused'));
-    this.audio.pause();
-  }
-
-  resumePlayback() {
-    const {track, status, positionSec} = this.state;
-    if (status === 'failed') {
-      this.playTrack(track, {positionSec});
-    } else if (this.isLoaded) {
-      this.audio.play();
-    } else {
-      this.store.dispatch(statusChanged('loading'));
-    }
-  }
-
-  seekTo(positionSec) {
-    this.store.dispatch(positionChanged(positionSec));
-    this.audio.seekTo(positionSec);
-  }
-
-  handleLoad() {
-    this.store.dispatch(trackLoaded(Date.now()));
-    if (isActiveStatus(this.state.status)) {
-      this.audio.play();
-    }
-  }
-
-  handleStatus(status) {
-    const {track, queue, positionSec, loadedAt} = this.state;
-    if (status !== 'failed') {
-      this.store.dispatch(statusChanged(status));
-    } else if (Date.now() - loadedAt > MAX_URL_AGE_MS) {
-      // The URL may have expired while the track was paused.
-      this.loadTrack(track, queue, positionSec);
-    } else {
-      this.reportFailure();
-    }
   }
 
   handleEnd() {
     if (this.state.track.clipId) {
       this.stopPlayback();
     } else if (!this.playNextTrack()) {
-      this.pausePlayback();
-      this.seekTo(0);
-    }
-  }
-
-  reportFailure() {
-    this.store.dispatch(trackFailed());
-    // A clip's own control shows its failure.
-    if (!this.state.track.clipId) {
-      this.dependencies.showError(FAILURE_MESSAGE);
+      this.transport.pausePlayback();
+      this.transport.seekTo(0);
     }
   }
 }

@@ -10,6 +10,7 @@ import {
   getSongTrack,
 } from '../../utils/songVersions';
 import {selectDownload, selectDownloadedTrack} from '../slices/downloads';
+import {selectNextTrack} from '../slices/player';
 
 // A signed URL lasts at least 24 hours. It may spend this long in the cache and again in the player.
 export const MAX_URL_AGE_MS = 6 * 60 * 60 * 1000;
@@ -47,12 +48,16 @@ function findStreamUrl(song, {versionNumber, variant}) {
   return variant === 'song' ? version?.audioUrl : version?.instrumentalUrl;
 }
 
-async function fetchStreamSource({queryClient}, track) {
-  const song = await queryClient.fetchQuery({
+function getStreamQueryOptions(track) {
+  return {
     ...getSongQueryOptions(track.songId),
     staleTime: ({state}) =>
       findStreamUrl(state.data, track) ? MAX_URL_AGE_MS : 0,
-  });
+  };
+}
+
+async function fetchStreamSource({queryClient}, track) {
+  const song = await queryClient.fetchQuery(getStreamQueryOptions(track));
   return {
     ...getMetadata(song),
     url: findStreamUrl(song, track),
@@ -69,4 +74,12 @@ export async function resolveAudioSource(dependencies, track) {
   return download
     ? getFileSource(dependencies, download)
     : fetchStreamSource(dependencies, track);
+}
+
+/** Caches the next track's URL, since iOS may suspend a silent app while it waits for a reply. */
+export function prefetchNextTrack({queryClient, store}) {
+  const track = selectNextTrack(store.getState());
+  if (track) {
+    queryClient.prefetchQuery(getStreamQueryOptions(track));
+  }
 }

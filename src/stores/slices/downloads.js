@@ -18,25 +18,25 @@ export function getTrackKey({songId, versionNumber, variant}) {
 
 const downloadsSlice = createSlice({
   name: 'downloads',
-  // Both maps are keyed by getTrackKey. `progress` holds a fraction for each running download.
-  initialState: {completed: {}, progress: {}},
+  // Both maps are keyed by getTrackKey. A running download is `{track, fraction}`.
+  initialState: {completed: {}, running: {}},
   reducers: {
     downloadProgressed(state, {payload: {track, fraction}}) {
-      state.progress[getTrackKey(track)] = fraction;
+      state.running[getTrackKey(track)] = {track, fraction};
     },
     downloadCompleted(state, {payload: download}) {
-      delete state.progress[getTrackKey(download.track)];
+      delete state.running[getTrackKey(download.track)];
       state.completed[getTrackKey(download.track)] = download;
     },
     downloadRemoved(state, {payload: track}) {
-      delete state.progress[getTrackKey(track)];
+      delete state.running[getTrackKey(track)];
       delete state.completed[getTrackKey(track)];
     },
   },
-  // No download survives a restart, and redux-persist does not restore a key that changes here.
+  // No running download survives a restart, and redux-persist does not restore a key that changes here.
   extraReducers: builder =>
     builder.addCase(REHYDRATE, state => {
-      state.progress = {};
+      state.running = {};
     }),
 });
 
@@ -50,7 +50,7 @@ export function selectDownload({downloads}, track) {
 
 /** Returns the completed fraction, or undefined unless the track is downloading. */
 export function selectDownloadProgress({downloads}, track) {
-  return downloads.progress[getTrackKey(track)];
+  return downloads.running[getTrackKey(track)]?.fraction;
 }
 
 export const selectDownloads = createSelector(

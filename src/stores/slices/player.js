@@ -87,6 +87,10 @@ export function selectQueueIndex({player}) {
   return player.queue.findIndex(({songId}) => songId === player.track?.songId);
 }
 
+export function selectNextTrack(state) {
+  return state.player.queue[selectQueueIndex(state) + 1];
+}
+
 /** True if the user expects sound, so that the control to offer is Pause. */
 export function isActiveStatus(status) {
   return status === 'playing' || status === 'loading';

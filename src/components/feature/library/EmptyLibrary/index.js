@@ -21,9 +21,7 @@ export default function EmptyLibrary({search, filter, onClearFilters}) {
         Icon={SearchX}
         title="No songs found"
         message={
-          search
-            ? `No title here has “${search}” in it.`
-            : FILTER_MESSAGES[filter]
+          search ? `No title matches “${search}”.` : FILTER_MESSAGES[filter]
         }
         action={{
           title: 'Show all songs',

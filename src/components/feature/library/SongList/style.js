@@ -5,7 +5,7 @@ export default StyleSheet.create({
   content: {
     flexGrow: 1,
     paddingHorizontal: spacing.gutter,
-    paddingBottom: spacing.sm,
+    paddingBottom: spacing.md,
   },
   spinner: {padding: spacing.lg},
 });

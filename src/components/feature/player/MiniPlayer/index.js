@@ -8,7 +8,7 @@ import useSong from '../../../../hooks/useSong';
 import ROUTES from '../../../../navigator/routes';
 import {
   isActiveStatus,
-  selectQueueIndex,
+  selectNextTrack,
   selectSongTrack,
 } from '../../../../stores/slices/player';
 import {colors, gradients, maxFontScales, sizes} from '../../../../theme';
@@ -43,9 +43,7 @@ function PositionBar({durationSec}) {
 function Buttons({track}) {
   const player = usePlayer();
   const status = useSelector(state => state.player.status);
-  const hasNextTrack = useSelector(
-    state => selectQueueIndex(state) < state.player.queue.length - 1,
-  );
+  const nextTrack = useSelector(selectNextTrack);
   const isActive = isActiveStatus(status);
   return (
     <>
@@ -55,7 +53,7 @@ function Buttons({track}) {
         onPress={() => player.toggleTrack(track)}>
         <PlaybackIcon status={status} size={sizes.icon} />
       </Touchable>
-      {isActive && hasNextTrack ? (
+      {isActive && nextTrack ? (
         <IconButton
           Icon={SkipForward}
           label="Skip song"
@@ -76,7 +74,7 @@ function Buttons({track}) {
   );
 }
 
-function TrackBar({track, style}) {
+function TrackBar({track}) {
   const navigation = useNavigation();
   const {songId, versionNumber, variant} = track;
   const {song} = useSong(songId);
@@ -84,7 +82,7 @@ function TrackBar({track, style}) {
     return null;
   }
   return (
-    <View style={[styles.bar, style]}>
+    <View style={styles.bar}>
       <Gradient colors={gradients.accent} direction="horizontal" />
       <Touchable
         label={`Now playing: ${song.title}`}
@@ -113,8 +111,23 @@ function TrackBar({track, style}) {
   );
 }
 
-/** The current song above the tabs. It renders nothing while no song is loaded. */
-export default function MiniPlayer({style}) {
+/** The current song, above the tabs or in a screen's footer. It is absent while none is loaded. */
+export default function MiniPlayer({isInFooter}) {
   const track = useSelector(selectSongTrack);
-  return track && <TrackBar track={track} style={style} />;
+  if (!track) {
+    return null;
+  }
+  if (isInFooter) {
+    return <TrackBar track={track} />;
+  }
+  return (
+    <View style={styles.dock}>
+      <Gradient
+        colors={gradients.fadeToBackground}
+        direction="vertical"
+        style={styles.fade}
+      />
+      <TrackBar track={track} />
+    </View>
+  );
 }

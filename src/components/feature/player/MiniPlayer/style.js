@@ -3,10 +3,11 @@ import {colors, radii, sizes, spacing} from '../../../../theme';
 import {playerColors} from '../../../../theme/player';
 
 export default StyleSheet.create({
+  dock: {paddingHorizontal: spacing.sm, paddingBottom: spacing.sm},
+  fade: {top: -spacing.lg, height: spacing.lg},
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
-    margin: spacing.sm,
     paddingRight: spacing.xs,
     overflow: 'hidden',
     borderRadius: radii.md,

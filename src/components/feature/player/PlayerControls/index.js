@@ -8,7 +8,7 @@ import {
   isActiveStatus,
   selectVersionStatus,
 } from '../../../../stores/slices/player';
-import {colors, gradients} from '../../../../theme';
+import {colors} from '../../../../theme';
 import Gradient from '../../../common/Gradient';
 import Text from '../../../common/Text';
 import Touchable from '../../../common/Touchable';
@@ -19,7 +19,7 @@ import styles from './style';
 const PLAY_ICON_SIZE = 28;
 const SKIP_ICON_SIZE = 32;
 
-function PlayButton({track}) {
+function PlayButton({track, palette}) {
   const player = usePlayer();
   const status = useSelector(state => selectVersionStatus(state, track));
   return (
@@ -27,7 +27,7 @@ function PlayButton({track}) {
       label={isActiveStatus(status) ? 'Pause' : 'Play'}
       style={styles.playButton}
       onPress={() => player.toggleTrack(track)}>
-      <Gradient colors={gradients.accent} />
+      <Gradient colors={palette.button} />
       <PlaybackIcon status={status} size={PLAY_ICON_SIZE} />
     </Touchable>
   );
@@ -51,14 +51,18 @@ function SkipButton({Icon, label, onPress}) {
 export default function PlayerControls({
   track,
   durationSec,
-  color,
+  palette,
   leading,
   trailing,
 }) {
   const player = usePlayer();
   return (
     <View>
-      <SeekBar track={track} durationSec={durationSec} color={color} />
+      <SeekBar
+        track={track}
+        durationSec={durationSec}
+        color={palette.highlight}
+      />
       <View style={styles.buttons}>
         {leading}
         <SkipButton
@@ -66,7 +70,7 @@ export default function PlayerControls({
           label="Rewind"
           onPress={() => player.skipWithinTrack(track, -1, durationSec)}
         />
-        <PlayButton track={track} />
+        <PlayButton track={track} palette={palette} />
         <SkipButton
           Icon={RotateCw}
           label="Skip"

@@ -1,18 +1,15 @@
 import {useNavigation} from '@react-navigation/native';
 import {useDeleteSongMutation} from '../../../../api/songs';
-import useDownloads from '../../../../hooks/useDownloads';
-import usePlayer from '../../../../hooks/usePlayer';
+import useRemoveLocalSong from '../../../../hooks/useRemoveLocalSong';
 import {showToast} from '../../../common/Toaster';
 import MutationSheet from '../MutationSheet';
 
 export default function DeleteSongSheet({song, ...sheetProps}) {
   const navigation = useNavigation();
-  const downloads = useDownloads();
-  const player = usePlayer();
+  const removeLocalSong = useRemoveLocalSong();
 
   const deleteSong = useDeleteSongMutation(song.id, () => {
-    player.removeSong(song.id);
-    downloads.removeSongDownloads(song);
+    removeLocalSong(song.id);
     showToast('The song is deleted.');
     if (navigation.isFocused()) {
       navigation.goBack();

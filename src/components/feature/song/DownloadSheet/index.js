@@ -9,7 +9,6 @@ import {useSelector} from 'react-redux';
 import useDownloads from '../../../../hooks/useDownloads';
 import useIsOnline from '../../../../hooks/useIsOnline';
 import useShareFile from '../../../../hooks/useShareFile';
-import {VARIANTS} from '../../../../stores/controllers/DownloadController';
 import {
   selectDownload,
   selectDownloadProgress,
@@ -141,7 +140,7 @@ export default function DownloadSheet({song, track, ...sheetProps}) {
         <Notice tone="offline" message="You're offline. Connect to download." />
       )}
       <View>
-        {VARIANTS.map(variant => (
+        {Object.keys(VARIANT_DETAILS).map(variant => (
           <DownloadRow key={variant} song={song} track={{...track, variant}} />
         ))}
       </View>

@@ -65,7 +65,7 @@ export default function FullLyrics({song, version, track, actions, onClose}) {
         <PlayerControls
           track={track}
           durationSec={version.durationSec}
-          color={palette.highlight}
+          palette={palette}
           leading={<SingAlongButton track={track} color={palette.highlight} />}
           trailing={<ShareButton actions={actions} />}
         />

@@ -45,7 +45,7 @@ function LinkRow({song, track, isDisabled}) {
     <ListRow
       Icon={Link}
       title="Send a private link"
-      subtitle="A page with the song and lyrics, open for 30 days. They don't need the app."
+      subtitle="A gift page that works for 30 days. They don't need the app."
       isBusy={createLink.isPending}
       isDisabled={isDisabled}
       onPress={sendLink}
@@ -68,8 +68,8 @@ function FileRow({song, track, isOnline}) {
   );
 }
 
-function RevokeRow({songId, onPress}) {
-  const {data: status, isError} = useShareStatusQuery(songId);
+function RevokeRow({statusQuery, onPress}) {
+  const {data: status, isError} = statusQuery;
   // If the status is unknown, links may exist, and the owner must still be able to revoke them.
   if (!status?.expiresAt && !isError) {
     return null;
@@ -90,6 +90,8 @@ function RevokeRow({songId, onPress}) {
 
 export default function ShareSheet({song, track, onRevoke, ...sheetProps}) {
   const isOnline = useIsOnline();
+  // Loaded before the sheet opens, so that no row appears under the user's finger.
+  const statusQuery = useShareStatusQuery(song.id);
   const subject =
     song.versions.length > 1 ? `version ${track.versionNumber}` : 'this song';
   return (
@@ -103,7 +105,7 @@ export default function ShareSheet({song, track, onRevoke, ...sheetProps}) {
       <View>
         <LinkRow song={song} track={track} isDisabled={!isOnline} />
         <FileRow song={song} track={track} isOnline={isOnline} />
-        <RevokeRow songId={song.id} onPress={onRevoke} />
+        <RevokeRow statusQuery={statusQuery} onPress={onRevoke} />
       </View>
     </Sheet>
   );

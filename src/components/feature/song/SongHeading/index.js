@@ -8,6 +8,7 @@ import styles from './style';
 
 // Leaves the controls, and on most phones the lyrics, visible without scrolling.
 const COVER_HEIGHT_FRACTION = 0.31;
+const MAX_LARGE_TITLE_LENGTH = 32;
 
 /** The song's cover, title and a line that describes it. */
 export default function SongHeading({song}) {
@@ -22,7 +23,13 @@ export default function SongHeading({song}) {
         style={[styles.cover, {width: COVER_HEIGHT_FRACTION * height}]}
       />
       <View>
-        <Text role="heading" variant="subheading">
+        <Text
+          role="heading"
+          variant={
+            song.title.length > MAX_LARGE_TITLE_LENGTH
+              ? 'cardTitle'
+              : 'subheading'
+          }>
           {song.title}
         </Text>
         <Text variant="bodySmall" style={styles.subtitle}>

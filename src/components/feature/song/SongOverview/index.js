@@ -52,7 +52,7 @@ function ReadyVersion({song, version, track, actions, onExpandLyrics}) {
         <PlayerControls
           track={track}
           durationSec={version.durationSec}
-          color={palette.highlight}
+          palette={palette}
           leading={
             <DownloadButton
               track={track}
@@ -117,7 +117,7 @@ export default function SongOverview(props) {
   );
   const footer = (isFailed || isOtherTrackLoaded) && (
     <>
-      {isOtherTrackLoaded && <MiniPlayer style={styles.miniPlayer} />}
+      {isOtherTrackLoaded && <MiniPlayer isInFooter />}
       {isFailed && <RetryButton {...props} />}
     </>
   );

@@ -4,5 +4,4 @@ import {spacing} from '../../../../theme';
 export default StyleSheet.create({
   // The seek bar's touch target already supplies the gap above it.
   controls: {marginTop: -spacing.lg},
-  miniPlayer: {margin: 0},
 });
