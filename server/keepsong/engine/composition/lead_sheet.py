@@ -103,20 +103,24 @@ def _position_section(plan: SectionPlan, music: SectionMusic, start_beat: int) -
 def _join_section(
     section: SheetSection, following: SheetSection, context: SongContext
 ) -> SheetSection:
-    """End section's last note before the next pickup, or sustain it into an instrumental."""
+    """End section's last syllable before the next pickup, or sustain it into an instrumental."""
     if not section.vocal_melodies:
         return section
-    *earlier_lines, (*earlier_syllables, (*run, note)) = section.vocal_melodies
+    *earlier_lines, (*earlier_syllables, notes) = section.vocal_melodies
     if following.vocal_melodies:
-        next_entry_beat = following.vocal_melodies[0][0][0].start_beat
-        if run and next_entry_beat - note.start_beat < 1:
-            run, note = [], note._replace(start_beat=run[0].start_beat)
-        note = note._replace(
-            end_beat=min(note.end_beat, find_breath_beat(note.start_beat, next_entry_beat))
-        )
+        notes = _shorten_syllable(notes, following.vocal_melodies[0][0][0].start_beat)
     elif not section.plan.is_rapped:
-        note = _sustain_note(note, following, context.tempo_map.beat_seconds)
-    return replace(section, vocal_melodies=(*earlier_lines, (*earlier_syllables, (*run, note))))
+        notes = (*notes[:-1], _sustain_note(notes[-1], following, context.tempo_map.beat_seconds))
+    return replace(section, vocal_melodies=(*earlier_lines, (*earlier_syllables, notes)))
+
+
+def _shorten_syllable(notes: tuple[BeatNote, ...], next_entry_beat: float) -> tuple[BeatNote, ...]:
+    """Leave a breath before next_entry_beat, and drop a melisma that has no beat left to land."""
+    *run, note = notes
+    if next_entry_beat - note.start_beat < 1:
+        run, note = [], note._replace(start_beat=notes[0].start_beat)
+    end_beat = min(note.end_beat, find_breath_beat(note.start_beat, next_entry_beat))
+    return (*run, note._replace(end_beat=end_beat))
 
 
 def _sustain_note(note: BeatNote, following: SheetSection, beat_seconds: float) -> BeatNote:

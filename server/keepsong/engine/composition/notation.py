@@ -2,6 +2,7 @@
 
 from bisect import bisect_left, bisect_right
 from collections.abc import Iterable
+from itertools import pairwise
 from typing import NamedTuple
 
 from keepsong.engine.composition.theory import Chord
@@ -54,6 +55,14 @@ class ChordChart:
 
     def get_chord(self, beat: float) -> Chord:
         return self.get_span(beat).chord
+
+    def list_abrupt_change_beats(self) -> tuple[float, ...]:
+        """Return the beats of chord changes with no common tone, which no note can hold through."""
+        return tuple(
+            second.start_beat
+            for first, second in pairwise(self.spans)
+            if set(first.chord.triad).isdisjoint(second.chord.triad)
+        )
 
     def list_spans(self, start_beat: float, end_beat: float) -> tuple[ChordSpan, ...]:
         """Return the spans that harmonize a note from start_beat to end_beat.

@@ -64,7 +64,7 @@ class SectionWriter:
         context = self._context
         chart = harmonize_section(section, context)
         if section.is_rapped:
-            return SectionMusic(chart, set_rapped_section(section, context))
+            return SectionMusic(chart, set_rapped_section(section, chart, context))
         melodies = set_sung_section(section, self._tunes[section.theme], chart, context)
         held_notes = [
             note

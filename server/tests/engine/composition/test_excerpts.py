@@ -36,10 +36,9 @@ def test_every_genre_and_era_has_its_own_instruments():
     assert len(set(map(list_instruments, examples))) == 72
 
 
-def test_every_genre_and_era_has_its_own_chorus_groove():
-    styles = [
-        resolve_style(genre, era, Mood.JOYFUL, Tempo.MEDIUM) for genre, era in product(Genre, Era)
-    ]
+@pytest.mark.parametrize("tempo", Tempo)
+def test_every_genre_and_era_has_its_own_chorus_groove(tempo):
+    styles = [resolve_style(genre, era, Mood.JOYFUL, tempo) for genre, era in product(Genre, Era)]
 
     assert len({frozenset(style.merge_grooves("chorus").items()) for style in styles}) == 72
 

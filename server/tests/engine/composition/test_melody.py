@@ -1,5 +1,5 @@
 from difflib import SequenceMatcher
-from itertools import cycle, pairwise
+from itertools import cycle
 
 import pytest
 
@@ -108,16 +108,9 @@ def test_uplifting_song_raises_the_last_chorus_by_a_tone():
 
 
 def test_most_hooks_have_an_upward_leap():
-    hooks = [
-        list_sections(create_score(seed, vocal="male"), "chorus")[0].lines[0] for seed in range(10)
-    ]
+    songs = [create_song(seed, vocal="male") for seed in range(10)]
 
-    has_leap = [
-        any(second - first >= 5 for first, second in pairwise(list_pitches(hook.lead.notes)))
-        for hook in hooks
-    ]
-
-    assert sum(has_leap) >= 7
+    assert sum(map(metrics.has_hook_leap, songs)) >= 7
 
 
 def test_verses_with_different_syllable_counts_share_a_tune():

@@ -49,20 +49,22 @@ def _play_section(
     phrase_beats = FINALE_PHRASE_BEATS if texture is Texture.FINALE else PHRASE_BEATS
     notes = []
     for start_beat, end_beat in _list_phrases(section, phrase_beats):
-        has_build = (
-            is_before_chorus and end_beat == section.end_beat and not _has_light_drums(style)
-        )
-        fill = style.genre.drums.build if has_build else stream.choice(style.genre.drums.fills)
-        if texture is Texture.SOFT and not has_build:
-            fill = {}
-        fill_start_beat = end_beat - max(
-            (parse_pattern(lane).beat_count for lane in fill.values()), default=0
-        )
+        ends_before_chorus = is_before_chorus and end_beat == section.end_beat
+        fill = _choose_fill(texture, ends_before_chorus, style, stream)
+        fill_beats = max((parse_pattern(lane).beat_count for lane in fill.values()), default=0)
         if texture in LOUD_TEXTURES:
             notes += _play_accent(start_beat, ACCENT_VELOCITY, style)
-        notes += _play_lanes(groove, start_beat, fill_start_beat, context)
-        notes += _play_lanes(fill, fill_start_beat, end_beat, context)
+        notes += _play_lanes(groove, start_beat, end_beat - fill_beats, context)
+        notes += _play_lanes(fill, end_beat - fill_beats, end_beat, context)
     return notes
+
+
+def _choose_fill(
+    texture: Texture, is_before_chorus: bool, style: Style, stream: random.Random
+) -> DrumLanes:
+    if is_before_chorus and not _has_light_drums(style):
+        return style.genre.drums.build
+    return {} if texture is Texture.SOFT else stream.choice(style.genre.drums.fills)
 
 
 def _list_phrases(section: SheetSection, phrase_beats: int) -> list[tuple[int, int]]:

@@ -8,6 +8,7 @@ from keepsong.engine.composition.form.model import Passage, SectionPlan
 from keepsong.engine.composition.style.resolver import Style
 from keepsong.engine.composition.style.schema import Texture, Theme
 from keepsong.engine.lyrics.model import SectionKind
+from keepsong.engine.options import Tempo
 
 ENDING_BAR_COUNT = 2
 MIN_REQUESTED_SOLO_BAR_COUNT = 2
@@ -54,7 +55,11 @@ def insert_passages(
 ) -> list[SectionPlan]:
     """Return the whole form. A section without slots is a solo that the lyrics request."""
     solo_index = _find_solo_index(sections) if lengths.solo else None
-    form = [_plan_passage(Passage.HOOK, lengths.intro, kind=SectionKind.INTRO), sections[0]]
+    intro_texture = Texture.SOFT if style.tempo_id is Tempo.SLOW else Texture.VERSE
+    form = [
+        _plan_passage(Passage.HOOK, lengths.intro, intro_texture, SectionKind.INTRO),
+        sections[0],
+    ]
     for index, (previous, section) in enumerate(pairwise(sections), start=1):
         if not section.slots:
             form.append(_plan_solo(max(lengths.solo, MIN_REQUESTED_SOLO_BAR_COUNT), style))

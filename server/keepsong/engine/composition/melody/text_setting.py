@@ -36,10 +36,10 @@ def set_sung_section(
     """Return a melody for each line, in beats from the start of section.
 
     Each line is fitted to tune alone, so equal words get equal notes, and a change to one line
-    reaches the others only by taking time from its neighbours.
+    reaches the others only by taking time from its neighbors.
     """
     roles = assign_phrase_roles(len(section.slots))
-    rhythms = fit_section_rhythms(section, [[tune[role].rhythm] for role in roles], context)
+    rhythms = fit_section_rhythms(section, [[tune[role].rhythm] for role in roles], chart, context)
     timed_lines = time_section(section, rhythms, context.tempo_map.beat_seconds)
     melodies = []
     for index, (role, syllables) in enumerate(zip(roles, timed_lines, strict=True)):
@@ -58,11 +58,13 @@ def set_sung_section(
     return tuple(melodies)
 
 
-def set_rapped_section(section: SectionPlan, context: SongContext) -> tuple[LineMelody, ...]:
+def set_rapped_section(
+    section: SectionPlan, chart: ChordChart, context: SongContext
+) -> tuple[LineMelody, ...]:
     """Return lines that share a few flows, with the falling intonation of speech."""
     texts = context.create_stream("flows").sample(load_motifs().rap_rhythms, RAP_FLOW_COUNT)
     flows = [parse_rhythm_motif(text) for text in texts]
-    rhythms = fit_section_rhythms(section, [flows] * len(section.slots), context)
+    rhythms = fit_section_rhythms(section, [flows] * len(section.slots), chart, context)
     lowest_pitch = context.pitch_range.start + RAP_REGISTER_OFFSET
     return tuple(
         _build_melody(syllables, _list_spoken_pitches(syllables, lowest_pitch), RAPPED_VELOCITY)

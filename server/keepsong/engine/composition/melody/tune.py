@@ -83,16 +83,15 @@ class _TuneComposer:
     def _compose_rhythms(self) -> list[LineRhythm]:
         """Let each line choose a motif, then give derived phrases the opening's rhythm."""
         candidates = {role: self._sample_rhythm_motifs() for role in PhraseRole}
-        chosen = fit_section_rhythms(
-            self._section, [candidates[role] for role in self._roles], self._context
-        )
+        chosen = self._fit_rhythms([candidates[role] for role in self._roles])
         motif_indexes = (
             self._roles.index(role) if self._developments[role] is Development.NEW else 0
             for role in self._roles
         )
-        return fit_section_rhythms(
-            self._section, [[chosen[index]] for index in motif_indexes], self._context
-        )
+        return self._fit_rhythms([[chosen[index]] for index in motif_indexes])
+
+    def _fit_rhythms(self, line_motifs: Sequence[Sequence[LineRhythm]]) -> list[LineRhythm]:
+        return fit_section_rhythms(self._section, line_motifs, self._chart, self._context)
 
     def _sample_rhythm_motifs(self) -> list[LineRhythm]:
         motifs = load_motifs().rhythms[self._section.theme]

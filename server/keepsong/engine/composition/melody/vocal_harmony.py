@@ -5,6 +5,7 @@ from functools import lru_cache
 from itertools import pairwise
 
 import numpy as np
+from numpy.typing import NDArray
 
 from keepsong.engine.composition.limits import MIN_HELD_NOTE_SECONDS
 from keepsong.engine.composition.melody.pitch_costs import (
@@ -26,7 +27,8 @@ CROSSING_COST = 6.0
 HELD_DISSONANCE_COST = 12.0
 STRONG_BEAT_DISSONANCE_COST = 1.5
 PASSING_DISSONANCE_COST = 0.3
-INDEPENDENT_MOTION_COST_PER_SEMITONE = 0.1
+INDEPENDENT_MOTION_COST_PER_SEMITONE = 0.2
+LEAP_COST_FACTOR = 0.6  # A harmony may skip where the lead does.
 
 
 def harmonize_line(
@@ -47,7 +49,7 @@ def harmonize_line(
     note_costs += [_compute_chord_costs(note, pitch_range, chart, tempo_map) for note in lead_notes]
     intervals = compute_intervals(pitch_range)
     motion_costs = [
-        compute_interval_costs(pitch_range, leap_cost_factor=1.0)
+        compute_interval_costs(pitch_range, LEAP_COST_FACTOR)
         + INDEPENDENT_MOTION_COST_PER_SEMITONE * np.abs(intervals - (second.pitch - first.pitch))
         for first, second in pairwise(lead_notes)
     ]
@@ -59,7 +61,7 @@ def harmonize_line(
 
 
 def _compute_blend_costs(
-    part_pitches: np.ndarray, pitch_range: range, is_above_lead: bool
+    part_pitches: NDArray[np.integer], pitch_range: range, is_above_lead: bool
 ) -> Costs:
     """Return the cost of each pitch at each note, against part_pitches[part, note]."""
     distances = np.array(pitch_range) - part_pitches[:, :, None]

@@ -2,10 +2,11 @@
 
 import numpy as np
 
-from keepsong.engine.composition.context import SongContext
 from keepsong.engine.composition.notation import BEATS_PER_BAR, EIGHTH, SIXTEENTH
+from keepsong.engine.composition.rhythm.model import LineWindow
 from keepsong.engine.composition.rhythm.prosody import SyllableProsody
 from keepsong.engine.composition.search import FORBIDDEN_COST, Costs
+from keepsong.engine.composition.tempo_map import TempoMap
 
 SUBDIVISION_COST = 0.35
 WEAK_STRESS_COST = 3.6
@@ -16,6 +17,7 @@ UNSTRESSED_ON_DOWNBEAT_COST = 0.4
 FALSE_ACCENT_COST = 1.5
 OFF_GRID_TIE_COST = 4.0
 LONG_PICKUP_COST = 6.0
+HOLD_THROUGH_CHANGE_COST = 6.0
 BACKBEAT_CADENCE_COST = 1.2
 MID_BAR_CADENCE_COST = 0.15
 
@@ -39,13 +41,12 @@ class RhythmGrid:
     A matrix entry [a, b] describes a syllable that starts at beats[a] and ends at beats[b].
     """
 
-    def __init__(
-        self, earliest_beat: float, latest_beat: float, step_beats: float, context: SongContext
-    ) -> None:
-        self.beats = np.arange(earliest_beat, latest_beat + SIXTEENTH, SIXTEENTH, dtype=np.float64)
+    def __init__(self, window: LineWindow, step_beats: float, tempo_map: TempoMap) -> None:
+        stop_beat = window.latest_beat + SIXTEENTH
+        self.beats = np.arange(window.earliest_beat, stop_beat, SIXTEENTH, dtype=np.float64)
         self.step_beats = step_beats
         pulse_beats = 2 * step_beats
-        seconds = np.array([context.tempo_map.convert_beat(beat) for beat in self.beats.tolist()])
+        seconds = np.array([tempo_map.convert_beat(beat) for beat in self.beats.tolist()])
         self._length_beats = self.beats[None, :] - self.beats[:, None]
         self._length_seconds = np.maximum(seconds[None, :] - seconds[:, None], 1e-3)
         self._next_pulse_beats = np.ceil(self.beats / pulse_beats) * pulse_beats
@@ -54,7 +55,7 @@ class RhythmGrid:
         is_tied = self.beats[None, :] > self._next_pulse_beats[:, None]
         self._is_syncopated = ~self._is_on_pulse[:, None] & is_tied
         self._is_weak = ~self._is_on_pulse[:, None] & ~is_tied
-        self._meter_costs = self._compute_meter_costs()
+        self._meter_costs = self._compute_meter_costs(window)
 
     def compute_onset_costs(self, syllable: SyllableProsody) -> Costs:
         costs: Costs = SUBDIVISION_COST * self._is_between_steps
@@ -96,12 +97,16 @@ class RhythmGrid:
             costs += FALSE_ACCENT_COST * self._is_syncopated
         return costs + self._meter_costs
 
-    def _compute_meter_costs(self) -> Costs:
+    def _compute_meter_costs(self, window: LineWindow) -> Costs:
         # A section's pickup sounds over the previous section's chord, so it must be short.
         is_long_pickup = (self.beats < 0)[:, None] & (self._length_beats > EIGHTH)
         is_off_grid_tie = self._is_between_steps[:, None] & (self._length_beats > SIXTEENTH)
         costs: Costs = FORBIDDEN_COST * (self._length_beats <= 0)
         costs += LONG_PICKUP_COST * is_long_pickup + OFF_GRID_TIE_COST * is_off_grid_tie
+        for beat in window.abrupt_change_beats:
+            costs += HOLD_THROUGH_CHANGE_COST * np.outer(
+                self.beats < beat - EIGHTH, self.beats > beat
+            )
         return costs
 
 

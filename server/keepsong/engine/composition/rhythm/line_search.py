@@ -1,7 +1,6 @@
 """Finds the rhythm that best reconciles a line's stresses with a motif."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass
 from itertools import groupby, pairwise
 
 import numpy as np
@@ -9,7 +8,7 @@ import numpy as np
 from keepsong.engine.composition.context import SongContext
 from keepsong.engine.composition.form.model import LineSlot, SectionPlan
 from keepsong.engine.composition.rhythm.grid import RhythmGrid
-from keepsong.engine.composition.rhythm.model import LineRhythm
+from keepsong.engine.composition.rhythm.model import LineRhythm, LineWindow
 from keepsong.engine.composition.rhythm.prosody import (
     SyllableProsody,
     analyze_prosody,
@@ -43,16 +42,6 @@ MAX_EVEN_RUN_LENGTH = 4
 EVEN_RUN_COST_PER_NOTE = 0.5
 # The search is cubic in the syllable count. Only a single long number or name exceeds this.
 MAX_SEARCHED_SYLLABLE_COUNT = 32
-
-
-@dataclass(frozen=True)
-class LineWindow:
-    """Bounds on a line's onsets, in beats from the start of its section."""
-
-    earliest_beat: float
-    latest_beat: float
-    previous_onset_beat: float  # The last onset of the previous line.
-    next_entry_beat: float  # Where the next line is expected to start.
 
 
 def fit_line_rhythm(
@@ -89,9 +78,7 @@ class _LineSearch:
     ) -> None:
         self._syllables = syllables
         self._stress_indexes = list_stress_indexes(syllables)
-        self._grid = RhythmGrid(
-            window.earliest_beat, window.latest_beat, section.step_beats, context
-        )
+        self._grid = RhythmGrid(window, section.step_beats, context.tempo_map)
         self._relative_beats = self._grid.beats - slot.start_beat
         self._usual_seconds = _compute_usual_seconds(slot, section, context)
         self._syncopation_cost = np.interp(

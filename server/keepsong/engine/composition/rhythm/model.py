@@ -1,4 +1,4 @@
-"""The rhythm of a sung line, which also serves as the motif for later lines."""
+"""A line's rhythm, which also serves as a motif for later lines, and its time window."""
 
 from dataclasses import dataclass
 
@@ -38,6 +38,17 @@ class LineRhythm:
             repeat_first_bar if slot_beats >= self.slot_beats + BEATS_PER_BAR else scale_beats
         )
         return LineRhythm(fit_beats(self.onset_beats), fit_beats(self.stress_beats), slot_beats)
+
+
+@dataclass(frozen=True)
+class LineWindow:
+    """The time available to a line, in beats from the start of its section."""
+
+    earliest_beat: float
+    latest_beat: float
+    previous_onset_beat: float  # The last onset of the previous line.
+    next_entry_beat: float  # Where the next line is expected to start.
+    abrupt_change_beats: tuple[float, ...]
 
 
 def parse_rhythm_motif(text: str) -> LineRhythm:

@@ -4,16 +4,16 @@ import math
 from collections.abc import Sequence
 from typing import NamedTuple
 
-from keepsong.engine.composition.form.model import SectionPlan
+from keepsong.engine.composition.form.model import LineSlot, SectionPlan
 from keepsong.engine.composition.notation import EIGHTH
 from keepsong.engine.composition.rhythm.model import LineRhythm
 from keepsong.engine.composition.rhythm.prosody import SyllableProsody, analyze_prosody
 from keepsong.engine.composition.style.schema import Theme
 
-HOLD_SECONDS = {Theme.VERSE: 1.0, Theme.PRE_CHORUS: 1.3, Theme.CHORUS: 1.4, Theme.BRIDGE: 1.5}
+HOLD_SECONDS = {Theme.VERSE: 1.15, Theme.PRE_CHORUS: 1.3, Theme.CHORUS: 1.4, Theme.BRIDGE: 1.5}
 SECTION_END_HOLD_SECONDS = 2.0
-RAPPED_HOLD_SECONDS = 0.45
-RAPPED_SECTION_END_HOLD_SECONDS = 0.75
+RAPPED_HOLD_SECONDS = 0.6
+RAPPED_SECTION_END_HOLD_SECONDS = 0.85
 MIN_CLAUSE_END_SECONDS = 0.75  # A shorter clause end has no room for a rest.
 MAX_BREATH_SHARE = 1 / 3
 
@@ -31,24 +31,13 @@ def time_section(
         [slot.start_beat + beat for beat in rhythm.onset_beats]
         for slot, rhythm in zip(section.slots, rhythms, strict=True)
     ]
+    next_entry_beats = [*(onsets[0] for onsets in line_onsets[1:]), section.beat_count]
     lines = []
-    for index, (slot, onsets) in enumerate(zip(section.slots, line_onsets, strict=True)):
-        is_last = index == len(line_onsets) - 1
-        next_entry_beat = section.beat_count if is_last else line_onsets[index + 1][0]
-        hold_eighths = round(_get_hold_seconds(section, is_last) / beat_seconds / EIGHTH)
-        held_end_beat = _limit_hold(
-            onsets[-1], max(1, hold_eighths) * EIGHTH, slot.start_beat + slot.beat_count
-        )
-        end_beat = min(held_end_beat, find_breath_beat(onsets[-1], next_entry_beat))
-        syllables = list(
-            map(TimedSyllable, onsets, [*onsets[1:], end_beat], analyze_prosody(slot.line))
-        )
-        lines.append(
-            [
-                *(_add_clause_rest(syllable, beat_seconds) for syllable in syllables[:-1]),
-                syllables[-1],
-            ]
-        )
+    for slot, onsets, entry_beat in zip(section.slots, line_onsets, next_entry_beats, strict=True):
+        release_beat = _find_release_beat(onsets[-1], slot, section, beat_seconds)
+        end_beats = [*onsets[1:], min(release_beat, find_breath_beat(onsets[-1], entry_beat))]
+        *inner, last = map(TimedSyllable, onsets, end_beats, analyze_prosody(slot.line))
+        lines.append([*(_add_clause_rest(syllable, beat_seconds) for syllable in inner), last])
     return lines
 
 
@@ -63,9 +52,13 @@ def _get_hold_seconds(section: SectionPlan, is_last_line: bool) -> float:
     return SECTION_END_HOLD_SECONDS if is_last_line else HOLD_SECONDS[section.theme]
 
 
-def _limit_hold(onset_beat: float, hold_beats: float, slot_end_beat: float) -> float:
-    """Release at the end of the slot, where the harmony changes, if that leaves a whole beat."""
-    end_beat = onset_beat + hold_beats
+def _find_release_beat(
+    onset_beat: float, slot: LineSlot, section: SectionPlan, beat_seconds: float
+) -> float:
+    """Return the end of a line's held note, which stops where the next line's harmony starts."""
+    hold_beats = _get_hold_seconds(section, slot is section.slots[-1]) / beat_seconds
+    end_beat = onset_beat + max(1, round(hold_beats / section.step_beats)) * section.step_beats
+    slot_end_beat = slot.start_beat + slot.beat_count
     return min(end_beat, slot_end_beat) if math.ceil(onset_beat) < slot_end_beat else end_beat
 
 

@@ -6,8 +6,9 @@ from collections.abc import Sequence
 from keepsong.engine.composition.context import SongContext
 from keepsong.engine.composition.form.model import SECTION_PICKUP_BEATS, SectionPlan
 from keepsong.engine.composition.form.pacing import count_natural_steps
-from keepsong.engine.composition.rhythm.line_search import LineWindow, fit_line_rhythm
-from keepsong.engine.composition.rhythm.model import LineRhythm
+from keepsong.engine.composition.notation import ChordChart
+from keepsong.engine.composition.rhythm.line_search import fit_line_rhythm
+from keepsong.engine.composition.rhythm.model import LineRhythm, LineWindow
 from keepsong.engine.composition.rhythm.prosody import (
     analyze_prosody,
     list_stress_indexes,
@@ -19,22 +20,27 @@ USUAL_PICKUP_STEPS = 2
 
 
 def fit_section_rhythms(
-    section: SectionPlan, line_motifs: Sequence[Sequence[LineRhythm]], context: SongContext
+    section: SectionPlan,
+    line_motifs: Sequence[Sequence[LineRhythm]],
+    chart: ChordChart,
+    context: SongContext,
 ) -> list[LineRhythm]:
     """Return a rhythm for each slot of section, based on the best of that line's motifs."""
     rhythms = []
     previous_onset_beat = -math.inf
     limits = _list_line_limits(section)
-    for slot, motifs, (latest_beat, next_entry_beat) in zip(
-        section.slots, line_motifs, limits, strict=True
-    ):
+    change_beats = chart.list_abrupt_change_beats()
+    for index, slot in enumerate(section.slots):
+        latest_beat, next_entry_beat = limits[index]
         earliest_beat = max(
             section.earliest_entry_beat,
             slot.start_beat - MAX_PICKUP_STEPS * section.step_beats,
             previous_onset_beat + MIN_LINE_GAP_STEPS * section.step_beats,
         )
-        window = LineWindow(earliest_beat, latest_beat, previous_onset_beat, next_entry_beat)
-        rhythms.append(fit_line_rhythm(slot, motifs, window, section, context))
+        window = LineWindow(
+            earliest_beat, latest_beat, previous_onset_beat, next_entry_beat, change_beats
+        )
+        rhythms.append(fit_line_rhythm(slot, line_motifs[index], window, section, context))
         previous_onset_beat = slot.start_beat + rhythms[-1].onset_beats[-1]
     return rhythms
 
