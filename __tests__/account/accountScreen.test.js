@@ -39,7 +39,7 @@ test('an account without an email says so', async () => {
 
   await renderAccountTab();
 
-  expect(await screen.findByText('Email not shared')).toBeOnTheScreen();
+  expect(await screen.findByText('Not shared')).toBeOnTheScreen();
 });
 
 test('Retry reloads a profile that failed to load', async () => {

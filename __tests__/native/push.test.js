@@ -27,7 +27,7 @@ function setAuthorizationStatus(platform, statusName) {
 beforeEach(() => {
   jest.clearAllMocks();
   Notifications.resetMock();
-  notifee.isChannelBlocked.mockResolvedValue(false);
+  notifee.getChannel.mockResolvedValue(null);
 });
 
 describe('the permission', () => {
@@ -54,7 +54,7 @@ describe('the permission', () => {
 
   test('is denied on Android while the channel is blocked', async () => {
     setAuthorizationStatus('android', 'AUTHORIZED');
-    notifee.isChannelBlocked.mockResolvedValue(true);
+    notifee.getChannel.mockResolvedValue({blocked: true});
 
     expect(await push.getPermission()).toBe('denied');
   });

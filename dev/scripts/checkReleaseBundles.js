@@ -25,6 +25,7 @@ function buildBundle(platform, entryFile) {
     '--minify=false',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
+    `--assets-dest=${OUTPUT_DIRECTORY}/${platform}`,
   ]);
   return bundlePath;
 }

@@ -33,8 +33,8 @@ const HAS_PROMPTED_KEY = 'install:hasPromptedForNotifications';
 async function getPermission() {
   const {authorizationStatus} = await notifee.getNotificationSettings();
   if (authorizationStatus >= AuthorizationStatus.AUTHORIZED) {
-    const isBlocked = await notifee.isChannelBlocked(ANDROID_CHANNEL.id);
-    return isBlocked ? 'denied' : 'granted';
+    const channel = await notifee.getChannel(ANDROID_CHANNEL.id);
+    return channel?.blocked ? 'denied' : 'granted';
   }
   // Android reports DENIED before the first prompt too.
   const hasPrompted =

@@ -1,5 +1,5 @@
 import Bell from 'lucide-react-native/icons/bell';
-import {Pressable, Switch, View} from 'react-native';
+import {Switch, View} from 'react-native';
 import {getErrorMessage} from '../../../../api/errors';
 import {useUpdateProfileMutation} from '../../../../api/profile';
 import usePushPermission from '../../../../hooks/usePushPermission';
@@ -47,11 +47,7 @@ export default function NotificationSetting({profile}) {
 
   return (
     <Card style={styles.card}>
-      {/* The whole row is the touch target; screen readers use the switch. */}
-      <Pressable
-        accessible={false}
-        style={rowStyles.row}
-        onPress={() => handleChange(!notifyOnReady)}>
+      <View style={rowStyles.row}>
         <Bell color={colors.accentLight} size={sizes.icon} />
         <View style={rowStyles.texts}>
           <Text variant="bodyStrong">{TITLE}</Text>
@@ -67,7 +63,7 @@ export default function NotificationSetting({profile}) {
           ios_backgroundColor={TRACK_COLORS.false}
           onValueChange={handleChange}
         />
-      </Pressable>
+      </View>
       {notifyOnReady && permission === 'denied' && (
         <DeniedPermissionHelp onOpenSettings={openSettings} />
       )}

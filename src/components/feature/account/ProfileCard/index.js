@@ -13,18 +13,25 @@ export default function ProfileCard({profile}) {
   const {email, provider, createdAt} = profile;
   return (
     <Card accessible style={styles.card}>
-      <View style={styles.avatar}>
-        <Gradient colors={gradients.accent} />
-        <User color={colors.textOnAccent} size={sizes.iconLarge} />
+      <View style={styles.identity}>
+        <View style={styles.avatar}>
+          <Gradient colors={gradients.accent} />
+          <User color={colors.textOnAccent} size={sizes.iconLarge} />
+        </View>
+        <View style={styles.texts}>
+          <Text variant="bodyStrong">
+            Signed in with {PROVIDER_NAMES[provider]}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            Joined {format(parseISO(createdAt), 'MMMM yyyy')}
+          </Text>
+        </View>
       </View>
-      <View style={styles.texts}>
-        <Text variant="bodyStrong">{email ?? 'Email not shared'}</Text>
+      <View style={styles.email}>
         <Text variant="caption" color="textSecondary">
-          Signed in with {PROVIDER_NAMES[provider]}
+          Email
         </Text>
-        <Text variant="caption" color="textSecondary">
-          Joined {format(parseISO(createdAt), 'MMMM yyyy')}
-        </Text>
+        <Text>{email ?? 'Not shared'}</Text>
       </View>
     </Card>
   );

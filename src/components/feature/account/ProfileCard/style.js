@@ -1,8 +1,9 @@
 import {StyleSheet} from 'react-native';
-import {radii, sizes, spacing} from '../../../../theme';
+import {colors, radii, sizes, spacing} from '../../../../theme';
 
 export default StyleSheet.create({
-  card: {flexDirection: 'row', alignItems: 'center', gap: spacing.lg},
+  card: {gap: spacing.lg},
+  identity: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
   avatar: {
     width: sizes.button,
     height: sizes.button,
@@ -12,4 +13,9 @@ export default StyleSheet.create({
     borderRadius: radii.pill,
   },
   texts: {flex: 1},
+  email: {
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
 });

@@ -14,14 +14,14 @@ const SLEEVES = [
     placement: {x: -0.42, y: 0.13, angle: -13, scale: 0.8},
   },
   {
-    artwork: {occasionId: 'anniversary', templateId: 'waves'},
+    artwork: {occasionId: 'anniversary', templateId: 'seventies'},
     placement: {x: 0.42, y: 0.13, angle: 13, scale: 0.8},
   },
   {
     artwork: {
       occasionId: 'birthday',
       templateId: 'sunset',
-      title: 'Happy Birthday, Maya',
+      title: 'Maya at Thirty',
     },
     placement: {x: 0, y: -0.08, angle: 0, scale: 1},
   },
