@@ -48,6 +48,9 @@ def test_trait_fragment_becomes_a_sentence(story, expected):
     ("story", "expected"),
     [
         ("that she gets the job", "I hope you get the job"),
+        ("that her tomatoes win a prize", "I hope your tomatoes win a prize"),
+        ("to hold her hand forever", "I want to hold your hand forever"),
+        ("unlimited tuna", "I wish you unlimited tuna"),
         ("she gets the job", "I hope you get the job"),
         ("gets the job", "I hope you get the job"),
         ("hope she gets the job", "I hope you get the job"),

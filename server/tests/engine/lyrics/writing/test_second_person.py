@@ -20,6 +20,7 @@ from tests.engine.lyrics.writing.helpers import BROTHER, PARENTS, TRAIT, WISH, r
         ("nobody makes lasagna like she does", "nobody makes lasagna like you do"),
         ("Isn't she amazing?", "aren't you amazing"),
         ("she microwaves her tea", "you microwave your tea"),
+        ("color codes her notes", "you color code your notes"),
         ("she no longer smokes", "you no longer smoke"),
     ],
 )
@@ -34,6 +35,7 @@ def test_verbs_agree_with_you(story, expected):
         ("she gives the best hugs and kisses", "you give the best hugs and kisses"),
         ("she loves kids and works at a school", "you love kids and work at a school"),
         ("she runs marathons and rescues greyhounds", "you run marathons and rescue greyhounds"),
+        ("she leaves me doodles on receipts", "you leave me doodles on receipts"),
         ("her kitchen smells like cinnamon", "your kitchen smells like cinnamon"),
     ],
 )

@@ -23,7 +23,7 @@ from keepsong.engine.lyrics.writing.prosody import (
     rate_rhyme,
 )
 
-SPECIFICITY_BONUS = 0.5
+SPECIFICITY_BONUS = 0.35
 OPTIONAL_WORD_COST = 0.5
 # "It" in a one-line answer can be heard as the last thing that the story line named.
 VAGUE_PRONOUN_PATTERN = re.compile(r"(?!.*(/|memor|moment|stor|picture|thought|thing)).*\b[Ii]t\b")

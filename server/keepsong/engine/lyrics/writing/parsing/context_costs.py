@@ -3,14 +3,20 @@
 from collections.abc import Sequence
 from dataclasses import replace
 
+from keepsong.engine.lyrics.writing.parsing.morphology import find_lemmas
 from keepsong.engine.lyrics.writing.parsing.tokens import Token
-from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS, FUNCTION_WORDS
+from keepsong.engine.lyrics.writing.parsing.vocabulary import (
+    CONTENT_WORDS,
+    FUNCTION_WORDS,
+    WORD_CLASSES,
+)
 
 SLIGHT_COST = 1.2
 STRONG_COST = 2.5
 PROHIBITIVE_COST = 10.0
+CLAUSE_STARTS = frozenset("i you he she we they my your his her our their the".split())
 VERB_FOLLOWERS = frozenset("to on for about".split())
-OBJECT_STARTS = frozenset("it me them us him her his my our their a an everyone everything".split())
+OBJECT_STARTS = WORD_CLASSES["OBJECT"] - {"you"} | set("his my our their a an everyone".split())
 
 
 def apply_context_costs(tokens: Sequence[Token]) -> list[Token]:
@@ -23,15 +29,32 @@ def apply_context_costs(tokens: Sequence[Token]) -> list[Token]:
 
 def find_context_costs(previous_key: str, key: str, next_key: str) -> dict[str, float]:
     """Return the extra cost of each category that is unlikely for key."""
+    if key in FUNCTION_WORDS:
+        return find_function_word_costs(previous_key, key, next_key)
+    return find_content_word_costs(previous_key, key, next_key)
+
+
+def find_function_word_costs(previous_key: str, key: str, next_key: str) -> dict[str, float]:
     if key == "'s" and next_key in ("been", "got", "had"):
         return {"BE.s": PROHIBITIVE_COST}
     if key == "'s" and previous_key not in FUNCTION_WORDS:  # "Ana's wedding day"
         return {"BE.s": STRONG_COST, "HAVE.s": STRONG_COST}
-    if previous_key == next_key == ",":  # "Sleep"
+    if key == "that" and previous_key in (",", "and") and next_key in CLAUSE_STARTS:
+        return {"PRONOUN.s": PROHIBITIVE_COST}
+    if key == "her" and previous_key in WORD_CLASSES["PREPOSITION"] and is_plain_noun(next_key):
+        return {"OBJECT": PROHIBITIVE_COST}  # "At her table"
+    return {}
+
+
+def find_content_word_costs(previous_key: str, key: str, next_key: str) -> dict[str, float]:
+    is_list_item = {previous_key, next_key} <= {",", "and"} and key in CONTENT_WORDS["mass_nouns"]
+    if is_list_item or previous_key == next_key == ",":  # "Rest and sleep"
         return {"INTRANSITIVE.p": STRONG_COST, "INTRANSITIVE.s": SLIGHT_COST}
     if next_key in (",", "and"):  # "Hugs and kisses"
         return {"INTRANSITIVE.s": SLIGHT_COST}
     has_object = previous_key in (",", "and") and next_key in OBJECT_STARTS  # "And irons it"
+    if has_object and next_key in WORD_CLASSES["OBJECT"] - {"her"}:
+        return {"NOUN.p": PROHIBITIVE_COST}
     if has_object or f"{key} {next_key}" in CONTENT_WORDS["verb_collocations"]:
         return {"NOUN.p": STRONG_COST}
     if previous_key == "," and key[:-1] in CONTENT_WORDS["family_titles"]:  # "Mums face"
@@ -39,6 +62,10 @@ def find_context_costs(previous_key: str, key: str, next_key: str) -> dict[str, 
     if key.endswith("ing") and previous_key not in FUNCTION_WORDS and next_key in VERB_FOLLOWERS:
         return {"NOUN.s": SLIGHT_COST, "MASS": SLIGHT_COST}  # "On fire trying to"
     return {}
+
+
+def is_plain_noun(word: str) -> bool:
+    return word not in FUNCTION_WORDS and "NOUN" in find_lemmas(word) and not word.endswith("ing")
 
 
 def add_costs(token: Token, costs: dict[str, float]) -> Token:

@@ -18,6 +18,7 @@ from keepsong.engine.lyrics.writing.parsing.vocabulary import (
     CONTENT_WORDS,
     FUNCTION_WORDS,
     HOMOGRAPHS,
+    PROPER_NOUNS,
     WORD_CLASSES,
 )
 
@@ -31,6 +32,7 @@ WORD_CATEGORIES = {
     "pastimes": "PASTIME",
     "endearments": "ENDEARMENT",
     "sort_nouns": "SORT",
+    "verb_prefixes": "VERB_PREFIX",
     "feelings": "FEELING",
 }
 # The verbs of each list in content_words.toml take the complement that the category names.
@@ -58,7 +60,9 @@ def create_token(word: str) -> Token:
 
 def list_readings(word: str) -> Iterator[Reading]:
     key = word.lower()
-    if {key, key.removesuffix("s")} & CONTENT_WORDS["time_nouns"]:
+    if {key, key.removesuffix("s")} & CONTENT_WORDS["time_nouns"] or word in PROPER_NOUNS[
+        "calendar"
+    ]:
         yield Reading("TIME")
     if word.startswith('"'):
         yield Reading("QUOTE")
@@ -119,7 +123,9 @@ def list_open_class_readings(word: str) -> Iterator[Reading]:
     if lemmas.keys() <= {"NOUN"} and word.endswith("s") and not word.endswith(("ss", "us")):
         yield from list_complement_readings(word, "s", CONVERSION_COST)
     if lemmas and "NOUN" not in lemmas and word not in FUNCTION_WORDS:
-        yield Reading("NOUN.p" if word.endswith("s") else "NOUN.s", CONVERSION_COST)
+        is_verb_stem = "VERB" in lemmas and word.removesuffix("s") in lemmas["VERB"]
+        cost = RARE_COST if is_verb_stem else CONVERSION_COST
+        yield Reading("NOUN.p" if word.endswith("s") else "NOUN.s", cost)
     if {word, word.removesuffix("s")} & CONTENT_WORDS["family_titles"]:
         yield from list_title_readings(word)
     yield from list_modifier_readings(word)
@@ -184,6 +190,10 @@ def get_verb_cost(word: str, lemma: str) -> float:
     return COMMON_COST if lemma in CONTENT_WORDS["noun_or_verb"] else RARE_COST
 
 
+def is_mostly_noun(lemma: str) -> bool:
+    return get_verb_cost(lemma, lemma) == RARE_COST
+
+
 def list_complement_readings(lemma: str, form: str, cost: float) -> Iterator[Reading]:
     yield Reading(f"VERB.{form}", cost)
     object_cost = UNUSUAL_COST if lemma in CONTENT_WORDS["intransitive_verbs"] else 0.0
@@ -198,9 +208,9 @@ def list_complement_readings(lemma: str, form: str, cost: float) -> Iterator[Rea
 def list_modifier_readings(word: str) -> Iterator[Reading]:
     lemmas = find_lemmas(word)
     if "ADJ" in lemmas or word in CONTENT_WORDS["participle_adjectives"]:
-        is_mostly_noun = "NOUN" in lemmas and not is_mostly_adjective(word)
+        is_noun_first = "NOUN" in lemmas and not is_mostly_adjective(word)
         noun_cost = COMMON_COST if word in CONTENT_WORDS["noun_or_adjective"] else UNUSUAL_COST
-        yield Reading("ADJECTIVE", noun_cost if is_mostly_noun else 0.0)
+        yield Reading("ADJECTIVE", noun_cost if is_noun_first else 0.0)
     if "ADV" in lemmas:
         is_manner = word.endswith("ly") and "ADJ" not in lemmas
         yield Reading("MANNER") if is_manner else Reading("ADVERB", UNUSUAL_COST)

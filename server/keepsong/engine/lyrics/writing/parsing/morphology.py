@@ -40,7 +40,9 @@ def conjugate_verb(lemma: str) -> dict[str, tuple[str, ...]]:
 
 def find_verb_forms(word: str, lemma: str) -> list[str]:
     forms = [form for form, spellings in conjugate_verb(lemma).items() if word in spellings]
-    is_participle = word.endswith(("ed", "nt")) or word in CONTENT_WORDS["extra_participles"]
+    if word.endswith("ed") and word != lemma:
+        return ["past", "en"]
+    is_participle = word.endswith("nt") or word in CONTENT_WORDS["extra_participles"]
     return [*forms, "en"] if forms == ["past"] and is_participle and word != "went" else forms
 
 

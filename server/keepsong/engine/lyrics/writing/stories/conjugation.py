@@ -7,7 +7,12 @@ from keepsong.engine.lyrics.writing.parsing.syntax import (
     list_head_verbs,
 )
 from keepsong.engine.lyrics.writing.parsing.tree import Node
-from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE, PERSON_NOUNS, list_relations
+from keepsong.engine.lyrics.writing.stories.vocabulary import (
+    CUES,
+    PEOPLE,
+    PERSON_NOUNS,
+    list_relations,
+)
 
 PLURAL_FORMS = {
     "is": "are",
@@ -43,11 +48,20 @@ def conjugate_for_plural(phrase: Node) -> None:
     """Make the verbs of a clause or verb phrase agree with "you", "we" or "they"."""
     for verb in list_head_verbs(phrase):
         if verb.key == "'s":
-            verb.replacement = "'ve" if verb.label == "HAVE" else "'re"
+            verb.replacement = "'ve" if stands_for_has(verb) else "'re"
         elif verb.key in PLURAL_FORMS:
             verb.replacement = PLURAL_FORMS[verb.key]
         elif verb.form == "s":
             verb.replacement = inflect_verb(verb.key, "s", "p")
+
+
+def stands_for_has(clitic: Node) -> bool:
+    """Before a participle, "'s" is rarely a passive: "like he's always said"."""
+    rest = clitic.parent.children[-1] if clitic.parent else clitic
+    while inner_predicate := rest.find_child("Predicate"):
+        rest = inner_predicate
+    is_perfect = rest.find_child("Passive") and CUES["state_participles"].isdisjoint(rest.keys)
+    return clitic.label == "HAVE" or bool(is_perfect)
 
 
 def conjugate_for_singer(clause: Node) -> None:

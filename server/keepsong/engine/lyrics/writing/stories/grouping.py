@@ -21,7 +21,7 @@ REPEATABLE_SUBJECTS = frozenset({"I", "you", "we"})
 # Segments that continue the previous one even after a comma or "and".
 DEPENDENT_LABELS = frozenset({"Subordinate", "Prepositional", "Adjunct", "Vocative", UNPARSED})
 # Segments that start a group even when nothing separates them from the previous one.
-INDEPENDENT_LABELS = frozenset({"Clause", "Question", "Verb", "Undetermined"})
+INDEPENDENT_LABELS = frozenset({"Clause", "Question", "Verb"})
 
 
 @dataclass
@@ -63,13 +63,15 @@ def continues_group(group: Group, segment: Node, connectors: list[str]) -> bool:
         is_lone_noun = [leaf.label for leaf in segment.leaves] in (["NAME"], ["NOUN"])
         is_new_trait = is_description(segment) and group.head.label not in ("Clause", "Verb")
         return segment.label in DEPENDENT_LABELS or (is_lone_noun and not is_new_trait)
-    if segment.label == "Verb" and is_doubtful_verb(list_head_verbs(segment)[0]):
+    if segment.label == "Verb" and is_doubtful_verb(list_head_verbs(segment)[0], group.leaves[-1]):
         return True
     return segment.label not in INDEPENDENT_LABELS or group.leaves[-1].label == UNPARSED
 
 
-def is_doubtful_verb(verb: Node) -> bool:
+def is_doubtful_verb(verb: Node, previous_leaf: Node) -> bool:
     """Return whether a run-on verb more likely shows a parse error than an omitted subject."""
+    if previous_leaf.label == "OBJECT" and verb.label == "INTRANSITIVE":  # "Leaves me doodles"
+        return True
     return verb.label == "BE" or verb.form == "past" or "VERB" not in find_lemmas(verb.key)
 
 

@@ -51,6 +51,7 @@ REPLACEMENTS = {
     r"\b((?:more|less|fewer) (?!and|or)\w+) (?=(?:more|less|fewer) )": r"\1, ",
     r"\b(loves?|loved|likes?|liked|enjoys|hates|is|was|are) ?:(?![()DP]\B)": r"\1 ",
     r"(?m)^ ?\d[.)] |(?<= )[2-5]\) ": ". ",  # List numbers
+    r"\b((big|good|bad|great|long) (?!and|or)\w+) (?=\2 )": r"\1, ",
     r"#1\b": "number one",
 }
 PATTERNS = {re.compile(pattern, re.IGNORECASE): text for pattern, text in REPLACEMENTS.items()}

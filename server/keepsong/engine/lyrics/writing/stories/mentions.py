@@ -16,7 +16,7 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE, STANDARD_R
 DETERMINERS = frozenset("a an the her his their your 's best another".split())
 COMMON_READING_COST = 1.5
 MIN_SHORT_FORM_LENGTH = 3
-TITLED_BONDS = ("parent", "grandparent")
+TITLED_BONDS = ("parent", "grandparent", "sibling", "partner")
 
 
 def create_tokens(words: Sequence[str], recipient: Recipient) -> list[Token]:

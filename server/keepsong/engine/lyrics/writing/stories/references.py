@@ -131,11 +131,7 @@ class ReferenceResolver:
         verbs = list_terms(verb.word for verb in list_head_verbs(clause))
         if (rival.is_pet or not rival.is_animate) and verbs & PEOPLE["animal_verbs"]:
             return Referent.RECIPIENT if self._recipient.bond == "pet" else Referent.OTHER
-        if any(
-            leaf.label == "RECIPIENT" and not leaf.find_role("Predicate") for leaf in clause.leaves
-        ):
-            return Referent.OTHER
-        if self._is_sole_candidate(rival, pronoun) and not rival.is_animate:
+        if self._excludes_recipient(clause, rival, pronoun):
             return Referent.OTHER
         has_pronoun_object = any(
             leaf.label == "OBJECT" and leaf.key in PRONOUN_GENDERS for leaf in clause.leaves
@@ -143,6 +139,15 @@ class ReferenceResolver:
         if has_pronoun_object or (rival.is_pet and verbs & PEOPLE["human_verbs"]):
             return Referent.RECIPIENT
         return Referent.UNCERTAIN if self._is_topic(rival, pronoun) else Referent.RECIPIENT
+
+    def _excludes_recipient(self, clause: Node, rival: Antecedent, pronoun: Node) -> bool:
+        """Return True for "until he met Tom" and "he held my son the day he was born"."""
+        has_named_recipient = any(
+            leaf.label == "RECIPIENT" and not leaf.find_role("Predicate") for leaf in clause.leaves
+        )
+        is_birth = "born" in clause.keys and rival.leaf in self._leaves and not rival.is_subject
+        is_thing = not rival.is_animate and self._is_sole_candidate(rival, pronoun)
+        return has_named_recipient or is_birth or is_thing
 
     def _is_sole_candidate(self, rival: Antecedent, pronoun: Node) -> bool:
         """Return whether the sentence has named only rival, as in "we got a dog and named him"."""

@@ -3,7 +3,7 @@
 from keepsong.engine.lyrics.writing.parsing.morphology import find_lemmas, is_mass_noun
 from keepsong.engine.lyrics.writing.parsing.syntax import find_head_noun, list_conjuncts, list_items
 from keepsong.engine.lyrics.writing.parsing.tree import Node
-from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS, FUNCTION_WORDS
+from keepsong.engine.lyrics.writing.parsing.vocabulary import FUNCTION_WORDS
 from keepsong.engine.lyrics.writing.prosody import starts_with_vowel
 from keepsong.engine.lyrics.writing.stories.conjugation import conjugate_for_plural
 from keepsong.engine.lyrics.writing.stories.vocabulary import (
@@ -63,7 +63,8 @@ def join_last_item(segment: Node, items: list[Node]) -> None:
         return
     separator = segment.leaves[items[-1].start - segment.start - 1]
     next_keys = segment.keys[items[-1].end - segment.start :][:1]
-    if separator.word == "," and not {"and", "but", ","} & set(next_keys):
+    is_afterthought = items[-1].keys[0] in ("even", "especially", "not", "just", "mostly")
+    if separator.word == "," and not is_afterthought and not {"and", "but", ","} & set(next_keys):
         separator.replacement = "and"
 
 
@@ -108,7 +109,7 @@ def insert_before(phrase: Node, words: str) -> None:
 def insert_article(phrase: Node, is_indefinite: bool) -> None:
     """Give a noun phrase such as "best hugs" or "road trip" the article that it lacks."""
     first_leaf = phrase.leaves[0]
-    if is_superlative(first_leaf.key):
+    if is_superlative(first_leaf.key) or phrase.keys[:2] in (["king", "of"], ["queen", "of"]):
         insert_before(phrase, "the")
     elif lacks_article(phrase):
         indefinite_article = "an" if starts_with_vowel(first_leaf.word) else "a"
@@ -119,14 +120,10 @@ def lacks_article(phrase: Node) -> bool:
     first_leaf, head = phrase.leaves[0], find_head_noun(phrase)
     if head is None or head.symbol not in ("NOUN.s", "MASS") or is_mass_noun(head.key):
         return False
-    # "Life" needs no article, but "good life" does.
-    is_modified = first_leaf.label == "ADJECTIVE" or (
-        first_leaf is not head
-        and first_leaf.key not in FUNCTION_WORDS
-        and head.key not in CONTENT_WORDS["bare_nouns"]
-    )
-    is_owned = first_leaf.find_ancestor("Owner") is not None
-    return bool(first_leaf.find_ancestor("Undetermined")) or (is_modified and not is_owned)
+    if first_leaf.key in CUES["quantity_adjectives"]:
+        return False
+    is_counted = first_leaf is not head and first_leaf.key in CUES["counting_adjectives"]
+    return is_counted or bool(first_leaf.find_ancestor("Undetermined"))
 
 
 def is_superlative(word: str) -> bool:

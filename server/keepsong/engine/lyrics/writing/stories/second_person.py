@@ -98,7 +98,10 @@ def is_generic_you(leaf: Node, segment: Node, references: References) -> bool:
         and not (verb.end == leaf.start and leaf.label == "OBJECT")
         for verb in verbs
     )
-    return is_about_recipient and not is_speech
+    is_aside = bool(leaf.find_ancestor("Subordinate")) and not leaf.find_ancestor(
+        "Complement", "Speech"
+    )
+    return is_about_recipient and (is_aside or not is_speech)
 
 
 def replace_generic_you(leaf: Node) -> None:

@@ -4,6 +4,7 @@ from dataclasses import replace
 
 from keepsong.engine.lyrics.writing.parsing.segmentation import CONNECTOR, UNPARSED
 from keepsong.engine.lyrics.writing.parsing.syntax import find_head_noun
+from keepsong.engine.lyrics.writing.parsing.tokens import is_attached
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.parsing.vocabulary import FUNCTION_WORDS
 from keepsong.engine.lyrics.writing.stories.antecedents import PRONOUN_GENDERS
@@ -32,6 +33,8 @@ def word_group(group: Group, frame_text: str) -> list[StoryWord]:
     for segment in group.tail:
         if segment.word == ",":
             append_comma(words)
+        elif words and is_attached(segment.word):
+            words[-1] = replace(words[-1], text=words[-1].text + segment.text)
         else:
             if {segment.label, previous_segment.label} <= {"Noun"} or segment.label == "Vocative":
                 append_comma(words)

@@ -22,7 +22,8 @@ class FrameContext:
 
 def mentions_recipient(segment: Node) -> bool:
     """Return whether the recipient is an object in segment, and so cannot be its subject."""
-    return "you" in list_outer_terms(segment)
+    terms = list_outer_terms(segment)
+    return "you" in terms and not {"your", "with you"} <= terms  # "Take your drums with you"
 
 
 def list_outer_terms(segment: Node) -> set[str]:

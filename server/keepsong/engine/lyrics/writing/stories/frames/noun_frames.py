@@ -69,9 +69,12 @@ def is_description(segment: Node) -> bool:
     if segment.label == "Gerund":
         return segment.leaves[0].label in ("PREVERB", "MANNER")
     head = find_head_noun(list_items(segment)[0])
-    if head is None or head.form == "p" or {"you", "your"} & set(segment.text.split()):
+    if head is None or head.form == "p" or {"you", "your"} & {leaf.text for leaf in segment.leaves}:
         return False
-    return bool(list_relations(head.word) & (PERSON_NOUNS | PEOPLE["descriptions"]))
+    is_rated_agent = segment.keys[0] in CUES["ratings"] and head.key.endswith(("er", "ian", "ist"))
+    return is_rated_agent or bool(
+        list_relations(head.word) & (PERSON_NOUNS | PEOPLE["descriptions"])
+    )
 
 
 def is_attribute(segment: Node) -> bool:

@@ -56,13 +56,16 @@ def choose_idea_frame(segment: Node, kind: StoryKind) -> str:
 
 
 def choose_predicate_frame(segment: Node, context: FrameContext) -> str:
-    if segment.keys[0] in ("not", "just", "only"):
+    is_verbal = (
+        any(node.label == "Passive" for node in segment.walk()) and segment.keys[0] != "born"
+    )
+    if is_verbal or segment.keys[0] in ("not", "just", "only", "same"):
         return "none"
     is_pride = list_terms(segment.keys) & {"proud that", "so proud"}
     if mentions_recipient(segment) or is_pride:
         return "i_am"
     if context.kind is StoryKind.WISH:
-        return "blessed_state"
+        return "blessed_state" if segment.leaves[0].find_ancestor("Adjective") else "none"
     if context.kind is StoryKind.MEMORY and segment.keys[0] != "born":
         return "none"  # It may describe the event, as "so funny" does.
     if context.is_memorial or segment.keys[0] == "born":

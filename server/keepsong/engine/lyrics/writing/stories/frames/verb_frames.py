@@ -1,5 +1,6 @@
 """Frames for clauses, and for verb phrases that lack a subject."""
 
+from keepsong.engine.lyrics.writing.parsing.lexicon import is_mostly_noun
 from keepsong.engine.lyrics.writing.parsing.syntax import (
     find_subject,
     list_head_verbs,
@@ -37,13 +38,17 @@ def is_unmarked_wish(segment: Node, context: FrameContext) -> bool:
     verb = list_head_verbs(segment)[0]
     if verb.form == "past" or list_terms([verb.word]) & CUES["stative_verbs"]:
         return False
-    is_opening_event = subject.text == "you" and not segment.start and is_wished_event(segment)
+    is_opening_event = (
+        subject.text in ("you", "we") and not segment.start and is_wished_event(segment)
+    )
     return context.follows_hope or is_opening_event
 
 
 def is_wished_event(phrase: Node) -> bool:
     verbs = list_terms([list_head_verbs(phrase)[0].word])
-    return bool(verbs & CUES["wished_verbs"]) and "me" not in phrase.keys
+    return (
+        bool(verbs & CUES["wished_verbs"] or "finally" in phrase.keys) and "me" not in phrase.keys
+    )
 
 
 def choose_verb_frame(phrase: Node, context: FrameContext) -> str:
@@ -56,7 +61,8 @@ def choose_verb_frame(phrase: Node, context: FrameContext) -> str:
     if verbs & CUES["singer_verbs"]:
         return "i"
     is_command = verbs & CUES["imperative_verbs"] or phrase.keys[0] in ("please", "go")
-    if is_command or context.kind is not StoryKind.WISH:
+    is_likely_noun = is_mostly_noun(list_head_verbs(phrase)[0].key)  # "Vet school, here you come"
+    if is_command or is_likely_noun or context.kind is not StoryKind.WISH:
         return "none"
     if mentions_recipient(phrase):
         return "hoped_own_action"
@@ -67,7 +73,9 @@ def choose_present_subject(phrase: Node, context: FrameContext) -> str:
     is_impersonal = phrase.keys[0] in ("seems", "feels") and context.kind is StoryKind.MEMORY
     if is_impersonal or mentions_recipient(phrase):
         return "none"
-    return "hoped_action" if context.kind is StoryKind.WISH and is_wished_event(phrase) else "you"
+    is_fact = list_terms([list_head_verbs(phrase)[0].word]) & CUES["stative_verbs"]
+    is_wish = context.kind is StoryKind.WISH and not is_fact and "me" not in phrase.keys
+    return "hoped_action" if is_wish else "you"
 
 
 def choose_past_subject(phrase: Node, verbs: set[str], context: FrameContext) -> str:
@@ -87,7 +95,10 @@ def choose_infinitive_frame(segment: Node, context: FrameContext) -> str:
     if list_terms(segment.keys) & {"together", "each other"}:
         return "joint_intention"
     is_singers_wish = list_outer_terms(segment) & {*JOINT_WORDS, "say", "thank"}
-    if is_singers_wish or mentions_recipient(segment):
+    is_close = " your " in segment.text and list_outer_terms(segment) & CUES["closeness"]
+    if is_singers_wish or is_close or mentions_recipient(segment):
+        return "intention"
+    if context.is_memorial and not list_outer_terms(segment) & CUES["repose"]:
         return "intention"
     is_shared = context.is_shared_future and " your" not in segment.text
     return "joint_intention" if is_shared else "wished_action"
