@@ -47,16 +47,17 @@ def render_song_files(
             score, executor, lambda fraction: report_progress(TRACKS_PROGRESS * fraction)
         )
         instrumental_future = executor.submit(
-            _write_master, band.copy(), output_directory / INSTRUMENTAL_FILE_NAME
+            _write_master, band, output_directory / INSTRUMENTAL_FILE_NAME
         )
         voices, timings = voices_future.result()
         report_progress(VOICES_PROGRESS)
-        duck_band(band, voices.lead, voices.singing)
+        mix = duck_band(band, voices.lead, voices.singing)
         if include_stems:
-            _write_stems(score, voices.lead, band, output_directory)
-        band += voices.bus
+            _write_stems(score, voices.lead, mix, output_directory)
+        mix += voices.bus
+        del voices  # Frees memory for the master.
         report_progress(MIX_PROGRESS)
-        _write_master(band, output_directory / SONG_FILE_NAME)
+        _write_master(mix, output_directory / SONG_FILE_NAME)
         instrumental_future.result()
     return timings
 
@@ -69,7 +70,7 @@ def render_clip(score: Score, output_path: Path) -> None:
         mix = mix_band(score, executor)
     if voices_future:
         voices, _ = voices_future.result()
-        duck_band(mix, voices.lead, voices.singing)
+        mix = duck_band(mix, voices.lead, voices.singing)
         mix += voices.bus
     _write_master(mix, output_path)
 

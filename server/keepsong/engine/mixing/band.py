@@ -17,7 +17,7 @@ from keepsong.engine.composition.model import Score, Track
 from keepsong.engine.mixing.automation import LoudnessTarget, automate_loudness
 from keepsong.engine.mixing.channel import render_channel
 from keepsong.engine.mixing.dynamics import saturate_audio
-from keepsong.engine.mixing.filters import convolve_audio
+from keepsong.engine.mixing.filters import add_convolution
 from keepsong.engine.mixing.impulse_responses import build_reverb_response
 from keepsong.engine.mixing.production import REFERENCE_LUFS, Production, load_production
 from keepsong.engine.mixing.stereo import add_chorus, add_panned_audio, scale_stereo_width
@@ -53,7 +53,7 @@ class BandBus:
             add_chorus(self._audio, self._chorus_send)
         reverb_db = self._production.era.band_reverb_db + self._production.genre.reverb_db
         response = build_reverb_response(self._production.reverb, reverb_db)
-        self._audio += convolve_audio(self._reverb_send, response)
+        add_convolution(self._audio, self._reverb_send, response)
         return self._audio
 
 

@@ -1,13 +1,14 @@
 """Equalization and convolution."""
 
-from collections.abc import Sequence
+import math
+from collections.abc import Iterator, Sequence
 
 import numpy as np
 from numpy.lib.stride_tricks import sliding_window_view
 from numpy.typing import NDArray
 from scipy import fft
 
-from keepsong.engine.audio import SAMPLE_RATE, Audio, is_silent
+from keepsong.engine.audio import SAMPLE_RATE, Audio, create_stereo_silence, is_silent
 
 # Points of (frequency in Hz, gain in dB), joined by straight lines on a logarithmic frequency
 # axis and flat beyond both ends.
@@ -30,36 +31,52 @@ def compute_response(curves: Sequence[Curve], fft_size: int) -> NDArray[np.float
 
 
 def equalize_audio(audio: Audio, *curves: Curve) -> Audio:
-    """Return audio filtered by curves, at minimum phase so that transients do not pre-ring."""
+    """Return a copy of audio, filtered as by equalize_in_place."""
+    output = audio.copy()
+    equalize_in_place(output, *curves)
+    return output
+
+
+def equalize_in_place(audio: Audio, *curves: Curve) -> None:
+    """Filter audio by curves, at minimum phase so that transients do not pre-ring."""
     fft_size = 4 * EQUALIZER_TAP_COUNT
     cepstrum = fft.irfft(np.log(compute_response(curves, fft_size)))[: fft_size // 2]
     cepstrum[1:] *= 2
     taps = fft.irfft(np.exp(fft.rfft(cepstrum, fft_size)))[:EQUALIZER_TAP_COUNT]
-    return convolve_audio(audio, taps)
+    for frames, filtered in _convolve_batches(audio, taps):
+        audio[..., frames] = filtered
 
 
-def convolve_audio(audio: Audio, impulse_response: Audio) -> Audio:
-    """Return the convolution, cut to the length of audio. It is stereo if either argument is.
+def convolve_audio(send: Audio, impulse_response: Audio) -> Audio:
+    """Return mono send convolved with stereo impulse_response, cut to the length of send."""
+    output = create_stereo_silence(len(send))
+    add_convolution(output, send, impulse_response)
+    return output
 
-    This is overlap-save in small batches. scipy.signal.oaconvolve gives the same result, but it
-    transforms the whole song at once, which takes several times the time and memory.
+
+def add_convolution(destination: Audio, send: Audio, impulse_response: Audio) -> None:
+    for frames, filtered in _convolve_batches(send, impulse_response):
+        destination[:, frames] += filtered
+
+
+def _convolve_batches(audio: Audio, impulse_response: Audio) -> Iterator[tuple[slice, Audio]]:
+    """Yield the convolution's non-silent parts, last first so that they can overwrite audio.
+
+    This is overlap-save. scipy.signal.oaconvolve gives the same result, but it transforms a whole
+    song at once, which takes several times the time and memory.
     """
     frame_count, overlap = audio.shape[-1], impulse_response.shape[-1] - 1
     fft_size = fft.next_fast_len(max(MIN_FFT_SIZE, 3 * overlap), real=True)
     hop = fft_size - overlap
     response = fft.rfft(impulse_response, fft_size)[..., np.newaxis, :]
-    channel_shape = np.broadcast_shapes(audio.shape[:-1], impulse_response.shape[:-1])
-    output = np.zeros((*channel_shape, frame_count), np.float32)
-    for start in range(0, frame_count, hop * BLOCKS_PER_BATCH):
-        end = min(start + hop * BLOCKS_PER_BATCH, frame_count)
-        padded = _slice_with_padding(audio, start - overlap, end + (start - end) % hop)
+    for start in reversed(range(0, frame_count, hop * BLOCKS_PER_BATCH)):
+        length = min(hop * BLOCKS_PER_BATCH, frame_count - start)
+        padded = _slice_with_padding(audio, start - overlap, start + hop * math.ceil(length / hop))
         if is_silent(padded):
             continue
         blocks = sliding_window_view(padded, fft_size, axis=-1)[..., ::hop, :]
-        spectra = fft.rfft(blocks) * response
-        filtered = fft.irfft(spectra, fft_size)[..., overlap:]
-        output[..., start:end] = filtered.reshape(*channel_shape, -1)[..., : end - start]
-    return output
+        filtered = fft.irfft(fft.rfft(blocks) * response, fft_size)[..., overlap:]
+        yield slice(start, start + length), filtered.reshape(*filtered.shape[:-2], -1)[..., :length]
 
 
 def _slice_with_padding(audio: Audio, start: int, end: int) -> Audio:

@@ -1,10 +1,10 @@
 """Bring a mix to its release loudness, under a peak ceiling, with a clean start and end."""
 
 import numpy as np
-from pedalboard import BrickwallLimiter
 
-from keepsong.engine.audio import SAMPLE_RATE, Audio, convert_db_to_gain
+from keepsong.engine.audio import Audio, convert_db_to_gain
 from keepsong.engine.mixing.automation import fade_edges
+from keepsong.engine.mixing.dynamics import limit_peaks
 from keepsong.engine.mixing.loudness import (
     BLOCK_SIZE,
     K_WEIGHTING,
@@ -14,18 +14,17 @@ from keepsong.engine.mixing.loudness import (
 
 TARGET_LUFS = -14.0
 # A sample peak. Inter-sample peaks and AAC's coding error must fit between it and -1 dBTP.
-CEILING_DB = -2.5
-LIMITER_RELEASE_MS = 60
+CEILING_DB = -3.2
 GAIN_ITERATION_COUNT = 4
 FADE_IN_SECONDS = 0.003
 FADE_OUT_SECONDS = 0.8
 
 
 def master_audio(mix: Audio) -> Audio:
-    """Return the master of a stereo mix, which this function overwrites."""
-    fade_edges(mix, FADE_IN_SECONDS, FADE_OUT_SECONDS)
-    mix *= _compute_master_gain(mix)
-    return np.asarray(BrickwallLimiter(CEILING_DB, LIMITER_RELEASE_MS)(mix, SAMPLE_RATE))
+    master = mix * _compute_master_gain(mix)
+    fade_edges(master, FADE_IN_SECONDS, FADE_OUT_SECONDS)
+    limit_peaks(master, CEILING_DB)
+    return master
 
 
 def _compute_master_gain(mix: Audio) -> float:

@@ -13,7 +13,7 @@ from keepsong.engine.mixing.production import OctaveLimit
 
 OCTAVE_CENTRES_HZ = (125, 250, 500, 1000, 2000, 4000, 8000, 16_000)
 MAX_CUT_DB = 12.0
-MAX_BOOST_DB = 5.0
+MAX_BOOST_DB = 9.0
 # Changing one octave changes every octave's share, so the design is iterative.
 ITERATION_COUNT = 4
 FFT_SIZE = 2048

@@ -12,12 +12,12 @@ from keepsong.engine.mixing.automation import (
     fade_edges,
 )
 from keepsong.engine.mixing.dynamics import (
+    attenuate_audio,
     compress_audio,
     detect_singing,
-    duck_audio,
     reduce_sibilance,
 )
-from keepsong.engine.mixing.filters import Curve, convolve_audio, equalize_audio
+from keepsong.engine.mixing.filters import Curve, convolve_audio, equalize_in_place
 from keepsong.engine.mixing.impulse_responses import (
     build_echo_response,
     build_reverb_response,
@@ -48,9 +48,9 @@ VOICE_TONE: Curve = ((40, -24), (90, -3), (160, -1), (350, -1.5), (800, 0), (700
 VOICE_OCTAVE_LIMITS = {
     125: OctaveLimit(max_db=-10),
     250: OctaveLimit(max_db=-5),
-    1000: OctaveLimit(min_db=-8),
-    2000: OctaveLimit(min_db=-10, max_db=-8),
-    4000: OctaveLimit(min_db=-14, max_db=-12),
+    1000: OctaveLimit(min_db=-10),
+    2000: OctaveLimit(min_db=-9.5, max_db=-8),
+    4000: OctaveLimit(min_db=-13.5, max_db=-12),
     8000: OctaveLimit(min_db=-22, max_db=-17),
 }
 LEAD_COMPRESSION = Compression(threshold_db=-3, ratio=3, attack_ms=8, release_ms=120)
@@ -73,44 +73,45 @@ class VocalMix:
 
 
 def mix_voices(stems: VocalStems, score: Score) -> VocalMix:
+    """Return the finished voices. This overwrites the arrays of stems, to limit peak memory."""
     production = load_production(score.genre, score.era)
     lead = _process_lead(stems.lead, score, production)
+    singing = detect_singing(lead)
     bus = _mix_supporting_voices(stems, lead, production)
     add_panned_audio(bus, lead, pan=0)
     _add_chorus_doubles(bus, lead, score, production)
-    singing = detect_singing(lead)
     bus += _render_ambience(bus, singing, score, production)
     scale_stereo_width(bus, production.era.stereo_width)
     return VocalMix(lead, bus, singing)
 
 
-def _process_lead(stem: Audio, score: Score, production: Production) -> Audio:
-    lead = compress_audio(_equalize_voice(stem, production.era.tone), LEAD_COMPRESSION)
-    targets = [
-        LoudnessTarget(
-            *_get_sung_span(section), LEAD_LUFS - INTENSITY_RANGE_DB * (1 - section.intensity)
-        )
-        for section in score.sections
-        if section.lines
-    ]
-    automate_loudness(lead, targets)
-    reduce_sibilance(lead)
-    return lead
+def _process_lead(lead: Audio, score: Score, production: Production) -> Audio:
+    _equalize_voice(lead, production.era.tone)
+    compress_audio(lead, LEAD_COMPRESSION)
+    sung_sections = (section for section in score.sections if section.lines)
+    automate_loudness(lead, [_build_lead_target(section) for section in sung_sections])
+    return reduce_sibilance(lead)
 
 
-def _equalize_voice(stem: Audio, *curves: Curve) -> Audio:
+def _build_lead_target(section: ScoreSection) -> LoudnessTarget:
+    lufs = LEAD_LUFS - INTENSITY_RANGE_DB * (1 - section.intensity)
+    return LoudnessTarget(*_get_sung_span(section), lufs)
+
+
+def _equalize_voice(stem: Audio, *curves: Curve) -> None:
     correction = design_corrective_curve(stem, VOICE_OCTAVE_LIMITS)
-    return equalize_audio(stem, correction, VOICE_TONE, *curves)
+    equalize_in_place(stem, correction, VOICE_TONE, *curves)
 
 
 def _mix_supporting_voices(stems: VocalStems, lead: Audio, production: Production) -> Audio:
     lead_powers = measure_block_powers(lead, K_WEIGHTING)
-    bus = _equalize_voice(stems.harmonies.T, HARMONY_TONE, production.era.tone)
+    bus = stems.harmonies.T
+    _equalize_voice(bus, HARMONY_TONE, production.era.tone)
     _match_lead_level(bus, lead_powers, HARMONY_DB)
     if not is_silent(stems.partner):
-        partner = _equalize_voice(stems.partner, PARTNER_TONE, production.era.tone)
-        _match_lead_level(partner, lead_powers, PARTNER_DB)
-        add_panned_audio(bus, partner, PARTNER_PAN)
+        _equalize_voice(stems.partner, PARTNER_TONE, production.era.tone)
+        _match_lead_level(stems.partner, lead_powers, PARTNER_DB)
+        add_panned_audio(bus, stems.partner, PARTNER_PAN)
     return bus
 
 
@@ -140,7 +141,7 @@ def _render_ambience(bus: Audio, singing: Envelope, score: Score, production: Pr
         build_echo_response(production.era.echo, score.beats_per_minute),
     )
     ambience = convolve_audio(fold_to_mono(bus), response)
-    duck_audio(ambience, singing, AMBIENCE_DUCKING_DB)
+    attenuate_audio(ambience, AMBIENCE_DUCKING_DB * singing)
     return ambience
 
 

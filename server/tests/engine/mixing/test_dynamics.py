@@ -18,9 +18,7 @@ def duck_under_lead(amplitude):
     """Return a lead that sings for the first half of BAND, and BAND ducked under it."""
     lead = generate_sine(1500, 8, amplitude)
     slice_seconds(lead, 4, 8)[:] = 0
-    ducked = BAND.copy()
-    duck_band(ducked, lead, detect_singing(lead))
-    return lead, ducked
+    return lead, duck_band(BAND, lead, detect_singing(lead))
 
 
 def measure_change_db(output, source, span, *band_hz):
@@ -56,18 +54,18 @@ def test_the_band_is_unchanged_in_rests():
 
 def test_de_essing_lowers_a_sibilant_and_not_the_vowel_before_it():
     source = np.concatenate([generate_sine(400, 1), generate_sine(7000, 1)])
-    voice = source.copy()
 
-    reduce_sibilance(voice)
+    voice = reduce_sibilance(source)
 
     assert measure_change_db(voice, source, (0, 0.9)) == pytest.approx(0, abs=0.01)
     assert measure_change_db(voice, source, (1.1, 2)) < -5
 
 
 def test_compression_narrows_a_level_difference():
-    source = np.concatenate([generate_sine(400, 1, 0.1), generate_sine(400, 1, 0.2)])
+    audio = np.concatenate([generate_sine(400, 1, 0.1), generate_sine(400, 1, 0.2)])
     compression = Compression(threshold_db=-12, ratio=3, attack_ms=5, release_ms=100)
 
-    soft, loud = np.split(compress_audio(source, compression), 2)
+    compress_audio(audio, compression)
 
+    soft, loud = np.split(audio, 2)
     assert measure_level_db(loud) - measure_level_db(soft) == pytest.approx(2, abs=0.3)

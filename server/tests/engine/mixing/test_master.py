@@ -48,7 +48,7 @@ def test_the_limiter_adds_no_delay():
 
 
 def test_the_master_ends_in_silence():
-    assert np.abs(master_audio(CHORD.copy())[:, -100:]).max() < 1e-4
+    assert np.abs(master_audio(CHORD)[:, -100:]).max() < 1e-4
 
 
 def test_encoding_keeps_channels_and_timing(m4a_path):

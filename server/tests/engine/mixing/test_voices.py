@@ -44,7 +44,8 @@ def mix_stems(lead=VOICE, partner=SILENCE, left_harmony=SILENCE, era=Era.SEVENTI
         build_section(SectionKind.VERSE, VERSE_SPAN, 0.3),
         build_section(SectionKind.CHORUS, CHORUS_SPAN, 0.8),
     )
-    stems = VocalStems(lead, partner, np.column_stack((left_harmony, SILENCE)), Timings(lines=()))
+    harmonies = np.stack((left_harmony, SILENCE)).T
+    stems = VocalStems(lead.copy(), partner.copy(), harmonies, Timings(lines=()))
     return mix_voices(stems, Score(Genre.POP, era, 120, DURATION_SECONDS, sections, ()))
 
 
