@@ -1,8 +1,7 @@
-module.exports = {
+const project = {
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/__tests__', '<rootDir>/src', '<rootDir>/dev'],
   testMatch: ['**/*.test.js'],
-  testTimeout: 60000,
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.js'],
@@ -11,3 +10,13 @@ module.exports = {
     'node_modules/(?!(@?react-native[^/]*|@react-navigation|expo[^/]*|@expo|@gorhom|@invertase|@notifee|lucide-react-native|@reduxjs|immer|react-redux|@tanstack)/)',
   ],
 };
+
+// The preset resolves iOS modules. This project renders the entry points with Android's.
+const androidProject = {
+  ...project,
+  displayName: 'android',
+  haste: {defaultPlatform: 'android', platforms: ['android', 'ios', 'native']},
+  testMatch: ['**/entryPoints.test.js'],
+};
+
+module.exports = {testTimeout: 60000, projects: [project, androidProject]};

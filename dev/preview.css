@@ -47,3 +47,8 @@ svg {
 textarea {
   field-sizing: content;
 }
+
+/* react-native-web ignores the thumbColor of a switch that is on. */
+div:has(+ input[role='switch']) {
+  background-color: #fff !important;
+}
