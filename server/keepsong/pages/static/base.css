@@ -27,7 +27,7 @@ body {
   margin: 0;
   background: #000 linear-gradient(to top right, #000 20%, #33191b 40%, #33170d 55%, #000 75%) fixed;
   color: var(--text);
-  font: 1rem/1.55 Inter, system-ui, sans-serif;
+  font: 1rem/1.55 var(--display-font);
   overflow-wrap: anywhere;
 }
 
