@@ -2,8 +2,9 @@ import {screen} from '@testing-library/react-native';
 import {server} from '../support/mockServer';
 import {pressControl, renderApp} from '../support/renderApp';
 import {
+  advanceToReview,
   getLastRequestBody,
-  MEMORY,
+  NAME_LABEL,
   pressButton,
   selectOption,
   SONG,
@@ -18,15 +19,15 @@ const COVERED_SONG = {
   coverId: 'old-cover',
 };
 
-async function openSongAction(actionName) {
-  server.onGet('/songs').reply(200, {items: [COVERED_SONG], nextCursor: null});
-  server.onGet(SONG_URL).reply(200, COVERED_SONG);
+async function openSongAction(actionName, song = COVERED_SONG) {
+  server.onGet('/songs').reply(200, {items: [song], nextCursor: null});
+  server.onGet(SONG_URL).reply(200, song);
   server
     .onPatch(SONG_URL)
-    .reply(({data}) => [200, {...COVERED_SONG, ...JSON.parse(data)}]);
+    .reply(({data}) => [200, {...song, ...JSON.parse(data)}]);
   await renderApp();
   await pressControl('tab', 'Library');
-  await pressButton(/^Thirty/);
+  await pressButton(new RegExp(`^${song.title}`));
   await pressButton('Song options');
   await pressButton(actionName);
 }
@@ -103,16 +104,28 @@ describe('editing the title and cover', () => {
 
 test("a draft started from a song has that song's details and cover", async () => {
   await openSongAction(/^Edit as new song/);
-  await pressButton('Next');
-  await pressButton('Next');
-  await pressButton('Next');
+  await advanceToReview();
 
   await pressButton('Create');
 
   expect(getLastRequestBody('/songs')).toMatchObject({
     title: 'Thirty',
-    stories: [MEMORY, '', ''],
+    stories: SONG.stories,
     genre: 'jazz',
     coverId: 'old-cover',
   });
+});
+
+test('a suggested title follows the name in a draft started from its song', async () => {
+  await openSongAction(/^Edit as new song/, {
+    ...SONG,
+    title: 'Happy Birthday, Maya',
+  });
+  await typeText(NAME_LABEL, 'Dad');
+
+  await advanceToReview();
+
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue(
+    'Happy Birthday, Dad',
+  );
 });

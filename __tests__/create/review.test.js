@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {server} from '../support/mockServer';
 import {
+  advanceToReview,
   continueDraft,
   DRAFT,
   getLastRequestBody,
@@ -64,7 +65,8 @@ test('Create sends the draft with the suggested title', async () => {
 });
 
 test('Back from the new song leads to the tabs, with no draft left', async () => {
-  await openDraft('review');
+  await openDraft('story');
+  await advanceToReview();
   await pressButton('Create');
 
   await pressButton('Back');

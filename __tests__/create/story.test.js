@@ -1,6 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {advanceTime} from '../support/renderApp';
 import {
+  advanceToReview,
   LYRICS,
   MEMORY,
   MEMORY_LABEL,
@@ -104,7 +105,8 @@ test('a date can be removed', async () => {
 });
 
 test('the first step shows an edit that was made from Review', async () => {
-  await openDraft('review');
+  await openDraft('story');
+  await advanceToReview();
   await pressButton('Edit story');
   await typeText(NAME_LABEL, 'Dad');
   await pressButton('Done');

@@ -1,10 +1,13 @@
 import {onlineManager} from '@tanstack/react-query';
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import ROUTES from '../../src/navigator/routes';
+import OccasionScreen from '../../src/screens/Occasion/Occasion.screen';
 import {openAccountStorage} from '../../src/utils/accountStorage';
 import {createEmptyDraft} from '../../src/utils/draft/model';
 import catalog from '../support/catalog.json';
 import {server, USER} from '../support/mockServer';
 import {advanceTime, pressControl, renderApp} from '../support/renderApp';
+import {buildSongInFlight} from '../support/songs';
 
 export const NAME_LABEL = 'What do you call them?';
 export const MEMORY_LABEL = 'Tell us a memory you share';
@@ -16,28 +19,7 @@ export const DRAFT = {
   recipientName: 'Maya',
   stories: [MEMORY, '', ''],
 };
-export const SONG = {
-  ...DRAFT.sound,
-  id: 'song-1',
-  title: 'Happy Birthday, Maya',
-  status: 'in_progress',
-  occasion: 'birthday',
-  recipientName: 'Maya',
-  relationship: null,
-  eventDate: null,
-  stories: [MEMORY],
-  lyricsMode: 'generated',
-  ownLyrics: null,
-  approvedLyrics: null,
-  pronunciations: [],
-  coverId: null,
-  coverUrl: 'https://api.example.com/covers/defaults/birthday',
-  thumbnailUrl:
-    'https://api.example.com/covers/defaults/birthday?size=thumbnail',
-  createdAt: '2027-01-02T10:00:00Z',
-  versions: [{id: 'version-1', number: 1, status: 'queued', progress: 0}],
-};
-const STEPS = ['story', 'sound', 'cover', 'review'];
+export const SONG = buildSongInFlight();
 
 beforeEach(() => {
   mockBalance(5);
@@ -110,12 +92,19 @@ export async function restartApp(services) {
   return renderApp(services);
 }
 
-/** From the Create tab, opens the draft and advances to `step`, one of STEPS. */
+/** From the Create tab, opens `step`, a key of ROUTES, without rendering the steps before it. */
 export async function continueDraft(step) {
-  await pressButton(/^Continue your draft/);
-  for (let index = 0; index < STEPS.indexOf(step); index++) {
-    await pressButton('Next');
-  }
+  await screen.findByText('Continue your draft');
+  const {navigation} = screen.UNSAFE_getByType(OccasionScreen).props;
+  act(() => navigation.navigate(ROUTES[step]));
+  await advanceTime(50);
+}
+
+/** Starts on the Story screen. */
+export async function advanceToReview() {
+  await pressButton('Next');
+  await pressButton('Next');
+  await pressButton('Next');
 }
 
 /** Launches the app with a stored DRAFT, opens it at `step` and returns the services. */

@@ -24,7 +24,11 @@ async function uploadCover(createFilePart) {
     if (error.fields?.file) {
       throw error;
     }
-    const message = `Your cover didn't upload. ${getErrorMessage(error)}`;
+    const advice =
+      error.code === 'unreachable'
+        ? 'Check your connection.'
+        : getErrorMessage(error);
+    const message = `Your cover didn't upload. ${advice}`;
     throw new ApiError({code: 'cover_upload_failed', message}, error.status);
   }
 }

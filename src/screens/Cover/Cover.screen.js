@@ -6,8 +6,8 @@ import Text from '../../components/common/Text';
 import CoverEditor from '../../components/feature/cover/CoverEditor';
 import PhotoUploadStatus from '../../components/feature/cover/PhotoUploadStatus';
 import DraftGate from '../../components/feature/create/DraftGate';
+import DraftTitleField from '../../components/feature/create/DraftTitleField';
 import StepHeader from '../../components/feature/create/StepHeader';
-import TitleField from '../../components/feature/create/TitleField';
 import useNextStep from '../../components/feature/create/useNextStep';
 import {useServices} from '../../context/ServicesContext';
 import {useSession} from '../../context/SessionContext';
@@ -52,7 +52,7 @@ function CoverForm({catalog}) {
         onPickPhoto={keepPhoto}
       />
       {isDesign ? (
-        <TitleField
+        <DraftTitleField
           draft={draft}
           catalog={catalog}
           onChangeText={title => changeDraft({title})}

@@ -4,7 +4,6 @@ import {useController, useForm} from 'react-hook-form';
 import {getErrorMessage} from '../../api/errors';
 import {useUpdateSongMutation} from '../../api/songs';
 import Button from '../../components/common/Button';
-import CountedField from '../../components/common/CountedField';
 import Header from '../../components/common/Header';
 import Notice from '../../components/common/Notice';
 import Screen from '../../components/common/Screen';
@@ -12,6 +11,7 @@ import Text from '../../components/common/Text';
 import CoverEditor from '../../components/feature/cover/CoverEditor';
 import PhotoUploadStatus from '../../components/feature/cover/PhotoUploadStatus';
 import useCoverUpload from '../../components/feature/cover/useCoverUpload';
+import TitleField from '../../components/feature/create/TitleField';
 import {getSongCover} from '../../utils/draft/model';
 import {getTitleError} from '../../utils/draft/validation';
 import {normalizeLine} from '../../utils/normalizeText';
@@ -87,14 +87,11 @@ export default function SongForm({song, limits}) {
           onChange={changeCover}
           onPickPhoto={uri => changeCover({type: 'photo', uri})}
         />
-        <CountedField
+        <TitleField
           ref={titleField.ref}
-          label="Title"
           value={titleField.value}
-          maxCharacters={limits.maxTitleLength}
+          limits={limits}
           error={errors.title?.message}
-          autoCapitalize="words"
-          enterKeyHint="done"
           onChangeText={titleField.onChange}
         />
         {dirtyFields.title && cover?.type === 'uploaded' && (

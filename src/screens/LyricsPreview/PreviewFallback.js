@@ -3,6 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import QueryFallback from '../../components/common/QueryFallback';
 import Skeleton from '../../components/common/Skeleton';
 import StateMessage from '../../components/common/StateMessage';
+import Text from '../../components/common/Text';
 import useIsOnline from '../../hooks/useIsOnline';
 import ROUTES from '../../navigator/routes';
 import {locateRefusal} from '../../utils/draft/refusals';
@@ -45,6 +46,9 @@ export default function PreviewFallback({error, onRetry}) {
         error,
         refetch: onRetry,
       }}>
+      <Text variant="bodySmall" color="textSecondary">
+        Getting your lyrics ready…
+      </Text>
       <Skeleton heights={SKELETON_HEIGHTS} style={styles.skeleton} />
     </QueryFallback>
   );

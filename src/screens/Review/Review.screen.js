@@ -5,12 +5,12 @@ import Screen from '../../components/common/Screen';
 import CoverButton from '../../components/feature/cover/CoverButton';
 import CreateAction from '../../components/feature/create/CreateAction';
 import DraftGate from '../../components/feature/create/DraftGate';
+import DraftTitleField from '../../components/feature/create/DraftTitleField';
 import LyricsSummary from '../../components/feature/create/LyricsSummary';
 import PronunciationCard from '../../components/feature/create/PronunciationCard';
 import SoundSummary from '../../components/feature/create/SoundSummary';
 import StepHeader from '../../components/feature/create/StepHeader';
 import StorySummary from '../../components/feature/create/StorySummary';
-import TitleField from '../../components/feature/create/TitleField';
 import useDraft from '../../hooks/useDraft';
 import ROUTES from '../../navigator/routes';
 import {
@@ -86,7 +86,7 @@ function DraftReview({catalog, occasion}) {
             title={request.title}
             onPress={() => openStep(ROUTES.cover)}
           />
-          <TitleField
+          <DraftTitleField
             draft={draft}
             catalog={catalog}
             error={fieldError?.fields.title}

@@ -1,5 +1,6 @@
 import Button from '../../components/common/Button';
 import Screen from '../../components/common/Screen';
+import SegmentedControl from '../../components/common/SegmentedControl';
 import Text from '../../components/common/Text';
 import BeatExample from '../../components/feature/create/BeatExample';
 import DraftGate from '../../components/feature/create/DraftGate';
@@ -13,7 +14,12 @@ import styles from './Sound.style';
 const CHOICES = [
   {field: 'genre', listName: 'genres', label: 'Genre', Picker: GenreGrid},
   {field: 'mood', listName: 'moods', label: 'Mood'},
-  {field: 'tempo', listName: 'tempos', label: 'Tempo'},
+  {
+    field: 'tempo',
+    listName: 'tempos',
+    label: 'Tempo',
+    Picker: SegmentedControl,
+  },
   {field: 'vocal', listName: 'vocals', label: 'Voice'},
   {field: 'era', listName: 'eras', label: 'Era'},
 ];

@@ -9,14 +9,17 @@ import TextField from '../TextField';
 export default function CountedField({
   maxCharacters,
   hasCounter = true,
+  multiline = false,
+  allowsLineBreaks = multiline,
   error,
   ...props
 }) {
-  const options = {isMultiline: Boolean(props.multiline)};
+  const options = {isMultiline: allowsLineBreaks};
   const lengthError = getLengthError(props.value, maxCharacters, options);
   const counter = `${countCharacters(props.value, options)}/${maxCharacters}`;
   return (
     <TextField
+      multiline={multiline}
       counter={hasCounter || lengthError ? counter : undefined}
       error={lengthError ?? error}
       {...props}

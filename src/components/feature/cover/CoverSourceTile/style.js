@@ -3,7 +3,9 @@ import {colors, spacing} from '../../../../theme';
 
 export default StyleSheet.create({
   tile: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: '28%',
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,

@@ -1,11 +1,12 @@
 import {G, Path, Rect} from 'react-native-svg';
 import {SleeveShapes, SleeveTitle} from '../Sleeve';
+import buildCirclePath from './buildCirclePath';
 
 const TILE_SIZE = 25;
 const SHAPES = {
   quarter: 'M0 25A25 25 0 0 1 25 0V25Z',
   leaf: 'M0 0A25 25 0 0 1 25 25A25 25 0 0 1 0 0Z',
-  disc: 'M3 12.5a9.5 9.5 0 0 1 19 0a9.5 9.5 0 0 1 -19 0Z',
+  disc: buildCirclePath(12.5, 12.5, 9.5),
   bowls: 'M0 0a12.5 12.5 0 0 0 25 0ZM0 12.5a12.5 12.5 0 0 0 25 0Z',
   triangle: 'M0 0L25 25H0Z',
 };

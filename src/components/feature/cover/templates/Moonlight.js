@@ -2,13 +2,18 @@ import {Circle, Path} from 'react-native-svg';
 import createRange from '../../../../utils/createRange';
 import Gradient from '../../../common/Gradient';
 import {SleeveShapes, SleeveTitle} from '../Sleeve';
+import buildCirclePath from './buildCirclePath';
 
 // Multipliers with no common period scatter the stars.
-const STARS = createRange(34).map(index => ({
-  cx: (index * 37.3 + 5) % 100,
-  cy: ((index * index * 7.7) % 42) + 3,
-  r: 0.16 + (index % 3) * 0.11,
-}));
+const STARS_PATH = createRange(34)
+  .map(index =>
+    buildCirclePath(
+      (index * 37.3 + 5) % 100,
+      ((index * index * 7.7) % 42) + 3,
+      0.16 + (index % 3) * 0.11,
+    ),
+  )
+  .join('');
 const MOON = {cx: 70, cy: 26};
 
 export default function Moonlight({palette, title}) {
@@ -20,9 +25,7 @@ export default function Moonlight({palette, title}) {
         direction="vertical"
       />
       <SleeveShapes>
-        {STARS.map((star, index) => (
-          <Circle key={index} {...star} fill={palette.light} />
-        ))}
+        <Path d={STARS_PATH} fill={palette.light} />
         <Circle {...MOON} r={19} fill={palette.light} fillOpacity={0.06} />
         <Circle {...MOON} r={14} fill={palette.light} fillOpacity={0.1} />
         <Circle {...MOON} r={9.5} fill={palette.light} />

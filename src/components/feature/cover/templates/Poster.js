@@ -1,6 +1,7 @@
 import {Path} from 'react-native-svg';
 import createRange from '../../../../utils/createRange';
 import {SleeveShapes, SleeveTitle} from '../Sleeve';
+import buildCirclePath from './buildCirclePath';
 
 const DOT_PITCH = 5;
 const DOTS_PER_ROW = 21;
@@ -10,12 +11,9 @@ const ROW_COUNT = 20;
 function buildRowPath(rowIndex) {
   const radius = (rowIndex + 1) / 8;
   const y = 100 - ((ROW_COUNT - 1 - rowIndex) * DOT_PITCH) / 2;
-  const arc = `a${radius} ${radius} 0 0 1`;
   return createRange(DOTS_PER_ROW)
     .map(index => (index + (rowIndex % 2) / 2) * DOT_PITCH)
-    .map(
-      x => `M${x - radius} ${y}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0`,
-    )
+    .map(x => buildCirclePath(x, y, radius))
     .join('');
 }
 

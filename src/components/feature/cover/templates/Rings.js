@@ -1,5 +1,6 @@
-import {Circle, G} from 'react-native-svg';
+import {Path} from 'react-native-svg';
 import createRange from '../../../../utils/createRange';
+import buildCirclePath from './buildCirclePath';
 
 /** Concentric circles around `cx`, `cy`. Other props style their strokes. */
 export default function Rings({
@@ -10,11 +11,8 @@ export default function Rings({
   count,
   ...strokeProps
 }) {
-  return (
-    <G fill="none" {...strokeProps}>
-      {createRange(count).map(index => (
-        <Circle key={index} cx={cx} cy={cy} r={innerRadius + index * gap} />
-      ))}
-    </G>
+  const circles = createRange(count).map(index =>
+    buildCirclePath(cx, cy, innerRadius + index * gap),
   );
+  return <Path d={circles.join('')} fill="none" {...strokeProps} />;
 }

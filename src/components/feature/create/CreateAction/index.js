@@ -55,7 +55,7 @@ export default function CreateAction({error, isRetry, isPending, onCreate}) {
       <>
         <Notice
           tone="offline"
-          message="You're offline. Your draft is saved until you're connected."
+          message="You're offline. Your draft is saved, so you can create it later."
         />
         <Button title="Create" isDisabled />
       </>

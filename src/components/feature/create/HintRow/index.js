@@ -58,37 +58,43 @@ export default function HintRow({
   return (
     <View style={fieldStyles.field}>
       <View style={styles.row}>
-        <TextField
-          ref={inputRef}
-          label={name}
-          aria-label={`How to say ${name}`}
-          accessibilityHint={error}
-          value={hint}
-          placeholder="Sounds like…"
-          autoCapitalize="none"
-          autoCorrect={false}
-          spellCheck={false}
-          enterKeyHint="done"
-          style={styles.field}
-          inputStyle={[styles.input, refusal && fieldStyles.invalid]}
-          onChangeText={onChangeHint}
-        />
+        <View style={styles.field}>
+          <TextField
+            ref={inputRef}
+            label={name}
+            aria-label={`How to say ${name}`}
+            accessibilityHint={error}
+            value={hint}
+            placeholder="Sounds like"
+            autoCapitalize="none"
+            autoCorrect={false}
+            spellCheck={false}
+            enterKeyHint="done"
+            inputStyle={[
+              styles.input,
+              onRemove && styles.removableInput,
+              refusal && fieldStyles.invalid,
+            ]}
+            onChangeText={onChangeHint}
+          />
+
+          {onRemove && (
+            <IconButton
+              Icon={X}
+              label={`Remove ${name}`}
+              color="textSecondary"
+              size={sizes.icon}
+              style={styles.removeButton}
+              onPress={onRemove}
+            />
+          )}
+        </View>
         <PreviewButton
           name={name}
           status={preview.status}
           onPlay={onPlay}
           onStop={onStop}
         />
-        {onRemove && (
-          <IconButton
-            Icon={X}
-            label={`Remove ${name}`}
-            color="textSecondary"
-            size={sizes.icon}
-            style={styles.removeButton}
-            onPress={onRemove}
-          />
-        )}
       </View>
       {error && (
         <Text role="alert" variant="caption" color="error">

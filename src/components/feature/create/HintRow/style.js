@@ -8,8 +8,9 @@ export default StyleSheet.create({
     alignItems: 'flex-end',
     gap: spacing.sm,
   },
-  field: {flexGrow: 1, flexBasis: 104},
+  field: {flexGrow: 1, flexBasis: 136},
   input: {paddingHorizontal: spacing.md, backgroundColor: colors.surfaceSunken},
   previewButton: {minWidth: 104, minHeight: 48},
-  removeButton: {height: 48, marginLeft: -spacing.sm, marginRight: -spacing.md},
+  removableInput: {paddingRight: spacing.xxl},
+  removeButton: {position: 'absolute', right: 0, bottom: 2},
 });

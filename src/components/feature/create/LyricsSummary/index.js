@@ -7,7 +7,7 @@ function getRowTexts({lyricsMode, approvedLyrics}) {
   if (lyricsMode === 'own') {
     return {
       title: 'Preview the lyrics',
-      subtitle: 'See them as they will be sung, free',
+      subtitle: 'See how they will be sung',
     };
   }
   if (!approvedLyrics) {

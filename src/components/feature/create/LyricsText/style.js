@@ -2,6 +2,6 @@ import {StyleSheet} from 'react-native';
 import {spacing} from '../../../../theme';
 
 export default StyleSheet.create({
-  lyrics: {gap: spacing.xl},
-  section: {gap: spacing.sm},
+  lyrics: {gap: spacing.xxl},
+  section: {gap: spacing.md},
 });

@@ -2,27 +2,12 @@ import Info from 'lucide-react-native/icons/info';
 import {useState} from 'react';
 import {View} from 'react-native';
 import {sizes} from '../../../../theme';
-import Chip from '../../../common/Chip';
+import ChipGroup from '../../../common/ChipGroup';
 import IconButton from '../../../common/IconButton';
 import Sheet from '../../../common/Sheet';
 import Text from '../../../common/Text';
 import OptionList from '../OptionList';
 import styles from './style';
-
-function ChipGroup({label, options, value, onChange}) {
-  return (
-    <View role="radiogroup" aria-label={label} style={styles.chips}>
-      {options.map(option => (
-        <Chip
-          key={option.id}
-          title={option.label}
-          isSelected={option.id === value}
-          onPress={() => onChange(option.id)}
-        />
-      ))}
-    </View>
-  );
-}
 
 /** One sound setting: its `Picker`, and a sheet that explains each option. */
 export default function SoundChoice({

@@ -8,10 +8,4 @@ export default StyleSheet.create({
     justifyContent: 'space-between',
     marginRight: -spacing.md,
   },
-  chips: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.sm,
-    rowGap: 2,
-  },
 });

@@ -20,6 +20,7 @@ export default function StorySummary({request, occasion, refusal, onEdit}) {
   const texts = [request.ownLyrics, ...request.stories].filter(Boolean);
   return (
     <SummaryCard title="Story" onEdit={onEdit}>
+      <Text variant="bodySmall">{formatDetails(request, occasion)}</Text>
       {refusal && (
         <Notice
           tone="error"
@@ -27,14 +28,13 @@ export default function StorySummary({request, occasion, refusal, onEdit}) {
           action={{title: 'Fix', onPress: onEdit}}
         />
       )}
-      <Text variant="bodySmall">{formatDetails(request, occasion)}</Text>
       {texts.map((text, index) => (
         <Text
           key={index}
           variant="bodySmall"
           color="textSecondary"
           numberOfLines={MAX_LINES_PER_TEXT}>
-          {text}
+          {text.replace(/\s*\n\s*/g, ' / ')}
         </Text>
       ))}
       {texts.length === 0 && (

@@ -1,21 +1,20 @@
-import useErrorFocus from '../../../../hooks/useErrorFocus';
-import {suggestTitle} from '../../../../utils/draft/title';
 import CountedField from '../../../common/CountedField';
+import styles from './style';
 
-/** The draft's title. It follows the suggestion until it is edited, and falls back to it if empty. */
-export default function TitleField({draft, catalog, error, ...props}) {
-  const inputRef = useErrorFocus(error);
-  const suggestedTitle = suggestTitle(draft, catalog);
+/** A song's title: one line of text that wraps, so that all of it stays visible. */
+export default function TitleField({limits, onChangeText, ...props}) {
   return (
     <CountedField
-      ref={inputRef}
+      multiline
+      allowsLineBreaks={false}
       label="Title"
-      value={draft.title ?? suggestedTitle}
-      placeholder={suggestedTitle}
-      maxCharacters={catalog.limits.maxTitleLength}
-      error={error}
+      maxCharacters={limits.maxTitleLength}
       autoCapitalize="words"
       enterKeyHint="done"
+      submitBehavior="blurAndSubmit"
+      scrollEnabled={false}
+      inputStyle={styles.input}
+      onChangeText={text => onChangeText(text.replace(/[\r\n]+/g, ' '))}
       {...props}
     />
   );
