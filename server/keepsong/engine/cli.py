@@ -81,9 +81,9 @@ def _render_audio_files(
     request: SongRequest, lyrics_text: str, arguments: argparse.Namespace
 ) -> None:
     # Imported here so that --lyrics-only and refusals do not load the audio libraries.
-    from keepsong.engine.pipeline import SongEngine, check_audio_dependencies
+    from keepsong.engine.pipeline import SongEngine, prepare_audio_stages
 
-    check_audio_dependencies()
+    prepare_audio_stages()
     song = SongEngine().render_song(
         request,
         lyrics_text,

@@ -2,6 +2,8 @@
 
 from pathlib import Path
 
+from threadpoolctl import threadpool_limits
+
 from keepsong.engine.backing.renderer import check_soundfont
 from keepsong.engine.composition.composer import (
     compose_beat_example,
@@ -45,11 +47,13 @@ WARM_UP_REQUEST = SongRequest.model_validate(
 )
 
 
-def check_audio_dependencies() -> None:
+def prepare_audio_stages() -> None:
     """Raise MissingDependencyError naming a missing program, library, voice or SoundFont."""
     find_ffmpeg()
     check_soundfont()
     load_voices()
+    # The voice's matrices are small, so further BLAS threads would only spin on the band's core.
+    threadpool_limits(1, user_api="blas")
 
 
 def compose_song(request: SongRequest, lyrics_text: str, seed: int) -> Score:
@@ -60,7 +64,7 @@ class SongEngine:
     """The implementation of SongGenerator, which documents each method."""
 
     def load_resources(self) -> None:
-        check_audio_dependencies()
+        prepare_audio_stages()
         load_writer()
         # The pronunciation and composition stages load their data on first use.
         compose_song(WARM_UP_REQUEST, self.write_lyrics(WARM_UP_REQUEST, seed=0), seed=0)

@@ -9,7 +9,7 @@ from pathlib import Path
 
 import soundfile
 
-from keepsong.engine.audio import SAMPLE_RATE, Audio
+from keepsong.engine.audio import SAMPLE_RATE, Audio, convert_db_to_gain
 from keepsong.engine.composition.midi import build_midi_file
 from keepsong.engine.composition.model import Score
 from keepsong.engine.generator import INSTRUMENTAL_FILE_NAME, SONG_FILE_NAME, ProgressCallback
@@ -25,6 +25,8 @@ VOCALS_FILE_NAME = "vocals.wav"
 BACKING_FILE_NAME = "backing.wav"
 MIDI_FILE_NAME = "score.mid"
 CLIP_SEED = 0
+# A sung clip is for checking a pronunciation, so its band is quieter than a song's.
+SUNG_CLIP_BAND_GAIN = convert_db_to_gain(-6)
 # Each further thread would hold another whole track in memory.
 THREAD_COUNT = 2
 # The fraction of a song's rendering time that has passed when each step ends.
@@ -70,7 +72,7 @@ def render_clip(score: Score, output_path: Path) -> None:
         mix = mix_band(score, executor)
     if voices_future:
         voices, _ = voices_future.result()
-        mix = duck_band(mix, voices.lead, voices.singing)
+        mix = duck_band(mix * SUNG_CLIP_BAND_GAIN, voices.lead, voices.singing)
         mix += voices.bus
     _write_master(mix, output_path)
 

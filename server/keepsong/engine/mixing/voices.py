@@ -50,8 +50,8 @@ VOICE_OCTAVE_LIMITS = {
     250: OctaveLimit(max_db=-5),
     1000: OctaveLimit(min_db=-10),
     2000: OctaveLimit(min_db=-9.5, max_db=-8),
-    4000: OctaveLimit(min_db=-13.5, max_db=-12),
-    8000: OctaveLimit(min_db=-22, max_db=-17),
+    4000: OctaveLimit(min_db=-14.5, max_db=-12),
+    8000: OctaveLimit(min_db=-25, max_db=-17),
 }
 LEAD_COMPRESSION = Compression(threshold_db=-3, ratio=3, attack_ms=8, release_ms=120)
 # Supporting voices leave the consonants to the lead.
