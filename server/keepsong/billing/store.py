@@ -37,7 +37,7 @@ class SubscriptionState:
     observed_at: datetime  # When this was true. The newest state wins, whichever arrives last.
     plan: PlanId
     status: SubscriptionStatus
-    started_at: datetime
+    started_at: datetime  # The date of Apple's transaction or of Google's purchase token.
     period_end: datetime
     next_plan: PlanId | None = None  # Set if the next renewal changes the plan.
     replaced_purchase_id: str | None = None

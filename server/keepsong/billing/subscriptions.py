@@ -29,13 +29,21 @@ def record_subscription(
         if wallet and state.status is not SubscriptionStatus.EXPIRED:
             # Another subscription's cap or expiry was applied while this one was unknown.
             restore_forfeited_credits(session, wallet, since=state.started_at)
-    is_newest = state.observed_at >= subscription.observed_at
+    is_newest = is_newest_state(state, subscription)
     if is_newest:
         subscription.sqlmodel_update(asdict(state))
         if state.status is not SubscriptionStatus.EXPIRED:
             subscription.is_closed = False
     if wallet and (is_newest or subscription.user_id is None):
         subscription.user_id = wallet.user_id
+
+
+def is_newest_state(state: SubscriptionState, stored: Subscription) -> bool:
+    """An expiry never outranks a later payment, even if the store reported the expiry last."""
+    involves_expiry = SubscriptionStatus.EXPIRED in (state.status, stored.status)
+    if involves_expiry and state.started_at != stored.started_at:
+        return state.started_at > stored.started_at
+    return state.observed_at >= stored.observed_at
 
 
 def fetch_open_subscriptions(session: Session, user_id: UUID) -> list[Subscription]:

@@ -61,7 +61,7 @@ def count_credits_to_grant(session: Session, user_id: UUID, verified: VerifiedTr
         return credit_count
     is_sandbox = col(StoreTransaction.is_sandbox).is_(True)
     sandbox_credits = sum_column(session, user_id, StoreTransaction.granted_credits, is_sandbox)
-    return min(credit_count, MAX_SANDBOX_CREDITS - sandbox_credits)
+    return min(credit_count, max(0, MAX_SANDBOX_CREDITS - sandbox_credits))
 
 
 def get_bucket(transaction: StoreTransaction) -> Bucket:

@@ -22,6 +22,7 @@ VERIFICATION_ERRORS = (
     x509.ExtensionNotFound,
     x509.InvalidVersion,
     KeyError,
+    OverflowError,
     TypeError,
     ValueError,
 )

@@ -109,6 +109,26 @@ def test_newly_signed_receipt_does_not_revive_an_expired_plan(
     assert get_subscription(user) is None
 
 
+def test_expiry_signed_after_a_resubscription_is_ignored(
+    user, ended_period, send_notification, verify_transaction
+):
+    verify_transaction(create_transaction(user.id, "studio"))
+
+    send_notification("EXPIRED", ended_period, status=EXPIRED)
+
+    assert (get_subscription(user)["status"], user.get_balance()["plan"]) == ("active", 73)
+
+
+def test_renewal_receipt_just_after_an_expiry_restarts_the_plan(
+    user, ended_period, send_notification, verify_transaction
+):
+    send_notification("EXPIRED", ended_period, status=EXPIRED)
+
+    verify_transaction(create_transaction(user.id, "creator_plus", transactionReason="RENEWAL"))
+
+    assert (get_subscription(user)["status"], user.get_balance()["plan"]) == ("active", 28)
+
+
 def test_postdated_renewal_receipt_does_not_undo_an_upgrade(
     user, ended_period, send_notification, verify_transaction
 ):

@@ -72,8 +72,9 @@ def test_receipt_of_untrusted_signer_is_refused(user, app_store, verify_transact
         {"environment": "Xcode"},
         {"productId": "pack_1000"},
         {"signedDate": get_timestamp_ms(days=400)},
+        {"signedDate": "0001-01-01T00:00:00+23:00"},
     ],
-    ids=["other app", "local testing", "unknown product", "expired certificate"],
+    ids=["other app", "local testing", "unknown product", "expired certificate", "date overflow"],
 )
 def test_signed_receipt_with_invalid_field_is_refused(user, verify_transaction, fields):
     response = verify_transaction(create_transaction(user.id, "pack_5", **fields))
@@ -86,6 +87,20 @@ def test_unsigned_receipt_with_a_trusted_chain_is_refused(user, app_store):
     claims = create_transaction(user.id, "pack_5", signedDate=get_timestamp_ms())
     chain = jwt.get_unverified_header(app_store.sign_payload(claims))["x5c"]
     receipt = jwt.encode(claims, None, "none", {"x5c": chain})
+
+    assert get_error(post_receipt(user, "apple", "pack_5", receipt)) == INVALID_RECEIPT
+
+
+@pytest.mark.parametrize("chain", [None, "abc", [1, 2, 3], ["é", "", "AAAA"]], ids=str)
+def test_receipt_with_a_malformed_chain_is_refused(user, app_store, chain):
+    claims = create_transaction(user.id, "pack_5", signedDate=get_timestamp_ms())
+    receipt = jwt.encode(claims, jwt.Key.load(app_store.leaf.key, "ES256"), "ES256", {"x5c": chain})
+
+    assert get_error(post_receipt(user, "apple", "pack_5", receipt)) == INVALID_RECEIPT
+
+
+def test_deeply_nested_receipt_is_refused(user):
+    receipt = jwt.PyJWS().encode(b"[" * 20000, None, "none")
 
     assert get_error(post_receipt(user, "apple", "pack_5", receipt)) == INVALID_RECEIPT
 
