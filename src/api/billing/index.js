@@ -44,9 +44,11 @@ export function usePurchaseMutation() {
       try {
         return await deliverPurchase(billing, queryClient, purchase);
       } catch (error) {
-        throw isRefusal(error)
-          ? error
-          : createBillingError('purchase_unconfirmed');
+        if (isRefusal(error)) {
+          throw error;
+        }
+        queryClient.invalidateQueries({queryKey: billingKeys.recovery});
+        throw createBillingError('purchase_unconfirmed');
       }
     },
   });
@@ -64,8 +66,12 @@ export function useRestorePurchasesMutation() {
         queryClient,
         purchases,
       );
-      if (errors.length > 0) {
-        throw errors[0];
+      // Another account's purchase on this store account does not fail the user's own.
+      const [error] = errors.filter(
+        item => deliveredCount === 0 || !isRefusal(item),
+      );
+      if (error) {
+        throw error;
       }
       return {restoredCount: deliveredCount};
     },

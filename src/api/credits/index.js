@@ -24,14 +24,31 @@ export function useCreditsQuery() {
   return useQuery({queryKey: creditKeys.wallet, queryFn: fetchCredits});
 }
 
+/** @param {Wallet} wallet */
+export function getBalance({planCredits, packCredits}) {
+  return planCredits + packCredits;
+}
+
 /** Returns the total number of credits, or undefined until it is known. */
 export function useBalance() {
   const {data} = useCreditsQuery();
-  return data && data.planCredits + data.packCredits;
+  return data && getBalance(data);
 }
 
 function selectEntries({pages}) {
   return pages.flatMap(page => page.items);
+}
+
+/** A refresh refetches every loaded page in turn, so pages that nobody views are dropped. */
+export function dropOlderLedgerPages(queryClient) {
+  queryClient.setQueryData(
+    creditKeys.ledger,
+    data =>
+      data && {
+        pages: data.pages.slice(0, 1),
+        pageParams: data.pageParams.slice(0, 1),
+      },
+  );
 }
 
 /** `data` holds the entries of every loaded page, newest first. */

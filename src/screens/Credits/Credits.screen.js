@@ -2,16 +2,18 @@ import {useFocusEffect} from '@react-navigation/native';
 import {useQueryClient} from '@tanstack/react-query';
 import {useCallback} from 'react';
 import {useCatalogQuery} from '../../api/catalog';
-import {creditKeys, useCreditsQuery} from '../../api/credits';
+import {
+  creditKeys,
+  dropOlderLedgerPages,
+  useCreditsQuery,
+} from '../../api/credits';
 import Header from '../../components/common/Header';
 import QueryFallback from '../../components/common/QueryFallback';
 import Screen from '../../components/common/Screen';
-import Skeleton from '../../components/common/Skeleton';
 import {showToast} from '../../components/common/Toaster';
 import CreditShop from '../../components/feature/credits/CreditShop';
+import CreditsSkeleton from '../../components/feature/credits/CreditsSkeleton';
 import ROUTES from '../../navigator/routes';
-
-const SKELETON_HEIGHTS = [204, 62, 62, 62, 84];
 
 export default function CreditsScreen({navigation, route}) {
   const queryClient = useQueryClient();
@@ -32,7 +34,8 @@ export default function CreditsScreen({navigation, route}) {
   useFocusEffect(
     useCallback(() => {
       refreshCredits();
-    }, [refreshCredits]),
+      return () => dropOlderLedgerPages(queryClient);
+    }, [queryClient, refreshCredits]),
   );
 
   function handlePurchased(message) {
@@ -50,7 +53,7 @@ export default function CreditsScreen({navigation, route}) {
     return (
       <Screen header={header}>
         <QueryFallback query={unloadedQuery}>
-          <Skeleton heights={SKELETON_HEIGHTS} />
+          <CreditsSkeleton />
         </QueryFallback>
       </Screen>
     );

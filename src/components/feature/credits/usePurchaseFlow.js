@@ -1,7 +1,8 @@
 import {useFocusEffect} from '@react-navigation/native';
+import {useQueryClient} from '@tanstack/react-query';
 import {useCallback, useState} from 'react';
 import {usePurchaseMutation} from '../../../api/billing';
-import {useBalance} from '../../../api/credits';
+import {creditKeys, getBalance} from '../../../api/credits';
 import {getErrorMessage} from '../../../api/errors';
 import formatCredits from '../../../utils/formatCredits';
 
@@ -14,8 +15,7 @@ const INFORMATIONAL_CODES = [
 function describeSuccess(checkout, result, previousBalance) {
   // grantedCredits is 0 if the store's notification reached the server before the receipt did.
   const addedCredits =
-    result.grantedCredits ||
-    result.planCredits + result.packCredits - previousBalance;
+    result.grantedCredits || getBalance(result) - previousBalance;
   const sentences = [
     checkout.successMessage,
     addedCredits > 0 && `${formatCredits(addedCredits)} added.`,
@@ -23,14 +23,26 @@ function describeSuccess(checkout, result, previousBalance) {
   return sentences.filter(Boolean).join(' ') || 'Your purchase is confirmed.';
 }
 
+/** A notice is outdated once pending credits arrive or the plan's status changes. */
+function isOutcomeCurrent(outcome, wallet) {
+  return (
+    getBalance(outcome.wallet) === getBalance(wallet) &&
+    outcome.wallet.subscription?.status === wallet.subscription?.status
+  );
+}
+
 /** Runs a purchase and holds its outcome as the props of a Notice. */
-export default function usePurchaseFlow(onSuccess) {
+export default function usePurchaseFlow(wallet, onSuccess) {
+  const queryClient = useQueryClient();
   const mutation = usePurchaseMutation();
-  const balance = useBalance();
   const [outcome, setOutcome] = useState(null);
   const clearNotice = useCallback(() => setOutcome(null), []);
 
   useFocusEffect(useCallback(() => clearNotice, [clearNotice]));
+
+  function showNotice(notice) {
+    setOutcome({notice, wallet: queryClient.getQueryData(creditKeys.wallet)});
+  }
 
   async function purchaseOffer(offer, checkout) {
     clearNotice();
@@ -39,22 +51,18 @@ export default function usePurchaseFlow(onSuccess) {
         productId: offer.id,
         isDowngrade: checkout.action === 'downgrade',
       });
-      const message = describeSuccess(checkout, result, balance);
-      setOutcome({notice: {tone: 'success', message}});
+      const message = describeSuccess(checkout, result, getBalance(wallet));
+      showNotice({tone: 'success', message});
       onSuccess(message);
     } catch (error) {
       const tone = INFORMATIONAL_CODES.includes(error.code) ? 'info' : 'error';
-      setOutcome({
-        notice: {tone, message: getErrorMessage(error)},
-        unchangedBalance: balance,
-      });
+      showNotice({tone, message: getErrorMessage(error)});
     }
   }
 
-  // The credits of a pending or unconfirmed purchase arrive later, which outdates its notice.
-  const isOutdated = balance > outcome?.unchangedBalance;
   return {
-    notice: isOutdated ? undefined : outcome?.notice,
+    notice:
+      outcome && isOutcomeCurrent(outcome, wallet) ? outcome.notice : null,
     isPurchasing: mutation.isPending,
     purchaseOffer,
     clearNotice,

@@ -1,4 +1,5 @@
 import {View} from 'react-native';
+import {getBalance} from '../../../../api/credits';
 import formatCredits from '../../../../utils/formatCredits';
 import Card from '../../../common/Card';
 import Text from '../../../common/Text';
@@ -22,7 +23,7 @@ function BucketCount({label, creditCount}) {
 }
 
 export default function BalanceSummary({wallet, offers}) {
-  const balance = wallet.planCredits + wallet.packCredits;
+  const balance = getBalance(wallet);
   return (
     <View>
       <View

@@ -4,7 +4,7 @@ import {colors, spacing} from '../../../../theme';
 export default StyleSheet.create({
   total: {
     alignItems: 'center',
-    paddingTop: spacing.xl,
+    paddingTop: spacing.lg,
     paddingBottom: spacing.sm,
   },
   unit: {marginTop: -spacing.sm},

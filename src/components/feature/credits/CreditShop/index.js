@@ -46,8 +46,10 @@ export default function CreditShop({
   const {billing} = useServices();
   const isOnline = useIsOnline();
   const productsQuery = useProductsQuery(catalog);
-  const {notice, isPurchasing, purchaseOffer, clearNotice} =
-    usePurchaseFlow(onPurchased);
+  const {notice, isPurchasing, purchaseOffer, clearNotice} = usePurchaseFlow(
+    wallet,
+    onPurchased,
+  );
   // The default is the smallest commitment.
   const [selectedId, setSelectedId] = useState(catalog.packs[0].id);
 

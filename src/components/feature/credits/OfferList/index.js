@@ -1,8 +1,11 @@
 import {View} from 'react-native';
+import useIsNarrowLayout from '../../../../hooks/useIsNarrowLayout';
 import PackCard from '../PackCard';
 import PlanCard from '../PlanCard';
 import SectionTitle from '../SectionTitle';
 import styles from './style';
+
+const MIN_PACK_ROW_WIDTH = 260;
 
 export default function OfferList({
   offers,
@@ -10,13 +13,27 @@ export default function OfferList({
   selectedId,
   onSelect,
 }) {
+  const isNarrow = useIsNarrowLayout(MIN_PACK_ROW_WIDTH);
   const getSelectionProps = ({id}) => ({
     isSelected: id === selectedId,
     onPress: () => onSelect(id),
   });
 
   return (
-    <View role="radiogroup" aria-label="Plans and packs" style={styles.list}>
+    <View role="radiogroup" aria-label="Packs and plans" style={styles.list}>
+      <View style={styles.section}>
+        <SectionTitle title="One-time packs" note="Never expire" />
+        <View style={isNarrow ? styles.packColumn : styles.packRow}>
+          {offers.packs.map(pack => (
+            <PackCard
+              key={pack.id}
+              pack={pack}
+              style={!isNarrow && styles.packInRow}
+              {...getSelectionProps(pack)}
+            />
+          ))}
+        </View>
+      </View>
       <View style={styles.section}>
         <SectionTitle title="Monthly plans" note="Cancel anytime" />
         {offers.plans.map(plan => (
@@ -27,14 +44,6 @@ export default function OfferList({
             {...getSelectionProps(plan)}
           />
         ))}
-      </View>
-      <View style={styles.section}>
-        <SectionTitle title="One-time packs" note="Never expire" />
-        <View style={styles.packs}>
-          {offers.packs.map(pack => (
-            <PackCard key={pack.id} pack={pack} {...getSelectionProps(pack)} />
-          ))}
-        </View>
       </View>
     </View>
   );

@@ -1,11 +1,12 @@
 import {View} from 'react-native';
 import formatCredits from '../../../../utils/formatCredits';
 import Text from '../../../common/Text';
+import OfferBadge from '../OfferBadge';
 import OfferCard from '../OfferCard';
 import {formatSaving, MISSING_PRICE} from '../offers';
 import styles from './style';
 
-export default function PackCard({pack, isSelected, ...props}) {
+export default function PackCard({pack, isSelected, style, ...props}) {
   const selectedColor = isSelected ? 'textOnAccent' : undefined;
   const saving = formatSaving(pack);
 
@@ -13,7 +14,7 @@ export default function PackCard({pack, isSelected, ...props}) {
     <OfferCard
       labelParts={[formatCredits(pack.credits), pack.displayPrice, saving]}
       isSelected={isSelected}
-      style={styles.card}
+      style={[styles.card, style]}
       {...props}>
       <View style={styles.amount}>
         <Text variant="subheading" color={selectedColor}>
@@ -23,18 +24,15 @@ export default function PackCard({pack, isSelected, ...props}) {
           songs
         </Text>
       </View>
-      <Text variant="label" color={selectedColor} align="center">
+      <Text
+        variant="label"
+        color={selectedColor}
+        align="center"
+        numberOfLines={1}
+        adjustsFontSizeToFit>
         {pack.displayPrice ?? MISSING_PRICE}
       </Text>
-      {saving && (
-        <Text
-          variant="footnote"
-          color={selectedColor ?? 'accentLight'}
-          align="center"
-          style={styles.saving}>
-          {saving}
-        </Text>
-      )}
+      {saving && <OfferBadge title={saving} style={styles.saving} />}
     </OfferCard>
   );
 }

@@ -1,8 +1,12 @@
 import {StyleSheet} from 'react-native';
-import {fonts, spacing} from '../../../../theme';
+import {spacing} from '../../../../theme';
 
 export default StyleSheet.create({
-  card: {flex: 1, paddingHorizontal: spacing.xs, paddingVertical: spacing.sm},
+  card: {
+    paddingHorizontal: spacing.xs,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.md,
+  },
   amount: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -10,5 +14,6 @@ export default StyleSheet.create({
     justifyContent: 'center',
     columnGap: spacing.xs,
   },
-  saving: {fontFamily: fonts.semibold},
+  // Straddles the card's bottom edge.
+  saving: {position: 'absolute', bottom: -spacing.md, alignSelf: 'center'},
 });

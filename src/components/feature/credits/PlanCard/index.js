@@ -1,5 +1,6 @@
 import {View} from 'react-native';
 import Text from '../../../common/Text';
+import OfferBadge from '../OfferBadge';
 import OfferCard from '../OfferCard';
 import {formatSaving, MISSING_PRICE} from '../offers';
 import styles from './style';
@@ -8,7 +9,9 @@ function getBadge(plan, subscription) {
   if (plan.id === subscription?.plan) {
     return 'Your plan';
   }
-  return plan.id === subscription?.nextPlan ? 'Up next' : formatSaving(plan);
+  const isNext =
+    plan.id === subscription?.nextPlan && subscription.status === 'active';
+  return isNext ? 'Up next' : formatSaving(plan);
 }
 
 export default function PlanCard({plan, subscription, isSelected, ...props}) {
@@ -27,19 +30,14 @@ export default function PlanCard({plan, subscription, isSelected, ...props}) {
       isSelected={isSelected}
       style={styles.card}
       {...props}>
-      <View style={styles.titleRow}>
-        <Text variant="cardTitle" color={selectedColor}>
-          {plan.name}
-        </Text>
-        {badge && (
-          <Text
-            variant="footnote"
-            color={selectedColor ?? 'accentLight'}
-            style={styles.badge}>
-            {badge}
+      <View style={styles.topRow}>
+        <View style={styles.title}>
+          <Text variant="cardTitle" color={selectedColor}>
+            {plan.name}
           </Text>
-        )}
-        <Text variant="bodyStrong" color={selectedColor} style={styles.price}>
+          {badge && <OfferBadge title={badge} />}
+        </View>
+        <Text variant="bodyStrong" color={selectedColor}>
           {plan.displayPrice ?? MISSING_PRICE}
         </Text>
       </View>

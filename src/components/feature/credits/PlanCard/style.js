@@ -1,14 +1,14 @@
 import {StyleSheet} from 'react-native';
-import {fonts, spacing} from '../../../../theme';
+import {spacing} from '../../../../theme';
 
 export default StyleSheet.create({
-  card: {paddingVertical: spacing.sm},
-  titleRow: {
+  card: {gap: 2, paddingVertical: spacing.sm},
+  topRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  title: {
+    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'baseline',
+    alignItems: 'center',
     columnGap: spacing.sm,
   },
-  badge: {fontFamily: fonts.semibold},
-  price: {marginLeft: 'auto'},
 });
