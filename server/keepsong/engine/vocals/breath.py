@@ -8,7 +8,8 @@ from keepsong.engine.vocals.frames import FRAME_SECONDS, build_frequency_curve
 from keepsong.engine.vocals.vocal_tract import compute_envelope_db, get_vowel_cepstra
 from keepsong.engine.vocals.vocoder import synthesize_noise
 
-MIN_BREATH_SECONDS = 0.14
+BREATH_HOLD_SECONDS = 0.03  # The silence while the airflow reverses.
+MIN_BREATH_SECONDS = 0.16
 BREATH_SECONDS = (0.26, 0.4)  # The range when the rest is long enough.
 PEAK_LEVEL_DB = (-51, -47)  # RMS relative to full scale: 26 to 30 dB below a vowel.
 SKEW_EXPONENT = 1.5  # An inhalation grows slowly and stops quickly.

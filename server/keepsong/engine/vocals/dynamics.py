@@ -1,11 +1,12 @@
 """The level contour of a phrase, in dB."""
 
 from collections.abc import Sequence
+from itertools import accumulate
 
 import numpy as np
 
 from keepsong.engine.composition.model import Note, VocalPart
-from keepsong.engine.pronunciation.model import Syllable
+from keepsong.engine.pronunciation.model import VOWELS, SpokenWord, Syllable
 from keepsong.engine.vocals.alignment import AlignedPhone
 from keepsong.engine.vocals.frames import (
     Contour,
@@ -17,7 +18,12 @@ from keepsong.engine.vocals.frames import (
 from keepsong.engine.vocals.styles import DELIVERY_STYLES
 
 SUSTAIN_KNOT_COUNT = 4
+MIN_LEVEL_DB = -60
+MIN_VOWEL_LEVEL_DB = -6
+VOWEL_EDGE_SECONDS = 0.025
 ARTICULATION_SMOOTHING_SECONDS = 0.004
+GLOTTAL_ONSET_DB = -5
+GLOTTAL_ONSET_SECONDS = 0.04
 
 REFERENCE_VELOCITY = 90
 DB_PER_VELOCITY_STEP = 1 / 8
@@ -48,8 +54,21 @@ def build_articulation_level(
             gain_knots += zip(knot_times, gains_db, strict=True)
         else:
             gain_knots += [(time, phone.sung.articulation.gain_db) for time in phone.sung_sustain]
-    level_db = np.minimum(spoken_level_db + interpolate_knots(times, gain_knots), 0)
+    level_db = spoken_level_db + interpolate_knots(times, gain_knots)
+    level_db = np.clip(level_db, _build_level_floor(times, phones), 0)
     return smooth_contour(level_db, ARTICULATION_SMOOTHING_SECONDS)
+
+
+def build_glottal_onsets(times: Contour, part: VocalPart, words: Sequence[SpokenWord]) -> Contour:
+    """Dip before each word that starts with a vowel, which separates "an aim" from "a name"."""
+    dips = np.zeros_like(times)
+    syllable_indexes = accumulate(len(word.syllables) for word in words[:-1])
+    for word, syllable_index in zip(words[1:], syllable_indexes, strict=True):
+        if word.syllables[0].phones[0] in VOWELS:
+            start = part.syllable_notes[syllable_index][0].start_seconds
+            dips += build_ramp(times, start - GLOTTAL_ONSET_SECONDS, start)
+            dips -= build_ramp(times, start, start + GLOTTAL_ONSET_SECONDS)
+    return GLOTTAL_ONSET_DB * dips
 
 
 def build_effort(
@@ -57,7 +76,7 @@ def build_effort(
 ) -> Contour:
     """Return the musical dynamics: note levels, an arch over the phrase and swells on notes."""
     arch = np.sin(np.linspace(0, np.pi, len(times)))
-    return (
+    return np.asarray(
         _build_note_levels(times, part, syllables)
         + ARCH_DB * (arch - arch.mean())
         + _build_swells(times, part.notes)
@@ -70,6 +89,16 @@ def build_release(times: Contour, last_note: Note) -> Contour:
     seconds = min(RELEASE_NOTE_SHARE * last_note.duration_seconds, MAX_RELEASE_SECONDS)
     start_seconds = last_note.end_seconds - seconds
     return build_ramp(times, start_seconds, start_seconds + MAX_RELEASE_SECONDS)
+
+
+def _build_level_floor(times: Contour, phones: Sequence[AlignedPhone]) -> Contour:
+    """Keep a vowel audible throughout, even where speech all but drops it between consonants."""
+    knots: list[tuple[float, float]] = []
+    for _, start, end in (phone.sung for phone in phones if phone.sung.is_vowel):
+        edge = min(VOWEL_EDGE_SECONDS, (end - start) / 4)
+        knots += [(start, MIN_LEVEL_DB), (start + edge, MIN_VOWEL_LEVEL_DB)]
+        knots += [(end - edge, MIN_VOWEL_LEVEL_DB), (end, MIN_LEVEL_DB)]
+    return interpolate_knots(times, knots)
 
 
 def _build_note_levels(times: Contour, part: VocalPart, syllables: Sequence[Syllable]) -> Contour:

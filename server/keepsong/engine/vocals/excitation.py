@@ -66,7 +66,7 @@ def build_noise_share(weights: Matrix, profile: VoiceProfile, breathiness_db: Co
 def _blend_curves(weights: Matrix, voiced_amount: Contour, curves: Matrix) -> Matrix:
     """Mix one curve per Excitation by weights. Add voiced_amount of a last curve where voiced."""
     last_weights = (weights[:, Excitation.VOICED] * voiced_amount).astype(np.float32)
-    return np.column_stack([weights, last_weights]) @ curves
+    return np.asarray(np.column_stack([weights, last_weights]) @ curves)
 
 
 def _detect_frication(envelope_db: Matrix) -> NDArray[np.bool]:

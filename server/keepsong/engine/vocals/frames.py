@@ -18,7 +18,7 @@ DB_PER_NEPER = float(20 / np.log(10))
 
 
 def convert_db_to_amplitude(level_db: Matrix) -> Matrix:
-    return np.exp(level_db / np.float32(DB_PER_NEPER))
+    return np.asarray(np.exp(level_db / DB_PER_NEPER))
 
 
 def build_frequency_curve(values_by_hz: dict[int, float]) -> NDArray[np.float32]:

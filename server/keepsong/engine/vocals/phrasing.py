@@ -67,13 +67,13 @@ def _split_line(line: VocalLine) -> Iterator[Phrase]:
         syllable_slice = slice(offsets[start], offsets[end])
         start_seconds = notes[offsets[start]][0].start_seconds
         parts = tuple(
-            _slice_part(part, syllable_slice, start_seconds)
-            for part in (line.lead, *line.harmonies)
+            slice_part(part, syllable_slice, start_seconds) for part in (line.lead, *line.harmonies)
         )
         yield Phrase(line.words[start:end], line.singer, parts, start_seconds)
 
 
-def _slice_part(part: VocalPart, syllable_slice: slice, origin_seconds: float) -> VocalPart:
+def slice_part(part: VocalPart, syllable_slice: slice, origin_seconds: float) -> VocalPart:
+    """Return the syllables of part in syllable_slice, with times that count from origin_seconds."""
     syllable_notes = tuple(
         tuple(_shift_note(note, origin_seconds) for note in notes)
         for notes in part.syllable_notes[syllable_slice]

@@ -18,9 +18,9 @@ from keepsong.engine.vocals.frames import (
 )
 from keepsong.engine.vocals.styles import DELIVERY_STYLES, VOICE_PROFILES
 
-GLIDE_SECONDS = 0.024
-GLIDE_LEAD_SECONDS = 0.035  # The pitch moves during the consonant before a note.
-OVERSHOOT_SECONDS = 0.035
+GLIDE_SECONDS = 0.02
+GLIDE_LEAD_SECONDS = 0.03  # The pitch moves during the consonant before a note.
+OVERSHOOT_SECONDS = 0.03
 OVERSHOOT_GAIN = 0.8
 MAX_OVERSHOOT_SEMITONES = 0.8
 
@@ -41,7 +41,7 @@ VIBRATO_DEPTH_VARIATION = 0.15
 VIBRATO_VARIATION_SECONDS = 0.15
 
 # Standard deviation in semitones by time scale in seconds: wander, flutter and jitter.
-FLUCTUATIONS = {0.15: 0.025, 0.02: 0.035, 0.003: 0.025}
+FLUCTUATIONS = {0.15: 0.02, 0.02: 0.03, 0.003: 0.025}
 
 RAP_ACCENT_SEMITONES = 2.0
 RAP_SYLLABLE_FALL_SEMITONES = 1.4

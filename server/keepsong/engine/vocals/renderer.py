@@ -9,7 +9,8 @@ from keepsong.engine.audio import SAMPLE_RATE, Audio, count_frames
 from keepsong.engine.composition.model import Score
 from keepsong.engine.randomness import create_random_stream
 from keepsong.engine.timings import Timings, WordTiming
-from keepsong.engine.vocals.breath import MIN_BREATH_SECONDS, synthesize_breath
+from keepsong.engine.vocals.breath import BREATH_HOLD_SECONDS, MIN_BREATH_SECONDS, synthesize_breath
+from keepsong.engine.vocals.flite import load_flite_voice
 from keepsong.engine.vocals.layers import Layer, Stem, assign_layers
 from keepsong.engine.vocals.phrasing import RELEASE_SECONDS, Phrase, plan_phrases
 from keepsong.engine.vocals.singer import Recording, Take, sing_take
@@ -31,7 +32,8 @@ class VocalStems:
 
 
 def load_voices() -> None:
-    """Load and run the speech model. Raise MissingDependencyError if it is not installed."""
+    """Load the speech model, or raise MissingDependencyError, and measure its vowels."""
+    load_flite_voice()
     get_vowel_cepstra()
 
 
@@ -82,12 +84,13 @@ class _PhraseRenderer:
         return self._recordings[take]
 
     def _add_breath(self, layer: Layer, phrase: Phrase, recording: Recording) -> None:
-        available_seconds = phrase.rest_seconds + recording.start_seconds - RELEASE_SECONDS
+        end_offset_seconds = recording.start_seconds - BREATH_HOLD_SECONDS
+        available_seconds = phrase.rest_seconds + end_offset_seconds - RELEASE_SECONDS
         if available_seconds < MIN_BREATH_SECONDS:
             return
         generator = self._create_generator("breath", count_frames(phrase.start_seconds))
         samples = synthesize_breath(layer.part.voice, available_seconds, generator)
-        end_seconds = phrase.start_seconds + recording.start_seconds
+        end_seconds = phrase.start_seconds + end_offset_seconds
         self._add_audio(layer, samples, end_seconds - len(samples) / SAMPLE_RATE)
 
     def _add_audio(self, layer: Layer, samples: Audio, start_seconds: float) -> None:

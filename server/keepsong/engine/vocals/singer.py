@@ -18,7 +18,9 @@ from keepsong.engine.vocals.styles import DELIVERY_STYLES, VOICE_PROFILES
 from keepsong.engine.vocals.vocoder import VocoderFrames, synthesize_voice
 
 VOWEL_LEVEL_DB = -21  # RMS relative to full scale, at the reference velocity.
-FADE_IN_SECONDS = 0.03
+PRE_ROLL_SECONDS = 0.03
+ATTACK_SECONDS = 0.035  # From the start of the first phone to its full level.
+ATTACK_DB = -9
 FADE_OUT_SECONDS = 0.08  # Retains the burst of a final plosive.
 FADE_DB = -50
 TREMOLO_DB_PER_SEMITONE = 2.0
@@ -63,7 +65,7 @@ class _Expression:
 def sing_take(take: Take, speech: Speech, generator: np.random.Generator) -> Recording:
     """Resynthesize speech, which speaks take.words, on the notes of take.part."""
     phones = align_phones(speech.segments, take.part, take.max_onset_seconds)
-    start_seconds = phones[0].sung.start_seconds - FADE_IN_SECONDS
+    start_seconds = phones[0].sung.start_seconds - PRE_ROLL_SECONDS
     times = np.arange(start_seconds, phones[-1].sung.end_seconds + FADE_OUT_SECONDS, FRAME_SECONDS)
     expression = _build_expression(times, take, generator)
     frames = _build_frames(times, take, speech, phones, expression)
@@ -87,7 +89,8 @@ def _build_expression(times: Contour, take: Take, generator: np.random.Generator
 
 
 def _build_fades(times: Contour) -> Contour:
-    fade_in = [(times[0], FADE_DB), (times[0] + FADE_IN_SECONDS, 0.0)]
+    entry = times[0] + PRE_ROLL_SECONDS
+    fade_in = [(times[0], FADE_DB), (entry, ATTACK_DB), (entry + ATTACK_SECONDS, 0.0)]
     fade_out = [(times[-1] - FADE_OUT_SECONDS, 0.0), (times[-1], FADE_DB)]
     return interpolate_knots(times, fade_in + fade_out)
 
@@ -107,6 +110,7 @@ def _build_frames(
     envelope_db += excitation.build_source_db(weights, profile, expression.brightness_db)
     spoken_level_db = vocal_tract.measure_spoken_level(spoken_cepstra)
     level_db = dynamics.build_articulation_level(times, phones, spoken_level_db)
+    level_db += dynamics.build_glottal_onsets(times, take.part, take.words)
     if take.layer_index > 0:
         level_db += SUPPORTING_UNVOICED_DB * weights[:, Excitation.UNVOICED]
     return VocoderFrames(

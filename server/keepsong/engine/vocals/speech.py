@@ -11,16 +11,16 @@ from dataclasses import dataclass
 
 import numpy as np
 
-from keepsong.engine.pronunciation.model import SpokenWord
+from keepsong.engine.pronunciation.model import SpokenWord, Syllable
 from keepsong.engine.vocals.flite import STREAM_STOP, StreamCallback, Utterance, load_flite_voice
 from keepsong.engine.vocals.frames import Contour, Matrix, interpolate_rows
 from keepsong.engine.vocals.phonetics import Segment
 
 FLITE_FRAME_SECONDS = 0.005
-# Flite's cost is per frame, so it runs fast and its times are scaled back to the normal rate.
-DURATION_STRETCH = 0.75
+# Flite's smoothing blurs slow speech less. Its times are scaled back to the normal rate.
+DURATION_STRETCH = 1.25
 RELATION_NAMES = (b"Token", b"Phrase", b"Word", b"Syllable", b"SylStructure", b"Segment")
-# Singers give every syllable a full vowel. Flite reduces function words, which it finds by name.
+# Flite finds function words by name and reduces them, whereas singers give them full vowels.
 CONTENT_WORD_NAME = b"word"
 
 _stop_waveform_synthesis = StreamCallback(lambda *_: STREAM_STOP)
@@ -41,6 +41,11 @@ def predict_speech(words: Sequence[SpokenWord]) -> Speech:
             utterance.add_word(word)
         cepstra = utterance.predict_cepstra()
         return Speech(utterance.get_segments(), cepstra)
+
+
+def _has_full_vowel(syllable: Syllable, word: SpokenWord) -> bool:
+    is_prominent = syllable.is_stressed or len(word.syllables) == 1
+    return is_prominent and "ax" not in syllable.phones
 
 
 class _FliteUtterance:
@@ -65,7 +70,7 @@ class _FliteUtterance:
         structure = flite.utt_relation(self._handle, b"SylStructure")
         word_node = flite.relation_append(structure, word_item)
         for syllable in word.syllables:
-            stress = b"0" if "ax" in syllable.phones else b"1"
+            stress = b"1" if _has_full_vowel(syllable, word) else b"0"
             syllable_item = self._append_item(b"Syllable", b"stress", stress)
             syllable_node = flite.item_add_daughter(word_node, syllable_item)
             for phone in syllable.phones:

@@ -72,7 +72,8 @@ def synthesize_noise(
 
 def _sample_bins(matrix: Matrix, frequencies: Matrix) -> Matrix:
     """Interpolate each row of matrix at the same row of frequencies."""
-    return _interpolate_columns(matrix, np.minimum(frequencies, MAX_HARMONIC_HZ) / BIN_HZ)
+    positions = np.minimum(frequencies, MAX_HARMONIC_HZ) / np.float32(BIN_HZ)
+    return _interpolate_columns(matrix, positions)
 
 
 def _interpolate_columns(matrix: Matrix, positions: Matrix) -> Matrix:

@@ -1,0 +1,48 @@
+import numpy as np
+import pytest
+
+from benchmarks.vocal_measures import cut_lines, measure_timing_errors_seconds
+from benchmarks.vocal_scores import build_test_melody, build_vocal_score
+from keepsong.engine.composition.model import Voice
+from keepsong.engine.vocals.renderer import render_vocals
+from tests.engine.vocals.builders import build_line, render_lines
+
+
+def get_word_timings(*lines):
+    return [word for line in render_lines(*lines).timings.lines for word in line.words]
+
+
+@pytest.mark.parametrize("voice", Voice)
+def test_95_percent_of_word_times_match_a_forced_alignment_within_50_ms(voice):
+    text = "We met beside the station in the pouring rain and you gave me your favorite jacket"
+    score = build_vocal_score([build_test_melody(text, voice, seed=0)])
+
+    (clip,) = cut_lines(score, render_vocals(score, seed=0))
+
+    assert np.mean(measure_timing_errors_seconds(clip) <= 0.05) >= 0.95
+
+
+def test_token_of_several_spoken_words_has_one_timing():
+    timings = get_word_timings(build_line("Born 1987, Sam"))
+
+    assert [word.text for word in timings] == ["Born", "1987,", "Sam"]
+
+
+def test_word_that_starts_with_a_vowel_starts_on_its_note():
+    assert get_word_timings(build_line("my own"))[1].start_sec == 1.4
+
+
+def test_initial_consonants_precede_the_note():
+    assert 0.75 < get_word_timings(build_line("stay"))[0].start_sec < 0.92
+
+
+def test_line_ends_early_for_the_consonants_of_an_adjacent_line():
+    first, second = get_word_timings(
+        build_line("go", note_seconds=1), build_line("straight", start_seconds=2)
+    )
+
+    assert first.end_sec < second.start_sec < 1.85
+
+
+def test_first_word_never_starts_before_the_song():
+    assert get_word_timings(build_line("stay", start_seconds=0))[0].start_sec == 0
