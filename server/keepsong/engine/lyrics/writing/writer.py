@@ -4,7 +4,11 @@ from keepsong.engine.lyrics.model import Line, Lyrics
 from keepsong.engine.lyrics.writing.assembly.drafting import assemble_lyrics
 from keepsong.engine.lyrics.writing.assembly.song_context import build_song_context
 from keepsong.engine.lyrics.writing.assembly.song_form import choose_length
-from keepsong.engine.lyrics.writing.bank.phrases import list_all_lines
+from keepsong.engine.lyrics.writing.bank.phrases import (
+    find_excluding_tags,
+    list_all_lines,
+    list_all_templates,
+)
 from keepsong.engine.lyrics.writing.parsing.grammar import load_grammar
 from keepsong.engine.lyrics.writing.parsing.morphology import inflect_verb
 from keepsong.engine.lyrics.writing.parsing.spelling import load_spell_checker
@@ -15,6 +19,7 @@ from keepsong.engine.lyrics.writing.stories.recipient import describe_recipient
 from keepsong.engine.options import Occasion
 from keepsong.engine.randomness import create_random_stream
 from keepsong.engine.request import SongRequest
+from keepsong.engine.safety.policy import load_policy
 
 RECIPIENT_GREETINGS = {
     Occasion.BIRTHDAY: "Happy birthday",
@@ -28,6 +33,9 @@ def load_writer() -> None:
     load_grammar()
     load_spell_checker()
     inflect_verb("sings", "s", "p")
+    load_policy()
+    for template in list_all_templates():
+        find_excluding_tags(template)
     for line in list_all_lines():
         count_syllables(line)
         find_line_ending(line)

@@ -7,6 +7,7 @@ from keepsong.engine.lyrics.writing.bank.phrases import (
     DATA_DIRECTORY,
     fill_slots,
     list_all_lines,
+    list_all_templates,
     list_templates,
     list_wordings,
     load_groups,
@@ -53,7 +54,7 @@ def list_rhyme_pairs(collection):
 
 
 def test_bank_has_at_least_1500_lines():
-    templates = [t for name in COLLECTIONS for group in load_groups(name) for t in group.templates]
+    templates = list_all_templates()
     assert len({line for template in templates for line in template.split(" / ")}) >= 1500
 
 

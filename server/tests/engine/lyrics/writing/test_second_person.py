@@ -177,3 +177,14 @@ def test_memorial_wish_keeps_its_tense():
 )
 def test_memorial_leaves_the_living_in_the_present_tense(story, expected):
     assert rewrite_story(story, TRAIT, occasion="memorial") == expected
+
+
+@pytest.mark.parametrize(
+    ("story", "expected"),
+    [
+        ("to see rome together", "I want you to see Rome together"),
+        ("see rome together", "I hope you see Rome together"),
+    ],
+)
+def test_singer_does_not_join_a_couples_future(story, expected):
+    assert rewrite_story(story, WISH, **PARENTS) == expected

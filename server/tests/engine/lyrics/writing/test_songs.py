@@ -170,3 +170,17 @@ def test_hint_does_not_change_the_words():
 )
 def test_name_line_suits_the_occasion_and_the_name(occasion, name, expected):
     assert write_name_line(build_request(occasion=occasion), name).text == expected
+
+
+@pytest.mark.parametrize("seed", range(5))
+def test_song_opens_with_its_first_story_uninterrupted(seed):
+    song = write_song(seed, stories=["She laughs before the punchline and always burns the toast"])
+    assert list_lines(song)[:2] == [
+        "You laugh before the punchline",
+        "And you always burn the toast",
+    ]
+
+
+def test_lack_gets_no_glowing_answer():
+    text = write_versions(stories=["Our first flat had no heating"])
+    assert find_matches(r"no heating\n.*(?:warm|shin|smil)", text) == []

@@ -66,3 +66,7 @@ def test_run_on_is_divided_between_clauses():
         "you fixed the door with tape",
         "then we ate chips outside",
     ]
+
+
+def test_final_so_is_not_taken_for_a_connector():
+    assert rewrite_story("she never says i told u so") == "you never say I told you so"

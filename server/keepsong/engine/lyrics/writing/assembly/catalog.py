@@ -2,7 +2,8 @@
 
 import re
 from collections import defaultdict
-from collections.abc import Iterator, Mapping
+from collections.abc import Iterator, Mapping, Sequence
+from functools import cache
 from typing import NamedTuple
 
 from keepsong.engine.lyrics.writing.assembly.song_context import SongContext
@@ -61,9 +62,9 @@ class PhraseCatalog:
         if key not in self._candidates:
             slots = {**self._context.slots, "motif": motif}
             self._candidates[key] = [
-                candidate.add_cost(-specificity * SPECIFICITY_BONUS)
+                candidate
                 for template, specificity in list_templates(collection, self._context.tags | tags)
-                for candidate in self._expand_template(template, slots)
+                for candidate in self._expand_template(template, specificity, slots)
             ]
         return self._candidates[key]
 
@@ -76,13 +77,29 @@ class PhraseCatalog:
             select_rhymes(self._rhyme_indexes[key][find_line_ending(line).rhyme_class], line)
         )
 
-    def _expand_template(self, template: str, slots: Mapping[str, str]) -> Iterator[Candidate]:
-        cost = bool(VAGUE_PRONOUN_PATTERN.match(template)) * VAGUE_PRONOUN_COST
-        for index, wording in enumerate(list_wordings(template, "memorial" in self._context.tags)):
-            if "<" not in template:
-                yield Candidate(template, wording, cost + bool(index) * OPTIONAL_WORD_COST)
-            elif lines := fill_slots(wording, slots):
-                yield Candidate(template, lines, get_fit_cost(lines))
+    def _expand_template(
+        self, template: str, specificity: int, slots: Mapping[str, str]
+    ) -> Sequence[Candidate]:
+        candidates = list_unfilled_candidates(
+            template, specificity, "memorial" in self._context.tags
+        )
+        if "<" not in template:
+            return candidates
+        return [
+            Candidate(template, lines, candidate.cost + get_fit_cost(lines))
+            for candidate in candidates
+            if (lines := fill_slots(candidate.lines, slots))
+        ]
+
+
+@cache
+def list_unfilled_candidates(template: str, specificity: int, is_past: bool) -> Sequence[Candidate]:
+    is_vague = VAGUE_PRONOUN_PATTERN.match(template) is not None
+    cost = is_vague * VAGUE_PRONOUN_COST - specificity * SPECIFICITY_BONUS
+    return tuple(
+        Candidate(template, lines, cost + bool(index) * OPTIONAL_WORD_COST)
+        for index, lines in enumerate(list_wordings(template, is_past))
+    )
 
 
 def index_by_rhyme(candidates: list[Candidate]) -> dict[RhymeClass, list[Candidate]]:

@@ -85,7 +85,6 @@ class DraftWriter:
     def __init__(self, plan: SongPlan, catalog: PhraseCatalog, picker: PhrasePicker) -> None:
         self._catalog = catalog
         self._picker = picker
-        self._has_opener = False
         self._verse_plans = [
             stanzas
             for index in range(MAX_VERSE_COUNT)
@@ -101,8 +100,8 @@ class DraftWriter:
 
     def write_draft(self, length: SongLength) -> Draft:
         draft = self._draft
-        if len(draft.verses[0]) < MIN_VERSE_LINES:
-            self._add_opener()
+        if not draft.verses[0]:
+            draft.verses[0].extend(self._pick_from("openers"))
         while min(map(len, draft.verses)) < MIN_VERSE_LINES:
             self._extend_shortest_verse()
         if not draft.bridge:
@@ -110,12 +109,7 @@ class DraftWriter:
         if length.target_line_count - len(draft.list_lines()) >= MIN_SHORTFALL_FOR_CHORUS_TAG:
             draft.chorus.extend(self._pick_from("chorus_tags"))
         verse_extensions = [self._extend_shortest_verse] * MAX_VERSE_EXTENSION_COUNT
-        for add_lines in (
-            self._add_outro,
-            self._add_opener,
-            self._extend_bridge,
-            *verse_extensions,
-        ):
+        for add_lines in (self._add_outro, self._extend_bridge, *verse_extensions):
             if len(draft.list_lines()) < length.target_line_count:
                 add_lines()
         return draft
@@ -136,11 +130,6 @@ class DraftWriter:
 
     def _pick_from(self, collection: str) -> list[str]:
         return list(self._picker.pick_lines(self._catalog.list_candidates(collection)))
-
-    def _add_opener(self) -> None:
-        if not self._has_opener and len(self._draft.verses[0]) < MAX_VERSE_LINES:
-            self._has_opener = True
-            self._draft.verses[0][:0] = self._pick_from("openers")
 
     def _add_outro(self) -> None:
         self._draft.outro = self._pick_from("outros")

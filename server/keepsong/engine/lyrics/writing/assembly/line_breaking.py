@@ -16,6 +16,8 @@ from keepsong.engine.lyrics.writing.stories.model import Statement
 LENGTH_COSTS = {5: 0.9, 6: 0.3, 11: 0.4, 12: 1.2, 13: 2.2}
 BREAK_COST_EXPONENT = 1.35  # Makes a break inside a phrase worse than a missing rhyme.
 STRADDLE_WEIGHT = 2.0
+MAX_CLAUSE_BREAK_COST = 0.5
+CROSSED_CLAUSE_COST = 3.0  # For a line that joins the end of one clause to the start of the next.
 STRANDED_WORD_COST = 4.0  # For a line that ends with the first word of the next phrase.
 
 
@@ -54,12 +56,14 @@ def build_line(statement: Statement, start: int, end: int) -> Layout | None:
     end_cost = statement.words[end].break_cost if end < len(statement.words) else 0
     # A line should not run across a stronger boundary than those at its own ends.
     straddle = max(start_cost, end_cost) - min(inner_costs, default=math.inf)
+    crosses_clause = min(inner_costs, default=math.inf) <= MAX_CLAUSE_BREAK_COST < start_cost
     has_stranded_word = inner_costs and inner_costs[-1] < end_cost - 1
     return Layout(
         (text,),
         start_cost**BREAK_COST_EXPONENT
         + max(straddle, 0) * STRADDLE_WEIGHT
         + (STRANDED_WORD_COST if has_stranded_word else 0)
+        + (CROSSED_CLAUSE_COST if crosses_clause else 0)
         + LENGTH_COSTS.get(syllable_count, 0),
     )
 

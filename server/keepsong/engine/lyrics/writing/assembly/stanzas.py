@@ -19,7 +19,9 @@ MAX_STORY_LINE_COUNT = 7
 BANK_LINE_SYLLABLES = 9  # An estimate, for planning.
 MAX_LINES_BEFORE_RHYME = 3
 DELAYED_RHYME_COST = 2.0  # For each story line beyond MAX_LINES_BEFORE_RHYME.
-INTERRUPTION_COST = 2.0
+INTERRUPTED_NARRATIVE_COST = 2.0
+INTERRUPTED_SENTENCE_COST = 8.0
+INTERRUPTED_REFERENCE_COST = 4.0
 
 
 @dataclass(frozen=True)
@@ -68,9 +70,11 @@ def extend_passages(passages: list[Layout], layouts: list[Layout]) -> list[Layou
 
 def get_interruption_cost(next_statement: Statement) -> float:
     """Return the cost of bank lines before next_statement, which may continue a narrative."""
-    is_narrative = next_statement.kind is StoryKind.MEMORY
-    is_same_sentence = is_narrative and next_statement.words[0].text == "and"
-    return (is_narrative + is_same_sentence + 2 * next_statement.needs_previous) * INTERRUPTION_COST
+    return (
+        (next_statement.kind is StoryKind.MEMORY) * INTERRUPTED_NARRATIVE_COST
+        + next_statement.continues_sentence * INTERRUPTED_SENTENCE_COST
+        + next_statement.needs_previous * INTERRUPTED_REFERENCE_COST
+    )
 
 
 def get_passage_cost(passage: Layout) -> float:

@@ -76,13 +76,16 @@ def list_wordings(template: str, is_past: bool) -> tuple[Lines, ...]:
     return tuple(tuple(text.split(LINE_SEPARATOR)) for text in texts)
 
 
+def list_all_templates() -> list[str]:
+    groups = [group for path in DATA_DIRECTORY.glob("*.txt") for group in load_groups(path.stem)]
+    return [template for group in groups for template in group.templates]
+
+
 def list_all_lines() -> set[str]:
     """Return every wording of every line in the bank, with its slots unfilled."""
-    groups = [group for path in DATA_DIRECTORY.glob("*.txt") for group in load_groups(path.stem)]
-    templates = [template for group in groups for template in group.templates]
     return {
         line
-        for template, is_past in itertools.product(templates, (False, True))
+        for template, is_past in itertools.product(list_all_templates(), (False, True))
         for lines in list_wordings(template, is_past)
         for line in lines
     }

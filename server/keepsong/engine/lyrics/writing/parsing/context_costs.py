@@ -41,6 +41,8 @@ def find_function_word_costs(previous_key: str, key: str, next_key: str) -> dict
         return {"BE.s": STRONG_COST, "HAVE.s": STRONG_COST}
     if key == "that" and previous_key in (",", "and") and next_key in CLAUSE_STARTS:
         return {"PRONOUN.s": PROHIBITIVE_COST}
+    if key in ("off", "up", "down") and previous_key.endswith("ing") and next_key == "the":
+        return {"PARTICLE": STRONG_COST}  # "Fishing off the pier"
     if key == "her" and previous_key in WORD_CLASSES["PREPOSITION"] and is_plain_noun(next_key):
         return {"OBJECT": PROHIBITIVE_COST}  # "At her table"
     return {}

@@ -51,6 +51,7 @@ def analyze_stories(
         context = FrameContext(
             kind,
             is_memorial=request.occasion is Occasion.MEMORIAL,
+            is_for_couple=recipient.is_plural,
             is_shared_future=request.occasion is Occasion.ANNIVERSARY
             and recipient.bond == "partner",
         )

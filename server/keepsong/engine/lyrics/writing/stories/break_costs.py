@@ -22,7 +22,7 @@ PHRASE_START_COSTS = {
     "Quote": 0.7,
     "Circumstance": 1.5,
     "Complement": 1.5,
-    "GapClause": 1.7,
+    "GapClause": 2.5,
     "Reduced": 1.7,
     "Infinitive": 2.0,
     "Gerund": 2.0,
@@ -83,6 +83,9 @@ def get_break_cost(previous_leaf: Node, leaf: Node) -> float:
     cost = min(costs, default=INSIDE_PHRASE_COST)
     if previous_leaf.label in LEADING_CATEGORIES or previous_leaf.text == "and":
         cost += AFTER_FUNCTION_WORD_COST
+    completes_verb = {"Gerund", "Bare", "Object"} & set(starting_labels)
+    if previous_leaf.label in ("OBJECT", "PARTICLE") and completes_verb:
+        cost += AFTER_FUNCTION_WORD_COST  # "You took us" sounds complete without "crabbing".
     divided_phrase = ancestors[len(starting_labels)]
     if divided_phrase.end - divided_phrase.start <= MAX_SHORT_PHRASE_LENGTH:
         cost += SHORT_PHRASE_COST

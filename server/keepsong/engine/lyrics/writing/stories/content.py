@@ -50,6 +50,8 @@ def find_tones(leaves: Sequence[Node]) -> frozenset[str]:
     tones = {tone for tone in ("death", "hardship", "comic") if terms & CUES[tone]}
     if "death" in tones or tells_of_loss(leaves):
         tones.add("hardship")
+    if terms & (CUES["negation"] | CUES["dislike"]):
+        tones.add("negative")
     if terms & SINGER_PRONOUNS:
         tones.add("shared")
     return frozenset(tones)
@@ -67,19 +69,23 @@ def tells_of_loss(leaves: Sequence[Node]) -> bool:
 
 def is_affirmative(leaves: Sequence[Node]) -> bool:
     """Return whether the things that leaves name can be celebrated."""
-    terms = list_terms(leaf.word for leaf in leaves)
-    return not (terms & (CUES["negation"] | CUES["dislike"]) or "hardship" in find_tones(leaves))
+    return find_tones(leaves).isdisjoint({"negative", "hardship"})
 
 
 def find_topics(leaves: Sequence[Node], kind: StoryKind) -> frozenset[str]:
     pairs = {term for term in list_terms(leaf.word for leaf in leaves) if " " in term}
     terms = pairs.union(*map(list_topic_terms, leaves))
-    topics = frozenset(topic for topic, keywords in TOPICS.items() if terms & keywords)
+    # The activity outranks its setting: "we drove to the coast" is about driving.
+    topics = match_topics(terms & CUES["topic_verbs"]) or match_topics(terms)
     if not kind.is_idea:
         topics -= CUES["incidental_topics"]
     if "hardship" in find_tones(leaves):
         return topics & HARDSHIP_TOPICS | {"hardship"}
     return topics if is_affirmative(leaves) else topics & HARDSHIP_TOPICS
+
+
+def match_topics(terms: set[str]) -> frozenset[str]:
+    return frozenset(topic for topic, keywords in TOPICS.items() if terms & keywords)
 
 
 def list_topic_terms(leaf: Node) -> frozenset[str]:

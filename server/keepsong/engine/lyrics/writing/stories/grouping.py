@@ -49,6 +49,8 @@ def group_segments(segments: Sequence[Node]) -> Iterator[Group]:
             yield from split_conjuncts(group) if group else ()
             group = Group(segment, [connector.key for connector in connectors])
         connectors = []
+    if group and [node.key for node in connectors] in (["so"], ["then"]):  # "I told you so"
+        group.tail.extend(connectors)
     yield from split_conjuncts(group) if group else ()
 
 

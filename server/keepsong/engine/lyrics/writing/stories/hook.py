@@ -8,6 +8,7 @@ from keepsong.engine.lyrics.writing.prosody import MIN_LINE_SYLLABLES, count_syl
 from keepsong.engine.lyrics.writing.stories.analysis import parse_story
 from keepsong.engine.request import SongRequest
 
+BEST_HOOK_SYLLABLES = 6
 MAX_HOOK_SYLLABLES = 11
 DEFAULT_HOOK = "here's a little song"
 # A phrase is still complete when it is cut before one of these.
@@ -15,12 +16,14 @@ OPTIONAL_LABELS = frozenset({"Adjunct", "Relative", "Reduced", "Joint", "COMMA"}
 
 
 def find_hook(request: SongRequest) -> str:
-    """Return the longest complete opening of the idea that fits a line."""
+    """Return the complete opening of the idea that is closest to the length of a chorus line."""
     subject, images, message = request.stories[:1], request.stories[1:2], request.stories[2:]
     for text in (*subject, *message, *images, request.title):
         openings = [item for sentence in parse_story(text)[:1] for item in list_openings(sentence)]
         if hooks := [item for item in openings if 0 < count_syllables(item) <= MAX_HOOK_SYLLABLES]:
-            return lengthen_hook(max(hooks, key=len))
+            return lengthen_hook(
+                min(hooks, key=lambda hook: abs(count_syllables(hook) - BEST_HOOK_SYLLABLES))
+            )
     return DEFAULT_HOOK
 
 
@@ -39,7 +42,9 @@ def list_openings(sentence: Sentence) -> Iterator[str]:
     leaves = list_leaves(sentence)
     ends = [len(leaves), *(list_phrase_ends(sentence[0]) if sentence[0].children else ())]
     for end in ends:
-        yield join_words(leaf.text for leaf in leaves[:end])
+        # "A robot who falls" is not the point of "a robot who falls in love".
+        if end == len(leaves) or leaves[end - 1].label != "INTRANSITIVE":
+            yield join_words(leaf.text for leaf in leaves[:end])
 
 
 def list_phrase_ends(phrase: Node) -> Iterator[int]:

@@ -43,6 +43,7 @@ class Statement:
     topics: frozenset[str] = frozenset()
     details: frozenset[str] = frozenset()  # Its concrete words, in lowercase.
     motifs: tuple[str, ...] = ()  # Short noun phrases that a chorus can repeat.
+    continues_sentence: bool = False
     needs_previous: bool = False  # It refers back, as in "he barks all day".
 
     @property

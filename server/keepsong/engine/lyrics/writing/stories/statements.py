@@ -97,6 +97,7 @@ def describe_statement(group: Group, words: list[StoryWord], context: FrameConte
         topics=content.find_topics(leaves, context.kind),
         details=content.find_details(leaves),
         motifs=content.find_motifs(leaves),
+        continues_sentence=bool(group.connectors),
         needs_previous=refers_back(group) or context.follows_hope,
     )
 

@@ -15,6 +15,7 @@ JOINT_WORDS = frozenset({"we", "us", "our", "together", "each other"})
 class FrameContext:
     kind: StoryKind  # The prompt that the story answers.
     is_memorial: bool
+    is_for_couple: bool
     is_shared_future: bool  # The singer's own anniversary, where "to travel" is a wish for both.
     previous_subject: str | None = None  # "i", "we" or "you", if the last statement had one.
     follows_hope: bool = False  # The segment continues a sentence that began "I hope".

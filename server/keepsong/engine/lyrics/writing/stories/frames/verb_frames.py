@@ -18,6 +18,7 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import (
     list_terms,
 )
 
+RECIPROCAL_WORDS = frozenset({"together", "each other"})
 SINGER_OBJECTS = frozenset({"me", "us"})
 
 
@@ -66,7 +67,8 @@ def choose_verb_frame(phrase: Node, context: FrameContext) -> str:
         return "none"
     if mentions_recipient(phrase):
         return "hoped_own_action"
-    return "hoped_joint_action" if list_terms(phrase.keys) & JOINT_WORDS else "hoped_action"
+    joint_words = JOINT_WORDS - RECIPROCAL_WORDS if context.is_for_couple else JOINT_WORDS
+    return "hoped_joint_action" if list_terms(phrase.keys) & joint_words else "hoped_action"
 
 
 def choose_present_subject(phrase: Node, context: FrameContext) -> str:
@@ -92,8 +94,8 @@ def choose_past_subject(phrase: Node, verbs: set[str], context: FrameContext) ->
 
 
 def choose_infinitive_frame(segment: Node, context: FrameContext) -> str:
-    if list_terms(segment.keys) & {"together", "each other"}:
-        return "joint_intention"
+    if list_terms(segment.keys) & RECIPROCAL_WORDS:
+        return "wished_action" if context.is_for_couple else "joint_intention"
     is_singers_wish = list_outer_terms(segment) & {*JOINT_WORDS, "say", "thank"}
     is_close = " your " in segment.text and list_outer_terms(segment) & CUES["closeness"]
     if is_singers_wish or is_close or mentions_recipient(segment):
