@@ -57,7 +57,6 @@ def render_song_files(
         if include_stems:
             _write_stems(score, voices.lead, mix, output_directory)
         mix += voices.bus
-        del voices  # Frees memory for the master.
         report_progress(MIX_PROGRESS)
         _write_master(mix, output_directory / SONG_FILE_NAME)
         instrumental_future.result()

@@ -24,10 +24,11 @@ SIBILANCE_CUT: Curve = ((3000, 0), (5500, -9), (11000, -9), (18000, -5))
 SIBILANCE_BLOCK_SIZE = 512
 SIBILANCE_THRESHOLD_DB = REFERENCE_LUFS - 8
 
-MAX_DUCKING_DB = 9.0
-PRESENCE_CUT: Curve = ((550, 0), (1100, -MAX_DUCKING_DB), (3700, -MAX_DUCKING_DB), (6500, 0))
+# How far ducking aims to put the lead above the band in PRESENCE_BAND.
 PRESENCE_MARGIN_DB = 5.5
 MIN_DUCKING_DB = 2.0
+MAX_DUCKING_DB = 9.0
+PRESENCE_CUT: Curve = ((550, 0), (1100, -MAX_DUCKING_DB), (3700, -MAX_DUCKING_DB), (6500, 0))
 # Lowers the whole band under a phrase of dark vowels, for which the presence cut is not enough.
 MAX_BROADBAND_DUCKING_DB = 3.0
 PHRASE_BLOCK_COUNT = 21
@@ -87,9 +88,8 @@ def duck_band(band: Audio, lead: Audio, singing: Envelope) -> Audio:
     )
     depth_db = np.maximum(MIN_DUCKING_DB, PRESENCE_MARGIN_DB - (lead_db - band_db))
     ducked = _apply_dynamic_cut(band, PRESENCE_CUT, depth_db * singing, BLOCK_SIZE)
-    attenuate_audio(
-        ducked, np.clip(depth_db - MAX_DUCKING_DB, 0, MAX_BROADBAND_DUCKING_DB) * singing
-    )
+    broadband_db = np.clip(depth_db - MAX_DUCKING_DB, 0, MAX_BROADBAND_DUCKING_DB)
+    attenuate_audio(ducked, broadband_db * singing)
     return ducked
 
 

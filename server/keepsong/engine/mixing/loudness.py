@@ -3,6 +3,7 @@
 import math
 
 import numpy as np
+from numpy.lib.stride_tricks import sliding_window_view
 from numpy.typing import NDArray
 from scipy import fft
 
@@ -48,9 +49,9 @@ def measure_block_powers(audio: Audio, *curves: Curve, block_size: int = BLOCK_S
 
 def integrate_loudness(powers: BlockPowers) -> float:
     """Return the gated loudness of K-weighted powers in LUFS, or SILENCE_LUFS for silence."""
-    if len(powers) < BLOCKS_PER_GATING_WINDOW:
+    if len(powers) == 0:
         return SILENCE_LUFS
-    windows = np.lib.stride_tricks.sliding_window_view(powers, BLOCKS_PER_GATING_WINDOW).mean(1)
+    windows = sliding_window_view(powers, min(BLOCKS_PER_GATING_WINDOW, len(powers))).mean(axis=1)
     audible = windows[windows > SILENCE_POWER]
     if len(audible) == 0:
         return SILENCE_LUFS
@@ -58,9 +59,9 @@ def integrate_loudness(powers: BlockPowers) -> float:
     return LUFS_OFFSET + 10 * math.log10(gated.mean())
 
 
-def measure_loudness(audio: Audio, *curves: Curve) -> float:
-    """Return the integrated loudness of audio in LUFS, as if it were filtered by curves."""
-    return integrate_loudness(measure_block_powers(audio, K_WEIGHTING, *curves))
+def measure_loudness(audio: Audio) -> float:
+    """Return the integrated loudness of audio in LUFS."""
+    return integrate_loudness(measure_block_powers(audio, K_WEIGHTING))
 
 
 def slice_blocks(powers: BlockPowers, start_seconds: float, end_seconds: float) -> BlockPowers:

@@ -14,13 +14,15 @@ from benchmarks.meters import (
     measure_file_loudness,
     measure_presence_margins,
 )
+from benchmarks.recognition import transcribe_audio
 from keepsong.engine.audio import count_frames
 from keepsong.engine.cli import run_command_line
 from keepsong.engine.timings import Timings
-from tests.support.audio import measure_level_db
+from tests.support.audio import measure_level_db, slice_seconds
 from tests.support.text_stages import parse_lines
 
 REQUEST_PATH = Path(__file__).parents[3] / "examples" / "birthday.json"
+STORY_WORDS = set("missed ferry watched sunrise pier talks tomato plants car opens bakery".split())
 
 
 @pytest.fixture(scope="module")
@@ -58,6 +60,18 @@ def test_the_timings_have_every_line_of_the_lyrics(directory, timings):
     expected = parse_lines((directory / "lyrics.txt").read_text("utf-8"))
 
     assert [line.text for line in timings.lines] == expected
+
+
+def test_a_speech_recognizer_finds_story_words_in_the_vocal_stem(directory, timings):
+    lead, _ = soundfile.read(directory / "vocals.wav", dtype="float32")
+    story_lines = [line for line in timings.lines if STORY_WORDS & set(line.text.lower().split())]
+
+    transcript = " ".join(
+        transcribe_audio(slice_seconds(lead, line.words[0].start_sec, line.words[-1].end_sec))
+        for line in story_lines[:4]
+    )
+
+    assert len(STORY_WORDS & set(transcript.split())) >= 2, transcript
 
 
 def test_the_stems_are_on_the_timeline_of_the_song(directory):
