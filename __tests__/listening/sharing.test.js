@@ -67,8 +67,8 @@ test('the owner can turn off sent links', async () => {
   await renderSong();
   server.onGet(SHARE_PATH).reply(200, {expiresAt: LINK.expiresAt});
   server.onDelete(SHARE_PATH).reply(204);
+  await sendLink();
 
-  await pressControl('button', 'Share');
   await pressControl('button', /^Turn off sent links.*7 February/);
   await pressControl('button', 'Turn off links');
 

@@ -86,6 +86,20 @@ test('the gift page plays after a failed attempt', async ({page, account}) => {
   await expectAudioToAdvance(page);
 });
 
+test('the spinning record does not widen the gift page', async ({
+  page,
+  account,
+}) => {
+  await page.goto(await createGiftUrl(account));
+  await getButton(page, 'Play').click();
+
+  await expect.poll(() => getAudioPosition(page)).toBeGreaterThan(1.3);
+
+  expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(
+    page.viewportSize().width,
+  );
+});
+
 test.describe('without JavaScript', () => {
   test.use({javaScriptEnabled: false});
 

@@ -72,11 +72,9 @@ html {
 }
 
 .track-title {
-  margin: 4px 0 0;
-  overflow: hidden;
+  margin: 6px 0 0;
   font-weight: 600;
-  text-overflow: ellipsis;
-  white-space: nowrap;
+  line-height: 1.2;
 }
 
 audio[controls] {
@@ -91,7 +89,7 @@ audio[controls] {
   gap: 8px;
   margin: -4px 0;
   color: var(--text-muted);
-  font-size: 0.75rem;
+  font-size: 0.8125rem;
   font-variant-numeric: tabular-nums;
   white-space: nowrap;
 }

@@ -56,6 +56,8 @@ body {
   max-width: 520px;
   margin: auto;
   padding: 0 24px;
+  /* The corners of the spinning record's box would make the page scroll sideways. */
+  overflow-x: clip;
 }
 
 .song {

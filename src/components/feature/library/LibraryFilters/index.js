@@ -4,17 +4,17 @@ import {ScrollView, TextInput, View} from 'react-native';
 import {DOWNLOADED_FILTER} from '../../../../hooks/useLibrarySongs';
 import {colors, maxFontScales, sizes} from '../../../../theme';
 import IconButton from '../../../common/IconButton';
-import ChoiceChips from '../../song/ChoiceChips';
+import ChipGroup from '../../../common/ChipGroup';
 import styles from './style';
 
 // The limit of the search parameter of GET /songs.
 const MAX_SEARCH_LENGTH = 200;
 const FILTER_OPTIONS = [
-  {value: undefined, title: 'All'},
-  {value: 'ready', title: 'Ready'},
-  {value: 'in_progress', title: 'In progress'},
-  {value: 'failed', title: 'Failed'},
-  {value: DOWNLOADED_FILTER, title: 'Downloaded'},
+  {id: undefined, label: 'All'},
+  {id: 'ready', label: 'Ready'},
+  {id: 'in_progress', label: 'In progress'},
+  {id: 'failed', label: 'Failed'},
+  {id: DOWNLOADED_FILTER, label: 'Downloaded'},
 ];
 
 export default function LibraryFilters({
@@ -58,7 +58,7 @@ export default function LibraryFilters({
         keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
         style={styles.chipScroller}>
-        <ChoiceChips
+        <ChipGroup
           label="Show"
           options={FILTER_OPTIONS}
           value={filter}

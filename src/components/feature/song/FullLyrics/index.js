@@ -1,7 +1,8 @@
+import {useIsFocused} from '@react-navigation/native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import {useEffect, useEffectEvent} from 'react';
-import {BackHandler, View} from 'react-native';
+import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import useBackPress from '../../../../hooks/useBackPress';
 import {maxFontScales} from '../../../../theme';
 import {playerPalettes} from '../../../../theme/player';
 import formatDedication from '../../../../utils/formatDedication';
@@ -22,17 +23,7 @@ const TEXT_PROPS = {numberOfLines: 1, maxFontSizeMultiplier: maxFontScales.bar};
 export default function FullLyrics({song, version, track, actions, onClose}) {
   const insets = useSafeAreaInsets();
   const palette = playerPalettes[song.occasion];
-
-  const handleBackPress = useEffectEvent(() => {
-    onClose();
-    return true;
-  });
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () =>
-      handleBackPress(),
-    );
-    return () => subscription.remove();
-  }, []);
+  useBackPress(useIsFocused(), onClose);
 
   return (
     <View style={[styles.screen, {backgroundColor: palette.ground}]}>

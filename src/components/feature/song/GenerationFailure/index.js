@@ -39,7 +39,7 @@ export default function GenerationFailure({version}) {
       <View style={[styles.row, styles.refund]}>
         <Coins color={colors.success} size={sizes.icon} />
         <Text variant="label" color="success" style={styles.text}>
-          Your credit is back in your balance.
+          Your credit is back.
         </Text>
       </View>
     </Card>

@@ -5,12 +5,12 @@ import {useCreateVersionMutation} from '../../../../api/songs';
 import ROUTES from '../../../../navigator/routes';
 import {findVersion} from '../../../../utils/songVersions';
 import Text from '../../../common/Text';
-import ChoiceChips from '../ChoiceChips';
+import ChipGroup from '../../../common/ChipGroup';
 import MutationSheet from '../MutationSheet';
 
 const LYRICS_OPTIONS = [
-  {value: false, title: 'Keep my words'},
-  {value: true, title: 'Write new words'},
+  {id: false, label: 'Keep my words'},
+  {id: true, label: 'Write new words'},
 ];
 
 function getMessage(song, rewriteLyrics) {
@@ -74,7 +74,7 @@ export default function NewVersionSheet({
       onConfirm={() => createVersion.mutate({versionNumber, rewriteLyrics})}
       {...sheetProps}>
       {song.approvedLyrics ? (
-        <ChoiceChips
+        <ChipGroup
           label="Lyrics"
           options={LYRICS_OPTIONS}
           value={rewriteLyrics}

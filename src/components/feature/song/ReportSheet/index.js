@@ -5,14 +5,14 @@ import {useReportSongMutation} from '../../../../api/songs';
 import getLengthError from '../../../../utils/getLengthError';
 import CountedField from '../../../common/CountedField';
 import {showToast} from '../../../common/Toaster';
-import ChoiceChips from '../ChoiceChips';
+import ChipGroup from '../../../common/ChipGroup';
 import MutationSheet from '../MutationSheet';
 
 const REASON_OPTIONS = [
-  {value: 'offensive', title: 'Offensive'},
-  {value: 'wrong_lyrics', title: 'Wrong words'},
-  {value: 'poor_audio', title: 'Poor sound'},
-  {value: 'other', title: 'Something else'},
+  {id: 'offensive', label: 'Offensive'},
+  {id: 'wrong_lyrics', label: 'Wrong words'},
+  {id: 'poor_audio', label: 'Poor sound'},
+  {id: 'other', label: 'Something else'},
 ];
 
 export default function ReportSheet({song, versionNumber, ...sheetProps}) {
@@ -50,7 +50,7 @@ export default function ReportSheet({song, versionNumber, ...sheetProps}) {
       isConfirmDisabled={!reason.field.value}
       onConfirm={handleSubmit(sendReport)}
       {...sheetProps}>
-      <ChoiceChips
+      <ChipGroup
         label="Reason"
         options={REASON_OPTIONS}
         value={reason.field.value}

@@ -15,7 +15,7 @@ export default function SongHeading({song}) {
   const getLabel = useOptionLabel();
   const {height} = useWindowDimensions();
   const era = song.era === 'modern' ? '' : getLabel('eras', song.era);
-  const sound = `${era} ${getLabel('genres', song.genre)}`.trim();
+  const sound = `${era}\u00A0${getLabel('genres', song.genre)}`.trim();
   return (
     <>
       <CachedCover

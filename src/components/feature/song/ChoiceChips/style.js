@@ -1,6 +1,0 @@
-import {StyleSheet} from 'react-native';
-import {spacing} from '../../../../theme';
-
-export default StyleSheet.create({
-  group: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm},
-});
