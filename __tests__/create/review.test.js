@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {server} from '../support/mockServer';
+import {mockBalance} from '../support/songs';
 import {
   advanceToReview,
   continueDraft,
@@ -8,12 +9,12 @@ import {
   listRequests,
   MEMORY,
   MEMORY_LABEL,
-  mockBalance,
   mockRefusal,
   openDraft,
   pressButton,
   restartApp,
   setOnline,
+  SONG,
   typeText,
 } from './support';
 
@@ -77,7 +78,7 @@ test('Back from the new song leads to the tabs, with no draft left', async () =>
 
 describe('while the request is pending', () => {
   beforeEach(async () => {
-    server.onPost('/songs').reply(() => new Promise(() => {}));
+    server.onPost('/songs').withDelayInMs(1000).reply(201, SONG);
     await openDraft('review');
     await pressButton('Create');
   });
@@ -86,6 +87,12 @@ describe('while the request is pending', () => {
     await pressButton('Create');
 
     expect(listRequests('/songs')).toHaveLength(1);
+  });
+
+  test('a late autocorrection does not keep the song from opening', async () => {
+    await typeText('Title', 'Corrected');
+
+    expect(await screen.findByLabelText('Song options')).toBeOnTheScreen();
   });
 
   test('Back stays on Review', async () => {

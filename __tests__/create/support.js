@@ -7,7 +7,7 @@ import {createEmptyDraft} from '../../src/utils/draft/model';
 import catalog from '../support/catalog.json';
 import {server, USER} from '../support/mockServer';
 import {advanceTime, pressControl, renderApp} from '../support/renderApp';
-import {buildSongInFlight} from '../support/songs';
+import {buildSongInFlight, mockBalance} from '../support/songs';
 
 export const NAME_LABEL = 'What do you call them?';
 export const MEMORY_LABEL = 'Tell us a memory you share';
@@ -42,12 +42,6 @@ beforeEach(() => {
   server.onPost('/songs').reply(201, SONG);
   server.onGet(`/songs/${SONG.id}`).reply(200, SONG);
 });
-
-export function mockBalance(packCredits) {
-  server
-    .onGet('/credits')
-    .reply(200, {planCredits: 0, packCredits, subscription: null});
-}
 
 export function mockRefusal(url, fieldPath, message) {
   server.onPost(url).reply(422, {

@@ -52,12 +52,15 @@ test.describe('with credits', () => {
     await expect(getButton(page, 'Add a hint for Galway')).toBeVisible();
     await checkScreen(page, 'review');
 
+    // At the smallest size, the scroll position shows the hints at every width.
+    await page.setViewportSize({width: 320, height: 640});
     await getButton(page, 'Add a hint for Galway').click();
     await getField(page, 'How to say Siobhan').fill('shi-VAWN');
     await getField(page, 'How to say Galway').fill('???');
     await expect(page.getByRole('alert')).toContainText('in English letters');
     await getButton(page, 'Hear it: Siobhan').click();
     await expectAudioToPlay(page, /\/previews\//);
+    await getButton(page, 'Add a name').scrollIntoViewIfNeeded();
     await checkScreen(page, 'review-pronunciation');
 
     await getButton(page, 'Add a name').click();

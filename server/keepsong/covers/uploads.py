@@ -19,7 +19,7 @@ from keepsong.covers.images import convert_to_jpegs
 from keepsong.errors import InvalidRequestError, TooLargeError
 
 MAX_FILE_BYTES = 25 * 1024 * 1024
-# Decoding the largest accepted image takes about 400 MB.
+# Decoding the largest accepted image takes about 600 MB.
 MAX_CONCURRENT_DECODES = 2
 
 UPLOAD_SCHEMA = {

@@ -20,7 +20,7 @@ import useDiscardConfirmation from './useDiscardConfirmation';
 export default function SongForm({song, limits}) {
   const navigation = useNavigation();
   const {mutateAsync: updateSong} = useUpdateSongMutation(song.id);
-  const {control, formState, handleSubmit, setError} = useForm({
+  const {clearErrors, control, formState, handleSubmit, setError} = useForm({
     defaultValues: {title: song.title, cover: getSongCover(song)},
   });
   const {dirtyFields, errors, isDirty, isSubmitting, isSubmitSuccessful} =
@@ -30,7 +30,7 @@ export default function SongForm({song, limits}) {
     name: 'title',
     rules: {validate: text => getTitleError(text, limits)},
   });
-  const {value: cover, onChange: changeCover} = useController({
+  const {value: cover, onChange: setCover} = useController({
     control,
     name: 'cover',
   }).field;
@@ -44,6 +44,11 @@ export default function SongForm({song, limits}) {
       navigation.goBack();
     }
   }, [isSubmitSuccessful, navigation]);
+
+  function changeCover(newCover) {
+    clearErrors('root');
+    setCover(newCover);
+  }
 
   async function saveSong() {
     try {

@@ -1,5 +1,5 @@
-import {useFocusEffect, useNavigation} from '@react-navigation/native';
-import {useCallback, useMemo} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import {useMemo} from 'react';
 import {Keyboard, View} from 'react-native';
 import Screen from '../../components/common/Screen';
 import CoverButton from '../../components/feature/cover/CoverButton';
@@ -40,13 +40,12 @@ function DraftReview({catalog, occasion}) {
     occasion,
     limits,
   });
-  const {error, reset: clearError} = mutation;
+  const {error} = mutation;
   const isFieldError = locateRefusal(error) !== null;
   const fieldError = isFieldError ? error : draftCheck.error;
   const isLocked = mutation.isPending || mutation.isSuccess;
   const {confirmLyrics, staleLyricsSheet} = useStaleLyricsCheck(createSong);
   useCreationNavigation(mutation);
-  useFocusEffect(useCallback(() => clearError, [clearError]));
 
   function createSong() {
     Keyboard.dismiss();
@@ -54,7 +53,10 @@ function DraftReview({catalog, occasion}) {
   }
 
   function changeFields(changes) {
-    clearError();
+    // Autocorrect can change a field after Create, and a reset would then drop the reply.
+    if (error) {
+      mutation.reset();
+    }
     changeDraft(changes);
   }
 

@@ -1,4 +1,8 @@
-import {useNavigation, usePreventRemove} from '@react-navigation/native';
+import {
+  useIsFocused,
+  useNavigation,
+  usePreventRemove,
+} from '@react-navigation/native';
 import {useEffect, useEffectEvent} from 'react';
 import {useDispatch} from 'react-redux';
 import {showToast} from '../../components/common/Toaster';
@@ -8,8 +12,14 @@ import {clearDraft} from '../../stores/slices/draft';
 import {locateRefusal} from '../../utils/draft/refusals';
 
 /** Stays on Review while the create mutation is pending, then opens the song or the refused field. */
-export default function useCreationNavigation({isPending, data: song, error}) {
+export default function useCreationNavigation({
+  isPending,
+  data: song,
+  error,
+  reset,
+}) {
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const dispatch = useDispatch();
   const promptForNotifications = useNotificationPrompt();
 
@@ -40,4 +50,11 @@ export default function useCreationNavigation({isPending, data: song, error}) {
       navigation.push(route, {isRevision: true, fieldErrors: error.fields});
     }
   }, [error, navigation]);
+
+  // The cause of an error may be fixed on the screen that covers Review.
+  useEffect(() => {
+    if (error && !isFocused) {
+      reset();
+    }
+  }, [error, isFocused, reset]);
 }

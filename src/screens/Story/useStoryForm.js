@@ -50,15 +50,24 @@ export default function useStoryForm(occasion, limits) {
   });
   const {reset, setError, subscribe} = form;
 
+  useEffect(
+    () =>
+      subscribe({
+        formState: {values: true},
+        callback({type, values}) {
+          if (type === 'change') {
+            store.dispatch(updateDraft(copyStory(values)));
+          }
+        },
+      }),
+    [store, subscribe],
+  );
+
+  // A second Story screen, opened from Review, may have changed the draft.
   useFocusEffect(
     useCallback(() => {
-      // A second Story screen, opened from Review, may have changed the draft.
       reset(readStory(), {keepErrors: true, keepFieldsRef: true});
-      return subscribe({
-        formState: {values: true},
-        callback: ({values}) => store.dispatch(updateDraft(copyStory(values))),
-      });
-    }, [readStory, reset, store, subscribe]),
+    }, [readStory, reset]),
   );
 
   useEffect(() => {

@@ -1,5 +1,6 @@
 import {useDeferredValue} from 'react';
 import {ScrollView, View} from 'react-native';
+import useDebouncedValue from '../../../../hooks/useDebouncedValue';
 import {maxFontScales} from '../../../../theme';
 import {coverPalettes} from '../../../../theme/covers';
 import Gradient from '../../../common/Gradient';
@@ -9,6 +10,8 @@ import SelectionMark from '../../create/SelectionMark';
 import CoverArtwork from '../CoverArtwork';
 import {coverTemplates} from '../templates';
 import styles, {THUMBNAIL_SIZE} from './style';
+
+const TITLE_DEBOUNCE_DELAY_MS = 500;
 
 function OptionStrip({label, style, children}) {
   return (
@@ -71,8 +74,8 @@ function PaletteOption({palette, isSelected, onPress}) {
 
 /** Picks the template and colour of `design`, a cover of type "design". */
 export default function CoverMaker({design, occasionId, title, onChange}) {
-  // The thumbnails redraw after the keystroke or press has been handled.
-  const thumbnailTitle = useDeferredValue(title);
+  // The thumbnails redraw later than the large preview, so that they never delay it.
+  const thumbnailTitle = useDebouncedValue(title, TITLE_DEBOUNCE_DELAY_MS);
   const thumbnailPaletteId = useDeferredValue(design.paletteId);
   return (
     <View style={styles.maker}>

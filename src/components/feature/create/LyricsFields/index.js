@@ -20,6 +20,7 @@ function PromptFields({prompts, limits}) {
           label={label}
           placeholder={`e.g. ${example}`}
           maxCharacters={limits.maxStoryLength}
+          inputStyle={styles.storyInput}
         />
       ))}
       <Text variant="caption" color="textSecondary">

@@ -1,5 +1,7 @@
 import {StyleSheet} from 'react-native';
 
 export default StyleSheet.create({
-  lyricsInput: {minHeight: 200},
+  // Long text scrolls inside its field, which keeps the counter and error in view.
+  storyInput: {maxHeight: 176},
+  lyricsInput: {height: 216},
 });

@@ -19,8 +19,6 @@ export default function StoryField({name, ...props}) {
       ref={field.ref}
       value={field.value}
       error={fieldState.error?.message}
-      // A multiline field grows with its text, and the screen scrolls instead.
-      scrollEnabled={false}
       onChangeText={changeText}
       onBlur={field.onBlur}
       {...props}
