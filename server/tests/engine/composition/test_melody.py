@@ -8,6 +8,7 @@ from keepsong.engine.composition.composer import build_score, compose_score
 from keepsong.engine.composition.theory import is_semitone_apart
 from keepsong.engine.options import Genre, Mood, Tempo
 from tests.engine.composition.builders import (
+    SECOND_VERSE,
     build_request,
     create_score,
     create_song,
@@ -82,6 +83,15 @@ def test_chorus_sits_above_the_verse(song):
 
 
 def test_every_section_has_three_note_lengths(song):
+    assert metrics.count_fewest_note_lengths(song) >= 3
+
+
+def test_chorus_of_short_even_lines_is_not_chanted():
+    chorus = "[Chorus]\nSing it out for Dev\nSend it down the street\n" * 2
+    lyrics = "\n".join((SECOND_VERSE, chorus, SECOND_VERSE, chorus, chorus))
+
+    song = create_song(approved_lyrics=lyrics, genre="folk", tempo="slow")
+
     assert metrics.count_fewest_note_lengths(song) >= 3
 
 

@@ -11,6 +11,7 @@ from keepsong.engine.composition.notation import BEATS_PER_BAR, EIGHTH
 from keepsong.engine.pronunciation.model import PronouncedLine
 
 FULL_TAIL_STEPS = 3
+FULL_PHRASE_STEPS = 16
 BLUES_PHRASE_BEATS = 16
 BLUES_LINE_BEATS = 8
 # The number of lines in each four-bar phrase of a blues, by the section's line count. A phrase
@@ -25,7 +26,7 @@ class Pacing:
     multiple_steps: int  # The slot length is a multiple of this.
     padding_share: float  # The share of count_padding_steps that the slot has room for.
     tail_steps: int  # Room for holding the last note and breathing.
-    is_paired: bool = False  # Both lines of a couplet get the same length.
+    is_paired: bool = False  # Both lines of a couplet get one length, of a full phrase or more.
     step_beats: float = EIGHTH
     is_twelve_bar: bool = False
 
@@ -76,6 +77,8 @@ def _count_slot_steps(lines: Sequence[PronouncedLine], pacing: Pacing) -> int:
     padding_steps = pacing.padding_share * sum(map(count_padding_steps, lines))
     mean_steps = math.floor((sum(syllable_counts) + padding_steps) / len(lines))
     required_steps = max(mean_steps, *syllable_counts) + pacing.tail_steps
+    if pacing.is_paired:
+        required_steps = max(required_steps, FULL_PHRASE_STEPS)
     return math.ceil(required_steps / pacing.multiple_steps) * pacing.multiple_steps
 
 

@@ -107,7 +107,7 @@ def _list_candidates(
             bar_count = passage_bar_count + sum(layout.bar_count for layout in layouts)
             target = _choose_target_tempo(layouts, style)
             beats_per_minute = fit_tempo(target, bar_count, min_seconds, max_seconds)
-            if 60 * lengths.intro * BEATS_PER_BAR / beats_per_minute <= MAX_INTRO_SECONDS:
+            if 60 * lengths.intro * BEATS_PER_BAR / beats_per_minute < MAX_INTRO_SECONDS:
                 yield _Candidate(beats_per_minute, bar_count, layouts, lengths)
 
 

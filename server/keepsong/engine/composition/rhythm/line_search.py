@@ -14,7 +14,7 @@ from keepsong.engine.composition.rhythm.prosody import (
     analyze_prosody,
     list_stress_indexes,
 )
-from keepsong.engine.composition.search import Costs, find_cheapest_path
+from keepsong.engine.composition.search import FORBIDDEN_COST, Costs, find_cheapest_path
 from keepsong.engine.composition.style.schema import Theme
 
 SYLLABLE_SECONDS = {
@@ -32,6 +32,7 @@ LINE_GAP_STEPS = (2, 3, 4, 5, 7)
 LINE_GAP_COSTS = (8.0, 3.5, 1.2, 0.5, 0.0)
 RAPPED_LINE_GAP_COSTS = (2.0, 0.6, 0.0, 0.0, 0.0)
 
+LATEST_ENTRY_BEAT = 4
 OFF_MOTIF_COST = 0.55
 STRESS_SHIFT_COST_PER_STEP = 0.3
 EARLY_CADENCE_COST = 0.3  # For each step.
@@ -40,6 +41,7 @@ PLANNED_SYNCOPATION_COST = 0.15
 UNPLANNED_SYNCOPATION_COSTS = (2.8, 0.9)  # At a genre syncopation of 0 and of 1.
 MAX_EVEN_RUN_LENGTH = 4
 EVEN_RUN_COST_PER_NOTE = 0.5
+EVEN_LINE_COST = 2.0
 # The search is cubic in the syllable count. Only a single long number or name exceeds this.
 MAX_SEARCHED_SYLLABLE_COUNT = 32
 
@@ -127,6 +129,7 @@ class _LineSearch:
         steps_after = (window.next_entry_beat - grid.beats) / grid.step_beats
         costs = np.array([grid.compute_onset_costs(syllable) for syllable in self._syllables])
         costs[0] += np.interp(steps_before, LINE_GAP_STEPS, gap_costs)
+        costs[0] += FORBIDDEN_COST * (self._relative_beats > LATEST_ENTRY_BEAT)
         costs[-1] += np.interp(steps_after, LINE_GAP_STEPS, gap_costs)
         return costs
 
@@ -152,8 +155,8 @@ def _compute_usual_seconds(slot: LineSlot, section: SectionPlan, context: SongCo
 
 
 def _compute_monotony_cost(onset_beats: Sequence[float]) -> float:
+    """Penalize long runs of equal notes, and a line that has only one note length."""
     lengths = (end - start for start, end in pairwise(onset_beats))
-    run_lengths = (len(list(run)) for _, run in groupby(lengths))
-    return EVEN_RUN_COST_PER_NOTE * sum(
-        max(0, length - MAX_EVEN_RUN_LENGTH) for length in run_lengths
-    )
+    run_lengths = [len(list(run)) for _, run in groupby(lengths)]
+    excess_count = sum(max(0, length - MAX_EVEN_RUN_LENGTH) for length in run_lengths)
+    return EVEN_RUN_COST_PER_NOTE * excess_count + EVEN_LINE_COST * (len(run_lengths) == 1)
