@@ -6,6 +6,8 @@ import {server, USER} from '../support/mockServer';
 import {advanceTime, pressControl} from '../support/renderApp';
 
 const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
+// Both entry points register the playback task, and a second registration warns.
+jest.spyOn(AppRegistry, 'registerHeadlessTask').mockImplementation(() => {});
 
 function loadRoot(entryPath) {
   require(entryPath);

@@ -1,4 +1,7 @@
-/** Builds both release bundles as Xcode and Gradle do, and fails if either holds code from dev/. */
+/**
+ * Builds both release bundles as Xcode and Gradle do, and fails if either holds code from dev/.
+ * `--entry=FILE` checks another entry point.
+ */
 const {execFileSync} = require('node:child_process');
 const {mkdirSync, readFileSync, statSync} = require('node:fs');
 const path = require('node:path');
