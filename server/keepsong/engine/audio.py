@@ -33,7 +33,8 @@ def add_audio(destination: Audio, source: Audio, gain: float | Audio) -> None:
     """Add source times gain to destination, in chunks that stay in the CPU cache."""
     for start in range(0, source.shape[-1], CHUNK_FRAME_COUNT):
         chunk = source[..., start : start + CHUNK_FRAME_COUNT]
-        destination[..., start : start + CHUNK_FRAME_COUNT] += chunk * gain
+        if not is_silent(chunk):
+            destination[..., start : start + CHUNK_FRAME_COUNT] += chunk * gain
 
 
 def is_silent(audio: Audio) -> bool:

@@ -4,6 +4,7 @@ import argparse
 import json
 import sys
 from collections.abc import Sequence
+from concurrent.futures import ProcessPoolExecutor
 from pathlib import Path
 
 from pydantic import ValidationError
@@ -67,33 +68,41 @@ def _build_parser() -> argparse.ArgumentParser:
 def _generate_files(arguments: argparse.Namespace) -> Path:
     """Write the output files, and return the path of the main one."""
     request = SongRequest.model_validate(json.loads(arguments.request_path.read_bytes()))
-    lyrics_text = format_lyrics(prepare_lyrics(request, arguments.seed))
     output_directory: Path = arguments.output_directory
-    output_directory.mkdir(parents=True, exist_ok=True)
-    _write_text_file(output_directory / LYRICS_FILE_NAME, lyrics_text)
     if arguments.lyrics_only:
+        _write_lyrics_file(request, arguments.seed, output_directory)
         return output_directory / LYRICS_FILE_NAME
-    _render_audio_files(request, lyrics_text, arguments)
+    _write_song_files(request, arguments.seed, output_directory, arguments.stems)
     return output_directory / SONG_FILE_NAME
 
 
-def _render_audio_files(
-    request: SongRequest, lyrics_text: str, arguments: argparse.Namespace
-) -> None:
-    # Imported here so that --lyrics-only and refusals do not load the audio libraries.
-    from keepsong.engine.pipeline import SongEngine, prepare_audio_stages
+def _write_lyrics_file(request: SongRequest, seed: int, output_directory: Path) -> str:
+    lyrics_text = format_lyrics(prepare_lyrics(request, seed))
+    output_directory.mkdir(parents=True, exist_ok=True)
+    _write_text_file(output_directory / LYRICS_FILE_NAME, lyrics_text)
+    return lyrics_text
 
-    prepare_audio_stages()
+
+def _write_song_files(
+    request: SongRequest, seed: int, output_directory: Path, include_stems: bool
+) -> None:
+    # A second process loads the language data and writes the lyrics while this one imports the
+    # audio libraries, which --lyrics-only never does.
+    with ProcessPoolExecutor(max_workers=1) as executor:
+        lyrics_future = executor.submit(_write_lyrics_file, request, seed, output_directory)
+        from keepsong.engine.pipeline import SongEngine, prepare_audio_stages
+        from keepsong.engine.rendering import ExtraOutput
+
+        prepare_audio_stages()
     song = SongEngine().render_song(
         request,
-        lyrics_text,
-        arguments.seed,
-        arguments.output_directory,
+        lyrics_future.result(),
+        seed,
+        output_directory,
         report_progress=lambda _fraction: None,
-        include_stems=arguments.stems,
+        extra_outputs=ExtraOutput.STEMS if include_stems else ExtraOutput.NONE,
     )
-    timings_json = song.timings.model_dump_json(indent=2)
-    _write_text_file(arguments.output_directory / TIMINGS_FILE_NAME, timings_json)
+    _write_text_file(output_directory / TIMINGS_FILE_NAME, song.timings.model_dump_json(indent=2))
 
 
 def _write_text_file(path: Path, text: str) -> None:

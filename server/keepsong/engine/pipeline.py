@@ -26,7 +26,7 @@ from keepsong.engine.mixing.tags import write_tags
 from keepsong.engine.options import Era, Genre
 from keepsong.engine.pronunciation.model import PronouncedLine
 from keepsong.engine.pronunciation.pronouncer import pronounce_line, pronounce_lyrics
-from keepsong.engine.rendering import render_clip, render_song_files
+from keepsong.engine.rendering import ExtraOutput, render_clip, render_song_files
 from keepsong.engine.request import SongRequest
 from keepsong.engine.vocals.renderer import load_voices
 
@@ -80,13 +80,14 @@ class SongEngine:
         output_directory: Path,
         report_progress: ProgressCallback,
         *,
-        include_stems: bool = False,
+        extra_outputs: ExtraOutput = ExtraOutput.INSTRUMENTAL,
     ) -> RenderedSong:
         score = compose_song(request, lyrics_text, seed)
-        timings = render_song_files(score, seed, output_directory, report_progress, include_stems)
+        timings = render_song_files(score, seed, output_directory, report_progress, extra_outputs)
         write_tags(output_directory / SONG_FILE_NAME, request.title, lyrics_text)
-        instrumental_title = f"{request.title} (Instrumental)"
-        write_tags(output_directory / INSTRUMENTAL_FILE_NAME, instrumental_title, lyrics=None)
+        if ExtraOutput.INSTRUMENTAL in extra_outputs:
+            instrumental_title = f"{request.title} (Instrumental)"
+            write_tags(output_directory / INSTRUMENTAL_FILE_NAME, instrumental_title, lyrics=None)
         report_progress(1.0)
         return RenderedSong(score.duration_seconds, timings)
 

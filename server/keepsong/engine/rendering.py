@@ -5,6 +5,7 @@ GIL, and a Celery worker's child process cannot use multiprocessing.
 """
 
 from concurrent.futures import ThreadPoolExecutor
+from enum import Flag, auto
 from pathlib import Path
 
 import soundfile
@@ -31,8 +32,16 @@ SUNG_CLIP_BAND_GAIN = convert_db_to_gain(-6)
 THREAD_COUNT = 2
 # The fraction of a song's rendering time that has passed when each step ends.
 TRACKS_PROGRESS = 0.45
-VOICES_PROGRESS = 0.65
-MIX_PROGRESS = 0.75
+VOICES_PROGRESS = 0.6
+MIX_PROGRESS = 0.68
+
+
+class ExtraOutput(Flag):
+    """Files that can accompany the song."""
+
+    NONE = 0
+    INSTRUMENTAL = auto()
+    STEMS = auto()
 
 
 def render_song_files(
@@ -40,25 +49,27 @@ def render_song_files(
     seed: int,
     output_directory: Path,
     report_progress: ProgressCallback,
-    include_stems: bool = False,
+    extra_outputs: ExtraOutput,
 ) -> Timings:
-    """Write the song and its instrumental to output_directory, and return the word timings."""
+    """Write the song and extra_outputs to output_directory, and return the word timings."""
     with ThreadPoolExecutor(THREAD_COUNT) as executor:
         voices_future = executor.submit(_render_voices, score, seed)
         band = mix_band(
             score, executor, lambda fraction: report_progress(TRACKS_PROGRESS * fraction)
         )
-        instrumental_future = executor.submit(
-            _write_master, band, output_directory / INSTRUMENTAL_FILE_NAME
-        )
+        instrumental_future = None
+        if ExtraOutput.INSTRUMENTAL in extra_outputs:
+            instrumental_path = output_directory / INSTRUMENTAL_FILE_NAME
+            instrumental_future = executor.submit(_write_master, band, instrumental_path)
         voices, timings = voices_future.result()
         report_progress(VOICES_PROGRESS)
         mix = duck_band(band, voices.lead, voices.singing)
-        if include_stems:
+        if ExtraOutput.STEMS in extra_outputs:
             _write_stems(score, voices.lead, mix, output_directory)
         mix += voices.bus
         report_progress(MIX_PROGRESS)
         _write_master(mix, output_directory / SONG_FILE_NAME)
+    if instrumental_future:
         instrumental_future.result()
     return timings
 

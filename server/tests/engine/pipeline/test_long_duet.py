@@ -1,4 +1,4 @@
-"""Checks on one song: a slow duet with tagged parts, from own lyrics near the length limit."""
+"""Checks on one song: a slow duet with tagged parts, from 40 distinct lines of own lyrics."""
 
 import threading
 from itertools import product
@@ -6,11 +6,12 @@ from types import SimpleNamespace
 
 import pytest
 import soundfile
+from mutagen.mp4 import MP4
 
-from benchmarks.meters import decode_m4a
-from keepsong.engine.audio import SAMPLE_RATE
+from benchmarks.meters import measure_file_loudness
 from keepsong.engine.mixing.master import FADE_OUT_SECONDS
 from keepsong.engine.pipeline import SongEngine
+from keepsong.engine.rendering import ExtraOutput
 from tests.support.audio import measure_level_db, slice_seconds
 from tests.support.text_stages import build_request
 
@@ -38,7 +39,7 @@ def song(tmp_path_factory):
         seed=1,
         output_directory=directory,
         report_progress=lambda fraction: reports.append((fraction, threading.current_thread())),
-        include_stems=True,
+        extra_outputs=ExtraOutput.INSTRUMENTAL | ExtraOutput.STEMS,
     )
     return SimpleNamespace(
         directory=directory,
@@ -50,10 +51,17 @@ def song(tmp_path_factory):
 
 
 def test_the_file_has_the_reported_duration_within_the_limit(song):
-    seconds = decode_m4a(song.directory / "song.m4a").shape[1] / SAMPLE_RATE
+    seconds = MP4(song.directory / "song.m4a").info.length
 
     assert seconds == pytest.approx(song.duration_seconds, abs=0.05)
     assert 120 <= song.duration_seconds <= 240
+
+
+def test_the_instrumental_meets_the_loudness_and_peak_targets(song):
+    report = measure_file_loudness(song.directory / "instrumental.m4a")
+
+    assert report.integrated_lufs == pytest.approx(-14, abs=1)
+    assert report.true_peak_db <= -1
 
 
 def test_every_word_is_sung_in_order(song):
