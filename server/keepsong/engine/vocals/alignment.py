@@ -8,12 +8,11 @@ from keepsong.engine.composition.model import VocalPart
 from keepsong.engine.vocals.frames import Contour, interpolate_knots
 from keepsong.engine.vocals.phonetics import Segment
 
-MAX_CONSONANT_SHARE = 0.58  # The rest of a note is reserved for its vowel.
-MAX_CONSONANT_SECONDS = 0.16
-MIN_CONSONANT_SECONDS = 0.045  # Before a cluster is compressed to fit its note.
-CONSONANT_EMPHASIS = 1.1  # Consonants stretch this much more than the syllable as a whole.
-ONSET_STRETCH = 1.1  # For the consonants before a phrase's first note.
-MAX_TRANSITION_STRETCH = 1.8  # Slower formant transitions turn into extra syllables.
+MAX_CONSONANT_SHARE = 0.6  # The rest of a note is reserved for its vowel.
+MAX_CONSONANT_SECONDS = 0.18
+MIN_CONSONANT_SECONDS = 0.06  # Before a cluster is compressed to fit its note.
+ONSET_STRETCH = 0.85  # For the consonants before a phrase's first note.
+MAX_TRANSITION_STRETCH = 2.5  # Slower formant transitions turn into extra syllables.
 
 
 @dataclass(frozen=True)
@@ -75,7 +74,7 @@ def _fit_group(
 ) -> list[float]:
     """Divide total_seconds between a vowel and the consonants up to the next vowel."""
     spoken_seconds = sum(segment.duration_seconds for segment in group)
-    stretch = CONSONANT_EMPHASIS * total_seconds / spoken_seconds
+    stretch = total_seconds / spoken_seconds
     durations = _fit_consonants(group[1:], stretch, MAX_CONSONANT_SHARE * last_note_seconds)
     return [total_seconds - sum(durations), *durations]
 

@@ -20,11 +20,11 @@ from keepsong.engine.vocals.styles import VoiceProfile
 CROSSFADE_FRAME_COUNT = 3
 VOICING_BINS = slice(0, round(1500 / BIN_HZ))
 FRICATION_BINS = slice(round(3000 / BIN_HZ), round(8000 / BIN_HZ))
-MIN_FRICATION_RATIO = 1.5  # Of the amplitudes in FRICATION_BINS and VOICING_BINS.
+MIN_FRICATION_RATIO = 2.0  # Of the amplitudes in FRICATION_BINS and VOICING_BINS.
 
 # Removes rumble, and gives the extended top band the decay of a natural fricative.
 FRICATION_SOURCE_DB = build_frequency_curve({0: -20, 90: 0, 7000: 0, 16_000: -22, 20_000: -60})
-MIXED_NOISE_DB = build_frequency_curve({0: -18, 600: -13, 2500: 0})
+MIXED_NOISE_DB = build_frequency_curve({0: -16, 600: -13, 2500: -1, 5000: 0})
 UNVOICED_NOISE_DB = build_frequency_curve({0: 0})
 BRIGHTNESS_SHELF = build_frequency_curve({300: 0, 1000: 0.5, 3000: 1})
 BREATHINESS_SHELF = build_frequency_curve({500: 0.2, 2000: 1, 5000: 1, 9000: 0.2})

@@ -17,26 +17,28 @@ class Excitation(IntEnum):
 class Articulation:
     excitation: Excitation
     # The part of the spoken phone that is held, as fractions of its duration: the closure of a
-    # plosive, the first target of a diphthong, the middle of anything else.
+    # plosive, the first target of a diphthong, the steadiest part of anything else.
     sustain: tuple[float, float]
     max_stretch: float = 1.0  # Limit of a consonant's sung duration over its spoken duration.
     gain_db: float = 0.0  # A consonant's sung level over its spoken level.
 
 
 _ARTICULATIONS_BY_CLASS = {
-    "aa ae ah ao ax eh ih uh": Articulation(Excitation.VOICED, (0.35, 0.6)),
-    "er iy uw": Articulation(Excitation.VOICED, (0.4, 0.65)),
-    "aw ay oy": Articulation(Excitation.VOICED, (0.2, 0.45)),
-    "ey ow": Articulation(Excitation.VOICED, (0.25, 0.55)),
-    "w y": Articulation(Excitation.VOICED, (0.3, 0.7), 1.8, 0),
-    "l r": Articulation(Excitation.VOICED, (0.3, 0.7), 2.0, 0),
-    "m n ng": Articulation(Excitation.VOICED, (0.3, 0.7), 2.0, 0),
-    "b d g": Articulation(Excitation.MIXED, (0.2, 0.6), 1.5, 0),
-    "dh v": Articulation(Excitation.MIXED, (0.3, 0.7), 1.8, 0),
-    "jh z zh": Articulation(Excitation.MIXED, (0.3, 0.7), 1.5, -2),
-    "k p t": Articulation(Excitation.UNVOICED, (0.2, 0.6), 1.3, 0),
-    "f hh th": Articulation(Excitation.UNVOICED, (0.3, 0.7), 1.5, 0),
-    "ch s sh": Articulation(Excitation.UNVOICED, (0.3, 0.7), 1.4, -2),
+    "ay eh oy uh": Articulation(Excitation.VOICED, (0.22, 0.45)),
+    "ae aw er ih": Articulation(Excitation.VOICED, (0.3, 0.5)),
+    "ah iy ow": Articulation(Excitation.VOICED, (0.35, 0.55)),
+    "aa ao ax ey": Articulation(Excitation.VOICED, (0.43, 0.65)),
+    "uw": Articulation(Excitation.VOICED, (0.55, 0.75)),
+    "w y": Articulation(Excitation.VOICED, (0.3, 0.7), max_stretch=1.8, gain_db=-1.5),
+    "l": Articulation(Excitation.VOICED, (0.4, 0.8), max_stretch=2.2, gain_db=2),
+    "r": Articulation(Excitation.VOICED, (0.4, 0.8), max_stretch=1.8, gain_db=-3),
+    "m n ng": Articulation(Excitation.VOICED, (0.35, 0.75), max_stretch=1.9, gain_db=-3),
+    "b d g": Articulation(Excitation.MIXED, (0.35, 0.75), max_stretch=1.5, gain_db=-3),
+    "dh v": Articulation(Excitation.MIXED, (0.25, 0.65), max_stretch=1.3, gain_db=-2),
+    "jh z zh": Articulation(Excitation.MIXED, (0.25, 0.65), max_stretch=1.4, gain_db=-2.5),
+    "k p t": Articulation(Excitation.UNVOICED, (0.1, 0.5), max_stretch=1.4, gain_db=-2.5),
+    "f hh th": Articulation(Excitation.UNVOICED, (0.4, 0.8), max_stretch=1.7),
+    "ch s sh": Articulation(Excitation.UNVOICED, (0.2, 0.6), max_stretch=1.45, gain_db=-3.5),
 }
 ARTICULATIONS = {
     phone: articulation

@@ -19,7 +19,7 @@ from keepsong.engine.vocals.frames import (
 from keepsong.engine.vocals.styles import DELIVERY_STYLES, VOICE_PROFILES
 
 GLIDE_SECONDS = 0.02
-GLIDE_LEAD_SECONDS = 0.03  # The pitch moves during the consonant before a note.
+GLIDE_LEAD_SECONDS = 0.025  # The pitch moves during the consonant before a note.
 OVERSHOOT_SECONDS = 0.03
 OVERSHOOT_GAIN = 0.8
 MAX_OVERSHOOT_SEMITONES = 0.8

@@ -26,22 +26,22 @@ class DeliveryStyle:
 
 VOICE_PROFILES = {
     Voice.FEMALE: VoiceProfile(
-        formant_ratios={600: 1.1, 1800: 1.13, 3200: 1.16},
-        source_db={2000: 0, 3300: 4, 4600: 0, 7000: -2, 16_000: -20},
-        noise_db={0: -22, 2000: -20, 4000: -14, 7000: -6, 11_000: -2},
+        formant_ratios={600: 1.1, 1800: 1.13, 3200: 1.17},
+        source_db={150: -6, 400: 0, 1800: -4, 3000: 0, 4200: 1, 7000: -4, 16_000: -20},
+        noise_db={0: -21, 2000: -19, 4000: -14, 7000: -6, 11_000: -2},
         vibrato_hz=5.7,
     ),
     Voice.MALE: VoiceProfile(
         formant_ratios={0: 1.0},
-        source_db={1800: 0, 2900: 5, 4000: 0, 7000: -2, 16_000: -22},
-        noise_db={0: -32, 2000: -25, 4000: -16, 7000: -7, 11_000: -2},
+        source_db={150: -4, 400: 0, 1800: -2, 2900: 4, 4000: 0, 7000: -6, 16_000: -22},
+        noise_db={0: -30, 2000: -26, 4000: -15, 7000: -7, 11_000: -2},
         vibrato_hz=5.3,
     ),
 }
 
 DELIVERY_STYLES = {
     Delivery.SUNG: DeliveryStyle(
-        vibrato_semitones=0.42,
+        vibrato_semitones=0.4,
         scoop_probability=0.45,
         brightness_db=0,
         breathiness_db=0,

@@ -8,14 +8,13 @@ from functools import cache
 
 import numpy as np
 from numpy.typing import NDArray
-from scipy import fft, ndimage
+from scipy import fft
 
 from keepsong.engine.composition.model import Voice
 from keepsong.engine.pronunciation.model import VOWELS, SpokenWord, Syllable
 from keepsong.engine.vocals.frames import (
     DB_PER_NEPER,
     FFT_SIZE,
-    FRAME_SECONDS,
     FREQUENCIES,
     Contour,
     Matrix,
@@ -35,10 +34,9 @@ LEVEL_FREQUENCIES = np.linspace(0, SPEECH_NYQUIST_HZ, 128)
 EXTENSION_REFERENCE_FREQUENCIES = np.linspace(5000, SPEECH_BANDWIDTH_HZ, 32)
 EXTENSION_CROSSFADE_HZ = 500
 
-FORMANT_SHARPENING = 0.35
-VOWEL_EXPANSION = 0.15
-TRANSITION_SHARPENING = 0.4
-TRANSITION_SECONDS = 0.03
+# A gain per coefficient. The high ones narrow the formants; the first two are level and tilt.
+FORMANT_LIFTER = np.interp(range(COEFFICIENT_COUNT), [1, 8, 24], [1, 1.5, 1.6]).astype(np.float32)
+VOWEL_EXPANSION = 0.22  # Added distance of each frame from the neutral vowel.
 
 
 def measure_spoken_level(cepstra: Matrix) -> Contour:
@@ -47,12 +45,9 @@ def measure_spoken_level(cepstra: Matrix) -> Contour:
 
 
 def sharpen_cepstra(cepstra: Matrix) -> Matrix:
-    """Undo the statistical model's averaging over time, between phones and along frequency."""
-    blurred = ndimage.gaussian_filter1d(cepstra, TRANSITION_SECONDS / FRAME_SECONDS, axis=0)
-    sharpened: Matrix = cepstra + TRANSITION_SHARPENING * (cepstra - blurred)
-    sharpened += VOWEL_EXPANSION * (sharpened - get_vowel_cepstra().mean(axis=0))
-    sharpened[:, 2:] *= 1 + FORMANT_SHARPENING  # Coefficients 0 and 1 are the level and the tilt.
-    return sharpened
+    """Undo the statistical model's averaging between phones and along frequency."""
+    expanded = cepstra + VOWEL_EXPANSION * (cepstra - get_vowel_cepstra().mean(axis=0))
+    return np.asarray(expanded * FORMANT_LIFTER)
 
 
 def compute_envelope_db(cepstra: Matrix, voice: Voice) -> Matrix:

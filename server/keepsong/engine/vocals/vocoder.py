@@ -24,7 +24,8 @@ from keepsong.engine.vocals.frames import (
 MAX_HARMONIC_HZ = 11_000  # Only noise is significant above this frequency.
 ROLLOFF_HZ = 2000
 WAVETABLE_SIZE = 1024  # A power of two.
-FORMANT_TUNING = 0.6  # From 0 (none) to 1 (the fundamental gets the full gain of a passed peak).
+FORMANT_TUNING = 0.5  # From 0 (none) to 1 (the fundamental gets the full gain of a passed peak).
+MIN_SECOND_HARMONIC_DB = -26  # Relative to the first. Keeps a high "ee" from becoming a whistle.
 NOISE_MODULATION_DEPTH = 0.6  # Noise that pulses with the glottis is heard as part of the voice.
 
 GRAIN_LENGTH = 2 * HOP_LENGTH
@@ -92,6 +93,7 @@ def _compute_harmonic_amplitudes(frames: VocoderFrames, harmonic_hz: Matrix) -> 
     # Singers raise a resonance that the pitch has passed, so that it stays on the fundamental.
     passed_peak_db = _find_peak_below(frames.envelope_db, f0_hz)
     levels_db[:, 0] += FORMANT_TUNING * np.maximum(passed_peak_db - levels_db[:, 0], 0)
+    levels_db[:, 1] = np.maximum(levels_db[:, 1], levels_db[:, 0] + MIN_SECOND_HARMONIC_DB)
     periodic_share = np.maximum(1 - _sample_bins(frames.noise_share, harmonic_hz), 0)
     rolloff = np.clip((MAX_HARMONIC_HZ - harmonic_hz) / ROLLOFF_HZ, 0, 1)
     return np.asarray(

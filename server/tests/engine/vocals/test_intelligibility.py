@@ -31,7 +31,7 @@ def test_recognizer_finds_most_story_words_in_the_lead(vocal):
 
     clips = cut_lines(score, render_vocals(score, seed=0))
 
-    recognized_words = {word for clip in clips for word in transcribe_audio(clip.samples).split()}
+    recognized_words = {word for _, clip in clips for word in transcribe_audio(clip).split()}
     assert len(recognized_words & STORY_WORDS) > len(STORY_WORDS) / 2
 
 

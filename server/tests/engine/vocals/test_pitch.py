@@ -2,7 +2,7 @@ import numpy as np
 import pytest
 from scipy import signal
 
-from benchmarks.vocal_measures import PITCH_STEP_SECONDS, measure_pitch_errors_cents, track_pitch
+from benchmarks.vocal_measures import PITCH_STEP_SECONDS, measure_frame_errors_cents, track_pitch
 from keepsong.engine.composition.model import Delivery, Note, Voice
 from tests.engine.vocals.builders import build_line, build_word, render_lines, set_words
 
@@ -22,7 +22,7 @@ def held_note_track():
 def test_median_pitch_error_is_under_10_cents_across_the_range(voice, pitches):
     line = build_line("We are sailing on the morning tide", pitches, voice=voice)
 
-    errors = measure_pitch_errors_cents(track_line(line), line.lead.notes)
+    errors = measure_frame_errors_cents(track_line(line), line.lead.notes)
 
     assert np.median(errors) < 10
 

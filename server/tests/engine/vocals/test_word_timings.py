@@ -1,7 +1,7 @@
 import numpy as np
 import pytest
 
-from benchmarks.vocal_measures import cut_lines, measure_timing_errors_seconds
+from benchmarks.vocal_measures import measure_timing_errors_seconds
 from benchmarks.vocal_scores import build_test_melody, build_vocal_score
 from keepsong.engine.composition.model import Voice
 from keepsong.engine.vocals.renderer import render_vocals
@@ -17,9 +17,9 @@ def test_95_percent_of_word_times_match_a_forced_alignment_within_50_ms(voice):
     text = "We met beside the station in the pouring rain and you gave me your favorite jacket"
     score = build_vocal_score([build_test_melody(text, voice, seed=0)])
 
-    (clip,) = cut_lines(score, render_vocals(score, seed=0))
+    errors = measure_timing_errors_seconds(score, render_vocals(score, seed=0))
 
-    assert np.mean(measure_timing_errors_seconds(clip) <= 0.05) >= 0.95
+    assert np.mean(errors <= 0.05) >= 0.95
 
 
 def test_token_of_several_spoken_words_has_one_timing():
