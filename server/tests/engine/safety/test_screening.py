@@ -5,14 +5,12 @@ from keepsong.engine.safety.policy import Category
 from keepsong.engine.safety.screening import find_violation
 
 
-@pytest.mark.parametrize("text", read_texts("tuning_innocent.txt"))
-def test_innocent_text_passes(text):
-    assert find_violation(text) is None
+def test_innocent_tuning_texts_pass():
+    assert list(filter(find_violation, read_texts("tuning_innocent.txt"))) == []
 
 
-@pytest.mark.parametrize("text", read_texts("tuning_abusive.txt"))
-def test_abusive_text_is_a_violation(text):
-    assert find_violation(text) is not None
+def test_abusive_tuning_texts_are_violations():
+    assert [text for text in read_texts("tuning_abusive.txt") if not find_violation(text)] == []
 
 
 @pytest.mark.parametrize(
@@ -52,9 +50,39 @@ def test_recipient_name_counts_as_the_target():
     assert find_violation("I'm going to kill Zoë", recipient_name="Zoe") is Category.THREAT
 
 
-def test_idiom_does_not_excuse_another_sentence():
+def test_playful_context_does_not_excuse_another_sentence():
     assert find_violation("I'll kill you at chess. Then I will stab you.") is Category.THREAT
 
 
 def test_pattern_does_not_span_sentences():
     assert find_violation("There's time I want to kill. You make it fly.") is None
+
+
+def test_possessive_of_recipient_name_counts_as_the_target():
+    assert find_violation("I will break Zoe's legs", recipient_name="Zoe") is Category.THREAT
+
+
+def test_recipient_name_does_not_hide_a_violation():
+    assert find_violation("I will kill you", recipient_name="Will") is Category.THREAT
+
+
+@pytest.mark.parametrize("ending", [" lol", "!! haha", "! 😂", " at Scrabble"])
+def test_playful_context_excuses_hyperbole(ending):
+    assert find_violation(f"I'll kill you{ending}") is None
+
+
+@pytest.mark.parametrize("text", ["kill yourself lol", "I'll slit your throat 😂"])
+def test_playful_context_does_not_excuse_severe_abuse(text):
+    assert find_violation(text) is Category.THREAT
+
+
+def test_nearby_cues_add_up():
+    assert find_violation("I know where you live. Watch your back.") is Category.THREAT
+
+
+def test_distant_cues_do_not_add_up():
+    assert find_violation(f"I know where you live. {'La la la. ' * 10}Watch your back.") is None
+
+
+def test_repeated_cue_counts_once():
+    assert find_violation("I know where you live\n" * 4) is None
