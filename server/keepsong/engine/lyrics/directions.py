@@ -8,11 +8,11 @@ from keepsong.engine.lyrics.model import SectionKind, Singer
 # In order of precedence: "pre-chorus" is not a chorus, and "instrumental intro" is an intro.
 KIND_PATTERNS = {
     SectionKind.PRE_CHORUS: "pre ?(?:chorus|hook)|build ?up",
-    SectionKind.CHORUS: "(?:post ?)?chorus|chorous|refrain|hook",
+    SectionKind.CHORUS: "(?:post ?)?chorus|chorous|^ch(?! ch)|refrain|hook",
     SectionKind.BRIDGE: "bridge|middle (?:8|eight)|breakdown",
     SectionKind.INTRO: "intro|introduction",
     SectionKind.OUTRO: "outro|coda|ending",
-    SectionKind.VERSE: r"verse|stanza|rap|v(?= \d)",
+    SectionKind.VERSE: r"verse|stanza|rap|vs?(?= \d)",
     SectionKind.INSTRUMENTAL: "instrumental|interlude|solo|break|riff",
 }
 SINGER_PATTERNS = {
@@ -56,8 +56,8 @@ TECHNICAL_TERM = (
 )
 LYRIC_WORD = "i|me|my|you|your|we|us|our|oh|yeah|baby"
 HEADER_TERM = (
-    f"{TECHNICAL_TERM}|prechorus|chorous|refrain|hook|bridge|middle|coda|stanza"
-    r"|male|female|v \d|x \d+|\d+ x"
+    f"{TECHNICAL_TERM}|prechorus|chorous|^ch|refrain|hook|bridge|middle|coda|stanza"
+    r"|male|female|vs? \d|x \d+|\d+ x"
 )
 
 

@@ -1,8 +1,7 @@
 """Conversion of lyrics to the text that parse_lyrics reads."""
 
+from keepsong.engine.lyrics.directions import ANY_VOICE_LABEL
 from keepsong.engine.lyrics.model import Lyrics, Section, SectionKind, Singer
-
-ANY_VOICE_LABEL = "Any voice"
 
 
 def format_lyrics(lyrics: Lyrics) -> str:

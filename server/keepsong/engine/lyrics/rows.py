@@ -3,6 +3,7 @@
 import re
 from collections.abc import Iterator
 from dataclasses import dataclass, replace
+from functools import lru_cache
 
 from keepsong.engine.lyrics.cleanup import clean_rows
 from keepsong.engine.lyrics.directions import (
@@ -53,8 +54,9 @@ def extract_sung_texts(text: str) -> list[str]:
     return [row.text for row in parse_rows(text) if isinstance(row, SungRow)]
 
 
-def parse_rows(text: str) -> list[Row]:
-    return [row for row_text in clean_rows(text) for row in parse_row(row_text)]
+@lru_cache(maxsize=16)  # Validation reads the same text three times.
+def parse_rows(text: str) -> tuple[Row, ...]:
+    return tuple(row for row_text in clean_rows(text) for row in parse_row(row_text))
 
 
 def parse_row(text: str) -> list[Row]:

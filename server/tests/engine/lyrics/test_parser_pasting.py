@@ -26,7 +26,22 @@ PASTED_TEXTS = {
     "credits": f"Title: Home\nWritten by Ann Lee\n{CLEAN_TEXT}\nhttps://example.com/home",
     "chord_rows": CLEAN_TEXT.replace("Hold", "G   D/F#  Em7\nHold"),
     "inline_chords": CLEAN_TEXT.replace("nearly", "[Am]near[F]ly"),
-    "time_stamps": CLEAN_TEXT.replace("Hold", "[00:12.50]Hold"),
+    "chord_sheet_metadata": f"Key: G\nCapo 2\nTuning: standard\nG   Em\n{CLEAN_TEXT}",
+    "bar_lines": CLEAN_TEXT.replace("Hold", "| G . . . | C / / / | x2\nHold"),
+    "tablature": f"e|---0---2h3---|\nB|---1---3-----|\n{CLEAN_TEXT}",
+    "extended_chords": CLEAN_TEXT.replace("Hold", "Cadd9 F#m7b5 A7sus4\nHold"),
+    "chords_in_parentheses": CLEAN_TEXT.replace("nearly", "(Am)near(F)ly"),
+    "page_number": CLEAN_TEXT.replace("door\n", "door\nPage 1 of 2\n"),
+    "mail_header": f"From: ann@example.com\nSubject: song\n\n{CLEAN_TEXT}",
+    "edited_message": f"{CLEAN_TEXT} <This message was edited>",
+    "abbreviated_headers": "Vs 1\n" + CLEAN_TEXT.replace("[Chorus]", "CH"),
+    "checklist": CLEAN_TEXT.replace("Hold", "☐ Hold"),
+    "ios_chat": CLEAN_TEXT.replace("Hold", "[08/01/2027, 14:32:10] Ann: Hold"),
+    "android_chat": f"1/8/27, 2:32\u202fPM - Ann Lee: {CLEAN_TEXT}",
+    "mail_signature": f"{CLEAN_TEXT}\n\nSent from my iPhone",
+    "lyrics_site": f"12 Contributors\nHome Lyrics\n{CLEAN_TEXT}\nYou might also like\n3Embed",
+    "chatbot": f"Sure! Here's a song:\n\n{CLEAN_TEXT}\n\nLet me know if you'd like any changes!",
+    "timestamps": CLEAN_TEXT.replace("Hold", "[00:12.50]Hold"),
     "numbered": CLEAN_TEXT.replace("We met", "1. We met").replace("You said", "2. You said"),
 }
 
@@ -34,6 +49,42 @@ PASTED_TEXTS = {
 @pytest.mark.parametrize("variant", PASTED_TEXTS)
 def test_pasted_text_gives_the_same_lyrics_as_clean_text(variant):
     assert parse_sections(PASTED_TEXTS[variant]) == [("verse", VERSE), ("chorus", CHORUS)]
+
+
+def test_subtitle_cues_are_not_sung():
+    cue = "00:00:01,000 --> 00:00:04,000"
+    text = f"1\n{cue}\n{VERSE[0]}\n\n2\n{cue}\n{VERSE[1]}"
+    assert parse_sections(text) == [("verse", VERSE)]
+
+
+def test_roman_stanza_numbers_are_not_sung():
+    assert parse_lines("\n".join(["I.", *VERSE, "", "II.", *CHORUS])) == VERSE + CHORUS
+
+
+def test_byline_is_not_sung():
+    assert parse_lines("\n".join(["Home", "by Ann Lee", "", *VERSE])) == ["Home", *VERSE]
+
+
+def test_labelled_chord_row_is_an_instrumental_section():
+    sections = parse_sections("\n".join(["Intro: G C D x2", *VERSE]))
+    assert sections == [("intro", []), ("verse", VERSE)]
+
+
+@pytest.mark.parametrize(
+    "line",
+    [
+        "Sent from my heart to yours",
+        "Here's a song for you",
+        "Let me know if you need me",
+        "You might also like the rain",
+        "Ch ch ch changes",
+        "D A D",
+        "by Lake Louise",
+    ],
+)
+def test_lyric_that_resembles_boilerplate_is_sung(line):
+    lines = [line, *VERSE, line]
+    assert parse_lines("\n".join(lines)) == lines
 
 
 def test_forty_distinct_lines_are_kept_in_order():
