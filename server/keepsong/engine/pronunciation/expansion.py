@@ -20,12 +20,17 @@ IGNORED_PATTERN = regex.compile(r"[\p{Variation_Selector}\u20e3\p{Format}]")
 EMOJI_PATTERN = regex.compile(
     r"\p{Extended_Pictographic}|</?3+(?!\d)|[:;=]-?[DPp]+$|^[:;]-?[Oo3Ss]$|^[xX]D+$"
 )
+NUMBER_PATTERN = regex.compile(r"\p{Number}")
+MIXED_FRACTION_PATTERN = regex.compile(r"(?<=\d)(?=[¼½¾⅓])")
+SPOKEN_SIGNS = {"&": "and", "+": "plus"}
 OUTER_PUNCTUATION = '.,;:!?…"“”()[]{}*_~'
 PLURAL_INITIALISM_PATTERN = regex.compile(r"(?<=\b[A-Z]{2,})s\b")
 # A masked word, such as "f**k", is sung as its first letter.
 MASKED_WORD_PATTERN = regex.compile(r"\b([A-Za-z])[A-Za-z]?\*+[A-Za-z]+")
 TERM_PATTERN = regex.compile(
-    r"(?P<letters>[A-Za-z](?:[.-][A-Za-z](?![\p{Letter}']))+)"
+    r"(?P<letters>[A-Za-z](?:[.-][A-Za-z](?![\p{Letter}']))+"
+    r"|[A-Za-z](?=&[A-Za-z]\b|\+$)|(?<=\b[A-Za-z]&)[A-Za-z](?![\p{Letter}']))"  # "R&B", "A+"
+    r"|&|(?<=\p{Letter})\+"
     r"|\p{Letter}[\p{Letter}\p{Mark}]*(?:'[\p{Letter}\p{Mark}]+)*(?:(?<=[iI][nN])')?"
 )
 
@@ -41,6 +46,8 @@ def expand_token(token: str) -> tuple[str, ...]:
     for match in TERM_PATTERN.finditer(spell_symbols(normalize_token(token))):
         if match["letters"]:
             terms += spell_letters(match["letters"])
+        elif match[0] in SPOKEN_SIGNS:
+            terms.append(SPOKEN_SIGNS[match[0]])
         elif fold_spelling(match[0]):
             terms.append(match[0])
     return tuple(terms)
@@ -54,15 +61,15 @@ def normalize_token(token: str) -> str:
     """Return token in NFC with ASCII apostrophes and digits, and without emoji."""
     text = IGNORED_PATTERN.sub("", unicodedata.normalize("NFC", token))
     text = EMOJI_PATTERN.sub(" ", APOSTROPHE_PATTERN.sub("'", text))
-    text = regex.sub(r"(?<=\d)(?=[¼½¾⅓])", " and ", text)
-    return regex.sub(r"\p{Number}", lambda match: anyascii(match[0]), text)
+    text = MIXED_FRACTION_PATTERN.sub(" and ", text)
+    return NUMBER_PATTERN.sub(lambda match: anyascii(match[0]), text)
 
 
 def spell_symbols(token: str) -> str:
     """Replace the digits and symbols that people read aloud with words."""
     if words := load_table("symbols.txt").get(token.strip(OUTER_PUNCTUATION + " ").lower()):
         return words
-    if regex.search("[0-9]", token):
+    if NUMBER_PATTERN.search(token):
         token = spell_numerals(token)
     token = PLURAL_INITIALISM_PATTERN.sub("'s", token)
-    return MASKED_WORD_PATTERN.sub(r"\1", token).replace("&", " and ")
+    return MASKED_WORD_PATTERN.sub(r"\1", token)

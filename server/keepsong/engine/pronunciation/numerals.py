@@ -107,6 +107,7 @@ UNIT = "|".join(map(re.escape, load_table("units.txt")))
 READINGS: tuple[tuple[str, Callable[[re.Match[str]], str]], ...] = (
     (r"(\d{4})[-/.](0?[1-9]|1[0-2])[-/.]([0-3]?\d)(?!\d)", spell_iso_date),
     (r"(\d\d?)([-/.])(\d\d?)\2(\d{4}|\d\d)(?!\d)", spell_local_date),
+    (r"(?<=\d[ap]m)[-–](?=\d)", lambda _: "to"),
     (rf"(?P<hour>\d\d?)(?:[:.](?P<minutes>\d\d))?(?P<meridiem>[ap])\.?m{WORD_END}", spell_time),
     (r"(?P<hour>\d\d?):(?P<minutes>[0-5]\d)(?!\d)", spell_time),
     (CURRENCY + AMOUNT, spell_money),

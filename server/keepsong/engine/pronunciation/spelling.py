@@ -1,5 +1,8 @@
 """Comparison forms and classes of written words."""
 
+import re
+from functools import lru_cache
+
 import regex
 from anyascii import anyascii
 
@@ -10,9 +13,10 @@ NON_LATIN_LETTER_PATTERN = regex.compile(r"(?![\p{Latin}\p{Common}])\p{Letter}")
 CLITIC_PATTERN = regex.compile(r"(.+?)('(?:s|ll|d|ve|re))?'?", regex.IGNORECASE)
 
 
+@lru_cache(maxsize=20_000)
 def fold_spelling(word: str) -> str:
     """Return word as lowercase ASCII letters and inner apostrophes. The result may be empty."""
-    return regex.sub("[^a-z']", "", anyascii(word).lower()).strip("'")
+    return re.sub("[^a-z']", "", anyascii(word).lower()).strip("'")
 
 
 def split_clitic(word: str) -> tuple[str, str]:
@@ -39,11 +43,12 @@ def is_common_word(spelling: str) -> bool:
     return is_function_word(spelling) or spelling in load_word_set("common_words.txt")
 
 
+@lru_cache(maxsize=20_000)
 def is_common_word_form(spelling: str) -> bool:
     """Return whether spelling is a common word or a regular inflection of one."""
-    stem = regex.sub("(?<=...)(ing|ed|es|'s|s|ly|er|est)$", "", spelling)
+    stem = re.sub("(?<=...)(ing|ed|es|'s|s|ly|er|est)$", "", spelling)
     if stem == spelling:
         return is_common_word(spelling)
-    undoubled_stem = regex.sub(r"(.)\1$", r"\1", stem)
-    candidates = (spelling, stem, f"{stem}e", undoubled_stem, regex.sub("i$", "y", stem))
+    undoubled_stem = re.sub(r"(.)\1$", r"\1", stem)
+    candidates = (spelling, stem, f"{stem}e", undoubled_stem, re.sub("i$", "y", stem))
     return any(map(is_common_word, candidates))

@@ -15,6 +15,14 @@ from tests.support.text_stages import format_spellings
         ("100TH", "one hundredth"),
         ("#1", "number one"),
         ("our No. 1", "our number one"),
+        ("No. 1 dad", "number one dad"),
+        ("no 1 like you", "no one like you"),
+        ("1/2 a cake", "half a cake"),
+        ("my other 1/2", "my other half"),
+        ("room 101", "room one oh one"),
+        ("F-150", "f one fifty"),
+        ("a $5 ring", "a five dollar ring"),
+        ("£10 notes", "ten pound notes"),
         ("-5", "minus five"),
         ("2½", "two and a half"),
         ("24/7", "twenty four seven"),
@@ -46,6 +54,22 @@ def test_numbers_are_sung_as_spoken(text, expected):
     ],
 )
 def test_years_and_decades_are_sung_as_spoken(text, expected):
+    assert format_spellings(text) == expected
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("Mar 3", "march third"),
+        ("3am-5am", "three a m to five a m"),
+        ("Ft. Worth", "fort worth"),
+        ("6 ft 2", "six foot two"),
+        ("Apt. 4", "apartment four"),
+        ("R&B", "r and b"),
+        ("A+", "a plus"),
+    ],
+)
+def test_abbreviation_is_read_from_its_context(text, expected):
     assert format_spellings(text) == expected
 
 
