@@ -19,7 +19,7 @@ from keepsong.engine.lyrics.writing.stories.recipient import describe_recipient
 from keepsong.engine.options import Occasion
 from keepsong.engine.randomness import create_random_stream
 from keepsong.engine.request import SongRequest
-from keepsong.engine.safety.policy import load_policy
+from keepsong.engine.safety.screening import find_violation
 
 RECIPIENT_GREETINGS = {
     Occasion.BIRTHDAY: "Happy birthday",
@@ -33,7 +33,7 @@ def load_writer() -> None:
     load_grammar()
     load_spell_checker()
     inflect_verb("sings", "s", "p")
-    load_policy()
+    find_violation("")  # Compiles the content policy.
     for template in list_all_templates():
         find_excluding_tags(template)
     for line in list_all_lines():

@@ -96,3 +96,48 @@ def test_subject_that_the_user_withholds_is_not_sung():
 @pytest.mark.parametrize("story", ["", "n/a", "idk", "🎂🎂", "...", "lol"])
 def test_story_without_content_has_no_statements(story):
     assert rewrite_story(story) == ""
+
+
+@pytest.mark.parametrize(
+    ("story", "prompt_index", "expected"),
+    [
+        ("writing her thesis on the bus", MEMORY, "writing your thesis on the bus"),
+        ("took me three weeks to notice", MEMORY, "took me three weeks to notice"),
+        ("we slept in the car. best night ever", MEMORY, "we slept in the car, best night ever"),
+        ("no fuss and no drama", TRAIT, "no fuss and no drama"),
+        ("never puts on weight, so unfair", TRAIT, "you never put on weight, so unfair"),
+        ("big school here we come", WISH, "big school here we come"),
+        ("sleep well little guy", WISH, "sleep well little guy"),
+        ("stay wild, little one", WISH, "stay wild, little one"),
+        ("health and family first", WISH, "health and family first"),
+        ("te quiero mucho", WISH, "te quiero mucho"),
+    ],
+)
+def test_fragment_that_no_frame_suits_gets_none(story, prompt_index, expected):
+    assert rewrite_story(story, prompt_index) == expected
+
+
+@pytest.mark.parametrize(
+    ("story", "expected"),
+    [
+        ("her visa comes through", "I hope your visa comes through"),
+        ("put a ring on it", "I hope you put a ring on it"),
+        ("hoping this year treats her well", "I'm hoping this year treats you well"),
+        ("I wish she will find a flat", "I hope you will find a flat"),
+        ("she turns 40 next week", "you turn 40 next week"),
+    ],
+)
+def test_wish_is_told_from_a_fact(story, expected):
+    assert rewrite_story(story, WISH) == expected
+
+
+def test_anniversary_fragment_tells_how_it_began():
+    assert rewrite_story("blind date", occasion="anniversary") == "it all began with a blind date"
+
+
+def test_wish_that_is_too_short_for_a_line_is_repeated():
+    assert rewrite_story("come home safe", WISH) == "come home safe, come home safe"
+
+
+def test_style_for_the_ending_is_not_sung():
+    assert rewrite_story("funny and upbeat", WISH, **FREE_IDEA) == ""

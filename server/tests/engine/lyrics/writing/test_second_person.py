@@ -22,6 +22,8 @@ from tests.engine.lyrics.writing.helpers import BROTHER, PARENTS, TRAIT, WISH, r
         ("she microwaves her tea", "you microwave your tea"),
         ("color codes her notes", "you color code your notes"),
         ("she no longer smokes", "you no longer smoke"),
+        ("she's deployed right now", "you're deployed right now"),
+        ("never once does she complain", "never once do you complain"),
     ],
 )
 def test_verbs_agree_with_you(story, expected):
@@ -144,8 +146,9 @@ def test_couple_is_addressed_together():
     assert rewrite_story("they built it themselves", **PARENTS) == "you built it yourselves"
 
 
-def test_member_of_a_couple_is_named():
-    assert rewrite_story("he still brings her tea", **PARENTS) == "Dad still brings her tea"
+def test_members_of_a_couple_are_named_once():
+    expected = "Dad stood on Mum's foot | and she married him anyway"
+    assert rewrite_story("he stood on her foot and she married him anyway", **PARENTS) == expected
 
 
 @pytest.mark.parametrize(
@@ -188,3 +191,43 @@ def test_memorial_leaves_the_living_in_the_present_tense(story, expected):
 )
 def test_singer_does_not_join_a_couples_future(story, expected):
     assert rewrite_story(story, WISH, **PARENTS) == expected
+
+
+@pytest.mark.parametrize(
+    ("story", "expected"),
+    [
+        ("she looks after her little niece when she has nightmares", "when she has nightmares"),
+        ("my mum was dying and she sat with her all night", "you sat with her all night"),
+        ("our mum sold her bangles to pay the fees", "our mum sold her bangles"),
+        ("my mum loves her cooking", "my mum loves your cooking"),
+        ("her mum caught us and she made us weed the garden", "she made us weed the garden"),
+        ("i showed her the baby. she has her eyes", "she has your eyes"),
+        ("she has a rabbit called Bun. she chewed through the cable", "she chewed through"),
+    ],
+)
+def test_pronoun_shared_with_a_third_party_follows_the_verb(story, expected):
+    assert expected in rewrite_story(story)
+
+
+def test_subordinate_clause_with_an_uncertain_pronoun_is_left_out():
+    story = "she rang my aunt every day because she was bored"
+    assert rewrite_story(story) == "you rang my aunt every day"
+
+
+@pytest.mark.parametrize("subject", ["dude", "this man", "bro"])
+def test_informal_subject_becomes_you(subject):
+    assert rewrite_story(f"{subject} never loses at chess", **BROTHER) == "you never lose at chess"
+
+
+def test_name_that_addresses_the_recipient_stays():
+    assert rewrite_story("Slow down a bit, Tom", WISH, **BROTHER) == "slow down a bit, Tom"
+
+
+def test_common_word_of_a_long_name_is_not_a_mention():
+    story = "we had class under the oak tree"
+    assert rewrite_story(story, recipient_name="Class of 2027", relationship=None) == story
+
+
+def test_subject_is_repeated_after_a_negated_verb():
+    expected = "you can't cook an egg | but you bring me coffee"
+    assert rewrite_story("can't cook an egg but brings me coffee", TRAIT) == expected

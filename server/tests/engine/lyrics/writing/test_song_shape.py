@@ -2,6 +2,7 @@
 
 import re
 
+import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
@@ -75,4 +76,12 @@ def test_approved_lyrics_are_accepted_and_sung_unchanged(song_request):
 def test_line_break_does_not_turn_a_joke_into_a_threat():
     request = build_request(stories=["I'll make her suffer through all of my holiday photos"])
     lyrics = write_lyrics(request, 1)
+    assert prepare_lyrics(approve_lyrics(request, lyrics), 1) == lyrics
+
+
+@pytest.mark.parametrize("ending", ["x22", "X22", "x 22", "22x", "×22"])
+def test_count_at_the_end_of_a_line_is_not_read_as_a_repeat(ending):
+    request = build_request(stories=[f"She always rode the bus {ending}"])
+    lyrics = write_lyrics(request, 1)
+    assert "bus" in format_lyrics(lyrics)
     assert prepare_lyrics(approve_lyrics(request, lyrics), 1) == lyrics

@@ -184,3 +184,36 @@ def test_song_opens_with_its_first_story_uninterrupted(seed):
 def test_lack_gets_no_glowing_answer():
     text = write_versions(stories=["Our first flat had no heating"])
     assert find_matches(r"no heating\n.*(?:warm|shin|smil)", text) == []
+
+
+def test_death_is_not_answered_as_a_fond_memory():
+    text = write_versions(occasion="memorial", stories=["She died of an overdose in 2019"])
+    assert find_matches(r"2019\n(?:.*\n)?.*(?:that memory|that story|that means)", text) == []
+
+
+def test_shared_wish_is_not_answered_with_good_luck():
+    stories = ["", "", "To see our grandchildren grow up"]
+    text = write_versions(occasion="anniversary", relationship="husband", stories=stories)
+    assert find_matches(r"grow up\n.*luck\b", text) == []
+
+
+def test_song_for_someone_gets_no_scenery():
+    text = write_versions(stories=["She pulled me up the road on a sledge every single day"])
+    assert find_matches("snow comes down|north wind|silver white", text) == []
+
+
+def test_free_idea_gets_no_scenery_from_its_details():
+    text = write_versions(stories=["my hamster", "he hides his food in the garden"], **FREE_IDEA)
+    assert find_matches("seed|planted|a garden keeps", text) == []
+
+
+def test_free_idea_ends_on_its_message():
+    song = write_song(stories=["starting over", "bare walls", "it is never too late"], **FREE_IDEA)
+    assert list_lines(song)[-1] == "It is never too late"
+
+
+def test_chorus_pairs_details_of_one_form():
+    text = write_versions(stories=["We sat by the lake", "I love her roses. I love her scones."])
+    assert set(find_matches(r"Here's to (.* and (?:your|the) .*)", text)) == {
+        "your roses and your scones"
+    }

@@ -14,6 +14,9 @@ from tests.engine.lyrics.writing.helpers import MEMORY, TRAIT, list_statements
         ("she lost her keys again", False),
         ("she is scared of spiders", False),
         ("she told me by accident", False),
+        ("she passed her exams", False),
+        ("we nearly died laughing", False),
+        ("she flooded the bathroom", False),
     ],
 )
 def test_hardship_is_recognized(story, is_hardship):
@@ -38,6 +41,22 @@ def test_hardship_applies_to_every_event_of_its_story():
 def test_topic_needs_an_affirmed_keyword_in_its_usual_sense(story, expected):
     [statement] = list_statements(story, TRAIT)
     assert statement.topics == expected
+
+
+@pytest.mark.parametrize(
+    ("story", "expected"),
+    [
+        ("she taught me to swim", {"lesson"}),
+        ("she lent me her trumpet", {"favor"}),
+        ("she made me wait for hours", set()),
+        ("my uncle taught me to swim", set()),
+        ("we met on a ferry", {"meeting"}),
+        ("we met Santa at the mall", set()),
+    ],
+)
+def test_kind_of_event_is_recognized(story, expected):
+    [statement] = list_statements(story)
+    assert statement.tones & {"lesson", "favor", "meeting"} == expected
 
 
 def test_trait_in_the_memory_field_is_answered_as_a_trait():

@@ -24,7 +24,7 @@ from keepsong.engine.lyrics.writing.prosody import (
     rate_rhyme,
 )
 
-SPECIFICITY_BONUS = 0.35
+SPECIFICITY_BONUS = 0.8
 OPTIONAL_WORD_COST = 0.5
 # "It" in a one-line answer can be heard as the last thing that the story line named.
 VAGUE_PRONOUN_PATTERN = re.compile(r"(?!.*(/|memor|moment|stor|picture|thought|thing)).*\b[Ii]t\b")
@@ -54,6 +54,7 @@ class PhraseCatalog:
         self._context = context
         self._candidates: dict[tuple[str, Tags, str], list[Candidate]] = {}
         self._rhyme_indexes: dict[tuple[str, Tags], dict[RhymeClass, list[Candidate]]] = {}
+        self._rhymes: dict[tuple[str, Tags, str], list[Candidate]] = {}
 
     def list_candidates(
         self, collection: str, tags: Tags = frozenset(), motif: str = ""
@@ -73,9 +74,10 @@ class PhraseCatalog:
         key = (collection, tags)
         if key not in self._rhyme_indexes:
             self._rhyme_indexes[key] = index_by_rhyme(self.list_candidates(collection, tags))
-        return list(
-            select_rhymes(self._rhyme_indexes[key][find_line_ending(line).rhyme_class], line)
-        )
+        if (collection, tags, line) not in self._rhymes:
+            candidates = self._rhyme_indexes[key][find_line_ending(line).rhyme_class]
+            self._rhymes[collection, tags, line] = list(select_rhymes(candidates, line))
+        return self._rhymes[collection, tags, line]
 
     def _expand_template(
         self, template: str, specificity: int, slots: Mapping[str, str]

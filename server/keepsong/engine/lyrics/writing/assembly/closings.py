@@ -15,14 +15,21 @@ from keepsong.engine.lyrics.writing.bank.phrases import Lines
 from keepsong.engine.lyrics.writing.prosody import rate_rhyme
 from keepsong.engine.lyrics.writing.stories.model import Statement, StoryKind
 
-LEAD_IN_COST = 0.5
-TOPIC_COUPLET_COST = 2.8
-GENERAL_COUPLET_COST = 5.0
-UNRHYMED_COST = 9.0
+LEAD_IN_COST = 0.7
+COUPLET_COST = 3.0
+RELATED_COUPLET_BONUS = 0.6
+UNRHYMED_COST = 7.0
 ALTERNATE_RHYME_COST = 0.3
 WISH_PATTERN = re.compile(r"\b(hop(e|ing)|wish|want|may\b|here's to)")
+# The singer as more than the one who wishes.
+PERSONAL_PATTERN = re.compile(
+    r"\b(us|our|thanks?|with you$)\b"
+    r"|\b(I|we)\b(?!('m|'d)? (\w+ )?(hop|wish|pray|want you|love for you))"
+)
 # Tones that apply to a whole stanza when any of its statements has them.
-LASTING_TONES = frozenset({"hardship"})
+LASTING_TONES = frozenset({"hardship", "death", "meeting", "lesson"})
+# Tones that matter more than a topic: "we met on a train" is not about trains.
+LEADING_TONES = frozenset({"meeting", "lesson"})
 # Tones that restrict only the answers to a trait.
 TRAIT_TONES = frozenset({"third_party", "declaration"})
 
@@ -83,12 +90,19 @@ def build_closing(
 def list_stanza_tags(statements: Sequence[Statement]) -> Tags:
     last = statements[-1]
     tones = frozenset[str]().union(*(statement.tones for statement in statements))
-    tags = last.tones | (tones & LASTING_TONES) | {last.kind.answer_kind}
+    tags = last.tones | (tones & LASTING_TONES) | {last.kind.value, last.kind.answer_kind}
     if last.kind is StoryKind.TRAIT:
         return tags
-    # "That's my wish" cannot answer "thank you" or "I miss you".
-    is_remark = last.kind is StoryKind.WISH and not WISH_PATTERN.search(last.text)
-    return tags - TRAIT_TONES | ({"declaration"} if is_remark else set())
+    if last.kind is not StoryKind.WISH:
+        return tags - TRAIT_TONES
+    return tags - TRAIT_TONES | {classify_wish(last.text)}
+
+
+def classify_wish(text: str) -> str:
+    """Return "personal" if text is about the singer too, so that "good luck" cannot answer it."""
+    if PERSONAL_PATTERN.search(text):
+        return "personal"
+    return "hope" if WISH_PATTERN.search(text) else "declaration"
 
 
 def list_answers(
@@ -116,17 +130,20 @@ def close_with_couplet(
     statements: Sequence[Statement], tags: Tags, catalog: PhraseCatalog
 ) -> Closing:
     if statements[-1].kind in (StoryKind.WISH, StoryKind.ENDING):
-        return Closing(GENERAL_COUPLET_COST, catalog.list_candidates("bridge_couplets"))
-    hardships = [statement for statement in statements if "hardship" in statement.tones]
-    if couplets := list_topic_couplets(hardships or statements[-1:], catalog):
-        return build_closing(TOPIC_COUPLET_COST, couplets)
-    return Closing(GENERAL_COUPLET_COST, catalog.list_candidates("reflections", tags))
+        return build_closing(COUPLET_COST, catalog.list_candidates("bridge_couplets", tags))
+    couplets = catalog.list_candidates("reflections", tags)
+    if tags.isdisjoint(LEADING_TONES):
+        hardships = [statement for statement in statements if "hardship" in statement.tones]
+        couplets = [*couplets, *list_topic_couplets(hardships or statements[-1:], catalog)]
+    return build_closing(COUPLET_COST, couplets)
 
 
 def list_topic_couplets(statements: Sequence[Statement], catalog: PhraseCatalog) -> list[Candidate]:
-    """Return couplets on the topics of statements. Only the subject of a free idea may recur."""
+    """Return couplets on the topics of statements. Only a free idea has several of them."""
     return [
-        couplet._replace(theme="" if statement.kind is StoryKind.SUBJECT else topic)
+        couplet.add_cost(-RELATED_COUPLET_BONUS)._replace(
+            theme="" if statement.kind.is_idea else "topic"
+        )
         for statement in statements
         for topic in sorted(statement.topics)
         for couplet in catalog.list_candidates("topic_couplets", frozenset({topic}))
@@ -135,7 +152,7 @@ def list_topic_couplets(statements: Sequence[Statement], catalog: PhraseCatalog)
 
 def list_motif_couplets(statements: Sequence[Statement], catalog: PhraseCatalog) -> list[Candidate]:
     return [
-        couplet._replace(theme="motif")
+        couplet.add_cost(-RELATED_COUPLET_BONUS)._replace(theme="motif")
         for statement in statements
         for motif in statement.motifs
         for couplet in catalog.list_candidates("motif_couplets", motif=motif)

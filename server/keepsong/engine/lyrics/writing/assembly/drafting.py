@@ -4,6 +4,7 @@ import random
 from collections.abc import Sequence
 
 from keepsong.engine.lyrics.model import Lyrics
+from keepsong.engine.lyrics.rows import SungRow, parse_rows
 from keepsong.engine.lyrics.writing.assembly.catalog import Candidate, PhraseCatalog
 from keepsong.engine.lyrics.writing.assembly.closings import (
     list_motif_couplets,
@@ -33,15 +34,14 @@ MAX_VERSE_EXTENSION_COUNT = 4
 # Tried in order until the song fits its length.
 SYLLABLE_COSTS = (0.05, 0.3, 0.6, 1.0, 1.6, 2.2, 2.6, 3.0, 3.5, 4.5, 8.0, 50.0)
 # A song that lacks this many lines gets a longer chorus instead of more general verse couplets.
-MIN_SHORTFALL_FOR_CHORUS_TAG = 10
+MIN_SHORTFALL_FOR_CHORUS_TAG = 8
 MOTIF_CHORUS_BONUS = 0.8
-RELATED_COUPLET_BONUS = 2.0
 
 
 def assemble_lyrics(
     stories: Sequence[Story], context: SongContext, length: SongLength, stream: random.Random
 ) -> Lyrics:
-    """Return lyrics that fit length and that pass the content policy if they are sent back."""
+    """Return lyrics that fit length and that are sung unchanged if they are sent back."""
     catalog = PhraseCatalog(context)
     options = [StoryOptions(story, list_stanzas(story, catalog)) for story in stories]
     for _ in range(MAX_DRAFT_COUNT):
@@ -53,11 +53,14 @@ def assemble_lyrics(
 
 
 def is_allowed(lines: Sequence[str], context: SongContext) -> bool:
-    return find_violation("\n".join(lines), context.slots["name"]) is None
+    """Return whether lines pass the content policy, and none would be parsed as a direction."""
+    text = "\n".join(lines)
+    is_sung_once = (isinstance(row, SungRow) and row.play_count == 1 for row in parse_rows(text))
+    return all(is_sung_once) and find_violation(text, context.slots["name"]) is None
 
 
 def remove_refused_stanzas(options: StoryOptions, context: SongContext) -> StoryOptions:
-    """A rewrite or a line break can make an innocent story read as abuse."""
+    """A rewrite or a line break can make an innocent story read as abuse or a direction."""
     stanzas = [
         [stanza for stanza in alternatives if is_allowed(stanza.story_lines, context)]
         for alternatives in options.stanzas
@@ -145,16 +148,16 @@ class DraftWriter:
             verses[index].extend(self._picker.pick_lines(self._list_verse_couplets(index)))
 
     def _list_verse_couplets(self, verse_index: int) -> list[Candidate]:
-        """Return couplets on a verse's own story or, if it has none, on the stories before it."""
+        """Return general couplets, and those on the verse's story or else on the earlier ones."""
         own_stanzas = self._verse_plans[verse_index]
         stanzas = own_stanzas or [item for plan in self._verse_plans[:verse_index] for item in plan]
         statements = [statement for stanza in stanzas for statement in stanza.statements]
         tags = list_stanza_tags(own_stanzas[-1].statements) if own_stanzas else frozenset()
-        related = list_topic_couplets(statements, self._catalog)
-        related += list_motif_couplets(statements, self._catalog)
-        reflections = self._catalog.list_candidates("reflections", tags)
+        # A topic couplet makes sense only next to its story line, or as a free idea's scenery.
+        is_adjacent = own_stanzas and len(self._draft.verses[verse_index]) < MIN_VERSE_LINES
+        topical = [item for item in statements if is_adjacent or item.kind.is_idea]
         return [
             *self._catalog.list_candidates("verse_couplets", tags),
-            *(couplet._replace(theme="reflection") for couplet in reflections),
-            *(couplet.add_cost(-RELATED_COUPLET_BONUS) for couplet in related),
+            *list_topic_couplets(topical, self._catalog),
+            *list_motif_couplets(statements, self._catalog),
         ]

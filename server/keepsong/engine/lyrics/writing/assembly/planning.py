@@ -1,7 +1,8 @@
 """Choice of the stanzas to sing, and their distribution over the verses and the bridge."""
 
-from collections.abc import Iterable, Iterator, Sequence
+from collections.abc import Iterable, Mapping, Sequence
 from dataclasses import dataclass
+from functools import cache
 from typing import NamedTuple
 
 from keepsong.engine.lyrics.writing.assembly.stanzas import Stanza
@@ -18,7 +19,7 @@ THIRD_VERSE_COST = 2.0
 SHARED_VERSE_COST = 12.0  # For a story that starts in the middle of a verse.
 SPLIT_STORY_COST = 1.0  # For a story that continues in the next verse.
 EMPTY_BRIDGE_COST = 5.0
-UNRHYMED_SECTION_COST = 5.5  # For each line of a section that does not end with a rhyme.
+UNRHYMED_SECTION_COST = 2.5  # For each line of a section that does not end with a rhyme.
 
 
 @dataclass(frozen=True)
@@ -37,6 +38,15 @@ class Position(NamedTuple):
     @property
     def section_end_cost(self) -> float:
         return 0 if self.ends_with_rhyme else self.line_count * UNRHYMED_SECTION_COST
+
+
+class StanzaShape(NamedTuple):
+    """All that the possible placements of a stanza depend on."""
+
+    line_count: int
+    has_rhyme: bool
+    starts_story: bool
+    allows_bridge: bool
 
 
 class SongPlan(NamedTuple):
@@ -68,26 +78,33 @@ def add_story(
 ) -> Plans:
     plans_by_index: list[Plans] = [plans, *({} for _ in options.story)]
     for index, stanzas in enumerate(options.stanzas):
-        omission_cost = get_omission_cost(options.story, index)
-        priced_stanzas = price_stanzas(stanzas, syllable_cost)
-        for position, (cost, placements) in plans_by_index[index].items():
-            offer_plan(plans_by_index[index + 1], position, cost + omission_cost, placements)
-            for stanza, stanza_cost in priced_stanzas:
-                for target, move_cost in list_moves(position, stanza, index == 0, allows_bridge):
-                    offer_plan(
-                        plans_by_index[index + len(stanza.statements)],
-                        target,
-                        cost + stanza_cost + move_cost,
-                        (*placements, (target.section_index, stanza)),
-                    )
+        sources = plans_by_index[index]
+        omit_statement(sources, plans_by_index[index + 1], get_omission_cost(options.story, index))
+        for stanza, stanza_cost in price_stanzas(stanzas, syllable_cost):
+            shape = StanzaShape(
+                stanza.line_count, stanza.closing.has_rhyme, index == 0, allows_bridge
+            )
+            targets = plans_by_index[index + len(stanza.statements)]
+            add_stanza(sources, targets, stanza, stanza_cost, shape)
     return plans_by_index[-1]
 
 
-def offer_plan(
-    plans: Plans, position: Position, cost: float, placements: tuple[tuple[int, Stanza], ...]
+def omit_statement(sources: Plans, targets: Plans, omission_cost: float) -> None:
+    for position, plan in sources.items():
+        cost = plan.cost + omission_cost
+        if position not in targets or cost < targets[position].cost:
+            targets[position] = SongPlan(cost, plan.placements)
+
+
+def add_stanza(
+    sources: Plans, targets: Plans, stanza: Stanza, stanza_cost: float, shape: StanzaShape
 ) -> None:
-    if position not in plans or cost < plans[position].cost:
-        plans[position] = SongPlan(cost, placements)
+    """Extend each plan of sources with stanza, and keep the cheapest results in targets."""
+    for position, plan in sources.items():
+        for target, move_cost in list_moves(position, shape).items():
+            cost = plan.cost + stanza_cost + move_cost
+            if target not in targets or cost < targets[target].cost:
+                targets[target] = SongPlan(cost, (*plan.placements, (target.section_index, stanza)))
 
 
 def price_stanzas(stanzas: Iterable[Stanza], syllable_cost: float) -> list[tuple[Stanza, float]]:
@@ -100,21 +117,24 @@ def price_stanzas(stanzas: Iterable[Stanza], syllable_cost: float) -> list[tuple
     return list(cheapest.values())
 
 
-def list_moves(
-    position: Position, stanza: Stanza, starts_story: bool, allows_bridge: bool
-) -> Iterator[tuple[Position, float]]:
-    """Yield the position after each possible placement of stanza, with the placement's cost."""
+@cache
+def list_moves(position: Position, shape: StanzaShape) -> Mapping[Position, float]:
+    """Return the position after each possible placement of a stanza, with the placement's cost."""
     section_index, line_count, _ = position
-    added_count, has_rhyme = stanza.line_count, stanza.closing.has_rhyme
+    added_count, has_rhyme, starts_story, allows_bridge = shape
     is_in_bridge = section_index == BRIDGE_INDEX
+    moves = {}
     if line_count + added_count <= (MAX_BRIDGE_LINES if is_in_bridge else MAX_VERSE_LINES):
         cost = SHARED_VERSE_COST if starts_story and line_count else 0
-        yield Position(section_index, line_count + added_count, has_rhyme), cost
+        moves[Position(section_index, line_count + added_count, has_rhyme)] = cost
     if line_count and section_index + 1 < MAX_VERSE_COUNT:
         cost = (not starts_story) * SPLIT_STORY_COST + (section_index > 0) * THIRD_VERSE_COST
-        yield Position(section_index + 1, added_count, has_rhyme), cost + position.section_end_cost
+        moves[Position(section_index + 1, added_count, has_rhyme)] = (
+            cost + position.section_end_cost
+        )
     if allows_bridge and not is_in_bridge and added_count <= MAX_BRIDGE_LINES:
-        yield Position(BRIDGE_INDEX, added_count, has_rhyme), position.section_end_cost
+        moves[Position(BRIDGE_INDEX, added_count, has_rhyme)] = position.section_end_cost
+    return moves
 
 
 def get_omission_cost(story: Story, index: int) -> float:

@@ -9,6 +9,7 @@ from keepsong.engine.lyrics.writing.prosody import count_syllables
 from keepsong.engine.lyrics.writing.stories.hook import find_hook, find_message
 from keepsong.engine.lyrics.writing.stories.model import Story, StoryKind
 from keepsong.engine.lyrics.writing.stories.recipient import Recipient
+from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE
 from keepsong.engine.options import Occasion
 from keepsong.engine.request import SongRequest
 
@@ -29,8 +30,9 @@ def build_song_context(
     flags = {"couple": recipient.is_plural, "named": recipient.name, "dated": request.event_date}
     tags = {request.occasion.value, request.mood.value, *(tag for tag in flags if flags[tag])}
     if not is_idea:
-        # A memorial may speak of love for anyone.
-        is_distant = request.occasion is not Occasion.MEMORIAL
+        # A memorial may speak of love for anyone but an acquaintance.
+        is_acquaintance = PEOPLE["acquaintances"].intersection(recipient.relationship)
+        is_distant = request.occasion is not Occasion.MEMORIAL or is_acquaintance
         tags.add(recipient.bond or ("distant" if is_distant else "relative"))
     slots = {
         "name": shorten_name(recipient.name) or ("" if is_idea else "my dear"),
@@ -39,8 +41,16 @@ def build_song_context(
     }
     if is_idea:
         slots["hook"] = find_hook(request)
-        slots["refrain"] = find_message(request) or slots["hook"]
+        slots["message"] = find_message(request)
+        tags |= list_idea_tones(stories) | ({"message"} if slots["message"] else set())
     return SongContext(frozenset(tags), slots)
+
+
+def list_idea_tones(stories: Sequence[Story]) -> set[str]:
+    """Return the tones that apply to every line of a free idea."""
+    tones = {tone for story in stories for statement in story for tone in statement.tones}
+    subject_tones = {tone for statement in stories[0] for tone in statement.tones}
+    return tones & {"hardship"} | subject_tones & {"negative"}
 
 
 def shorten_name(name: str) -> str:
@@ -54,13 +64,18 @@ def shorten_name(name: str) -> str:
 
 
 def join_motifs(stories: Sequence[Story]) -> str:
-    """Return the first two motifs that fit half a line, as in "the lake and the toast"."""
-    statements = [statement for story in stories for statement in story]
+    """Return two motifs of one form that fit half a line, as in "your roses and your scones"."""
     motifs = {
         motif.split()[-1]: motif
-        for statement in statements
+        for story in stories
+        for statement in story
         if statement.kind is not StoryKind.WISH
         for motif in statement.motifs
+        if not motif.startswith("the ")  # "The lake" means little away from its story.
     }
-    pairs = (f"{first} and {second}" for first, second in combinations(motifs.values(), 2))
+    pairs = (
+        f"{first} and {second}"
+        for first, second in combinations(motifs.values(), 2)
+        if first.startswith("your ") == second.startswith("your ")
+    )
     return next((pair for pair in pairs if count_syllables(pair) <= MAX_MOTIF_SYLLABLES), "")

@@ -20,6 +20,7 @@ LINE_SEPARATOR = " / "
 OPTIONAL_PATTERN = re.compile(r"\((.+?)\)")
 TENSE_PATTERN = re.compile(r"\{(.+?)\|(.+?)\}")
 SLOT_PATTERN = re.compile(r"<(\w+)>")
+KIND_TAGS = frozenset({"memory", "trait", "memory|trait", "wish", "idea", "ending"})
 
 Lines = tuple[str, ...]
 
@@ -40,7 +41,8 @@ class PhraseGroup:
 
     @property
     def specificity(self) -> int:
-        return sum("!" not in condition for condition in self.conditions)
+        """The count of the conditions that tie the group to some requests or stories only."""
+        return sum("!" not in item and item not in KIND_TAGS for item in self.conditions)
 
 
 @cache

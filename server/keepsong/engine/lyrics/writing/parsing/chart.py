@@ -77,7 +77,7 @@ class Chart:
 
     def _store_costs(self, length: int, costs: Costs) -> None:
         """Apply the unary rules to costs until no cost falls, and store the result."""
-        rules = self._grammar.unary_rules
+        rules = self._grammar.unary_rules if length == 1 else self._grammar.phrase_unary_rules
         while True:
             parent_costs = rules.minimize_by_parent(costs.take(rules.children[0], axis=1))
             current_costs = costs.take(rules.distinct_parents, axis=1)

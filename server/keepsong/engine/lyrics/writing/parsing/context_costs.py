@@ -39,6 +39,10 @@ def find_function_word_costs(previous_key: str, key: str, next_key: str) -> dict
         return {"BE.s": PROHIBITIVE_COST}
     if key == "'s" and previous_key not in FUNCTION_WORDS:  # "Ana's wedding day"
         return {"BE.s": STRONG_COST, "HAVE.s": STRONG_COST}
+    if key == "too" and next_key in WORD_CLASSES["ADVERB"] | WORD_CLASSES["ADVERB 1.5"]:
+        return {"PREPOSITION": PROHIBITIVE_COST}  # "Too soon" is not a misspelled "to soon".
+    if key == "its" and next_key in FUNCTION_WORDS - WORD_CLASSES["ADVERB 1.5"]:  # "Its so loud"
+        return {"POSSESSIVE": PROHIBITIVE_COST}
     if key == "that" and previous_key in (",", "and") and next_key in CLAUSE_STARTS:
         return {"PRONOUN.s": PROHIBITIVE_COST}
     if key in ("off", "up", "down") and previous_key.endswith("ing") and next_key == "the":
@@ -62,7 +66,13 @@ def find_content_word_costs(previous_key: str, key: str, next_key: str) -> dict[
     if previous_key == "," and key[:-1] in CONTENT_WORDS["family_titles"]:  # "Mums face"
         return {"NOUN.p": STRONG_COST}
     if key.endswith("ing") and previous_key not in FUNCTION_WORDS and next_key in VERB_FOLLOWERS:
-        return {"NOUN.s": SLIGHT_COST, "MASS": SLIGHT_COST}  # "On fire trying to"
+        return {"NOUN.s": STRONG_COST, "MASS": STRONG_COST}  # "On fire trying to"
+    if (
+        previous_key == ","
+        and key in ("loved", "hated", "adored")
+        and next_key not in FUNCTION_WORDS
+    ):
+        return {"ADJECTIVE": PROHIBITIVE_COST, "VERB.en": PROHIBITIVE_COST}  # "Shy, loved cheese"
     return {}
 
 

@@ -46,27 +46,32 @@ class Grammar:
     symbols: list[str]
     symbol_ids: dict[str, int]
     unary_rules: RuleTable
+    phrase_unary_rules: RuleTable  # The unary rules that can apply to more than one token.
     binary_rules: RuleTable
 
 
 @cache
 def load_grammar() -> Grammar:
-    lines = (DATA_DIRECTORY / "grammar.txt").read_text(encoding="utf-8").splitlines()
-    templates = [line for line in lines if line and not line.startswith("#")]
-    rules = sorted(
-        {
-            binary_rule
-            for template in templates
-            for text in expand_variables(template)
-            for rule in parse_rule(text)
-            for binary_rule in binarize_rule(rule)
-        }
-    )
+    rules = read_rules()
     symbols = sorted({symbol for rule in rules for symbol in (rule.parent, *rule.children)})
     symbol_ids = {symbol: index for index, symbol in enumerate(symbols)}
-    unary_rules = RuleTable([rule for rule in rules if len(rule.children) == 1], symbol_ids)
-    binary_rules = RuleTable([rule for rule in rules if len(rule.children) == 2], symbol_ids)
-    return Grammar(symbols, symbol_ids, unary_rules, binary_rules)
+    phrases = {rule.parent for rule in rules}
+    unary_rules = [rule for rule in rules if len(rule.children) == 1]
+    return Grammar(
+        symbols,
+        symbol_ids,
+        RuleTable(unary_rules, symbol_ids),
+        RuleTable([rule for rule in unary_rules if rule.children[0] in phrases], symbol_ids),
+        RuleTable([rule for rule in rules if len(rule.children) == 2], symbol_ids),
+    )
+
+
+def read_rules() -> list[Rule]:
+    lines = (DATA_DIRECTORY / "grammar.txt").read_text(encoding="utf-8").splitlines()
+    templates = [line for line in lines if line and not line.startswith("#")]
+    texts = (text for template in templates for text in expand_variables(template))
+    rules = (rule for text in texts for rule in parse_rule(text))
+    return sorted({binary_rule for rule in rules for binary_rule in binarize_rule(rule)})
 
 
 def expand_variables(template: str) -> set[str]:

@@ -26,6 +26,7 @@ COMMON_COST = 0.7
 UNUSUAL_COST = 2.5
 RARE_COST = 4.0
 CONVERSION_COST = 6.0  # Of a noun or verb reading that the inflection lexicon does not list.
+UNKNOWN_VERB_COST = 7.0
 NUMBER_PATTERN = re.compile(r"[$£€]?\d[\d,.:/& -]*%?")
 ORDINAL_PATTERN = re.compile(r"\d+(st|nd|rd|th)")
 WORD_CATEGORIES = {
@@ -68,6 +69,8 @@ def list_readings(word: str) -> Iterator[Reading]:
         yield Reading("QUOTE")
     elif any(character.isdigit() for character in word):
         yield from list_numeral_readings(key)
+    elif "-" in key and set(key.split("-")) <= WORD_CLASSES["NUMBER"] | {"one"}:
+        yield Reading("NUMBER")
     elif word != key and word != "I":
         yield from list_name_readings(word, 0.0)
         # Phones capitalize ordinary words by accident, as in "she Loves tea".
@@ -151,6 +154,10 @@ def list_unknown_readings(word: str) -> Iterator[Reading]:
     for suffix, form in (("ed", "past"), ("ed", "en"), ("ing", "ing")):
         if word.endswith(suffix):
             yield from list_complement_readings(word, form, COMMON_COST)
+    # Dialect and slang, as in "she telt him" and "he yeets it".
+    yield from list_complement_readings(
+        word, "s" if word.endswith("s") else "past", UNKNOWN_VERB_COST
+    )
 
 
 def list_noun_readings(word: str, lemma: str) -> Iterator[Reading]:

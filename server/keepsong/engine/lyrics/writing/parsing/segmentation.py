@@ -1,11 +1,13 @@
 """Division of a sentence into clauses and fragments, with or without punctuation."""
 
 from collections.abc import Sequence
+from functools import lru_cache
 from typing import NamedTuple
 
 import numpy as np
 
 from keepsong.engine.lyrics.writing.parsing.chart import Chart
+from keepsong.engine.lyrics.writing.parsing.morphology import CACHE_SIZE
 from keepsong.engine.lyrics.writing.parsing.tokens import CLITICS, Token
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.parsing.vocabulary import FUNCTION_WORDS
@@ -19,6 +21,7 @@ UNPARSED_COST = 12.0
 SEGMENT_COSTS = {
     "Clause": 2.0,
     "Question": 3.0,
+    "Exclamation": 2.0,
     "Content": 2.5,
     "Verb.s": 3.5,
     "Verb.past": 4.0,
@@ -89,7 +92,8 @@ def find_best_steps(chart: Chart, tokens: Sequence[Token]) -> list[Step]:
     return steps
 
 
-def list_start_costs(first_token: Token, is_run_on: bool) -> list[float]:
+@lru_cache(CACHE_SIZE)
+def list_start_costs(first_token: Token, is_run_on: bool) -> Sequence[float]:
     return [get_start_cost(symbol, first_token, is_run_on) for symbol in SEGMENT_SYMBOLS]
 
 

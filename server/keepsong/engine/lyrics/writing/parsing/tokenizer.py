@@ -36,13 +36,14 @@ TOKEN_PATTERN = regex.compile(
     """,
     regex.VERBOSE,
 )
+SENTENCE_OPENER_PATTERN = regex.compile(r"(?<=\w{3}[.!?] )(?<!Mrs\. )\p{Lu}\p{Ll}+")
 CLITIC_PATTERN = regex.compile(r"(?i)(?<=\w)(?<!^let)(?='(?:s|re|ve|ll|d|m|)$)")
 # A decoration such as an emoji separates two phrases unless one of these words is beside it.
 LINKING_WORDS = WORD_CLASSES["PREPOSITION"] | {"and", "or", "but", "of", "&", ","}
 OPENING_WORDS = LINKING_WORDS | WORD_CLASSES["POSSESSIVE"] - {"her"} | {"a", "an", "the", "is"}
 NOUN_OR_VERB_MARKERS = frozenset("he she the her his their all other".split())
 DECORATION = "*"
-MIN_RUN_ON_PART_LENGTH = 18
+MIN_RUN_ON_PART_LENGTH = 14
 
 
 def split_sentences(text: str, names: Sequence[str] = ()) -> list[list[str]]:
@@ -60,7 +61,13 @@ def split_sentences(text: str, names: Sequence[str] = ()) -> list[list[str]]:
 def split_run_on(words: list[str]) -> list[list[str]]:
     """Cut a very long sentence before "and she" and the like, which shortens its parse."""
     for index in range(MIN_RUN_ON_PART_LENGTH, len(words) - MIN_RUN_ON_PART_LENGTH):
-        if words[index] in ("and", "but") and words[index + 1] in ("he", "she", "we", "they"):
+        if words[index] in ("and", "but") and words[index + 1] in (
+            "he",
+            "she",
+            "we",
+            "they",
+            "now",
+        ):
             return [words[:index], *split_run_on(words[index:])]
     return [words]
 
@@ -87,11 +94,20 @@ def scan_sentences(text: str) -> Iterator[list[str]]:
 
 def clean_quotation(quotation: str) -> str:
     """Return quotation with only its words and inner commas."""
-    sentences = (
-        trim_commas(replace_decorations(words)) for words in scan_sentences(quotation[1:-1])
-    )
+    content = SENTENCE_OPENER_PATTERN.sub(lowercase_common_word, quotation[1:-1])
+    sentences = (trim_commas(replace_decorations(words)) for words in scan_sentences(content))
     text = ", ".join(" ".join(words) for words in sentences if words).replace(" ,", ",")
+    text = " ".join(map(restore_apostrophe, text.split()))
     return '"{}"'.format(regex.sub(r"\bi\b", "I", text.lower() if text.isupper() else text))
+
+
+def lowercase_common_word(match: regex.Match[str]) -> str:
+    return match[0].lower() if is_common_word(match[0].lower()) else match[0]
+
+
+def restore_apostrophe(word: str) -> str:
+    spelling = RESPELLINGS.get(word, word)
+    return spelling if "'" in spelling else word
 
 
 def replace_decorations(words: list[str]) -> list[str]:

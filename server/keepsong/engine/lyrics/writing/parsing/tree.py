@@ -42,13 +42,18 @@ class Node:
             return join_words(leaf.text for leaf in self.leaves)
         return self.word if self.replacement is None else self.replacement
 
-    @property
+    @cached_property
     def leaves(self) -> list["Node"]:
         return list_leaves(self.children) if self.children else [self]
 
     @property
     def keys(self) -> list[str]:
         return [leaf.key for leaf in self.leaves]
+
+    def replace_last_child(self, child: "Node") -> None:
+        self.children = (*self.children[:-1], child)
+        for node in (self, *self.list_ancestors()):
+            node.leaves = list_leaves(node.children)
 
     def walk(self) -> Iterator["Node"]:
         """Yield this node and its descendants in pre-order."""

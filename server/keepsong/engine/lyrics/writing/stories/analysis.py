@@ -1,13 +1,15 @@
 """The entry point of story analysis."""
 
 import random
+import re
 from dataclasses import replace
 
 from keepsong.engine.lyrics.writing.parsing.lexicon import create_token
 from keepsong.engine.lyrics.writing.parsing.sentence_parser import parse_sentence
 from keepsong.engine.lyrics.writing.parsing.tokenizer import split_sentences
-from keepsong.engine.lyrics.writing.parsing.tree import Sentence
+from keepsong.engine.lyrics.writing.parsing.tree import Sentence, list_leaves
 from keepsong.engine.lyrics.writing.stories.antecedents import infer_gender
+from keepsong.engine.lyrics.writing.stories.content import match_topics
 from keepsong.engine.lyrics.writing.stories.frames.context import FrameContext
 from keepsong.engine.lyrics.writing.stories.instructions import remove_instructions
 from keepsong.engine.lyrics.writing.stories.lengths import lengthen_statements
@@ -25,13 +27,15 @@ from keepsong.engine.lyrics.writing.stories.references import (
 )
 from keepsong.engine.lyrics.writing.stories.second_person import (
     address_recipient,
-    name_couple_member,
+    name_couple_members,
 )
 from keepsong.engine.lyrics.writing.stories.statements import FramePicker, build_statements
+from keepsong.engine.lyrics.writing.stories.vocabulary import list_terms
 from keepsong.engine.options import Occasion
 from keepsong.engine.request import MAX_STORY_COUNT, SongRequest
 
 HARDSHIP = frozenset({"hardship"})
+SONG_KIND_TOPICS = frozenset({"lullaby", "heartbreak"})
 
 
 def analyze_stories(
@@ -50,14 +54,23 @@ def analyze_stories(
         references = {} if is_idea else rewrite_references(sentences, recipient)
         context = FrameContext(
             kind,
-            is_memorial=request.occasion is Occasion.MEMORIAL,
+            request.occasion,
             is_for_couple=recipient.is_plural,
             is_shared_future=request.occasion is Occasion.ANNIVERSARY
             and recipient.bond == "partner",
         )
         statements = build_statements(sentences, references, context, picker)
         stories.append(spread_hardship(lengthen_statements(statements, picker)))
-    return stories
+    return share_subject_topics(stories, texts[0]) if is_idea else stories
+
+
+def share_subject_topics(stories: list[Story], subject_text: str) -> list[Story]:
+    """Give every statement of a free idea the topics of its subject, to keep the song on it."""
+    # The kind of song, as in "a lullaby for", is not sung and so is in no statement.
+    topics = match_topics(list_terms(re.findall(r"\w+", subject_text))) & SONG_KIND_TOPICS
+    if not topics and stories[0]:
+        topics = stories[0][0].topics
+    return [tuple(replace(statement, topics=topics) for statement in story) for story in stories]
 
 
 def spread_hardship(story: Story) -> Story:
@@ -86,6 +99,6 @@ def rewrite_references(sentences: list[Sentence], recipient: Recipient) -> Refer
     for sentence in sentences:
         for segment in sentence:
             address_recipient(segment, references, recipient.is_plural)
-            if recipient.is_plural:
-                name_couple_member(segment, recipient)
+    if recipient.is_plural:
+        name_couple_members([leaf for item in sentences for leaf in list_leaves(item)], recipient)
     return references

@@ -50,7 +50,7 @@ def create_antecedent(leaf: Node) -> Antecedent | None:
 def is_personal_name(leaf: Node) -> bool:
     phrase = leaf.find_ancestor("Prepositional")
     is_place = leaf.key in PROPER_SPELLINGS or (phrase and phrase.keys[0] in ("in", "at", "from"))
-    return bool(leaf.word[0].isupper() and leaf.find_role("Noun") and not is_place)
+    return bool(leaf.word.istitle() and leaf.find_role("Noun") and not is_place)
 
 
 def is_description(noun: Node) -> bool:

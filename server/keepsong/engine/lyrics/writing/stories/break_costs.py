@@ -14,6 +14,7 @@ MAX_SHORT_PHRASE_LENGTH = 3
 PHRASE_START_COSTS = {
     "Joint": 0.2,
     "Clause": 0.3,
+    "'and'": 1.5,
     "Subordinate": 0.3,
     "Relative": 0.7,
     "Content": 1.0,
@@ -86,6 +87,8 @@ def get_break_cost(previous_leaf: Node, leaf: Node) -> float:
     completes_verb = {"Gerund", "Bare", "Object"} & set(starting_labels)
     if previous_leaf.label in ("OBJECT", "PARTICLE") and completes_verb:
         cost += AFTER_FUNCTION_WORD_COST  # "You took us" sounds complete without "crabbing".
+    if [item.label for item in ancestors[0].leaves] == ["PREPOSITION", "OBJECT"]:
+        cost += SHORT_PHRASE_COST  # "For me" leans on the words before it.
     divided_phrase = ancestors[len(starting_labels)]
     if divided_phrase.end - divided_phrase.start <= MAX_SHORT_PHRASE_LENGTH:
         cost += SHORT_PHRASE_COST

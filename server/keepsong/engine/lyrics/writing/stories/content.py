@@ -5,7 +5,6 @@ from collections.abc import Sequence
 from keepsong.engine.lyrics.writing.parsing.morphology import list_lemmas
 from keepsong.engine.lyrics.writing.parsing.syntax import (
     find_head_noun,
-    find_subject,
     list_head_verbs,
 )
 from keepsong.engine.lyrics.writing.parsing.tree import Node
@@ -16,18 +15,15 @@ from keepsong.engine.lyrics.writing.parsing.vocabulary import (
 )
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
 from keepsong.engine.lyrics.writing.stories.repairs import is_superlative
+from keepsong.engine.lyrics.writing.stories.tones import find_tones, is_affirmative
 from keepsong.engine.lyrics.writing.stories.vocabulary import (
     CUES,
-    PEOPLE,
-    PERSON_NOUNS,
     TOPICS,
-    list_relations,
     list_terms,
 )
 
-SINGER_PRONOUNS = frozenset({"we", "us", "our", "me"})
-LOSS_VERBS = frozenset({"lost", "losing"})
-HARDSHIP_TOPICS = frozenset({"heartbreak", "solitude", "perseverance"})
+# The only topics whose couplets suit a complaint or a hardship.
+UNHAPPY_TOPICS = frozenset({"heartbreak", "solitude", "perseverance", "workweek", "money"})
 MAX_MOTIF_LENGTH = 3
 MODALS = frozenset("can can't cannot will won't 'll would 'd could must should".split())
 
@@ -45,43 +41,16 @@ def classify_statement(phrase: Node, prompt_kind: StoryKind, is_memorial: bool) 
     return StoryKind.MEMORY if verbs[0].form == "past" else StoryKind.TRAIT
 
 
-def find_tones(leaves: Sequence[Node]) -> frozenset[str]:
-    terms = list_terms(leaf.word for leaf in leaves)
-    tones = {tone for tone in ("death", "hardship", "comic") if terms & CUES[tone]}
-    if "death" in tones or tells_of_loss(leaves):
-        tones.add("hardship")
-    if terms & (CUES["negation"] | CUES["dislike"]):
-        tones.add("negative")
-    if terms & SINGER_PRONOUNS:
-        tones.add("shared")
-    return frozenset(tones)
-
-
-def tells_of_loss(leaves: Sequence[Node]) -> bool:
-    """Return True for "lost my dad" and "we lost her", but not for "lost her keys"."""
-    objects = [
-        leaf.parent.children[-1] for leaf in leaves if leaf.key in LOSS_VERBS and leaf.parent
-    ]
-    heads = [find_head_noun(phrase) or phrase.leaves[0] for phrase in objects]
-    losses = CUES["losses"] | PERSON_NOUNS | PEOPLE["pet"]
-    return any(list_relations(head.word) & losses for head in heads)
-
-
-def is_affirmative(leaves: Sequence[Node]) -> bool:
-    """Return whether the things that leaves name can be celebrated."""
-    return find_tones(leaves).isdisjoint({"negative", "hardship"})
-
-
-def find_topics(leaves: Sequence[Node], kind: StoryKind) -> frozenset[str]:
+def find_topics(leaves: Sequence[Node]) -> frozenset[str]:
     pairs = {term for term in list_terms(leaf.word for leaf in leaves) if " " in term}
     terms = pairs.union(*map(list_topic_terms, leaves))
     # The activity outranks its setting: "we drove to the coast" is about driving.
     topics = match_topics(terms & CUES["topic_verbs"]) or match_topics(terms)
-    if not kind.is_idea:
-        topics -= CUES["incidental_topics"]
-    if "hardship" in find_tones(leaves):
-        return topics & HARDSHIP_TOPICS | {"hardship"}
-    return topics if is_affirmative(leaves) else topics & HARDSHIP_TOPICS
+    tones = find_tones(leaves)
+    if "hardship" in tones:
+        return topics & UNHAPPY_TOPICS | {"hardship"}
+    # Praise of cooking would mock "your terrible cooking".
+    return topics & UNHAPPY_TOPICS if tones & {"negative", "comic"} else topics
 
 
 def match_topics(terms: set[str]) -> frozenset[str]:
@@ -90,10 +59,10 @@ def match_topics(terms: set[str]) -> frozenset[str]:
 
 def list_topic_terms(leaf: Node) -> frozenset[str]:
     """Return the keywords that leaf can stand for: none for a cat named Biscuit, or "he trains"."""
+    if leaf.find_role("Modifier") and not leaf.key.endswith("ing"):  # As in "garden gate".
+        return frozenset()
     if leaf.label in ("NAME", "RECIPIENT"):
         return frozenset({leaf.key} & PROPER_SPELLINGS.keys())
-    if leaf.find_role("Modifier") and not leaf.key.endswith(("ing", "ball")):  # As in "car door".
-        return frozenset()
     is_verb = bool(leaf.form) and leaf.label != "NOUN"
     return list_lemmas(leaf.word) & CUES["topic_verbs"] if is_verb else list_lemmas(leaf.word)
 
@@ -123,19 +92,9 @@ def is_motif(phrase: Node) -> bool:
     if not (head and head.label != "NAME" and list_lemmas(head.word) & CUES["motif_nouns"]):
         return False
     first_word, *other_words = phrase.text.split()
-    if any(map(is_superlative, phrase.keys)):
+    if any(map(is_superlative, phrase.keys)) or FUNCTION_WORDS.intersection(other_words):
         return False
     is_generic = first_word not in FUNCTION_WORDS and not phrase.find_child(
         "Undetermined", "Number"
     )
     return len(other_words) < MAX_MOTIF_LENGTH and (is_generic or first_word in ("the", "your"))
-
-
-def find_subject_tones(phrase: Node) -> frozenset[str]:
-    """Return the tone of a clause whose subject is not the recipient."""
-    subject = find_subject(phrase)
-    if subject is None or subject.text.startswith(("you ", "we")) or subject.text == "you":
-        return frozenset()
-    if subject.text != "I":
-        return frozenset({"third_party"})
-    return frozenset({"declaration"} if phrase.leaves[-1].text in ("you", "much") else ())

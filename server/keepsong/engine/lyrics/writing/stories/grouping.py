@@ -13,13 +13,16 @@ from keepsong.engine.lyrics.writing.parsing.syntax import (
 )
 from keepsong.engine.lyrics.writing.parsing.tree import Node, list_leaves
 from keepsong.engine.lyrics.writing.prosody import MIN_LINE_SYLLABLES, count_syllables
-from keepsong.engine.lyrics.writing.stories.frames.noun_frames import is_description
+from keepsong.engine.lyrics.writing.stories.frames.noun_frames import NOUN_LABELS, is_description
+from keepsong.engine.lyrics.writing.stories.vocabulary import CUES
 
 MAX_GROUP_LENGTH = 36
 MIN_CONJUNCT_SYLLABLES = MIN_LINE_SYLLABLES - 2  # "And you" makes it a line.
 REPEATABLE_SUBJECTS = frozenset({"I", "you", "we"})
 # Segments that continue the previous one even after a comma or "and".
-DEPENDENT_LABELS = frozenset({"Subordinate", "Prepositional", "Adjunct", "Vocative", UNPARSED})
+DEPENDENT_LABELS = frozenset(
+    {"Subordinate", "Prepositional", "Adjunct", "Adjective", "Vocative", UNPARSED}
+)
 # Segments that start a group even when nothing separates them from the previous one.
 INDEPENDENT_LABELS = frozenset({"Clause", "Question", "Verb"})
 
@@ -34,6 +37,12 @@ class Group:
     @property
     def leaves(self) -> list[Node]:
         return list_leaves([self.head, *self.tail])
+
+    @property
+    def is_misparsed(self) -> bool:
+        """Whether a verbless head runs into a verb or an unparsed word, so no frame is safe."""
+        is_run_on = bool(self.tail) and self.tail[0].label in ("Verb", UNPARSED)
+        return is_run_on and self.head.label in (*NOUN_LABELS, "Adjective")
 
 
 def group_segments(segments: Sequence[Node]) -> Iterator[Group]:
@@ -67,18 +76,23 @@ def continues_group(group: Group, segment: Node, connectors: list[str]) -> bool:
         return segment.label in DEPENDENT_LABELS or (is_lone_noun and not is_new_trait)
     if segment.label == "Verb" and is_doubtful_verb(list_head_verbs(segment)[0], group.leaves[-1]):
         return True
-    return segment.label not in INDEPENDENT_LABELS or group.leaves[-1].label == UNPARSED
+    is_cut_off = group.leaves[-1].label == UNPARSED or group.leaves[-1].key in ("like", "time")
+    return is_cut_off or segment.label not in INDEPENDENT_LABELS
 
 
 def is_doubtful_verb(verb: Node, previous_leaf: Node) -> bool:
     """Return whether a run-on verb more likely shows a parse error than an omitted subject."""
-    if previous_leaf.label == "OBJECT" and verb.label == "INTRANSITIVE":  # "Leaves me doodles"
-        return True
+    if previous_leaf.label in ("OBJECT", "ADJECTIVE") and verb.label == "INTRANSITIVE":
+        return True  # "Leaves me doodles", "sweet dreams"
+    if verb.form == "p" and verb.key not in CUES["singer_verbs"] | CUES["imperative_verbs"]:
+        return True  # "All you did was fix the light"
     return verb.label == "BE" or verb.form == "past" or "VERB" not in find_lemmas(verb.key)
 
 
 def split_conjuncts(group: Group) -> list[Group]:
     """Split "you laugh at my jokes and burn the toast" so that each part can have a subject."""
+    if group.head.label == "Verb":
+        return split_contrast(group)
     clause = find_main_clause(group.head) if group.head.label == "Clause" else None
     subject = find_subject(clause) if clause else None
     predicate = clause.find_child("Verb") if clause else None
@@ -88,12 +102,26 @@ def split_conjuncts(group: Group) -> list[Group]:
     joints, conjuncts = others[::2], others[1::2]
     if not conjuncts or not can_stand_apart([first, *conjuncts], joints):
         return [group]
-    clause.children = (*clause.children[:-1], first)
+    clause.replace_last_child(first)
     groups = [Group(group.head, group.connectors)]
     for joint, conjunct in zip(joints, conjuncts, strict=True):
         groups.append(Group(conjunct, joint.keys, subject=subject.text.lower()))
     groups[-1].tail = group.tail
     return groups
+
+
+def split_contrast(group: Group) -> list[Group]:
+    """Split "can't cook but brings me coffee", where "but bring" would fall under "can't"."""
+    match list_conjuncts(group.head):
+        case [first, joint, last] if "but" in joint.keys and (first.form, last.form) == (
+            "past",
+            "s",
+        ):
+            return [
+                Group(first, group.connectors, subject="you"),
+                Group(last, joint.keys, group.tail, subject="you"),
+            ]
+    return [group]
 
 
 def can_stand_apart(conjuncts: Sequence[Node], joints: Sequence[Node]) -> bool:

@@ -6,6 +6,7 @@ from keepsong.engine.lyrics.writing.parsing.tokens import join_words
 from keepsong.engine.lyrics.writing.parsing.tree import Node, Sentence, list_leaves
 from keepsong.engine.lyrics.writing.prosody import MIN_LINE_SYLLABLES, count_syllables
 from keepsong.engine.lyrics.writing.stories.analysis import parse_story
+from keepsong.engine.lyrics.writing.stories.repairs import repair_segment
 from keepsong.engine.request import SongRequest
 
 BEST_HOOK_SYLLABLES = 6
@@ -27,24 +28,26 @@ def find_hook(request: SongRequest) -> str:
     return DEFAULT_HOOK
 
 
-def find_message(request: SongRequest) -> str | None:
-    """Return the idea's closing message if it is one sentence that fits a line."""
+def find_message(request: SongRequest) -> str:
+    """Return the idea's closing message if it is one sentence that fits a line, or else ""."""
     sentences = [sentence for text in request.stories[2:] for sentence in parse_story(text)]
     if len(sentences) != 1 or sentences[0][0].symbol not in ("Clause", "Content", "Verb.p"):
-        return None
+        return ""
     text = join_words(leaf.text for leaf in list_leaves(sentences[0]))
     message = text.removeprefix("that ") if sentences[0][0].label == "Content" else text
-    return message if MIN_LINE_SYLLABLES <= count_syllables(message) <= MAX_HOOK_SYLLABLES else None
+    return message if MIN_LINE_SYLLABLES <= count_syllables(message) <= MAX_HOOK_SYLLABLES else ""
 
 
 def list_openings(sentence: Sentence) -> Iterator[str]:
     """Yield sentence, and each prefix of it that is a complete phrase."""
+    for segment in sentence:
+        repair_segment(segment)
     leaves = list_leaves(sentence)
     ends = [len(leaves), *(list_phrase_ends(sentence[0]) if sentence[0].children else ())]
     for end in ends:
         # "A robot who falls" is not the point of "a robot who falls in love".
         if end == len(leaves) or leaves[end - 1].label != "INTRANSITIVE":
-            yield join_words(leaf.text for leaf in leaves[:end])
+            yield join_words(leaf.text for leaf in leaves[:end]).replace("how much I ", "I ")
 
 
 def list_phrase_ends(phrase: Node) -> Iterator[int]:

@@ -12,7 +12,9 @@ ENDING = r"(?:feeling|message|moral|idea|note|sense|vibe|thought|reminder)"
 EXPECTATION = r"(?:i want it to|it should|the song should|should|make it)"
 REMINDER = r"(?:make sure (?:to|you)|be sure to|don'?t forget to|must)"
 STYLE = r"(?:funny|upbeat|rhyme|sad|light|sweet|catchy|cheesy|silly|emotional|soppy|sappy)"
-FILLER = r"(?:ok(?:ay)?|basically|yeah|yep|hmm+|oh|well,|so(?= (?:basically|yeah|we|i|s?he|one) ))"
+FILLER = (
+    r"(?:ok(?:ay)?|basically|yeah|yep|hmm+|oh|well,|so(?= (?:basically|yeah|we|i|in|s?he|one) ))"
+)
 
 REPLACEMENTS = {
     rf"{SENTENCE_START}(?:{FILLER}(?:[,. ]+|$))+": " ",
@@ -20,8 +22,10 @@ REPLACEMENTS = {
     # "Write me a sad song about", "a lullaby for", "it's about"
     rf"{REQUEST_START}(?:{ORDER} (?:me |us )?)?(?:an? (?:[\w-]+,? ){{0,3}}?|[\w-]+ )?{SONG} "
     rf"(?:[\w-]+ )??{ABOUT}": " ",
-    rf"^\W*{POLITENESS}(?:{ORDER} )?an? (?:[\w-]+ ){{0,2}}{SONG} (?:for|to|on)\b": "",
+    rf"^\W*{POLITENESS}(?:{ORDER} (?:me |us )?)?an? (?:[\w-]+ ){{0,2}}{SONG} (?:for|to|on)\b"
+    r"(?: (?:me|myself)\b[.,]?(?: about)?)?": "",
     r"^\W*(?:it'?s |it is |make it )?(?:about|abt)\b(?! \d| a (?:year|month|week))": "",
+    rf"^\W*an? (?:[\w-]+ ){{1,2}}{SONG}[.,:](?= ?\w)": "",
     # "Please mention"; "don't mention" withholds the rest of its sentence.
     rf"\b{POLITENESS}(?:don'?t|do not) (?:mention|include|bring up)\b[^.!?\n]*": " ",
     rf"{REQUEST_START}(?:{REMINDER} )?(?:mention|include|talk about)(?: that\b| ?:|\b)": " ",
@@ -46,13 +50,22 @@ REPLACEMENTS = {
     # Shorthand and layout that span more than one word
     rf"{SENTENCE_START}r\.?i\.?p\b\.?|\brip\W*$": " rest in peace, ",
     r"\b(born) (?=\d{4}\b)": r"\1 in ",
-    r"\b(?:(\d+)x|x(\d+))\b": r"\1\2 times",
+    r"\b(?:(\d+)x|(?-i:x)(\d+))\b|(?<!\d) (?-i:x) (\d+)\b": r" \1\2\3 times",
+    r"(?-i:\bX(\d+)\b)": r"X-\1",  # "BMW X5" at the end of a line would repeat the line.
     r"\b(s?he|we|i|they) use to\b": r"\1 used to",
     r"\b((?:more|less|fewer) (?!and|or)\w+) (?=(?:more|less|fewer) )": r"\1, ",
     r"\b(loves?|loved|likes?|liked|enjoys|hates|is|was|are) ?:(?![()DP]\B)": r"\1 ",
     r"(?m)^ ?\d[.)] |(?<= )[2-5]\) ": ". ",  # List numbers
     r"\b((big|good|bad|great|long) (?!and|or)\w+) (?=\2 )": r"\1, ",
     r"#1\b": "number one",
+    r"(?<=\d) ([ap])\.?m\b(?:\.(?= (?-i:[a-z])))?": r"\1m",
+    r"(?<!\ba )\b(\d+) (min|hr)\b(?= (?:late|early|away|to|in|for|and)\b|\W*$)": r"\1 \2s",
+    r"\(?\bnot (?:jk|joking|kidding)\b\)?": " ",
+    r"\b(?:no cap|on god)\b": " ",
+    rf"{SENTENCE_START}(?:just |really )?(?=(?:hoping|praying) )": " I'm ",
+    # "I wish she will pass" is a hope.
+    r"\bwish(?= (?:that )?(?:s?he|they|you|we|(?:his|her|their|your) \w+) (?:will|can)\b"
+    r"| (?:that )?s?he (?!was)\w+s\b)": "hope",
 }
 PATTERNS = {re.compile(pattern, re.IGNORECASE): text for pattern, text in REPLACEMENTS.items()}
 

@@ -45,12 +45,12 @@ def join_statements(first: Statement, second: Statement) -> Statement:
 
 
 def pad_statement(statement: Statement, picker: FramePicker) -> Statement:
-    first_word = statement.words[0].text
-    if statement.kind.is_idea:
-        frame = "padding_idea"
-    elif statement.kind is StoryKind.WISH or first_word.startswith(("you", "we")):
-        frame = f"padding_{statement.kind}"
-    else:
-        frame = "padding_message"
-    padding = split_words(picker.pick_wording(frame), 0.0)
-    return replace(statement, words=(*padding, *statement.words))
+    """Introduce a short memory or trait, and repeat anything else: "run free, run free"."""
+    has_subject = statement.words[0].text.partition("'")[0] in ("you", "your", "we")
+    if has_subject and statement.kind in (StoryKind.MEMORY, StoryKind.TRAIT):
+        padding = split_words(picker.pick_wording(f"padding_{statement.kind}"), 0.0)
+        return replace(statement, words=(*padding, *statement.words))
+    repeated = statement
+    for _ in range(MIN_LINE_SYLLABLES):
+        repeated = join_statements(repeated, statement) if is_short(repeated) else repeated
+    return repeated

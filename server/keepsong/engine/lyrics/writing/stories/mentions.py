@@ -9,11 +9,19 @@ from anyascii import anyascii
 from keepsong.engine.lyrics.writing.parsing.lexicon import create_token
 from keepsong.engine.lyrics.writing.parsing.spelling import is_common_word
 from keepsong.engine.lyrics.writing.parsing.tokens import Reading, Token
+from keepsong.engine.lyrics.writing.parsing.tree import Node
+from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS, FUNCTION_WORDS
 from keepsong.engine.lyrics.writing.stories.recipient import Recipient
 from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE, STANDARD_RELATIONS, SYNONYMS
 
 # After one of these words, "mum" or "rose" is an ordinary noun.
 DETERMINERS = frozenset("a an the her his their your 's best another".split())
+# At the start of a sentence these mean the recipient: "this man can't cook", "dude never sleeps".
+INFORMAL_SUBJECT_PATTERN = re.compile(
+    r"(?:this (?:man|woman|guy|girl|boy|kid|lady|dude)|dude|bro|homegirl|homeboy|the (?:man|woman))"
+    r"(?= (?:is|'s|has|can|can't|cannot|will|won't|never|always|really|[a-z]+(?<!wa)s) )"
+)
+NAMING_WORDS = frozenset("called named nicknamed became become as spell".split())
 COMMON_READING_COST = 1.5
 MIN_SHORT_FORM_LENGTH = 3
 TITLED_BONDS = ("parent", "grandparent", "sibling", "partner")
@@ -26,7 +34,8 @@ def create_tokens(words: Sequence[str], recipient: Recipient) -> list[Token]:
     tokens: list[Token] = []
     index = 0
     while index < len(words):
-        match = pattern.match(" ".join(keys[index:]))
+        rest = " ".join(keys[index:])
+        match = pattern.match(rest) or (None if index else INFORMAL_SUBJECT_PATTERN.match(rest))
         if match and not (index and keys[index - 1] in DETERMINERS and " " not in match[0]):
             mention_words = words[index : index + match[0].count(" ") + 1]
             tokens.append(create_mention_token(mention_words, recipient))
@@ -58,7 +67,14 @@ def list_name_patterns(recipient: Recipient) -> list[str]:
     words = [build_word_pattern(fold_word(word)) for word in recipient.name_words]
     if recipient.is_plural:
         return [" ".join(words), " ".join(reversed(words))]
-    return [" ".join(words), words[0], words[-1], *list_short_forms(recipient.name_words[0])]
+    parts = [words[index] for index in (0, -1) if can_stand_alone(recipient.name_words[index])]
+    return [" ".join(words), *parts, *list_short_forms(recipient.name_words[0])]
+
+
+def can_stand_alone(name_word: str) -> bool:
+    """Return True for both words of "Uncle Ray", but not for the first of "Big Al"."""
+    key = name_word.lower()
+    return key not in FUNCTION_WORDS | PEOPLE["name_prefixes"] and not key.isdigit()
 
 
 def list_short_forms(name: str) -> list[str]:
@@ -84,3 +100,15 @@ def create_mention_token(words: Sequence[str], recipient: Recipient) -> Token:
             for item in create_token(text).readings
         )
     return Token(text, tuple(readings))
+
+
+def is_used_as_label(mention: Node, leaves: Sequence[Node]) -> bool:
+    """Return whether mention, one of a sentence's leaves, gives a name or addresses by it."""
+    preceding = leaves[max(0, mention.start - 2) : mention.start]
+    if not preceding:
+        return False
+    following = [leaf.key for leaf in leaves[mention.end : mention.end + 1]]
+    is_set_off = preceding[-1].key == "," and following in ([], [","])
+    is_address = is_set_off or mention.key in CONTENT_WORDS["endearments"]
+    is_naming = preceding[-1].key in NAMING_WORDS and preceding[0].label != "SUBJECT"
+    return is_address or is_naming or preceding[-1].label == "OBJECT"

@@ -6,7 +6,7 @@ from enum import StrEnum
 import regex
 
 from keepsong.engine.lyrics.writing.parsing.vocabulary import RESPELLINGS
-from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE, list_relations
+from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE, PERSON_NOUNS, list_relations
 from keepsong.engine.options import Mood, Occasion
 from keepsong.engine.request import SongRequest
 
@@ -44,11 +44,15 @@ def describe_recipient(request: SongRequest) -> Recipient:
     name = clean_name(request.recipient_name or "")
     relationship = split_relationship(request.relationship or "")
     is_family_name = name.lower().startswith("the ") and name.endswith("s")
-    if is_family_name or "and" in split_name(name) or PEOPLE["plural"] & set(relationship[-1:]):
+    if is_family_name or "and" in split_name(name) or any(map(is_group_noun, relationship[-1:])):
         return Recipient(name, relationship, None, Gender.NEUTRAL, is_plural=True)
     title = split_relationship(name)[:1]  # As in "Dad" and "Uncle Ray".
     gender = next(filter(None, map(find_gender, (*relationship[-1:], *relationship, *title))), None)
     return Recipient(name, relationship, choose_bond(request, title), gender, is_plural=False)
+
+
+def is_group_noun(word: str) -> bool:
+    return word in PEOPLE["plural"] or (word.endswith("s") and word[:-1] in PERSON_NOUNS)
 
 
 def choose_bond(request: SongRequest, title: tuple[str, ...]) -> str | None:

@@ -1,5 +1,6 @@
 """Resolution of third-person pronouns: the recipient, or someone else in the story."""
 
+import re
 from collections.abc import Sequence
 from dataclasses import replace
 from enum import Enum, auto
@@ -16,10 +17,15 @@ from keepsong.engine.lyrics.writing.stories.antecedents import (
     Antecedent,
     create_antecedent,
 )
+from keepsong.engine.lyrics.writing.stories.mentions import is_used_as_label
 from keepsong.engine.lyrics.writing.stories.recipient import Gender, Recipient, find_gender
 from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE, list_terms
 
-NAMING_WORDS = frozenset("called named nicknamed became become as spell".split())
+ADMIRATION_PATTERN = re.compile(
+    r"\b(has|got) (his|her) (eyes|smile|laugh|nose|chin|dimples|curls|temper|name)$"
+    r"|\b((just|looks?|much|exactly) like|(takes|named) after|(talk|ask)\w* about|looks up to"
+    r"|adores|worships|idoli[sz]es|misses|follows) (him|her)\b"
+)
 # Prepositions whose object can be the subject, as in "she takes it with her".
 REFLEXIVE_PREPOSITIONS = frozenset({"with", "around", "behind"})
 
@@ -60,23 +66,18 @@ class ReferenceResolver:
         elif leaf.key in ("you", "your") and Referent.RECIPIENT not in self._references.values():
             self._is_second_person = True
         elif antecedent := create_antecedent(leaf):
-            self._antecedents.append(antecedent)
+            is_given_name = leaf.label == "NAME" and leaf.find_ancestor("Reduced")
+            if not is_given_name:  # "A rabbit called Bun" introduces one third party, not two.
+                self._antecedents.append(antecedent)
 
     def _is_referring_mention(self, mention: Node) -> bool:
         """Return False for "she is my sister", "we named her Ana" and "love you, Ana"."""
         if mention.find_ancestor("Owner") or mention.find_role("Subject", "Conjunct"):
             return True
-        if mention.find_role("Predicate", "Vocative") or self._is_used_as_label(mention):
+        if mention.find_role("Predicate", "Vocative") or is_used_as_label(mention, self._leaves):
             return False
         is_alone = len(mention.list_ancestors()[-1].leaves) == 1 if mention.parent else True
         return not (is_alone or has_recipient_subject(mention, self._references))
-
-    def _is_used_as_label(self, mention: Node) -> bool:
-        preceding = self._leaves[max(0, mention.start - 2) : mention.start]
-        if not preceding:
-            return False
-        is_naming = preceding[-1].key in NAMING_WORDS and preceding[0].label != "SUBJECT"
-        return is_naming or preceding[-1].label == "OBJECT"
 
     def _resolve_pronoun(self, pronoun: Node) -> Referent:
         gender = PRONOUN_GENDERS[pronoun.key]
@@ -106,7 +107,10 @@ class ReferenceResolver:
 
     def _resolve_object(self, pronoun: Node, rival: Antecedent | None) -> Referent:
         """An object differs from the subject of its clause, as in "he walks him"."""
-        can_be_subject = self._leaves[pronoun.start - 1].key in REFLEXIVE_PREPOSITIONS
+        has_object = any(verb.label == "TRANSITIVE" for verb in list_enclosing_verbs(pronoun))
+        can_be_subject = (
+            has_object and self._leaves[pronoun.start - 1].key in REFLEXIVE_PREPOSITIONS
+        )
         is_distinct = has_recipient_subject(pronoun, self._references) and not can_be_subject
         is_rivals = is_distinct or (rival and self._is_sole_candidate(rival, pronoun))
         return Referent.OTHER if is_rivals else Referent.RECIPIENT
@@ -121,14 +125,18 @@ class ReferenceResolver:
             is_cared_for = possessed & PEOPLE["care_objects"]
             is_rivals = is_cared_for and find_gender(rival.leaf.word) and rival.leaf in self._leaves
             return Referent.OTHER if is_rivals else Referent.RECIPIENT
-        if is_reflexive(pronoun) or "own" in possessed:
+        if subject.parent and looks_up_to_recipient(subject.parent):
+            return Referent.RECIPIENT
+        if is_reflexive(pronoun) or "own" in possessed or rival.leaf.label == "SUBJECT":
             return Referent.OTHER
-        is_relative_of_singer = rival.gender and subject.keys[0] in ("my", "our")
-        return Referent.UNCERTAIN if is_relative_of_singer else Referent.RECIPIENT
+        verbs = list_verb_terms(pronoun)
+        if not rival.gender or verbs & PEOPLE["admirer_verbs"]:
+            return Referent.RECIPIENT
+        return Referent.OTHER if verbs & PEOPLE["owner_verbs"] else Referent.UNCERTAIN
 
     def _resolve_subject(self, pronoun: Node, rival: Antecedent) -> Referent:
         clause = pronoun.find_ancestor(*CLAUSE_LABELS) or pronoun
-        verbs = list_terms(verb.word for verb in list_head_verbs(clause))
+        verbs = list_verb_terms(pronoun)
         if (rival.is_pet or not rival.is_animate) and verbs & PEOPLE["animal_verbs"]:
             return Referent.RECIPIENT if self._recipient.bond == "pet" else Referent.OTHER
         if self._excludes_recipient(clause, rival, pronoun):
@@ -138,7 +146,21 @@ class ReferenceResolver:
         )
         if has_pronoun_object or (rival.is_pet and verbs & PEOPLE["human_verbs"]):
             return Referent.RECIPIENT
+        if self._follows_object(rival, pronoun):
+            is_cared_for = list_verb_terms(rival.leaf) & PEOPLE["care_verbs"]
+            is_occasion = self._leaves[pronoun.start - 1].key in ("when", "whenever", "until")
+            return Referent.OTHER if is_cared_for and is_occasion else Referent.UNCERTAIN
         return Referent.UNCERTAIN if self._is_topic(rival, pronoun) else Referent.RECIPIENT
+
+    def _follows_object(self, rival: Antecedent, pronoun: Node) -> bool:
+        """Return True for the second "he" of "he rang Uncle Pete because he was lonely"."""
+        if rival.is_subject or not rival.is_animate or rival.leaf not in self._leaves:
+            return False
+        between = self._leaves[rival.leaf.end : pronoun.start]
+        # After "and" or "but", the subject usually stays the same.
+        is_parallel = any(leaf.key in ("and", "but", "then") for leaf in between[-1:])
+        is_next_subject = not any(leaf.label == "SUBJECT" for leaf in between)
+        return rival.gender is not None and is_next_subject and not is_parallel
 
     def _excludes_recipient(self, clause: Node, rival: Antecedent, pronoun: Node) -> bool:
         """Return True for "until he met Tom" and "he held my son the day he was born"."""
@@ -147,7 +169,8 @@ class ReferenceResolver:
         )
         is_birth = "born" in clause.keys and rival.leaf in self._leaves and not rival.is_subject
         is_thing = not rival.is_animate and self._is_sole_candidate(rival, pronoun)
-        return has_named_recipient or is_birth or is_thing
+        is_other = has_named_recipient or is_birth or is_thing
+        return is_other or looks_up_to_recipient(clause) or continues_action(clause, rival)
 
     def _is_sole_candidate(self, rival: Antecedent, pronoun: Node) -> bool:
         """Return whether the sentence has named only rival, as in "we got a dog and named him"."""
@@ -169,6 +192,28 @@ class ReferenceResolver:
 
     def _mentions_recipient(self, leaves: Sequence[Node]) -> bool:
         return Referent.RECIPIENT in map(self._references.get, leaves)
+
+
+def looks_up_to_recipient(clause: Node) -> bool:
+    """Return True for "she has her eyes" and "he adores him", whose object is the recipient."""
+    return ADMIRATION_PATTERN.search(" ".join(clause.keys)) is not None
+
+
+def continues_action(clause: Node, rival: Antecedent) -> bool:
+    """Return True for the second clause of "her mum caught us and she made us weed"."""
+    rival_clause = rival.leaf.find_ancestor(*CLAUSE_LABELS)
+    return bool(
+        rival.is_subject and rival_clause and "us" in set(clause.keys) & set(rival_clause.keys)
+    )
+
+
+def list_enclosing_verbs(leaf: Node) -> list[Node]:
+    """Return the head verbs of the innermost clause or fragment that contains leaf."""
+    return list_head_verbs(leaf.find_ancestor(*CLAUSE_LABELS) or [leaf, *leaf.list_ancestors()][-1])
+
+
+def list_verb_terms(leaf: Node) -> set[str]:
+    return list_terms(verb.word for verb in list_enclosing_verbs(leaf))
 
 
 def is_reflexive(pronoun: Node) -> bool:

@@ -15,6 +15,7 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import (
 
 MIN_LIST_LENGTH = 3  # Two nouns with a comma may be in apposition, as in "Rome, the best week".
 SUPERLATIVES = frozenset("best worst most first last only same".split())
+DEFINITE_OPENINGS = frozenset({"king of", "queen of", "life of", "life and", "salt of"})
 PLACE_PREPOSITIONS = frozenset("at in on into from with".split())
 
 
@@ -79,9 +80,9 @@ def repair_subject(subject: Node) -> None:
 def repair_possessive(noun: Node) -> None:
     """Turn "my sisters wedding" into "my sister's wedding"."""
     if noun.key.endswith("s") and list_relations(noun.word) & PERSON_NOUNS:
-        noun.replacement = (
-            f"{noun.word}'" if noun.key in PEOPLE["usually_plural"] else f"{noun.word[:-1]}'s"
-        )
+        phrase = noun.find_ancestor("Noun") or noun
+        is_plural = noun.key in PEOPLE["usually_plural"] and phrase.keys[0] not in ("every", "each")
+        noun.replacement = f"{noun.word}'" if is_plural else f"{noun.word[:-1]}'s"
 
 
 def repair_place(phrase: Node) -> None:
@@ -90,7 +91,7 @@ def repair_place(phrase: Node) -> None:
     is_bare = (
         noun.find_role("Undetermined", "Mass")
         and not is_mass_noun(noun.key)
-        and noun.key in CUES["motif_nouns"]
+        and noun.key in CUES["motif_nouns"] - {"sea", "concert"}
     )
     if preposition.key in PLACE_PREPOSITIONS and is_bare:
         insert_before(noun, "the")
@@ -109,7 +110,7 @@ def insert_before(phrase: Node, words: str) -> None:
 def insert_article(phrase: Node, is_indefinite: bool) -> None:
     """Give a noun phrase such as "best hugs" or "road trip" the article that it lacks."""
     first_leaf = phrase.leaves[0]
-    if is_superlative(first_leaf.key) or phrase.keys[:2] in (["king", "of"], ["queen", "of"]):
+    if is_superlative(first_leaf.key) or " ".join(phrase.keys[:2]) in DEFINITE_OPENINGS:
         insert_before(phrase, "the")
     elif lacks_article(phrase):
         indefinite_article = "an" if starts_with_vowel(first_leaf.word) else "a"

@@ -1,5 +1,7 @@
 """Rewriting of references to the recipient as "you"."""
 
+from collections.abc import Sequence
+
 from keepsong.engine.lyrics.writing.parsing.syntax import (
     find_noun_function,
     find_subject,
@@ -12,7 +14,7 @@ from keepsong.engine.lyrics.writing.stories.conjugation import (
     conjugate_for_plural,
     conjugate_for_singer,
 )
-from keepsong.engine.lyrics.writing.stories.recipient import Recipient, find_gender
+from keepsong.engine.lyrics.writing.stories.recipient import Gender, Recipient, find_gender
 from keepsong.engine.lyrics.writing.stories.references import (
     References,
     Referent,
@@ -21,6 +23,7 @@ from keepsong.engine.lyrics.writing.stories.references import (
 )
 from keepsong.engine.lyrics.writing.stories.vocabulary import CUES, list_terms
 
+SAY_FORMS = frozenset({"say", "says", "said"})  # Unlike "tell", these take no listener as object.
 FIRST_PERSON_PRONOUNS = {"you": "me", "your": "my", "yours": "mine", "yourself": "myself"}
 
 
@@ -42,14 +45,19 @@ def choose_joint_pronoun(leaf: Node, segment: Node) -> str:
     return "you" if has_clitic else "you two"
 
 
-def name_couple_member(segment: Node, recipient: Recipient) -> None:
-    """Replace the subject of "he makes the tea" with "Dad" in a song for "Mum and Dad"."""
-    subject = find_subject(segment)
-    gender = PRONOUN_GENDERS.get(subject.text) if subject else None
+def name_couple_members(leaves: Sequence[Node], recipient: Recipient) -> None:
+    """Turn "he stood on her foot" into "Dad stood on Mum's foot" in a song for "Mum and Dad"."""
     members = " ".join(recipient.name_words).split(" and ")
-    names = [name for name in members if gender and find_gender(name.split()[0]) is gender]
-    if subject and len(names) == 1:
-        subject.leaves[0].replacement = names[0]
+    for gender in (Gender.FEMALE, Gender.MALE):
+        names = [name for name in members if find_gender(name.partition(" ")[0]) is gender]
+        mentions = (
+            leaf
+            for leaf in leaves
+            if gender in (PRONOUN_GENDERS.get(leaf.key), find_gender(leaf.word))
+        )
+        first = next(mentions, None)
+        if len(names) == 1 and first and first.key in ("he", "she", "him", "her", "his"):
+            first.replacement = f"{names[0]}'s" if first.label == "POSSESSIVE" else names[0]
 
 
 def replace_reference(leaf: Node, references: References, is_plural: bool) -> None:
@@ -95,7 +103,7 @@ def is_generic_you(leaf: Node, segment: Node, references: References) -> bool:
     verbs = [verb for node in leaf.list_ancestors() for verb in list_head_verbs(node)]
     is_speech = any(
         list_terms([verb.word]) & CUES["speech_verbs"]
-        and not (verb.end == leaf.start and leaf.label == "OBJECT")
+        and not (verb.end == leaf.start and leaf.label == "OBJECT" and verb.key not in SAY_FORMS)
         for verb in verbs
     )
     is_aside = bool(leaf.find_ancestor("Subordinate")) and not leaf.find_ancestor(

@@ -8,6 +8,7 @@ from itertools import cycle
 from keepsong.engine.lyrics.writing.parsing.segmentation import UNPARSED
 from keepsong.engine.lyrics.writing.parsing.syntax import find_subject
 from keepsong.engine.lyrics.writing.parsing.tree import Node, Sentence
+from keepsong.engine.lyrics.writing.parsing.vocabulary import FUNCTION_WORDS
 from keepsong.engine.lyrics.writing.prosody import MAX_LINE_SYLLABLES, count_syllables
 from keepsong.engine.lyrics.writing.stories import content
 from keepsong.engine.lyrics.writing.stories.conjugation import conjugate_for_plural, shift_to_past
@@ -18,6 +19,11 @@ from keepsong.engine.lyrics.writing.stories.grouping import Group, group_segment
 from keepsong.engine.lyrics.writing.stories.model import Statement, StoryKind, StoryWord
 from keepsong.engine.lyrics.writing.stories.references import References, Referent
 from keepsong.engine.lyrics.writing.stories.repairs import repair_segment
+from keepsong.engine.lyrics.writing.stories.tones import (
+    find_occasion_tones,
+    find_subject_tones,
+    find_tones,
+)
 from keepsong.engine.lyrics.writing.stories.vocabulary import CUES, FRAMES, list_terms
 from keepsong.engine.lyrics.writing.stories.wording import word_group, word_noun_phrases
 
@@ -45,28 +51,60 @@ def build_statements(
     context: FrameContext,
     picker: FramePicker,
 ) -> Iterator[Statement]:
-    for sentence in sentences:
+    sentence_groups = [list(group_segments(sentence)) for sentence in sentences]
+    context = replace(context, is_whole_story=sum(map(len, sentence_groups)) == 1)
+    for groups in sentence_groups:
         is_hoping = False
-        for group in group_segments(sentence):
-            context = replace(context, follows_hope=is_hoping and "and" in group.connectors)
-            if any(is_uncertain(leaf, references) for leaf in group.leaves):
-                words = word_noun_phrases(group, picker.pick_wording("association"))
-            else:
-                words = rewrite_group(group, context, picker)
-            if words:
+        for group in groups:
+            context = replace(
+                context,
+                ends_sentence=group is groups[-1],
+                follows_hope=is_hoping and "and" in group.connectors,
+            )
+            if words := word_safely(group, references, context, picker):
                 yield describe_statement(group, words, context)
                 is_hoping = "hope" in (word.text for word in words[:3])
-                context = replace(context, previous_subject=find_personal_subject(group, words))
+                subject = find_personal_subject(group, words)
+                context = replace(context, previous_subject=subject, starts_story=False)
+
+
+def word_safely(
+    group: Group, references: References, context: FrameContext, picker: FramePicker
+) -> list[StoryWord]:
+    """Return the rewritten group, only its nouns if a rewrite is uncertain, or nothing."""
+    if is_remark_to_app(group, context.kind):
+        return []
+    silence_uncertain_clauses(group, references)
+    if any(is_uncertain(leaf, references) for leaf in group.leaves):
+        return word_noun_phrases(group, picker.pick_wording("association"))
+    return rewrite_group(group, context, picker)
+
+
+def is_remark_to_app(group: Group, kind: StoryKind) -> bool:
+    """Return True for "so many" as a memory, and for "upbeat" as the ending of a free idea."""
+    content_words = {leaf.key for leaf in group.leaves} - FUNCTION_WORDS
+    if kind is StoryKind.ENDING:
+        return bool(content_words) and content_words <= CUES["styles"]
+    return kind is StoryKind.MEMORY and group.head.label == "Noun" and not content_words
+
+
+def silence_uncertain_clauses(group: Group, references: References) -> None:
+    """Leave out a final subordinate clause with an uncertain pronoun."""
+    for leaf in group.leaves:
+        clause = leaf.find_ancestor("Subordinate") if is_uncertain(leaf, references) else None
+        if clause and clause.start > group.head.start and clause.end == group.leaves[-1].end:
+            for silent_leaf in clause.leaves:
+                silent_leaf.replacement = ""
 
 
 def is_uncertain(leaf: Node, references: References) -> bool:
     """Return whether leaf has an unknown referent, or is a rewritten subject without a verb."""
     is_verbless = leaf.label == UNPARSED and leaf.key in ("he", "she") and leaf.text == "you"
-    return is_verbless or references.get(leaf) is Referent.UNCERTAIN
+    return is_verbless or (bool(leaf.text) and references.get(leaf) is Referent.UNCERTAIN)
 
 
 def rewrite_group(group: Group, context: FrameContext, picker: FramePicker) -> list[StoryWord]:
-    frame = group.subject or choose_frame(group.head, context)
+    frame = "none" if group.is_misparsed else group.subject or choose_frame(group.head, context)
     if group.head.label == "Verb" and frame in ("you", "we", "hoped_action"):
         conjugate_for_plural(group.head)
     if group.head.label == "Content":
@@ -90,11 +128,12 @@ def find_personal_subject(group: Group, words: Sequence[StoryWord]) -> str | Non
 
 def describe_statement(group: Group, words: list[StoryWord], context: FrameContext) -> Statement:
     leaves = group.leaves
+    tones = find_tones(leaves) | find_subject_tones(group.head)
     return Statement(
         words=tuple(words),
         kind=content.classify_statement(group.head, context.kind, context.is_memorial),
-        tones=content.find_tones(leaves) | content.find_subject_tones(group.head),
-        topics=content.find_topics(leaves, context.kind),
+        tones=tones | find_occasion_tones([word.text for word in words], context),
+        topics=content.find_topics(leaves),
         details=content.find_details(leaves),
         motifs=content.find_motifs(leaves),
         continues_sentence=bool(group.connectors),

@@ -7,6 +7,7 @@ from keepsong.engine.lyrics.writing.stories.model import StoryKind
 from keepsong.engine.lyrics.writing.stories.vocabulary import (
     list_terms,
 )
+from keepsong.engine.options import Occasion
 
 JOINT_WORDS = frozenset({"we", "us", "our", "together", "each other"})
 
@@ -14,11 +15,18 @@ JOINT_WORDS = frozenset({"we", "us", "our", "together", "each other"})
 @dataclass(frozen=True)
 class FrameContext:
     kind: StoryKind  # The prompt that the story answers.
-    is_memorial: bool
+    occasion: Occasion
     is_for_couple: bool
     is_shared_future: bool  # The singer's own anniversary, where "to travel" is a wish for both.
     previous_subject: str | None = None  # "i", "we" or "you", if the last statement had one.
+    is_whole_story: bool = False  # The story has no other statement.
+    starts_story: bool = True
+    ends_sentence: bool = True
     follows_hope: bool = False  # The segment continues a sentence that began "I hope".
+
+    @property
+    def is_memorial(self) -> bool:
+        return self.occasion is Occasion.MEMORIAL
 
 
 def mentions_recipient(segment: Node) -> bool:

@@ -1,10 +1,12 @@
 """Frames for noun phrases and gerunds."""
 
+from keepsong.engine.lyrics.writing.parsing.spelling import is_common_word
 from keepsong.engine.lyrics.writing.parsing.syntax import (
     find_head_noun,
     list_items,
 )
 from keepsong.engine.lyrics.writing.parsing.tree import Node
+from keepsong.engine.lyrics.writing.parsing.vocabulary import FUNCTION_WORDS
 from keepsong.engine.lyrics.writing.stories.frames.context import (
     JOINT_WORDS,
     FrameContext,
@@ -23,25 +25,75 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import (
     list_relations,
     list_terms,
 )
+from keepsong.engine.options import Occasion
 
 NOUN_LABELS = ("Noun", "Undetermined")
 INDEFINITE_FRAMES = frozenset(
-    "you_are you_were you_have you_had gift desire subject conclusion".split()
+    "you_are you_were you_have you_had gift desire subject conclusion beginning".split()
 )
 
 
 def choose_noun_frame(segment: Node, context: FrameContext) -> str:
     if segment.leaves[0].label == "QUOTE":
         return "none" if context.kind is StoryKind.WISH else "quotation"
+    if is_foreign(segment) or is_elliptical_sentence(segment):
+        return "none"
     if context.kind is StoryKind.MEMORY:
-        return "recollection"
+        return choose_memory_frame(segment, context)
     if context.kind is StoryKind.TRAIT:
-        return choose_trait_frame(segment, context.is_memorial)
+        return choose_trait_frame(segment, context)
+    return choose_wish_frame(segment, context)
+
+
+def choose_wish_frame(segment: Node, context: FrameContext) -> str:
     if segment.keys[0] in CUES["singer_participles"]:
         return "i_am"
-    if can_be_given(segment):
+    if is_misread_command(segment):
+        return "none"
+    if can_be_given(segment) and not context.is_shared_future:
         return "gift"
     return "desire" if context.is_memorial else "toast"
+
+
+def is_foreign(segment: Node) -> bool:
+    """Return whether segment is a phrase in another language, such as "te quiero mucho"."""
+    words = [leaf.word for leaf in segment.leaves]
+    unknown_count = sum(word.islower() and not is_common_word(word) for word in words)
+    return unknown_count > 1 and FUNCTION_WORDS.isdisjoint(words)
+
+
+def is_elliptical_sentence(segment: Node) -> bool:
+    """Return True for "health first" and "six years but worth it", which only look like nouns."""
+    return "but" in segment.keys[2:] or segment.keys[-1] in ("first", "next", "only")
+
+
+def choose_memory_frame(segment: Node, context: FrameContext) -> str:
+    if not context.starts_story:  # "We slept in the car. Best night ever."
+        return "none"
+    if context.occasion is Occasion.ANNIVERSARY:
+        return "beginning"
+    return "none" if has_unknown_agent(segment, context) else "recollection"
+
+
+def has_unknown_agent(segment: Node, context: FrameContext) -> bool:
+    """Return True for "writing her thesis", which "I remember" would make the singer's act."""
+    if segment.label != "Gerund" or has_singer_object(segment):
+        return False
+    words = {leaf.text for leaf in segment.leaves}
+    is_graduates = context.occasion is Occasion.GRADUATION and words.isdisjoint(
+        {"you", *JOINT_WORDS}
+    )
+    return is_graduates or bool(words & {"your", "me"})
+
+
+def has_singer_object(gerund: Node) -> bool:
+    return not {"me", "us"}.isdisjoint(gerund.keys[:3])
+
+
+def is_misread_command(segment: Node) -> bool:
+    """Return True for "sleep well little guy", but not for "sleep and rest"."""
+    first_key, *other_keys = segment.keys
+    return first_key in CUES["imperative_verbs"] and other_keys[:1] not in ([], [","], ["and"])
 
 
 def can_be_given(segment: Node) -> bool:
@@ -52,7 +104,8 @@ def can_be_given(segment: Node) -> bool:
     return is_thing and not (is_shared or is_definite or mentions_recipient(segment))
 
 
-def choose_trait_frame(segment: Node, is_memorial: bool) -> str:
+def choose_trait_frame(segment: Node, context: FrameContext) -> str:
+    is_memorial = context.is_memorial
     if is_description(segment):
         return "you_were" if is_memorial else "you_are"
     if is_attribute(segment):
@@ -61,13 +114,18 @@ def choose_trait_frame(segment: Node, is_memorial: bool) -> str:
         return "association"
     if segment.text.startswith(("your ", "the way ")):
         return "longing" if is_memorial else "admiration"
-    return "reminder" if is_memorial else "toast"
+    if is_memorial:  # The noun may be a thing of theirs or a description: "pure sunshine".
+        return "recollection" if segment.form == "p" and context.starts_story else "none"
+    is_counted = segment.keys[0] in ("no", "not") or segment.leaves[0].label == "NUMBER"
+    return "none" if is_counted else "toast"
 
 
 def is_description(segment: Node) -> bool:
     """Return whether segment says what the recipient is: "terrible driver", "always singing"."""
     if segment.label == "Gerund":
         return segment.leaves[0].label in ("PREVERB", "MANNER")
+    if " ".join(segment.keys[:2]) in PEOPLE["description_openings"]:
+        return True
     head = find_head_noun(list_items(segment)[0])
     if head is None or head.form == "p" or {"you", "your"} & {leaf.text for leaf in segment.leaves}:
         return False
@@ -88,8 +146,8 @@ def is_attribute(segment: Node) -> bool:
 
 def complete_fragment(segment: Node, frame: str) -> None:
     """Insert the determiners, or the subject of a gerund, that segment needs after frame."""
-    has_singer_object = {"me", "us"} & set(segment.keys[:3])
-    if segment.label == "Gerund" and frame == "recollection" and has_singer_object:
+    is_recalled = frame in ("recollection", "beginning")
+    if segment.label == "Gerund" and is_recalled and has_singer_object(segment):
         insert_before(segment, "you")
     elif segment.label in NOUN_LABELS and frame != "none":
         for item in list_items(segment):

@@ -1,8 +1,13 @@
 """Choice of the frame that turns a fragment into a sentence. frames.toml has the wording."""
 
 from keepsong.engine.lyrics.writing.parsing.tree import Node
+from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS
 from keepsong.engine.lyrics.writing.stories.frames.context import FrameContext, mentions_recipient
-from keepsong.engine.lyrics.writing.stories.frames.noun_frames import NOUN_LABELS, choose_noun_frame
+from keepsong.engine.lyrics.writing.stories.frames.noun_frames import (
+    NOUN_LABELS,
+    choose_noun_frame,
+    is_misread_command,
+)
 from keepsong.engine.lyrics.writing.stories.frames.verb_frames import (
     choose_clause_frame,
     choose_infinitive_frame,
@@ -17,10 +22,10 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import (
 
 def choose_frame(segment: Node, context: FrameContext) -> str:
     """Return a key of frames.toml."""
-    if context.kind.is_idea:
-        return choose_idea_frame(segment, context.kind)
     if is_formula(segment):
         return "none"
+    if context.kind.is_idea:
+        return choose_idea_frame(segment, context.kind)
     match segment.label:
         case "Clause" | "Content":
             return choose_clause_frame(segment, context)
@@ -34,7 +39,8 @@ def choose_frame(segment: Node, context: FrameContext) -> str:
             return choose_noun_frame(segment, context)
         case "Embedded" | "Subordinate" if segment.keys[0] in ("how", "when"):
             is_living_trait = context.kind is StoryKind.TRAIT and not context.is_memorial
-            return "appreciation" if is_living_trait else "recollection"
+            frame = "appreciation" if is_living_trait else "recollection"
+            return frame if context.ends_sentence or not is_living_trait else "none"
         case "Prepositional" | "Adjunct" if segment.keys[0] == "for":
             return "wished_event" if context.kind is StoryKind.WISH else "thanks"
     return "none"
@@ -61,13 +67,15 @@ def choose_predicate_frame(segment: Node, context: FrameContext) -> str:
     is_verbal = (
         any(node.label == "Passive" for node in segment.walk()) and segment.keys[0] != "born"
     )
-    if is_verbal or segment.keys[0] in ("not", "just", "only", "same"):
+    is_comment = not context.starts_story and segment.keys[-1] in CUES["comments"]
+    if is_verbal or is_comment or segment.keys[0] in ("not", "just", "only", "same"):
         return "none"
     is_pride = list_terms(segment.keys) & {"proud that", "so proud"}
     if mentions_recipient(segment) or is_pride:
-        return "i_am"
+        return "i_am" if CONTENT_WORDS["feelings"].intersection(segment.keys) else "none"
     if context.kind is StoryKind.WISH:
-        return "blessed_state" if segment.leaves[0].find_ancestor("Adjective") else "none"
+        is_state = segment.leaves[0].find_ancestor("Adjective") and not is_misread_command(segment)
+        return "blessed_state" if is_state else "none"
     if context.kind is StoryKind.MEMORY and segment.keys[0] != "born":
         return "none"  # It may describe the event, as "so funny" does.
     if context.is_memorial or segment.keys[0] == "born":

@@ -1,11 +1,14 @@
 """Frames for clauses, and for verb phrases that lack a subject."""
 
+import re
+
 from keepsong.engine.lyrics.writing.parsing.lexicon import is_mostly_noun
 from keepsong.engine.lyrics.writing.parsing.syntax import (
     find_subject,
     list_head_verbs,
 )
 from keepsong.engine.lyrics.writing.parsing.tree import Node
+from keepsong.engine.lyrics.writing.parsing.vocabulary import FUNCTION_WORDS
 from keepsong.engine.lyrics.writing.stories.frames.context import (
     JOINT_WORDS,
     FrameContext,
@@ -20,6 +23,10 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import (
 
 RECIPROCAL_WORDS = frozenset({"together", "each other"})
 SINGER_OBJECTS = frozenset({"me", "us"})
+IMPERSONAL_PATTERN = re.compile(
+    r"took (me|us) (\w+ ){0,2}(ages|forever|while|(minute|hour|day|week|month|year)s?)\b"
+    r"|(cost|hit|scared|surprised|shocked|changed|broke|nearly killed) (me|us)\b"
+)
 
 
 def choose_clause_frame(segment: Node, context: FrameContext) -> str:
@@ -42,7 +49,16 @@ def is_unmarked_wish(segment: Node, context: FrameContext) -> bool:
     is_opening_event = (
         subject.text in ("you", "we") and not segment.start and is_wished_event(segment)
     )
-    return context.follows_hope or is_opening_event
+    # With nothing else in the answer, "his visa comes through" can only be the wish.
+    is_sole_event = context.is_whole_story and not context.is_memorial and is_plain_event(segment)
+    return context.follows_hope or is_opening_event or is_sole_event
+
+
+def is_plain_event(clause: Node) -> bool:
+    is_definite = clause.leaves[0].label in ("SUBJECT", "POSSESSIVE", "DETERMINER", "NAME")
+    verb = list_head_verbs(clause)[0].key
+    is_doubtful = verb in FUNCTION_WORDS or "," in clause.keys
+    return is_definite and not is_doubtful and CUES["fact_markers"].isdisjoint(clause.keys)
 
 
 def is_wished_event(phrase: Node) -> bool:
@@ -57,7 +73,9 @@ def choose_verb_frame(phrase: Node, context: FrameContext) -> str:
     if phrase.form == "s":
         return choose_present_subject(phrase, context)
     verbs = list_terms([list_head_verbs(phrase)[0].word])
-    if phrase.form == "past":
+    # "Put" and "quit" are also plain forms, which a wish is likelier to have.
+    is_plain_wish = context.kind is StoryKind.WISH and verbs <= CUES["invariable_verbs"]
+    if phrase.form == "past" and not is_plain_wish:
         return choose_past_subject(phrase, verbs, context)
     if verbs & CUES["singer_verbs"]:
         return "i"
@@ -76,7 +94,7 @@ def choose_present_subject(phrase: Node, context: FrameContext) -> str:
     if is_impersonal or mentions_recipient(phrase):
         return "none"
     is_fact = list_terms([list_head_verbs(phrase)[0].word]) & CUES["stative_verbs"]
-    is_wish = context.kind is StoryKind.WISH and not is_fact and "me" not in phrase.keys
+    is_wish = context.kind is StoryKind.WISH and not is_fact and "me" not in phrase.keys[:3]
     return "hoped_action" if is_wish else "you"
 
 
@@ -85,12 +103,19 @@ def choose_past_subject(phrase: Node, verbs: set[str], context: FrameContext) ->
     if mentions_recipient(phrase) or context.kind is StoryKind.WISH:
         return "we" if context.previous_subject == "we" else "i"
     terms = list_terms(leaf.text for leaf in phrase.leaves)
+    if has_impersonal_subject(phrase):
+        return "none"
     if phrase.start and context.previous_subject:
         is_impersonal = context.previous_subject != "you" and terms & SINGER_OBJECTS
         return "none" if is_impersonal else context.previous_subject
     if context.kind is StoryKind.TRAIT or terms & SINGER_OBJECTS:
         return "you"
     return "we" if terms & JOINT_WORDS or verbs & CUES["joint_verbs"] else "none"
+
+
+def has_impersonal_subject(phrase: Node) -> bool:
+    """Return whether the omitted subject may be "it": "took me three weeks", "made me cry"."""
+    return IMPERSONAL_PATTERN.match(phrase.text) is not None
 
 
 def choose_infinitive_frame(segment: Node, context: FrameContext) -> str:

@@ -1,0 +1,106 @@
+"""The tones of a statement: the phrase bank's tags that decide which lines can answer it."""
+
+from collections.abc import Sequence
+from itertools import pairwise
+
+from keepsong.engine.lyrics.writing.parsing.morphology import list_lemmas
+from keepsong.engine.lyrics.writing.parsing.syntax import find_head_noun, find_subject
+from keepsong.engine.lyrics.writing.parsing.tree import Node
+from keepsong.engine.lyrics.writing.parsing.vocabulary import PROPER_NOUNS
+from keepsong.engine.lyrics.writing.stories.frames.context import FrameContext
+from keepsong.engine.lyrics.writing.stories.model import StoryKind
+from keepsong.engine.lyrics.writing.stories.vocabulary import (
+    CUES,
+    PEOPLE,
+    PERSON_NOUNS,
+    list_relations,
+    list_terms,
+)
+from keepsong.engine.options import Occasion
+
+SINGER_PRONOUNS = frozenset({"we", "us", "our", "me"})
+LOSS_VERBS = frozenset({"lost", "losing"})
+
+
+def find_tones(leaves: Sequence[Node]) -> frozenset[str]:
+    terms = list_literal_terms(leaves)
+    tones = {tone for tone in ("death", "hardship", "comic") if terms & CUES[tone]}
+    if "death" in tones or tells_of_loss(leaves):
+        tones.add("hardship")
+    if terms & (CUES["negation"] | CUES["dislike"]):
+        tones.add("negative")
+    if tones.isdisjoint({"negative", "comic"}):
+        tones |= find_favor_tones(leaves)
+    flags = {
+        "shared": bool(terms & SINGER_PRONOUNS),
+        "meeting": tells_of_meeting(leaves),
+        "trip": bool(terms & CUES["trip"]) or tells_of_visit(leaves),
+    }
+    return frozenset(tones | {tone for tone in flags if flags[tone]})
+
+
+def list_literal_terms(leaves: Sequence[Node]) -> set[str]:
+    """Return the terms of leaves without those of harmless idioms, such as "died laughing"."""
+    terms = list_terms(leaf.word for leaf in leaves)
+    return terms - list_terms(" ".join(terms & CUES["harmless_idioms"]).split())
+
+
+def tells_of_loss(leaves: Sequence[Node]) -> bool:
+    """Return True for "lost my dad" and "we lost her", but not for "lost her keys"."""
+    objects = [
+        leaf.parent.children[-1] for leaf in leaves if leaf.key in LOSS_VERBS and leaf.parent
+    ]
+    heads = [find_head_noun(phrase) or phrase.leaves[0] for phrase in objects]
+    losses = CUES["losses"] | PERSON_NOUNS | PEOPLE["pet"]
+    return any(list_relations(head.word) & losses for head in heads)
+
+
+def tells_of_meeting(leaves: Sequence[Node]) -> bool:
+    """Return True for "we met on a train" and "our first date", but not for "we met Santa"."""
+    is_mutual = any(leaf.key == "met" and leaf.label == "INTRANSITIVE" for leaf in leaves)
+    return is_mutual or bool(list_terms(leaf.text for leaf in leaves) & CUES["meeting"])
+
+
+def tells_of_visit(leaves: Sequence[Node]) -> bool:
+    return any(
+        list_lemmas(verb.word) & {"see", "visit"} and place.word in PROPER_NOUNS["places"]
+        for verb, place in pairwise(leaves)
+    )
+
+
+def find_favor_tones(leaves: Sequence[Node]) -> set[str]:
+    """Return "lesson" for "you taught me to swim", and "favor" for "you make me tea"."""
+    for verb in (leaf for leaf, receiver in pairwise(leaves) if receiver.text in ("me", "us")):
+        if (subject := find_subject(verb)) and subject.text != "you":
+            continue
+        lemmas = list_lemmas(verb.word)
+        has_gift = verb.label in ("DITRANSITIVE", "TAKES_RECEIVER") and lemmas & CUES["gift_verbs"]
+        if "teach" in lemmas:
+            return {"lesson"}
+        if has_gift or lemmas & CUES["favor_verbs"]:
+            return {"favor"}
+    return set()
+
+
+def is_affirmative(leaves: Sequence[Node]) -> bool:
+    """Return whether the things that leaves name can be celebrated."""
+    return find_tones(leaves).isdisjoint({"negative", "hardship"})
+
+
+def find_subject_tones(phrase: Node) -> frozenset[str]:
+    """Return the tone of a clause whose subject is not the recipient."""
+    subject = find_subject(phrase)
+    if subject is None or subject.text.startswith(("you ", "we")) or subject.text == "you":
+        return frozenset()
+    if subject.text != "I":
+        return frozenset({"third_party"})
+    return frozenset({"declaration"} if phrase.leaves[-1].text in ("you", "much") else ())
+
+
+def find_occasion_tones(words: Sequence[str], context: FrameContext) -> frozenset[str]:
+    """Return the tones that the sung words have only on one occasion."""
+    if context.is_memorial and list_terms(words) & CUES["grief"]:
+        return frozenset({"hardship", "death"})
+    # The first prompt of an anniversary asks how it all began.
+    is_opening = context.kind is StoryKind.MEMORY and context.starts_story
+    return frozenset({"meeting"} if is_opening and context.occasion is Occasion.ANNIVERSARY else ())
