@@ -117,7 +117,6 @@ class Cluster:
     def make_media_unwritable(self) -> Iterator[None]:
         """Put a file in the directory's place, because permissions do not restrict root."""
         directory = self.settings.media_directory
-        directory.mkdir(exist_ok=True)
         moved_directory = directory.rename(directory.with_suffix(".moved"))
         directory.touch()
         try:
@@ -130,4 +129,5 @@ class Cluster:
 @contextmanager
 def create_cluster(package: str, **setting_overrides: object) -> Iterator[Cluster]:
     with create_temporary_settings() as settings, ExitStack() as exit_stack:
+        settings.media_directory.mkdir()
         yield Cluster(package, settings.model_copy(update=setting_overrides), exit_stack)

@@ -78,8 +78,12 @@ def declare_api() -> FastAPI:
     return api
 
 
-def create_api(context: Context) -> FastAPI:
-    api = declare_api()
+def attach_context(api: FastAPI, context: Context) -> None:
     api.state.context = context
     api.state.rate_limiter = RateLimiter(context)
+
+
+def create_api(context: Context) -> FastAPI:
+    api = declare_api()
+    attach_context(api, context)
     return api

@@ -6,12 +6,15 @@ from datetime import UTC, datetime
 from enum import StrEnum
 from typing import Any
 
+import psycopg
 import structlog
-from sqlalchemy import Engine, Enum, make_url
+from sqlalchemy import Engine, Enum, event, make_url
 from sqlmodel import Session, create_engine
 
 POOL_SIZE = 10
 CONNECT_TIMEOUT_SECONDS = 5
+# PostgreSQL then ends the connection, which releases the row locks of a frozen or lost process.
+IDLE_TRANSACTION_TIMEOUT_SECONDS = 60
 CALLBACKS_KEY = "after_commit_callbacks"
 
 logger = structlog.get_logger()
@@ -31,14 +34,23 @@ def create_enum_type(enum_class: type[StrEnum]) -> Any:  # noqa: ANN401 - Field'
     )
 
 
+def limit_idle_transactions(connection: psycopg.Connection, _: object) -> None:
+    timeout = f"{IDLE_TRANSACTION_TIMEOUT_SECONDS}s"
+    query = "SELECT set_config('idle_in_transaction_session_timeout', %s, false)"
+    connection.execute(query, [timeout])
+    connection.commit()
+
+
 def create_database_engine(database_url: str) -> Engine:
-    return create_engine(
+    engine = create_engine(
         make_url(database_url).set(drivername="postgresql+psycopg"),
         pool_size=POOL_SIZE,
         pool_pre_ping=True,
         hide_parameters=True,
         connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
     )
+    event.listen(engine, "connect", limit_idle_transactions)
+    return engine
 
 
 def create_session(engine: Engine) -> Session:

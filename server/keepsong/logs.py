@@ -31,6 +31,11 @@ def configure_logging() -> None:
         )
     )
     logging.basicConfig(handlers=[handler], level=logging.INFO, force=True)
+    # uvicorn has installed a plain-text handler, and logs each WebSocket's IP address at INFO.
+    uvicorn_logger = logging.getLogger("uvicorn")
+    uvicorn_logger.handlers.clear()
+    uvicorn_logger.propagate = True
+    logging.getLogger("uvicorn.error").setLevel(logging.WARNING)
     # These loggers print URLs, which can contain share, media, purchase and device tokens, or
     # exception messages. The request middleware and the task wrapper log the same events.
     for logger_name in ("uvicorn.access", "httpx2", "celery.app.trace"):

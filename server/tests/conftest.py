@@ -6,21 +6,39 @@ import pytest
 from fastapi.testclient import TestClient
 from sqlmodel import SQLModel
 
+from dev.context import configure_console_logging
 from dev.environment import create_temporary_settings, delete_redis_keys
 from dev.fake_generator import FakeGenerator
 from dev.services import create_fake_services
-from keepsong.api import create_api
+from keepsong.api import attach_context, declare_api
 from keepsong.context import create_context, create_worker_context
+from keepsong.database import create_database_engine
 from keepsong.media.storage import remove_directory
 from keepsong.songs.jobs import GENERATE_VERSION
 from tests.support.job_queue import InProcessJobQueue
 from tests.support.users import sign_in
 
 
+def pytest_configure():
+    configure_console_logging()
+
+
 @pytest.fixture(scope="session")
 def temporary_settings():
     with create_temporary_settings() as settings:
         yield settings.model_copy(update={"public_url": "http://testserver"})
+
+
+@pytest.fixture(scope="session")
+def database(temporary_settings):
+    engine = create_database_engine(temporary_settings.database_url.get_secret_value())
+    yield engine
+    engine.dispose()
+
+
+@pytest.fixture(scope="session")
+def api():
+    return declare_api()
 
 
 @pytest.fixture
@@ -44,22 +62,24 @@ def job_queue():
 
 
 @pytest.fixture
-def context(settings, services, generator, job_queue):
-    api_context = dataclasses.replace(create_context(settings, services), job_queue=job_queue)
+def context(settings, services, database, generator, job_queue):
+    api_context = dataclasses.replace(
+        create_context(settings, services), database=database, job_queue=job_queue
+    )
     job_queue.context = create_worker_context(api_context, generator)
     yield job_queue.context
-    with api_context.database.begin() as connection:
+    with database.begin() as connection:
         for table in reversed(SQLModel.metadata.sorted_tables):
             connection.execute(table.delete())
-    api_context.database.dispose()
     delete_redis_keys(settings)
     remove_directory(settings.media_directory)
 
 
 @pytest.fixture
-def client(context):
+def client(api, context):
     """A client without credentials."""
-    with TestClient(create_api(context)) as test_client:
+    attach_context(api, context)
+    with TestClient(api) as test_client:
         yield test_client
 
 

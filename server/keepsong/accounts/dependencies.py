@@ -3,12 +3,12 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import Depends, params
+from fastapi import Depends, Request, params
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from keepsong.accounts.models import AuthSession
-from keepsong.accounts.sessions import authenticate_token
-from keepsong.database import open_transaction
+from keepsong.accounts.sessions import authenticate_token, fetch_user_id
+from keepsong.credits.service import lock_wallet_if_exists
 from keepsong.http.dependencies import AppContext, DatabaseSession
 from keepsong.http.rate_limits import AppRateLimiter, RateLimit
 
@@ -25,8 +25,14 @@ BearerToken = Annotated[str, Depends(get_bearer_token)]
 
 
 def get_auth_session(
-    context: AppContext, session: DatabaseSession, bearer_token: BearerToken
+    request: Request, context: AppContext, session: DatabaseSession, bearer_token: BearerToken
 ) -> AuthSession:
+    auth_session = authenticate_token(context, session, bearer_token)
+    if request.method == "GET":
+        return auth_session
+    # The wallet's lock serializes a user's writes. The preceding write may have been a sign-out or
+    # the account's deletion, so the token is checked again.
+    lock_wallet_if_exists(session, auth_session.user_id)
     return authenticate_token(context, session, bearer_token)
 
 
@@ -41,11 +47,13 @@ CurrentUserId = Annotated[UUID, Depends(get_user_id)]
 
 
 def require_user_within(limit: RateLimit) -> params.Depends:
-    """Authenticate in a transaction of its own, so that a slow route holds no connection."""
+    """Return a dependency that gives the user's id and enforces limit, and holds no connection."""
 
-    def check_user(context: AppContext, token: BearerToken, rate_limiter: AppRateLimiter) -> None:
-        with open_transaction(context.database) as session:
-            user_id = authenticate_token(context, session, token).user_id
+    def get_limited_user_id(
+        context: AppContext, token: BearerToken, rate_limiter: AppRateLimiter
+    ) -> UUID:
+        user_id = fetch_user_id(context, token)
         rate_limiter.enforce_limit(limit, user_id)
+        return user_id
 
-    return params.Depends(check_user)
+    return params.Depends(get_limited_user_id)

@@ -1,7 +1,7 @@
 from uuid import UUID
 
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import Session, select
+from sqlmodel import Session
 
 from keepsong.accounts.identity import Identity, ProviderName
 from keepsong.accounts.models import User
@@ -12,10 +12,15 @@ from keepsong.credits.service import create_wallet
 def get_or_create_user(session: Session, provider: ProviderName, identity: Identity) -> User:
     """Return the user for identity. Concurrent first sign-ins create one user and one wallet."""
     new_user = User(provider=provider, auth_subject=identity.subject)
-    session.exec(insert(User).values(new_user.model_dump()).on_conflict_do_nothing())
-    user = session.exec(
-        select(User).where(User.provider == provider, User.auth_subject == identity.subject)
-    ).one()
+    # The update changes no value. It locks an existing row, so that a deletion waits.
+    upsert = (
+        insert(User)
+        .values(new_user.model_dump())
+        .on_conflict_do_update(
+            index_elements=["provider", "auth_subject"], set_={"provider": provider}
+        )
+    )
+    user: User = session.exec(upsert.returning(User)).scalar_one()
     if user.id == new_user.id:
         create_wallet(session, user.id)
     user.email = identity.email or user.email

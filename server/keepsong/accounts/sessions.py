@@ -54,6 +54,12 @@ def authenticate_token(context: Context, session: Session, token: str) -> AuthSe
     return auth_session
 
 
+def fetch_user_id(context: Context, token: str) -> UUID:
+    """Authenticate in a transaction of its own, so that a slow caller holds no connection."""
+    with open_transaction(context.database) as session:
+        return authenticate_token(context, session, token).user_id
+
+
 def purge_expired_sessions(context: Context) -> None:
     """Delete expired sessions and, by cascade, their push registrations."""
     is_expired = col(AuthSession.created_at) < get_utc_now() - SESSION_LIFETIME

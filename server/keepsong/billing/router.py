@@ -4,17 +4,15 @@ from uuid import UUID
 
 from fastapi import APIRouter, Depends
 
-from keepsong.accounts.dependencies import BearerToken
-from keepsong.accounts.sessions import authenticate_token
+from keepsong.accounts.dependencies import BearerToken, require_user_within
 from keepsong.billing.errors import StoreNotConfiguredError
 from keepsong.billing.schemas import AppleEvent, GoogleEvent, PurchaseRequest, PurchaseResult
 from keepsong.billing.store import PurchaseUpdate, Store, StoreName
 from keepsong.billing.updates import apply_update
 from keepsong.context import Context
 from keepsong.credits.queries import fetch_wallet
-from keepsong.database import open_transaction
 from keepsong.http.dependencies import AppContext, DatabaseSession
-from keepsong.http.rate_limits import AppRateLimiter, RateLimit
+from keepsong.http.rate_limits import RateLimit
 
 VERIFY_RATE_LIMIT = RateLimit("verify_purchase", requests_per_minute=120)
 
@@ -25,13 +23,6 @@ def get_store(context: Context, name: StoreName) -> Store:
     if name not in context.services.stores:
         raise StoreNotConfiguredError
     return context.services.stores[name]
-
-
-def authenticate_buyer(context: AppContext, token: BearerToken, limiter: AppRateLimiter) -> UUID:
-    with open_transaction(context.database) as session:
-        user_id = authenticate_token(context, session, token).user_id
-    limiter.enforce_limit(VERIFY_RATE_LIMIT, user_id)
-    return user_id
 
 
 def verify_receipt(request: PurchaseRequest, context: AppContext) -> PurchaseUpdate:
@@ -49,7 +40,7 @@ def verify_event(
 # Both routes list the session last, so that no connection is held while a store is answering.
 @router.post("/verify")
 def verify_purchase(
-    user_id: Annotated[UUID, Depends(authenticate_buyer)],
+    user_id: Annotated[UUID, require_user_within(VERIFY_RATE_LIMIT)],
     update: Annotated[PurchaseUpdate, Depends(verify_receipt)],
     context: AppContext,
     session: DatabaseSession,

@@ -63,6 +63,14 @@ class PurchaseUpdate:
     needs_acknowledgement: bool = False
 
 
+def parse_buyer_id(account_id: str | None) -> UUID | None:
+    """A purchase that was made outside the app has an absent or empty account_id."""
+    try:
+        return UUID(account_id or "")
+    except ValueError:
+        return None
+
+
 class Store(Protocol):
     """Each method raises an error of keepsong.billing.errors on failure."""
 

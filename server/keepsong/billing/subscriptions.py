@@ -7,11 +7,12 @@ from sqlalchemy import ColumnElement
 from sqlalchemy.orm import aliased
 from sqlmodel import Session, col, exists, select
 
+from keepsong.billing.forfeitures import restore_forfeited_credits
 from keepsong.billing.models import Subscription
 from keepsong.billing.products import PLANS_BY_ID
 from keepsong.billing.store import PurchaseUpdate, SubscriptionState, SubscriptionStatus
 from keepsong.credits.models import Bucket, CreditWallet, LedgerReason
-from keepsong.credits.service import deduct_credits, restore_forfeited_credits
+from keepsong.credits.service import deduct_credits
 from keepsong.database import get_utc_now
 
 

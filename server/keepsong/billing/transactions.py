@@ -1,28 +1,27 @@
 """Grants the credits of a store transaction once, and reclaims them after a store refund."""
 
 from datetime import datetime
-from typing import Any
 from uuid import UUID
 
 import structlog
-from sqlalchemy import ColumnElement
-from sqlmodel import Session, col, func, select
+from sqlmodel import Session, func, select
 
+from keepsong.billing.forfeitures import count_forfeited_credits
 from keepsong.billing.models import StoreTransaction
 from keepsong.billing.products import CREDITS_BY_PRODUCT_ID, PLANS_BY_ID
 from keepsong.billing.store import PurchaseUpdate, RefundState, VerifiedTransaction
 from keepsong.billing.subscriptions import find_primary_subscription
 from keepsong.credits.models import Bucket, CreditWallet, LedgerReason
 from keepsong.credits.service import (
-    count_forfeited_credits,
     deduct_credits,
     grant_pack_credits,
     grant_plan_credits,
 )
 from keepsong.database import get_utc_now
 
-# App Review and testers pay nothing. This lets one account buy every product once.
-MAX_SANDBOX_CREDITS = 150
+# App Review and testers pay nothing. The limit is for each product, because a sandbox plan renews
+# every few minutes and would exhaust a shared one before a reviewer has tried the other products.
+MAX_SANDBOX_PURCHASE_COUNT = 3
 
 logger = structlog.get_logger()
 
@@ -56,12 +55,15 @@ def credit_transaction(
 
 
 def count_credits_to_grant(session: Session, user_id: UUID, verified: VerifiedTransaction) -> int:
-    credit_count = CREDITS_BY_PRODUCT_ID[verified.product_id] * verified.quantity
+    unit_credits = CREDITS_BY_PRODUCT_ID[verified.product_id]
+    credit_count = unit_credits * verified.quantity
     if not verified.is_sandbox:
         return credit_count
-    is_sandbox = col(StoreTransaction.is_sandbox).is_(True)
-    sandbox_credits = sum_column(session, user_id, StoreTransaction.granted_credits, is_sandbox)
-    return min(credit_count, max(0, MAX_SANDBOX_CREDITS - sandbox_credits))
+    query = select(func.sum(StoreTransaction.granted_credits)).filter_by(
+        user_id=user_id, product_id=verified.product_id, is_sandbox=True
+    )
+    granted_count = session.exec(query).one() or 0
+    return min(credit_count, max(0, MAX_SANDBOX_PURCHASE_COUNT * unit_credits - granted_count))
 
 
 def get_bucket(transaction: StoreTransaction) -> Bucket:
@@ -105,26 +107,9 @@ def reclaim_credits(
 ) -> None:
     bucket = get_bucket(transaction)
     if bucket is Bucket.PLAN:
-        waivable_credits = count_waivable_credits(session, wallet.user_id, credited_at)
-        transaction.waived_credits = min(transaction.granted_credits, waivable_credits)
+        forfeited_credits = count_forfeited_credits(session, wallet.user_id, credited_at)
+        transaction.waived_credits = min(transaction.granted_credits, forfeited_credits)
     credit_count = transaction.granted_credits - transaction.waived_credits
     transaction.reclaimed_credits = deduct_credits(
         session, wallet, bucket, credit_count, LedgerReason.STORE_REFUND, transaction.transaction_id
     )
-
-
-def count_waivable_credits(session: Session, user_id: UUID, since: datetime) -> int:
-    """Count the credits trimmed or expired since a grant that no other refund has waived."""
-    is_later_refund = col(StoreTransaction.refund_observed_at) >= since
-    waived_credits = sum_column(session, user_id, StoreTransaction.waived_credits, is_later_refund)
-    return max(0, count_forfeited_credits(session, user_id, since) - waived_credits)
-
-
-def sum_column(
-    session: Session,
-    user_id: UUID,
-    column: Any,  # noqa: ANN401 - SQLModel types a column as its value
-    condition: ColumnElement[bool],
-) -> int:
-    query = select(func.sum(column)).where(StoreTransaction.user_id == user_id, condition)
-    return session.exec(query).one() or 0

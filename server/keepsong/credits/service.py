@@ -1,14 +1,11 @@
 """The only code that changes a wallet. Each bucket always equals the sum of its ledger entries."""
 
-from datetime import datetime
 from uuid import UUID
 
-from sqlmodel import Session, col, func, select
+from sqlmodel import Session, select
 
 from keepsong.credits.models import Bucket, CreditWallet, LedgerEntry, LedgerReason
 from keepsong.errors import NotFoundError, PaymentRequiredError
-
-FORFEITURE_REASONS = (LedgerReason.ROLLOVER_TRIM, LedgerReason.PLAN_EXPIRY)
 
 
 def create_wallet(session: Session, user_id: UUID) -> None:
@@ -124,24 +121,3 @@ def grant_plan_credits(
         excess = max(0, wallet.plan_credits - rollover_cap)
         excess_reason = LedgerReason.ROLLOVER_TRIM
     deduct_credits(session, wallet, Bucket.PLAN, excess, excess_reason, transaction_id)
-
-
-def count_forfeited_credits(
-    session: Session,
-    user_id: UUID,
-    since: datetime,
-    reasons: tuple[LedgerReason, ...] = FORFEITURE_REASONS,
-) -> int:
-    """Count the plan credits that were trimmed or expired from since onwards."""
-    query = select(func.sum(LedgerEntry.delta)).where(
-        LedgerEntry.user_id == user_id,
-        LedgerEntry.created_at >= since,
-        col(LedgerEntry.reason).in_(reasons),
-    )
-    return max(0, -(session.exec(query).one() or 0))
-
-
-def restore_forfeited_credits(session: Session, wallet: CreditWallet, since: datetime) -> None:
-    for reason in FORFEITURE_REASONS:
-        credit_count = count_forfeited_credits(session, wallet.user_id, since, (reason,))
-        change_balance(session, wallet, Bucket.PLAN, credit_count, reason)

@@ -12,6 +12,7 @@ from kombu.exceptions import OperationalError as BrokerError
 from pydantic.alias_generators import to_camel
 from pydantic_core import ErrorDetails
 from sqlalchemy.exc import OperationalError as DatabaseError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
 from keepsong.engine.errors import RequestRefusedError
@@ -27,12 +28,16 @@ FIELD_MESSAGES = {
 }
 OUTAGE_ERRORS = (
     DatabaseError,
+    PoolTimeoutError,
     BrokerError,
     redis.ConnectionError,
     redis.TimeoutError,
     httpx2.HTTPError,
 )
-HTTP_ERROR_CODES = {HTTPStatus.REQUEST_ENTITY_TOO_LARGE: "too_large"}
+HTTP_ERROR_CODES = {
+    HTTPStatus.REQUEST_ENTITY_TOO_LARGE: "too_large",
+    HTTPStatus.REQUESTED_RANGE_NOT_SATISFIABLE: "invalid_range",
+}
 
 logger = structlog.get_logger()
 

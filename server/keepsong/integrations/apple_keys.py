@@ -1,15 +1,30 @@
-"""Tokens signed with a private key from the Apple Developer account."""
+"""The Apple Developer account's settings, and tokens signed with its private keys."""
 
 import time
 from pathlib import Path
 from typing import Annotated
 
 import jwt
-from pydantic import StringConstraints
+from pydantic import AfterValidator, FilePath, StringConstraints
+from pydantic_settings import BaseSettings
 
 ALGORITHM = "ES256"
 
+
+def check_key_file(path: Path) -> Path:
+    try:
+        jwt.Key.load(path.read_bytes(), ALGORITHM)
+    except (jwt.PyJWTError, ValueError) as error:
+        raise ValueError("the file is not a .p8 private key") from error
+    return path
+
+
 AppleIdentifier = Annotated[str, StringConstraints(pattern=r"^[A-Z0-9]{10}$")]
+AppleKeyPath = Annotated[FilePath, AfterValidator(check_key_file)]
+
+
+class AppleSettings(BaseSettings):
+    apple_bundle_id: str = "app.keepsong"
 
 
 class AppleSigningKey:

@@ -1,9 +1,13 @@
-"""Responses that serve audio files."""
+"""Responses that serve media files."""
 
+from http import HTTPStatus
 from pathlib import Path
 from typing import Any
 
 from fastapi.responses import FileResponse
+from starlette.datastructures import Headers
+from starlette.exceptions import HTTPException
+from starlette.types import Message, Receive, Scope, Send
 
 AUDIO_MEDIA_TYPE = "audio/mp4"
 AUDIO_CONTENT = {AUDIO_MEDIA_TYPE: {"schema": {"type": "string", "format": "binary"}}}
@@ -14,6 +18,19 @@ AUDIO_RESPONSES: dict[int | str, dict[str, Any]] = {
 }
 
 
-def create_audio_response(path: Path) -> FileResponse:
-    """Return a response that honours Range requests."""
-    return FileResponse(path, media_type=AUDIO_MEDIA_TYPE, headers={"Cache-Control": "private"})
+class MediaResponse(FileResponse):
+    """Refuses a Range header in the API's error format; FileResponse replies with text."""
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        async def send_or_raise(message: Message) -> None:
+            if message.get("status", HTTPStatus.OK) >= HTTPStatus.BAD_REQUEST:
+                content_range = Headers(scope=message).get("Content-Range")
+                headers = {"Content-Range": content_range} if content_range else None
+                raise HTTPException(message["status"], headers=headers)
+            await send(message)
+
+        await super().__call__(scope, receive, send_or_raise)
+
+
+def create_audio_response(path: Path) -> MediaResponse:
+    return MediaResponse(path, media_type=AUDIO_MEDIA_TYPE, headers={"Cache-Control": "private"})

@@ -18,7 +18,7 @@ class MediaStorage:
 
     @property
     def staging_directory(self) -> Path:
-        """Holds unfinished output, on the same file system so that publishing it is one rename."""
+        """Holds unfinished output, on the same file system so that a move is atomic."""
         return self.root_directory / "staging"
 
     @property
@@ -56,11 +56,16 @@ def sync_path(path: Path) -> None:
         os.close(descriptor)
 
 
-def replace_directory(source_directory: Path, target_directory: Path) -> None:
-    """Move source_directory to target_directory and flush it, so that a commit may refer to it."""
-    for path in source_directory.iterdir():
+def move_files(source_directory: Path, target_directory: Path) -> None:
+    """Move and flush each file, so that a commit may refer to it.
+
+    Nothing is deleted from target_directory: the caller may have lost its row lock to a later
+    attempt, whose files are already there.
+    """
+    source_paths = list(source_directory.iterdir())
+    target_directory.mkdir(parents=True, exist_ok=True)
+    for path in source_paths:
         sync_path(path)
-    remove_directory(target_directory)
-    target_directory.parent.mkdir(parents=True, exist_ok=True)
-    source_directory.rename(target_directory)
+        path.replace(target_directory / path.name)
+    sync_path(target_directory)
     sync_path(target_directory.parent)

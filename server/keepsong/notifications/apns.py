@@ -6,21 +6,23 @@ from datetime import UTC, datetime
 from http import HTTPStatus
 
 import httpx2
-from pydantic import FilePath
-from pydantic_settings import BaseSettings
 
-from keepsong.integrations.apple_keys import AppleIdentifier, AppleSigningKey
+from keepsong.integrations.apple_keys import (
+    AppleIdentifier,
+    AppleKeyPath,
+    AppleSettings,
+    AppleSigningKey,
+)
 from keepsong.notifications.senders import DeviceUnregisteredError, PushMessage
 
 # APNs refuses provider tokens that are older than 60 minutes or renewed within 20.
 TOKEN_RENEWAL_SECONDS = 30 * 60
 
 
-class ApnsSettings(BaseSettings):
-    apple_bundle_id: str = "app.keepsong"
+class ApnsSettings(AppleSettings):
     apple_team_id: AppleIdentifier
     apns_key_id: AppleIdentifier
-    apns_key_path: FilePath
+    apns_key_path: AppleKeyPath
     apns_url: str = "https://api.push.apple.com"
 
 

@@ -3,11 +3,10 @@
 from http import HTTPStatus
 
 import httpx2
-from pydantic import FilePath
 from pydantic_settings import BaseSettings
 
 from keepsong.database import get_utc_now
-from keepsong.integrations.google_client import create_google_client
+from keepsong.integrations.google_client import ServiceAccountPath, create_google_client
 from keepsong.notifications.senders import DeviceUnregisteredError, PushMessage
 
 SCOPE = "https://www.googleapis.com/auth/firebase.messaging"
@@ -16,7 +15,7 @@ CHANNEL_ID = "song_ready"  # The app creates this Android notification channel.
 
 class FcmSettings(BaseSettings):
     fcm_project_id: str
-    fcm_service_account_path: FilePath
+    fcm_service_account_path: ServiceAccountPath
     fcm_url: str = "https://fcm.googleapis.com"
 
 

@@ -8,6 +8,7 @@ from sqlmodel import Session, col, delete, select
 from keepsong.accounts.models import AuthSession, User
 from keepsong.context import Context
 from keepsong.database import get_utc_now, open_transaction
+from keepsong.notifications.jobs import SEND_READY_PUSH
 from keepsong.notifications.models import Device
 from keepsong.notifications.schemas import DeviceRegistration
 from keepsong.notifications.senders import DeviceUnregisteredError, PushMessage
@@ -32,26 +33,28 @@ def register_device(
 
 
 def send_ready_notice(context: Context, version_id: str) -> None:
+    """Publish one job for each device, so that a retry alerts no other device again."""
+    query = (
+        select(Device.auth_session_id)
+        .join(AuthSession)
+        .join(User)
+        .join(SongVersion)
+        .where(SongVersion.id == UUID(version_id), User.notify_on_ready)
+    )
+    with open_transaction(context.database) as session:
+        auth_session_ids = session.exec(query).all()
+    for auth_session_id in auth_session_ids:
+        context.job_queue.publish_job(SEND_READY_PUSH, version_id, str(auth_session_id))
+
+
+def send_ready_push(context: Context, version_id: str, auth_session_id: str) -> None:
+    device_query = select(Device).where(Device.auth_session_id == UUID(auth_session_id))
     with open_transaction(context.database) as session:
         version = session.get(SongVersion, UUID(version_id))
         song = find_song(session, version.song_id) if version else None
-        if version is None or song is None:
-            return
-        devices = fetch_devices_to_notify(session, song.user_id)
-    errors = []
-    for device in devices:
-        try:
-            send_to_device(context, device, build_ready_message(song, version))
-        except Exception as error:
-            errors.append(error)
-    if errors:
-        # Raised last, so that every other device is notified before the job is retried.
-        raise errors[0]
-
-
-def fetch_devices_to_notify(session: Session, user_id: UUID) -> list[Device]:
-    query = select(Device).join(AuthSession).join(User)
-    return list(session.exec(query.where(User.id == user_id, User.notify_on_ready)))
+        device = session.exec(device_query).first()
+    if version and song and device:
+        send_to_device(context, device, build_ready_message(song, version))
 
 
 def build_ready_message(song: Song, version: SongVersion) -> PushMessage:

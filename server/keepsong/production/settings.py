@@ -2,7 +2,7 @@
 
 import re
 
-from pydantic import Field, SecretStr, field_validator
+from pydantic import DirectoryPath, Field, SecretStr, field_validator
 
 from keepsong.notifications.smtp import SmtpSettings
 from keepsong.settings import Settings
@@ -19,8 +19,26 @@ def refuse_placeholder(secret: SecretStr) -> SecretStr:
     return secret
 
 
+def require_prefix(url: SecretStr, *prefixes: str) -> SecretStr:
+    if not url.get_secret_value().startswith(prefixes):
+        raise ValueError(f"the URL must start with {' or '.join(prefixes)}")
+    return url
+
+
 class ProductionSettings(Settings):
     public_url: str = Field(pattern=r"^https://")
+    # Must exist, or a worker without the shared volume would store songs on its own disk.
+    media_directory: DirectoryPath
+
+    @field_validator("database_url")
+    @classmethod
+    def check_database_url(cls, url: SecretStr) -> SecretStr:
+        return require_prefix(url, "postgresql://", "postgres://")
+
+    @field_validator("redis_url")
+    @classmethod
+    def check_redis_url(cls, url: SecretStr) -> SecretStr:
+        return require_prefix(url, "redis://", "rediss://")
 
     @field_validator("secret_key")
     @classmethod

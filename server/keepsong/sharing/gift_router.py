@@ -13,7 +13,7 @@ from keepsong.engine.generator import SONG_FILE_NAME
 from keepsong.errors import GoneError, NotFoundError, RateLimitedError
 from keepsong.http.dependencies import AppContext, DatabaseSession
 from keepsong.http.rate_limits import AppRateLimiter
-from keepsong.media.responses import AUDIO_RESPONSES, create_audio_response
+from keepsong.media.responses import AUDIO_RESPONSES, MediaResponse, create_audio_response
 from keepsong.sharing.downloads import (
     DOWNLOAD_RATE_LIMIT,
     DOWNLOAD_RESPONSES,
@@ -74,7 +74,7 @@ async def get_gift_audio(gift: RequestedGift, context: AppContext) -> FileRespon
 
 @router.get("/cover", response_class=FileResponse, responses=JPEG_RESPONSES)
 async def get_gift_cover(gift: RequestedGift, context: AppContext) -> FileResponse:
-    return FileResponse(get_cover_path(context, gift.song), media_type=JPEG_MEDIA_TYPE)
+    return MediaResponse(get_cover_path(context, gift.song), media_type=JPEG_MEDIA_TYPE)
 
 
 @router.get("/download", response_class=Response, responses=DOWNLOAD_RESPONSES)

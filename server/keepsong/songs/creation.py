@@ -74,6 +74,8 @@ def create_version(
         return existing_song
     song = get_owned_song(session, user_id, song_id)
     approved_lyrics = None if request.rewrite_lyrics else song.approved_lyrics
+    # The stories of a song with approved lyrics are first checked when a version uses them.
+    validate_request(song.build_request(approved_lyrics))
     add_version(context, session, wallet, song, approved_lyrics, identity)
     return song
 

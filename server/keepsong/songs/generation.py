@@ -13,6 +13,7 @@ from sqlalchemy.exc import OperationalError
 
 from keepsong.context import Context, WorkerContext
 from keepsong.database import open_transaction
+from keepsong.engine.composition.limits import MAX_DURATION_SECONDS, MIN_DURATION_SECONDS
 from keepsong.engine.errors import RequestRefusedError
 from keepsong.engine.options import LyricsMode
 from keepsong.engine.request import SongRequest
@@ -75,8 +76,7 @@ def get_error_code(error: Exception) -> str:
 
 def load_request(context: Context, version: SongVersion) -> SongRequest:
     with open_transaction(context.database) as session:
-        song = session.get_one(Song, version.song_id)
-    return SongRequest.model_validate({**vars(song), "approved_lyrics": version.approved_lyrics})
+        return session.get_one(Song, version.song_id).build_request(version.approved_lyrics)
 
 
 def write_lyrics(context: WorkerContext, version: SongVersion, request: SongRequest) -> str:
@@ -93,6 +93,11 @@ def write_lyrics(context: WorkerContext, version: SongVersion, request: SongRequ
     return lyrics
 
 
+def check_duration(duration_seconds: float) -> None:
+    if not MIN_DURATION_SECONDS <= round(duration_seconds) <= MAX_DURATION_SECONDS:
+        raise ValueError(f"duration_seconds={duration_seconds} is outside the accepted range")
+
+
 def render_version(context: WorkerContext, version: SongVersion, output_directory: Path) -> None:
     attempt = get_current_attempt(version)
 
@@ -107,6 +112,7 @@ def render_version(context: WorkerContext, version: SongVersion, output_director
     rendered_song = context.generator.render_song(
         request, lyrics, version.seed, output_directory, report_progress
     )
+    check_duration(rendered_song.duration_seconds)
     write_timings(output_directory, rendered_song.timings)
     with open_transaction(context.database) as session:
         complete_version(context, session, attempt, rendered_song.duration_seconds)

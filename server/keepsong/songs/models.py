@@ -7,6 +7,7 @@ from sqlmodel import Field, Index, Relationship, UniqueConstraint, text
 
 from keepsong.database import create_enum_type, get_utc_now
 from keepsong.engine.options import Era, Genre, LyricsMode, Mood, Occasion, Tempo, Vocal
+from keepsong.engine.request import SongRequest
 from keepsong.record import Record
 
 
@@ -120,6 +121,10 @@ class Song(Record, table=True):
         if any(version.status is VersionStatus.READY for version in self.versions):
             return SongStatus.READY
         return SongStatus.FAILED
+
+    def build_request(self, approved_lyrics: str | None) -> SongRequest:
+        """Return the engine's input for a version that has approved_lyrics."""
+        return SongRequest.model_validate(self.model_dump() | {"approved_lyrics": approved_lyrics})
 
 
 class ContentReport(Record, table=True):

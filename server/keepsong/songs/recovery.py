@@ -3,6 +3,8 @@
 from contextlib import suppress
 from datetime import timedelta
 
+import structlog
+from sqlalchemy.exc import SQLAlchemyError
 from sqlmodel import Session, col, select
 
 from keepsong.context import Context
@@ -22,11 +24,16 @@ from keepsong.songs.transitions import (
 # A version that has crashed this many workers is failed instead of being published again.
 MAX_ATTEMPT_COUNT = 3
 
+logger = structlog.get_logger()
+
 
 def recover_versions(context: Context) -> None:
     for version in fetch_versions_in_flight(context):
-        with suppress(StaleAttemptError), open_transaction(context.database) as session:
-            recover_version(context, session, version)
+        try:
+            with suppress(StaleAttemptError), open_transaction(context.database) as session:
+                recover_version(context, session, version)
+        except SQLAlchemyError:
+            logger.exception("version_recovery_failed", version_id=str(version.id))
     remove_abandoned_output(context)
 
 

@@ -11,10 +11,9 @@ import structlog
 from sqlmodel import Session
 
 from keepsong.context import Context
-from keepsong.credits.service import lock_wallet, refund_credit
+from keepsong.credits.service import lock_wallet_if_exists, refund_credit
 from keepsong.database import get_utc_now, run_after_commit
-from keepsong.errors import NotFoundError
-from keepsong.media.storage import remove_directory, replace_directory
+from keepsong.media.storage import move_files, remove_directory
 from keepsong.notifications.jobs import SEND_READY_NOTICE
 from keepsong.songs.events import publish_status_event
 from keepsong.songs.files import get_version_directory
@@ -95,7 +94,7 @@ def complete_version(
     version = advance_version(context, session, attempt, VersionStatus.READY, progress=1)
     version.duration_sec = round(duration_seconds)
     version.completed_at = get_utc_now()
-    replace_directory(
+    move_files(
         context.storage.get_attempt_directory(attempt.version_id, attempt.number),
         get_version_directory(context, version),
     )
@@ -106,10 +105,9 @@ def complete_version(
 
 def fail_version(context: Context, session: Session, attempt: Attempt, error_code: str) -> None:
     """Mark the version failed and refund its credit in the same transaction."""
-    try:
-        wallet = lock_wallet(session, attempt.user_id)
-    except NotFoundError as error:
-        raise StaleAttemptError(attempt) from error
+    wallet = lock_wallet_if_exists(session, attempt.user_id)
+    if wallet is None:
+        raise StaleAttemptError(attempt)
     version = advance_version(context, session, attempt, VersionStatus.FAILED, progress=0)
     version.error_code = error_code
     version.completed_at = get_utc_now()

@@ -2,7 +2,6 @@
 
 import asyncio
 from contextlib import suppress
-from uuid import UUID
 
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
 from fastapi.concurrency import run_in_threadpool
@@ -10,11 +9,11 @@ from pydantic import ValidationError
 from redis import RedisError
 from redis.asyncio import Redis
 
-from keepsong.accounts.sessions import authenticate_token
+from keepsong.accounts.sessions import fetch_user_id
 from keepsong.context import Context
-from keepsong.database import open_transaction
 from keepsong.errors import UnauthorizedError
 from keepsong.http.dependencies import AppContext, AsyncRedis
+from keepsong.http.error_handlers import OUTAGE_ERRORS
 from keepsong.schema import Schema
 from keepsong.songs.events import get_event_channel
 
@@ -37,12 +36,6 @@ async def receive_payload(websocket: WebSocket) -> str:
     return message.get("text") or ""
 
 
-def authenticate_message(context: Context, payload: str) -> UUID:
-    message = AuthenticationMessage.model_validate_json(payload)
-    with open_transaction(context.database) as session:
-        return authenticate_token(context, session, message.token).user_id
-
-
 async def forward_events(websocket: WebSocket, redis: Redis, channel: str) -> None:
     """Forward the channel's messages, and close websocket when Redis fails or its time is up."""
     with suppress(RedisError, TimeoutError):
@@ -59,9 +52,13 @@ async def forward_events(websocket: WebSocket, redis: Redis, channel: str) -> No
 async def serve_client(websocket: WebSocket, context: Context, redis: Redis) -> None:
     try:
         payload = await asyncio.wait_for(receive_payload(websocket), AUTHENTICATION_TIMEOUT_SECONDS)
-        user_id = await run_in_threadpool(authenticate_message, context, payload)
+        token = AuthenticationMessage.model_validate_json(payload).token
+        user_id = await run_in_threadpool(fetch_user_id, context, token)
     except (TimeoutError, UnauthorizedError, ValidationError):
         await websocket.close(status.WS_1008_POLICY_VIOLATION)
+        return
+    except OUTAGE_ERRORS:
+        await websocket.close(status.WS_1013_TRY_AGAIN_LATER)
         return
     async with asyncio.TaskGroup() as tasks:
         tasks.create_task(forward_events(websocket, redis, get_event_channel(context, user_id)))

@@ -1,11 +1,16 @@
 from datetime import timedelta
 
+from sqlalchemy import event
 from sqlmodel import SQLModel
 
 from keepsong.accounts.deletion import finish_account_deletions
+from keepsong.accounts.identity import Identity, ProviderName
 from keepsong.accounts.models import AccountDeletion
+from keepsong.accounts.service import get_or_create_user
+from keepsong.accounts.sessions import create_session_token
 from keepsong.database import get_utc_now
 from keepsong.songs.models import VersionStatus
+from tests.support.concurrency import run_during_transaction
 from tests.support.rows import update_row
 
 
@@ -21,7 +26,7 @@ def list_media_files(context):
 
 def test_deletion_removes_every_row(context, user, ready_song, job_queue):
     song_url = f"/songs/{ready_song['id']}"
-    user.put("/me/devices", json={"platform": "ios", "token": "abc"}).raise_for_status()
+    user.register_device().raise_for_status()
     user.post(f"{song_url}/share", json={"versionNumber": 1}).raise_for_status()
     user.post(
         f"{song_url}/reports", json={"versionNumber": 1, "reason": "other"}
@@ -96,6 +101,19 @@ def test_undeliverable_address_is_discarded_within_seven_days(context, user, smt
     user.delete("/me")
     update_row(context, AccountDeletion, user.id, created_at=get_utc_now() - timedelta(days=6.5))
 
+    job_queue.run_jobs()
+
+    assert list_tables_with_rows(context) == []
+
+
+def test_deletion_waits_for_a_sign_in_and_ends_its_session(context, user, job_queue):
+    def sign_in_again(session):
+        same_user = get_or_create_user(session, ProviderName.APPLE, Identity("subject-1", None))
+        event.listen(
+            session, "before_commit", lambda _: create_session_token(context, session, same_user.id)
+        )
+
+    run_during_transaction(context.database, sign_in_again, lambda: user.delete("/me"))
     job_queue.run_jobs()
 
     assert list_tables_with_rows(context) == []

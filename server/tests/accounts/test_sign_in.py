@@ -1,10 +1,10 @@
 import time
 
 import pytest
-from joserfc.jwk import RSAKey
 
 from keepsong.integrations import id_tokens
 from tests.support.concurrency import run_concurrently
+from tests.support.keys import get_rsa_key
 
 for_each_provider = pytest.mark.parametrize("provider", ["apple", "google"])
 
@@ -44,7 +44,7 @@ def test_token_with_an_invalid_claim_is_refused(sign_in, provider, claims):
 
 @for_each_provider
 def test_token_signed_with_another_key_is_refused(sign_in, provider):
-    assert sign_in(provider, signing_key=RSAKey.generate_key(2048)).status_code == 401
+    assert sign_in(provider, signing_key=get_rsa_key("untrusted")).status_code == 401
 
 
 @pytest.mark.parametrize("id_token", ["text", "a.b.c", "W10.e30.", "eyJhbGciOiJub25lIn0.e30."])

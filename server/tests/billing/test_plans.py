@@ -90,15 +90,21 @@ def test_expiry_removes_only_plan_credits(client, user):
     assert user.get("/credits").json() == {"planCredits": 0, "packCredits": 5, "subscription": None}
 
 
-def test_early_expiry_waits_for_the_end_of_the_period(context, client, user):
-    receipt = buy_product(user, "creator")
-    send_event(client, amend_receipt(receipt, status="expired", periodEnd=TOMORROW))
-    expire_subscriptions(context)
-    assert user.get_balance()["plan"] == 12
+class TestEarlyExpiry:
+    @pytest.fixture(autouse=True)
+    def send_early_expiry(self, client, user):
+        receipt = buy_product(user, "creator")
+        send_event(client, amend_receipt(receipt, status="expired", periodEnd=TOMORROW))
 
-    end_period(context)
+    def test_credits_stay_during_the_period(self, context, user):
+        expire_subscriptions(context)
 
-    assert user.get_ledger() == [("plan_grant", 12), ("plan_expiry", -12)]
+        assert user.get_balance()["plan"] == 12
+
+    def test_credits_expire_at_the_end_of_the_period(self, context, user):
+        end_period(context)
+
+        assert user.get_ledger() == [("plan_grant", 12), ("plan_expiry", -12)]
 
 
 @pytest.mark.parametrize("status", ["active", "grace", "canceled"])

@@ -59,3 +59,14 @@ def test_purchase_after_an_expiry_restores_nothing(client, user):
     buy_product(user, "creator", "google")
 
     assert user.get_balance()["plan"] == 12
+
+
+def test_late_purchase_does_not_restore_refunded_credits(client, user):
+    user.grant_credits(plan=36)
+    google_receipt = create_receipt(user, "studio")
+    apple_receipt = buy_product(user, "creator", "apple")
+    send_event(client, amend_receipt(apple_receipt, isRefunded=True), "apple")
+
+    send_event(client, google_receipt, "google")
+
+    assert user.get_balance()["plan"] == 36 + 45

@@ -1,16 +1,14 @@
-import io
 from uuid import uuid4
 
 import pytest
-from PIL import Image
+
+from tests.support.images import upload_cover
 
 
 @pytest.fixture
 def path_parameters(user, ready_song):
     """Values that name user's own resources."""
-    image_file = io.BytesIO()
-    Image.new("RGB", (600, 600)).save(image_file, "JPEG")
-    cover = user.post("/covers", files={"file": image_file.getvalue()}).json()
+    cover = upload_cover(user).json()
     link = user.post(f"/songs/{ready_song['id']}/share", json={"versionNumber": 1}).json()
     return {
         "song_id": ready_song["id"],

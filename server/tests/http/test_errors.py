@@ -1,4 +1,7 @@
+from unittest.mock import patch
+
 import pytest
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from keepsong.http.middleware import MAX_BODY_BYTES
 
@@ -28,14 +31,30 @@ def test_oversized_body_without_content_length_is_refused(user):
     assert (response.status_code, response.json()["code"]) == (413, "too_large")
 
 
-def test_unhandled_exception_uses_the_error_format(client):
-    @client.app.get("/failing")
-    def raise_error():
-        raise RuntimeError
+@pytest.mark.parametrize(
+    ("error", "expected_error"),
+    [(RuntimeError(), (500, "internal_error")), (PoolTimeoutError(), (503, "unavailable"))],
+)
+def test_exception_uses_the_error_format(client, context, error, expected_error):
+    with patch.object(context.redis, "ping", side_effect=error):
+        response = client.get("/health")
 
-    response = client.get("/failing")
+    assert (response.status_code, response.json()["code"]) == expected_error
 
-    assert (response.status_code, response.json()["code"]) == (500, "internal_error")
+
+@pytest.mark.parametrize(
+    "path", ["/songs/{song_id}/versions/1/audio", "/s/{token}/cover", "/covers/{cover_id}"]
+)
+@pytest.mark.parametrize(
+    ("byte_range", "expected_error"),
+    [("bytes=99999999-", (416, "invalid_range")), ("bytes", (400, "bad_request"))],
+)
+def test_refused_range_uses_the_error_format(
+    user, path_parameters, path, byte_range, expected_error
+):
+    response = user.get(path.format_map(path_parameters), {"Range": byte_range})
+
+    assert (response.status_code, response.json()["code"]) == expected_error
 
 
 def test_health_reports_reachable_services(client):

@@ -60,3 +60,11 @@ def test_timings_list_the_sung_lines(user, ready_song):
 
     sung_lines = [line for line in lines if line and not line.startswith("[")]
     assert [line["text"] for line in timings["lines"]] == sung_lines
+
+
+def test_range_past_the_end_reports_the_file_size(client, audio_url):
+    byte_count = len(client.get(audio_url).content)
+
+    response = client.get(audio_url, headers={"Range": f"bytes={byte_count}-"})
+
+    assert response.headers["Content-Range"] == f"bytes */{byte_count}"

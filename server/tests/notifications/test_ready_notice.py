@@ -28,17 +28,13 @@ def services(services, push_mock):
     return dataclasses.replace(services, push_senders=push_senders)
 
 
-def register_device(user, platform="ios", token="device-1"):
-    user.put("/me/devices", json={"platform": platform, "token": token}).raise_for_status()
-
-
 def list_device_tokens(context):
     with open_transaction(context.database) as session:
         return session.exec(select(Device.token)).all()
 
 
 def test_apns_notice_names_the_song(user, ready_song, job_queue, push_mock):
-    register_device(user, "ios")
+    user.register_device("ios")
 
     job_queue.run_jobs()
 
@@ -48,7 +44,7 @@ def test_apns_notice_names_the_song(user, ready_song, job_queue, push_mock):
 
 
 def test_fcm_notice_names_the_song(user, ready_song, job_queue, push_mock):
-    register_device(user, "android")
+    user.register_device("android")
 
     job_queue.run_jobs()
 
@@ -58,8 +54,8 @@ def test_fcm_notice_names_the_song(user, ready_song, job_queue, push_mock):
 
 
 def test_apns_provider_token_is_reused(client, user, ready_song, job_queue, push_mock):
-    register_device(user)
-    register_device(sign_in(client, "user"), token="device-2")
+    user.register_device()
+    sign_in(client, "user").register_device(token="device-2")
 
     job_queue.run_jobs()
 
@@ -67,7 +63,7 @@ def test_apns_provider_token_is_reused(client, user, ready_song, job_queue, push
 
 
 def test_no_notice_is_sent_with_the_toggle_off(user, ready_song, job_queue, push_mock):
-    register_device(user)
+    user.register_device()
     user.patch("/me", json={"notifyOnReady": False})
 
     job_queue.run_jobs()
@@ -76,7 +72,7 @@ def test_no_notice_is_sent_with_the_toggle_off(user, ready_song, job_queue, push
 
 
 def test_no_notice_is_sent_for_a_deleted_song(user, ready_song, job_queue, push_mock):
-    register_device(user)
+    user.register_device()
     user.delete(f"/songs/{ready_song['id']}")
 
     job_queue.run_jobs()
@@ -85,8 +81,8 @@ def test_no_notice_is_sent_for_a_deleted_song(user, ready_song, job_queue, push_
 
 
 def test_next_account_on_a_phone_gets_no_notice(user, other_user, ready_song, job_queue, push_mock):
-    register_device(user)
-    register_device(other_user)
+    user.register_device()
+    other_user.register_device()
 
     job_queue.run_jobs()
 
@@ -94,7 +90,7 @@ def test_next_account_on_a_phone_gets_no_notice(user, other_user, ready_song, jo
 
 
 def test_sign_out_removes_the_registration(context, user):
-    register_device(user)
+    user.register_device()
 
     user.post("/auth/signout")
 
@@ -102,8 +98,8 @@ def test_sign_out_removes_the_registration(context, user):
 
 
 def test_new_token_replaces_the_sessions_old_one(context, user):
-    register_device(user, token="device-1")
-    register_device(user, token="device-2")
+    user.register_device(token="device-1")
+    user.register_device(token="device-2")
 
     assert list_device_tokens(context) == ["device-2"]
 
@@ -112,7 +108,7 @@ def test_new_token_replaces_the_sessions_old_one(context, user):
 def test_apns_410_drops_a_token_unless_it_was_registered_later(
     context, user, ready_song, job_queue, push_mock, age_seconds, expected_tokens
 ):
-    register_device(user, "ios")
+    user.register_device("ios")
     body = {"reason": "Unregistered", "timestamp": 1000 * (time.time() - age_seconds)}
     push_mock.errors_by_device_token["device-1"] = (body, 410)
 
@@ -122,7 +118,7 @@ def test_apns_410_drops_a_token_unless_it_was_registered_later(
 
 
 def test_unregistered_fcm_token_is_dropped(context, user, ready_song, job_queue, push_mock):
-    register_device(user, "android")
+    user.register_device("android")
     body = {"error": {"status": "NOT_FOUND", "details": [{"errorCode": "UNREGISTERED"}]}}
     push_mock.errors_by_device_token["device-1"] = (body, 404)
 
@@ -134,14 +130,15 @@ def test_unregistered_fcm_token_is_dropped(context, user, ready_song, job_queue,
 class TestPushOutage:
     @pytest.fixture(autouse=True)
     def run_jobs_with_one_failing_device(self, client, user, queued_song, job_queue, push_mock):
-        register_device(user, "ios", "device-1")
-        register_device(sign_in(client, "user"), "android", "device-2")
+        user.register_device("ios", "device-1")
+        sign_in(client, "user").register_device("android", "device-2")
         push_mock.errors_by_device_token["device-1"] = ({"reason": "ServiceUnavailable"}, 503)
-        with pytest.raises(httpx2.HTTPStatusError):
-            job_queue.run_jobs()
+        for _ in range(3):
+            with pytest.raises(httpx2.HTTPStatusError):
+                job_queue.run_jobs()
 
     def test_song_is_ready(self, user, queued_song):
         assert user.get_song(queued_song)["status"] == "ready"
 
-    def test_other_device_is_notified(self, push_mock):
-        assert list(push_mock.payloads_by_device_token) == ["device-2"]
+    def test_other_device_is_notified_once(self, push_mock):
+        assert push_mock.delivered_tokens == ["device-2"]

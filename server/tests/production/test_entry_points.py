@@ -4,6 +4,7 @@ import json
 from types import SimpleNamespace
 
 import pytest
+from websockets.sync.client import connect
 
 from dev.cluster import create_cluster, wait_until
 from tests.support.app_store_mock import create_transaction
@@ -28,7 +29,7 @@ def completed_flow(cluster, mocks):
     """Signs in, buys a pack, makes and plays a song, and deletes the account."""
     sign_in = mocks.identity.create_sign_in("apple")
     user = start_session(cluster.client, sign_in)
-    user.put("/me/devices", json={"platform": "ios", "token": DEVICE_TOKEN}).raise_for_status()
+    user.register_device(token=DEVICE_TOKEN).raise_for_status()
     purchase = mocks.store.create_purchase(create_transaction(user.id, "pack_5"))
     user.post("/billing/verify", json=purchase).raise_for_status()
     song = user.create_song().raise_for_status().json()
@@ -89,6 +90,19 @@ def test_logs_contain_no_token_or_story(completed_flow, cluster):
     log_text = "".join(cluster.get_log_path(name).read_text() for name in PROCESS_NAMES)
 
     assert [value for value in private_values if value in log_text] == []
+
+
+def test_api_log_has_only_json_lines(completed_flow, cluster):
+    lines = cluster.get_log_path("api").read_text().splitlines()
+
+    assert [line for line in lines if not line.startswith("{")] == []
+
+
+def test_api_log_omits_the_address_of_a_websocket_client(cluster):
+    with connect(cluster.url.replace("http", "ws") + "/ws", proxy=None) as websocket:
+        host, port = websocket.local_address
+
+    assert f"{host}:{port}" not in cluster.get_log_path("api").read_text()
 
 
 @pytest.mark.parametrize("provider", ["apple", "google"])

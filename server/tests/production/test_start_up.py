@@ -1,4 +1,5 @@
 import subprocess
+from pathlib import Path
 
 import pytest
 
@@ -10,6 +11,7 @@ from keepsong.production.context import create_production_context
 
 @pytest.fixture(autouse=True)
 def set_valid_environment(mocks, settings, production_overrides, monkeypatch):
+    settings.media_directory.mkdir(exist_ok=True)
     production_settings = settings.model_copy(update=production_overrides)
     for name, value in convert_to_environment(production_settings).items():
         monkeypatch.setenv(name, value)
@@ -55,3 +57,22 @@ def test_worker_without_its_soundfont_exits_and_names_it(monkeypatch):
 
     assert result.returncode == 1
     assert "missing.sf2" in result.stderr
+
+
+@pytest.mark.parametrize(
+    ("name", "value"),
+    [
+        ("DATABASE_URL", "localhost/keepsong"),
+        ("REDIS_URL", "localhost:6379"),
+        ("MEDIA_DIRECTORY", "unmounted/media"),
+        ("APNS_KEY_PATH", __file__),
+        ("APPLE_SIGN_IN_KEY_PATH", __file__),
+        ("FCM_SERVICE_ACCOUNT_PATH", __file__),
+    ],
+    ids=lambda value: Path(value).name,
+)
+def test_malformed_setting_is_named(monkeypatch, name, value):
+    monkeypatch.setenv(name, value)
+
+    with pytest.raises(SystemExit, match=name):
+        create_production_context()

@@ -14,14 +14,14 @@ OWN_LYRICS = "Morning light is on the water\nYou & me < all the sea\nWe will sin
 def fetch_gift_page(client, user, job_queue):
     """Returns a function that makes and shares a song, and returns the HTML of its page."""
 
-    def fetch(**overrides):
+    def fetch_html(**overrides):
         user.grant_credits(pack=1)
         song = user.create_song(**overrides).json()
         job_queue.run_jobs(GENERATE_VERSION)
         link = user.post(f"/songs/{song['id']}/share", json={"versionNumber": 1}).json()
         return client.get(link["url"]).text
 
-    return fetch
+    return fetch_html
 
 
 def get_heading(page):

@@ -134,6 +134,22 @@ def test_rejected_content_names_its_field_and_is_not_charged(user):
 
 
 @pytest.mark.parametrize(
+    ("story", "expected_code"),
+    [
+        ("I am going to kill you and your family", "content_rejected"),
+        ("Ella me enseñó a montar en bicicleta cuando éramos pequeñas", "unsupported_language"),
+    ],
+)
+def test_rewrite_from_an_unusable_story_is_not_charged(user, story, expected_code):
+    user.grant_credits(pack=2)
+    song = user.create_song(stories=[story], approvedLyrics="We walked the long way home").json()
+
+    response = user.post(f"/songs/{song['id']}/versions", json={"rewriteLyrics": True})
+
+    assert (response.json().get("code"), user.get_balance()["pack"]) == (expected_code, 1)
+
+
+@pytest.mark.parametrize(
     ("overrides", "expected_fields"),
     [
         ({"title": "  "}, {"title": "This can't be empty."}),

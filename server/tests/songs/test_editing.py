@@ -18,6 +18,14 @@ def test_renamed_song_is_found_by_its_new_title(user, ready_song):
     assert [song["title"] for song in songs] == ["Café Days"]
 
 
+def test_title_against_the_content_policy_is_refused(user, ready_song):
+    error = user.patch(
+        f"/songs/{ready_song['id']}", json={"title": "I am going to kill you"}
+    ).json()
+
+    assert (error["code"], list(error["fields"])) == ("content_rejected", ["title"])
+
+
 def test_unknown_cover_is_refused(user, ready_song):
     response = user.patch(f"/songs/{ready_song['id']}", json={"coverId": str(uuid4())})
 

@@ -1,9 +1,14 @@
 import pytest
 from celery.exceptions import SoftTimeLimitExceeded
+from sqlmodel import select
 
-from keepsong.database import get_utc_now
+from keepsong.database import get_utc_now, open_transaction
 from keepsong.engine.errors import RequestRefusedError
+from keepsong.engine.generator import RenderedSong
+from keepsong.engine.timings import Timings
+from keepsong.media.storage import move_files
 from keepsong.notifications.jobs import SEND_READY_NOTICE
+from keepsong.songs.files import get_version_directory
 from keepsong.songs.generation import generate_version
 from keepsong.songs.jobs import GENERATE_VERSION
 from keepsong.songs.models import SongVersion, VersionStatus
@@ -143,3 +148,28 @@ def test_superseded_attempt_changes_nothing(context, user, queued_song, generato
     assert user.get_song(queued_song)["status"] == "ready"
     assert user.get_balance()["pack"] == 0
     assert list_media_files(context.settings) == ["instrumental.m4a", "song.m4a", "timings.json"]
+
+
+def test_stale_worker_that_lost_its_lock_spares_the_ready_files(context, ready_song):
+    with open_transaction(context.database) as session:
+        version = session.exec(select(SongVersion)).one()
+    stale_directory = context.storage.get_attempt_directory(version.id, 0)
+    stale_directory.mkdir()  # recover_versions has removed its files.
+
+    move_files(stale_directory, get_version_directory(context, version))
+
+    assert list_media_files(context.settings) == ["instrumental.m4a", "song.m4a", "timings.json"]
+
+
+@pytest.mark.parametrize(
+    ("duration_seconds", "expected_status"),
+    [(119, "failed"), (120, "ready"), (240, "ready"), (241, "failed")],
+)
+def test_only_songs_of_two_to_four_minutes_are_accepted(
+    user, queued_song, generator, job_queue, duration_seconds, expected_status
+):
+    generator.render_song = lambda *_: RenderedSong(duration_seconds, Timings(lines=()))
+
+    job_queue.run_jobs(GENERATE_VERSION)
+
+    assert user.get_song(queued_song)["status"] == expected_status

@@ -2,11 +2,14 @@ from datetime import timedelta
 from uuid import UUID
 
 import pytest
+from sqlmodel import delete
 
-from keepsong.database import get_utc_now
+from keepsong.credits.models import LedgerEntry
+from keepsong.database import create_database_engine, create_session, get_utc_now, open_transaction
 from keepsong.songs.jobs import GENERATE_VERSION
 from keepsong.songs.models import SongVersion
 from keepsong.songs.recovery import MAX_ATTEMPT_COUNT, recover_versions
+from keepsong.songs.transitions import lock_version
 from tests.support.rows import update_row
 
 
@@ -75,3 +78,33 @@ def test_only_the_current_attempts_output_is_kept(context, version_id):
     recover_versions(context)
 
     assert [directory.exists() for directory in directories] == [False, True]
+
+
+def test_error_in_one_version_does_not_prevent_the_next_refund(
+    context, user, other_user, version_id
+):
+    other_user.grant_credits(pack=1)
+    other_version_id = other_user.create_song().json()["versions"][0]["id"]
+    update_row(context, SongVersion, version_id, created_at=get_time_in(-17))
+    update_row(context, SongVersion, other_version_id, created_at=get_time_in(-16))
+    with open_transaction(context.database) as session:
+        session.exec(delete(LedgerEntry).filter_by(user_id=user.id))
+
+    recover_versions(context)
+
+    assert other_user.get_balance()["pack"] == 1
+
+
+def test_row_lock_of_a_frozen_worker_does_not_prevent_the_refund(
+    context, settings, user, version_id, monkeypatch
+):
+    update_row(context, SongVersion, version_id, created_at=get_time_in(-16))
+    monkeypatch.setattr("keepsong.database.IDLE_TRANSACTION_TIMEOUT_SECONDS", 1)
+    worker_database = create_database_engine(settings.database_url.get_secret_value())
+    worker_session = create_session(worker_database)
+    lock_version(worker_session, UUID(version_id))
+
+    recover_versions(context)
+
+    worker_session.invalidate()
+    assert user.get_balance()["pack"] == 1

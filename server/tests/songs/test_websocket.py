@@ -1,5 +1,8 @@
+from unittest.mock import patch
+
 import pytest
 from fastapi import WebSocketDisconnect
+from sqlalchemy.exc import OperationalError
 
 from keepsong.songs.jobs import GENERATE_VERSION
 
@@ -44,3 +47,13 @@ def test_connection_without_a_valid_token_is_closed(client, payload):
             connection.receive_json()
 
     assert disconnect.value.code == 1008
+
+
+def test_database_outage_asks_the_client_to_try_later(client, database, user):
+    outage = patch.object(database, "connect", side_effect=OperationalError(None, None, OSError()))
+    with outage, client.websocket_connect("/ws") as connection:
+        connection.send_json({"token": user.token})
+        with pytest.raises(WebSocketDisconnect) as disconnect:
+            connection.receive_json()
+
+    assert disconnect.value.code == 1013

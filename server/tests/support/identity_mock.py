@@ -8,9 +8,9 @@ from uuid import uuid4
 from fastapi import FastAPI, Request
 from fastapi.responses import JSONResponse
 from joserfc import jwt
-from joserfc.jwk import KeySet, RSAKey
+from joserfc.jwk import KeySet
 
-from tests.support.keys import write_apple_key
+from tests.support.keys import get_rsa_key, write_apple_key
 from tests.support.mock_server import serve_mock
 
 APPLE_ISSUER = "https://appleid.apple.com"
@@ -27,7 +27,7 @@ class IdentityMock:
         self.is_available = True
         self.id_tokens_by_code = {}
         self.revoked_tokens = []
-        self.rotate_key()
+        self.signing_key = get_rsa_key("identity")
         self.app = FastAPI()
         self.app.get("/auth/keys")(self.get_keys)
         self.app.post("/auth/token")(self.exchange_code)
@@ -46,7 +46,7 @@ class IdentityMock:
         }
 
     def rotate_key(self):
-        self.signing_key = RSAKey.generate_key(2048, auto_kid=True)
+        self.signing_key = get_rsa_key("rotated_identity")
 
     def create_id_token(self, claims, signing_key=None):
         now = int(time.time())

@@ -21,8 +21,16 @@ class InProcessJobQueue:
         return [entry for entry in self.pending_jobs if job in (None, entry[0])]
 
     def run_jobs(self, job=None):
-        """Run the pending instances of job, or of every job, including newly published ones."""
+        """Run the pending instances of job, or of every job, including newly published ones.
+
+        An exception propagates. If the failed job has retries, it goes to the end of the queue.
+        """
         while entries := self.get_pending_jobs(job):
             self.pending_jobs.remove(entries[0])
             pending_job, arguments = entries[0]
-            TASKS[pending_job](self.context, *arguments)
+            try:
+                TASKS[pending_job](self.context, *arguments)
+            except Exception:
+                if pending_job.max_retries:
+                    self.publish_job(pending_job, *arguments)
+                raise

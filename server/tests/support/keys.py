@@ -1,8 +1,15 @@
 """Key files for tests of the provider and push adapters."""
 
 import json
+from functools import cache
 
 from joserfc.jwk import ECKey, RSAKey
+
+
+@cache
+def get_rsa_key(name):
+    """Return the same key for each name, because generating one is slow."""
+    return RSAKey.generate_key(2048, auto_kid=True)
 
 
 def write_apple_key(path):
@@ -12,7 +19,7 @@ def write_apple_key(path):
 
 
 def write_service_account(path, token_url):
-    key = RSAKey.generate_key(2048)
+    key = get_rsa_key("service_account")
     account = {
         "client_email": "keepsong@example.iam.gserviceaccount.com",
         "private_key": key.as_pem(private=True).decode(),

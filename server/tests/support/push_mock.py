@@ -16,6 +16,7 @@ ACCESS_TOKEN = "fcm-access-token"
 class PushMock:
     def __init__(self):
         self.payloads_by_device_token = {}
+        self.delivered_tokens = []
         self.errors_by_device_token = {}  # Values are (body, status).
         self.provider_tokens = set()
         self.app = FastAPI()
@@ -40,6 +41,7 @@ class PushMock:
         if device_token in self.errors_by_device_token:
             return JSONResponse(*self.errors_by_device_token[device_token])
         self.payloads_by_device_token[device_token] = payload
+        self.delivered_tokens.append(device_token)
         return {}
 
     async def receive_apns_push(self, device_token: str, request: Request):

@@ -54,6 +54,9 @@ class SignedInUser:
     def get_song(self, song):
         return self.get(f"/songs/{song['id']}").json()
 
+    def register_device(self, platform="ios", token="device-1"):
+        return self.put("/me/devices", json={"platform": platform, "token": token})
+
     def grant_credits(self, plan=0, pack=0):
         with open_transaction(self.database) as session:
             wallet = lock_wallet(session, self.id)

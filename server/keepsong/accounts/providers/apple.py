@@ -5,22 +5,24 @@ import time
 from http import HTTPStatus
 
 import httpx2
-from pydantic import FilePath
-from pydantic_settings import BaseSettings
 
 from keepsong.accounts.identity import Identity, SignInRefusedError, SignInRequest
-from keepsong.integrations.apple_keys import AppleIdentifier, AppleSigningKey
+from keepsong.integrations.apple_keys import (
+    AppleIdentifier,
+    AppleKeyPath,
+    AppleSettings,
+    AppleSigningKey,
+)
 from keepsong.integrations.id_tokens import IdTokenVerifier, InvalidIdTokenError
 
 ISSUER = "https://appleid.apple.com"
 CLIENT_SECRET_LIFETIME_SECONDS = 300
 
 
-class AppleSignInSettings(BaseSettings):
-    apple_bundle_id: str = "app.keepsong"
+class AppleSignInSettings(AppleSettings):
     apple_team_id: AppleIdentifier
     apple_sign_in_key_id: AppleIdentifier
-    apple_sign_in_key_path: FilePath
+    apple_sign_in_key_path: AppleKeyPath
     apple_sign_in_url: str = ISSUER
 
 

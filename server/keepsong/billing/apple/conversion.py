@@ -18,6 +18,7 @@ from keepsong.billing.store import (
     SubscriptionState,
     SubscriptionStatus,
     VerifiedTransaction,
+    parse_buyer_id,
 )
 
 STATUSES = {
@@ -38,7 +39,7 @@ def convert_transaction(payload: TransactionPayload) -> PurchaseUpdate:
     return PurchaseUpdate(
         store=StoreName.APPLE,
         purchase_id=payload.original_transaction_id,
-        buyer_id=payload.app_account_token,
+        buyer_id=parse_buyer_id(payload.app_account_token),
         transaction=VerifiedTransaction(
             transaction_id=payload.transaction_id,
             product_id=payload.product_id,

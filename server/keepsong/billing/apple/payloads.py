@@ -1,7 +1,6 @@
 """The fields that Keepsong reads from the App Store's payloads. Dates arrive in milliseconds."""
 
 from enum import IntEnum, StrEnum
-from uuid import UUID
 
 from pydantic import AwareDatetime
 
@@ -34,7 +33,7 @@ class TransactionPayload(SignedPayload):
     product_id: str
     quantity: int = 1
     is_upgraded: bool = False
-    app_account_token: UUID | None = None
+    app_account_token: str | None = None
     purchase_date: AwareDatetime
     expires_date: AwareDatetime | None = None
     revocation_date: AwareDatetime | None = None

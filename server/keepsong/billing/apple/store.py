@@ -2,7 +2,6 @@
 
 from cryptography import x509
 from pydantic import DirectoryPath, field_validator
-from pydantic_settings import BaseSettings
 
 from keepsong.billing.apple.conversion import convert_notification, convert_transaction
 from keepsong.billing.apple.payloads import (
@@ -15,14 +14,14 @@ from keepsong.billing.apple.signatures import InvalidPayloadError, SignatureVeri
 from keepsong.billing.errors import InvalidEventError, InvalidReceiptError
 from keepsong.billing.products import CREDITS_BY_PRODUCT_ID
 from keepsong.billing.store import PurchaseUpdate
+from keepsong.integrations.apple_keys import AppleSettings
 
 
 def load_certificates(directory: DirectoryPath) -> list[x509.Certificate]:
     return [x509.load_der_x509_certificate(path.read_bytes()) for path in directory.glob("*.cer")]
 
 
-class AppStoreSettings(BaseSettings):
-    apple_bundle_id: str = "app.keepsong"
+class AppStoreSettings(AppleSettings):
     app_store_app_id: int
     app_store_root_directory: DirectoryPath
 

@@ -1,6 +1,5 @@
 """Converts Google Play purchases to store-neutral updates."""
 
-from contextlib import suppress
 from uuid import UUID
 
 from keepsong.billing.errors import PendingPurchaseError, VoidPurchaseError
@@ -18,6 +17,7 @@ from keepsong.billing.store import (
     SubscriptionState,
     SubscriptionStatus,
     VerifiedTransaction,
+    parse_buyer_id,
 )
 from keepsong.database import get_utc_now
 
@@ -27,12 +27,6 @@ STATUSES = {
     "SUBSCRIPTION_STATE_CANCELED": SubscriptionStatus.CANCELED,
     "SUBSCRIPTION_STATE_EXPIRED": SubscriptionStatus.EXPIRED,
 }
-
-
-def parse_buyer_id(account_id: str | None) -> UUID | None:
-    with suppress(ValueError):
-        return UUID(account_id or "")
-    return None
 
 
 def fetch_pack_update(api: PlayApi, purchase_token: str) -> PurchaseUpdate:

@@ -4,7 +4,7 @@ import base64
 from contextlib import suppress
 
 import httpx2
-from pydantic import Field, FilePath
+from pydantic import Field
 from pydantic_settings import BaseSettings
 
 from keepsong.billing.errors import (
@@ -22,7 +22,7 @@ from keepsong.billing.google.conversion import (
 from keepsong.billing.google.payloads import DeveloperNotification
 from keepsong.billing.products import PLANS_BY_ID
 from keepsong.billing.store import PurchaseUpdate
-from keepsong.integrations.google_client import create_google_client
+from keepsong.integrations.google_client import ServiceAccountPath, create_google_client
 from keepsong.integrations.id_tokens import (
     GOOGLE_ISSUERS,
     GOOGLE_JWKS_URL,
@@ -37,7 +37,7 @@ PARTIAL_REFUND_TYPE = 2
 
 class PlayStoreSettings(BaseSettings):
     play_package_name: str = "app.keepsong"
-    play_service_account_path: FilePath
+    play_service_account_path: ServiceAccountPath
     play_push_audience: str = Field(min_length=1)
     play_push_email: str = Field(min_length=1)
     play_api_url: str = "https://androidpublisher.googleapis.com"

@@ -18,11 +18,11 @@
 <ul>
   <li>Apple or Google handle your sign-in and payments. They also deliver notifications, which contain the song's title.</li>
   <li>Our mail provider delivers the one email that we send: the receipt for deleting your account.</li>
-  <li>Anyone with a share link can see that song's title, cover, lyrics and who it is for, and can play and download it. A link works for 30 days or until you turn it off. It never shows your email address or the stories that you typed.</li>
+  <li>Anyone with a share link can see that song's title, cover, lyrics and who it is for, and can play and download it. A link works for 30 days or until you turn it off. It never shows your email address or your answers to the story prompts, although lyrics that we write can repeat parts of those answers.</li>
 </ul>
 
 <h2>How long we keep it</h2>
-<p>A song that you delete disappears at once and is erased after 30 days. Everything else stays until you <a href="/delete-account">delete your account</a>.</p>
+<p>A song that you delete disappears at once and is erased after 30 days. Everything else stays until you <a href="/delete-account">delete your account</a>. After that we keep only the store's record of each purchase, no longer linked to you, so that none is counted twice.</p>
 
 <h2>Your rights</h2>
 <p>Write to us for a copy of your data, to correct it or to object to how we use it. You can also complain to your data protection authority.</p>

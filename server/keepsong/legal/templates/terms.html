@@ -16,7 +16,7 @@
 </ul>
 
 <h2>Payments</h2>
-<p>You pay through the App Store or Google Play, at the price shown before you confirm. A plan renews every month until you cancel it in your store's settings. Deleting the app or your account does not cancel it. Ask your store for refunds; we remove the remaining credits of a refunded purchase.</p>
+<p>You pay through the App Store or Google Play, at the price shown before you confirm. A plan renews every month until you cancel it in your store's settings. Deleting the app or your account does not cancel it. Ask your store for refunds; we then take back as many credits as that purchase gave you, or as many as you have left.</p>
 
 <h2>Your words and pictures</h2>
 <p>What you give us stays yours, and you let us use it only to make, keep and share your songs as you ask. You may keep, play and share the songs you make. Songs made for other people can contain some of the same lines and musical phrases.</p>

@@ -1,8 +1,8 @@
 import pytest
-from joserfc.jwk import RSAKey
 
 from keepsong.billing.tasks import poll_refunds
 from tests.support.fake_store import get_error
+from tests.support.keys import get_rsa_key
 from tests.support.play_store_mock import PUSH_CLAIMS, create_push_body
 
 INVALID_EVENT = (401, "invalid_event")
@@ -68,7 +68,7 @@ def test_push_with_an_invalid_claim_is_refused(
 def test_push_with_a_forged_signature_is_refused(
     google_identity, push_notification, pack_notification
 ):
-    bearer_token = google_identity.create_id_token(PUSH_CLAIMS, RSAKey.generate_key(2048))
+    bearer_token = google_identity.create_id_token(PUSH_CLAIMS, get_rsa_key("untrusted"))
 
     assert get_error(push_notification(bearer_token, **pack_notification)) == INVALID_EVENT
 
