@@ -4,18 +4,15 @@ An arrangement plays a few hundred distinct notes thousands of times, so each di
 synthesized once and added to the track wherever it occurs.
 """
 
-from collections import defaultdict
-
 import numpy as np
 
 from keepsong.engine.audio import Audio, convert_db_to_gain, count_frames, fold_to_mono
+from keepsong.engine.backing.articulations import Articulation, group_articulations
 from keepsong.engine.backing.drums import find_choke_delays, get_drum_level_db
 from keepsong.engine.backing.synthesizer import MELODIC_BANK, PERCUSSION_BANK, open_synthesizer
 from keepsong.engine.backing.waveforms import (
-    Articulation,
     compute_calibration_gains,
     is_mono_sample,
-    quantize_note,
     synthesize_note,
     synthesize_reference,
 )
@@ -40,10 +37,10 @@ def render_track(track: Track, frame_count: int) -> Audio:
         is_mono = track.role is TrackRole.BASS or all(map(is_mono_sample, references.values()))
         audio = np.zeros(frame_count if is_mono else (2, frame_count), np.float32)
         choke_delays = find_choke_delays(track)
-        for articulation, notes in _group_notes(track).items():
+        for articulation in group_articulations(track):
             waveform = synthesize_note(synthesizer, articulation) * gains[articulation.pitch]
             waveform = fold_to_mono(waveform) if is_mono else waveform
-            for note in notes:
+            for note in articulation.notes:
                 _add_note(audio, note, waveform, articulation, choke_delays.get(note))
     return audio
 
@@ -51,13 +48,6 @@ def render_track(track: Track, frame_count: int) -> Audio:
 def _compute_gains(track: Track, pitch: int, reference: Audio) -> Audio:
     level_db = get_drum_level_db(pitch) if track.role is TrackRole.DRUMS else 0
     return compute_calibration_gains(reference) * convert_db_to_gain(level_db)
-
-
-def _group_notes(track: Track) -> dict[Articulation, list[Note]]:
-    notes_by_articulation = defaultdict(list)
-    for note in track.notes:
-        notes_by_articulation[quantize_note(note, track.role is TrackRole.DRUMS)].append(note)
-    return notes_by_articulation
 
 
 def _add_note(

@@ -13,6 +13,7 @@ from keepsong.engine.backing.settings import BackingSettings
 from keepsong.engine.errors import MissingDependencyError
 
 FLUID_FAILED = -1
+BLOCK_SIZE = 64
 CHANNEL = 0
 MELODIC_BANK = 0
 PERCUSSION_BANK = 128
@@ -67,7 +68,9 @@ class Synthesizer:
     def stop_all_sound(self) -> None:
         self.library.fluid_synth_all_sounds_off(self.handle, CHANNEL)
 
-    def render_frames(self, frame_count: int) -> Audio:
+    def render_frames(self, approximate_count: int) -> Audio:
+        """Render whole blocks, so that no frames stay buffered until the next note."""
+        frame_count = max(1, round(approximate_count / BLOCK_SIZE)) * BLOCK_SIZE
         audio = create_stereo_silence(frame_count)
         address = audio.ctypes.data
         # Each channel takes a buffer address, an offset and a stride.

@@ -1,20 +1,13 @@
 """Synthesis and calibration of single notes."""
 
 import math
-from typing import NamedTuple
 
 import numpy as np
 
 from keepsong.engine.audio import Audio, convert_db_to_gain, count_frames, is_silent
+from keepsong.engine.backing.articulations import Articulation
 from keepsong.engine.backing.synthesizer import Synthesizer
-from keepsong.engine.composition.model import Note
 
-VELOCITY_STEP = 16
-# 35 ms. Frame counts here are multiples of FluidSynth's 64-frame block, so that no frames of one
-# note remain in its buffer when the next note starts.
-DURATION_STEP_FRAME_COUNT = 1536
-# A drum rings for its natural length, whatever the duration of its note.
-DRUM_HOLD_SECONDS = 3.0
 MAX_RELEASE_SECONDS = 4.0
 RELEASE_CHUNK_FRAME_COUNT = 8192
 # A waveform ends when it has decayed this far below its peak.
@@ -25,26 +18,10 @@ REFERENCE_RMS = 0.05
 MONO_CORRELATION = 0.99
 
 
-class Articulation(NamedTuple):
-    """What determines a note's waveform, apart from its exact level."""
-
-    pitch: int
-    velocity: int
-    hold_frame_count: int
-
-
-def quantize_note(note: Note, is_drum: bool) -> Articulation:
-    """Return the articulation that note shares with notes of similar velocity and duration."""
-    velocity = note.velocity // VELOCITY_STEP * VELOCITY_STEP + VELOCITY_STEP // 2
-    hold_frame_count = count_frames(DRUM_HOLD_SECONDS if is_drum else note.duration_seconds)
-    step_count = max(1, round(hold_frame_count / DURATION_STEP_FRAME_COUNT))
-    return Articulation(note.pitch, velocity, step_count * DURATION_STEP_FRAME_COUNT)
-
-
 def synthesize_note(synthesizer: Synthesizer, articulation: Articulation) -> Audio:
     """Return one note from its attack to the end of its decay."""
     synthesizer.start_note(articulation.pitch, articulation.velocity)
-    chunks = [synthesizer.render_frames(articulation.hold_frame_count)]
+    chunks = [synthesizer.render_frames(count_frames(articulation.hold_seconds))]
     synthesizer.release_note(articulation.pitch)
     floor = chunks[0].max() * DECAY_FLOOR_GAIN
     for _ in range(count_frames(MAX_RELEASE_SECONDS) // RELEASE_CHUNK_FRAME_COUNT):

@@ -42,7 +42,7 @@ def test_a_note_lasts_for_its_duration(duration_seconds):
 
 
 def test_close_velocities_keep_their_level_difference():
-    soft, loud = (render_notes(Note(0, 1, 60, velocity)) for velocity in (81, 91))
+    soft, loud = np.split(render_notes(Note(0, 1, 60, 81), Note(1.5, 1, 60, 91)), 2, axis=-1)
 
     assert measure_level_db(loud) - measure_level_db(soft) == pytest.approx(2.0, abs=0.1)
 
