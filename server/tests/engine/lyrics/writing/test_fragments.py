@@ -60,6 +60,8 @@ def test_trait_fragment_becomes_a_sentence(story, expected):
         ("for her to rest", "my wish is for you to rest"),
         ("health and happiness", "I wish you health and happiness"),
         ("fresh start", "I wish you a fresh start"),
+        ("smooth sailing", "I wish you smooth sailing"),
+        ("only good things", "I wish you only good things"),
         ("wishing her luck", "I'm wishing you luck"),
         ("so proud of her", "I'm so proud of you"),
         ("never stop dancing", "never stop dancing"),
@@ -93,7 +95,9 @@ def test_subject_that_the_user_withholds_is_not_sung():
     assert rewrite_story(story) == "you grow sunflowers"
 
 
-@pytest.mark.parametrize("story", ["", "n/a", "idk", "🎂🎂", "...", "lol"])
+@pytest.mark.parametrize(
+    "story", ["", "n/a", "idk", "🎂🎂", "...", "lol", "so many!", "Where do I start"]
+)
 def test_story_without_content_has_no_statements(story):
     assert rewrite_story(story) == ""
 
@@ -111,6 +115,8 @@ def test_story_without_content_has_no_statements(story):
         ("stay wild, little one", WISH, "stay wild, little one"),
         ("health and family first", WISH, "health and family first"),
         ("te quiero mucho", WISH, "te quiero mucho"),
+        ("love at first sight, for me anyway", MEMORY, "love at first sight, for me anyway"),
+        ("sees the best in people, even me", TRAIT, "you see the best in people, even me"),
     ],
 )
 def test_fragment_that_no_frame_suits_gets_none(story, prompt_index, expected):
@@ -124,6 +130,7 @@ def test_fragment_that_no_frame_suits_gets_none(story, prompt_index, expected):
         ("put a ring on it", "I hope you put a ring on it"),
         ("hoping this year treats her well", "I'm hoping this year treats you well"),
         ("I wish she will find a flat", "I hope you will find a flat"),
+        ("that she could see us now", "I wish you could see us now"),
         ("she turns 40 next week", "you turn 40 next week"),
     ],
 )

@@ -55,6 +55,7 @@ def test_only_the_recipients_verbs_change(story, expected):
         ("i saw her last week", "I saw you last week"),
         ("she makes her dresses herself", "you make your dresses yourself"),
         ("we had sleepovers at hers", "we had sleepovers at yours"),
+        ("now hers is better", "now yours is better"),
     ],
 )
 def test_her_becomes_you_or_your_by_its_function(story, expected):
@@ -77,6 +78,7 @@ def test_possessive_mention_becomes_your(possessive):
     ("name", "story", "expected"),
     [
         ("Will", "will says he will fix it", "you say you will fix it"),
+        ("Joy", "brings joy wherever she goes", "you bring joy wherever you go"),
         ("Rose", "rose grows roses in pots", "you grow roses in pots"),
         ("Grace", "she handles everything with grace", "you handle everything with grace"),
     ],

@@ -87,10 +87,11 @@ def spread_hardship(story: Story) -> Story:
 
 def parse_story(text: str, recipient: Recipient | None = None) -> list[Sentence]:
     """Return the parsed sentences of text, with any mentions of recipient marked."""
+    text = remove_instructions(text, is_idea=recipient is None)
     if not (recipient and recipient.name):
-        sentences = split_sentences(remove_instructions(text))
+        sentences = split_sentences(text)
         return [parse_sentence(list(map(create_token, words))) for words in sentences]
-    sentences = split_sentences(remove_instructions(text), recipient.name_words)
+    sentences = split_sentences(text, recipient.name_words)
     return [parse_sentence(create_tokens(words, recipient)) for words in sentences]
 
 

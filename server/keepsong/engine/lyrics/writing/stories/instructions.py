@@ -1,12 +1,13 @@
 """Removal of the words that a user addresses to the app rather than to the listener."""
 
 import re
+from functools import cache
 
 SENTENCE_START = r"(?:^|(?<=[.!?\n]))[^\w\"“]{0,8}"
 POLITENESS = r"(?:(?:please|pls|plz|can you|could you|can u|also|and|just|maybe) ){0,3}"
 REQUEST_START = SENTENCE_START + POLITENESS
 ORDER = r"(?:write|make|create|do|sing|i want|i need|i'?d like|i would like|this is|it'?s)"
-SONG = r"(?:song|ballad|anthem|lullaby|tune|ode|rap|jingle|tribute|something|shanty)"
+SONG = r"(?:song|ballad|anthem|lullaby|tune|ode|rap|jingle|tribute|shanty)"
 ABOUT = r"(?:(?:should be|is|that'?s|all) )?(?:about|abt)\b"
 ENDING = r"(?:feeling|message|moral|idea|note|sense|vibe|thought|reminder)"
 EXPECTATION = r"(?:i want it to|it should|the song should|should|make it)"
@@ -19,22 +20,12 @@ FILLER = (
 REPLACEMENTS = {
     rf"{SENTENCE_START}(?:{FILLER}(?:[,. ]+|$))+": " ",
     r"^\W*(?:just|only|mostly|mainly|simply) (?=that |to |for )": "",
-    # "Write me a sad song about", "a lullaby for", "it's about"
+    # "Write me a sad song about"
     rf"{REQUEST_START}(?:{ORDER} (?:me |us )?)?(?:an? (?:[\w-]+,? ){{0,3}}?|[\w-]+ )?{SONG} "
     rf"(?:[\w-]+ )??{ABOUT}": " ",
-    rf"^\W*{POLITENESS}(?:{ORDER} (?:me |us )?)?an? (?:[\w-]+ ){{0,2}}{SONG} (?:for|to|on)\b"
-    r"(?: (?:me|myself)\b[.,]?(?: about)?)?": "",
-    r"^\W*(?:it'?s |it is |make it )?(?:about|abt)\b(?! \d| a (?:year|month|week))": "",
-    rf"^\W*an? (?:[\w-]+ ){{1,2}}{SONG}[.,:](?= ?\w)": "",
     # "Please mention"; "don't mention" withholds the rest of its sentence.
     rf"\b{POLITENESS}(?:don'?t|do not) (?:mention|include|bring up)\b[^.!?\n]*": " ",
     rf"{REQUEST_START}(?:{REMINDER} )?(?:mention|include|talk about)(?: that\b| ?:|\b)": " ",
-    # "It should end on the feeling that", "the message is", "it should feel"
-    rf"{REQUEST_START}(?:{EXPECTATION} )?(?:end|finish)s? (?:it )?on an? (\w+) note\b": r" \1",
-    rf"{REQUEST_START}(?:{EXPECTATION} )?(?:end|finish)s? (?:it )?(?:on|with|by saying|saying)"
-    rf"(?: (?:the|a) {ENDING}(?: of| that)?)?\b": " ",
-    rf"{SENTENCE_START}(?:the )?{ENDING}(?: (?:is|should be|that)\b| ?:)": " ",
-    rf"{SENTENCE_START}{EXPECTATION} (?:feel|sound|end)\b": " ",
     # "Make it funny"
     rf"\b{POLITENESS}(?:don'?t )?(?:make|keep) (?:it|the song|this) (?:\w+ )?{STYLE}"
     r"(?: please| pls)? ?(?=[.!,]|$)": " ",
@@ -43,6 +34,9 @@ REPLACEMENTS = {
     r"(?= (?:i|im|we|s?he|shes|hes|they|how)\b)": r" I want \1\2 to know",
     r"\b(?:there are |there'?s )?(?:too|so) many to (?:count|choose|pick|list|name)(?: from)?\W*"
     r"(?:but )?(?:probably )?": "",
+    rf"{SENTENCE_START}(?:where (?:do i|to) (?:even )?(?:start|begin)|(?:it'?s )?hard to "
+    r"(?:pick|choose)(?: just)?(?: one)?|i don'?t know|(?:i )?can'?t think of (?:any|one|anything))"
+    r"(?:[.!?,]+(?: but)?|$)": " ",
     # A signature: "Love always, Jen"
     rf"{SENTENCE_START}(?:lots of |with |all my |much )?love(?: always,?|,| from) \w+"
     r"(?: (?:and|&) \w+)?[\Wx]*$": "",
@@ -67,11 +61,31 @@ REPLACEMENTS = {
     r"\bwish(?= (?:that )?(?:s?he|they|you|we|(?:his|her|their|your) \w+) (?:will|can)\b"
     r"| (?:that )?s?he (?!was)\w+s\b)": "hope",
 }
-PATTERNS = {re.compile(pattern, re.IGNORECASE): text for pattern, text in REPLACEMENTS.items()}
+# In a story about a person, the same words can be part of the story: "something to smile about".
+IDEA_REPLACEMENTS = {
+    # "A lullaby for", "something upbeat about", "it's about", "a breakup song."
+    rf"^\W*{POLITENESS}(?:{ORDER} (?:me |us )?)?(?:(?:an? (?:[\w-]+ ){{0,2}})?{SONG}"
+    r"|something(?: \w+)??) (?:about|abt|for|to|on)\b(?: (?:me|myself)\b[.,]?(?: about)?)?": "",
+    r"^\W*(?:it'?s |it is |make it )?(?:about|abt)\b(?! \d| a (?:year|month|week))": "",
+    rf"^\W*an? (?:[\w-]+ ){{1,2}}{SONG}[.,:](?= ?\w)": "",
+    # "It should end on the feeling that", "the message is", "it should feel"
+    rf"{REQUEST_START}(?:{EXPECTATION} )?(?:end|finish)s? (?:it )?on an? (\w+) note\b": r" \1",
+    rf"{REQUEST_START}(?:{EXPECTATION} )?(?:end|finish)s? (?:it )?(?:on|with|by saying|saying)"
+    rf"(?: (?:the|a) {ENDING}(?: of| that)?)?\b": " ",
+    rf"{SENTENCE_START}(?:the )?{ENDING}(?: (?:is|should be|that)\b| ?:)": " ",
+    rf"{SENTENCE_START}{EXPECTATION} (?:feel|sound|end)\b": " ",
+    rf"{SENTENCE_START}(?:{EXPECTATION} )?(?:make|leave) (?:people|everyone|the listener|you)"
+    r"(?: feel(?:ing)?\b|[^.!?\n]*)": " ",
+}
 
 
-def remove_instructions(story: str) -> str:
+def remove_instructions(story: str, is_idea: bool) -> str:
     story = re.sub(r"[^\S\n]+", " ", story.replace("’", "'"))
-    for pattern, replacement in PATTERNS.items():
-        story = pattern.sub(replacement, story)
+    for pattern, replacement in (REPLACEMENTS | (IDEA_REPLACEMENTS if is_idea else {})).items():
+        story = compile_pattern(pattern).sub(replacement, story)
     return story.strip()
+
+
+@cache
+def compile_pattern(pattern: str) -> re.Pattern[str]:
+    return re.compile(pattern, re.IGNORECASE)

@@ -46,7 +46,7 @@ def join_statements(first: Statement, second: Statement) -> Statement:
 
 def pad_statement(statement: Statement, picker: FramePicker) -> Statement:
     """Introduce a short memory or trait, and repeat anything else: "run free, run free"."""
-    has_subject = statement.words[0].text.partition("'")[0] in ("you", "your", "we")
+    has_subject = statement.words[0].text.partition("'")[0] in ("you", "we")
     if has_subject and statement.kind in (StoryKind.MEMORY, StoryKind.TRAIT):
         padding = split_words(picker.pick_wording(f"padding_{statement.kind}"), 0.0)
         return replace(statement, words=(*padding, *statement.words))

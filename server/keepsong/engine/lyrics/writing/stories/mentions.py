@@ -12,7 +12,13 @@ from keepsong.engine.lyrics.writing.parsing.tokens import Reading, Token
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS, FUNCTION_WORDS
 from keepsong.engine.lyrics.writing.stories.recipient import Recipient
-from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE, STANDARD_RELATIONS, SYNONYMS
+from keepsong.engine.lyrics.writing.stories.vocabulary import (
+    PEOPLE,
+    PERSON_NOUNS,
+    STANDARD_RELATIONS,
+    SYNONYMS,
+    list_relations,
+)
 
 # After one of these words, "mum" or "rose" is an ordinary noun.
 DETERMINERS = frozenset("a an the her his their your 's best another".split())
@@ -102,8 +108,8 @@ def create_mention_token(words: Sequence[str], recipient: Recipient) -> Token:
     return Token(text, tuple(readings))
 
 
-def is_used_as_label(mention: Node, leaves: Sequence[Node]) -> bool:
-    """Return whether mention, one of a sentence's leaves, gives a name or addresses by it."""
+def is_literal_mention(mention: Node, leaves: Sequence[Node]) -> bool:
+    """Return whether mention, one of a sentence's leaves, must not become "you"."""
     preceding = leaves[max(0, mention.start - 2) : mention.start]
     if not preceding:
         return False
@@ -111,4 +117,10 @@ def is_used_as_label(mention: Node, leaves: Sequence[Node]) -> bool:
     is_set_off = preceding[-1].key == "," and following in ([], [","])
     is_address = is_set_off or mention.key in CONTENT_WORDS["endearments"]
     is_naming = preceding[-1].key in NAMING_WORDS and preceding[0].label != "SUBJECT"
-    return is_address or is_naming or preceding[-1].label == "OBJECT"
+    return is_address or is_naming or preceding[-1].label == "OBJECT" or is_ordinary_word(mention)
+
+
+def is_ordinary_word(mention: Node) -> bool:
+    """Return True for the "joy" of "brings joy" in a song for Joy, but not for "mum"."""
+    is_person = list_relations(mention.word) & PERSON_NOUNS
+    return mention.word.islower() and is_common_word(mention.word) and not is_person

@@ -17,7 +17,7 @@ from keepsong.engine.lyrics.writing.stories.antecedents import (
     Antecedent,
     create_antecedent,
 )
-from keepsong.engine.lyrics.writing.stories.mentions import is_used_as_label
+from keepsong.engine.lyrics.writing.stories.mentions import is_literal_mention
 from keepsong.engine.lyrics.writing.stories.recipient import Gender, Recipient, find_gender
 from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE, list_terms
 
@@ -74,7 +74,7 @@ class ReferenceResolver:
         """Return False for "she is my sister", "we named her Ana" and "love you, Ana"."""
         if mention.find_ancestor("Owner") or mention.find_role("Subject", "Conjunct"):
             return True
-        if mention.find_role("Predicate", "Vocative") or is_used_as_label(mention, self._leaves):
+        if mention.find_role("Predicate", "Vocative") or is_literal_mention(mention, self._leaves):
             return False
         is_alone = len(mention.list_ancestors()[-1].leaves) == 1 if mention.parent else True
         return not (is_alone or has_recipient_subject(mention, self._references))
@@ -154,12 +154,12 @@ class ReferenceResolver:
 
     def _follows_object(self, rival: Antecedent, pronoun: Node) -> bool:
         """Return True for the second "he" of "he rang Uncle Pete because he was lonely"."""
-        if rival.is_subject or not rival.is_animate or rival.leaf not in self._leaves:
+        if rival.is_subject or rival.leaf not in self._leaves:
             return False
         between = self._leaves[rival.leaf.end : pronoun.start]
         # After "and" or "but", the subject usually stays the same.
         is_parallel = any(leaf.key in ("and", "but", "then") for leaf in between[-1:])
-        is_next_subject = not any(leaf.label == "SUBJECT" for leaf in between)
+        is_next_subject = not any(leaf.key == pronoun.key for leaf in between)
         return rival.gender is not None and is_next_subject and not is_parallel
 
     def _excludes_recipient(self, clause: Node, rival: Antecedent, pronoun: Node) -> bool:

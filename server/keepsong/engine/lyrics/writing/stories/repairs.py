@@ -14,7 +14,7 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import (
 )
 
 MIN_LIST_LENGTH = 3  # Two nouns with a comma may be in apposition, as in "Rome, the best week".
-SUPERLATIVES = frozenset("best worst most first last only same".split())
+SUPERLATIVES = frozenset("best worst most first last same".split())
 DEFINITE_OPENINGS = frozenset({"king of", "queen of", "life of", "life and", "salt of"})
 PLACE_PREPOSITIONS = frozenset("at in on into from with".split())
 
@@ -26,6 +26,8 @@ def repair_segment(segment: Node) -> None:
                 join_last_item(segment, items)
             case "Adjective" if node.find_child("ADJECTIVE") and node.find_child("Adjective"):
                 node.leaves[0].suffix = "," if "and" in segment.keys else ""
+            case "Predicate" if node is segment:  # Its parts need not be a list: "us, on a beach".
+                continue
             case "Adjective" | "Verb" | "Predicate" if node.form != "p":
                 join_last_item(segment, list_conjuncts(node)[::2])
             case "Subject":
@@ -121,7 +123,8 @@ def lacks_article(phrase: Node) -> bool:
     first_leaf, head = phrase.leaves[0], find_head_noun(phrase)
     if head is None or head.symbol not in ("NOUN.s", "MASS") or is_mass_noun(head.key):
         return False
-    if first_leaf.key in CUES["quantity_adjectives"]:
+    is_activity = head.key.endswith("ing") and head.key not in CUES["counted_ing_nouns"]
+    if is_activity or first_leaf.key in CUES["quantity_adjectives"]:
         return False
     is_counted = first_leaf is not head and first_leaf.key in CUES["counting_adjectives"]
     return is_counted or bool(first_leaf.find_ancestor("Undetermined"))

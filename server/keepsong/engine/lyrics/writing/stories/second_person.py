@@ -65,7 +65,7 @@ def replace_reference(leaf: Node, references: References, is_plural: bool) -> No
     if is_bound_by_relative(leaf):
         leaf.replacement = {"your": "their", "yourself": "themselves"}.get(leaf.text, leaf.text)
     function = find_noun_function(leaf)
-    if function and function.label == "Subject" and function.parent:
+    if function and function.label == "Subject" and function.parent and leaf.text != "yours":
         conjugate_for_plural(function.parent)
     noun = leaf.find_role("Noun")
     if noun and noun.parent and (relative := noun.parent.find_child("Relative")):

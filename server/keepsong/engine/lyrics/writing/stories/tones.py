@@ -8,7 +8,6 @@ from keepsong.engine.lyrics.writing.parsing.syntax import find_head_noun, find_s
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.parsing.vocabulary import PROPER_NOUNS
 from keepsong.engine.lyrics.writing.stories.frames.context import FrameContext
-from keepsong.engine.lyrics.writing.stories.model import StoryKind
 from keepsong.engine.lyrics.writing.stories.vocabulary import (
     CUES,
     PEOPLE,
@@ -16,7 +15,6 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import (
     list_relations,
     list_terms,
 )
-from keepsong.engine.options import Occasion
 
 SINGER_PRONOUNS = frozenset({"we", "us", "our", "me"})
 LOSS_VERBS = frozenset({"lost", "losing"})
@@ -101,6 +99,4 @@ def find_occasion_tones(words: Sequence[str], context: FrameContext) -> frozense
     """Return the tones that the sung words have only on one occasion."""
     if context.is_memorial and list_terms(words) & CUES["grief"]:
         return frozenset({"hardship", "death"})
-    # The first prompt of an anniversary asks how it all began.
-    is_opening = context.kind is StoryKind.MEMORY and context.starts_story
-    return frozenset({"meeting"} if is_opening and context.occasion is Occasion.ANNIVERSARY else ())
+    return frozenset({"meeting"} if context.tells_beginning else ())

@@ -28,6 +28,12 @@ class FrameContext:
     def is_memorial(self) -> bool:
         return self.occasion is Occasion.MEMORIAL
 
+    @property
+    def tells_beginning(self) -> bool:
+        """Whether the segment opens the answer to an anniversary's "how it all began"."""
+        is_opening = self.kind is StoryKind.MEMORY and self.starts_story
+        return is_opening and self.occasion is Occasion.ANNIVERSARY
+
 
 def mentions_recipient(segment: Node) -> bool:
     """Return whether the recipient is an object in segment, and so cannot be its subject."""

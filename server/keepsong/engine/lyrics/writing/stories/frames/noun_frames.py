@@ -52,7 +52,9 @@ def choose_wish_frame(segment: Node, context: FrameContext) -> str:
         return "none"
     if can_be_given(segment) and not context.is_shared_future:
         return "gift"
-    return "desire" if context.is_memorial else "toast"
+    if context.is_memorial:
+        return "none" if segment.label == "Gerund" else "desire"
+    return "toast"
 
 
 def is_foreign(segment: Node) -> bool:
@@ -68,10 +70,10 @@ def is_elliptical_sentence(segment: Node) -> bool:
 
 
 def choose_memory_frame(segment: Node, context: FrameContext) -> str:
-    if not context.starts_story:  # "We slept in the car. Best night ever."
+    if not context.starts_story or segment.keys[0] == "not":
         return "none"
-    if context.occasion is Occasion.ANNIVERSARY:
-        return "beginning"
+    if context.tells_beginning:
+        return "none" if segment.keys[0].isdigit() else "beginning"
     return "none" if has_unknown_agent(segment, context) else "recollection"
 
 
@@ -114,10 +116,9 @@ def choose_trait_frame(segment: Node, context: FrameContext) -> str:
         return "association"
     if segment.text.startswith(("your ", "the way ")):
         return "longing" if is_memorial else "admiration"
-    if is_memorial:  # The noun may be a thing of theirs or a description: "pure sunshine".
-        return "recollection" if segment.form == "p" and context.starts_story else "none"
-    is_counted = segment.keys[0] in ("no", "not") or segment.leaves[0].label == "NUMBER"
-    return "none" if is_counted else "toast"
+    # A memorial's noun may be a description, and one after a clause may comment on it.
+    is_counted = segment.keys[0] in ("no", "not", "every") or segment.leaves[0].label == "NUMBER"
+    return "none" if is_memorial or is_counted or context.previous_subject else "toast"
 
 
 def is_description(segment: Node) -> bool:
@@ -126,8 +127,9 @@ def is_description(segment: Node) -> bool:
         return segment.leaves[0].label in ("PREVERB", "MANNER")
     if " ".join(segment.keys[:2]) in PEOPLE["description_openings"]:
         return True
-    head = find_head_noun(list_items(segment)[0])
-    if head is None or head.form == "p" or {"you", "your"} & {leaf.text for leaf in segment.leaves}:
+    item = list_items(segment)[0]
+    head = find_head_noun(item)
+    if head is None or head.form == "p" or {"you", "your"} & {leaf.text for leaf in item.leaves}:
         return False
     is_rated_agent = segment.keys[0] in CUES["ratings"] and head.key.endswith(("er", "ian", "ist"))
     return is_rated_agent or bool(

@@ -19,6 +19,8 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import (
     list_terms,
 )
 
+SINGER_FEELINGS = frozenset({"proud that", "so proud"})
+
 
 def choose_frame(segment: Node, context: FrameContext) -> str:
     """Return a key of frames.toml."""
@@ -43,6 +45,8 @@ def choose_frame(segment: Node, context: FrameContext) -> str:
             return frame if context.ends_sentence or not is_living_trait else "none"
         case "Prepositional" | "Adjunct" if segment.keys[0] == "for":
             return "wished_event" if context.kind is StoryKind.WISH else "thanks"
+        case "Prepositional" | "Adjunct" if context.tells_beginning:
+            return "first_setting"
     return "none"
 
 
@@ -64,20 +68,24 @@ def choose_idea_frame(segment: Node, kind: StoryKind) -> str:
 
 
 def choose_predicate_frame(segment: Node, context: FrameContext) -> str:
-    is_verbal = (
-        any(node.label == "Passive" for node in segment.walk()) and segment.keys[0] != "born"
-    )
-    is_comment = not context.starts_story and segment.keys[-1] in CUES["comments"]
-    if is_verbal or is_comment or segment.keys[0] in ("not", "just", "only", "same"):
+    is_feeling = CONTENT_WORDS["feelings"].intersection(segment.keys)
+    if is_feeling and (mentions_recipient(segment) or list_terms(segment.keys) & SINGER_FEELINGS):
+        return "i_am"
+    if not can_describe_recipient(segment, context):
         return "none"
-    is_pride = list_terms(segment.keys) & {"proud that", "so proud"}
-    if mentions_recipient(segment) or is_pride:
-        return "i_am" if CONTENT_WORDS["feelings"].intersection(segment.keys) else "none"
     if context.kind is StoryKind.WISH:
         is_state = segment.leaves[0].find_ancestor("Adjective") and not is_misread_command(segment)
         return "blessed_state" if is_state else "none"
     if context.kind is StoryKind.MEMORY and segment.keys[0] != "born":
         return "none"  # It may describe the event, as "so funny" does.
-    if context.is_memorial or segment.keys[0] == "born":
-        return "you_were"
-    return "you_are"
+    return "you_were" if context.is_memorial or segment.keys[0] == "born" else "you_are"
+
+
+def can_describe_recipient(segment: Node, context: FrameContext) -> bool:
+    keys = segment.keys
+    is_verbal = any(node.label == "Passive" for node in segment.walk()) and keys[0] != "born"
+    is_comment = not context.starts_story and keys[-1] in CUES["comments"]
+    is_afterthought = keys[0] in ("not", "just", "only", "same", "even", "especially")
+    starts_with_pronoun = segment.leaves[0].label == "OBJECT"
+    is_other = is_verbal or is_comment or is_afterthought or starts_with_pronoun
+    return not (is_other or mentions_recipient(segment))

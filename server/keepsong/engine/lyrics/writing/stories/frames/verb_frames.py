@@ -22,6 +22,7 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import (
 )
 
 RECIPROCAL_WORDS = frozenset({"together", "each other"})
+UNREAL_VERBS = frozenset({"could", "would", "had", "hadn't", "were"})  # "That he could see us"
 SINGER_OBJECTS = frozenset({"me", "us"})
 IMPERSONAL_PATTERN = re.compile(
     r"took (me|us) (\w+ ){0,2}(ages|forever|while|(minute|hour|day|week|month|year)s?)\b"
@@ -32,8 +33,10 @@ IMPERSONAL_PATTERN = re.compile(
 def choose_clause_frame(segment: Node, context: FrameContext) -> str:
     if segment.keys[:2] in (["that", "time"], ["the", "time"]):
         return "recollection"
-    is_wish = context.kind is StoryKind.WISH and is_unmarked_wish(segment, context)
-    return "hope" if is_wish else "none"
+    if context.kind is not StoryKind.WISH or not is_unmarked_wish(segment, context):
+        return "none"
+    is_unreal = any(verb.key in UNREAL_VERBS for verb in list_head_verbs(segment))
+    return "unreal_wish" if is_unreal else "hope"
 
 
 def is_unmarked_wish(segment: Node, context: FrameContext) -> bool:
@@ -78,7 +81,8 @@ def choose_verb_frame(phrase: Node, context: FrameContext) -> str:
     if phrase.form == "past" and not is_plain_wish:
         return choose_past_subject(phrase, verbs, context)
     if verbs & CUES["singer_verbs"]:
-        return "i"
+        is_noun = phrase.keys[0] == "love" and phrase.leaves[0].label == "INTRANSITIVE"
+        return "none" if is_noun else "i"  # "Love at first sight"
     is_command = verbs & CUES["imperative_verbs"] or phrase.keys[0] in ("please", "go")
     is_likely_noun = is_mostly_noun(list_head_verbs(phrase)[0].key)  # "Vet school, here you come"
     if is_command or is_likely_noun or context.kind is not StoryKind.WISH:
