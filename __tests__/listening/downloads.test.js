@@ -126,6 +126,17 @@ describe('a download', () => {
     expect(files.contents.size).toBe(0);
   });
 
+  test('is cancelled when the session ends', async () => {
+    const {files} = await renderSong();
+    stallDownloads(files);
+    await startDownload();
+    server.onGet('/songs/song-1').reply(401, {code: 'unauthorized'});
+
+    await pressControl('button', 'Download instrumental');
+
+    expect(files.downloadFile.mock.calls[0][0].signal.aborted).toBe(true);
+  });
+
   test('can be removed', async () => {
     const {files} = await renderSong();
     await startDownload();

@@ -131,6 +131,20 @@ test('the end of the list loads the next page', async () => {
   expect(getListedTitles()).toEqual(['Maya at Thirty', 'Café Sunday']);
 });
 
+test('pulling down requests only the first of the loaded pages', async () => {
+  await renderPagedLibrary(() => [
+    200,
+    {items: [FAILED_SONG], nextCursor: null},
+  ]);
+  await scrollToEnd();
+  await scrollToEnd();
+  server.resetHistory();
+
+  await pullToRefresh();
+
+  expect(server.history.get.map(({params}) => params.cursor)).toEqual([null]);
+});
+
 test('a next page that fails offers Retry', async () => {
   await renderPagedLibrary(() => [500]);
 

@@ -81,7 +81,7 @@ describe('the Song screen', () => {
   test('lets a screen reader adjust the position', async () => {
     const audio = await renderPlayingSong(30);
 
-    fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+    fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
       nativeEvent: {actionName: 'increment'},
     });
 

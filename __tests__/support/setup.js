@@ -30,6 +30,7 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...require('@gorhom/bottom-sheet/mock'),
   BottomSheetModal: require('./FakeBottomSheetModal').default,
+  BottomSheetModalProvider: require('@gorhom/portal').PortalProvider,
 }));
 
 // Testing Library advances fake timers while it waits, so timeouts do not depend on machine load.

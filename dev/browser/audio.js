@@ -35,6 +35,8 @@ export default function createAudio() {
     async seekTo(positionSec) {
       element.currentTime = positionSec;
     },
+    // The preview has no lock screen.
+    async updateMetadata() {},
     async stop() {
       element.removeAttribute('src');
       element.load();

@@ -1,9 +1,10 @@
+import {useQueryClient} from '@tanstack/react-query';
 import intersectionBy from 'lodash/intersectionBy';
 import orderBy from 'lodash/orderBy';
 import unionBy from 'lodash/unionBy';
 import {useMemo} from 'react';
 import {useSelector} from 'react-redux';
-import {useSongListQuery} from '../api/songs';
+import {reloadSongList, useSongListQuery} from '../api/songs';
 import {getListSongs} from '../api/songs/cache';
 import {selectDownloadedSongs} from '../stores/slices/downloads';
 import filterSongs from '../utils/filterSongs';
@@ -35,13 +36,15 @@ function useLocalSongs(search, filter) {
  * `isComplete` is false while the server may still add matches, and `query` is the request for them.
  */
 export default function useLibrarySongs(search, filter) {
+  const queryClient = useQueryClient();
   const isOnline = useIsOnline();
   const localSongs = useLocalSongs(search, filter);
   const debouncedSearch = useDebouncedValue(search, SEARCH_DELAY_MS);
   const isLocalOnly = !isOnline || filter === DOWNLOADED_FILTER;
-  const query = useSongListQuery(
-    isLocalOnly ? {} : {search: debouncedSearch || undefined, status: filter},
-  );
+  const serverFilters = isLocalOnly
+    ? {}
+    : {search: debouncedSearch || undefined, status: filter};
+  const query = useSongListQuery(serverFilters);
   const serverSongs = useMemo(() => getListSongs(query.data), [query.data]);
 
   const hasServerResult =
@@ -51,5 +54,6 @@ export default function useLibrarySongs(search, filter) {
     isComplete: hasServerResult || (isLocalOnly && Boolean(query.data)),
     hasNextPage: hasServerResult && query.hasNextPage,
     query,
+    reloadSongs: () => reloadSongList(queryClient, serverFilters),
   };
 }

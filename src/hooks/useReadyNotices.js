@@ -1,3 +1,4 @@
+import {useBottomSheetModal} from '@gorhom/bottom-sheet';
 import {useNavigation} from '@react-navigation/native';
 import {useQuery} from '@tanstack/react-query';
 import {useEffect} from 'react';
@@ -32,10 +33,14 @@ function isSongOpen(navigation, songId) {
 export default function useReadyNotices() {
   const {push} = useServices();
   const navigation = useNavigation();
+  const {dismissAll: dismissSheets} = useBottomSheetModal();
   useDeviceRegistration();
 
   useEffect(() => {
-    const openSong = notice => navigation.navigate(ROUTES.song, notice);
+    function openSong(notice) {
+      dismissSheets();
+      navigation.navigate(ROUTES.song, notice);
+    }
 
     function announceSong(notice) {
       if (!isSongOpen(navigation, notice.songId)) {
@@ -53,5 +58,5 @@ export default function useReadyNotices() {
       unsubscribeFromTaps();
       unsubscribeFromNotices();
     };
-  }, [navigation, push]);
+  }, [dismissSheets, navigation, push]);
 }

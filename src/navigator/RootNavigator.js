@@ -1,7 +1,7 @@
-import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
 import {DarkTheme, NavigationContainer} from '@react-navigation/native';
 import AccountDataProvider from '../context/AccountDataProvider';
 import {useSession} from '../context/SessionContext';
+import {SheetProvider} from '../context/SheetContext';
 import SignInScreen from '../screens/SignIn/SignIn.screen';
 import {colors} from '../theme';
 import SignedInNavigator from './SignedInNavigator';
@@ -19,9 +19,9 @@ export default function RootNavigator() {
   return (
     <AccountDataProvider key={session.user.id} userId={session.user.id}>
       <NavigationContainer theme={THEME}>
-        <BottomSheetModalProvider>
+        <SheetProvider>
           <SignedInNavigator />
-        </BottomSheetModalProvider>
+        </SheetProvider>
       </NavigationContainer>
     </AccountDataProvider>
   );

@@ -1,4 +1,5 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import useDownloadCleanup from '../hooks/useDownloadCleanup';
 import usePlaybackSync from '../hooks/usePlaybackSync';
 import usePurchaseRecovery from '../hooks/usePurchaseRecovery';
 import useReadyNotices from '../hooks/useReadyNotices';
@@ -15,9 +16,12 @@ import ROUTES from './routes';
 import TabNavigator from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
+// From iOS 26 a swipe anywhere goes back by default, which competes with a drag of the seek bar.
+const SONG_OPTIONS = {fullScreenGestureEnabled: false};
 
 // A component of its own, so that these subscriptions never re-render the navigator.
 function AccountSubscriptions() {
+  useDownloadCleanup();
   usePlaybackSync();
   usePurchaseRecovery();
   useReadyNotices();
@@ -39,7 +43,11 @@ export default function SignedInNavigator() {
           component={LyricsPreviewScreen}
         />
         <Stack.Screen name={ROUTES.getCredits} component={CreditsScreen} />
-        <Stack.Screen name={ROUTES.song} component={SongScreen} />
+        <Stack.Screen
+          name={ROUTES.song}
+          component={SongScreen}
+          options={SONG_OPTIONS}
+        />
         <Stack.Screen name={ROUTES.editSong} component={EditSongScreen} />
       </Stack.Navigator>
       <AccountSubscriptions />

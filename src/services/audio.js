@@ -135,6 +135,9 @@ export default function createAudio() {
     pause: () => enqueueControl(TrackPlayer.pause),
     seekTo: positionSec =>
       enqueueControl(() => TrackPlayer.seekTo(positionSec)),
+    // The native queue holds only the loaded track, at index 0.
+    updateMetadata: metadata =>
+      enqueueControl(() => TrackPlayer.updateMetadataForTrack(0, metadata)),
     stop: () => enqueueControl(TrackPlayer.reset),
     subscribe,
   };

@@ -8,6 +8,7 @@ const METHOD_NAMES = [
   'play',
   'pause',
   'seekTo',
+  'updateMetadataForTrack',
   'reset',
   'addListener',
   'removeListeners',
@@ -138,4 +139,15 @@ test.each([
   DeviceEventEmitter.emit(eventName, {position: 12.5});
 
   expect(events).toEqual([expectedEvent]);
+});
+
+test('new metadata goes to the loaded track', async () => {
+  const audio = createAudio();
+  await audio.load(SOURCE, 0);
+
+  await audio.updateMetadata({title: 'Maya at Forty'});
+
+  expect(nativePlayer.updateMetadataForTrack).toHaveBeenCalledWith(0, {
+    title: 'Maya at Forty',
+  });
 });

@@ -7,6 +7,7 @@ export default function createAudio() {
     play: jest.fn(async () => emitEvent({type: 'status', status: 'playing'})),
     pause: jest.fn(async () => {}),
     seekTo: jest.fn(async () => {}),
+    updateMetadata: jest.fn(async () => {}),
     stop: jest.fn(async () => {}),
     subscribe(listener) {
       listeners.add(listener);

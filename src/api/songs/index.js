@@ -5,6 +5,7 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
+import noop from 'lodash/noop';
 import {mergeSong} from '../../utils/songVersions';
 import {client} from '../client';
 import {creditKeys} from '../credits';
@@ -71,10 +72,9 @@ export function useSongQuery(songId) {
   return useQuery(getSongQueryOptions(songId));
 }
 
-/** `filters` is `{search?, status?}`. */
-export function useSongListQuery(filters = NO_FILTERS) {
+function getListQueryOptions(filters) {
   const isFiltered = Boolean(filters.search || filters.status);
-  return useInfiniteQuery({
+  return {
     queryKey: songKeys.list(filters),
     queryFn: ({pageParam, signal}) =>
       fetchSongPage({...filters, cursor: pageParam}, signal),
@@ -83,7 +83,21 @@ export function useSongListQuery(filters = NO_FILTERS) {
     structuralSharing: (cachedList, list) =>
       replaceEqualDeep(cachedList, mergeList(cachedList, list)),
     ...(isFiltered ? TRANSIENT_QUERY : {staleTime: LIBRARY_STALE_TIME_MS}),
-  });
+  };
+}
+
+/** `filters` is `{search?, status?}`. */
+export function useSongListQuery(filters = NO_FILTERS) {
+  return useInfiniteQuery(getListQueryOptions(filters));
+}
+
+/** Replaces the loaded pages with a new first page. A failure keeps them and sets the query's error. */
+export async function reloadSongList(queryClient, filters) {
+  const options = getListQueryOptions(filters);
+  await queryClient.cancelQueries({queryKey: options.queryKey, exact: true});
+  await queryClient
+    .infiniteQuery({...options, pages: 1, staleTime: 0})
+    .catch(noop);
 }
 
 export function useTimingsQuery(songId, versionNumber, {enabled}) {

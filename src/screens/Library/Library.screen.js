@@ -46,7 +46,7 @@ export default function LibraryScreen() {
   const [searchText, setSearchText] = useState('');
   const [filter, setFilter] = useState(undefined);
   const search = searchText.trim();
-  const {songs, isComplete, hasNextPage, query} = useLibrarySongs(
+  const {songs, isComplete, hasNextPage, query, reloadSongs} = useLibrarySongs(
     search,
     filter,
   );
@@ -93,6 +93,7 @@ export default function LibraryScreen() {
         hasNextPage={hasNextPage}
         header={header}
         empty={empty}
+        onRefresh={reloadSongs}
       />
     </Screen>
   );

@@ -63,6 +63,11 @@ export default class DownloadController {
     await this.files.deleteDirectory(directory);
   }
 
+  cancelRunningDownloads() {
+    const {running} = this.store.getState().downloads;
+    Object.values(running).forEach(({track}) => this.removeDownload(track));
+  }
+
   removeSongDownloads(songId) {
     const {completed, running} = this.store.getState().downloads;
     return Promise.all(

@@ -8,6 +8,7 @@ import {
   trackRequested,
 } from '../slices/player';
 import {
+  getTrackMetadata,
   isTrackAvailable,
   MAX_URL_AGE_MS,
   prefetchNextTrack,
@@ -69,6 +70,12 @@ export default class PlaybackTransport {
   seekTo(positionSec) {
     this.store.dispatch(positionChanged(positionSec));
     this.audio.seekTo(positionSec);
+  }
+
+  updateMetadata(song) {
+    this.audio.updateMetadata(
+      getTrackMetadata(this.dependencies, this.state.track, song),
+    );
   }
 
   stopPlayback() {

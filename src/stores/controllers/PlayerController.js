@@ -128,6 +128,13 @@ export default class PlayerController {
     }
   }
 
+  /** Shows the title and cover of `song` on the lock screen if the player holds it. */
+  updateSongMetadata(song) {
+    if (this.state.track?.songId === song.id) {
+      this.transport.updateMetadata(song);
+    }
+  }
+
   /** Stops the song if it is playing, and takes it out of the queue. */
   removeSong(songId) {
     if (this.state.track?.songId === songId) {

@@ -1,5 +1,6 @@
 /** Finds the file or URL from which a track plays. */
 import {onlineManager} from '@tanstack/react-query';
+import noop from 'lodash/noop';
 import {getSongQueryOptions} from '../../api/songs';
 import {findListedSong} from '../../api/songs/cache';
 import {getDownloadReferences} from '../../utils/fileReferences';
@@ -29,17 +30,25 @@ export function findPlayableTrack(state, song) {
   return version && getSongTrack(song.id, version.number);
 }
 
-function getMetadata(song) {
-  return {title: song.title, artist: formatDedication(song) ?? DEFAULT_ARTIST};
+/** Returns what the lock screen shows for `track` of `song`. */
+export function getTrackMetadata({files, store}, track, song) {
+  const download = selectDownload(store.getState(), track);
+  const isCoverDownloaded = download && download.song.coverId === song.coverId;
+  return {
+    title: song.title,
+    artist: formatDedication(song) ?? DEFAULT_ARTIST,
+    artwork: isCoverDownloaded
+      ? files.resolveFileUri(getDownloadReferences(download).cover)
+      : song.coverUrl,
+  };
 }
 
-function getFileSource({files, queryClient}, download) {
-  const {audio, cover} = getDownloadReferences(download);
+function getFileSource(dependencies, download) {
+  const {files, queryClient} = dependencies;
   const song = findListedSong(queryClient, download.song.id) ?? download.song;
   return {
-    ...getMetadata(song),
-    url: files.resolveFileUri(audio),
-    artwork: files.resolveFileUri(cover),
+    ...getTrackMetadata(dependencies, download.track, song),
+    url: files.resolveFileUri(getDownloadReferences(download).audio),
   };
 }
 
@@ -56,12 +65,13 @@ function getStreamQueryOptions(track) {
   };
 }
 
-async function fetchStreamSource({queryClient}, track) {
-  const song = await queryClient.fetchQuery(getStreamQueryOptions(track));
+async function fetchStreamSource(dependencies, track) {
+  const song = await dependencies.queryClient.query(
+    getStreamQueryOptions(track),
+  );
   return {
-    ...getMetadata(song),
+    ...getTrackMetadata(dependencies, track, song),
     url: findStreamUrl(song, track),
-    artwork: song.coverUrl,
   };
 }
 
@@ -80,6 +90,6 @@ export async function resolveAudioSource(dependencies, track) {
 export function prefetchNextTrack({queryClient, store}) {
   const track = selectNextTrack(store.getState());
   if (track) {
-    queryClient.prefetchQuery(getStreamQueryOptions(track));
+    queryClient.query(getStreamQueryOptions(track)).catch(noop);
   }
 }

@@ -29,6 +29,8 @@ export default function Button({
     <Touchable
       label={label}
       isBusy={isBusy}
+      // Otherwise Android fades each layer of a pressed or disabled button separately.
+      needsOffscreenAlphaCompositing
       style={[styles.button, styles[variant], style]}
       {...props}>
       {variant === 'primary' && (

@@ -4,9 +4,14 @@ import {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import {useEffect, useEffectEvent, useRef} from 'react';
-import {BackHandler, Keyboard, View} from 'react-native';
+import {useEffect, useRef} from 'react';
+import {Keyboard, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {
+  useIsSheetOpen,
+  useSheetRegistration,
+} from '../../../context/SheetContext';
+import useBackPress from '../../../hooks/useBackPress';
 import IconButton from '../IconButton';
 import Text from '../Text';
 import styles from './style';
@@ -31,6 +36,15 @@ function Background({style}) {
   return <View style={[style, styles.background]} />;
 }
 
+// Ignores a second tap while the sheet slides away. The library stops passing new props to a closing
+// sheet, so the state comes from a context.
+function SheetBody({sheetId, ...props}) {
+  const isOpen = useIsSheetOpen(sheetId);
+  return (
+    <View style={[styles.content, !isOpen && styles.closing]} {...props} />
+  );
+}
+
 /**
  * A modal bottom sheet. `onClose` must set `isOpen` to false. The children render in a portal, so
  * they see the app's providers but not those of the screen, such as its route or form.
@@ -39,11 +53,8 @@ export default function Sheet({isOpen, onClose, title, children}) {
   const modalRef = useRef(null);
   const isPresented = useRef(false);
   const insets = useSafeAreaInsets();
-
-  const handleBackPress = useEffectEvent(() => {
-    onClose();
-    return true;
-  });
+  const sheetId = useSheetRegistration(isOpen);
+  useBackPress(isOpen, onClose);
 
   useEffect(() => {
     if (!isOpen) {
@@ -53,11 +64,7 @@ export default function Sheet({isOpen, onClose, title, children}) {
     Keyboard.dismiss();
     modal.present();
     isPresented.current = true;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () =>
-      handleBackPress(),
-    );
     return () => {
-      subscription.remove();
       // Dismissing a dismissed modal would block its next presentation.
       if (isPresented.current) {
         modal.dismiss();
@@ -88,12 +95,12 @@ export default function Sheet({isOpen, onClose, title, children}) {
       <BottomSheetScrollView
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{paddingBottom: insets.bottom}}>
-        <View
+        <SheetBody
+          sheetId={sheetId}
           role="dialog"
           aria-label={title}
           aria-modal
-          onAccessibilityEscape={onClose}
-          style={styles.content}>
+          onAccessibilityEscape={onClose}>
           <View style={styles.titleRow}>
             <Text role="heading" variant="subheading" style={styles.title}>
               {title}
@@ -106,7 +113,7 @@ export default function Sheet({isOpen, onClose, title, children}) {
             />
           </View>
           {children}
-        </View>
+        </SheetBody>
       </BottomSheetScrollView>
     </BottomSheetModal>
   );

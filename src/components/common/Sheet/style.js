@@ -21,6 +21,7 @@ export default StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingBottom: spacing.lg,
   },
+  closing: {pointerEvents: 'none'},
   titleRow: {
     flexDirection: 'row',
     alignItems: 'center',

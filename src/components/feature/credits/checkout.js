@@ -1,5 +1,6 @@
 import formatCredits from '../../../utils/formatCredits';
-import formatDay from './formatDay';
+import formatDay from '../../../utils/formatDay';
+import STORE_NAMES from '../../../utils/storeNames';
 import {findOffer} from './offers';
 
 /**
@@ -11,8 +12,6 @@ import {findOffer} from './offers';
  * @property {string} [successMessage] Precedes the number of credits added.
  * @property {string} [warning] Must be confirmed before the purchase.
  */
-
-const STORE_NAMES = {apple: 'the App Store', google: 'Google Play'};
 
 function describePack({credits, displayPrice}) {
   return {

@@ -1,4 +1,5 @@
-const STORE_NAMES = {apple: 'the App Store', google: 'Google Play'};
+import STORE_NAMES from '../../../../utils/storeNames';
+
 const RENEWING_STATUSES = ['active', 'grace'];
 
 function describeCredits(count, bucket) {

@@ -1,7 +1,6 @@
-import {useState} from 'react';
-import {FlatList, RefreshControl, View} from 'react-native';
+import {FlatList, View} from 'react-native';
 import {useLedgerQuery} from '../../../../api/credits';
-import {colors} from '../../../../theme';
+import useRefreshControl from '../../../../hooks/useRefreshControl';
 import Notice from '../../../common/Notice';
 import Skeleton from '../../../common/Skeleton';
 import Text from '../../../common/Text';
@@ -53,13 +52,7 @@ function LedgerStatus({query}) {
 /** The paged ledger. `children` scroll above it, and `onRefresh` returns a promise. */
 export default function LedgerList({onRefresh, children}) {
   const query = useLedgerQuery();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  async function handleRefresh() {
-    setIsRefreshing(true);
-    await onRefresh();
-    setIsRefreshing(false);
-  }
+  const refreshControl = useRefreshControl(onRefresh);
 
   function handleEndReached() {
     if (query.hasNextPage && !query.isFetchingNextPage && !query.isError) {
@@ -81,14 +74,7 @@ export default function LedgerList({onRefresh, children}) {
       }
       ListFooterComponent={<LedgerStatus query={query} />}
       ListFooterComponentStyle={styles.footer}
-      refreshControl={
-        <RefreshControl
-          refreshing={isRefreshing}
-          onRefresh={handleRefresh}
-          tintColor={colors.accentLight}
-          colors={[colors.accent]}
-        />
-      }
+      refreshControl={refreshControl}
       onEndReached={handleEndReached}
     />
   );

@@ -8,8 +8,8 @@ import Undo from 'lucide-react-native/icons/undo-2';
 import {memo} from 'react';
 import {View} from 'react-native';
 import {colors, sizes} from '../../../../theme';
+import formatDay from '../../../../utils/formatDay';
 import Text from '../../../common/Text';
-import formatDay from '../formatDay';
 import styles from './style';
 
 const REASONS = {

@@ -1,10 +1,9 @@
 import {useNavigation, useScrollToTop} from '@react-navigation/native';
 import {useCallback, useEffect, useRef, useState} from 'react';
-import {FlatList, RefreshControl} from 'react-native';
-import useIsOnline from '../../../../hooks/useIsOnline';
+import {FlatList} from 'react-native';
 import usePlayer from '../../../../hooks/usePlayer';
+import useRefreshControl from '../../../../hooks/useRefreshControl';
 import ROUTES from '../../../../navigator/routes';
-import {colors} from '../../../../theme';
 import Notice from '../../../common/Notice';
 import Spinner from '../../../common/Spinner';
 import SongRow from '../SongRow';
@@ -49,12 +48,18 @@ function useRowRenderer(songs) {
   );
 }
 
-/** A virtualized list of `songs` that refreshes and pages through `query`. */
-export default function SongList({songs, query, hasNextPage, header, empty}) {
+/** A virtualized list of `songs` that pages through `query`. `onRefresh` returns a promise. */
+export default function SongList({
+  songs,
+  query,
+  hasNextPage,
+  header,
+  empty,
+  onRefresh,
+}) {
   const listRef = useRef(null);
-  const isOnline = useIsOnline();
   const renderRow = useRowRenderer(songs);
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshControl = useRefreshControl(onRefresh);
   const [endReachedAtCount, setEndReachedAtCount] = useState(null);
   useScrollToTop(listRef);
 
@@ -71,12 +76,6 @@ export default function SongList({songs, query, hasNextPage, header, empty}) {
     }
   }, [fetchNextPage, shouldLoadNextPage]);
 
-  async function refreshList() {
-    setIsRefreshing(true);
-    await query.refetch();
-    setIsRefreshing(false);
-  }
-
   return (
     <FlatList
       ref={listRef}
@@ -92,14 +91,7 @@ export default function SongList({songs, query, hasNextPage, header, empty}) {
       ListFooterComponent={
         hasNextPage ? <NextPageStatus query={query} /> : null
       }
-      refreshControl={
-        <RefreshControl
-          refreshing={isRefreshing && isOnline}
-          colors={[colors.accent]}
-          tintColor={colors.accentLight}
-          onRefresh={refreshList}
-        />
-      }
+      refreshControl={refreshControl}
       onEndReached={() => setEndReachedAtCount(songs.length)}
       onEndReachedThreshold={1}
     />

@@ -1,5 +1,3 @@
-import {format} from 'date-fns/format';
-import {isThisYear} from 'date-fns/isThisYear';
 import AudioLines from 'lucide-react-native/icons/audio-lines';
 import Play from 'lucide-react-native/icons/play';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -11,6 +9,7 @@ import useIsOnline from '../../../../hooks/useIsOnline';
 import {selectDownloadedTrack} from '../../../../stores/slices/downloads';
 import {isActiveStatus} from '../../../../stores/slices/player';
 import {colors, sizes} from '../../../../theme';
+import formatDay from '../../../../utils/formatDay';
 import {formatProgress} from '../../../../utils/formatProgress';
 import joinDetails from '../../../../utils/joinDetails';
 import {isInFlight, isReady} from '../../../../utils/songVersions';
@@ -20,10 +19,6 @@ import Text from '../../../common/Text';
 import Touchable from '../../../common/Touchable';
 import CachedCover from '../../player/CachedCover';
 import styles from './style';
-
-function formatDate(date) {
-  return format(date, isThisYear(date) ? 'd MMM' : 'd MMM yyyy');
-}
 
 function describeStatus(song, isDownloaded) {
   if (song.status === 'in_progress') {
@@ -66,7 +61,7 @@ function SongRow({song, onOpen, onPlay}) {
   const details = joinDetails(
     getLabel('occasions', song.occasion),
     !status.color && status.text,
-    formatDate(song.createdAt),
+    formatDay(song.createdAt),
   );
 
   return (

@@ -39,7 +39,8 @@ export default function SeekBar({track, durationSec, color}) {
   return (
     <View
       accessible
-      role="slider"
+      // role="slider" does not give a view the iOS trait that lets VoiceOver adjust it.
+      accessibilityRole="adjustable"
       aria-label="Position"
       aria-valuemin={0}
       aria-valuemax={durationSec}

@@ -3,6 +3,7 @@ import {useEffect, useEffectEvent, useState} from 'react';
 import {useBalance} from '../../../../api/credits';
 import {useCreateVersionMutation} from '../../../../api/songs';
 import ROUTES from '../../../../navigator/routes';
+import formatCreditLine from '../../../../utils/formatCreditLine';
 import {findVersion} from '../../../../utils/songVersions';
 import Text from '../../../common/Text';
 import ChipGroup from '../../../common/ChipGroup';
@@ -81,10 +82,8 @@ export default function NewVersionSheet({
           onChange={setRewriteLyrics}
         />
       ) : null}
-      <Text variant="label" color="accentPale">
-        {balance
-          ? `Uses 1 credit, balance ${balance} → ${balance - 1}`
-          : 'Uses 1 credit'}
+      <Text variant="bodySmall" color="accentPale" align="center">
+        {formatCreditLine(balance)}
       </Text>
     </MutationSheet>
   );

@@ -3,10 +3,11 @@ import {useController, useForm} from 'react-hook-form';
 import {useCatalogQuery} from '../../../../api/catalog';
 import {useReportSongMutation} from '../../../../api/songs';
 import getLengthError from '../../../../utils/getLengthError';
+import ChipGroup from '../../../common/ChipGroup';
 import CountedField from '../../../common/CountedField';
 import {showToast} from '../../../common/Toaster';
-import ChipGroup from '../../../common/ChipGroup';
 import MutationSheet from '../MutationSheet';
+import styles from './style';
 
 const REASON_OPTIONS = [
   {id: 'offensive', label: 'Offensive'},
@@ -14,6 +15,27 @@ const REASON_OPTIONS = [
   {id: 'poor_audio', label: 'Poor sound'},
   {id: 'other', label: 'Something else'},
 ];
+
+// Subscribes inside the sheet's portal. A value from outside would arrive one render late, and the
+// native input would revert each keystroke in between.
+function CommentField({control, maxLength}) {
+  const {field} = useController({
+    control,
+    name: 'comment',
+    rules: {validate: text => getLengthError(text, maxLength)},
+  });
+  return (
+    <CountedField
+      label="Details (optional)"
+      maxCharacters={maxLength}
+      InputComponent={BottomSheetTextInput}
+      multiline
+      value={field.value}
+      inputStyle={styles.commentInput}
+      onChangeText={field.onChange}
+    />
+  );
+}
 
 export default function ReportSheet({song, versionNumber, ...sheetProps}) {
   const maxLength = useCatalogQuery().data?.limits.maxCommentLength;
@@ -23,13 +45,6 @@ export default function ReportSheet({song, versionNumber, ...sheetProps}) {
     defaultValues: {reason: null, comment: ''},
   });
   const reason = useController({control, name: 'reason'});
-  const comment = useController({
-    control,
-    name: 'comment',
-    rules: {
-      validate: text => getLengthError(text, maxLength, {isMultiline: true}),
-    },
-  });
 
   function handleSuccess() {
     reset();
@@ -57,14 +72,7 @@ export default function ReportSheet({song, versionNumber, ...sheetProps}) {
         onChange={reason.field.onChange}
       />
       {maxLength !== undefined && (
-        <CountedField
-          label="Details (optional)"
-          maxCharacters={maxLength}
-          InputComponent={BottomSheetTextInput}
-          multiline
-          value={comment.field.value}
-          onChangeText={comment.field.onChange}
-        />
+        <CommentField control={control} maxLength={maxLength} />
       )}
     </MutationSheet>
   );

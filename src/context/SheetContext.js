@@ -1,0 +1,51 @@
+import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
+import {createContext, useContext, useEffect, useId, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+const OpenSheetIdsContext = createContext(null);
+const SetOpenSheetIdsContext = createContext(null);
+
+/** Draws sheets above `children`, and hides `children` from screen readers while one is open. */
+export function SheetProvider({children}) {
+  const [openSheetIds, setOpenSheetIds] = useState([]);
+  const isCovered = openSheetIds.length > 0;
+
+  return (
+    <SetOpenSheetIdsContext value={setOpenSheetIds}>
+      <OpenSheetIdsContext value={openSheetIds}>
+        <BottomSheetModalProvider>
+          {/* A collapsable view would reparent the native screens whenever these props change. */}
+          <View
+            collapsable={false}
+            accessibilityElementsHidden={isCovered}
+            importantForAccessibility={
+              isCovered ? 'no-hide-descendants' : 'auto'
+            }
+            style={styles.screens}>
+            {children}
+          </View>
+        </BottomSheetModalProvider>
+      </OpenSheetIdsContext>
+    </SetOpenSheetIdsContext>
+  );
+}
+
+/** Records the calling sheet as open while `isOpen` is true, and returns its id. */
+export function useSheetRegistration(isOpen) {
+  const sheetId = useId();
+  const setOpenSheetIds = useContext(SetOpenSheetIdsContext);
+  useEffect(() => {
+    if (!isOpen) {
+      return undefined;
+    }
+    setOpenSheetIds(ids => [...ids, sheetId]);
+    return () => setOpenSheetIds(ids => ids.filter(id => id !== sheetId));
+  }, [isOpen, setOpenSheetIds, sheetId]);
+  return sheetId;
+}
+
+export function useIsSheetOpen(sheetId) {
+  return useContext(OpenSheetIdsContext).includes(sheetId);
+}
+
+const styles = StyleSheet.create({screens: {flex: 1}});

@@ -1,0 +1,3 @@
+const STORE_NAMES = {apple: 'the App Store', google: 'Google Play'};
+
+export default STORE_NAMES;
