@@ -1,7 +1,7 @@
 """The level contour of a phrase, in dB."""
 
 from collections.abc import Sequence
-from itertools import accumulate
+from itertools import accumulate, pairwise
 
 import numpy as np
 
@@ -15,12 +15,14 @@ from keepsong.engine.vocals.frames import (
     interpolate_knots,
     smooth_contour,
 )
+from keepsong.engine.vocals.phonetics import Excitation, Segment
 from keepsong.engine.vocals.styles import DELIVERY_STYLES
 
 SUSTAIN_KNOT_COUNT = 4
 MIN_LEVEL_DB = -60
-MIN_VOWEL_LEVEL_DB = -6
-VOWEL_EDGE_SECONDS = 0.025
+MIN_SONORANT_LEVEL_DB = -12
+MIN_VOWEL_LEVEL_DB = -5
+FLOOR_EDGE_SECONDS = 0.025
 ARTICULATION_SMOOTHING_SECONDS = 0.004
 GLOTTAL_ONSET_DB = -7
 GLOTTAL_ONSET_SECONDS = 0.04
@@ -35,6 +37,7 @@ MAX_SWELL_DB = 1.8
 SHIMMER_DB = 0.25
 SHIMMER_SECONDS = 0.03
 
+FOCUS_SECONDS = (0.08, 0.35)  # After the start of a syllable.
 RELEASE_NOTE_SHARE = 0.45
 MAX_RELEASE_SECONDS = 0.45
 
@@ -91,14 +94,29 @@ def build_release(times: Contour, last_note: Note) -> Contour:
     return build_ramp(times, start_seconds, start_seconds + MAX_RELEASE_SECONDS)
 
 
+def build_focus(times: Contour, part: VocalPart) -> Contour:
+    """Return how far, from 0 to 1, the voice has settled into the current syllable."""
+    starts = np.array([notes[0].start_seconds for notes in part.syllable_notes])
+    elapsed_seconds = times - starts[np.searchsorted(starts[1:], times)]
+    return smooth_contour(build_ramp(elapsed_seconds, *FOCUS_SECONDS), NOTE_SMOOTHING_SECONDS)
+
+
 def _build_level_floor(times: Contour, phones: Sequence[AlignedPhone]) -> Contour:
-    """Keep a vowel audible throughout, even where speech all but drops it between consonants."""
+    """Keep the melody audible where speech all but drops a vowel or a final "n"."""
     knots: list[tuple[float, float]] = []
-    for _, start, end in (phone.sung for phone in phones if phone.sung.is_vowel):
-        edge = min(VOWEL_EDGE_SECONDS, (end - start) / 4)
-        knots += [(start, MIN_LEVEL_DB), (start + edge, MIN_VOWEL_LEVEL_DB)]
-        knots += [(end - edge, MIN_VOWEL_LEVEL_DB), (end, MIN_LEVEL_DB)]
-    return interpolate_knots(times, knots)
+    floors_db = [MIN_LEVEL_DB, *(_get_floor_db(phone.sung) for phone in phones)]
+    for phone, (previous_db, floor_db) in zip(phones, pairwise(floors_db), strict=True):
+        _, start, end = phone.sung
+        edge = min(FLOOR_EDGE_SECONDS, (end - start) / 4)
+        knots.append((start, min(previous_db, floor_db)))
+        knots += [(start + edge, floor_db), (end - edge, floor_db)]
+    return interpolate_knots(times, [*knots, (phones[-1].sung.end_seconds, MIN_LEVEL_DB)])
+
+
+def _get_floor_db(segment: Segment) -> float:
+    if segment.articulation.excitation is not Excitation.VOICED:
+        return MIN_LEVEL_DB
+    return MIN_VOWEL_LEVEL_DB if segment.is_vowel else MIN_SONORANT_LEVEL_DB
 
 
 def _build_note_levels(times: Contour, part: VocalPart, syllables: Sequence[Syllable]) -> Contour:

@@ -27,7 +27,7 @@ FRICATION_SOURCE_DB = build_frequency_curve({0: -20, 90: 0, 7000: 0, 16_000: -22
 MIXED_NOISE_DB = build_frequency_curve({0: -16, 600: -13, 2500: -1, 5000: 0})
 UNVOICED_NOISE_DB = build_frequency_curve({0: 0})
 BRIGHTNESS_SHELF = build_frequency_curve({300: 0, 1000: 0.5, 3000: 1})
-BREATHINESS_SHELF = build_frequency_curve({500: 0.2, 2000: 1, 5000: 1, 9000: 0.2})
+BREATHINESS_SHELF = build_frequency_curve({3000: 1, 8000: 0.2})
 
 
 def build_excitation_weights(

@@ -27,6 +27,7 @@ TREMOLO_DB_PER_SEMITONE = 2.0
 BRIGHTNESS_PER_EFFORT = 0.6  # A louder voice gains more in its upper harmonics.
 RELEASE_EFFORT_DB = -5
 RELEASE_BREATHINESS_DB = 5
+FOCUS_BREATHINESS_DB = -7  # A held note clears after its airy onset.
 # Several voices never sound an "s" or "t" together, so the supporting ones soften theirs.
 SUPPORTING_UNVOICED_DB = -8
 
@@ -80,11 +81,13 @@ def _build_expression(times: Contour, take: Take, generator: np.random.Generator
     release = dynamics.build_release(times, take.part.notes[-1])
     effort_db = dynamics.build_effort(times, take.part, take.syllables, generator)
     effort_db += RELEASE_EFFORT_DB * release
+    focus = dynamics.build_focus(times, take.part)
+    breathiness_db = FOCUS_BREATHINESS_DB * focus + RELEASE_BREATHINESS_DB * release
     return _Expression(
         f0_hz=convert_pitch_to_hz(pitch),
         gain_db=effort_db + TREMOLO_DB_PER_SEMITONE * vibrato + _build_fades(times),
         brightness_db=style.brightness_db + BRIGHTNESS_PER_EFFORT * effort_db,
-        breathiness_db=style.breathiness_db + RELEASE_BREATHINESS_DB * release,
+        breathiness_db=style.breathiness_db + breathiness_db,
     )
 
 

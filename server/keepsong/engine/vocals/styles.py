@@ -28,7 +28,7 @@ VOICE_PROFILES = {
     Voice.FEMALE: VoiceProfile(
         formant_ratios={600: 1.1, 1800: 1.13, 3200: 1.17},
         source_db={150: -6, 400: 0, 1800: -4, 3000: 0, 4200: 1, 7000: -4, 16_000: -20},
-        noise_db={0: -21, 2000: -19, 4000: -14, 7000: -6, 11_000: -2},
+        noise_db={0: -28, 250: -22, 2000: -20, 4000: -14, 7000: -6, 11_000: -2},
         vibrato_hz=5.7,
     ),
     Voice.MALE: VoiceProfile(
@@ -51,7 +51,7 @@ DELIVERY_STYLES = {
         vibrato_semitones=0.28,
         scoop_probability=0.3,
         brightness_db=-4,
-        breathiness_db=6,
+        breathiness_db=4.5,
         unstressed_db=-1,
     ),
     Delivery.RAPPED: DeliveryStyle(

@@ -30,7 +30,8 @@ WARPING_ALPHA = 0.42
 SPEECH_NYQUIST_HZ = 8000
 SPEECH_BANDWIDTH_HZ = 6100  # The recording's low-pass filter leaves a ridge above this.
 
-LEVEL_FREQUENCIES = np.linspace(0, SPEECH_NYQUIST_HZ, 128)
+# Excludes the speaker's fundamental, whose energy would be far louder at a sung pitch.
+LEVEL_FREQUENCIES = np.linspace(200, SPEECH_NYQUIST_HZ, 128)
 EXTENSION_REFERENCE_FREQUENCIES = np.linspace(5000, SPEECH_BANDWIDTH_HZ, 32)
 EXTENSION_CROSSFADE_HZ = 500
 

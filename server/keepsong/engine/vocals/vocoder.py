@@ -25,6 +25,8 @@ MAX_HARMONIC_HZ = 11_000  # Only noise is significant above this frequency.
 ROLLOFF_HZ = 2000
 WAVETABLE_SIZE = 1024  # A power of two.
 FORMANT_TUNING = 0.5  # From 0 (none) to 1 (the fundamental gets the full gain of a passed peak).
+BELT_HZ = 280  # Above this pitch, a chest voice moves energy from the fundamental to its overtones.
+BELT_DB_PER_OCTAVE = -8
 MIN_SECOND_HARMONIC_DB = -26  # Relative to the first. Keeps a high "ee" from becoming a whistle.
 NOISE_MODULATION_DEPTH = 0.6  # Noise that pulses with the glottis is heard as part of the voice.
 
@@ -50,13 +52,13 @@ def synthesize_voice(frames: VocoderFrames, generator: np.random.Generator) -> A
     """Return HOP_LENGTH samples per frame."""
     f0_hz = frames.f0_hz.astype(np.float32)[:, None]
     harmonic_hz = f0_hz * np.arange(1, MAX_HARMONIC_HZ / f0_hz.min(), dtype=np.float32)
-    voicing = 1 - _sample_bins(frames.noise_share, f0_hz)
     harmonics = _compute_harmonic_amplitudes(frames, harmonic_hz)
-    noise = _compute_noise_amplitudes(frames, f0_hz, voicing)
+    noise = _compute_noise_amplitudes(frames)
     gains = _compute_gains(frames.level_db, harmonics, noise)
     phases = _sample_bins(frames.phase, harmonic_hz)
     wavetables = _sum_sinusoids(gains * harmonics, phases, WAVETABLE_SIZE)
     cycles = _accumulate_phase(frames.f0_hz)
+    voicing = 1 - _sample_bins(frames.noise_share, f0_hz)
     modulation = 1 + NOISE_MODULATION_DEPTH * voicing * np.cos(2 * np.pi * cycles)
     samples = _read_wavetables(wavetables, cycles)
     samples += modulation * _generate_noise(gains * noise, generator)
@@ -90,9 +92,7 @@ def _compute_harmonic_amplitudes(frames: VocoderFrames, harmonic_hz: Matrix) -> 
     """Return the RMS amplitude of each harmonic, which carries a band as wide as F0."""
     f0_hz = harmonic_hz[:, :1]
     levels_db = _sample_bins(frames.envelope_db, harmonic_hz)
-    # Singers raise a resonance that the pitch has passed, so that it stays on the fundamental.
-    passed_peak_db = _find_peak_below(frames.envelope_db, f0_hz)
-    levels_db[:, 0] += FORMANT_TUNING * np.maximum(passed_peak_db - levels_db[:, 0], 0)
+    levels_db[:, 0] = _compute_fundamental_db(frames.envelope_db, f0_hz)
     levels_db[:, 1] = np.maximum(levels_db[:, 1], levels_db[:, 0] + MIN_SECOND_HARMONIC_DB)
     periodic_share = np.maximum(1 - _sample_bins(frames.noise_share, harmonic_hz), 0)
     rolloff = np.clip((MAX_HARMONIC_HZ - harmonic_hz) / ROLLOFF_HZ, 0, 1)
@@ -101,18 +101,21 @@ def _compute_harmonic_amplitudes(frames: VocoderFrames, harmonic_hz: Matrix) -> 
     )
 
 
-def _find_peak_below(envelope_db: Matrix, limit_hz: Matrix) -> NDArray[np.float32]:
-    bin_count = int(limit_hz.max() / BIN_HZ) + 1
-    is_below = FREQUENCIES[:bin_count] <= limit_hz
-    return np.asarray(np.where(is_below, envelope_db[:, :bin_count], -np.inf).max(axis=1))
+def _compute_fundamental_db(envelope_db: Matrix, f0_hz: Matrix) -> NDArray[np.float32]:
+    """Singers raise a resonance that the pitch has passed, so that it stays on the fundamental."""
+    bin_count = int(f0_hz.max() / BIN_HZ) + 1
+    passed_db = np.where(FREQUENCIES[:bin_count] <= f0_hz, envelope_db[:, :bin_count], -np.inf)
+    untuned_db = _sample_bins(envelope_db, f0_hz)[:, 0]
+    tuning_db = FORMANT_TUNING * np.maximum(passed_db.max(axis=1) - untuned_db, 0)
+    belt_db = BELT_DB_PER_OCTAVE * np.maximum(np.log2(f0_hz[:, 0] / BELT_HZ), 0)
+    return np.asarray(untuned_db + tuning_db + belt_db)
 
 
-def _compute_noise_amplitudes(frames: VocoderFrames, f0_hz: Matrix, voicing: Matrix) -> Matrix:
-    """Return the RMS amplitude of each of GRAIN_BINS. Voiced frames have little noise below F0."""
+def _compute_noise_amplitudes(frames: VocoderFrames) -> Matrix:
+    """Return the RMS amplitude of each of GRAIN_BINS."""
     bandwidths_hz = frames.noise_share[:, GRAIN_BINS] * (SAMPLE_RATE / GRAIN_LENGTH)
-    highpass = 1 - voicing * np.maximum(1 - FREQUENCIES[GRAIN_BINS] / f0_hz, 0)
     densities = convert_db_to_amplitude(frames.envelope_db[:, GRAIN_BINS])
-    return np.asarray(densities * np.sqrt(bandwidths_hz) * highpass)
+    return np.asarray(densities * np.sqrt(bandwidths_hz))
 
 
 def _compute_gains(level_db: Contour, *components: Matrix) -> Matrix:
