@@ -79,6 +79,25 @@ test('story form', async ({page, openApp}) => {
   await checkScreen(page, 'story-own-lyrics');
 });
 
+test('a refused field and its error stay in view when the keyboard opens', async ({
+  page,
+  openApp,
+}) => {
+  await openApp();
+  await fillStory(page);
+  await getField(page, 'What do you wish for their year?').fill(
+    'I hope. '.repeat(70),
+  );
+  await getField(page, 'What do you call them?').click();
+
+  await getButton(page, 'Next').click();
+  // The keyboard shrinks the scroll view in the same way.
+  await page.setViewportSize({width: 390, height: 540});
+
+  await expect(page.getByRole('alert')).toBeInViewport({ratio: 1});
+  await expect(page.getByText('559/500')).toBeInViewport({ratio: 1});
+});
+
 test('sound', async ({page, openApp}) => {
   await openApp();
   await fillStory(page);

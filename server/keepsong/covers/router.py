@@ -15,6 +15,7 @@ from keepsong.errors import NotFoundError
 from keepsong.http.dependencies import AppContext, DatabaseSession
 from keepsong.http.rate_limits import RateLimit
 from keepsong.media.access import MediaAccess
+from keepsong.media.responses import MediaResponse
 from keepsong.schema import Schema
 
 # Leaves room for the multipart boundaries and headers.
@@ -54,7 +55,7 @@ def upload_cover(
 @router.get("/defaults/{occasion}", response_class=FileResponse, responses=JPEG_RESPONSES)
 async def get_default_cover(occasion: Occasion, size: CoverSize = CoverSize.FULL) -> FileResponse:
     path = get_artwork_path(occasion, size)
-    return FileResponse(path, media_type=JPEG_MEDIA_TYPE, headers=ARTWORK_HEADERS)
+    return MediaResponse(path, media_type=JPEG_MEDIA_TYPE, headers=ARTWORK_HEADERS)
 
 
 @router.get("/{cover_id}", response_class=FileResponse, responses=JPEG_RESPONSES)
@@ -69,4 +70,4 @@ def get_cover(
     if not access.is_access_allowed(cover_id, cover.user_id if cover else None) or cover is None:
         raise NotFoundError("cover")
     path = context.storage.get_cover_directory(cover.user_id, cover.id) / size.file_name
-    return FileResponse(path, media_type=JPEG_MEDIA_TYPE, headers=COVER_HEADERS)
+    return MediaResponse(path, media_type=JPEG_MEDIA_TYPE, headers=COVER_HEADERS)

@@ -12,12 +12,14 @@ import useNextStep from '../../components/feature/create/useNextStep';
 import {useServices} from '../../context/ServicesContext';
 import {useSession} from '../../context/SessionContext';
 import useDraft from '../../hooks/useDraft';
+import useFocusedFieldScroll from '../../hooks/useFocusedFieldScroll';
 import {getDraftTitle} from '../../utils/draft/title';
 
 function CoverForm({catalog}) {
   const {files} = useServices();
   const {session} = useSession();
   const [draft, changeDraft] = useDraft();
+  const scrollProps = useFocusedFieldScroll();
   const nextStep = useNextStep();
   const refusal = useRoute().params?.fieldErrors?.coverId;
   const isDesign = draft.cover?.type === 'design';
@@ -29,6 +31,7 @@ function CoverForm({catalog}) {
 
   return (
     <Screen
+      {...scrollProps}
       header={<StepHeader title="Cover" />}
       footer={
         <>

@@ -12,6 +12,7 @@ import CoverEditor from '../../components/feature/cover/CoverEditor';
 import PhotoUploadStatus from '../../components/feature/cover/PhotoUploadStatus';
 import useCoverUpload from '../../components/feature/cover/useCoverUpload';
 import TitleField from '../../components/feature/create/TitleField';
+import useFocusedFieldScroll from '../../hooks/useFocusedFieldScroll';
 import {getSongCover} from '../../utils/draft/model';
 import {getTitleError} from '../../utils/draft/validation';
 import {normalizeLine} from '../../utils/normalizeText';
@@ -19,6 +20,7 @@ import useDiscardConfirmation from './useDiscardConfirmation';
 
 export default function SongForm({song, limits}) {
   const navigation = useNavigation();
+  const scrollProps = useFocusedFieldScroll();
   const {mutateAsync: updateSong} = useUpdateSongMutation(song.id);
   const {clearErrors, control, formState, handleSubmit, setError} = useForm({
     defaultValues: {title: song.title, cover: getSongCover(song)},
@@ -67,6 +69,7 @@ export default function SongForm({song, limits}) {
     <>
       {canvas}
       <Screen
+        {...scrollProps}
         header={<Header title="Edit song" />}
         footer={
           <>

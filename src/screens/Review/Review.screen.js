@@ -12,6 +12,7 @@ import SoundSummary from '../../components/feature/create/SoundSummary';
 import StepHeader from '../../components/feature/create/StepHeader';
 import StorySummary from '../../components/feature/create/StorySummary';
 import useDraft from '../../hooks/useDraft';
+import useFocusedFieldScroll from '../../hooks/useFocusedFieldScroll';
 import ROUTES from '../../navigator/routes';
 import {
   getRefusalMessage,
@@ -28,6 +29,7 @@ import useStaleLyricsCheck from './useStaleLyricsCheck';
 function DraftReview({catalog, occasion}) {
   const {limits} = catalog;
   const navigation = useNavigation();
+  const scrollProps = useFocusedFieldScroll();
   const [draft, changeDraft] = useDraft();
   const request = useMemo(
     () => buildSongRequest(draft, catalog),
@@ -71,6 +73,7 @@ function DraftReview({catalog, occasion}) {
     <>
       {canvas}
       <Screen
+        {...scrollProps}
         header={<StepHeader title="Review" />}
         footer={
           <CreateAction

@@ -7,10 +7,12 @@ import LyricsFields from '../../components/feature/create/LyricsFields';
 import RecipientFields from '../../components/feature/create/RecipientFields';
 import StepHeader from '../../components/feature/create/StepHeader';
 import useNextStep from '../../components/feature/create/useNextStep';
+import useFocusedFieldScroll from '../../hooks/useFocusedFieldScroll';
 import useStoryForm from './useStoryForm';
 
 function StoryForm({catalog: {limits}, occasion}) {
   const form = useStoryForm(occasion, limits);
+  const scrollProps = useFocusedFieldScroll();
   const nextStep = useNextStep();
   const recipientFields = (
     <RecipientFields occasion={occasion} limits={limits} />
@@ -18,6 +20,7 @@ function StoryForm({catalog: {limits}, occasion}) {
 
   return (
     <Screen
+      {...scrollProps}
       header={<StepHeader title={occasion.label} />}
       footer={
         <Button

@@ -13,7 +13,7 @@ export default function ReplaceDraftSheet({
     <Sheet title="Replace your draft?" {...sheetProps}>
       <Text color="textSecondary">
         Your <Text variant="bodyStrong">{description ?? 'song'}</Text> isn't
-        finished. Starting a new song deletes it.
+        finished. A new song will replace it.
       </Text>
       <Button title="Continue my draft" onPress={onContinue} />
       <Button
