@@ -1,7 +1,12 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {server, USER} from '../support/mockServer';
-import {advanceTime, createServices, pressControl} from '../support/renderApp';
-import {renderAccountTab, returnToForeground, setOnline} from './support';
+import {
+  advanceTime,
+  createServices,
+  pressControl,
+  setOnline,
+} from '../support/renderApp';
+import {renderAccountTab, returnToForeground} from './support';
 
 const BLOCKED_MESSAGE = /blocking Keepsong's notifications/;
 

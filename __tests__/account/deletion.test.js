@@ -1,10 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {fireEvent, screen} from '@testing-library/react-native';
 import {server, USER} from '../support/mockServer';
-import {advanceTime, pressControl, renderApp} from '../support/renderApp';
+import {
+  advanceTime,
+  PERSIST_DELAY_MS,
+  pressControl,
+  renderApp,
+} from '../support/renderApp';
 import {
   listAccountKeys,
-  PERSIST_DELAY_MS,
   relaunchApp,
   renderAccountTab,
   returnToForeground,
@@ -103,8 +107,8 @@ test('a reopened sheet asks for the word again', async () => {
   expect(getConfirmButton()).toBeDisabled();
 });
 
-test("deletion removes the account's data from the phone", async () => {
-  const {files, keychain} = await renderApp();
+test("deletion removes the account's draft and cache", async () => {
+  await renderApp();
   await startDraft();
   expect(await listAccountKeys()).not.toEqual([]);
   await pressControl('tab', 'Account');
@@ -112,9 +116,23 @@ test("deletion removes the account's data from the phone", async () => {
   await deleteAccount();
   await advanceTime(PERSIST_DELAY_MS);
 
-  expect(screen.getByText(DELETED_MESSAGE)).toBeOnTheScreen();
   expect(await listAccountKeys()).toEqual([]);
+});
+
+test("deletion removes the account's files", async () => {
+  const {files} = await renderAccountTab();
+
+  await deleteAccount();
+
   expect(files.deleteAccountFiles).toHaveBeenCalledWith(USER.id);
+});
+
+test('deletion ends the session', async () => {
+  const {keychain} = await renderAccountTab();
+
+  await deleteAccount();
+
+  expect(screen.getByText(DELETED_MESSAGE)).toBeOnTheScreen();
   expect(await keychain.loadSession()).toBeNull();
 });
 

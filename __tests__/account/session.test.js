@@ -1,13 +1,12 @@
 import {screen} from '@testing-library/react-native';
 import {Image} from 'expo-image';
 import {server, USER} from '../support/mockServer';
-import {createServices, renderApp} from '../support/renderApp';
+import {createServices, renderApp, setOnline} from '../support/renderApp';
 import {
   findRequests,
   findSignInScreen,
   relaunchApp,
   returnToForeground,
-  setOnline,
   signInAs,
   signOut,
   startDraft,

@@ -1,18 +1,17 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import {focusManager, onlineManager} from '@tanstack/react-query';
+import {focusManager} from '@tanstack/react-query';
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {server, USER} from '../support/mockServer';
 import {
   advanceTime,
   createServices,
+  PERSIST_DELAY_MS,
   pressControl,
   renderApp,
 } from '../support/renderApp';
 import createKeychain from '../support/services/keychain';
 
 export const UNAUTHORIZED = {code: 'unauthorized', message: 'Sign in again.'};
-// Longer than the query persister's throttle.
-export const PERSIST_DELAY_MS = 2000;
 
 export function findRequests(method, url) {
   return server.history[method].filter(request => request.url === url);
@@ -47,11 +46,6 @@ export async function returnToForeground() {
     focusManager.setFocused(false);
     focusManager.setFocused(true);
   });
-  await advanceTime(0);
-}
-
-export async function setOnline(isOnline) {
-  act(() => onlineManager.setOnline(isOnline));
   await advanceTime(0);
 }
 

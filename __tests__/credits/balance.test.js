@@ -1,8 +1,7 @@
-import {onlineManager} from '@tanstack/react-query';
-import {act, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {createPlanWallet, EMPTY_WALLET, openCredits} from '../support/credits';
 import {server} from '../support/mockServer';
-import {pressControl, renderApp} from '../support/renderApp';
+import {pressControl, renderApp, setOnline} from '../support/renderApp';
 
 test('the balance is split into plan and pack credits', async () => {
   await openCredits(createPlanWallet());
@@ -53,7 +52,7 @@ test('Retry loads a wallet that failed to load', async () => {
 test('offline, the balance stays and buying is disabled', async () => {
   await openCredits(createPlanWallet());
 
-  act(() => onlineManager.setOnline(false));
+  await setOnline(false);
 
   expect(screen.getByLabelText('You have 7 credits')).toBeOnTheScreen();
   expect(screen.getByRole('button', {name: 'Buy 5 credits'})).toBeDisabled();

@@ -55,10 +55,14 @@ test('a downgrade states its price and start date', () => {
   );
 });
 
-test("savings come from the store's prices, and omit small, negative and unknown ones", () => {
-  const savings = [...OFFERS.plans, ...OFFERS.packs].map(
-    offer => offer.savingPercent,
-  );
+test("a saving comes from the store's prices", () => {
+  expect(findOffer(OFFERS, 'creator_plus').savingPercent).toBe(25);
+});
 
-  expect(savings).toEqual([0, 25, 0, 0, 0, 0]);
+test.each([
+  ['small', 'studio'],
+  ['negative', 'pack_11'],
+  ['unknown', 'pack_24'],
+])('a saving that is %s is omitted', (description, offerId) => {
+  expect(findOffer(OFFERS, offerId).savingPercent).toBe(0);
 });

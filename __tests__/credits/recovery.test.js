@@ -1,4 +1,3 @@
-import {onlineManager} from '@tanstack/react-query';
 import {act, screen} from '@testing-library/react-native';
 import {acceptPurchases, openCredits} from '../support/credits';
 import {server} from '../support/mockServer';
@@ -7,6 +6,7 @@ import {
   createServices,
   pressControl,
   renderApp,
+  setOnline,
 } from '../support/renderApp';
 import {createPurchase} from '../support/services/billing';
 
@@ -67,10 +67,10 @@ test('an unfinished purchase is credited and finished at launch', async () => {
 
 test('after an offline launch, a purchase is credited on reconnection', async () => {
   acceptPurchases({packCredits: 5}, 5);
-  onlineManager.setOnline(false);
+  await setOnline(false);
   await launchWithUnfinishedPurchases(PURCHASE);
 
-  act(() => onlineManager.setOnline(true));
+  await setOnline(true);
 
   expect(await screen.findByText('5 credits added.')).toBeOnTheScreen();
 });

@@ -1,15 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {screen} from '@testing-library/react-native';
 import {server} from '../support/mockServer';
-import {pressControl, renderApp} from '../support/renderApp';
 import {
-  buildSong,
-  getLoadedUrl,
-  openSong,
+  pressControl,
   quitApp,
-  renderSong,
+  renderApp,
   setOnline,
-} from '../support/songs';
+} from '../support/renderApp';
+import {buildSong, getLoadedUrl, openSong, renderSong} from '../support/songs';
 
 const DIRECTORY = 'accounts/user-1/downloads/song-1.1.song';
 
@@ -93,15 +91,23 @@ describe('a download', () => {
 
       await startDownload();
 
-      expect(
-        screen.getByText("The download didn't finish. Try again."),
-      ).toBeOnTheScreen();
-      expect(
-        screen.getByRole('button', {name: 'Download song'}),
-      ).toBeOnTheScreen();
       expect(files.contents.size).toBe(0);
     },
   );
+
+  test('that fails offers another try', async () => {
+    const {files} = await renderSong();
+    files.downloadFile.mockRejectedValue(new Error('Interrupted'));
+
+    await startDownload();
+
+    expect(
+      screen.getByText("The download didn't finish. Try again."),
+    ).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', {name: 'Download song'}),
+    ).toBeOnTheScreen();
+  });
 
   test('that a restart interrupts counts as not downloaded', async () => {
     stallDownloads((await renderSong()).files);

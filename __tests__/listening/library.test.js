@@ -1,13 +1,17 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {server} from '../support/mockServer';
-import {advanceTime, pressControl, renderApp} from '../support/renderApp';
+import {
+  advanceTime,
+  pressControl,
+  renderApp,
+  setOnline,
+} from '../support/renderApp';
 import {
   buildFailedSong,
   buildSong,
   mockSongs,
   openSong,
   renderLibrary,
-  setOnline,
 } from '../support/songs';
 
 const SONG = buildSong();

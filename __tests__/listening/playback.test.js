@@ -1,6 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {server} from '../support/mockServer';
-import {advanceTime, pressControl} from '../support/renderApp';
+import {advanceTime, pressControl, setOnline} from '../support/renderApp';
 import {
   buildFailedSong,
   buildSong,
@@ -11,7 +11,6 @@ import {
   openSong,
   renderLibrary,
   renderSong,
-  setOnline,
 } from '../support/songs';
 
 const TWO_DAYS_MS = 2 * 24 * 60 * 60 * 1000;

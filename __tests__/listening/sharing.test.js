@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {server} from '../support/mockServer';
-import {pressControl} from '../support/renderApp';
-import {buildSong, renderSong, setOnline} from '../support/songs';
+import {pressControl, setOnline} from '../support/renderApp';
+import {buildSong, renderSong} from '../support/songs';
 
 const SHARE_PATH = '/songs/song-1/share';
 const LINK = {

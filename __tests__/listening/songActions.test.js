@@ -1,6 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {server} from '../support/mockServer';
-import {advanceTime, pressControl} from '../support/renderApp';
+import {advanceTime, pressControl, setOnline} from '../support/renderApp';
 import {
   buildFailedSong,
   buildSong,
@@ -9,7 +9,6 @@ import {
   mockBalance,
   mockSongs,
   renderSong,
-  setOnline,
 } from '../support/songs';
 
 const VERSIONS_PATH = '/songs/song-1/versions';

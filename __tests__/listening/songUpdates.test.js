@@ -1,7 +1,7 @@
 import {act, screen} from '@testing-library/react-native';
 import FakeWebSocket from '../support/FakeWebSocket';
 import {server} from '../support/mockServer';
-import {advanceTime} from '../support/renderApp';
+import {advanceTime, setOnline} from '../support/renderApp';
 import {
   buildFailedSong,
   buildSong,
@@ -10,7 +10,6 @@ import {
   mockSongs,
   renderLibrary,
   renderSong,
-  setOnline,
 } from '../support/songs';
 
 const POLL_INTERVAL_MS = 5000;

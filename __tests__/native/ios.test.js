@@ -74,6 +74,11 @@ test('the app may play audio in the background and ask for photos', () => {
   });
 });
 
+// App Store Connect refuses a binary that links a camera API without it, even if it is never called.
+test("the photo picker's camera code has a purpose string", () => {
+  expect(info.NSCameraUsageDescription).toContain('cover');
+});
+
 test('the app is entitled to push and Sign in with Apple', () => {
   expect(Object.keys(readPlist('Keepsong.entitlements'))).toEqual([
     'aps-environment',

@@ -1,3 +1,4 @@
+import {onlineManager} from '@tanstack/react-query';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {View} from 'react-native';
 import App from '../../src/App';
@@ -10,6 +11,9 @@ import createPhotos from './services/photos';
 import createPush from './services/push';
 import createShare from './services/share';
 import createSignIn from './services/signIn';
+
+// Longer than the query persister's throttle.
+export const PERSIST_DELAY_MS = 2000;
 
 /** Returns mock services whose keychain holds a session. */
 export function createServices() {
@@ -42,4 +46,15 @@ export async function renderApp(services = createServices()) {
 export async function pressControl(role, name) {
   fireEvent.press(await screen.findByRole(role, {name}));
   await advanceTime(0);
+}
+
+export async function setOnline(isOnline) {
+  act(() => onlineManager.setOnline(isOnline));
+  await advanceTime(0);
+}
+
+/** Lets the app persist its state, and unmounts it. */
+export async function quitApp() {
+  await advanceTime(PERSIST_DELAY_MS);
+  screen.unmount();
 }

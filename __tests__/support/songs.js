@@ -1,9 +1,6 @@
-import {onlineManager} from '@tanstack/react-query';
-import {act, screen} from '@testing-library/react-native';
+import {act} from '@testing-library/react-native';
 import {server} from './mockServer';
 import {advanceTime, pressControl, renderApp} from './renderApp';
-
-const PERSIST_DELAY_MS = 2000;
 
 function buildLine(text, startSec) {
   const words = text.split(' ').map((word, index) => ({
@@ -103,11 +100,6 @@ export function mockBalance(packCredits) {
     .reply(200, {planCredits: 0, packCredits, subscription: null});
 }
 
-export async function setOnline(isOnline) {
-  act(() => onlineManager.setOnline(isOnline));
-  await advanceTime(0);
-}
-
 /** Launches the app on a Library that has `songs`, and returns its services. */
 export async function renderLibrary(...songs) {
   mockSongs(...songs);
@@ -125,12 +117,6 @@ export async function renderSong(song = buildSong()) {
   const services = await renderLibrary(song);
   await openSong(song.title);
   return services;
-}
-
-/** Lets the app persist its state, and unmounts it. */
-export async function quitApp() {
-  await advanceTime(PERSIST_DELAY_MS);
-  screen.unmount();
 }
 
 export async function emitAudioEvent(audio, event) {

@@ -12,21 +12,14 @@ function selectClipStatus({player}) {
 
 /**
  * Plays a short clip, such as a beat example, in place of any song. The clip stops when the screen
- * loses focus. `status` is "idle", "loading", "playing" or "failed"; `clipId` is null while idle.
+ * loses focus. `status` is "idle", "loading", "playing" or "failed".
  */
 export default function useClipPlayer() {
   const player = usePlayer();
   const status = useSelector(selectClipStatus);
-  const clipId = useSelector(state => state.player.track?.clipId);
-
   const playClip = useCallback(clip => player.playClip(clip), [player]);
   const stopClip = useCallback(() => player.stopClip(), [player]);
   useFocusEffect(useCallback(() => stopClip, [stopClip]));
 
-  return {
-    clipId: status === 'idle' ? null : clipId,
-    status,
-    playClip,
-    stopClip,
-  };
+  return {status, playClip, stopClip};
 }

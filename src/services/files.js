@@ -1,4 +1,5 @@
 import {nanoid} from '@reduxjs/toolkit';
+import {Platform} from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import {getAccountDirectory, getDraftDirectory} from '../utils/fileReferences';
 import parseFileName from '../utils/parseFileName';
@@ -26,6 +27,10 @@ async function createParentDirectory(path) {
   const directory = path.slice(0, path.lastIndexOf('/'));
   if (!(await fs.exists(directory))) {
     await fs.mkdir(directory);
+  }
+  // iCloud does not back up AsyncStorage, so no record would refer to a restored file.
+  if (Platform.OS === 'ios') {
+    await BlobUtil.ios.excludeFromBackupKey(directory);
   }
 }
 
@@ -62,6 +67,9 @@ async function checkDownload({status, headers}, path) {
 /** Resolves to the `{uri, fileName}` of a complete temporary file. Leaves no file if it rejects. */
 async function downloadFile({url, headers, signal, onProgress}) {
   const path = await createTemporaryPath('download');
+  if (signal?.aborted) {
+    throw new Error('signal was aborted before the download started');
+  }
   const task = BlobUtil.config({path, timeout: IDLE_TIMEOUT_MS})
     .fetch('GET', url, headers)
     .progress({interval: PROGRESS_INTERVAL_MS}, (receivedBytes, totalBytes) =>
@@ -93,12 +101,13 @@ async function exportFile(uri, fileName) {
 
 /** Replaces the draft's file with a copy of `temporaryUri`, and resolves to its reference. */
 async function keepDraftFile(userId, temporaryUri) {
-  const sourcePath = convertToPath(temporaryUri);
+  const fileName = convertToPath(temporaryUri).split('/').at(-1);
   const directory = getDraftDirectory(userId);
-  const reference = `${directory}/${sourcePath.split('/').at(-1)}`;
+  const reference = `${directory}/${fileName}`;
+  // Copied first, so that a full disk leaves the draft's previous file in place.
+  const copyUri = await exportFile(temporaryUri, fileName);
   await deletePath(resolvePath(directory));
-  await createParentDirectory(resolvePath(reference));
-  await fs.cp(sourcePath, resolvePath(reference));
+  await moveFile(copyUri, reference);
   return reference;
 }
 

@@ -74,5 +74,16 @@ export const typography = {
   footnote: {fontFamily: fonts.regular, fontSize: 12, lineHeight: 16},
 };
 
-// Caps on the system text scale. Display type is already large, and bars have a fixed width.
-export const maxFontScales = {body: 2, display: 1.4, bar: 1.3};
+// Caps on the system text scale, by variant; `body` is the default. Larger type grows less, but stays
+// above the body text. `bar` is for text that has a fixed width or cannot be scrolled away.
+export const maxFontScales = {
+  numeral: 1.3,
+  hero: 1.3,
+  title: 1.4,
+  heading: 1.4,
+  subheading: 1.55,
+  cardTitle: 1.7,
+  sectionTitle: 1.8,
+  body: 2,
+  bar: 1.3,
+};

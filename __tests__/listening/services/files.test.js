@@ -3,6 +3,7 @@ import createFiles from '../../../src/services/files';
 
 jest.mock('react-native-blob-util', () => ({
   config: jest.fn(),
+  ios: {excludeFromBackupKey: jest.fn()},
   fs: {dirs: {DocumentDir: '/documents', CacheDir: '/cache'}},
 }));
 
@@ -84,6 +85,14 @@ test('aborting cancels the transfer', async () => {
   expect(task.cancel).toHaveBeenCalled();
 });
 
+test('a download that is already aborted is rejected', async () => {
+  mockResponse(200);
+
+  await expect(
+    files.downloadFile({...REQUEST, signal: AbortSignal.abort()}),
+  ).rejects.toThrow('aborted');
+});
+
 test('moving a file creates its directory', async () => {
   fs.exists.mockResolvedValue(false);
 
@@ -115,9 +124,27 @@ test('a draft file gets a relative reference', async () => {
   );
 
   expect(reference).toBe('accounts/user-1/draft/photo.jpg');
-  expect(fs.cp).toHaveBeenCalledWith(
-    '/tmp/photo.jpg',
+  expect(fs.mv).toHaveBeenCalledWith(
+    fs.cp.mock.lastCall[1],
     `/documents/${reference}`,
+  );
+});
+
+test('a draft file that cannot be copied leaves the previous one', async () => {
+  fs.cp.mockRejectedValue(new Error('No space left'));
+
+  await expect(
+    files.keepDraftFile('user-1', 'file:///tmp/photo.jpg'),
+  ).rejects.toThrow('No space left');
+
+  expect(fs.unlink).not.toHaveBeenCalled();
+});
+
+test('a saved file is left out of iCloud backups', async () => {
+  await files.moveFile('file:///cache/download', 'songs/2/Song.m4a');
+
+  expect(BlobUtil.ios.excludeFromBackupKey).toHaveBeenLastCalledWith(
+    '/documents/songs/2',
   );
 });
 

@@ -7,11 +7,13 @@ import ProviderButtons from '../../components/feature/account/ProviderButtons';
 import SignInBackdrop from '../../components/feature/account/SignInBackdrop';
 import SignInNotice from '../../components/feature/account/SignInNotice';
 import SleeveFan from '../../components/feature/account/SleeveFan';
+import useHasLargeText from '../../hooks/useHasLargeText';
 import useSignIn from '../../hooks/useSignIn';
 import {colors, sizes} from '../../theme';
 import styles from './SignIn.style';
 
 export default function SignInScreen() {
+  const hasLargeText = useHasLargeText();
   const {attempt, signInWith} = useSignIn();
   return (
     <Screen
@@ -20,15 +22,18 @@ export default function SignInScreen() {
       contentStyle={styles.content}>
       <View style={styles.wordmark}>
         <Disc color={colors.heading} size={sizes.iconLarge} />
-        <Text variant="cardTitle">Keepsong</Text>
+        <Text variant="cardTitle" allowFontScaling={false}>
+          Keepsong
+        </Text>
       </View>
-      <SleeveFan />
+      {!hasLargeText && <SleeveFan />}
       <View style={styles.headings}>
         <Text role="heading" variant="hero">
           {'Say it with\na song.'}
         </Text>
         <Text color="heading">
-          {'Their name, your memories,\nthree minutes to keep.'}
+          Their name, your memories,{hasLargeText ? ' ' : '\n'}three minutes to
+          keep.
         </Text>
       </View>
       <SignInNotice attempt={attempt} onRetry={signInWith} />

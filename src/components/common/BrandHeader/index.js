@@ -4,7 +4,7 @@ import Disc from 'lucide-react-native/icons/disc-3';
 import {View} from 'react-native';
 import {useBalance} from '../../../api/credits';
 import ROUTES from '../../../navigator/routes';
-import {colors, maxFontScales, sizes} from '../../../theme';
+import {colors, sizes} from '../../../theme';
 import formatCredits from '../../../utils/formatCredits';
 import Text from '../Text';
 import Touchable from '../Touchable';
@@ -19,7 +19,8 @@ export default function BrandHeader() {
       <Disc color={colors.accentLight} size={sizes.iconLarge} />
       <Text
         variant="cardTitle"
-        maxFontSizeMultiplier={maxFontScales.bar}
+
+        allowFontScaling={false}
         numberOfLines={1}
         style={styles.wordmark}>
         Keepsong
@@ -31,9 +32,7 @@ export default function BrandHeader() {
           onPress={() => navigation.navigate(ROUTES.credits)}>
           <View style={styles.pill}>
             <Coins color={colors.accentPale} size={sizes.iconSmall} />
-            <Text variant="label" maxFontSizeMultiplier={maxFontScales.bar}>
-              {formatCredits(balance)}
-            </Text>
+            <Text variant="label">{formatCredits(balance)}</Text>
           </View>
         </Touchable>
       )}

@@ -1,7 +1,7 @@
 import Button from '../Button';
 import Notice from '../Notice';
 import Sheet from '../Sheet';
-import Text from '../Text';
+import SheetMessage from '../SheetMessage';
 
 /** Asks before an action. `children` appear between the message and the buttons. */
 export default function ConfirmSheet({
@@ -18,7 +18,7 @@ export default function ConfirmSheet({
 }) {
   return (
     <Sheet {...sheetProps}>
-      <Text color="textSecondary">{message}</Text>
+      <SheetMessage>{message}</SheetMessage>
       {children}
       {errorMessage ? <Notice tone="error" message={errorMessage} /> : null}
       <Button

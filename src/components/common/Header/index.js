@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import {View} from 'react-native';
-import {maxFontScales} from '../../../theme';
 import IconButton from '../IconButton';
 import Text from '../Text';
 import styles from './style';
@@ -24,8 +23,7 @@ export default function Header({title, trailing, children}) {
             role="heading"
             variant="bodyStrong"
             align="center"
-            numberOfLines={1}
-            maxFontSizeMultiplier={maxFontScales.bar}>
+            numberOfLines={1}>
             {title}
           </Text>
         )}

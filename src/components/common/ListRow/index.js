@@ -1,5 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {View} from 'react-native';
+import useHasLargeText from '../../../hooks/useHasLargeText';
 import {colors, sizes} from '../../../theme';
 import cardStyles from '../Card/style';
 import Spinner from '../Spinner';
@@ -18,6 +19,7 @@ export default function ListRow({
   style,
   ...props
 }) {
+  const hasLargeText = useHasLargeText();
   return (
     <Touchable
       label={subtitle ? `${title}, ${subtitle}` : title}
@@ -38,9 +40,8 @@ export default function ListRow({
           </Text>
         ) : null}
       </View>
-      {isBusy ? (
-        <Spinner />
-      ) : (
+      {isBusy && <Spinner />}
+      {!isBusy && !hasLargeText && (
         <ChevronRight color={colors.textSecondary} size={sizes.icon} />
       )}
     </Touchable>

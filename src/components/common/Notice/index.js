@@ -4,6 +4,7 @@ import Info from 'lucide-react-native/icons/info';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import {View} from 'react-native';
 import useAnnouncement from '../../../hooks/useAnnouncement';
+import useHasLargeText from '../../../hooks/useHasLargeText';
 import {colors, sizes} from '../../../theme';
 import Button from '../Button';
 import Text from '../Text';
@@ -17,7 +18,14 @@ const TONES = {
 };
 
 /** An inline message. `tone` is a key of TONES, and `action` holds the props of a Button. */
-export default function Notice({tone = 'info', message, action, style}) {
+export default function Notice({
+  tone = 'info',
+  message,
+  action,
+  style,
+  ...props
+}) {
+  const hasLargeText = useHasLargeText();
   const {Icon, color} = TONES[tone];
   const isError = tone === 'error';
   useAnnouncement(message);
@@ -25,12 +33,23 @@ export default function Notice({tone = 'info', message, action, style}) {
   return (
     <View
       role={isError ? 'alert' : 'status'}
-      style={[styles.notice, isError && styles.error, style]}>
+      style={[styles.notice, isError && styles.error, style]}
+      {...props}>
       <Icon color={color} size={sizes.icon} />
-      <Text variant="bodySmall" style={styles.message}>
-        {message}
-      </Text>
-      {action && <Button variant="link" {...action} />}
+      <View style={hasLargeText ? styles.column : styles.row}>
+        <Text
+          variant="bodySmall"
+          style={[styles.message, !hasLargeText && styles.messageInRow]}>
+          {message}
+        </Text>
+        {action && (
+          <Button
+            variant="link"
+            style={hasLargeText && styles.actionInColumn}
+            {...action}
+          />
+        )}
+      </View>
     </View>
   );
 }

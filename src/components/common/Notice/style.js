@@ -13,5 +13,14 @@ export default StyleSheet.create({
     backgroundColor: colors.surface,
   },
   error: {backgroundColor: colors.surfaceError},
-  message: {flex: 1, paddingVertical: spacing.md},
+  row: {flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  column: {flex: 1},
+  message: {paddingVertical: spacing.md},
+  messageInRow: {flex: 1},
+  actionInColumn: {
+    alignSelf: 'flex-start',
+    marginTop: -spacing.lg,
+    marginLeft: -spacing.xs,
+    marginBottom: spacing.xs,
+  },
 });

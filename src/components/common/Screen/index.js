@@ -2,9 +2,10 @@ import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
 import {useContext} from 'react';
 import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {gradients} from '../../../theme';
+import {gradients, maxFontScales} from '../../../theme';
 import Backdrop from '../Backdrop';
 import Gradient from '../Gradient';
+import {MaxFontScaleContext} from '../Text';
 import styles from './style';
 
 /**
@@ -28,7 +29,9 @@ export default function Screen({
   return (
     <View style={[styles.screen, {paddingTop: insets.top}]}>
       {background}
-      {header}
+      <MaxFontScaleContext value={maxFontScales.bar}>
+        {header}
+      </MaxFontScaleContext>
       {/* The keyboard covers the bottom inset, so the offset removes that inset's padding. */}
       <KeyboardAvoidingView
         behavior="padding"
@@ -55,7 +58,9 @@ export default function Screen({
               direction="vertical"
               style={styles.footerFade}
             />
-            <View style={styles.footerContent}>{footer}</View>
+            <MaxFontScaleContext value={maxFontScales.bar}>
+              <View style={styles.footerContent}>{footer}</View>
+            </MaxFontScaleContext>
           </View>
         )}
       </KeyboardAvoidingView>

@@ -1,4 +1,5 @@
 import {View} from 'react-native';
+import {maxFontScales} from '../../../theme';
 import Text from '../Text';
 import Touchable from '../Touchable';
 import styles from './style';
@@ -20,7 +21,8 @@ export default function SegmentedControl({label, options, value, onChange}) {
             <Text
               variant={isSelected ? 'label' : 'bodySmall'}
               color={isSelected ? 'accentPale' : 'text'}
-              align="center">
+              align="center"
+              maxFontSizeMultiplier={maxFontScales.bar}>
               {option.label}
             </Text>
           </Touchable>

@@ -1,5 +1,9 @@
+import {createContext, useContext} from 'react';
 import {Text as NativeText} from 'react-native';
 import {colors, fonts, maxFontScales, typography} from '../../../theme';
+
+/** Caps the system text scale of every Text inside it. */
+export const MaxFontScaleContext = createContext(maxFontScales.body);
 
 /** `variant` is a key of `typography`, and `color` is a key of `colors`. */
 export default function Text({
@@ -9,13 +13,15 @@ export default function Text({
   style,
   ...props
 }) {
+  const maxFontScale = Math.min(
+    useContext(MaxFontScaleContext),
+    maxFontScales[variant] ?? maxFontScales.body,
+  );
   const isDisplay = typography[variant].fontFamily === fonts.display;
   const defaultColor = isDisplay ? 'heading' : 'text';
   return (
     <NativeText
-      maxFontSizeMultiplier={
-        isDisplay ? maxFontScales.display : maxFontScales.body
-      }
+      maxFontSizeMultiplier={maxFontScale}
       style={[
         typography[variant],
         {color: colors[color ?? defaultColor], textAlign: align},

@@ -4,17 +4,19 @@ import {spacing} from '../../../theme';
 import Notice from '../Notice';
 import styles from './style';
 
-function renderToast({type, text1, props: {action}}) {
+function renderToast({type, text1, isVisible, props: {action}}) {
   function runAction() {
     Toast.hide();
     action.onPress();
   }
 
+  // The library keeps a hidden toast mounted, where a screen reader could still reach it.
   return text1 ? (
     <Notice
+      aria-hidden={!isVisible}
       tone={type}
       message={text1}
-      action={action && {...action, onPress: runAction}}
+      action={isVisible && action && {...action, onPress: runAction}}
       style={styles.toast}
     />
   ) : null;

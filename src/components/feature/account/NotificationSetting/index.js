@@ -2,6 +2,7 @@ import Bell from 'lucide-react-native/icons/bell';
 import {Switch, View} from 'react-native';
 import {getErrorMessage} from '../../../../api/errors';
 import {useUpdateProfileMutation} from '../../../../api/profile';
+import useHasLargeText from '../../../../hooks/useHasLargeText';
 import usePushPermission from '../../../../hooks/usePushPermission';
 import {colors, sizes} from '../../../../theme';
 import Button from '../../../common/Button';
@@ -31,6 +32,7 @@ function DeniedPermissionHelp({onOpenSettings}) {
 }
 
 export default function NotificationSetting({profile}) {
+  const hasLargeText = useHasLargeText();
   const {permission, requestPermission, openSettings} = usePushPermission();
   const {mutate, isPending, variables} = useUpdateProfileMutation();
   const {notifyOnReady} = isPending ? variables : profile;
@@ -47,9 +49,9 @@ export default function NotificationSetting({profile}) {
 
   return (
     <Card style={styles.card}>
-      <View style={rowStyles.row}>
+      <View style={[rowStyles.row, hasLargeText && styles.wrappedRow]}>
         <Bell color={colors.accentLight} size={sizes.icon} />
-        <View style={rowStyles.texts}>
+        <View style={[rowStyles.texts, hasLargeText && styles.wideTexts]}>
           <Text variant="bodyStrong">{TITLE}</Text>
           <Text variant="caption" color="textSecondary">
             When a song is ready

@@ -3,6 +3,9 @@ import {colors, spacing} from '../../../../theme';
 
 export default StyleSheet.create({
   card: {paddingVertical: 0},
+  // Together these move the switch to a line of its own.
+  wrappedRow: {flexWrap: 'wrap', justifyContent: 'flex-end'},
+  wideTexts: {minWidth: '80%'},
   help: {
     alignItems: 'flex-start',
     gap: spacing.md,

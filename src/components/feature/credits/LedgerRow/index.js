@@ -9,6 +9,7 @@ import {memo} from 'react';
 import {View} from 'react-native';
 import {colors, sizes} from '../../../../theme';
 import formatDay from '../../../../utils/formatDay';
+import joinDetails from '../../../../utils/joinDetails';
 import Text from '../../../common/Text';
 import styles from './style';
 
@@ -56,7 +57,7 @@ function LedgerRow({entry}) {
       <View style={styles.texts}>
         <Text variant="label">{title}</Text>
         <Text variant="caption" color="textSecondary" numberOfLines={2}>
-          {details.join(' · ')}
+          {joinDetails(...details)}
         </Text>
       </View>
       <Text variant="bodyStrong" color={isIncrease ? 'success' : 'text'}>

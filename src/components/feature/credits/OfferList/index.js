@@ -1,11 +1,9 @@
 import {View} from 'react-native';
-import useIsNarrowLayout from '../../../../hooks/useIsNarrowLayout';
+import useHasLargeText from '../../../../hooks/useHasLargeText';
 import PackCard from '../PackCard';
 import PlanCard from '../PlanCard';
 import SectionTitle from '../SectionTitle';
 import styles from './style';
-
-const MIN_PACK_ROW_WIDTH = 260;
 
 export default function OfferList({
   offers,
@@ -13,7 +11,7 @@ export default function OfferList({
   selectedId,
   onSelect,
 }) {
-  const isNarrow = useIsNarrowLayout(MIN_PACK_ROW_WIDTH);
+  const hasLargeText = useHasLargeText();
   const getSelectionProps = ({id}) => ({
     isSelected: id === selectedId,
     onPress: () => onSelect(id),
@@ -23,12 +21,12 @@ export default function OfferList({
     <View role="radiogroup" aria-label="Packs and plans" style={styles.list}>
       <View style={styles.section}>
         <SectionTitle title="One-time packs" note="Never expire" />
-        <View style={isNarrow ? styles.packColumn : styles.packRow}>
+        <View style={hasLargeText ? styles.packColumn : styles.packRow}>
           {offers.packs.map(pack => (
             <PackCard
               key={pack.id}
               pack={pack}
-              style={!isNarrow && styles.packInRow}
+              style={!hasLargeText && styles.packInRow}
               {...getSelectionProps(pack)}
             />
           ))}

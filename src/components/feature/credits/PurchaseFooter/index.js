@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {maxFontScales} from '../../../../theme';
 import Button from '../../../common/Button';
 import ConfirmSheet from '../../../common/ConfirmSheet';
 import Notice from '../../../common/Notice';
@@ -33,11 +32,7 @@ export default function PurchaseFooter({
     <>
       {notice && <Notice {...notice} />}
       {checkout.terms && (
-        <Text
-          variant="caption"
-          color="accentPale"
-          align="center"
-          maxFontSizeMultiplier={maxFontScales.bar}>
+        <Text variant="caption" color="accentPale" align="center">
           {checkout.terms}
         </Text>
       )}

@@ -2,11 +2,10 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Settings from 'lucide-react-native/icons/settings-2';
 import {useRestorePurchasesMutation} from '../../../../api/billing';
 import {getErrorMessage} from '../../../../api/errors';
-import Card from '../../../common/Card';
 import ListRow from '../../../common/ListRow';
+import RowGroup from '../../../common/RowGroup';
 import {showToast} from '../../../common/Toaster';
 import useManageSubscription from '../useManageSubscription';
-import styles from './style';
 
 const RESTORE_CALLBACKS = {
   onSuccess: ({restoredCount}) =>
@@ -21,7 +20,7 @@ export default function StoreActions() {
   const restoreMutation = useRestorePurchasesMutation();
 
   return (
-    <Card style={styles.card}>
+    <RowGroup>
       <ListRow
         Icon={Settings}
         title="Manage subscription"
@@ -32,8 +31,7 @@ export default function StoreActions() {
         title="Restore purchases"
         isBusy={restoreMutation.isPending}
         onPress={() => restoreMutation.mutate(undefined, RESTORE_CALLBACKS)}
-        style={styles.lastRow}
       />
-    </Card>
+    </RowGroup>
   );
 }

@@ -5,6 +5,7 @@ import {memo} from 'react';
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {useOptionLabel} from '../../../../api/catalog';
+import useHasLargeText from '../../../../hooks/useHasLargeText';
 import useIsOnline from '../../../../hooks/useIsOnline';
 import {selectDownloadedTrack} from '../../../../stores/slices/downloads';
 import {isActiveStatus} from '../../../../stores/slices/player';
@@ -47,6 +48,7 @@ function StatusIcon({song}) {
 /** `onOpen` and `onPlay` receive the song, and must be stable for the row to stay memoized. */
 function SongRow({song, onOpen, onPlay}) {
   const getLabel = useOptionLabel();
+  const hasLargeText = useHasLargeText();
   const isOnline = useIsOnline();
   const isDownloaded = useSelector(state =>
     Boolean(selectDownloadedTrack(state, song.id)),
@@ -72,7 +74,7 @@ function SongRow({song, onOpen, onPlay}) {
         onPress={() => onOpen(song)}>
         <CachedCover song={song} size="thumbnail" style={styles.cover} />
         <View style={styles.texts}>
-          <Text variant="bodyStrong" numberOfLines={2}>
+          <Text variant="bodyStrong" numberOfLines={hasLargeText ? 4 : 2}>
             {song.title}
           </Text>
           <Text variant="caption" color="textSecondary">

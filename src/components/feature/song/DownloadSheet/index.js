@@ -19,6 +19,7 @@ import IconButton from '../../../common/IconButton';
 import Notice from '../../../common/Notice';
 import ProgressRing from '../../../common/ProgressRing';
 import Sheet from '../../../common/Sheet';
+import SheetMessage from '../../../common/SheetMessage';
 import Text from '../../../common/Text';
 import {showToast} from '../../../common/Toaster';
 import Touchable from '../../../common/Touchable';
@@ -133,9 +134,9 @@ export default function DownloadSheet({song, track, ...sheetProps}) {
   const isOnline = useIsOnline();
   return (
     <Sheet title="Download" {...sheetProps}>
-      <Text color="textSecondary">
+      <SheetMessage>
         Downloads play without a connection and use no credits.
-      </Text>
+      </SheetMessage>
       {!isOnline && (
         <Notice tone="offline" message="You're offline. Connect to download." />
       )}

@@ -5,8 +5,8 @@ import {useCreateVersionMutation} from '../../../../api/songs';
 import ROUTES from '../../../../navigator/routes';
 import formatCreditLine from '../../../../utils/formatCreditLine';
 import {findVersion} from '../../../../utils/songVersions';
+import SegmentedControl from '../../../common/SegmentedControl';
 import Text from '../../../common/Text';
-import ChipGroup from '../../../common/ChipGroup';
 import MutationSheet from '../MutationSheet';
 
 const LYRICS_OPTIONS = [
@@ -75,7 +75,7 @@ export default function NewVersionSheet({
       onConfirm={() => createVersion.mutate({versionNumber, rewriteLyrics})}
       {...sheetProps}>
       {song.approvedLyrics ? (
-        <ChipGroup
+        <SegmentedControl
           label="Lyrics"
           options={LYRICS_OPTIONS}
           value={rewriteLyrics}

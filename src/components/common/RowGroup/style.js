@@ -1,7 +1,7 @@
 import {StyleSheet} from 'react-native';
-import {colors} from '../../../../theme';
+import {colors} from '../../../theme';
 
 export default StyleSheet.create({
   card: {paddingVertical: 0},
-  lastRow: {borderTopWidth: 1, borderColor: colors.border},
+  separator: {borderTopWidth: 1, borderTopColor: colors.border},
 });
