@@ -201,6 +201,7 @@ def test_singer_does_not_join_a_couples_future(story, expected):
         ("she looks after her little niece when she has nightmares", "when she has nightmares"),
         ("my mum was dying and she sat with her all night", "you sat with her all night"),
         ("our mum sold her bangles to pay the fees", "our mum sold her bangles"),
+        ("her mum died and she misses her every day", "you miss her every day"),
         ("my mum loves her cooking", "my mum loves your cooking"),
         ("her mum caught us and she made us weed the garden", "she made us weed the garden"),
         ("i showed her the baby. she has her eyes", "she has your eyes"),

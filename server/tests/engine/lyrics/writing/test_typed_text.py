@@ -31,6 +31,7 @@ def test_typing_style_does_not_change_the_words(story):
         ("we danced at my cousins wedding", "we danced at my cousin's wedding"),
         ("she came w/ soup & bread", "you came with soup and bread"),
         ("she ❤️ old movies", "you love old movies"),
+        ("she keeps her friends close", "you keep your friends close"),
         ("she woke up at 5 am", "you woke up at 5am"),
         ("she was 40 min late", "you were 40 minutes late"),
         ("she knew every kids name", "you knew every kid's name"),

@@ -117,7 +117,7 @@ def list_common_readings(word: str) -> Iterator[Reading]:
 
 def list_open_class_readings(word: str) -> Iterator[Reading]:
     lemmas = find_lemmas(word)
-    if not lemmas:
+    if not lemmas and word not in HOMOGRAPHS:
         yield from list_unknown_readings(word)
     for lemma in lemmas.get("NOUN", ()):
         yield from list_noun_readings(word, lemma)

@@ -24,6 +24,7 @@ class Antecedent:
     gender: Gender | None  # None if "he" and "she" are both possible.
     is_pet: bool = False
     is_animate: bool = True
+    is_child: bool = False
 
     @property
     def is_subject(self) -> bool:
@@ -43,7 +44,8 @@ def create_antecedent(leaf: Node) -> Antecedent | None:
     if leaf.form == "p":
         return Antecedent(leaf, Gender.NEUTRAL, is_pet, is_animate)
     if is_animate or is_personal_name(leaf):
-        return Antecedent(leaf, find_gender(leaf.word), is_pet)
+        is_child = bool(relations & (PEOPLE["bond_child"] | {"baby", "boy", "girl", "toddler"}))
+        return Antecedent(leaf, find_gender(leaf.word), is_pet, is_child=is_child)
     return None
 
 

@@ -21,6 +21,7 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import (
     TOPICS,
     list_terms,
 )
+from keepsong.engine.options import Occasion
 
 # The only topics whose couplets suit a complaint or a hardship.
 UNHAPPY_TOPICS = frozenset({"heartbreak", "solitude", "perseverance", "workweek", "money"})
@@ -28,7 +29,7 @@ MAX_MOTIF_LENGTH = 3
 MODALS = frozenset("can can't cannot will won't 'll would 'd could must should".split())
 
 
-def classify_statement(phrase: Node, prompt_kind: StoryKind, is_memorial: bool) -> StoryKind:
+def classify_statement(phrase: Node, prompt_kind: StoryKind, occasion: Occasion) -> StoryKind:
     """Return the kind of phrase by its tense, since people answer prompts loosely."""
     is_finite = phrase.label in ("Clause", "Verb")
     verbs = list_head_verbs(phrase) if is_finite else []
@@ -36,7 +37,9 @@ def classify_statement(phrase: Node, prompt_kind: StoryKind, is_memorial: bool) 
         return prompt_kind
     if verbs[0].key in ("hope", "wish"):
         return StoryKind.WISH
-    if is_memorial or verbs[0].key in MODALS or "remember" in phrase.keys:
+    # What a person was like, and what a graduate achieved, are told in the past tense.
+    has_past_traits = occasion in (Occasion.MEMORIAL, Occasion.GRADUATION)
+    if has_past_traits or verbs[0].key in MODALS or "remember" in phrase.keys:
         return prompt_kind
     return StoryKind.MEMORY if verbs[0].form == "past" else StoryKind.TRAIT
 

@@ -13,7 +13,8 @@ from keepsong.engine.lyrics.writing.parsing.syntax import (
 )
 from keepsong.engine.lyrics.writing.parsing.tree import Node, list_leaves
 from keepsong.engine.lyrics.writing.prosody import MIN_LINE_SYLLABLES, count_syllables
-from keepsong.engine.lyrics.writing.stories.frames.noun_frames import NOUN_LABELS, is_description
+from keepsong.engine.lyrics.writing.stories.frames.context import NOUN_LABELS
+from keepsong.engine.lyrics.writing.stories.frames.noun_frames import is_description
 from keepsong.engine.lyrics.writing.stories.vocabulary import CUES
 
 MAX_GROUP_LENGTH = 36
@@ -74,17 +75,20 @@ def continues_group(group: Group, segment: Node, connectors: list[str]) -> bool:
         is_lone_noun = [leaf.label for leaf in segment.leaves] in (["NAME"], ["NOUN"])
         is_new_trait = is_description(segment) and group.head.label not in ("Clause", "Verb")
         return segment.label in DEPENDENT_LABELS or (is_lone_noun and not is_new_trait)
-    if segment.label == "Verb" and is_doubtful_verb(list_head_verbs(segment)[0], group.leaves[-1]):
+    if segment.label == "Verb" and is_doubtful_verb(list_head_verbs(segment)[0], group):
         return True
     is_cut_off = group.leaves[-1].label == UNPARSED or group.leaves[-1].key in ("like", "time")
-    return is_cut_off or segment.label not in INDEPENDENT_LABELS
+    # "Stuck in a Pringles can" parses as a clause, but real run-on clauses start less oddly.
+    has_bare_subject = segment.label == "Clause" and segment.leaves[0].label in ("MASS", "NOUN")
+    return is_cut_off or has_bare_subject or segment.label not in INDEPENDENT_LABELS
 
 
-def is_doubtful_verb(verb: Node, previous_leaf: Node) -> bool:
-    """Return whether a run-on verb more likely shows a parse error than an omitted subject."""
-    if previous_leaf.label in ("OBJECT", "ADJECTIVE") and verb.label == "INTRANSITIVE":
+def is_doubtful_verb(verb: Node, group: Group) -> bool:
+    """Return whether a verb that runs on from group more likely shows a parse error."""
+    if group.leaves[-1].label in ("OBJECT", "ADJECTIVE") and verb.label == "INTRANSITIVE":
         return True  # "Leaves me doodles", "sweet dreams"
-    if verb.form == "p" and verb.key not in CUES["singer_verbs"] | CUES["imperative_verbs"]:
+    is_command = verb.key in CUES["imperative_verbs"] and group.head.label not in NOUN_LABELS
+    if verb.form == "p" and not (is_command or verb.key in CUES["singer_verbs"]):
         return True  # "All you did was fix the light"
     return verb.label == "BE" or verb.form == "past" or "VERB" not in find_lemmas(verb.key)
 

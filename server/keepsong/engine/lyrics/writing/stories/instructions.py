@@ -52,6 +52,7 @@ REPLACEMENTS = {
     r"(?m)^ ?\d[.)] |(?<= )[2-5]\) ": ". ",  # List numbers
     r"\b((big|good|bad|great|long) (?!and|or)\w+) (?=\2 )": r"\1, ",
     r"#1\b": "number one",
+    r"\ba[ -]levels\b": "A-levels",
     r"(?<=\d) ([ap])\.?m\b(?:\.(?= (?-i:[a-z])))?": r"\1m",
     r"(?<!\ba )\b(\d+) (min|hr)\b(?= (?:late|early|away|to|in|for|and)\b|\W*$)": r"\1 \2s",
     r"\(?\bnot (?:jk|joking|kidding)\b\)?": " ",

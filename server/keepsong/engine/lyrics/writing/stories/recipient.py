@@ -15,7 +15,7 @@ NAME_WORD_PATTERN = regex.compile(r"[\p{L}\p{N}][\p{L}\p{M}\p{N}'’.-]*,?|[&+]"
 BRACKETED_PATTERN = regex.compile(r"(?<=\w.*)[(\[].*")
 OWNER_PATTERN = regex.compile(r"(?i).*[^s]s['’]?\s(?!in\b|and\b)")  # As in "my brother's wife".
 NAME_JOINERS = frozenset({"and", "&", "+", "n"})
-NAME_PARTICLES = frozenset("the of de van von la".split())
+NAME_PARTICLES = frozenset("the of de van von la y et und".split())
 MAX_INITIALS_LENGTH = 2
 
 

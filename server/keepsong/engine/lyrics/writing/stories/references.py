@@ -21,10 +21,9 @@ from keepsong.engine.lyrics.writing.stories.mentions import is_literal_mention
 from keepsong.engine.lyrics.writing.stories.recipient import Gender, Recipient, find_gender
 from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE, list_terms
 
-ADMIRATION_PATTERN = re.compile(
+RESEMBLANCE_PATTERN = re.compile(
     r"\b(has|got) (his|her) (eyes|smile|laugh|nose|chin|dimples|curls|temper|name)$"
-    r"|\b((just|looks?|much|exactly) like|(takes|named) after|(talk|ask)\w* about|looks up to"
-    r"|adores|worships|idoli[sz]es|misses|follows) (him|her)\b"
+    r"|\b((just|looks?|much|exactly) like|(takes|named) after|looks up to) (him|her)\b"
 )
 # Prepositions whose object can be the subject, as in "she takes it with her".
 REFLEXIVE_PREPOSITIONS = frozenset({"with", "around", "behind"})
@@ -125,7 +124,7 @@ class ReferenceResolver:
             is_cared_for = possessed & PEOPLE["care_objects"]
             is_rivals = is_cared_for and find_gender(rival.leaf.word) and rival.leaf in self._leaves
             return Referent.OTHER if is_rivals else Referent.RECIPIENT
-        if subject.parent and looks_up_to_recipient(subject.parent):
+        if subject.parent and resembles_recipient(subject.parent, rival):
             return Referent.RECIPIENT
         if is_reflexive(pronoun) or "own" in possessed or rival.leaf.label == "SUBJECT":
             return Referent.OTHER
@@ -170,7 +169,7 @@ class ReferenceResolver:
         is_birth = "born" in clause.keys and rival.leaf in self._leaves and not rival.is_subject
         is_thing = not rival.is_animate and self._is_sole_candidate(rival, pronoun)
         is_other = has_named_recipient or is_birth or is_thing
-        return is_other or looks_up_to_recipient(clause) or continues_action(clause, rival)
+        return is_other or resembles_recipient(clause, rival) or continues_action(clause, rival)
 
     def _is_sole_candidate(self, rival: Antecedent, pronoun: Node) -> bool:
         """Return whether the sentence has named only rival, as in "we got a dog and named him"."""
@@ -194,9 +193,9 @@ class ReferenceResolver:
         return Referent.RECIPIENT in map(self._references.get, leaves)
 
 
-def looks_up_to_recipient(clause: Node) -> bool:
-    """Return True for "she has her eyes" and "he adores him", whose object is the recipient."""
-    return ADMIRATION_PATTERN.search(" ".join(clause.keys)) is not None
+def resembles_recipient(clause: Node, rival: Antecedent) -> bool:
+    """Return True for "she has her eyes" after a child, who is then the subject."""
+    return rival.is_child and RESEMBLANCE_PATTERN.search(" ".join(clause.keys)) is not None
 
 
 def continues_action(clause: Node, rival: Antecedent) -> bool:

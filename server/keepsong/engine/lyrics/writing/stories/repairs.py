@@ -66,7 +66,14 @@ def join_last_item(segment: Node, items: list[Node]) -> None:
         return
     separator = segment.leaves[items[-1].start - segment.start - 1]
     next_keys = segment.keys[items[-1].end - segment.start :][:1]
-    is_afterthought = items[-1].keys[0] in ("even", "especially", "not", "just", "mostly")
+    is_afterthought = items[-1].keys[0] in (
+        "even",
+        "especially",
+        "not",
+        "just",
+        "mostly",
+        "whatever",
+    )
     if separator.word == "," and not is_afterthought and not {"and", "but", ","} & set(next_keys):
         separator.replacement = "and"
 
@@ -81,8 +88,9 @@ def repair_subject(subject: Node) -> None:
 
 def repair_possessive(noun: Node) -> None:
     """Turn "my sisters wedding" into "my sister's wedding"."""
-    if noun.key.endswith("s") and list_relations(noun.word) & PERSON_NOUNS:
-        phrase = noun.find_ancestor("Noun") or noun
+    phrase = noun.find_ancestor("Noun", "Undetermined") or noun
+    is_person = noun.key.endswith("s") and list_relations(noun.word) & PERSON_NOUNS
+    if is_person and phrase.keys[-1] not in FUNCTION_WORDS:  # Not "keeps her friends close".
         is_plural = noun.key in PEOPLE["usually_plural"] and phrase.keys[0] not in ("every", "each")
         noun.replacement = f"{noun.word}'" if is_plural else f"{noun.word[:-1]}'s"
 

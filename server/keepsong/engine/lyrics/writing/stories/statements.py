@@ -131,7 +131,7 @@ def describe_statement(group: Group, words: list[StoryWord], context: FrameConte
     tones = find_tones(leaves) | find_subject_tones(group.head)
     return Statement(
         words=tuple(words),
-        kind=content.classify_statement(group.head, context.kind, context.is_memorial),
+        kind=content.classify_statement(group.head, context.kind, context.occasion),
         tones=tones | find_occasion_tones([word.text for word in words], context),
         topics=content.find_topics(leaves),
         details=content.find_details(leaves),

@@ -8,6 +8,7 @@ from keepsong.engine.lyrics.writing.parsing.syntax import find_head_noun, find_s
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.parsing.vocabulary import PROPER_NOUNS
 from keepsong.engine.lyrics.writing.stories.frames.context import FrameContext
+from keepsong.engine.lyrics.writing.stories.model import StoryKind
 from keepsong.engine.lyrics.writing.stories.vocabulary import (
     CUES,
     PEOPLE,
@@ -99,4 +100,6 @@ def find_occasion_tones(words: Sequence[str], context: FrameContext) -> frozense
     """Return the tones that the sung words have only on one occasion."""
     if context.is_memorial and list_terms(words) & CUES["grief"]:
         return frozenset({"hardship", "death"})
+    if context.is_shared_future and context.kind is StoryKind.WISH:
+        return frozenset({"personal"})
     return frozenset({"meeting"} if context.tells_beginning else ())

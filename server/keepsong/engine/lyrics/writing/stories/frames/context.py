@@ -9,6 +9,7 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import (
 )
 from keepsong.engine.options import Occasion
 
+NOUN_LABELS = ("Noun", "Undetermined")
 JOINT_WORDS = frozenset({"we", "us", "our", "together", "each other"})
 
 

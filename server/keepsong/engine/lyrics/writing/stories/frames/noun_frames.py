@@ -6,17 +6,17 @@ from keepsong.engine.lyrics.writing.parsing.syntax import (
     list_items,
 )
 from keepsong.engine.lyrics.writing.parsing.tree import Node
-from keepsong.engine.lyrics.writing.parsing.vocabulary import FUNCTION_WORDS
+from keepsong.engine.lyrics.writing.parsing.vocabulary import FUNCTION_WORDS, PROPER_SPELLINGS
 from keepsong.engine.lyrics.writing.stories.frames.context import (
     JOINT_WORDS,
+    NOUN_LABELS,
     FrameContext,
-    mentions_recipient,
 )
+from keepsong.engine.lyrics.writing.stories.frames.wish_frames import choose_wish_frame
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
 from keepsong.engine.lyrics.writing.stories.repairs import (
     insert_article,
     insert_before,
-    is_superlative,
 )
 from keepsong.engine.lyrics.writing.stories.vocabulary import (
     CUES,
@@ -27,7 +27,6 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import (
 )
 from keepsong.engine.options import Occasion
 
-NOUN_LABELS = ("Noun", "Undetermined")
 INDEFINITE_FRAMES = frozenset(
     "you_are you_were you_have you_had gift desire subject conclusion beginning".split()
 )
@@ -45,23 +44,11 @@ def choose_noun_frame(segment: Node, context: FrameContext) -> str:
     return choose_wish_frame(segment, context)
 
 
-def choose_wish_frame(segment: Node, context: FrameContext) -> str:
-    if segment.keys[0] in CUES["singer_participles"]:
-        return "i_am"
-    if is_misread_command(segment):
-        return "none"
-    if can_be_given(segment) and not context.is_shared_future:
-        return "gift"
-    if context.is_memorial:
-        return "none" if segment.label == "Gerund" else "desire"
-    return "toast"
-
-
 def is_foreign(segment: Node) -> bool:
     """Return whether segment is a phrase in another language, such as "te quiero mucho"."""
     words = [leaf.word for leaf in segment.leaves]
     unknown_count = sum(word.islower() and not is_common_word(word) for word in words)
-    return unknown_count > 1 and FUNCTION_WORDS.isdisjoint(words)
+    return unknown_count > 1 and FUNCTION_WORDS.intersection(words) <= {","}
 
 
 def is_elliptical_sentence(segment: Node) -> bool:
@@ -92,20 +79,6 @@ def has_singer_object(gerund: Node) -> bool:
     return not {"me", "us"}.isdisjoint(gerund.keys[:3])
 
 
-def is_misread_command(segment: Node) -> bool:
-    """Return True for "sleep well little guy", but not for "sleep and rest"."""
-    first_key, *other_keys = segment.keys
-    return first_key in CUES["imperative_verbs"] and other_keys[:1] not in ([], [","], ["and"])
-
-
-def can_be_given(segment: Node) -> bool:
-    """Return whether segment reads well after "I wish you"."""
-    is_shared = list_terms(segment.keys) & {*JOINT_WORDS, "one more", "more years", "another"}
-    is_definite = segment.text.startswith(("the ", "your ")) and not is_superlative(segment.keys[1])
-    is_thing = segment.label in NOUN_LABELS and segment.leaves[0].label != "NAME"
-    return is_thing and not (is_shared or is_definite or mentions_recipient(segment))
-
-
 def choose_trait_frame(segment: Node, context: FrameContext) -> str:
     is_memorial = context.is_memorial
     if is_description(segment):
@@ -117,8 +90,15 @@ def choose_trait_frame(segment: Node, context: FrameContext) -> str:
     if segment.text.startswith(("your ", "the way ")):
         return "longing" if is_memorial else "admiration"
     # A memorial's noun may be a description, and one after a clause may comment on it.
-    is_counted = segment.keys[0] in ("no", "not", "every") or segment.leaves[0].label == "NUMBER"
-    return "none" if is_memorial or is_counted or context.previous_subject else "toast"
+    return "none" if is_memorial or context.previous_subject or not is_thing(segment) else "toast"
+
+
+def is_thing(segment: Node) -> bool:
+    """Return False for "no fuss" and "7 years", and for an unknown verb: "headbutts shoes"."""
+    first = segment.leaves[0]
+    if first.key.endswith("s") and first.find_role("Modifier") and first.label != "ADJECTIVE":
+        return first.key in PROPER_SPELLINGS
+    return first.key not in ("no", "not", "every") and first.label != "NUMBER"
 
 
 def is_description(segment: Node) -> bool:

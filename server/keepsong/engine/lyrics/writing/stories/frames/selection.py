@@ -2,17 +2,20 @@
 
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS
-from keepsong.engine.lyrics.writing.stories.frames.context import FrameContext, mentions_recipient
-from keepsong.engine.lyrics.writing.stories.frames.noun_frames import (
+from keepsong.engine.lyrics.writing.stories.frames.context import (
     NOUN_LABELS,
+    FrameContext,
+    mentions_recipient,
+)
+from keepsong.engine.lyrics.writing.stories.frames.noun_frames import (
     choose_noun_frame,
-    is_misread_command,
 )
 from keepsong.engine.lyrics.writing.stories.frames.verb_frames import (
     choose_clause_frame,
     choose_infinitive_frame,
     choose_verb_frame,
 )
+from keepsong.engine.lyrics.writing.stories.frames.wish_frames import is_misread_command
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
 from keepsong.engine.lyrics.writing.stories.vocabulary import (
     CUES,

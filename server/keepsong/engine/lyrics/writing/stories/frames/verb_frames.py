@@ -104,10 +104,12 @@ def choose_present_subject(phrase: Node, context: FrameContext) -> str:
 
 def choose_past_subject(phrase: Node, verbs: set[str], context: FrameContext) -> str:
     """Without evidence for a subject, leave it out, as songs often do."""
-    if mentions_recipient(phrase) or context.kind is StoryKind.WISH:
+    if "you" in phrase.keys and context.kind is StoryKind.TRAIT:  # "Fed you until you burst"
+        return "none"
+    if mentions_recipient(phrase):
         return "we" if context.previous_subject == "we" else "i"
     terms = list_terms(leaf.text for leaf in phrase.leaves)
-    if has_impersonal_subject(phrase):
+    if context.kind is StoryKind.WISH or has_impersonal_subject(phrase):
         return "none"
     if phrase.start and context.previous_subject:
         is_impersonal = context.previous_subject != "you" and terms & SINGER_OBJECTS

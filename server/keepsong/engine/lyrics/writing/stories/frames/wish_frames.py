@@ -1,0 +1,65 @@
+"""Frames for a noun phrase or a gerund that answers the wish prompt."""
+
+from keepsong.engine.lyrics.writing.parsing.syntax import (
+    list_items,
+)
+from keepsong.engine.lyrics.writing.parsing.tree import Node
+from keepsong.engine.lyrics.writing.stories.frames.context import (
+    JOINT_WORDS,
+    NOUN_LABELS,
+    FrameContext,
+    mentions_recipient,
+)
+from keepsong.engine.lyrics.writing.stories.repairs import (
+    is_superlative,
+    lacks_article,
+)
+from keepsong.engine.lyrics.writing.stories.vocabulary import (
+    CUES,
+    PEOPLE,
+    list_terms,
+)
+
+
+def choose_wish_frame(segment: Node, context: FrameContext) -> str:
+    if segment.keys[0] in CUES["singer_participles"]:
+        return "i_am"
+    if is_misread_command(segment) or is_part_of_saying(segment, context):
+        return "none"
+    if is_wished_agent(segment):
+        return "intention"
+    if can_be_given(segment) and not context.is_shared_future:
+        return "gift"
+    if context.is_memorial:
+        return "none" if segment.label == "Gerund" else "desire"
+    return "toast"
+
+
+def is_misread_command(segment: Node) -> bool:
+    """Return True for "sleep well little guy", but not for "sleep and rest"."""
+    first_key, *other_keys = segment.keys
+    return first_key in CUES["imperative_verbs"] and other_keys[:1] not in ([], [","], ["and"])
+
+
+def is_part_of_saying(segment: Node, context: FrameContext) -> bool:
+    """Return True for the nouns of "new city, same idiot" and "thirty, flirty and thriving"."""
+    first_item = list_items(segment)[0]
+    is_age = [leaf.label for leaf in first_item.leaves] == ["NUMBER"]
+    is_later_item = segment.start > 1
+    return is_age or is_later_item or (not context.ends_sentence and lacks_article(first_item))
+
+
+def is_wished_agent(segment: Node) -> bool:
+    """Return True for "Liverpool to win" and "her knee to heal", but not for "time to rest"."""
+    reduced = segment.find_child("Reduced")
+    is_definite = segment.leaves[0].label in ("NAME", "POSSESSIVE")
+    is_agent = is_definite or segment.keys[0] in {"everything", *PEOPLE["usually_plural"]}
+    return bool(is_agent and reduced and reduced.find_child("Infinitive"))
+
+
+def can_be_given(segment: Node) -> bool:
+    """Return whether segment reads well after "I wish you"."""
+    is_shared = list_terms(segment.keys) & {*JOINT_WORDS, "one more", "more years", "another"}
+    is_definite = segment.text.startswith(("the ", "your ")) and not is_superlative(segment.keys[1])
+    is_common_noun = segment.label in NOUN_LABELS and segment.leaves[0].label != "NAME"
+    return is_common_noun and not (is_shared or is_definite or mentions_recipient(segment))
