@@ -2,6 +2,7 @@
 
 from collections.abc import Mapping
 from datetime import timedelta
+from pathlib import Path
 from uuid import UUID
 
 from sqlmodel import Session, col, exists, select
@@ -18,20 +19,26 @@ UNUSED_COVER_RETENTION = timedelta(days=1)
 PURGE_BATCH_SIZE = 1000
 
 
-def store_cover(
-    context: Context, session: Session, user_id: UUID, jpegs: Mapping[CoverSize, bytes]
-) -> Cover:
-    cover = Cover(user_id=user_id)
-    session.add(cover)
-    # The foreign key locks the user's row, so an account deletion waits and then removes the files.
-    session.flush()
-    directory = context.storage.get_cover_directory(user_id, cover.id)
+def write_jpegs(directory: Path, jpegs: Mapping[CoverSize, bytes]) -> None:
     directory.mkdir(parents=True)
     for size, jpeg in jpegs.items():
         path = directory / size.file_name
         path.write_bytes(jpeg)
         sync_path(path)
     sync_path(directory)
+
+
+def store_cover(
+    context: Context, session: Session, user_id: UUID, jpegs: Mapping[CoverSize, bytes]
+) -> Cover:
+    cover = Cover(user_id=user_id)
+    directory = context.storage.get_cover_directory(user_id, cover.id)
+    try:
+        write_jpegs(directory, jpegs)
+    except OSError:
+        remove_directory(directory)  # purge_unused_covers finds only covers that have a row.
+        raise
+    session.add(cover)
     return cover
 
 

@@ -1,5 +1,6 @@
 import threading
 import time
+from unittest.mock import patch
 
 import pytest
 
@@ -40,6 +41,13 @@ def test_refused_upload_stores_nothing(user, context):
     upload_cover(user, b"plain text")
 
     assert not context.storage.get_user_directory(user.id).exists()
+
+
+def test_full_disk_leaves_no_partial_cover(user, context):
+    with patch("os.fsync", side_effect=OSError("No space left on device")):
+        upload_cover(user)
+
+    assert list(context.storage.users_directory.rglob("*.jpg")) == []
 
 
 def test_file_of_25_megabytes_is_accepted(user):
