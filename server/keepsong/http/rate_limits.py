@@ -7,7 +7,8 @@ from typing import Annotated
 from uuid import UUID
 
 import structlog
-from fastapi import Depends, Request
+from fastapi import Depends
+from fastapi.requests import HTTPConnection
 from limits import RateLimitItemPerMinute
 from limits.storage import RedisStorage
 from limits.strategies import MovingWindowRateLimiter
@@ -45,8 +46,8 @@ class RateLimiter:
             logger.warning("rate_limit_unavailable", limit=limit.name)
 
 
-async def get_rate_limiter(request: Request) -> RateLimiter:
-    rate_limiter: RateLimiter = request.app.state.rate_limiter
+async def get_rate_limiter(connection: HTTPConnection) -> RateLimiter:
+    rate_limiter: RateLimiter = connection.app.state.rate_limiter
     return rate_limiter
 
 

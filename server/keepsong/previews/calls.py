@@ -4,7 +4,9 @@ The argument travels in an expiring Redis key, so the worker skips a call that h
 user text stays in the job queue. The API awaits the reply without occupying a thread.
 """
 
+import asyncio
 from collections.abc import Callable
+from contextlib import suppress
 from typing import TypeVar
 from uuid import uuid4
 
@@ -31,9 +33,12 @@ class Reply(Schema):
 async def call_worker(context: Context, redis: Redis, job: Job, argument: Schema) -> str:
     call_id = uuid4().hex
     argument_key, reply_key = get_call_keys(context, call_id)
-    await redis.set(argument_key, argument.model_dump_json(), ex=CALL_TIMEOUT_SECONDS)
-    await run_in_threadpool(context.job_queue.publish_job, job, call_id)
-    key_and_reply = await redis.blpop([reply_key], timeout=CALL_TIMEOUT_SECONDS)
+    key_and_reply = None
+    with suppress(TimeoutError):
+        async with asyncio.timeout(CALL_TIMEOUT_SECONDS):
+            await redis.set(argument_key, argument.model_dump_json(), ex=CALL_TIMEOUT_SECONDS)
+            await run_in_threadpool(context.job_queue.publish_job, job, call_id)
+            key_and_reply = await redis.blpop([reply_key])
     result = Reply.model_validate_json(key_and_reply[1]).result if key_and_reply else None
     if result is None:
         raise UnavailableError("preview_unavailable", "We couldn't make that preview. Try again.")

@@ -22,6 +22,8 @@ from keepsong.songs.schemas import (
 from keepsong.songs.serialization import serialize_song
 from keepsong.text import normalize_line
 
+# Refused requests cost no credit, but their validation costs CPU time.
+CREATION_RATE_LIMIT = RateLimit("creation", requests_per_minute=120)
 REPORT_RATE_LIMIT = RateLimit("report", requests_per_minute=10)
 
 IdempotencyKey = Annotated[
@@ -58,7 +60,9 @@ def list_songs(
     return Page[SongSummary](items=items, next_cursor=next_cursor)
 
 
-@router.post("", status_code=HTTPStatus.CREATED)
+@router.post(
+    "", status_code=HTTPStatus.CREATED, dependencies=[require_user_within(CREATION_RATE_LIMIT)]
+)
 def create_song(
     request: SongCreate,
     user_id: CurrentUserId,
@@ -71,7 +75,11 @@ def create_song(
     return serialize_song(context, song, SongPublic)
 
 
-@router.post("/{song_id}/versions", status_code=HTTPStatus.CREATED)
+@router.post(
+    "/{song_id}/versions",
+    status_code=HTTPStatus.CREATED,
+    dependencies=[require_user_within(CREATION_RATE_LIMIT)],
+)
 def create_version(
     song_id: UUID,
     user_id: CurrentUserId,

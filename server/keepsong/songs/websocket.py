@@ -11,15 +11,17 @@ from redis.asyncio import Redis
 
 from keepsong.accounts.sessions import fetch_user_id
 from keepsong.context import Context
-from keepsong.errors import UnauthorizedError
+from keepsong.errors import RateLimitedError, UnauthorizedError
 from keepsong.http.dependencies import AppContext, AsyncRedis
 from keepsong.http.error_handlers import OUTAGE_ERRORS
+from keepsong.http.rate_limits import AppRateLimiter, RateLimit, RateLimiter
 from keepsong.schema import Schema
 from keepsong.songs.events import get_event_channel
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10
 # Bounds the time for which a revoked session still receives events. Clients reconnect.
 MAX_CONNECTION_SECONDS = 300
+CONNECTION_RATE_LIMIT = RateLimit("websocket", requests_per_minute=20)
 
 router = APIRouter()
 
@@ -49,15 +51,18 @@ async def forward_events(websocket: WebSocket, redis: Redis, channel: str) -> No
     await websocket.close(status.WS_1013_TRY_AGAIN_LATER)
 
 
-async def serve_client(websocket: WebSocket, context: Context, redis: Redis) -> None:
+async def serve_client(
+    websocket: WebSocket, context: Context, redis: Redis, rate_limiter: RateLimiter
+) -> None:
     try:
         payload = await asyncio.wait_for(receive_payload(websocket), AUTHENTICATION_TIMEOUT_SECONDS)
         token = AuthenticationMessage.model_validate_json(payload).token
         user_id = await run_in_threadpool(fetch_user_id, context, token)
+        await run_in_threadpool(rate_limiter.enforce_limit, CONNECTION_RATE_LIMIT, user_id)
     except (TimeoutError, UnauthorizedError, ValidationError):
         await websocket.close(status.WS_1008_POLICY_VIOLATION)
         return
-    except OUTAGE_ERRORS:
+    except (RateLimitedError, *OUTAGE_ERRORS):
         await websocket.close(status.WS_1013_TRY_AGAIN_LATER)
         return
     async with asyncio.TaskGroup() as tasks:
@@ -68,10 +73,10 @@ async def serve_client(websocket: WebSocket, context: Context, redis: Redis) -> 
 
 @router.websocket("/ws")
 async def stream_status_events(
-    websocket: WebSocket, context: AppContext, redis: AsyncRedis
+    websocket: WebSocket, context: AppContext, redis: AsyncRedis, rate_limiter: AppRateLimiter
 ) -> None:
     await websocket.accept()
     try:
-        await serve_client(websocket, context, redis)
+        await serve_client(websocket, context, redis, rate_limiter)
     except* WebSocketDisconnect:
         pass

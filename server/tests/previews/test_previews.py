@@ -79,3 +79,10 @@ def test_previews_are_rate_limited_per_user(user, other_user):
 
     assert preview_pronunciation(user).status_code == 429
     assert preview_pronunciation(other_user).status_code == 200
+
+
+def test_preview_without_a_worker_times_out(user, job_queue, monkeypatch):
+    monkeypatch.setattr("keepsong.previews.calls.CALL_TIMEOUT_SECONDS", 1)
+    monkeypatch.setattr(job_queue, "publish_job", lambda *_: None)
+
+    assert preview_lyrics(user)["code"] == "preview_unavailable"

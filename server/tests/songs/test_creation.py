@@ -4,6 +4,7 @@ from collections import Counter
 import pytest
 
 from keepsong.songs.jobs import GENERATE_VERSION
+from keepsong.songs.router import CREATION_RATE_LIMIT
 from tests.support.concurrency import run_concurrently
 from tests.support.users import SONG_REQUEST
 
@@ -176,3 +177,10 @@ def test_characters_that_postgresql_rejects_are_removed(user):
     response = user.post("/songs", {"Content-Type": "application/json"}, content=body)
 
     assert response.json()["title"] == "Maya"
+
+
+def test_refused_creations_are_rate_limited(user):
+    for _ in range(CREATION_RATE_LIMIT.requests_per_minute):
+        user.create_song(title="")
+
+    assert user.create_song().status_code == 429

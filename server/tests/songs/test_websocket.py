@@ -5,6 +5,7 @@ from fastapi import WebSocketDisconnect
 from sqlalchemy.exc import OperationalError
 
 from keepsong.songs.jobs import GENERATE_VERSION
+from keepsong.songs.websocket import CONNECTION_RATE_LIMIT
 
 
 @pytest.fixture
@@ -57,3 +58,13 @@ def test_database_outage_asks_the_client_to_try_later(client, database, user):
             connection.receive_json()
 
     assert disconnect.value.code == 1013
+
+
+def test_excess_connection_is_closed(client, user):
+    for _ in range(CONNECTION_RATE_LIMIT.requests_per_minute):
+        client.app.state.rate_limiter.enforce_limit(CONNECTION_RATE_LIMIT, user.id)
+
+    with client.websocket_connect("/ws") as connection:
+        connection.send_json({"token": user.token})
+
+        assert connection.receive()["code"] == 1013
