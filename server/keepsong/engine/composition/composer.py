@@ -11,7 +11,7 @@ from keepsong.engine.composition.form.model import SongPlan
 from keepsong.engine.composition.form.planner import plan_song
 from keepsong.engine.composition.lead_sheet import (
     LeadSheet,
-    give_vocals_to_instrument,
+    convert_vocals_to_instrumental,
     write_lead_sheet,
 )
 from keepsong.engine.composition.model import Score, ScoreSection
@@ -46,7 +46,7 @@ def compose_beat_example(genre: Genre, era: Era) -> Score:
     song = _write_planned_song(
         plan_beat_example(style), style, Vocal.FEMALE, seed=list(Era).index(era)
     )
-    return build_score(replace(song, sheet=give_vocals_to_instrument(song.sheet)))
+    return build_score(replace(song, sheet=convert_vocals_to_instrumental(song.sheet)))
 
 
 def compose_name_preview(line: PronouncedLine, request: SongRequest) -> Score:
@@ -66,6 +66,7 @@ def build_score(song: Song) -> Score:
     context = song.context
     convert_beat = context.tempo_map.convert_beat
     section_lines = cast_vocal_lines(song.sheet, song.vocal, context)
+    vocal_lines = [line for lines in section_lines for line in lines]
     sections = tuple(
         ScoreSection(
             section.plan.kind,
@@ -87,7 +88,7 @@ def build_score(song: Song) -> Score:
         beats_per_minute=context.tempo_map.beats_per_minute,
         duration_seconds=duration_seconds,
         sections=(*sections[:-1], replace(sections[-1], end_seconds=duration_seconds)),
-        tracks=arrange_tracks(song.sheet, release_seconds, context),
+        tracks=arrange_tracks(song.sheet, vocal_lines, release_seconds, context),
     )
 
 

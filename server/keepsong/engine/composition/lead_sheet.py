@@ -75,7 +75,7 @@ def write_lead_sheet(plan: SongPlan, context: SongContext) -> LeadSheet:
     return LeadSheet((*joined, sections[-1]), chart)
 
 
-def give_vocals_to_instrument(sheet: LeadSheet) -> LeadSheet:
+def convert_vocals_to_instrumental(sheet: LeadSheet) -> LeadSheet:
     sections = tuple(
         replace(
             section,

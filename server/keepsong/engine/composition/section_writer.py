@@ -71,8 +71,8 @@ class SectionWriter:
             for note in flatten_melodies(melodies)
             if context.tempo_map.convert_note(note).duration_seconds >= MIN_HELD_NOTE_SECONDS
         ]
-        last_note = melodies[-1][-1][-1]
-        return SectionMusic(remove_clashing_extensions(chart, [*held_notes, last_note]), melodies)
+        last_notes = [melody[-1][-1] for melody in melodies]
+        return SectionMusic(remove_clashing_extensions(chart, held_notes + last_notes), melodies)
 
     def _quote_theme(self, section: SectionPlan) -> SectionMusic:
         """Loop the sung tune of section's theme, or of the chorus if that theme is never sung."""
@@ -88,7 +88,7 @@ class SectionWriter:
             if offset + slot.start_beat + BEATS_PER_BAR <= section.beat_count
             for note in flatten_melodies([melody])
         ]
-        notes = _cut_off_notes(notes, section.beat_count)
+        notes = _truncate_notes(notes, section.beat_count)
         if section.passage is Passage.SOLO:
             notes = embellish_melody(notes, chart, self._context.tempo_map)
         return SectionMusic(chart, instrumental_melody=tuple(notes))
@@ -119,7 +119,7 @@ def _choose_model_sections(sections: Sequence[SectionPlan]) -> dict[Theme, Secti
     }
 
 
-def _cut_off_notes(notes: Sequence[BeatNote], end_beat: float) -> list[BeatNote]:
+def _truncate_notes(notes: Sequence[BeatNote], end_beat: float) -> list[BeatNote]:
     return [
         note._replace(end_beat=min(note.end_beat, end_beat))
         for note in notes

@@ -72,7 +72,7 @@ def _count_harmonies(plan: SectionPlan, singer: Singer, context: SongContext) ->
         harmony_count //= 2
     elif harmony_count and context.style.genre.has_choir:
         harmony_count = 2
-    return max(harmony_count, singer is Singer.BOTH)
+    return max(harmony_count, 1) if singer is Singer.BOTH else harmony_count
 
 
 def _choose_delivery(plan: SectionPlan, vocal: Vocal) -> Delivery:

@@ -36,6 +36,7 @@ Wherever you may roam
 It will bring you back home
 """
 LYRICS = "\n".join((FIRST_VERSE, CHORUS, SECOND_VERSE, CHORUS, BRIDGE, CHORUS))
+QUATRAIN_LYRICS = "\n".join((FIRST_VERSE, CHORUS, FIRST_VERSE, CHORUS, BRIDGE, CHORUS))
 
 
 def build_request(hint=None, **fields):

@@ -4,13 +4,14 @@ from statistics import fmean
 
 import pytest
 
-from benchmarks.composition_metrics import measure_overlap_seconds
+from benchmarks.composition_metrics import list_held_clashes, measure_overlap_seconds
 from keepsong.engine.composition.arrangement.voicing import choose_voicing
 from keepsong.engine.composition.style.data_files import load_drum_keys
 from keepsong.engine.composition.style.schema import Voicing
 from keepsong.engine.composition.theory import Key, Mode, parse_chord
 from keepsong.engine.options import Genre
 from tests.engine.composition.builders import (
+    QUATRAIN_LYRICS,
     create_score,
     create_song,
     get_track,
@@ -77,6 +78,22 @@ def test_blues_chorus_has_twelve_bars():
     roots = [(span.chord.root - song.context.key.tonic) % 12 for span in chorus.chords]
 
     assert roots[2:] == [0, 0, 5, 5, 0, 0, 7, 5, 0, 7]
+
+
+@pytest.mark.parametrize("vocal", ["female", "instrumental_light"])
+def test_slow_blues_verse_has_twelve_bars(vocal):
+    song = create_song(approved_lyrics=QUATRAIN_LYRICS, genre="blues", tempo="slow", vocal=vocal)
+
+    bar_counts = [section.bar_count for section in song.plan.sections if section.kind == "verse"]
+
+    assert bar_counts == [12, 12]
+
+
+@pytest.mark.parametrize(
+    ("genre", "tempo"), list(product(("blues", "gospel", "jazz"), ("slow", "medium")))
+)
+def test_passing_bass_notes_do_not_clash_with_held_voices(genre, tempo):
+    assert list_held_clashes(create_score(genre=genre, tempo=tempo)) == []
 
 
 def test_country_bass_alternates_root_and_fifth():

@@ -10,6 +10,8 @@ from tests.engine.composition.builders import (
     BRIDGE,
     CHORUS,
     FIRST_VERSE,
+    LYRICS,
+    QUATRAIN_LYRICS,
     SECOND_VERSE,
     create_score,
     create_song,
@@ -66,6 +68,17 @@ def test_44_written_lines_fit_195_seconds_at_a_slow_tempo():
     assert 165 <= create_score(approved_lyrics=lyrics, tempo="slow").duration_seconds <= 195
 
 
+@pytest.mark.parametrize("genre", Genre)
+def test_each_tempo_is_at_least_a_tenth_faster_than_the_previous_one(genre):
+    slow, medium, fast = (
+        create_song(approved_lyrics=QUATRAIN_LYRICS, genre=genre, tempo=tempo).plan.tempo_map
+        for tempo in Tempo
+    )
+
+    assert medium.beats_per_minute >= 1.1 * slow.beats_per_minute
+    assert fast.beats_per_minute >= 1.1 * medium.beats_per_minute
+
+
 def test_slow_song_has_longer_syllables_than_a_fast_one():
     slow_seconds, fast_seconds = (
         median(list_syllable_seconds(create_song(tempo=tempo))) for tempo in ("slow", "fast")
@@ -118,6 +131,17 @@ def test_intensity_builds_from_the_first_verse_to_the_last_chorus():
 
     assert [section.intensity for section in list_sections(score, "verse")] == [0.3, 0.5]
     assert [section.intensity for section in list_sections(score, "chorus")] == [0.8, 0.8, 1.0]
+
+
+def test_uplifting_song_starts_softly():
+    assert create_score(mood="uplifting").sections[0].intensity == 0.3
+
+
+@pytest.mark.parametrize(("mood", "expected_intensity"), [("uplifting", 0.8), ("heartfelt", 0.3)])
+def test_mood_sets_the_intensity_of_a_sung_outro(mood, expected_intensity):
+    score = create_score(approved_lyrics=f"{LYRICS}\n[Outro]\nThis day is yours", mood=mood)
+
+    assert {section.intensity for section in list_sections(score, "outro")} == {expected_intensity}
 
 
 @pytest.mark.parametrize("tempo", Tempo)

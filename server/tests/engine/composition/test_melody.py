@@ -1,13 +1,16 @@
 from difflib import SequenceMatcher
 from itertools import cycle
+from statistics import fmean
 
 import pytest
 
 from benchmarks import composition_metrics as metrics
 from keepsong.engine.composition.composer import build_score, compose_score
+from keepsong.engine.composition.melody.pitch_costs import MIN_LEAP
 from keepsong.engine.composition.theory import is_semitone_apart
 from keepsong.engine.options import Genre, Mood, Tempo
 from tests.engine.composition.builders import (
+    LYRICS,
     SECOND_VERSE,
     build_request,
     create_score,
@@ -117,10 +120,23 @@ def test_uplifting_song_raises_the_last_chorus_by_a_tone():
     assert last == [(seconds, pitch + 2) for seconds, pitch in first]
 
 
-def test_most_hooks_have_an_upward_leap():
-    songs = [create_song(seed, vocal="male") for seed in range(10)]
+def test_hook_leaps_up_to_the_name(song):
+    hook = list_sections(build_score(song), "chorus")[0].lines[0]
+    pickup_pitch, name_pitch, *_ = list_pitches(hook.lead.notes)
 
-    assert sum(map(metrics.has_hook_leap, songs)) >= 7
+    assert name_pitch - pickup_pitch >= MIN_LEAP
+
+
+def test_name_with_a_weak_ending_falls_in_most_hooks():
+    lyrics = LYRICS.replace("Siobhan, this day is yours", "Happy birthday, Sarah")
+    scores = [
+        create_score(seed, approved_lyrics=lyrics, recipient_name="Sarah") for seed in range(10)
+    ]
+
+    hooks = [list_sections(score, "chorus")[0].lines[0] for score in scores]
+    endings = [list_pitches(hook.lead.notes[-2:]) for hook in hooks]
+
+    assert fmean(last_pitch < stress_pitch for stress_pitch, last_pitch in endings) > 0.5
 
 
 def test_verses_with_different_syllable_counts_share_a_tune():
@@ -155,7 +171,8 @@ def test_changing_a_hint_leaves_lines_without_the_name_alone():
     assert list_other_pitches(hinted_score) == list_other_pitches(create_score())
 
 
-def test_rnb_has_melismas():
-    lines = list_lines(create_score(genre="rnb"))
+@pytest.mark.parametrize("tempo", Tempo)
+def test_rnb_ends_a_quarter_of_its_lines_with_a_melisma(tempo):
+    lines = list_lines(create_score(genre="rnb", tempo=tempo))
 
-    assert any(len(line.lead.syllable_notes[-1]) == 3 for line in lines)
+    assert fmean(len(line.lead.syllable_notes[-1]) == 3 for line in lines) >= 0.25

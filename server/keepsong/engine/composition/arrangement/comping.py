@@ -11,7 +11,7 @@ from keepsong.engine.composition.theory import OCTAVE, find_scale_neighbor
 CHORD_SYMBOLS = frozenset("XxDdUuTtSs123456")
 ACCENT_VELOCITY = 94
 PLAIN_VELOCITY = 76
-ARPEGGIO_VELOCITIES = (86, 76)  # On and off the beat.
+ON_BEAT_ARPEGGIO_VELOCITY = 86
 STRUM_DELAY_SECONDS = 0.009  # Between adjacent strings.
 UPSTROKE_STRING_COUNT = 3
 RING_BEATS = 2
@@ -39,7 +39,7 @@ def _pick_note(hit: ChordHit, pitches: Pitches, is_ringing: bool) -> BeatNote:
     end_beat = hit.end_beat
     if is_ringing:
         end_beat = max(end_beat, min(hit.start_beat + RING_BEATS, hit.span.end_beat))
-    velocity = ARPEGGIO_VELOCITIES[hit.start_beat % 1 != 0]
+    velocity = ON_BEAT_ARPEGGIO_VELOCITY if hit.is_on_beat else PLAIN_VELOCITY
     return BeatNote(hit.start_beat, end_beat, arpeggio[int(hit.symbol) - 1], velocity)
 
 

@@ -53,14 +53,14 @@ def play_counter_line(sheet: LeadSheet, context: SongContext) -> list[BeatNote]:
             section for section in reversed(sheet.sections) if section.start_beat <= start_beat
         )
         hits = _choose_answer_rhythm(start_beat, end_beat)
-        is_due = not notes or start_beat - notes[-1].end_beat >= MIN_ANSWER_SPACING_BEATS
-        is_answered = is_due and section.plan.texture is not Texture.SOFT
+        has_min_spacing = not notes or start_beat - notes[-1].end_beat >= MIN_ANSWER_SPACING_BEATS
+        is_answered = has_min_spacing and section.plan.texture is not Texture.SOFT
         if hits and (is_answered or context.style.genre.has_call_and_response):
             notes += _compose_answer(hits, section, sheet, context)
     return notes
 
 
-def raise_passages(notes: Sequence[BeatNote], highest_pitch: int) -> list[BeatNote]:
+def transpose_to_top_octave(notes: Sequence[BeatNote], highest_pitch: int) -> list[BeatNote]:
     """Move each passage to the top octave within highest_pitch, clear of the accompaniment."""
     passages: list[list[BeatNote]] = []
     for note in notes:

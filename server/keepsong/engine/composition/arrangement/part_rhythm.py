@@ -28,6 +28,10 @@ class ChordHit(NamedTuple):
     symbol: str
     span: ChordSpan
 
+    @property
+    def is_on_beat(self) -> bool:
+        return self.start_beat % 1 == 0
+
 
 def list_part_hits(part: Part, sheet: LeadSheet, context: SongContext) -> list[ChordHit]:
     """Return part's hits in the whole song. A part that plays at the end joins the final chord."""

@@ -28,7 +28,7 @@ class Performer:
         self._release_seconds = release_seconds
         mood = context.style.mood
         velocity_factors = (mood.soft_velocity_factor, mood.loud_velocity_factor)
-        self._velocity_factors = np.interp(
+        self._velocity_factors: list[float] = np.interp(
             _list_intensities(sheet), (0, 1), velocity_factors
         ).tolist()
 
@@ -40,31 +40,19 @@ class Performer:
         generator = np.random.default_rng(stream.getrandbits(64))
         timing_offsets = self._draw_timing_offsets(generator)
         velocity_offsets = generator.normal(0, VELOCITY_DEVIATION, len(notes)).tolist()
-        next_start_seconds: dict[int, float] = {}
-        performed = []
-        for note, velocity_offset in zip(
-            sorted(notes, reverse=True), velocity_offsets, strict=True
-        ):
+        performed_notes = []
+        for note, velocity_offset in zip(notes, velocity_offsets, strict=True):
             start_seconds, duration_seconds = self._time_note(note, role)
-            start_seconds = max(
-                0.0, start_seconds + timing_offsets[int(note.start_beat / SIXTEENTH)]
+            start_seconds += timing_offsets[int(note.start_beat / SIXTEENTH)]
+            velocity = self._compute_velocity(note, velocity_offset)
+            performed_notes.append(
+                Note(max(0.0, start_seconds), duration_seconds, note.pitch, velocity)
             )
-            free_seconds = next_start_seconds.get(note.pitch, self._release_seconds) - start_seconds
-            if free_seconds >= MIN_NOTE_SECONDS:
-                velocity = (
-                    note.velocity * self._velocity_factors[int(note.start_beat)] + velocity_offset
-                )
-                duration_seconds = min(duration_seconds, free_seconds)
-                performed.append(
-                    Note(
-                        start_seconds,
-                        duration_seconds,
-                        note.pitch,
-                        min(round(velocity), MAX_VELOCITY),
-                    )
-                )
-                next_start_seconds[note.pitch] = start_seconds
-        return tuple(sorted(performed, key=lambda note: note.start_seconds))
+        return _remove_unison_overlaps(performed_notes, self._release_seconds)
+
+    def _compute_velocity(self, note: BeatNote, offset: float) -> int:
+        velocity = note.velocity * self._velocity_factors[int(note.start_beat)] + offset
+        return min(round(velocity), MAX_VELOCITY)
 
     def _draw_timing_offsets(self, generator: np.random.Generator) -> list[float]:
         """Return one offset in seconds for each sixteenth, so that a chord moves as a whole."""
@@ -84,6 +72,21 @@ class Performer:
         is_gated = role in GATED_ROLES and round(note.beat_count, 3) <= MAX_GATED_BEATS
         gate_ratio = self._context.style.mood.gate_ratio if is_gated else LEGATO_GATE_RATIO
         return start_seconds, gate_ratio * (convert_beat(note.end_beat) - start_seconds)
+
+
+def _remove_unison_overlaps(notes: Sequence[Note], release_seconds: float) -> tuple[Note, ...]:
+    """Sort notes, and end each by release_seconds and by the start of the next of its pitch."""
+    next_start_seconds: dict[int, float] = {}
+    truncated_notes = []
+    for note in sorted(notes, key=lambda note: note.start_seconds, reverse=True):
+        free_seconds = next_start_seconds.get(note.pitch, release_seconds) - note.start_seconds
+        if free_seconds >= MIN_NOTE_SECONDS:
+            duration_seconds = min(note.duration_seconds, free_seconds)
+            truncated_notes.append(
+                Note(note.start_seconds, duration_seconds, note.pitch, note.velocity)
+            )
+            next_start_seconds[note.pitch] = note.start_seconds
+    return tuple(reversed(truncated_notes))
 
 
 def _list_intensities(sheet: LeadSheet) -> list[float]:

@@ -1,6 +1,5 @@
 """Searches for a walking bass line: roots on chord changes, joined by steps and chord tones."""
 
-import math
 import random
 from collections.abc import Sequence
 from itertools import pairwise
@@ -8,14 +7,14 @@ from itertools import pairwise
 import numpy as np
 
 from keepsong.engine.composition.arrangement.part_rhythm import ChordHit
+from keepsong.engine.composition.arrangement.sung_pitches import SungPitches
 from keepsong.engine.composition.melody.pitch_costs import compute_intervals, expand_interval_costs
-from keepsong.engine.composition.notation import BeatNote
 from keepsong.engine.composition.search import (
     FORBIDDEN_COST,
     Costs,
     find_cheapest_second_order_path,
 )
-from keepsong.engine.composition.theory import OCTAVE, Chord, is_semitone_apart
+from keepsong.engine.composition.theory import OCTAVE, Chord
 
 HALF_RANGE = 10
 # By interval in semitones. A new root is approached by a semitone, a tone or a fifth.
@@ -24,27 +23,22 @@ APPROACH_COSTS = (4.0, 0.0, 0.5, 2.5, 2.5, 1.0, 4.0, 1.0, 9.0)
 RETURN_COST = 0.8
 PASSING_NOTE_COST = 0.35
 STRONG_PASSING_NOTE_COST = 1.0
-EXPOSED_PASSING_NOTE_COST = 8.0  # Longer than a beat, or a semitone from the singer.
+EXPOSED_PASSING_NOTE_COST = 8.0  # Longer than a beat, or a semitone from a voice.
 VARIATION_COST = 0.7  # The upper bound of a random cost that varies repeated progressions.
 
 
 def choose_walking_pitches(
-    hits: Sequence[ChordHit], center_pitch: int, melody: Sequence[BeatNote], stream: random.Random
+    hits: Sequence[ChordHit], center_pitch: int, sung_pitches: SungPitches, stream: random.Random
 ) -> list[int]:
     pitch_range = range(center_pitch - HALF_RANGE, center_pitch + HALF_RANGE + 1)
     changes = [first.span.chord.bass != second.span.chord.bass for first, second in pairwise(hits)]
-    sung_pitches = {
-        beat: note.pitch
-        for note in melody
-        for beat in range(math.ceil(note.start_beat), math.ceil(note.end_beat))
-    }
     note_costs = []
     for hit, is_new_chord, is_approach in zip(
         hits, [True, *changes], [*changes, False], strict=True
     ):
-        sung_pitch = sung_pitches.get(int(hit.start_beat))
         costs = (
-            _rate_pitch(pitch, hit, sung_pitch, is_new_chord, is_approach) for pitch in pitch_range
+            _rate_pitch(pitch, hit, sung_pitches, is_new_chord, is_approach)
+            for pitch in pitch_range
         )
         note_costs.append(np.array([cost + VARIATION_COST * stream.random() for cost in costs]))
     transition_costs = [
@@ -60,7 +54,7 @@ def choose_walking_pitches(
 
 
 def _rate_pitch(
-    pitch: int, hit: ChordHit, sung_pitch: int | None, is_new_chord: bool, is_approach: bool
+    pitch: int, hit: ChordHit, sung_pitches: SungPitches, is_new_chord: bool, is_approach: bool
 ) -> float:
     chord, pitch_class = hit.span.chord, pitch % OCTAVE
     if is_new_chord:
@@ -69,8 +63,7 @@ def _rate_pitch(
         return 0.0
     if pitch_class not in chord.scale and not is_approach:
         return FORBIDDEN_COST
-    is_clashing = sung_pitch is not None and is_semitone_apart(pitch, sung_pitch)
-    if is_clashing or hit.end_beat - hit.start_beat > 1:
+    if sung_pitches.has_clash(pitch, hit.start_beat) or hit.end_beat - hit.start_beat > 1:
         return EXPOSED_PASSING_NOTE_COST
     return STRONG_PASSING_NOTE_COST if hit.start_beat % 2 == 0 else PASSING_NOTE_COST
 

@@ -22,17 +22,21 @@ PACING_COSTS = {
     pacings.DENSE: 2.0,
     pacings.PACKED: 3.0,
 }
+# Keeps an instrumental-light song from compressing its lines to make room for a solo.
+LIGHT_PACING_COST_FACTOR = 3.0
 BROAD_COST = 1.2
-TWELVE_BAR_COST = -2.5
+VERSE_TWELVE_BAR_COST = -8.0
+CHORUS_TWELVE_BAR_COST = -2.5  # At a slow tempo, three twelve-bar choruses exceed the duration.
 VERSE_DOUBLE_TIME_COST = 1.6
 CHORUS_DOUBLE_TIME_COST = 3.0
 RAPPED_DOUBLE_TIME_COST = -1.5
 LOST_SWING_COST = 3.0  # In double time, the swing moves from eighths to sixteenths.
-CROWDING_COST = 1.2  # For each step that the mean line lacks.
-IRREGULAR_PHRASE_COST = 2.0  # If no slot is 1, 2 or 4 bars long.
-UNHURRIED_STEP_SECONDS = {Tempo.SLOW: 0.28, Tempo.MEDIUM: 0.24, Tempo.FAST: 0.2}
-RUSH_COST_PER_SECOND = 30.0
-BLUR_COST_PER_SECOND = 250.0
+MISSING_STEP_COST = 1.2  # For each step that the mean line lacks.
+REGULAR_SLOT_BEATS = (4, 8, 16)
+IRREGULAR_PHRASE_COST = 2.0  # Times the share of slots with any other length.
+PREFERRED_MIN_STEP_SECONDS = {Tempo.SLOW: 0.28, Tempo.MEDIUM: 0.24, Tempo.FAST: 0.2}
+SHORT_STEP_COST_PER_SECOND = 30.0
+UNCLEAR_NOTE_COST_PER_SECOND = 250.0
 MAX_PHRASE_SECONDS = 8.0
 LONG_PHRASE_COST_PER_SECOND = 1.0
 
@@ -42,7 +46,7 @@ class Layout:
     sections: dict[int, SectionPlan]  # By index in the outline.
     bar_count: int
     step_beats: float
-    unhurried_step_seconds: float
+    preferred_min_step_seconds: float
     mean_slot_beats: float
     base_cost: float
 
@@ -52,8 +56,8 @@ class Layout:
         phrase_seconds = self.mean_slot_beats * beat_seconds
         return (
             self.base_cost
-            + RUSH_COST_PER_SECOND * max(0, self.unhurried_step_seconds - step_seconds)
-            + BLUR_COST_PER_SECOND * max(0, MIN_CLEAR_NOTE_SECONDS - step_seconds)
+            + SHORT_STEP_COST_PER_SECOND * max(0, self.preferred_min_step_seconds - step_seconds)
+            + UNCLEAR_NOTE_COST_PER_SECOND * max(0, MIN_CLEAR_NOTE_SECONDS - step_seconds)
             + LONG_PHRASE_COST_PER_SECOND * max(0, phrase_seconds - MAX_PHRASE_SECONDS)
         )
 
@@ -64,8 +68,12 @@ def list_layouts(sections: Mapping[int, OutlineSection], style: Style) -> list[L
     double_time_cost = _get_double_time_cost(sections, style)
     for pacing, cost in PACING_COSTS.items():
         costs[replace(pacing, step_beats=SIXTEENTH)] = cost + double_time_cost
+    if style.is_light:
+        costs = {pacing: LIGHT_PACING_COST_FACTOR * cost for pacing, cost in costs.items()}
     if style.genre.has_twelve_bar_form:
-        costs[pacings.TWELVE_BAR] = TWELVE_BAR_COST
+        costs[pacings.TWELVE_BAR] = (
+            VERSE_TWELVE_BAR_COST if _has_verse(sections) else CHORUS_TWELVE_BAR_COST
+        )
     elif not _has_verse(sections):
         costs[pacings.BROAD] = BROAD_COST
     return [_build_layout(sections, pacing, cost, style) for pacing, cost in costs.items()]
@@ -102,16 +110,16 @@ def _build_layout(
         max(0, count_natural_steps(slot.line) - slot.beat_count / pacing.step_beats)
         for slot in slots
     )
-    irregular_share = fmean(slot.beat_count not in (4, 8, 16) for slot in slots)
+    irregular_share = fmean(slot.beat_count not in REGULAR_SLOT_BEATS for slot in slots)
     is_rapped = any(plan.is_rapped for plan in plans.values())
     return Layout(
         plans,
         bar_count=sum(plan.bar_count for plan in plans.values()),
         step_beats=pacing.step_beats,
-        unhurried_step_seconds=0 if is_rapped else UNHURRIED_STEP_SECONDS[style.tempo_id],
+        preferred_min_step_seconds=0 if is_rapped else PREFERRED_MIN_STEP_SECONDS[style.tempo_id],
         mean_slot_beats=fmean(slot.beat_count for slot in slots),
         base_cost=pacing_cost
-        + CROWDING_COST * missing_steps
+        + MISSING_STEP_COST * missing_steps
         + IRREGULAR_PHRASE_COST * irregular_share,
     )
 

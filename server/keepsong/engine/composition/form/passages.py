@@ -33,7 +33,7 @@ class PassageLengths:
     outro: int
 
 
-def assign_textures(sections: Sequence[SectionPlan]) -> list[SectionPlan]:
+def assign_textures(sections: Sequence[SectionPlan], style: Style) -> list[SectionPlan]:
     """Start softly, and make the last of several choruses the finale."""
     textures = [TEXTURES[section.theme] for section in sections]
     for index, section in enumerate(sections):
@@ -43,6 +43,8 @@ def assign_textures(sections: Sequence[SectionPlan]) -> list[SectionPlan]:
     chorus_indexes = [index for index, texture in enumerate(textures) if texture is Texture.CHORUS]
     if len(chorus_indexes) > 1:
         textures[chorus_indexes[-1]] = Texture.FINALE
+    if style.mood.has_loud_ending and textures[-2:] == [Texture.FINALE, Texture.SOFT]:
+        textures[-1] = Texture.CHORUS
     last_sung_index = max(index for index, section in enumerate(sections) if section.slots)
     return [
         replace(section, texture=textures[index], is_last_sung=index == last_sung_index)
@@ -55,11 +57,7 @@ def insert_passages(
 ) -> list[SectionPlan]:
     """Return the whole form. A section without slots is a solo that the lyrics request."""
     solo_index = _find_solo_index(sections) if lengths.solo else None
-    intro_texture = Texture.SOFT if style.tempo_id is Tempo.SLOW else Texture.VERSE
-    form = [
-        _plan_passage(Passage.HOOK, lengths.intro, intro_texture, SectionKind.INTRO),
-        sections[0],
-    ]
+    form = [_plan_intro(lengths.intro, style), sections[0]]
     for index, (previous, section) in enumerate(pairwise(sections), start=1):
         if not section.slots:
             form.append(_plan_solo(max(lengths.solo, MIN_REQUESTED_SOLO_BAR_COUNT), style))
@@ -94,6 +92,12 @@ def _find_solo_index(sections: Sequence[SectionPlan]) -> int | None:
         if texture in textures[1:]:
             return textures.index(texture, 1)
     return len(sections) - 1
+
+
+def _plan_intro(bar_count: int, style: Style) -> SectionPlan:
+    is_soft = style.tempo_id is Tempo.SLOW or style.mood.has_soft_intro
+    texture = Texture.SOFT if is_soft else Texture.VERSE
+    return _plan_passage(Passage.HOOK, bar_count, texture, SectionKind.INTRO)
 
 
 def _plan_solo(bar_count: int, style: Style) -> SectionPlan:

@@ -64,7 +64,7 @@ def plan_song(
     )
     candidates = _list_candidates(outline, style, duration_range)
     best = min(candidates, key=lambda candidate: _compute_cost(candidate, style))
-    form = insert_passages(_merge_layouts(outline, best.layouts), best.lengths, style)
+    form = insert_passages(_merge_layouts(outline, best.layouts, style), best.lengths, style)
     tempo_map = build_tempo_map(form, style, best.beats_per_minute)
     if style.genre.has_ritardando:
         bar_count = sum(section.bar_count for section in form) - ENDING_BAR_COUNT
@@ -99,7 +99,7 @@ def _list_candidates(
     min_seconds = duration_range[0] - FINAL_CHORD_SECONDS + DURATION_MARGIN_SECONDS
     max_seconds = duration_range[1] - FINAL_CHORD_SECONDS - DURATION_MARGIN_SECONDS
     layout_combinations = _list_layout_combinations(outline, style)
-    sections = _merge_layouts(outline, layout_combinations[0])
+    sections = _merge_layouts(outline, layout_combinations[0], style)
     for lengths in PASSAGE_COSTS:
         form = insert_passages(sections, lengths, style)
         passage_bar_count = sum(section.bar_count for section in form if section.passage)
@@ -122,22 +122,23 @@ def _list_layout_combinations(
 
 
 def _merge_layouts(
-    outline: Sequence[OutlineSection], layouts: Sequence[Layout]
+    outline: Sequence[OutlineSection], layouts: Sequence[Layout], style: Style
 ) -> list[SectionPlan]:
     sections = [SectionPlan(section.kind, section.theme, bar_count=0) for section in outline]
     for layout in layouts:
         for index, section in layout.sections.items():
             sections[index] = section
-    return assign_textures(sections)
+    return assign_textures(sections, style)
 
 
 def _choose_target_tempo(layouts: Sequence[Layout], style: Style) -> float:
     """A slow song whose syllables would be rushed slows down further, into a ballad."""
     tempo = style.preferred_tempo
-    is_rushed = any(
-        layout.step_beats * tempo.beat_seconds < layout.unhurried_step_seconds for layout in layouts
+    has_short_steps = any(
+        layout.step_beats * tempo.beat_seconds < layout.preferred_min_step_seconds
+        for layout in layouts
     )
-    if style.tempo_id is Tempo.SLOW and is_rushed:
+    if style.tempo_id is Tempo.SLOW and has_short_steps:
         return BALLAD_BEATS_PER_MINUTE
     return tempo.beats_per_minute
 

@@ -11,32 +11,27 @@ from keepsong.engine.composition.theory import OCTAVE, Chord, find_scale_neighbo
 
 MIN_RUN_NOTE_SECONDS = 0.14
 MIN_LAST_RUN_NOTE_SECONDS = 0.4
+MAX_APPROACH_NOTE_COUNT = 3
 PASSING_NOTE_VELOCITY = 80
 
 
 def add_melisma(
     melody: LineMelody, chart: ChordChart, context: SongContext, *, is_cadence: bool
 ) -> LineMelody:
-    """Give the line's last syllable a run down a third, if it has the time and the harmony for one.
-
-    A cadence runs down into its final note. Any other line holds its note and then falls away.
-    """
+    """Give the line's last syllable three notes, if it has the time and the harmony for them."""
     (note,) = melody[-1]
-    run_beats = _choose_run_beats(context.tempo_map)
-    passing_beat = note.start_beat + run_beats * (1 if is_cadence else 2)
-    boundaries = (note.start_beat, passing_beat, passing_beat + run_beats, note.end_beat)
     chords = [span.chord for span in chart.list_spans(note.start_beat, note.end_beat)]
-    pitches = _list_run_pitches(note.pitch, 1 if is_cadence else -1, chords[0])
-    run = tuple(
-        BeatNote(*beats, pitch, note.velocity)
-        for beats, pitch in zip(pairwise(boundaries), pitches, strict=True)
+    pitches = _find_run_pitches(melody, chords, context, is_cadence=is_cadence)
+    if not pitches and context.style.genre.has_vocal_turns:
+        pitches = _find_turn_pitches(note.pitch, chords[0], context.pitch_range)
+    beat_ranges = _divide_note(note, context.tempo_map, is_cadence=is_cadence)
+    if not pitches or not beat_ranges:
+        return melody
+    melisma = tuple(
+        BeatNote(start_beat, end_beat, pitch, note.velocity)
+        for (start_beat, end_beat), pitch in zip(beat_ranges, pitches, strict=True)
     )
-    has_time = run[-1].beat_count * context.tempo_map.beat_seconds >= MIN_LAST_RUN_NOTE_SECONDS
-    is_reachable = pitches[0] <= max(notes[0].pitch for notes in melody[-2:]) + MAX_STEP
-    is_stable = all(
-        _is_resting_pitch(pitch, chords, context) for pitch in (pitches[0], pitches[-1])
-    )
-    return (*melody[:-1], run) if has_time and is_reachable and is_stable else melody
+    return (*melody[:-1], melisma)
 
 
 def embellish_melody(
@@ -47,9 +42,8 @@ def embellish_melody(
     embellished = []
     for note, next_note in pairwise(notes):
         free_beats = next_note.start_beat - note.start_beat - EIGHTH
-        run = _build_approach_run(
-            note, next_note, min(3, int(free_beats / EIGHTH)), run_beats, chart
-        )
+        note_count = min(MAX_APPROACH_NOTE_COUNT, int(free_beats / EIGHTH))
+        run = _build_approach_run(note, next_note, note_count, run_beats, chart)
         end_beat = min(note.end_beat, run[0].start_beat) if run else note.end_beat
         embellished += [note._replace(end_beat=end_beat), *run]
     return [*embellished, *notes[-1:]]
@@ -60,12 +54,46 @@ def _choose_run_beats(tempo_map: TempoMap) -> float:
     return SIXTEENTH if is_sixteenth_clear and not tempo_map.has_triplet_feel else EIGHTH
 
 
-def _list_run_pitches(pitch: int, direction: int, chord: Chord) -> list[int]:
-    """Return pitch and the next two scale degrees in direction, from high to low."""
-    neighbor = find_scale_neighbor(pitch, direction, chord.scale)
-    return sorted(
-        (pitch, neighbor, find_scale_neighbor(neighbor, direction, chord.scale)), reverse=True
-    )
+def _divide_note(
+    note: BeatNote, tempo_map: TempoMap, *, is_cadence: bool
+) -> list[tuple[float, float]]:
+    """Return the start and end beats of a melisma's notes, or [] if note is too short.
+
+    Outside a cadence, the first note is twice as long as the second where there is time.
+    """
+    run_beats = _choose_run_beats(tempo_map)
+    first_note_lengths = (run_beats,) if is_cadence else (2 * run_beats, run_beats)
+    for first_note_beats in first_note_lengths:
+        second_beat = note.start_beat + first_note_beats
+        last_beat = second_beat + run_beats
+        if (note.end_beat - last_beat) * tempo_map.beat_seconds >= MIN_LAST_RUN_NOTE_SECONDS:
+            return list(pairwise((note.start_beat, second_beat, last_beat, note.end_beat)))
+    return []
+
+
+def _find_run_pitches(
+    melody: LineMelody, chords: Sequence[Chord], context: SongContext, *, is_cadence: bool
+) -> list[int]:
+    """Return a run down a third, or [] if its ends are unstable or it starts too high.
+
+    A cadence runs down into the last note of melody, and any other line runs down from it.
+    """
+    last_pitch = melody[-1][0].pitch
+    direction = 1 if is_cadence else -1
+    neighbor = find_scale_neighbor(last_pitch, direction, chords[0].scale)
+    third = find_scale_neighbor(neighbor, direction, chords[0].scale)
+    pitches = sorted((last_pitch, neighbor, third), reverse=True)
+    is_reachable = pitches[0] <= max(notes[0].pitch for notes in melody[-2:]) + MAX_STEP
+    is_stable = all(_is_resting_pitch(pitch, chords, context) for pitch in (last_pitch, third))
+    return pitches if is_reachable and is_stable else []
+
+
+def _find_turn_pitches(pitch: int, chord: Chord, pitch_range: range) -> list[int]:
+    """Return pitch around its upper neighbor, or its lower one at the top of pitch_range."""
+    neighbor = find_scale_neighbor(pitch, 1, chord.scale)
+    if neighbor not in pitch_range:
+        neighbor = find_scale_neighbor(pitch, -1, chord.scale)
+    return [pitch, neighbor, pitch]
 
 
 def _is_resting_pitch(pitch: int, chords: Sequence[Chord], context: SongContext) -> bool:

@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
-from itertools import pairwise
+from itertools import accumulate, pairwise
 from statistics import fmean
 
 import numpy as np
@@ -24,8 +24,7 @@ TRILL_COST = 0.6
 EXTRA_LEAP_COST = 0.8
 REGISTER_COST = 0.18  # For each squared semitone between the mean and the register's center.
 LOST_CONTRAST_COST = 0.45  # The same, for a low chorus or a high verse.
-MISSING_HOOK_LEAP_COST = 4.5
-LOW_NAME_COST_PER_SEMITONE = 0.35
+LOW_NAME_COST_PER_SEMITONE = 0.55
 UNACCENTED_NAME_COST = 1.2
 MAX_ENTRY_INTERVAL = 5
 ENTRY_COST_PER_SEMITONE = 0.4
@@ -38,17 +37,20 @@ class Phrase:
     pitches: tuple[int, ...]
 
     def map_pitches(self, rhythm: LineRhythm) -> list[int]:
-        """Return the phrase's pitch for each onset of rhythm."""
-        pitches = [
-            self._find_nearest_pitch(aligned_beat, is_stressed=beat in rhythm.stress_beats)
+        """Return the phrase's pitch for each onset of rhythm, never going back in the phrase."""
+        indexes = [
+            self._find_nearest_index(aligned_beat, is_stressed=beat in rhythm.stress_beats)
             for beat, aligned_beat in zip(
                 rhythm.onset_beats, self._align_onsets(rhythm), strict=True
             )
         ]
+        pitches = [self.pitches[index] for index in accumulate(indexes, max)]
         pitches[-1] = self.pitches[-1]
         if rhythm.has_weak_ending and not self.rhythm.has_weak_ending:
             # The stress falls onto the last note, as the voice does when it says "morning".
             pitches[-2] = max(self.pitches[-2:])
+        elif self.rhythm.has_weak_ending and not rhythm.has_weak_ending:
+            pitches[-1] = self.pitches[-2]
         return pitches
 
     def _align_onsets(self, rhythm: LineRhythm) -> list[float]:
@@ -68,13 +70,13 @@ class Phrase:
             beat + shift for beat, shift in zip(rhythm.onset_beats, shifts.tolist(), strict=True)
         ]
 
-    def _find_nearest_pitch(self, beat: float, *, is_stressed: bool) -> int:
+    def _find_nearest_index(self, beat: float, *, is_stressed: bool) -> int:
         distances = [
             abs(onset_beat - beat)
             + STRESS_MISMATCH_BEATS * ((onset_beat in self.rhythm.stress_beats) != is_stressed)
             for onset_beat in self.rhythm.onset_beats
         ]
-        return self.pitches[distances.index(min(distances))]
+        return distances.index(min(distances))
 
 
 def compute_shape_cost(pitches: Sequence[int], min_span: int) -> float:
@@ -101,13 +103,15 @@ def compute_register_cost(pitches: Sequence[int], center_pitch: int, theme: Them
     return (LOST_CONTRAST_COST if reduces_contrast else REGISTER_COST) * offset**2
 
 
-def compute_hook_cost(pitches: Sequence[int], syllables: Sequence[TimedSyllable]) -> float:
-    """Penalize a hook that has no upward leap onto a stressed syllable."""
-    has_leap = any(
-        second - first >= MIN_LEAP and syllable.prosody.is_stressed
-        for (first, second), syllable in zip(pairwise(pitches), syllables[1:], strict=True)
-    )
-    return 0.0 if has_leap else MISSING_HOOK_LEAP_COST
+def choose_hook_leap_index(syllables: Sequence[TimedSyllable]) -> int | None:
+    """Return the stress that a hook leaps up to: the name, or else the longest inner stress."""
+
+    def rank_stress(index: int) -> tuple[bool, bool, float]:
+        start_beat, end_beat, prosody = syllables[index]
+        return prosody.is_main_name_stress, index < len(syllables) - 1, end_beat - start_beat
+
+    indexes = [index for index in range(1, len(syllables)) if syllables[index].prosody.is_stressed]
+    return max(indexes, key=rank_stress, default=None)
 
 
 def compute_name_cost(pitches: Sequence[int], syllables: Sequence[TimedSyllable]) -> float:
@@ -116,7 +120,7 @@ def compute_name_cost(pitches: Sequence[int], syllables: Sequence[TimedSyllable]
         LOW_NAME_COST_PER_SEMITONE * (max(pitches) - pitches[index])
         + UNACCENTED_NAME_COST * (index > 0 and pitches[index - 1] >= pitches[index])
         for index, syllable in enumerate(syllables)
-        if syllable.prosody.is_name_stress
+        if syllable.prosody.is_main_name_stress
     )
     return min(costs, default=0.0)
 

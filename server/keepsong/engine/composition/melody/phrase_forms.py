@@ -42,14 +42,16 @@ def choose_phrase_form(
     restatement_beat = slots.get(PhraseRole.RESTATEMENT, opening).start_beat
     is_period = chart.get_chord(restatement_beat).root == chart.get_chord(0).root
     forms = PERIOD_FORMS if is_period else SENTENCE_FORMS
-    echo_roles = [
+    repeated_word_roles = [
         role
         for role in (PhraseRole.ANSWER, PhraseRole.RESTATEMENT)
         if role in slots and slots[role].line.words[:2] == opening.line.words[:2]
     ]
-    if len(roles) == SESTET_LINE_COUNT and not echo_roles:
+    if len(roles) == SESTET_LINE_COUNT and not repeated_word_roles:
         return CLIMAX_FORM
     matching = [
-        form for form in forms if all(form[role] is not Development.NEW for role in echo_roles)
+        form
+        for form in forms
+        if all(form[role] is not Development.NEW for role in repeated_word_roles)
     ]
     return stream.choice(matching or forms)

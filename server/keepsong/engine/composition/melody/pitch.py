@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from enum import Enum, auto
+from itertools import pairwise
 
 import numpy as np
 
@@ -11,6 +12,7 @@ from keepsong.engine.composition.melody import pitch_costs
 from keepsong.engine.composition.melody.pitch_costs import MAX_PENTATONIC_STEP, MAX_STEP, MIN_LEAP
 from keepsong.engine.composition.notation import ChordChart
 from keepsong.engine.composition.rhythm.phrasing import TimedSyllable
+from keepsong.engine.composition.rhythm.prosody import SyllableProsody
 from keepsong.engine.composition.search import (
     FORBIDDEN_COST,
     Costs,
@@ -20,7 +22,8 @@ from keepsong.engine.composition.style.schema import MelodyScale
 from keepsong.engine.composition.theory import OCTAVE
 
 HELD_DISSONANCE_COST = 9.0
-STRONG_BEAT_DISSONANCE_COST = 1.8
+STRONG_BEAT_DISSONANCE_COST = 2.8
+WHOLE_BEAT_DISSONANCE_COST = 1.8
 BACKBEAT_DISSONANCE_COST = 0.4
 PASSING_DISSONANCE_COST = 0.05
 UNRESOLVED_DISSONANCE_COST = 2.5
@@ -28,6 +31,11 @@ UNPREPARED_DISSONANCE_COST = 0.8
 REPEATED_DISSONANCE_COST = 0.4
 UNSTRESSED_RISE_COST = 0.2  # For each squared semitone beyond a step.
 UNSTRESSED_FALL_COST = 1.0
+LEVEL_WEAK_ENDING_COST = 1.5
+RISING_WEAK_ENDING_COST = 2.2
+NAME_ENDING_WEIGHT = 2.2
+MISSING_LEAP_COST = 11.0
+SECOND_LEAP_COST = 2.5
 TONIC_ON_QUESTION_COST = 1.0
 TENDENCY_TONE_DISSONANCE = 0.2
 TENDENCY_TONE_SKIP_COST = 0.6
@@ -54,7 +62,9 @@ class PitchSearch:
         chart: ChordChart,
         context: SongContext,
         ending: Ending,
+        leap_index: int | None = None,
     ) -> None:
+        """The phrase rises by a fourth or more to syllables[leap_index], which is not the first."""
         self._context = context
         self._intervals = pitch_costs.compute_intervals(context.pitch_range)
         self._is_tendency_tone = pitch_costs.find_tendency_tones(context.pitch_range, context.key)
@@ -66,6 +76,9 @@ class PitchSearch:
         self._note_costs[-1] += self._compute_ending_costs(ending)
         self._motion_costs = self._compute_motion_costs(syllables)
         self._motion_costs += self._compute_resolution_costs(dissonances)
+        self._motion_costs += self._compute_weak_ending_costs(syllables)
+        if leap_index is not None:
+            self._motion_costs += self._compute_leap_costs(len(syllables), leap_index)
 
     def estimate_costs(self, targets: Sequence[Sequence[int]]) -> Costs:
         """Return for each target a cheap measure of how much fit_target would have to change it."""
@@ -121,8 +134,10 @@ class PitchSearch:
         seconds = convert_beat(syllable.end_beat) - convert_beat(syllable.start_beat)
         if seconds >= MIN_HELD_NOTE_SECONDS or syllable.prosody.is_name_stress:
             return HELD_DISSONANCE_COST
-        if syllable.start_beat % 2 == 0 or syllable.end_beat - syllable.start_beat >= 1:
+        if syllable.start_beat % 2 == 0:
             return STRONG_BEAT_DISSONANCE_COST
+        if syllable.end_beat - syllable.start_beat >= 1:
+            return WHOLE_BEAT_DISSONANCE_COST
         return BACKBEAT_DISSONANCE_COST if syllable.start_beat % 1 == 0 else PASSING_DISSONANCE_COST
 
     def _compute_ending_costs(self, ending: Ending) -> Costs:
@@ -147,6 +162,23 @@ class PitchSearch:
             context.pitch_range, context.style.mood.leap_cost_factor
         )
 
+    def _compute_weak_ending_costs(self, syllables: Sequence[TimedSyllable]) -> Costs:
+        """A clause that ends like "morning" or "Sarah" falls from its stress, as in speech."""
+        weights = [
+            _weigh_weak_ending(first.prosody, second.prosody, ends_line=second is syllables[-1])
+            for first, second in pairwise(syllables)
+        ]
+        costs: Costs = LEVEL_WEAK_ENDING_COST * (self._intervals == 0)
+        costs += RISING_WEAK_ENDING_COST * (self._intervals > 0)
+        return np.multiply.outer(weights, costs)
+
+    def _compute_leap_costs(self, syllable_count: int, leap_index: int) -> Costs:
+        """The rise to leap_index is the only leap of the phrase."""
+        second_leap_costs = SECOND_LEAP_COST * (np.abs(self._intervals) >= MIN_LEAP)
+        costs: Costs = np.tile(second_leap_costs, (syllable_count - 1, 1, 1))
+        costs[leap_index - 1] = MISSING_LEAP_COST * (self._intervals < MIN_LEAP)
+        return costs
+
     def _compute_resolution_costs(self, dissonances: Costs) -> Costs:
         """A note outside the chord is reached and left by step."""
         is_diatonic = self._context.style.genre.melody_scale is MelodyScale.DIATONIC
@@ -157,3 +189,12 @@ class PitchSearch:
         costs: Costs = is_dissonant[:-1, :, None] * exit_costs
         costs += UNPREPARED_DISSONANCE_COST * (is_dissonant[1:, None, :] & is_skip)
         return costs
+
+
+def _weigh_weak_ending(
+    first: SyllableProsody, second: SyllableProsody, *, ends_line: bool
+) -> float:
+    """Return 0 unless second is an unstressed syllable that follows a stress and ends a clause."""
+    if second.is_stressed or not first.is_stressed or not (second.ends_clause or ends_line):
+        return 0.0
+    return NAME_ENDING_WEIGHT if first.is_main_name_stress else 1.0

@@ -4,14 +4,13 @@ from keepsong.engine.composition.context import SongContext
 from keepsong.engine.composition.form.model import SectionPlan
 from keepsong.engine.composition.form.phrase_roles import PhraseRole, assign_phrase_roles
 from keepsong.engine.composition.melody.ornaments import add_melisma
-from keepsong.engine.composition.melody.pitch import PitchSearch
-from keepsong.engine.composition.melody.tune import REPEAT_FIDELITY, Tune, choose_ending
+from keepsong.engine.composition.melody.tune import REPEAT_FIDELITY, Tune, create_pitch_search
 from keepsong.engine.composition.notation import BeatNote, ChordChart, LineMelody
 from keepsong.engine.composition.rhythm.model import parse_rhythm_motif
 from keepsong.engine.composition.rhythm.phrasing import TimedSyllable, time_section
 from keepsong.engine.composition.rhythm.section_fitting import fit_section_rhythms
 from keepsong.engine.composition.style.data_files import load_motifs
-from keepsong.engine.composition.style.schema import Texture
+from keepsong.engine.composition.style.schema import Texture, Theme
 
 VELOCITIES = {
     Texture.SOFT: 76,
@@ -43,16 +42,10 @@ def set_sung_section(
     timed_lines = time_section(section, rhythms, context.tempo_map.beat_seconds)
     melodies = []
     for index, (role, syllables) in enumerate(zip(roles, timed_lines, strict=True)):
-        search = PitchSearch(syllables, chart, context, choose_ending(section, index, role))
+        search = create_pitch_search(section, index, syllables, chart, context)
         _, pitches = search.fit_target(tune[role].map_pitches(rhythms[index]), REPEAT_FIDELITY)
         melody = _build_melody(syllables, pitches, VELOCITIES[section.texture])
-        melisma_draw = context.create_stream("melisma", section.theme, role).random()
-        has_melisma = melisma_draw < context.style.genre.melisma_probability
-        if (
-            has_melisma
-            and syllables[-1].prosody.is_stressed
-            and not syllables[-1].prosody.is_name_stress
-        ):
+        if _has_melisma(syllables[-1], section.theme, role, context):
             melody = add_melisma(melody, chart, context, is_cadence=role is PhraseRole.CADENCE)
         melodies.append(melody)
     return tuple(melodies)
@@ -70,6 +63,15 @@ def set_rapped_section(
         _build_melody(syllables, _list_spoken_pitches(syllables, lowest_pitch), RAPPED_VELOCITY)
         for syllables in time_section(section, rhythms, context.tempo_map.beat_seconds)
     )
+
+
+def _has_melisma(
+    last_syllable: TimedSyllable, theme: Theme, role: PhraseRole, context: SongContext
+) -> bool:
+    """One draw covers every line with the same phrase. A name is never decorated."""
+    draw = context.create_stream("melisma", theme, role).random()
+    is_eligible = last_syllable.prosody.is_stressed and not last_syllable.prosody.is_name_stress
+    return is_eligible and draw < context.style.genre.melisma_probability
 
 
 def _list_spoken_pitches(syllables: list[TimedSyllable], lowest_pitch: int) -> tuple[int, ...]:

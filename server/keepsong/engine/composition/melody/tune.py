@@ -15,14 +15,15 @@ from keepsong.engine.composition.melody.contour import (
 )
 from keepsong.engine.composition.melody.phrase import (
     Phrase,
+    choose_hook_leap_index,
     compute_continuity_cost,
-    compute_hook_cost,
     compute_name_cost,
     compute_register_cost,
     compute_shape_cost,
 )
 from keepsong.engine.composition.melody.phrase_forms import Development, choose_phrase_form
 from keepsong.engine.composition.melody.pitch import Ending, PitchSearch
+from keepsong.engine.composition.notation import ChordChart
 from keepsong.engine.composition.rhythm.model import LineRhythm, parse_rhythm_motif
 from keepsong.engine.composition.rhythm.phrasing import TimedSyllable, time_section
 from keepsong.engine.composition.rhythm.prosody import remove_hints
@@ -37,6 +38,7 @@ SCALE_STEP_SHIFTS = (-2, -1, 0, 1, 2)
 FITTED_TARGET_COUNT = 8
 FIT_COST_WEIGHT = 0.7  # Below 1, because the cheapest fit alone is the blandest phrase.
 REPEAT_FIDELITY = 2.5
+FIDELITIES = {Development.NEW: 1.5, Development.SEQUENCE: 2.0, Development.REPEAT: REPEAT_FIDELITY}
 CLIMAX_SEMITONES = 2
 # How far the center of a closing phrase lies above or below the tonic, in semitones.
 MAX_CADENCE_HEIGHT = 5
@@ -46,18 +48,30 @@ MIN_PHRASE_SPANS = {Theme.VERSE: 5, Theme.PRE_CHORUS: 5, Theme.CHORUS: 7, Theme.
 Tune = dict[PhraseRole, Phrase]
 
 
-FIDELITIES = {Development.NEW: 1.5, Development.SEQUENCE: 2.0, Development.REPEAT: REPEAT_FIDELITY}
-
-
 def compose_tune(section: SectionPlan, context: SongContext) -> Tune:
     """Return a tune shaped by the words of section. No pronunciation hint affects it."""
     slots = tuple(replace(slot, line=remove_hints(slot.line)) for slot in section.slots)
     return _TuneComposer(replace(section, slots=slots), context).compose_phrases()
 
 
-def choose_ending(section: SectionPlan, line_index: int, role: PhraseRole) -> Ending:
+def create_pitch_search(
+    section: SectionPlan,
+    line_index: int,
+    syllables: Sequence[TimedSyllable],
+    chart: ChordChart,
+    context: SongContext,
+) -> PitchSearch:
+    """Return the search for one line of section. The hook is the first line of a chorus."""
+    has_opening_words = section.slots[line_index].line.words == section.slots[0].line.words
+    is_hook = section.theme is Theme.CHORUS and has_opening_words
+    leap_index = choose_hook_leap_index(syllables) if is_hook else None
+    return PitchSearch(syllables, chart, context, _choose_ending(section, line_index), leap_index)
+
+
+def _choose_ending(section: SectionPlan, line_index: int) -> Ending:
     if section.ends_on_tonic and line_index == len(section.slots) - 1:
         return Ending.TONIC
+    role = assign_phrase_roles(len(section.slots))[line_index]
     return Ending.QUESTION if role is PhraseRole.ANSWER else Ending.FREE
 
 
@@ -105,8 +119,9 @@ class _TuneComposer:
         self, role: PhraseRole, rhythm: LineRhythm, syllables: list[TimedSyllable], tune: Tune
     ) -> Phrase:
         """Fit the targets that already suit the chords best, and keep the best-rated result."""
-        ending = choose_ending(self._section, self._roles.index(role), role)
-        search = PitchSearch(syllables, self._chart, self._context, ending)
+        search = create_pitch_search(
+            self._section, self._roles.index(role), syllables, self._chart, self._context
+        )
         development = self._developments[role]
         if development is Development.NEW:
             targets = self._list_contour_targets(role, syllables)
@@ -177,6 +192,4 @@ class _TuneComposer:
         cost += compute_name_cost(pitches, syllables)
         if tune:
             cost += compute_continuity_cost(pitches, previous=tune[max(tune)])
-        elif self._section.theme is Theme.CHORUS:
-            cost += compute_hook_cost(pitches, syllables)
         return cost

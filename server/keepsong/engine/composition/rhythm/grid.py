@@ -30,9 +30,9 @@ STRESS_LENGTH_COST = 0.5
 NAME_LENGTH_COST = 1.6
 VOWEL_SECONDS = 0.15
 CONSONANT_SECONDS = 0.02
-BLUR_COST_PER_SECOND = 70.0
+UNCLEAR_NOTE_COST_PER_SECOND = 70.0
 MAX_INNER_NOTE_SECONDS = 1.4  # A longer note before the end of a line breaks its sentence.
-STALL_COST_PER_SECOND = 3.0
+LONG_INNER_NOTE_COST_PER_SECOND = 3.0
 
 
 class RhythmGrid:
@@ -61,8 +61,9 @@ class RhythmGrid:
         costs: Costs = SUBDIVISION_COST * self._is_between_steps
         if syllable.is_name_stress:
             costs += WEAK_NAME_COST * ~self._is_on_pulse
+        if syllable.is_main_name_stress:
             costs += NAME_ON_BACKBEAT_COST * (self.beats % (4 * self.step_beats) != 0)
-        elif not syllable.is_stressed:
+        if not syllable.is_stressed:
             costs += UNSTRESSED_ON_PULSE_COST * self._is_on_pulse
             costs += UNSTRESSED_ON_DOWNBEAT_COST * (self.beats % BEATS_PER_BAR == 0)
         return costs
@@ -86,8 +87,8 @@ class RhythmGrid:
         ideal_seconds, weight = _get_length_preference(syllable, usual_seconds)
         clear_seconds = VOWEL_SECONDS + CONSONANT_SECONDS * (syllable.phone_count - 1)
         costs: Costs = weight * np.log2(self._length_seconds / ideal_seconds) ** 2
-        costs += BLUR_COST_PER_SECOND * np.maximum(0, clear_seconds - self._length_seconds)
-        costs += STALL_COST_PER_SECOND * np.maximum(
+        costs += UNCLEAR_NOTE_COST_PER_SECOND * np.maximum(0, clear_seconds - self._length_seconds)
+        costs += LONG_INNER_NOTE_COST_PER_SECOND * np.maximum(
             0, self._length_seconds - MAX_INNER_NOTE_SECONDS
         )
         if syllable.is_stressed:
@@ -112,7 +113,7 @@ class RhythmGrid:
 
 def _get_length_preference(syllable: SyllableProsody, usual_seconds: float) -> tuple[float, float]:
     """Return syllable's ideal length in seconds, and the cost of doubling or halving it."""
-    if syllable.is_name_stress:
+    if syllable.is_main_name_stress:
         return NAME_LENGTH_FACTOR * usual_seconds, NAME_LENGTH_COST
     if syllable.ends_clause:
         return CLAUSE_END_LENGTH_FACTOR * usual_seconds, STRESS_LENGTH_COST

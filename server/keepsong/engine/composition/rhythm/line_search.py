@@ -39,6 +39,8 @@ EARLY_CADENCE_COST = 0.3  # For each step.
 EARLY_FINAL_CADENCE_COST = 4.0
 PLANNED_SYNCOPATION_COST = 0.15
 UNPLANNED_SYNCOPATION_COSTS = (2.8, 0.9)  # At a genre syncopation of 0 and of 1.
+MAX_SYNCOPATED_STRESS_COUNT = 1
+EXTRA_SYNCOPATION_COST = 1.5
 MAX_EVEN_RUN_LENGTH = 4
 EVEN_RUN_COST_PER_NOTE = 0.5
 EVEN_LINE_COST = 2.0
@@ -103,7 +105,14 @@ class _LineSearch:
             list(onset_costs), [length_costs[syllable] for syllable in self._syllables[:-1]]
         )
         beats = grid.beats[path.states].tolist()
-        return path.cost + _compute_monotony_cost(beats), beats
+        line_cost = _compute_monotony_cost(beats) + self._compute_extra_syncopation_cost(beats)
+        return path.cost + line_cost, beats
+
+    def _compute_extra_syncopation_cost(self, onset_beats: Sequence[float]) -> float:
+        """Penalize a line with several stresses off the pulse, which obscures its meter."""
+        pulse_beats = 2 * self._grid.step_beats
+        count = sum(onset_beats[index] % pulse_beats != 0 for index in self._stress_indexes)
+        return EXTRA_SYNCOPATION_COST * max(0, count - MAX_SYNCOPATED_STRESS_COUNT)
 
     def _compute_motif_costs(self, motif: LineRhythm) -> Costs:
         """Draw every syllable to an onset of motif, and the outer stresses to those of motif."""

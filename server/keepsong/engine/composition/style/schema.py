@@ -121,6 +121,7 @@ class GenreStyle(DataModel):
     has_rapped_verses: bool = False
     has_twelve_bar_form: bool = False
     has_call_and_response: bool = False  # A counter-line answers every line that leaves a gap.
+    has_vocal_turns: bool = False  # A neighbor note decorates a line end where no run fits.
     has_choir: bool = False
     has_ritardando: bool = True
     lead: Player
@@ -147,6 +148,8 @@ class MoodStyle(DataModel):
     loud_velocity_factor: float  # At intensity 1.
     key_change_semitones: int = 0
     has_light_drums: bool = False
+    has_soft_intro: bool = False  # A slow song has one in every mood.
+    has_loud_ending: bool = False  # A sung outro after the finale keeps the chorus's band.
 
 
 class Progressions(DataModel):
