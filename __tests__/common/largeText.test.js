@@ -2,7 +2,7 @@ import {render, screen} from '@testing-library/react-native';
 import Screen from '../../src/components/common/Screen';
 import Text from '../../src/components/common/Text';
 import {typography} from '../../src/theme';
-import ServicesProvider from '../create/ServicesProvider';
+import ServicesProvider from '../support/ServicesProvider';
 
 function getMaxFontSize(variant) {
   render(<Text variant={variant}>Sample</Text>);

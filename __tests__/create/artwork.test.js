@@ -6,7 +6,7 @@ import {coverPalettes} from '../../src/theme/covers';
 import {genreThemes} from '../../src/theme/genres';
 import fitText from '../../src/utils/fitText';
 import catalog from '../support/catalog.json';
-import ServicesProvider from './ServicesProvider';
+import ServicesProvider from '../support/ServicesProvider';
 
 const BOX = {width: 60, height: 30, maxFontSize: 15, lineHeight: 1};
 const HIDDEN = {includeHiddenElements: true};

@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {server} from '../support/mockServer';
+import {setOnline} from '../support/renderApp';
 import {
   continueDraft,
   getLastRequestBody,
@@ -9,7 +10,6 @@ import {
   pressButton,
   restartApp,
   selectOption,
-  setOnline,
   SONG,
   typeText,
 } from './support';

@@ -2,7 +2,7 @@ import {DateTimePickerAndroid} from '@react-native-community/datetimepicker';
 import {fireEvent, render, screen} from '@testing-library/react-native';
 import {Platform} from 'react-native';
 import DatePicker from '../../src/services/DatePicker';
-import ServicesProvider from './ServicesProvider';
+import ServicesProvider from '../support/ServicesProvider';
 
 jest.mock('@react-native-community/datetimepicker', () => {
   const {View} = require('react-native');

@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {server} from '../support/mockServer';
+import {setOnline} from '../support/renderApp';
 import {
   getLastRequestBody,
   listRequests,
@@ -9,7 +10,6 @@ import {
   NAME_LABEL,
   openDraft,
   pressButton,
-  setOnline,
   typeText,
 } from './support';
 

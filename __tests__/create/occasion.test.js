@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import catalog from '../support/catalog.json';
 import {server, USER} from '../support/mockServer';
-import {createServices, renderApp} from '../support/renderApp';
+import {createServices, renderApp, setOnline} from '../support/renderApp';
 import createKeychain from '../support/services/keychain';
 import {
   continueDraft,
@@ -11,7 +11,6 @@ import {
   openDraft,
   pressButton,
   restartApp,
-  setOnline,
   typeText,
 } from './support';
 

@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {server} from '../support/mockServer';
+import {setOnline} from '../support/renderApp';
 import {mockBalance} from '../support/songs';
 import {
   advanceToReview,
@@ -13,7 +14,6 @@ import {
   openDraft,
   pressButton,
   restartApp,
-  setOnline,
   SONG,
   typeText,
 } from './support';

@@ -1,12 +1,11 @@
 import {act, screen} from '@testing-library/react-native';
 import {server} from '../support/mockServer';
-import {renderApp} from '../support/renderApp';
+import {renderApp, setOnline} from '../support/renderApp';
 import {
   NAME_LABEL,
   openDraft,
   pressButton,
   selectOption,
-  setOnline,
   typeText,
 } from './support';
 

@@ -1,4 +1,3 @@
-import {onlineManager} from '@tanstack/react-query';
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import ROUTES from '../../src/navigator/routes';
 import OccasionScreen from '../../src/screens/Occasion/Occasion.screen';
@@ -6,7 +5,12 @@ import {openAccountStorage} from '../../src/utils/accountStorage';
 import {createEmptyDraft} from '../../src/utils/draft/model';
 import catalog from '../support/catalog.json';
 import {server, USER} from '../support/mockServer';
-import {advanceTime, pressControl, renderApp} from '../support/renderApp';
+import {
+  advanceTime,
+  pressControl,
+  quitApp,
+  renderApp,
+} from '../support/renderApp';
 import {buildSongInFlight, mockBalance} from '../support/songs';
 
 export const NAME_LABEL = 'What do you call them?';
@@ -75,14 +79,8 @@ export async function typeText(label, text) {
   await advanceTime(0);
 }
 
-export async function setOnline(isOnline) {
-  act(() => onlineManager.setOnline(isOnline));
-  await advanceTime(50);
-}
-
 export async function restartApp(services) {
-  await advanceTime(50);
-  screen.unmount();
+  await quitApp();
   return renderApp(services);
 }
 

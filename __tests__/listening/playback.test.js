@@ -51,6 +51,25 @@ describe('the Song screen', () => {
     );
   });
 
+  test('gives the lock screen an edited title and cover', async () => {
+    const audio = await renderPlayingSong();
+    const coverUrl = 'https://api.example.com/covers/cover-1';
+    server
+      .onPatch('/songs/song-1')
+      .reply(200, {...SONG, title: 'Forty', coverId: 'cover-1', coverUrl});
+    await pressControl('button', 'Song options');
+    await pressControl('button', 'Edit title and cover');
+    fireEvent.changeText(screen.getByLabelText('Title'), 'Forty');
+
+    await pressControl('button', 'Save');
+
+    expect(audio.updateMetadata).toHaveBeenCalledWith({
+      title: 'Forty',
+      artist: 'For Maya',
+      artwork: coverUrl,
+    });
+  });
+
   test('resumes a paused song without loading it again', async () => {
     const audio = await renderPlayingSong();
 

@@ -1,6 +1,7 @@
-import {advanceToReview, fillStory, getButton} from '../support/creation';
+import {advanceToReview, fillStory} from '../support/creation';
 import {expectCredits} from '../support/credits';
 import {expect, test} from '../support/fixtures';
+import {getButton} from '../support/locators';
 
 test('acceptance check 1: a new account has no credits, and Review offers them', async ({
   page,

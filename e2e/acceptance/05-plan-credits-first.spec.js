@@ -1,11 +1,7 @@
-import {
-  advanceToReview,
-  createSong,
-  fillStory,
-  getButton,
-} from '../support/creation';
+import {advanceToReview, createSong, fillStory} from '../support/creation';
 import {expectCredits} from '../support/credits';
 import {expect, test} from '../support/fixtures';
+import {getButton} from '../support/locators';
 import {getSongRow} from '../support/songs';
 
 const CREATOR_MONTHLY_CREDITS = 12;

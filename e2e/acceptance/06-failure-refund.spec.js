@@ -1,6 +1,6 @@
-import {getButton} from '../support/creation';
 import {expectCredits, getLedgerRows} from '../support/credits';
 import {expect, test} from '../support/fixtures';
+import {getButton} from '../support/locators';
 import {getSongRow, openSong} from '../support/songs';
 
 test('acceptance check 6: a failed song returns its credit', async ({

@@ -1,5 +1,5 @@
-import {getButton} from '../support/creation';
 import {expect, test} from '../support/fixtures';
+import {getButton} from '../support/locators';
 import {chooseSongOption, openSong} from '../support/songs';
 
 const PACK_CREDITS = 5;

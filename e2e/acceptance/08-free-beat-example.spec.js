@@ -1,11 +1,7 @@
-import {
-  advanceToSound,
-  expectAudioToPlay,
-  fillStory,
-  getButton,
-  getOption,
-} from '../support/creation';
+import {expectAudioToPlay} from '../support/audio';
+import {advanceToSound, fillStory} from '../support/creation';
 import {expect, test} from '../support/fixtures';
+import {getButton, getOption} from '../support/locators';
 
 test('acceptance check 8: the 1980s pop beat plays at balance 0 and costs nothing', async ({
   page,

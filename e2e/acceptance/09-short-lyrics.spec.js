@@ -1,5 +1,6 @@
-import {fillStory, getButton, getField, getOption} from '../support/creation';
+import {fillStory} from '../support/creation';
 import {expect, test} from '../support/fixtures';
+import {getButton, getField, getOption} from '../support/locators';
 
 test('acceptance check 9: lyrics of 20 characters get an inline error', async ({
   page,

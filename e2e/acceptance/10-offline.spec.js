@@ -1,5 +1,6 @@
-import {advanceToReview, fillStory, getButton} from '../support/creation';
+import {advanceToReview, fillStory} from '../support/creation';
 import {expect, test} from '../support/fixtures';
+import {getButton} from '../support/locators';
 import setOffline from '../support/setOffline';
 import {getSongRow, waitUntilCached} from '../support/songs';
 

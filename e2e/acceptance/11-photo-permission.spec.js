@@ -1,10 +1,6 @@
-import {
-  advanceToCover,
-  fillStory,
-  getButton,
-  getOption,
-} from '../support/creation';
+import {advanceToCover, fillStory} from '../support/creation';
 import {expect, test} from '../support/fixtures';
+import {getButton, getOption} from '../support/locators';
 
 test('acceptance check 11: a denied photo permission is explained, with the maker as a fallback', async ({
   page,

@@ -1,20 +1,22 @@
 import {API_URL} from '../support/addresses';
+import {expectAudioToPlay} from '../support/audio';
 import {
   advanceToCover,
   advanceToReview,
   advanceToSound,
   continueDraft,
   createSong,
-  expectAudioToPlay,
   fillStory,
-  getButton,
-  getField,
-  getOption,
-  getVisibleText,
   MEMORY,
   pickPhoto,
 } from '../support/creation';
 import {expect, test} from '../support/fixtures';
+import {
+  getButton,
+  getField,
+  getOption,
+  getVisibleText,
+} from '../support/locators';
 
 test.beforeEach(async ({page, account, openApp}) => {
   await account.buyProduct('pack_5');

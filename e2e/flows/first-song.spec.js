@@ -1,15 +1,10 @@
 import {randomUUID} from 'node:crypto';
-import {
-  advanceToReview,
-  createSong,
-  fillStory,
-  getButton,
-  getVisibleText,
-} from '../support/creation';
+import {expectAudioToAdvance} from '../support/audio';
+import {advanceToReview, createSong, fillStory} from '../support/creation';
 import {checkOut, expectCredits, selectOffer} from '../support/credits';
 import {expect, test} from '../support/fixtures';
+import {getButton, getVisibleText} from '../support/locators';
 import {signInAs} from '../support/session';
-import {expectAudioToAdvance} from '../support/songs';
 
 const GENERATION_TIMEOUT_MS = 120000;
 

@@ -1,12 +1,8 @@
 import {API_URL} from '../support/addresses';
-import {getButton} from '../support/creation';
+import {expectAudioToAdvance, getAudioPosition} from '../support/audio';
 import {expect, test} from '../support/fixtures';
-import {
-  createShareUrl,
-  expectAudioToAdvance,
-  getAudioPosition,
-  openSong,
-} from '../support/songs';
+import {getButton} from '../support/locators';
+import {createShareUrl, openSong} from '../support/songs';
 
 // The play button of Chromium's own audio controls.
 const NATIVE_PLAY_POSITION = {x: 26, y: 27};

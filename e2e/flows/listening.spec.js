@@ -1,14 +1,9 @@
 import {SONG_REQUEST} from '../support/Account';
-import {getButton} from '../support/creation';
+import {expectAudioToAdvance, getAudioPosition} from '../support/audio';
 import {expect, test} from '../support/fixtures';
+import {getButton} from '../support/locators';
 import setOffline from '../support/setOffline';
-import {
-  chooseSongOption,
-  downloadSong,
-  expectAudioToAdvance,
-  getAudioPosition,
-  openSong,
-} from '../support/songs';
+import {chooseSongOption, downloadSong, openSong} from '../support/songs';
 
 const {title} = SONG_REQUEST;
 

@@ -5,9 +5,9 @@ import {
   continueDraft,
   createSong,
   fillStory,
-  getField,
 } from '../support/creation';
 import {expect, test} from '../support/fixtures';
+import {getField} from '../support/locators';
 import {
   confirmDeletion,
   emitNotice,

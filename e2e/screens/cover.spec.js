@@ -2,14 +2,12 @@ import checkScreen from '../support/checkScreen';
 import {
   advanceToCover,
   fillStory,
-  getButton,
-  getField,
-  getOption,
-  holdRequests,
   LONGEST_TITLE,
   pickPhoto,
 } from '../support/creation';
 import {expect, test} from '../support/fixtures';
+import holdRequests from '../support/holdRequests';
+import {getButton, getField, getOption} from '../support/locators';
 
 test.describe('the cover step', () => {
   test.beforeEach(async ({page, openApp}) => {

@@ -1,14 +1,13 @@
 import checkScreen from '../support/checkScreen';
+import {advanceToSound, fillStory} from '../support/creation';
+import {expect, test} from '../support/fixtures';
+import holdRequests from '../support/holdRequests';
 import {
-  advanceToSound,
-  fillStory,
   getButton,
   getField,
   getOption,
   getVisibleText,
-  holdRequests,
-} from '../support/creation';
-import {expect, test} from '../support/fixtures';
+} from '../support/locators';
 import setOffline from '../support/setOffline';
 
 test('occasion picker', async ({page, openApp}) => {

@@ -1,12 +1,5 @@
 import checkScreen from '../support/checkScreen';
-import {
-  advanceToReview,
-  fillStory,
-  getButton,
-  getVisibleText,
-  holdRequests,
-  MEMORY,
-} from '../support/creation';
+import {advanceToReview, fillStory, MEMORY} from '../support/creation';
 import {
   checkOut,
   expectCredits,
@@ -15,6 +8,8 @@ import {
   selectOffer,
 } from '../support/credits';
 import {expect, test} from '../support/fixtures';
+import holdRequests from '../support/holdRequests';
+import {getButton, getVisibleText} from '../support/locators';
 import setOffline from '../support/setOffline';
 
 const LONG_TITLE =

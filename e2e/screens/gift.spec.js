@@ -1,6 +1,7 @@
+import {expectAudioToAdvance} from '../support/audio';
 import checkScreen from '../support/checkScreen';
 import {expect, test} from '../support/fixtures';
-import {createShareUrl, expectAudioToAdvance} from '../support/songs';
+import {createShareUrl} from '../support/songs';
 
 const DESKTOP_VIEWPORT = {width: 1280, height: 800};
 

@@ -1,13 +1,11 @@
+import {expectAudioToAdvance} from '../support/audio';
 import checkScreen from '../support/checkScreen';
-import {getButton, holdRequests, LONGEST_TITLE} from '../support/creation';
+import {LONGEST_TITLE} from '../support/creation';
 import {expect, test} from '../support/fixtures';
+import holdRequests from '../support/holdRequests';
+import {getButton} from '../support/locators';
 import setOffline from '../support/setOffline';
-import {
-  downloadSong,
-  expectAudioToAdvance,
-  getSongRow,
-  openSong,
-} from '../support/songs';
+import {downloadSong, getSongRow, openSong} from '../support/songs';
 
 test('a library without songs', async ({page, openApp}) => {
   const abortRequests = await holdRequests(page, '/songs');

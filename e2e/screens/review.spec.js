@@ -1,16 +1,14 @@
+import {expectAudioToPlay} from '../support/audio';
 import checkScreen from '../support/checkScreen';
+import {advanceToReview, fillStory, LONGEST_TITLE} from '../support/creation';
+import {expect, test} from '../support/fixtures';
+import holdRequests from '../support/holdRequests';
 import {
-  advanceToReview,
-  expectAudioToPlay,
-  fillStory,
   getButton,
   getField,
   getOption,
   getVisibleText,
-  holdRequests,
-  LONGEST_TITLE,
-} from '../support/creation';
-import {expect, test} from '../support/fixtures';
+} from '../support/locators';
 import setOffline from '../support/setOffline';
 
 const LONGEST_NAME = 'Great Grandma Gwendolyn Smith-Strathmore';

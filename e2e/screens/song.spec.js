@@ -1,13 +1,14 @@
 import {SONG_REQUEST} from '../support/Account';
+import {expectAudioToAdvance} from '../support/audio';
 import checkScreen from '../support/checkScreen';
-import {getButton, holdRequests} from '../support/creation';
 import {expect, test} from '../support/fixtures';
+import holdRequests from '../support/holdRequests';
+import {getButton} from '../support/locators';
 import setOffline from '../support/setOffline';
 import {
   chooseSongOption,
   closeSheet,
   createShareUrl,
-  expectAudioToAdvance,
   getSongRow,
   openSong,
 } from '../support/songs';

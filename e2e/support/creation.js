@@ -1,27 +1,10 @@
 import {expect} from '@playwright/test';
-import {API_URL} from './addresses';
+import {getButton, getField, getOption, getVisibleText} from './locators';
 
 export const MEMORY = 'She taught me to swim at the lake in Galway.';
 export const LONGEST_TITLE =
   'Happy Birthday to the Most Wonderful Grandmother in Wyoming!';
 const PHOTO_PATH = 'server/keepsong/covers/artwork/graduation/full.jpg';
-
-export function getButton(page, name) {
-  return page.getByRole('button', {name, exact: true});
-}
-
-export function getOption(page, name) {
-  return page.getByRole('radio', {name, exact: true});
-}
-
-export function getField(page, name) {
-  return page.getByRole('textbox', {name, exact: true});
-}
-
-/** Matches text on the top screen only; covered screens stay in the document. */
-export function getVisibleText(page, text) {
-  return page.getByText(text).filter({visible: true});
-}
 
 /** From the Create tab, opens a birthday form and enters a name and a memory. */
 export async function fillStory(
@@ -71,25 +54,4 @@ export async function createSong(page) {
   );
   await getButton(page, 'Create').click();
   return (await responsePromise).json();
-}
-
-export async function expectAudioToPlay(page, urlPattern) {
-  const audio = page.locator('audio');
-  await expect
-    .poll(() =>
-      audio.evaluate(({src, currentTime}) => (currentTime > 0 ? src : '')),
-    )
-    .toMatch(urlPattern);
-}
-
-/** Leaves requests to the API's `path` pending, until the returned function makes them all fail. */
-export async function holdRequests(page, path) {
-  let abortRequests;
-  const abortSignal = new Promise(resolve => {
-    abortRequests = resolve;
-  });
-  await page.route(API_URL + path, route =>
-    abortSignal.then(() => route.abort()),
-  );
-  return abortRequests;
 }

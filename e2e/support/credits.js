@@ -1,14 +1,15 @@
 import {expect} from '@playwright/test';
+import {getButton} from './locators';
 
 async function chooseInStore(page, choice) {
   const sheet = page.getByRole('dialog', {name: 'Test store'});
-  await sheet.getByRole('button', {name: choice, exact: true}).click();
+  await getButton(sheet, choice).click();
   await expect(sheet).toBeHidden();
 }
 
 /** Presses the main button of Credits, and answers the fake store's payment sheet. */
 export async function checkOut(page, buttonName, choice = 'Pay') {
-  await page.getByRole('button', {name: buttonName, exact: true}).click();
+  await getButton(page, buttonName).click();
   await chooseInStore(page, choice);
 }
 

@@ -1,5 +1,5 @@
 import {expect} from '@playwright/test';
-import {getButton} from './creation';
+import {getButton} from './locators';
 
 export function getSongRow(page, title) {
   return page.getByRole('button', {name: `${title},`});
@@ -29,17 +29,6 @@ export async function downloadSong(page) {
   await getButton(page, 'Download song').click();
   await expect(getButton(page, 'Remove song download')).toBeVisible();
   await closeSheet(page);
-}
-
-export function getAudioPosition(page) {
-  return page.locator('audio').evaluate(audio => audio.currentTime);
-}
-
-export async function expectAudioToAdvance(page) {
-  const startSec = await getAudioPosition(page);
-  await expect
-    .poll(() => getAudioPosition(page))
-    .toBeGreaterThan(startSec + 0.3);
 }
 
 /** Waits until the app has persisted `text` in its query cache, so that it survives a reload. */

@@ -1,5 +1,11 @@
 import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
-import {createContext, useContext, useEffect, useId, useState} from 'react';
+import {
+  createContext,
+  useContext,
+  useId,
+  useLayoutEffect,
+  useState,
+} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 const OpenSheetIdsContext = createContext(null);
@@ -34,7 +40,7 @@ export function SheetProvider({children}) {
 export function useSheetRegistration(isOpen) {
   const sheetId = useId();
   const setOpenSheetIds = useContext(SetOpenSheetIdsContext);
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (!isOpen) {
       return undefined;
     }

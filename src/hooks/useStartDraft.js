@@ -37,8 +37,7 @@ export default function useStartDraft() {
     <ReplaceDraftSheet
       isOpen={pendingDraft !== null}
       onContinue={openForm}
-      // The sheet stays pressable while it closes.
-      onReplace={() => pendingDraft && replaceDraft(pendingDraft)}
+      onReplace={() => replaceDraft(pendingDraft)}
       onClose={() => setPendingDraft(null)}
     />
   );

@@ -1,5 +1,5 @@
-export const PHOTO_URI = 'file:///cache/photo.jpg';
-export const CAPTURE_URI = 'file:///cache/capture.jpg';
+const PHOTO_URI = 'file:///cache/photo.jpg';
+const CAPTURE_URI = 'file:///cache/capture.jpg';
 
 export default function createPhotos() {
   return {

@@ -60,7 +60,7 @@ export function usePronunciationPreviewMutation() {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: request =>
-      queryClient.fetchQuery({
+      queryClient.query({
         queryKey: ['previews', 'pronunciation', request],
         queryFn: () => previewPronunciation(request),
         networkMode: 'always',

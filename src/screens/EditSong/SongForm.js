@@ -13,6 +13,7 @@ import PhotoUploadStatus from '../../components/feature/cover/PhotoUploadStatus'
 import useCoverUpload from '../../components/feature/cover/useCoverUpload';
 import TitleField from '../../components/feature/create/TitleField';
 import useFocusedFieldScroll from '../../hooks/useFocusedFieldScroll';
+import usePlayer from '../../hooks/usePlayer';
 import {getSongCover} from '../../utils/draft/model';
 import {getTitleError} from '../../utils/draft/validation';
 import {normalizeLine} from '../../utils/normalizeText';
@@ -20,6 +21,7 @@ import useDiscardConfirmation from './useDiscardConfirmation';
 
 export default function SongForm({song, limits}) {
   const navigation = useNavigation();
+  const player = usePlayer();
   const scrollProps = useFocusedFieldScroll();
   const {mutateAsync: updateSong} = useUpdateSongMutation(song.id);
   const {clearErrors, control, formState, handleSubmit, setError} = useForm({
@@ -54,7 +56,10 @@ export default function SongForm({song, limits}) {
 
   async function saveSong() {
     try {
-      await sendWithCover(coverId => updateSong({title, coverId}));
+      const savedSong = await sendWithCover(coverId =>
+        updateSong({title, coverId}),
+      );
+      player.updateSongMetadata(savedSong);
     } catch (error) {
       const titleRefusal = error.fields?.title;
       setError(

@@ -13,6 +13,7 @@ import StepHeader from '../../components/feature/create/StepHeader';
 import StorySummary from '../../components/feature/create/StorySummary';
 import useDraft from '../../hooks/useDraft';
 import useFocusedFieldScroll from '../../hooks/useFocusedFieldScroll';
+import useHasLargeText from '../../hooks/useHasLargeText';
 import ROUTES from '../../navigator/routes';
 import {
   getRefusalMessage,
@@ -29,6 +30,7 @@ import useStaleLyricsCheck from './useStaleLyricsCheck';
 function DraftReview({catalog, occasion}) {
   const {limits} = catalog;
   const navigation = useNavigation();
+  const hasLargeText = useHasLargeText();
   const scrollProps = useFocusedFieldScroll();
   const [draft, changeDraft] = useDraft();
   const request = useMemo(
@@ -84,7 +86,7 @@ function DraftReview({catalog, occasion}) {
           />
         }
         contentStyle={[styles.content, isLocked && styles.locked]}>
-        <View style={styles.titleRow}>
+        <View style={hasLargeText ? styles.titleColumn : styles.titleRow}>
           <CoverButton
             cover={draft.cover}
             occasionId={occasion.id}
@@ -95,7 +97,7 @@ function DraftReview({catalog, occasion}) {
             draft={draft}
             catalog={catalog}
             error={fieldError?.fields.title}
-            style={styles.title}
+            style={hasLargeText ? styles.titleInColumn : styles.titleInRow}
             onChangeText={title => changeFields({title})}
           />
         </View>

@@ -5,5 +5,7 @@ export default StyleSheet.create({
   content: {gap: spacing.md},
   locked: {pointerEvents: 'none'},
   titleRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-  title: {flex: 1},
+  titleColumn: {alignItems: 'flex-start', gap: spacing.md},
+  titleInRow: {flex: 1},
+  titleInColumn: {alignSelf: 'stretch'},
 });

@@ -1,10 +1,10 @@
+import {nanoid} from '@reduxjs/toolkit';
 import {useMutation} from '@tanstack/react-query';
 import {useSelector, useStore} from 'react-redux';
 import {ApiError} from '../../api/errors';
 import {useCreateSongMutation} from '../../api/songs';
 import useCoverUpload from '../../components/feature/cover/useCoverUpload';
 import {selectSubmission, setSubmission} from '../../stores/slices/draft';
-import createIdempotencyKey from '../../utils/createIdempotencyKey';
 import {validateSongRequest} from '../../utils/draft/validation';
 
 // Any other failure, such as a timeout or a 401, leaves open whether an earlier try was charged.
@@ -35,8 +35,7 @@ export default function useSongCreation({request, cover, occasion, limits}) {
 
   async function sendRequest(coverId) {
     const idempotencyKey =
-      selectSubmission(store.getState())?.idempotencyKey ??
-      createIdempotencyKey();
+      selectSubmission(store.getState())?.idempotencyKey ?? nanoid();
     store.dispatch(setSubmission({fingerprint, idempotencyKey, coverId}));
     try {
       return await createSong({request: {...request, coverId}, idempotencyKey});

@@ -42,17 +42,12 @@ const draftSlice = createSlice({
   selectors: {
     selectDraft: state => state.payload,
     selectDraftId: state => state.id,
-    selectDraftUpdateTime: state => state.updatedAt,
     selectSubmission: state => state.submission,
   },
 });
 
 export const {startDraft, updateDraft, setSubmission, clearDraft} =
   draftSlice.actions;
-export const {
-  selectDraft,
-  selectDraftId,
-  selectDraftUpdateTime,
-  selectSubmission,
-} = draftSlice.selectors;
+export const {selectDraft, selectDraftId, selectSubmission} =
+  draftSlice.selectors;
 export default draftSlice.reducer;

@@ -53,7 +53,7 @@ export default function useCoverUpload({cover, occasionId, title}) {
     const options = artwork
       ? getCoverUploadOptions(artwork, captureCanvas)
       : getPhotoUploadOptions(cover, services);
-    return (await queryClient.fetchQuery({...options, ...overrides})).id;
+    return (await queryClient.query({...options, ...overrides})).id;
   }
 
   async function sendWithCover(sendRequest, knownCoverId) {

@@ -1,7 +1,7 @@
 import {useServices} from '../../../../context/ServicesContext';
 import Button from '../../../common/Button';
 import Sheet from '../../../common/Sheet';
-import Text from '../../../common/Text';
+import SheetMessage from '../../../common/SheetMessage';
 
 export default function PhotoPermissionSheet({isOpen, onClose, onMakeCover}) {
   const {photos} = useServices();
@@ -13,11 +13,11 @@ export default function PhotoPermissionSheet({isOpen, onClose, onMakeCover}) {
 
   return (
     <Sheet title="Photo access is off" isOpen={isOpen} onClose={onClose}>
-      <Text color="textSecondary">
+      <SheetMessage>
         Keepsong needs your permission to put a photo on the cover, and uses
         only the one you pick. Allow it in Settings, or make a cover here
         instead.
-      </Text>
+      </SheetMessage>
       <Button title="Make a cover" onPress={() => closeAndRun(onMakeCover)} />
       <Button
         title="Open Settings"

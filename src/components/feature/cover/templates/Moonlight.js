@@ -1,11 +1,11 @@
+import range from 'lodash/range';
 import {Circle, Path} from 'react-native-svg';
-import createRange from '../../../../utils/createRange';
 import Gradient from '../../../common/Gradient';
 import {SleeveShapes, SleeveTitle} from '../Sleeve';
 import buildCirclePath from './buildCirclePath';
 
 // Multipliers with no common period scatter the stars.
-const STARS_PATH = createRange(34)
+const STARS_PATH = range(34)
   .map(index =>
     buildCirclePath(
       (index * 37.3 + 5) % 100,

@@ -1,5 +1,5 @@
+import range from 'lodash/range';
 import {Path} from 'react-native-svg';
-import createRange from '../../../../utils/createRange';
 import {SleeveShapes, SleeveTitle} from '../Sleeve';
 import buildCirclePath from './buildCirclePath';
 
@@ -11,13 +11,13 @@ const ROW_COUNT = 20;
 function buildRowPath(rowIndex) {
   const radius = (rowIndex + 1) / 8;
   const y = 100 - ((ROW_COUNT - 1 - rowIndex) * DOT_PITCH) / 2;
-  return createRange(DOTS_PER_ROW)
+  return range(DOTS_PER_ROW)
     .map(index => (index + (rowIndex % 2) / 2) * DOT_PITCH)
     .map(x => buildCirclePath(x, y, radius))
     .join('');
 }
 
-const HALFTONE_PATH = createRange(ROW_COUNT).map(buildRowPath).join('');
+const HALFTONE_PATH = range(ROW_COUNT).map(buildRowPath).join('');
 
 export default function Poster({palette, title}) {
   return (

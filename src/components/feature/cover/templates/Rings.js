@@ -1,5 +1,5 @@
+import range from 'lodash/range';
 import {Path} from 'react-native-svg';
-import createRange from '../../../../utils/createRange';
 import buildCirclePath from './buildCirclePath';
 
 /** Concentric circles around `cx`, `cy`. Other props style their strokes. */
@@ -11,7 +11,7 @@ export default function Rings({
   count,
   ...strokeProps
 }) {
-  const circles = createRange(count).map(index =>
+  const circles = range(count).map(index =>
     buildCirclePath(cx, cy, innerRadius + index * gap),
   );
   return <Path d={circles.join('')} fill="none" {...strokeProps} />;

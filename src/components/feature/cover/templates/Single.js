@@ -1,5 +1,5 @@
+import range from 'lodash/range';
 import {Circle, Path} from 'react-native-svg';
-import createRange from '../../../../utils/createRange';
 import {SleeveImprint, SleeveShapes, SleeveTitle} from '../Sleeve';
 
 const RAY_COUNT = 18;
@@ -10,7 +10,7 @@ export default function Single({palette, title}) {
   return (
     <>
       <SleeveShapes backgroundColor={palette.primary}>
-        {createRange(RAY_COUNT).map(index => (
+        {range(RAY_COUNT).map(index => (
           <Path
             key={index}
             d={RAY_PATH}

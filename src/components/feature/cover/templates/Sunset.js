@@ -1,5 +1,5 @@
+import range from 'lodash/range';
 import {Path, Rect} from 'react-native-svg';
-import createRange from '../../../../utils/createRange';
 import Gradient from '../../../common/Gradient';
 import {SleeveShapes, SleeveTitle} from '../Sleeve';
 
@@ -25,10 +25,8 @@ function buildBandPath([top, bottom]) {
 
 const SUN_PATHS = SUN_BANDS.map(buildBandPath);
 const GRID_PATH = [
-  ...createRange(6).map(
-    index => `M0 ${HORIZON + index * (1.2 + index * 0.65)}H100`,
-  ),
-  ...createRange(17).map(
+  ...range(6).map(index => `M0 ${HORIZON + index * (1.2 + index * 0.65)}H100`),
+  ...range(17).map(
     index => `M${2 + index * 6} ${HORIZON}L${index * 20 - 110} 100`,
   ),
 ].join('');

@@ -1,6 +1,6 @@
+import range from 'lodash/range';
 import {Path} from 'react-native-svg';
 import {fonts} from '../../../../theme';
-import createRange from '../../../../utils/createRange';
 import {SleeveImprint, SleeveShapes, SleeveTitle} from '../Sleeve';
 
 const WAVE_COLORS = ['primary', 'secondary', 'light'];
@@ -13,7 +13,7 @@ function buildWavePath(index) {
 }
 
 const WAVE_PATHS = WAVE_COLORS.map((_, colorIndex) =>
-  createRange(WAVES_PER_COLOR)
+  range(WAVES_PER_COLOR)
     .map(index => buildWavePath(colorIndex * WAVES_PER_COLOR + index))
     .join(''),
 );

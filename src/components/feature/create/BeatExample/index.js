@@ -5,7 +5,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import {View} from 'react-native';
 import {useOptionLabel} from '../../../../api/catalog';
 import useIsOnline from '../../../../hooks/useIsOnline';
-import {colors, maxFontScales, sizes} from '../../../../theme';
+import {colors, sizes} from '../../../../theme';
 import cardStyles from '../../../common/Card/style';
 import Spinner from '../../../common/Spinner';
 import Text from '../../../common/Text';
@@ -61,16 +61,10 @@ export default function BeatExample({genre, era}) {
         )}
       </View>
       <View style={styles.texts}>
-        <Text
-          variant="bodyStrong"
-          color={color}
-          maxFontSizeMultiplier={maxFontScales.bar}>
+        <Text variant="bodyStrong" color={color}>
           {title}
         </Text>
-        <Text
-          variant="caption"
-          color="textSecondary"
-          maxFontSizeMultiplier={maxFontScales.bar}>
+        <Text variant="caption" color="textSecondary">
           {beatName} · Free
         </Text>
       </View>

@@ -3,21 +3,18 @@ import {useBalance} from '../../../../api/credits';
 import {getErrorMessage} from '../../../../api/errors';
 import useIsOnline from '../../../../hooks/useIsOnline';
 import ROUTES from '../../../../navigator/routes';
-import {maxFontScales} from '../../../../theme';
+import formatCreditLine from '../../../../utils/formatCreditLine';
 import Button from '../../../common/Button';
 import Notice from '../../../common/Notice';
 import Text from '../../../common/Text';
 
-function formatCreditLine(balance, isRetry) {
-  if (isRetry) {
-    return "Uses 1 credit. You won't be charged twice.";
+function describeCost({balance, isRetry, isPending}) {
+  if (isPending) {
+    return 'Sending your song to the studio…';
   }
-  if (balance === undefined) {
-    return 'Uses 1 credit';
-  }
-  return balance === 0
-    ? 'Uses 1 credit, balance 0'
-    : `Uses 1 credit, balance ${balance} → ${balance - 1}`;
+  return isRetry
+    ? "Uses 1 credit. You won't be charged twice."
+    : formatCreditLine(balance);
 }
 
 function CreationError({error, onRetry}) {
@@ -64,14 +61,8 @@ export default function CreateAction({error, isRetry, isPending, onCreate}) {
   return (
     <>
       {error && <CreationError error={error} onRetry={onCreate} />}
-      <Text
-        variant="bodySmall"
-        color="accentPale"
-        align="center"
-        maxFontSizeMultiplier={maxFontScales.bar}>
-        {isPending
-          ? 'Sending your song to the studio…'
-          : formatCreditLine(balance, isRetry)}
+      <Text variant="bodySmall" color="accentPale" align="center">
+        {describeCost({balance, isRetry, isPending})}
       </Text>
       {needsCredits ? (
         <Button

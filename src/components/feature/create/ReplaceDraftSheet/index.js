@@ -1,6 +1,7 @@
 import useDraftDescription from '../../../../hooks/useDraftDescription';
 import Button from '../../../common/Button';
 import Sheet from '../../../common/Sheet';
+import SheetMessage from '../../../common/SheetMessage';
 import Text from '../../../common/Text';
 
 export default function ReplaceDraftSheet({
@@ -11,10 +12,10 @@ export default function ReplaceDraftSheet({
   const description = useDraftDescription();
   return (
     <Sheet title="Replace your draft?" {...sheetProps}>
-      <Text color="textSecondary">
+      <SheetMessage>
         Your <Text variant="bodyStrong">{description ?? 'song'}</Text> isn't
         finished. A new song will replace it.
-      </Text>
+      </SheetMessage>
       <Button title="Continue my draft" onPress={onContinue} />
       <Button
         title="Start a new song"

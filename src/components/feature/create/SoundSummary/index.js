@@ -1,4 +1,5 @@
 import {useOptionLabel} from '../../../../api/catalog';
+import joinDetails from '../../../../utils/joinDetails';
 import Text from '../../../common/Text';
 import SummaryCard from '../SummaryCard';
 
@@ -12,7 +13,7 @@ export default function SoundSummary({sound, onEdit}) {
   ];
   return (
     <SummaryCard title="Sound" onEdit={onEdit}>
-      <Text variant="bodySmall">{details.join(' · ')}</Text>
+      <Text variant="bodySmall">{joinDetails(...details)}</Text>
       <Text variant="caption" color="textSecondary">
         The voice is computer-generated. Length, pronunciation, lyrics and sound
         can vary, so we can't promise an exact result.

@@ -1,6 +1,6 @@
 import Button from '../../../common/Button';
 import Sheet from '../../../common/Sheet';
-import Text from '../../../common/Text';
+import SheetMessage from '../../../common/SheetMessage';
 
 export default function StaleLyricsSheet({
   isEdited,
@@ -10,11 +10,11 @@ export default function StaleLyricsSheet({
 }) {
   return (
     <Sheet title="Update the lyrics?" {...sheetProps}>
-      <Text color="textSecondary">
+      <SheetMessage>
         Your lyrics were written before you changed the story, so they don't
         include your changes.
         {isEdited && ' New lyrics will replace the lines you edited.'}
-      </Text>
+      </SheetMessage>
       <Button title="Write new lyrics" onPress={onRewrite} />
       <Button
         title="Create with these lyrics"

@@ -1,6 +1,5 @@
 import {useRoute} from '@react-navigation/native';
 import {View} from 'react-native';
-import {maxFontScales} from '../../../../theme';
 import Header from '../../../common/Header';
 import Text from '../../../common/Text';
 import {STEP_ROUTES} from '../useNextStep';
@@ -17,7 +16,7 @@ export default function StepHeader({title}) {
     <Text
       variant="caption"
       color="textSecondary"
-      maxFontSizeMultiplier={maxFontScales.bar}
+
       style={styles.counter}>
       {stepIndex + 1} of {STEP_ROUTES.length}
     </Text>

@@ -1,4 +1,5 @@
 import formatEventDate from '../../../../utils/formatEventDate';
+import joinDetails from '../../../../utils/joinDetails';
 import Notice from '../../../common/Notice';
 import Text from '../../../common/Text';
 import SummaryCard from '../SummaryCard';
@@ -6,13 +7,12 @@ import SummaryCard from '../SummaryCard';
 const MAX_LINES_PER_TEXT = 4;
 
 function formatDetails({recipientName, relationship, eventDate}, occasion) {
-  const details = [
+  return joinDetails(
     occasion.label,
     recipientName,
     relationship,
     eventDate && formatEventDate(eventDate),
-  ];
-  return details.filter(Boolean).join(' · ');
+  );
 }
 
 /** `request` is the draft's song request, and `refusal` is a message about one of its story fields. */

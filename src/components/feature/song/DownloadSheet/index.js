@@ -7,6 +7,7 @@ import X from 'lucide-react-native/icons/x';
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 import useDownloads from '../../../../hooks/useDownloads';
+import useHasLargeText from '../../../../hooks/useHasLargeText';
 import useIsOnline from '../../../../hooks/useIsOnline';
 import useShareFile from '../../../../hooks/useShareFile';
 import {
@@ -35,10 +36,11 @@ const VARIANT_DETAILS = {
 };
 
 function RowContent({icon, title, subtitle, subtitleColor = 'textSecondary'}) {
+  const hasLargeText = useHasLargeText();
   return (
     <>
       {icon}
-      <View style={styles.texts}>
+      <View style={[styles.texts, hasLargeText && styles.wideTexts]}>
         <Text variant="bodyStrong">{title}</Text>
         <Text variant="caption" color={subtitleColor}>
           {subtitle}
