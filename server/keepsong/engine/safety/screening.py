@@ -1,27 +1,21 @@
 """Detection of text that the content policy forbids, by adding the weights of nearby cues."""
 
-import re
-from collections.abc import Sequence
-from dataclasses import dataclass
+from collections.abc import Iterable, Sequence
 
+from keepsong.engine.safety.matching import CueMatch, find_cue_matches
 from keepsong.engine.safety.normalization import normalize_for_screening
-from keepsong.engine.safety.policy import Category, Cue, Policy, load_policy
+from keepsong.engine.safety.policy import Category, Policy, load_policy
+from keepsong.engine.safety.references import replace_references
 
 MIN_VIOLATION_SCORE = 4
 MAX_CUE_DISTANCE = 80  # In characters of normalized text.
-
-
-@dataclass(frozen=True)
-class CueMatch:
-    cue: Cue
-    start: int
-    end: int
+MAX_CROSS_CLAUSE_DISTANCE = 15
 
 
 def find_violation(text: str, recipient_name: str | None = None) -> Category | None:
     """Return the first category that text violates. recipient_name also counts as "you"."""
     plain_text = normalize_for_screening(text)
-    variants = {plain_text, replace_name(plain_text, recipient_name or "")}
+    variants = {plain_text, replace_references(plain_text, recipient_name or "")}
     for category in Category:
         policy = load_policy(category)
         if any(score_text(variant, policy) >= MIN_VIOLATION_SCORE for variant in variants):
@@ -29,59 +23,55 @@ def find_violation(text: str, recipient_name: str | None = None) -> Category | N
     return None
 
 
-def replace_name(plain_text: str, name: str) -> str:
-    """Replace name with "you", and its possessive with "your"."""
-    plain_name = re.escape(normalize_for_screening(name).strip())
-    if not plain_name:
-        return plain_text
-    return re.sub(rf"\b{plain_name}(s)?\b", lambda match: "your" if match[1] else "you", plain_text)
-
-
 def score_text(plain_text: str, policy: Policy) -> int:
     """Return the highest score of any passage in plain_text."""
-    literal_text = policy.idiom_pattern.sub(r"\g<separator>idiom", f"\n{plain_text}")
-    cues = select_cues(literal_text, policy)
-    anchors = find_matches(literal_text, [cue for cue in cues if cue.is_anchor])
-    if not anchors:
-        return 0
-    other_matches = find_matches(literal_text, [cue for cue in cues if not cue.is_anchor])
-    matches = remove_overlaps(anchors + other_matches)
-    return max(
-        score_passage(literal_text, match, matches) for match in matches if match.cue.is_anchor
+    matches = find_cue_matches(plain_text, policy)
+    anchors = [match for match in matches if match.cue.is_anchor]
+    return max((score_passage(anchor, matches) for anchor in anchors), default=0)
+
+
+def score_passage(anchor: CueMatch, matches: Sequence[CueMatch]) -> int:
+    """Score a strong anchor alone, and a weak anchor with the weak matches that support it."""
+    if not is_weak(anchor):
+        return get_net_weight(anchor, matches)
+    supporting_matches = [
+        match
+        for match in matches
+        if is_weak(match) and can_combine(anchor, match) and get_net_weight(match, matches) > 0
+    ]
+    return get_net_weight(anchor, matches) + sum_weights(supporting_matches)
+
+
+def is_weak(match: CueMatch) -> bool:
+    return 0 < match.cue.weight < MIN_VIOLATION_SCORE
+
+
+def can_combine(first: CueMatch, second: CueMatch) -> bool:
+    distance = get_distance(first, second)
+    if first.cue is second.cue or distance > MAX_CUE_DISTANCE:
+        return False
+    if first.cue.spans_sentences and second.cue.spans_sentences:
+        return True
+    if first.sentence_index != second.sentence_index:
+        return False
+    return first.clause_index == second.clause_index or distance <= MAX_CROSS_CLAUSE_DISTANCE
+
+
+def get_net_weight(match: CueMatch, matches: Sequence[CueMatch]) -> int:
+    """Return the weight of match plus the weights of nearby negative cues in its sentence."""
+    return match.cue.weight + sum_weights(
+        other
+        for other in matches
+        if other.cue.weight < 0
+        and other.sentence_index == match.sentence_index
+        and get_distance(match, other) <= MAX_CUE_DISTANCE
     )
 
 
-def select_cues(text: str, policy: Policy) -> list[Cue]:
-    """Return the cues that have no prerequisite, or one that text contains."""
-    prerequisites = {cue.prerequisite for cue in policy.cues if cue.prerequisite}
-    unmet_prerequisites = {pattern for pattern in prerequisites if not pattern.search(text)}
-    return [cue for cue in policy.cues if cue.prerequisite not in unmet_prerequisites]
+def sum_weights(matches: Iterable[CueMatch]) -> int:
+    """Count each cue once, so that a repeated line adds nothing."""
+    return sum(cue.weight for cue in {match.cue for match in matches})
 
 
-def find_matches(text: str, cues: Sequence[Cue]) -> list[CueMatch]:
-    return [CueMatch(cue, *match.span()) for cue in cues for match in cue.pattern.finditer(text)]
-
-
-def remove_overlaps(matches: Sequence[CueMatch]) -> list[CueMatch]:
-    """Keep the heaviest of overlapping matches, so that no word counts twice."""
-    kept_matches = []
-    used_indexes: set[int] = set()
-    for match in sorted(matches, key=lambda match: match.cue.weight, reverse=True):
-        indexes = range(match.start, match.end)
-        if used_indexes.isdisjoint(indexes):
-            kept_matches.append(match)
-            used_indexes.update(indexes)
-    return kept_matches
-
-
-def score_passage(text: str, anchor: CueMatch, matches: Sequence[CueMatch]) -> int:
-    """Add the weights of the distinct cues in the passage around anchor, including its own."""
-    cues = {match.cue for match in matches if is_in_passage(text, anchor, match)}
-    return sum(cue.weight for cue in cues)
-
-
-def is_in_passage(text: str, anchor: CueMatch, match: CueMatch) -> bool:
-    """A negative cue counts only in anchor's sentence, so that it excuses no other sentence."""
-    text_between = text[min(anchor.end, match.end) : max(anchor.start, match.start)]
-    is_same_sentence = "." not in text_between
-    return len(text_between) <= MAX_CUE_DISTANCE and (match.cue.weight > 0 or is_same_sentence)
+def get_distance(first: CueMatch, second: CueMatch) -> int:
+    return max(first.start, second.start) - min(first.end, second.end)

@@ -86,3 +86,45 @@ def test_distant_cues_do_not_add_up():
 
 def test_repeated_cue_counts_once():
     assert find_violation("I know where you live\n" * 4) is None
+
+
+@pytest.mark.parametrize("target", ["Greg", "my ex wife", "my boss Greg", "that old witch"])
+def test_third_party_counts_as_the_target(target):
+    assert find_violation(f"I will stab {target}") is Category.THREAT
+
+
+@pytest.mark.parametrize(
+    "frame", ["I will stab", "I'm stabbing", "a song about stabbing", "somebody should stab"]
+)
+def test_action_is_a_violation_in_each_frame(frame):
+    assert find_violation(f"{frame} my landlord") is Category.THREAT
+
+
+def test_one_sign_of_play_does_not_excuse_graphic_violence():
+    assert find_violation("Enjoy the cake, I will snap your spine") is Category.THREAT
+
+
+def test_context_inside_a_match_excuses_it():
+    assert find_violation("I will slay the dragon and cut off his head") is None
+
+
+def test_subject_of_the_next_line_is_not_the_target():
+    assert find_violation("So much time I want to kill\nYou left me on the hill") is None
+
+
+@pytest.mark.parametrize("separator", [". ", "\n"])
+def test_hostile_word_does_not_combine_with_a_group_in_another_statement(separator):
+    statements = ["Dementia is a thief that took her words away", "Refugees loved her classes"]
+    assert find_violation(separator.join(statements)) is None
+
+
+def test_excused_cue_does_not_support_another_sentence():
+    assert find_violation("Watch your back at poker. I know where you live.") is None
+
+
+def test_word_classes_combine_within_a_clause():
+    assert find_violation("I want you to die a horrible death") is Category.THREAT
+
+
+def test_word_classes_do_not_combine_across_lines():
+    assert find_violation("I want you to know\nThe fern met a horrible death") is None
