@@ -4,7 +4,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Header, Query
 
-from keepsong.accounts.dependencies import CurrentUserId
+from keepsong.accounts.dependencies import CurrentUserId, require_user_within
 from keepsong.http.dependencies import AppContext, DatabaseSession
 from keepsong.http.pagination import Cursor, Page
 from keepsong.http.rate_limits import AppRateLimiter, RateLimit
