@@ -1,8 +1,8 @@
-import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
 import {useEffect, useState} from 'react';
 import Button from '../src/components/common/Button';
 import Sheet from '../src/components/common/Sheet';
 import Text from '../src/components/common/Text';
+import {SheetProvider} from '../src/context/SheetContext';
 
 const PAYMENT_CHOICES = [
   {title: 'Pay', result: 'paid', variant: 'primary'},
@@ -92,7 +92,7 @@ export default function FakeStoreSheet({billing}) {
 
   return (
     request && (
-      <BottomSheetModalProvider key={request.id}>
+      <SheetProvider key={request.id}>
         <Sheet
           title="Test store"
           isOpen={request.isOpen}
@@ -103,7 +103,7 @@ export default function FakeStoreSheet({billing}) {
             onChoose={closeSheet}
           />
         </Sheet>
-      </BottomSheetModalProvider>
+      </SheetProvider>
     )
   );
 }

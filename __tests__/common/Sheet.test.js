@@ -2,12 +2,14 @@ import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {BackHandler} from 'react-native';
 import Sheet from '../../src/components/common/Sheet';
 import Touchable from '../../src/components/common/Touchable';
-import {SheetProvider} from '../../src/context/SheetContext';
+import {SheetProvider, SheetUnderlay} from '../../src/context/SheetContext';
 
 function ScreenWithSheet(props) {
   return (
     <SheetProvider>
-      <Touchable label="On the screen" />
+      <SheetUnderlay>
+        <Touchable label="On the screen" />
+      </SheetUnderlay>
       <Sheet title="Options" {...props} />
     </SheetProvider>
   );

@@ -11,28 +11,30 @@ import {StyleSheet, View} from 'react-native';
 const OpenSheetIdsContext = createContext(null);
 const SetOpenSheetIdsContext = createContext(null);
 
-/** Draws sheets above `children`, and hides `children` from screen readers while one is open. */
+/** Draws sheets above `children`, and tracks which are open. */
 export function SheetProvider({children}) {
   const [openSheetIds, setOpenSheetIds] = useState([]);
-  const isCovered = openSheetIds.length > 0;
-
   return (
     <SetOpenSheetIdsContext value={setOpenSheetIds}>
       <OpenSheetIdsContext value={openSheetIds}>
-        <BottomSheetModalProvider>
-          {/* A collapsable view would reparent the native screens whenever these props change. */}
-          <View
-            collapsable={false}
-            accessibilityElementsHidden={isCovered}
-            importantForAccessibility={
-              isCovered ? 'no-hide-descendants' : 'auto'
-            }
-            style={styles.screens}>
-            {children}
-          </View>
-        </BottomSheetModalProvider>
+        <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
       </OpenSheetIdsContext>
     </SetOpenSheetIdsContext>
+  );
+}
+
+/** Hides `children` from screen readers while a sheet is open. */
+export function SheetUnderlay({children}) {
+  const isCovered = useContext(OpenSheetIdsContext).length > 0;
+  return (
+    <View
+      // A collapsable view would reparent the native screens whenever isCovered changes.
+      collapsable={false}
+      accessibilityElementsHidden={isCovered}
+      importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
+      style={styles.underlay}>
+      {children}
+    </View>
   );
 }
 
@@ -54,4 +56,4 @@ export function useIsSheetOpen(sheetId) {
   return useContext(OpenSheetIdsContext).includes(sheetId);
 }
 
-const styles = StyleSheet.create({screens: {flex: 1}});
+const styles = StyleSheet.create({underlay: {flex: 1}});

@@ -1,7 +1,7 @@
 import {DarkTheme, NavigationContainer} from '@react-navigation/native';
 import AccountDataProvider from '../context/AccountDataProvider';
 import {useSession} from '../context/SessionContext';
-import {SheetProvider} from '../context/SheetContext';
+import {SheetProvider, SheetUnderlay} from '../context/SheetContext';
 import SignInScreen from '../screens/SignIn/SignIn.screen';
 import {colors} from '../theme';
 import SignedInNavigator from './SignedInNavigator';
@@ -20,7 +20,9 @@ export default function RootNavigator() {
     <AccountDataProvider key={session.user.id} userId={session.user.id}>
       <NavigationContainer theme={THEME}>
         <SheetProvider>
-          <SignedInNavigator />
+          <SheetUnderlay>
+            <SignedInNavigator />
+          </SheetUnderlay>
         </SheetProvider>
       </NavigationContainer>
     </AccountDataProvider>

@@ -66,14 +66,23 @@ function SongRow({song, onOpen, onPlay}) {
     formatDay(song.createdAt),
   );
 
+  const cover = (
+    <CachedCover
+      song={song}
+      size="thumbnail"
+      style={[styles.cover, hasLargeText && styles.stackedCover]}
+    />
+  );
+
   return (
     <View testID="song-row" style={[styles.row, isCurrent && styles.current]}>
       <Touchable
         label={`${song.title}, ${joinDetails(details, status.color && status.text)}`}
         style={styles.songButton}
         onPress={() => onOpen(song)}>
-        <CachedCover song={song} size="thumbnail" style={styles.cover} />
+        {!hasLargeText && cover}
         <View style={styles.texts}>
+          {hasLargeText && cover}
           <Text variant="bodyStrong" numberOfLines={hasLargeText ? 4 : 2}>
             {song.title}
           </Text>

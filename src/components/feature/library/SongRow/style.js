@@ -24,6 +24,7 @@ export default StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   cover: {width: 58},
+  stackedCover: {marginVertical: spacing.sm},
   texts: {flex: 1, paddingLeft: spacing.md},
   statusIcon: {width: sizes.touchTarget, alignItems: 'center'},
 });
