@@ -1,4 +1,4 @@
-"""Render one track of a score to dry stereo audio.
+"""Render one track of a score to dry audio.
 
 An arrangement plays a few hundred distinct notes thousands of times, so each distinct note is
 synthesized once and added to the track wherever it occurs.

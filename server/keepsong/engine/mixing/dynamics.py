@@ -30,7 +30,7 @@ MIN_DUCKING_DB = 2.0
 MAX_DUCKING_DB = 9.0
 PRESENCE_CUT: Curve = ((550, 0), (1100, -MAX_DUCKING_DB), (3700, -MAX_DUCKING_DB), (6500, 0))
 # Lowers the whole band under a phrase of dark vowels, for which the presence cut is not enough.
-MAX_BROADBAND_DUCKING_DB = 3.0
+MAX_BROADBAND_DUCKING_DB = 4.0
 PHRASE_BLOCK_COUNT = 21
 # Ducking holds through rests shorter than this, so that the band does not pump between words.
 HOLD_BLOCK_COUNT = 7
