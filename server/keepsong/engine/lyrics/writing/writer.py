@@ -33,7 +33,7 @@ def load_writer() -> None:
     load_grammar()
     load_spell_checker()
     inflect_verb("sings", "s", "p")
-    find_violation("")  # Compiles the content policy.
+    find_violation("\n".join(list_all_lines()))  # Compiles the policy's cues for common words.
     for template in list_all_templates():
         find_excluding_tags(template)
     for line in list_all_lines():

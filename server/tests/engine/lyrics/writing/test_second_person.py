@@ -1,6 +1,13 @@
 import pytest
 
-from tests.engine.lyrics.writing.helpers import BROTHER, PARENTS, TRAIT, WISH, rewrite_story
+from tests.engine.lyrics.writing.helpers import (
+    BROTHER,
+    PARENTS,
+    TRAIT,
+    WISH,
+    rewrite_story,
+    write_text,
+)
 
 
 @pytest.mark.parametrize(
@@ -139,6 +146,24 @@ def test_singular_they_becomes_you():
     assert rewrite_story(story, relationship="friend").endswith("you dye your hair blue")
 
 
+def test_their_after_an_indefinite_pronoun_stays():
+    story = "remembers how everyone takes their tea"
+    assert rewrite_story(story, TRAIT, relationship="boss").endswith("everyone takes their tea")
+
+
+def test_they_after_a_group_stays_when_the_recipient_is_named():
+    story = "my parents visited and Ana cooked all day and they barely ate"
+    stories = [story, "They leave the porch light on"]
+    assert "they barely ate" in write_text(
+        stories=stories, recipient_name="Ana", relationship="partner"
+    )
+
+
+def test_name_between_commas_belongs_to_its_subject():
+    expected = "your teacher, Miss Cole, gave you a microscope"
+    assert rewrite_story("Her teacher, Miss Cole, gave her a microscope") == expected
+
+
 def test_they_for_things_stays():
     story = "we built rockets and they always exploded"
     assert rewrite_story(story, relationship="friend").endswith("they always exploded")
@@ -165,6 +190,16 @@ def test_members_of_a_couple_are_named_once():
 )
 def test_memorial_traits_are_in_the_past_tense(story, expected):
     assert rewrite_story(story, TRAIT, occasion="memorial") == expected
+
+
+def test_recipe_in_a_memorial_is_the_recipients():
+    story = "i still make her scones"
+    assert rewrite_story(story, occasion="memorial") == "I still make your scones"
+
+
+def test_they_for_every_member_of_a_group_stays():
+    story = "she makes every kid think they matter"
+    assert rewrite_story(story, TRAIT) == "you make every kid think they matter"
 
 
 def test_memorial_wish_keeps_its_tense():

@@ -32,6 +32,8 @@ def test_typing_style_does_not_change_the_words(story):
         ("she came w/ soup & bread", "you came with soup and bread"),
         ("she ❤️ old movies", "you love old movies"),
         ("she keeps her friends close", "you keep your friends close"),
+        ("she got a full nights sleep", "you got a full night's sleep"),
+        ("she never angry with me", "you're never angry with me"),
         ("she woke up at 5 am", "you woke up at 5am"),
         ("she was 40 min late", "you were 40 minutes late"),
         ("she knew every kids name", "you knew every kid's name"),
@@ -74,3 +76,7 @@ def test_run_on_is_divided_between_clauses():
 
 def test_final_so_is_not_taken_for_a_connector():
     assert rewrite_story("she never says i told u so") == "you never say I told you so"
+
+
+def test_title_of_function_words_keeps_its_capitals():
+    assert rewrite_story("She sang My Way at every party") == "you sang My Way at every party"

@@ -14,6 +14,7 @@ MAX_BRIDGE_LINES = 4
 BRIDGE_INDEX = MAX_VERSE_COUNT  # The verses are the sections before it.
 OMISSION_COST = 14.0
 OMITTED_DETAIL_COST = 9.0
+OMITTED_OPENING_COST = 25.0  # The first statement of a story sets its scene.
 OMITTED_STORY_COST = 5000.0
 THIRD_VERSE_COST = 2.0
 SHARED_VERSE_COST = 12.0  # For a story that starts in the middle of a verse.
@@ -144,4 +145,4 @@ def get_omission_cost(story: Story, index: int) -> float:
         return OMITTED_STORY_COST
     dependents = [item for item in story[index + 1 : index + 2] if item.needs_previous]
     detail_count = sum(len(item.details) for item in (statement, *dependents))
-    return OMISSION_COST + detail_count * OMITTED_DETAIL_COST
+    return OMISSION_COST + detail_count * OMITTED_DETAIL_COST + (index == 0) * OMITTED_OPENING_COST

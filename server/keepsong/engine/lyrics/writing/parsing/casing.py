@@ -16,6 +16,7 @@ MONTH_MARKERS = frozenset("in last this next since of every until".split())
 # Function words that are also given names.
 AMBIGUOUS_NAMES = frozenset({"May", "Will"})
 NAME_PHRASES = frozenset({"the US", "an A", "straight As", "in IT"})
+PERSONAL_WORDS = frozenset("I And You Your He Him His She Her We They Them Their".split())
 TITLES = frozenset("mr mrs ms dr st mt".split())
 
 
@@ -55,6 +56,8 @@ def is_typed_name(words: list[str], index: int) -> bool:
     stem = key if key.endswith("n't") else key.partition("'")[0]
     if word in AMBIGUOUS_NAMES or " ".join(words[index - 1 : index + 1]) in NAME_PHRASES:
         return index > 0
+    if is_in_title(words, index):
+        return True
     if word == key or stem in FUNCTION_WORDS or stem in RESPELLINGS:
         return False
     if word.isupper():
@@ -63,6 +66,15 @@ def is_typed_name(words: list[str], index: int) -> bool:
         return True
     is_name_prefix = len(stem) == 1 and stem != key  # As in "O'Brien".
     return is_name_prefix or not is_common_word(correct_spelling(stem.partition("-")[0]))
+
+
+def is_in_title(words: list[str], index: int) -> bool:
+    """Return True for both words of "My Way" and "Big Sur" in the middle of a sentence."""
+    pairs = (words[start : start + 2] for start in (index - 1, index) if start > 0)
+    return any(
+        len(pair) == 2 and all(word.istitle() and word not in PERSONAL_WORDS for word in pair)
+        for pair in pairs
+    )
 
 
 def merge_listed_nouns(words: list[str]) -> list[str]:

@@ -49,6 +49,8 @@ def find_function_word_costs(previous_key: str, key: str, next_key: str) -> dict
         return {"PARTICLE": STRONG_COST}  # "Fishing off the pier"
     if key == "her" and previous_key in WORD_CLASSES["PREPOSITION"] and is_plain_noun(next_key):
         return {"OBJECT": PROHIBITIVE_COST}  # "At her table"
+    if key == "her" and previous_key == "and" and is_plain_noun(next_key):
+        return {"OBJECT": STRONG_COST}  # "Her cooking and her gossip"
     return {}
 
 

@@ -99,7 +99,7 @@ def rewrite_references(sentences: list[Sentence], recipient: Recipient) -> Refer
     references = ReferenceResolver(recipient).resolve_story(sentences)
     for sentence in sentences:
         for segment in sentence:
-            address_recipient(segment, references, recipient.is_plural)
+            address_recipient(segment, references, recipient)
     if recipient.is_plural:
         name_couple_members([leaf for item in sentences for leaf in list_leaves(item)], recipient)
     return references

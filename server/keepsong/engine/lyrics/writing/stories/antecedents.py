@@ -5,7 +5,7 @@ from dataclasses import dataclass
 
 from keepsong.engine.lyrics.writing.parsing.syntax import find_noun_function, find_subject
 from keepsong.engine.lyrics.writing.parsing.tree import Node, Sentence, list_leaves
-from keepsong.engine.lyrics.writing.parsing.vocabulary import PROPER_SPELLINGS
+from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS, PROPER_SPELLINGS
 from keepsong.engine.lyrics.writing.stories.recipient import Gender, find_gender
 from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE, PERSON_NOUNS, list_relations
 
@@ -14,6 +14,7 @@ PRONOUN_GENDERS = {
     **dict.fromkeys("he him his himself".split(), Gender.MALE),
     **dict.fromkeys("they them their theirs themselves themself".split(), Gender.NEUTRAL),
 }
+INDEFINITE_PRONOUNS = frozenset("everyone everybody someone somebody anyone anybody nobody".split())
 
 
 @dataclass(frozen=True)
@@ -36,12 +37,17 @@ class Antecedent:
 
 
 def create_antecedent(leaf: Node) -> Antecedent | None:
+    if leaf.key in INDEFINITE_PRONOUNS and leaf.find_role("Subject"):  # "Everyone has their say"
+        return Antecedent(leaf, Gender.NEUTRAL, is_animate=False)
     if leaf.label not in ("NOUN", "MASS", "NAME") or is_description(leaf):
         return None
     relations = list_relations(leaf.word)
+    if leaf.form == "p" and relations & CONTENT_WORDS["time_nouns"]:  # "For two days"
+        return None
     is_pet = bool(relations & PEOPLE["pet"])
     is_animate = is_pet or bool(relations & PERSON_NOUNS) or leaf.key == "people"
-    if leaf.form == "p":
+    is_generic = (leaf.find_ancestor("Noun") or leaf).keys[0] in ("every", "each") and is_animate
+    if leaf.form == "p" or is_generic:
         return Antecedent(leaf, Gender.NEUTRAL, is_pet, is_animate)
     if is_animate or is_personal_name(leaf):
         is_child = bool(relations & (PEOPLE["bond_child"] | {"baby", "boy", "girl", "toddler"}))

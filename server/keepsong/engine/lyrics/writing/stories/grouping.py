@@ -3,7 +3,7 @@
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass, field
 
-from keepsong.engine.lyrics.writing.parsing.morphology import find_lemmas
+from keepsong.engine.lyrics.writing.parsing.morphology import find_lemmas, list_lemmas
 from keepsong.engine.lyrics.writing.parsing.segmentation import CONNECTOR, UNPARSED
 from keepsong.engine.lyrics.writing.parsing.syntax import (
     find_main_clause,
@@ -12,6 +12,7 @@ from keepsong.engine.lyrics.writing.parsing.syntax import (
     list_head_verbs,
 )
 from keepsong.engine.lyrics.writing.parsing.tree import Node, list_leaves
+from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS
 from keepsong.engine.lyrics.writing.prosody import MIN_LINE_SYLLABLES, count_syllables
 from keepsong.engine.lyrics.writing.stories.frames.context import NOUN_LABELS
 from keepsong.engine.lyrics.writing.stories.frames.noun_frames import is_description
@@ -42,7 +43,7 @@ class Group:
     @property
     def is_misparsed(self) -> bool:
         """Whether a verbless head runs into a verb or an unparsed word, so no frame is safe."""
-        is_run_on = bool(self.tail) and self.tail[0].label in ("Verb", UNPARSED)
+        is_run_on = bool(self.tail) and self.tail[0].label in ("Verb", "Gerund", UNPARSED)
         return is_run_on and self.head.label in (*NOUN_LABELS, "Adjective")
 
 
@@ -85,8 +86,11 @@ def continues_group(group: Group, segment: Node, connectors: list[str]) -> bool:
 
 def is_doubtful_verb(verb: Node, group: Group) -> bool:
     """Return whether a verb that runs on from group more likely shows a parse error."""
-    if group.leaves[-1].label in ("OBJECT", "ADJECTIVE") and verb.label == "INTRANSITIVE":
+    previous_label = group.leaves[-1].label
+    if previous_label in ("OBJECT", "ADJECTIVE") and verb.label == "INTRANSITIVE":
         return True  # "Leaves me doodles", "sweet dreams"
+    if previous_label == "ADJECTIVE" and list_lemmas(verb.key) & CONTENT_WORDS["noun_or_verb"]:
+        return True  # "Green lights all the way"
     is_command = verb.key in CUES["imperative_verbs"] and group.head.label not in NOUN_LABELS
     if verb.form == "p" and not (is_command or verb.key in CUES["singer_verbs"]):
         return True  # "All you did was fix the light"

@@ -34,6 +34,7 @@ class Recipient:
     bond: str | None  # One of BONDS, or "pet".
     gender: Gender | None
     is_plural: bool
+    has_died: bool
 
     @property
     def name_words(self) -> list[str]:
@@ -43,12 +44,17 @@ class Recipient:
 def describe_recipient(request: SongRequest) -> Recipient:
     name = clean_name(request.recipient_name or "")
     relationship = split_relationship(request.relationship or "")
+    has_died = request.occasion is Occasion.MEMORIAL
     is_family_name = name.lower().startswith("the ") and name.endswith("s")
     if is_family_name or "and" in split_name(name) or any(map(is_group_noun, relationship[-1:])):
-        return Recipient(name, relationship, None, Gender.NEUTRAL, is_plural=True)
+        return Recipient(
+            name, relationship, None, Gender.NEUTRAL, is_plural=True, has_died=has_died
+        )
     title = split_relationship(name)[:1]  # As in "Dad" and "Uncle Ray".
     gender = next(filter(None, map(find_gender, (*relationship[-1:], *relationship, *title))), None)
-    return Recipient(name, relationship, choose_bond(request, title), gender, is_plural=False)
+    return Recipient(
+        name, relationship, choose_bond(request, title), gender, is_plural=False, has_died=has_died
+    )
 
 
 def is_group_noun(word: str) -> bool:

@@ -13,6 +13,7 @@ from keepsong.engine.lyrics.writing.parsing.syntax import (
 )
 from keepsong.engine.lyrics.writing.parsing.tree import Node, Sentence, list_leaves
 from keepsong.engine.lyrics.writing.stories.antecedents import (
+    INDEFINITE_PRONOUNS,
     PRONOUN_GENDERS,
     Antecedent,
     create_antecedent,
@@ -85,7 +86,7 @@ class ReferenceResolver:
         rival = next((other for other in self._antecedents[::-1] if other.accepts(gender)), None)
         if rival is None and pronoun.key != "them":
             return Referent.RECIPIENT
-        if self._is_second_person:
+        if self._is_second_person or (rival and self._is_group_reference(rival)):
             return Referent.OTHER
         if rival is None or (pronoun.label == "OBJECT" and not is_reflexive(pronoun)):
             return self._resolve_object(pronoun, rival)
@@ -95,6 +96,15 @@ class ReferenceResolver:
         if referent is not Referent.RECIPIENT:
             self._antecedents.append(replace(rival, leaf=pronoun))
         return referent
+
+    def _is_group_reference(self, rival: Antecedent) -> bool:
+        """Return True for "they" after "my parents", unless it already stood for the recipient."""
+        is_established = any(
+            leaf.key in PRONOUN_GENDERS and referent is Referent.RECIPIENT
+            for leaf, referent in self._references.items()
+        )
+        is_group = rival.gender is Gender.NEUTRAL and rival.is_animate
+        return is_group and not (is_established or self._recipient.is_plural)
 
     def _is_joint_reference(self, pronoun: Node) -> bool:
         others = [other.leaf for other in self._antecedents if other.is_animate]
@@ -121,7 +131,9 @@ class ReferenceResolver:
         if rival.is_pet and possessed & PEOPLE["pet_possessions"]:
             return Referent.OTHER
         if not subject or find_head_noun(subject) is not rival.leaf:
-            is_cared_for = possessed & PEOPLE["care_objects"]
+            is_cared_for = "hand" in possessed or (
+                rival.is_child and possessed & PEOPLE["care_objects"]
+            )
             is_rivals = is_cared_for and find_gender(rival.leaf.word) and rival.leaf in self._leaves
             return Referent.OTHER if is_rivals else Referent.RECIPIENT
         if subject.parent and resembles_recipient(subject.parent, rival):
@@ -131,7 +143,8 @@ class ReferenceResolver:
         verbs = list_verb_terms(pronoun)
         if not rival.gender or verbs & PEOPLE["admirer_verbs"]:
             return Referent.RECIPIENT
-        return Referent.OTHER if verbs & PEOPLE["owner_verbs"] else Referent.UNCERTAIN
+        is_rivals = verbs & PEOPLE["owner_verbs"] or rival.leaf.key in INDEFINITE_PRONOUNS
+        return Referent.OTHER if is_rivals else Referent.UNCERTAIN
 
     def _resolve_subject(self, pronoun: Node, rival: Antecedent) -> Referent:
         clause = pronoun.find_ancestor(*CLAUSE_LABELS) or pronoun

@@ -3,7 +3,7 @@
 from keepsong.engine.lyrics.writing.parsing.morphology import find_lemmas, is_mass_noun
 from keepsong.engine.lyrics.writing.parsing.syntax import find_head_noun, list_conjuncts, list_items
 from keepsong.engine.lyrics.writing.parsing.tree import Node
-from keepsong.engine.lyrics.writing.parsing.vocabulary import FUNCTION_WORDS
+from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS, FUNCTION_WORDS
 from keepsong.engine.lyrics.writing.prosody import starts_with_vowel
 from keepsong.engine.lyrics.writing.stories.conjugation import conjugate_for_plural
 from keepsong.engine.lyrics.writing.stories.vocabulary import (
@@ -26,9 +26,7 @@ def repair_segment(segment: Node) -> None:
                 join_last_item(segment, items)
             case "Adjective" if node.find_child("ADJECTIVE") and node.find_child("Adjective"):
                 node.leaves[0].suffix = "," if "and" in segment.keys else ""
-            case "Predicate" if node is segment:  # Its parts need not be a list: "us, on a beach".
-                continue
-            case "Adjective" | "Verb" | "Predicate" if node.form != "p":
+            case "Adjective" | "Verb" if node.form != "p":
                 join_last_item(segment, list_conjuncts(node)[::2])
             case "Subject":
                 repair_subject(node)
@@ -89,8 +87,9 @@ def repair_subject(subject: Node) -> None:
 def repair_possessive(noun: Node) -> None:
     """Turn "my sisters wedding" into "my sister's wedding"."""
     phrase = noun.find_ancestor("Noun", "Undetermined") or noun
-    is_person = noun.key.endswith("s") and list_relations(noun.word) & PERSON_NOUNS
-    if is_person and phrase.keys[-1] not in FUNCTION_WORDS:  # Not "keeps her friends close".
+    is_duration = phrase.keys[0] == "a" and noun.key[:-1] in CONTENT_WORDS["time_nouns"]
+    is_owner = noun.key.endswith("s") and (is_duration or list_relations(noun.word) & PERSON_NOUNS)
+    if is_owner and phrase.keys[-1] not in FUNCTION_WORDS:  # Not "keeps her friends close".
         is_plural = noun.key in PEOPLE["usually_plural"] and phrase.keys[0] not in ("every", "each")
         noun.replacement = f"{noun.word}'" if is_plural else f"{noun.word[:-1]}'s"
 

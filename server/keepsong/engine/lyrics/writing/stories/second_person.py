@@ -20,18 +20,20 @@ from keepsong.engine.lyrics.writing.stories.references import (
     Referent,
     has_recipient_subject,
     is_reflexive,
+    list_enclosing_verbs,
 )
 from keepsong.engine.lyrics.writing.stories.vocabulary import CUES, list_terms
 
 SAY_FORMS = frozenset({"say", "says", "said"})  # Unlike "tell", these take no listener as object.
+COOKING_VERBS = frozenset("make makes bake bakes cook cooks".split())
 FIRST_PERSON_PRONOUNS = {"you": "me", "your": "my", "yours": "mine", "yourself": "myself"}
 
 
-def address_recipient(segment: Node, references: References, is_plural: bool) -> None:
+def address_recipient(segment: Node, references: References, recipient: Recipient) -> None:
     """Set the replacements that turn segment towards the recipient."""
     for leaf in segment.leaves:
         if references.get(leaf) is Referent.RECIPIENT:
-            replace_reference(leaf, references, is_plural)
+            replace_reference(leaf, references, recipient)
         elif references.get(leaf) is Referent.BOTH:
             leaf.replacement = choose_joint_pronoun(leaf, segment)
         elif leaf.key in FIRST_PERSON_PRONOUNS and is_generic_you(leaf, segment, references):
@@ -60,8 +62,8 @@ def name_couple_members(leaves: Sequence[Node], recipient: Recipient) -> None:
             first.replacement = f"{names[0]}'s" if first.label == "POSSESSIVE" else names[0]
 
 
-def replace_reference(leaf: Node, references: References, is_plural: bool) -> None:
-    leaf.replacement = choose_pronoun(leaf, references, is_plural)
+def replace_reference(leaf: Node, references: References, recipient: Recipient) -> None:
+    leaf.replacement = choose_pronoun(leaf, references, recipient)
     if is_bound_by_relative(leaf):
         leaf.replacement = {"your": "their", "yourself": "themselves"}.get(leaf.text, leaf.text)
     function = find_noun_function(leaf)
@@ -72,18 +74,22 @@ def replace_reference(leaf: Node, references: References, is_plural: bool) -> No
         conjugate_for_plural(relative)
 
 
-def choose_pronoun(leaf: Node, references: References, is_plural: bool) -> str:
+def choose_pronoun(leaf: Node, references: References, recipient: Recipient) -> str:
     function = find_noun_function(leaf)
     if function and (genitive := function.find_child("GENITIVE")):
         genitive.replacement = ""
         return "your"
     if is_reflexive(leaf):
-        return "yourselves" if is_plural else "yourself"
+        return "yourselves" if recipient.is_plural else "yourself"
     if leaf.label == "PRONOUN":
         return "yours"
     # In "she makes her dresses", the recipient cannot also be the indirect object.
     is_indirect = leaf.key == "her" and function and function.label in ("Receiver", "Verb")
-    is_possessive = is_indirect and has_recipient_subject(leaf, references)
+    # Nor can someone who has died, in "I still make her scones".
+    is_recipe = recipient.has_died and any(
+        verb.key in COOKING_VERBS for verb in list_enclosing_verbs(leaf)
+    )
+    is_possessive = is_indirect and (has_recipient_subject(leaf, references) or is_recipe)
     return "your" if leaf.label == "POSSESSIVE" or is_possessive else "you"
 
 

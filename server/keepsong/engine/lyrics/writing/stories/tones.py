@@ -26,7 +26,7 @@ def find_tones(leaves: Sequence[Node]) -> frozenset[str]:
     tones = {tone for tone in ("death", "hardship", "comic") if terms & CUES[tone]}
     if "death" in tones or tells_of_loss(leaves):
         tones.add("hardship")
-    if terms & (CUES["negation"] | CUES["dislike"]):
+    if terms & (CUES["negation"] | CUES["dislike"] | CUES["mishap"]):
         tones.add("negative")
     if tones.isdisjoint({"negative", "comic"}):
         tones |= find_favor_tones(leaves)

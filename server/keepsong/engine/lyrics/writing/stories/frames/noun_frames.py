@@ -89,8 +89,9 @@ def choose_trait_frame(segment: Node, context: FrameContext) -> str:
         return "association"
     if segment.text.startswith(("your ", "the way ")):
         return "longing" if is_memorial else "admiration"
-    # A memorial's noun may be a description, and one after a clause may comment on it.
-    return "none" if is_memorial or context.previous_subject or not is_thing(segment) else "toast"
+    # A memorial's noun may be a description, and a singular one after a clause a comment on it.
+    may_be_comment = context.previous_subject and segment.form != "p"
+    return "none" if is_memorial or may_be_comment or not is_thing(segment) else "toast"
 
 
 def is_thing(segment: Node) -> bool:

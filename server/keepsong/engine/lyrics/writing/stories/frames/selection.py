@@ -66,7 +66,7 @@ def choose_idea_frame(segment: Node, kind: StoryKind) -> str:
     if kind is StoryKind.ENDING and is_topic:
         # "Some things you only love later" is a sentence, although it parses as a noun phrase.
         has_subject = any(node.label == "Subject" for node in segment.walk())
-        return "none" if has_subject or segment.keys[0] == "some" else "conclusion"
+        return "none" if has_subject or segment.keys[0] in ("some", "no", "time") else "conclusion"
     return "subject" if kind is StoryKind.SUBJECT and is_topic and not segment.start else "none"
 
 

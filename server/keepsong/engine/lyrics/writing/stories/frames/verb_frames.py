@@ -3,6 +3,7 @@
 import re
 
 from keepsong.engine.lyrics.writing.parsing.lexicon import is_mostly_noun
+from keepsong.engine.lyrics.writing.parsing.morphology import find_lemmas
 from keepsong.engine.lyrics.writing.parsing.syntax import (
     find_subject,
     list_head_verbs,
@@ -95,9 +96,11 @@ def choose_verb_frame(phrase: Node, context: FrameContext) -> str:
 
 def choose_present_subject(phrase: Node, context: FrameContext) -> str:
     is_impersonal = phrase.keys[0] in ("seems", "feels") and context.kind is StoryKind.MEMORY
-    if is_impersonal or mentions_recipient(phrase):
+    verb = list_head_verbs(phrase)[0]
+    is_noun = verb.label == "INTRANSITIVE" and "VERB" not in find_lemmas(verb.key)  # "Weekends"
+    if is_impersonal or is_noun or mentions_recipient(phrase):
         return "none"
-    is_fact = list_terms([list_head_verbs(phrase)[0].word]) & CUES["stative_verbs"]
+    is_fact = list_terms([verb.word]) & CUES["stative_verbs"]
     is_wish = context.kind is StoryKind.WISH and not is_fact and "me" not in phrase.keys[:3]
     return "hoped_action" if is_wish else "you"
 
@@ -107,7 +110,9 @@ def choose_past_subject(phrase: Node, verbs: set[str], context: FrameContext) ->
     if "you" in phrase.keys and context.kind is StoryKind.TRAIT:  # "Fed you until you burst"
         return "none"
     if mentions_recipient(phrase):
-        return "we" if context.previous_subject == "we" else "i"
+        if context.previous_subject == "we":
+            return "we"
+        return "none" if phrase.start and not context.previous_subject else "i"
     terms = list_terms(leaf.text for leaf in phrase.leaves)
     if context.kind is StoryKind.WISH or has_impersonal_subject(phrase):
         return "none"
