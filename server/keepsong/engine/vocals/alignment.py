@@ -6,7 +6,7 @@ from itertools import accumulate, pairwise
 
 from keepsong.engine.composition.model import VocalPart
 from keepsong.engine.vocals.frames import Contour, interpolate_knots
-from keepsong.engine.vocals.phonetics import Segment
+from keepsong.engine.vocals.phonetics import Excitation, Segment
 
 MAX_CONSONANT_SHARE = 0.6  # The rest of a note is reserved for its vowel.
 MAX_CONSONANT_SECONDS = 0.18
@@ -26,7 +26,10 @@ class AlignedPhone:
 
     @property
     def sung_sustain(self) -> tuple[float, float]:
-        limit_seconds = MAX_TRANSITION_STRETCH * self.spoken.duration_seconds
+        # An obstruent's edges keep their spoken rate: a slowed burst turns "d" into "j".
+        is_sonorant = self.sung.articulation.excitation is Excitation.VOICED
+        stretch = MAX_TRANSITION_STRETCH if is_sonorant else 1
+        limit_seconds = stretch * self.spoken.duration_seconds
         return self._find_sustain(self.sung, min(self.sung.duration_seconds, limit_seconds))
 
     @staticmethod

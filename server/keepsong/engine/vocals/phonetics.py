@@ -33,10 +33,10 @@ _ARTICULATIONS_BY_CLASS = {
     "l": Articulation(Excitation.VOICED, (0.4, 0.8), max_stretch=2.2, gain_db=2),
     "r": Articulation(Excitation.VOICED, (0.4, 0.8), max_stretch=1.8, gain_db=-3),
     "m n ng": Articulation(Excitation.VOICED, (0.35, 0.75), max_stretch=1.9, gain_db=-2),
-    "b d g": Articulation(Excitation.MIXED, (0.35, 0.75), max_stretch=1.5, gain_db=-3),
+    "b d g": Articulation(Excitation.MIXED, (0.15, 0.55), max_stretch=1.5, gain_db=-4.5),
     "dh v": Articulation(Excitation.MIXED, (0.25, 0.65), max_stretch=1.3, gain_db=-2),
     "jh z zh": Articulation(Excitation.MIXED, (0.25, 0.65), max_stretch=1.4, gain_db=-4),
-    "k p t": Articulation(Excitation.UNVOICED, (0.1, 0.5), max_stretch=1.4, gain_db=-2.5),
+    "k p t": Articulation(Excitation.UNVOICED, (0.1, 0.5), max_stretch=1.4, gain_db=-4),
     "f hh th": Articulation(Excitation.UNVOICED, (0.4, 0.8), max_stretch=1.7, gain_db=-1),
     "ch s sh": Articulation(Excitation.UNVOICED, (0.2, 0.6), max_stretch=1.45, gain_db=-5),
 }

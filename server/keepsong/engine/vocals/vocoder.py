@@ -75,7 +75,7 @@ def synthesize_noise(
 
 def _sample_bins(matrix: Matrix, frequencies: Matrix) -> Matrix:
     """Interpolate each row of matrix at the same row of frequencies."""
-    positions = np.minimum(frequencies, MAX_HARMONIC_HZ) / np.float32(BIN_HZ)
+    positions = np.asarray(np.minimum(frequencies, MAX_HARMONIC_HZ) / BIN_HZ, np.float32)
     return _interpolate_columns(matrix, positions)
 
 
