@@ -62,6 +62,7 @@ def test_trait_fragment_becomes_a_sentence(story, expected):
         ("health and happiness", "I wish you health and happiness"),
         ("fresh start", "I wish you a fresh start"),
         ("Liverpool to win the league", "I want Liverpool to win the league"),
+        ("employment", "I wish you employment"),
         ("smooth sailing", "I wish you smooth sailing"),
         ("only good things", "I wish you only good things"),
         ("wishing her luck", "I'm wishing you luck"),

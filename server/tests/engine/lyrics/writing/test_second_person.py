@@ -62,6 +62,9 @@ def test_only_the_recipients_verbs_change(story, expected):
         ("i saw her last week", "I saw you last week"),
         ("she makes her dresses herself", "you make your dresses yourself"),
         ("we had sleepovers at hers", "we had sleepovers at yours"),
+        ("she deserves a life of her own again", "you deserve a life of your own again"),
+        ("i called her crying", "I called you crying"),
+        ("they wanted to hold her back", "they wanted to hold you back"),
         ("now hers is better", "now yours is better"),
     ],
 )
@@ -237,6 +240,7 @@ def test_singer_does_not_join_a_couples_future(story, expected):
         ("my mum was dying and she sat with her all night", "you sat with her all night"),
         ("our mum sold her bangles to pay the fees", "our mum sold her bangles"),
         ("her mum died and she misses her every day", "you miss her every day"),
+        ("after Mom's stroke she moved back home", "you moved back home"),
         ("my mum loves her cooking", "my mum loves your cooking"),
         ("her mum caught us and she made us weed the garden", "she made us weed the garden"),
         ("i showed her the baby. she has her eyes", "she has your eyes"),

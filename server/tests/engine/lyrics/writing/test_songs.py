@@ -111,6 +111,11 @@ def test_long_free_idea_is_cut_to_a_complete_hook():
     assert list_lines(song, SectionKind.CHORUS)[0] == "We drive to the coast"
 
 
+def test_hook_is_not_cut_inside_a_relative_clause():
+    song = write_song(stories=["the house we grew up in being knocked down"], **FREE_IDEA)
+    assert "The house we grew up" not in list_lines(song, SectionKind.CHORUS)
+
+
 def test_memorial_tells_its_stories_in_the_past_tense():
     text = join_lines(write_song(**MEMORIAL))
     assert "you died of cancer in may" in text

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import replace
 
-from keepsong.engine.lyrics.writing.parsing.morphology import find_lemmas
+from keepsong.engine.lyrics.writing.parsing.morphology import find_lemmas, list_lemmas
 from keepsong.engine.lyrics.writing.parsing.tokens import Token
 from keepsong.engine.lyrics.writing.parsing.vocabulary import (
     CONTENT_WORDS,
@@ -47,10 +47,19 @@ def find_function_word_costs(previous_key: str, key: str, next_key: str) -> dict
         return {"PRONOUN.s": PROHIBITIVE_COST}
     if key in ("off", "up", "down") and previous_key.endswith("ing") and next_key == "the":
         return {"PARTICLE": STRONG_COST}  # "Fishing off the pier"
-    if key == "her" and previous_key in WORD_CLASSES["PREPOSITION"] and is_plain_noun(next_key):
+    return find_her_costs(previous_key, next_key) if key == "her" else {}
+
+
+def find_her_costs(previous_key: str, next_key: str) -> dict[str, float]:
+    """Tell the "her" that becomes "you" from the one that becomes "your"."""
+    if next_key == "own" or (
+        previous_key in WORD_CLASSES["PREPOSITION"] and is_plain_noun(next_key)
+    ):
         return {"OBJECT": PROHIBITIVE_COST}  # "At her table"
-    if key == "her" and previous_key == "and" and is_plain_noun(next_key):
+    if previous_key == "and" and is_plain_noun(next_key):
         return {"OBJECT": STRONG_COST}  # "Her cooking and her gossip"
+    if list_lemmas(previous_key) & CONTENT_WORDS["contact_verbs"] and next_key.endswith("ing"):
+        return {"POSSESSIVE": STRONG_COST}  # "I called her crying"
     return {}
 
 

@@ -41,7 +41,10 @@ def classify_statement(phrase: Node, prompt_kind: StoryKind, occasion: Occasion)
     has_past_traits = occasion in (Occasion.MEMORIAL, Occasion.GRADUATION)
     if has_past_traits or verbs[0].key in MODALS or "remember" in phrase.keys:
         return prompt_kind
-    return StoryKind.MEMORY if verbs[0].form == "past" else StoryKind.TRAIT
+    if verbs[0].form == "past":
+        return StoryKind.MEMORY
+    # "I still think about it" belongs to the memory that it follows.
+    return prompt_kind if phrase.keys[0] == "i" else StoryKind.TRAIT
 
 
 def find_topics(leaves: Sequence[Node]) -> frozenset[str]:

@@ -44,7 +44,8 @@ class Group:
     def is_misparsed(self) -> bool:
         """Whether a verbless head runs into a verb or an unparsed word, so no frame is safe."""
         is_run_on = bool(self.tail) and self.tail[0].label in ("Verb", "Gerund", UNPARSED)
-        return is_run_on and self.head.label in (*NOUN_LABELS, "Adjective")
+        has_late_verb = any(segment.label == "Verb" for segment in self.tail)
+        return (is_run_on or has_late_verb) and self.head.label in (*NOUN_LABELS, "Adjective")
 
 
 def group_segments(segments: Sequence[Node]) -> Iterator[Group]:

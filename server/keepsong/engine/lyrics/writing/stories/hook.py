@@ -54,7 +54,7 @@ def list_phrase_ends(phrase: Node) -> Iterator[int]:
     yield phrase.end
     for node in phrase.walk():
         subject = node.find_ancestor("Subject")
-        if node.find_ancestor("Opener", "Modifier") or (subject and subject.start):
+        if node.find_ancestor("Opener", "Modifier", "GapClause") or (subject and subject.start):
             continue
         modifies_noun = node.parent is not None and node.parent.label in ("Noun", "Undetermined")
         if node.label in OPTIONAL_LABELS or (node.label == "Prepositional" and modifies_noun):

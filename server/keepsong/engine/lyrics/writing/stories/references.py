@@ -166,7 +166,7 @@ class ReferenceResolver:
 
     def _follows_object(self, rival: Antecedent, pronoun: Node) -> bool:
         """Return True for the second "he" of "he rang Uncle Pete because he was lonely"."""
-        if rival.is_subject or rival.leaf not in self._leaves:
+        if rival.is_subject or rival.leaf not in self._leaves or rival.leaf.find_ancestor("Owner"):
             return False
         between = self._leaves[rival.leaf.end : pronoun.start]
         # After "and" or "but", the subject usually stays the same.

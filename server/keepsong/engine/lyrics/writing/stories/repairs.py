@@ -1,6 +1,10 @@
 """Insertion of the small words and commas that people leave out when they type."""
 
-from keepsong.engine.lyrics.writing.parsing.morphology import find_lemmas, is_mass_noun
+from keepsong.engine.lyrics.writing.parsing.morphology import (
+    can_be_mass_noun,
+    find_lemmas,
+    is_mass_noun,
+)
 from keepsong.engine.lyrics.writing.parsing.syntax import find_head_noun, list_conjuncts, list_items
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS, FUNCTION_WORDS
@@ -121,9 +125,17 @@ def insert_article(phrase: Node, is_indefinite: bool) -> None:
     first_leaf = phrase.leaves[0]
     if is_superlative(first_leaf.key) or " ".join(phrase.keys[:2]) in DEFINITE_OPENINGS:
         insert_before(phrase, "the")
-    elif lacks_article(phrase):
+    elif lacks_article(phrase) and not (is_indefinite and is_lone_abstraction(phrase)):
         indefinite_article = "an" if starts_with_vowel(first_leaf.word) else "a"
         insert_before(phrase, indefinite_article if is_indefinite else "the")
+
+
+def is_lone_abstraction(phrase: Node) -> bool:
+    """Return True for "therapy" and "employment", which need no "a" without an adjective."""
+    key = phrase.keys[0]
+    return key.endswith(("ment", "ness", "ity", "apy", "ance", "ence", "ery")) and can_be_mass_noun(
+        key
+    )
 
 
 def lacks_article(phrase: Node) -> bool:

@@ -91,7 +91,9 @@ def is_remark_to_app(group: Group, kind: StoryKind) -> bool:
 def silence_uncertain_clauses(group: Group, references: References) -> None:
     """Leave out a final subordinate clause with an uncertain pronoun."""
     for leaf in group.leaves:
-        clause = leaf.find_ancestor("Subordinate") if is_uncertain(leaf, references) else None
+        clause = (
+            leaf.find_ancestor("Subordinate", "Time") if is_uncertain(leaf, references) else None
+        )
         if clause and clause.start > group.head.start and clause.end == group.leaves[-1].end:
             for silent_leaf in clause.leaves:
                 silent_leaf.replacement = ""

@@ -53,7 +53,8 @@ def is_foreign(segment: Node) -> bool:
 
 def is_elliptical_sentence(segment: Node) -> bool:
     """Return True for "health first" and "six years but worth it", which only look like nouns."""
-    return "but" in segment.keys[2:] or segment.keys[-1] in ("first", "next", "only")
+    last_keys = {item.keys[-1] for item in list_items(segment)}
+    return "but" in segment.keys[2:] or bool(last_keys & {"first", "second", "next", "only"})
 
 
 def choose_memory_frame(segment: Node, context: FrameContext) -> str:
@@ -97,7 +98,9 @@ def choose_trait_frame(segment: Node, context: FrameContext) -> str:
 def is_thing(segment: Node) -> bool:
     """Return False for "no fuss" and "7 years", and for an unknown verb: "headbutts shoes"."""
     first = segment.leaves[0]
-    if first.key.endswith("s") and first.find_role("Modifier") and first.label != "ADJECTIVE":
+    is_modifier = first.symbol == "NOUN.p" and first.find_role("Modifier")
+    is_unknown = first.label == "NAME" and len(list_items(segment)) == 1
+    if first.key.endswith("s") and (is_unknown or is_modifier):
         return first.key in PROPER_SPELLINGS
     return first.key not in ("no", "not", "every") and first.label != "NUMBER"
 

@@ -15,7 +15,6 @@ from keepsong.engine.lyrics.writing.stories.frames.verb_frames import (
     choose_infinitive_frame,
     choose_verb_frame,
 )
-from keepsong.engine.lyrics.writing.stories.frames.wish_frames import is_misread_command
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
 from keepsong.engine.lyrics.writing.stories.vocabulary import (
     CUES,
@@ -77,8 +76,7 @@ def choose_predicate_frame(segment: Node, context: FrameContext) -> str:
     if not can_describe_recipient(segment, context):
         return "none"
     if context.kind is StoryKind.WISH:
-        is_state = segment.leaves[0].find_ancestor("Adjective") and not is_misread_command(segment)
-        return "blessed_state" if is_state else "none"
+        return "blessed_state" if segment.keys[0] in CUES["wished_states"] else "none"
     if context.kind is StoryKind.MEMORY and segment.keys[0] != "born":
         return "none"  # It may describe the event, as "so funny" does.
     return "you_were" if context.is_memorial or segment.keys[0] == "born" else "you_are"
@@ -89,6 +87,6 @@ def can_describe_recipient(segment: Node, context: FrameContext) -> bool:
     is_verbal = any(node.label == "Passive" for node in segment.walk()) and keys[0] != "born"
     is_comment = not context.starts_story and keys[-1] in CUES["comments"]
     is_afterthought = keys[0] in ("not", "just", "only", "same", "even", "especially")
-    starts_with_pronoun = segment.leaves[0].label == "OBJECT"
-    is_other = is_verbal or is_comment or is_afterthought or starts_with_pronoun
+    starts_with_noun = segment.leaves[0].label in ("OBJECT", "NOUN", "MASS", "NAME")
+    is_other = is_verbal or is_comment or is_afterthought or starts_with_noun
     return not (is_other or mentions_recipient(segment))

@@ -97,12 +97,21 @@ def choose_verb_frame(phrase: Node, context: FrameContext) -> str:
 def choose_present_subject(phrase: Node, context: FrameContext) -> str:
     is_impersonal = phrase.keys[0] in ("seems", "feels") and context.kind is StoryKind.MEMORY
     verb = list_head_verbs(phrase)[0]
-    is_noun = verb.label == "INTRANSITIVE" and "VERB" not in find_lemmas(verb.key)  # "Weekends"
-    if is_impersonal or is_noun or mentions_recipient(phrase):
+    if (
+        is_impersonal
+        or (context.kind is not StoryKind.TRAIT and is_misread_noun(verb))
+        or mentions_recipient(phrase)
+    ):
         return "none"
     is_fact = list_terms([verb.word]) & CUES["stative_verbs"]
     is_wish = context.kind is StoryKind.WISH and not is_fact and "me" not in phrase.keys[:3]
     return "hoped_action" if is_wish else "you"
+
+
+def is_misread_noun(verb: Node) -> bool:
+    """Return True for the first words of "weekends, at last" and "masters next"."""
+    lemmas = find_lemmas(verb.key).get("VERB", ())
+    return verb.label == "INTRANSITIVE" and all(map(is_mostly_noun, lemmas))
 
 
 def choose_past_subject(phrase: Node, verbs: set[str], context: FrameContext) -> str:
@@ -118,7 +127,8 @@ def choose_past_subject(phrase: Node, verbs: set[str], context: FrameContext) ->
         return "none"
     if phrase.start and context.previous_subject:
         is_impersonal = context.previous_subject != "you" and terms & SINGER_OBJECTS
-        return "none" if is_impersonal else context.previous_subject
+        may_be_participle = phrase.leaves[-1].label == "INTRANSITIVE"  # "Coupons, usually expired"
+        return "none" if is_impersonal or may_be_participle else context.previous_subject
     if context.kind is StoryKind.TRAIT or terms & SINGER_OBJECTS:
         return "you"
     return "we" if terms & JOINT_WORDS or verbs & CUES["joint_verbs"] else "none"
