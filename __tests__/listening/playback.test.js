@@ -1,3 +1,4 @@
+import {focusManager} from '@tanstack/react-query';
 import {fireEvent, screen} from '@testing-library/react-native';
 import {server} from '../support/mockServer';
 import {advanceTime, pressControl, setOnline} from '../support/renderApp';
@@ -186,6 +187,21 @@ describe('a stream', () => {
     await emitAudioEvent(audio, {type: 'status', status: 'failed'});
 
     expect(screen.getByText(/That didn't play/)).toBeOnTheScreen();
+  });
+
+  test('whose URL does not load in the background stays silent on return', async () => {
+    const {audio} = await renderLibrary(SONG, NEXT_SONG);
+    server.onGet('/songs/song-2').networkError();
+    await pressControl('button', 'Play Maya at Thirty');
+    focusManager.setFocused(false);
+    await emitAudioEvent(audio, {type: 'end'});
+    await advanceTime(2000);
+    mockSongs(SONG, NEXT_SONG);
+
+    focusManager.setFocused(true);
+    await advanceTime(2000);
+
+    expect(audio.play).toHaveBeenCalledTimes(1);
   });
 
   test('that failed restarts from its position', async () => {

@@ -60,6 +60,9 @@ function findStreamUrl(song, {versionNumber, variant}) {
 function getStreamQueryOptions(track) {
   return {
     ...getSongQueryOptions(track.songId),
+    // A retry waits for the foreground and a connection, and would then start the music unasked.
+    networkMode: 'always',
+    retry: false,
     staleTime: ({state}) =>
       findStreamUrl(state.data, track) ? MAX_URL_AGE_MS : 0,
   };

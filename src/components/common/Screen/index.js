@@ -2,10 +2,10 @@ import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
 import {useContext} from 'react';
 import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {MaxFontScaleContext} from '../../../context/MaxFontScaleContext';
 import {gradients, maxFontScales} from '../../../theme';
 import Backdrop from '../Backdrop';
 import Gradient from '../Gradient';
-import {MaxFontScaleContext} from '../Text';
 import styles from './style';
 
 /**

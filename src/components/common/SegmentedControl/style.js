@@ -7,7 +7,7 @@ export default StyleSheet.create({
     padding: 2,
     borderRadius: radii.pill,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.inputBorder,
     backgroundColor: colors.surface,
   },
   segment: {

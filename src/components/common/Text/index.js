@@ -1,9 +1,7 @@
-import {createContext, useContext} from 'react';
+import {useContext} from 'react';
 import {Text as NativeText} from 'react-native';
+import {MaxFontScaleContext} from '../../../context/MaxFontScaleContext';
 import {colors, fonts, maxFontScales, typography} from '../../../theme';
-
-/** Caps the system text scale of every Text inside it. */
-export const MaxFontScaleContext = createContext(maxFontScales.body);
 
 /** `variant` is a key of `typography`, and `color` is a key of `colors`. */
 export default function Text({

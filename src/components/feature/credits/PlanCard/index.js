@@ -1,4 +1,5 @@
 import {View} from 'react-native';
+import useHasLargeText from '../../../../hooks/useHasLargeText';
 import Text from '../../../common/Text';
 import OfferBadge from '../OfferBadge';
 import OfferCard from '../OfferCard';
@@ -15,6 +16,7 @@ function getBadge(plan, subscription) {
 }
 
 export default function PlanCard({plan, subscription, isSelected, ...props}) {
+  const hasLargeText = useHasLargeText();
   const selectedColor = isSelected ? 'textOnAccent' : undefined;
   const badge = getBadge(plan, subscription);
   const allowance = `${plan.credits} songs a month · keep up to ${plan.rolloverCap}`;
@@ -30,8 +32,8 @@ export default function PlanCard({plan, subscription, isSelected, ...props}) {
       isSelected={isSelected}
       style={styles.card}
       {...props}>
-      <View style={styles.topRow}>
-        <View style={styles.title}>
+      <View style={!hasLargeText && styles.topRow}>
+        <View style={[styles.title, !hasLargeText && styles.titleInRow]}>
           <Text variant="cardTitle" color={selectedColor}>
             {plan.name}
           </Text>

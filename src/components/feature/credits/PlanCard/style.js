@@ -4,8 +4,8 @@ import {spacing} from '../../../../theme';
 export default StyleSheet.create({
   card: {gap: 2, paddingVertical: spacing.sm},
   topRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  titleInRow: {flex: 1},
   title: {
-    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
