@@ -195,6 +195,11 @@ def test_memorial_traits_are_in_the_past_tense(story, expected):
     assert rewrite_story(story, TRAIT, occasion="memorial") == expected
 
 
+def test_possessive_at_the_end_of_a_clause_is_not_a_verb():
+    story = "she painted it while I was at my aunt's because I asked"
+    assert "at my aunt's because" in rewrite_story(story, occasion="memorial")
+
+
 def test_recipe_in_a_memorial_is_the_recipients():
     story = "i still make her scones"
     assert rewrite_story(story, occasion="memorial") == "I still make your scones"
@@ -241,6 +246,7 @@ def test_singer_does_not_join_a_couples_future(story, expected):
         ("our mum sold her bangles to pay the fees", "our mum sold her bangles"),
         ("her mum died and she misses her every day", "you miss her every day"),
         ("after Mom's stroke she moved back home", "you moved back home"),
+        ("our mother drove a taxi to pay her fees", "our mother drove a taxi to pay the fees"),
         ("my mum loves her cooking", "my mum loves your cooking"),
         ("her mum caught us and she made us weed the garden", "she made us weed the garden"),
         ("i showed her the baby. she has her eyes", "she has your eyes"),
@@ -273,3 +279,8 @@ def test_common_word_of_a_long_name_is_not_a_mention():
 def test_subject_is_repeated_after_a_negated_verb():
     expected = "you can't cook an egg | but you bring me coffee"
     assert rewrite_story("can't cook an egg but brings me coffee", TRAIT) == expected
+
+
+def test_singer_is_not_made_the_subject_of_a_verb_before_me():
+    story = "You sold your piano so I could go on the school trip and told me you never played it"
+    assert "I told me" not in rewrite_story(story)

@@ -222,3 +222,9 @@ def test_chorus_pairs_details_of_one_form():
     assert set(find_matches(r"Here's to (.* and (?:your|the) .*)", text)) == {
         "your roses and your scones"
     }
+
+
+def test_hardship_is_never_followed_by_a_general_couplet():
+    story = "We built a go kart out of a pram. He took his own life in 2021."
+    text = write_versions(occasion="memorial", relationship="brother", stories=[story])
+    assert find_matches(r"2021\nWhat you gave", text) == []

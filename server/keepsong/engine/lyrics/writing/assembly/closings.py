@@ -75,6 +75,8 @@ def list_closings(
     if answers := catalog.list_rhymes(collection, led_tags, lines[-1]):
         yield build_closing(LEAD_IN_COST, answers, catalog.list_candidates("lead_ins", tags))
     yield close_with_couplet(statements, tags, catalog)
+    if "hardship" in tags:  # Without a closing, any general couplet could follow it.
+        return
     partners = [line for line in lines[-3:-1] if rate_rhyme(line, lines[-1])]
     yield Closing(
         min((get_pairing_cost(line, lines[-1]) for line in partners), default=UNRHYMED_COST)

@@ -15,6 +15,7 @@ SLIGHT_COST = 1.2
 STRONG_COST = 2.5
 PROHIBITIVE_COST = 10.0
 CLAUSE_STARTS = frozenset("i you he she we they my your his her our their the".split())
+CLAUSE_BOUNDARIES = WORD_CLASSES["SUBORDINATOR"] | WORD_CLASSES["CONJUNCTION"] | {","}
 VERB_FOLLOWERS = frozenset("to on for about".split())
 OBJECT_STARTS = WORD_CLASSES["OBJECT"] - {"you"} | set("his my our their a an everyone".split())
 
@@ -35,7 +36,8 @@ def find_context_costs(previous_key: str, key: str, next_key: str) -> dict[str, 
 
 
 def find_function_word_costs(previous_key: str, key: str, next_key: str) -> dict[str, float]:
-    if key == "'s" and next_key in ("been", "got", "had"):
+    is_before_boundary = previous_key not in FUNCTION_WORDS and next_key in CLAUSE_BOUNDARIES
+    if key == "'s" and (next_key in ("been", "got", "had") or is_before_boundary):
         return {"BE.s": PROHIBITIVE_COST}
     if key == "'s" and previous_key not in FUNCTION_WORDS:  # "Ana's wedding day"
         return {"BE.s": STRONG_COST, "HAVE.s": STRONG_COST}
@@ -74,6 +76,12 @@ def find_content_word_costs(previous_key: str, key: str, next_key: str) -> dict[
         return {"NOUN.p": PROHIBITIVE_COST}
     if has_object or f"{key} {next_key}" in CONTENT_WORDS["verb_collocations"]:
         return {"NOUN.p": STRONG_COST}
+    if (
+        previous_key == "and"
+        and key.endswith("s")
+        and key[:-1] in CONTENT_WORDS["transitive_verbs"]
+    ):
+        return dict.fromkeys(("NOUN.s", "NOUN.p", "MASS"), PROHIBITIVE_COST)  # "And means half"
     if previous_key == "," and key[:-1] in CONTENT_WORDS["family_titles"]:  # "Mums face"
         return {"NOUN.p": STRONG_COST}
     if key.endswith("ing") and previous_key not in FUNCTION_WORDS and next_key in VERB_FOLLOWERS:

@@ -42,10 +42,11 @@ class Group:
 
     @property
     def is_misparsed(self) -> bool:
-        """Whether a verbless head runs into a verb or an unparsed word, so no frame is safe."""
-        is_run_on = bool(self.tail) and self.tail[0].label in ("Verb", "Gerund", UNPARSED)
-        has_late_verb = any(segment.label == "Verb" for segment in self.tail)
-        return (is_run_on or has_late_verb) and self.head.label in (*NOUN_LABELS, "Adjective")
+        """Whether a verbless head runs into words that it cannot take, so no frame is safe."""
+        next_label = self.tail[0].label if self.tail else ""
+        if self.head.label == "Adjective":
+            return next_label in ("Verb", "Gerund", UNPARSED, *NOUN_LABELS)
+        return self.head.label in NOUN_LABELS and next_label in ("Verb", "Gerund", UNPARSED)
 
 
 def group_segments(segments: Sequence[Node]) -> Iterator[Group]:
@@ -109,7 +110,9 @@ def split_conjuncts(group: Group) -> list[Group]:
         return [group]
     first, *others = list_conjuncts(predicate)
     joints, conjuncts = others[::2], others[1::2]
-    if not conjuncts or not can_stand_apart([first, *conjuncts], joints):
+    # In "you sold it so I could go and told me", the last verb belongs to an earlier subject.
+    is_misattached = subject.text != "you" and any("me" in item.keys[:2] for item in conjuncts)
+    if not conjuncts or is_misattached or not can_stand_apart([first, *conjuncts], joints):
         return [group]
     clause.replace_last_child(first)
     groups = [Group(group.head, group.connectors)]

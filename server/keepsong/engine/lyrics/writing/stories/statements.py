@@ -75,8 +75,11 @@ def word_safely(
     if is_remark_to_app(group, context.kind):
         return []
     silence_uncertain_clauses(group, references)
-    if any(is_uncertain(leaf, references) for leaf in group.leaves):
+    uncertain_leaves = [leaf for leaf in group.leaves if is_uncertain(leaf, references)]
+    if any(leaf.label != "POSSESSIVE" for leaf in uncertain_leaves):
         return word_noun_phrases(group, picker.pick_wording("association"))
+    for possessive in uncertain_leaves:
+        possessive.replacement = "the"
     return rewrite_group(group, context, picker)
 
 

@@ -45,7 +45,11 @@ def is_unmarked_wish(segment: Node, context: FrameContext) -> bool:
     subject = find_subject(segment)
     if segment.keys[0] == "that" and subject and subject.keys != ["that"]:
         return True
-    if not subject or subject.text == "I" or segment.keys[0] in ("may", "hopefully", "here"):
+    if (
+        not subject
+        or subject.text == "I"
+        or segment.keys[0] in ("may", "long", "hopefully", "here")
+    ):
         return False
     verb = list_head_verbs(segment)[0]
     if verb.form == "past" or list_terms([verb.word]) & CUES["stative_verbs"]:
@@ -90,7 +94,9 @@ def choose_verb_frame(phrase: Node, context: FrameContext) -> str:
         return "none"
     if mentions_recipient(phrase):
         return "hoped_own_action"
-    joint_words = JOINT_WORDS - RECIPROCAL_WORDS if context.is_for_couple else JOINT_WORDS
+    joint_words = (
+        JOINT_WORDS - SINGER_OBJECTS - (RECIPROCAL_WORDS if context.is_for_couple else set())
+    )
     return "hoped_joint_action" if list_terms(phrase.keys) & joint_words else "hoped_action"
 
 
@@ -118,7 +124,7 @@ def choose_past_subject(phrase: Node, verbs: set[str], context: FrameContext) ->
     """Without evidence for a subject, leave it out, as songs often do."""
     if "you" in phrase.keys and context.kind is StoryKind.TRAIT:  # "Fed you until you burst"
         return "none"
-    if mentions_recipient(phrase):
+    if mentions_recipient(phrase) and SINGER_OBJECTS.isdisjoint(phrase.keys[:3]):
         if context.previous_subject == "we":
             return "we"
         return "none" if phrase.start and not context.previous_subject else "i"

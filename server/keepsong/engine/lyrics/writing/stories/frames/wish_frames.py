@@ -46,7 +46,8 @@ def is_part_of_saying(segment: Node, context: FrameContext) -> bool:
     first_item = list_items(segment)[0]
     is_age = [leaf.label for leaf in first_item.leaves] == ["NUMBER"]
     is_later_item = segment.start > 1
-    return is_age or is_later_item or (not context.ends_sentence and lacks_article(first_item))
+    is_bare = lacks_article(first_item) or len(segment.leaves) == 1
+    return is_age or is_later_item or (is_bare and not context.ends_sentence)
 
 
 def is_wished_agent(segment: Node) -> bool:
