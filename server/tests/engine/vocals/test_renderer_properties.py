@@ -13,6 +13,8 @@ from tests.support.audio import measure_level_db, slice_seconds
 PROPERTY_SETTINGS = settings(
     phases=[Phase.generate], max_examples=30, derandomize=True, deadline=None, database=None
 )
+# 19 dB below a sustained vowel: the first half of a 60 ms note can lie wholly in its attack.
+MIN_NOTE_LEVEL_DB = -40
 
 clusters = st.lists(st.sampled_from(sorted(CONSONANTS)), max_size=4).map(" ".join)
 transcriptions = st.tuples(clusters, st.sampled_from(sorted(VOWELS)), clusters).map(" ".join)
@@ -55,7 +57,10 @@ def test_every_note_is_audible(lines):
 
     for note in (note for line in lines for note in line.lead.notes):
         middle_seconds = note.start_seconds + note.duration_seconds / 2
-        assert measure_level_db(slice_seconds(lead, note.start_seconds, middle_seconds)) > -36
+        assert (
+            measure_level_db(slice_seconds(lead, note.start_seconds, middle_seconds))
+            > MIN_NOTE_LEVEL_DB
+        )
 
 
 @PROPERTY_SETTINGS

@@ -47,7 +47,8 @@ def test_soft_delivery_is_darker():
 
 
 def test_soft_delivery_is_breathier():
-    soft, sung = sing_vowel(delivery=Delivery.SOFT), sing_vowel()
+    soft = sing_vowel(voice=Voice.FEMALE, delivery=Delivery.SOFT)
+    sung = sing_vowel(voice=Voice.FEMALE)
 
     assert measure_harmonicity_db(soft) < measure_harmonicity_db(sung) - 1
 
