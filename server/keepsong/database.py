@@ -77,3 +77,11 @@ def open_transaction(engine: Engine) -> Iterator[Session]:
     with create_session(engine) as session:
         yield session
         commit_session(session)
+
+
+@contextmanager
+def open_read_session(engine: Engine) -> Iterator[Session]:
+    """Yield a session for queries only. It sends no BEGIN or COMMIT."""
+    with create_session(engine) as session:
+        session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
+        yield session

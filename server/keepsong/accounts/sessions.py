@@ -11,7 +11,7 @@ from sqlmodel import Session, col, delete, select
 
 from keepsong.accounts.models import AuthSession
 from keepsong.context import Context
-from keepsong.database import get_utc_now, open_transaction
+from keepsong.database import get_utc_now, open_read_session, open_transaction
 from keepsong.errors import UnauthorizedError
 
 ALGORITHM = "HS256"
@@ -55,8 +55,8 @@ def authenticate_token(context: Context, session: Session, token: str) -> AuthSe
 
 
 def fetch_user_id(context: Context, token: str) -> UUID:
-    """Authenticate in a transaction of its own, so that a slow caller holds no connection."""
-    with open_transaction(context.database) as session:
+    """Authenticate in a session of its own, so that a slow caller holds no connection."""
+    with open_read_session(context.database) as session:
         return authenticate_token(context, session, token).user_id
 
 

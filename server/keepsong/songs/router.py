@@ -3,13 +3,16 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Header, Query
+from fastapi.concurrency import run_in_threadpool
 
-from keepsong.accounts.dependencies import CurrentUserId, require_user_within
+from keepsong.accounts.dependencies import BearerToken, CurrentUserId, require_user_within
+from keepsong.accounts.sessions import authenticate_token
+from keepsong.database import open_read_session
 from keepsong.http.dependencies import AppContext, DatabaseSession
 from keepsong.http.pagination import Cursor, Page
 from keepsong.http.rate_limits import AppRateLimiter, RateLimit
 from keepsong.songs import creation, editing
-from keepsong.songs.models import SongStatus
+from keepsong.songs.models import Song, SongStatus
 from keepsong.songs.queries import fetch_song_page, get_owned_song
 from keepsong.songs.schemas import (
     ReportCreate,
@@ -40,10 +43,14 @@ router = APIRouter(prefix="/songs", tags=["songs"])
 
 
 @router.get("/{song_id}")
-def get_song(
-    song_id: UUID, user_id: CurrentUserId, context: AppContext, session: DatabaseSession
-) -> SongPublic:
-    return serialize_song(context, get_owned_song(session, user_id, song_id), SongPublic)
+async def get_song(song_id: UUID, token: BearerToken, context: AppContext) -> SongPublic:
+    # Every client polls this route, so it makes one thread switch and opens no transaction.
+    def fetch_song() -> Song:
+        with open_read_session(context.database) as session:
+            user_id = authenticate_token(context, session, token).user_id
+            return get_owned_song(session, user_id, song_id)
+
+    return serialize_song(context, await run_in_threadpool(fetch_song), SongPublic)
 
 
 @router.get("")
