@@ -19,6 +19,7 @@ from keepsong.engine.lyrics.writing.prosody import (
     count_syllables,
     rate_rhyme,
 )
+from keepsong.engine.lyrics.writing.stories.purposes import PURPOSES
 from keepsong.engine.lyrics.writing.stories.recipient import BONDS
 from keepsong.engine.lyrics.writing.stories.vocabulary import TOPICS
 from keepsong.engine.options import Mood, Occasion
@@ -34,10 +35,11 @@ SLOTS = {
     "motif": "the lake",
     "motifs": "the lake and the toast",
     "hook": "missing the last train home",
-    "message": "home is always there",
+    "refrain": "home is always there",
 }
 OTHER_TAGS = """memory trait wish idea ending hardship death negative comic shared third_party favor
-lesson meeting trip hope personal couple distant pet named dated message"""
+lesson meeting trip hope personal couple distant pet dated"""
+PURPOSE_TAGS = {tag for purpose in PURPOSES.values() for tag in purpose.tags}
 
 
 def list_phrases(collection):
@@ -81,7 +83,7 @@ def test_no_group_repeats_a_phrase(collection):
 @pytest.mark.parametrize("collection", COLLECTIONS)
 def test_conditions_use_known_tags(collection):
     conditions = " ".join(" ".join(group.conditions) for group in load_groups(collection))
-    known_tags = {*Occasion, *Mood, *BONDS, *TOPICS, *OTHER_TAGS.split()}
+    known_tags = {*Occasion, *Mood, *BONDS, *TOPICS, *PURPOSE_TAGS, *OTHER_TAGS.split()}
     assert set(re.findall(r"\w+", conditions)) - known_tags == set()
 
 
@@ -107,11 +109,25 @@ def test_every_topic_has_couplets():
 
 @pytest.mark.parametrize("kind", ["memory", "trait", "wish", "idea"])
 def test_answers_rhyme_with_most_concrete_words(kind):
-    templates = [template for template, _ in list_templates(f"{kind}_answers", {kind})]
+    tags = {kind, "reflective"}
+    templates = [template for template, _ in list_templates(f"{kind}_answers", tags)]
     answers = [list_wordings(template, False)[0][0] for template in templates]
     words = frozenset().union(*TOPICS.values())
     rhymed_words = [word for word in words if any(rate_rhyme(word, line) for line in answers)]
     assert len(rhymed_words) / len(words) > 0.5
+
+
+@pytest.mark.parametrize(
+    "collection",
+    "choruses chorus_tags openers verse_couplets bridge_couplets outros idea_answers".split(),
+)
+def test_every_purpose_has_phrases(collection):
+    uncovered_names = [
+        name
+        for name, purpose in PURPOSES.items()
+        if not any(list_templates(collection, purpose.tags))
+    ]
+    assert uncovered_names == []
 
 
 def test_no_line_violates_the_content_policy():

@@ -2,7 +2,7 @@
 
 import re
 from collections.abc import Iterator, Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from keepsong.engine.lyrics.writing.assembly.catalog import (
     Candidate,
@@ -39,6 +39,7 @@ class Closing:
     cost: float
     endings: Sequence[Candidate] = ()  # Alternatives: all answer lines, or all couplets.
     lead_ins: Sequence[Candidate] = ()  # Alternatives for a line before the answer.
+    fallbacks: Sequence[Candidate] = ()  # Unrhymed answers, for when the song has used all endings.
 
     @property
     def line_count(self) -> int:
@@ -49,6 +50,8 @@ class Closing:
         return self.cost < UNRHYMED_COST
 
     def write_lines(self, picker: PhrasePicker) -> Lines:
+        if self.fallbacks and not picker.has_unused(self.endings):
+            return picker.pick_lines(self.fallbacks)
         ending = picker.pick_lines(self.endings) if self.endings else ()
         if not self.lead_ins:
             return ending
@@ -66,14 +69,15 @@ def list_closings(
     if len(lines) % 2:
         answers = list_answers(lines, collection, tags, catalog)
         yield (
-            build_closing(0, answers)
+            replace(build_closing(0, answers), fallbacks=catalog.list_candidates(collection, tags))
             if answers
             else close_without_rhyme(lines, collection, tags, catalog)
         )
         return
     led_tags = tags | {"led", f"led_{statements[-1].kind}"}
-    if answers := catalog.list_rhymes(collection, led_tags, lines[-1]):
-        yield build_closing(LEAD_IN_COST, answers, catalog.list_candidates("lead_ins", tags))
+    lead_ins = catalog.list_candidates("lead_ins", tags)
+    if lead_ins and (answers := catalog.list_rhymes(collection, led_tags, lines[-1])):
+        yield build_closing(LEAD_IN_COST, answers, lead_ins)
     yield close_with_couplet(statements, tags, catalog)
     if "hardship" in tags:  # Without a closing, any general couplet could follow it.
         return
@@ -133,7 +137,8 @@ def close_with_couplet(
 ) -> Closing:
     if statements[-1].kind in (StoryKind.WISH, StoryKind.ENDING):
         return build_closing(COUPLET_COST, catalog.list_candidates("bridge_couplets", tags))
-    couplets = catalog.list_candidates("reflections", tags)
+    collection = "verse_couplets" if statements[-1].kind.is_idea else "reflections"
+    couplets = catalog.list_candidates(collection, tags)
     if tags.isdisjoint(LEADING_TONES):
         hardships = [statement for statement in statements if "hardship" in statement.tones]
         couplets = [*couplets, *list_topic_couplets(hardships or statements[-1:], catalog)]
@@ -148,7 +153,9 @@ def list_topic_couplets(statements: Sequence[Statement], catalog: PhraseCatalog)
         )
         for statement in statements
         for topic in sorted(statement.topics)
-        for couplet in catalog.list_candidates("topic_couplets", frozenset({topic}))
+        for couplet in catalog.list_candidates(
+            "topic_couplets", frozenset({topic, "scenery"} if statement.kind.is_idea else {topic})
+        )
     ]
 
 

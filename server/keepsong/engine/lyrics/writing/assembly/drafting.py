@@ -103,8 +103,8 @@ class DraftWriter:
 
     def write_draft(self, length: SongLength) -> Draft:
         draft = self._draft
-        if not draft.verses[0]:
-            draft.verses[0].extend(self._pick_from("openers"))
+        if self._needs_opener():
+            draft.verses[0][:0] = self._pick_from("openers")
         while min(map(len, draft.verses)) < MIN_VERSE_LINES:
             self._extend_shortest_verse()
         if not draft.bridge:
@@ -116,6 +116,11 @@ class DraftWriter:
             if len(draft.list_lines()) < length.target_line_count:
                 add_lines()
         return draft
+
+    def _needs_opener(self) -> bool:
+        """Return whether the first verse is empty, or is a short statement of a free idea."""
+        is_idea = all(stanza.statements[0].kind.is_idea for stanza in self._verse_plans[0])
+        return is_idea and len(self._draft.verses[0]) < MIN_VERSE_LINES
 
     def _pick_chorus(self) -> list[str]:
         candidates = (

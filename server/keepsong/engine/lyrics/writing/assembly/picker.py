@@ -38,6 +38,9 @@ class PhrasePicker:
         self.record_lines(best.lines)
         return best.lines
 
+    def has_unused(self, candidates: Iterable[Candidate]) -> bool:
+        return any(candidate.template not in self._used_templates for candidate in candidates)
+
     def record_lines(self, lines: Lines) -> None:
         self._used_words.update(list_salient_words(lines))
         self._used_endings.update(map(find_line_ending, lines))

@@ -5,9 +5,10 @@ from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from itertools import combinations
 
-from keepsong.engine.lyrics.writing.prosody import count_syllables
+from keepsong.engine.lyrics.writing.prosody import MIN_LINE_SYLLABLES, count_syllables
 from keepsong.engine.lyrics.writing.stories.hook import find_hook, find_message
 from keepsong.engine.lyrics.writing.stories.model import Story, StoryKind
+from keepsong.engine.lyrics.writing.stories.purposes import find_purpose
 from keepsong.engine.lyrics.writing.stories.recipient import Recipient
 from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE
 from keepsong.engine.options import Occasion
@@ -26,31 +27,36 @@ class SongContext:
 def build_song_context(
     request: SongRequest, recipient: Recipient, stories: Sequence[Story]
 ) -> SongContext:
-    is_idea = request.occasion is Occasion.FREE_IDEA
-    flags = {"couple": recipient.is_plural, "named": recipient.name, "dated": request.event_date}
+    if request.occasion is Occasion.FREE_IDEA:
+        return build_idea_context(request, shorten_name(recipient.name))
+    flags = {"couple": recipient.is_plural, "dated": request.event_date}
     tags = {request.occasion.value, request.mood.value, *(tag for tag in flags if flags[tag])}
-    if not is_idea:
-        # A memorial may speak of love for anyone but an acquaintance.
-        is_acquaintance = PEOPLE["acquaintances"].intersection(recipient.relationship)
-        is_distant = request.occasion is not Occasion.MEMORIAL or is_acquaintance
-        tags.add(recipient.bond or ("distant" if is_distant else "relative"))
+    # A memorial may speak of love for anyone but an acquaintance.
+    is_acquaintance = PEOPLE["acquaintances"].intersection(recipient.relationship)
+    is_distant = request.occasion is not Occasion.MEMORIAL or is_acquaintance
+    tags.add(recipient.bond or ("distant" if is_distant else "relative"))
     slots = {
-        "name": shorten_name(recipient.name) or ("" if is_idea else "my dear"),
+        "name": shorten_name(recipient.name) or "my dear",
         "month": calendar.month_name[request.event_date.month] if request.event_date else "",
         "motifs": join_motifs(stories),
     }
-    if is_idea:
-        slots["hook"] = find_hook(request)
-        slots["message"] = find_message(request)
-        tags |= list_idea_tones(stories) | ({"message"} if slots["message"] else set())
     return SongContext(frozenset(tags), slots)
 
 
-def list_idea_tones(stories: Sequence[Story]) -> set[str]:
-    """Return the tones that apply to every line of a free idea."""
-    tones = {tone for story in stories for statement in story for tone in statement.tones}
-    subject_tones = {tone for statement in stories[0] for tone in statement.tones}
-    return tones & {"hardship"} | subject_tones & {"negative"}
+def build_idea_context(request: SongRequest, name: str) -> SongContext:
+    purpose = find_purpose(request)
+    hook = find_hook(request)
+    slots = {
+        "name": name or purpose.address,
+        "hook": hook,
+        "refrain": write_dedication(name) if name else find_message(request) or hook,
+    }
+    return SongContext(purpose.tags | {request.occasion.value, request.mood.value}, slots)
+
+
+def write_dedication(name: str) -> str:
+    line = f"here's to {name}"
+    return line if count_syllables(line) >= MIN_LINE_SYLLABLES else f"this one is for {name}"
 
 
 def shorten_name(name: str) -> str:

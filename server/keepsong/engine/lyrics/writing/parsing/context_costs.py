@@ -49,6 +49,9 @@ def find_function_word_costs(previous_key: str, key: str, next_key: str) -> dict
         return {"PRONOUN.s": PROHIBITIVE_COST}
     if key in ("off", "up", "down") and previous_key.endswith("ing") and next_key == "the":
         return {"PARTICLE": STRONG_COST}  # "Fishing off the pier"
+    if key in WORD_CLASSES["REFLEXIVE"] and next_key in CLAUSE_BOUNDARIES:
+        is_emphatic = list_lemmas(previous_key) & CONTENT_WORDS["creation_verbs"]
+        return {"OBJECT": PROHIBITIVE_COST} if is_emphatic else {}
     return find_her_costs(previous_key, next_key) if key == "her" else {}
 
 
@@ -66,6 +69,8 @@ def find_her_costs(previous_key: str, next_key: str) -> dict[str, float]:
 
 
 def find_content_word_costs(previous_key: str, key: str, next_key: str) -> dict[str, float]:
+    if next_key in WORD_CLASSES["REFLEXIVE"] and list_lemmas(key) & CONTENT_WORDS["creation_verbs"]:
+        return dict.fromkeys(("INTRANSITIVE.past", "INTRANSITIVE.s"), PROHIBITIVE_COST)
     is_list_item = {previous_key, next_key} <= {",", "and"} and key in CONTENT_WORDS["mass_nouns"]
     if is_list_item or previous_key == next_key == ",":  # "Rest and sleep"
         return {"INTRANSITIVE.p": STRONG_COST, "INTRANSITIVE.s": SLIGHT_COST}

@@ -1,7 +1,6 @@
 """The entry point of story analysis."""
 
 import random
-import re
 from dataclasses import replace
 
 from keepsong.engine.lyrics.writing.parsing.lexicon import create_token
@@ -9,7 +8,6 @@ from keepsong.engine.lyrics.writing.parsing.sentence_parser import parse_sentenc
 from keepsong.engine.lyrics.writing.parsing.tokenizer import split_sentences
 from keepsong.engine.lyrics.writing.parsing.tree import Sentence, list_leaves
 from keepsong.engine.lyrics.writing.stories.antecedents import infer_gender
-from keepsong.engine.lyrics.writing.stories.content import match_topics
 from keepsong.engine.lyrics.writing.stories.frames.context import FrameContext
 from keepsong.engine.lyrics.writing.stories.instructions import remove_instructions
 from keepsong.engine.lyrics.writing.stories.lengths import lengthen_statements
@@ -20,6 +18,7 @@ from keepsong.engine.lyrics.writing.stories.model import (
     Story,
     StoryKind,
 )
+from keepsong.engine.lyrics.writing.stories.purposes import Purpose, find_purpose
 from keepsong.engine.lyrics.writing.stories.recipient import Recipient
 from keepsong.engine.lyrics.writing.stories.references import (
     ReferenceResolver,
@@ -30,46 +29,47 @@ from keepsong.engine.lyrics.writing.stories.second_person import (
     name_couple_members,
 )
 from keepsong.engine.lyrics.writing.stories.statements import FramePicker, build_statements
-from keepsong.engine.lyrics.writing.stories.vocabulary import list_terms
 from keepsong.engine.options import Occasion
 from keepsong.engine.request import MAX_STORY_COUNT, SongRequest
 
 HARDSHIP = frozenset({"hardship"})
-SONG_KIND_TOPICS = frozenset({"lullaby", "heartbreak"})
 
 
 def analyze_stories(
     request: SongRequest, recipient: Recipient, stream: random.Random
 ) -> list[Story]:
     """Return the statements for each of the three prompts. A skipped prompt has none."""
-    is_idea = request.occasion is Occasion.FREE_IDEA
+    purpose = find_purpose(request) if request.occasion is Occasion.FREE_IDEA else None
+    is_addressed = purpose is None or purpose.uses_second_person
     texts = (*request.stories, *[""] * (MAX_STORY_COUNT - len(request.stories)))
-    parsed_stories = [parse_story(text, None if is_idea else recipient) for text in texts]
+    parsed_stories = [
+        parse_story(text, recipient if is_addressed else None, is_idea=bool(purpose))
+        for text in texts
+    ]
     recipient = replace(recipient, gender=recipient.gender or infer_gender(parsed_stories))
     picker = FramePicker(stream)
     stories = []
     for kind, sentences in zip(
-        IDEA_KINDS if is_idea else PERSONAL_KINDS, parsed_stories, strict=True
+        IDEA_KINDS if purpose else PERSONAL_KINDS, parsed_stories, strict=True
     ):
-        references = {} if is_idea else rewrite_references(sentences, recipient)
+        references = rewrite_references(sentences, recipient) if is_addressed else {}
         context = FrameContext(
             kind,
             request.occasion,
             is_for_couple=recipient.is_plural,
             is_shared_future=request.occasion is Occasion.ANNIVERSARY
             and recipient.bond == "partner",
+            purpose=purpose,
         )
         statements = build_statements(sentences, references, context, picker)
         stories.append(spread_hardship(lengthen_statements(statements, picker)))
-    return share_subject_topics(stories, texts[0]) if is_idea else stories
+    return share_subject_topics(stories, purpose) if purpose else stories
 
 
-def share_subject_topics(stories: list[Story], subject_text: str) -> list[Story]:
-    """Give every statement of a free idea the topics of its subject, to keep the song on it."""
-    # The kind of song, as in "a lullaby for", is not sung and so is in no statement.
-    topics = match_topics(list_terms(re.findall(r"\w+", subject_text))) & SONG_KIND_TOPICS
-    if not topics and stories[0]:
-        topics = stories[0][0].topics
+def share_subject_topics(stories: list[Story], purpose: Purpose) -> list[Story]:
+    """Give every statement the subject's topics, if the user gave no images of their own."""
+    subject, images, _ = stories
+    topics = subject[0].topics if subject and purpose.has_scenery and not images else frozenset()
     return [tuple(replace(statement, topics=topics) for statement in story) for story in stories]
 
 
@@ -85,9 +85,11 @@ def spread_hardship(story: Story) -> Story:
     )
 
 
-def parse_story(text: str, recipient: Recipient | None = None) -> list[Sentence]:
+def parse_story(
+    text: str, recipient: Recipient | None = None, is_idea: bool = True
+) -> list[Sentence]:
     """Return the parsed sentences of text, with any mentions of recipient marked."""
-    text = remove_instructions(text, is_idea=recipient is None)
+    text = remove_instructions(text, is_idea)
     if not (recipient and recipient.name):
         sentences = split_sentences(text)
         return [parse_sentence(list(map(create_token, words))) for words in sentences]

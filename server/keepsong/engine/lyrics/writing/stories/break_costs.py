@@ -1,8 +1,9 @@
 """The cost of a line break before each word, from the phrase that starts there."""
 
+from keepsong.engine.lyrics.writing.parsing.morphology import list_lemmas
 from keepsong.engine.lyrics.writing.parsing.tokens import is_attached
 from keepsong.engine.lyrics.writing.parsing.tree import Node
-from keepsong.engine.lyrics.writing.parsing.vocabulary import FUNCTION_WORDS
+from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS, FUNCTION_WORDS
 from keepsong.engine.lyrics.writing.stories.model import StoryWord
 
 AFTER_COMMA_COST = 0.3
@@ -73,9 +74,16 @@ def split_words(text: str, first_break_cost: float) -> list[StoryWord]:
     return words
 
 
+def is_prepositional_verb(verb: Node, preposition: Node) -> bool:
+    pairs = {f"{lemma} {preposition.key}" for lemma in list_lemmas(verb.key)}
+    return not pairs.isdisjoint(CONTENT_WORDS["prepositional_verbs"])
+
+
 def get_break_cost(previous_leaf: Node, leaf: Node) -> float:
     if previous_leaf.text == "," or leaf.word == ",":
         return AFTER_COMMA_COST
+    if is_prepositional_verb(previous_leaf, leaf):
+        return INSIDE_PHRASE_COST + AFTER_FUNCTION_WORD_COST
     ancestors = leaf.list_ancestors()
     starting_labels = [node.label for node in ancestors if node.start == leaf.start]
     costs = [PHRASE_START_COSTS.get(label, INSIDE_PHRASE_COST) for label in starting_labels]

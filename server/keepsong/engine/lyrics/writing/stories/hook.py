@@ -65,7 +65,7 @@ def list_phrase_ends(phrase: Node) -> Iterator[int]:
 
 def lengthen_hook(hook: str) -> str:
     """Repeat a hook that is too short for a line: "Mondays, oh Mondays"."""
-    line = hook
+    line = f"oh, {hook}" if count_syllables(hook) == MIN_LINE_SYLLABLES - 1 else hook
     while count_syllables(line) < MIN_LINE_SYLLABLES:
         line = f"{line}, oh {hook}"
     return line

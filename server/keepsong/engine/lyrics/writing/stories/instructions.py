@@ -8,6 +8,16 @@ POLITENESS = r"(?:(?:please|pls|plz|can you|could you|can u|also|and|just|maybe)
 REQUEST_START = SENTENCE_START + POLITENESS
 ORDER = r"(?:write|make|create|do|sing|i want|i need|i'?d like|i would like|this is|it'?s)"
 SONG = r"(?:song|ballad|anthem|lullaby|tune|ode|rap|jingle|tribute|shanty)"
+IDEA_START = rf"^\W*{POLITENESS}(?:{ORDER} (?:me |us )?)?"
+# "A funny get well song" and "an apology", but not "our song" or "I sang a song".
+SONG_KIND = (
+    r"(?:an? )?(?:(?!(?:an?|the|my|our|his|her|their|that|this|i|we) )[\w-]+,? ){0,3}"
+    rf"(?:{SONG}|apology|chant)"
+)
+PURPOSE_VERB = (
+    r"(?:say|tell|thank|ask|wish|welcome|help|cheer|encourage|motivate|celebrate|propose|let|get"
+    r"|apologi[sz]e|remind|show|make|sing|remember|hono?u?r)"
+)
 ABOUT = r"(?:(?:should be|is|that'?s|all) )?(?:about|abt)\b"
 ENDING = r"(?:feeling|message|moral|idea|note|sense|vibe|thought|reminder)"
 EXPECTATION = r"(?:i want it to|it should|the song should|should|make it)"
@@ -64,11 +74,14 @@ REPLACEMENTS = {
 }
 # In a story about a person, the same words can be part of the story: "something to smile about".
 IDEA_REPLACEMENTS = {
+    # "A song to say sorry to", "a song asking her to marry me"
+    rf"{IDEA_START}{SONG_KIND} to (?={PURPOSE_VERB}\b)": "I want to ",
+    rf"{IDEA_START}{SONG_KIND} (say|tell|thank|ask|wish|welcom)ing\b": r"I'm \1ing",
     # "A lullaby for", "something upbeat about", "it's about", "a breakup song."
-    rf"^\W*{POLITENESS}(?:{ORDER} (?:me |us )?)?(?:(?:an? (?:[\w-]+ ){{0,2}})?{SONG}"
+    rf"{IDEA_START}(?:{SONG_KIND}"
     r"|something(?: \w+)??) (?:about|abt|for|to|on)\b(?: (?:me|myself)\b[.,]?(?: about)?)?": "",
     r"^\W*(?:it'?s |it is |make it )?(?:about|abt)\b(?! \d| a (?:year|month|week))": "",
-    rf"^\W*an? (?:[\w-]+ ){{1,2}}{SONG}[.,:](?= ?\w)": "",
+    rf"{IDEA_START}{SONG_KIND}(?: please| pls)?(?: ?[.,:!-]|$)": "",
     # "It should end on the feeling that", "the message is", "it should feel"
     rf"{REQUEST_START}(?:{EXPECTATION} )?(?:end|finish)s? (?:it )?on an? (\w+) note\b": r" \1",
     rf"{REQUEST_START}(?:{EXPECTATION} )?(?:end|finish)s? (?:it )?(?:on|with|by saying|saying)"

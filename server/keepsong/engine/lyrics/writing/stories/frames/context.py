@@ -4,6 +4,7 @@ from dataclasses import dataclass
 
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
+from keepsong.engine.lyrics.writing.stories.purposes import Purpose
 from keepsong.engine.lyrics.writing.stories.vocabulary import (
     list_terms,
 )
@@ -24,6 +25,7 @@ class FrameContext:
     starts_story: bool = True
     ends_sentence: bool = True
     follows_hope: bool = False  # The segment continues a sentence that began "I hope".
+    purpose: Purpose | None = None  # Only a free idea has one.
 
     @property
     def is_memorial(self) -> bool:

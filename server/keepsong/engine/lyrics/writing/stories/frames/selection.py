@@ -1,5 +1,6 @@
 """Choice of the frame that turns a fragment into a sentence. frames.toml has the wording."""
 
+from keepsong.engine.lyrics.writing.parsing.syntax import find_head_noun
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS
 from keepsong.engine.lyrics.writing.stories.frames.context import (
@@ -16,8 +17,11 @@ from keepsong.engine.lyrics.writing.stories.frames.verb_frames import (
     choose_verb_frame,
 )
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
+from keepsong.engine.lyrics.writing.stories.purposes import Purpose
 from keepsong.engine.lyrics.writing.stories.vocabulary import (
     CUES,
+    PERSON_NOUNS,
+    list_relations,
     list_terms,
 )
 
@@ -28,8 +32,8 @@ def choose_frame(segment: Node, context: FrameContext) -> str:
     """Return a key of frames.toml."""
     if is_formula(segment):
         return "none"
-    if context.kind.is_idea:
-        return choose_idea_frame(segment, context.kind)
+    if context.purpose:
+        return choose_idea_frame(segment, context.kind, context.purpose)
     match segment.label:
         case "Clause" | "Content":
             return choose_clause_frame(segment, context)
@@ -58,7 +62,7 @@ def is_formula(segment: Node) -> bool:
     return is_greeting or bool({keys[0], " ".join(keys[:2])} & CUES["formulas"])
 
 
-def choose_idea_frame(segment: Node, kind: StoryKind) -> str:
+def choose_idea_frame(segment: Node, kind: StoryKind, purpose: Purpose) -> str:
     is_topic = segment.label in (*NOUN_LABELS, "Gerund", "Embedded")
     if kind is StoryKind.ENDING and segment.label == "Adjective":
         return "feeling"
@@ -66,7 +70,19 @@ def choose_idea_frame(segment: Node, kind: StoryKind) -> str:
         # "Some things you only love later" is a sentence, although it parses as a noun phrase.
         has_subject = any(node.label == "Subject" for node in segment.walk())
         return "none" if has_subject or segment.keys[0] in ("some", "no", "time") else "conclusion"
-    return "subject" if kind is StoryKind.SUBJECT and is_topic and not segment.start else "none"
+    if kind is not StoryKind.SUBJECT or segment.start:
+        return "none"
+    if purpose.uses_second_person and names_person(segment):
+        return "dedication"
+    return purpose.subject_frame if is_topic else "none"
+
+
+def names_person(segment: Node) -> bool:
+    """Return True for "my baby boy" and "the nurses on our ward", but not for "our wedding"."""
+    if segment.label not in (*NOUN_LABELS, "Vocative"):
+        return False
+    head = find_head_noun(segment) or segment.leaves[0]
+    return head.label in ("NAME", "RECIPIENT") or bool(list_relations(head.word) & PERSON_NOUNS)
 
 
 def choose_predicate_frame(segment: Node, context: FrameContext) -> str:
