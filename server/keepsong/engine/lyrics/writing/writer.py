@@ -15,6 +15,7 @@ from keepsong.engine.lyrics.writing.parsing.spelling import load_spell_checker
 from keepsong.engine.lyrics.writing.prosody import count_syllables, find_line_ending
 from keepsong.engine.lyrics.writing.stories.analysis import analyze_stories
 from keepsong.engine.lyrics.writing.stories.model import Story
+from keepsong.engine.lyrics.writing.stories.purposes import compile_purpose_patterns
 from keepsong.engine.lyrics.writing.stories.recipient import describe_recipient
 from keepsong.engine.options import Occasion
 from keepsong.engine.randomness import create_random_stream
@@ -32,6 +33,7 @@ def load_writer() -> None:
     """Load the lexicons and the phrase bank, which the first song would otherwise wait for."""
     load_grammar()
     load_spell_checker()
+    compile_purpose_patterns()
     inflect_verb("sings", "s", "p")
     find_violation("\n".join(list_all_lines()))  # Compiles the policy's cues for common words.
     for template in list_all_templates():

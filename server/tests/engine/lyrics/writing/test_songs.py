@@ -228,3 +228,13 @@ def test_hardship_is_never_followed_by_a_general_couplet():
     story = "We built a go kart out of a pram. He took his own life in 2021."
     text = write_versions(occasion="memorial", relationship="brother", stories=[story])
     assert find_matches(r"2021\nWhat you gave", text) == []
+
+
+def test_emphatic_reflexive_stays_in_its_relative_clause():
+    song = write_song(stories=["She met me at the airport with a sign she made herself"], **SISTER)
+    assert "With a sign you made yourself" in list_lines(song)
+
+
+def test_line_is_not_broken_inside_a_prepositional_verb():
+    stories = ["", "Her laugh, and the way she looks after her little brother"]
+    assert find_matches(r"look\nafter", write_versions(stories=stories, **SISTER)) == []

@@ -1,21 +1,25 @@
 """The facts of one request that select and fill phrases."""
 
 import calendar
+import re
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from itertools import combinations
 
+from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS
 from keepsong.engine.lyrics.writing.prosody import MIN_LINE_SYLLABLES, count_syllables
 from keepsong.engine.lyrics.writing.stories.hook import find_hook, find_message
 from keepsong.engine.lyrics.writing.stories.model import Story, StoryKind
-from keepsong.engine.lyrics.writing.stories.purposes import find_purpose
+from keepsong.engine.lyrics.writing.stories.purposes import Purpose, find_purpose
 from keepsong.engine.lyrics.writing.stories.recipient import Recipient
-from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE
+from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE, PERSON_NOUNS, list_relations
 from keepsong.engine.options import Occasion
 from keepsong.engine.request import SongRequest
 
 MAX_NAME_SYLLABLES = 10
 MAX_MOTIF_SYLLABLES = 8
+# With other stances, the person named may be the singer: "a lullaby from Grandma".
+TITLED_STANCES = frozenset({"appreciative", "remorseful", "sorrowful"})
 
 
 @dataclass(frozen=True)
@@ -47,11 +51,19 @@ def build_idea_context(request: SongRequest, name: str) -> SongContext:
     purpose = find_purpose(request)
     hook = find_hook(request)
     slots = {
-        "name": name or purpose.address,
+        "name": name or find_family_title(request, purpose) or purpose.address,
         "hook": hook,
         "refrain": write_dedication(name) if name else find_message(request) or hook,
     }
     return SongContext(purpose.tags | {request.occasion.value, request.mood.value}, slots)
+
+
+def find_family_title(request: SongRequest, purpose: Purpose) -> str:
+    """Return "Mum" for a song to "my mum", or "" unless the subject names one such person only."""
+    words = re.findall(r"[\w'’]+", " ".join(request.stories[:1]).lower())
+    people = [word for word in words if list_relations(word) & (PERSON_NOUNS - {"miss"})]
+    is_title = len(people) == 1 and people[0] in CONTENT_WORDS["family_titles"]
+    return people[0].title() if is_title and purpose.stance in TITLED_STANCES else ""
 
 
 def write_dedication(name: str) -> str:

@@ -6,36 +6,47 @@ from keepsong.engine.lyrics.writing.parsing.tokens import join_words
 from keepsong.engine.lyrics.writing.parsing.tree import Node, Sentence, list_leaves
 from keepsong.engine.lyrics.writing.prosody import MIN_LINE_SYLLABLES, count_syllables
 from keepsong.engine.lyrics.writing.stories.analysis import parse_story
+from keepsong.engine.lyrics.writing.stories.model import IDEA_KINDS, StoryKind
 from keepsong.engine.lyrics.writing.stories.repairs import repair_segment
 from keepsong.engine.request import SongRequest
 
 BEST_HOOK_SYLLABLES = 6
 MAX_HOOK_SYLLABLES = 11
-DEFAULT_HOOK = "here's a little song"
+REPEATED_HOOK_COST = 1.5
+HOOK_SOURCES = (StoryKind.SUBJECT, StoryKind.ENDING, StoryKind.IMAGES)  # In order of preference.
+DEFAULT_HOOK = "right here and right now"
 # A phrase is still complete when it is cut before one of these.
 OPTIONAL_LABELS = frozenset({"Adjunct", "Relative", "Reduced", "Joint", "COMMA"})
+GENERIC_NOUNS = frozenset("boy day girl guy man people person someone things time woman".split())
 
 
 def find_hook(request: SongRequest) -> str:
     """Return the complete opening of the idea that is closest to the length of a chorus line."""
-    subject, images, message = request.stories[:1], request.stories[1:2], request.stories[2:]
-    for text in (*subject, *message, *images, request.title):
-        openings = [item for sentence in parse_story(text)[:1] for item in list_openings(sentence)]
+    texts = dict(zip(IDEA_KINDS, request.stories, strict=False))
+    sources = [(texts.get(kind, ""), kind) for kind in HOOK_SOURCES]
+    for text, kind in (*sources, (request.title, StoryKind.SUBJECT)):
+        sentences = parse_story(text, kind)
+        openings = [item for sentence in sentences[:1] for item in list_openings(sentence)]
         if hooks := [item for item in openings if 0 < count_syllables(item) <= MAX_HOOK_SYLLABLES]:
-            return lengthen_hook(
-                min(hooks, key=lambda hook: abs(count_syllables(hook) - BEST_HOOK_SYLLABLES))
-            )
+            return lengthen_hook(min(hooks, key=get_hook_cost))
     return DEFAULT_HOOK
+
+
+def get_hook_cost(hook: str) -> float:
+    syllable_count = count_syllables(hook)
+    needs_repeat = syllable_count < MIN_LINE_SYLLABLES - 1
+    return abs(syllable_count - BEST_HOOK_SYLLABLES) + needs_repeat * REPEATED_HOOK_COST
 
 
 def find_message(request: SongRequest) -> str:
     """Return the idea's closing message if it is one sentence that fits a line, or else ""."""
-    sentences = [sentence for text in request.stories[2:] for sentence in parse_story(text)]
+    sentences = parse_story("".join(request.stories[2:]), StoryKind.ENDING)
     if len(sentences) != 1 or sentences[0][0].symbol not in ("Clause", "Content", "Verb.p"):
         return ""
     text = join_words(leaf.text for leaf in list_leaves(sentences[0]))
     message = text.removeprefix("that ") if sentences[0][0].label == "Content" else text
-    return message if MIN_LINE_SYLLABLES <= count_syllables(message) <= MAX_HOOK_SYLLABLES else ""
+    fits_line = MIN_LINE_SYLLABLES - 1 <= count_syllables(message) <= MAX_HOOK_SYLLABLES
+    return lengthen_hook(message) if fits_line else ""
 
 
 def list_openings(sentence: Sentence) -> Iterator[str]:
@@ -46,7 +57,9 @@ def list_openings(sentence: Sentence) -> Iterator[str]:
     ends = [len(leaves), *(list_phrase_ends(sentence[0]) if sentence[0].children else ())]
     for end in ends:
         # "A robot who falls" is not the point of "a robot who falls in love".
-        if end == len(leaves) or leaves[end - 1].label != "INTRANSITIVE":
+        last_leaf = leaves[end - 1]
+        is_incomplete = last_leaf.label == "INTRANSITIVE" or last_leaf.key in GENERIC_NOUNS
+        if end == len(leaves) or not is_incomplete:
             yield join_words(leaf.text for leaf in leaves[:end]).replace("how much I ", "I ")
 
 

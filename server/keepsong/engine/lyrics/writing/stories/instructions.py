@@ -3,6 +3,8 @@
 import re
 from functools import cache
 
+from keepsong.engine.lyrics.writing.stories.model import StoryKind
+
 SENTENCE_START = r"(?:^|(?<=[.!?\n]))[^\w\"“]{0,8}"
 POLITENESS = r"(?:(?:please|pls|plz|can you|could you|can u|also|and|just|maybe) ){0,3}"
 REQUEST_START = SENTENCE_START + POLITENESS
@@ -17,6 +19,11 @@ SONG_KIND = (
 PURPOSE_VERB = (
     r"(?:say|tell|thank|ask|wish|welcome|help|cheer|encourage|motivate|celebrate|propose|let|get"
     r"|apologi[sz]e|remind|show|make|sing|remember|hono?u?r)"
+)
+SUBJECT_LINK = (
+    r"(?:about|abt|for|to|on|where|in which|called|dedicated to|based on|inspired by"
+    r"|(?:that |which )?(?:(?:celebrat|describ|captur|teas)(?:es|ing)|says"
+    r"|(?:roast|hono?u?r|remember)(?:s|ing)|(?:mak|pok)(?:es|ing) fun (?:of|at)))"
 )
 ABOUT = r"(?:(?:should be|is|that'?s|all) )?(?:about|abt)\b"
 ENDING = r"(?:feeling|message|moral|idea|note|sense|vibe|thought|reminder)"
@@ -72,16 +79,23 @@ REPLACEMENTS = {
     r"\bwish(?= (?:that )?(?:s?he|they|you|we|(?:his|her|their|your) \w+) (?:will|can)\b"
     r"| (?:that )?s?he (?!was)\w+s\b)": "hope",
 }
-# In a story about a person, the same words can be part of the story: "something to smile about".
-IDEA_REPLACEMENTS = {
+# Only for the subject of a free idea: among its images, "bird song" is not a request.
+SUBJECT_REPLACEMENTS = {
     # "A song to say sorry to", "a song asking her to marry me"
     rf"{IDEA_START}{SONG_KIND} to (?={PURPOSE_VERB}\b)": "I want to ",
     rf"{IDEA_START}{SONG_KIND} (say|tell|thank|ask|wish|welcom)ing\b": r"I'm \1ing",
-    # "A lullaby for", "something upbeat about", "it's about", "a breakup song."
-    rf"{IDEA_START}(?:{SONG_KIND}"
-    r"|something(?: \w+)??) (?:about|abt|for|to|on)\b(?: (?:me|myself)\b[.,]?(?: about)?)?": "",
+    # "A lullaby for", "something upbeat about", "a song that celebrates", "a breakup song."
+    rf"{IDEA_START}(?:{SONG_KIND}|something(?: \w+)??) {SUBJECT_LINK}\b"
+    r"(?: (?:me|myself)\b[.,]?(?: about)?)?": "",
+    rf"{IDEA_START}(?:{SONG_KIND}|something(?: \w+)?)(?: please| pls)?(?: ?[.,:!-]|$)": "",
+    # Any other order for a song
+    rf"^\W*{POLITENESS}{ORDER} (?:me |us )?{SONG_KIND}\b(?: that\b| which\b)?": "",
     r"^\W*(?:it'?s |it is |make it )?(?:about|abt)\b(?! \d| a (?:year|month|week))": "",
-    rf"{IDEA_START}{SONG_KIND}(?: please| pls)?(?: ?[.,:!-]|$)": "",
+    # "For my friend who"
+    rf"{IDEA_START}for (?=(?:my|our)(?: \w+){{1,2}}(?: whose\b| who\b|[.,]|$))": "",
+}
+# In a story about a person, the same words can be part of the story: "it ends with a hug".
+IDEA_REPLACEMENTS = {
     # "It should end on the feeling that", "the message is", "it should feel"
     rf"{REQUEST_START}(?:{EXPECTATION} )?(?:end|finish)s? (?:it )?on an? (\w+) note\b": r" \1",
     rf"{REQUEST_START}(?:{EXPECTATION} )?(?:end|finish)s? (?:it )?(?:on|with|by saying|saying)"
@@ -93,9 +107,14 @@ IDEA_REPLACEMENTS = {
 }
 
 
-def remove_instructions(story: str, is_idea: bool) -> str:
+def remove_instructions(story: str, kind: StoryKind) -> str:
+    replacements = (
+        REPLACEMENTS
+        | (SUBJECT_REPLACEMENTS if kind is StoryKind.SUBJECT else {})
+        | (IDEA_REPLACEMENTS if kind.is_idea else {})
+    )
     story = re.sub(r"[^\S\n]+", " ", story.replace("’", "'"))
-    for pattern, replacement in (REPLACEMENTS | (IDEA_REPLACEMENTS if is_idea else {})).items():
+    for pattern, replacement in replacements.items():
         story = compile_pattern(pattern).sub(replacement, story)
     return story.strip()
 

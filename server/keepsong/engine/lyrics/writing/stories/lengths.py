@@ -50,6 +50,9 @@ def pad_statement(statement: Statement, picker: FramePicker) -> Statement:
     if has_subject and statement.kind in (StoryKind.MEMORY, StoryKind.TRAIT):
         padding = split_words(picker.pick_wording(f"padding_{statement.kind}"), 0.0)
         return replace(statement, words=(*padding, *statement.words))
+    exclamation = replace(statement, words=(*split_words("oh,", 0.0), *statement.words))
+    if statement.kind is StoryKind.SUBJECT and not is_short(exclamation):
+        return exclamation
     repeated = statement
     for _ in range(MIN_LINE_SYLLABLES):
         repeated = join_statements(repeated, statement) if is_short(repeated) else repeated

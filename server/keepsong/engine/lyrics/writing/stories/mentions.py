@@ -58,9 +58,10 @@ def fold_word(word: str) -> str:
 
 def build_mention_pattern(recipient: Recipient) -> str:
     name = "|".join(list_name_patterns(recipient))
-    if not recipient.relationship:
-        return f"(?:my )?(?:{name})"
     adjectives = "|".join(sorted(PEOPLE["mention_adjectives"]))
+    if not recipient.relationship:  # The story may state it: "my boyfriend Ben".
+        relations = "|".join(sorted(PERSON_NOUNS))
+        return f"(?:my |(?:my|our) (?:(?:{adjectives}) )*(?:{relations}) )?(?:{name})"
     *modifiers, noun = recipient.relationship
     words = [word for word in modifiers if word not in PEOPLE["mention_adjectives"]]
     relation = "[ -]".join(map(build_word_pattern, [*words, noun]))

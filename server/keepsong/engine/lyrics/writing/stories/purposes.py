@@ -4,14 +4,25 @@ import re
 import tomllib
 from collections.abc import Sequence
 from dataclasses import dataclass
+from functools import cache
 
-from keepsong.engine.lyrics.writing.stories.vocabulary import CUES, DATA_DIRECTORY, list_terms
+from keepsong.engine.lyrics.writing.stories.vocabulary import (
+    CUES,
+    DATA_DIRECTORY,
+    PEOPLE,
+    SYNONYMS,
+    list_terms,
+)
 from keepsong.engine.request import SongRequest
 
 # Stories with these stances are told to an audience, so they keep their third person.
 NARRATED_STANCES = frozenset({"humorous", "united"})
-# These match any subject by mood alone, and would make light of a hardship.
-CAREFREE_PURPOSES = frozenset({"ode", "stillness", "celebration"})
+FAMILY_BONDS = ("grandparent", "parent", "child", "sibling", "relative")
+NOUN_CLASSES = {
+    "partner": PEOPLE["bond_partner"] - {"love"},  # As in "my love of cheese".
+    "relative": frozenset[str]().union(*(PEOPLE[f"bond_{bond}"] for bond in FAMILY_BONDS)),
+    "pet": PEOPLE["pet"],
+}
 
 
 @dataclass(frozen=True)
@@ -22,7 +33,9 @@ class Purpose:
     stance: str
     subject_pattern: str = ""
     message_pattern: str = ""
+    story_pattern: str = ""
     moods: Sequence[str] = ()
+    excluding_cues: Sequence[str] = ()
     address: str = ""
     subject_frame: str = "subject"
     has_scenery: bool = False
@@ -46,23 +59,41 @@ DEFAULT_PURPOSE = PURPOSES["story"]
 
 
 def find_purpose(request: SongRequest) -> Purpose:
-    """Return the first purpose that matches the subject or the message of a free idea."""
-    subject, _, message, *_ = (*request.stories, "", "", "")
-    if request.relationship:
-        subject += f"\nmy {request.relationship}"
-    is_hardship = list_terms(re.findall(r"\w+", subject)) & (CUES["hardship"] | CUES["death"])
-    matches = (
-        purpose
-        for purpose in PURPOSES.values()
-        if not purpose.moods or request.mood in purpose.moods
-        if not (is_hardship and purpose.name in CAREFREE_PURPOSES)
-        if has_match(purpose.subject_pattern, subject)
-        or has_match(purpose.message_pattern, message)
-    )
+    """Return the first purpose that matches a free idea."""
+    matches = (purpose for purpose in PURPOSES.values() if matches_request(purpose, request))
     return next(matches, DEFAULT_PURPOSE)
+
+
+def matches_request(purpose: Purpose, request: SongRequest) -> bool:
+    if purpose.moods and request.mood not in purpose.moods:
+        return False
+    subject, _, message, *_ = (*request.stories, "", "", "")
+    if any(list_terms(re.findall(r"\w+", subject)) & CUES[cue] for cue in purpose.excluding_cues):
+        return False
+    relationship_line = f"\nmy {request.relationship}" if request.relationship else ""
+    return (
+        has_match(purpose.subject_pattern, subject + relationship_line)
+        or has_match(purpose.message_pattern, message)
+        or has_match(purpose.story_pattern, "\n".join(request.stories))
+    )
 
 
 def has_match(pattern: str, text: str) -> bool:
     """Return whether pattern matches whole words of text. An empty pattern matches nothing."""
-    expression = r"(?im)\b(?:" + pattern.replace("\n", "") + r")\b"
-    return bool(pattern and re.search(expression, text.replace("’", "'")))
+    return bool(pattern and compile_pattern(pattern).search(text.replace("’", "'")))
+
+
+def compile_purpose_patterns() -> None:
+    for purpose in PURPOSES.values():
+        compile_pattern(purpose.subject_pattern)
+        compile_pattern(purpose.message_pattern)
+        compile_pattern(purpose.story_pattern)
+
+
+@cache
+def compile_pattern(pattern: str) -> re.Pattern[str]:
+    expression = pattern.replace("\n", "")
+    for name, nouns in NOUN_CLASSES.items():
+        words = nouns.union(*(SYNONYMS.get(noun, ()) for noun in nouns))
+        expression = expression.replace(f"<{name}>", f"(?:{'|'.join(sorted(words))})")
+    return re.compile(rf"\b(?:{expression})\b", re.IGNORECASE | re.MULTILINE)

@@ -25,7 +25,9 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import (
     list_terms,
 )
 
+TOPIC_LABELS = (*NOUN_LABELS, "Gerund", "Embedded")
 SINGER_FEELINGS = frozenset({"proud that", "so proud"})
+SINGER_GERUNDS = frozenset("asking missing sending thanking thinking welcoming wishing".split())
 
 
 def choose_frame(segment: Node, context: FrameContext) -> str:
@@ -63,18 +65,26 @@ def is_formula(segment: Node) -> bool:
 
 
 def choose_idea_frame(segment: Node, kind: StoryKind, purpose: Purpose) -> str:
-    is_topic = segment.label in (*NOUN_LABELS, "Gerund", "Embedded")
+    if segment.label == "Gerund" and segment.keys[0] in SINGER_GERUNDS and purpose.address:
+        return "i_am"
     if kind is StoryKind.ENDING and segment.label == "Adjective":
-        return "feeling"
-    if kind is StoryKind.ENDING and is_topic:
+        if mentions_recipient(segment):
+            return "i_am"
+        return "feeling" if len(segment.keys) == 1 else "none"  # Not "slow and steady".
+    if kind is StoryKind.ENDING and segment.label in TOPIC_LABELS:
         # "Some things you only love later" is a sentence, although it parses as a noun phrase.
         has_subject = any(node.label == "Subject" for node in segment.walk())
         return "none" if has_subject or segment.keys[0] in ("some", "no", "time") else "conclusion"
-    if kind is not StoryKind.SUBJECT or segment.start:
-        return "none"
+    is_subject = kind is StoryKind.SUBJECT and not segment.start
+    return choose_subject_frame(segment, purpose) if is_subject else "none"
+
+
+def choose_subject_frame(segment: Node, purpose: Purpose) -> str:
     if purpose.uses_second_person and names_person(segment):
         return "dedication"
-    return purpose.subject_frame if is_topic else "none"
+    if segment.label == "Gerund" and purpose.subject_frame == "subject":
+        return "none"  # "I'm thinking about selling the house" would state a plan.
+    return purpose.subject_frame if segment.label in TOPIC_LABELS else "none"
 
 
 def names_person(segment: Node) -> bool:

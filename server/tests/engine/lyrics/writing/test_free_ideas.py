@@ -1,0 +1,93 @@
+"""Free ideas, which are written for their purpose."""
+
+import pytest
+
+from benchmarks.lyrics_measures import list_lines
+from keepsong.engine.lyrics.model import SectionKind
+from keepsong.engine.lyrics.writing.stories.purposes import find_purpose
+from tests.engine.lyrics.writing.helpers import FREE_IDEA, rewrite_story, write_song, write_text
+from tests.support.text_stages import build_request
+
+ANONYMOUS_IDEA = {**FREE_IDEA, "relationship": None}
+IMAGES_INDEX = 1
+
+
+@pytest.mark.parametrize(
+    ("subject", "mood", "expected"),
+    [
+        ("a song to help Ella fall asleep", "calm", "lullaby"),
+        ("I want to ask her to marry me", "romantic", "proposal"),
+        ("thank you to the nurses who cared for dad before he died", "heartfelt", "gratitude"),
+        ("my hamster died", "playful", "grief"),
+        ("my phone died again", "playful", "story"),
+        ("losing my way", "uplifting", "story"),
+        ("for my friend whose dad just died", "heartfelt", "comfort"),
+        ("one year sober", "uplifting", "sobriety"),
+        ("my brother is 2 years sober", "uplifting", "congratulations"),
+        ("welcome baby Isla", "joyful", "newborn"),
+        ("my sister just had a baby", "joyful", "congratulations"),
+        ("our old dog", "bittersweet", "companion"),
+        ("our old dog", "playful", "animal"),
+        ("i hate mondays", "playful", "complaint"),
+        ("my love of cheese", "playful", "ode"),
+        ("living with depression", "playful", "struggle"),
+        ("a farmer waiting for rain", "heartfelt", "story"),
+    ],
+)
+def test_subject_and_mood_select_the_purpose(subject, mood, expected):
+    request = build_request(stories=[subject], mood=mood, **ANONYMOUS_IDEA)
+    assert find_purpose(request).name == expected
+
+
+def test_message_selects_the_purpose():
+    request = build_request(stories=["five years", "", "Will you marry me?"], **ANONYMOUS_IDEA)
+    assert find_purpose(request).name == "proposal"
+
+
+def test_death_among_the_images_selects_grief():
+    request = build_request(stories=["our dog Max", "he died in June"], **ANONYMOUS_IDEA)
+    assert find_purpose(request).name == "grief"
+
+
+@pytest.mark.parametrize(
+    ("subject", "expected"),
+    [
+        ("A lullaby for my baby boy", "this one is for my baby boy"),
+        ("Thank you song for the nurses", "this one is for the nurses"),
+        ("a song to say sorry for being late", "I want to say sorry for being late"),
+        ("I'd like a song that celebrates my allotment", "here's to my allotment"),
+        ("make a funny song roasting my dad", "this one is for my dad"),
+        ("One year sober", "here's to one year sober"),
+        ("motivational gym song", ""),
+        ("Write something sad", ""),
+    ],
+)
+def test_subject_is_sung_without_the_request(subject, expected):
+    assert rewrite_story(subject, mood="joyful", **ANONYMOUS_IDEA) == expected
+
+
+def test_song_among_the_images_is_sung():
+    assert "bird song" in rewrite_story("bird song, wet grass", IMAGES_INDEX, **ANONYMOUS_IDEA)
+
+
+def test_proposal_is_sung_to_the_recipient():
+    story = "a song asking my boyfriend Ben to marry me"
+    fields = {**ANONYMOUS_IDEA, "recipient_name": "Ben"}
+    assert rewrite_story(story, **fields) == "I'm asking you to marry me"
+
+
+def test_third_party_of_the_subject_keeps_its_pronoun():
+    stories = ["for my friend whose dad just died", "he taught us both to drive"]
+    assert "He taught us both to drive" in write_text(stories=stories, **ANONYMOUS_IDEA)
+
+
+def test_family_title_replaces_a_missing_name():
+    song = write_song(stories=["missing my mum who passed away"], **ANONYMOUS_IDEA)
+    assert list_lines(song, SectionKind.CHORUS)[0].endswith(", Mum")
+
+
+def test_only_rhyming_answer_is_not_sung_twice():
+    stories = ["I want to ask her to marry me", "", "Will you marry me?"]
+    song = write_song(stories=stories, **ANONYMOUS_IDEA)
+    lines = [*list_lines(song, SectionKind.VERSE), *list_lines(song, SectionKind.BRIDGE)]
+    assert len(set(lines)) == len(lines)
