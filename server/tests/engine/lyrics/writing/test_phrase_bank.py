@@ -6,6 +6,7 @@ import pytest
 from keepsong.engine.lyrics.writing.bank.phrases import (
     DATA_DIRECTORY,
     fill_slots,
+    find_excluding_tags,
     list_all_lines,
     list_all_templates,
     list_templates,
@@ -128,6 +129,10 @@ def test_every_purpose_has_phrases(collection):
         if not any(list_templates(collection, purpose.tags))
     ]
     assert uncovered_names == []
+
+
+def test_exclusion_matches_an_optional_word():
+    assert "graduation" in find_excluding_tags("I love you for (little) things like this")
 
 
 def test_no_line_violates_the_content_policy():

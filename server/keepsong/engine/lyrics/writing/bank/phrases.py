@@ -66,7 +66,10 @@ def list_templates(collection: str, tags: Set[str]) -> Iterator[tuple[str, int]]
 @cache
 def find_excluding_tags(template: str) -> frozenset[str]:
     patterns = load_table(DATA_DIRECTORY / "exclusions.toml")
-    return frozenset(tag for tag in patterns if re.search(patterns[tag], template, re.IGNORECASE))
+    texts = {template, OPTIONAL_PATTERN.sub(r"\1", template)}  # As in "(little) things".
+    return frozenset(
+        tag for tag in patterns for text in texts if re.search(patterns[tag], text, re.IGNORECASE)
+    )
 
 
 @cache
