@@ -10,8 +10,8 @@ import Text from '../../../common/Text';
 import styles from './style';
 
 const STEPS = [
-  {status: 'queued', title: 'A turn in the studio'},
-  {status: 'writing_lyrics', title: 'Words from your story'},
+  {status: 'queued', title: 'Getting started'},
+  {status: 'writing_lyrics', title: 'Lyrics from your story'},
   {status: 'generating', title: 'Melody, band and voice'},
 ];
 
