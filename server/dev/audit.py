@@ -9,7 +9,7 @@ from sqlmodel import Session, select
 
 from keepsong.context import Context
 from keepsong.credits.models import CreditWallet, LedgerEntry
-from keepsong.database import open_transaction
+from keepsong.database import open_read_session
 from keepsong.engine.generator import INSTRUMENTAL_FILE_NAME, SONG_FILE_NAME
 from keepsong.songs.files import TIMINGS_FILE_NAME, get_version_directory
 from keepsong.songs.models import SongVersion, VersionStatus
@@ -53,12 +53,12 @@ def find_file_violations(context: Context, session: Session) -> Iterator[str]:
 
 
 def find_violations(context: Context) -> list[str]:
-    with open_transaction(context.database) as session:
+    with open_read_session(context.database) as session:
         return [*find_ledger_violations(session), *find_file_violations(context, session)]
 
 
 def count_outcomes(context: Context) -> dict[str, int]:
     """Count the versions by error code or, without one, by status."""
-    with open_transaction(context.database) as session:
+    with open_read_session(context.database) as session:
         versions = session.exec(select(SongVersion))
         return dict(Counter(version.error_code or version.status.value for version in versions))
