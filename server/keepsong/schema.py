@@ -1,5 +1,6 @@
 """Base class of every value that is serialized as JSON."""
 
+from collections.abc import Iterable
 from typing import Annotated
 
 from pydantic import BaseModel, ConfigDict, StringConstraints
@@ -19,3 +20,9 @@ class Schema(BaseModel):
         from_attributes=True,
         frozen=True,
     )
+
+
+def format_field_path(location: Iterable[str | int]) -> str:
+    """Convert the location of a validation error to a JSON path, such as "stories.1"."""
+    # Pydantic names a field that failed on its default value by its attribute, not its alias.
+    return ".".join(to_camel(str(part)) for part in location)

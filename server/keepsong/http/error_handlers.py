@@ -9,7 +9,6 @@ from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from kombu.exceptions import OperationalError as BrokerError
-from pydantic.alias_generators import to_camel
 from pydantic_core import ErrorDetails
 from sqlalchemy.exc import OperationalError as DatabaseError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
@@ -17,7 +16,7 @@ from starlette.exceptions import HTTPException
 
 from keepsong.engine.errors import RequestRefusedError
 from keepsong.errors import ApiError, InvalidRequestError, UnavailableError
-from keepsong.schema import Schema
+from keepsong.schema import Schema, format_field_path
 
 # User-facing replacements for Pydantic's messages, by error type.
 FIELD_MESSAGES = {
@@ -61,8 +60,7 @@ def get_field_path(details: ErrorDetails) -> str:
     source, *path = details["loc"]
     if not path or details["type"] == "json_invalid":
         return str(source)
-    # Pydantic names a field that failed on its default value by its attribute, not its alias.
-    return ".".join(to_camel(str(part)) for part in path)
+    return format_field_path(path)
 
 
 async def handle_api_error(_: Request, error: ApiError) -> JSONResponse:
