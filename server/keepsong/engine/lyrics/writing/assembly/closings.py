@@ -157,12 +157,3 @@ def list_topic_couplets(statements: Sequence[Statement], catalog: PhraseCatalog)
             "topic_couplets", frozenset({topic, "scenery"} if statement.kind.is_idea else {topic})
         )
     ]
-
-
-def list_motif_couplets(statements: Sequence[Statement], catalog: PhraseCatalog) -> list[Candidate]:
-    return [
-        couplet.add_cost(-RELATED_COUPLET_BONUS)._replace(theme="motif")
-        for statement in statements
-        for motif in statement.motifs
-        for couplet in catalog.list_candidates("motif_couplets", motif=motif)
-    ]

@@ -7,7 +7,6 @@ from keepsong.engine.lyrics.model import Lyrics
 from keepsong.engine.lyrics.rows import SungRow, parse_rows
 from keepsong.engine.lyrics.writing.assembly.catalog import Candidate, PhraseCatalog
 from keepsong.engine.lyrics.writing.assembly.closings import (
-    list_motif_couplets,
     list_stanza_tags,
     list_topic_couplets,
 )
@@ -164,5 +163,4 @@ class DraftWriter:
         return [
             *self._catalog.list_candidates("verse_couplets", tags),
             *list_topic_couplets(topical, self._catalog),
-            *list_motif_couplets(statements, self._catalog),
         ]

@@ -4,12 +4,11 @@ import calendar
 import re
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
-from itertools import combinations
 
 from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS
 from keepsong.engine.lyrics.writing.prosody import MIN_LINE_SYLLABLES, count_syllables
 from keepsong.engine.lyrics.writing.stories.hook import find_hook, find_message
-from keepsong.engine.lyrics.writing.stories.model import Story, StoryKind
+from keepsong.engine.lyrics.writing.stories.model import Story
 from keepsong.engine.lyrics.writing.stories.purposes import Purpose, find_purpose
 from keepsong.engine.lyrics.writing.stories.recipient import Recipient
 from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE, PERSON_NOUNS, list_relations
@@ -17,7 +16,6 @@ from keepsong.engine.options import Occasion
 from keepsong.engine.request import SongRequest
 
 MAX_NAME_SYLLABLES = 10
-MAX_MOTIF_SYLLABLES = 8
 # With other stances, the person named may be the singer: "a lullaby from Grandma".
 TITLED_STANCES = frozenset({"appreciative", "remorseful", "sorrowful"})
 
@@ -42,7 +40,6 @@ def build_song_context(
     slots = {
         "name": shorten_name(recipient.name) or "my dear",
         "month": calendar.month_name[request.event_date.month] if request.event_date else "",
-        "motifs": join_motifs(stories),
     }
     return SongContext(frozenset(tags), slots)
 
@@ -79,21 +76,3 @@ def shorten_name(name: str) -> str:
     ):
         words.pop()
     return " ".join(words).rstrip(",")
-
-
-def join_motifs(stories: Sequence[Story]) -> str:
-    """Return two motifs of one form that fit half a line, as in "your roses and your scones"."""
-    motifs = {
-        motif.split()[-1]: motif
-        for story in stories
-        for statement in story
-        if statement.kind is not StoryKind.WISH
-        for motif in statement.motifs
-        if not motif.startswith("the ")  # "The lake" means little away from its story.
-    }
-    pairs = (
-        f"{first} and {second}"
-        for first, second in combinations(motifs.values(), 2)
-        if first.startswith("your ") == second.startswith("your ")
-    )
-    return next((pair for pair in pairs if count_syllables(pair) <= MAX_MOTIF_SYLLABLES), "")

@@ -1,0 +1,125 @@
+"""Motifs that name an action, such as "the way you steal my fries" and "getting lost in Rome"."""
+
+from collections.abc import Iterator, Sequence
+
+from keepsong.engine.lyrics.writing.parsing.morphology import inflect_verb, list_lemmas
+from keepsong.engine.lyrics.writing.parsing.syntax import find_subject, list_head_verbs
+from keepsong.engine.lyrics.writing.parsing.tokens import join_words
+from keepsong.engine.lyrics.writing.parsing.tree import Node
+from keepsong.engine.lyrics.writing.prosody import count_syllables
+from keepsong.engine.lyrics.writing.stories.model import StoryKind
+from keepsong.engine.lyrics.writing.stories.motifs.model import Motif, MotifKind
+from keepsong.engine.lyrics.writing.stories.motifs.nouns import list_noun_motifs
+from keepsong.engine.lyrics.writing.stories.motifs.vocabulary import MOTIF_WORDS
+from keepsong.engine.lyrics.writing.stories.tones import is_affirmative
+
+MAX_ACTION_SYLLABLES = 9
+MIN_ACTION_WORD_COUNT = 2
+# Words that refer to something outside the action.
+REFERRING_WORDS = frozenset(
+    "it its them they their he him his she her there that this one too anyway also back ,".split()
+)
+HABITUAL_WORDS = frozenset("always every each used would whenever years".split())
+TIME_PREPOSITIONS = frozenset("after before during until till since".split())
+PLACE_PREPOSITIONS = frozenset({"in", "at", "on"})
+NOUN_LABELS = ("NOUN", "MASS", "NAME")
+JOINT_SUBJECTS = frozenset({"we", "you and I", "we both", "we all"})
+
+
+def find_action_motif(
+    leaves: Sequence[Node], sung_words: Sequence[str], kind: StoryKind
+) -> Motif | None:
+    """Return the main action of a statement, if it is complete within MAX_ACTION_SYLLABLES."""
+    verb = find_action_verb(leaves)
+    if verb is None:
+        return None
+    index = leaves.index(verb)
+    is_negated = not is_affirmative(leaves[:index])
+    is_virtue = leaves[index - 1].key == "never" and has_lemma(verb, "never_verbs")
+    if not is_virtue and (is_negated or has_lemma(verb, "state_verbs")):
+        return None
+    opening = write_opening(verb, leaves, sung_words, kind)
+    if opening is None or (is_virtue and opening.kind is not MotifKind.HABIT):
+        return None
+    prefix = opening.text.replace("you", "you never", 1) if is_virtue else opening.text
+    for action in list_complete_actions(leaves[index:]):
+        text = join_words([prefix, *(leaf.text for leaf in action[1:])])
+        if count_syllables(text) <= MAX_ACTION_SYLLABLES and is_safe(action, opening.kind):
+            return Motif(text, opening.kind)
+    return None
+
+
+def has_lemma(verb: Node, list_name: str) -> bool:
+    return not list_lemmas(verb.word).isdisjoint(MOTIF_WORDS[list_name])
+
+
+def find_action_verb(leaves: Sequence[Node]) -> Node | None:
+    """Return the main verb of the first segment, looking past "used to" and "would"."""
+    root = (leaves[0], *leaves[0].list_ancestors())[-1]
+    if root.label in ("Noun", "Embedded", "Subordinate"):  # As in "that time we got lost".
+        is_framed = root.label != "Noun" or not {"time", "way"}.isdisjoint(root.keys[:3])
+        clauses = (node for node in root.walk() if node.label == "Clause" and is_framed)
+        root = next(clauses, root)
+    verb = next((item for item in list_head_verbs(root) if item in leaves), None)
+    if verb is None or verb.key not in ("used", "would"):
+        return verb
+    return next((leaf for leaf in leaves if leaf.start > verb.start and leaf.form), None)
+
+
+def write_opening(
+    verb: Node, leaves: Sequence[Node], sung_words: Sequence[str], kind: StoryKind
+) -> Motif | None:
+    """Return the motif up to and including verb, or None if no form suits its subject and tense."""
+    subject_phrase = find_subject(verb)
+    supplied_subjects = (word for word in sung_words[:2] if word in ("you", "we"))
+    subject = subject_phrase.text if subject_phrase else next(supplied_subjects, "")
+    if verb.form == "ing":
+        is_scene = not subject and kind is not StoryKind.TRAIT
+        return Motif(verb.text, MotifKind.ACTIVITY) if is_scene else None
+    if subject in JOINT_SUBJECTS:
+        gerund = inflect_verb(verb.key, verb.form, "ing")
+        return Motif(gerund, MotifKind.ACTIVITY) if gerund != verb.key else None
+    if subject != "you":
+        return None
+    if kind is StoryKind.MEMORY:
+        is_single = verb.form == "past" and HABITUAL_WORDS.isdisjoint(leaf.key for leaf in leaves)
+        return Motif(f"the time you {verb.text}", MotifKind.MOMENT) if is_single else None
+    has_auxiliary = any(leaf.key in ("used", "would") for leaf in leaves[: leaves.index(verb)])
+    if kind.is_idea and verb.form == "past":
+        return None
+    pronoun = "you'd" if has_auxiliary else "you"
+    return Motif(f"the way {pronoun} {verb.text}", MotifKind.HABIT)
+
+
+def list_complete_actions(leaves: Sequence[Node]) -> Iterator[Sequence[Node]]:
+    """Yield leaves, which start at a verb, and then each shorter prefix that is complete."""
+    yield leaves
+    for index in range(len(leaves) - 1, 1, -1):
+        if leaves[index - 1].label in NOUN_LABELS and starts_optional_part(
+            leaves[index], leaves[0]
+        ):
+            yield leaves[:index]
+
+
+def starts_optional_part(leaf: Node, verb: Node) -> bool:
+    phrases = [node for node in leaf.list_ancestors() if node.start == leaf.start]
+    labels = {node.label for node in phrases}
+    if "Joint" in labels:
+        return phrases[-1].parent in verb.list_ancestors()
+    is_place = leaf.key in PLACE_PREPOSITIONS and not has_lemma(verb, "placing_verbs")
+    is_optional_phrase = "Prepositional" in labels and (is_place or leaf.key in TIME_PREPOSITIONS)
+    return is_optional_phrase or ("Adjunct" in labels and bool(labels & {"Time", "Subordinate"}))
+
+
+def is_safe(action: Sequence[Node], kind: MotifKind) -> bool:
+    """A trait is offered as lovable, but an event is welcome only if it has a listed word."""
+    if len(action) < MIN_ACTION_WORD_COUNT or not is_affirmative(action[1:]):
+        return False
+    segment = action[0].list_ancestors()[-1]
+    if action[-1].end > segment.end or any(leaf.label == "QUOTE" for leaf in action):
+        return False
+    if any(leaf.text in REFERRING_WORDS for leaf in action):
+        return False
+    is_welcome = has_lemma(action[0], "activity_verbs") or any(list_noun_motifs(action))
+    is_virtue = has_lemma(action[0], "never_verbs")
+    return (kind is MotifKind.HABIT or is_welcome) and (is_virtue or is_affirmative(action))

@@ -1,0 +1,116 @@
+"""Motifs that name one thing, such as "your jollof" and "Lisbon"."""
+
+from collections.abc import Iterator, Sequence
+
+from keepsong.engine.lyrics.writing.parsing.morphology import is_mass_noun, list_lemmas
+from keepsong.engine.lyrics.writing.parsing.syntax import find_subject
+from keepsong.engine.lyrics.writing.parsing.tree import Node
+from keepsong.engine.lyrics.writing.parsing.vocabulary import FUNCTION_WORDS, PROPER_NOUNS
+from keepsong.engine.lyrics.writing.prosody import starts_with_vowel
+from keepsong.engine.lyrics.writing.stories.motifs.model import Motif, MotifKind
+from keepsong.engine.lyrics.writing.stories.motifs.vocabulary import MOTIF_WORDS, NOUN_KINDS
+from keepsong.engine.lyrics.writing.stories.repairs import is_superlative
+from keepsong.engine.lyrics.writing.stories.vocabulary import list_terms
+
+MAX_WORD_COUNT = 3
+NOMINAL_LABELS = ("Nominal", "Mass")
+KEPT_DETERMINERS = frozenset({"your", "our"})
+DEFINITE_DETERMINERS = frozenset("a an the that this those these my".split())
+COMPARISONS = frozenset({"like", "as", "than"})
+UNCOUNTED_KINDS = frozenset({MotifKind.FOOD, MotifKind.DRINK, MotifKind.PASTIME})
+
+
+def list_noun_motifs(leaves: Sequence[Node]) -> Iterator[Motif]:
+    for index, leaf in enumerate(leaves):
+        if not leaf.text or leaf.find_role("Modifier"):
+            continue
+        if leaf.label == "NAME" and (motif := describe_name(leaf, leaves[:index])):
+            yield motif
+        if leaf.label in ("NOUN", "MASS") and (motif := describe_noun(leaf, leaves[:index])):
+            yield motif
+
+
+def describe_name(leaf: Node, previous_leaves: Sequence[Node]) -> Motif | None:
+    phrase = leaf.find_ancestor("Noun")
+    if not phrase or phrase.start != leaf.start or phrase.children[-1].label != "Name":
+        return None
+    previous_keys = [item.key for item in previous_leaves]
+    is_marked = not previous_keys or list_lemmas(previous_keys[-1]) & MOTIF_WORDS["place_markers"]
+    if phrase.find_ancestor("Owner"):
+        return None
+    if phrase.text in PROPER_NOUNS["places"] and is_marked:
+        return Motif(phrase.text, MotifKind.PLACE, phrase.text)
+    verbs = previous_keys[-2:-1] if previous_keys[-2:] == ["listen", "to"] else previous_keys[-1:]
+    is_title = list_terms(verbs) & MOTIF_WORDS["title_verbs"]
+    return Motif(phrase.text, MotifKind.TITLE, phrase.text) if is_title else None
+
+
+def describe_noun(head: Node, previous_leaves: Sequence[Node]) -> Motif | None:
+    nominal = head
+    while nominal.parent and nominal.parent.label in NOMINAL_LABELS:
+        nominal = nominal.parent
+    kind = find_noun_kind(nominal)
+    phrase = nominal.find_ancestor("Noun") or nominal
+    if kind is None or phrase.find_ancestor("Owner"):
+        return None
+    preceding_leaves = [leaf for leaf in previous_leaves if leaf.start < phrase.start]
+    words = list_lasting_words(nominal)
+    if not words or is_figurative(phrase, preceding_leaves):
+        return None
+    typed = " ".join(leaf.text for leaf in phrase.leaves if leaf.start < nominal.start).lower()
+    is_counted = head.symbol == "NOUN.s" and not is_mass_noun(head.key)
+    determiner = choose_determiner(typed, is_counted and kind not in UNCOUNTED_KINDS)
+    if is_recipients_own(phrase, kind, preceding_leaves) and typed != "my":
+        determiner = "your"
+    if determiner is None or (kind is MotifKind.FEATURE and determiner != "your"):
+        return None
+    takes_article = is_counted and (kind not in UNCOUNTED_KINDS or typed in ("a", "an"))
+    article = ("an" if starts_with_vowel(words[0]) else "a") if takes_article else ""
+    return Motif(" ".join([determiner, *words]).strip(), kind, " ".join([article, *words]).strip())
+
+
+def find_noun_kind(nominal: Node) -> MotifKind | None:
+    """Return the kind of the compound that ends nominal, or else that of its head."""
+    *modifiers, head = nominal.keys
+    lemmas = sorted(list_lemmas(head))
+    compounds = [f"{modifier} {lemma}" for modifier in modifiers[-1:] for lemma in lemmas]
+    return next(filter(None, map(NOUN_KINDS.get, (*compounds, *lemmas))), None)
+
+
+def list_lasting_words(nominal: Node) -> list[str]:
+    """Return the words of nominal that are clear away from the story, or [] if it is unsuitable."""
+    words = [
+        leaf.text
+        for leaf in nominal.leaves
+        if not is_superlative(leaf.key) and leaf.key not in MOTIF_WORDS["dropped_modifiers"]
+    ]
+    unsuitable_words = FUNCTION_WORDS - {"little"} | MOTIF_WORDS["unwelcome_modifiers"] | {","}
+    is_suitable = len(words) <= MAX_WORD_COUNT and unsuitable_words.isdisjoint(words)
+    return words if is_suitable else []
+
+
+def is_figurative(phrase: Node, preceding_leaves: Sequence[Node]) -> bool:
+    """Return True for "is a peach" and "eats like a horse", but not for "smells like lavender"."""
+    keys = [leaf.key for leaf in preceding_leaves[-2:]]
+    is_comparison = COMPARISONS.intersection(keys[-1:]) and "smell" not in list_terms(keys)
+    return bool(is_comparison or phrase.find_role("Predicate"))
+
+
+def choose_determiner(typed_determiner: str, needs_article: bool) -> str | None:
+    """Return None if typed_determiner, such as "every" or "Dad's", has no safe replacement."""
+    if typed_determiner in KEPT_DETERMINERS:
+        return typed_determiner
+    if typed_determiner in DEFINITE_DETERMINERS or (needs_article and not typed_determiner):
+        return "the"
+    return "" if typed_determiner in ("", "some", "more") else None
+
+
+def is_recipients_own(phrase: Node, kind: MotifKind, preceding_leaves: Sequence[Node]) -> bool:
+    """Return True for "makes the best jollof", "has a big laugh" and the fragment "big laugh"."""
+    subject = find_subject(phrase)
+    if (subject and subject.text != "you") or phrase.find_child("Owner"):
+        return False
+    is_made = list_terms(leaf.word for leaf in preceding_leaves[-1:]) & MOTIF_WORDS["making_verbs"]
+    if kind is MotifKind.FEATURE:
+        return bool(is_made) or not phrase.find_ancestor("Verb", "Prepositional", "Clause")
+    return bool(is_made) and any(map(is_superlative, phrase.keys))
