@@ -4,6 +4,7 @@ from collections.abc import Callable, Iterator
 from contextlib import contextmanager
 from datetime import UTC, datetime
 from enum import StrEnum
+from functools import cache
 from typing import Any
 
 import psycopg
@@ -51,6 +52,12 @@ def create_database_engine(database_url: str) -> Engine:
     )
     event.listen(engine, "connect", limit_idle_transactions)
     return engine
+
+
+@cache
+def get_snapshot_engine(engine: Engine) -> Engine:
+    """Return a view of engine in which all statements of a transaction read one snapshot."""
+    return engine.execution_options(isolation_level="REPEATABLE READ")
 
 
 def create_session(engine: Engine) -> Session:

@@ -7,8 +7,8 @@ from fastapi import Depends, Request, params
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from keepsong.accounts.models import AuthSession
-from keepsong.accounts.sessions import authenticate_token, fetch_user_id
-from keepsong.credits.service import lock_wallet_if_exists
+from keepsong.accounts.sessions import authenticate_token, authenticate_write, fetch_user_id
+from keepsong.credits.models import CreditWallet
 from keepsong.http.dependencies import AppContext, DatabaseSession
 from keepsong.http.rate_limits import AppRateLimiter, RateLimit
 
@@ -27,13 +27,9 @@ BearerToken = Annotated[str, Depends(get_bearer_token)]
 def get_auth_session(
     request: Request, context: AppContext, session: DatabaseSession, bearer_token: BearerToken
 ) -> AuthSession:
-    auth_session = authenticate_token(context, session, bearer_token)
     if request.method == "GET":
-        return auth_session
-    # The wallet's lock serializes a user's writes. The preceding write may have been a sign-out or
-    # the account's deletion, so the token is checked again.
-    lock_wallet_if_exists(session, auth_session.user_id)
-    return authenticate_token(context, session, bearer_token)
+        return authenticate_token(context, session, bearer_token)
+    return authenticate_write(context, session, bearer_token).auth_session
 
 
 CurrentAuthSession = Annotated[AuthSession, Depends(get_auth_session)]
@@ -44,6 +40,16 @@ async def get_user_id(auth_session: CurrentAuthSession) -> UUID:
 
 
 CurrentUserId = Annotated[UUID, Depends(get_user_id)]
+
+
+def lock_current_wallet(
+    context: AppContext, session: DatabaseSession, bearer_token: BearerToken
+) -> CreditWallet:
+    return authenticate_write(context, session, bearer_token).wallet
+
+
+# Takes the place of CurrentUserId in a route that spends credits.
+LockedWallet = Annotated[CreditWallet, Depends(lock_current_wallet)]
 
 
 def require_user_within(limit: RateLimit) -> params.Depends:

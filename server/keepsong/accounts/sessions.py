@@ -2,6 +2,7 @@
 
 from datetime import timedelta
 from functools import lru_cache
+from typing import NamedTuple
 from uuid import UUID
 
 import jwt
@@ -11,6 +12,7 @@ from sqlmodel import Session, col, delete, select
 
 from keepsong.accounts.models import AuthSession
 from keepsong.context import Context
+from keepsong.credits.models import CreditWallet
 from keepsong.database import get_utc_now, open_read_session, open_transaction
 from keepsong.errors import UnauthorizedError
 
@@ -18,6 +20,16 @@ ALGORITHM = "HS256"
 SESSION_LIFETIME = timedelta(days=180)
 # Built once, because every request runs it.
 SESSION_QUERY = select(AuthSession).where(AuthSession.id == bindparam("session_id"))
+WALLET_LOCK_QUERY = (
+    select(CreditWallet)
+    .where(CreditWallet.user_id == AuthSession.user_id, AuthSession.id == bindparam("session_id"))
+    .with_for_update(of=CreditWallet)
+)
+
+
+class WriteAccess(NamedTuple):
+    auth_session: AuthSession
+    wallet: CreditWallet  # Locked until the transaction ends.
 
 
 class InvalidSessionError(UnauthorizedError):
@@ -52,6 +64,18 @@ def authenticate_token(context: Context, session: Session, token: str) -> AuthSe
     if auth_session is None or get_utc_now() > auth_session.created_at + SESSION_LIFETIME:
         raise InvalidSessionError
     return auth_session
+
+
+def authenticate_write(context: Context, session: Session, token: str) -> WriteAccess:
+    """Lock the wallet of token's user, which serializes that user's writes, then authenticate.
+
+    The lock comes first because its previous holder may be a sign-out or an account deletion.
+    """
+    session_id = decode_session_id(context.settings.secret_key, token)
+    wallet = session.exec(WALLET_LOCK_QUERY, params={"session_id": session_id}).first()
+    if wallet is None:
+        raise InvalidSessionError
+    return WriteAccess(authenticate_token(context, session, token), wallet)
 
 
 def fetch_user_id(context: Context, token: str) -> UUID:

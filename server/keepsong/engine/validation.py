@@ -48,8 +48,10 @@ WORD_TOO_LONG_MESSAGE = "“{word:.20}…” is too long to sing in one breath. 
 
 def validate_request(request: SongRequest) -> None:
     """Raise RequestRefusedError unless every field that is in use can be sung."""
-    validate_content(request)
-    validate_recipient_name(request.recipient_name)
+    for field, text in list_texts(request):
+        validate_content(field, text, request.recipient_name)
+    if request.recipient_name:
+        validate_name_length("recipientName", request.recipient_name)
     validate_hints(request)
     if request.verbatim_lyrics is None:
         validate_stories(request)
@@ -58,10 +60,9 @@ def validate_request(request: SongRequest) -> None:
         validate_lyrics_length(request.verbatim_lyrics, request)
 
 
-def validate_content(request: SongRequest) -> None:
-    for field, text in list_texts(request):
-        if category := find_violation(text, request.recipient_name):
-            raise RequestRefusedError("content_rejected", field, CONTENT_MESSAGES[category])
+def validate_content(field: str, text: str, recipient_name: str | None) -> None:
+    if category := find_violation(text, recipient_name):
+        raise RequestRefusedError("content_rejected", field, CONTENT_MESSAGES[category])
 
 
 def list_texts(request: SongRequest) -> Iterator[tuple[str, str]]:
@@ -80,16 +81,12 @@ def list_texts(request: SongRequest) -> Iterator[tuple[str, str]]:
         yield f"pronunciations.{index}.hint", f"{hint.hint}. {hint.hint.replace('-', '')}"
 
 
-def validate_recipient_name(name: str | None) -> None:
-    if name is None:
-        return
+def validate_name_length(field: str, name: str) -> None:
     syllable_count = count_syllables(name)
     if syllable_count == 0:
-        raise RequestRefusedError(
-            "unsupported_language", "recipientName", NAME_WITHOUT_LETTERS_MESSAGE
-        )
+        raise RequestRefusedError("unsupported_language", field, NAME_WITHOUT_LETTERS_MESSAGE)
     if syllable_count > MAX_NAME_SYLLABLE_COUNT:
-        raise RequestRefusedError("lyrics_too_long", "recipientName", NAME_TOO_LONG_MESSAGE)
+        raise RequestRefusedError("lyrics_too_long", field, NAME_TOO_LONG_MESSAGE)
 
 
 def validate_hints(request: SongRequest) -> None:

@@ -10,7 +10,7 @@ from redis.asyncio import Redis
 from sqlmodel import Session
 
 from keepsong.context import Context
-from keepsong.database import commit_session, create_session
+from keepsong.database import commit_session, create_session, get_snapshot_engine
 
 
 async def get_context(connection: HTTPConnection) -> Context:
@@ -29,9 +29,12 @@ async def open_request_transaction(connection: HTTPConnection) -> AsyncIterator[
     Requests wait for a connection on the semaphore, not in the pool. Otherwise the waiting requests
     could occupy every thread while the requests that hold connections need one to finish.
     """
-    context = await get_context(connection)
+    engine = (await get_context(connection)).database
+    if connection.scope["method"] == "GET":
+        # A GET takes no lock, so rows could otherwise be deleted between its statements.
+        engine = get_snapshot_engine(engine)
     async with connection.state.database_semaphore:
-        with create_session(context.database) as session:
+        with create_session(engine) as session:
             try:
                 yield session
             except Exception:

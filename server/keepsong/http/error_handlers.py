@@ -32,6 +32,7 @@ OUTAGE_ERRORS = (
     redis.ConnectionError,
     redis.TimeoutError,
     httpx2.HTTPError,
+    OSError,  # A full, read-only or failing disk.
 )
 HTTP_ERROR_CODES = {
     HTTPStatus.REQUEST_ENTITY_TOO_LARGE: "too_large",

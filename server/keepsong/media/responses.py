@@ -9,6 +9,8 @@ from starlette.datastructures import Headers
 from starlette.exceptions import HTTPException
 from starlette.types import Message, Receive, Scope, Send
 
+from keepsong.media.storage import report_missing_file
+
 AUDIO_MEDIA_TYPE = "audio/mp4"
 AUDIO_CONTENT = {AUDIO_MEDIA_TYPE: {"schema": {"type": "string", "format": "binary"}}}
 # The responses argument of a route that returns create_audio_response.
@@ -19,7 +21,7 @@ AUDIO_RESPONSES: dict[int | str, dict[str, Any]] = {
 
 
 class MediaResponse(FileResponse):
-    """Refuses a Range header in the API's error format; FileResponse replies with text."""
+    """Reports an invalid Range header and a missing file in the API's error format."""
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
         async def send_or_raise(message: Message) -> None:
@@ -29,7 +31,8 @@ class MediaResponse(FileResponse):
                 raise HTTPException(message["status"], headers=headers)
             await send(message)
 
-        await super().__call__(scope, receive, send_or_raise)
+        with report_missing_file(Path(self.path)):
+            await super().__call__(scope, receive, send_or_raise)
 
 
 def create_audio_response(path: Path) -> MediaResponse:

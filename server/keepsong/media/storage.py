@@ -3,9 +3,16 @@
 import contextlib
 import os
 import shutil
+from collections.abc import Iterator
 from dataclasses import dataclass
 from pathlib import Path
 from uuid import UUID
+
+import structlog
+
+from keepsong.errors import NotFoundError
+
+logger = structlog.get_logger()
 
 
 @dataclass(frozen=True)
@@ -40,6 +47,23 @@ class MediaStorage:
 
     def get_attempt_directory(self, version_id: UUID, attempt_number: int) -> Path:
         return self.staging_directory / f"{version_id}.{attempt_number}"
+
+
+@contextlib.contextmanager
+def report_missing_file(path: Path) -> Iterator[None]:
+    """Raise NotFoundError if reading path fails because a deletion has just removed it."""
+    try:
+        yield
+    except (FileNotFoundError, RuntimeError) as error:  # Starlette raises RuntimeError.
+        if path.exists():
+            raise
+        logger.warning("media_file_missing", path=str(path))
+        raise NotFoundError("file") from error
+
+
+def read_media_file(path: Path) -> bytes:
+    with report_missing_file(path):
+        return path.read_bytes()
 
 
 def remove_directory(directory: Path) -> None:

@@ -28,7 +28,7 @@ from keepsong.previews.schemas import (
     PronunciationPreview,
     PronunciationPreviewCreate,
 )
-from keepsong.previews.service import get_preview_path
+from keepsong.previews.service import get_preview_path, validate_pronunciation_preview
 
 DRAFT_RATE_LIMIT = RateLimit("draft_check", requests_per_minute=60)
 LYRICS_RATE_LIMIT = RateLimit("lyrics_preview", requests_per_minute=20)
@@ -60,9 +60,7 @@ async def preview_pronunciation(
     request: PronunciationPreviewCreate, context: AppContext, redis: AsyncRedis
 ) -> PronunciationPreview:
     """Sings one line with name, using the request's voice, hints and backing."""
-    await run_in_threadpool(validate_request, request)
-    name_request = request.model_copy(update={"recipient_name": request.name})
-    await run_in_threadpool(validate_request, name_request)
+    await run_in_threadpool(validate_pronunciation_preview, request)
     audio_url = await call_worker(context, redis, PREVIEW_PRONUNCIATION, request)
     return PronunciationPreview(audio_url=audio_url)
 

@@ -7,6 +7,7 @@ from uuid import UUID, uuid4
 from keepsong.context import Context, WorkerContext
 from keepsong.engine.randomness import create_seed
 from keepsong.engine.request import SongRequest
+from keepsong.engine.validation import validate_content, validate_name_length, validate_request
 from keepsong.previews.schemas import PronunciationPreviewCreate
 
 PREVIEW_RETENTION_SECONDS = 3600
@@ -18,6 +19,12 @@ def get_preview_path(context: Context, preview_id: UUID) -> Path:
 
 def write_lyrics_preview(context: WorkerContext, request: SongRequest) -> str:
     return context.generator.write_lyrics(request, create_seed())
+
+
+def validate_pronunciation_preview(request: PronunciationPreviewCreate) -> None:
+    validate_request(request)
+    validate_content("name", request.name, request.recipient_name)
+    validate_name_length("name", request.name)
 
 
 def render_pronunciation_preview(

@@ -14,6 +14,7 @@ from keepsong.engine.generator import INSTRUMENTAL_FILE_NAME, SONG_FILE_NAME
 from keepsong.engine.mixing.tags import write_tags
 from keepsong.http.rate_limits import RateLimit
 from keepsong.media.responses import AUDIO_CONTENT, AUDIO_MEDIA_TYPE
+from keepsong.media.storage import read_media_file
 from keepsong.songs.files import get_version_directory
 from keepsong.songs.models import Song, SongVersion
 
@@ -48,9 +49,9 @@ def read_tagged_audio(
     context: Context, song: Song, version: SongVersion, variant: AudioVariant
 ) -> bytes:
     file_name = SONG_FILE_NAME if variant is AudioVariant.SONG else INSTRUMENTAL_FILE_NAME
-    audio_file = BytesIO((get_version_directory(context, version) / file_name).read_bytes())
+    audio_file = BytesIO(read_media_file(get_version_directory(context, version) / file_name))
     title = song.title + get_title_suffix(version, variant)
-    write_tags(audio_file, title, version.lyrics, get_cover_path(context, song).read_bytes())
+    write_tags(audio_file, title, version.lyrics, read_media_file(get_cover_path(context, song)))
     return audio_file.getvalue()
 
 

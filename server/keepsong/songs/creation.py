@@ -10,7 +10,8 @@ from sqlmodel import Session, select
 from keepsong.context import Context
 from keepsong.covers.service import check_cover_owner
 from keepsong.credits.models import CreditWallet
-from keepsong.credits.service import lock_wallet, spend_credit
+from keepsong.credits.service import spend_credit
+from keepsong.database import open_read_session
 from keepsong.engine.randomness import create_seed
 from keepsong.engine.validation import validate_request
 from keepsong.errors import ConflictError, UnavailableError
@@ -40,19 +41,18 @@ class RequestIdentity:
 def create_song(
     context: Context,
     session: Session,
-    user_id: UUID,
+    wallet: CreditWallet,
     request: SongCreate,
     idempotency_key: str | None,
 ) -> Song:
-    validate_request(request)
+    """Charge the locked wallet for a request that validate_request has accepted."""
     identity = RequestIdentity(idempotency_key, request.model_dump_json())
-    wallet = lock_wallet(session, user_id)
-    if existing_song := find_retried_song(session, user_id, identity):
+    if existing_song := find_retried_song(session, wallet.user_id, identity):
         return existing_song
-    check_cover_owner(session, user_id, request.cover_id)
+    check_cover_owner(session, wallet.user_id, request.cover_id)
     song = Song(
         **request.model_dump(by_alias=False, exclude={"approved_lyrics"}),
-        user_id=user_id,
+        user_id=wallet.user_id,
         search_title=fold_for_search(request.title),
     )
     session.add(song)
@@ -60,23 +60,33 @@ def create_song(
     return song
 
 
+def validate_version(
+    context: Context, user_id: UUID, song_id: UUID, request: VersionCreate
+) -> None:
+    """Validate the version's input. Stories that approved lyrics replaced are not yet checked."""
+    with open_read_session(context.database) as session:
+        song = get_owned_song(session, user_id, song_id)
+    validate_request(song.build_request(select_approved_lyrics(song, request)))
+
+
+def select_approved_lyrics(song: Song, request: VersionCreate) -> str | None:
+    return None if request.rewrite_lyrics else song.approved_lyrics
+
+
 def create_version(
     context: Context,
     session: Session,
-    user_id: UUID,
+    wallet: CreditWallet,
     song_id: UUID,
     request: VersionCreate,
     idempotency_key: str | None,
 ) -> Song:
+    """Charge the locked wallet for a request that validate_version has accepted."""
     identity = RequestIdentity(idempotency_key, f"{song_id}{request.model_dump_json()}")
-    wallet = lock_wallet(session, user_id)
-    if existing_song := find_retried_song(session, user_id, identity):
+    if existing_song := find_retried_song(session, wallet.user_id, identity):
         return existing_song
-    song = get_owned_song(session, user_id, song_id)
-    approved_lyrics = None if request.rewrite_lyrics else song.approved_lyrics
-    # The stories of a song with approved lyrics are first checked when a version uses them.
-    validate_request(song.build_request(approved_lyrics))
-    add_version(context, session, wallet, song, approved_lyrics, identity)
+    song = get_owned_song(session, wallet.user_id, song_id)
+    add_version(context, session, wallet, song, select_approved_lyrics(song, request), identity)
     return song
 
 

@@ -7,9 +7,7 @@ from sqlmodel import Session, col, select
 from keepsong.context import Context
 from keepsong.covers.service import check_cover_owner
 from keepsong.database import get_utc_now, open_transaction
-from keepsong.engine.errors import RequestRefusedError
-from keepsong.engine.safety.screening import find_violation
-from keepsong.engine.validation import CONTENT_MESSAGES
+from keepsong.engine.validation import validate_content
 from keepsong.media.storage import remove_directory
 from keepsong.songs.models import ContentReport, Song
 from keepsong.songs.queries import get_ready_version
@@ -20,17 +18,12 @@ DELETED_SONG_RETENTION = timedelta(days=30)
 PURGE_BATCH_SIZE = 1000
 
 
-def check_title(song: Song, title: str) -> None:
-    if category := find_violation(title, song.recipient_name):
-        raise RequestRefusedError("content_rejected", "title", CONTENT_MESSAGES[category])
-
-
 def update_song(session: Session, song: Song, update: SongUpdate) -> None:
     if "cover_id" in update.model_fields_set:
         check_cover_owner(session, song.user_id, update.cover_id)
         song.cover_id = update.cover_id
     if update.title is not None:
-        check_title(song, update.title)
+        validate_content("title", update.title, song.recipient_name)
         song.title = update.title
         song.search_title = fold_for_search(update.title)
 

@@ -4,6 +4,7 @@ from pathlib import Path
 
 from keepsong.context import Context
 from keepsong.engine.timings import Timings
+from keepsong.media.storage import read_media_file
 from keepsong.songs.models import SongVersion
 
 TIMINGS_FILE_NAME = "timings.json"
@@ -19,4 +20,4 @@ def write_timings(directory: Path, timings: Timings) -> None:
 
 
 def read_timings(directory: Path) -> Timings:
-    return Timings.model_validate_json((directory / TIMINGS_FILE_NAME).read_bytes())
+    return Timings.model_validate_json(read_media_file(directory / TIMINGS_FILE_NAME))

@@ -2,12 +2,18 @@ from http import HTTPStatus
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Header, Query
+from fastapi import APIRouter, Depends, Header, Query
 from fastapi.concurrency import run_in_threadpool
 
-from keepsong.accounts.dependencies import BearerToken, CurrentUserId, require_user_within
+from keepsong.accounts.dependencies import (
+    BearerToken,
+    CurrentUserId,
+    LockedWallet,
+    require_user_within,
+)
 from keepsong.accounts.sessions import authenticate_token
 from keepsong.database import open_read_session
+from keepsong.engine.validation import validate_request
 from keepsong.http.dependencies import AppContext, DatabaseSession
 from keepsong.http.pagination import Cursor, Page
 from keepsong.http.rate_limits import AppRateLimiter, RateLimit
@@ -42,6 +48,22 @@ IdempotencyKey = Annotated[
 router = APIRouter(prefix="/songs", tags=["songs"])
 
 
+def validate_song_create(request: SongCreate) -> SongCreate:
+    validate_request(request)
+    return request
+
+
+def validate_version_create(
+    song_id: UUID,
+    user_id: Annotated[UUID, require_user_within(CREATION_RATE_LIMIT)],
+    context: AppContext,
+    request: VersionCreate | None = None,
+) -> VersionCreate:
+    request = request or VersionCreate()
+    creation.validate_version(context, user_id, song_id, request)
+    return request
+
+
 @router.get("/{song_id}")
 async def get_song(song_id: UUID, token: BearerToken, context: AppContext) -> SongPublic:
     # Every client polls this route, so it makes one thread switch and opens no transaction.
@@ -67,38 +89,33 @@ def list_songs(
     return Page[SongSummary](items=items, next_cursor=next_cursor)
 
 
+# Dependencies run in order, so both creation routes validate before they lock the wallet.
 @router.post(
     "", status_code=HTTPStatus.CREATED, dependencies=[require_user_within(CREATION_RATE_LIMIT)]
 )
 def create_song(
-    request: SongCreate,
-    user_id: CurrentUserId,
+    request: Annotated[SongCreate, Depends(validate_song_create)],
+    wallet: LockedWallet,
     context: AppContext,
     session: DatabaseSession,
     idempotency_key: IdempotencyKey = None,
 ) -> SongPublic:
     """Spends one credit and queues version 1."""
-    song = creation.create_song(context, session, user_id, request, idempotency_key)
+    song = creation.create_song(context, session, wallet, request, idempotency_key)
     return serialize_song(context, song, SongPublic)
 
 
-@router.post(
-    "/{song_id}/versions",
-    status_code=HTTPStatus.CREATED,
-    dependencies=[require_user_within(CREATION_RATE_LIMIT)],
-)
+@router.post("/{song_id}/versions", status_code=HTTPStatus.CREATED)
 def create_version(
     song_id: UUID,
-    user_id: CurrentUserId,
+    request: Annotated[VersionCreate, Depends(validate_version_create)],
+    wallet: LockedWallet,
     context: AppContext,
     session: DatabaseSession,
-    request: VersionCreate | None = None,
     idempotency_key: IdempotencyKey = None,
 ) -> SongPublic:
     """Spends one credit and queues the next version."""
-    song = creation.create_version(
-        context, session, user_id, song_id, request or VersionCreate(), idempotency_key
-    )
+    song = creation.create_version(context, session, wallet, song_id, request, idempotency_key)
     return serialize_song(context, song, SongPublic)
 
 

@@ -50,6 +50,21 @@ def test_full_disk_leaves_no_partial_cover(user, context):
     assert list(context.storage.users_directory.rglob("*.jpg")) == []
 
 
+def test_unwritable_media_directory_is_reported_as_an_outage(user):
+    with patch("pathlib.Path.mkdir", side_effect=PermissionError):
+        response = upload_cover(user)
+
+    assert (response.status_code, response.json()["code"]) == (503, "unavailable")
+
+
+def test_unwritable_temporary_directory_is_reported_as_an_outage(user, tmp_path):
+    # Starlette moves a part of over 1 MB to a temporary file.
+    content = encode_image(create_photo()).ljust(2 * 1024 * 1024, b"\0")
+
+    with patch("tempfile.tempdir", str(tmp_path / "missing")):
+        assert upload_cover(user, content).status_code == 503
+
+
 def test_file_of_25_megabytes_is_accepted(user):
     content = encode_image(create_photo()).ljust(uploads.MAX_FILE_BYTES, b"\0")
 

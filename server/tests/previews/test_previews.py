@@ -29,6 +29,20 @@ def test_preview_refuses_rejected_content(user, kind):
     assert user.post(f"/previews/{kind}", json=request).json()["code"] == "content_rejected"
 
 
+@pytest.mark.parametrize(
+    ("name", "expected_code"),
+    [
+        ("I am going to kill you", "content_rejected"),
+        ("🎂", "unsupported_language"),
+        ("7777 7777", "lyrics_too_long"),
+    ],
+)
+def test_pronunciation_preview_refuses_an_unusable_name(user, name, expected_code):
+    error = user.post("/previews/pronunciation", json=SONG_REQUEST | {"name": name}).json()
+
+    assert (error["code"], list(error["fields"])) == (expected_code, ["name"])
+
+
 def test_each_lyrics_preview_is_a_new_take(user):
     assert preview_lyrics(user)["lyrics"] != preview_lyrics(user)["lyrics"]
 

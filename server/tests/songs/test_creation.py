@@ -6,9 +6,11 @@ import pytest
 from keepsong.songs.jobs import GENERATE_VERSION
 from keepsong.songs.router import CREATION_RATE_LIMIT
 from tests.support.concurrency import run_concurrently
+from tests.support.statements import observe_statements
 from tests.support.users import SONG_REQUEST
 
 IDEMPOTENCY_HEADERS = {"Idempotency-Key": "key-1"}
+THREAT = "I am going to kill you and your family"
 
 
 def test_created_song_has_one_queued_version(queued_song):
@@ -104,6 +106,36 @@ def test_concurrent_retries_of_a_new_version_are_charged_once(user, ready_song):
     assert user.get_balance()["pack"] == 4
 
 
+@pytest.mark.parametrize(("path", "body"), [("/songs", SONG_REQUEST), ("/songs/{id}/versions", {})])
+def test_creation_locks_the_wallet_once(database, user, ready_song, path, body):
+    user.grant_credits(pack=1)
+    statements = []
+
+    with observe_statements(database, statements.append):
+        user.post(path.format_map(ready_song), json=body).raise_for_status()
+
+    assert sum("FOR UPDATE" in statement for statement in statements) == 1
+
+
+@pytest.mark.parametrize(
+    ("path", "body"),
+    [
+        ("/songs", SONG_REQUEST | {"stories": [THREAT]}),
+        ("/songs/{id}/versions", {"rewriteLyrics": True}),
+    ],
+)
+def test_request_is_validated_before_the_wallet_is_locked(database, user, path, body):
+    user.grant_credits(pack=2)
+    song = user.create_song(stories=[THREAT], approvedLyrics="We walked the long way home").json()
+    statements = []
+
+    with observe_statements(database, statements.append):
+        response = user.post(path.format_map(song), json=body)
+
+    assert response.json()["code"] == "content_rejected"
+    assert not any("FOR UPDATE" in statement for statement in statements)
+
+
 def test_fourth_version_in_flight_is_refused_without_charge(user):
     user.grant_credits(pack=5)
 
@@ -128,7 +160,7 @@ class TestFullBacklog:
 def test_rejected_content_names_its_field_and_is_not_charged(user):
     user.grant_credits(pack=1)
 
-    error = user.create_song(stories=["", "I am going to kill you and your family"]).json()
+    error = user.create_song(stories=["", THREAT]).json()
 
     assert (error["code"], list(error["fields"])) == ("content_rejected", ["stories.1"])
     assert user.get_balance()["pack"] == 1
@@ -137,7 +169,7 @@ def test_rejected_content_names_its_field_and_is_not_charged(user):
 @pytest.mark.parametrize(
     ("story", "expected_code"),
     [
-        ("I am going to kill you and your family", "content_rejected"),
+        (THREAT, "content_rejected"),
         ("Ella me enseñó a montar en bicicleta cuando éramos pequeñas", "unsupported_language"),
     ],
 )
