@@ -2,9 +2,7 @@
 
 from keepsong.engine.lyrics.writing.parsing.spelling import correct_spelling, is_common_word
 from keepsong.engine.lyrics.writing.parsing.vocabulary import (
-    CONTENT_WORDS,
     FUNCTION_WORDS,
-    PROPER_SPELLINGS,
     RESPELLINGS,
 )
 
@@ -75,17 +73,3 @@ def is_in_title(words: list[str], index: int) -> bool:
         len(pair) == 2 and all(word.istitle() and word not in PERSONAL_WORDS for word in pair)
         for pair in pairs
     )
-
-
-def merge_listed_nouns(words: list[str]) -> list[str]:
-    """Capitalize the listed proper nouns, and join each listed noun of two words into one."""
-    result: list[str] = []
-    for word in words:
-        pair = f"{result[-1]} {word}".lower() if result else ""
-        if pair in PROPER_SPELLINGS:
-            result[-1] = PROPER_SPELLINGS[pair]
-        elif pair.removesuffix("s") in CONTENT_WORDS["extra_nouns"]:
-            result[-1] = pair
-        else:
-            result.append(PROPER_SPELLINGS.get(word.lower(), word))
-    return result

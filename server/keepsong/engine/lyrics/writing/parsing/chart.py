@@ -10,8 +10,7 @@ from keepsong.engine.lyrics.writing.parsing.tree import Node
 
 # Bounds the parse time, which is quadratic in the length of the longest phrase.
 MAX_PHRASE_LENGTH = 30
-# For each token of a left child, so that a modifier attaches to the nearest phrase.
-DISTANCE_COST = 0.01
+ROUNDING_TOLERANCE = 0.001
 
 
 def create_costs(*shape: int) -> Costs:
@@ -27,10 +26,10 @@ class Chart:
         self._lexical_costs = self._build_lexical_costs()
         max_length = min(len(tokens), MAX_PHRASE_LENGTH)
         span_shape = (max_length + 1, len(tokens) + 1)
-        rule_shape = (*span_shape, len(self._grammar.binary_rules.parents))
+        rule_shape = (*span_shape, len(self._grammar.phrase_pair_rules.costs))
         # Indexed by span length, span start and symbol.
-        self._costs = create_costs(*span_shape, len(self._grammar.symbols))
-        # The costs of each binary rule's children: by span start on the left, by end on the right.
+        self._costs = np.empty((*span_shape, len(self._grammar.symbols)), dtype=np.float32)
+        # The costs of each phrase pair's children: by span start on the left, by end on the right.
         self._left_costs = np.empty(rule_shape, dtype=np.float32)
         self._right_costs = np.empty(rule_shape, dtype=np.float32)
         self._store_costs(1, self._lexical_costs.copy())
@@ -46,11 +45,10 @@ class Chart:
     def build_tree(self, symbol: str, start: int, end: int) -> Node:
         """Return the cheapest parse of the span as symbol, whose cost must be finite."""
         symbol_id = self._grammar.symbol_ids[symbol]
-        cost = self._costs[end - start, start, symbol_id]
-        if end - start == 1 and self._lexical_costs[start, symbol_id] == cost:
-            return Node(symbol, start, end, word=self._tokens[start].text)
         if child := self._find_unary_child(symbol_id, start, end):
             return Node(symbol, start, end, (child,))
+        if end - start == 1:
+            return Node(symbol, start, end, word=self._tokens[start].text)
         left, right = self._find_binary_children(symbol_id, start, end)
         is_sequence = SEQUENCE_SEPARATOR in right.symbol
         return Node(symbol, start, end, (left, *right.children) if is_sequence else (left, right))
@@ -64,47 +62,48 @@ class Chart:
         return costs
 
     def _apply_binary_rules(self, length: int) -> Costs:
-        rules = self._grammar.binary_rules
+        grammar = self._grammar
         span_count = len(self._tokens) - length + 1
-        child_costs = create_costs(span_count, len(rules.parents))
-        for split in range(1, length):
-            left = self._left_costs[split, :span_count]
-            right = self._right_costs[length - split, length:]
-            np.minimum(child_costs, left + right, out=child_costs)
-        costs = create_costs(span_count, len(self._grammar.symbols))
-        costs[:, rules.distinct_parents] = rules.minimize_by_parent(child_costs)
+        costs = create_costs(span_count, len(grammar.symbols))
+        for rules, split in ((grammar.word_first_rules, 1), (grammar.word_last_rules, length - 1)):
+            left = self._costs[split, :span_count].take(rules.children[0], axis=1)
+            right = self._costs[length - split, split:][:span_count].take(rules.children[1], axis=1)
+            rules.relax_parents(costs, left + right + (split - 1) * rules.distance_costs)
+        left = self._left_costs[1:length, :span_count]
+        right = self._right_costs[length - 1 : 0 : -1, length:]
+        grammar.phrase_pair_rules.relax_parents(costs, (left + right).min(axis=0))
         return costs
 
     def _store_costs(self, length: int, costs: Costs) -> None:
-        """Apply the unary rules to costs until no cost falls, and store the result."""
-        rules = self._grammar.unary_rules if length == 1 else self._grammar.phrase_unary_rules
-        while True:
-            parent_costs = rules.minimize_by_parent(costs.take(rules.children[0], axis=1))
-            current_costs = costs.take(rules.distinct_parents, axis=1)
-            if not (parent_costs < current_costs).any():
-                break
-            costs[:, rules.distinct_parents] = np.minimum(parent_costs, current_costs)
-        left_ids, right_ids = self._grammar.binary_rules.children
+        """Apply the unary rules to costs, and store the result."""
+        chains = self._grammar.unary_chains if length == 1 else self._grammar.phrase_unary_chains
+        chains.relax_parents(costs, costs.take(chains.children[0], axis=1))
+        left_ids, right_ids = self._grammar.phrase_pair_rules.children
+        distance_costs = (length - 1) * self._grammar.phrase_pair_rules.distance_costs
         self._costs[length, : len(costs)] = costs
-        self._left_costs[length, : len(costs)] = costs.take(left_ids, 1) + length * DISTANCE_COST
+        self._left_costs[length, : len(costs)] = costs.take(left_ids, 1) + distance_costs
         self._right_costs[length, length:] = costs.take(right_ids, 1)
 
     def _find_unary_child(self, symbol_id: int, start: int, end: int) -> Node | None:
         rules = self._grammar.unary_rules
+        indexes = rules.get_rule_slice(symbol_id)
         costs = self._costs[end - start, start]
-        for index in np.flatnonzero(rules.parents == symbol_id):
+        for index in range(indexes.start, indexes.stop):
             child_id = rules.children[0, index]
-            if costs[child_id] + rules.costs[index] == costs[symbol_id]:
+            if costs[child_id] + rules.costs[index] <= costs[symbol_id] + ROUNDING_TOLERANCE:
                 return self.build_tree(self._grammar.symbols[child_id], start, end)
         return None
 
     def _find_binary_children(self, symbol_id: int, start: int, end: int) -> tuple[Node, Node]:
         rules = self._grammar.binary_rules
-        indexes = np.flatnonzero(rules.parents == symbol_id)
-        left_costs = self._left_costs[1 : end - start, start, indexes]
-        right_costs = self._right_costs[end - start - 1 : 0 : -1, end, indexes]
+        indexes = rules.get_rule_slice(symbol_id)
+        children = rules.children[:, indexes]
+        splits = np.arange(1, end - start)[:, np.newaxis]
+        distance_costs = (splits - 1) * rules.distance_costs[indexes]
+        left_costs = self._costs[splits, start, children[0]] + distance_costs
+        right_costs = self._costs[end - start - splits, start + splits, children[1]]
         costs = left_costs + right_costs + rules.costs[indexes]
-        split_index, rule_index = divmod(int(costs.argmin()), len(indexes))
+        split_index, rule_index = divmod(int(costs.argmin()), costs.shape[1])
         middle = start + 1 + split_index
-        left, right = (self._grammar.symbols[id_] for id_ in rules.children[:, indexes[rule_index]])
+        left, right = (self._grammar.symbols[id_] for id_ in children[:, rule_index])
         return self.build_tree(left, start, middle), self.build_tree(right, middle, end)

@@ -1,9 +1,11 @@
 """Compilation of grammar.txt to the arrays that the chart parser reads."""
 
 import itertools
+from collections import defaultdict
 from collections.abc import Iterator
 from dataclasses import dataclass
 from functools import cache
+from typing import NamedTuple
 
 import numpy as np
 from numpy.typing import NDArray
@@ -13,13 +15,17 @@ from keepsong.engine.lyrics.writing.parsing.vocabulary import DATA_DIRECTORY
 VARIABLES = {"n": ("s", "p"), "t": ("s", "p", "past"), "f": ("s", "p", "past", "ing", "en")}
 # Joins the children of a symbol that binarization introduces.
 SEQUENCE_SEPARATOR = " "
+# For each further token of a left child, so that a modifier attaches to the nearest phrase.
+DISTANCE_COST = 0.01
+# Replaces DISTANCE_COST for the phrases that are rarely long.
+SHORT_PHRASE_DISTANCE_COST = 0.2
+SHORT_PHRASES = frozenset({"Subject.s", "Subject.p", "Conjunct", "Receiver"})
 
 Costs = NDArray[np.float32]
 Indexes = NDArray[np.intp]
 
 
-@dataclass(frozen=True, order=True)
-class Rule:
+class Rule(NamedTuple):
     parent: str
     children: tuple[str, ...]
     cost: float
@@ -29,16 +35,26 @@ class RuleTable:
     """Rules with one child count, as arrays that are sorted by parent."""
 
     def __init__(self, rules: list[Rule], symbol_ids: dict[str, int]) -> None:
-        self.parents: Indexes = np.array([symbol_ids[rule.parent] for rule in rules])
+        parents = np.array([symbol_ids[rule.parent] for rule in rules])
         self.children: Indexes = np.array(
             [[symbol_ids[child] for child in rule.children] for rule in rules]
         ).T
         self.costs: Costs = np.array([rule.cost for rule in rules], dtype=np.float32)
-        self.distinct_parents, self.group_starts = np.unique(self.parents, return_index=True)
+        self.distance_costs: Costs = np.where(
+            [rule.children[0] in SHORT_PHRASES for rule in rules],
+            np.float32(SHORT_PHRASE_DISTANCE_COST),
+            np.float32(DISTANCE_COST),
+        )
+        self._parents, self._group_starts = np.unique(parents, return_index=True)
+        self._offsets: list[int] = parents.searchsorted(range(len(symbol_ids) + 1)).tolist()
 
-    def minimize_by_parent(self, child_costs: Costs) -> Costs:
-        """Reduce child_costs (spans, rules) to the best cost of each of distinct_parents."""
-        return np.minimum.reduceat(child_costs + self.costs, self.group_starts, axis=1)
+    def get_rule_slice(self, parent_id: int) -> slice:
+        return slice(self._offsets[parent_id], self._offsets[parent_id + 1])
+
+    def relax_parents(self, costs: Costs, child_costs: Costs) -> None:
+        """Lower costs (spans, symbols) where a rule is cheaper, from child_costs (spans, rules)."""
+        best_costs = np.minimum.reduceat(child_costs + self.costs, self._group_starts, axis=1)
+        costs[:, self._parents] = np.minimum(costs.take(self._parents, axis=1), best_costs)
 
 
 @dataclass(frozen=True)
@@ -46,8 +62,13 @@ class Grammar:
     symbols: list[str]
     symbol_ids: dict[str, int]
     unary_rules: RuleTable
-    phrase_unary_rules: RuleTable  # The unary rules that can apply to more than one token.
+    unary_chains: RuleTable  # The transitive closure of unary_rules.
+    phrase_unary_chains: RuleTable  # The chains that can apply to more than one token.
     binary_rules: RuleTable
+    # A partition of binary_rules. A child that is always one token fixes the split point.
+    word_first_rules: RuleTable
+    word_last_rules: RuleTable
+    phrase_pair_rules: RuleTable
 
 
 @cache
@@ -55,15 +76,45 @@ def load_grammar() -> Grammar:
     rules = read_rules()
     symbols = sorted({symbol for rule in rules for symbol in (rule.parent, *rule.children)})
     symbol_ids = {symbol: index for index, symbol in enumerate(symbols)}
-    phrases = {rule.parent for rule in rules}
     unary_rules = [rule for rule in rules if len(rule.children) == 1]
+    binary_rules = [rule for rule in rules if len(rule.children) == 2]
+    chains = list_unary_chains(unary_rules)
+    binary_parents = {rule.parent for rule in binary_rules}
+    phrase_chains = [chain for chain in chains if chain.children[0] in binary_parents]
+    phrases = binary_parents | {chain.parent for chain in phrase_chains}
+    phrase_first_rules = [rule for rule in binary_rules if rule.children[0] in phrases]
     return Grammar(
         symbols,
         symbol_ids,
         RuleTable(unary_rules, symbol_ids),
-        RuleTable([rule for rule in unary_rules if rule.children[0] in phrases], symbol_ids),
-        RuleTable([rule for rule in rules if len(rule.children) == 2], symbol_ids),
+        RuleTable(chains, symbol_ids),
+        RuleTable(phrase_chains, symbol_ids),
+        RuleTable(binary_rules, symbol_ids),
+        RuleTable([rule for rule in binary_rules if rule.children[0] not in phrases], symbol_ids),
+        RuleTable(
+            [rule for rule in phrase_first_rules if rule.children[1] not in phrases], symbol_ids
+        ),
+        RuleTable([rule for rule in phrase_first_rules if rule.children[1] in phrases], symbol_ids),
     )
+
+
+def list_unary_chains(unary_rules: list[Rule]) -> list[Rule]:
+    """Return a rule for the cheapest sequence of unary_rules between each two symbols."""
+    rules_by_child = defaultdict(list)
+    for rule in unary_rules:
+        rules_by_child[rule.children[0]].append(rule)
+    cheapest: dict[tuple[str, ...], Rule] = {}
+    pending = list(unary_rules)
+    while pending:
+        chain = pending.pop()
+        key = (chain.parent, *chain.children)
+        if key not in cheapest or chain.cost < cheapest[key].cost:
+            cheapest[key] = chain
+            pending.extend(
+                Rule(rule.parent, chain.children, rule.cost + chain.cost)
+                for rule in rules_by_child[chain.parent]
+            )
+    return sorted(cheapest.values())
 
 
 def read_rules() -> list[Rule]:
@@ -74,9 +125,10 @@ def read_rules() -> list[Rule]:
     return sorted({binary_rule for rule in rules for binary_rule in binarize_rule(rule)})
 
 
-def expand_variables(template: str) -> set[str]:
-    assignments = itertools.product(*VARIABLES.values())
-    return {template.format(**dict(zip(VARIABLES, values, strict=True))) for values in assignments}
+def expand_variables(template: str) -> list[str]:
+    names = [name for name in VARIABLES if f"{{{name}}}" in template]
+    assignments = itertools.product(*(VARIABLES[name] for name in names))
+    return [template.format(**dict(zip(names, values, strict=True))) for values in assignments]
 
 
 def parse_rule(text: str) -> Iterator[Rule]:

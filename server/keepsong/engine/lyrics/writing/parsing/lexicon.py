@@ -17,6 +17,7 @@ from keepsong.engine.lyrics.writing.parsing.tokens import Reading, Token
 from keepsong.engine.lyrics.writing.parsing.vocabulary import (
     CONTENT_WORDS,
     FUNCTION_WORDS,
+    GIVEN_NAMES,
     HOMOGRAPHS,
     PROPER_NOUNS,
     WORD_CLASSES,
@@ -131,6 +132,8 @@ def list_open_class_readings(word: str) -> Iterator[Reading]:
         yield Reading("NOUN.p" if word.endswith("s") else "NOUN.s", cost)
     if {word, word.removesuffix("s")} & CONTENT_WORDS["family_titles"]:
         yield from list_title_readings(word)
+    if lemmas and word in GIVEN_NAMES:
+        yield Reading("NAME", UNUSUAL_COST)
     yield from list_modifier_readings(word)
 
 
@@ -166,7 +169,9 @@ def list_noun_readings(word: str, lemma: str) -> Iterator[Reading]:
         yield Reading("NOUN.p", cost)
     if word == lemma:
         yield Reading("NOUN.s", cost)
-        if is_mass_noun(lemma) or lemma in CONTENT_WORDS["bare_nouns"]:
+        if word in GIVEN_NAMES:
+            yield Reading("MASS", RARE_COST)
+        elif is_mass_noun(lemma) or lemma in CONTENT_WORDS["bare_nouns"]:
             yield Reading("MASS", cost)
         elif can_be_mass_noun(lemma):
             yield Reading("MASS", cost + 2 * COMMON_COST)
@@ -174,6 +179,8 @@ def list_noun_readings(word: str, lemma: str) -> Iterator[Reading]:
 
 def get_noun_cost(word: str) -> float:
     verb_lemmas = set(find_lemmas(word).get("VERB", ()))
+    if word in CONTENT_WORDS["participle_adjectives"]:
+        return CONVERSION_COST
     if verb_lemmas & CONTENT_WORDS["mostly_verbs"] or is_mostly_adjective(word):
         return 2 * COMMON_COST if word in CONTENT_WORDS["mass_nouns"] else UNUSUAL_COST
     return COMMON_COST if verb_lemmas & CONTENT_WORDS["noun_or_verb"] else 0.0

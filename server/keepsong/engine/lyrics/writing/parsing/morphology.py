@@ -56,6 +56,7 @@ def inflect_verb(word: str, source_form: str, target_form: str) -> str:
     return conjugate_verb(lemma)[target_form][0] if source_form == "s" else word
 
 
+@lru_cache(CACHE_SIZE)
 def list_lemmas(word: str) -> frozenset[str]:
     """Return lowercase word and its noun and verb lemmas."""
     key = word.lower()
@@ -86,3 +87,8 @@ def list_plurals(lemma: str) -> tuple[str, ...]:
     if lemma in CONTENT_WORDS["extra_nouns"]:
         return (f"{lemma}s",)
     return tuple(getAllInflections(lemma, "NOUN").get("NNS", (lemma,)))
+
+
+def is_proper_noun(word: str) -> bool:
+    """Return whether the lexicon lists lowercase word only with a capital."""
+    return not find_lemmas(word) and bool(getAllLemmas(word, "PROPN"))

@@ -8,7 +8,7 @@ from keepsong.engine.lyrics.writing.parsing.segmentation import segment_tokens
 from keepsong.engine.lyrics.writing.parsing.tokenizer import split_clitic
 from keepsong.engine.lyrics.writing.parsing.tokens import Token
 from keepsong.engine.lyrics.writing.parsing.tree import Node
-from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS
+from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS, GIVEN_NAMES
 
 NAME_MARKERS = frozenset("called named in at to from".split())
 
@@ -49,8 +49,8 @@ def is_in_name_position(leaf: Node, previous_leaf: Node | None) -> bool:
         return bool(is_label) and " " not in leaf.word
     if leaf.label != "NAME" or leaf.find_role("Modifier", "Nominal"):
         return False
-    is_title = leaf.word in CONTENT_WORDS["family_titles"]
-    if is_title or leaf.find_role("Subject", "Conjunct") or leaf.find_ancestor("Owner"):
+    is_listed = leaf.word in CONTENT_WORDS["family_titles"] or leaf.word in GIVEN_NAMES
+    if is_listed or leaf.find_role("Subject", "Conjunct") or leaf.find_ancestor("Owner"):
         return True
     return previous_leaf is not None and (
         previous_leaf.key in NAME_MARKERS or previous_leaf.label == "NOUN"

@@ -5,9 +5,14 @@ from functools import cache, lru_cache
 
 from spellchecker import SpellChecker
 
-from keepsong.engine.lyrics.writing.parsing.morphology import CACHE_SIZE, find_lemmas
+from keepsong.engine.lyrics.writing.parsing.morphology import (
+    CACHE_SIZE,
+    find_lemmas,
+    is_proper_noun,
+)
 from keepsong.engine.lyrics.writing.parsing.vocabulary import (
     FUNCTION_WORDS,
+    GIVEN_NAMES,
     HOMOGRAPHS,
     PROPER_SPELLINGS,
     RESPELLINGS,
@@ -15,6 +20,7 @@ from keepsong.engine.lyrics.writing.parsing.vocabulary import (
 from keepsong.engine.pronunciation.dictionary import look_up_dictionary
 from keepsong.engine.pronunciation.terms import look_up_name
 
+NAME_WORDS = GIVEN_NAMES.union(*map(str.split, PROPER_SPELLINGS))
 CORRECTABLE_PATTERN = re.compile("[a-z]{4,20}")
 STRETCHED_LETTER_PATTERN = re.compile(r"([a-z])\1{2,}")
 DOUBLE_LETTER_PATTERN = re.compile(r"(.)\1")
@@ -38,9 +44,9 @@ def is_common_word(word: str) -> bool:
 @lru_cache(CACHE_SIZE)
 def correct_spelling(word: str) -> str:
     """Return the intended spelling of a lowercase word; return any other word unchanged."""
-    if not CORRECTABLE_PATTERN.fullmatch(word) or is_common_word(word) or word in PROPER_SPELLINGS:
+    if not CORRECTABLE_PATTERN.fullmatch(word) or is_common_word(word):
         return word
-    if look_up_name(word):
+    if word in NAME_WORDS or is_proper_noun(word) or look_up_name(word):
         return word
     for variant in list_informal_variants(word):
         if is_common_word(variant):

@@ -2,7 +2,6 @@
 
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass, field
-from functools import cached_property
 
 from keepsong.engine.lyrics.writing.parsing.tokens import join_words
 
@@ -21,16 +20,10 @@ class Node:
     parent: "Node | None" = field(default=None, repr=False)
 
     def __post_init__(self) -> None:
+        self.label, _, self.form = self.symbol.partition(".")
+        self.leaves: list[Node] = list_leaves(self.children) if self.children else [self]
         for child in self.children:
             child.parent = self
-
-    @cached_property
-    def label(self) -> str:
-        return self.symbol.partition(".")[0]
-
-    @cached_property
-    def form(self) -> str:
-        return self.symbol.partition(".")[2]
 
     @property
     def key(self) -> str:
@@ -41,10 +34,6 @@ class Node:
         if self.children:
             return join_words(leaf.text for leaf in self.leaves)
         return self.word if self.replacement is None else self.replacement
-
-    @cached_property
-    def leaves(self) -> list["Node"]:
-        return list_leaves(self.children) if self.children else [self]
 
     @property
     def keys(self) -> list[str]:
@@ -66,7 +55,10 @@ class Node:
         return [self.parent, *self.parent.list_ancestors()] if self.parent else []
 
     def find_ancestor(self, *labels: str) -> "Node | None":
-        return next((node for node in self.list_ancestors() if node.label in labels), None)
+        ancestor = self.parent
+        while ancestor and ancestor.label not in labels:
+            ancestor = ancestor.parent
+        return ancestor
 
     def find_child(self, *labels: str) -> "Node | None":
         return next((child for child in self.children if child.label in labels), None)

@@ -3,6 +3,8 @@
 from dataclasses import dataclass
 from enum import StrEnum
 
+from keepsong.engine.lyrics.writing.stories.motifs.model import Motif
+
 
 class StoryKind(StrEnum):
     MEMORY = "memory"
@@ -42,7 +44,7 @@ class Statement:
     tones: frozenset[str] = frozenset()  # Phrase bank tags, such as hardship and comic.
     topics: frozenset[str] = frozenset()
     details: frozenset[str] = frozenset()  # Its concrete words, in lowercase.
-    motifs: tuple[str, ...] = ()  # Short noun phrases that a chorus can repeat.
+    motifs: tuple[Motif, ...] = ()  # Short noun phrases that a chorus can repeat.
     continues_sentence: bool = False
     needs_previous: bool = False  # It refers back, as in "he barks all day".
 

@@ -104,7 +104,7 @@ def repair_place(phrase: Node) -> None:
     is_bare = (
         noun.find_role("Undetermined", "Mass")
         and not is_mass_noun(noun.key)
-        and noun.key in CUES["motif_nouns"] - {"sea", "concert"}
+        and noun.key in CUES["definite_places"]
     )
     if preposition.key in PLACE_PREPOSITIONS and is_bare:
         insert_before(noun, "the")

@@ -17,6 +17,7 @@ from keepsong.engine.lyrics.writing.stories.frames.noun_frames import complete_f
 from keepsong.engine.lyrics.writing.stories.frames.selection import choose_frame
 from keepsong.engine.lyrics.writing.stories.grouping import Group, group_segments
 from keepsong.engine.lyrics.writing.stories.model import Statement, StoryKind, StoryWord
+from keepsong.engine.lyrics.writing.stories.motifs.extraction import find_motifs
 from keepsong.engine.lyrics.writing.stories.references import References, Referent
 from keepsong.engine.lyrics.writing.stories.repairs import repair_segment
 from keepsong.engine.lyrics.writing.stories.tones import (
@@ -24,6 +25,7 @@ from keepsong.engine.lyrics.writing.stories.tones import (
     find_subject_tones,
     find_tones,
 )
+from keepsong.engine.lyrics.writing.stories.topics import find_topics
 from keepsong.engine.lyrics.writing.stories.vocabulary import CUES, FRAMES, list_terms
 from keepsong.engine.lyrics.writing.stories.wording import word_group, word_noun_phrases
 
@@ -134,13 +136,15 @@ def find_personal_subject(group: Group, words: Sequence[StoryWord]) -> str | Non
 def describe_statement(group: Group, words: list[StoryWord], context: FrameContext) -> Statement:
     leaves = group.leaves
     tones = find_tones(leaves) | find_subject_tones(group.head)
+    kind = content.classify_statement(group.head, context.kind, context.occasion)
+    sung_words = [word.text for word in words]
     return Statement(
         words=tuple(words),
-        kind=content.classify_statement(group.head, context.kind, context.occasion),
-        tones=tones | find_occasion_tones([word.text for word in words], context),
-        topics=content.find_topics(leaves),
+        kind=kind,
+        tones=tones | find_occasion_tones(sung_words, context),
+        topics=find_topics(leaves),
         details=content.find_details(leaves),
-        motifs=content.find_motifs(leaves),
+        motifs=find_motifs(leaves, sung_words, kind),
         continues_sentence=bool(group.connectors),
         needs_previous=refers_back(group) or context.follows_hope,
     )

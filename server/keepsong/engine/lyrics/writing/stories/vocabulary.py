@@ -11,7 +11,6 @@ DATA_DIRECTORY = Path(__file__).parent / "data"
 
 PEOPLE = load_word_sets(DATA_DIRECTORY / "people.toml")
 CUES = load_word_sets(DATA_DIRECTORY / "cues.toml")
-TOPICS = load_word_sets(DATA_DIRECTORY / "topics.toml")
 FRAMES = {
     name: tuple(alternative.strip() for alternative in alternatives.split("|"))
     for name, alternatives in load_table(DATA_DIRECTORY / "frames.toml").items()
