@@ -22,6 +22,17 @@ test("the selected pack's receipt is sent to the server", async () => {
   );
 });
 
+test.each([
+  [/^11 credits,/, /^11credits/],
+  [/^Creator,/, /12 credits a month/],
+])('the card %s counts in credits', async (name, expectedText) => {
+  await openCredits();
+
+  expect(await screen.findByRole('radio', {name})).toHaveTextContent(
+    expectedText,
+  );
+});
+
 test('a first plan confirms its name and credits', async () => {
   acceptPurchases(createPlanWallet({plan: 'creator'}, 12), 12);
   await openCredits();

@@ -1,4 +1,5 @@
 /** Keeps each song's cached details and its entries in the cached lists in agreement. */
+import differenceBy from 'lodash/differenceBy';
 import pick from 'lodash/pick';
 import {isInFlight, mergeSong} from '../../utils/songVersions';
 
@@ -65,6 +66,17 @@ export function mergeList(cachedList, incomingList) {
   return mapPageItems(incomingList, songs =>
     songs.map(song => mergeSong(cachedSongs.get(song.id), song)),
   );
+}
+
+/** Returns `list` with `newestSongs`, which is not empty, in place of the songs of that period. */
+export function replaceNewestSongs(list, newestSongs) {
+  const {createdAt} = newestSongs.at(-1);
+  return mapPageItems(list, (songs, pageIndex) => [
+    ...(pageIndex === 0 ? newestSongs : []),
+    ...differenceBy(songs, newestSongs, 'id').filter(
+      song => song.createdAt <= createdAt,
+    ),
+  ]);
 }
 
 function getListedSongs(queryClient) {

@@ -16,6 +16,7 @@ import {
   prependListedSong,
   removeListedSong,
   replaceListedSong,
+  replaceNewestSongs,
   songKeys,
   storeSong,
 } from './cache';
@@ -91,13 +92,26 @@ export function useSongListQuery(filters = NO_FILTERS) {
   return useInfiniteQuery(getListQueryOptions(filters));
 }
 
-/** Replaces the loaded pages with a new first page. A failure keeps them and sets the query's error. */
+/**
+ * Resolves when the first page is up to date, and then refetches the other loaded pages in the
+ * background. A failure keeps the cached songs and sets the query's error.
+ */
 export async function reloadSongList(queryClient, filters) {
   const options = getListQueryOptions(filters);
-  await queryClient.cancelQueries({queryKey: options.queryKey, exact: true});
-  await queryClient
+  const {queryKey} = options;
+  await queryClient.cancelQueries({queryKey, exact: true});
+  const cachedList = queryClient.getQueryData(queryKey);
+  const reloadedList = await queryClient
     .infiniteQuery({...options, pages: 1, staleTime: 0})
     .catch(noop);
+  const firstPage = reloadedList?.pages[0];
+  if (firstPage?.nextCursor && cachedList?.pages.length > 1) {
+    queryClient.setQueryData(
+      queryKey,
+      replaceNewestSongs(cachedList, firstPage.items),
+    );
+    queryClient.infiniteQuery({...options, staleTime: 0}).catch(noop);
+  }
 }
 
 export function useTimingsQuery(songId, versionNumber, {enabled}) {

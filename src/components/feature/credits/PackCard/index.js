@@ -21,7 +21,7 @@ export default function PackCard({pack, isSelected, style, ...props}) {
           {pack.credits}
         </Text>
         <Text variant="caption" color={selectedColor ?? 'textSecondary'}>
-          songs
+          credits
         </Text>
       </View>
       <Text

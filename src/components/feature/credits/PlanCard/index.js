@@ -1,5 +1,6 @@
 import {View} from 'react-native';
 import useHasLargeText from '../../../../hooks/useHasLargeText';
+import formatCredits from '../../../../utils/formatCredits';
 import Text from '../../../common/Text';
 import OfferBadge from '../OfferBadge';
 import OfferCard from '../OfferCard';
@@ -19,7 +20,7 @@ export default function PlanCard({plan, subscription, isSelected, ...props}) {
   const hasLargeText = useHasLargeText();
   const selectedColor = isSelected ? 'textOnAccent' : undefined;
   const badge = getBadge(plan, subscription);
-  const allowance = `${plan.credits} songs a month · keep up to ${plan.rolloverCap}`;
+  const allowance = `${formatCredits(plan.credits)} a month · keep up to ${plan.rolloverCap}`;
 
   return (
     <OfferCard

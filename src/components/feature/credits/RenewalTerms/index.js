@@ -10,7 +10,7 @@ export default function RenewalTerms() {
         A plan renews automatically each month and is charged to your store
         account, unless you cancel at least 24 hours before it renews. Plan
         credits are used first, roll over up to the plan's limit and expire when
-        the plan ends. Savings compare the price of a song with the smallest
+        the plan ends. Savings compare the price of a credit with the smallest
         plan or pack.
       </Text>
       <LegalLinks />
