@@ -125,7 +125,7 @@ def validate_lyrics_length(text: str, request: SongRequest) -> None:
 def describe_excess_length(text: str, request: SongRequest) -> str | None:
     """Return a message about the first limit that the lyrics in text exceed, if any."""
     try:
-        lyrics = parse_lyrics(text)
+        lyrics = parse_lyrics(text, request.title)
     except RepeatLimitError:
         return TOO_MANY_LINES_MESSAGE
     if sum(len(section.lines) for section in lyrics.sections) > MAX_LINE_COUNT:

@@ -5,24 +5,70 @@ import re
 DATE = r"\d{1,4}[/.-]\d\d?(?:[/.-]\d{2,4})?"
 TIME = r"\d\d?[:.]\d\d(?::\d\d)?(?:\s?[AaPp]\.?[Mm]\.?)?"
 MESSAGE_TIMESTAMP = f"(?:{DATE},? {TIME}|{TIME},? {DATE})"
+MESSAGE_PREFIX = rf"\[{MESSAGE_TIMESTAMP}\] |{MESSAGE_TIMESTAMP} - "
+SENDER = r"[^:\n]{1,40}: ?"
 SUBTITLE_TIMESTAMP = r"(?:\d\d:)?\d\d:\d\d[,.]\d{3}"
+EMAIL_ADDRESS = r"\w@[\w-]+\.\w"
+MAIL_FIELD = r"\**(?:From|To|Cc|Reply-To|Sent|Date|Subject):\** "
+CHATBOT_GREETING = "Sure|Of course|Absolutely|Certainly|Okay|Got it|I'd (?:love|be happy) to"
+CHATBOT_INTRODUCTION = (
+    r"(?i:(?:.*[!,.—] ?)?(?:here(?:'s| is| are)|below (?:is|are)|I've written) "
+    r".*\b(?:song|lyrics|version|draft|a \w+ one)\b).*"
+)
+CHATBOT_OFFER = (
+    r"(?:.*[.!] )?\W{0,5}(?:(?:Just l|L)et me know|Would you like|Feel free to"
+    r"|Do you want|Want me to|If you(?:'d)? (?:like|want),|If you (?:tell|give|share) "
+    r"|I can also|(?:\w+ )?(?i:notes?|tips?):)"
+)
+EDITING_TERM = (
+    r"\b(?i:(?:any|some|make) changes|adjust\w*|tweak\w*|revis(?:e|ions?)|personali[sz]e"
+    r"|customi[sz]e|personal details|(?:another|an? \w+) (?:verse|version)(?! of)"
+    r"|the (?:lyrics|chorus can)|replace \W\w+"
+    r"|make it (?:even )?(?:funnier|shorter|longer|rhyme|more))\b"
+)
+LIST_ITEM = r"\n+(?:[-•*]|\d\.) .*"
 
 BOILERPLATE_PATTERNS = {
-    "message_prefix": rf"^(?:\[{MESSAGE_TIMESTAMP}\]|{MESSAGE_TIMESTAMP} -) [^:\n]{{1,40}}: ?",
-    "message_notice": "<(?:Media omitted|This message was edited)>",
-    "mail_header": r"\A(?=(?:.+\n){0,4}Subject: )(?:(?:From|To|Cc|Sent|Date|Subject): .*\n){2,}",
+    "message_notice": (
+        rf"^(?:{MESSAGE_PREFIX})(?:{SENDER})?(?:Messages and calls are end-to-end encrypted.*"
+        r"|<?\w+ omitted>?|(?:This message was deleted|You deleted this message)\.?)$\n?"
+    ),
+    "message_prefix": f"^(?:{MESSAGE_PREFIX}){SENDER}",
+    "message_heading": r"^[^,\n]{1,40}, \[\d[^\]\n]{5,20}\d:\d\d[^\]\n]{0,6}\]:?\n",
+    "message_suffix": "<(?:Media omitted|This message was edited)>",
+    "mail_introduction": (
+        r"^(?:-+ ?(?:Forwarded|Original) [Mm]essage ?-+|Begin forwarded message:"
+        r"|On .*20\d\d,? (?:at )?\d\d?:\d\d.*\swrote:)$"
+    ),
+    "mail_header": (
+        rf"^(?=(?:{MAIL_FIELD}.*\n)*?(?:\**Subject:|{MAIL_FIELD}.*{EMAIL_ADDRESS}))"
+        rf"(?:{MAIL_FIELD}.*\n){{2,}}"
+    ),
+    "mail_image": r"\n?\[(?:cid|image):[^\]\n]*\]",
     "mail_signature": (
         r"^(?:Sent from (?:my (?:iPhone|iPad|Samsung|Galaxy|Android)|Outlook|Yahoo Mail)"
-        r"|Get Outlook for )\b.*"
+        r"|Sent from Mail for Windows|Get Outlook for )\b.*"
+        rf"|^--\n(?=[\s\S]*(?:{EMAIL_ADDRESS}|\d{{3}}[ -]\d{{4}}))(?:.+(?:\n|\Z)){{1,6}}"
+    ),
+    "mail_disclaimer": (
+        r"^(?:[A-Z ]+: )?This (?:e-?mail|message and any) .*\bconfidential.*(?:\n.+)*"
     ),
     "page_number": r"^Page \d+ of \d+$\n?",
     "subtitle_cue": rf"\AWEBVTT\n|\n?^(?:\d+\n)?{SUBTITLE_TIMESTAMP} --> .*\n",
     "lyrics_site_header": r"\A\d+ Contributors?(?:.*\n)??.* Lyrics(?=\[|$)|\A\d+ Contributors?$",
-    "lyrics_site_link": r"^You might also like(?:\n|(?=\[))|(?:^|\d+)Embed\s*\Z",
-    "chatbot_opening": r"\A(?:[\w ]+[!,.] )?[Hh]ere(?:'s| is| are) .*\b(?:song|lyrics)\b.*:\n\n",
+    "lyrics_site_link": (
+        r"^You might also like(?:\n|(?=\[))|(?:^|\d+)Embed\s*\Z"
+        r"|^See .+ Live\n?Get tickets as low as \W\d+(?:You might also like)?\n?"
+    ),
+    "chatbot_button": r"^(?:(?:\w+\n)?Copy(?: code|\n?Edit)|ChatGPT said:)$",
+    # Without a greeting, a colon or Markdown below it, "Here's a song for you" is a lyric.
+    "chatbot_opening": (
+        rf"\A(?=(?:{CHATBOT_GREETING}) ?[!,.—]|.*:\n\n|.*lyrics:\n|.*\n+(?:---|\*\*|#))"
+        rf"(?!.*\bmy\b){CHATBOT_INTRODUCTION}"
+    ),
     "chatbot_closing": (
-        r"^(?:Let me know if|Would you like|Feel free to|Want me to) .*"
-        r"\b(?:changes|adjust\w*|tweak\w*|revis\w+|version|verses?|lyrics)\b.*\s*\Z"
+        rf"^(?={CHATBOT_OFFER})(?=.*(?:{LIST_ITEM})*?{EDITING_TERM}).*[^\w\s]"
+        rf"(?:{LIST_ITEM})*(?:\n+.*(?i:let me know|tell me).*)?\s*\Z"
     ),
 }
 BOILERPLATE_PATTERN = re.compile("|".join(BOILERPLATE_PATTERNS.values()), re.MULTILINE)

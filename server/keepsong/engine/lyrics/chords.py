@@ -2,20 +2,27 @@
 
 import re
 
-CHORD = r"[A-G][#b]?(?:m|maj|min|dim|aug|sus)?\d{0,2}(?:(?:sus|add|maj|[#b])\d\d?)?(?:/[A-G][#b]?)?"
+NOTE = "[A-G][#b♯♭]?"
+EXTENSION = r"(?:sus|add|maj|[#b♯♭])\d\d?"
+CHORD = (
+    rf"{NOTE}(?:maj|min|dim|aug|sus|[m°+]|M(?=7))?\d{{0,2}}"
+    rf"(?:{EXTENSION}|\({EXTENSION}\))?(?:/{NOTE})?"
+)
 # Chords with bar lines, beat marks and a repeat count, perhaps after a label such as "Intro:".
 CHORD_ROW_PATTERN = re.compile(
     r"(?P<label>\[?(?i:intro|outro|solo|interlude|instrumental)[\]:])?[\s|]*+"
-    rf"(?P<chords>(?>(?:{CHORD}|N\.C\.)(?:[\s|]++(?:[-./%][\s|]*+)*+|$))+)"
+    rf"(?P<chords>(?>(?:\(?{CHORD}[)*]?|N\.C\.)(?:[\s|]++(?:[-./%][\s|]*+)*+|$))+)"
     r"(?:\(?(?:x\d|\dx)\)?\s*)?"
 )
 # "D A D" may be spelled letters, and "Am" a word. Wide gaps, bars or chord symbols rule that out.
 CHORD_EVIDENCE_PATTERN = re.compile(r"\S\s{2,}\S|\S\S\s+\S|\S\s+\S\S|\|")
 TABLATURE_ROW_PATTERN = re.compile(r"\s*[A-Ga-g]?[#b]?\s?[|:](?=.*--)[-\d|hpbrx/\\~()\s]+")
+FINGERING_ROW_PATTERN = re.compile(rf"\s*(?:{CHORD}[\s:=-]+[xX\d](?:-?[xX\d]){{5}}\s*)+")
 
 
 def remove_chords(rows: list[str]) -> list[str]:
     rows = [row for row in rows if not TABLATURE_ROW_PATTERN.fullmatch(row)]
+    rows = [row for row in rows if not FINGERING_ROW_PATTERN.fullmatch(row)]
     return remove_inline_chords(remove_chord_rows(rows))
 
 

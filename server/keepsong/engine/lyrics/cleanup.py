@@ -1,9 +1,13 @@
-"""Removal of the typography, markup and metadata that pasted lyrics carry."""
+"""Conversion of pasted text to rows that hold only lyrics and directions."""
 
 import re
+import unicodedata
 
 from keepsong.engine.lyrics.boilerplate import remove_boilerplate
-from keepsong.engine.lyrics.chords import CHORD, remove_chords
+from keepsong.engine.lyrics.chords import remove_chords
+from keepsong.engine.lyrics.markup import convert_html, remove_block_markup, remove_row_markup
+from keepsong.engine.lyrics.metadata import is_metadata
+from keepsong.engine.lyrics.row_prefixes import remove_row_prefixes
 from keepsong.text import normalize_text
 
 PLAIN_PUNCTUATION = str.maketrans(
@@ -16,39 +20,34 @@ PLAIN_PUNCTUATION = str.maketrans(
         "…": "...",
     }
 )
-METADATA_ROW_PATTERN = re.compile(
-    r"\W*(?:(?:(?:song )?title|artist|genre|style|tempo|tuning|chords|strumming)\W{0,3}:"
-    rf"|key: {CHORD}(?: m\w+)?$|capo:? \d"
-    r"|(?:(?:written|lyrics|\w+ (?:and|&) (?:music|lyrics)) by:?|by:) (?-i:[A-Z])"
-    r"|©|copyright \W*\d{4})",
-    re.IGNORECASE,
+# Ligatures, full-width letters, and the mathematical letters that imitate fonts on social media.
+STYLED_LETTERS_PATTERN = re.compile("[\ufb00-\ufb06\uff10-\uff5a\U0001d400-\U0001d7ff]+")
+# A Markdown heading or bold row whose subtitle is in title case: "**Verse 2: The College Years**".
+SUBTITLED_HEADER_PATTERN = re.compile(
+    r"^(?:#+ |\*\*)+((?i:verse \w+|chorus|bridge|intro|outro)(?::| [-–—])"
+    r"(?: (?:\W?[A-Z\d][^\s*]*|a|and|in|of|the|to|&))+)(?:\*\*)?$"
 )
-MARKUP_PATTERN = re.compile(
-    r"(?:https?://|www\.)\S+"
-    r"|\[\d+:\d\d(?:[.:]\d+)?\]"  # The timestamps of karaoke files.
-    r"|(?<![\w*])\*{2,}|\*{2,}(?![\w*])"  # Bold, but not "f**k".
-    r"|^\s*(?:(?:[-–—•·◦▪●○☐☑✓*>]|#+)\s+)+"  # Bullets, quotation marks and headings.
+# A slash or bar separates lines, except inside brackets: "[Male / Female]".
+LINE_SEPARATOR_PATTERN = re.compile(
+    r"(?: (?://?|\|) |(?<=[a-z]{3})/ ?(?=[A-Z][^\s/]* [^\s/]+ ))(?![^\[(]*[\])])"
 )
-NUMBERING_PATTERN = re.compile(r"^(?P<number>\d\d?|[IVX]+)(?:[.)](?: |$)|(?<=[IVX])$)")
-# A slash separates lines, except inside brackets: "[Male / Female]".
-LINE_SEPARATOR_PATTERN = re.compile(r" //? (?![^\[(]*[\])])|<br ?/?>")
 
 
 def clean_rows(text: str) -> list[str]:
     """Return the rows of text with single spaces and plain punctuation. Blank rows are empty."""
-    plain_text = remove_boilerplate(normalize_text(text).translate(PLAIN_PUNCTUATION))
-    rows = [" ".join(row.split()) for row in remove_chords(plain_text.split("\n"))]
-    return [
-        " ".join(MARKUP_PATTERN.sub("", part).split())
-        for row in remove_numbering(rows)
-        if not METADATA_ROW_PATTERN.match(row)
-        for part in LINE_SEPARATOR_PATTERN.split(row)
-    ]
+    rows = [SUBTITLED_HEADER_PATTERN.sub(r"[\1]", row) for row in extract_content_rows(text)]
+    parts = [part for row in rows for part in LINE_SEPARATOR_PATTERN.split(row)]
+    return remove_row_prefixes([remove_row_markup(part) for part in parts])
 
 
-def remove_numbering(rows: list[str]) -> list[str]:
-    """Remove list numbers, which count up from 1, unlike the age in "40. And still dancing"."""
-    numbers = [match["number"] for match in map(NUMBERING_PATTERN.match, rows) if match]
-    if numbers[:2] not in (["1", "2"], ["I", "II"]):
-        return rows
-    return [NUMBERING_PATTERN.sub("", row) for row in rows]
+def extract_content_rows(text: str) -> list[str]:
+    """Return the rows that are not boilerplate, chords or metadata, with their row markup."""
+    text = remove_block_markup(normalize_text(convert_html(normalize_text(text))))
+    text = remove_boilerplate(normalize_typography(text))
+    rows = [" ".join(row.split()) for row in remove_chords(text.split("\n"))]
+    return [row for row in rows if not is_metadata(remove_row_markup(row))]
+
+
+def normalize_typography(text: str) -> str:
+    text = STYLED_LETTERS_PATTERN.sub(lambda match: unicodedata.normalize("NFKC", match[0]), text)
+    return "\n".join(row.rstrip() for row in text.translate(PLAIN_PUNCTUATION).split("\n"))

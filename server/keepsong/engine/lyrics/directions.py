@@ -8,7 +8,7 @@ from keepsong.engine.lyrics.model import SectionKind, Singer
 # In order of precedence: "pre-chorus" is not a chorus, and "instrumental intro" is an intro.
 KIND_PATTERNS = {
     SectionKind.PRE_CHORUS: "pre ?(?:chorus|hook)|build ?up",
-    SectionKind.CHORUS: "(?:post ?)?chorus|chorous|^ch(?! ch)|refrain|hook",
+    SectionKind.CHORUS: "(?:post ?)?chorus|chorous|^ch(?! ch)|^soc$|refrain|hook",
     SectionKind.BRIDGE: "bridge|middle (?:8|eight)|breakdown",
     SectionKind.INTRO: "intro|introduction",
     SectionKind.OUTRO: "outro|coda|ending",
@@ -54,7 +54,8 @@ TECHNICAL_TERM = (
     f"|key change|ad libs?|beat drops?|(?:{'|'.join(INSTRUMENTS)}) (?:solo|break|fades?)"
     "|^(?:bridge|refrain)(?! over| of| to| from)"
 )
-LYRIC_WORD = "i|me|my|you|your|we|us|our|oh|yeah|baby"
+LYRIC_WORD = "i|im|ive|me|my|you|your|youre|youve|youll|shes|hes|we|weve|us|our|oh|yeah|baby"
+REPEAT_OPENING = "^(?:repeat|(?:(?:go )?back|go|return) to(?= (?:the )?chorus(?! line)| verse))"
 HEADER_TERM = (
     f"{TECHNICAL_TERM}|prechorus|chorous|^ch|refrain|hook|bridge|middle|coda|stanza"
     r"|male|female|vs? \d|x \d+|\d+ x"
@@ -93,7 +94,7 @@ def parse_direction(text: str) -> Direction:
         or bool(search_words("instrumental", words)),
         sets_singer=bool(singers) or words == ANY_VOICE_LABEL.lower(),
         singer=Singer.BOTH if len(singers) > 1 else next(iter(singers), None),
-        is_repeat=bool(search_words("^repeat" if kind else "repeat(?:s|ed)?", words)),
+        is_repeat=bool(search_words(REPEAT_OPENING if kind else "repeat(?:s|ed)?", words)),
         is_line_repeat=bool(search_words("last line", words)),
         play_count=find_number(COUNT, words),
     )
@@ -102,7 +103,7 @@ def parse_direction(text: str) -> Direction:
 def is_direction(text: str) -> bool:
     """Return whether delimited text is a direction, like "guitar solo" and unlike "oh yeah"."""
     words = normalize_words(text)
-    if search_words(TECHNICAL_TERM, words) and not search_words(LYRIC_WORD, words):
+    if search_words(TECHNICAL_TERM, words) and not has_lyric_word(words):
         return True
     return is_in_vocabulary(words) and bool(
         search_words(rf"{KEYWORD}|x \d+|\d+ (?:x|times)|twice", words)
@@ -111,10 +112,21 @@ def is_direction(text: str) -> bool:
 
 def is_bare_header(text: str) -> bool:
     """Return whether an undelimited row is a direction, like "Chorus" and unlike "The bridge"."""
-    words = normalize_words(text)
-    if search_words("|".join(FILLERS), words) and not words.startswith("repeat"):
+    words = re.sub(REPEAT_OPENING, "repeat", normalize_words(text))
+    if search_words("|".join(FILLERS), words) and not words.startswith(("repeat", "last line")):
         return False
     return words != "repeat" and is_in_vocabulary(words) and bool(search_words(HEADER_TERM, words))
+
+
+def is_bracketed_lyric(text: str) -> bool:
+    """Return whether a row in brackets is sung, like "I love you" and unlike "Verse 2: My town"."""
+    words = normalize_words(text)
+    is_header = search_words(rf"^(?:\w+ )?(?:{HEADER_TERM})|^(?:title|ti|ar|al)", words)
+    return has_lyric_word(words) and not is_header and not is_in_vocabulary(words)
+
+
+def has_lyric_word(text: str) -> bool:
+    return search_words(LYRIC_WORD, normalize_words(text)) is not None
 
 
 def is_in_vocabulary(words: str) -> bool:

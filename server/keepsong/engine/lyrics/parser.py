@@ -7,6 +7,7 @@ from keepsong.engine.lyrics.model import Line, Lyrics, Section, SectionKind
 from keepsong.engine.lyrics.rows import parse_rows
 from keepsong.engine.lyrics.stanzas import Stanza, check_repeat_limit, group_stanzas
 from keepsong.engine.lyrics.structure import infer_structure
+from keepsong.engine.lyrics.title import starts_with_title
 
 # What a header becomes when it has no lines and repeats none. Other kinds are dropped.
 INSTRUMENTAL_KINDS = {
@@ -17,12 +18,16 @@ INSTRUMENTAL_KINDS = {
 }
 
 
-def parse_lyrics(text: str) -> Lyrics:
+def parse_lyrics(text: str, song_title: str = "") -> Lyrics:
     """Return every sung word of text in order, with its directions followed.
 
-    Raise RepeatLimitError if one repeat direction alone makes the lyrics too long.
+    A first row that stands alone and repeats song_title is not sung. Raise RepeatLimitError if one
+    repeat direction alone makes the lyrics too long.
     """
-    stanzas = infer_structure(group_stanzas(parse_rows(text)))
+    stanzas = group_stanzas(parse_rows(text))
+    if starts_with_title(text, stanzas, song_title):
+        stanzas = stanzas[1:]
+    stanzas = infer_structure(stanzas)
     sections: list[Section] = []
     for index, stanza in enumerate(stanzas):
         kind = stanza.header.kind or SectionKind.VERSE

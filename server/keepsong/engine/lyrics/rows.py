@@ -8,7 +8,9 @@ from functools import lru_cache
 from keepsong.engine.lyrics.cleanup import clean_rows
 from keepsong.engine.lyrics.directions import (
     Direction,
+    has_lyric_word,
     is_bare_header,
+    is_bracketed_lyric,
     is_direction,
     is_in_vocabulary,
     normalize_words,
@@ -22,12 +24,16 @@ CANDIDATE_PATTERN = re.compile(
     r"[\[{](?P<bracket>[^\[\]{}]*)[\]}]:?"
     r"|(?<![\w*])[(<*](?P<parenthesis>[^()<>*]+)[)>*]:?"
     r"|\((?P<attached>[^()]+)\)"
-    r"|^(?P<label>\w[\w &/()-]{0,30}?)(?::| [-–—] )"
+    r"|^(?P<label>\w[\w &/()-]{0,30}?)(?::| ?[-–—] (?![xX×]\d)|(?<=[Ee] \d)[.)] )"
     r"|(?P<inner_label>\b(?:(?=[A-Z])|(?<=[.!?] ))"
     r"(?i:verse \w+|(?:pre-?)?chorus|bridge|outro|male|female|both)):"
-    r"|(?<!\S)(?P<count>[xX×]\d+|(?<!\d )[xX×] \d+|\d+[xX×])$"
+    r"|(?<!\S)(?:[-–—] )?(?P<count>[xX×]\d+|(?<!\d )[xX×] \d+|\d+[xX×])\.?$"
 )
 ANNOTATION_PATTERN = re.compile(r"\([^()]*\)")  # As in "Verse 2 (Sarah sings)".
+# Lyrics inside the delimiters of their direction: "(Spoken: happy birthday, Mum)".
+ENCLOSED_LYRIC_PATTERN = re.compile(r"[\[(](?P<label>[\w -]+): (?P<text>[^\[\]()]+)[\])]")
+SPEECH_LABEL = "spoken|sung|whisper(?:ed)?|shouted|backing|choir"
+ITALIC_ROW_PATTERN = re.compile(r"^\*([^*]+)\*$")
 # In parentheses after sung words these are ad-libs, not directions.
 AD_LIB_WORDS = frozenset(
     "all together everyone everybody girl boy man woman her him she he again end the and".split()
@@ -62,10 +68,20 @@ def parse_rows(text: str) -> tuple[Row, ...]:
 def parse_row(text: str) -> list[Row]:
     if not expand_text(text):
         return [BlankRow()]
+    text = ENCLOSED_LYRIC_PATTERN.sub(extract_enclosed_lyric, text)
     is_header = is_bare_header(text) or is_bare_header(ANNOTATION_PATTERN.sub("", text))
     if is_header and not LEADING_TAG_PATTERN.match(text):
         return [parse_direction(text)]
     return attach_trailing_directions(list(split_row(text)))
+
+
+def extract_enclosed_lyric(match: re.Match[str]) -> str:
+    """Move lyrics out of their direction, and keep a description: "[Vocals: warm, breathy]"."""
+    label, text = normalize_words(match["label"]), match["text"]
+    if not is_direction(label) or parse_direction(label).kind or is_direction(text):
+        return match[0]
+    is_lyric = has_lyric_word(text) or search_words(SPEECH_LABEL, label)
+    return f"[{label}] {text}" if is_lyric else match[0]
 
 
 def split_row(text: str) -> Iterator[Row]:
@@ -85,7 +101,8 @@ def split_row(text: str) -> Iterator[Row]:
 
 
 def build_sung_rows(text: str) -> list[SungRow]:
-    return [SungRow(" ".join(text.split()))] if expand_text(text) else []
+    plain_text = " ".join(ITALIC_ROW_PATTERN.sub(r"\1", text.strip()).split())
+    return [SungRow(plain_text)] if expand_text(plain_text) else []
 
 
 def is_direction_match(match: re.Match[str]) -> bool:
@@ -96,7 +113,7 @@ def is_direction_match(match: re.Match[str]) -> bool:
         case "bracket":
             # Brackets inside a sentence hold a filled-in word: "Happy birthday [Sarah]".
             is_in_sentence = words_before or re.match(r"[,']| [a-z]", text_after)
-            return is_direction(words) or not is_in_sentence
+            return is_direction(words) or not (is_in_sentence or is_bracketed_lyric(words))
         case "parenthesis" | "attached" if words_before:
             is_echo = search_words(re.escape(words), words_before)
             return is_direction(words) and not is_echo and not set(words.split()) <= AD_LIB_WORDS

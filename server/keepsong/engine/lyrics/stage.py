@@ -11,5 +11,5 @@ def prepare_lyrics(request: SongRequest, seed: int) -> Lyrics:
     """Return the lyrics to sing, or raise RequestRefusedError."""
     validate_request(request)
     if request.verbatim_lyrics is not None:
-        return parse_lyrics(request.verbatim_lyrics)
+        return parse_lyrics(request.verbatim_lyrics, request.title)
     return write_lyrics(request, seed)

@@ -45,6 +45,8 @@ def test_header_starts_a_section(header, kind):
     [
         "Verse 1: We met.\nChorus: Hold on",
         "Verse 1 - We met.\nChorus - Hold on",
+        "Verse 1. We met.\nChorus- Hold on",
+        "[Verse 1: My town]\nWe met.\n[Chorus]\nHold on\n[End of chorus]",
         "[Verse] We met. [Chorus] Hold on",
         "Verse 1: We met. Chorus: Hold on",
         "[Verse]\n\nWe met.\n\n[Chorus]\n\nHold on",
@@ -55,7 +57,7 @@ def test_header_may_share_a_row_or_stand_apart(text):
 
 
 @pytest.mark.parametrize(
-    "reference", ["[Chorus]", "Chorus", "(Repeat chorus)", "repeat the chorus"]
+    "reference", ["[Chorus]", "Chorus", "(Repeat chorus)", "repeat the chorus", "Back to chorus"]
 )
 def test_bare_header_repeats_the_chorus(reference):
     text = f"[Chorus]\nHold on\n\n[Verse]\nWe met\n\n{reference}\n\nWe left"
@@ -73,7 +75,8 @@ def test_second_stanza_is_the_chorus_if_only_its_repeat_is_tagged():
 
 
 @pytest.mark.parametrize(
-    "marker", ["(x2)", "x2", "[2x]", "×2", "(X 2)", "(repeat)", "(twice)", "(2 times)"]
+    "marker",
+    ["(x2)", "x2", "[2x]", "×2", "(X 2)", "(repeat)", "(twice)", "(2 times)", "- x2", "x2."],
 )
 def test_repeat_after_a_line_repeats_the_line(marker):
     assert parse_lines(f"We met\nHold on {marker}") == ["We met", "Hold on", "Hold on"]
@@ -140,6 +143,8 @@ def test_delivery_direction_is_not_sung(text):
         "Dear Mum: thank you",
         "Key: to my heart",
         "Happy birthday [Sarah]",
+        "[Oh, I love you]",
+        "(She's the chorus of the dawn)",
         "I *really* do",
         "1, 2, 3, 4",
         "Driving your 4 x 4",
@@ -159,6 +164,7 @@ def test_lyric_that_resembles_a_direction_is_sung(line):
         "(M) We met\n(F) We left\n(M & F) Hold on",
         "We met (male)\nWe left (female)\nHold on (both)",
         "[Verse 1: Male]\nWe met\nVerse 2 (Female)\nWe left\n[Chorus - Male / Female]\nHold on",
+        "(Male: We met)\n[Female: We left]\n(Both) Hold on",
         "[Male] We met [Female] We left [Duet] Hold on",
     ],
 )
@@ -175,11 +181,34 @@ def test_repeated_chorus_takes_the_voice_of_its_header():
     assert parse_singers("[Chorus: Male]\nHold on\n[Chorus: Both]") == [Singer.MALE, Singer.BOTH]
 
 
-def test_last_line_is_repeated():
-    assert parse_lines("We met\nHold on\n(repeat last line)") == ["We met", "Hold on", "Hold on"]
+@pytest.mark.parametrize("row", ["(Spoken: Happy birthday)", "[Backing vocals: Happy birthday]"])
+def test_lyrics_inside_a_direction_are_sung(row):
+    assert parse_lines(row) == ["Happy birthday"]
 
 
-def test_title_above_the_first_verse_is_sung_as_an_intro():
+def test_description_inside_a_direction_is_not_sung():
+    assert parse_lines("[Vocals: warm, breathy]\nHold on") == ["Hold on"]
+
+
+def test_names_of_two_singers_are_not_sung():
+    assert parse_lines("Ann: We met\nBen: We left\nBoth: Hold on") == [
+        "We met",
+        "We left",
+        "Hold on",
+    ]
+
+
+def test_names_that_may_be_addressed_are_sung():
+    lines = ["Mum: you held me", "Dad: you taught me"]
+    assert parse_lines("\n".join(lines)) == lines
+
+
+@pytest.mark.parametrize("direction", ["(repeat last line)", "Last line x2"])
+def test_last_line_is_repeated(direction):
+    assert parse_lines(f"We met\nHold on\n{direction}") == ["We met", "Hold on", "Hold on"]
+
+
+def test_lone_line_above_the_first_verse_is_sung_as_an_intro():
     assert parse_sections("Our Song\n\nVerse 1\nWe met") == [
         ("intro", ["Our Song"]),
         ("verse", ["We met"]),

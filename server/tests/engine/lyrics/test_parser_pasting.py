@@ -1,3 +1,4 @@
+import html
 import unicodedata
 
 import pytest
@@ -43,6 +44,49 @@ PASTED_TEXTS = {
     "chatbot": f"Sure! Here's a song:\n\n{CLEAN_TEXT}\n\nLet me know if you'd like any changes!",
     "timestamps": CLEAN_TEXT.replace("Hold", "[00:12.50]Hold"),
     "numbered": CLEAN_TEXT.replace("We met", "1. We met").replace("You said", "2. You said"),
+    "lettered": CLEAN_TEXT.replace("We met", "a) We met").replace("You said", "b) You said"),
+    "word_bullets": CLEAN_TEXT.replace("Hold", "o\tHold").replace("You", "\uf0b7\tYou"),
+    "unspaced_bullets": CLEAN_TEXT.replace("Hold", "-Hold"),
+    "html_paragraphs": f"<p>{'<BR/>'.join(VERSE)}</p><p><b>Chorus</b><br>{'<br>'.join(CHORUS)}</p>",
+    "html_source": '<div class="a"><!-- b -->\n' + CLEAN_TEXT.replace("\n", "<br>\n") + "</div>",
+    "html_divisions": "".join(f"<div>{row or '<br>'}</div>" for row in CLEAN_TEXT.split("\n")),
+    "html_entities": html.escape(CLEAN_TEXT).replace("ë", "&euml;").replace(" ", "&nbsp;"),
+    "html_escaped_twice": html.escape(html.escape(CLEAN_TEXT)),
+    "json_line_breaks": CLEAN_TEXT.replace("\n", "\\n"),
+    "code_block": f"Copy code\n```text\n{CLEAN_TEXT}\n```",
+    "markdown_escapes": CLEAN_TEXT.replace("door", "door\\").replace("[", "\\["),
+    "markdown_link": CLEAN_TEXT.replace("door", "[door](https://example.com/door)"),
+    "markdown_table": (
+        f"| Part | Lyrics |\n|---|---|\n| Verse | {'<br>'.join(VERSE)} |\n"
+        f"| Chorus | {'<br>'.join(CHORUS)} |"
+    ),
+    "italics": CLEAN_TEXT.replace(VERSE[0], f"*{VERSE[0]}*").replace("nearly", "_nearly_"),
+    "subtitled_header": CLEAN_TEXT.replace("[Chorus]", "**Chorus: The Long Road**"),
+    "styled_letters": CLEAN_TEXT.replace("Chorus", "𝐂𝐡𝐨𝐫𝐮𝐬").replace("We", "Ｗｅ"),
+    "unspaced_slashes": CLEAN_TEXT.replace("door\n", "door/"),
+    "bold_metadata": f"**Key:** G major\n**Mood:** Warm\n**BPM:** 92\n\n{CLEAN_TEXT}",
+    "tune": f'(to the tune of "You Are My Sunshine")\n{CLEAN_TEXT}',
+    "chatbot_with_rules": (
+        f"Here's a song for Zoë 🎂\n\n---\n\n{CLEAN_TEXT}\n\n---\n\n"
+        "If you'd like, I can:\n- Make it funnier\n- Suggest chords\n\nJust let me know!"
+    ),
+    "chat_notices": CLEAN_TEXT.replace("door", "door\n[08/01/2027, 14:33:10] Ann: image omitted"),
+    "telegram_chat": f"Ann Lee, [8 Jan 2027 at 14:32:10]:\n{CLEAN_TEXT}",
+    "forwarded_mail": (
+        "---------- Forwarded message ---------\nFrom: Ann <ann@example.com>\nTo: Ben\n\n"
+        f"{CLEAN_TEXT}\n\n-- \nAnn Lee\nann@example.com"
+    ),
+    "mail_reply": "On Fri, Jan 8, 2027 at 2:32 PM Ann wrote:\n>>"
+    + CLEAN_TEXT.replace("\n", "\n>>"),
+    "mail_disclaimer": f"{CLEAN_TEXT}\n\nThis email and any attachments are confidential.",
+    "chord_fingerings": f"Home Chords by Ann Lee\nG 320003\nCadd9 x32030\n\n{CLEAN_TEXT}",
+    "chord_symbols": CLEAN_TEXT.replace("Hold", "(Em)  Am7*  C(add9)  D°  B♭\nHold"),
+    "chordpro": CLEAN_TEXT.replace("[Chorus]", "{soc}") + "\n{end_of_chorus}",
+    "lyrics_site_advert": CLEAN_TEXT.replace(
+        "door", "door\nSee Ann Live\nGet tickets as low as $45"
+    ),
+    "lyrics_site_credits": f"{CLEAN_TEXT}\nSongwriters: Ann Lee / Ben Lee\nHome lyrics © Lee Music",
+    "transcript": CLEAN_TEXT.replace("We met", "0:12\nWe met").replace("You said", "0:15 You said"),
 }
 
 
@@ -59,6 +103,33 @@ def test_subtitle_cues_are_not_sung():
 
 def test_roman_stanza_numbers_are_not_sung():
     assert parse_lines("\n".join(["I.", *VERSE, "", "II.", *CHORUS])) == VERSE + CHORUS
+
+
+@pytest.mark.parametrize(
+    "title_row",
+    ["Home Again", "HOME AGAIN!", "🎵 “Home Again” 🎵", "Home Again Lyrics", "title: our home"],
+)
+def test_lone_title_is_not_sung(title_row):
+    assert parse_lyrics(f"{title_row}\n\n{CLEAN_TEXT}", "Home Again") == parse_lyrics(CLEAN_TEXT)
+
+
+@pytest.mark.parametrize("title_row", ["# Our Door", "🎵 **Our Door**", "<h1>Our Door</h1>"])
+def test_heading_is_not_sung_whatever_the_title(title_row):
+    assert parse_lines(f"{title_row}\nVerse 1\n{CLEAN_TEXT}") == VERSE + CHORUS
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        f"Home again\n{CLEAN_TEXT}",
+        f"[Intro]\nHome again\n\n{CLEAN_TEXT}",
+        f"(spoken) Home again\n\n{CLEAN_TEXT}",
+        "\n\n".join(["Home again", *VERSE, *CHORUS]),
+        "Home again",
+    ],
+)
+def test_first_line_that_is_also_the_title_is_sung(text):
+    assert parse_lyrics(text, "Home Again").sections[0].lines[0].text == "Home again"
 
 
 def test_byline_is_not_sung():
@@ -80,6 +151,14 @@ def test_labelled_chord_row_is_an_instrumental_section():
         "Ch ch ch changes",
         "D A D",
         "by Lake Louise",
+        "Written by God above",
+        "Music by Moonlight",
+        "Style: you've got it all",
+        "Would you like another version of me",
+        "Let me know if the weather changes",
+        "On Sunday at 9:30 you wrote:",
+        "It's me&not you, I <3 R&B",
+        "7:15 and the kettle's on",
     ],
 )
 def test_lyric_that_resembles_boilerplate_is_sung(line):

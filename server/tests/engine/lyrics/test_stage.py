@@ -14,6 +14,12 @@ def test_own_lyrics_are_sung_as_written():
     assert format_lyrics(prepare_lyrics(build_request(own_lyrics=text), seed=1)) == text
 
 
+def test_row_that_repeats_the_title_is_not_sung():
+    text = "[Chorus]\nHold on, we're nearly home\nHold on a little more"
+    request = build_request(title="Nearly Home", own_lyrics=f"Nearly Home\n\n{text}")
+    assert format_lyrics(prepare_lyrics(request, seed=1)) == text
+
+
 @pytest.mark.parametrize("occasion", Occasion)
 def test_approved_lyrics_equal_the_preview_for_any_seed(occasion):
     preview = prepare_lyrics(build_request(occasion=occasion, stories=STORIES), seed=1)
