@@ -11,6 +11,7 @@ from keepsong.engine.lyrics.writing.prosody import (
     count_syllables,
 )
 from keepsong.engine.lyrics.writing.stories.model import Statement
+from keepsong.engine.lyrics.writing.stories.wording import SUNG_CONNECTORS
 
 # The cost of a line by its syllable count. Lines of 7 to 10 syllables sing best.
 LENGTH_COSTS = {5: 0.9, 6: 0.3, 11: 0.4, 12: 1.2, 13: 2.2}
@@ -19,6 +20,10 @@ STRADDLE_WEIGHT = 2.0
 MAX_CLAUSE_BREAK_COST = 0.5
 CROSSED_CLAUSE_COST = 3.0  # For a line that joins the end of one clause to the start of the next.
 STRANDED_WORD_COST = 4.0  # For a line that ends with the first word of the next phrase.
+PADDING = "oh,"  # Lengthens a first line that is one syllable too short.
+PADDING_COST = 7.0
+# No saving in lines or gain in rhyme is worth a layout that is this much worse than the best.
+MAX_EXTRA_LAYOUT_COST = 5.0
 
 
 @dataclass(frozen=True)
@@ -31,40 +36,48 @@ class Layout:
 
 
 def list_layouts(statement: Statement) -> list[Layout]:
-    """Return the cheapest layout of statement for each possible line count."""
+    """Return the cheapest layout of statement for each line count that breaks it well."""
     words = statement.words
     offsets = [0, *accumulate(count_syllables(word.text) for word in words)]
     layouts_by_end = [[Layout()]]
     for end in range(1, len(words) + 1):
         layouts: list[Layout] = []
         for start in range(end):
-            is_candidate = (
-                layouts_by_end[start] and offsets[end] - offsets[start] <= MAX_LINE_SYLLABLES
-            )
-            if is_candidate and (line := build_line(statement, start, end)):
+            # The sum is approximate, since "June 3" is longer than its two words.
+            may_fit = MIN_LINE_SYLLABLES - 2 <= offsets[end] - offsets[start] <= MAX_LINE_SYLLABLES
+            if may_fit and layouts_by_end[start] and (line := build_line(statement, start, end)):
                 layouts.extend(layout.extend(line) for layout in layouts_by_end[start])
         layouts_by_end.append(keep_cheapest(layouts))
-    return layouts_by_end[-1]
+    best_cost = min((layout.cost for layout in layouts_by_end[-1]), default=0)
+    return [item for item in layouts_by_end[-1] if item.cost <= best_cost + MAX_EXTRA_LAYOUT_COST]
 
 
 def build_line(statement: Statement, start: int, end: int) -> Layout | None:
-    text = " ".join(word.text for word in statement.words[start:end]).rstrip(",")
+    words = statement.words[start:end]
+    text = " ".join(word.text for word in words).rstrip(",")
+    end_cost = statement.words[end].break_cost if end < len(statement.words) else 0
+    cost = get_boundary_cost([word.break_cost for word in words], end_cost)
+    starts_sentence = start == 0 and words[0].text not in SUNG_CONNECTORS
+    if starts_sentence and count_syllables(text) == MIN_LINE_SYLLABLES - 1:
+        text, cost = f"{PADDING} {text}", cost + PADDING_COST
     syllable_count = count_syllables(text)
     if not MIN_LINE_SYLLABLES <= syllable_count <= MAX_LINE_SYLLABLES:
         return None
-    start_cost, *inner_costs = (word.break_cost for word in statement.words[start:end])
-    end_cost = statement.words[end].break_cost if end < len(statement.words) else 0
+    return Layout((text,), cost + LENGTH_COSTS.get(syllable_count, 0))
+
+
+def get_boundary_cost(break_costs: list[float], end_cost: float) -> float:
+    """Return the cost of a line whose words have break_costs, before a word with end_cost."""
+    start_cost, *inner_costs = break_costs
     # A line should not run across a stronger boundary than those at its own ends.
     straddle = max(start_cost, end_cost) - min(inner_costs, default=math.inf)
     crosses_clause = min(inner_costs, default=math.inf) <= MAX_CLAUSE_BREAK_COST < start_cost
     has_stranded_word = inner_costs and inner_costs[-1] < end_cost - 1
-    return Layout(
-        (text,),
-        start_cost**BREAK_COST_EXPONENT
+    return (
+        math.pow(start_cost, BREAK_COST_EXPONENT)
         + max(straddle, 0) * STRADDLE_WEIGHT
         + (STRANDED_WORD_COST if has_stranded_word else 0)
         + (CROSSED_CLAUSE_COST if crosses_clause else 0)
-        + LENGTH_COSTS.get(syllable_count, 0),
     )
 
 

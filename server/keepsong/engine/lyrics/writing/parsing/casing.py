@@ -15,6 +15,7 @@ MONTH_MARKERS = frozenset("in last this next since of every until".split())
 AMBIGUOUS_NAMES = frozenset({"May", "Will"})
 NAME_PHRASES = frozenset({"the US", "an A", "straight As", "in IT"})
 PERSONAL_WORDS = frozenset("I And You Your He Him His She Her We They Them Their".split())
+DERIVATION_SUFFIXES = ("able", "ful", "iest", "ish", "less", "ness", "ous", "tion")
 TITLES = frozenset("mr mrs ms dr st mt".split())
 
 
@@ -63,7 +64,10 @@ def is_typed_name(words: list[str], index: int) -> bool:
     if index > 0:
         return True
     is_name_prefix = len(stem) == 1 and stem != key  # As in "O'Brien".
-    return is_name_prefix or not is_common_word(correct_spelling(stem.partition("-")[0]))
+    is_derived = stem.endswith(DERIVATION_SUFFIXES)
+    return is_name_prefix or not (
+        is_derived or is_common_word(correct_spelling(stem.partition("-")[0]))
+    )
 
 
 def is_in_title(words: list[str], index: int) -> bool:

@@ -16,6 +16,7 @@ STRONG_COST = 2.5
 PROHIBITIVE_COST = 10.0
 CLAUSE_STARTS = frozenset("i you he she we they my your his her our their the".split())
 CLAUSE_BOUNDARIES = WORD_CLASSES["SUBORDINATOR"] | WORD_CLASSES["CONJUNCTION"] | {","}
+USUAL_VOCATIVES = frozenset("babe bro darling kiddo mate sis son sweetheart".split())
 VERB_FOLLOWERS = frozenset("to on for about".split())
 OBJECT_STARTS = WORD_CLASSES["OBJECT"] - {"you"} | set("his my our their a an everyone".split())
 
@@ -71,6 +72,8 @@ def find_her_costs(previous_key: str, next_key: str) -> dict[str, float]:
 def find_content_word_costs(previous_key: str, key: str, next_key: str) -> dict[str, float]:
     if next_key in WORD_CLASSES["REFLEXIVE"] and list_lemmas(key) & CONTENT_WORDS["creation_verbs"]:
         return dict.fromkeys(("INTRANSITIVE.past", "INTRANSITIVE.s"), PROHIBITIVE_COST)
+    if key in USUAL_VOCATIVES and next_key == "," and is_likely_head(previous_key):
+        return {"NOUN.s": STRONG_COST, "MASS": STRONG_COST}  # "The sky is the limit son"
     is_list_item = {previous_key, next_key} <= {",", "and"} and key in CONTENT_WORDS["mass_nouns"]
     if is_list_item or previous_key == next_key == ",":  # "Rest and sleep"
         return {"INTRANSITIVE.p": STRONG_COST, "INTRANSITIVE.s": SLIGHT_COST}
@@ -102,6 +105,10 @@ def find_content_word_costs(previous_key: str, key: str, next_key: str) -> dict[
 
 def is_plain_noun(word: str) -> bool:
     return word not in FUNCTION_WORDS and "NOUN" in find_lemmas(word) and not word.endswith("ing")
+
+
+def is_likely_head(word: str) -> bool:
+    return is_plain_noun(word) and "ADJ" not in find_lemmas(word)
 
 
 def add_costs(token: Token, costs: dict[str, float]) -> Token:

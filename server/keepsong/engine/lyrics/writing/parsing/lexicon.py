@@ -169,8 +169,9 @@ def list_noun_readings(word: str, lemma: str) -> Iterator[Reading]:
         yield Reading("NOUN.p", cost)
     if word == lemma:
         yield Reading("NOUN.s", cost)
-        if word in GIVEN_NAMES:
-            yield Reading("MASS", RARE_COST)
+        is_adjective = is_mostly_adjective(word) and word not in CONTENT_WORDS["mass_nouns"]
+        if word in GIVEN_NAMES or is_adjective or word == "same":
+            yield Reading("MASS", RARE_COST + COMMON_COST)
         elif is_mass_noun(lemma) or lemma in CONTENT_WORDS["bare_nouns"]:
             yield Reading("MASS", cost)
         elif can_be_mass_noun(lemma):

@@ -13,6 +13,7 @@ from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.parsing.vocabulary import FUNCTION_WORDS
 
 CONNECTOR = "CONNECTOR"
+LIST = "List"
 UNPARSED = "UNPARSED"
 CONNECTOR_WORDS = frozenset(", and but so then or also plus".split())
 CONNECTOR_COST = 0.2
@@ -30,6 +31,7 @@ SEGMENT_COSTS = {
     "Gerund": 4.2,
     "Noun.s": 4.0,
     "Noun.p": 4.0,
+    LIST: 3.9,  # So that "frost on the gate, herons" is not read as frost on herons.
     "Undetermined": 5.0,
     "Adjective": 4.5,
     "Subordinate": 4.0,
@@ -65,7 +67,9 @@ def segment_tokens(tokens: Sequence[Token]) -> list[Node]:
     end = len(tokens)
     while end:
         _, symbol, start = steps[end]
-        if symbol in SEGMENT_COSTS:
+        if symbol == LIST:
+            segments.append(Node("Noun.p", start, end, (chart.build_tree(symbol, start, end),)))
+        elif symbol in SEGMENT_COSTS:
             segments.append(chart.build_tree(symbol, start, end))
         else:
             segments.append(Node(symbol, start, end, word=tokens[start].text))

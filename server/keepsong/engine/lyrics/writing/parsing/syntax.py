@@ -32,6 +32,11 @@ def list_head_verbs(node: Node) -> list[Node]:
     return [verb for phrase in phrases for verb in list_head_verbs(phrase)]
 
 
+def list_enclosing_verbs(leaf: Node) -> list[Node]:
+    """Return the head verbs of the innermost clause or fragment that contains leaf."""
+    return list_head_verbs(leaf.find_ancestor(*CLAUSE_LABELS) or leaf.find_root())
+
+
 def find_head_noun(node: Node) -> Node | None:
     """Return the head word of a noun phrase, or None for a list, a number or a gerund."""
     if node.label in HEAD_CATEGORIES:

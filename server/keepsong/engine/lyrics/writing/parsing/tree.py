@@ -17,6 +17,7 @@ class Node:
     word: str = ""
     replacement: str | None = None  # The text to sing instead of word.
     suffix: str = ""  # Punctuation to add after the word.
+    is_omitted: bool = False  # The word is not sung, whatever its replacement.
     parent: "Node | None" = field(default=None, repr=False)
 
     def __post_init__(self) -> None:
@@ -33,6 +34,8 @@ class Node:
     def text(self) -> str:
         if self.children:
             return join_words(leaf.text for leaf in self.leaves)
+        if self.is_omitted:
+            return ""
         return self.word if self.replacement is None else self.replacement
 
     @property
@@ -53,6 +56,9 @@ class Node:
     def list_ancestors(self) -> list["Node"]:
         """Return the ancestors, innermost first."""
         return [self.parent, *self.parent.list_ancestors()] if self.parent else []
+
+    def find_root(self) -> "Node":
+        return self.parent.find_root() if self.parent else self
 
     def find_ancestor(self, *labels: str) -> "Node | None":
         ancestor = self.parent

@@ -10,6 +10,10 @@ AFTER_COMMA_COST = 0.3
 INSIDE_PHRASE_COST = 9.0
 INSIDE_QUOTATION_COST = 6.0
 AFTER_FUNCTION_WORD_COST = 5.0
+AFTER_DETERMINER_COST = 20.0
+AFTER_VERB_COST = 2.0
+NOUN_MODIFIER_COST = 0.5
+PARTICIPLE_PHRASE_COST = 1.2
 SHORT_PHRASE_COST = 2.5
 MAX_SHORT_PHRASE_LENGTH = 3
 PHRASE_START_COSTS = {
@@ -40,7 +44,11 @@ PHRASE_START_COSTS = {
 # A line that ends with one of these categories sounds cut off.
 LEADING_CATEGORIES = frozenset(
     """SUBJECT PREPOSITION OF CONJUNCTION SUBORDINATOR RELATIVE PREVERB FOCUS DEGREE DO HAVE BE
-    WH WH_ADVERB PREDETERMINER 'to' 'that' 'and' 'like' 'may' 'for' 'when' 'where'""".split()
+    WH WH_ADVERB PREDETERMINER 'to' 'that' 'and' 'like' 'may' 'for' 'when' 'where' 'though'
+    'as' 'so' 'if' 'than' 'how' 'out' 'because' 'which' 'before' 'after' 'in' 'at'""".split()
+)
+DETERMINER_CATEGORIES = frozenset(
+    "DETERMINER TIME_DETERMINER POSSESSIVE GENITIVE 'a' 'the' 'no' 'each' 'every'".split()
 )
 
 
@@ -80,24 +88,41 @@ def is_prepositional_verb(verb: Node, preposition: Node) -> bool:
 
 
 def get_break_cost(previous_leaf: Node, leaf: Node) -> float:
-    if previous_leaf.text == "," or leaf.word == ",":
+    if "," in (previous_leaf.text, previous_leaf.suffix, leaf.word):
         return AFTER_COMMA_COST
-    if is_prepositional_verb(previous_leaf, leaf):
+    if previous_leaf.label in DETERMINER_CATEGORIES and leaf.label not in LEADING_CATEGORIES:
+        return AFTER_DETERMINER_COST
+    if is_prepositional_verb(previous_leaf, leaf) or previous_leaf.label == leaf.label == "NAME":
         return INSIDE_PHRASE_COST + AFTER_FUNCTION_WORD_COST
     ancestors = leaf.list_ancestors()
-    starting_labels = [node.label for node in ancestors if node.start == leaf.start]
-    costs = [PHRASE_START_COSTS.get(label, INSIDE_PHRASE_COST) for label in starting_labels]
-    if "Complement" in starting_labels:
-        costs = [PHRASE_START_COSTS["Complement"]]
-    cost = min(costs, default=INSIDE_PHRASE_COST)
-    if previous_leaf.label in LEADING_CATEGORIES or previous_leaf.text == "and":
-        cost += AFTER_FUNCTION_WORD_COST
-    completes_verb = {"Gerund", "Bare", "Object"} & set(starting_labels)
-    if previous_leaf.label in ("OBJECT", "PARTICLE") and completes_verb:
-        cost += AFTER_FUNCTION_WORD_COST  # "You took us" sounds complete without "crabbing".
-    if [item.label for item in ancestors[0].leaves] == ["PREPOSITION", "OBJECT"]:
-        cost += SHORT_PHRASE_COST  # "For me" leans on the words before it.
-    divided_phrase = ancestors[len(starting_labels)]
-    if divided_phrase.end - divided_phrase.start <= MAX_SHORT_PHRASE_LENGTH:
-        cost += SHORT_PHRASE_COST
-    return cost
+    starting_phrases = [node for node in ancestors if node.start == leaf.start]
+    divided_phrase = ancestors[len(starting_phrases)]
+    # "For me" leans on the words before it.
+    is_leaning = [item.label for item in ancestors[0].leaves] == ["PREPOSITION", "OBJECT"]
+    return (
+        get_phrase_start_cost(starting_phrases, divided_phrase)
+        + get_line_end_cost(previous_leaf, {phrase.label for phrase in starting_phrases})
+        + SHORT_PHRASE_COST * is_leaning
+        + SHORT_PHRASE_COST * (len(divided_phrase.leaves) <= MAX_SHORT_PHRASE_LENGTH)
+    )
+
+
+def get_phrase_start_cost(starting_phrases: list[Node], divided_phrase: Node) -> float:
+    labels = [phrase.label for phrase in starting_phrases]
+    if "Complement" in labels:
+        return PHRASE_START_COSTS["Complement"]
+    if labels[-2:] in (["Gerund", "Reduced"], ["Gerund", "Adjunct"]):
+        return PARTICIPLE_PHRASE_COST
+    costs = [PHRASE_START_COSTS.get(label, INSIDE_PHRASE_COST) for label in labels]
+    modifies_noun = labels[-1:] == ["Prepositional"] and divided_phrase.label == "Noun"
+    return min(costs, default=INSIDE_PHRASE_COST) + NOUN_MODIFIER_COST * modifies_noun
+
+
+def get_line_end_cost(last_leaf: Node, next_labels: set[str]) -> float:
+    """Return how cut off a line sounds that ends with last_leaf before phrases of next_labels."""
+    if last_leaf.label in LEADING_CATEGORIES or last_leaf.text == "and":
+        return AFTER_FUNCTION_WORD_COST
+    if last_leaf.label in ("OBJECT", "PARTICLE") and next_labels & {"Gerund", "Bare", "Object"}:
+        return AFTER_FUNCTION_WORD_COST  # "You took us" sounds complete without "crabbing".
+    is_verb = last_leaf.label in ("INTRANSITIVE", "TRANSITIVE", "DITRANSITIVE", "ADJECTIVE")
+    return AFTER_VERB_COST * bool(is_verb and next_labels & {"Prepositional", "Object"})

@@ -14,7 +14,7 @@ from keepsong.engine.lyrics.writing.parsing.syntax import (
 from keepsong.engine.lyrics.writing.parsing.tree import Node, list_leaves
 from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS
 from keepsong.engine.lyrics.writing.prosody import MIN_LINE_SYLLABLES, count_syllables
-from keepsong.engine.lyrics.writing.stories.frames.context import NOUN_LABELS
+from keepsong.engine.lyrics.writing.stories.frames.context import NOUN_LABELS, is_verbless
 from keepsong.engine.lyrics.writing.stories.frames.noun_frames import is_description
 from keepsong.engine.lyrics.writing.stories.vocabulary import CUES
 
@@ -39,6 +39,10 @@ class Group:
     @property
     def leaves(self) -> list[Node]:
         return list_leaves([self.head, *self.tail])
+
+    @property
+    def has_clause(self) -> bool:
+        return not all(map(is_verbless, [self.head, *self.tail]))
 
     @property
     def is_misparsed(self) -> bool:

@@ -29,10 +29,22 @@ ABOUT = r"(?:(?:should be|is|that'?s|all) )?(?:about|abt)\b"
 ENDING = r"(?:feeling|message|moral|idea|note|sense|vibe|thought|reminder)"
 EXPECTATION = r"(?:i want it to|it should|the song should|should|make it)"
 REMINDER = r"(?:make sure (?:to|you)|be sure to|don'?t forget to|must)"
-STYLE = r"(?:funny|upbeat|rhyme|sad|light|sweet|catchy|cheesy|silly|emotional|soppy|sappy)"
+STYLE = (
+    r"(?:funny|upbeat|rhyme|sad|light|sweet|catchy|cheesy|silly|emotional|soppy|sappy|angry|cute"
+    r"|uplifting|romantic|heartfelt|epic|dramatic)"
+)
 FILLER = (
     r"(?:ok(?:ay)?|basically|yeah|yep|hmm+|oh|well,|so(?= (?:basically|yeah|we|i|in|s?he|one) ))"
 )
+# "And I need", "so can you make", "would love"
+DESIRE = (
+    rf"(?:{SENTENCE_START}|,? (?:and|so|but) |, | (?=(?:i|we|can|could|please)\b))"
+    r"(?:(?:i|we) ?)?(?:just |really |now )?"
+    r"(?:need(?:ed)?|want(?:ed)?|(?:'?d|would) (?:love|like)|(?:'?m |am )?looking for"
+    r"|(?:(?:can|could) (?:you|u) (?:please )?|please |pls )(?:write|make|do|create)(?: me| us)?)"
+)
+# The rest of a request, up to the next clause
+REQUEST_END = r"(?:(?! (?:because|but|and (?:i|we|s?he|they)) )[^.!?,\n])*"
 
 REPLACEMENTS = {
     rf"{SENTENCE_START}(?:{FILLER}(?:[,. ]+|$))+": " ",
@@ -51,6 +63,10 @@ REPLACEMENTS = {
     r"(?= (?:i|im|we|s?he|shes|hes|they|how)\b)": r" I want \1\2 to know",
     r"\b(?:there are |there'?s )?(?:too|so) many to (?:count|choose|pick|list|name)(?: from)?\W*"
     r"(?:but )?(?:probably )?": "",
+    r"^\W*(?:idk,? )?(?:there are |there'?s )?(?:way )?(?:too|so) many(?: memories)?[.,! ]+(?:but )?"
+    r"(?=prob|maybe|def|i think|i guess)": "",
+    r"^\W*(?:prob(?:ably|s)?|maybe|def(?:initely|o)?|i think|i guess|(?:it )?has to be|gotta be) "
+    r"(?=(?:when|the (?:time|day|night|way)|that (?:time|day|night)|our|how) )": "",
     rf"{SENTENCE_START}(?:where (?:do i|to) (?:even )?(?:start|begin)|(?:it'?s )?hard to "
     r"(?:pick|choose)(?: just)?(?: one)?|i don'?t know|(?:i )?can'?t think of (?:any|one|anything))"
     r"(?:[.!?,]+(?: but)?|$)": " ",
@@ -81,6 +97,9 @@ REPLACEMENTS = {
 }
 # Only for the subject of a free idea: among its images, "bird song" is not a request.
 SUBJECT_REPLACEMENTS = {
+    rf"{IDEA_START}(?:an? )?(?:apology|sorry)(?: song)? (?:to|for) "
+    r"(?=.{2,25} for )": "I'm saying sorry to ",
+    rf"{IDEA_START}(?:roast|tease|make fun of|celebrate|hono?u?r) (?=(?:my|our) )": "",
     # "A song to say sorry to", "a song asking her to marry me"
     rf"{IDEA_START}{SONG_KIND} to (?={PURPOSE_VERB}\b)": "I want to ",
     rf"{IDEA_START}{SONG_KIND} (say|tell|thank|ask|wish|welcom)ing\b": r"I'm \1ing",
@@ -88,6 +107,7 @@ SUBJECT_REPLACEMENTS = {
     rf"{IDEA_START}(?:{SONG_KIND}|something(?: \w+)??) {SUBJECT_LINK}\b"
     r"(?: (?:me|myself)\b[.,]?(?: about)?)?": "",
     rf"{IDEA_START}(?:{SONG_KIND}|something(?: \w+)?)(?: please| pls)?(?: ?[.,:!-]|$)": "",
+    rf"^{DESIRE} {SONG_KIND} {SUBJECT_LINK}\b": "",
     # Any other order for a song
     rf"^\W*{POLITENESS}{ORDER} (?:me |us )?{SONG_KIND}\b(?: that\b| which\b)?": "",
     r"^\W*(?:it'?s |it is |make it )?(?:about|abt)\b(?! \d| a (?:year|month|week))": "",
@@ -105,6 +125,17 @@ IDEA_REPLACEMENTS = {
     rf"{SENTENCE_START}(?:{EXPECTATION} )?(?:make|leave) (?:people|everyone|the listener|you)"
     r"(?: feel(?:ing)?\b|[^.!?\n]*)": " ",
 }
+# Applied last, to the requests for a song that do not open a subject.
+REQUEST_REPLACEMENTS = {
+    rf"{DESIRE} {SONG_KIND} {ABOUT}(?! (?:that|this|it|him|her|them)\W*$)": ". This one is about",
+    rf"{DESIRE} (?:{SONG_KIND}|something (?:\w+ )?{STYLE}|(?:this|the) song to)"
+    rf"\b{REQUEST_END}": ".",
+    rf"(?<=\w)[.!?,]+ (?:(?:write|make) )?{SONG_KIND} (?:(?:for|about) [^.!?,\n]+ )?"
+    r"(?:please|pls)\b": ".",
+    rf"\b{POLITENESS}(?:make|do) (?:it|this) (?:as |like |into )?(?=an? ){SONG_KIND}"
+    rf"\b{REQUEST_END}": " ",
+    rf",? ?\b{POLITENESS}(?:(?:make|do) it )?in the style of\b{REQUEST_END}": " ",
+}
 
 
 def remove_instructions(story: str, kind: StoryKind) -> str:
@@ -112,6 +143,7 @@ def remove_instructions(story: str, kind: StoryKind) -> str:
         REPLACEMENTS
         | (SUBJECT_REPLACEMENTS if kind is StoryKind.SUBJECT else {})
         | (IDEA_REPLACEMENTS if kind.is_idea else {})
+        | REQUEST_REPLACEMENTS
     )
     story = re.sub(r"[^\S\n]+", " ", story.replace("’", "'"))
     for pattern, replacement in replacements.items():

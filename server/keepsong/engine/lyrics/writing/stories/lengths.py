@@ -1,20 +1,22 @@
-"""Treatment of statements that are too short for a line."""
+"""Treatment of statements that are too short for a line, or that cannot stand alone."""
 
 from collections.abc import Iterable
 from dataclasses import replace
 
 from keepsong.engine.lyrics.writing.prosody import MIN_LINE_SYLLABLES, count_syllables
 from keepsong.engine.lyrics.writing.stories.break_costs import split_words
+from keepsong.engine.lyrics.writing.stories.frames.picker import FramePicker
 from keepsong.engine.lyrics.writing.stories.model import Statement, Story, StoryKind
-from keepsong.engine.lyrics.writing.stories.statements import FramePicker
 from keepsong.engine.lyrics.writing.stories.wording import SUNG_CONNECTORS, append_comma
+
+MAX_EXTENDED_SYLLABLES = 36
 
 
 def lengthen_statements(statements: Iterable[Statement], picker: FramePicker) -> Story:
     """Join each short statement to a neighbor, or pad it if the story has no other."""
     result: list[Statement] = []
     for statement in statements:
-        if result and is_short(result[-1]):
+        if result and (is_short(result[-1]) or can_extend(result[-1], statement)):
             statement = join_statements(result.pop(), statement)
         result.append(statement)
     if result and is_short(result[-1]):
@@ -23,6 +25,12 @@ def lengthen_statements(statements: Iterable[Statement], picker: FramePicker) ->
             join_statements(result.pop(), last) if result else pad_statement(last, picker)
         )
     return tuple(result)
+
+
+def can_extend(previous: Statement, statement: Statement) -> bool:
+    """Return whether statement is a fragment that can be sung as the end of previous."""
+    syllable_count = count_syllables(previous.text) + count_syllables(statement.text)
+    return statement.is_fragment and syllable_count <= MAX_EXTENDED_SYLLABLES
 
 
 def is_short(statement: Statement) -> bool:

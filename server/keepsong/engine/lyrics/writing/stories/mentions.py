@@ -3,6 +3,7 @@
 import re
 from collections.abc import Sequence
 from dataclasses import replace
+from functools import lru_cache
 
 from anyascii import anyascii
 
@@ -28,6 +29,12 @@ INFORMAL_SUBJECT_PATTERN = re.compile(
     r"(?= (?:is|'s|has|can|can't|cannot|will|won't|never|always|really|[a-z]+(?<!wa)s) )"
 )
 NAMING_WORDS = frozenset("called named nicknamed became become as spell".split())
+NAME_TITLES = "|".join(
+    [r"(?:dr|mrs?|ms)\.?|doctor|nurse|baby", *sorted(CONTENT_WORDS["name_titles"])]
+)
+NO_MATCH = "(?!)"
+RELATIVE_PRONOUNS = frozenset({"who", "whose", "that"})
+PERSON_WORDS = PERSON_NOUNS.union(STANDARD_RELATIONS)
 COMMON_READING_COST = 1.5
 MIN_SHORT_FORM_LENGTH = 3
 TITLED_BONDS = ("parent", "grandparent", "sibling", "partner")
@@ -35,7 +42,7 @@ TITLED_BONDS = ("parent", "grandparent", "sibling", "partner")
 
 def create_tokens(words: Sequence[str], recipient: Recipient) -> list[Token]:
     """Return a token for each word, with each mention of recipient merged into one token."""
-    pattern = re.compile(f"(?:{build_mention_pattern(recipient)})(?= |$)")
+    pattern = compile_mention_pattern(recipient)
     keys = [fold_word(word) for word in words]
     tokens: list[Token] = []
     index = 0
@@ -47,17 +54,42 @@ def create_tokens(words: Sequence[str], recipient: Recipient) -> list[Token]:
             tokens.append(create_mention_token(mention_words, recipient))
             index += len(mention_words)
         else:
-            tokens.append(create_token(words[index]))
+            is_member = recipient.is_plural and is_member_name(words, index, recipient)
+            tokens.append(create_token(words[index].title() if is_member else words[index]))
             index += 1
     return tokens
+
+
+def is_member_name(words: Sequence[str], index: int, couple: Recipient) -> bool:
+    """Return True for the first word of "pop saw nan" in a song for "Nan and Pop"."""
+    is_determined = index > 0 and words[index - 1] in DETERMINERS | {"my", "our"}
+    is_name = "and" in couple.name_words and words[index].title() in couple.name_words
+    return is_name and not (is_determined or words[index] in FUNCTION_WORDS)
+
+
+def split_relative_clause(tokens: list[Token]) -> list[list[Token]]:
+    """Turn "my friend who moved" into the sentences "my friend" and "my friend moved"."""
+    mention, *rest = tokens
+    rest = rest[1:] if rest and rest[0].key == "," else rest
+    is_mention = any(item.category.startswith("RECIPIENT") for item in mention.readings)
+    if not (is_mention and len(rest) > 1 and rest[0].key in RELATIVE_PRONOUNS):
+        return [tokens]
+    genitive = [create_token("'s")] if rest[0].key == "whose" else []
+    return [[mention], [mention, *genitive, *rest[1:]]]
 
 
 def fold_word(word: str) -> str:
     return anyascii(word).lower().replace(" ", "_")
 
 
+@lru_cache(maxsize=16)
+def compile_mention_pattern(recipient: Recipient) -> re.Pattern[str]:
+    return re.compile(f"(?:{build_mention_pattern(recipient)})(?= |$)")
+
+
 def build_mention_pattern(recipient: Recipient) -> str:
-    name = "|".join(list_name_patterns(recipient))
+    names = "|".join(list_name_patterns(recipient)) if recipient.name else NO_MATCH
+    name = f"(?:(?:{NAME_TITLES}) )?(?:{names})"
     adjectives = "|".join(sorted(PEOPLE["mention_adjectives"]))
     if not recipient.relationship:  # The story may state it: "my boyfriend Ben".
         relations = "|".join(sorted(PERSON_NOUNS))
@@ -65,7 +97,7 @@ def build_mention_pattern(recipient: Recipient) -> str:
     *modifiers, noun = recipient.relationship
     words = [word for word in modifiers if word not in PEOPLE["mention_adjectives"]]
     relation = "[ -]".join(map(build_word_pattern, [*words, noun]))
-    description = f"(?:my|our) (?:(?:{adjectives}) )*{relation}"
+    description = f"(?:my|our) (?:(?:{adjectives}) )*{relation}(?: of [^ ]+ years)?"
     title = f"|{relation}" if recipient.bond in TITLED_BONDS else ""
     return f"{description} , (?:{name}) ,|{description}(?: (?:{name}))?|(?:my )?(?:{name}){title}"
 
@@ -99,7 +131,11 @@ def build_word_pattern(word: str) -> str:
 
 
 def create_mention_token(words: Sequence[str], recipient: Recipient) -> Token:
-    text = " ".join(words).replace(" ,", ",")
+    spellings = {word.lower(): word for word in recipient.name_words} if len(words) > 1 else {}
+    text = " ".join(
+        spellings.get(word, word) if word not in PERSON_WORDS else word for word in words
+    )
+    text = text.replace(" ,", ",")
     readings = [Reading("RECIPIENT.p" if recipient.is_plural else "RECIPIENT.s")]
     if text.islower() and is_common_word(text):  # As for the names Will, Hope and Mum.
         readings.extend(

@@ -5,7 +5,10 @@ from enum import StrEnum
 
 import regex
 
-from keepsong.engine.lyrics.writing.parsing.vocabulary import RESPELLINGS
+from keepsong.engine.lyrics.writing.parsing.vocabulary import (
+    NAMES_BY_GENDER,
+    RESPELLINGS,
+)
 from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE, PERSON_NOUNS, list_relations
 from keepsong.engine.options import Mood, Occasion
 from keepsong.engine.request import SongRequest
@@ -92,7 +95,7 @@ def capitalize_name_word(word: str) -> str:
 def split_relationship(relationship: str) -> tuple[str, ...]:
     """Return the words that describe the recipient: "my wife's mum" gives ("mum",)."""
     description = OWNER_PATTERN.sub("", relationship).lower()
-    words = regex.findall(r"\p{L}+", regex.split(r"\sof\s", description)[0])
+    words = regex.findall(r"[\p{L}\p{N}]+", regex.split(r"\sof\s", description)[0])
     return tuple(" ".join(RESPELLINGS.get(word, word) for word in words if word != "my").split())
 
 
@@ -101,6 +104,13 @@ def find_gender(word: str) -> Gender | None:
     return next(
         (gender for gender in (Gender.FEMALE, Gender.MALE) if relations & PEOPLE[gender]), None
     )
+
+
+def find_name_gender(name: str) -> Gender | None:
+    """Return the usual gender of a name such as "Ana" or "Uncle Ray"."""
+    key = name.lower().partition(" ")[0].rstrip(".")
+    genders = (gender for gender in (Gender.FEMALE, Gender.MALE) if key in NAMES_BY_GENDER[gender])
+    return next(genders, None if is_group_noun(key) else find_gender(key))
 
 
 def find_bond(words: tuple[str, ...]) -> str | None:

@@ -125,7 +125,9 @@ def insert_article(phrase: Node, is_indefinite: bool) -> None:
     first_leaf = phrase.leaves[0]
     if is_superlative(first_leaf.key) or " ".join(phrase.keys[:2]) in DEFINITE_OPENINGS:
         insert_before(phrase, "the")
-    elif lacks_article(phrase) and not (is_indefinite and is_lone_abstraction(phrase)):
+    elif lacks_article(phrase, is_indefinite) and not (
+        is_indefinite and is_lone_abstraction(phrase)
+    ):
         indefinite_article = "an" if starts_with_vowel(first_leaf.word) else "a"
         insert_before(phrase, indefinite_article if is_indefinite else "the")
 
@@ -138,13 +140,16 @@ def is_lone_abstraction(phrase: Node) -> bool:
     )
 
 
-def lacks_article(phrase: Node) -> bool:
+def lacks_article(phrase: Node, is_indefinite: bool = True) -> bool:
     first_leaf, head = phrase.leaves[0], find_head_noun(phrase)
     if head is None or head.symbol not in ("NOUN.s", "MASS") or is_mass_noun(head.key):
         return False
     is_activity = head.key.endswith("ing") and head.key not in CUES["counted_ing_nouns"]
-    if is_activity or first_leaf.key in CUES["quantity_adjectives"]:
+    is_numbered = head.parent and head.parent.find_child("NUMBER")  # "Mile 20"
+    if is_activity or is_numbered or first_leaf.key in CUES["quantity_adjectives"]:
         return False
+    if not is_indefinite and first_leaf.find_ancestor("Modifier") and first_leaf.key.isalpha():
+        return True  # "The" suits "empty bunk" whether or not the noun is countable.
     is_counted = first_leaf is not head and first_leaf.key in CUES["counting_adjectives"]
     return is_counted or bool(first_leaf.find_ancestor("Undetermined"))
 

@@ -1,32 +1,69 @@
 """Rewriting of references to the recipient as "you"."""
 
 from collections.abc import Sequence
+from dataclasses import replace
 
 from keepsong.engine.lyrics.writing.parsing.syntax import (
     find_noun_function,
     find_subject,
+    list_enclosing_verbs,
     list_head_verbs,
 )
 from keepsong.engine.lyrics.writing.parsing.tokens import is_attached
-from keepsong.engine.lyrics.writing.parsing.tree import Node
-from keepsong.engine.lyrics.writing.stories.antecedents import PRONOUN_GENDERS
+from keepsong.engine.lyrics.writing.parsing.tree import Node, Sentence
 from keepsong.engine.lyrics.writing.stories.conjugation import (
     conjugate_for_plural,
     conjugate_for_singer,
 )
-from keepsong.engine.lyrics.writing.stories.recipient import Gender, Recipient, find_gender
-from keepsong.engine.lyrics.writing.stories.references import (
+from keepsong.engine.lyrics.writing.stories.coreference.antecedents import Antecedent
+from keepsong.engine.lyrics.writing.stories.coreference.discourse import (
+    PRONOUN_GENDERS,
+    Discourse,
     References,
     Referent,
     has_recipient_subject,
     is_reflexive,
-    list_enclosing_verbs,
 )
+from keepsong.engine.lyrics.writing.stories.coreference.gender import infer_gender
+from keepsong.engine.lyrics.writing.stories.coreference.resolution import (
+    find_omissible_clause,
+    resolve_story,
+)
+from keepsong.engine.lyrics.writing.stories.recipient import Gender, Recipient, find_name_gender
 from keepsong.engine.lyrics.writing.stories.vocabulary import CUES, list_terms
 
 SAY_FORMS = frozenset({"say", "says", "said"})  # Unlike "tell", these take no listener as object.
 COOKING_VERBS = frozenset("make makes bake bakes cook cooks".split())
 FIRST_PERSON_PRONOUNS = {"you": "me", "your": "my", "yours": "mine", "yourself": "myself"}
+
+
+def rewrite_references(
+    stories: Sequence[Sequence[Sentence]], recipient: Recipient, is_idea: bool
+) -> None:
+    recipient = replace(recipient, gender=recipient.gender or infer_gender(stories, recipient.name))
+    shared_antecedents: list[Antecedent] = []
+    for sentences in stories:
+        discourse = Discourse(recipient, list(shared_antecedents))
+        resolve_story(sentences, discourse)
+        for sentence in sentences:
+            for segment in sentence:
+                address_recipient(segment, discourse.references, recipient)
+        remove_uncertain_references(discourse.references)
+        if recipient.is_plural:
+            name_couple_members(discourse.leaves, recipient)
+        if is_idea:  # After "my friend whose dad died", the other answers can be about the dad.
+            shared_antecedents = [other for other in discourse.antecedents if other.has_died]
+
+
+def remove_uncertain_references(references: References) -> None:
+    """Turn an uncertain possessive into "the", and leave out the clause of an uncertain subject."""
+    uncertain_leaves = [leaf for leaf in references if references[leaf] is Referent.UNCERTAIN]
+    for leaf in reversed(uncertain_leaves):
+        if leaf.label == "POSSESSIVE":
+            leaf.replacement = "the"
+        elif leaf.label == "SUBJECT" and (clause := find_omissible_clause(leaf)):
+            for omitted_leaf in clause.leaves:
+                omitted_leaf.is_omitted = True
 
 
 def address_recipient(segment: Node, references: References, recipient: Recipient) -> None:
@@ -51,11 +88,11 @@ def name_couple_members(leaves: Sequence[Node], recipient: Recipient) -> None:
     """Turn "he stood on her foot" into "Dad stood on Mum's foot" in a song for "Mum and Dad"."""
     members = " ".join(recipient.name_words).split(" and ")
     for gender in (Gender.FEMALE, Gender.MALE):
-        names = [name for name in members if find_gender(name.partition(" ")[0]) is gender]
+        names = [name for name in members if find_name_gender(name) is gender]
         mentions = (
             leaf
             for leaf in leaves
-            if gender in (PRONOUN_GENDERS.get(leaf.key), find_gender(leaf.word))
+            if gender in (PRONOUN_GENDERS.get(leaf.key), find_name_gender(leaf.word))
         )
         first = next(mentions, None)
         if len(names) == 1 and first and first.key in ("he", "she", "him", "her", "his"):

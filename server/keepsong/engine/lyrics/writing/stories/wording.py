@@ -3,18 +3,13 @@
 from dataclasses import replace
 
 from keepsong.engine.lyrics.writing.parsing.segmentation import CONNECTOR, UNPARSED
-from keepsong.engine.lyrics.writing.parsing.syntax import find_head_noun
 from keepsong.engine.lyrics.writing.parsing.tokens import is_attached
-from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.parsing.vocabulary import FUNCTION_WORDS
-from keepsong.engine.lyrics.writing.stories.antecedents import PRONOUN_GENDERS
 from keepsong.engine.lyrics.writing.stories.break_costs import (
-    AFTER_COMMA_COST,
     INSIDE_PHRASE_COST,
     list_story_words,
     split_words,
 )
-from keepsong.engine.lyrics.writing.stories.content import find_details
 from keepsong.engine.lyrics.writing.stories.grouping import Group
 from keepsong.engine.lyrics.writing.stories.model import StoryWord
 
@@ -53,28 +48,6 @@ def get_frame_break_cost(frame_words: list[StoryWord]) -> float:
         if frame_words[-1].text.lower() in FUNCTION_WORDS
         else AFTER_FRAME_COST
     )
-
-
-def word_noun_phrases(group: Group, frame_text: str) -> list[StoryWord]:
-    """Return only the concrete noun phrases of group after frame_text, or nothing if it has none.
-
-    This is the safe wording of a group whose rewrite is uncertain.
-    """
-    phrases = dict.fromkeys(filter(None, (leaf.find_ancestor("Noun") for leaf in group.leaves)))
-    concrete_phrases = [phrase for phrase in phrases if is_concrete_phrase(phrase)]
-    words = split_words(frame_text, 0.0) if concrete_phrases else []
-    for index, phrase in enumerate(concrete_phrases):
-        if phrase.leaves[0].text in PRONOUN_GENDERS:
-            phrase.leaves[0].replacement = "the"
-        text = f"and {phrase.text}" if index else phrase.text
-        words.extend(split_words(text, AFTER_COMMA_COST if index else AFTER_FRAME_COST))
-    return words
-
-
-def is_concrete_phrase(phrase: Node) -> bool:
-    head = find_head_noun(phrase)
-    is_simple = not any(node.label in ("Noun", "Subject") for node in list(phrase.walk())[1:])
-    return is_simple and head is not None and bool(find_details([head]))
 
 
 def append_words(words: list[StoryWord], new_words: list[StoryWord], break_cost: float) -> None:

@@ -21,6 +21,7 @@ class FrameContext:
     is_for_couple: bool
     is_shared_future: bool  # The singer's own anniversary, where "to travel" is a wish for both.
     previous_subject: str | None = None  # "i", "we" or "you", if the last statement had one.
+    previous_frame: str = "none"
     is_whole_story: bool = False  # The story has no other statement.
     starts_story: bool = True
     ends_sentence: bool = True
@@ -36,6 +37,10 @@ class FrameContext:
         """Whether the segment opens the answer to an anniversary's "how it all began"."""
         is_opening = self.kind is StoryKind.MEMORY and self.starts_story
         return is_opening and self.occasion is Occasion.ANNIVERSARY
+
+
+def is_verbless(segment: Node) -> bool:
+    return segment.label not in ("Clause", "Content", "Question", "Exclamation", "Verb")
 
 
 def mentions_recipient(segment: Node) -> bool:

@@ -28,20 +28,25 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import (
 from keepsong.engine.options import Occasion
 
 INDEFINITE_FRAMES = frozenset(
-    "you_are you_were you_have you_had gift desire subject conclusion beginning".split()
+    "you_are you_were you_have you_had gift desire subject topic tale beginning".split()
 )
 
 
 def choose_noun_frame(segment: Node, context: FrameContext) -> str:
     if segment.leaves[0].label == "QUOTE":
         return "none" if context.kind is StoryKind.WISH else "quotation"
-    if is_foreign(segment) or is_elliptical_sentence(segment):
+    if not is_plain_phrase(segment):
         return "none"
     if context.kind is StoryKind.MEMORY:
         return choose_memory_frame(segment, context)
     if context.kind is StoryKind.TRAIT:
         return choose_trait_frame(segment, context)
     return choose_wish_frame(segment, context)
+
+
+def is_plain_phrase(segment: Node) -> bool:
+    """Return whether segment can surely be the object of a frame."""
+    return not (is_foreign(segment) or is_elliptical_sentence(segment))
 
 
 def is_foreign(segment: Node) -> bool:
@@ -73,7 +78,8 @@ def has_unknown_agent(segment: Node, context: FrameContext) -> bool:
     is_graduates = context.occasion is Occasion.GRADUATION and words.isdisjoint(
         {"you", *JOINT_WORDS}
     )
-    return is_graduates or bool(words & {"your", "me"})
+    objects = {leaf.text for leaf in segment.leaves if not leaf.find_ancestor("Prepositional")}
+    return is_graduates or "your" in objects or "me" in words
 
 
 def has_singer_object(gerund: Node) -> bool:

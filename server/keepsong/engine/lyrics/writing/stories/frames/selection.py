@@ -1,13 +1,13 @@
 """Choice of the frame that turns a fragment into a sentence. frames.toml has the wording."""
 
-from keepsong.engine.lyrics.writing.parsing.syntax import find_head_noun
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS
 from keepsong.engine.lyrics.writing.stories.frames.context import (
-    NOUN_LABELS,
     FrameContext,
+    is_verbless,
     mentions_recipient,
 )
+from keepsong.engine.lyrics.writing.stories.frames.idea_frames import choose_idea_frame
 from keepsong.engine.lyrics.writing.stories.frames.noun_frames import (
     choose_noun_frame,
 )
@@ -16,26 +16,43 @@ from keepsong.engine.lyrics.writing.stories.frames.verb_frames import (
     choose_infinitive_frame,
     choose_verb_frame,
 )
+from keepsong.engine.lyrics.writing.stories.grouping import Group
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
-from keepsong.engine.lyrics.writing.stories.purposes import Purpose
 from keepsong.engine.lyrics.writing.stories.vocabulary import (
     CUES,
-    PERSON_NOUNS,
-    list_relations,
     list_terms,
 )
 
-TOPIC_LABELS = (*NOUN_LABELS, "Gerund", "Embedded")
+DETACHED_FRAMES = {
+    StoryKind.MEMORY: "recalled_scene",
+    StoryKind.SUBJECT: "scene",
+    StoryKind.IMAGES: "scene",
+}
 SINGER_FEELINGS = frozenset({"proud that", "so proud"})
-SINGER_GERUNDS = frozenset("asking missing sending thanking thinking welcoming wishing".split())
 
 
-def choose_frame(segment: Node, context: FrameContext) -> str:
+def choose_frame(group: Group, context: FrameContext) -> str:
     """Return a key of frames.toml."""
-    if is_formula(segment):
+    if group.subject:
+        return group.subject
+    if is_formula(group.head):
         return "none"
+    frame = "none" if group.is_misparsed else choose_governing_frame(group.head, context)
+    is_dangling = frame == "none" and context.starts_story and is_verbless(group.head)
+    return choose_detached_frame(context) if is_dangling and not group.has_clause else frame
+
+
+def choose_detached_frame(context: FrameContext) -> str:
+    """Return a frame that is a whole clause, and so suits a fragment of any form."""
+    if context.tells_beginning:
+        return "first_scene"
+    return DETACHED_FRAMES.get(context.kind, "none")
+
+
+def choose_governing_frame(segment: Node, context: FrameContext) -> str:
+    """Return a frame that makes one clause with segment."""
     if context.purpose:
-        return choose_idea_frame(segment, context.kind, context.purpose)
+        return choose_idea_frame(segment, context, context.purpose)
     match segment.label:
         case "Clause" | "Content":
             return choose_clause_frame(segment, context)
@@ -62,37 +79,6 @@ def is_formula(segment: Node) -> bool:
     keys = segment.keys
     is_greeting = keys[0] == "happy" and any(key[0].isdigit() for key in keys[1:2])
     return is_greeting or bool({keys[0], " ".join(keys[:2])} & CUES["formulas"])
-
-
-def choose_idea_frame(segment: Node, kind: StoryKind, purpose: Purpose) -> str:
-    if segment.label == "Gerund" and segment.keys[0] in SINGER_GERUNDS and purpose.address:
-        return "i_am"
-    if kind is StoryKind.ENDING and segment.label == "Adjective":
-        if mentions_recipient(segment):
-            return "i_am"
-        return "feeling" if len(segment.keys) == 1 else "none"  # Not "slow and steady".
-    if kind is StoryKind.ENDING and segment.label in TOPIC_LABELS:
-        # "Some things you only love later" is a sentence, although it parses as a noun phrase.
-        has_subject = any(node.label == "Subject" for node in segment.walk())
-        return "none" if has_subject or segment.keys[0] in ("some", "no", "time") else "conclusion"
-    is_subject = kind is StoryKind.SUBJECT and not segment.start
-    return choose_subject_frame(segment, purpose) if is_subject else "none"
-
-
-def choose_subject_frame(segment: Node, purpose: Purpose) -> str:
-    if purpose.uses_second_person and names_person(segment):
-        return "dedication"
-    if segment.label == "Gerund" and purpose.subject_frame == "subject":
-        return "none"  # "I'm thinking about selling the house" would state a plan.
-    return purpose.subject_frame if segment.label in TOPIC_LABELS else "none"
-
-
-def names_person(segment: Node) -> bool:
-    """Return True for "my baby boy" and "the nurses on our ward", but not for "our wedding"."""
-    if segment.label not in (*NOUN_LABELS, "Vocative"):
-        return False
-    head = find_head_noun(segment) or segment.leaves[0]
-    return head.label in ("NAME", "RECIPIENT") or bool(list_relations(head.word) & PERSON_NOUNS)
 
 
 def choose_predicate_frame(segment: Node, context: FrameContext) -> str:

@@ -4,6 +4,7 @@ import re
 
 from keepsong.engine.lyrics.writing.parsing.lexicon import is_mostly_noun
 from keepsong.engine.lyrics.writing.parsing.morphology import find_lemmas
+from keepsong.engine.lyrics.writing.parsing.spelling import is_common_word
 from keepsong.engine.lyrics.writing.parsing.syntax import (
     find_subject,
     list_head_verbs,
@@ -25,6 +26,12 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import (
 RECIPROCAL_WORDS = frozenset({"together", "each other"})
 UNREAL_VERBS = frozenset({"could", "would", "had", "hadn't", "were"})  # "That he could see us"
 SINGER_OBJECTS = frozenset({"me", "us"})
+SINGER_PATTERN = re.compile(
+    r"(just |still |really |honestly )?(wanted (to (say|tell|let|thank)|\w+ to know)"
+    r"|(can't|cannot|couldn't) (wait|believe|imagine|ask for|thank|have (asked|done)|be \w+er$"
+    r"|be more)|wouldn't (trade|change|swap|have it)|would (love|give anything|be lost)"
+    r"|don't know (what|where|how) i|(will|gonna) (\w+ )?(miss|forget|remember|love))\b"
+)
 IMPERSONAL_PATTERN = re.compile(
     r"took (me|us) (\w+ ){0,2}(ages|forever|while|(minute|hour|day|week|month|year)s?)\b"
     r"|(cost|hit|scared|surprised|shocked|changed|broke|nearly killed) (me|us)\b"
@@ -78,19 +85,24 @@ def is_wished_event(phrase: Node) -> bool:
 
 def choose_verb_frame(phrase: Node, context: FrameContext) -> str:
     """Return the frame with the omitted subject of a verb phrase."""
+    if has_singer_subject(phrase):
+        return "i"
+    verb_key = list_head_verbs(phrase)[0].key
+    if not (is_common_word(verb_key) or verb_key.endswith(("s", "ed"))):  # Another language
+        return "none"
     if phrase.form == "s":
         return choose_present_subject(phrase, context)
-    verbs = list_terms([list_head_verbs(phrase)[0].word])
+    verbs = list_terms([verb_key])
     # "Put" and "quit" are also plain forms, which a wish is likelier to have.
     is_plain_wish = context.kind is StoryKind.WISH and verbs <= CUES["invariable_verbs"]
     if phrase.form == "past" and not is_plain_wish:
         return choose_past_subject(phrase, verbs, context)
-    if verbs & CUES["singer_verbs"]:
-        is_noun = phrase.keys[0] == "love" and phrase.leaves[0].label == "INTRANSITIVE"
-        return "none" if is_noun else "i"  # "Love at first sight"
     is_command = verbs & CUES["imperative_verbs"] or phrase.keys[0] in ("please", "go")
-    is_likely_noun = is_mostly_noun(list_head_verbs(phrase)[0].key)  # "Vet school, here you come"
-    if is_command or is_likely_noun or context.kind is not StoryKind.WISH:
+    is_likely_noun = is_mostly_noun(verb_key)  # "Vet school, here you come"
+    is_habit = context.is_for_couple or phrase.keys[0] in ("always", "still")
+    if context.kind is StoryKind.TRAIT and is_habit and not is_likely_noun:
+        return "you"
+    if is_command or is_likely_noun or "love" in verbs or context.kind is not StoryKind.WISH:
         return "none"
     if mentions_recipient(phrase):
         return "hoped_own_action"
@@ -98,6 +110,14 @@ def choose_verb_frame(phrase: Node, context: FrameContext) -> str:
         JOINT_WORDS - SINGER_OBJECTS - (RECIPROCAL_WORDS if context.is_for_couple else set())
     )
     return "hoped_joint_action" if list_terms(phrase.keys) & joint_words else "hoped_action"
+
+
+def has_singer_subject(phrase: Node) -> bool:
+    """Return True for "love her laugh" and "can't wait", but not for "love at first sight"."""
+    verb = list_head_verbs(phrase)[0]
+    is_noun = verb.key == "love" and verb.label == "INTRANSITIVE"
+    is_listed = verb.key in CUES["singer_verbs"] and not is_noun
+    return is_listed or SINGER_PATTERN.match(" ".join(phrase.keys)) is not None
 
 
 def choose_present_subject(phrase: Node, context: FrameContext) -> str:
@@ -136,6 +156,8 @@ def choose_past_subject(phrase: Node, verbs: set[str], context: FrameContext) ->
         may_be_participle = phrase.leaves[-1].label == "INTRANSITIVE"  # "Coupons, usually expired"
         return "none" if is_impersonal or may_be_participle else context.previous_subject
     if context.kind is StoryKind.TRAIT or terms & SINGER_OBJECTS:
+        return "you"
+    if context.is_for_couple and context.tells_beginning:
         return "you"
     return "we" if terms & JOINT_WORDS or verbs & CUES["joint_verbs"] else "none"
 

@@ -1,0 +1,99 @@
+"""The third parties in a story."""
+
+from dataclasses import dataclass
+
+from keepsong.engine.lyrics.writing.parsing.syntax import find_noun_function, list_enclosing_verbs
+from keepsong.engine.lyrics.writing.parsing.tree import Node
+from keepsong.engine.lyrics.writing.parsing.vocabulary import (
+    CONTENT_WORDS,
+    GIVEN_NAMES,
+    PROPER_NOUNS,
+    PROPER_SPELLINGS,
+)
+from keepsong.engine.lyrics.writing.stories.recipient import Gender, find_gender, find_name_gender
+from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE, PERSON_NOUNS, list_relations
+
+INDEFINITE_PRONOUNS = frozenset("everyone everybody someone somebody anyone anybody nobody".split())
+
+
+@dataclass(frozen=True)
+class Antecedent:
+    """A third party that a later pronoun could refer to."""
+
+    noun: Node  # The word that introduced it.
+    mention: Node  # The noun, or the last pronoun that stood for it.
+    gender: Gender | None  # None if "he" and "she" are both possible.
+    is_animate: bool = True
+
+    @property
+    def is_pet(self) -> bool:
+        return self.is_listed_in("pet")
+
+    @property
+    def is_child(self) -> bool:
+        return self.is_listed_in("bond_child") or self.is_listed_in("young")
+
+    @property
+    def is_subject(self) -> bool:
+        function = find_noun_function(self.mention)
+        return function is None or function.label == "Subject"
+
+    @property
+    def is_indefinite(self) -> bool:
+        return (self.mention.find_ancestor("Noun") or self.mention).keys[0] in ("a", "an", "some")
+
+    @property
+    def has_died(self) -> bool:
+        verbs = {verb.key for verb in list_enclosing_verbs(self.noun)}
+        function = find_noun_function(self.noun)
+        is_subject = function is not None and function.label == "Subject"
+        return bool(verbs & ({"died", "passed"} if is_subject else {"lost", "losing"}))
+
+    def is_listed_in(self, list_name: str) -> bool:
+        return bool(list_relations(self.noun.word) & PEOPLE[list_name])
+
+    def accepts(self, gender: Gender) -> bool:
+        return self.gender is gender or (self.gender is None and gender is not Gender.NEUTRAL)
+
+
+def create_antecedent(leaf: Node) -> Antecedent | None:
+    if leaf.key in INDEFINITE_PRONOUNS and leaf.find_role("Subject"):  # "Everyone has their say"
+        return Antecedent(leaf, leaf, Gender.NEUTRAL, is_animate=False)
+    if leaf.label not in ("NOUN", "MASS", "NAME") or is_description(leaf):
+        return None
+    if leaf.label == "NAME":
+        return (
+            Antecedent(leaf, leaf, find_name_gender(leaf.word)) if is_personal_name(leaf) else None
+        )
+    relations = list_relations(leaf.word)
+    if leaf.form == "p" and relations & CONTENT_WORDS["time_nouns"]:  # "For two days"
+        return None
+    phrase = leaf.find_ancestor("Noun") or leaf
+    is_animate = bool(relations & (PERSON_NOUNS | PEOPLE["pet"])) or leaf.key == "people"
+    if leaf.form == "p" or (phrase.keys[0] in ("every", "each") and is_animate):
+        return Antecedent(leaf, leaf, Gender.NEUTRAL, is_animate)
+    name = phrase.find_child("Name")  # As in "his friend Jake".
+    gender = find_gender(leaf.word) or (find_name_gender(name.text) if name else None)
+    return Antecedent(leaf, leaf, gender) if is_animate else None
+
+
+def is_personal_name(leaf: Node) -> bool:
+    """Return whether leaf starts a noun phrase that is only the name of a person."""
+    if not (leaf.parent and leaf.parent.find_role("Noun")) or leaf.word.islower():
+        return False
+    if leaf.find_ancestor("Reduced"):  # "A rabbit called Bun" is one third party, not two.
+        return False
+    if leaf.key in PROPER_SPELLINGS:
+        return leaf.word in PROPER_NOUNS["entertainment"] and leaf.key.split()[0] in GIVEN_NAMES
+    phrase = leaf.find_ancestor("Prepositional")
+    is_place = phrase and phrase.keys[0] in ("in", "at", "from", "to", "on")
+    return bool(find_name_gender(leaf.word)) or (leaf.word.istitle() and not is_place)
+
+
+def is_description(noun: Node) -> bool:
+    """Return whether noun introduces nobody, as in "she is a nurse" and "dog person"."""
+    function = find_noun_function(noun)
+    if function:
+        return function.label == "Modifier" or function.find_role("Predicate") is not None
+    phrase = noun.find_ancestor("Noun")
+    return not (noun.label == "NAME" or noun.form == "p" or (phrase and phrase.find_child("Owner")))

@@ -1,0 +1,65 @@
+"""Resolution of a possessive or reflexive pronoun that a third party could own."""
+
+from keepsong.engine.lyrics.writing.parsing.syntax import CLAUSE_LABELS, list_enclosing_verbs
+from keepsong.engine.lyrics.writing.parsing.tree import Node
+from keepsong.engine.lyrics.writing.stories.coreference.antecedents import (
+    INDEFINITE_PRONOUNS,
+    Antecedent,
+)
+from keepsong.engine.lyrics.writing.stories.coreference.discourse import (
+    Discourse,
+    Referent,
+    find_subject_head,
+    is_reflexive,
+)
+from keepsong.engine.lyrics.writing.stories.coreference.subject_scores import (
+    list_verb_terms,
+    resembles_recipient,
+)
+from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE, list_terms
+
+
+def resolve_possessive(pronoun: Node, rival: Antecedent, discourse: Discourse) -> Referent:
+    """Resolve a possessive or reflexive pronoun by its clause's subject and what it owns."""
+    possessed = list_possessed_terms(pronoun, discourse)
+    if rival.is_pet and possessed & PEOPLE["pet_possessions"]:
+        return Referent.OTHER
+    if find_subject_head(pronoun) is rival.mention:
+        return resolve_subject_possessive(pronoun, rival, discourse)
+    is_rivals = (
+        (rival.gender and possessed & PEOPLE["object_possessions"])
+        or (rival.is_child and possessed & PEOPLE["care_objects"])
+        or (rival.noun.label == "NAME" and possessed & PEOPLE["works"])
+        or (rival.gender and is_celebration(pronoun, discourse))
+    )
+    is_near = rival.mention in discourse.sentence_leaves
+    return Referent.OTHER if is_rivals and is_near else Referent.RECIPIENT
+
+
+def list_possessed_terms(pronoun: Node, discourse: Discourse) -> set[str]:
+    return list_terms(leaf.word for leaf in discourse.sentence_leaves[pronoun.end :][:2])
+
+
+def is_celebration(pronoun: Node, discourse: Discourse) -> bool:
+    """Return True for "for her birthday" and "for her 60th"."""
+    keys = [leaf.key for leaf in discourse.sentence_leaves[pronoun.start - 1 : pronoun.end + 1]]
+    return keys[:1] == ["for"] and (keys[-1] == "birthday" or keys[-1][0].isdigit())
+
+
+def resolve_subject_possessive(pronoun: Node, rival: Antecedent, discourse: Discourse) -> Referent:
+    """Resolve a possessive or reflexive pronoun in a clause whose subject is rival."""
+    clause = pronoun.find_ancestor(*CLAUSE_LABELS) or pronoun
+    between = discourse.list_leaves_after(rival.mention)
+    if is_reflexive(pronoun) or "own" in clause.keys or rival.noun.key in INDEFINITE_PRONOUNS:
+        return Referent.OTHER
+    if resembles_recipient(clause, rival) or any(leaf.key == pronoun.key for leaf in between):
+        return Referent.RECIPIENT  # The second "her" of "Mum sold her car to pay her fees".
+    verbs = list_verb_terms(pronoun)
+    is_body_part = list_possessed_terms(pronoun, discourse) & PEOPLE["body_parts"]
+    if verbs & PEOPLE["owner_verbs"] or (is_body_part and "have" in verbs):
+        return Referent.OTHER
+    is_present = any(verb.form == "s" for verb in list_enclosing_verbs(pronoun))
+    is_inherited = discourse.recipient.has_died and is_present  # "My son wears his watch"
+    if not rival.gender or is_inherited or verbs & PEOPLE["admirer_verbs"]:
+        return Referent.RECIPIENT
+    return Referent.UNCERTAIN

@@ -1,0 +1,149 @@
+"""Resolution of third-person pronouns: the recipient, or someone else in the story."""
+
+from collections.abc import Sequence
+from dataclasses import replace
+
+from keepsong.engine.lyrics.writing.parsing.syntax import CLAUSE_LABELS, list_enclosing_verbs
+from keepsong.engine.lyrics.writing.parsing.tree import Node, Sentence, list_leaves
+from keepsong.engine.lyrics.writing.stories.coreference.antecedents import (
+    Antecedent,
+    create_antecedent,
+)
+from keepsong.engine.lyrics.writing.stories.coreference.discourse import (
+    PRONOUN_GENDERS,
+    Discourse,
+    Referent,
+    find_subject_head,
+    has_recipient_subject,
+    is_reflexive,
+)
+from keepsong.engine.lyrics.writing.stories.coreference.possessives import resolve_possessive
+from keepsong.engine.lyrics.writing.stories.coreference.subject_scores import (
+    WEAK,
+    list_verb_terms,
+    score_subject,
+)
+from keepsong.engine.lyrics.writing.stories.mentions import is_literal_mention
+from keepsong.engine.lyrics.writing.stories.recipient import Gender
+from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE
+
+# Prepositions whose object can be the subject, as in "she takes it with her".
+REFLEXIVE_PREPOSITIONS = frozenset({"with", "around", "behind"})
+
+
+def resolve_story(sentences: Sequence[Sentence], discourse: Discourse) -> None:
+    """Record the referent of each pronoun and mention of sentences in discourse."""
+    for sentence in sentences:
+        discourse.sentence_leaves = list_leaves(sentence)
+        for leaf in discourse.sentence_leaves:
+            visit_leaf(leaf, discourse)
+            discourse.leaves.append(leaf)
+
+
+def visit_leaf(leaf: Node, discourse: Discourse) -> None:
+    if leaf.label == "RECIPIENT":
+        if is_referring_mention(leaf, discourse):
+            discourse.references[leaf] = Referent.RECIPIENT
+    elif leaf.key in PRONOUN_GENDERS:
+        rival = discourse.find_rival(PRONOUN_GENDERS[leaf.key])
+        referent = discourse.references[leaf] = resolve_pronoun(leaf, rival, discourse)
+        if rival and referent is not Referent.RECIPIENT and leaf.label != "POSSESSIVE":
+            discourse.antecedents.append(replace(rival, mention=leaf))
+    elif leaf.key in ("you", "your") and not discourse.mentions_recipient(discourse.leaves):
+        discourse.is_second_person = True
+    elif antecedent := create_antecedent(leaf):
+        discourse.antecedents.append(antecedent)
+
+
+def is_referring_mention(mention: Node, discourse: Discourse) -> bool:
+    """Return False for "she is my sister", "we named her Ana" and "love you, Ana"."""
+    if mention.find_ancestor("Owner") or mention.find_role("Subject", "Conjunct"):
+        return True
+    is_literal = is_literal_mention(mention, discourse.sentence_leaves)
+    if is_literal or mention.find_role("Predicate", "Vocative"):
+        return False
+    is_alone = len(mention.find_root().leaves) == 1
+    return not (is_alone or has_recipient_subject(mention, discourse.references))
+
+
+def resolve_pronoun(pronoun: Node, rival: Antecedent | None, discourse: Discourse) -> Referent:
+    if PRONOUN_GENDERS[pronoun.key] is not discourse.recipient.gender:
+        is_joint = rival is None and is_joint_reference(pronoun, discourse)
+        return Referent.BOTH if is_joint else Referent.OTHER
+    if rival is None:
+        is_other = pronoun.key in ("him", "them") and is_recipients_object(pronoun, discourse)
+        return Referent.OTHER if is_other else Referent.RECIPIENT
+    if discourse.is_second_person or is_group_reference(rival, discourse):
+        return Referent.OTHER
+    if pronoun.label == "SUBJECT":
+        return resolve_subject(pronoun, rival, discourse)
+    if pronoun.label == "OBJECT" and not is_reflexive(pronoun):
+        return resolve_object(pronoun, rival, discourse)
+    return resolve_possessive(pronoun, rival, discourse)
+
+
+def is_group_reference(rival: Antecedent, discourse: Discourse) -> bool:
+    """Return True for "they" after "my parents", unless it already stood for the recipient."""
+    pronouns = (leaf for leaf in discourse.leaves if leaf.key in PRONOUN_GENDERS)
+    is_group = rival.gender is Gender.NEUTRAL and rival.is_animate
+    return is_group and not (
+        discourse.mentions_recipient(pronouns) or discourse.recipient.is_plural
+    )
+
+
+def is_joint_reference(pronoun: Node, discourse: Discourse) -> bool:
+    companions = {other.noun for other in discourse.antecedents if other.is_animate}
+    is_pair = len(companions) == 1 and discourse.mentions_recipient(discourse.leaves)
+    return is_pair and pronoun.key in ("they", "their")
+
+
+def resolve_subject(pronoun: Node, rival: Antecedent, discourse: Discourse) -> Referent:
+    if not rival.is_animate:
+        is_animal = list_verb_terms(pronoun) & PEOPLE["animal_verbs"]
+        is_other = is_animal or is_sole_candidate(rival, discourse)
+        return Referent.OTHER if is_other else Referent.RECIPIENT
+    score = score_subject(pronoun, rival, discourse)
+    if abs(score) < WEAK and find_omissible_clause(pronoun):
+        return Referent.UNCERTAIN
+    return Referent.OTHER if score < 0 else Referent.RECIPIENT
+
+
+def find_omissible_clause(subject: Node) -> Node | None:
+    """Return the clause of subject, if it is a whole segment or a segment's final adverbial."""
+    root = subject.find_root()
+    if subject.find_ancestor(*CLAUSE_LABELS) is root:
+        return root
+    clause = subject.find_ancestor("Subordinate", "Time")
+    return clause if clause and clause.start > root.start and clause.end == root.end else None
+
+
+def resolve_object(pronoun: Node, rival: Antecedent, discourse: Discourse) -> Referent:
+    """An object differs from the subject of its clause, as in "he walks him"."""
+    is_trait = pronoun.find_root().symbol == "Verb.s" and not pronoun.find_ancestor(*CLAUSE_LABELS)
+    is_other = is_trait or is_recipients_object(pronoun, discourse)
+    return Referent.OTHER if is_other or is_sole_candidate(rival, discourse) else Referent.RECIPIENT
+
+
+def is_recipients_object(pronoun: Node, discourse: Discourse) -> bool:
+    """Return True for "he helps him", but not "he takes it with him" or "he lets me help him"."""
+    subject = find_subject_head(pronoun)
+    if not (subject and has_recipient_subject(pronoun, discourse.references)):
+        return False
+    between = discourse.list_leaves_after(subject)
+    has_object = any(verb.label == "TRANSITIVE" for verb in list_enclosing_verbs(pronoun))
+    if has_object and between and between[-1].key in REFLEXIVE_PREPOSITIONS:
+        return False
+    inner_phrase = pronoun.find_ancestor("Bare", "Infinitive", "Relative", "Reduced")
+    has_other_agent = inner_phrase and any(
+        leaf.start < inner_phrase.start and leaf.label in ("OBJECT", "PRONOUN", "NOUN", "NAME")
+        for leaf in between
+    )
+    return not has_other_agent
+
+
+def is_sole_candidate(rival: Antecedent, discourse: Discourse) -> bool:
+    """Return whether the sentence has named only rival, as in "we got a dog and named him"."""
+    is_likely = not rival.is_animate or (rival.is_pet and discourse.recipient.bond != "pet")
+    if not is_likely or rival.mention not in discourse.sentence_leaves or rival.is_subject:
+        return False
+    return not discourse.mentions_recipient(discourse.sentence_leaves)

@@ -1,0 +1,82 @@
+"""Frames for the three answers of a free idea."""
+
+from keepsong.engine.lyrics.writing.parsing.syntax import (
+    find_head_noun,
+    list_head_verbs,
+    list_items,
+)
+from keepsong.engine.lyrics.writing.parsing.tree import Node
+from keepsong.engine.lyrics.writing.stories.frames.context import (
+    NOUN_LABELS,
+    FrameContext,
+    mentions_recipient,
+)
+from keepsong.engine.lyrics.writing.stories.frames.noun_frames import is_plain_phrase
+from keepsong.engine.lyrics.writing.stories.frames.verb_frames import has_singer_subject
+from keepsong.engine.lyrics.writing.stories.model import StoryKind
+from keepsong.engine.lyrics.writing.stories.purposes import Purpose
+from keepsong.engine.lyrics.writing.stories.vocabulary import CUES, PERSON_NOUNS, list_relations
+
+TOPIC_LABELS = (*NOUN_LABELS, "Gerund", "Embedded", "Scene")
+SINGER_GERUNDS = frozenset("asking missing sending thanking thinking welcoming wishing".split())
+
+
+def choose_idea_frame(segment: Node, context: FrameContext, purpose: Purpose) -> str:
+    if segment.label == "Verb":
+        return choose_omitted_subject(segment, context, purpose)
+    is_greeting = segment.label == "Gerund" and segment.keys[0] in SINGER_GERUNDS
+    if (is_greeting and purpose.address) or (
+        segment.label == "Adjective" and mentions_recipient(segment)
+    ):
+        return "i_am"
+    if context.kind is StoryKind.ENDING:
+        return choose_ending_frame(segment)
+    if not (context.starts_story and (names_person(segment) or is_topic(segment))):
+        return "none"
+    return "imagery" if context.kind is StoryKind.IMAGES else choose_subject_frame(segment, purpose)
+
+
+def choose_omitted_subject(phrase: Node, context: FrameContext, purpose: Purpose) -> str:
+    if has_singer_subject(phrase):
+        return "i"
+    if phrase.form == "p" or mentions_recipient(phrase):
+        return "none"
+    if phrase.form == "s":
+        is_trait = context.kind is StoryKind.IMAGES and context.starts_story
+        has_object = list_head_verbs(phrase)[0].label != "INTRANSITIVE"
+        is_recipients = context.previous_subject == "you" or (is_trait and has_object)
+        return "you" if is_recipients and purpose.uses_second_person else "none"
+    is_own_news = context.kind is StoryKind.SUBJECT and context.starts_story and "my" in phrase.keys
+    return "i" if is_own_news else "none"  # "Passed my driving test"
+
+
+def is_topic(segment: Node) -> bool:
+    return segment.label in TOPIC_LABELS and is_plain_phrase(segment)
+
+
+def choose_ending_frame(segment: Node) -> str:
+    """Most closing fragments, such as "same time next year", are complete as typed."""
+    if segment.label == "Adjective" and len(segment.keys) == 1:
+        return "feeling"
+    heads = [find_head_noun(item) for item in list_items(segment)]
+    is_theme = all(head and list_relations(head.word) & CUES["themes"] for head in heads)
+    has_only_nouns = heads[-1] is segment.leaves[-1] and segment.keys[0] not in ("no", "twice")
+    return "conclusion" if segment.label in NOUN_LABELS and is_theme and has_only_nouns else "none"
+
+
+def choose_subject_frame(segment: Node, purpose: Purpose) -> str:
+    if segment.leaves[0].text == "you":
+        return "toast"
+    if purpose.uses_second_person and names_person(segment):
+        return "dedication"
+    # "I'm thinking about selling the house" would state a plan.
+    is_plan = segment.label == "Gerund" and purpose.subject_frame == "subject"
+    return "topic" if is_plan or purpose.subject_frame == "none" else purpose.subject_frame
+
+
+def names_person(segment: Node) -> bool:
+    """Return True for "my baby boy" and "the nurses on our ward", but not for "our wedding"."""
+    if segment.label not in (*NOUN_LABELS, "Vocative"):
+        return False
+    head = find_head_noun(segment) or segment.leaves[0]
+    return head.label in ("NAME", "RECIPIENT") or bool(list_relations(head.word) & PERSON_NOUNS)

@@ -1,0 +1,72 @@
+"""The user's own words in a free idea."""
+
+import pytest
+
+from tests.engine.lyrics.writing.helpers import FREE_IDEA, rewrite_story, write_text
+
+ANONYMOUS_IDEA = {**FREE_IDEA, "relationship": None}
+SUBJECT, IMAGES, ENDING = range(3)
+
+
+@pytest.mark.parametrize(
+    "song_request",
+    [
+        " and I need a pump up song",
+        " so can you make a song about that",
+        "!! song for the start line please",
+        ", would love a song that keeps me going",
+        " make it a rap",
+        " and i want something epic to play at mile 20",
+    ],
+)
+def test_closing_request_for_a_song_is_not_sung(song_request):
+    story = "I'm running my first marathon"
+    assert rewrite_story(story + song_request, **ANONYMOUS_IDEA) == story
+
+
+@pytest.mark.parametrize("story", ["we wrote a song together", "we need a holiday"])
+def test_story_that_resembles_a_request_is_sung(story):
+    assert rewrite_story(story, **ANONYMOUS_IDEA) == story
+
+
+@pytest.mark.parametrize(
+    ("subject", "expected"),
+    [
+        ("I want to thank my mum for all she does", "I want to thank you for all you do"),
+        ("my grandpa is turning 90", "you are turning 90"),
+        (
+            "my cat pickles who thinks shes a queen",
+            "this one is for my cat Pickles | you think you're a queen",
+        ),
+        (
+            "for my friend whose dad has just died",
+            "this one is for my friend | your dad has just died",
+        ),
+    ],
+)
+def test_person_in_the_subject_is_addressed(subject, expected):
+    assert rewrite_story(subject, mood="heartfelt", **ANONYMOUS_IDEA) == expected
+
+
+def test_tense_tells_the_addressee_from_the_person_who_died():
+    stories = ["for my friend whose dad just died", "he took us fishing. he is really struggling"]
+    text = write_text(stories=stories, **ANONYMOUS_IDEA)
+    assert "He took us fishing" in text
+    assert "You are really struggling" in text
+
+
+@pytest.mark.parametrize(
+    ("story", "prompt_index", "expected"),
+    [
+        ("growing up in iowa", SUBJECT, "this one is about growing up in Iowa"),
+        ("tin roof, cold coffee", IMAGES, "I think of the tin roof, cold coffee"),
+        ("new beginnings", ENDING, "it all comes down to new beginnings"),
+    ],
+)
+def test_fragment_gets_a_main_clause(story, prompt_index, expected):
+    assert rewrite_story(story, prompt_index, mood="heartfelt", **ANONYMOUS_IDEA) == expected
+
+
+@pytest.mark.parametrize("story", ["only 40 more days", "same time again next year"])
+def test_closing_slogan_is_sung_as_typed(story):
+    assert rewrite_story(story, ENDING, **ANONYMOUS_IDEA) == story

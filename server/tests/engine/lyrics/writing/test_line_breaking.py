@@ -1,0 +1,40 @@
+import pytest
+
+from keepsong.engine.lyrics.writing.assembly.line_breaking import list_layouts
+from tests.engine.lyrics.writing.helpers import list_statements
+
+
+def list_breakings(story):
+    """Return every layout that the planner can choose for the first statement of story."""
+    return [" / ".join(layout.lines) for layout in list_layouts(list_statements(story)[0])]
+
+
+@pytest.mark.parametrize(
+    ("story", "expected"),
+    [
+        (
+            "all nighters in the library living off ramen and red bull",
+            "I remember all nighters in the library / living off ramen and Red Bull",
+        ),
+        (
+            "we drove all night even though the heater was broken",
+            "oh, we drove all night / even though the heater was broken",
+        ),
+        (
+            "her rollerblading down our street in fairy wings",
+            "I'll never forget / you rollerblading down our street in fairy wings",
+        ),
+    ],
+)
+def test_line_breaks_between_phrases(story, expected):
+    assert expected in list_breakings(story)
+
+
+def test_short_first_line_is_padded_to_avoid_a_break_after_an_article():
+    story = "We hope she finds a good engineering job close to home"
+    assert list_breakings(story) == ["oh, we hope you find / a good engineering job close to home"]
+
+
+def test_no_layout_joins_the_end_of_a_clause_to_the_next():
+    story = "Grandad taught me to play gin rummy at the kitchen table and never let me win"
+    assert all(text.endswith("/ and never let me win") for text in list_breakings(story))

@@ -1,0 +1,78 @@
+"""Pronouns that the recipient shares with someone else in the story."""
+
+import pytest
+
+from tests.engine.lyrics.writing.helpers import BROTHER, TRAIT, rewrite_story
+
+
+@pytest.mark.parametrize(
+    ("story", "expected"),
+    [
+        ("her daughter Lily is 3 and she loves dinosaurs", "and she loves dinosaurs"),
+        ("aunt denise was waiting on the porch. she had a torch", "she had a torch"),
+        ("her mom packed me a lunch because she knew i had none", "because she knew"),
+        ("the waitress thought we were twins and she gave us cake", "and she gave us cake"),
+    ],
+)
+def test_third_party_stays_the_subject(story, expected):
+    assert expected in rewrite_story(story)
+
+
+@pytest.mark.parametrize(
+    ("story", "expected"),
+    [
+        ("His grandad gave him a rod. He slept with it for a week", "you slept with it"),
+        ("His coach cut him in June. He practiced every day", "you practiced every day"),
+        ("my uncle brought pizza and we sat on the bed and he told a story", "you told a story"),
+        ("He looks after my dad. He is so kind", "you are so kind"),
+    ],
+)
+def test_recipient_becomes_the_subject_again(story, expected):
+    assert expected in rewrite_story(story, **BROTHER)
+
+
+@pytest.mark.parametrize(
+    ("story", "expected"),
+    [
+        ("She calls grandma every day. She is 94", "she is 94"),
+        ("My daughter came early. Ana flew over. She was so tiny", "she was so tiny"),
+        ("She introduced me to her friend Kate. She's now my wife", "she's now my wife"),
+        ("Her teacher said she would never read. She was wrong", "she was wrong"),
+        ("Her niece copies all she does. She even walks like her", "she even walks like you"),
+    ],
+)
+def test_description_goes_to_the_person_it_suits(story, expected):
+    assert expected in rewrite_story(story)
+
+
+@pytest.mark.parametrize(
+    ("story", "expected"),
+    [
+        ("A cop stopped us. He asked Tom to wait and he gave him a mint", "you gave him a mint"),
+        ("He was my uncle's lodger. He told him about me", "you told him about me"),
+        ("we took him to meet santa and he pulled his beard", "you pulled his beard"),
+    ],
+)
+def test_object_differs_from_its_subject(story, expected):
+    assert expected in rewrite_story(story, **BROTHER)
+
+
+def test_present_tense_in_a_memorial_is_about_the_living():
+    story = "My daughter has her name. She asks about her all the time"
+    assert "she asks about you" in rewrite_story(story, TRAIT, occasion="memorial")
+
+
+def test_human_act_is_not_given_to_a_pet():
+    story = "My dad said he didnt want a dog. He ended up cooking him eggs"
+    expected = "my dad said he didn't want a dog | he ended up cooking you eggs"
+    assert rewrite_story(story, recipient_name="Max", relationship="dog") == expected
+
+
+def test_clause_with_an_uncertain_subject_is_left_out():
+    story = "He takes care of his little cousin Ben. He has autism"
+    assert rewrite_story(story, TRAIT, **BROTHER) == "you take care of your little cousin Ben"
+
+
+def test_given_names_tell_the_members_of_a_couple_apart():
+    fields = {"recipient_name": "Jen and Mike", "relationship": "friends"}
+    assert rewrite_story("She plans and he forgets", **fields) == "Jen plans and Mike forgets"
