@@ -21,17 +21,16 @@ LEAD_VOICES = {
     Vocal.INSTRUMENTAL_LIGHT: (Voice.FEMALE,),
 }
 # The center of each theme's register, in semitones above the lowest singable pitch.
-REGISTER_OFFSETS = {Theme.VERSE: 4, Theme.PRE_CHORUS: 7, Theme.BRIDGE: 8, Theme.CHORUS: 10}
-# The final tonic, in the same unit. A chorus falls to a low one or rises to a high one.
-TONIC_OFFSETS = (4, 5, 6, 7, 14, 15)
-TONIC_HEADROOM = 2  # A cadence needs the scale degree above the tonic.
+REGISTER_OFFSETS = {Theme.VERSE: 5, Theme.PRE_CHORUS: 8, Theme.BRIDGE: 9, Theme.CHORUS: 11}
+# The lowest tonic, in the same unit. A verse moves around it, and a chorus near the fifth above.
+TONIC_OFFSETS = range(1, 8)
+TONIC_HEADROOM = 9  # A hook needs the sixth above the tonic.
 
 
 @dataclass(frozen=True)
 class SongContext:
     style: Style
     key: Key
-    tonic_pitch: int  # The tonic on which a chorus ends.
     tempo_map: TempoMap
     pitch_range: range  # What every lead voice can sing, also after the key change.
     seed: int
@@ -51,4 +50,4 @@ def create_context(style: Style, tempo_map: TempoMap, vocal: Vocal, seed: int) -
     offsets = [offset for offset in TONIC_OFFSETS if offset + TONIC_HEADROOM < len(pitch_range)]
     tonic_pitch = start + create_random_stream(seed, "key", style.genre_id).choice(offsets)
     key = Key(tonic_pitch % OCTAVE, style.mode)
-    return SongContext(style, key, tonic_pitch, tempo_map, pitch_range, seed)
+    return SongContext(style, key, tempo_map, pitch_range, seed)

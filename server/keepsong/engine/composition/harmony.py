@@ -36,6 +36,13 @@ def harmonize_build(bar_count: int, context: SongContext) -> ChordChart:
     return _build_chart(_choose_progression(Theme.BRIDGE, context)[-bar_count:], context)
 
 
+def harmonize_solo(bar_count: int, context: SongContext) -> ChordChart:
+    """Return the last bar_count bars of the verse's looped progression, or of a twelve-bar form."""
+    forms = context.style.progressions.fixed_forms
+    bars = split_bars(forms[0]) if forms else _choose_progression(Theme.VERSE, context)
+    return _build_chart([bars[index % len(bars)] for index in range(-bar_count, 0)], context)
+
+
 def harmonize_ending(context: SongContext) -> ChordChart:
     """Return the closing cadence, whose last span is the final chord."""
     progression = context.create_stream("ending").choice(context.style.progressions.ending)
@@ -60,13 +67,25 @@ def _choose_progression(theme: Theme, context: SongContext) -> list[Bar]:
     stream = context.create_stream("progression", theme)
     if theme is Theme.CHORUS:
         return split_bars(stream.choice(progressions.chorus))
-    # Other themes contrast with the chorus by opening on different chords, where the style can.
-    options = list(
-        map(split_bars, progressions.verse if theme is Theme.VERSE else progressions.bridge)
-    )
-    chorus_opening = _choose_progression(Theme.CHORUS, context)[:PHRASE_BAR_COUNT]
-    contrasting = [bars for bars in options if bars[:PHRASE_BAR_COUNT] != chorus_opening]
+    # Where the style can, a verse opens unlike the chorus, and a bridge on a chord of its own.
+    chorus = _choose_progression(Theme.CHORUS, context)
+    if theme is Theme.VERSE:
+        options = list(map(split_bars, progressions.verse))
+        contrasting = [
+            bars for bars in options if bars[:PHRASE_BAR_COUNT] != chorus[:PHRASE_BAR_COUNT]
+        ]
+    else:
+        verse = _choose_progression(Theme.VERSE, context)
+        used_roots = {_find_first_root(bars, context) for bars in (verse, chorus)}
+        options = list(map(split_bars, progressions.bridge))
+        contrasting = [
+            bars for bars in options if _find_first_root(bars, context) not in used_roots
+        ]
     return stream.choice(contrasting or options)
+
+
+def _find_first_root(bars: Sequence[Bar], context: SongContext) -> int:
+    return parse_chord(bars[0][0], context.key).root
 
 
 def _choose_fixed_form(section: SectionPlan, context: SongContext) -> list[Bar] | None:

@@ -10,11 +10,14 @@ from keepsong.engine.composition.harmony import (
     harmonize_build,
     harmonize_ending,
     harmonize_section,
+    harmonize_solo,
     remove_clashing_extensions,
 )
 from keepsong.engine.composition.limits import MIN_HELD_NOTE_SECONDS
-from keepsong.engine.composition.melody.instrumental import compose_instrumental_phrase
-from keepsong.engine.composition.melody.ornaments import embellish_melody
+from keepsong.engine.composition.melody.instrumental import (
+    compose_instrumental_phrase,
+    compose_solo,
+)
 from keepsong.engine.composition.melody.pitch import Ending
 from keepsong.engine.composition.melody.text_setting import set_rapped_section, set_sung_section
 from keepsong.engine.composition.melody.tune import compose_tune
@@ -53,8 +56,10 @@ class SectionWriter:
                 if section not in self._sung_sections:
                     self._sung_sections[section] = self._write_sung_section(section)
                 return self._sung_sections[section]
-            case Passage.HOOK | Passage.SOLO:
-                return self._quote_theme(section)
+            case Passage.HOOK:
+                return self._quote_chorus(section)
+            case Passage.SOLO:
+                return self._write_solo(section)
             case Passage.BUILD | Passage.BREAK:
                 return SectionMusic(harmonize_build(section.bar_count, self._context))
             case Passage.ENDING:
@@ -74,9 +79,8 @@ class SectionWriter:
         last_notes = [melody[-1][-1] for melody in melodies]
         return SectionMusic(remove_clashing_extensions(chart, held_notes + last_notes), melodies)
 
-    def _quote_theme(self, section: SectionPlan) -> SectionMusic:
-        """Loop the sung tune of section's theme, or of the chorus if that theme is never sung."""
-        model = self._model_sections.get(section.theme, self._model_sections[Theme.CHORUS])
+    def _quote_chorus(self, section: SectionPlan) -> SectionMusic:
+        model = self._model_sections[Theme.CHORUS]
         music = self.write_section(model)
         offsets = range(0, section.beat_count, model.beat_count)
         spans = (span.shift(offset) for offset in offsets for span in music.chart.spans)
@@ -88,18 +92,23 @@ class SectionWriter:
             if offset + slot.start_beat + BEATS_PER_BAR <= section.beat_count
             for note in flatten_melodies([melody])
         ]
-        notes = _truncate_notes(notes, section.beat_count)
-        if section.passage is Passage.SOLO:
-            notes = embellish_melody(notes, chart, self._context.tempo_map)
+        return SectionMusic(
+            chart, instrumental_melody=tuple(_truncate_notes(notes, section.beat_count))
+        )
+
+    def _write_solo(self, section: SectionPlan) -> SectionMusic:
+        chart = harmonize_solo(section.bar_count, self._context)
+        notes = compose_solo(section.beat_count, chart, self._context)
         return SectionMusic(chart, instrumental_melody=tuple(notes))
 
     def _write_ending(self) -> SectionMusic:
-        motifs = load_motifs()
-        stream = self._context.create_stream("ending melody")
-        hits = parse_pattern(stream.choice(motifs.ending_rhythms)).hits
-        chart = harmonize_ending(self._context)
+        context = self._context
+        stream = context.create_stream("ending melody")
+        hits = parse_pattern(stream.choice(load_motifs().ending_rhythms)).hits
+        chart = harmonize_ending(context)
+        center_pitch = context.get_center_pitch(Theme.BRIDGE)
         notes = compose_instrumental_phrase(
-            hits, stream.choice(motifs.cadence_contours), chart, self._context, Ending.TONIC
+            hits, chart, center_pitch, stream, context, Ending.TONIC
         )
         return SectionMusic(
             remove_clashing_extensions(chart, notes), instrumental_melody=tuple(notes)

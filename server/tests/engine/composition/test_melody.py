@@ -6,7 +6,6 @@ import pytest
 
 from benchmarks import composition_metrics as metrics
 from keepsong.engine.composition.composer import build_score, compose_score
-from keepsong.engine.composition.melody.pitch_costs import MIN_LEAP
 from keepsong.engine.composition.theory import is_semitone_apart
 from keepsong.engine.options import Genre, Mood, Tempo
 from tests.engine.composition.builders import (
@@ -120,11 +119,13 @@ def test_uplifting_song_raises_the_last_chorus_by_a_tone():
     assert last == [(seconds, pitch + 2) for seconds, pitch in first]
 
 
-def test_hook_leaps_up_to_the_name(song):
-    hook = list_sections(build_score(song), "chorus")[0].lines[0]
-    pickup_pitch, name_pitch, *_ = list_pitches(hook.lead.notes)
+@pytest.mark.parametrize("genre", Genre)
+def test_hook_leaps_up(genre):
+    assert metrics.has_hook_leap(create_song(genre=genre))
 
-    assert name_pitch - pickup_pitch >= MIN_LEAP
+
+def test_hook_returns_within_the_chorus(song):
+    assert metrics.measure_hook_repetition(song) >= 2 / 3
 
 
 def test_name_with_a_weak_ending_falls_in_most_hooks():

@@ -9,8 +9,8 @@ def test_strong_ending_takes_the_stressed_pitch_of_a_weak_ending():
     assert Phrase(WEAK_ENDING, (60, 64, 67, 60)).map_pitches(STRONG_ENDING) == [60, 64, 67]
 
 
-def test_weak_ending_falls_to_the_last_pitch_of_a_strong_ending():
-    assert Phrase(STRONG_ENDING, (60, 64, 62)).map_pitches(WEAK_ENDING) == [60, 64, 64, 62]
+def test_weak_ending_holds_the_last_pitch_of_a_strong_ending():
+    assert Phrase(STRONG_ENDING, (60, 64, 62)).map_pitches(WEAK_ENDING) == [60, 64, 62, 62]
 
 
 def test_extra_syllable_after_a_leap_does_not_return_to_the_pickup():

@@ -12,7 +12,7 @@ from keepsong.engine.composition.melody.instrumental import compose_instrumental
 from keepsong.engine.composition.notation import EIGHTH, BeatNote
 from keepsong.engine.composition.patterns import Hit, parse_pattern, repeat_pattern
 from keepsong.engine.composition.style.data_files import load_motifs
-from keepsong.engine.composition.style.schema import Texture
+from keepsong.engine.composition.style.schema import Texture, Theme
 from keepsong.engine.composition.theory import OCTAVE, Key
 
 MIN_ANSWER_SPACING_BEATS = 12  # Without call and response, at most every second line is answered.
@@ -110,6 +110,8 @@ def _compose_answer(
     """An answer has the same shape wherever its position in a theme returns."""
     phrase_index = int(hits[0].start_beat - section.start_beat) // PHRASE_BEATS
     stream = context.create_stream("counter-line", section.plan.theme, phrase_index)
-    contour = stream.choice(load_motifs().counter_line_contours)
+    center_pitch = context.get_center_pitch(Theme.CHORUS)
     key = Key((context.key.tonic + section.plan.transposition) % OCTAVE, context.key.mode)
-    return compose_instrumental_phrase(hits, contour, sheet.chart, replace(context, key=key))
+    return compose_instrumental_phrase(
+        hits, sheet.chart, center_pitch, stream, replace(context, key=key)
+    )

@@ -48,6 +48,7 @@ class SectionPlan:
     step_beats: float = 0.5  # The usual length of a syllable: an eighth or a sixteenth.
     earliest_entry_beat: float = -SECTION_PICKUP_BEATS
     transposition: int = 0  # Semitones above the home key.
+    is_twelve_bar: bool = False
     is_rapped: bool = False
     is_last_sung: bool = False
 
@@ -61,7 +62,7 @@ class SectionPlan:
 
     @property
     def ends_on_tonic(self) -> bool:
-        return self.theme is Theme.CHORUS or self.is_last_sung
+        return self.theme is Theme.CHORUS or self.is_twelve_bar or self.is_last_sung
 
 
 @dataclass(frozen=True)

@@ -54,6 +54,7 @@ def lay_out_section(section: OutlineSection, pacing: Pacing) -> SectionPlan:
         bar_count=math.ceil(sum(spacings) / BEATS_PER_BAR),
         slots=tuple(map(LineSlot, section.lines, start_beats, beat_counts)),
         step_beats=pacing.step_beats,
+        is_twelve_bar=pacing.is_twelve_bar,
     )
 
 

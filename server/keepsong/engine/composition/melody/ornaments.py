@@ -1,18 +1,26 @@
-"""Decorations that keep a tune's structural notes: vocal runs and instrumental embellishment."""
+"""Vocal runs, which decorate the end of a line and keep the tune's structural notes."""
 
 from collections.abc import Sequence
 from itertools import pairwise
 
 from keepsong.engine.composition.context import SongContext
-from keepsong.engine.composition.melody.pitch_costs import MAX_STEP, TENDENCY_INTERVALS
+from keepsong.engine.composition.melody.pitch_costs import (
+    MAX_STEP,
+    PREFERRED_INTERVALS,
+    TENDENCY_INTERVALS,
+)
 from keepsong.engine.composition.notation import EIGHTH, SIXTEENTH, BeatNote, ChordChart, LineMelody
+from keepsong.engine.composition.style.schema import MelodyScale
 from keepsong.engine.composition.tempo_map import TempoMap
-from keepsong.engine.composition.theory import OCTAVE, Chord, find_scale_neighbor
+from keepsong.engine.composition.theory import (
+    OCTAVE,
+    Chord,
+    find_scale_neighbor,
+    transpose_pitch_classes,
+)
 
 MIN_RUN_NOTE_SECONDS = 0.14
 MIN_LAST_RUN_NOTE_SECONDS = 0.4
-MAX_APPROACH_NOTE_COUNT = 3
-PASSING_NOTE_VELOCITY = 80
 
 
 def add_melisma(
@@ -32,21 +40,6 @@ def add_melisma(
         for (start_beat, end_beat), pitch in zip(beat_ranges, pitches, strict=True)
     )
     return (*melody[:-1], melisma)
-
-
-def embellish_melody(
-    notes: Sequence[BeatNote], chart: ChordChart, tempo_map: TempoMap
-) -> list[BeatNote]:
-    """Lead from each long note into the next one by a scale run, as a soloist does."""
-    run_beats = _choose_run_beats(tempo_map)
-    embellished = []
-    for note, next_note in pairwise(notes):
-        free_beats = next_note.start_beat - note.start_beat - EIGHTH
-        note_count = min(MAX_APPROACH_NOTE_COUNT, int(free_beats / EIGHTH))
-        run = _build_approach_run(note, next_note, note_count, run_beats, chart)
-        end_beat = min(note.end_beat, run[0].start_beat) if run else note.end_beat
-        embellished += [note._replace(end_beat=end_beat), *run]
-    return [*embellished, *notes[-1:]]
 
 
 def _choose_run_beats(tempo_map: TempoMap) -> float:
@@ -74,18 +67,35 @@ def _divide_note(
 def _find_run_pitches(
     melody: LineMelody, chords: Sequence[Chord], context: SongContext, *, is_cadence: bool
 ) -> list[int]:
-    """Return a run down a third, or [] if its ends are unstable or it starts too high.
+    """Return a run of two steps down, or [] if it starts too high or its ends are unstable.
 
     A cadence runs down into the last note of melody, and any other line runs down from it.
     """
     last_pitch = melody[-1][0].pitch
     direction = 1 if is_cadence else -1
-    neighbor = find_scale_neighbor(last_pitch, direction, chords[0].scale)
-    third = find_scale_neighbor(neighbor, direction, chords[0].scale)
-    pitches = sorted((last_pitch, neighbor, third), reverse=True)
-    is_reachable = pitches[0] <= max(notes[0].pitch for notes in melody[-2:]) + MAX_STEP
-    is_stable = all(_is_resting_pitch(pitch, chords, context) for pitch in (last_pitch, third))
-    return pitches if is_reachable and is_stable else []
+    highest_pitch = max(notes[0].pitch for notes in melody[-2:]) + MAX_STEP
+    for scale in _list_run_scales(chords[0], context):
+        neighbor = find_scale_neighbor(last_pitch, direction, scale)
+        far_pitch = find_scale_neighbor(neighbor, direction, scale)
+        is_stable = all(
+            _is_resting_pitch(pitch, chords, context) for pitch in (last_pitch, far_pitch)
+        )
+        if is_stable and far_pitch <= highest_pitch:
+            return sorted((last_pitch, neighbor, far_pitch), reverse=True)
+    return []
+
+
+def _list_run_scales(chord: Chord, context: SongContext) -> list[frozenset[int]]:
+    """Return the scales that a run can follow, with the genre's own first."""
+    key, melody_scale = context.key, context.style.genre.melody_scale
+    if melody_scale is MelodyScale.DIATONIC:
+        return [chord.scale]
+    preferred = frozenset(
+        transpose_pitch_classes(PREFERRED_INTERVALS[melody_scale, key.mode], key.tonic)
+    )
+    return (
+        [preferred] if melody_scale is MelodyScale.BLUES else [preferred & chord.scale, chord.scale]
+    )
 
 
 def _find_turn_pitches(pitch: int, chord: Chord, pitch_range: range) -> list[int]:
@@ -100,16 +110,3 @@ def _is_resting_pitch(pitch: int, chords: Sequence[Chord], context: SongContext)
     is_tendency_tone = (pitch - context.key.tonic) % OCTAVE in TENDENCY_INTERVALS[context.key.mode]
     is_consonant = all(pitch % OCTAVE in chord.triad for chord in chords)
     return is_consonant and not is_tendency_tone and pitch in context.pitch_range
-
-
-def _build_approach_run(
-    note: BeatNote, next_note: BeatNote, note_count: int, run_beats: float, chart: ChordChart
-) -> list[BeatNote]:
-    """Return note_count scale steps that arrive at next_note from the side of note."""
-    direction = -1 if note.pitch < next_note.pitch else 1
-    run = [next_note]
-    for _ in range(note_count):
-        start_beat = run[0].start_beat - run_beats
-        pitch = find_scale_neighbor(run[0].pitch, direction, chart.get_chord(start_beat).scale)
-        run.insert(0, BeatNote(start_beat, run[0].start_beat, pitch, PASSING_NOTE_VELOCITY))
-    return run[:-1]

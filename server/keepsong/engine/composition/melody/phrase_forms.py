@@ -5,7 +5,7 @@ from enum import Enum, auto
 
 from keepsong.engine.composition.form.model import SectionPlan
 from keepsong.engine.composition.form.phrase_roles import PhraseRole, assign_phrase_roles
-from keepsong.engine.composition.notation import ChordChart
+from keepsong.engine.composition.style.schema import Theme
 
 
 class Development(Enum):
@@ -16,7 +16,7 @@ class Development(Enum):
     SEQUENCE = auto()  # The motif's rhythm and shape on other scale degrees.
 
 
-# One entry per PhraseRole. A period needs the opening chord to return in its third phrase.
+# One entry per PhraseRole. Verses and choruses are periods, which restate their first line.
 PERIOD_FORMS = (
     (Development.NEW, Development.NEW, Development.REPEAT, Development.NEW),
     (Development.NEW, Development.SEQUENCE, Development.REPEAT, Development.NEW),
@@ -31,17 +31,25 @@ SENTENCE_FORMS = (
 SESTET_LINE_COUNT = 6
 CLIMAX_FORM = (Development.NEW,) * len(PhraseRole)
 
+# Each phrase's semitones above the center of its theme's register.
+REGISTER_SHAPES = {
+    Theme.VERSE: ((0, -1, 1, 0), (-1, 0, 1, 1), (0, -2, 1, 0), (-1, 1, 0, 1)),
+    Theme.PRE_CHORUS: ((-1, 0, 1, 2), (0, -1, 1, 1)),
+    Theme.CHORUS: ((1, -2, 1, -2), (-1, 2, 2, -2), (0, -2, 1, 1), (2, 0, 1, -1), (0, 1, 2, 0)),
+    Theme.BRIDGE: ((-3, -1, 1, 3), (3, 1, -1, 1), (-1, -3, 1, 2), (2, -1, 0, 2)),
+}
 
-def choose_phrase_form(
-    section: SectionPlan, chart: ChordChart, stream: random.Random
-) -> tuple[Development, ...]:
+
+def choose_register_shape(theme: Theme, stream: random.Random) -> tuple[int, ...]:
+    return stream.choice(REGISTER_SHAPES[theme])
+
+
+def choose_phrase_form(section: SectionPlan, stream: random.Random) -> tuple[Development, ...]:
     """Prefer a form in which lines that start with the same words share the motif."""
     roles = assign_phrase_roles(len(section.slots))
     slots = {role: section.slots[roles.index(role)] for role in roles}
     opening = section.slots[0]
-    restatement_beat = slots.get(PhraseRole.RESTATEMENT, opening).start_beat
-    is_period = chart.get_chord(restatement_beat).root == chart.get_chord(0).root
-    forms = PERIOD_FORMS if is_period else SENTENCE_FORMS
+    forms = PERIOD_FORMS if section.theme in (Theme.VERSE, Theme.CHORUS) else SENTENCE_FORMS
     repeated_word_roles = [
         role
         for role in (PhraseRole.ANSWER, PhraseRole.RESTATEMENT)

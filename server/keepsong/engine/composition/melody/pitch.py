@@ -9,7 +9,13 @@ import numpy as np
 from keepsong.engine.composition.context import SongContext
 from keepsong.engine.composition.limits import MIN_HELD_NOTE_SECONDS
 from keepsong.engine.composition.melody import pitch_costs
-from keepsong.engine.composition.melody.pitch_costs import MAX_PENTATONIC_STEP, MAX_STEP, MIN_LEAP
+from keepsong.engine.composition.melody.figures import PitchRows
+from keepsong.engine.composition.melody.pitch_costs import (
+    MAX_PENTATONIC_STEP,
+    MAX_STEP,
+    MIN_LEAP,
+    SEMITONE_DISSONANCE,
+)
 from keepsong.engine.composition.notation import ChordChart
 from keepsong.engine.composition.rhythm.phrasing import TimedSyllable
 from keepsong.engine.composition.rhythm.prosody import SyllableProsody
@@ -18,32 +24,31 @@ from keepsong.engine.composition.search import (
     Costs,
     find_cheapest_second_order_path,
 )
-from keepsong.engine.composition.style.schema import MelodyScale
 from keepsong.engine.composition.theory import OCTAVE
 
-HELD_DISSONANCE_COST = 9.0
+HELD_CLASH_COST = 20.0
+CADENCE_DISSONANCE_COST = 9.0
 STRONG_BEAT_DISSONANCE_COST = 2.8
-WHOLE_BEAT_DISSONANCE_COST = 1.8
-BACKBEAT_DISSONANCE_COST = 0.4
+WHOLE_BEAT_DISSONANCE_COST = 0.8
+BACKBEAT_DISSONANCE_COST = 0.3
 PASSING_DISSONANCE_COST = 0.05
-UNRESOLVED_DISSONANCE_COST = 2.5
-UNPREPARED_DISSONANCE_COST = 0.8
-REPEATED_DISSONANCE_COST = 0.4
+UNRESOLVED_DISSONANCE_COST = 2.0
+UNPREPARED_DISSONANCE_COST = 0.5
+REPEATED_DISSONANCE_COST = 0.3
 UNSTRESSED_RISE_COST = 0.2  # For each squared semitone beyond a step.
 UNSTRESSED_FALL_COST = 1.0
-LEVEL_WEAK_ENDING_COST = 1.5
-RISING_WEAK_ENDING_COST = 2.2
-NAME_ENDING_WEIGHT = 2.2
-MISSING_LEAP_COST = 11.0
-SECOND_LEAP_COST = 2.5
+LEVEL_WEAK_ENDING_COST = 0.8
+RISING_WEAK_ENDING_COST = 2.0
+NAME_ENDING_WEIGHT = 3.5
 TONIC_ON_QUESTION_COST = 1.0
-TENDENCY_TONE_DISSONANCE = 0.2
+TENDENCY_TONE_DISSONANCE = 0.12
 TENDENCY_TONE_SKIP_COST = 0.6
-MAX_CORRECTION_COST = 3.0
+MAX_CORRECTION_COST = 4.0
 
-TARGET_DISTANCE_COST = 0.14  # For each semitone.
-TARGET_INTERVAL_COST = 0.2  # For each semitone beyond the first, which only changes quality.
-TARGET_DIRECTION_COST = 0.3
+TARGET_CHANGE_COST = 1.6
+TARGET_DISTANCE_COST = 0.2  # For each semitone.
+TARGET_INTERVAL_COST = 0.25  # For each semitone beyond the first, which only changes quality.
+TARGET_DIRECTION_COST = 0.4
 TARGET_REPETITION_WEIGHT = 0.3  # A target repeats a pitch mostly to cover an extra syllable.
 
 
@@ -62,43 +67,41 @@ class PitchSearch:
         chart: ChordChart,
         context: SongContext,
         ending: Ending,
-        leap_index: int | None = None,
     ) -> None:
-        """The phrase rises by a fourth or more to syllables[leap_index], which is not the first."""
         self._context = context
         self._intervals = pitch_costs.compute_intervals(context.pitch_range)
         self._is_tendency_tone = pitch_costs.find_tendency_tones(context.pitch_range, context.key)
         ratings = np.array([self._rate_harmony(syllable, chart) for syllable in syllables])
         scale_costs, dissonances = ratings[:, 0], ratings[:, 1]
-        weights = np.array([*map(self._weigh_dissonance, syllables[:-1]), HELD_DISSONANCE_COST])
+        weights = np.array([*map(self._weigh_dissonance, syllables[:-1]), CADENCE_DISSONANCE_COST])
         tensions = dissonances + TENDENCY_TONE_DISSONANCE * self._is_tendency_tone
         self._note_costs = scale_costs + weights[:, None] * tensions
+        is_held = np.array([*map(self._is_held, syllables[:-1]), True])
+        self._note_costs += HELD_CLASH_COST * (
+            is_held[:, None] & (dissonances == SEMITONE_DISSONANCE)
+        )
         self._note_costs[-1] += self._compute_ending_costs(ending)
         self._motion_costs = self._compute_motion_costs(syllables)
         self._motion_costs += self._compute_resolution_costs(dissonances)
         self._motion_costs += self._compute_weak_ending_costs(syllables)
-        if leap_index is not None:
-            self._motion_costs += self._compute_leap_costs(len(syllables), leap_index)
 
-    def estimate_costs(self, targets: Sequence[Sequence[int]]) -> Costs:
+    def estimate_costs(self, targets: PitchRows) -> Costs:
         """Return for each target a cheap measure of how much fit_target would have to change it."""
         pitch_range = self._context.pitch_range
-        unclipped_states = np.array(targets) - pitch_range.start
+        unclipped_states = targets - pitch_range.start
         states = unclipped_states.clip(0, len(pitch_range) - 1)
         steps = np.arange(states.shape[1])
         costs = np.hstack(
             (
-                self._note_costs[steps, states] + np.abs(states - unclipped_states),
+                self._note_costs[steps, states] + FORBIDDEN_COST * (states != unclipped_states),
                 self._motion_costs[steps[:-1], states[:, :-1], states[:, 1:]],
             )
         )
         totals: Costs = costs.clip(max=MAX_CORRECTION_COST).sum(axis=1)
         return totals
 
-    def fit_target(
-        self, target_pitches: Sequence[int], fidelity: float = 1.0
-    ) -> tuple[float, tuple[int, ...]]:
-        """Return the best phrase's cost and pitches. fidelity scales the cost of any departure."""
+    def fit_target(self, target_pitches: Sequence[int]) -> tuple[float, tuple[int, ...]]:
+        """Return the cost and the pitches of the best phrase that is close to target_pitches."""
         pitch_range = self._context.pitch_range
         distances = np.abs(np.array(pitch_range) - np.array(target_pitches)[:, None])
         target_intervals = np.diff(target_pitches)[:, None, None]
@@ -108,9 +111,10 @@ class PitchSearch:
             TARGET_INTERVAL_COST * interval_errors + TARGET_DIRECTION_COST * direction_errors
         )
         shape_costs *= np.where(target_intervals == 0, TARGET_REPETITION_WEIGHT, 1.0)
+        change_costs = TARGET_CHANGE_COST * (distances > 0) + TARGET_DISTANCE_COST * distances
         path = find_cheapest_second_order_path(
-            list(self._note_costs + fidelity * TARGET_DISTANCE_COST * distances),
-            list(self._motion_costs + fidelity * shape_costs),
+            list(self._note_costs + change_costs),
+            list(self._motion_costs + shape_costs),
             pitch_costs.compute_triple_costs(pitch_range),
         )
         return path.cost, tuple(pitch_range[state] for state in path.states)
@@ -129,12 +133,15 @@ class PitchSearch:
         ]
         return np.maximum.reduce(scale_costs), np.maximum.reduce(dissonances)
 
-    def _weigh_dissonance(self, syllable: TimedSyllable) -> float:
+    def _is_held(self, syllable: TimedSyllable) -> bool:
         convert_beat = self._context.tempo_map.convert_beat
         seconds = convert_beat(syllable.end_beat) - convert_beat(syllable.start_beat)
-        if seconds >= MIN_HELD_NOTE_SECONDS or syllable.prosody.is_name_stress:
-            return HELD_DISSONANCE_COST
-        if syllable.start_beat % 2 == 0:
+        return seconds >= MIN_HELD_NOTE_SECONDS
+
+    def _weigh_dissonance(self, syllable: TimedSyllable) -> float:
+        if syllable.prosody.is_cadence or syllable.prosody.is_main_name_stress:
+            return CADENCE_DISSONANCE_COST
+        if syllable.start_beat % 2 == 0 or syllable.end_beat - syllable.start_beat > 1:
             return STRONG_BEAT_DISSONANCE_COST
         if syllable.end_beat - syllable.start_beat >= 1:
             return WHOLE_BEAT_DISSONANCE_COST
@@ -158,31 +165,21 @@ class PitchSearch:
         costs += TENDENCY_TONE_SKIP_COST * (
             has_tendency_tone & (np.abs(self._intervals) > MAX_STEP)
         )
-        return costs + pitch_costs.compute_interval_costs(
-            context.pitch_range, context.style.mood.leap_cost_factor
-        )
+        return costs + pitch_costs.compute_interval_costs(context.pitch_range)
 
     def _compute_weak_ending_costs(self, syllables: Sequence[TimedSyllable]) -> Costs:
         """A clause that ends like "morning" or "Sarah" falls from its stress, as in speech."""
         weights = [
-            _weigh_weak_ending(first.prosody, second.prosody, ends_line=second is syllables[-1])
+            _weigh_weak_ending(first.prosody, second.prosody)
             for first, second in pairwise(syllables)
         ]
         costs: Costs = LEVEL_WEAK_ENDING_COST * (self._intervals == 0)
         costs += RISING_WEAK_ENDING_COST * (self._intervals > 0)
         return np.multiply.outer(weights, costs)
 
-    def _compute_leap_costs(self, syllable_count: int, leap_index: int) -> Costs:
-        """The rise to leap_index is the only leap of the phrase."""
-        second_leap_costs = SECOND_LEAP_COST * (np.abs(self._intervals) >= MIN_LEAP)
-        costs: Costs = np.tile(second_leap_costs, (syllable_count - 1, 1, 1))
-        costs[leap_index - 1] = MISSING_LEAP_COST * (self._intervals < MIN_LEAP)
-        return costs
-
     def _compute_resolution_costs(self, dissonances: Costs) -> Costs:
         """A note outside the chord is reached and left by step."""
-        is_diatonic = self._context.style.genre.melody_scale is MelodyScale.DIATONIC
-        is_skip = np.abs(self._intervals) > (MAX_STEP if is_diatonic else MAX_PENTATONIC_STEP)
+        is_skip = np.abs(self._intervals) > MAX_PENTATONIC_STEP
         is_dissonant = dissonances >= 1
         exit_costs = UNRESOLVED_DISSONANCE_COST * is_skip
         exit_costs += REPEATED_DISSONANCE_COST * (self._intervals == 0)
@@ -191,10 +188,8 @@ class PitchSearch:
         return costs
 
 
-def _weigh_weak_ending(
-    first: SyllableProsody, second: SyllableProsody, *, ends_line: bool
-) -> float:
+def _weigh_weak_ending(first: SyllableProsody, second: SyllableProsody) -> float:
     """Return 0 unless second is an unstressed syllable that follows a stress and ends a clause."""
-    if second.is_stressed or not first.is_stressed or not (second.ends_clause or ends_line):
+    if second.is_stressed or not first.is_stressed or not (second.ends_clause or first.is_cadence):
         return 0.0
     return NAME_ENDING_WEIGHT if first.is_main_name_stress else 1.0

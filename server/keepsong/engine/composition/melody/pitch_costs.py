@@ -14,19 +14,20 @@ MAX_STEP = 2
 MAX_PENTATONIC_STEP = 3
 MIN_LEAP = 5
 # By interval in semitones. Steps are free, and the tritone and sevenths are hard to sing.
-INTERVAL_COSTS = (0.12, 0.0, 0.0, 0.3, 0.45, 0.7, 4.0, 1.1, 1.8, 1.6, 5.0, 8.0, 3.0, 12.0)
+INTERVAL_COSTS = (0.05, 0.0, 0.0, 0.1, 0.25, 0.45, 5.0, 0.65, 1.8, 1.7, 5.0, 8.0, 3.0, 12.0)
 
 # The preferred notes of each scale, in semitones above the tonic.
 PREFERRED_INTERVALS = {
     (MelodyScale.PENTATONIC, Mode.MAJOR): (0, 2, 4, 7, 9),
     (MelodyScale.PENTATONIC, Mode.MINOR): (0, 2, 3, 5, 7, 10),
-    (MelodyScale.BLUES, Mode.MAJOR): (0, 3, 5, 7, 9, 10),
+    (MelodyScale.BLUES, Mode.MAJOR): (0, 3, 5, 7, 10),
     (MelodyScale.BLUES, Mode.MINOR): (0, 3, 5, 7, 10),
 }
 # The degrees that pull towards a neighbor a semitone away, and make poor resting points.
 TENDENCY_INTERVALS = {Mode.MAJOR: (1, 5, 6, 8, 11), Mode.MINOR: (4, 8, 11)}
 UNPREFERRED_NOTE_COST = 0.25
-CHROMATIC_NOTE_COST = 0.3
+NON_BLUES_NOTE_COST = 1.6
+CHROMATIC_NOTE_COST = 0.7
 EXTENSION_DISSONANCE = 0.12
 SEMITONE_DISSONANCE = 1.5
 
@@ -35,7 +36,7 @@ CONSECUTIVE_LEAP_COST = 3.0
 CONSECUTIVE_SKIP_COST = 0.25
 OSCILLATION_COST = 0.12
 SKIP_OSCILLATION_COST = 0.4
-THIRD_REPETITION_COST = 0.7
+THIRD_REPETITION_COST = 0.4
 
 
 @lru_cache(maxsize=64)
@@ -53,12 +54,8 @@ def expand_interval_costs(costs_by_size: tuple[float, ...], pitch_range: range) 
     return costs
 
 
-@lru_cache(maxsize=64)
-def compute_interval_costs(pitch_range: range, leap_cost_factor: float) -> Costs:
-    is_skip = np.abs(compute_intervals(pitch_range)) > MAX_STEP
-    return expand_interval_costs(INTERVAL_COSTS, pitch_range) * np.where(
-        is_skip, leap_cost_factor, 1.0
-    )
+def compute_interval_costs(pitch_range: range) -> Costs:
+    return expand_interval_costs(INTERVAL_COSTS, pitch_range)
 
 
 @lru_cache(maxsize=64)
@@ -98,8 +95,9 @@ def compute_dissonances(pitch_range: range, chord: Chord) -> Costs:
 def _rate_scale_fit(pitch_class: int, chord: Chord, key: Key, scale: MelodyScale) -> float:
     preferred_intervals = PREFERRED_INTERVALS.get((scale, key.mode), range(OCTAVE))
     is_preferred = (pitch_class - key.tonic) % OCTAVE in preferred_intervals
-    if is_preferred and scale is MelodyScale.BLUES:
-        return 0.0
+    if scale is MelodyScale.BLUES:
+        other_cost = NON_BLUES_NOTE_COST if pitch_class in chord.triad else FORBIDDEN_COST
+        return 0.0 if is_preferred else other_cost
     if pitch_class not in chord.scale:
         return FORBIDDEN_COST
     chromatic_cost = 0.0 if pitch_class in key.scale else CHROMATIC_NOTE_COST

@@ -4,13 +4,15 @@ from keepsong.engine.composition.context import SongContext
 from keepsong.engine.composition.form.model import SectionPlan
 from keepsong.engine.composition.form.phrase_roles import PhraseRole, assign_phrase_roles
 from keepsong.engine.composition.melody.ornaments import add_melisma
-from keepsong.engine.composition.melody.tune import REPEAT_FIDELITY, Tune, create_pitch_search
+from keepsong.engine.composition.melody.pitch import PitchSearch
+from keepsong.engine.composition.melody.tune import Tune, choose_ending
 from keepsong.engine.composition.notation import BeatNote, ChordChart, LineMelody
 from keepsong.engine.composition.rhythm.model import parse_rhythm_motif
 from keepsong.engine.composition.rhythm.phrasing import TimedSyllable, time_section
 from keepsong.engine.composition.rhythm.section_fitting import fit_section_rhythms
 from keepsong.engine.composition.style.data_files import load_motifs
 from keepsong.engine.composition.style.schema import Texture, Theme
+from keepsong.engine.pronunciation.model import Word
 
 VELOCITIES = {
     Texture.SOFT: 76,
@@ -39,13 +41,13 @@ def set_sung_section(
     """
     roles = assign_phrase_roles(len(section.slots))
     rhythms = fit_section_rhythms(section, [[tune[role].rhythm] for role in roles], chart, context)
-    timed_lines = time_section(section, rhythms, context.tempo_map.beat_seconds)
+    timed_lines = time_section(section, rhythms, context)
     melodies = []
     for index, (role, syllables) in enumerate(zip(roles, timed_lines, strict=True)):
-        search = create_pitch_search(section, index, syllables, chart, context)
-        _, pitches = search.fit_target(tune[role].map_pitches(rhythms[index]), REPEAT_FIDELITY)
+        search = PitchSearch(syllables, chart, context, choose_ending(section, index))
+        _, pitches = search.fit_target(tune[role].map_pitches(rhythms[index]))
         melody = _build_melody(syllables, pitches, VELOCITIES[section.texture])
-        if _has_melisma(syllables[-1], section.theme, role, context):
+        if _has_melisma(section.slots[index].line.words[-1], section.theme, role, context):
             melody = add_melisma(melody, chart, context, is_cadence=role is PhraseRole.CADENCE)
         melodies.append(melody)
     return tuple(melodies)
@@ -61,16 +63,14 @@ def set_rapped_section(
     lowest_pitch = context.pitch_range.start + RAP_REGISTER_OFFSET
     return tuple(
         _build_melody(syllables, _list_spoken_pitches(syllables, lowest_pitch), RAPPED_VELOCITY)
-        for syllables in time_section(section, rhythms, context.tempo_map.beat_seconds)
+        for syllables in time_section(section, rhythms, context)
     )
 
 
-def _has_melisma(
-    last_syllable: TimedSyllable, theme: Theme, role: PhraseRole, context: SongContext
-) -> bool:
-    """One draw covers every line with the same phrase. A name is never decorated."""
+def _has_melisma(last_word: Word, theme: Theme, role: PhraseRole, context: SongContext) -> bool:
+    """One draw covers every line with the same phrase. A name or a weak word is never decorated."""
     draw = context.create_stream("melisma", theme, role).random()
-    is_eligible = last_syllable.prosody.is_stressed and not last_syllable.prosody.is_name_stress
+    is_eligible = last_word.syllables[-1].is_stressed and not last_word.is_name
     return is_eligible and draw < context.style.genre.melisma_probability
 
 

@@ -2,48 +2,41 @@
 
 from collections.abc import Sequence
 from dataclasses import replace
-from itertools import product
+
+import numpy as np
 
 from keepsong.engine.composition.context import SongContext
 from keepsong.engine.composition.form.model import SectionPlan
+from keepsong.engine.composition.form.pacing import count_natural_steps
 from keepsong.engine.composition.form.phrase_roles import PhraseRole, assign_phrase_roles
 from keepsong.engine.composition.harmony import harmonize_section
-from keepsong.engine.composition.melody.contour import (
-    list_contour_scales,
-    move_along_scale,
-    stretch_contour,
+from keepsong.engine.composition.melody import phrase_costs
+from keepsong.engine.composition.melody.figures import (
+    Candidates,
+    PitchRows,
+    list_sequences,
+    stretch_figures,
 )
-from keepsong.engine.composition.melody.phrase import (
-    Phrase,
-    choose_hook_leap_index,
-    compute_continuity_cost,
-    compute_name_cost,
-    compute_register_cost,
-    compute_shape_cost,
+from keepsong.engine.composition.melody.phrase import Phrase, align_onsets
+from keepsong.engine.composition.melody.phrase_forms import (
+    Development,
+    choose_phrase_form,
+    choose_register_shape,
 )
-from keepsong.engine.composition.melody.phrase_forms import Development, choose_phrase_form
 from keepsong.engine.composition.melody.pitch import Ending, PitchSearch
-from keepsong.engine.composition.notation import ChordChart
 from keepsong.engine.composition.rhythm.model import LineRhythm, parse_rhythm_motif
-from keepsong.engine.composition.rhythm.phrasing import TimedSyllable, time_section
+from keepsong.engine.composition.rhythm.phrasing import time_section
 from keepsong.engine.composition.rhythm.prosody import remove_hints
 from keepsong.engine.composition.rhythm.section_fitting import fit_section_rhythms
-from keepsong.engine.composition.style.data_files import load_motifs
-from keepsong.engine.composition.style.schema import Contour, Theme
+from keepsong.engine.composition.search import Costs
+from keepsong.engine.composition.style.data_files import load_figures, load_motifs
+from keepsong.engine.composition.style.schema import Theme
 
-RHYTHM_CANDIDATE_COUNT = 5
-CONTOUR_CANDIDATE_COUNT = 6
-STRETCH_COUNT = 2  # Ways of spreading each contour over the syllables.
-SCALE_STEP_SHIFTS = (-2, -1, 0, 1, 2)
-FITTED_TARGET_COUNT = 8
-FIT_COST_WEIGHT = 0.7  # Below 1, because the cheapest fit alone is the blandest phrase.
-REPEAT_FIDELITY = 2.5
-FIDELITIES = {Development.NEW: 1.5, Development.SEQUENCE: 2.0, Development.REPEAT: REPEAT_FIDELITY}
-CLIMAX_SEMITONES = 2
-# How far the center of a closing phrase lies above or below the tonic, in semitones.
-MAX_CADENCE_HEIGHT = 5
-MAX_CADENCE_DEPTH = 2
-MIN_PHRASE_SPANS = {Theme.VERSE: 5, Theme.PRE_CHORUS: 5, Theme.CHORUS: 7, Theme.BRIDGE: 7}
+RHYTHM_CANDIDATE_COUNT = 3
+FITTED_CANDIDATE_COUNT = 4
+SEQUENCE_COST = -1.0  # A new figure replaces a sequence only if that fits its chords badly.
+REPEAT_FIT_WEIGHT = 0.7
+REPEAT_SHAPE_WEIGHT = 0.4
 
 Tune = dict[PhraseRole, Phrase]
 
@@ -54,21 +47,7 @@ def compose_tune(section: SectionPlan, context: SongContext) -> Tune:
     return _TuneComposer(replace(section, slots=slots), context).compose_phrases()
 
 
-def create_pitch_search(
-    section: SectionPlan,
-    line_index: int,
-    syllables: Sequence[TimedSyllable],
-    chart: ChordChart,
-    context: SongContext,
-) -> PitchSearch:
-    """Return the search for one line of section. The hook is the first line of a chorus."""
-    has_opening_words = section.slots[line_index].line.words == section.slots[0].line.words
-    is_hook = section.theme is Theme.CHORUS and has_opening_words
-    leap_index = choose_hook_leap_index(syllables) if is_hook else None
-    return PitchSearch(syllables, chart, context, _choose_ending(section, line_index), leap_index)
-
-
-def _choose_ending(section: SectionPlan, line_index: int) -> Ending:
+def choose_ending(section: SectionPlan, line_index: int) -> Ending:
     if section.ends_on_tonic and line_index == len(section.slots) - 1:
         return Ending.TONIC
     role = assign_phrase_roles(len(section.slots))[line_index]
@@ -80,116 +59,128 @@ class _TuneComposer:
         self._section = section
         self._context = context
         self._chart = harmonize_section(section, context)
-        self._roles = assign_phrase_roles(len(section.slots))
         self._stream = context.create_stream("tune", section.theme)
-        self._developments = choose_phrase_form(section, self._chart, self._stream)
-        self._scales = list_contour_scales(context.key, context.style.genre.melody_scale)
+        self._developments = choose_phrase_form(section, self._stream)
+        self._center_pitches = [
+            context.get_center_pitch(section.theme) + offset
+            for offset in choose_register_shape(section.theme, self._stream)
+        ]
+        # A line that repeats the opening has the opening's role.
+        self._roles = [
+            PhraseRole.OPENING if self._developments[role] is Development.REPEAT else role
+            for role in assign_phrase_roles(len(section.slots))
+        ]
+        self._rhythms = self._compose_rhythms()
+        self._lines = time_section(section, self._rhythms, context)
+        self._searches = [
+            PitchSearch(syllables, self._chart, context, choose_ending(section, index))
+            for index, syllables in enumerate(self._lines)
+        ]
 
     def compose_phrases(self) -> Tune:
-        rhythms = self._compose_rhythms()
-        timed_lines = time_section(self._section, rhythms, self._context.tempo_map.beat_seconds)
         tune: Tune = {}
         for role in sorted(set(self._roles)):
-            index = self._roles.index(role)
-            tune[role] = self._compose_phrase(role, rhythms[index], timed_lines[index], tune)
-        return tune
+            tune[role] = self._compose_phrase(role, tune)
+        return {
+            role: tune.get(role) or tune[PhraseRole.OPENING]
+            for role in assign_phrase_roles(len(self._roles))
+        }
+
+    def _list_line_indexes(self, role: PhraseRole) -> list[int]:
+        """Return the lines that sing role's phrase, starting with the one that it is written for.
+
+        A crowded story line is a poor model for the other verses, so it comes last.
+        """
+        section = self._section
+
+        def is_crowded(index: int) -> bool:
+            slot = section.slots[index]
+            return count_natural_steps(slot.line) * section.step_beats >= slot.beat_count
+
+        indexes = [index for index, line_role in enumerate(self._roles) if line_role is role]
+        return sorted(indexes, key=is_crowded) if section.theme is Theme.VERSE else indexes
 
     def _compose_rhythms(self) -> list[LineRhythm]:
         """Let each line choose a motif, then give derived phrases the opening's rhythm."""
-        candidates = {role: self._sample_rhythm_motifs() for role in PhraseRole}
-        chosen = self._fit_rhythms([candidates[role] for role in self._roles])
-        motif_indexes = (
-            self._roles.index(role) if self._developments[role] is Development.NEW else 0
+        motif_roles = [
+            role if self._developments[role] is Development.NEW else PhraseRole.OPENING
             for role in self._roles
+        ]
+        candidates = {role: self._sample_rhythm_motifs() for role in PhraseRole}
+        chosen = self._fit_rhythms([candidates[role] for role in motif_roles])
+        return self._fit_rhythms(
+            [[chosen[self._list_line_indexes(role)[0]]] for role in motif_roles]
         )
-        return self._fit_rhythms([[chosen[index]] for index in motif_indexes])
 
     def _fit_rhythms(self, line_motifs: Sequence[Sequence[LineRhythm]]) -> list[LineRhythm]:
         return fit_section_rhythms(self._section, line_motifs, self._chart, self._context)
 
     def _sample_rhythm_motifs(self) -> list[LineRhythm]:
         motifs = load_motifs().rhythms[self._section.theme]
-        is_syncopated = self._stream.random() < self._context.style.genre.syncopation
-        texts = self._stream.sample(
-            motifs.syncopated if is_syncopated else motifs.straight, RHYTHM_CANDIDATE_COUNT
+        texts = motifs.choose_group(self._context.style.genre.syncopation, self._stream)
+        return list(map(parse_rhythm_motif, self._stream.sample(texts, RHYTHM_CANDIDATE_COUNT)))
+
+    def _compose_phrase(self, role: PhraseRole, tune: Tune) -> Phrase:
+        """Fit the candidates that already suit the chords best, and keep the best-rated result."""
+        line_index = self._list_line_indexes(role)[0]
+        search = self._searches[line_index]
+        targets, costs = self._list_candidates(role, tune)
+        estimates = costs + search.estimate_costs(targets) + self._rate_phrases(role, targets, tune)
+        best_indexes = estimates.argsort(kind="stable")[:FITTED_CANDIDATE_COUNT]
+        fit_costs, fits = zip(*map(search.fit_target, targets[best_indexes]), strict=True)
+        totals = costs[best_indexes] + fit_costs + self._rate_phrases(role, np.array(fits), tune)
+        return Phrase(self._rhythms[line_index], fits[totals.argmin()])
+
+    def _list_candidates(self, role: PhraseRole, tune: Tune) -> Candidates:
+        rhythm = self._rhythms[self._list_line_indexes(role)[0]]
+        candidates = stretch_figures(
+            self._get_figures(role),
+            len(rhythm.onset_beats),
+            self._center_pitches[role],
+            self._stream,
+            self._context,
         )
-        return [parse_rhythm_motif(text) for text in texts]
-
-    def _compose_phrase(
-        self, role: PhraseRole, rhythm: LineRhythm, syllables: list[TimedSyllable], tune: Tune
-    ) -> Phrase:
-        """Fit the targets that already suit the chords best, and keep the best-rated result."""
-        search = create_pitch_search(
-            self._section, self._roles.index(role), syllables, self._chart, self._context
+        if self._developments[role] is Development.NEW:
+            return candidates
+        sequences = list_sequences(tune[PhraseRole.OPENING].map_pitches(rhythm), self._context)
+        return Candidates(
+            np.vstack((candidates.pitches, sequences)),
+            np.append(candidates.costs, [SEQUENCE_COST] * len(sequences)),
         )
-        development = self._developments[role]
-        if development is Development.NEW:
-            targets = self._list_contour_targets(role, syllables)
-        else:
-            targets = self._list_motif_targets(
-                development, tune[PhraseRole.OPENING].map_pitches(rhythm)
-            )
-        ratings = [self._rate_phrase(role, target, syllables, tune) for target in targets]
-        ranking = (search.estimate_costs(targets) + ratings).argsort(kind="stable")
-        fits = (
-            search.fit_target(targets[index], FIDELITIES[development])
-            for index in ranking[:FITTED_TARGET_COUNT]
-        )
-        _, pitches = min(
-            (FIT_COST_WEIGHT * cost + self._rate_phrase(role, pitches, syllables, tune), pitches)
-            for cost, pitches in fits
-        )
-        return Phrase(rhythm, pitches)
 
-    def _list_contour_targets(
-        self, role: PhraseRole, syllables: list[TimedSyllable]
-    ) -> list[list[int]]:
-        stresses = [syllable.prosody.is_stressed for syllable in syllables]
-        contours = self._stream.sample(self._get_contours(role), CONTOUR_CANDIDATE_COUNT)
-        stretched = [
-            stretch_contour(contour, stresses, self._stream) for contour in contours * STRETCH_COUNT
-        ]
-        center_pitch = self._get_center_pitch(role)
-        return [
-            [move_along_scale(center_pitch, step + shift, scale) for step in contour]
-            for contour, scale, shift in product(stretched, self._scales, SCALE_STEP_SHIFTS)
-        ]
+    def _get_figures(self, role: PhraseRole) -> tuple[str, ...]:
+        figures = load_figures()
+        if role is PhraseRole.CADENCE:
+            return figures.cadences if self._section.ends_on_tonic else figures.half_cadences
+        if role is PhraseRole.ANSWER:
+            return figures.answers
+        if self._has_leap(role):
+            return figures.hooks
+        is_statement = self._section.theme is Theme.VERSE and role is PhraseRole.OPENING
+        return figures.statements if is_statement else figures.departures
 
-    def _list_motif_targets(self, development: Development, motif: list[int]) -> list[list[int]]:
-        if development is Development.REPEAT:
-            return [motif]
-        return [
-            [move_along_scale(pitch, shift, scale) for pitch in motif]
-            for scale, shift in product(self._scales, SCALE_STEP_SHIFTS)
-        ]
+    def _has_leap(self, role: PhraseRole) -> bool:
+        is_hook = self._section.theme is Theme.CHORUS and role is PhraseRole.OPENING
+        return is_hook and self._context.style.mood.has_hook_leap
 
-    def _get_contours(self, role: PhraseRole) -> tuple[Contour, ...]:
-        motifs = load_motifs()
-        if role is PhraseRole.CADENCE and not self._section.ends_on_tonic:
-            return motifs.half_cadence_contours
-        return {
-            PhraseRole.OPENING: motifs.opening_contours[self._section.theme],
-            PhraseRole.ANSWER: motifs.answer_contours,
-            PhraseRole.RESTATEMENT: motifs.climax_contours,
-            PhraseRole.CADENCE: motifs.cadence_contours,
-        }[role]
-
-    def _get_center_pitch(self, role: PhraseRole) -> int:
-        """The third phrase is the climax, and a chorus's last phrase lies near its final tonic."""
-        center_pitch = self._context.get_center_pitch(self._section.theme)
-        if role is PhraseRole.CADENCE and self._section.theme is Theme.CHORUS:
-            tonic_pitch = self._context.tonic_pitch
-            return min(
-                max(center_pitch, tonic_pitch - MAX_CADENCE_DEPTH), tonic_pitch + MAX_CADENCE_HEIGHT
-            )
-        return center_pitch + (CLIMAX_SEMITONES if role is PhraseRole.RESTATEMENT else 0)
-
-    def _rate_phrase(
-        self, role: PhraseRole, pitches: Sequence[int], syllables: list[TimedSyllable], tune: Tune
-    ) -> float:
-        cost = compute_shape_cost(pitches, MIN_PHRASE_SPANS[self._section.theme])
-        cost += compute_register_cost(pitches, self._get_center_pitch(role), self._section.theme)
-        cost += compute_name_cost(pitches, syllables)
+    def _rate_phrases(self, role: PhraseRole, pitches: PitchRows, tune: Tune) -> Costs:
+        """Rate pitches on their own line, and on the words and chords of one that repeats them."""
+        line_index, *repeat_indexes = self._list_line_indexes(role)
+        syllables = self._lines[line_index]
+        costs = self._rate_shapes(role, pitches, line_index)
+        costs += phrase_costs.compute_register_costs(pitches, syllables, self._center_pitches[role])
         if tune:
-            cost += compute_continuity_cost(pitches, previous=tune[max(tune)])
-        return cost
+            previous = tune[self._roles[self._roles.index(role) - 1]]
+            costs += phrase_costs.compute_continuity_costs(pitches, previous.pitches[-1])
+        for index in repeat_indexes[:1]:
+            repeats = pitches[:, align_onsets(self._rhythms[line_index], self._rhythms[index])]
+            costs += REPEAT_FIT_WEIGHT * self._searches[index].estimate_costs(repeats)
+            costs += REPEAT_SHAPE_WEIGHT * self._rate_shapes(role, repeats, index)
+        return costs
+
+    def _rate_shapes(self, role: PhraseRole, pitches: PitchRows, line_index: int) -> Costs:
+        costs = phrase_costs.compute_shape_costs(pitches, self._context.style.skip_share)
+        costs += phrase_costs.compute_accent_costs(pitches, self._lines[line_index])
+        if self._has_leap(role):
+            costs += phrase_costs.compute_hook_costs(pitches, self._lines[line_index])
+        return costs

@@ -28,7 +28,6 @@ HELD_DISSONANCE_COST = 12.0
 STRONG_BEAT_DISSONANCE_COST = 1.5
 PASSING_DISSONANCE_COST = 0.3
 INDEPENDENT_MOTION_COST_PER_SEMITONE = 0.2
-LEAP_COST_FACTOR = 0.6  # A harmony may skip where the lead does.
 
 
 def harmonize_line(
@@ -49,7 +48,7 @@ def harmonize_line(
     note_costs += [_compute_chord_costs(note, pitch_range, chart, tempo_map) for note in lead_notes]
     intervals = compute_intervals(pitch_range)
     motion_costs = [
-        compute_interval_costs(pitch_range, LEAP_COST_FACTOR)
+        compute_interval_costs(pitch_range)
         + INDEPENDENT_MOTION_COST_PER_SEMITONE * np.abs(intervals - (second.pitch - first.pitch))
         for first, second in pairwise(lead_notes)
     ]

@@ -16,20 +16,22 @@ UNSTRESSED_ON_PULSE_COST = 0.3
 UNSTRESSED_ON_DOWNBEAT_COST = 0.4
 FALSE_ACCENT_COST = 1.5
 OFF_GRID_TIE_COST = 4.0
-LONG_PICKUP_COST = 6.0
+LONG_PICKUP_COST = 8.0
 HOLD_THROUGH_CHANGE_COST = 6.0
 BACKBEAT_CADENCE_COST = 1.2
 MID_BAR_CADENCE_COST = 0.15
 
 STRESS_LENGTH_FACTOR = 1.3
 CLAUSE_END_LENGTH_FACTOR = 2.0
-NAME_LENGTH_FACTOR = 2.6
+HELD_LENGTH_FACTOR = 2.8  # For a name, and for the stress of a weak ending such as "morning".
 MAX_UNSTRESSED_SECONDS = 0.32
 UNSTRESSED_LENGTH_COST = 1.2
 STRESS_LENGTH_COST = 0.5
-NAME_LENGTH_COST = 1.6
-VOWEL_SECONDS = 0.15
-CONSONANT_SECONDS = 0.02
+HELD_LENGTH_COST = 1.6
+MAX_REDUCED_SECONDS = 0.5
+LONG_REDUCED_COST_PER_SECOND = 20.0
+VOWEL_SECONDS = 0.14
+CONSONANT_SECONDS = 0.035
 UNCLEAR_NOTE_COST_PER_SECOND = 70.0
 MAX_INNER_NOTE_SECONDS = 1.4  # A longer note before the end of a line breaks its sentence.
 LONG_INNER_NOTE_COST_PER_SECOND = 3.0
@@ -41,7 +43,10 @@ class RhythmGrid:
     A matrix entry [a, b] describes a syllable that starts at beats[a] and ends at beats[b].
     """
 
-    def __init__(self, window: LineWindow, step_beats: float, tempo_map: TempoMap) -> None:
+    def __init__(
+        self, window: LineWindow, step_beats: float, min_note_seconds: float, tempo_map: TempoMap
+    ) -> None:
+        self._min_note_seconds = min_note_seconds
         stop_beat = window.latest_beat + SIXTEENTH
         self.beats = np.arange(window.earliest_beat, stop_beat, SIXTEENTH, dtype=np.float64)
         self.step_beats = step_beats
@@ -75,22 +80,31 @@ class RhythmGrid:
         costs += MID_BAR_CADENCE_COST * (self._next_pulse_beats % BEATS_PER_BAR != 0)
         return costs
 
-    def compute_last_onset_costs(self, syncopation_costs: Costs) -> Costs:
-        """The last syllable is held, so any onset off the pulse is a syncopation."""
+    def compute_last_onset_costs(
+        self, syllable: SyllableProsody, syncopation_costs: Costs
+    ) -> Costs:
+        """If the last syllable is held, any onset off the pulse is a syncopation."""
         costs: Costs = OFF_GRID_TIE_COST * self._is_between_steps
-        costs += syncopation_costs * ~self._is_on_pulse
+        if not syllable.is_reduced:
+            costs += syncopation_costs * ~self._is_on_pulse
         return costs
 
     def compute_length_costs(
         self, syllable: SyllableProsody, usual_seconds: float, syncopation_costs: Costs
     ) -> Costs:
         ideal_seconds, weight = _get_length_preference(syllable, usual_seconds)
-        clear_seconds = VOWEL_SECONDS + CONSONANT_SECONDS * (syllable.phone_count - 1)
+        clear_seconds = max(
+            self._min_note_seconds, VOWEL_SECONDS + CONSONANT_SECONDS * syllable.consonant_count
+        )
         costs: Costs = weight * np.log2(self._length_seconds / ideal_seconds) ** 2
         costs += UNCLEAR_NOTE_COST_PER_SECOND * np.maximum(0, clear_seconds - self._length_seconds)
         costs += LONG_INNER_NOTE_COST_PER_SECOND * np.maximum(
             0, self._length_seconds - MAX_INNER_NOTE_SECONDS
         )
+        if syllable.is_reduced and not syllable.ends_clause:
+            costs += LONG_REDUCED_COST_PER_SECOND * np.maximum(
+                0, self._length_seconds - MAX_REDUCED_SECONDS
+            )
         if syllable.is_stressed:
             costs += WEAK_STRESS_COST * self._is_weak
             costs += syncopation_costs[:, None] * self._is_syncopated
@@ -113,8 +127,8 @@ class RhythmGrid:
 
 def _get_length_preference(syllable: SyllableProsody, usual_seconds: float) -> tuple[float, float]:
     """Return syllable's ideal length in seconds, and the cost of doubling or halving it."""
-    if syllable.is_main_name_stress:
-        return NAME_LENGTH_FACTOR * usual_seconds, NAME_LENGTH_COST
+    if syllable.is_main_name_stress or syllable.is_cadence:
+        return HELD_LENGTH_FACTOR * usual_seconds, HELD_LENGTH_COST
     if syllable.ends_clause:
         return CLAUSE_END_LENGTH_FACTOR * usual_seconds, STRESS_LENGTH_COST
     if syllable.is_stressed:

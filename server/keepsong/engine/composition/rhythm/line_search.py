@@ -7,6 +7,7 @@ import numpy as np
 
 from keepsong.engine.composition.context import SongContext
 from keepsong.engine.composition.form.model import LineSlot, SectionPlan
+from keepsong.engine.composition.limits import MIN_CLEAR_NOTE_SECONDS
 from keepsong.engine.composition.rhythm.grid import RhythmGrid
 from keepsong.engine.composition.rhythm.model import LineRhythm, LineWindow
 from keepsong.engine.composition.rhythm.prosody import (
@@ -16,29 +17,32 @@ from keepsong.engine.composition.rhythm.prosody import (
 )
 from keepsong.engine.composition.search import FORBIDDEN_COST, Costs, find_cheapest_path
 from keepsong.engine.composition.style.schema import Theme
+from keepsong.engine.options import Tempo
 
 SYLLABLE_SECONDS = {
     Theme.VERSE: 0.29,
     Theme.PRE_CHORUS: 0.33,
-    Theme.CHORUS: 0.35,
+    Theme.CHORUS: 0.4,
     Theme.BRIDGE: 0.38,
 }
 RAPPED_SYLLABLE_SECONDS = 0.2
 MAX_USUAL_SYLLABLE_SECONDS = 0.55
+MIN_SLOW_SYLLABLE_SECONDS = 0.24
 SUNG_SLOT_SHARE = 0.42  # Short lines stretch to fill about this much of their slot.
 
 # The cost of the time between one line's last onset and the next line's first.
-LINE_GAP_STEPS = (2, 3, 4, 5, 7)
-LINE_GAP_COSTS = (8.0, 3.5, 1.2, 0.5, 0.0)
-RAPPED_LINE_GAP_COSTS = (2.0, 0.6, 0.0, 0.0, 0.0)
+LINE_GAP_STEPS = (0, 2, 3, 4, 5, 7)
+LINE_GAP_COSTS = (24.0, 8.0, 3.5, 1.2, 0.5, 0.0)
+UNHELD_LINE_GAP_COSTS = (8.0, 2.0, 0.6, 0.0, 0.0, 0.0)
 
 LATEST_ENTRY_BEAT = 4
 OFF_MOTIF_COST = 0.55
-STRESS_SHIFT_COST_PER_STEP = 0.3
+STRESS_SHIFT_COST_PER_STEP = 0.5
 EARLY_CADENCE_COST = 0.3  # For each step.
 EARLY_FINAL_CADENCE_COST = 4.0
-PLANNED_SYNCOPATION_COST = 0.15
-UNPLANNED_SYNCOPATION_COSTS = (2.8, 0.9)  # At a genre syncopation of 0 and of 1.
+# Each pair is for a genre syncopation of 0 and of 1.
+PLANNED_SYNCOPATION_COSTS = (0.4, -0.5)
+UNPLANNED_SYNCOPATION_COSTS = (2.8, 0.9)
 MAX_SYNCOPATED_STRESS_COUNT = 1
 EXTRA_SYNCOPATION_COST = 1.5
 MAX_EVEN_RUN_LENGTH = 4
@@ -74,7 +78,7 @@ def fit_line_rhythm(
 class _LineSearch:
     def __init__(
         self,
-        syllables: list[SyllableProsody],
+        syllables: Sequence[SyllableProsody],
         slot: LineSlot,
         window: LineWindow,
         section: SectionPlan,
@@ -82,12 +86,12 @@ class _LineSearch:
     ) -> None:
         self._syllables = syllables
         self._stress_indexes = list_stress_indexes(syllables)
-        self._grid = RhythmGrid(window, section.step_beats, context.tempo_map)
+        is_slow = context.style.tempo_id is Tempo.SLOW and not section.is_rapped
+        min_note_seconds = MIN_SLOW_SYLLABLE_SECONDS if is_slow else MIN_CLEAR_NOTE_SECONDS
+        self._grid = RhythmGrid(window, section.step_beats, min_note_seconds, context.tempo_map)
         self._relative_beats = self._grid.beats - slot.start_beat
         self._usual_seconds = _compute_usual_seconds(slot, section, context)
-        self._syncopation_cost = np.interp(
-            context.style.genre.syncopation, (0, 1), UNPLANNED_SYNCOPATION_COSTS
-        )
+        self._syncopation = context.style.genre.syncopation
         self._onset_costs = self._compute_onset_costs(window, section.is_rapped)
         self._onset_costs[self._stress_indexes[-1]] += self._compute_cadence_costs(slot, section)
 
@@ -96,7 +100,7 @@ class _LineSearch:
         grid = self._grid
         syncopation_costs = self._compute_syncopation_costs(motif)
         onset_costs = self._onset_costs + self._compute_motif_costs(motif)
-        onset_costs[-1] += grid.compute_last_onset_costs(syncopation_costs)
+        onset_costs[-1] += grid.compute_last_onset_costs(self._syllables[-1], syncopation_costs)
         length_costs = {
             syllable: grid.compute_length_costs(syllable, self._usual_seconds, syncopation_costs)
             for syllable in set(self._syllables[:-1])
@@ -129,17 +133,21 @@ class _LineSearch:
         """A syncopation is cheap only where motif has an onset with none on the next step."""
         is_planned = np.isin(self._relative_beats, motif.onset_beats)
         is_planned &= ~np.isin(self._relative_beats + self._grid.step_beats, motif.onset_beats)
-        return np.where(is_planned, PLANNED_SYNCOPATION_COST, self._syncopation_cost)
+        return np.where(
+            is_planned,
+            np.interp(self._syncopation, (0, 1), PLANNED_SYNCOPATION_COSTS),
+            np.interp(self._syncopation, (0, 1), UNPLANNED_SYNCOPATION_COSTS),
+        )
 
     def _compute_onset_costs(self, window: LineWindow, is_rapped: bool) -> Costs:
         grid = self._grid
-        gap_costs = RAPPED_LINE_GAP_COSTS if is_rapped else LINE_GAP_COSTS
+        is_held = not (is_rapped or self._syllables[-1].is_reduced)
         steps_before = (grid.beats - window.previous_onset_beat) / grid.step_beats
         steps_after = (window.next_entry_beat - grid.beats) / grid.step_beats
         costs = np.array([grid.compute_onset_costs(syllable) for syllable in self._syllables])
-        costs[0] += np.interp(steps_before, LINE_GAP_STEPS, gap_costs)
+        costs[0] += _compute_gap_costs(steps_before, window.follows_held_note)
         costs[0] += FORBIDDEN_COST * (self._relative_beats > LATEST_ENTRY_BEAT)
-        costs[-1] += np.interp(steps_after, LINE_GAP_STEPS, gap_costs)
+        costs[-1] += _compute_gap_costs(steps_after, is_held)
         return costs
 
     def _compute_cadence_costs(self, slot: LineSlot, section: SectionPlan) -> Costs:
@@ -150,6 +158,13 @@ class _LineSearch:
         )
         early_costs: Costs = cost_per_step * early_steps.clip(min=0)
         return self._grid.compute_cadence_costs() + early_costs
+
+
+def _compute_gap_costs(step_counts: Costs, is_held: bool) -> Costs:
+    """is_held states whether the earlier of the two lines holds its last syllable."""
+    return np.interp(
+        step_counts, LINE_GAP_STEPS, LINE_GAP_COSTS if is_held else UNHELD_LINE_GAP_COSTS
+    )
 
 
 def _compute_usual_seconds(slot: LineSlot, section: SectionPlan, context: SongContext) -> float:

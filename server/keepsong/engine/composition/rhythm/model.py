@@ -16,8 +16,8 @@ class LineRhythm:
     slot_beats: float
 
     @property
-    def has_weak_ending(self) -> bool:
-        return self.onset_beats[-1] != self.stress_beats[-1]
+    def cadence_index(self) -> int:
+        return self.onset_beats.index(self.stress_beats[-1])
 
     def fit_slot(self, slot_beats: float, step_beats: float) -> "LineRhythm":
         """Repeat the first bar if the slot is at least a bar longer; otherwise scale the onsets."""
@@ -47,6 +47,7 @@ class LineWindow:
     earliest_beat: float
     latest_beat: float
     previous_onset_beat: float  # The last onset of the previous line.
+    follows_held_note: bool  # Whether the previous line holds its last syllable.
     next_entry_beat: float  # Where the next line is expected to start.
     abrupt_change_beats: tuple[float, ...]
 

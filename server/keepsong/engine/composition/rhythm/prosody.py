@@ -1,37 +1,60 @@
 """What the rhythm and pitch searches need to know about each syllable of a line."""
 
 import re
+from collections.abc import Sequence
 from dataclasses import replace
-from itertools import zip_longest
+from functools import lru_cache
+from itertools import pairwise, zip_longest
 from typing import NamedTuple
 
-from keepsong.engine.pronunciation.model import PronouncedLine, Word
+from keepsong.engine.pronunciation.model import VOWELS, PronouncedLine, Word
 from keepsong.engine.pronunciation.pronouncer import pronounce_line
 
 CLAUSE_END = re.compile(r"[,;:.!?…—]\W*$")
+WEAK_VOWELS = frozenset(("ax", "ah", "er", "ih"))
+# Function words that the dictionary gives a full vowel.
+REDUCED_WORDS = frozenset("an and as at for nor or than the to".split())
+# These lose their stress beside another stress, as in "a friend like you" and "this spring".
+LIGHT_WORDS = frozenset(
+    "each here's just like may might must off one's round since some there there's these this"
+    " those though through what what's where while who who's".split()
+)
+OBJECT_PRONOUNS = frozenset("em her him it me them us ya you".split())
+MAX_TRAILING_SYLLABLE_COUNT = 2  # After the last stress of a line, as in "Jessica".
 
 
 class SyllableProsody(NamedTuple):
     is_stressed: bool
-    is_name_stress: bool
-    ends_clause: bool
-    phone_count: int
+    is_name_stress: bool = False
     is_main_name_stress: bool = False  # "Ray" in "Uncle Ray", and "bel" in "Isabella".
+    is_cadence: bool = False  # The last stress of the line.
+    is_reduced: bool = False  # Too weak to hold, like "the" and "-ing".
+    ends_clause: bool = False
+    consonant_count: int = 0  # Between this vowel and the next, which all sound within this note.
 
 
-def analyze_prosody(line: PronouncedLine) -> list[SyllableProsody]:
-    """A final syllable after an unstressed one takes a stress, as "you" does in "sing to you"."""
-    syllables = [
+@lru_cache(maxsize=512)
+def analyze_prosody(line: PronouncedLine) -> tuple[SyllableProsody, ...]:
+    stresses = _list_sung_stresses(line)
+    cadence_index = max(index for index, is_stressed in enumerate(stresses) if is_stressed)
+    consonant_counts = _count_consonants(line)
+    syllables = (
         syllable
         for word, next_word in zip_longest(line.words, line.words[1:])
         for syllable in _analyze_word(word, next_word)
-    ]
-    if not any(syllable.is_stressed for syllable in syllables[-2:]):
-        syllables[-1] = syllables[-1]._replace(is_stressed=True)
-    return syllables
+    )
+    return tuple(
+        syllable._replace(
+            is_stressed=stresses[index],
+            is_cadence=index == cadence_index,
+            is_reduced=syllable.is_reduced and not stresses[index],
+            consonant_count=consonant_counts[index],
+        )
+        for index, syllable in enumerate(syllables)
+    )
 
 
-def list_stress_indexes(syllables: list[SyllableProsody]) -> list[int]:
+def list_stress_indexes(syllables: Sequence[SyllableProsody]) -> list[int]:
     return [index for index, syllable in enumerate(syllables) if syllable.is_stressed]
 
 
@@ -49,9 +72,42 @@ def _remove_hint(word: Word) -> Word:
     )
 
 
+def _list_sung_stresses(line: PronouncedLine) -> list[bool]:
+    """Adjust each word's stresses to its neighbors. At least one of the last three is true."""
+    stresses = [syllable.is_stressed for syllable in line.syllables]
+    index = len(stresses)
+    for word in reversed(line.words):
+        index -= len(word.syllables)
+        if len(word.syllables) > 1 or word.is_name:
+            continue
+        spelling = word.spoken_words[0].spelling
+        follows_stress = index > 0 and stresses[index - 1]
+        if index == len(stresses) - 1 or CLAUSE_END.search(word.text):
+            stresses[index] |= _has_final_stress(spelling, follows_stress)
+        elif spelling in LIGHT_WORDS and any(stresses[index + 1 :]):
+            stresses[index] &= not (follows_stress or stresses[index + 1])
+    # "Memory" takes a stress on its last vowel, but "Jessica" does not.
+    is_weak = not WEAK_VOWELS.isdisjoint(line.syllables[-1].phones)
+    trailing_count = MAX_TRAILING_SYLLABLE_COUNT if is_weak else 1
+    stresses[-1] |= not any(stresses[-trailing_count - 1 :])
+    return stresses
+
+
+def _has_final_stress(spelling: str, follows_stress: bool) -> bool:
+    """A clause's last word is stressed in "hold on" and "sing to you", but not in "miss you"."""
+    return spelling != "it" and not (follows_stress and spelling in OBJECT_PRONOUNS)
+
+
+def _count_consonants(line: PronouncedLine) -> list[int]:
+    phones = [phone for syllable in line.syllables for phone in syllable.phones]
+    vowel_indexes = [index for index, phone in enumerate(phones) if phone in VOWELS]
+    return [second - first - 1 for first, second in pairwise([*vowel_indexes, len(phones)])]
+
+
 def _analyze_word(word: Word, next_word: Word | None) -> list[SyllableProsody]:
     syllables = word.syllables
-    ends_clause = bool(CLAUSE_END.search(word.text))
+    ends_clause = next_word is None or bool(CLAUSE_END.search(word.text))
+    is_reduced_word = len(syllables) == 1 and word.spoken_words[0].spelling in REDUCED_WORDS
     precedes_name = next_word is not None and next_word.is_name and not ends_clause
     main_index = _find_main_stress_index(word) if word.is_name and not precedes_name else None
     return [
@@ -59,8 +115,8 @@ def _analyze_word(word: Word, next_word: Word | None) -> list[SyllableProsody]:
             is_stressed=syllable.is_stressed,
             is_name_stress=syllable.is_stressed and word.is_name,
             ends_clause=ends_clause and index == len(syllables) - 1,
-            phone_count=len(syllable.phones),
             is_main_name_stress=index == main_index,
+            is_reduced=is_reduced_word or not WEAK_VOWELS.isdisjoint(syllable.phones),
         )
         for index, syllable in enumerate(syllables)
     ]

@@ -28,7 +28,8 @@ def fit_section_rhythms(
     """Return a rhythm for each slot of section, based on the best of that line's motifs."""
     rhythms = []
     previous_onset_beat = -math.inf
-    limits = _list_line_limits(section)
+    follows_held_note = False
+    limits = _list_line_limits(section, line_motifs)
     change_beats = chart.list_abrupt_change_beats()
     for index, slot in enumerate(section.slots):
         latest_beat, next_entry_beat = limits[index]
@@ -38,14 +39,22 @@ def fit_section_rhythms(
             previous_onset_beat + MIN_LINE_GAP_STEPS * section.step_beats,
         )
         window = LineWindow(
-            earliest_beat, latest_beat, previous_onset_beat, next_entry_beat, change_beats
+            earliest_beat,
+            latest_beat,
+            previous_onset_beat,
+            follows_held_note,
+            next_entry_beat,
+            change_beats,
         )
         rhythms.append(fit_line_rhythm(slot, line_motifs[index], window, section, context))
         previous_onset_beat = slot.start_beat + rhythms[-1].onset_beats[-1]
+        follows_held_note = not (section.is_rapped or analyze_prosody(slot.line)[-1].is_reduced)
     return rhythms
 
 
-def _list_line_limits(section: SectionPlan) -> list[tuple[float, float]]:
+def _list_line_limits(
+    section: SectionPlan, line_motifs: Sequence[Sequence[LineRhythm]]
+) -> list[tuple[float, float]]:
     """Return each line's latest onset and the expected entry of the line after it.
 
     The latest onset leaves every later line one step for each syllable.
@@ -54,13 +63,15 @@ def _list_line_limits(section: SectionPlan) -> list[tuple[float, float]]:
     latest_entry_beat = section.beat_count - SECTION_PICKUP_BEATS
     expected_entry_beat = latest_entry_beat
     limits = []
-    for slot in reversed(section.slots):
+    for slot, motifs in zip(reversed(section.slots), reversed(line_motifs), strict=True):
         slot_end_beat = slot.start_beat + slot.beat_count
         latest_beat = min(latest_entry_beat - MIN_LINE_GAP_STEPS * step_beats, slot_end_beat)
         limits.append((latest_beat, expected_entry_beat))
         latest_entry_beat = latest_beat - (len(slot.line.syllables) - 1) * step_beats
         natural_entry_beat = expected_entry_beat - count_natural_steps(slot.line) * step_beats
         pickup_beats = list_stress_indexes(analyze_prosody(slot.line))[0] * step_beats
-        pickup_beats = max(pickup_beats, slot.start_beat - natural_entry_beat)
+        pickup_beats -= min(motif.stress_beats[0] for motif in motifs)
+        # A line's last note ends with its slot, so it cannot use a much later entry.
+        pickup_beats = max(pickup_beats, slot.start_beat - natural_entry_beat, -step_beats)
         expected_entry_beat = slot.start_beat - min(pickup_beats, USUAL_PICKUP_STEPS * step_beats)
     return limits[::-1]

@@ -9,6 +9,7 @@ from pydantic import TypeAdapter
 
 from keepsong.engine.composition.style.schema import (
     EraStyle,
+    Figures,
     GenreStyle,
     Instrument,
     MoodStyle,
@@ -44,6 +45,11 @@ def load_harmony(name: str) -> dict[Palette, Progressions]:
 @cache
 def load_motifs() -> Motifs:
     return Motifs.model_validate(_read_toml("motifs"))
+
+
+@cache
+def load_figures() -> Figures:
+    return Figures.model_validate(_read_toml("figures"))
 
 
 @cache

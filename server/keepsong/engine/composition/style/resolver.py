@@ -12,6 +12,7 @@ from keepsong.engine.composition.style.schema import (
     DrumLanes,
     GenreStyle,
     GrooveLayer,
+    MelodyScale,
     MoodStyle,
     Palette,
     Part,
@@ -23,6 +24,7 @@ from keepsong.engine.composition.theory import Mode
 from keepsong.engine.options import Era, Genre, Mood, Tempo
 
 SHUFFLE_RATIO = 2 / 3
+BLUES_SKIP_SHARE = 0.35  # Two of the blues scale's five steps are minor thirds.
 
 
 @dataclass(frozen=True)
@@ -45,6 +47,11 @@ class Style:
     @property
     def key_change_semitones(self) -> int:
         return max(self.genre.key_change_semitones, self.mood.key_change_semitones)
+
+    @property
+    def skip_share(self) -> float:
+        is_blues = self.genre.melody_scale is MelodyScale.BLUES
+        return max(self.mood.skip_share, BLUES_SKIP_SHARE * is_blues)
 
     def merge_grooves(self, texture: Texture) -> DrumLanes:
         layers = (layer for layer in self.grooves if texture in layer.textures)

@@ -1,5 +1,6 @@
 """The schemas of the data files. docs/composition.md describes the pattern symbols."""
 
+import random
 from enum import StrEnum
 
 from pydantic import BaseModel, ConfigDict, Field
@@ -142,11 +143,12 @@ class MoodStyle(DataModel):
     added_intervals: tuple[int, ...] = ()  # A plain triad gains the first one that is in the key.
     tempo_factor: float
     note_length_factor: float  # Scales the preferred length of a sung syllable.
-    leap_cost_factor: float  # Scales the cost of melodic intervals wider than a step.
+    skip_share: float  # The preferred share of a tune's pitch changes that exceed a step.
     gate_ratio: float  # The sounding share of a short accompaniment note.
     soft_velocity_factor: float  # At intensity 0.
     loud_velocity_factor: float  # At intensity 1.
     key_change_semitones: int = 0
+    has_hook_leap: bool = True
     has_light_drums: bool = False
     has_soft_intro: bool = False  # A slow song has one in every mood.
     has_loud_ending: bool = False  # A sung outro after the finale keeps the chorus's band.
@@ -162,12 +164,12 @@ class Progressions(DataModel):
     fixed_forms: tuple[str, ...] = ()  # Played whole by a verse or chorus of the same length.
 
 
-Contour = tuple[int, ...]  # Scale steps from the center of a register.
-
-
 class RhythmMotifs(DataModel):
     straight: tuple[str, ...]
     syncopated: tuple[str, ...]
+
+    def choose_group(self, syncopation: float, stream: random.Random) -> tuple[str, ...]:
+        return self.syncopated if stream.random() < syncopation else self.straight
 
 
 class Motifs(DataModel):
@@ -175,9 +177,17 @@ class Motifs(DataModel):
     rap_rhythms: tuple[str, ...]
     counter_line_rhythms: tuple[str, ...]
     ending_rhythms: tuple[str, ...]
-    opening_contours: dict[Theme, tuple[Contour, ...]]
-    answer_contours: tuple[Contour, ...]
-    climax_contours: tuple[Contour, ...]
-    cadence_contours: tuple[Contour, ...]
-    half_cadence_contours: tuple[Contour, ...]
-    counter_line_contours: tuple[Contour, ...]
+    solo_lick_rhythms: RhythmMotifs
+    solo_run_rhythms: RhythmMotifs
+
+
+class Figures(DataModel):
+    """data/figures.toml describes the notation and each group."""
+
+    hooks: tuple[str, ...]
+    statements: tuple[str, ...]
+    answers: tuple[str, ...]
+    departures: tuple[str, ...]
+    cadences: tuple[str, ...]
+    half_cadences: tuple[str, ...]
+    runs: tuple[str, ...]
