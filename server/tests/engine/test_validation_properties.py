@@ -15,6 +15,7 @@ from tests.support.text_stages import build_request
 FRAGMENTS = [
     *" \n'’-.,:/()[]*$%&#0179",
     *"a I s in the love Niamh St May am th x2 Chorus Male repeat solo é ß 美 ー ь ع ½ 🎉".split(),
+    *"x xx <br> </p> &amp; &#0; Spoken: Both: ft min A-".split(),
 ]
 SEEDED = settings(derandomize=True, database=None, deadline=None, max_examples=300)
 

@@ -9,6 +9,8 @@ from keepsong.engine.pronunciation.data_files import read_toml
 from keepsong.engine.pronunciation.expansion import APOSTROPHE_PATTERN, OUTER_PUNCTUATION
 
 CONTEXT_TOKEN_COUNT = 3
+ABBREVIATION_RULES = "abbreviation_rules.toml"
+NUMBER_RULES = "number_rules.toml"
 
 
 @dataclass(frozen=True)
@@ -19,7 +21,7 @@ class Reading:
 
 @dataclass(frozen=True)
 class ContextRule:
-    """An entry of context_rules.toml, which describes the fields."""
+    """An entry of a rules file. abbreviation_rules.toml describes the fields."""
 
     token: str
     before: str = ""
@@ -29,17 +31,36 @@ class ContextRule:
 
 
 @cache
-def load_rules() -> tuple[tuple[re.Pattern[str], ContextRule], ...]:
-    rules = (ContextRule(**fields) for fields in read_toml("context_rules.toml")["rules"])
+def load_rules(file_name: str) -> tuple[tuple[re.Pattern[str], ContextRule], ...]:
+    rules = (ContextRule(**fields) for fields in read_toml(file_name)["rules"])
     return tuple((re.compile(rule.token, re.IGNORECASE), rule) for rule in rules)
+
+
+@cache
+def load_homographs() -> dict[str, list[ContextRule]]:
+    tables = read_toml("homographs.toml")
+
+    def expand_word_classes(pattern: str) -> str:
+        return re.sub(r"<(\w+)>", lambda match: f"({tables['word_classes'][match[1]]})", pattern)
+
+    return {
+        word: [
+            ContextRule(word, **{key: expand_word_classes(value) for key, value in fields.items()})
+            for fields in entries
+        ]
+        for word, entries in tables["words"].items()
+    }
 
 
 @lru_cache(maxsize=20_000)
 def find_candidates(token: str) -> tuple[tuple[ContextRule, Reading], ...]:
     bare_token = token.strip(OUTER_PUNCTUATION)
+    if homograph_rules := load_homographs().get(bare_token.lower()):
+        return tuple((rule, Reading(bare_token, rule.transcription)) for rule in homograph_rules)
+    has_number = any(map(str.isnumeric, bare_token))
     return tuple(
         (rule, Reading(match.expand(rule.text), rule.transcription))
-        for pattern, rule in load_rules()
+        for pattern, rule in load_rules(NUMBER_RULES if has_number else ABBREVIATION_RULES)
         if (match := pattern.fullmatch(bare_token))
     )
 

@@ -24,7 +24,8 @@ NUMBER_PATTERN = regex.compile(r"\p{Number}")
 MIXED_FRACTION_PATTERN = regex.compile(r"(?<=\d)(?=[¼½¾⅓])")
 SPOKEN_SIGNS = {"&": "and", "+": "plus"}
 OUTER_PUNCTUATION = '.,;:!?…"“”()[]{}*_~'
-PLURAL_INITIALISM_PATTERN = regex.compile(r"(?<=\b[A-Z]{2,})s\b")
+PLURAL_INITIALISM_PATTERN = regex.compile(r"(?<=\b[A-Z]&?[A-Z]+)s\b")
+POSSESSIVE_INITIALS_PATTERN = regex.compile(r"^([A-Z])\.([A-Z])\.?(?='s)")  # "T.J.'s"
 # A masked word, such as "f**k", is sung as its first letter.
 MASKED_WORD_PATTERN = regex.compile(r"\b([A-Za-z])[A-Za-z]?\*+[A-Za-z]+")
 TERM_PATTERN = regex.compile(
@@ -71,5 +72,5 @@ def spell_symbols(token: str) -> str:
         return words
     if NUMBER_PATTERN.search(token):
         token = spell_numerals(token)
-    token = PLURAL_INITIALISM_PATTERN.sub("'s", token)
+    token = POSSESSIVE_INITIALS_PATTERN.sub(r"\1\2", PLURAL_INITIALISM_PATTERN.sub("'s", token))
     return MASKED_WORD_PATTERN.sub(r"\1", token)

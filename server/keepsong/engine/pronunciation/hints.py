@@ -26,13 +26,14 @@ MAX_NAME_PART_COUNT = 8
 # "Siobhan → ", "it's pronounced ", "sounds like "
 PREFIX_PATTERN = regex.compile(
     r"^(?:.*(?:→|->|=|:)\s*)?\W*"
-    r"(?:(?:it['’]?s? )?(?:pronounced?(?: it)?|say it|sounds)(?: as| like)? |like (?=\S{3}))?",
+    r"(?:(?:it['’]?s? |we |just )?(?:pronounced?(?: it)?|say it|said|sounds)(?: as| like)? "
+    r"|like (?=\S{3})|(?:it['’]s|(?:we|just) say) |(?:its|say) (?=\w+-))?",
     regex.IGNORECASE,
 )
 # A description, from its first word to the end: "(rhymes with Steve)", ", not NEE-am"
 COMMENT_PATTERN = regex.compile(
     r"(?:\s\(|(?:^|[\s,;])(?:rhymes?|as in|not|stress|emphasis|accent|same as)\s"
-    r"|\s(?:sounds )?like\s|\sor\s(?=\S*(?-i:[-A-Z]))).*",
+    r"|\s(?:sounds )?like\s|\sor\s(?=\S*(?-i:[-A-Z]))|\s(?:please|pls|thanks)\b).*",
     regex.IGNORECASE,
 )
 # Descriptions that modify the rest of the hint, digits, and phonetic symbols.
@@ -41,6 +42,8 @@ UNREADABLE_PATTERN = regex.compile(
     r"|^(?:the|hard|soft|long|short)\s\w\s|^the\s|\bn/a\b|\p{Number}|[\u0250-\u02af\u02c8\u02d0æðθŋ]",
     regex.IGNORECASE,
 )
+# A name that has an "o", and no spelling of the vowel of "cow".
+LONG_O_PATTERN = regex.compile("(?!.*(?:a[ou]|o[uw])).*o.*")
 
 Alignment = tuple[float, tuple[str | None, ...]]  # Cost, and a transcription for each name part.
 
@@ -59,12 +62,18 @@ def transcribe_hint(hint: PronunciationHint) -> dict[str, str]:
     parts = [split_clitic(term)[0] for term in expand_text(hint.name) if build_name_key(term)]
     if not 1 <= len(parts) <= MAX_NAME_PART_COUNT:
         raise InvalidHintError(f"name={hint.name!r} must have 1 to {MAX_NAME_PART_COUNT} words")
-    transcriptions = align_segments(parts, extract_segments(hint.hint))
+    transcriptions = align_segments(parts, extract_segments(remove_restated_name(hint)))
     return {
         build_name_key(part): transcription
         for part, transcription in zip(parts, transcriptions, strict=True)
         if transcription
     }
+
+
+def remove_restated_name(hint: PronunciationHint) -> str:
+    """Return the "my-uh" of "Mya is my-uh", "Mya - my-uh" or "Mya (my-uh)"."""
+    pattern = rf"^{regex.escape(hint.name)}(?: is | [-–—] | ?\()"
+    return regex.sub(pattern, "", hint.hint, flags=regex.IGNORECASE)
 
 
 def extract_segments(hint_text: str) -> list[str]:
@@ -93,14 +102,31 @@ def align_segments(parts: Sequence[str], segments: Sequence[str]) -> tuple[str |
         cost, remainder = align_from(part_index + 1, start)
         omission_cost = measure_omission_cost(parts[part_index], default)
         alignments: list[Alignment] = [(cost + omission_cost, (None, *remainder))]
+        part_segments = [
+            resolve_segment(segment, parts[part_index], default) for segment in segments
+        ]
         for end in range(start + 1, len(segments) + 1):
-            transcription = transcribe_respelling(segments[start:end], default)
+            transcription = transcribe_respelling(part_segments[start:end], default)
             cost, remainder = align_from(part_index + 1, end)
             cost += measure_distance(transcription, default)
             alignments.append((cost, (transcription, *remainder)))
         return min(alignments, key=lambda alignment: alignment[0])
 
     return align_from(0, 0)[1]
+
+
+def resolve_segment(segment: str, part: str, default_transcription: str) -> str:
+    """Respell a segment that has two readings with the one that fits the name part."""
+    spelling, lowercase_segment = fold_spelling(part), segment.lower()
+    if lowercase_segment == "gee" and "jh" in default_transcription:  # Angie, unlike Geeta.
+        resolved_segment = "jee"
+    elif lowercase_segment.endswith("ow") and LONG_O_PATTERN.fullmatch(spelling):  # Chloe
+        resolved_segment = f"{lowercase_segment[:-1]}h"
+    elif segment == "A" and default_transcription.startswith("ey"):  # Eilidh, unlike Amir.
+        resolved_segment = "ay"
+    else:
+        return segment
+    return resolved_segment.upper() if segment[1:].isupper() else resolved_segment
 
 
 def measure_omission_cost(part: str, transcription: str) -> float:

@@ -2,8 +2,7 @@
 
 import re
 from collections.abc import Callable
-
-from num2words import num2words
+from typing import Literal
 
 from keepsong.engine.pronunciation.data_files import load_table
 
@@ -11,7 +10,13 @@ MONTHS = """january february march april may june july august september october 
     december""".split()
 CURRENCIES = {"$": "dollar", "£": "pound", "€": "euro", "₹": "rupee"}
 MAGNITUDES = {"k": "thousand", "m": "million", "b": "billion", "bn": "billion"}
-FRACTIONS = {"1/2": "a half", "1/3": "a third", "1/4": "a quarter", "3/4": "three quarters"}
+FRACTIONS = {
+    "1/2": "a half",
+    "1/3": "a third",
+    "1/4": "a quarter",
+    "2/3": "two thirds",
+    "3/4": "three quarters",
+}
 YEAR_RANGE = range(1100, 2100)
 MAX_CARDINAL_DIGIT_COUNT = 15
 # A longer number without separators is a code, such as a phone number.
@@ -21,8 +26,15 @@ NUMBER = r"(?:\d{1,3}(?:,\d{3})+(?!\d)|\d+)(?:\.\d+)?"
 WORD_END = r"(?![a-z])"
 
 
+def spell_integer(number: int, form: Literal["cardinal", "ordinal", "year"] = "cardinal") -> str:
+    # Imported on first use, because the package loads all of its languages.
+    from num2words import num2words
+
+    return str(num2words(number, to=form))
+
+
 def spell_digits(digits: str) -> str:
-    return " ".join("oh" if digit == "0" else num2words(int(digit)) for digit in digits)
+    return " ".join("oh" if digit == "0" else spell_integer(int(digit)) for digit in digits)
 
 
 def spell_quantity(number: str) -> str:
@@ -30,7 +42,7 @@ def spell_quantity(number: str) -> str:
     digits, _, decimals = number.replace(",", "").partition(".")
     if len(digits) > MAX_CARDINAL_DIGIT_COUNT:
         return spell_digits(digits + decimals)
-    words: str = num2words(int(digits))
+    words = spell_integer(int(digits))
     return f"{words} point {spell_digits(decimals)}" if decimals else words
 
 
@@ -41,12 +53,12 @@ def spell_number(number: str) -> str:
     if number.startswith("0") or len(number.rstrip("0")) > MAX_SIGNIFICANT_DIGIT_COUNT:
         return spell_digits(number)
     if len(number) == 4 and int(number) in YEAR_RANGE:
-        return str(num2words(int(number), to="year"))
+        return spell_integer(int(number), "year")
     return spell_quantity(number)
 
 
 def spell_ordinal(digits: str) -> str:
-    return str(num2words(int(digits.replace(",", "")), to="ordinal"))
+    return spell_integer(int(digits.replace(",", "")), "ordinal")
 
 
 def spell_iso_date(match: re.Match[str]) -> str:
@@ -56,11 +68,12 @@ def spell_iso_date(match: re.Match[str]) -> str:
 
 def spell_local_date(match: re.Match[str]) -> str:
     """Name the month only if it is unambiguous: 3/4/1987 is "three four nineteen eighty-seven"."""
-    first, second, year = int(match[1]), int(match[3]), spell_number(match[4])
+    first, second = int(match["first"]), int(match["second"])
+    year = spell_number(match["year"]) if "year" in match.groupdict() else ""
     month, day = sorted((first, second))
     if 1 <= month <= len(MONTHS) and (day == month or len(MONTHS) < day <= 31):
         return f"{MONTHS[month - 1]} {spell_ordinal(str(day))} {year}"
-    return f"{num2words(first)} {num2words(second)} {year}"
+    return f"{spell_integer(first)} {spell_integer(second)} {year}"
 
 
 def spell_time(match: re.Match[str]) -> str:
@@ -106,7 +119,9 @@ UNIT = "|".join(map(re.escape, load_table("units.txt")))
 # Applied in order. The last reading takes every remaining digit.
 READINGS: tuple[tuple[str, Callable[[re.Match[str]], str]], ...] = (
     (r"(\d{4})[-/.](0?[1-9]|1[0-2])[-/.]([0-3]?\d)(?!\d)", spell_iso_date),
-    (r"(\d\d?)([-/.])(\d\d?)\2(\d{4}|\d\d)(?!\d)", spell_local_date),
+    (r"(?P<first>\d\d?)([-/.])(?P<second>\d\d?)\2(?P<year>\d{4}|\d\d)(?!\d)", spell_local_date),
+    (r"^[-−](?=\d)", lambda _: "minus"),
+    (r"(\d\d?:\d\d)[-–](?=\d)", lambda match: f"{match[1]} to"),
     (r"(?<=\d[ap]m)[-–](?=\d)", lambda _: "to"),
     (rf"(?P<hour>\d\d?)(?:[:.](?P<minutes>\d\d))?(?P<meridiem>[ap])\.?m{WORD_END}", spell_time),
     (r"(?P<hour>\d\d?):(?P<minutes>[0-5]\d)(?!\d)", spell_time),
@@ -117,11 +132,12 @@ READINGS: tuple[tuple[str, Callable[[re.Match[str]], str]], ...] = (
     (r"([3-7])(?:'|ft)(?=\d)", lambda match: f"{spell_number(match[1])} foot"),
     (rf"(\d+)'?s{WORD_END}", spell_plural),
     (rf"(?:{'|'.join(FRACTIONS)})(?![\d/])", lambda match: FRACTIONS[match[0]]),
+    (r"(?<!/)(?P<first>\d\d?)/(?!\1\b)(?P<second>\d\d?)(?![\d/])", spell_local_date),
+    (r"(\d+)[x×](?=\d)", lambda match: f"{match[1]} by"),
     # A range has two different numbers, unlike "50-50" and "1-2-3".
     (r"(?<!-)(\d+)[-–](?!\1\b)(?=\d++(?!-\d))", lambda match: f"{spell_number(match[1])} to"),
     (rf"({NUMBER})({UNIT}){WORD_END}", spell_measure),
     (r"#(?=\d)", lambda _: "number"),
-    (r"^[-−](?=\d)", lambda _: "minus"),
     (NUMBER, lambda match: spell_number(match[0])),
 )
 

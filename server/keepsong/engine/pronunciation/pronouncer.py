@@ -11,7 +11,12 @@ from keepsong.engine.pronunciation.hints import transcribe_hint
 from keepsong.engine.pronunciation.model import PronouncedLine, PronouncedSection, SpokenWord, Word
 from keepsong.engine.pronunciation.phones import append_suffix
 from keepsong.engine.pronunciation.proper_nouns import find_proper_nouns
-from keepsong.engine.pronunciation.spelling import build_name_key, is_common_word, split_clitic
+from keepsong.engine.pronunciation.spelling import (
+    build_name_key,
+    is_common_word,
+    is_common_word_form,
+    split_clitic,
+)
 from keepsong.engine.pronunciation.terms import build_spoken_word, pronounce_term
 from keepsong.engine.request import PronunciationHint, SongRequest
 
@@ -75,7 +80,7 @@ def build_name_table(hints: tuple[PronunciationHint, ...], names: tuple[str, ...
 @lru_cache(maxsize=50_000)
 def pronounce_token(token: str, reading: Reading | None, name_table: NameTable) -> Word:
     """Return a word that has no spoken words if token is only punctuation or emoji."""
-    terms = expand_token(token)
+    terms = [restore_apostrophe(term, name_table) for term in expand_token(token)]
     name_terms = {term for term in terms if is_name_term(term, token, name_table)}
     has_hint = any(build_name_key(term) in name_table.hint_transcriptions for term in name_terms)
     if reading and not has_hint:
@@ -85,6 +90,15 @@ def pronounce_token(token: str, reading: Reading | None, name_table: NameTable) 
         is_name = term in name_terms
         spoken_words += pronounce_name(term, name_table) if is_name else pronounce_term(term)
     return Word(token, tuple(spoken_words), is_name=bool(name_terms))
+
+
+def restore_apostrophe(term: str, name_table: NameTable) -> str:
+    """Convert "Niamhs" to "Niamh's" if only "Niamh" has a hint."""
+    key, hinted_keys = build_name_key(term), name_table.hint_transcriptions
+    is_possessive = term.endswith(("s", "S")) and "'" not in term[-2:] and key[:-1] in hinted_keys
+    if is_possessive and key not in hinted_keys and not is_common_word_form(key):
+        return f"{term[:-1]}'s"
+    return term
 
 
 def is_name_term(term: str, token: str, name_table: NameTable) -> bool:

@@ -6,7 +6,7 @@ import regex
 
 from keepsong.engine.pronunciation.data_files import load_table
 from keepsong.engine.pronunciation.english import transcribe_english
-from keepsong.engine.pronunciation.expansion import normalize_token
+from keepsong.engine.pronunciation.expansion import PLURAL_INITIALISM_PATTERN, normalize_token
 from keepsong.engine.pronunciation.spelling import (
     build_name_key,
     fold_spelling,
@@ -32,6 +32,7 @@ def find_proper_nouns(texts: Iterable[str]) -> tuple[str, ...]:
 
 
 def find_sentence_names(sentence: str) -> Iterator[str]:
+    sentence = PLURAL_INITIALISM_PATTERN.sub("", sentence)
     words = [split_clitic(word)[0] for word in WORD_PATTERN.findall(sentence)]
     # Capitals carry no information in a sentence that is typed in capitals or title case.
     is_sentence_case = any(word.islower() for word in words)

@@ -8,7 +8,7 @@ import regex
 
 from keepsong.engine.pronunciation.data_files import read_toml
 from keepsong.engine.pronunciation.english import look_up_word
-from keepsong.engine.pronunciation.phones import count_vowels, ensure_vowel
+from keepsong.engine.pronunciation.phones import ensure_vowel
 from keepsong.engine.pronunciation.rewrite_rules import (
     RewriteRules,
     apply_stress,
@@ -24,6 +24,9 @@ SEGMENT_PATTERN = regex.compile(r"\p{Lu}{2,}|\p{Lu}?\p{Ll}+|\p{Lu}")
 REGULAR_SEGMENT_PATTERN = regex.compile(
     r"[^aeiou]*(?:[aeiou]h?|aa|ee|oo|uu|a[wy]|oy|y)(?!gh|w|y)[^aeiouy]*|[^aeiou]+(?:ye)?|ow[^aeiou]*"
 )
+INITIALS_PATTERN = regex.compile(".(?:-.)+|[B-DF-HJ-NP-TV-XZ]{2}(?<!NG)")  # "A-J", "KC"
+LETTER_NAME_PATTERN = regex.compile("[B-HJ-NP-TV-XZ]-?")  # The "J" of "J-len".
+CODA_PATTERN = regex.compile("[fghsxz]")  # The "g" of "tie-g", which is no syllable.
 STRESS_ACCENT_PATTERN = regex.compile("[áíóú]|é(?!$)")
 LONG_VOWELS = frozenset("aa ao aw ay ey iy ow oy uw".split())
 
@@ -42,10 +45,12 @@ def transcribe_respelling(segments: Sequence[str], default_transcription: str = 
 
     default_transcription supplies the stress if the segments mark none.
     """
-    if len(segments) > 1 and all(len(segment) == 1 for segment in segments):  # Initials: "A-J"
-        return " ".join(str(look_up_word(f"{fold_spelling(letter)[0]}.")) for letter in segments)
+    if INITIALS_PATTERN.fullmatch("-".join(segments)):
+        return " ".join(map(transcribe_letter, "".join(segments)))
     groups = [convert_segment(f"{segment}-") for segment in segments[:-1]]
     groups.append(convert_segment(segments[-1]))
+    if len(segments) > 1 and CODA_PATTERN.fullmatch(segments[-1]):
+        groups[-1] = tuple(phone for phone in groups[-1] if not is_vowel(phone))
     phones = merge_double_consonants(chain.from_iterable(groups))
     segment_index = find_stressed_segment(segments)
     if segment_index is not None:
@@ -56,9 +61,15 @@ def transcribe_respelling(segments: Sequence[str], default_transcription: str = 
     return apply_stress(phones, infer_stress(phones, default_transcription))
 
 
+def transcribe_letter(letter: str) -> str:
+    return str(look_up_word(f"{fold_spelling(letter)[0]}."))
+
+
 @lru_cache(maxsize=4096)
 def convert_segment(segment: str) -> tuple[str, ...]:
     """Return phones with at least one vowel. segment ends with "-" unless it ends the word."""
+    if LETTER_NAME_PATTERN.fullmatch(segment):
+        return tuple(transcribe_letter(segment).split())
     spelling = fold_spelling(segment)
     transcription = look_up_word(spelling) if segment.isascii() and is_word(spelling) else None
     if transcription:
@@ -71,9 +82,9 @@ def convert_segment(segment: str) -> tuple[str, ...]:
 def is_word(spelling: str) -> bool:
     """Return whether a segment reads as an English word ("knee", "me") and not by the rules."""
     if is_function_word(spelling):
-        return spelling.endswith(("e", "o", "u", "r"))  # Unlike "an" in "RY-an".
+        return spelling.endswith(("e", "u", "r"))  # Unlike those of "RY-an" and "to-MAHS".
     if REGULAR_SEGMENT_PATTERN.fullmatch(spelling):
-        return is_common_word(spelling) and not spelling.endswith(("a", "h"))
+        return is_common_word(spelling) and not spelling.endswith(("a", "h")) and spelling != "ok"
     return True
 
 
@@ -91,10 +102,24 @@ def find_stressed_segment(segments: Sequence[str]) -> int | None:
 
 
 def infer_stress(phones: Sequence[str], default_transcription: str) -> int:
-    """Return the default's stressed syllable if it fits phones, or else the first long one."""
+    """Return the default's stressed syllable if it fits phones, or else a long one."""
     vowels = [phone.rstrip("12") for phone in phones if is_vowel(phone)]
-    default_index = find_stress(default_transcription.split()) or 0
-    long_indexes = [index for index, vowel in enumerate(vowels) if vowel in LONG_VOWELS]
-    if count_vowels(default_transcription) == len(vowels) and vowels[default_index] != "ah/ax":
+    default_vowels = list(filter(is_vowel, default_transcription.split()))
+    default_index = find_stress(default_vowels) or 0
+    has_default_length = len(default_vowels) == len(vowels)
+    if has_default_length and vowels[default_index][:2] == default_vowels[default_index][:2]:
         return default_index
-    return long_indexes[0] if long_indexes else 0
+    # "on-dray-a", but not the "see" of "a-lee-see-a".
+    if len(vowels) > 2 and vowels[-2] in LONG_VOWELS and not has_final_hiatus(phones):
+        return len(vowels) - 2
+    if has_default_length and vowels[default_index] != "ah/ax":
+        return default_index
+    long_indexes = [index for index, vowel in enumerate(vowels) if vowel in LONG_VOWELS]
+    full_indexes = [index for index, vowel in enumerate(vowels) if vowel != "ax"]
+    return (long_indexes or full_indexes or [0])[0]
+
+
+def has_final_hiatus(phones: Sequence[str]) -> bool:
+    """Return whether "iy" directly precedes the last vowel."""
+    last_index = max(index for index, phone in enumerate(phones) if is_vowel(phone))
+    return phones[last_index - 1].startswith("iy")

@@ -89,6 +89,7 @@ def transcribe_word(word: str, is_name: bool) -> str:
     spelling = fold_spelling(word)
     transcription = (
         look_up_name(word)
+        or transcribe_name_form(word)
         or look_up_english(word, is_name)
         or transcribe_foreign_word(word)
         or transcribe_english(spelling)
@@ -113,9 +114,20 @@ def look_up_name(word: str) -> str | None:
     return transcribe_respelling(split_segments(respelling)) if respelling else None
 
 
+def transcribe_name_form(word: str) -> str | None:
+    """Transcribe the plural of a listed name, or its possessive without an apostrophe."""
+    spelling = fold_spelling(word)
+    if not spelling.endswith("s") or spelling.endswith("ss") or look_up_word(spelling):
+        return None
+    transcription = look_up_name(word[:-1])
+    return append_suffix(transcription, "s") if transcription else None
+
+
 def look_up_english(word: str, is_name: bool) -> str | None:
     """Return the English reading of word, unless another language's rules take precedence."""
     spelling = fold_spelling(word)
+    if transcription := load_table("words.txt").get(word.lower()):  # "rosé", unlike "rose".
+        return transcription
     if has_non_latin_letter(word) or (is_name and DISTINCT_LETTER_PATTERN.search(word.lower())):
         return None
     if is_name:

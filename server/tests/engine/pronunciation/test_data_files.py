@@ -3,6 +3,7 @@ from string import ascii_lowercase
 
 import pytest
 
+from keepsong.engine.pronunciation.context import ABBREVIATION_RULES, load_homographs
 from keepsong.engine.pronunciation.data_files import load_table, load_word_set, read_rows, read_toml
 from keepsong.engine.pronunciation.english import look_up_word
 from keepsong.engine.pronunciation.model import CONSONANTS, VOWELS
@@ -25,7 +26,8 @@ def test_data_files_contain_only_known_phones():
     transcriptions = [
         *load_table("words.txt").values(),
         *read_toml("respelling_rules.toml").values(),
-        *(rule.get("transcription", "") for rule in read_toml("context_rules.toml")["rules"]),
+        *(rule.get("transcription", "") for rule in read_toml(ABBREVIATION_RULES)["rules"]),
+        *(rule.transcription for rules in load_homographs().values() for rule in rules),
         *(phones for language in load_languages().values() for phones in language.rules.values()),
     ]
     assert set(split_phones(" ".join(transcriptions).replace("/", " "))) <= VOWELS | CONSONANTS

@@ -67,6 +67,10 @@ def test_years_and_decades_are_sung_as_spoken(text, expected):
         ("Apt. 4", "apartment four"),
         ("R&B", "r and b"),
         ("A+", "a plus"),
+        ("M&Ms", "m and m's"),
+        ("Rev. Jones", "reverend jones"),
+        ("Henry V", "henry the fifth"),
+        ("221B Baker St", "two twenty one b baker street"),
     ],
 )
 def test_abbreviation_is_read_from_its_context(text, expected):
@@ -77,6 +81,10 @@ def test_abbreviation_is_read_from_its_context(text, expected):
     ("text", "expected"),
     [
         ("May 5", "may fifth"),
+        ("Sat 12 Jun", "saturday twelfth of june"),
+        ("Sep 9", "september ninth"),
+        ("25/12", "december twenty fifth"),
+        ("9/11", "nine eleven"),
         ("Dec. 25", "december twenty fifth"),
         ("the 14th March", "the fourteenth of march"),
         ("3/14/1987", "march fourteenth nineteen eighty seven"),
@@ -110,6 +118,17 @@ def test_ambiguous_date_names_no_month():
         ("$2 million", "two million dollars"),
         ("100%", "one hundred percent"),
         ("7lbs", "seven pounds"),
+        ("at 6.30", "at six thirty"),
+        ("5:00 o'clock", "five o'clock"),
+        ("9:15-5:30", "nine fifteen to five thirty"),
+        ("$5-10", "five to ten dollars"),
+        ("20 €", "twenty euros"),
+        ("a 2hr drive", "a two hour drive"),
+        ("20 min late", "twenty minutes late"),
+        ("5ft 2in", "five foot two"),
+        ("-10°C", "minus ten degrees"),
+        ("10 000 steps", "ten thousand steps"),
+        ("1825 days", "one thousand eight hundred and twenty five days"),
         ("6'2\"", "six foot two"),
     ],
 )
@@ -149,6 +168,10 @@ def test_abbreviations_are_sung_as_spoken(text, expected):
         ("4ever!", "forever"),
         ("w/ ppl", "with people"),
         ("I ❤️ you", "i love you"),
+        ("w/you", "with you"),
+        ("love you xxx", "love you"),
+        ("🎂 x", "x"),
+        ("Generation X", "generation x"),
     ],
 )
 def test_chat_spellings_are_sung_as_words(text, expected):

@@ -20,6 +20,19 @@ from tests.support.text_stages import format_phones
         ("Nguyen", "win", "W.IH.N"),
         ("Isla", "ISS-la", "IH-s.l.ax"),
         ("Ajay", "A-J", "EY-JH.EY"),
+        ("Kaycee", "KC", "K.EY-S.IY"),
+        ("Jaylen", "J-len", "JH.EY-l.ax.n"),
+        ("Aoife", "E-fa", "IY-f.ax"),
+        ("Eilidh", "A-lee", "EY-l.iy"),
+        ("Amir", "A-meer", "ax-M.IH.R"),
+        ("Tadhg", "tie-g", "T.AY.G"),
+        ("Angie", "an-gee", "AE.N-jh.iy"),
+        ("Geeta", "gee-ta", "G.IY-t.ax"),
+        ("Chloe", "klow-ee", "K.L.OW-iy"),
+        ("Paola", "pow-la", "P.AW-l.ax"),
+        ("Tomas", "to-MAHS", "t.ow-M.AA.S"),
+        ("Oksana", "ok-SAH-na", "aa.k-S.AA-n.ax"),
+        ("Andrea", "on-dray-a", "aa.n-D.R.EY-ax"),
         ("花子", "HAH-nah-koh", "HH.AA-n.aa-k.ow"),
     ],
 )
@@ -44,6 +57,10 @@ def test_hint_sets_the_pronunciation(name, hint, expected):
         "tuh-MAR-uh, not TAM-ruh",
         "tuh-MAR-uh (rhymes with tiara)",
         "tuh-MAR-uh 😊",
+        "Tamara (tuh-MAR-uh)",
+        "Tamara is tuh-MAR-uh",
+        "we say tuh-MAR-uh",
+        "its tuh-MAR-uh please",
     ],
 )
 def test_hint_notations_are_equivalent(hint):
@@ -55,6 +72,14 @@ def test_hint_notations_are_equivalent(hint):
 )
 def test_hint_applies_to_the_possessive(hint, expected):
     assert format_phones("Xe’s", {"Xe": hint}) == expected
+
+
+def test_hint_applies_to_a_possessive_without_an_apostrophe():
+    assert format_phones("Tamaras", {"Tamara": "TAM-ruh"}) == "T.AE.M-r.ax.z"
+
+
+def test_name_that_ends_in_s_keeps_its_own_hint():
+    assert format_phones("Lucas", {"Luca": "LOO-kuh", "Lucas": "loo-KAH"}) == "l.uw-K.AA"
 
 
 @pytest.mark.parametrize("variant", ["José", "Jose", "JOSÉ", "jose,", "Jose\u0301", "(José!)"])

@@ -19,6 +19,8 @@ from tests.support.text_stages import build_request, format_phones
         ("Jesús", "hh.ey-S.UW.S"),
         ("Jesus", "JH.IY-z.ax.s"),
         ("AJ", "EY JH.EY"),
+        ("T.J.'s", "T.IY JH.EY.Z"),
+        ("Siobhans", "sh.ih-V.AO.N.Z"),
     ],
 )
 def test_listed_name_needs_no_hint(name, expected):
@@ -38,6 +40,11 @@ def test_listed_name_needs_no_hint(name, expected):
         ("Dušan", "D.UW-sh.aa.n"),
         ("Caoimhín", "K.IY-v.iy.n"),
         ("Toñito", "t.ow.n-Y.IY-t.ow"),
+        ("Kayode", "k.aa-Y.OW-d.ey"),
+        ("Anuj", "AH-n.uw.jh"),
+        ("Nikos", "N.IY-k.ow.s"),
+        ("Inaya", "iy-N.AY-ax"),
+        ("Maddi", "M.AE-d.iy"),
         ("Kaiden", "K.EY-d.ax.n"),
         ("Finleigh", "F.IH.N-l.iy"),
         ("Braxtyn", "B.R.AE.K-s.t.ih.n"),
@@ -72,6 +79,7 @@ def test_name_in_another_script_is_transliterated(name, expected):
         ("me and niamh love 美玲", ("niamh", "美玲")),
         ("SHE ADORES CINNAMON AND TADHG", ("TADHG",)),
         ("We love SIOBHÁN and her BBQ", ()),
+        ("She passed her GCSEs", ()),
     ],
 )
 def test_names_are_found_in_stories_after_the_recipient(story, expected):

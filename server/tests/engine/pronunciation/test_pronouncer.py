@@ -84,6 +84,18 @@ def test_words_outside_the_dictionary_are_derived(text, expected):
         ("the wind", "W.IH.N.D"),
         ("wind me up", "W.AY.N.D"),
         ("the end", "dh.iy"),
+        ("Mum read us stories", "R.EH.D"),
+        ("did she read it", "R.IY.D"),
+        ("we were close that year", "K.L.OW.S"),
+        ("it all lives on", "L.IH.V.Z"),
+        ("I tear up", "T.IH.R"),
+        ("heavy as lead", "L.EH.D"),
+        ("today you graduate", "G.R.AE-jh.uw-EY.T"),
+        ("never desert you", "d.ih-Z.ER.T"),
+        ("putting on a show", "P.UH-t.ih.ng"),
+        ("a glass of rosé", "r.ow-Z.EY"),
+        ("and ill call you", "ay.l"),
+        ("you fell ill in May", "IH.L"),
     ],
 )
 def test_homograph_follows_its_context(text, expected):
