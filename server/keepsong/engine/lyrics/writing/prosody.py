@@ -11,13 +11,19 @@ MIN_LINE_SYLLABLES = 5
 MAX_LINE_SYLLABLES = 13
 MAX_PAIR_DIFFERENCE = 2  # In syllables, between two lines that rhyme.
 CACHE_SIZE = 50_000
-CONSONANT_FAMILIES = {
-    **dict.fromkeys("p t k b d g".split(), "plosive"),
-    **dict.fromkeys("f v th dh s z sh zh ch jh".split(), "fricative"),
-    **dict.fromkeys("m n ng".split(), "nasal"),
-}
+# Two consonants are related if they share a manner and a voicing, or differ only in voicing.
+CONSONANT_FAMILIES = tuple(
+    frozenset(family.split())
+    for family in (
+        *("p t k", "b d g", "f th s sh ch", "v dh z zh jh", "m n ng"),
+        *("p b", "t d", "k g", "f v", "th dh", "s z", "sh zh", "ch jh"),
+    )
+)
+HOMOGRAPHS = frozenset("bow close lead live lives read row tear tears wind".split())
 # Vowels that are alike when sung.
 MERGED_VOWELS = {"ax": "ah", "ao": "aa"}
+MERGED_VOWELS_BEFORE_R = {"iy": "ih", "uh": "ao"}
+WEAK_SOUNDS = {"ih": "ax", "ah": "ax", "ng": "n"}
 # Vowels that keep their quality without stress, as in "Sunday" and "window".
 FULL_VOWELS = frozenset("ey ay ow aw oy uw ae aa ao eh".split())
 
@@ -27,7 +33,7 @@ RhymeClass = tuple[str, bool]  # A vowel, and whether an unstressed syllable fol
 
 class RhymeQuality(IntEnum):
     NONE = 0
-    NEAR = 1  # The same vowel with related consonants: "lake" and "late", "dinner" and "river".
+    NEAR = 1  # One related consonant differs: "lake" and "late", "summer" and "runner".
     PERFECT = 2
 
 
@@ -39,13 +45,14 @@ class LineEnding:
     vowel: str
     consonants: Phones  # Between vowel and the next vowel or the end.
     weak_syllable: Phones  # The vowel and coda of a final unstressed syllable, if there is one.
+    is_stressed: bool = True  # False for the last vowel of "window" and "melody".
 
     @cached_property
     def rhyme_class(self) -> RhymeClass:
         """Endings can rhyme only if their classes are equal."""
         is_before_r = self.consonants[:1] == ("r",)
         vowel = (
-            f"{self.vowel.replace('iy', 'ih')}r"
+            f"{MERGED_VOWELS_BEFORE_R.get(self.vowel, self.vowel)}r"
             if is_before_r
             else MERGED_VOWELS.get(self.vowel, self.vowel)
         )
@@ -71,12 +78,14 @@ def starts_with_vowel(word: str) -> bool:
 
 @lru_cache(CACHE_SIZE)
 def find_line_ending(text: str) -> LineEnding:
-    return find_word_ending(text.rpartition(" ")[2].strip('",?'))
+    word = text.rpartition(" ")[2].strip('",?')
+    # A homograph needs the words before it: "take a bow" and "tie a bow".
+    words = pronounce_line(text) if word in HOMOGRAPHS else ()
+    return describe_ending(word, words[-1].syllables if words else list_syllables(word))
 
 
 @lru_cache(CACHE_SIZE)
-def find_word_ending(word: str) -> LineEnding:
-    syllables = list_syllables(word)
+def describe_ending(word: str, syllables: tuple[Syllable, ...]) -> LineEnding:
     if not syllables:
         return LineEnding(word.lower(), "", (), ())
     onset, vowel, coda = split_syllable(syllables[-1])
@@ -84,7 +93,7 @@ def find_word_ending(word: str) -> LineEnding:
     if is_weak and len(syllables) > 1 and syllables[-2].is_stressed:
         _, stressed_vowel, stressed_coda = split_syllable(syllables[-2])
         return LineEnding(word.lower(), stressed_vowel, stressed_coda + onset, (vowel, *coda))
-    return LineEnding(word.lower(), vowel, coda, ())
+    return LineEnding(word.lower(), vowel, coda, (), syllables[-1].is_stressed or not syllables[1:])
 
 
 def split_syllable(syllable: Syllable) -> tuple[Phones, str, Phones]:
@@ -106,23 +115,43 @@ def compare_endings(first: LineEnding, second: LineEnding) -> RhymeQuality:
     if (first.consonants, first.weak_syllable) == (second.consonants, second.weak_syllable):
         return RhymeQuality.PERFECT
     if first.weak_syllable:
-        is_near = classify_weak_syllable(first.weak_syllable) == classify_weak_syllable(
-            second.weak_syllable
+        is_near = are_related(first.consonants, second.consonants) and (
+            reduce_weak_syllable(first.weak_syllable) == reduce_weak_syllable(second.weak_syllable)
         )
     else:
-        is_near = bool(list_coda_classes(first.consonants) & list_coda_classes(second.consonants))
+        has_same_stem = strip_plural(first.consonants) == strip_plural(second.consonants)
+        is_prominent = first.is_stressed and second.is_stressed
+        is_near = has_same_stem or (is_prominent and are_near_codas(first, second))
     return RhymeQuality.NEAR if is_near else RhymeQuality.NONE
 
 
-def list_coda_classes(coda: Phones) -> set[str]:
-    """Return the family of the first consonant, and "open" if there is at most an -s or -d."""
-    classes = {CONSONANT_FAMILIES.get(phone, phone) for phone in coda[:1]}
-    return classes | {"open"} if coda in ((), ("z",), ("d",)) else classes
+def are_near_codas(first: LineEnding, second: LineEnding) -> bool:
+    """Return True for "lake" and "late", "times" and "mine", and "friend" and "again"."""
+    shorter, longer = sorted((first.consonants, second.consonants), key=len)
+    has_extra_stop = bool(shorter) and strip_plural(longer) in ((*shorter, "t"), (*shorter, "d"))
+    stems = (strip_plural(shorter), strip_plural(longer))
+    return has_extra_stop or are_related(shorter, longer) or are_related(*stems)
 
 
-def classify_weak_syllable(phones: Phones) -> str:
+def are_related(first: Phones, second: Phones) -> bool:
+    """Return whether two consonant clusters differ in at most one related consonant."""
+    if len(first) != len(second):
+        return False
+    differences = [{*pair} for pair in zip(first, second, strict=True) if pair[0] != pair[1]]
+    return len(differences) <= 1 and all(
+        any(pair <= family for family in CONSONANT_FAMILIES) for pair in differences
+    )
+
+
+def strip_plural(consonants: Phones) -> Phones:
+    """Remove a final -z, or an -s after another consonant."""
+    is_plural = consonants[-1:] == ("z",) or (consonants[-1:] == ("s",) and len(consonants) > 1)
+    return consonants[:-1] if is_plural else consonants
+
+
+def reduce_weak_syllable(phones: Phones) -> Phones:
+    """Merge the weak syllables that are alike when sung, such as "-ing", "-in" and "-ens"."""
     vowel, *coda = phones
-    if vowel in ("er", "iy") or not coda:
-        return "er" if vowel == "ax" else vowel
-    family = CONSONANT_FAMILIES.get(coda[0], coda[0])
-    return "obstruent" if family in ("plosive", "fricative") else family
+    sung_coda = (WEAK_SOUNDS.get(phone, phone) for phone in strip_plural(tuple(coda)))
+    is_plural_syllable = coda == ["z"] and vowel in ("ih", "ax", "ah")  # As in "wishes".
+    return (WEAK_SOUNDS.get(vowel, vowel), *(["s"] if is_plural_syllable else sung_coda))

@@ -4,11 +4,7 @@ from keepsong.engine.lyrics.model import Line, Lyrics
 from keepsong.engine.lyrics.writing.assembly.drafting import assemble_lyrics
 from keepsong.engine.lyrics.writing.assembly.song_context import build_song_context
 from keepsong.engine.lyrics.writing.assembly.song_form import choose_length
-from keepsong.engine.lyrics.writing.bank.phrases import (
-    find_excluding_tags,
-    list_all_lines,
-    list_all_templates,
-)
+from keepsong.engine.lyrics.writing.bank.phrases import list_all_lines
 from keepsong.engine.lyrics.writing.parsing.grammar import load_grammar
 from keepsong.engine.lyrics.writing.parsing.morphology import inflect_verb
 from keepsong.engine.lyrics.writing.parsing.spelling import load_spell_checker
@@ -36,8 +32,6 @@ def load_writer() -> None:
     compile_purpose_patterns()
     inflect_verb("sings", "s", "p")
     find_violation("\n".join(list_all_lines()))  # Compiles the policy's cues for common words.
-    for template in list_all_templates():
-        find_excluding_tags(template)
     for line in list_all_lines():
         count_syllables(line)
         find_line_ending(line)

@@ -1,159 +1,157 @@
 """The ways to bring story lines to an even count and a rhyme."""
 
-import re
 from collections.abc import Iterator, Sequence
-from dataclasses import dataclass, replace
+from dataclasses import replace
 
-from keepsong.engine.lyrics.writing.assembly.catalog import (
+from keepsong.engine.lyrics.writing.assembly.candidates import (
     Candidate,
-    PhraseCatalog,
-    Tags,
+    get_fit_cost,
     get_pairing_cost,
 )
-from keepsong.engine.lyrics.writing.assembly.picker import PhrasePicker
+from keepsong.engine.lyrics.writing.assembly.catalog import PhraseCatalog
+from keepsong.engine.lyrics.writing.assembly.stanza_forms import (
+    Closing,
+    Enclosure,
+    LeadIn,
+    StanzaForm,
+)
+from keepsong.engine.lyrics.writing.assembly.stanza_tags import list_stanza_tags, list_stanza_topics
 from keepsong.engine.lyrics.writing.bank.phrases import Lines
 from keepsong.engine.lyrics.writing.prosody import rate_rhyme
 from keepsong.engine.lyrics.writing.stories.model import Statement, StoryKind
 
-LEAD_IN_COST = 0.7
-COUPLET_COST = 3.0
-RELATED_COUPLET_BONUS = 0.6
+LEAD_IN_COST = 0.8
+INTRO_COST = 1.0
+ENCLOSURE_COST = 5.5
+COUPLET_COST = 5.0  # A couplet leaves the story lines before it without a rhyme.
+LATE_RHYME_COST = 4.0  # For a quatrain whose only rhyme is between its last two lines.
 UNRHYMED_COST = 7.0
-ALTERNATE_RHYME_COST = 0.3
-WISH_PATTERN = re.compile(r"\b(hop(e|ing)|wish|want|may\b|here's to)")
-# The singer as more than the one who wishes.
-PERSONAL_PATTERN = re.compile(
-    r"\b(us|our|thanks?|with you$)\b"
-    r"|\b(I|we)\b(?!('m|'d)? (\w+ )?(hop|wish|pray|want you|love for you))"
-)
-# Tones that apply to a whole stanza when any of its statements has them.
-LASTING_TONES = frozenset({"hardship", "death", "meeting", "lesson"})
-# Tones that matter more than a topic: "we met on a train" is not about trains.
-LEADING_TONES = frozenset({"meeting", "lesson"})
-# Tones that restrict only the answers to a trait.
-TRAIT_TONES = frozenset({"third_party", "declaration"})
+TOPIC_BONUS = 1.8
+MAX_INTRODUCED_LINE_COUNT = 2
+# With this few rhymes, the rest of the song may use them all, so unrhymed answers are offered too.
+MAX_SCARCE_ANSWER_COUNT = 1
+# The choice of a stanza counts this share of how well its lead-in or couplet fits the story.
+FIT_WEIGHT = 0.4
 
 
-@dataclass(frozen=True)
-class Closing:
-    cost: float
-    endings: Sequence[Candidate] = ()  # Alternatives: all answer lines, or all couplets.
-    lead_ins: Sequence[Candidate] = ()  # Alternatives for a line before the answer.
-    fallbacks: Sequence[Candidate] = ()  # Unrhymed answers, for when the song has used all endings.
+class StanzaCloser:
+    """Lists the bank lines that can follow some statements."""
 
-    @property
-    def line_count(self) -> int:
-        return (len(self.endings[0].lines) if self.endings else 0) + bool(self.lead_ins)
+    def __init__(self, statements: Sequence[Statement], catalog: PhraseCatalog) -> None:
+        self._statements = statements
+        self._catalog = catalog
+        self._kind = statements[-1].kind
+        self._tags = list_stanza_tags(statements)
+        self._topics = list_stanza_topics(statements)
+        self._answer_collection = f"answers/{self._kind.answer_kind}"
 
-    @property
-    def has_rhyme(self) -> bool:
-        return self.cost < UNRHYMED_COST
+    def list_forms(self, lines: Lines, allows_intro: bool) -> Iterator[StanzaForm]:
+        yield from self._list_closings(lines)
+        if not allows_intro or len(lines) > MAX_INTRODUCED_LINE_COUNT:
+            return
+        # An intro moves the rhyme to the first story line.
+        first_tags = list_stanza_tags(self._statements[:1]) | self._tags & {"hardship"}
+        intros = self._catalog.list_candidates("answers/intros", first_tags)
+        if intros:
+            closing = next(self._list_closings(("", *lines)))
+            yield replace(closing, cost=closing.cost + INTRO_COST, intros=intros)
+        enclosures = self._catalog.list_candidates("answers/enclosures", self._tags)
+        if enclosures and len(lines) == 1:
+            yield Enclosure(ENCLOSURE_COST, enclosures)
 
-    def write_lines(self, picker: PhrasePicker) -> Lines:
-        if self.fallbacks and not picker.has_unused(self.endings):
-            return picker.pick_lines(self.fallbacks)
-        ending = picker.pick_lines(self.endings) if self.endings else ()
-        if not self.lead_ins:
-            return ending
-        lead_ins = (
-            item.add_cost(get_pairing_cost(item.lines[0], ending[0])) for item in self.lead_ins
+    def _list_closings(self, lines: Lines) -> Iterator[Closing]:
+        if len(lines) % 2:
+            yield self._close_with_one_line(lines)
+            return
+        yield self._close_with_two_lines(lines)
+        if "hardship" in self._tags:  # Without a closing, any general couplet could follow it.
+            return
+        partners = [line for line in lines[-3:-1] if rate_rhyme(line, lines[-1])]
+        costs = (get_pairing_cost(line, lines[-1]) for line in partners)
+        yield Closing(min(costs, default=UNRHYMED_COST), has_rhyme=bool(partners))
+
+    def list_couplets(self) -> list[Candidate]:
+        """Return the couplets that continue the thought of the statements."""
+        directory = self._catalog.context.directory
+        is_last = self._kind in (StoryKind.WISH, StoryKind.ENDING)
+        collection = f"{directory}/{'bridge_couplets' if is_last else 'verse_couplets'}"
+        topical = self._catalog.list_candidates(
+            f"{directory}/topic_couplets", self._tags | self._topics
         )
-        return (*picker.pick_lines(lead_ins), *ending)
+        return [
+            *self._catalog.list_candidates(collection, self._tags),
+            *map(self._mark_topical, topical),
+        ]
 
+    def _mark_topical(self, candidate: Candidate) -> Candidate:
+        """Favor candidate. Only a free idea can have several phrases on one topic."""
+        facts = frozenset(f"<{topic}>" for topic in self._topics if not self._kind.is_idea)
+        return candidate.add_cost(-TOPIC_BONUS)._replace(facts=candidate.facts | facts)
 
-def list_closings(
-    statements: Sequence[Statement], lines: Lines, catalog: PhraseCatalog
-) -> Iterator[Closing]:
-    tags = list_stanza_tags(statements)
-    collection = f"{statements[-1].kind.answer_kind}_answers"
-    if len(lines) % 2:
-        answers = list_answers(lines, collection, tags, catalog)
-        yield (
-            replace(build_closing(0, answers), fallbacks=catalog.list_candidates(collection, tags))
-            if answers
-            else close_without_rhyme(lines, collection, tags, catalog)
+    def _close_with_one_line(self, lines: Lines) -> Closing:
+        """Prefer to end a quatrain with the rhyme of its second line."""
+        follows_couplet = len(lines) == 1 or rate_rhyme(lines[-3], lines[-2])
+        partner = lines[-1] if follows_couplet else lines[-2]
+        answers = self._list_answers(partner)
+        if not follows_couplet:
+            answers += [item.add_cost(LATE_RHYME_COST) for item in self._list_answers(lines[-1])]
+        has_rhyme = bool(answers)
+        if len({answer.template for answer in answers}) <= MAX_SCARCE_ANSWER_COUNT:
+            answers += [
+                answer.add_cost(UNRHYMED_COST + get_pairing_cost(partner, answer.lines[0]))
+                for answer in self._catalog.list_candidates(self._answer_collection, self._tags)
+            ]
+        cost = min(answer.cost for answer in answers) if has_rhyme else UNRHYMED_COST
+        return Closing(cost, answers, has_rhyme=has_rhyme)
+
+    def _list_answers(self, line: str) -> list[Candidate]:
+        """Return the answers that rhyme with line, and the short sentences of a pattern."""
+        sentences = [
+            join_sentence(opening, ending, line)
+            for opening in self._catalog.list_candidates("answers/openings", self._tags)
+            for ending in self._catalog.list_rhymes_of_any_length(
+                f"endings/{opening.theme}", self._tags, line
+            )
+        ]
+        return [
+            *self._catalog.list_rhymes(self._answer_collection, self._tags, line),
+            *(sentence for sentence in sentences if sentence.cost < UNRHYMED_COST),
+        ]
+
+    def _close_with_two_lines(self, lines: Lines) -> Closing:
+        lead_ins = list(self._list_lead_ins(lines[-1]))
+        couplets = self.list_couplets()
+        couplet_cost = 0 if rate_rhyme(*lines[-2:]) else COUPLET_COST
+        costs = [couplet_cost + FIT_WEIGHT * couplet.cost for couplet in couplets] + [
+            LEAD_IN_COST + FIT_WEIGHT * item.candidate.cost + min(end.cost for end in item.endings)
+            for item in lead_ins
+        ]
+        return Closing(min(costs), [item.add_cost(couplet_cost) for item in couplets], lead_ins)
+
+    def _list_lead_ins(self, line: str) -> Iterator[LeadIn]:
+        # A lead-in does not repeat a word of the line just before it.
+        motifs = tuple(
+            motif
+            for statement in self._statements
+            for motif in statement.motifs
+            if motif.text.split()[-1] not in line and statement.kind is self._kind
         )
-        return
-    led_tags = tags | {"led", f"led_{statements[-1].kind}"}
-    lead_ins = catalog.list_candidates("lead_ins", tags)
-    if lead_ins and (answers := catalog.list_rhymes(collection, led_tags, lines[-1])):
-        yield build_closing(LEAD_IN_COST, answers, lead_ins)
-    yield close_with_couplet(statements, tags, catalog)
-    if "hardship" in tags:  # Without a closing, any general couplet could follow it.
-        return
-    partners = [line for line in lines[-3:-1] if rate_rhyme(line, lines[-1])]
-    yield Closing(
-        min((get_pairing_cost(line, lines[-1]) for line in partners), default=UNRHYMED_COST)
-    )
-
-
-def build_closing(
-    cost: float, endings: Sequence[Candidate], lead_ins: Sequence[Candidate] = ()
-) -> Closing:
-    return Closing(cost + min(ending.cost for ending in endings), endings, lead_ins)
-
-
-def list_stanza_tags(statements: Sequence[Statement]) -> Tags:
-    last = statements[-1]
-    tones = frozenset[str]().union(*(statement.tones for statement in statements))
-    tags = last.tones | (tones & LASTING_TONES) | {last.kind.value, last.kind.answer_kind}
-    if last.kind is StoryKind.TRAIT:
-        return tags
-    if last.kind is not StoryKind.WISH:
-        return tags - TRAIT_TONES
-    return tags - TRAIT_TONES | {classify_wish(last.text)}
-
-
-def classify_wish(text: str) -> str:
-    """Return "personal" if text is about the singer too, so that "good luck" cannot answer it."""
-    if PERSONAL_PATTERN.search(text):
-        return "personal"
-    return "hope" if WISH_PATTERN.search(text) else "declaration"
-
-
-def list_answers(
-    lines: Lines, collection: str, tags: Tags, catalog: PhraseCatalog
-) -> list[Candidate]:
-    """Return rhymes for the last line and, in a quatrain with three story lines, the second."""
-    answers = catalog.list_rhymes(collection, tags, lines[-1])
-    if len(lines) == 1:
-        return answers
-    alternate_rhymes = catalog.list_rhymes(collection, tags, lines[-2])
-    return [*answers, *(answer.add_cost(ALTERNATE_RHYME_COST) for answer in alternate_rhymes)]
-
-
-def close_without_rhyme(
-    lines: Lines, collection: str, tags: Tags, catalog: PhraseCatalog
-) -> Closing:
-    answers = [
-        answer.add_cost(get_pairing_cost(lines[-1], answer.lines[0]))
-        for answer in catalog.list_candidates(collection, tags)
-    ]
-    return Closing(UNRHYMED_COST, answers)
-
-
-def close_with_couplet(
-    statements: Sequence[Statement], tags: Tags, catalog: PhraseCatalog
-) -> Closing:
-    if statements[-1].kind in (StoryKind.WISH, StoryKind.ENDING):
-        return build_closing(COUPLET_COST, catalog.list_candidates("bridge_couplets", tags))
-    collection = "verse_couplets" if statements[-1].kind.is_idea else "reflections"
-    couplets = catalog.list_candidates(collection, tags)
-    if tags.isdisjoint(LEADING_TONES):
-        hardships = [statement for statement in statements if "hardship" in statement.tones]
-        couplets = [*couplets, *list_topic_couplets(hardships or statements[-1:], catalog)]
-    return build_closing(COUPLET_COST, couplets)
-
-
-def list_topic_couplets(statements: Sequence[Statement], catalog: PhraseCatalog) -> list[Candidate]:
-    """Return couplets on the topics of statements. Only a free idea has several of them."""
-    return [
-        couplet.add_cost(-RELATED_COUPLET_BONUS)._replace(
-            theme="" if statement.kind.is_idea else "topic"
+        general = self._catalog.list_candidates("answers/lead_ins", self._tags, motifs)
+        topical = (
+            self._catalog.list_candidates("answers/topic_lead_ins", self._tags | self._topics)
+            if self._topics and not self._kind.is_idea
+            else ()
         )
-        for statement in statements
-        for topic in sorted(statement.topics)
-        for couplet in catalog.list_candidates(
-            "topic_couplets", frozenset({topic, "scenery"} if statement.kind.is_idea else {topic})
-        )
-    ]
+        for candidate in (*general, *map(self._mark_topical, topical)):
+            collection = (
+                f"endings/{candidate.theme}" if candidate.theme else self._answer_collection
+            )
+            tags = self._tags if candidate.theme else self._tags | {"led"}
+            if endings := self._catalog.list_rhymes(collection, tags, line):
+                yield LeadIn(candidate, endings)
+
+
+def join_sentence(opening: Candidate, ending: Candidate, rhymed_line: str) -> Candidate:
+    text = f"{opening.lines[0]} {ending.lines[0]}"
+    cost = opening.cost + ending.cost + get_pairing_cost(rhymed_line, text) + get_fit_cost((text,))
+    return Candidate(ending.template, (text,), cost, opening.words | ending.words, opening.theme)

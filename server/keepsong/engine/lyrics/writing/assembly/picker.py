@@ -2,26 +2,24 @@
 
 import math
 import random
-import re
 from collections import Counter, defaultdict
 from collections.abc import Iterable
-from functools import lru_cache
 
-from keepsong.engine.lyrics.writing.assembly.catalog import Candidate
+from keepsong.engine.lyrics.writing.assembly.candidates import Candidate, list_salient_words
 from keepsong.engine.lyrics.writing.bank.phrases import Lines
-from keepsong.engine.lyrics.writing.parsing.vocabulary import FUNCTION_WORDS
-from keepsong.engine.lyrics.writing.prosody import CACHE_SIZE, LineEnding, find_line_ending
+from keepsong.engine.lyrics.writing.prosody import LineEnding, find_line_ending
 
 # A candidate that costs this much more than another is picked e times less often.
 TEMPERATURE = 0.55
 REPEATED_WORD_COST = 0.8
-REPEATED_ENDING_COST = 1.2
+REPEATED_ENDING_COST = 1.5
 REPEATED_THEME_COST = 4.0
+REPEATED_FACT_COST = 3.5
 REPEATED_PHRASE_COST = 50.0
 
 
 class PhrasePicker:
-    """Samples candidates by cost, with extra costs for repeated phrases, themes and words."""
+    """Samples candidates by cost, with extra costs for what the song already has."""
 
     def __init__(self, stream: random.Random) -> None:
         # The minimum under Gumbel noise is a softmax sample.
@@ -29,38 +27,37 @@ class PhrasePicker:
         self._used_templates: set[str] = set()
         self._used_themes: set[str] = set()
         self._used_endings: set[LineEnding] = set()
+        self._used_facts: Counter[str] = Counter()
         self._used_words: Counter[str] = Counter()
 
-    def pick_lines(self, candidates: Iterable[Candidate]) -> Lines:
-        best = min(candidates, key=self._get_total_cost)
+    def pick_candidate(self, candidates: Iterable[Candidate]) -> Candidate:
+        best = min(candidates, key=lambda item: self.get_cost(item) + self._noise[item.template])
         self._used_templates.add(best.template)
         self._used_themes.update(filter(None, [best.theme]))
+        self.record_facts(best.facts)
         self.record_lines(best.lines)
-        return best.lines
+        return best
 
-    def has_unused(self, candidates: Iterable[Candidate]) -> bool:
-        return any(candidate.template not in self._used_templates for candidate in candidates)
+    def pick_lines(self, candidates: Iterable[Candidate]) -> Lines:
+        return self.pick_candidate(candidates).lines
+
+    def record_facts(self, facts: Iterable[str]) -> None:
+        self._used_facts.update(facts)
 
     def record_lines(self, lines: Lines) -> None:
         self._used_words.update(list_salient_words(lines))
         self._used_endings.update(map(find_line_ending, lines))
 
-    def _get_total_cost(self, candidate: Candidate) -> float:
-        repeat_count = sum(
-            self._used_words.get(word, 0) for word in list_salient_words(candidate.lines)
+    def get_cost(self, candidate: Candidate) -> float:
+        word_count = sum(
+            self._used_words[word] for word in self._used_words.keys() & candidate.words
         )
+        fact_count = max((self._used_facts[fact] for fact in candidate.facts), default=0)
         return (
             candidate.cost
-            + self._noise[candidate.template]
-            + repeat_count * REPEATED_WORD_COST / len(candidate.lines) ** 2
+            + word_count * REPEATED_WORD_COST / len(candidate.lines) ** 2
+            + fact_count * REPEATED_FACT_COST
             + (candidate.theme in self._used_themes) * REPEATED_THEME_COST
             + (find_line_ending(candidate.lines[-1]) in self._used_endings) * REPEATED_ENDING_COST
             + (candidate.template in self._used_templates) * REPEATED_PHRASE_COST
         )
-
-
-@lru_cache(CACHE_SIZE)
-def list_salient_words(lines: Lines) -> frozenset[str]:
-    """Return the content words of lines, and each line's first word as a word of its own."""
-    words = set(re.findall(r"(?<![\w'])\w+", " ".join(lines).lower())) - FUNCTION_WORDS
-    return frozenset(words | {f"^{line.split()[0].lower()}" for line in lines})

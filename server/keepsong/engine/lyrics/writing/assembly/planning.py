@@ -9,6 +9,7 @@ from keepsong.engine.lyrics.writing.assembly.stanzas import Stanza
 from keepsong.engine.lyrics.writing.stories.model import Story
 
 MAX_VERSE_COUNT = 3
+MIN_VERSE_LINES = 4
 MAX_VERSE_LINES = 8
 MAX_BRIDGE_LINES = 4
 BRIDGE_INDEX = MAX_VERSE_COUNT  # The verses are the sections before it.
@@ -20,6 +21,9 @@ THIRD_VERSE_COST = 2.0
 SHARED_VERSE_COST = 12.0  # For a story that starts in the middle of a verse.
 SPLIT_STORY_COST = 1.0  # For a story that continues in the next verse.
 EMPTY_BRIDGE_COST = 5.0
+# For a section that a separate couplet has to fill.
+SHORT_VERSE_COST = 2.8
+SHORT_BRIDGE_COST = 1.2
 UNRHYMED_SECTION_COST = 2.5  # For each line of a section that does not end with a rhyme.
 
 
@@ -38,7 +42,9 @@ class Position(NamedTuple):
 
     @property
     def section_end_cost(self) -> float:
-        return 0 if self.ends_with_rhyme else self.line_count * UNRHYMED_SECTION_COST
+        rhyme_cost = 0 if self.ends_with_rhyme else self.line_count * UNRHYMED_SECTION_COST
+        filling_cost = SHORT_BRIDGE_COST if self.section_index == BRIDGE_INDEX else SHORT_VERSE_COST
+        return rhyme_cost + (0 < self.line_count < MIN_VERSE_LINES) * filling_cost
 
 
 class StanzaShape(NamedTuple):
@@ -82,9 +88,7 @@ def add_story(
         sources = plans_by_index[index]
         omit_statement(sources, plans_by_index[index + 1], get_omission_cost(options.story, index))
         for stanza, stanza_cost in price_stanzas(stanzas, syllable_cost):
-            shape = StanzaShape(
-                stanza.line_count, stanza.closing.has_rhyme, index == 0, allows_bridge
-            )
+            shape = StanzaShape(stanza.line_count, stanza.form.has_rhyme, index == 0, allows_bridge)
             targets = plans_by_index[index + len(stanza.statements)]
             add_stanza(sources, targets, stanza, stanza_cost, shape)
     return plans_by_index[-1]
@@ -112,7 +116,7 @@ def price_stanzas(stanzas: Iterable[Stanza], syllable_cost: float) -> list[tuple
     """Return the cheapest of each set of interchangeable stanzas, with its cost."""
     priced = [(stanza, stanza.cost + stanza.syllable_count * syllable_cost) for stanza in stanzas]
     cheapest = {
-        (len(stanza.statements), stanza.line_count, stanza.closing.has_rhyme): (stanza, cost)
+        (len(stanza.statements), stanza.line_count, stanza.form.has_rhyme): (stanza, cost)
         for stanza, cost in sorted(priced, key=lambda item: -item[1])
     }
     return list(cheapest.values())

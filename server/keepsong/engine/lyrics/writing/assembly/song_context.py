@@ -1,14 +1,17 @@
 """The facts of one request that select and fill phrases."""
 
-import calendar
 import re
-from collections.abc import Mapping, Sequence
+from collections.abc import Sequence
 from dataclasses import dataclass
 
+from keepsong.engine.lyrics.writing.assembly.candidates import Filler, Slots
+from keepsong.engine.lyrics.writing.assembly.motif_slots import build_motif_slots, build_wish_slots
+from keepsong.engine.lyrics.writing.assembly.request_facts import find_request_facts
 from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS
 from keepsong.engine.lyrics.writing.prosody import MIN_LINE_SYLLABLES, count_syllables
 from keepsong.engine.lyrics.writing.stories.hook import find_hook, find_message
-from keepsong.engine.lyrics.writing.stories.model import Story
+from keepsong.engine.lyrics.writing.stories.model import Story, StoryKind
+from keepsong.engine.lyrics.writing.stories.motifs.model import Motif
 from keepsong.engine.lyrics.writing.stories.purposes import Purpose, find_purpose
 from keepsong.engine.lyrics.writing.stories.recipient import Recipient
 from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE, PERSON_NOUNS, list_relations
@@ -16,43 +19,95 @@ from keepsong.engine.options import Occasion
 from keepsong.engine.request import SongRequest
 
 MAX_NAME_SYLLABLES = 10
+MAX_SHORT_NAME_SYLLABLES = 6
+MAX_CHILD_AGE = 12
+FACT_BONUSES = {"relation": 1.0, "date": 1.6, "count": 2.6}
+MESSAGE_BONUS = 3.5
+DEFAULT_ADDRESS = "my dear"
 # With other stances, the person named may be the singer: "a lullaby from Grandma".
 TITLED_STANCES = frozenset({"appreciative", "remorseful", "sorrowful"})
 
 
 @dataclass(frozen=True)
 class SongContext:
+    name: str
     tags: frozenset[str]  # Matched against the conditions of the phrase bank.
-    slots: Mapping[str, str]  # An empty value rules out the phrases that have the slot.
+    request_slots: Slots
+    motif_slots: Slots
+
+    @property
+    def is_idea(self) -> bool:
+        return Occasion.FREE_IDEA in self.tags
+
+    @property
+    def directory(self) -> str:
+        """The directory of the phrase bank that has this song's sections."""
+        return "ideas" if self.is_idea else "people"
 
 
 def build_song_context(
     request: SongRequest, recipient: Recipient, stories: Sequence[Story]
 ) -> SongContext:
     if request.occasion is Occasion.FREE_IDEA:
-        return build_idea_context(request, shorten_name(recipient.name))
-    flags = {"couple": recipient.is_plural, "dated": request.event_date}
-    tags = {request.occasion.value, request.mood.value, *(tag for tag in flags if flags[tag])}
-    # A memorial may speak of love for anyone but an acquaintance.
-    is_acquaintance = PEOPLE["acquaintances"].intersection(recipient.relationship)
-    is_distant = request.occasion is not Occasion.MEMORIAL or is_acquaintance
-    tags.add(recipient.bond or ("distant" if is_distant else "relative"))
-    slots = {
-        "name": shorten_name(recipient.name) or "my dear",
-        "month": calendar.month_name[request.event_date.month] if request.event_date else "",
+        return build_idea_context(request, shorten_name(recipient.name), stories)
+    name = shorten_name(recipient.name) or DEFAULT_ADDRESS
+    slots = {"name": [Filler(name)]} | {
+        slot: [Filler(text, -FACT_BONUSES[fact], frozenset({f"<{fact}>"}))]
+        for fact, wordings in find_request_facts(request, recipient).items()
+        for slot, text in wordings.items()
     }
-    return SongContext(frozenset(tags), slots)
+    flags = {
+        "couple": recipient.is_plural,
+        "young": any(int(age.text) <= MAX_CHILD_AGE for age in slots.get("age", ())),
+    }
+    tags = {choose_bond_tag(request, recipient), *(tag for tag in flags if flags[tag])}
+    wish_motifs = [] if recipient.has_died else list_motifs(stories, StoryKind.WISH)
+    motif_slots = {
+        **build_motif_slots(list_motifs(stories, StoryKind.MEMORY, StoryKind.TRAIT)),
+        **build_wish_slots(wish_motifs),
+    }
+    return SongContext(name, list_common_tags(request, name, stories) | tags, slots, motif_slots)
 
 
-def build_idea_context(request: SongRequest, name: str) -> SongContext:
+def build_idea_context(request: SongRequest, name: str, stories: Sequence[Story]) -> SongContext:
     purpose = find_purpose(request)
     hook = find_hook(request)
-    slots = {
+    texts = {
         "name": name or find_family_title(request, purpose) or purpose.address,
         "hook": hook,
         "refrain": write_dedication(name) if name else find_message(request) or hook,
     }
-    return SongContext(purpose.tags | {request.occasion.value, request.mood.value}, slots)
+    subject, _, ending = stories
+    slots = {slot: [Filler(text)] for slot, text in texts.items() if text}
+    if len(ending) == 1 and find_message(request):
+        slots["message"] = [Filler(ending[0].text, -MESSAGE_BONUS)]
+    topics = subject[0].topics if subject else frozenset()
+    return SongContext(
+        texts["name"],
+        list_common_tags(request, name, stories) | purpose.tags | topics - {"hardship"},
+        slots,
+        build_motif_slots(list_motifs(stories, StoryKind.IMAGES)),
+    )
+
+
+def list_common_tags(request: SongRequest, name: str, stories: Sequence[Story]) -> frozenset[str]:
+    flags = {
+        "long_name": count_syllables(name) > MAX_SHORT_NAME_SYLLABLES,
+        "solemn": any("hardship" in item.tones for story in stories for item in story),
+    }
+    return frozenset({request.occasion, request.mood, *(tag for tag in flags if flags[tag])})
+
+
+def choose_bond_tag(request: SongRequest, recipient: Recipient) -> str:
+    # A memorial may speak of love for anyone but an acquaintance.
+    is_acquaintance = PEOPLE["acquaintances"].intersection(recipient.relationship)
+    is_distant = request.occasion is not Occasion.MEMORIAL or is_acquaintance
+    return recipient.bond or ("distant" if is_distant else "close")
+
+
+def list_motifs(stories: Sequence[Story], *kinds: StoryKind) -> list[Motif]:
+    statements = (item for story in stories for item in story if item.kind in kinds)
+    return [motif for statement in statements for motif in statement.motifs]
 
 
 def find_family_title(request: SongRequest, purpose: Purpose) -> str:

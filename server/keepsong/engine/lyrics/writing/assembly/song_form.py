@@ -34,6 +34,7 @@ def choose_length(request: SongRequest) -> SongLength:
 @dataclass
 class Draft:
     chorus: list[str]
+    last_chorus: list[str]
     verses: list[list[str]]
     bridge: list[str]
     outro: list[str] = field(default_factory=list)
@@ -43,7 +44,8 @@ class Draft:
         first, second, *others = ((SectionKind.VERSE, verse) for verse in self.verses)
         outros = [(SectionKind.OUTRO, self.outro)] if self.outro else []
         bridge = (SectionKind.BRIDGE, self.bridge)
-        return [first, chorus, second, chorus, *others, bridge, chorus, *outros]
+        last_chorus = (SectionKind.CHORUS, self.last_chorus)
+        return [first, chorus, second, chorus, *others, bridge, last_chorus, *outros]
 
     def list_lines(self) -> list[str]:
         return [line for _, lines in self.list_sections() for line in lines]

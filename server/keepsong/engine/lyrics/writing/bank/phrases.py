@@ -3,46 +3,62 @@
 In a data file, a header such as "[birthday|graduation !child]" lists the conditions of the phrases
 below it: each must hold, "|" separates alternatives and "!" negates a tag. A row is one phrase, and
 " / " separates its lines. "(word)" is optional, "{is|was}" is the wording for a living recipient
-and for a memorial, and "<name>" is a slot.
+and for a memorial, and "<name>" is a slot. A lead-in starts with its pattern, as in "trade: ".
 """
 
 import itertools
 import re
-from collections.abc import Iterator, Mapping, Set
+from collections.abc import Iterator, Set
 from dataclasses import dataclass
 from functools import cache
 from pathlib import Path
+from typing import NamedTuple
 
 from keepsong.engine.lyrics.writing.word_lists import load_table
 
 DATA_DIRECTORY = Path(__file__).parent / "data"
 LINE_SEPARATOR = " / "
+PATTERN_SEPARATOR = ": "
 OPTIONAL_PATTERN = re.compile(r"\((.+?)\)")
 TENSE_PATTERN = re.compile(r"\{(.+?)\|(.+?)\}")
 SLOT_PATTERN = re.compile(r"<(\w+)>")
-KIND_TAGS = frozenset({"memory", "trait", "memory|trait", "wish", "idea", "ending"})
+KIND_TAGS = frozenset({"memory", "trait", "wish", "idea", "ending"})
+EXCLUSIONS = load_table(DATA_DIRECTORY / "exclusions.toml")
 
 Lines = tuple[str, ...]
 
 
-@dataclass(frozen=True)
+class Condition(NamedTuple):
+    """Holds if any of present_tags applies, or any of absent_tags does not."""
+
+    present_tags: frozenset[str]
+    absent_tags: frozenset[str]
+
+
+@dataclass(frozen=True, eq=False)
 class PhraseGroup:
-    conditions: tuple[str, ...]
+    conditions: tuple[Condition, ...]
     templates: tuple[str, ...]
 
     def matches(self, tags: Set[str]) -> bool:
-        return all(
-            any(
-                term[1:] not in tags if term.startswith("!") else term in tags
-                for term in condition.split("|")
-            )
-            for condition in self.conditions
-        )
+        for present_tags, absent_tags in self.conditions:
+            if present_tags.isdisjoint(tags) and absent_tags <= tags:
+                return False
+        return True
 
     @property
     def specificity(self) -> int:
         """The count of the conditions that tie the group to some requests or stories only."""
-        return sum("!" not in item and item not in KIND_TAGS for item in self.conditions)
+        return sum(not (absent or present <= KIND_TAGS) for present, absent in self.conditions)
+
+
+@cache
+def parse_condition(text: str) -> Condition:
+    terms = text.split("|")
+    return Condition(
+        frozenset(term for term in terms if not term.startswith("!")),
+        frozenset(term[1:] for term in terms if term.startswith("!")),
+    )
 
 
 @cache
@@ -50,39 +66,63 @@ def load_groups(collection: str) -> tuple[PhraseGroup, ...]:
     text = (DATA_DIRECTORY / f"{collection}.txt").read_text(encoding="utf-8")
     _, *parts = re.split(r"^\[(.*)\]$", text, flags=re.MULTILINE)
     return tuple(
-        PhraseGroup(tuple(header.split()), tuple(filter(None, body.splitlines())))
+        PhraseGroup(tuple(map(parse_condition, header.split())), list_rows(body))
         for header, body in zip(parts[::2], parts[1::2], strict=True)
     )
 
 
+def list_rows(body: str) -> tuple[str, ...]:
+    return tuple(row for row in body.splitlines() if row and not row.startswith("#"))
+
+
 def list_templates(collection: str, tags: Set[str]) -> Iterator[tuple[str, int]]:
     """Yield each template of collection that suits tags, with the specificity of its group."""
+    excluding_tags = EXCLUSIONS.keys() & tags
     for group in load_groups(collection):
-        for template in group.templates if group.matches(tags) else ():
-            if find_excluding_tags(template).isdisjoint(tags):
-                yield template, group.specificity
+        if group.matches(tags):
+            excluded = {item for tag in excluding_tags for item in list_excluded(group, tag)}
+            specificity = group.specificity
+            yield from ((item, specificity) for item in group.templates if item not in excluded)
 
 
 @cache
-def find_excluding_tags(template: str) -> frozenset[str]:
-    patterns = load_table(DATA_DIRECTORY / "exclusions.toml")
-    texts = {template, OPTIONAL_PATTERN.sub(r"\1", template)}  # As in "(little) things".
-    return frozenset(
-        tag for tag in patterns for text in texts if re.search(patterns[tag], text, re.IGNORECASE)
-    )
+def list_excluded(group: PhraseGroup, tag: str) -> tuple[str, ...]:
+    return tuple(template for template in group.templates if is_excluded(template, tag))
+
+
+@cache
+def is_excluded(template: str, tag: str) -> bool:
+    text = split_pattern(template)[1].replace("(", "").replace(")", "")
+    return re.search(EXCLUSIONS[tag], text, re.IGNORECASE) is not None
+
+
+def split_pattern(template: str) -> tuple[str, str]:
+    """Return the pattern of a lead-in, or else "", and the rest of template."""
+    pattern, _, text = template.rpartition(PATTERN_SEPARATOR)
+    return pattern, text
+
+
+def apply_tense(template: str, is_past: bool) -> str:
+    return TENSE_PATTERN.sub(r"\2" if is_past else r"\1", template)
 
 
 @cache
 def list_wordings(template: str, is_past: bool) -> tuple[Lines, ...]:
     """Return the lines of template with and without each optional part."""
-    parts = OPTIONAL_PATTERN.split(TENSE_PATTERN.sub(r"\2" if is_past else r"\1", template))
+    text = apply_tense(split_pattern(template)[1], is_past)
+    parts = OPTIONAL_PATTERN.split(text)
     choices = [("", part) if index % 2 else (part,) for index, part in enumerate(parts)]
     texts = (" ".join("".join(selection).split()) for selection in itertools.product(*choices))
     return tuple(tuple(text.split(LINE_SEPARATOR)) for text in texts)
 
 
+def list_collections() -> list[str]:
+    paths = DATA_DIRECTORY.rglob("*.txt")
+    return sorted(path.relative_to(DATA_DIRECTORY).with_suffix("").as_posix() for path in paths)
+
+
 def list_all_templates() -> list[str]:
-    groups = [group for path in DATA_DIRECTORY.glob("*.txt") for group in load_groups(path.stem)]
+    groups = [group for collection in list_collections() for group in load_groups(collection)]
     return [template for group in groups for template in group.templates]
 
 
@@ -94,10 +134,3 @@ def list_all_lines() -> set[str]:
         for lines in list_wordings(template, is_past)
         for line in lines
     }
-
-
-def fill_slots(lines: Lines, slots: Mapping[str, str]) -> Lines | None:
-    """Return lines with their slots filled, or None if slots lacks a value."""
-    if not all(slots.get(name) for line in lines for name in SLOT_PATTERN.findall(line)):
-        return None
-    return tuple(SLOT_PATTERN.sub(lambda match: slots[match[1]], line) for line in lines)

@@ -17,7 +17,7 @@ SETTING_PREPOSITIONS = frozenset("along at by down in into on through to under u
 # "Obsessed with dinosaurs" is as much about dinosaurs as "loves dinosaurs".
 OBJECT_PREPOSITIONS = frozenset({"about", "for", "with"})
 
-TOPIC_TABLES = tomllib.loads((DATA_DIRECTORY / "topic_keywords.toml").read_text(encoding="utf-8"))
+TOPIC_TABLES = tomllib.loads((DATA_DIRECTORY / "topics.toml").read_text(encoding="utf-8"))
 UNHAPPY_TOPICS = frozenset(name for name in TOPIC_TABLES if TOPIC_TABLES[name].get("is_unhappy"))
 COMIC_TOPICS = frozenset(name for name in TOPIC_TABLES if TOPIC_TABLES[name].get("is_comic"))
 

@@ -9,11 +9,11 @@ from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.prosody import count_syllables
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
 from keepsong.engine.lyrics.writing.stories.motifs.model import Motif, MotifKind
-from keepsong.engine.lyrics.writing.stories.motifs.nouns import list_noun_motifs
+from keepsong.engine.lyrics.writing.stories.motifs.nouns import NOUN_LABELS, list_noun_motifs
 from keepsong.engine.lyrics.writing.stories.motifs.vocabulary import MOTIF_WORDS
 from keepsong.engine.lyrics.writing.stories.tones import is_affirmative
 
-MAX_ACTION_SYLLABLES = 9
+MAX_ACTION_SYLLABLES = 10
 MIN_ACTION_WORD_COUNT = 2
 # Words that refer to something outside the action.
 REFERRING_WORDS = frozenset(
@@ -22,7 +22,9 @@ REFERRING_WORDS = frozenset(
 HABITUAL_WORDS = frozenset("always every each used would whenever years".split())
 TIME_PREPOSITIONS = frozenset("after before during until till since".split())
 PLACE_PREPOSITIONS = frozenset({"in", "at", "on"})
-NOUN_LABELS = ("NOUN", "MASS", "NAME")
+OPTIONAL_LABELS = frozenset({"Time", "Subordinate", "Gerund"})
+TRANSITIVE_LABELS = ("TRANSITIVE", "DITRANSITIVE", "TAKES_RECEIVER")
+SINGER_WORDS = frozenset({"me", "us", "my", "our"})
 JOINT_SUBJECTS = frozenset({"we", "you and I", "we both", "we all"})
 
 
@@ -41,6 +43,9 @@ def find_action_motif(
     opening = write_opening(verb, leaves, sung_words, kind)
     if opening is None or (is_virtue and opening.kind is not MotifKind.HABIT):
         return None
+    is_plain_habit = opening.kind is MotifKind.HABIT and verb.label in TRANSITIVE_LABELS
+    if has_lemma(verb, "habit_verbs") and not is_plain_habit:
+        return None
     prefix = opening.text.replace("you", "you never", 1) if is_virtue else opening.text
     for action in list_complete_actions(leaves[index:]):
         text = join_words([prefix, *(leaf.text for leaf in action[1:])])
@@ -53,15 +58,20 @@ def has_lemma(verb: Node, list_name: str) -> bool:
     return not list_lemmas(verb.word).isdisjoint(MOTIF_WORDS[list_name])
 
 
+def list_phrases_from(leaf: Node) -> list[Node]:
+    """Return the phrases that start with leaf, innermost first."""
+    return [node for node in leaf.list_ancestors() if node.start == leaf.start]
+
+
 def find_action_verb(leaves: Sequence[Node]) -> Node | None:
-    """Return the main verb of the first segment, looking past "used to" and "would"."""
-    root = (leaves[0], *leaves[0].list_ancestors())[-1]
+    """Return the first segment's main verb, looking past "used to", "would" and "remember"."""
+    root = [leaves[0], *list_phrases_from(leaves[0])][-1]
     if root.label in ("Noun", "Embedded", "Subordinate"):  # As in "that time we got lost".
         is_framed = root.label != "Noun" or not {"time", "way"}.isdisjoint(root.keys[:3])
         clauses = (node for node in root.walk() if node.label == "Clause" and is_framed)
         root = next(clauses, root)
     verb = next((item for item in list_head_verbs(root) if item in leaves), None)
-    if verb is None or verb.key not in ("used", "would"):
+    if verb is None or verb.key not in ("used", "would", "remember"):
         return verb
     return next((leaf for leaf in leaves if leaf.start > verb.start and leaf.form), None)
 
@@ -74,7 +84,8 @@ def write_opening(
     supplied_subjects = (word for word in sung_words[:2] if word in ("you", "we"))
     subject = subject_phrase.text if subject_phrase else next(supplied_subjects, "")
     if verb.form == "ing":
-        is_scene = not subject and kind is not StoryKind.TRAIT
+        is_recalled = leaves[leaves.index(verb) - 1].key == "remember"
+        is_scene = (is_recalled or not subject_phrase) and kind is not StoryKind.TRAIT
         return Motif(verb.text, MotifKind.ACTIVITY) if is_scene else None
     if subject in JOINT_SUBJECTS:
         gerund = inflect_verb(verb.key, verb.form, "ing")
@@ -95,20 +106,19 @@ def list_complete_actions(leaves: Sequence[Node]) -> Iterator[Sequence[Node]]:
     """Yield leaves, which start at a verb, and then each shorter prefix that is complete."""
     yield leaves
     for index in range(len(leaves) - 1, 1, -1):
-        if leaves[index - 1].label in NOUN_LABELS and starts_optional_part(
-            leaves[index], leaves[0]
-        ):
+        can_end = leaves[index - 1].label in (*NOUN_LABELS, "PARTICLE", "OBJECT")
+        if can_end and starts_optional_part(leaves[index], leaves[0]):
             yield leaves[:index]
 
 
 def starts_optional_part(leaf: Node, verb: Node) -> bool:
-    phrases = [node for node in leaf.list_ancestors() if node.start == leaf.start]
+    phrases = list_phrases_from(leaf)
     labels = {node.label for node in phrases}
     if "Joint" in labels:
         return phrases[-1].parent in verb.list_ancestors()
     is_place = leaf.key in PLACE_PREPOSITIONS and not has_lemma(verb, "placing_verbs")
     is_optional_phrase = "Prepositional" in labels and (is_place or leaf.key in TIME_PREPOSITIONS)
-    return is_optional_phrase or ("Adjunct" in labels and bool(labels & {"Time", "Subordinate"}))
+    return is_optional_phrase or ("Adjunct" in labels and bool(labels & OPTIONAL_LABELS))
 
 
 def is_safe(action: Sequence[Node], kind: MotifKind) -> bool:
@@ -120,6 +130,10 @@ def is_safe(action: Sequence[Node], kind: MotifKind) -> bool:
         return False
     if any(leaf.text in REFERRING_WORDS for leaf in action):
         return False
-    is_welcome = has_lemma(action[0], "activity_verbs") or any(list_noun_motifs(action))
+    is_welcome = (
+        has_lemma(action[0], "activity_verbs")
+        or any(list_noun_motifs(action))
+        or (has_lemma(action[0], "favor_verbs") and action[1].text in SINGER_WORDS)
+    )
     is_virtue = has_lemma(action[0], "never_verbs")
     return (kind is MotifKind.HABIT or is_welcome) and (is_virtue or is_affirmative(action))

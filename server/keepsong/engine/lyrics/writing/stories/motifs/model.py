@@ -7,6 +7,7 @@ from enum import StrEnum
 class MotifKind(StrEnum):
     PLACE = "place"  # "Lisbon"
     TITLE = "title"  # "Pearl Jam"
+    SCENE = "scene"  # "chips on the beach"
     ACTIVITY = "activity"  # "dancing in the rain"
     MOMENT = "moment"  # "the time you drove the tractor"
     HABIT = "habit"  # "the way you steal my fries"

@@ -13,6 +13,10 @@ from keepsong.engine.lyrics.writing.stories.repairs import is_superlative
 from keepsong.engine.lyrics.writing.stories.vocabulary import list_terms
 
 MAX_WORD_COUNT = 3
+MAX_SETTING_LENGTH = 3
+SCENE_PREPOSITIONS = frozenset({"in", "on", "at", "by", "under", "over", "along"})
+SETTING_DETERMINERS = frozenset({"the", "a", "my", "your", "our"})
+NOUN_LABELS = ("NOUN", "MASS", "NAME")
 NOMINAL_LABELS = ("Nominal", "Mass")
 KEPT_DETERMINERS = frozenset({"your", "our"})
 DEFINITE_DETERMINERS = frozenset("a an the that this those these my".split())
@@ -24,10 +28,31 @@ def list_noun_motifs(leaves: Sequence[Node]) -> Iterator[Motif]:
     for index, leaf in enumerate(leaves):
         if not leaf.text or leaf.find_role("Modifier"):
             continue
-        if leaf.label == "NAME" and (motif := describe_name(leaf, leaves[:index])):
+        is_name = leaf.label == "NAME" and not leaf.text.islower()
+        if is_name and (motif := describe_name(leaf, leaves[:index])):
             yield motif
-        if leaf.label in ("NOUN", "MASS") and (motif := describe_noun(leaf, leaves[:index])):
+        is_noun = leaf.label in NOUN_LABELS and not is_name
+        if is_noun and (motif := describe_noun(leaf, leaves[:index])):
             yield motif
+            yield from list_scenes(motif, leaves[index + 1 :])
+
+
+def list_scenes(motif: Motif, following_leaves: Sequence[Node]) -> Iterator[Motif]:
+    """Yield motif with the setting that follows it, as in "chips on the beach"."""
+    if not following_leaves or following_leaves[0].key not in SCENE_PREPOSITIONS:
+        return
+    for index, leaf in enumerate(following_leaves[: MAX_SETTING_LENGTH + 1]):
+        if leaf.label not in NOUN_LABELS or leaf.find_role("Modifier"):
+            continue
+        setting = [item.text for item in following_leaves[: index + 1]]
+        is_spot = any(NOUN_KINDS.get(lemma) is MotifKind.SPOT for lemma in list_lemmas(leaf.word))
+        is_listed = is_spot or list_lemmas(leaf.word) & MOTIF_WORDS["scene_nouns"]
+        next_labels = {item.label for item in following_leaves[index + 1 : index + 2]}
+        is_complete = next_labels.isdisjoint({"OF", "GENITIVE", *NOUN_LABELS})
+        is_clear = FUNCTION_WORDS.intersection(setting[1:]) <= SETTING_DETERMINERS
+        if (is_listed or leaf.text in PROPER_NOUNS["places"]) and is_complete and is_clear:
+            yield Motif(" ".join([motif.text, *setting]), MotifKind.SCENE)
+        return
 
 
 def describe_name(leaf: Node, previous_leaves: Sequence[Node]) -> Motif | None:
@@ -80,9 +105,11 @@ def find_noun_kind(nominal: Node) -> MotifKind | None:
 def list_lasting_words(nominal: Node) -> list[str]:
     """Return the words of nominal that are clear away from the story, or [] if it is unsuitable."""
     words = [
-        leaf.text
+        leaf.text.split()[-1]  # A frame can put an article before a word.
         for leaf in nominal.leaves
-        if not is_superlative(leaf.key) and leaf.key not in MOTIF_WORDS["dropped_modifiers"]
+        if leaf.text
+        and not is_superlative(leaf.key)
+        and leaf.key not in MOTIF_WORDS["dropped_modifiers"]
     ]
     unsuitable_words = FUNCTION_WORDS - {"little"} | MOTIF_WORDS["unwelcome_modifiers"] | {","}
     is_suitable = len(words) <= MAX_WORD_COUNT and unsuitable_words.isdisjoint(words)

@@ -1,0 +1,90 @@
+"""The slots that repeat motifs. Each takes the kinds for which its lines are true."""
+
+from collections.abc import Iterable, Sequence
+from itertools import combinations
+
+from keepsong.engine.lyrics.writing.assembly.candidates import Filler, Slots, list_content_words
+from keepsong.engine.lyrics.writing.prosody import count_syllables
+from keepsong.engine.lyrics.writing.stories.motifs.model import Motif, MotifKind
+
+# How well a motif of each kind recalls its story on its own.
+KIND_BONUSES = {
+    MotifKind.HABIT: 1.6,
+    MotifKind.ACTIVITY: 1.6,
+    MotifKind.SCENE: 1.5,
+    MotifKind.MOMENT: 1.4,
+    MotifKind.PLACE: 1.0,
+    MotifKind.TITLE: 1.0,
+    MotifKind.FEATURE: 0.9,
+    MotifKind.FOOD: 0.9,
+    MotifKind.SPOT: 0.4,
+}
+DEFAULT_KIND_BONUS = 0.7
+MOTIF_BONUS = 1.0  # For any phrase that has a motif.
+MAX_PAIR_SYLLABLES = 10
+MAX_FILLER_COUNT = 5
+MAX_PAIR_COUNT = 3
+ACTION_KINDS = frozenset({MotifKind.ACTIVITY, MotifKind.MOMENT, MotifKind.HABIT})
+GOAL_KINDS = frozenset({MotifKind.GOAL, MotifKind.PLACE})
+FRAMING_WORDS = frozenset({"way", "time"})
+# Slots for a motif as the story has it, such as "your jollof".
+SPECIFIC_SLOT_KINDS = {
+    "habit": {MotifKind.HABIT},
+    "quality": {MotifKind.HABIT, MotifKind.FEATURE},
+    "moment": {MotifKind.ACTIVITY, MotifKind.MOMENT},
+    "spot": {MotifKind.SPOT, MotifKind.PLACE},
+}
+# Slots for any one of its sort, such as "jollof" and "a tractor".
+GENERIC_SLOT_KINDS = {
+    "place": {MotifKind.PLACE},
+    "title": {MotifKind.TITLE},
+    "food": {MotifKind.FOOD},
+    "pastime": {MotifKind.PASTIME},
+    "sight": {MotifKind.NATURE, MotifKind.OBJECT, MotifKind.FOOD},
+}
+
+
+def build_motif_slots(motifs: Sequence[Motif]) -> dict[str, list[Filler]]:
+    """Return the slots for the motifs of memories, traits and a free idea's images."""
+    details = list_details(motifs)
+    slots = {"detail": details, "other_detail": details, "toast": details}
+    for name, kinds in SPECIFIC_SLOT_KINDS.items():
+        slots[name] = keep_best(create_filler(motif) for motif in motifs if motif.kind in kinds)
+    for name, kinds in GENERIC_SLOT_KINDS.items():
+        slots[name] = keep_best(
+            create_filler(motif)._replace(text=motif.generic_text)
+            for motif in motifs
+            if motif.kind in kinds
+        )
+    return slots
+
+
+def build_wish_slots(motifs: Sequence[Motif]) -> Slots:
+    """Return the slots for what a wish looks forward to."""
+    return {
+        "wished": keep_best(map(create_filler, motifs)),
+        "goal": [create_filler(item) for item in motifs if item.kind in GOAL_KINDS],
+        "destination": [create_filler(item) for item in motifs if item.kind is MotifKind.PLACE],
+    }
+
+
+def list_details(motifs: Sequence[Motif]) -> list[Filler]:
+    """Return the best single motifs, and the best pairs such as "Vegas and tacos"."""
+    things = [create_filler(motif) for motif in motifs if motif.kind not in ACTION_KINDS]
+    best_things = keep_best(things)
+    pairs = (
+        Filler(f"{first.text} and {second.text}", first.cost + second.cost + MOTIF_BONUS, facts)
+        for first, second in combinations([item for item in things if item in best_things], 2)
+        if len(facts := first.facts | second.facts) == len(first.facts) + len(second.facts)
+    )
+    short_pairs = (pair for pair in pairs if count_syllables(pair.text) <= MAX_PAIR_SYLLABLES)
+    return [*keep_best(map(create_filler, motifs)), *keep_best(short_pairs)[:MAX_PAIR_COUNT]]
+
+
+def create_filler(motif: Motif) -> Filler:
+    bonus = MOTIF_BONUS + KIND_BONUSES.get(motif.kind, DEFAULT_KIND_BONUS)
+    return Filler(motif.text, -bonus, list_content_words(motif.text) - FRAMING_WORDS)
+
+
+def keep_best(fillers: Iterable[Filler]) -> list[Filler]:
+    return sorted(dict.fromkeys(fillers), key=lambda filler: filler.cost)[:MAX_FILLER_COUNT]

@@ -1,0 +1,85 @@
+"""The age, the count of years, the date and the relationship that a request states."""
+
+import calendar
+import re
+
+from num2words import num2words
+
+from keepsong.engine.lyrics.writing.prosody import starts_with_vowel
+from keepsong.engine.lyrics.writing.stories.recipient import (
+    Recipient,
+    find_bond,
+    split_relationship,
+)
+from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE, PERSON_NOUNS, list_relations
+from keepsong.engine.options import Occasion
+from keepsong.engine.request import SongRequest
+
+COUNT = r"(?P<count>[2-9]|[1-9]\d|10\d)"
+ORDINAL = rf"{COUNT}(?:st|nd|rd|th)"
+SENTENCE_START = r"(?:^|[.!,]\s*)"
+# Within a longer sentence, a count may belong to the past or to someone else.
+PHRASE_END = (
+    r"(?=\s*(?:$|[^\w\s:/%'’-]\D?(?<!\d)|today|tomorrow|this\b|now\b|already|and\b))(?![.,]\d)"
+)
+AGE_PATTERNS = (
+    rf"(?:{SENTENCE_START}|\b(?:s?he|you|u|<name>)(?: is| are|['’]?s|['’]?re) )"
+    rf"turning {COUNT}{PHRASE_END}",
+    rf"{SENTENCE_START}(?:s?he|you|<name>) turns? {COUNT}{PHRASE_END}",
+    rf"\bhappy {ORDINAL}\b(?! (?:of|anniv|wedding))",
+)
+YEAR_COUNT_PATTERNS = (
+    rf"{SENTENCE_START}{COUNT} years (?:together|married|of marriage|today)",
+    rf"(?:{SENTENCE_START}|(?:['’]?ve|have) been )(?:married|together) (?:for )?"
+    rf"{COUNT} years{PHRASE_END}",
+    rf"\bhappy {ORDINAL}\b(?! (?:of|b))",
+)
+TITLE_PATTERN = rf"(?:['’]s |^our |\b(?=\w+ (?:birthday|bday|anniv|wedding))){ORDINAL}\b"
+COUNT_SLOTS = {
+    Occasion.BIRTHDAY: ("age", AGE_PATTERNS),
+    Occasion.ANNIVERSARY: ("years", YEAR_COUNT_PATTERNS),
+}
+NAMED_ACQUAINTANCES = frozenset(
+    "boss coach colleague coworker mentor neighbor neighbour student teacher teammate".split()
+)
+
+
+def find_request_facts(request: SongRequest, recipient: Recipient) -> dict[str, dict[str, str]]:
+    """Return each known fact with its wordings, by slot name."""
+    facts = {}
+    if relation := find_relation(recipient):
+        article = "an" if starts_with_vowel(relation) else "a"
+        facts["relation"] = {"relation": relation, "a_relation": f"{article} {relation}"}
+    if request.event_date:
+        month = calendar.month_name[request.event_date.month]
+        day = num2words(request.event_date.day, to="ordinal_num")
+        facts["date"] = {"month": month, "date": f"the {day} of {month}"}
+    if count := find_count(request, recipient):
+        facts["count"] = {COUNT_SLOTS[request.occasion][0]: count}
+    return facts
+
+
+def find_count(request: SongRequest, recipient: Recipient) -> str:
+    """Return the age of a birthday or the years of an anniversary, if exactly one is stated."""
+    if request.occasion not in COUNT_SLOTS:
+        return ""
+    text = "\n".join((request.title, *request.stories))
+    counts = set(re.findall(TITLE_PATTERN, request.title, re.IGNORECASE))
+    for pattern in COUNT_SLOTS[request.occasion][1] if re.search(r"\d", text) else ():
+        expression = pattern.replace("<name>", re.escape(recipient.name))
+        counts.update(re.findall(expression, text, re.IGNORECASE | re.MULTILINE))
+    return counts.pop() if len(counts) == 1 else ""
+
+
+def find_relation(recipient: Recipient) -> str:
+    """Return the noun that is true after "my", such as "sister" for "big sister", or else ""."""
+    if recipient.is_plural or not recipient.relationship:
+        return ""
+    *modifiers, noun = recipient.relationship
+    bond = find_bond((noun,))
+    # With the name "Mum", the relationship "daughter" describes the singer.
+    title_bond = find_bond(split_relationship(recipient.name)[:1])
+    is_direct = bond == recipient.bond and title_bond in (None, bond)
+    is_known = bond and list_relations(noun) & (PERSON_NOUNS | PEOPLE["pet"])
+    is_plain = PEOPLE["mention_adjectives"].issuperset(modifiers)
+    return noun if is_direct and is_plain and (is_known or noun in NAMED_ACQUAINTANCES) else ""

@@ -1,0 +1,69 @@
+"""The forms that bank lines give to story lines. Each holds alternatives until it is written."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+from keepsong.engine.lyrics.writing.assembly.candidates import Candidate
+from keepsong.engine.lyrics.writing.assembly.picker import PhrasePicker
+from keepsong.engine.lyrics.writing.bank.phrases import Lines
+
+
+@dataclass(frozen=True)
+class LeadIn:
+    """The first half of a sentence, and the rhyming lines that can end it."""
+
+    candidate: Candidate
+    endings: Sequence[Candidate]
+
+
+@dataclass(frozen=True)
+class Closing:
+    """Up to two bank lines after the story lines, and optionally one before them."""
+
+    cost: float
+    phrases: Sequence[Candidate] = ()  # All answer lines, or all couplets.
+    lead_ins: Sequence[LeadIn] = ()  # Further alternatives to couplets.
+    intros: Sequence[Candidate] = ()
+    has_rhyme: bool = True
+
+    @property
+    def has_intro(self) -> bool:
+        return bool(self.intros)
+
+    @property
+    def line_count(self) -> int:
+        return self.has_intro + (len(self.phrases[0].lines) if self.phrases else 0)
+
+    def write_stanza(self, story_lines: Lines, picker: PhrasePicker) -> Lines:
+        closing_lines = self._write_closing_lines(picker) if self.phrases else ()
+        intro_lines = picker.pick_lines(self.intros) if self.intros else ()
+        return (*intro_lines, *story_lines, *closing_lines)
+
+    def _write_closing_lines(self, picker: PhrasePicker) -> Lines:
+        endings_by_lead_in = {
+            item.candidate.add_cost(min(map(picker.get_cost, item.endings))): item.endings
+            for item in self.lead_ins
+        }
+        choice = picker.pick_candidate([*self.phrases, *endings_by_lead_in])
+        if choice not in endings_by_lead_in:
+            return choice.lines
+        [ending] = picker.pick_lines(endings_by_lead_in[choice])
+        return (*choice.lines, ending.removeprefix("And "))
+
+
+@dataclass(frozen=True)
+class Enclosure:
+    """A quatrain whose third line, which needs no rhyme, is the one story line."""
+
+    cost: float
+    phrases: Sequence[Candidate]
+    has_rhyme = True
+    has_intro = True
+    line_count = 3
+
+    def write_stanza(self, story_lines: Lines, picker: PhrasePicker) -> Lines:
+        first, second, last = picker.pick_lines(self.phrases)
+        return (first, second, *story_lines, last)
+
+
+StanzaForm = Closing | Enclosure

@@ -1,0 +1,60 @@
+"""The phrase bank's tags for the lines that follow some statements."""
+
+import re
+from collections.abc import Sequence
+
+from keepsong.engine.lyrics.writing.stories.model import Statement, StoryKind
+
+WISH_PATTERN = re.compile(r"\b(hop(e|ing)|wish|want|may\b|here's to|love for you|deserve)")
+# The singer as more than the one who wishes.
+PERSONAL_PATTERN = re.compile(
+    r"\b(us|our|thanks?|with you$)\b"
+    r"|\b(I|we)\b(?!('m|'d)? (\w+ )?(hop|wish|pray|want you|love for you))"
+)
+WISH_TAG_PATTERNS = {
+    # "I hope you know how loved you are"
+    "assurance": re.compile(r"\b(know|reali[sz]e|remember|forget|see yourself|believe|understand)"),
+    # "I hope you get the job", which comes true on one day.
+    "event": re.compile(
+        r"\b(you|we|us|to|let's) (finally |actually |both |can |will )?(become|buy|finish|get"
+        r"(?! (all|every|more|some|what|lots|to keep|back|through))|land|learn|make the|marry|move"
+        r"|open|pass|retire|see the|see [A-Z]|take (that|the|you)|visit|win)"
+    ),
+    # "Never stop dancing"
+    "continuation": re.compile(r"\b(keep|stay|never (stop|change|lose)|always be|continue)"),
+}
+# Tones that apply to a whole stanza when any of its statements has them.
+LASTING_TONES = frozenset({"hardship", "death", "meeting", "lesson"})
+# Tones that restrict only the answers to a trait.
+TRAIT_TONES = frozenset({"third_party", "declaration"})
+
+Tags = frozenset[str]
+
+
+def list_stanza_tags(statements: Sequence[Statement]) -> Tags:
+    last = statements[-1]
+    tones = frozenset[str]().union(*(statement.tones for statement in statements))
+    tags = last.tones | (tones & LASTING_TONES) | {last.kind.value, last.kind.answer_kind}
+    if last.kind is StoryKind.TRAIT:
+        return tags
+    if last.kind is not StoryKind.WISH:
+        return tags - TRAIT_TONES
+    wish_tags = [tag for tag, pattern in WISH_TAG_PATTERNS.items() if pattern.search(last.text)]
+    return tags - TRAIT_TONES | {classify_wish(last.text), *wish_tags[:1]}
+
+
+def classify_wish(text: str) -> str:
+    """Return "personal" if text is about the singer too, so that "good luck" cannot answer it."""
+    if PERSONAL_PATTERN.search(text):
+        return "personal"
+    return "hope" if WISH_PATTERN.search(text) else "declaration"
+
+
+def list_stanza_topics(statements: Sequence[Statement]) -> Tags:
+    """Return the topics of the last statement that has any. "We met on a train" has none."""
+    if not list_stanza_tags(statements).isdisjoint({"meeting", "hardship"}):
+        return frozenset()
+    last = statements[-1]
+    previous = statements[-2] if last.continues_sentence and len(statements) > 1 else last
+    is_continued = previous.kind is last.kind is StoryKind.MEMORY and "negative" not in last.tones
+    return last.topics or (previous.topics if is_continued else frozenset())

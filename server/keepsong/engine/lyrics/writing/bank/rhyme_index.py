@@ -1,0 +1,52 @@
+"""Look-up of one-line phrases by their rhyme."""
+
+from collections import defaultdict
+from collections.abc import Iterator, Mapping, Sequence, Set
+from functools import cache
+from typing import NamedTuple
+
+from keepsong.engine.lyrics.writing.bank.phrases import (
+    EXCLUSIONS,
+    PhraseGroup,
+    apply_tense,
+    is_excluded,
+    load_groups,
+)
+from keepsong.engine.lyrics.writing.prosody import (
+    LineEnding,
+    RhymeClass,
+    RhymeQuality,
+    compare_endings,
+    find_line_ending,
+)
+
+
+class IndexEntry(NamedTuple):
+    template: str
+    group: PhraseGroup
+    ending: LineEnding
+
+
+@cache
+def index_by_rhyme(collection: str, is_past: bool) -> Mapping[RhymeClass, Sequence[IndexEntry]]:
+    index = defaultdict(list)
+    for group in load_groups(collection):
+        for template in group.templates:
+            ending = find_line_ending(apply_tense(template, is_past))
+            index[ending.rhyme_class].append(IndexEntry(template, group, ending))
+    return dict(index)
+
+
+def list_rhyming_templates(
+    collection: str, tags: Set[str], line: str, is_past: bool
+) -> Iterator[tuple[str, int, RhymeQuality]]:
+    """Yield each template that suits tags and rhymes with line, its specificity and its quality."""
+    line_ending = find_line_ending(line)
+    excluding_tags = EXCLUSIONS.keys() & tags
+    entries = index_by_rhyme(collection, is_past).get(line_ending.rhyme_class, ())
+    for template, group, ending in entries:
+        if not group.matches(tags):
+            continue
+        quality = compare_endings(line_ending, ending)
+        if quality and not any(is_excluded(template, tag) for tag in excluding_tags):
+            yield template, group.specificity, quality
