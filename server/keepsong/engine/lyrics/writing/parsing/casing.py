@@ -15,7 +15,7 @@ MONTH_MARKERS = frozenset("in last this next since of every until".split())
 AMBIGUOUS_NAMES = frozenset({"May", "Will"})
 NAME_PHRASES = frozenset({"the US", "an A", "straight As", "in IT"})
 PERSONAL_WORDS = frozenset("I And You Your He Him His She Her We They Them Their".split())
-DERIVATION_SUFFIXES = ("able", "ful", "iest", "ish", "less", "ness", "ous", "tion")
+DERIVATION_SUFFIXES = tuple("able ally dly ely ful gly iest ish less ness ous sly tion".split())
 TITLES = frozenset("mr mrs ms dr st mt".split())
 
 

@@ -17,6 +17,9 @@ PROHIBITIVE_COST = 10.0
 CLAUSE_STARTS = frozenset("i you he she we they my your his her our their the".split())
 CLAUSE_BOUNDARIES = WORD_CLASSES["SUBORDINATOR"] | WORD_CLASSES["CONJUNCTION"] | {","}
 USUAL_VOCATIVES = frozenset("babe bro darling kiddo mate sis son sweetheart".split())
+KIN_MODIFIERS = frozenset(
+    "baby class flat foster god house room school soul step team uni work".split()
+)
 VERB_FOLLOWERS = frozenset("to on for about".split())
 OBJECT_STARTS = WORD_CLASSES["OBJECT"] - {"you"} | set("his my our their a an everyone".split())
 
@@ -42,6 +45,10 @@ def find_function_word_costs(previous_key: str, key: str, next_key: str) -> dict
         return {"BE.s": PROHIBITIVE_COST}
     if key == "'s" and previous_key not in FUNCTION_WORDS:  # "Ana's wedding day"
         return {"BE.s": STRONG_COST, "HAVE.s": STRONG_COST}
+    if key == "his" and next_key not in FUNCTION_WORDS:
+        return {"PRONOUN.s": PROHIBITIVE_COST}
+    if key in ("he", "she") and (next_key == "better" or "VERB" in find_lemmas(next_key)):
+        return {} if next_key.endswith("ing") else {"SUBJECT_BE": PROHIBITIVE_COST}
     if key == "too" and next_key in WORD_CLASSES["ADVERB"] | WORD_CLASSES["ADVERB 1.5"]:
         return {"PREPOSITION": PROHIBITIVE_COST}  # "Too soon" is not a misspelled "to soon".
     if key == "its" and next_key in FUNCTION_WORDS - WORD_CLASSES["ADVERB 1.5"]:  # "Its so loud"
@@ -70,10 +77,17 @@ def find_her_costs(previous_key: str, next_key: str) -> dict[str, float]:
 
 
 def find_content_word_costs(previous_key: str, key: str, next_key: str) -> dict[str, float]:
+    if f"{previous_key} {key.removesuffix('s')}" in CONTENT_WORDS["noun_compounds"]:
+        return {"NOUN.s": -STRONG_COST, "NOUN.p": -STRONG_COST}
     if next_key in WORD_CLASSES["REFLEXIVE"] and list_lemmas(key) & CONTENT_WORDS["creation_verbs"]:
         return dict.fromkeys(("INTRANSITIVE.past", "INTRANSITIVE.s"), PROHIBITIVE_COST)
     if key in USUAL_VOCATIVES and next_key == "," and is_likely_head(previous_key):
-        return {"NOUN.s": STRONG_COST, "MASS": STRONG_COST}  # "The sky is the limit son"
+        return {"NOUN.s": 2 * STRONG_COST, "MASS": 2 * STRONG_COST}  # "The sky is the limit son"
+    if key in CONTENT_WORDS["body_parts"] and next_key in ("like", "of", "full", "in"):
+        return {
+            "INTRANSITIVE.s": PROHIBITIVE_COST,
+            "VERB.s": PROHIBITIVE_COST,
+        }  # "Hands like shovels"
     is_list_item = {previous_key, next_key} <= {",", "and"} and key in CONTENT_WORDS["mass_nouns"]
     if is_list_item or previous_key == next_key == ",":  # "Rest and sleep"
         return {"INTRANSITIVE.p": STRONG_COST, "INTRANSITIVE.s": SLIGHT_COST}
@@ -108,7 +122,7 @@ def is_plain_noun(word: str) -> bool:
 
 
 def is_likely_head(word: str) -> bool:
-    return is_plain_noun(word) and "ADJ" not in find_lemmas(word)
+    return is_plain_noun(word) and "ADJ" not in find_lemmas(word) and word not in KIN_MODIFIERS
 
 
 def add_costs(token: Token, costs: dict[str, float]) -> Token:

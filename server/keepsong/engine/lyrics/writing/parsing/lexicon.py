@@ -36,6 +36,7 @@ WORD_CATEGORIES = {
     "sort_nouns": "SORT",
     "verb_prefixes": "VERB_PREFIX",
     "feelings": "FEELING",
+    "compound_starts": "COMPOUND_START",
 }
 # The verbs of each list in content_words.toml take the complement that the category names.
 COMPLEMENT_CATEGORIES = {
@@ -132,6 +133,8 @@ def list_open_class_readings(word: str) -> Iterator[Reading]:
         yield Reading("NOUN.p" if word.endswith("s") else "NOUN.s", cost)
     if {word, word.removesuffix("s")} & CONTENT_WORDS["family_titles"]:
         yield from list_title_readings(word)
+    if word.endswith("s") and word[:-1] in CONTENT_WORDS["owner_nouns"]:
+        yield Reading("OWNER_NOUN", 2 * COMMON_COST, f"{word[:-1]}'s")
     if lemmas and word in GIVEN_NAMES:
         yield Reading("NAME", UNUSUAL_COST)
     yield from list_modifier_readings(word)
@@ -153,7 +156,7 @@ def list_unknown_readings(word: str) -> Iterator[Reading]:
     is_adjective_like = "-" in word or word.endswith(("y", "est", "ed", "ish", "ful", "ous"))
     yield Reading("ADJECTIVE", COMMON_COST if is_adjective_like else RARE_COST)
     if word.endswith("ly"):
-        yield Reading("MANNER", UNUSUAL_COST)
+        yield Reading("MANNER", 0.0 if "ADJ" in find_lemmas(word[:-2]) else UNUSUAL_COST)
     for suffix, form in (("ed", "past"), ("ed", "en"), ("ing", "ing")):
         if word.endswith(suffix):
             yield from list_complement_readings(word, form, COMMON_COST)
@@ -198,7 +201,7 @@ def list_verb_readings(word: str, lemma: str) -> Iterator[Reading]:
 
 def get_verb_cost(word: str, lemma: str) -> float:
     if word in CONTENT_WORDS["rarely_verbs"]:
-        return RARE_COST
+        return CONVERSION_COST
     is_ambiguous = bool(find_lemmas(word).keys() & {"NOUN", "ADJ"})
     if not is_ambiguous or lemma in CONTENT_WORDS["mostly_verbs"] or word.endswith("ed"):
         return 0.0

@@ -7,6 +7,7 @@ from typing import NamedTuple
 import numpy as np
 
 from keepsong.engine.lyrics.writing.parsing.chart import Chart
+from keepsong.engine.lyrics.writing.parsing.lexicon import UNUSUAL_COST
 from keepsong.engine.lyrics.writing.parsing.morphology import CACHE_SIZE
 from keepsong.engine.lyrics.writing.parsing.tokens import CLITICS, Token
 from keepsong.engine.lyrics.writing.parsing.tree import Node
@@ -34,7 +35,7 @@ SEGMENT_COSTS = {
     LIST: 3.9,  # So that "frost on the gate, herons" is not read as frost on herons.
     "Undetermined": 5.0,
     "Adjective": 4.5,
-    "Subordinate": 4.0,
+    "Subordinate": 3.3,
     "Embedded": 4.5,
     "Prepositional": 6.0,
     "Predicate": 6.0,
@@ -45,6 +46,8 @@ SEGMENT_COSTS = {
 SEGMENT_SYMBOLS = tuple(SEGMENT_COSTS)
 # Added for a subject without a determiner, so that "endless belly rubs" is a noun phrase.
 BARE_SUBJECT_COST = 2.5
+# Added so that "flour everywhere" is not a command.
+CONVERTED_NOUN_COST = 3.0
 # Added when no connector separates a segment from the previous one.
 RUN_ON_COSTS = {"Clause": 1.7, "Verb.s": 1.0, "Vocative": 0.5}
 DEFAULT_RUN_ON_COST = 3.0
@@ -109,7 +112,15 @@ def get_start_cost(symbol: str, first_token: Token, is_run_on: bool) -> float:
         return SEGMENT_COSTS["Verb.s"] + is_run_on * PRONOUN_RUN_ON_COST
     if symbol == "Clause" and is_bare_word(first_token):
         cost += BARE_SUBJECT_COST
+    if symbol in ("Verb.p", "Adjective") and is_usually_noun(first_token):
+        cost += CONVERTED_NOUN_COST
     return cost + is_run_on * RUN_ON_COSTS.get(symbol, DEFAULT_RUN_ON_COST)
+
+
+def is_usually_noun(token: Token) -> bool:
+    categories = {reading.category for reading in token.readings if reading.cost < UNUSUAL_COST}
+    is_noun = "NOUN.s" in categories and token.key not in FUNCTION_WORDS
+    return is_noun and categories.isdisjoint({"VERB.p", "ADJECTIVE"})
 
 
 def is_bare_word(token: Token) -> bool:

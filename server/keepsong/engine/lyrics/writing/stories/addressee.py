@@ -16,7 +16,7 @@ ADDRESSEE_NOUNS = PERSON_NOUNS - {"miss"} | PEOPLE["pet"]
 # The words before an addressee's noun: "thank my big", but not "in front of my".
 INTRODUCTION_PATTERN = re.compile(
     r"(^|\b(about|for|to|with|lost|(ask|los|lov|miss|roast|tell|thank|wish)(e|ing)?) )"
-    r"(my|our)(?P<modifiers>( (?!and\b|for\b|to\b|of\b)[\w-]+){0,3})$"
+    r"(my|our|the)(?P<modifiers>( (?!and\b|for\b|to\b|of\b)[\w-]+){0,3})$"
 )
 
 

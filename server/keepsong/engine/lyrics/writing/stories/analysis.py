@@ -62,9 +62,9 @@ def analyze_stories(
 
 
 def share_subject_topics(stories: list[Story], purpose: Purpose) -> list[Story]:
-    """Give every statement the subject's topics, if the user gave no images of their own."""
-    subject, images, _ = stories
-    topics = subject[0].topics if subject and purpose.has_scenery and not images else frozenset()
+    """Give every statement the subject's topics, if purpose allows scenery."""
+    subject = stories[0]
+    topics = subject[0].topics if subject and purpose.has_scenery else frozenset()
     return [tuple(replace(statement, topics=topics) for statement in story) for story in stories]
 
 

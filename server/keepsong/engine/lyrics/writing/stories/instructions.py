@@ -18,7 +18,8 @@ SONG_KIND = (
 )
 PURPOSE_VERB = (
     r"(?:say|tell|thank|ask|wish|welcome|help|cheer|encourage|motivate|celebrate|propose|let|get"
-    r"|apologi[sz]e|remind|show|make|sing|remember|hono?u?r)"
+    r"|teach|calm|comfort|surprise|congratulate|mark|apologi[sz]e|remind|show"
+    r"|make|sing|remember|hono?u?r)"
 )
 SUBJECT_LINK = (
     r"(?:about|abt|for|to|on|where|in which|called|dedicated to|based on|inspired by"
@@ -63,8 +64,8 @@ REPLACEMENTS = {
     r"(?= (?:i|im|we|s?he|shes|hes|they|how)\b)": r" I want \1\2 to know",
     r"\b(?:there are |there'?s )?(?:too|so) many to (?:count|choose|pick|list|name)(?: from)?\W*"
     r"(?:but )?(?:probably )?": "",
-    r"^\W*(?:idk,? )?(?:there are |there'?s )?(?:way )?(?:too|so) many(?: memories)?[.,! ]+(?:but )?"
-    r"(?=prob|maybe|def|i think|i guess)": "",
+    r"^\W*(?:idk,? )?(?:there are |there'?s )?(?:way )?(?:too|so) many(?: memories)?[.,! ]+"
+    r"(?:but )?(?=prob|maybe|def|i think|i guess)": "",
     r"^\W*(?:prob(?:ably|s)?|maybe|def(?:initely|o)?|i think|i guess|(?:it )?has to be|gotta be) "
     r"(?=(?:when|the (?:time|day|night|way)|that (?:time|day|night)|our|how) )": "",
     rf"{SENTENCE_START}(?:where (?:do i|to) (?:even )?(?:start|begin)|(?:it'?s )?hard to "
@@ -84,19 +85,24 @@ REPLACEMENTS = {
     r"\b(loves?|loved|likes?|liked|enjoys|hates|is|was|are) ?:(?![()DP]\B)": r"\1 ",
     r"(?m)^ ?\d[.)] |(?<= )[2-5]\) ": ". ",  # List numbers
     r"\b((big|good|bad|great|long) (?!and|or)\w+) (?=\2 )": r"\1, ",
+    r"\beach others\b": "each other's",
+    r"\b((?:at|out of|round|back to) (?:mum|mom|dad|nan|gran|grandma|nana))s(?= ?[.,!]|$)": r"\1's",
     r"#1\b": "number one",
     r"\ba[ -]levels\b": "A-levels",
     r"(?<=\d) ([ap])\.?m\b(?:\.(?= (?-i:[a-z])))?": r"\1m",
     r"(?<!\ba )\b(\d+) (min|hr)\b(?= (?:late|early|away|to|in|for|and)\b|\W*$)": r"\1 \2s",
     r"\(?\bnot (?:jk|joking|kidding)\b\)?": " ",
     r"\b(?:no cap|on god)\b": " ",
-    rf"{SENTENCE_START}(?:just |really )?(?=(?:hoping|praying) )": " I'm ",
+    rf"{SENTENCE_START}(?:just |really )?(?=(?:hoping|praying) (?!wom[ae]n|m[ae]n|hands))": " I'm ",
+    rf"{SENTENCE_START}(?=both (?:\w+ed|got|had|went|were|took)\b)": " we ",
     # "I wish she will pass" is a hope.
     r"\bwish(?= (?:that )?(?:s?he|they|you|we|(?:his|her|their|your) \w+) (?:will|can)\b"
     r"| (?:that )?s?he (?!was)\w+s\b)": "hope",
 }
 # Only for the subject of a free idea: among its images, "bird song" is not a request.
 SUBJECT_REPLACEMENTS = {
+    rf"{IDEA_START}(?:{SONG_KIND}|something) to (?:play|sing|use) (?:at |for |on )?"
+    r"(?=when|my|our|the)": "this one is for ",
     rf"{IDEA_START}(?:an? )?(?:apology|sorry)(?: song)? (?:to|for) "
     r"(?=.{2,25} for )": "I'm saying sorry to ",
     rf"{IDEA_START}(?:roast|tease|make fun of|celebrate|hono?u?r) (?=(?:my|our) )": "",

@@ -59,7 +59,8 @@ def pad_statement(statement: Statement, picker: FramePicker) -> Statement:
         padding = split_words(picker.pick_wording(f"padding_{statement.kind}"), 0.0)
         return replace(statement, words=(*padding, *statement.words))
     exclamation = replace(statement, words=(*split_words("oh,", 0.0), *statement.words))
-    if statement.kind is StoryKind.SUBJECT and not is_short(exclamation):
+    is_message = statement.kind in (StoryKind.WISH, StoryKind.ENDING)
+    if not is_message and not is_short(exclamation):
         return exclamation
     repeated = statement
     for _ in range(MIN_LINE_SYLLABLES):

@@ -14,6 +14,7 @@ from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS, FUNCTION_WORDS
 from keepsong.engine.lyrics.writing.stories.recipient import Recipient
 from keepsong.engine.lyrics.writing.stories.vocabulary import (
+    CUES,
     PEOPLE,
     PERSON_NOUNS,
     STANDARD_RELATIONS,
@@ -152,9 +153,24 @@ def is_literal_mention(mention: Node, leaves: Sequence[Node]) -> bool:
         return False
     following = [leaf.key for leaf in leaves[mention.end : mention.end + 1]]
     is_set_off = preceding[-1].key == "," and following in ([], [","])
-    is_address = is_set_off or mention.key in CONTENT_WORDS["endearments"]
+    is_address = (
+        is_set_off
+        or ends_command(mention, preceding[-1])
+        or mention.key in CONTENT_WORDS["endearments"]
+    )
     is_naming = preceding[-1].key in NAMING_WORDS and preceding[0].label != "SUBJECT"
     return is_address or is_naming or preceding[-1].label == "OBJECT" or is_ordinary_word(mention)
+
+
+def ends_command(mention: Node, previous_leaf: Node) -> bool:
+    """Return True for "go fishing dad", but not for "miss dad" or "dance with dad"."""
+    phrase = mention.find_root()
+    if phrase.symbol != "Verb.p" or mention.end != phrase.end:
+        return False
+    is_governed = (
+        previous_leaf.label in ("PREPOSITION", "OF") or previous_leaf.start == phrase.start
+    )
+    return not is_governed and phrase.keys[0] not in CUES["singer_verbs"]
 
 
 def is_ordinary_word(mention: Node) -> bool:

@@ -1,14 +1,12 @@
 """Insertion of the small words and commas that people leave out when they type."""
 
 from keepsong.engine.lyrics.writing.parsing.morphology import (
-    can_be_mass_noun,
     find_lemmas,
     is_mass_noun,
 )
-from keepsong.engine.lyrics.writing.parsing.syntax import find_head_noun, list_conjuncts, list_items
+from keepsong.engine.lyrics.writing.parsing.syntax import list_conjuncts, list_items
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS, FUNCTION_WORDS
-from keepsong.engine.lyrics.writing.prosody import starts_with_vowel
 from keepsong.engine.lyrics.writing.stories.conjugation import conjugate_for_plural
 from keepsong.engine.lyrics.writing.stories.vocabulary import (
     CUES,
@@ -19,7 +17,6 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import (
 
 MIN_LIST_LENGTH = 3  # Two nouns with a comma may be in apposition, as in "Rome, the best week".
 SUPERLATIVES = frozenset("best worst most first last same".split())
-DEFINITE_OPENINGS = frozenset({"king of", "queen of", "life of", "life and", "salt of"})
 PLACE_PREPOSITIONS = frozenset("at in on into from with".split())
 
 
@@ -118,40 +115,6 @@ def append_missing_comma(opener: Node) -> None:
 def insert_before(phrase: Node, words: str) -> None:
     first_leaf = phrase.leaves[0]
     first_leaf.replacement = f"{words} {first_leaf.text}"
-
-
-def insert_article(phrase: Node, is_indefinite: bool) -> None:
-    """Give a noun phrase such as "best hugs" or "road trip" the article that it lacks."""
-    first_leaf = phrase.leaves[0]
-    if is_superlative(first_leaf.key) or " ".join(phrase.keys[:2]) in DEFINITE_OPENINGS:
-        insert_before(phrase, "the")
-    elif lacks_article(phrase, is_indefinite) and not (
-        is_indefinite and is_lone_abstraction(phrase)
-    ):
-        indefinite_article = "an" if starts_with_vowel(first_leaf.word) else "a"
-        insert_before(phrase, indefinite_article if is_indefinite else "the")
-
-
-def is_lone_abstraction(phrase: Node) -> bool:
-    """Return True for "therapy" and "employment", which need no "a" without an adjective."""
-    key = phrase.keys[0]
-    return key.endswith(("ment", "ness", "ity", "apy", "ance", "ence", "ery")) and can_be_mass_noun(
-        key
-    )
-
-
-def lacks_article(phrase: Node, is_indefinite: bool = True) -> bool:
-    first_leaf, head = phrase.leaves[0], find_head_noun(phrase)
-    if head is None or head.symbol not in ("NOUN.s", "MASS") or is_mass_noun(head.key):
-        return False
-    is_activity = head.key.endswith("ing") and head.key not in CUES["counted_ing_nouns"]
-    is_numbered = head.parent and head.parent.find_child("NUMBER")  # "Mile 20"
-    if is_activity or is_numbered or first_leaf.key in CUES["quantity_adjectives"]:
-        return False
-    if not is_indefinite and first_leaf.find_ancestor("Modifier") and first_leaf.key.isalpha():
-        return True  # "The" suits "empty bunk" whether or not the noun is countable.
-    is_counted = first_leaf is not head and first_leaf.key in CUES["counting_adjectives"]
-    return is_counted or bool(first_leaf.find_ancestor("Undetermined"))
 
 
 def is_superlative(word: str) -> bool:

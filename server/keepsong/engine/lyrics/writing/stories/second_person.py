@@ -1,5 +1,6 @@
 """Rewriting of references to the recipient as "you"."""
 
+import re
 from collections.abc import Sequence
 from dataclasses import replace
 
@@ -34,13 +35,18 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import CUES, list_terms
 
 SAY_FORMS = frozenset({"say", "says", "said"})  # Unlike "tell", these take no listener as object.
 COOKING_VERBS = frozenset("make makes bake bakes cook cooks".split())
+GENERIC_REMARK_PATTERN = re.compile(
+    r"you (always|never|just|can|could) (\w+ )?(kn[eo]w|tell|feel|felt|hear|smell|leave|left)\b"
+)
 FIRST_PERSON_PRONOUNS = {"you": "me", "your": "my", "yours": "mine", "yourself": "myself"}
 
 
 def rewrite_references(
     stories: Sequence[Sequence[Sentence]], recipient: Recipient, is_idea: bool
 ) -> None:
-    recipient = replace(recipient, gender=recipient.gender or infer_gender(stories, recipient.name))
+    recipient = replace(
+        recipient, gender=recipient.gender or infer_gender(stories, recipient.name, is_idea)
+    )
     shared_antecedents: list[Antecedent] = []
     for sentences in stories:
         discourse = Discourse(recipient, list(shared_antecedents))
@@ -78,7 +84,7 @@ def address_recipient(segment: Node, references: References, recipient: Recipien
 
 
 def choose_joint_pronoun(leaf: Node, segment: Node) -> str:
-    if leaf.label != "SUBJECT":
+    if leaf.label == "POSSESSIVE":
         return "your"
     has_clitic = any(is_attached(other.word) for other in segment.leaves if other.start == leaf.end)
     return "you" if has_clitic else "you two"
@@ -108,7 +114,17 @@ def replace_reference(leaf: Node, references: References, recipient: Recipient) 
         conjugate_for_plural(function.parent)
     noun = leaf.find_role("Noun")
     if noun and noun.parent and (relative := noun.parent.find_child("Relative")):
+        replace_relative_pronoun(leaf, relative)
+
+
+def replace_relative_pronoun(mention: Node, relative: Node) -> None:
+    """Turn "I miss you who lives abroad" into "I miss you, you live abroad"."""
+    pronoun = relative.find_child("RELATIVE")
+    if pronoun and relative.find_child("Verb"):
         conjugate_for_plural(relative)
+        if not mention.find_ancestor("Subject"):
+            pronoun.replacement = "you"
+            mention.suffix = "" if relative.find_child("COMMA") else ","
 
 
 def choose_pronoun(leaf: Node, references: References, recipient: Recipient) -> str:
@@ -139,7 +155,12 @@ def is_bound_by_relative(leaf: Node) -> bool:
 def is_generic_you(leaf: Node, segment: Node, references: References) -> bool:
     """Return whether leaf is as "you" in "she makes you feel welcome"."""
     referents = map(references.get, segment.leaves)
-    is_about_recipient = Referent.RECIPIENT in referents or segment.symbol == "Verb.s"
+    is_remark = Referent.RECIPIENT in references.values() and GENERIC_REMARK_PATTERN.match(
+        " ".join(segment.keys)
+    )
+    is_about_recipient = (
+        Referent.RECIPIENT in referents or segment.symbol == "Verb.s" or bool(is_remark)
+    )
     subject = find_subject(leaf)
     if subject and subject.keys in (["i"], ["we"]):
         return False

@@ -30,37 +30,44 @@ BACK_REFERENCES = frozenset("he she it they him them there".split())
 
 
 def build_statements(
-    sentences: Sequence[Sentence],
-    context: FrameContext,
-    picker: FramePicker,
+    sentences: Sequence[Sentence], context: FrameContext, picker: FramePicker
 ) -> Iterator[Statement]:
     sentence_groups = [list(group_segments(sentence)) for sentence in sentences]
     context = replace(context, is_whole_story=sum(map(len, sentence_groups)) == 1)
     for groups in sentence_groups:
         is_hoping = False
         for group in groups:
+            if is_unsingable(group) or is_remark_to_app(group, context.kind):
+                continue
+            if context.starts_story:
+                group.connectors = []
             context = replace(
                 context,
                 ends_sentence=group is groups[-1],
                 follows_hope=is_hoping and "and" in group.connectors,
             )
-            if is_unsingable(group) or is_remark_to_app(group, context.kind):
-                continue
-            if context.starts_story:
-                group.connectors = []
             frame = choose_frame(group, context)
-            is_list_item = "and" in group.connectors and group.head.label in NOUN_LABELS
-            is_implied = is_list_item and frame == context.previous_frame
-            complete_group(group, frame, context)
-            frame_text = "" if is_implied else picker.pick_wording(frame, group.head.text)
-            if words := word_group(group, frame_text):
-                is_fragment = not (frame_text or group.has_clause or is_formula(group.head))
-                yield replace(describe_statement(group, words, context), is_fragment=is_fragment)
-                is_hoping = "hope" in (word.text for word in words[:3])
-                subject = find_personal_subject(group, words)
-                context = replace(
-                    context, previous_subject=subject, previous_frame=frame, starts_story=False
-                )
+            statement = build_statement(group, frame, context, picker)
+            yield statement
+            is_hoping = "hope" in (word.text for word in statement.words[:3])
+            subject = find_personal_subject(group, statement.words)
+            context = replace(
+                context, previous_subject=subject, previous_frame=frame, starts_story=False
+            )
+
+
+def build_statement(
+    group: Group, frame: str, context: FrameContext, picker: FramePicker
+) -> Statement:
+    complete_group(group, frame, context)
+    is_list_item = frame == "imagery" or (
+        "and" in group.connectors and group.head.label in NOUN_LABELS
+    )
+    is_implied = is_list_item and frame == context.previous_frame
+    frame_text = "" if is_implied else picker.pick_wording(frame, group.head.text)
+    statement = describe_statement(group, word_group(group, frame_text), context)
+    is_complete = frame_text or group.has_clause or is_formula(group.head)
+    return replace(statement, is_fragment=not is_complete)
 
 
 def is_remark_to_app(group: Group, kind: StoryKind) -> bool:
@@ -85,6 +92,8 @@ def complete_group(group: Group, frame: str, context: FrameContext) -> None:
         conjugate_for_plural(group.head)
     if group.head.label == "Content":
         group.head.leaves[0].replacement = ""
+    if frame != "none" and group.leaves[-1].key == "please" and context.kind is StoryKind.WISH:
+        group.leaves[-1].is_omitted = group.leaves[-1].label in ("ADVERB", UNPARSED)
     is_continuing = list_terms(leaf.word for leaf in group.leaves) & CUES["continuing"]
     for segment in (group.head, *group.tail):
         repair_segment(segment)

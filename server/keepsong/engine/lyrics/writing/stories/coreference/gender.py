@@ -12,18 +12,25 @@ from keepsong.engine.lyrics.writing.stories.coreference.discourse import PRONOUN
 from keepsong.engine.lyrics.writing.stories.recipient import Gender, find_name_gender
 
 
-def infer_gender(stories: Sequence[Sequence[Sentence]], name: str) -> Gender | None:
+def infer_gender(stories: Sequence[Sequence[Sentence]], name: str, is_idea: bool) -> Gender | None:
     """Return the gender of the pronouns that no third party explains, or else that of name."""
-    all_sentences = [sentence for story in stories for sentence in story]
     # A pronoun that no story explains comes before one that an earlier story may explain.
-    genders = [
-        item for story in (all_sentences, *stories) for item in list_unexplained_genders(story)
-    ]
+    genders = list(list_unexplained_genders([item for story in stories for item in story]))
+    if not (is_idea and names_living_third_party(stories[0])):
+        genders.extend(gender for story in stories for gender in list_unexplained_genders(story))
     name_gender = find_name_gender(name)
     return min(
         genders,
         key=lambda gender: (gender is not name_gender, gender is Gender.NEUTRAL),
         default=name_gender,
+    )
+
+
+def names_living_third_party(story: Sequence[Sentence]) -> bool:
+    leaves = (leaf for sentence in story for leaf in list_leaves(sentence))
+    return any(
+        other.gender in (Gender.FEMALE, Gender.MALE) and not other.has_died
+        for other in filter(None, map(create_antecedent, leaves))
     )
 
 

@@ -60,7 +60,8 @@ def is_referring_mention(mention: Node, discourse: Discourse) -> bool:
     if mention.find_ancestor("Owner") or mention.find_role("Subject", "Conjunct"):
         return True
     is_literal = is_literal_mention(mention, discourse.sentence_leaves)
-    if is_literal or mention.find_role("Predicate", "Vocative"):
+    is_address = discourse.is_second_person and mention is discourse.sentence_leaves[-1]
+    if is_literal or is_address or mention.find_role("Predicate", "Vocative"):
         return False
     is_alone = len(mention.find_root().leaves) == 1
     return not (is_alone or has_recipient_subject(mention, discourse.references))
@@ -94,7 +95,11 @@ def is_group_reference(rival: Antecedent, discourse: Discourse) -> bool:
 def is_joint_reference(pronoun: Node, discourse: Discourse) -> bool:
     companions = {other.noun for other in discourse.antecedents if other.is_animate}
     is_pair = len(companions) == 1 and discourse.mentions_recipient(discourse.leaves)
-    return is_pair and pronoun.key in ("they", "their")
+    next_key = "".join(leaf.key for leaf in discourse.sentence_leaves[pronoun.end :][:1])
+    is_agent = pronoun.key == "them" and next_key.endswith(
+        ("ing", "together")
+    )  # "I saw them dancing"
+    return is_pair and (is_agent or pronoun.key in ("they", "their"))
 
 
 def resolve_subject(pronoun: Node, rival: Antecedent, discourse: Discourse) -> Referent:

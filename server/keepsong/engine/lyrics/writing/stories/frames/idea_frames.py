@@ -31,7 +31,8 @@ def choose_idea_frame(segment: Node, context: FrameContext, purpose: Purpose) ->
         return "i_am"
     if context.kind is StoryKind.ENDING:
         return choose_ending_frame(segment)
-    if not (context.starts_story and (names_person(segment) or is_topic(segment))):
+    can_have_frame = context.starts_story or context.previous_frame == "imagery"
+    if not (can_have_frame and (names_person(segment) or is_topic(segment))):
         return "none"
     return "imagery" if context.kind is StoryKind.IMAGES else choose_subject_frame(segment, purpose)
 

@@ -7,6 +7,7 @@ from keepsong.engine.lyrics.writing.parsing.syntax import (
 )
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.parsing.vocabulary import FUNCTION_WORDS, PROPER_SPELLINGS
+from keepsong.engine.lyrics.writing.stories.articles import insert_article
 from keepsong.engine.lyrics.writing.stories.frames.context import (
     JOINT_WORDS,
     NOUN_LABELS,
@@ -15,7 +16,6 @@ from keepsong.engine.lyrics.writing.stories.frames.context import (
 from keepsong.engine.lyrics.writing.stories.frames.wish_frames import choose_wish_frame
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
 from keepsong.engine.lyrics.writing.stories.repairs import (
-    insert_article,
     insert_before,
 )
 from keepsong.engine.lyrics.writing.stories.vocabulary import (
@@ -66,8 +66,15 @@ def choose_memory_frame(segment: Node, context: FrameContext) -> str:
     if not context.starts_story or segment.keys[0] == "not":
         return "none"
     if context.tells_beginning:
-        return "none" if segment.keys[0].isdigit() else "beginning"
+        return choose_beginning_frame(segment, context)
     return "none" if has_unknown_agent(segment, context) else "recollection"
+
+
+def choose_beginning_frame(segment: Node, context: FrameContext) -> str:
+    head = find_head_noun(segment)
+    if head and head.key in PEOPLE["pairs"] and segment.keys[0] not in ("mutual", *FUNCTION_WORDS):
+        return "couples_first_role" if context.is_for_couple else "first_role"
+    return "none" if segment.keys[0].isdigit() else "beginning"
 
 
 def has_unknown_agent(segment: Node, context: FrameContext) -> bool:
@@ -83,7 +90,12 @@ def has_unknown_agent(segment: Node, context: FrameContext) -> bool:
 
 
 def has_singer_object(gerund: Node) -> bool:
-    return not {"me", "us"}.isdisjoint(gerund.keys[:3])
+    is_care = gerund.keys[0] in CUES["care_gerunds"] and " ".join(gerund.keys[1:3]) in (
+        "my hair",
+        "my hand",
+        "my back",
+    )
+    return is_care or not {"me", "us"}.isdisjoint(gerund.keys[:3])
 
 
 def choose_trait_frame(segment: Node, context: FrameContext) -> str:

@@ -97,9 +97,9 @@ def choose_verb_frame(phrase: Node, context: FrameContext) -> str:
     is_plain_wish = context.kind is StoryKind.WISH and verbs <= CUES["invariable_verbs"]
     if phrase.form == "past" and not is_plain_wish:
         return choose_past_subject(phrase, verbs, context)
-    is_command = verbs & CUES["imperative_verbs"] or phrase.keys[0] in ("please", "go")
+    is_command = verbs & CUES["imperative_verbs"] or phrase.keys[0] in ("please", "go", "come")
     is_likely_noun = is_mostly_noun(verb_key)  # "Vet school, here you come"
-    is_habit = context.is_for_couple or phrase.keys[0] in ("always", "still")
+    is_habit = context.is_for_couple or phrase.keys[0] in ("always", "still", "ain't")
     if context.kind is StoryKind.TRAIT and is_habit and not is_likely_noun:
         return "you"
     if is_command or is_likely_noun or "love" in verbs or context.kind is not StoryKind.WISH:
@@ -155,7 +155,9 @@ def choose_past_subject(phrase: Node, verbs: set[str], context: FrameContext) ->
         is_impersonal = context.previous_subject != "you" and terms & SINGER_OBJECTS
         may_be_participle = phrase.leaves[-1].label == "INTRANSITIVE"  # "Coupons, usually expired"
         return "none" if is_impersonal or may_be_participle else context.previous_subject
-    if context.kind is StoryKind.TRAIT or terms & SINGER_OBJECTS:
+    if terms & {"between us", "of us"} and "me" not in terms:
+        return "we"
+    if context.kind is StoryKind.TRAIT or terms & {*SINGER_OBJECTS, "with our", "for our"}:
         return "you"
     if context.is_for_couple and context.tells_beginning:
         return "you"
@@ -168,6 +170,8 @@ def has_impersonal_subject(phrase: Node) -> bool:
 
 
 def choose_infinitive_frame(segment: Node, context: FrameContext) -> str:
+    if context.kind is not StoryKind.WISH:
+        return "none"
     if list_terms(segment.keys) & RECIPROCAL_WORDS:
         return "wished_action" if context.is_for_couple else "joint_intention"
     is_singers_wish = list_outer_terms(segment) & {*JOINT_WORDS, "say", "thank"}

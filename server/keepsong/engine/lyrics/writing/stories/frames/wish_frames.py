@@ -4,6 +4,7 @@ from keepsong.engine.lyrics.writing.parsing.syntax import (
     list_items,
 )
 from keepsong.engine.lyrics.writing.parsing.tree import Node
+from keepsong.engine.lyrics.writing.stories.articles import lacks_article
 from keepsong.engine.lyrics.writing.stories.frames.context import (
     JOINT_WORDS,
     NOUN_LABELS,
@@ -12,7 +13,6 @@ from keepsong.engine.lyrics.writing.stories.frames.context import (
 )
 from keepsong.engine.lyrics.writing.stories.repairs import (
     is_superlative,
-    lacks_article,
 )
 from keepsong.engine.lyrics.writing.stories.vocabulary import (
     CUES,
@@ -44,7 +44,9 @@ def is_misread_command(segment: Node) -> bool:
 def is_part_of_saying(segment: Node, context: FrameContext) -> bool:
     """Return True for the nouns of "new city, same idiot" and "thirty, flirty and thriving"."""
     first_item = list_items(segment)[0]
-    is_age = [leaf.label for leaf in first_item.leaves] == ["NUMBER"]
+    is_age = [leaf.label for leaf in first_item.leaves] == ["NUMBER"] or first_item.keys[
+        -1
+    ] == "digits"
     is_later_item = segment.start > 1
     is_bare = lacks_article(first_item) or len(segment.leaves) == 1
     return is_age or is_later_item or (is_bare and not context.ends_sentence)

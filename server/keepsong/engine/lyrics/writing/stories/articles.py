@@ -1,0 +1,55 @@
+"""The articles that a noun phrase needs after a frame."""
+
+from keepsong.engine.lyrics.writing.parsing.morphology import (
+    can_be_mass_noun,
+    find_lemmas,
+    is_mass_noun,
+)
+from keepsong.engine.lyrics.writing.parsing.syntax import find_head_noun
+from keepsong.engine.lyrics.writing.parsing.tree import Node
+from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS
+from keepsong.engine.lyrics.writing.prosody import starts_with_vowel
+from keepsong.engine.lyrics.writing.stories.repairs import insert_before, is_superlative
+from keepsong.engine.lyrics.writing.stories.vocabulary import (
+    CUES,
+)
+
+DEFINITE_OPENINGS = frozenset({"king of", "queen of", "life of", "life and", "salt of"})
+ABSTRACT_SUFFIXES = tuple("ance dom ence ery hood ion ism ity ment ness ude".split())
+
+
+def insert_article(phrase: Node, is_indefinite: bool) -> None:
+    """Give a noun phrase such as "best hugs" or "road trip" the article that it lacks."""
+    first_leaf = phrase.leaves[0]
+    if is_superlative(first_leaf.key) or " ".join(phrase.keys[:2]) in DEFINITE_OPENINGS:
+        insert_before(phrase, "the")
+    elif lacks_article(phrase):
+        indefinite_article = "an" if starts_with_vowel(first_leaf.word) else "a"
+        insert_before(phrase, indefinite_article if is_indefinite else "the")
+
+
+def lacks_article(phrase: Node) -> bool:
+    first_leaf, head = phrase.leaves[0], find_head_noun(phrase)
+    if head is None or head.symbol not in ("NOUN.s", "MASS") or is_mass_noun(head.key):
+        return False
+    is_gerund = head.key.endswith("ing") and "VERB" in find_lemmas(head.key)
+    is_activity = is_gerund and head.key not in CUES["counted_ing_nouns"]
+    is_numbered = head.parent and head.parent.find_child("NUMBER")  # "Mile 20"
+    if is_activity or is_numbered or first_leaf.key in CUES["quantity_adjectives"]:
+        return False
+    if first_leaf is not head and first_leaf.key in CUES["counting_adjectives"]:
+        return True
+    nominal = head.find_ancestor("Undetermined", "Noun")
+    is_bare = nominal and (nominal.label == "Undetermined" or nominal.find_child("Mass"))
+    return bool(is_bare) and not is_idiomatic_without_article(
+        head, is_modified=first_leaf is not head
+    )
+
+
+def is_idiomatic_without_article(noun: Node, is_modified: bool) -> bool:
+    """Return True for "employment" and "college", but not for "promotion" or "gap year"."""
+    if noun.key in CUES["counted_abstractions"]:
+        return False
+    if noun.key in CONTENT_WORDS["bare_nouns"]:
+        return not is_modified or noun.key in ("school", "college", "class", "work", "practice")
+    return noun.key.endswith(ABSTRACT_SUFFIXES) and can_be_mass_noun(noun.key)
