@@ -1,6 +1,7 @@
 """The audio format that the backing and mixing stages share."""
 
 import math
+from collections.abc import Iterator
 
 import numpy as np
 from numpy.typing import NDArray
@@ -29,17 +30,27 @@ def fold_to_mono(audio: Audio) -> Audio:
     return mono
 
 
-def add_audio(destination: Audio, source: Audio, gain: float | Audio) -> None:
-    """Add source times gain to destination, in chunks that stay in the CPU cache."""
-    for start in range(0, source.shape[-1], CHUNK_FRAME_COUNT):
-        chunk = source[..., start : start + CHUNK_FRAME_COUNT]
+def iterate_audible_chunks(audio: Audio) -> Iterator[tuple[slice, Audio]]:
+    """Yield the frame range and a view of each non-silent chunk. A chunk fits in the CPU cache."""
+    for start in range(0, audio.shape[-1], CHUNK_FRAME_COUNT):
+        chunk = audio[..., start : start + CHUNK_FRAME_COUNT]
         if not is_silent(chunk):
-            destination[..., start : start + CHUNK_FRAME_COUNT] += chunk * gain
+            yield slice(start, start + chunk.shape[-1]), chunk
+
+
+def add_audio(destination: Audio, source: Audio, gain: float | Audio) -> None:
+    for frames, chunk in iterate_audible_chunks(source):
+        destination[..., frames] += chunk * gain
+
+
+def scale_audio(audio: Audio, gain: float) -> None:
+    for _, chunk in iterate_audible_chunks(audio):
+        chunk *= gain
 
 
 def is_silent(audio: Audio) -> bool:
-    # Several times faster than audio.any(), which converts each sample to a boolean.
-    return bool(audio.max() == 0 and audio.min() == 0)
+    # The first sample settles most cases, and max and min are several times faster than any.
+    return bool(audio.flat[0] == 0 and audio.max() == 0 and audio.min() == 0)
 
 
 def convert_db_to_gain(level_db: float) -> float:

@@ -1,4 +1,8 @@
-"""The engine's command line. It needs no database."""
+"""The engine's command line. It needs no database.
+
+Imports and data files take a large part of a run. One process therefore writes the lyrics and the
+score while another loads the audio libraries, and each imports only the stages that it runs.
+"""
 
 import argparse
 import json
@@ -8,13 +12,12 @@ from concurrent.futures import ProcessPoolExecutor
 from pathlib import Path
 
 from pydantic import ValidationError
-from pydantic.alias_generators import to_camel
 
+from keepsong.engine.composition.model import Score
 from keepsong.engine.errors import MissingDependencyError, RequestRefusedError
 from keepsong.engine.generator import SONG_FILE_NAME
-from keepsong.engine.lyrics.formatter import format_lyrics
-from keepsong.engine.lyrics.stage import prepare_lyrics
 from keepsong.engine.request import SongRequest
+from keepsong.schema import format_field_path
 
 EXIT_SUCCESS = 0
 EXIT_FAILURE = 1
@@ -33,7 +36,7 @@ def run_command_line(argv: Sequence[str]) -> int:
         return EXIT_REFUSED
     except ValidationError as error:
         for detail in error.errors():
-            field = ".".join(to_camel(str(part)) for part in detail["loc"])
+            field = format_field_path(detail["loc"])
             _print_error("invalid_request", field or "request", detail["msg"])
         return EXIT_REFUSED
     except RequestRefusedError as error:
@@ -77,32 +80,35 @@ def _generate_files(arguments: argparse.Namespace) -> Path:
 
 
 def _write_lyrics_file(request: SongRequest, seed: int, output_directory: Path) -> str:
+    from keepsong.engine.lyrics.formatter import format_lyrics
+    from keepsong.engine.lyrics.stage import prepare_lyrics
+
     lyrics_text = format_lyrics(prepare_lyrics(request, seed))
     output_directory.mkdir(parents=True, exist_ok=True)
     _write_text_file(output_directory / LYRICS_FILE_NAME, lyrics_text)
     return lyrics_text
 
 
+def _prepare_score(request: SongRequest, seed: int, output_directory: Path) -> tuple[str, Score]:
+    """Write the lyrics file, and return its text and its score."""
+    from keepsong.engine.scoring import compose_song
+
+    lyrics_text = _write_lyrics_file(request, seed, output_directory)
+    return lyrics_text, compose_song(request, lyrics_text, seed)
+
+
 def _write_song_files(
     request: SongRequest, seed: int, output_directory: Path, include_stems: bool
 ) -> None:
-    # A second process loads the language data and writes the lyrics while this one imports the
-    # audio libraries, which --lyrics-only never does.
     with ProcessPoolExecutor(max_workers=1) as executor:
-        lyrics_future = executor.submit(_write_lyrics_file, request, seed, output_directory)
-        from keepsong.engine.pipeline import SongEngine, prepare_audio_stages
-        from keepsong.engine.rendering import ExtraOutput
+        score_future = executor.submit(_prepare_score, request, seed, output_directory)
+        from keepsong.engine import rendering
 
-        prepare_audio_stages()
-    song = SongEngine().render_song(
-        request,
-        lyrics_future.result(),
-        seed,
-        output_directory,
-        report_progress=lambda _fraction: None,
-        extra_outputs=ExtraOutput.STEMS if include_stems else ExtraOutput.NONE,
-    )
-    _write_text_file(output_directory / TIMINGS_FILE_NAME, song.timings.model_dump_json(indent=2))
+        rendering.prepare_audio_stages()
+    song = rendering.Song(request.title, *score_future.result(), seed)
+    extra_outputs = rendering.ExtraOutput.STEMS if include_stems else rendering.ExtraOutput.NONE
+    timings = rendering.render_song_files(song, output_directory, extra_outputs)
+    _write_text_file(output_directory / TIMINGS_FILE_NAME, timings.model_dump_json(indent=2))
 
 
 def _write_text_file(path: Path, text: str) -> None:

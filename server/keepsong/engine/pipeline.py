@@ -2,33 +2,29 @@
 
 from pathlib import Path
 
-from threadpoolctl import threadpool_limits
-
-from keepsong.engine.backing.renderer import check_soundfont
 from keepsong.engine.composition.composer import (
     compose_beat_example,
     compose_name_preview,
-    compose_score,
 )
-from keepsong.engine.composition.model import Score
 from keepsong.engine.generator import (
-    INSTRUMENTAL_FILE_NAME,
-    SONG_FILE_NAME,
     ProgressCallback,
     RenderedSong,
 )
 from keepsong.engine.lyrics.formatter import format_lyrics
-from keepsong.engine.lyrics.parser import parse_lyrics
 from keepsong.engine.lyrics.stage import prepare_lyrics
 from keepsong.engine.lyrics.writing.writer import load_writer, write_name_line
-from keepsong.engine.mixing.encoding import find_ffmpeg
-from keepsong.engine.mixing.tags import write_tags
 from keepsong.engine.options import Era, Genre
 from keepsong.engine.pronunciation.model import PronouncedLine
-from keepsong.engine.pronunciation.pronouncer import pronounce_line, pronounce_lyrics
-from keepsong.engine.rendering import ExtraOutput, render_clip, render_song_files
+from keepsong.engine.pronunciation.pronouncer import pronounce_line
+from keepsong.engine.rendering import (
+    ExtraOutput,
+    Song,
+    prepare_audio_stages,
+    render_clip,
+    render_song_files,
+)
 from keepsong.engine.request import SongRequest
-from keepsong.engine.vocals.renderer import load_voices
+from keepsong.engine.scoring import compose_song
 
 WARM_UP_REQUEST = SongRequest.model_validate(
     {
@@ -45,19 +41,6 @@ WARM_UP_REQUEST = SongRequest.model_validate(
         "era": "modern",
     }
 )
-
-
-def prepare_audio_stages() -> None:
-    """Raise MissingDependencyError naming a missing program, library, voice or SoundFont."""
-    find_ffmpeg()
-    check_soundfont()
-    load_voices()
-    # The voice's matrices are small, so further BLAS threads would only spin on the band's core.
-    threadpool_limits(1, user_api="blas")
-
-
-def compose_song(request: SongRequest, lyrics_text: str, seed: int) -> Score:
-    return compose_score(pronounce_lyrics(parse_lyrics(lyrics_text), request), request, seed)
 
 
 class SongEngine:
@@ -83,11 +66,8 @@ class SongEngine:
         extra_outputs: ExtraOutput = ExtraOutput.INSTRUMENTAL,
     ) -> RenderedSong:
         score = compose_song(request, lyrics_text, seed)
-        timings = render_song_files(score, seed, output_directory, report_progress, extra_outputs)
-        write_tags(output_directory / SONG_FILE_NAME, request.title, lyrics_text)
-        if ExtraOutput.INSTRUMENTAL in extra_outputs:
-            instrumental_title = f"{request.title} (Instrumental)"
-            write_tags(output_directory / INSTRUMENTAL_FILE_NAME, instrumental_title, lyrics=None)
+        song = Song(request.title, lyrics_text, score, seed)
+        timings = render_song_files(song, output_directory, extra_outputs, report_progress)
         report_progress(1.0)
         return RenderedSong(score.duration_seconds, timings)
 

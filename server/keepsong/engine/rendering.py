@@ -1,26 +1,31 @@
 """Turn a score into audio files.
 
-The voices, the tracks and the masters share a pool of threads: the audio libraries release the
+The voices, the tracks and the encoder share a pool of threads: the audio libraries release the
 GIL, and a Celery worker's child process cannot use multiprocessing.
 """
 
-from concurrent.futures import ThreadPoolExecutor
+from collections.abc import Iterator
+from concurrent.futures import Executor, ThreadPoolExecutor
+from dataclasses import dataclass
 from enum import Flag, auto
 from pathlib import Path
 
 import soundfile
+from threadpoolctl import threadpool_limits
 
 from keepsong.engine.audio import SAMPLE_RATE, Audio, convert_db_to_gain
+from keepsong.engine.backing.renderer import check_soundfont
 from keepsong.engine.composition.midi import build_midi_file
 from keepsong.engine.composition.model import Score
 from keepsong.engine.generator import INSTRUMENTAL_FILE_NAME, SONG_FILE_NAME, ProgressCallback
 from keepsong.engine.mixing.band import mix_band
 from keepsong.engine.mixing.dynamics import duck_band
-from keepsong.engine.mixing.encoding import encode_m4a
+from keepsong.engine.mixing.encoding import Segment, start_encoding, write_m4a
 from keepsong.engine.mixing.master import master_audio
+from keepsong.engine.mixing.tags import write_tags
 from keepsong.engine.mixing.voices import VocalMix, mix_voices
 from keepsong.engine.timings import Timings
-from keepsong.engine.vocals.renderer import render_vocals
+from keepsong.engine.vocals.renderer import load_voices, render_vocals
 
 VOCALS_FILE_NAME = "vocals.wav"
 BACKING_FILE_NAME = "backing.wav"
@@ -31,9 +36,9 @@ SUNG_CLIP_BAND_GAIN = convert_db_to_gain(-6)
 # Each further thread would hold another whole track in memory.
 THREAD_COUNT = 2
 # The fraction of a song's rendering time that has passed when each step ends.
-TRACKS_PROGRESS = 0.45
+TRACKS_PROGRESS = 0.5
 VOICES_PROGRESS = 0.6
-MIX_PROGRESS = 0.68
+MIX_PROGRESS = 0.72
 
 
 class ExtraOutput(Flag):
@@ -44,33 +49,51 @@ class ExtraOutput(Flag):
     STEMS = auto()
 
 
+@dataclass(frozen=True)
+class Song:
+    title: str
+    lyrics_text: str
+    score: Score
+    seed: int
+
+
+def prepare_audio_stages() -> None:
+    """Raise MissingDependencyError naming a missing library, voice or SoundFont."""
+    check_soundfont()
+    load_voices()
+    # The matrices are small, so further BLAS threads would only spin on another thread's core.
+    threadpool_limits(1, user_api="blas")
+
+
 def render_song_files(
-    score: Score,
-    seed: int,
+    song: Song,
     output_directory: Path,
-    report_progress: ProgressCallback,
     extra_outputs: ExtraOutput,
+    report_progress: ProgressCallback = lambda _fraction: None,
 ) -> Timings:
-    """Write the song and extra_outputs to output_directory, and return the word timings."""
+    """Write song and extra_outputs to output_directory, and return the word timings."""
     with ThreadPoolExecutor(THREAD_COUNT) as executor:
-        voices_future = executor.submit(_render_voices, score, seed)
+        voices_future = executor.submit(_render_voices, song.score, song.seed)
         band = mix_band(
-            score, executor, lambda fraction: report_progress(TRACKS_PROGRESS * fraction)
+            song.score, executor, lambda fraction: report_progress(TRACKS_PROGRESS * fraction)
         )
         instrumental_future = None
         if ExtraOutput.INSTRUMENTAL in extra_outputs:
-            instrumental_path = output_directory / INSTRUMENTAL_FILE_NAME
-            instrumental_future = executor.submit(_write_master, band, instrumental_path)
+            instrumental_future = executor.submit(_encode_master, band.copy(), executor)
         voices, timings = voices_future.result()
         report_progress(VOICES_PROGRESS)
-        mix = duck_band(band, voices.lead, voices.singing)
+        duck_band(band, voices.lead, voices.singing)
         if ExtraOutput.STEMS in extra_outputs:
-            _write_stems(score, voices.lead, mix, output_directory)
-        mix += voices.bus
+            _write_stems(song.score, voices.lead, band, output_directory)
+        band += voices.bus
+        segments = _encode_master(band, executor)
         report_progress(MIX_PROGRESS)
-        _write_master(mix, output_directory / SONG_FILE_NAME)
-    if instrumental_future:
-        instrumental_future.result()
+        if instrumental_future:
+            instrumental_path = output_directory / INSTRUMENTAL_FILE_NAME
+            write_m4a(instrumental_future.result(), instrumental_path)
+            write_tags(instrumental_path, f"{song.title} (Instrumental)", lyrics=None)
+        write_m4a(segments, output_directory / SONG_FILE_NAME)
+        write_tags(output_directory / SONG_FILE_NAME, song.title, song.lyrics_text)
     return timings
 
 
@@ -80,11 +103,12 @@ def render_clip(score: Score, output_path: Path) -> None:
     with ThreadPoolExecutor(THREAD_COUNT) as executor:
         voices_future = executor.submit(_render_voices, score, CLIP_SEED) if has_vocals else None
         mix = mix_band(score, executor)
-    if voices_future:
-        voices, _ = voices_future.result()
-        mix = duck_band(mix * SUNG_CLIP_BAND_GAIN, voices.lead, voices.singing)
-        mix += voices.bus
-    _write_master(mix, output_path)
+        if voices_future:
+            voices, _ = voices_future.result()
+            mix *= SUNG_CLIP_BAND_GAIN
+            duck_band(mix, voices.lead, voices.singing)
+            mix += voices.bus
+        write_m4a(_encode_master(mix, executor), output_path)
 
 
 def _render_voices(score: Score, seed: int) -> tuple[VocalMix, Timings]:
@@ -92,8 +116,10 @@ def _render_voices(score: Score, seed: int) -> tuple[VocalMix, Timings]:
     return mix_voices(stems, score), stems.timings
 
 
-def _write_master(mix: Audio, output_path: Path) -> None:
-    encode_m4a(master_audio(mix), output_path)
+def _encode_master(mix: Audio, executor: Executor) -> Iterator[Segment]:
+    """Master mix in place and start its encoding."""
+    master_audio(mix)
+    return start_encoding(mix, executor)
 
 
 def _write_stems(score: Score, lead: Audio, band: Audio, output_directory: Path) -> None:

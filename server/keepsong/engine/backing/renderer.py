@@ -4,10 +4,13 @@ An arrangement plays a few hundred distinct notes thousands of times, so each di
 synthesized once and added to the track wherever it occurs.
 """
 
+from itertools import groupby
+from operator import attrgetter
+
 import numpy as np
 
 from keepsong.engine.audio import Audio, convert_db_to_gain, count_frames, fold_to_mono
-from keepsong.engine.backing.articulations import Articulation, group_articulations
+from keepsong.engine.backing.articulations import group_articulations
 from keepsong.engine.backing.drums import find_choke_delays, get_drum_level_db
 from keepsong.engine.backing.synthesizer import MELODIC_BANK, PERCUSSION_BANK, open_synthesizer
 from keepsong.engine.backing.waveforms import (
@@ -40,8 +43,11 @@ def render_track(track: Track, frame_count: int) -> Audio:
         for articulation in group_articulations(track):
             waveform = synthesize_note(synthesizer, articulation) * gains[articulation.pitch]
             waveform = fold_to_mono(waveform) if is_mono else waveform
-            for note in articulation.notes:
-                _add_note(audio, note, waveform, articulation, choke_delays.get(note))
+            for velocity, notes in groupby(articulation.notes, attrgetter("velocity")):
+                # In the SoundFont standard, amplitude follows the square of velocity.
+                scaled_waveform = waveform * (velocity / articulation.velocity) ** 2
+                for note in notes:
+                    _add_note(audio, note, scaled_waveform, choke_delays.get(note))
     return audio
 
 
@@ -50,15 +56,11 @@ def _compute_gains(track: Track, pitch: int, reference: Audio) -> Audio:
     return compute_calibration_gains(reference) * convert_db_to_gain(level_db)
 
 
-def _add_note(
-    audio: Audio, note: Note, waveform: Audio, articulation: Articulation, choke_delay: float | None
-) -> None:
+def _add_note(audio: Audio, note: Note, waveform: Audio, choke_delay: float | None) -> None:
     if choke_delay is not None:
         waveform = _choke_waveform(waveform, count_frames(choke_delay))
-    # In the SoundFont standard, amplitude follows the square of velocity.
-    gain = (note.velocity / articulation.velocity) ** 2
     destination = audio[..., max(0, count_frames(note.start_seconds)) :][..., : waveform.shape[-1]]
-    destination += waveform[..., : destination.shape[-1]] * gain
+    destination += waveform[..., : destination.shape[-1]]
 
 
 def _choke_waveform(waveform: Audio, choke_frame: int) -> Audio:

@@ -6,7 +6,7 @@ from typing import NamedTuple
 import numpy as np
 from numpy.typing import NDArray
 
-from keepsong.engine.audio import Audio, count_frames
+from keepsong.engine.audio import Audio, count_frames, iterate_audible_chunks
 from keepsong.engine.mixing.loudness import (
     BLOCK_SECONDS,
     BLOCK_SIZE,
@@ -29,13 +29,19 @@ class LoudnessTarget(NamedTuple):
     lufs: float
 
 
+def interpolate_envelope(envelope: Envelope, block_size: int, frames: slice) -> Audio:
+    """Return the value at each of frames: linear between block centres, constant beyond them."""
+    first_block, offset = divmod(frames.start - block_size // 2, block_size)
+    blocks = np.arange(first_block, frames.stop // block_size + 2)
+    points = envelope.take(blocks, mode="clip").astype(np.float32)
+    ramp = np.arange(block_size, dtype=np.float32) / block_size
+    values = np.column_stack((points[:-1], points[1:])) @ np.stack((1 - ramp, ramp))
+    return np.asarray(values.ravel()[offset:][: frames.stop - frames.start])
+
+
 def apply_gain_envelope(audio: Audio, gains: Envelope, block_size: int = BLOCK_SIZE) -> None:
-    """Multiply audio in place by gains, interpolated linearly between the centres of blocks."""
-    # The padding holds the outer gains through the first half block and the last partial block.
-    points = np.pad(gains.astype(np.float32), (1, 2), mode="edge")[:, np.newaxis]
-    ramps = np.diff(points, axis=0) * np.linspace(0, 1, block_size, False, dtype=np.float32)
-    ramps += points[:-1]
-    audio *= ramps.ravel()[block_size // 2 :][: audio.shape[-1]]
+    for frames, chunk in iterate_audible_chunks(audio):
+        chunk *= interpolate_envelope(gains, block_size, frames)
 
 
 def automate_loudness(audio: Audio, targets: Sequence[LoudnessTarget]) -> None:

@@ -7,11 +7,11 @@ import numpy as np
 
 from keepsong.engine.audio import (
     Audio,
-    add_audio,
     convert_db_to_gain,
     count_frames,
     create_stereo_silence,
     fold_to_mono,
+    iterate_audible_chunks,
 )
 from keepsong.engine.composition.model import Score, Track
 from keepsong.engine.mixing.automation import LoudnessTarget, automate_loudness
@@ -20,7 +20,12 @@ from keepsong.engine.mixing.dynamics import saturate_audio
 from keepsong.engine.mixing.filters import add_convolution
 from keepsong.engine.mixing.impulse_responses import build_reverb_response
 from keepsong.engine.mixing.production import REFERENCE_LUFS, Production, load_production
-from keepsong.engine.mixing.stereo import add_chorus, add_panned_audio, scale_stereo_width
+from keepsong.engine.mixing.stereo import (
+    add_panned_audio,
+    add_side_signal,
+    create_chorus,
+    scale_stereo_width,
+)
 
 # The band's loudness difference between section intensities 0 and 1.
 INTENSITY_RANGE_DB = 7.0
@@ -40,20 +45,23 @@ class BandBus:
 
     def add_channel(self, track: Track, audio: Audio) -> None:
         strip, era = self._production.strips[track.role], self._production.era
-        add_panned_audio(self._audio, audio, track.pan * era.pan_ratio)
-        mono = fold_to_mono(audio)
-        if strip.reverb_db is not None:
-            add_audio(self._reverb_send, mono, convert_db_to_gain(strip.reverb_db))
-        if strip.has_chorus and era.chorus_db is not None:
-            add_audio(self._chorus_send, mono, convert_db_to_gain(era.chorus_db))
+        for frames, chunk in iterate_audible_chunks(audio):
+            add_panned_audio(self._audio[:, frames], chunk, track.pan * era.pan_ratio)
+            mono = fold_to_mono(chunk)
+            if strip.reverb_db is not None:
+                self._reverb_send[frames] += mono * convert_db_to_gain(strip.reverb_db)
+            if strip.has_chorus and era.chorus_db is not None:
+                self._chorus_send[frames] += mono * convert_db_to_gain(era.chorus_db)
 
-    def apply_effects(self) -> Audio:
+    def apply_effects(self, executor: Executor) -> Audio:
         """Return the sum with its chorus and reverb. Call this once, after the last track."""
-        if self._production.era.chorus_db is not None:
-            add_chorus(self._audio, self._chorus_send)
+        has_chorus = self._production.era.chorus_db is not None
+        chorus_future = executor.submit(create_chorus, self._chorus_send) if has_chorus else None
         reverb_db = self._production.era.band_reverb_db + self._production.genre.reverb_db
         response = build_reverb_response(self._production.reverb, reverb_db)
         add_convolution(self._audio, self._reverb_send, response)
+        if chorus_future:
+            add_side_signal(self._audio, chorus_future.result())
         return self._audio
 
 
@@ -73,7 +81,7 @@ def mix_band(
     for track_number, track in enumerate(score.tracks, start=1):
         bus.add_channel(track, next(channels))
         report_progress(track_number / len(score.tracks))
-    band = bus.apply_effects()
+    band = bus.apply_effects(executor)
     scale_stereo_width(band, production.era.stereo_width)
     automate_loudness(band, _build_section_targets(score))
     saturate_audio(band, production.era.tape_ceiling_db)

@@ -1,6 +1,6 @@
 """The channel strip, which takes one track from the synthesizer to its place in the band."""
 
-from keepsong.engine.audio import Audio, convert_db_to_gain, fold_to_mono
+from keepsong.engine.audio import Audio, convert_db_to_gain, fold_to_mono, scale_audio
 from keepsong.engine.backing.drums import select_pieces
 from keepsong.engine.backing.renderer import render_track
 from keepsong.engine.composition.model import Track, TrackRole
@@ -26,7 +26,7 @@ def render_channel(track: Track, frame_count: int, production: Production) -> Au
     if strip.compression:
         compress_audio(audio, strip.compression)
     target_lufs = production.get_target_lufs(track.role) + track.gain_db
-    audio *= convert_db_to_gain(target_lufs - measure_loudness(audio))
+    scale_audio(audio, convert_db_to_gain(target_lufs - measure_loudness(audio)))
     saturate_audio(audio, strip.saturation_ceiling_db)
     return audio
 

@@ -1,12 +1,14 @@
 """Level-dependent processing: compression, limiting, saturation, de-essing and ducking."""
 
+import math
+
 import numpy as np
 from pedalboard import BrickwallLimiter, Compressor, Plugin
 from scipy import ndimage
 
-from keepsong.engine.audio import CHUNK_FRAME_COUNT, SAMPLE_RATE, Audio, convert_db_to_gain
-from keepsong.engine.mixing.automation import Envelope, apply_gain_envelope
-from keepsong.engine.mixing.filters import Curve, equalize_audio
+from keepsong.engine.audio import SAMPLE_RATE, Audio, convert_db_to_gain, iterate_audible_chunks
+from keepsong.engine.mixing.automation import Envelope, apply_gain_envelope, interpolate_envelope
+from keepsong.engine.mixing.filters import Curve, equalize_batches
 from keepsong.engine.mixing.loudness import (
     BLOCK_SIZE,
     PRESENCE_BAND,
@@ -17,6 +19,11 @@ from keepsong.engine.mixing.loudness import (
 )
 from keepsong.engine.mixing.production import REFERENCE_LUFS, Compression
 
+# The compressor and the limiter compute one gain for each block of this many frames (0.7 ms).
+CONTROL_BLOCK_SIZE = 32
+CONTROL_RATE = SAMPLE_RATE / CONTROL_BLOCK_SIZE
+MIN_CONTROL_LEVEL = 1e-6
+LIMITER_ATTACK_BLOCK_COUNT = 7
 LIMITER_RELEASE_MS = 60
 
 SIBILANCE_BAND: Curve = ((4000, -60), (5000, 0))
@@ -38,35 +45,51 @@ RAMP_BLOCK_COUNT = 3
 
 
 def compress_audio(audio: Audio, compression: Compression) -> None:
-    """Compress audio in place, without make-up gain."""
+    """Compress audio in place, with linked channels and without make-up gain."""
     compressor = Compressor(
         threshold_db=measure_loudness(audio) + compression.threshold_db,
         ratio=compression.ratio,
         attack_ms=compression.attack_ms,
         release_ms=compression.release_ms,
     )
-    _apply_plugin(audio, compressor)
+    powers = measure_block_powers(audio, block_size=CONTROL_BLOCK_SIZE)
+    levels = np.sqrt(powers / len(np.atleast_2d(audio)))
+    apply_gain_envelope(audio, _compute_plugin_gains(levels, compressor), CONTROL_BLOCK_SIZE)
 
 
-def limit_peaks(audio: Audio, ceiling_db: float) -> None:
-    """Keep the samples of audio under ceiling_db (relative to full scale), in place."""
-    _apply_plugin(audio, BrickwallLimiter(ceiling_db, LIMITER_RELEASE_MS))
+def measure_control_peaks(audio: Audio) -> Envelope:
+    """Return the largest sample magnitude in each control block of stereo audio."""
+    peaks = np.zeros(math.ceil(audio.shape[1] / CONTROL_BLOCK_SIZE), np.float32)
+    for frames, chunk in iterate_audible_chunks(audio):
+        starts = np.arange(0, chunk.shape[1], CONTROL_BLOCK_SIZE)
+        chunk_peaks = np.maximum.reduceat(np.abs(chunk).max(axis=0), starts)
+        peaks[frames.start // CONTROL_BLOCK_SIZE :][: len(starts)] = chunk_peaks
+    return peaks
+
+
+def compute_limiter_gains(peaks: Envelope, ceiling_db: float) -> Envelope:
+    """Return the gain of each control block that keeps peaks under ceiling_db of full scale."""
+    gains = _compute_plugin_gains(peaks, BrickwallLimiter(ceiling_db, LIMITER_RELEASE_MS))
+    # The plugin's attack is a step, which clicks. This ramp ends one block before each peak.
+    held_gains = ndimage.minimum_filter1d(gains, LIMITER_ATTACK_BLOCK_COUNT + 2)
+    return np.asarray(ndimage.uniform_filter1d(held_gains, LIMITER_ATTACK_BLOCK_COUNT))
 
 
 def saturate_audio(audio: Audio, ceiling_db: float | None) -> None:
     """Soft-clip audio in place at ceiling_db above REFERENCE_LUFS, unless ceiling_db is None."""
     if ceiling_db is not None:
         ceiling = convert_db_to_gain(REFERENCE_LUFS + ceiling_db)
-        audio /= ceiling
-        np.tanh(audio, out=audio)
-        audio *= ceiling
+        for _, chunk in iterate_audible_chunks(audio):
+            chunk *= 1 / ceiling
+            np.tanh(chunk, out=chunk)
+            chunk *= ceiling
 
 
-def reduce_sibilance(voice: Audio) -> Audio:
-    """Return a levelled voice with its treble cut wherever it exceeds SIBILANCE_THRESHOLD_DB."""
+def reduce_sibilance(voice: Audio) -> None:
+    """Cut the treble of a levelled voice in place, wherever it exceeds SIBILANCE_THRESHOLD_DB."""
     powers = measure_block_powers(voice, SIBILANCE_BAND, block_size=SIBILANCE_BLOCK_SIZE)
     excess_db = _smooth_to_db(powers, RAMP_BLOCK_COUNT) - SIBILANCE_THRESHOLD_DB
-    return _apply_dynamic_cut(voice, SIBILANCE_CUT, excess_db, SIBILANCE_BLOCK_SIZE)
+    _apply_dynamic_cut(voice, SIBILANCE_CUT, excess_db, SIBILANCE_BLOCK_SIZE)
 
 
 def detect_singing(voice: Audio) -> Envelope:
@@ -80,39 +103,33 @@ def attenuate_audio(audio: Audio, depth_db: Envelope) -> None:
     apply_gain_envelope(audio, 10 ** (-depth_db / 20))
 
 
-def duck_band(band: Audio, lead: Audio, singing: Envelope) -> Audio:
-    """Return band with 1-4 kHz cut as far as each phrase of lead needs."""
+def duck_band(band: Audio, lead: Audio, singing: Envelope) -> None:
+    """Cut band at 1-4 kHz in place, as far as each phrase of lead needs."""
     lead_db, band_db = (
         _smooth_to_db(measure_block_powers(stem, PRESENCE_BAND) * singing, PHRASE_BLOCK_COUNT)
         for stem in (lead, band)
     )
     depth_db = np.maximum(MIN_DUCKING_DB, PRESENCE_MARGIN_DB - (lead_db - band_db))
-    ducked = _apply_dynamic_cut(band, PRESENCE_CUT, depth_db * singing, BLOCK_SIZE)
+    _apply_dynamic_cut(band, PRESENCE_CUT, depth_db * singing, BLOCK_SIZE)
     broadband_db = np.clip(depth_db - MAX_DUCKING_DB, 0, MAX_BROADBAND_DUCKING_DB)
-    attenuate_audio(ducked, broadband_db * singing)
-    return ducked
+    attenuate_audio(band, broadband_db * singing)
 
 
-def _apply_plugin(audio: Audio, plugin: Plugin) -> None:
-    """Stream audio through plugin in place. Trailing silence flushes the plugin's latency."""
-    chunks = np.array_split(audio, audio.shape[-1] // CHUNK_FRAME_COUNT + 1, axis=-1)
-    unwritten = audio
-    for chunk in (*chunks, np.zeros_like(chunks[0])):
-        output = plugin(chunk, SAMPLE_RATE, reset=False)[..., : unwritten.shape[-1]]
-        unwritten[..., : output.shape[-1]] = output
-        unwritten = unwritten[..., output.shape[-1] :]
+def _compute_plugin_gains(levels: Envelope, plugin: Plugin) -> Envelope:
+    """Return the gain that plugin applies to a signal with levels, one for each control block."""
+    signal = np.maximum(levels, MIN_CONTROL_LEVEL, dtype=np.float32)
+    return np.asarray(plugin(signal, CONTROL_RATE) / signal)
 
 
 def _smooth_to_db(powers: Envelope, block_count: int) -> Envelope:
     return np.asarray(10 * np.log10(ndimage.uniform_filter1d(powers, block_count) + SILENCE_POWER))
 
 
-def _apply_dynamic_cut(audio: Audio, cut: Curve, depth_db: Envelope, block_size: int) -> Audio:
-    """Return audio crossfaded towards its filtered copy, for a cut of depth_db in each block."""
+def _apply_dynamic_cut(audio: Audio, cut: Curve, depth_db: Envelope, block_size: int) -> None:
+    """Crossfade audio in place towards its filtered copy, for a cut of depth_db in each block."""
     full_cut_gain = convert_db_to_gain(min(gain_db for _, gain_db in cut))
     wet_fractions = np.clip((1 - 10 ** (-depth_db / 20)) / (1 - full_cut_gain), 0, 1)
-    output = equalize_audio(audio, cut)
-    output -= audio
-    apply_gain_envelope(output, wet_fractions, block_size)
-    output += audio
-    return output
+    for frames, change in equalize_batches(audio, cut):
+        change -= audio[..., frames]
+        change *= interpolate_envelope(wet_fractions, block_size, frames)
+        audio[..., frames] += change

@@ -1,38 +1,77 @@
-"""AAC encoding with FFmpeg."""
+"""AAC encoding, in overlapping segments that run in parallel.
 
-import shutil
-import subprocess
-import tempfile
+With prediction off, an AAC packet depends on the previous one only for the window of their overlap.
+One segment can therefore continue with the next after any packet to which both gave one window.
+"""
+
+from collections.abc import Iterator
+from concurrent.futures import Executor
+from functools import partial, reduce
 from pathlib import Path
 
+import av
 import numpy as np
 
-from keepsong.engine.audio import CHUNK_FRAME_COUNT, SAMPLE_RATE, Audio
-from keepsong.engine.errors import MissingDependencyError
+from keepsong.engine.audio import SAMPLE_RATE, Audio
 
-TIMEOUT_SECONDS = 120
-INPUT_OPTIONS = f"-loglevel error -f f32le -ar {SAMPLE_RATE} -ac 2 -i pipe:0".split()
-# At 256 kbit/s, the encoder's bit-saving tools only add time, coding error and peak overshoot.
-OUTPUT_OPTIONS = """
-    -c:a aac -b:a 256k -cutoff 16500 -aac_coder fast -aac_is 0 -aac_ms 0 -aac_pns 0 -aac_tns 0
-    -movflags +faststart -f ipod -y
-""".split()
+Packet = av.Packet[av.stream.Stream]
+# Packets in order, keyed by their first frame.
+Segment = dict[int, Packet]
+
+PACKET_FRAME_COUNT = 1024
+SEGMENT_FRAME_COUNT = 900 * PACKET_FRAME_COUNT
+OVERLAP_FRAME_COUNT = 24 * PACKET_FRAME_COUNT
+# At each end of a segment, this many packets are affected by the silence beyond it.
+EDGE_PACKET_COUNT = 3
+# At this bit rate, the encoder's bit-saving tools only add time, coding error and peak overshoot.
+CODEC_OPTIONS = {
+    "b": "272k",
+    "cutoff": "16500",
+    "aac_coder": "fast",
+    "aac_is": "0",
+    "aac_ms": "0",
+    "aac_pns": "0",
+    "aac_tns": "0",
+}
+# ISO/IEC 14496-3: channel_pair_element 0 with common_window. The high four bits of the next byte
+# are a reserved bit, window_sequence and window_shape.
+COMMON_WINDOW_BYTE = 0b001_0000_1
 
 
-def find_ffmpeg() -> str:
-    """Return the path of the ffmpeg program, or raise MissingDependencyError."""
-    program_path = shutil.which("ffmpeg")
-    if program_path is None:
-        raise MissingDependencyError("The program ffmpeg is not on PATH.")
-    return program_path
+def start_encoding(audio: Audio, executor: Executor) -> Iterator[Segment]:
+    """Submit the segments of stereo audio to executor. The result waits for each in turn."""
+    starts = range(0, max(1, audio.shape[1] - OVERLAP_FRAME_COUNT), SEGMENT_FRAME_COUNT)
+    return executor.map(partial(_encode_segment, audio), starts)
 
 
-def encode_m4a(audio: Audio, output_path: Path) -> None:
-    """Write stereo audio as AAC in an MP4 file that can play while it downloads."""
-    command = [find_ffmpeg(), *INPUT_OPTIONS, *OUTPUT_OPTIONS, f"file:{output_path}"]
-    with tempfile.TemporaryFile() as pcm_file:
-        for start in range(0, audio.shape[1], CHUNK_FRAME_COUNT):
-            left, right = audio[:, start : start + CHUNK_FRAME_COUNT]
-            pcm_file.write(np.column_stack((left, right)).data)
-        pcm_file.seek(0)
-        subprocess.run(command, stdin=pcm_file, check=True, timeout=TIMEOUT_SECONDS)
+def write_m4a(segments: Iterator[Segment], output_path: Path) -> None:
+    """Write segments to an MP4 file that can play while it downloads."""
+    packets = reduce(_join_segments, segments).values()
+    with av.open(f"file:{output_path}", "w", "ipod", {"movflags": "+faststart"}) as container:
+        stream = container.add_stream("aac", SAMPLE_RATE, CODEC_OPTIONS, layout="stereo")
+        for packet in packets:
+            packet.stream = stream
+            container.mux(packet)
+
+
+def _encode_segment(audio: Audio, start: int) -> Segment:
+    samples = audio[:, start : start + SEGMENT_FRAME_COUNT + OVERLAP_FRAME_COUNT]
+    frame = av.AudioFrame.from_ndarray(np.ascontiguousarray(samples), "fltp", "stereo")
+    frame.sample_rate, frame.pts = SAMPLE_RATE, start
+    encoder = av.CodecContext.create("aac", "w")
+    encoder.sample_rate, encoder.format, encoder.layout = SAMPLE_RATE, frame.format, frame.layout
+    encoder.options = dict(CODEC_OPTIONS)
+    return {packet.pts or 0: packet for packet in encoder.encode(frame) + encoder.encode(None)}
+
+
+def _join_segments(first: Segment, second: Segment) -> Segment:
+    candidates = sorted(first.keys() & second.keys())[EDGE_PACKET_COUNT:-EDGE_PACKET_COUNT]
+    # A late join gives the second encoder's rate control the most time to settle.
+    last_pts = max(candidates, key=lambda pts: (_have_same_window(first[pts], second[pts]), pts))
+    return first | {pts: packet for pts, packet in second.items() if pts > last_pts}
+
+
+def _have_same_window(first: Packet, second: Packet) -> bool:
+    first_bytes, second_bytes = bytes(first), bytes(second)
+    has_common_window = first_bytes[0] == second_bytes[0] == COMMON_WINDOW_BYTE
+    return has_common_window and first_bytes[1] >> 4 == second_bytes[1] >> 4

@@ -31,20 +31,27 @@ def compute_response(curves: Sequence[Curve], fft_size: int) -> NDArray[np.float
 
 
 def equalize_audio(audio: Audio, *curves: Curve) -> Audio:
-    """Return a copy of audio, filtered as by equalize_in_place."""
+    """Return a copy of audio, filtered by curves."""
     output = audio.copy()
     equalize_in_place(output, *curves)
     return output
 
 
 def equalize_in_place(audio: Audio, *curves: Curve) -> None:
-    """Filter audio by curves, at minimum phase so that transients do not pre-ring."""
+    for frames, filtered in equalize_batches(audio, *curves):
+        audio[..., frames] = filtered
+
+
+def equalize_batches(audio: Audio, *curves: Curve) -> Iterator[tuple[slice, Audio]]:
+    """Filter audio by curves, at minimum phase so that transients do not pre-ring.
+
+    Each result is a frame range and its output. The caller may overwrite that range of audio.
+    """
     fft_size = 4 * EQUALIZER_TAP_COUNT
     cepstrum = fft.irfft(np.log(compute_response(curves, fft_size)))[: fft_size // 2]
     cepstrum[1:] *= 2
     taps = fft.irfft(np.exp(fft.rfft(cepstrum, fft_size)))[:EQUALIZER_TAP_COUNT]
-    for frames, filtered in _convolve_batches(audio, taps):
-        audio[..., frames] = filtered
+    return _convolve_batches(audio, taps)
 
 
 def convolve_audio(send: Audio, impulse_response: Audio) -> Audio:

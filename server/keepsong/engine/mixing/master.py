@@ -1,10 +1,12 @@
 """Bring a mix to its release loudness, under a peak ceiling, with a clean start and end."""
 
-import numpy as np
-
 from keepsong.engine.audio import Audio, convert_db_to_gain
-from keepsong.engine.mixing.automation import fade_edges
-from keepsong.engine.mixing.dynamics import limit_peaks
+from keepsong.engine.mixing.automation import Envelope, apply_gain_envelope, fade_edges
+from keepsong.engine.mixing.dynamics import (
+    CONTROL_BLOCK_SIZE,
+    compute_limiter_gains,
+    measure_control_peaks,
+)
 from keepsong.engine.mixing.loudness import (
     BLOCK_SIZE,
     K_WEIGHTING,
@@ -20,21 +22,19 @@ FADE_IN_SECONDS = 0.003
 FADE_OUT_SECONDS = 0.8
 
 
-def master_audio(mix: Audio) -> Audio:
-    master = mix * _compute_master_gain(mix)
-    fade_edges(master, FADE_IN_SECONDS, FADE_OUT_SECONDS)
-    limit_peaks(master, CEILING_DB)
-    return master
+def master_audio(mix: Audio) -> None:
+    """Master stereo mix in place."""
+    fade_edges(mix, FADE_IN_SECONDS, FADE_OUT_SECONDS)
+    apply_gain_envelope(mix, _compute_master_gains(mix), CONTROL_BLOCK_SIZE)
 
 
-def _compute_master_gain(mix: Audio) -> float:
-    """Return the gain that reaches TARGET_LUFS, allowing for the loudness that limiting removes."""
-    powers = measure_block_powers(mix, K_WEIGHTING)
-    blocks = mix[:, : len(powers) * BLOCK_SIZE].reshape(2, len(powers), -1)
-    peak_ratios = np.maximum(blocks.max(axis=2), -blocks.min(axis=2)).max(axis=0)
-    peak_ratios /= convert_db_to_gain(CEILING_DB)
-    gain = 1.0
+def _compute_master_gains(mix: Audio) -> Envelope:
+    """Return the gain of each control block, such that the limited mix is at TARGET_LUFS."""
+    powers, peaks = measure_block_powers(mix, K_WEIGHTING), measure_control_peaks(mix)
+    input_gain, output_powers = 1.0, powers
     for _ in range(GAIN_ITERATION_COUNT):
-        limited_gains = gain / np.maximum(1, gain * peak_ratios)
-        gain *= convert_db_to_gain(TARGET_LUFS - integrate_loudness(powers * limited_gains**2))
-    return gain
+        input_gain *= convert_db_to_gain(TARGET_LUFS - integrate_loudness(output_powers))
+        gains = input_gain * compute_limiter_gains(input_gain * peaks, CEILING_DB)
+        power_gains = measure_block_powers(gains, block_size=BLOCK_SIZE // CONTROL_BLOCK_SIZE)
+        output_powers = powers * power_gains[: len(powers)]
+    return gains

@@ -5,7 +5,7 @@ import math
 import numpy as np
 from pedalboard import Chorus
 
-from keepsong.engine.audio import SAMPLE_RATE, Audio, add_audio
+from keepsong.engine.audio import SAMPLE_RATE, Audio, add_audio, iterate_audible_chunks
 
 # (delay in ms, modulation rate in Hz) of the left and right doubles. Each drifts by about 9 cents.
 DOUBLE_MODULATIONS = ((19, 0.83), (29, 0.61))
@@ -33,13 +33,15 @@ def add_side_signal(audio: Audio, side: Audio) -> None:
 def scale_stereo_width(audio: Audio, width: float) -> None:
     """Multiply the side signal of audio by width, in place."""
     if width != 1:
-        add_side_signal(audio, (audio[0] - audio[1]) * ((width - 1) / 2))
+        for _, chunk in iterate_audible_chunks(audio):
+            add_side_signal(chunk, (chunk[0] - chunk[1]) * ((width - 1) / 2))
 
 
-def add_chorus(audio: Audio, send: Audio) -> None:
-    """Add a stereo chorus of mono send to audio, in place."""
-    wet = Chorus(rate_hz=0.55, depth=0.22, centre_delay_ms=9, mix=1)(send, SAMPLE_RATE)
-    add_side_signal(audio, wet * math.sqrt(0.5))
+def create_chorus(send: Audio) -> Audio:
+    """Return the side signal of a stereo chorus of mono send."""
+    side: Audio = Chorus(rate_hz=0.55, depth=0.22, centre_delay_ms=9, mix=1)(send, SAMPLE_RATE)
+    side *= math.sqrt(0.5)
+    return side
 
 
 def create_doubles(voice: Audio) -> Audio:

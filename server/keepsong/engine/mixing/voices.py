@@ -2,7 +2,14 @@
 
 from dataclasses import dataclass
 
-from keepsong.engine.audio import Audio, convert_db_to_gain, count_frames, fold_to_mono, is_silent
+from keepsong.engine.audio import (
+    Audio,
+    convert_db_to_gain,
+    count_frames,
+    fold_to_mono,
+    is_silent,
+    scale_audio,
+)
 from keepsong.engine.composition.model import Score, ScoreSection
 from keepsong.engine.lyrics.model import SectionKind
 from keepsong.engine.mixing.automation import (
@@ -90,7 +97,8 @@ def _process_lead(lead: Audio, score: Score, production: Production) -> Audio:
     compress_audio(lead, LEAD_COMPRESSION)
     sung_sections = (section for section in score.sections if section.lines)
     automate_loudness(lead, [_build_lead_target(section) for section in sung_sections])
-    return reduce_sibilance(lead)
+    reduce_sibilance(lead)
+    return lead
 
 
 def _build_lead_target(section: ScoreSection) -> LoudnessTarget:
@@ -120,7 +128,7 @@ def _match_lead_level(voice: Audio, lead_powers: BlockPowers, offset_db: float) 
     powers = measure_block_powers(voice, K_WEIGHTING)
     is_active = find_active_blocks(powers)
     target_lufs = integrate_loudness(lead_powers[is_active]) + offset_db
-    voice *= convert_db_to_gain(target_lufs - integrate_loudness(powers[is_active]))
+    scale_audio(voice, convert_db_to_gain(target_lufs - integrate_loudness(powers[is_active])))
 
 
 def _add_chorus_doubles(bus: Audio, lead: Audio, score: Score, production: Production) -> None:

@@ -18,7 +18,9 @@ def duck_under_lead(amplitude):
     """Return a lead that sings for the first half of BAND, and BAND ducked under it."""
     lead = generate_sine(1500, 8, amplitude)
     slice_seconds(lead, 4, 8)[:] = 0
-    return lead, duck_band(BAND, lead, detect_singing(lead))
+    band = BAND.copy()
+    duck_band(band, lead, detect_singing(lead))
+    return lead, band
 
 
 def measure_change_db(output, source, span, *band_hz):
@@ -54,8 +56,9 @@ def test_the_band_is_unchanged_in_rests():
 
 def test_de_essing_lowers_a_sibilant_and_not_the_vowel_before_it():
     source = np.concatenate([generate_sine(400, 1), generate_sine(7000, 1)])
+    voice = source.copy()
 
-    voice = reduce_sibilance(source)
+    reduce_sibilance(voice)
 
     assert measure_change_db(voice, source, (0, 0.9)) == pytest.approx(0, abs=0.01)
     assert measure_change_db(voice, source, (1.1, 2)) < -5
