@@ -12,6 +12,7 @@ from keepsong.engine.composition.form.planner import plan_song
 from keepsong.engine.composition.lead_sheet import (
     LeadSheet,
     convert_vocals_to_instrumental,
+    end_on_last_bar,
     write_lead_sheet,
 )
 from keepsong.engine.composition.model import Score, ScoreSection
@@ -46,7 +47,8 @@ def compose_beat_example(genre: Genre, era: Era) -> Score:
     song = _write_planned_song(
         plan_beat_example(style), style, Vocal.FEMALE, seed=list(Era).index(era)
     )
-    return build_score(replace(song, sheet=convert_vocals_to_instrumental(song.sheet)))
+    sheet = end_on_last_bar(convert_vocals_to_instrumental(song.sheet))
+    return build_score(replace(song, sheet=sheet))
 
 
 def compose_name_preview(line: PronouncedLine, request: SongRequest) -> Score:

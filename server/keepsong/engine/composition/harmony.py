@@ -17,6 +17,7 @@ from keepsong.engine.composition.theory import (
 )
 
 PHRASE_BAR_COUNT = 2
+TURNAROUND_CHORD = "V7"
 
 Bar = list[str]  # Chord symbols of equal length.
 
@@ -47,6 +48,13 @@ def harmonize_ending(context: SongContext) -> ChordChart:
     """Return the closing cadence, whose last span is the final chord."""
     progression = context.create_stream("ending").choice(context.style.progressions.ending)
     return _build_chart(split_bars(progression), context)
+
+
+def add_turnaround(chart: ChordChart, start_beat: float, context: SongContext) -> ChordChart:
+    """Change the last chord to the dominant at start_beat, which is within its span."""
+    *spans, last = chart.spans
+    turnaround = ChordSpan(start_beat, last.end_beat, parse_chord(TURNAROUND_CHORD, context.key))
+    return ChordChart((*spans, last._replace(end_beat=start_beat), turnaround))
 
 
 def remove_clashing_extensions(chart: ChordChart, held_notes: Sequence[BeatNote]) -> ChordChart:

@@ -13,7 +13,7 @@ from keepsong.engine.composition.notation import (
     LineMelody,
     flatten_melodies,
 )
-from keepsong.engine.composition.rhythm.phrasing import find_breath_beat
+from keepsong.engine.composition.rhythm.phrasing import find_breath_beat, holds_last_syllable
 from keepsong.engine.composition.section_writer import SectionMusic, SectionWriter
 from keepsong.engine.composition.style.schema import Theme
 from keepsong.engine.composition.theory import OCTAVE, is_semitone_apart
@@ -87,6 +87,18 @@ def convert_vocals_to_instrumental(sheet: LeadSheet) -> LeadSheet:
     return replace(sheet, sections=sections)
 
 
+def end_on_last_bar(sheet: LeadSheet) -> LeadSheet:
+    """Make the last bar of an instrumental sheet, which has the tonic, its final chord."""
+    *sections, last = sheet.sections
+    plan = replace(last.plan, bar_count=last.plan.bar_count - 1)
+    *notes, tonic = last.instrumental_melody
+    tonic = tonic._replace(start_beat=min(tonic.start_beat, last.start_beat + plan.beat_count))
+    melody = (*(note for note in notes if note.start_beat < tonic.start_beat), tonic)
+    return replace(
+        sheet, sections=(*sections, replace(last, plan=plan, instrumental_melody=melody))
+    )
+
+
 def _position_section(plan: SectionPlan, music: SectionMusic, start_beat: int) -> SheetSection:
     def shift_notes(notes: Sequence[BeatNote]) -> tuple[BeatNote, ...]:
         return tuple(note.shift(start_beat, plan.transposition) for note in notes)
@@ -109,8 +121,11 @@ def _join_section(
     *earlier_lines, (*earlier_syllables, notes) = section.vocal_melodies
     if following.vocal_melodies:
         notes = _shorten_syllable(notes, following.vocal_melodies[0][0][0].start_beat)
-    elif not section.plan.is_rapped:
-        notes = (*notes[:-1], _sustain_note(notes[-1], following, context.tempo_map.beat_seconds))
+    elif holds_last_syllable(section.plan, section.plan.slots[-1]):
+        notes = (
+            *notes[:-1],
+            _sustain_note(notes[-1], section, following, context.tempo_map.beat_seconds),
+        )
     return replace(section, vocal_melodies=(*earlier_lines, (*earlier_syllables, notes)))
 
 
@@ -123,13 +138,15 @@ def _shorten_syllable(notes: tuple[BeatNote, ...], next_entry_beat: float) -> tu
     return (*run, note._replace(end_beat=end_beat))
 
 
-def _sustain_note(note: BeatNote, following: SheetSection, beat_seconds: float) -> BeatNote:
-    chord = following.chords[0].chord
+def _sustain_note(
+    note: BeatNote, section: SheetSection, following: SheetSection, beat_seconds: float
+) -> BeatNote:
     sustained = note._replace(end_beat=following.start_beat + SUSTAIN_BEATS)
-    has_clash = any(is_semitone_apart(note.pitch, tone) for tone in chord.tones)
-    is_consonant = note.pitch % OCTAVE in chord.triad and not has_clash
-    return (
-        sustained
-        if is_consonant and sustained.beat_count * beat_seconds <= MAX_SUSTAINED_SECONDS
-        else note
+    spans = [span for span in section.chords if span.start_beat >= note.end_beat]
+    is_consonant = all(
+        note.pitch % OCTAVE in span.chord.triad
+        and not any(is_semitone_apart(note.pitch, tone) for tone in span.chord.tones)
+        for span in (*spans, following.chords[0])
     )
+    is_singable = sustained.beat_count * beat_seconds <= MAX_SUSTAINED_SECONDS
+    return sustained if is_consonant and is_singable else note

@@ -1,12 +1,13 @@
 """Writes the chords and melody of each section, in the home key and starting at beat 0."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from keepsong.engine.composition.context import SongContext
 from keepsong.engine.composition.form.model import Passage, SectionPlan
 from keepsong.engine.composition.form.phrase_roles import PhraseRole
 from keepsong.engine.composition.harmony import (
+    add_turnaround,
     harmonize_build,
     harmonize_ending,
     harmonize_section,
@@ -30,8 +31,10 @@ from keepsong.engine.composition.notation import (
 )
 from keepsong.engine.composition.patterns import parse_pattern
 from keepsong.engine.composition.style.data_files import load_motifs
-from keepsong.engine.composition.style.schema import Theme
+from keepsong.engine.composition.style.schema import Texture, Theme
 from keepsong.engine.lyrics.model import SectionKind
+
+TURNAROUND_BEATS = 2
 
 
 @dataclass(frozen=True)
@@ -53,6 +56,8 @@ class SectionWriter:
     def write_section(self, section: SectionPlan) -> SectionMusic:
         match section.passage:
             case None:
+                if section.texture is Texture.FINALE:  # It has the notes of any other chorus.
+                    section = replace(section, texture=Texture.CHORUS, transposition=0)
                 if section not in self._sung_sections:
                     self._sung_sections[section] = self._write_sung_section(section)
                 return self._sung_sections[section]
@@ -77,7 +82,21 @@ class SectionWriter:
             if context.tempo_map.convert_note(note).duration_seconds >= MIN_HELD_NOTE_SECONDS
         ]
         last_notes = [melody[-1][-1] for melody in melodies]
-        return SectionMusic(remove_clashing_extensions(chart, held_notes + last_notes), melodies)
+        music = SectionMusic(remove_clashing_extensions(chart, held_notes + last_notes), melodies)
+        is_resolved = chart.spans[-1].chord.root == context.key.tonic
+        if context.style.genre.has_twelve_bar_form and is_resolved and not section.is_last_sung:
+            return self._end_with_turnaround(music, section.beat_count - TURNAROUND_BEATS)
+        return music
+
+    def _end_with_turnaround(self, music: SectionMusic, start_beat: float) -> SectionMusic:
+        """Release the last note at start_beat, unless that would leave it less than a beat."""
+        *lines, (*syllables, notes) = music.vocal_melodies
+        if start_beat - notes[-1].start_beat < 1:
+            return music
+        last_line = (*syllables, tuple(_truncate_notes(notes, start_beat)))
+        return SectionMusic(
+            add_turnaround(music.chart, start_beat, self._context), (*lines, last_line)
+        )
 
     def _quote_chorus(self, section: SectionPlan) -> SectionMusic:
         model = self._model_sections[Theme.CHORUS]

@@ -15,6 +15,7 @@ from keepsong.engine.lyrics.model import SectionKind, Singer
 from keepsong.engine.options import Vocal
 
 HARMONY_RANGE_EXTENSION = 2  # Semitones below the lead range.
+SOLO_CHORUS_LINE_COUNT = 2  # The name is first heard from one voice.
 # The lead, the first harmony and the second harmony.
 VOICES = {
     Singer.FEMALE: (Voice.FEMALE, Voice.FEMALE, Voice.MALE),
@@ -37,7 +38,9 @@ def cast_vocal_lines(
             singer = Singer(LEAD_VOICES[vocal][0])
             if vocal is Vocal.DUET:
                 singer = line.singer or _choose_duet_singer(plans, section_index, line_index)
-            voices = VOICES[singer][: 1 + _count_harmonies(section.plan, singer, context)]
+            harmony_count = _count_harmonies(plans, section_index, line_index, context)
+            # A duet partner counts as a harmony.
+            voices = VOICES[singer][: 1 + max(harmony_count, singer is Singer.BOTH)]
             delivery = _choose_delivery(section.plan, vocal)
             lead, *harmonies = _write_parts(
                 melody, voices, delivery, sheet.chart, context.tempo_map
@@ -65,14 +68,20 @@ def _choose_duet_singer(
     return DUET_SINGERS[turn % 2]
 
 
-def _count_harmonies(plan: SectionPlan, singer: Singer, context: SongContext) -> int:
-    """A chorus has one harmony and the finale two. A duet partner counts as one."""
+def _count_harmonies(
+    plans: Sequence[SectionPlan], section_index: int, line_index: int, context: SongContext
+) -> int:
+    """A harmony joins on the third line of the first chorus, and a second one in the finale."""
+    plan = plans[section_index]
+    follows_chorus = any(
+        earlier.slots and earlier.texture is Texture.CHORUS for earlier in plans[:section_index]
+    )
+    if not follows_chorus and line_index < SOLO_CHORUS_LINE_COUNT < len(plan.slots):
+        return 0
     harmony_count = {Texture.CHORUS: 1, Texture.FINALE: 2}.get(plan.texture, 0)
     if context.style.is_light:
-        harmony_count //= 2
-    elif harmony_count and context.style.genre.has_choir:
-        harmony_count = 2
-    return max(harmony_count, 1) if singer is Singer.BOTH else harmony_count
+        return harmony_count // 2
+    return 2 if harmony_count and context.style.genre.has_choir else harmony_count
 
 
 def _choose_delivery(plan: SectionPlan, vocal: Vocal) -> Delivery:

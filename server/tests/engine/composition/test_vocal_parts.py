@@ -63,16 +63,22 @@ def test_solo_voice_ignores_duet_tags():
     assert {line.lead.voice for line in lines} == {"female"}
 
 
-def test_last_chorus_gains_a_harmony():
+def test_every_chorus_gains_a_harmony_on_its_hook():
     choruses = list_sections(create_score(), "chorus")
 
-    assert [len(chorus.lines[0].harmonies) for chorus in choruses] == [1, 1, 2]
+    assert [len(chorus.lines[0].harmonies) for chorus in choruses] == [0, 1, 2]
+
+
+def test_harmony_joins_on_the_third_line_of_the_first_chorus():
+    lines = list_sections(create_score(), "chorus")[0].lines
+
+    assert [len(line.harmonies) for line in lines] == [0, 0, 1, 1]
 
 
 def test_harmony_moves_mostly_in_thirds_and_sixths():
     intervals = [
         (lead_pitch - harmony_pitch) % 12
-        for line in list_sections(create_score(), "chorus")[0].lines
+        for line in list_sections(create_score(), "chorus")[1].lines
         for lead_pitch, harmony_pitch in zip(
             list_pitches(line.lead.notes), list_pitches(line.harmonies[0].notes), strict=True
         )

@@ -1,6 +1,7 @@
 """Plays chord patterns: block chords, strums and arpeggios."""
 
 from collections.abc import Sequence
+from functools import lru_cache
 
 from keepsong.engine.composition.arrangement.part_rhythm import ChordHit
 from keepsong.engine.composition.arrangement.voicing import Pitches, choose_voicing
@@ -33,14 +34,21 @@ def play_chords(part: Part, hits: Sequence[ChordHit], beat_seconds: float) -> li
 
 
 def _pick_note(hit: ChordHit, pitches: Pitches, is_ringing: bool) -> BeatNote:
-    """Play the voice that hit's digit names. Digits above the top voice continue the arpeggio."""
-    higher_pitches = {pitch + shift for pitch in pitches for shift in (OCTAVE, 2 * OCTAVE)}
-    arpeggio = [*pitches, *sorted(pitch for pitch in higher_pitches if pitch > pitches[-1])]
+    """Play the voice that hit's digit names."""
     end_beat = hit.end_beat
     if is_ringing:
         end_beat = max(end_beat, min(hit.start_beat + RING_BEATS, hit.span.end_beat))
     velocity = ON_BEAT_ARPEGGIO_VELOCITY if hit.is_on_beat else PLAIN_VELOCITY
-    return BeatNote(hit.start_beat, end_beat, arpeggio[int(hit.symbol) - 1], velocity)
+    return BeatNote(
+        hit.start_beat, end_beat, _build_arpeggio(pitches)[int(hit.symbol) - 1], velocity
+    )
+
+
+@lru_cache(maxsize=256)
+def _build_arpeggio(pitches: Pitches) -> Pitches:
+    """Continue pitches upwards for two octaves."""
+    higher_pitches = {pitch + shift for pitch in pitches for shift in (OCTAVE, 2 * OCTAVE)}
+    return (*pitches, *sorted(pitch for pitch in higher_pitches if pitch > pitches[-1]))
 
 
 def _strike_chord(hit: ChordHit, pitches: Pitches, strum_delay_beats: float) -> list[BeatNote]:

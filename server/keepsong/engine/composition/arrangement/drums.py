@@ -2,7 +2,11 @@
 
 import random
 
-from keepsong.engine.composition.arrangement.part_rhythm import LIGHT_TEXTURES, play_pattern
+from keepsong.engine.composition.arrangement.part_rhythm import (
+    LIGHT_TEXTURES,
+    find_groove_end_beat,
+    play_pattern,
+)
 from keepsong.engine.composition.context import SongContext
 from keepsong.engine.composition.form.model import Passage
 from keepsong.engine.composition.lead_sheet import LeadSheet, SheetSection
@@ -47,6 +51,7 @@ def _play_section(
     texture = _get_texture(section, style)
     groove = {} if section.plan.passage is Passage.BREAK else style.merge_grooves(texture)
     phrase_beats = FINALE_PHRASE_BEATS if texture is Texture.FINALE else PHRASE_BEATS
+    groove_end_beat = find_groove_end_beat(section, context)
     notes = []
     for start_beat, end_beat in _list_phrases(section, phrase_beats):
         ends_before_chorus = is_before_chorus and end_beat == section.end_beat
@@ -54,15 +59,19 @@ def _play_section(
         fill_beats = max((parse_pattern(lane).beat_count for lane in fill.values()), default=0)
         if texture in LOUD_TEXTURES:
             notes += _play_accent(start_beat, ACCENT_VELOCITY, style)
-        notes += _play_lanes(groove, start_beat, end_beat - fill_beats, context)
+        notes += _play_lanes(
+            groove, start_beat, min(end_beat - fill_beats, groove_end_beat), context
+        )
         notes += _play_lanes(fill, end_beat - fill_beats, end_beat, context)
+    if groove and groove_end_beat < section.end_beat:
+        notes += _play_accent(groove_end_beat, SOFT_ACCENT_VELOCITY, style)
     return notes
 
 
 def _choose_fill(
     texture: Texture, is_before_chorus: bool, style: Style, stream: random.Random
 ) -> DrumLanes:
-    if is_before_chorus and not _has_light_drums(style):
+    if is_before_chorus and (style.genre.drums.always_builds or not _has_light_drums(style)):
         return style.genre.drums.build
     return {} if texture is Texture.SOFT else stream.choice(style.genre.drums.fills)
 

@@ -42,12 +42,18 @@ def list_part_hits(part: Part, sheet: LeadSheet, context: SongContext) -> list[C
         if pattern and section.plan.passage is Passage.BREAK:
             hits.append(Hit(section.start_beat, section.start_beat + BREAK_HOLD_BEATS, held_symbol))
         else:
-            hits += play_pattern(pattern, section.start_beat, section.end_beat, context.tempo_map)
+            end_beat = find_groove_end_beat(section, context)
+            hits += play_pattern(pattern, section.start_beat, end_beat, context.tempo_map)
     if _choose_pattern(part, sheet.sections[-1], context):
-        hits.append(
-            Hit(sheet.final_chord_beat, sheet.final_chord_beat + BEATS_PER_BAR, held_symbol)
-        )
+        start_beat = find_groove_end_beat(sheet.sections[-1], context)
+        hits.append(Hit(start_beat, sheet.final_chord_beat + BEATS_PER_BAR, held_symbol))
     return [chord_hit for hit in hits for chord_hit in _attach_chords(hit, sheet.chart)]
+
+
+def find_groove_end_beat(section: SheetSection, context: SongContext) -> int:
+    """In the last bar of a ritardando, the band leaves its patterns and holds each chord."""
+    is_slowing = section.plan.passage is Passage.ENDING and context.style.genre.has_ritardando
+    return section.end_beat - BEATS_PER_BAR * is_slowing
 
 
 def play_pattern(

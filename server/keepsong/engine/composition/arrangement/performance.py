@@ -1,8 +1,9 @@
 """Turns written notes into played ones: dynamics, articulation and human timing."""
 
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 
 import numpy as np
+from numpy.typing import NDArray
 
 from keepsong.engine.composition.context import SongContext
 from keepsong.engine.composition.lead_sheet import LeadSheet
@@ -19,6 +20,8 @@ LEGATO_GATE_RATIO = 0.97
 MIN_NOTE_SECONDS = 0.03
 GATED_ROLES = (TrackRole.BASS, TrackRole.CHORDS)
 
+Values = NDArray[np.float64]  # One entry for each note of a track.
+
 
 class Performer:
     def __init__(self, sheet: LeadSheet, release_seconds: float, context: SongContext) -> None:
@@ -28,65 +31,62 @@ class Performer:
         self._release_seconds = release_seconds
         mood = context.style.mood
         velocity_factors = (mood.soft_velocity_factor, mood.loud_velocity_factor)
-        self._velocity_factors: list[float] = np.interp(
-            _list_intensities(sheet), (0, 1), velocity_factors
-        ).tolist()
+        self._velocity_factors = np.interp(_list_intensities(sheet), (0, 1), velocity_factors)
 
     def perform_notes(
         self, notes: Sequence[BeatNote], track_name: str, role: TrackRole
     ) -> tuple[Note, ...]:
         """Return notes in order of their start. Notes of one pitch never overlap."""
+        if not notes:
+            return ()
         stream = self._context.create_stream("performance", track_name)
         generator = np.random.default_rng(stream.getrandbits(64))
-        timing_offsets = self._draw_timing_offsets(generator)
-        velocity_offsets = generator.normal(0, VELOCITY_DEVIATION, len(notes)).tolist()
-        performed_notes = []
-        for note, velocity_offset in zip(notes, velocity_offsets, strict=True):
-            start_seconds, duration_seconds = self._time_note(note, role)
-            start_seconds += timing_offsets[int(note.start_beat / SIXTEENTH)]
-            velocity = self._compute_velocity(note, velocity_offset)
-            performed_notes.append(
-                Note(max(0.0, start_seconds), duration_seconds, note.pitch, velocity)
-            )
-        return _remove_unison_overlaps(performed_notes, self._release_seconds)
+        start_beats, end_beats, pitches, velocities = map(np.array, zip(*notes, strict=True))
+        start_seconds, durations = self._time_notes(start_beats, end_beats, role)
+        start_seconds = (start_seconds + self._draw_timing_offsets(start_beats, generator)).clip(
+            min=0
+        )
+        velocities = velocities * self._velocity_factors[start_beats.astype(int)]
+        velocities += generator.normal(0, VELOCITY_DEVIATION, len(notes))
+        velocities = velocities.round().clip(max=MAX_VELOCITY).astype(int)
+        columns = (start_seconds, durations, pitches, velocities)
+        rows = zip(*(column.tolist() for column in columns), strict=True)
+        return _build_notes(rows, self._release_seconds)
 
-    def _compute_velocity(self, note: BeatNote, offset: float) -> int:
-        velocity = note.velocity * self._velocity_factors[int(note.start_beat)] + offset
-        return min(round(velocity), MAX_VELOCITY)
-
-    def _draw_timing_offsets(self, generator: np.random.Generator) -> list[float]:
-        """Return one offset in seconds for each sixteenth, so that a chord moves as a whole."""
-        deviation = self._context.style.genre.timing_deviation_seconds
-        draws = generator.standard_normal(int(len(self._velocity_factors) / SIXTEENTH))
-        offsets: list[float] = (
-            deviation * draws.clip(-MAX_TIMING_DEVIATIONS, MAX_TIMING_DEVIATIONS)
-        ).tolist()
+    def _draw_timing_offsets(self, start_beats: Values, generator: np.random.Generator) -> Values:
+        """Draw one offset in seconds for each sixteenth, so that a chord moves as a whole."""
+        steps = (start_beats / SIXTEENTH).astype(int)
+        draws = generator.standard_normal(steps.max() + 1).clip(
+            -MAX_TIMING_DEVIATIONS, MAX_TIMING_DEVIATIONS
+        )
+        offsets: Values = self._context.style.genre.timing_deviation_seconds * draws[steps]
         return offsets
 
-    def _time_note(self, note: BeatNote, role: TrackRole) -> tuple[float, float]:
-        """Return the start and the duration of note in seconds."""
+    def _time_notes(
+        self, start_beats: Values, end_beats: Values, role: TrackRole
+    ) -> tuple[Values, Values]:
+        """Return the starts and the durations in seconds."""
         convert_beat = self._context.tempo_map.convert_beat
-        start_seconds = convert_beat(note.start_beat)
-        if note.start_beat >= self._final_chord_beat and role is not TrackRole.DRUMS:
-            return start_seconds, self._release_seconds - start_seconds
-        is_gated = role in GATED_ROLES and round(note.beat_count, 3) <= MAX_GATED_BEATS
-        gate_ratio = self._context.style.mood.gate_ratio if is_gated else LEGATO_GATE_RATIO
-        return start_seconds, gate_ratio * (convert_beat(note.end_beat) - start_seconds)
+        start_seconds = convert_beat(start_beats)
+        is_gated = (role in GATED_ROLES) & ((end_beats - start_beats).round(3) <= MAX_GATED_BEATS)
+        gate_ratios = np.where(is_gated, self._context.style.mood.gate_ratio, LEGATO_GATE_RATIO)
+        durations = gate_ratios * (convert_beat(end_beats) - start_seconds)
+        is_final = (role is not TrackRole.DRUMS) & (start_beats >= self._final_chord_beat)
+        return start_seconds, np.where(is_final, self._release_seconds - start_seconds, durations)
 
 
-def _remove_unison_overlaps(notes: Sequence[Note], release_seconds: float) -> tuple[Note, ...]:
-    """Sort notes, and end each by release_seconds and by the start of the next of its pitch."""
+def _build_notes(
+    rows: Iterable[tuple[float, float, int, int]], release_seconds: float
+) -> tuple[Note, ...]:
+    """Sort rows of Note's fields, and end each by release_seconds and by the next of its pitch."""
     next_start_seconds: dict[int, float] = {}
-    truncated_notes = []
-    for note in sorted(notes, key=lambda note: note.start_seconds, reverse=True):
-        free_seconds = next_start_seconds.get(note.pitch, release_seconds) - note.start_seconds
+    notes = []
+    for start_seconds, duration_seconds, pitch, velocity in sorted(rows, reverse=True):
+        free_seconds = next_start_seconds.get(pitch, release_seconds) - start_seconds
         if free_seconds >= MIN_NOTE_SECONDS:
-            duration_seconds = min(note.duration_seconds, free_seconds)
-            truncated_notes.append(
-                Note(note.start_seconds, duration_seconds, note.pitch, note.velocity)
-            )
-            next_start_seconds[note.pitch] = note.start_seconds
-    return tuple(reversed(truncated_notes))
+            notes.append(Note(start_seconds, min(duration_seconds, free_seconds), pitch, velocity))
+            next_start_seconds[pitch] = start_seconds
+    return tuple(reversed(notes))
 
 
 def _list_intensities(sheet: LeadSheet) -> list[float]:

@@ -21,7 +21,7 @@ EXAMPLE_FINAL_CHORD_SECONDS = 2.4
 PREVIEW_SECONDS_RANGE = (3.0, 5.5)
 PREVIEW_FINAL_CHORD_SECONDS = 1.4
 
-MIN_EIGHT_BAR_BEATS_PER_MINUTE = 110
+MIN_EIGHT_BAR_BEATS_PER_MINUTE = 93
 MAX_CLEAR_BEATS_PER_MINUTE = int(60 * EIGHTH / MIN_CLEAR_NOTE_SECONDS)
 PREVIEW_ENTRY_BEAT = 1.0
 # The tail also covers the late entry, because a preview has no intro to hold a pickup.
@@ -37,13 +37,20 @@ WORDLESS_LINE = PronouncedLine(
 
 
 def plan_beat_example(style: Style) -> SongPlan:
-    """Return two or four bars of verse that build into four bars of chorus."""
+    """Return two or four bars of verse that build into four of chorus, or an eight-bar blues.
+
+    The last bar becomes the final chord.
+    """
     has_eight_bars = style.preferred_tempo.beats_per_minute >= MIN_EIGHT_BAR_BEATS_PER_MINUTE
-    form = (
-        _plan_section(Theme.VERSE, (WORDLESS_LINE,) * (2 if has_eight_bars else 1), SQUARE),
-        _plan_section(Theme.CHORUS, (WORDLESS_LINE,) * 2, SQUARE),
+    line_counts = {Theme.VERSE: 2 if has_eight_bars else 1, Theme.CHORUS: 2}
+    if style.genre.has_twelve_bar_form:
+        line_counts = {Theme.CHORUS: 4}
+    form = tuple(
+        _plan_section(theme, (WORDLESS_LINE,) * count, SQUARE)
+        for theme, count in line_counts.items()
     )
-    tempo_map = _fit_tempo_map(form, style, EXAMPLE_SECONDS_RANGE)
+    bar_count = sum(section.bar_count for section in form) - 1
+    tempo_map = _fit_tempo_map(form, bar_count, style, EXAMPLE_SECONDS_RANGE)
     return SongPlan(form, tempo_map, EXAMPLE_FINAL_CHORD_SECONDS)
 
 
@@ -51,18 +58,17 @@ def plan_name_preview(line: PronouncedLine, style: Style) -> SongPlan:
     """Return one chorus line over a soft band. A line of over 16 syllables can exceed 7 s."""
     section = _plan_section(Theme.CHORUS, (line,), PREVIEW_PACING)
     form = (replace(section, texture=Texture.SOFT, earliest_entry_beat=PREVIEW_ENTRY_BEAT),)
-    tempo_map = _fit_tempo_map(form, style, PREVIEW_SECONDS_RANGE)
+    tempo_map = _fit_tempo_map(form, section.bar_count, style, PREVIEW_SECONDS_RANGE)
     return SongPlan(form, tempo_map, PREVIEW_FINAL_CHORD_SECONDS)
 
 
 def _fit_tempo_map(
-    form: Sequence[SectionPlan], style: Style, seconds_range: tuple[float, float]
+    form: Sequence[SectionPlan], bar_count: int, style: Style, seconds_range: tuple[float, float]
 ) -> TempoMap:
-    bar_count = sum(section.bar_count for section in form)
     beats_per_minute = fit_tempo(style.preferred_tempo.beats_per_minute, bar_count, *seconds_range)
     return build_tempo_map(form, style, min(beats_per_minute, MAX_CLEAR_BEATS_PER_MINUTE))
 
 
 def _plan_section(theme: Theme, lines: tuple[PronouncedLine, ...], pacing: Pacing) -> SectionPlan:
     section = lay_out_section(OutlineSection(SectionKind(theme), theme, lines), pacing)
-    return replace(section, texture=Texture(theme))
+    return replace(section, texture=Texture(theme), is_last_sung=theme is Theme.CHORUS)

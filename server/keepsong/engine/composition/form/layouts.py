@@ -7,7 +7,7 @@ from statistics import fmean
 from keepsong.engine.composition.form import pacing as pacings
 from keepsong.engine.composition.form.model import SectionPlan
 from keepsong.engine.composition.form.outline import OutlineSection
-from keepsong.engine.composition.form.pacing import Pacing, count_natural_steps, lay_out_section
+from keepsong.engine.composition.form.pacing import Pacing, lay_out_section
 from keepsong.engine.composition.limits import MIN_CLEAR_NOTE_SECONDS
 from keepsong.engine.composition.notation import SIXTEENTH
 from keepsong.engine.composition.style.resolver import Style
@@ -34,7 +34,7 @@ LOST_SWING_COST = 3.0  # In double time, the swing moves from eighths to sixteen
 MISSING_STEP_COST = 1.2  # For each step that the mean line lacks.
 REGULAR_SLOT_BEATS = (4, 8, 16)
 IRREGULAR_PHRASE_COST = 2.0  # Times the share of slots with any other length.
-PREFERRED_MIN_STEP_SECONDS = {Tempo.SLOW: 0.28, Tempo.MEDIUM: 0.24, Tempo.FAST: 0.2}
+PREFERRED_MIN_STEP_SECONDS = {Tempo.SLOW: 0.32, Tempo.MEDIUM: 0.24, Tempo.FAST: 0.2}
 SHORT_STEP_COST_PER_SECOND = 30.0
 UNCLEAR_NOTE_COST_PER_SECOND = 250.0
 MAX_PHRASE_SECONDS = 8.0
@@ -106,9 +106,10 @@ def _build_layout(
         for index, section in sections.items()
     }
     slots = [slot for plan in plans.values() for slot in plan.slots]
+    sizes = [size for section in sections.values() for size in section.line_sizes]
     missing_steps = fmean(
-        max(0, count_natural_steps(slot.line) - slot.beat_count / pacing.step_beats)
-        for slot in slots
+        max(0, size.natural_steps - slot.beat_count / pacing.step_beats)
+        for size, slot in zip(sizes, slots, strict=True)
     )
     irregular_share = fmean(slot.beat_count not in REGULAR_SLOT_BEATS for slot in slots)
     is_rapped = any(plan.is_rapped for plan in plans.values())

@@ -2,7 +2,9 @@
 
 from collections.abc import Callable, Iterator, Sequence
 from dataclasses import dataclass, replace
+from functools import cached_property
 
+from keepsong.engine.composition.form.line_size import LineSize, measure_line
 from keepsong.engine.composition.style.schema import Theme
 from keepsong.engine.lyrics.model import SectionKind
 from keepsong.engine.pronunciation.model import PronouncedLine, PronouncedSection
@@ -26,6 +28,10 @@ class OutlineSection:
     kind: SectionKind
     theme: Theme
     lines: tuple[PronouncedLine, ...]  # Empty for a solo that the lyrics request.
+
+    @cached_property
+    def line_sizes(self) -> tuple[LineSize, ...]:
+        return tuple(map(measure_line, self.lines))
 
 
 def outline_song(

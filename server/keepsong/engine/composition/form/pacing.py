@@ -3,14 +3,13 @@
 import math
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
-from itertools import accumulate, pairwise
+from itertools import accumulate
 
+from keepsong.engine.composition.form.line_size import FULL_TAIL_STEPS, LineSize
 from keepsong.engine.composition.form.model import LineSlot, SectionPlan
 from keepsong.engine.composition.form.outline import OutlineSection
 from keepsong.engine.composition.notation import BEATS_PER_BAR, EIGHTH
-from keepsong.engine.pronunciation.model import PronouncedLine
 
-FULL_TAIL_STEPS = 3
 FULL_PHRASE_STEPS = 16
 BLUES_PHRASE_BEATS = 16
 BLUES_LINE_BEATS = 8
@@ -24,7 +23,7 @@ class Pacing:
     """Rules for the length of a line's slot, in steps. A step is the usual syllable length."""
 
     multiple_steps: int  # The slot length is a multiple of this.
-    padding_share: float  # The share of count_padding_steps that the slot has room for.
+    padding_share: float  # The share of a line's padding_steps that the slot has room for.
     tail_steps: int  # Room for holding the last note and breathing.
     is_paired: bool = False  # Both lines of a couplet get one length, of a full phrase or more.
     step_beats: float = EIGHTH
@@ -44,7 +43,7 @@ def lay_out_section(section: OutlineSection, pacing: Pacing) -> SectionPlan:
     group_size = 2 if pacing.is_paired else 1
     beat_counts: list[float] = []
     for index in range(0, len(section.lines), group_size):
-        group = section.lines[index : index + group_size]
+        group = section.line_sizes[index : index + group_size]
         beat_counts += [_count_slot_steps(group, pacing) * pacing.step_beats] * len(group)
     spacings = _add_blues_responses(beat_counts) if pacing.is_twelve_bar else beat_counts
     start_beats = accumulate(spacings[:-1], initial=0.0)
@@ -58,25 +57,11 @@ def lay_out_section(section: OutlineSection, pacing: Pacing) -> SectionPlan:
     )
 
 
-def count_padding_steps(line: PronouncedLine) -> int:
-    """Return the extra steps that put every stress of line on an even step and hold its name."""
-    stress_indexes = [
-        index for index, syllable in enumerate(line.syllables) if syllable.is_stressed
-    ]
-    odd_gap_count = sum((second - first) % 2 for first, second in pairwise(stress_indexes))
-    return odd_gap_count + any(word.is_name for word in line.words)
-
-
-def count_natural_steps(line: PronouncedLine) -> int:
-    """Return the steps that line takes in speech rhythm, with a held last note and a breath."""
-    return len(line.syllables) + count_padding_steps(line) + FULL_TAIL_STEPS
-
-
-def _count_slot_steps(lines: Sequence[PronouncedLine], pacing: Pacing) -> int:
+def _count_slot_steps(sizes: Sequence[LineSize], pacing: Pacing) -> int:
     """The lines of a couplet share their padding, because a pickup moves the boundary."""
-    syllable_counts = [len(line.syllables) for line in lines]
-    padding_steps = pacing.padding_share * sum(map(count_padding_steps, lines))
-    mean_steps = math.floor((sum(syllable_counts) + padding_steps) / len(lines))
+    syllable_counts = [size.syllable_count for size in sizes]
+    padding_steps = pacing.padding_share * sum(size.padding_steps for size in sizes)
+    mean_steps = math.floor((sum(syllable_counts) + padding_steps) / len(sizes))
     required_steps = max(mean_steps, *syllable_counts) + pacing.tail_steps
     if pacing.is_paired:
         required_steps = max(required_steps, FULL_PHRASE_STEPS)

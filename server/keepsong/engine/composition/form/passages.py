@@ -102,10 +102,8 @@ def _plan_intro(bar_count: int, style: Style) -> SectionPlan:
 
 def _plan_solo(bar_count: int, style: Style) -> SectionPlan:
     if style.genre.has_twelve_bar_form and bar_count >= FULL_SOLO_BAR_COUNT:
-        return _plan_passage(Passage.SOLO, BLUES_BAR_COUNT, Texture.CHORUS)
-    return SectionPlan(
-        SectionKind.INSTRUMENTAL, Theme.VERSE, bar_count, Texture.CHORUS, passage=Passage.SOLO
-    )
+        bar_count = BLUES_BAR_COUNT
+    return _plan_passage(Passage.SOLO, bar_count, Texture.CHORUS)
 
 
 def _plan_outro(hook_bar_count: int, previous_texture: Texture) -> list[SectionPlan]:

@@ -7,7 +7,7 @@ from itertools import product
 
 from keepsong.engine.composition import limits
 from keepsong.engine.composition.form.layouts import Layout, list_layouts
-from keepsong.engine.composition.form.model import SectionPlan, SongPlan
+from keepsong.engine.composition.form.model import Passage, SectionPlan, SongPlan
 from keepsong.engine.composition.form.outline import OutlineSection, outline_song
 from keepsong.engine.composition.form.pacing import SQUARE, lay_out_section
 from keepsong.engine.composition.form.passages import (
@@ -30,6 +30,8 @@ MAX_INTRO_SECONDS = 12.0  # The first line can start up to a bar after the intro
 BALLAD_BEATS_PER_MINUTE = 62
 TEMPO_CHANGE_COST = 120.0  # Times the squared log ratio to the preferred tempo.
 DURATION_COST_PER_SECOND = 0.015
+MAX_SOLO_SECONDS = 20.0
+LONG_SOLO_COST_PER_SECOND = 0.25
 
 # The cost of each choice in a normal song and in an instrumental-light one.
 PASSAGE_COSTS = {
@@ -42,6 +44,7 @@ PASSAGE_COSTS = {
     PassageLengths(intro=2, build=0, interlude=4, solo=8, outro=2): (0.4, 1.5),
     PassageLengths(intro=4, build=0, interlude=4, solo=8, outro=2): (0.0, 1.2),
     PassageLengths(intro=4, build=2, interlude=4, solo=8, outro=6): (0.3, 0.5),
+    PassageLengths(intro=4, build=2, interlude=8, solo=8, outro=6): (0.9, 0.0),
     PassageLengths(intro=4, build=2, interlude=8, solo=16, outro=6): (1.5, 0.0),
 }
 
@@ -49,7 +52,9 @@ PASSAGE_COSTS = {
 @dataclass(frozen=True)
 class _Candidate:
     beats_per_minute: int
+    target_beats_per_minute: float
     bar_count: int
+    solo_bar_count: int
     layouts: tuple[Layout, ...]
     lengths: PassageLengths
 
@@ -100,15 +105,20 @@ def _list_candidates(
     max_seconds = duration_range[1] - FINAL_CHORD_SECONDS - DURATION_MARGIN_SECONDS
     layout_combinations = _list_layout_combinations(outline, style)
     sections = _merge_layouts(outline, layout_combinations[0], style)
+    targets = [_choose_target_tempo(layouts, style) for layouts in layout_combinations]
     for lengths in PASSAGE_COSTS:
         form = insert_passages(sections, lengths, style)
         passage_bar_count = sum(section.bar_count for section in form if section.passage)
-        for layouts in layout_combinations:
+        solo_bar_count = max(
+            (section.bar_count for section in form if section.passage is Passage.SOLO), default=0
+        )
+        for layouts, target in zip(layout_combinations, targets, strict=True):
             bar_count = passage_bar_count + sum(layout.bar_count for layout in layouts)
-            target = _choose_target_tempo(layouts, style)
             beats_per_minute = fit_tempo(target, bar_count, min_seconds, max_seconds)
             if 60 * lengths.intro * BEATS_PER_BAR / beats_per_minute < MAX_INTRO_SECONDS:
-                yield _Candidate(beats_per_minute, bar_count, layouts, lengths)
+                yield _Candidate(
+                    beats_per_minute, target, bar_count, solo_bar_count, layouts, lengths
+                )
 
 
 def _list_layout_combinations(
@@ -145,12 +155,14 @@ def _choose_target_tempo(layouts: Sequence[Layout], style: Style) -> float:
 
 def _compute_cost(candidate: _Candidate, style: Style) -> float:
     beat_seconds = 60 / candidate.beats_per_minute
-    tempo_ratio = candidate.beats_per_minute / _choose_target_tempo(candidate.layouts, style)
+    tempo_ratio = candidate.beats_per_minute / candidate.target_beats_per_minute
     duration_seconds = candidate.bar_count * BEATS_PER_BAR * beat_seconds + FINAL_CHORD_SECONDS
+    solo_seconds = candidate.solo_bar_count * BEATS_PER_BAR * beat_seconds
     normal_cost, light_cost = PASSAGE_COSTS[candidate.lengths]
     return (
         (light_cost if style.is_light else normal_cost)
         + sum(layout.compute_cost(beat_seconds) for layout in candidate.layouts)
+        + LONG_SOLO_COST_PER_SECOND * max(0, solo_seconds - MAX_SOLO_SECONDS)
         + TEMPO_CHANGE_COST * math.log(tempo_ratio) ** 2
         + DURATION_COST_PER_SECOND * abs(duration_seconds - limits.TARGET_DURATION_SECONDS)
     )

@@ -19,7 +19,6 @@ VELOCITIES = {
     Texture.VERSE: 82,
     Texture.BRIDGE: 88,
     Texture.CHORUS: 98,
-    Texture.FINALE: 98,
 }
 RAPPED_VELOCITY = 90
 STRESS_VELOCITY = 4

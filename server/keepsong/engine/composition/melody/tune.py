@@ -6,8 +6,8 @@ from dataclasses import replace
 import numpy as np
 
 from keepsong.engine.composition.context import SongContext
+from keepsong.engine.composition.form.line_size import measure_line
 from keepsong.engine.composition.form.model import SectionPlan
-from keepsong.engine.composition.form.pacing import count_natural_steps
 from keepsong.engine.composition.form.phrase_roles import PhraseRole, assign_phrase_roles
 from keepsong.engine.composition.harmony import harmonize_section
 from keepsong.engine.composition.melody import phrase_costs
@@ -95,22 +95,26 @@ class _TuneComposer:
 
         def is_crowded(index: int) -> bool:
             slot = section.slots[index]
-            return count_natural_steps(slot.line) * section.step_beats >= slot.beat_count
+            return measure_line(slot.line).natural_steps * section.step_beats >= slot.beat_count
 
         indexes = [index for index, line_role in enumerate(self._roles) if line_role is role]
         return sorted(indexes, key=is_crowded) if section.theme is Theme.VERSE else indexes
 
     def _compose_rhythms(self) -> list[LineRhythm]:
-        """Let each line choose a motif, then give derived phrases the opening's rhythm."""
+        """Let each new phrase choose a motif, then give its rhythm to the lines derived from it."""
         motif_roles = [
             role if self._developments[role] is Development.NEW else PhraseRole.OPENING
             for role in self._roles
         ]
-        candidates = {role: self._sample_rhythm_motifs() for role in PhraseRole}
-        chosen = self._fit_rhythms([candidates[role] for role in motif_roles])
-        return self._fit_rhythms(
-            [[chosen[self._list_line_indexes(role)[0]]] for role in motif_roles]
+        model_indexes = [self._list_line_indexes(role)[0] for role in motif_roles]
+        motifs = {role: self._sample_rhythm_motifs() for role in PhraseRole}
+        rhythms = self._fit_rhythms(
+            [
+                motifs[role] if index in model_indexes else motifs[role][:1]
+                for index, role in enumerate(motif_roles)
+            ]
         )
+        return self._fit_rhythms([[rhythms[index]] for index in model_indexes])
 
     def _fit_rhythms(self, line_motifs: Sequence[Sequence[LineRhythm]]) -> list[LineRhythm]:
         return fit_section_rhythms(self._section, line_motifs, self._chart, self._context)

@@ -51,7 +51,7 @@ class RhythmGrid:
         self.beats = np.arange(window.earliest_beat, stop_beat, SIXTEENTH, dtype=np.float64)
         self.step_beats = step_beats
         pulse_beats = 2 * step_beats
-        seconds = np.array([tempo_map.convert_beat(beat) for beat in self.beats.tolist()])
+        seconds = tempo_map.convert_beat(self.beats)
         self._length_beats = self.beats[None, :] - self.beats[:, None]
         self._length_seconds = np.maximum(seconds[None, :] - seconds[:, None], 1e-3)
         self._next_pulse_beats = np.ceil(self.beats / pulse_beats) * pulse_beats
@@ -98,9 +98,6 @@ class RhythmGrid:
         )
         costs: Costs = weight * np.log2(self._length_seconds / ideal_seconds) ** 2
         costs += UNCLEAR_NOTE_COST_PER_SECOND * np.maximum(0, clear_seconds - self._length_seconds)
-        costs += LONG_INNER_NOTE_COST_PER_SECOND * np.maximum(
-            0, self._length_seconds - MAX_INNER_NOTE_SECONDS
-        )
         if syllable.is_reduced and not syllable.ends_clause:
             costs += LONG_REDUCED_COST_PER_SECOND * np.maximum(
                 0, self._length_seconds - MAX_REDUCED_SECONDS
@@ -118,6 +115,9 @@ class RhythmGrid:
         is_off_grid_tie = self._is_between_steps[:, None] & (self._length_beats > SIXTEENTH)
         costs: Costs = FORBIDDEN_COST * (self._length_beats <= 0)
         costs += LONG_PICKUP_COST * is_long_pickup + OFF_GRID_TIE_COST * is_off_grid_tie
+        costs += LONG_INNER_NOTE_COST_PER_SECOND * np.maximum(
+            0, self._length_seconds - MAX_INNER_NOTE_SECONDS
+        )
         for beat in window.abrupt_change_beats:
             costs += HOLD_THROUGH_CHANGE_COST * np.outer(
                 self.beats < beat - EIGHTH, self.beats > beat

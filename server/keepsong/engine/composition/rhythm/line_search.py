@@ -4,12 +4,14 @@ from collections.abc import Sequence
 from itertools import groupby, pairwise
 
 import numpy as np
+from numpy.typing import NDArray
 
 from keepsong.engine.composition.context import SongContext
 from keepsong.engine.composition.form.model import LineSlot, SectionPlan
 from keepsong.engine.composition.limits import MIN_CLEAR_NOTE_SECONDS
 from keepsong.engine.composition.rhythm.grid import RhythmGrid
 from keepsong.engine.composition.rhythm.model import LineRhythm, LineWindow
+from keepsong.engine.composition.rhythm.phrasing import holds_last_syllable
 from keepsong.engine.composition.rhythm.prosody import (
     SyllableProsody,
     analyze_prosody,
@@ -92,7 +94,7 @@ class _LineSearch:
         self._relative_beats = self._grid.beats - slot.start_beat
         self._usual_seconds = _compute_usual_seconds(slot, section, context)
         self._syncopation = context.style.genre.syncopation
-        self._onset_costs = self._compute_onset_costs(window, section.is_rapped)
+        self._onset_costs = self._compute_onset_costs(window, holds_last_syllable(section, slot))
         self._onset_costs[self._stress_indexes[-1]] += self._compute_cadence_costs(slot, section)
 
     def fit_motif(self, motif: LineRhythm) -> tuple[float, list[float]]:
@@ -121,8 +123,8 @@ class _LineSearch:
     def _compute_motif_costs(self, motif: LineRhythm) -> Costs:
         """Draw every syllable to an onset of motif, and the outer stresses to those of motif."""
         costs = np.zeros_like(self._onset_costs)
-        costs += OFF_MOTIF_COST * ~np.isin(self._relative_beats, motif.onset_beats)
-        for index in (0, -1):
+        costs += OFF_MOTIF_COST * ~_find_onsets(self._relative_beats, motif)
+        for index in (0, -1)[: len(self._stress_indexes)]:
             shift_steps = (
                 np.abs(self._relative_beats - motif.stress_beats[index]) / self._grid.step_beats
             )
@@ -131,17 +133,16 @@ class _LineSearch:
 
     def _compute_syncopation_costs(self, motif: LineRhythm) -> Costs:
         """A syncopation is cheap only where motif has an onset with none on the next step."""
-        is_planned = np.isin(self._relative_beats, motif.onset_beats)
-        is_planned &= ~np.isin(self._relative_beats + self._grid.step_beats, motif.onset_beats)
+        is_planned = _find_onsets(self._relative_beats, motif)
+        is_planned &= ~_find_onsets(self._relative_beats + self._grid.step_beats, motif)
         return np.where(
             is_planned,
             np.interp(self._syncopation, (0, 1), PLANNED_SYNCOPATION_COSTS),
             np.interp(self._syncopation, (0, 1), UNPLANNED_SYNCOPATION_COSTS),
         )
 
-    def _compute_onset_costs(self, window: LineWindow, is_rapped: bool) -> Costs:
+    def _compute_onset_costs(self, window: LineWindow, is_held: bool) -> Costs:
         grid = self._grid
-        is_held = not (is_rapped or self._syllables[-1].is_reduced)
         steps_before = (grid.beats - window.previous_onset_beat) / grid.step_beats
         steps_after = (window.next_entry_beat - grid.beats) / grid.step_beats
         costs = np.array([grid.compute_onset_costs(syllable) for syllable in self._syllables])
@@ -158,6 +159,10 @@ class _LineSearch:
         )
         early_costs: Costs = cost_per_step * early_steps.clip(min=0)
         return self._grid.compute_cadence_costs() + early_costs
+
+
+def _find_onsets(beats: NDArray[np.floating], motif: LineRhythm) -> NDArray[np.bool]:
+    return np.array([beat in motif.onset_beats for beat in beats.tolist()])
 
 
 def _compute_gap_costs(step_counts: Costs, is_held: bool) -> Costs:

@@ -50,6 +50,10 @@ def find_breath_beat(last_onset_beat: float, next_entry_beat: float) -> float:
     return next_entry_beat - min(EIGHTH, MAX_BREATH_SHARE * (next_entry_beat - last_onset_beat))
 
 
+def holds_last_syllable(section: SectionPlan, slot: LineSlot) -> bool:
+    return not (section.is_rapped or analyze_prosody(slot.line)[-1].is_reduced)
+
+
 def _get_hold_seconds(section: SectionPlan, is_last_line: bool) -> float:
     if section.is_rapped:
         return RAPPED_SECTION_END_HOLD_SECONDS if is_last_line else RAPPED_HOLD_SECONDS

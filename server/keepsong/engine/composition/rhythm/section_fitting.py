@@ -4,11 +4,12 @@ import math
 from collections.abc import Sequence
 
 from keepsong.engine.composition.context import SongContext
+from keepsong.engine.composition.form.line_size import measure_line
 from keepsong.engine.composition.form.model import SECTION_PICKUP_BEATS, SectionPlan
-from keepsong.engine.composition.form.pacing import count_natural_steps
 from keepsong.engine.composition.notation import ChordChart
 from keepsong.engine.composition.rhythm.line_search import fit_line_rhythm
 from keepsong.engine.composition.rhythm.model import LineRhythm, LineWindow
+from keepsong.engine.composition.rhythm.phrasing import holds_last_syllable
 from keepsong.engine.composition.rhythm.prosody import (
     analyze_prosody,
     list_stress_indexes,
@@ -48,7 +49,7 @@ def fit_section_rhythms(
         )
         rhythms.append(fit_line_rhythm(slot, line_motifs[index], window, section, context))
         previous_onset_beat = slot.start_beat + rhythms[-1].onset_beats[-1]
-        follows_held_note = not (section.is_rapped or analyze_prosody(slot.line)[-1].is_reduced)
+        follows_held_note = holds_last_syllable(section, slot)
     return rhythms
 
 
@@ -68,7 +69,9 @@ def _list_line_limits(
         latest_beat = min(latest_entry_beat - MIN_LINE_GAP_STEPS * step_beats, slot_end_beat)
         limits.append((latest_beat, expected_entry_beat))
         latest_entry_beat = latest_beat - (len(slot.line.syllables) - 1) * step_beats
-        natural_entry_beat = expected_entry_beat - count_natural_steps(slot.line) * step_beats
+        natural_entry_beat = (
+            expected_entry_beat - measure_line(slot.line).natural_steps * step_beats
+        )
         pickup_beats = list_stress_indexes(analyze_prosody(slot.line))[0] * step_beats
         pickup_beats -= min(motif.stress_beats[0] for motif in motifs)
         # A line's last note ends with its slot, so it cannot use a much later entry.

@@ -107,6 +107,7 @@ class Drums(Player):
     accent_cymbal: str = "crash"
     fills: tuple[DrumLanes, ...]  # Alternatives for the end of a phrase.
     build: DrumLanes  # The bar before a chorus.
+    always_builds: bool = False  # Otherwise light drums play a fill in place of the build.
 
 
 class GenreStyle(DataModel):
