@@ -110,7 +110,6 @@ def test_story_without_content_has_no_statements(story):
     [
         ("took me three weeks to notice", MEMORY, "took me three weeks to notice"),
         ("we slept in the car. best night ever", MEMORY, "we slept in the car, best night ever"),
-        ("no fuss and no drama", TRAIT, "no fuss and no drama"),
         ("fed you until you burst", TRAIT, "fed you until you burst"),
         ("new job, new city, same idiot", WISH, "new job, new city, same idiot"),
         ("reunited with Grandad", WISH, "reunited with Grandad"),
@@ -155,3 +154,27 @@ def test_wish_that_is_too_short_for_a_line_is_repeated():
 
 def test_style_for_the_ending_is_not_sung():
     assert rewrite_story("funny and upbeat", WISH, **FREE_IDEA) == ""
+
+
+@pytest.mark.parametrize(
+    ("story", "prompt_index", "occasion", "expected"),
+    [
+        ("writing her thesis", MEMORY, "birthday", "I can picture it now, writing your thesis"),
+        ("stuck in a lift", MEMORY, "anniversary", "here's how it began, stuck in a lift"),
+        ("sunshine in human form", TRAIT, "memorial", "that was you, sunshine in human form"),
+    ],
+)
+def test_fragment_that_cannot_be_an_object_follows_a_clause(
+    story, prompt_index, occasion, expected
+):
+    assert rewrite_story(story, prompt_index, occasion=occasion) == expected
+
+
+def test_list_item_after_a_full_stop_shares_the_frame():
+    story = "sleep lol. and a job in new york"
+    assert rewrite_story(story, WISH) == "I wish you sleep and a job in New York"
+
+
+def test_couple_started_out_as_what_they_were():
+    story = "high school sweethearts"
+    assert rewrite_story(story, occasion="anniversary") == f"we started out as {story}"

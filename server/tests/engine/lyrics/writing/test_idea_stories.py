@@ -32,8 +32,11 @@ def test_story_that_resembles_a_request_is_sung(story):
 @pytest.mark.parametrize(
     ("subject", "expected"),
     [
-        ("I want to thank my mum for all she does", "I want to thank you for all you do"),
-        ("my grandpa is turning 90", "you are turning 90"),
+        (
+            "I want to thank my mum for all she does",
+            "this one is for my mum | I want to thank you for all you do",
+        ),
+        ("my grandpa is turning 90", "this one is for my grandpa | you are turning 90"),
         (
             "my cat pickles who thinks shes a queen",
             "this one is for my cat Pickles | you think you're a queen",

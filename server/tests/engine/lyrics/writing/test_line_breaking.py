@@ -17,8 +17,8 @@ def list_breakings(story):
             "I remember all nighters in the library / living off ramen and Red Bull",
         ),
         (
-            "we drove all night even though the heater was broken",
-            "oh, we drove all night / even though the heater was broken",
+            "we drove to Maine all night even though the heater was broken",
+            "we drove to Maine all night / even though the heater was broken",
         ),
         (
             "her rollerblading down our street in fairy wings",

@@ -36,6 +36,8 @@ def test_typing_style_does_not_change_the_words(story):
         ("she never angry with me", "you're never angry with me"),
         ("she woke up at 5 am", "you woke up at 5am"),
         ("she was 40 min late", "you were 40 minutes late"),
+        ("she gave me her fathers watch", "you gave me your father's watch"),
+        ("we finish each others crosswords", "we finish each other's crosswords"),
         ("she knew every kids name", "you knew every kid's name"),
     ],
 )

@@ -20,7 +20,7 @@ STRADDLE_WEIGHT = 2.0
 MAX_CLAUSE_BREAK_COST = 0.5
 CROSSED_CLAUSE_COST = 3.0  # For a line that joins the end of one clause to the start of the next.
 STRANDED_WORD_COST = 4.0  # For a line that ends with the first word of the next phrase.
-PADDING = "oh,"  # Lengthens a first line that is one syllable too short.
+PADDING = "oh,"  # Lengthens the first line of a sentence if it is one syllable too short.
 PADDING_COST = 7.0
 # No saving in lines or gain in rhyme is worth a layout that is this much worse than the best.
 MAX_EXTRA_LAYOUT_COST = 5.0
@@ -57,7 +57,7 @@ def build_line(statement: Statement, start: int, end: int) -> Layout | None:
     text = " ".join(word.text for word in words).rstrip(",")
     end_cost = statement.words[end].break_cost if end < len(statement.words) else 0
     cost = get_boundary_cost([word.break_cost for word in words], end_cost)
-    starts_sentence = start == 0 and words[0].text not in SUNG_CONNECTORS
+    starts_sentence = words[0].break_cost == 0 and words[0].text not in SUNG_CONNECTORS
     if starts_sentence and count_syllables(text) == MIN_LINE_SYLLABLES - 1:
         text, cost = f"{PADDING} {text}", cost + PADDING_COST
     syllable_count = count_syllables(text)

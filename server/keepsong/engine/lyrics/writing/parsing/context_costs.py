@@ -77,7 +77,7 @@ def find_her_costs(previous_key: str, next_key: str) -> dict[str, float]:
 
 
 def find_content_word_costs(previous_key: str, key: str, next_key: str) -> dict[str, float]:
-    if f"{previous_key} {key.removesuffix('s')}" in CONTENT_WORDS["noun_compounds"]:
+    if is_noun_compound(previous_key, key):
         return {"NOUN.s": -STRONG_COST, "NOUN.p": -STRONG_COST}
     if next_key in WORD_CLASSES["REFLEXIVE"] and list_lemmas(key) & CONTENT_WORDS["creation_verbs"]:
         return dict.fromkeys(("INTRANSITIVE.past", "INTRANSITIVE.s"), PROHIBITIVE_COST)
@@ -88,11 +88,14 @@ def find_content_word_costs(previous_key: str, key: str, next_key: str) -> dict[
             "INTRANSITIVE.s": PROHIBITIVE_COST,
             "VERB.s": PROHIBITIVE_COST,
         }  # "Hands like shovels"
+    if previous_key == "," and next_key == "better" and key not in CONTENT_WORDS["mostly_verbs"]:
+        return dict.fromkeys(("VERB.p", "TRANSITIVE.p", "INTRANSITIVE.p"), PROHIBITIVE_COST)
     is_list_item = {previous_key, next_key} <= {",", "and"} and key in CONTENT_WORDS["mass_nouns"]
     if is_list_item or previous_key == next_key == ",":  # "Rest and sleep"
         return {"INTRANSITIVE.p": STRONG_COST, "INTRANSITIVE.s": SLIGHT_COST}
     if next_key in (",", "and"):  # "Hugs and kisses"
-        return {"INTRANSITIVE.s": SLIGHT_COST}
+        follows_singular = is_likely_head(previous_key) and not previous_key.endswith("s")
+        return {"INTRANSITIVE.s": SLIGHT_COST, "INTRANSITIVE.p": SLIGHT_COST * follows_singular}
     has_object = previous_key in (",", "and") and next_key in OBJECT_STARTS  # "And irons it"
     if has_object and next_key in WORD_CLASSES["OBJECT"] - {"her"}:
         return {"NOUN.p": PROHIBITIVE_COST}
@@ -119,6 +122,17 @@ def find_content_word_costs(previous_key: str, key: str, next_key: str) -> dict[
 
 def is_plain_noun(word: str) -> bool:
     return word not in FUNCTION_WORDS and "NOUN" in find_lemmas(word) and not word.endswith("ing")
+
+
+def is_noun_compound(first_key: str, second_key: str) -> bool:
+    """Return True for "bus stops" and "morning walks"."""
+    is_pastime = (
+        first_key in CONTENT_WORDS["time_nouns"] and second_key in CONTENT_WORDS["pastimes"]
+    )
+    return (
+        is_pastime
+        or f"{first_key} {second_key.removesuffix('s')}" in CONTENT_WORDS["noun_compounds"]
+    )
 
 
 def is_likely_head(word: str) -> bool:

@@ -66,6 +66,8 @@ def list_lemmas(word: str) -> frozenset[str]:
 
 def is_mostly_adjective(word: str) -> bool:
     """Return False for a noun that the lexicon also lists as an adjective, such as "house"."""
+    if word in CONTENT_WORDS["participle_adjectives"]:
+        return True
     lemmas = find_lemmas(word).get("ADJ", ())
     if not lemmas or word in CONTENT_WORDS["noun_or_adjective"]:
         return False

@@ -7,12 +7,12 @@ from keepsong.engine.lyrics.writing.parsing.lexicon import create_token
 from keepsong.engine.lyrics.writing.parsing.sentence_parser import parse_sentence
 from keepsong.engine.lyrics.writing.parsing.tokenizer import split_sentences
 from keepsong.engine.lyrics.writing.parsing.tree import Sentence
-from keepsong.engine.lyrics.writing.stories.addressee import describe_addressee
+from keepsong.engine.lyrics.writing.stories.addressee import describe_addressee, split_dedication
 from keepsong.engine.lyrics.writing.stories.frames.context import FrameContext
 from keepsong.engine.lyrics.writing.stories.frames.picker import FramePicker
 from keepsong.engine.lyrics.writing.stories.instructions import remove_instructions
 from keepsong.engine.lyrics.writing.stories.lengths import lengthen_statements
-from keepsong.engine.lyrics.writing.stories.mentions import create_tokens, split_relative_clause
+from keepsong.engine.lyrics.writing.stories.mentions import create_tokens
 from keepsong.engine.lyrics.writing.stories.model import (
     IDEA_KINDS,
     PERSONAL_KINDS,
@@ -89,5 +89,5 @@ def parse_story(text: str, kind: StoryKind, recipient: Recipient | None = None) 
         create_tokens(item, recipient) for item in split_sentences(text, recipient.name_words)
     ]
     if kind is StoryKind.SUBJECT and sentences:
-        sentences[:1] = split_relative_clause(sentences[0])
+        sentences[:1] = split_dedication(sentences[0], recipient)
     return list(map(parse_sentence, sentences))

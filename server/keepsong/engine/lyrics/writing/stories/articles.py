@@ -30,6 +30,8 @@ def insert_article(phrase: Node, is_indefinite: bool) -> None:
 
 def lacks_article(phrase: Node) -> bool:
     first_leaf, head = phrase.leaves[0], find_head_noun(phrase)
+    if first_leaf.key in ("a", "an", "the"):
+        return False
     if head is None or head.symbol not in ("NOUN.s", "MASS") or is_mass_noun(head.key):
         return False
     is_gerund = head.key.endswith("ing") and "VERB" in find_lemmas(head.key)

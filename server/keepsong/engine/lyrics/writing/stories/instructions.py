@@ -4,8 +4,8 @@ import re
 from functools import cache
 
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
+from keepsong.engine.lyrics.writing.stories.shorthand import SENTENCE_START, SHORTHAND_REPLACEMENTS
 
-SENTENCE_START = r"(?:^|(?<=[.!?\n]))[^\w\"“]{0,8}"
 POLITENESS = r"(?:(?:please|pls|plz|can you|could you|can u|also|and|just|maybe) ){0,3}"
 REQUEST_START = SENTENCE_START + POLITENESS
 ORDER = r"(?:write|make|create|do|sing|i want|i need|i'?d like|i would like|this is|it'?s)"
@@ -42,7 +42,8 @@ DESIRE = (
     rf"(?:{SENTENCE_START}|,? (?:and|so|but) |, | (?=(?:i|we|can|could|please)\b))"
     r"(?:(?:i|we) ?)?(?:just |really |now )?"
     r"(?:need(?:ed)?|want(?:ed)?|(?:'?d|would) (?:love|like)|(?:'?m |am )?looking for"
-    r"|(?:(?:can|could) (?:you|u) (?:please )?|please |pls )(?:write|make|do|create)(?: me| us)?)"
+    r"|(?:(?:can|could) (?:you|u) (?:please )?|please |pls )(?:write|make|do|create)(?: me| us)?"
+    r"|(?:write|make) (?:me|us))"
 )
 # The rest of a request, up to the next clause
 REQUEST_END = r"(?:(?! (?:because|but|and (?:i|we|s?he|they)) )[^.!?,\n])*"
@@ -75,29 +76,6 @@ REPLACEMENTS = {
     rf"{SENTENCE_START}(?:lots of |with |all my |much )?love(?: always,?|,| from) \w+"
     r"(?: (?:and|&) \w+)?[\Wx]*$": "",
     r"^\W*(?:n/?a|none|nothing|idk|not sure|no idea|skip|dunno)\W*$": "",
-    # Shorthand and layout that span more than one word
-    rf"{SENTENCE_START}r\.?i\.?p\b\.?|\brip\W*$": " rest in peace, ",
-    r"\b(born) (?=\d{4}\b)": r"\1 in ",
-    r"\b(?:(\d+)x|(?-i:x)(\d+))\b|(?<!\d) (?-i:x) (\d+)\b": r" \1\2\3 times",
-    r"(?-i:\bX(\d+)\b)": r"X-\1",  # "BMW X5" at the end of a line would repeat the line.
-    r"\b(s?he|we|i|they) use to\b": r"\1 used to",
-    r"\b((?:more|less|fewer) (?!and|or)\w+) (?=(?:more|less|fewer) )": r"\1, ",
-    r"\b(loves?|loved|likes?|liked|enjoys|hates|is|was|are) ?:(?![()DP]\B)": r"\1 ",
-    r"(?m)^ ?\d[.)] |(?<= )[2-5]\) ": ". ",  # List numbers
-    r"\b((big|good|bad|great|long) (?!and|or)\w+) (?=\2 )": r"\1, ",
-    r"\beach others\b": "each other's",
-    r"\b((?:at|out of|round|back to) (?:mum|mom|dad|nan|gran|grandma|nana))s(?= ?[.,!]|$)": r"\1's",
-    r"#1\b": "number one",
-    r"\ba[ -]levels\b": "A-levels",
-    r"(?<=\d) ([ap])\.?m\b(?:\.(?= (?-i:[a-z])))?": r"\1m",
-    r"(?<!\ba )\b(\d+) (min|hr)\b(?= (?:late|early|away|to|in|for|and)\b|\W*$)": r"\1 \2s",
-    r"\(?\bnot (?:jk|joking|kidding)\b\)?": " ",
-    r"\b(?:no cap|on god)\b": " ",
-    rf"{SENTENCE_START}(?:just |really )?(?=(?:hoping|praying) (?!wom[ae]n|m[ae]n|hands))": " I'm ",
-    rf"{SENTENCE_START}(?=both (?:\w+ed|got|had|went|were|took)\b)": " we ",
-    # "I wish she will pass" is a hope.
-    r"\bwish(?= (?:that )?(?:s?he|they|you|we|(?:his|her|their|your) \w+) (?:will|can)\b"
-    r"| (?:that )?s?he (?!was)\w+s\b)": "hope",
 }
 # Only for the subject of a free idea: among its images, "bird song" is not a request.
 SUBJECT_REPLACEMENTS = {
@@ -140,6 +118,7 @@ REQUEST_REPLACEMENTS = {
     r"(?:please|pls)\b": ".",
     rf"\b{POLITENESS}(?:make|do) (?:it|this) (?:as |like |into )?(?=an? ){SONG_KIND}"
     rf"\b{REQUEST_END}": " ",
+    rf"(?<=\w)[.!,]+ {POLITENESS}(?:roast|tease|make fun of) (?:him|her|them)\b{REQUEST_END}": ".",
     rf",? ?\b{POLITENESS}(?:(?:make|do) it )?in the style of\b{REQUEST_END}": " ",
 }
 
@@ -147,6 +126,7 @@ REQUEST_REPLACEMENTS = {
 def remove_instructions(story: str, kind: StoryKind) -> str:
     replacements = (
         REPLACEMENTS
+        | SHORTHAND_REPLACEMENTS
         | (SUBJECT_REPLACEMENTS if kind is StoryKind.SUBJECT else {})
         | (IDEA_REPLACEMENTS if kind.is_idea else {})
         | REQUEST_REPLACEMENTS

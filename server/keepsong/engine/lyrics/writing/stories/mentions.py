@@ -3,22 +3,21 @@
 import re
 from collections.abc import Sequence
 from dataclasses import replace
-from functools import lru_cache
-
-from anyascii import anyascii
 
 from keepsong.engine.lyrics.writing.parsing.lexicon import create_token
 from keepsong.engine.lyrics.writing.parsing.spelling import is_common_word
 from keepsong.engine.lyrics.writing.parsing.tokens import Reading, Token
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS, FUNCTION_WORDS
+from keepsong.engine.lyrics.writing.stories.mention_patterns import (
+    compile_mention_pattern,
+    fold_word,
+)
 from keepsong.engine.lyrics.writing.stories.recipient import Recipient
 from keepsong.engine.lyrics.writing.stories.vocabulary import (
     CUES,
-    PEOPLE,
     PERSON_NOUNS,
     STANDARD_RELATIONS,
-    SYNONYMS,
     list_relations,
 )
 
@@ -30,15 +29,8 @@ INFORMAL_SUBJECT_PATTERN = re.compile(
     r"(?= (?:is|'s|has|can|can't|cannot|will|won't|never|always|really|[a-z]+(?<!wa)s) )"
 )
 NAMING_WORDS = frozenset("called named nicknamed became become as spell".split())
-NAME_TITLES = "|".join(
-    [r"(?:dr|mrs?|ms)\.?|doctor|nurse|baby", *sorted(CONTENT_WORDS["name_titles"])]
-)
-NO_MATCH = "(?!)"
-RELATIVE_PRONOUNS = frozenset({"who", "whose", "that"})
 PERSON_WORDS = PERSON_NOUNS.union(STANDARD_RELATIONS)
 COMMON_READING_COST = 1.5
-MIN_SHORT_FORM_LENGTH = 3
-TITLED_BONDS = ("parent", "grandparent", "sibling", "partner")
 
 
 def create_tokens(words: Sequence[str], recipient: Recipient) -> list[Token]:
@@ -66,69 +58,6 @@ def is_member_name(words: Sequence[str], index: int, couple: Recipient) -> bool:
     is_determined = index > 0 and words[index - 1] in DETERMINERS | {"my", "our"}
     is_name = "and" in couple.name_words and words[index].title() in couple.name_words
     return is_name and not (is_determined or words[index] in FUNCTION_WORDS)
-
-
-def split_relative_clause(tokens: list[Token]) -> list[list[Token]]:
-    """Turn "my friend who moved" into the sentences "my friend" and "my friend moved"."""
-    mention, *rest = tokens
-    rest = rest[1:] if rest and rest[0].key == "," else rest
-    is_mention = any(item.category.startswith("RECIPIENT") for item in mention.readings)
-    if not (is_mention and len(rest) > 1 and rest[0].key in RELATIVE_PRONOUNS):
-        return [tokens]
-    genitive = [create_token("'s")] if rest[0].key == "whose" else []
-    return [[mention], [mention, *genitive, *rest[1:]]]
-
-
-def fold_word(word: str) -> str:
-    return anyascii(word).lower().replace(" ", "_")
-
-
-@lru_cache(maxsize=16)
-def compile_mention_pattern(recipient: Recipient) -> re.Pattern[str]:
-    return re.compile(f"(?:{build_mention_pattern(recipient)})(?= |$)")
-
-
-def build_mention_pattern(recipient: Recipient) -> str:
-    names = "|".join(list_name_patterns(recipient)) if recipient.name else NO_MATCH
-    name = f"(?:(?:{NAME_TITLES}) )?(?:{names})"
-    adjectives = "|".join(sorted(PEOPLE["mention_adjectives"]))
-    if not recipient.relationship:  # The story may state it: "my boyfriend Ben".
-        relations = "|".join(sorted(PERSON_NOUNS))
-        return f"(?:my |(?:my|our) (?:(?:{adjectives}) )*(?:{relations}) )?(?:{name})"
-    *modifiers, noun = recipient.relationship
-    words = [word for word in modifiers if word not in PEOPLE["mention_adjectives"]]
-    relation = "[ -]".join(map(build_word_pattern, [*words, noun]))
-    description = f"(?:my|our) (?:(?:{adjectives}) )*{relation}(?: of [^ ]+ years)?"
-    title = f"|{relation}" if recipient.bond in TITLED_BONDS else ""
-    return f"{description} , (?:{name}) ,|{description}(?: (?:{name}))?|(?:my )?(?:{name}){title}"
-
-
-def list_name_patterns(recipient: Recipient) -> list[str]:
-    words = [build_word_pattern(fold_word(word)) for word in recipient.name_words]
-    if recipient.is_plural:
-        return [" ".join(words), " ".join(reversed(words))]
-    parts = [words[index] for index in (0, -1) if can_stand_alone(recipient.name_words[index])]
-    return [" ".join(words), *parts, *list_short_forms(recipient.name_words[0])]
-
-
-def can_stand_alone(name_word: str) -> bool:
-    """Return True for both words of "Uncle Ray", but not for the first of "Big Al"."""
-    key = name_word.lower()
-    return key not in FUNCTION_WORDS | PEOPLE["name_prefixes"] and not key.isdigit()
-
-
-def list_short_forms(name: str) -> list[str]:
-    """Return the prefixes that can stand for name, such as "rach" for Rachel."""
-    key = fold_word(name)
-    prefixes = [key[:length] for length in range(MIN_SHORT_FORM_LENGTH, len(key) - 1)]
-    return [
-        re.escape(item) for item in prefixes if not (is_common_word(item) or is_common_word(key))
-    ]
-
-
-def build_word_pattern(word: str) -> str:
-    synonyms = SYNONYMS.get(STANDARD_RELATIONS.get(word, word), {word})
-    return f"(?:{'|'.join(map(re.escape, sorted(synonyms)))})"
 
 
 def create_mention_token(words: Sequence[str], recipient: Recipient) -> Token:

@@ -61,7 +61,7 @@ def separate_list_items(leaves: list[Node]) -> None:
 
 def join_last_item(segment: Node, items: list[Node]) -> None:
     """Turn "tea, cats, naps" into "tea, cats and naps", unless the list goes on."""
-    if len(items) < 2:
+    if len(items) < 2 or items[0].find_ancestor("Subject"):
         return
     separator = segment.leaves[items[-1].start - segment.start - 1]
     next_keys = segment.keys[items[-1].end - segment.start :][:1]

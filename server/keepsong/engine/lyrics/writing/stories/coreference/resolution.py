@@ -52,7 +52,9 @@ def visit_leaf(leaf: Node, discourse: Discourse) -> None:
     elif leaf.key in ("you", "your") and not discourse.mentions_recipient(discourse.leaves):
         discourse.is_second_person = True
     elif antecedent := create_antecedent(leaf):
-        discourse.antecedents.append(antecedent)
+        # In a song for a dog, "he didn't want a dog" introduces no second one.
+        if not (antecedent.is_indefinite and leaf.key in discourse.recipient.relationship):
+            discourse.antecedents.append(antecedent)
 
 
 def is_referring_mention(mention: Node, discourse: Discourse) -> bool:

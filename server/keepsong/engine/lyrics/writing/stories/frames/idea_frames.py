@@ -18,6 +18,7 @@ from keepsong.engine.lyrics.writing.stories.purposes import Purpose
 from keepsong.engine.lyrics.writing.stories.vocabulary import CUES, PERSON_NOUNS, list_relations
 
 TOPIC_LABELS = (*NOUN_LABELS, "Gerund", "Embedded", "Scene")
+SOMBER_STANCES = frozenset({"remorseful", "sorrowful", "supportive"})
 SINGER_GERUNDS = frozenset("asking missing sending thanking thinking welcoming wishing".split())
 
 
@@ -31,6 +32,10 @@ def choose_idea_frame(segment: Node, context: FrameContext, purpose: Purpose) ->
         return "i_am"
     if context.kind is StoryKind.ENDING:
         return choose_ending_frame(segment)
+    words = {leaf.text for leaf in segment.leaves}
+    is_about_recipient = context.kind is StoryKind.SUBJECT and words & {"you", "your"}
+    if is_about_recipient and is_topic(segment):
+        return "toast" if purpose.stance not in SOMBER_STANCES else "association"
     can_have_frame = context.starts_story or context.previous_frame == "imagery"
     if not (can_have_frame and (names_person(segment) or is_topic(segment))):
         return "none"
@@ -66,8 +71,6 @@ def choose_ending_frame(segment: Node) -> str:
 
 
 def choose_subject_frame(segment: Node, purpose: Purpose) -> str:
-    if segment.leaves[0].text == "you":
-        return "toast"
     if purpose.uses_second_person and names_person(segment):
         return "dedication"
     # "I'm thinking about selling the house" would state a plan.

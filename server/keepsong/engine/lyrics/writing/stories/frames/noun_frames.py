@@ -27,6 +27,11 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import (
 )
 from keepsong.engine.options import Occasion
 
+# Before "friends", these words show that the friends are not the couple.
+OTHERS_MARKERS = frozenset("her his mutual my our some the their two".split())
+DEFINITE_FRAMES = frozenset(
+    "admiration association dedication grievance imagery longing recollection toast".split()
+)
 INDEFINITE_FRAMES = frozenset(
     "you_are you_were you_have you_had gift desire subject topic tale beginning".split()
 )
@@ -72,7 +77,7 @@ def choose_memory_frame(segment: Node, context: FrameContext) -> str:
 
 def choose_beginning_frame(segment: Node, context: FrameContext) -> str:
     head = find_head_noun(segment)
-    if head and head.key in PEOPLE["pairs"] and segment.keys[0] not in ("mutual", *FUNCTION_WORDS):
+    if head and head.key in PEOPLE["pairs"] and segment.keys[0] not in OTHERS_MARKERS:
         return "couples_first_role" if context.is_for_couple else "first_role"
     return "none" if segment.keys[0].isdigit() else "beginning"
 
@@ -106,11 +111,15 @@ def choose_trait_frame(segment: Node, context: FrameContext) -> str:
         return "you_had" if is_memorial else "you_have"
     if list_terms(segment.keys) & (CUES["hardship"] | CUES["death"]):
         return "association"
-    if segment.text.startswith(("your ", "the way ")):
+    is_own = segment.keys[0] == "the" and any(
+        leaf.label == "SUBJECT" and leaf.text == "you" for leaf in segment.leaves
+    )
+    if is_own or segment.text.startswith(("your ", "the way ")):  # "The face you make"
         return "longing" if is_memorial else "admiration"
     # A memorial's noun may be a description, and a singular one after a clause a comment on it.
     may_be_comment = context.previous_subject and segment.form != "p"
-    return "none" if is_memorial or may_be_comment or not is_thing(segment) else "toast"
+    may_be_description = is_memorial or any(map(is_description, list_items(segment)))
+    return "none" if may_be_description or may_be_comment or not is_thing(segment) else "toast"
 
 
 def is_thing(segment: Node) -> bool:
@@ -153,6 +162,6 @@ def complete_fragment(segment: Node, frame: str) -> None:
     is_recalled = frame in ("recollection", "beginning")
     if segment.label == "Gerund" and is_recalled and has_singer_object(segment):
         insert_before(segment, "you")
-    elif segment.label in NOUN_LABELS and frame != "none":
+    elif segment.label in NOUN_LABELS and frame in INDEFINITE_FRAMES | DEFINITE_FRAMES:
         for item in list_items(segment):
             insert_article(item, is_indefinite=frame in INDEFINITE_FRAMES)

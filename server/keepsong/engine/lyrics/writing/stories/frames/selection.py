@@ -22,6 +22,7 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import (
     CUES,
     list_terms,
 )
+from keepsong.engine.options import Occasion
 
 DETACHED_FRAMES = {
     StoryKind.MEMORY: "recalled_scene",
@@ -46,6 +47,8 @@ def choose_detached_frame(context: FrameContext) -> str:
     """Return a frame that is a whole clause, and so suits a fragment of any form."""
     if context.tells_beginning:
         return "first_scene"
+    if context.kind is StoryKind.TRAIT and context.occasion is not Occasion.GRADUATION:
+        return "past_portrait" if context.is_memorial else "portrait"
     return DETACHED_FRAMES.get(context.kind, "none")
 
 

@@ -1,0 +1,81 @@
+"""The regular expression for the ways in which a story can name the recipient."""
+
+import re
+from functools import lru_cache
+
+from anyascii import anyascii
+
+from keepsong.engine.lyrics.writing.parsing.spelling import is_common_word
+from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS, FUNCTION_WORDS
+from keepsong.engine.lyrics.writing.stories.recipient import Recipient
+from keepsong.engine.lyrics.writing.stories.vocabulary import (
+    PEOPLE,
+    PERSON_NOUNS,
+    STANDARD_RELATIONS,
+    SYNONYMS,
+)
+
+NAME_TITLES = "|".join(
+    [r"(?:dr|mrs?|ms)\.?|doctor|nurse|baby", *sorted(CONTENT_WORDS["name_titles"])]
+)
+AGE = r"\w+[ -](?:year|month)[ -]old"
+NO_MATCH = "(?!)"
+MIN_SHORT_FORM_LENGTH = 3
+TITLED_BONDS = ("parent", "grandparent", "sibling", "partner")
+
+
+def fold_word(word: str) -> str:
+    return anyascii(word).lower().replace(" ", "_")
+
+
+@lru_cache(maxsize=16)
+def compile_mention_pattern(recipient: Recipient) -> re.Pattern[str]:
+    return re.compile(f"(?:{build_mention_pattern(recipient)})(?= |$)")
+
+
+def build_mention_pattern(recipient: Recipient) -> str:
+    names = "|".join(list_name_patterns(recipient)) if recipient.name else NO_MATCH
+    name = f"(?:(?:{NAME_TITLES}) )?(?:{names})"
+    owner = f"(?:my|our) (?:(?:{'|'.join(sorted(PEOPLE['mention_adjectives']))}|{AGE}) )*"
+    if not recipient.relationship:  # The story may state it: "my boyfriend Ben".
+        return f"(?:my |{owner}(?:{'|'.join(sorted(PERSON_NOUNS))}) )?{name}"
+    *modifiers, noun = recipient.relationship
+    words = [word for word in modifiers if word not in PEOPLE["mention_adjectives"]]
+    relation = "[ -]".join(map(build_word_pattern, [*words, noun]))
+    nicknames = f"|{AGE}|little one" if recipient.bond == "child" else ""
+    description = f"{owner}(?:{relation}{nicknames})(?: of [^ ]+ years)?"
+    alternatives = [
+        f"{description} , {name} ,",
+        f"{name} , {description} ,",
+        f"(?:{name} )?{description}(?: {name})?",
+        f"(?:my )?{name}",
+    ]
+    return "|".join([*alternatives, relation] if recipient.bond in TITLED_BONDS else alternatives)
+
+
+def list_name_patterns(recipient: Recipient) -> list[str]:
+    words = [build_word_pattern(fold_word(word)) for word in recipient.name_words]
+    if recipient.is_plural:
+        return [" ".join(words), " ".join(reversed(words))]
+    parts = [words[index] for index in (0, -1) if can_stand_alone(recipient.name_words[index])]
+    return [" ".join(words), *parts, *list_short_forms(recipient.name_words[0])]
+
+
+def can_stand_alone(name_word: str) -> bool:
+    """Return True for both words of "Uncle Ray", but not for the first of "Big Al"."""
+    key = name_word.lower()
+    return key not in FUNCTION_WORDS | PEOPLE["name_prefixes"] and not key.isdigit()
+
+
+def list_short_forms(name: str) -> list[str]:
+    """Return the prefixes that can stand for name, such as "rach" for Rachel."""
+    key = fold_word(name)
+    prefixes = [key[:length] for length in range(MIN_SHORT_FORM_LENGTH, len(key) - 1)]
+    return [
+        re.escape(item) for item in prefixes if not (is_common_word(item) or is_common_word(key))
+    ]
+
+
+def build_word_pattern(word: str) -> str:
+    synonyms = SYNONYMS.get(STANDARD_RELATIONS.get(word, word), {word})
+    return f"(?:{'|'.join(map(re.escape, sorted(synonyms)))})"

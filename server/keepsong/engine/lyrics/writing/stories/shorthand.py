@@ -1,0 +1,33 @@
+"""Shorthand, layout and omitted words that span more than one word."""
+
+SENTENCE_START = r"(?:^|(?<=[.!?\n]))[^\w\"“]{0,8}"
+
+SHORTHAND_REPLACEMENTS = {
+    rf"{SENTENCE_START}r\.?i\.?p\b\.?|\brip\W*$": " rest in peace, ",
+    r"\b(born) (?=\d{4}\b)": r"\1 in ",
+    r"\b(?:(\d+)x|(?-i:x)(\d+))\b|(?<!\d) (?-i:x) (\d+)\b": r" \1\2\3 times",
+    r"(?-i:\bX(\d+)\b)": r"X-\1",  # "BMW X5" at the end of a line would repeat the line.
+    r"\b(s?he|we|i|they) use to\b": r"\1 used to",
+    r"\b((?:more|less|fewer) (?!and|or)\w+) (?=(?:more|less|fewer) )": r"\1, ",
+    r"\b(loves?|loved|likes?|liked|enjoys|hates|is|was|are) ?:(?![()DP]\B)": r"\1 ",
+    r"(?m)^ ?\d[.)] |(?<= )[2-5]\) ": ". ",  # List numbers
+    r"\b((big|good|bad|great|long) (?!and|or)\w+) (?=\2 )": r"\1, ",
+    r"\b((?:my|our) (?:son|daughter|sister|brother|friend|niece|nephew|dog|cat))s"
+    r"(?= (?:first|last|\d+(?:st|nd|rd|th)|birthday|wedding|graduation|new)\b)": r"\1's",
+    r"\b(s[aiu]ng(?:s|ing)?|danc\w+ to) (let it go|let it be|my way|my girl|stand by me|lean on me"
+    r"|you are my sunshine|i will survive|shake it off|at last)\b": r'\1 "\2"',
+    r"\bin n out\b": "In-N-Out",
+    r"\beach others\b": "each other's",
+    r"\b((?:at|out of|round|back to) (?:mum|mom|dad|nan|gran|grandma|nana))s(?= ?[.,!]|$)": r"\1's",
+    r"#1\b": "number one",
+    r"\ba[ -]levels\b": "A-levels",
+    r"(?<=\d) ([ap])\.?m\b(?:\.(?= (?-i:[a-z])))?": r"\1m",
+    r"(?<!\ba )\b(\d+) (min|hr)\b(?= (?:late|early|away|to|in|for|and)\b|\W*$)": r"\1 \2s",
+    r"\(?\bnot (?:jk|joking|kidding)\b\)?": " ",
+    r"\b(?:no cap|on god)\b": " ",
+    rf"{SENTENCE_START}(?:just |really )?(?=(?:hoping|praying) (?!wom[ae]n|m[ae]n|hands))": " I'm ",
+    rf"{SENTENCE_START}(?=both (?:\w+ed|got|had|went|were|took)\b)": " we ",
+    # "I wish she will pass" is a hope.
+    r"\bwish(?= (?:that )?(?:s?he|they|you|we|(?:his|her|their|your) \w+) (?:will|can)\b"
+    r"| (?:that )?s?he (?!was)\w+s\b)": "hope",
+}
