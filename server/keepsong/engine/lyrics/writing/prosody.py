@@ -72,6 +72,10 @@ def count_syllables(text: str) -> int:
     return sum(len(list_syllables(word)) for word in text.split())
 
 
+def have_similar_length(first_line: str, second_line: str) -> bool:
+    return abs(count_syllables(first_line) - count_syllables(second_line)) <= MAX_PAIR_DIFFERENCE
+
+
 def starts_with_vowel(word: str) -> bool:
     return any(syllable.phones[0] in VOWELS for syllable in list_syllables(word)[:1])
 

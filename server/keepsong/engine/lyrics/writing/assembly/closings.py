@@ -1,7 +1,6 @@
 """The ways to bring story lines to an even count and a rhyme."""
 
 from collections.abc import Iterator, Sequence
-from dataclasses import replace
 
 from keepsong.engine.lyrics.writing.assembly.candidates import (
     Candidate,
@@ -10,8 +9,8 @@ from keepsong.engine.lyrics.writing.assembly.candidates import (
 )
 from keepsong.engine.lyrics.writing.assembly.catalog import PhraseCatalog
 from keepsong.engine.lyrics.writing.assembly.stanza_forms import (
+    AsideClosing,
     Closing,
-    Enclosure,
     LeadIn,
     StanzaForm,
 )
@@ -21,8 +20,9 @@ from keepsong.engine.lyrics.writing.prosody import rate_rhyme
 from keepsong.engine.lyrics.writing.stories.model import Statement, StoryKind
 
 LEAD_IN_COST = 0.8
-INTRO_COST = 1.0
-ENCLOSURE_COST = 5.5
+PLAIN_LEAD_IN_COST = 1.0  # Without a pattern, the two halves of the sentence fit loosely.
+INTRO_COST = 1.4
+ASIDE_COST = 2.4
 COUPLET_COST = 5.0  # A couplet leaves the story lines before it without a rhyme.
 LATE_RHYME_COST = 4.0  # For a quatrain whose only rhyme is between its last two lines.
 UNRHYMED_COST = 7.0
@@ -47,17 +47,24 @@ class StanzaCloser:
 
     def list_forms(self, lines: Lines, allows_intro: bool) -> Iterator[StanzaForm]:
         yield from self._list_closings(lines)
-        if not allows_intro or len(lines) > MAX_INTRODUCED_LINE_COUNT:
+        if allows_intro and len(lines) <= MAX_INTRODUCED_LINE_COUNT:
+            yield from self._list_introduced_closings(lines)
+        asides = self._catalog.list_candidates("answers/asides", self._tags)
+        if len(lines) == 1 and asides and (lead_ins := self._list_lead_in_lines(lines[0])):
+            cost = ASIDE_COST + LEAD_IN_COST + FIT_WEIGHT * min(item.cost for item in lead_ins)
+            yield AsideClosing(cost, asides, self._close_with_two_lines)
+
+    def _list_introduced_closings(self, lines: Lines) -> Iterator[Closing]:
+        """An intro makes the first story line the second of a quatrain, so the rhyme is with it."""
+        tags = list_stanza_tags(self._statements[:1]) | self._tags & {"hardship"}
+        intros = self._catalog.list_candidates("answers/intros", tags)
+        if not intros:
             return
-        # An intro moves the rhyme to the first story line.
-        first_tags = list_stanza_tags(self._statements[:1]) | self._tags & {"hardship"}
-        intros = self._catalog.list_candidates("answers/intros", first_tags)
-        if intros:
-            closing = next(self._list_closings(("", *lines)))
-            yield replace(closing, cost=closing.cost + INTRO_COST, intros=intros)
-        enclosures = self._catalog.list_candidates("answers/enclosures", self._tags)
-        if enclosures and len(lines) == 1:
-            yield Enclosure(ENCLOSURE_COST, enclosures)
+        if len(lines) == 1 and (lead_ins := self._list_lead_ins(lines[0])):
+            cost = INTRO_COST + min(map(get_lead_in_cost, lead_ins))
+            yield Closing(cost, lead_ins=lead_ins, intros=intros)
+        if len(lines) == 2 and (answers := self._list_answers(lines[0])):
+            yield Closing(INTRO_COST + min(item.cost for item in answers), answers, intros=intros)
 
     def _list_closings(self, lines: Lines) -> Iterator[Closing]:
         if len(lines) % 2:
@@ -75,13 +82,15 @@ class StanzaCloser:
         directory = self._catalog.context.directory
         is_last = self._kind in (StoryKind.WISH, StoryKind.ENDING)
         collection = f"{directory}/{'bridge_couplets' if is_last else 'verse_couplets'}"
-        topical = self._catalog.list_candidates(
-            f"{directory}/topic_couplets", self._tags | self._topics
-        )
-        return [
-            *self._catalog.list_candidates(collection, self._tags),
-            *map(self._mark_topical, topical),
-        ]
+        couplets = self._catalog.list_candidates(collection, self._tags)
+        return [*couplets, *self._list_topic_couplets()]
+
+    def _list_topic_couplets(self) -> list[Candidate]:
+        if not self._topics:
+            return []
+        collection = f"{self._catalog.context.directory}/topic_couplets"
+        couplets = self._catalog.list_candidates(collection, self._tags | self._topics)
+        return list(map(self._mark_topical, couplets))
 
     def _mark_topical(self, candidate: Candidate) -> Candidate:
         """Favor candidate. Only a free idea can have several phrases on one topic."""
@@ -101,8 +110,11 @@ class StanzaCloser:
                 answer.add_cost(UNRHYMED_COST + get_pairing_cost(partner, answer.lines[0]))
                 for answer in self._catalog.list_candidates(self._answer_collection, self._tags)
             ]
-        cost = min(answer.cost for answer in answers) if has_rhyme else UNRHYMED_COST
-        return Closing(cost, answers, has_rhyme=has_rhyme)
+        if not has_rhyme:
+            return Closing(UNRHYMED_COST, answers, has_rhyme=False)
+        # A couplet on the topic is a good way to fill the rest of the section.
+        bonus = TOPIC_BONUS if len(lines) == 1 and self._list_topic_couplets() else 0
+        return Closing(min(answer.cost for answer in answers) - bonus, answers)
 
     def _list_answers(self, line: str) -> list[Candidate]:
         """Return the answers that rhyme with line, and the short sentences of a pattern."""
@@ -119,16 +131,27 @@ class StanzaCloser:
         ]
 
     def _close_with_two_lines(self, lines: Lines) -> Closing:
-        lead_ins = list(self._list_lead_ins(lines[-1]))
+        lead_ins = self._list_lead_ins(lines[-1])
         couplets = self.list_couplets()
         couplet_cost = 0 if rate_rhyme(*lines[-2:]) else COUPLET_COST
-        costs = [couplet_cost + FIT_WEIGHT * couplet.cost for couplet in couplets] + [
-            LEAD_IN_COST + FIT_WEIGHT * item.candidate.cost + min(end.cost for end in item.endings)
-            for item in lead_ins
-        ]
-        return Closing(min(costs), [item.add_cost(couplet_cost) for item in couplets], lead_ins)
+        costs = [couplet_cost + FIT_WEIGHT * couplet.cost for couplet in couplets]
+        cost = min([*costs, *map(get_lead_in_cost, lead_ins)])
+        return Closing(cost, [couplet.add_cost(couplet_cost) for couplet in couplets], lead_ins)
 
-    def _list_lead_ins(self, line: str) -> Iterator[LeadIn]:
+    def _list_lead_ins(self, line: str) -> list[LeadIn]:
+        """Return the lead-ins whose sentence can end with a rhyme for line."""
+        return [
+            LeadIn(candidate, endings)
+            for candidate in self._list_lead_in_lines(line)
+            if (endings := self._list_endings(candidate.theme, line))
+        ]
+
+    def _list_endings(self, pattern: str, line: str) -> list[Candidate]:
+        if pattern:
+            return self._catalog.list_rhymes(f"endings/{pattern}", self._tags, line)
+        return self._catalog.list_rhymes(self._answer_collection, self._tags | {"led"}, line)
+
+    def _list_lead_in_lines(self, line: str) -> list[Candidate]:
         # A lead-in does not repeat a word of the line just before it.
         motifs = tuple(
             motif
@@ -142,13 +165,15 @@ class StanzaCloser:
             if self._topics and not self._kind.is_idea
             else ()
         )
-        for candidate in (*general, *map(self._mark_topical, topical)):
-            collection = (
-                f"endings/{candidate.theme}" if candidate.theme else self._answer_collection
-            )
-            tags = self._tags if candidate.theme else self._tags | {"led"}
-            if endings := self._catalog.list_rhymes(collection, tags, line):
-                yield LeadIn(candidate, endings)
+        return [
+            candidate.add_cost(0 if candidate.theme else PLAIN_LEAD_IN_COST)
+            for candidate in (*general, *map(self._mark_topical, topical))
+        ]
+
+
+def get_lead_in_cost(lead_in: LeadIn) -> float:
+    ending_cost = min(ending.cost for ending in lead_in.endings)
+    return LEAD_IN_COST + FIT_WEIGHT * lead_in.candidate.cost + ending_cost
 
 
 def join_sentence(opening: Candidate, ending: Candidate, rhymed_line: str) -> Candidate:

@@ -29,10 +29,8 @@ GOAL_KINDS = frozenset({MotifKind.GOAL, MotifKind.PLACE})
 FRAMING_WORDS = frozenset({"way", "time"})
 # Slots for a motif as the story has it, such as "your jollof".
 SPECIFIC_SLOT_KINDS = {
-    "habit": {MotifKind.HABIT},
     "quality": {MotifKind.HABIT, MotifKind.FEATURE},
     "moment": {MotifKind.ACTIVITY, MotifKind.MOMENT},
-    "spot": {MotifKind.SPOT, MotifKind.PLACE},
 }
 # Slots for any one of its sort, such as "jollof" and "a tractor".
 GENERIC_SLOT_KINDS = {
@@ -40,6 +38,7 @@ GENERIC_SLOT_KINDS = {
     "title": {MotifKind.TITLE},
     "food": {MotifKind.FOOD},
     "pastime": {MotifKind.PASTIME},
+    "nature": {MotifKind.NATURE},
     "sight": {MotifKind.NATURE, MotifKind.OBJECT, MotifKind.FOOD},
 }
 

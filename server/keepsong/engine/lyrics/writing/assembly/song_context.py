@@ -8,8 +8,13 @@ from keepsong.engine.lyrics.writing.assembly.candidates import Filler, Slots
 from keepsong.engine.lyrics.writing.assembly.motif_slots import build_motif_slots, build_wish_slots
 from keepsong.engine.lyrics.writing.assembly.request_facts import find_request_facts
 from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS
-from keepsong.engine.lyrics.writing.prosody import MIN_LINE_SYLLABLES, count_syllables
+from keepsong.engine.lyrics.writing.prosody import (
+    MIN_LINE_SYLLABLES,
+    count_syllables,
+    have_similar_length,
+)
 from keepsong.engine.lyrics.writing.stories.hook import find_hook, find_message
+from keepsong.engine.lyrics.writing.stories.images import list_image_lines
 from keepsong.engine.lyrics.writing.stories.model import Story, StoryKind
 from keepsong.engine.lyrics.writing.stories.motifs.model import Motif
 from keepsong.engine.lyrics.writing.stories.purposes import Purpose, find_purpose
@@ -71,23 +76,33 @@ def build_song_context(
 
 def build_idea_context(request: SongRequest, name: str, stories: Sequence[Story]) -> SongContext:
     purpose = find_purpose(request)
-    hook = find_hook(request)
-    texts = {
-        "name": name or find_family_title(request, purpose) or purpose.address,
-        "hook": hook,
-        "refrain": write_dedication(name) if name else find_message(request) or hook,
-    }
     subject, _, ending = stories
-    slots = {slot: [Filler(text)] for slot, text in texts.items() if text}
-    if len(ending) == 1 and find_message(request):
-        slots["message"] = [Filler(ending[0].text, -MESSAGE_BONUS)]
+    hook, message = find_hook(request), find_message(request)
+    sung_name = name or find_family_title(request, purpose) or purpose.address
+    images = [] if name or purpose.address else list_image_lines(request)
+    last_refrain = write_dedication(name) if name else message or hook
+    slots = {
+        "name": [Filler(sung_name)] if sung_name else [],
+        "hook": [Filler(hook)],
+        "message": [Filler(ending[0].text, -MESSAGE_BONUS)] if message and len(ending) == 1 else [],
+        "refrain": [Filler(choose_refrain(images, last_refrain))],
+        "last_refrain": [Filler(last_refrain)],
+    }
+    # Without an address, the refrain already has the images.
+    motifs = list_motifs(stories, StoryKind.IMAGES) if purpose.address else []
     topics = subject[0].topics if subject else frozenset()
     return SongContext(
-        texts["name"],
+        sung_name,
         list_common_tags(request, name, stories) | purpose.tags | topics - {"hardship"},
         slots,
-        build_motif_slots(list_motifs(stories, StoryKind.IMAGES)),
+        build_motif_slots(motifs),
     )
+
+
+def choose_refrain(images: Sequence[str], last_refrain: str) -> str:
+    """Return the first image that shares a tune with last_refrain, or else the first of all."""
+    matches = [image for image in images if have_similar_length(image, last_refrain)]
+    return [*matches, *images, last_refrain][0]
 
 
 def list_common_tags(request: SongRequest, name: str, stories: Sequence[Story]) -> frozenset[str]:

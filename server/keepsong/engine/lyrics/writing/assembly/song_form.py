@@ -9,10 +9,9 @@ from keepsong.engine.request import SongRequest
 
 MAX_LINE_COUNT = 44
 # A sung line takes two bars, so these counts give about three minutes at each tempo.
-TARGET_LINE_COUNTS = {Tempo.SLOW: 26, Tempo.MEDIUM: 28, Tempo.FAST: 34}
+TARGET_LINE_COUNTS = {Tempo.SLOW: 26, Tempo.MEDIUM: 26, Tempo.FAST: 32}
 MAX_SYLLABLE_COUNTS = {Tempo.SLOW: 330, Tempo.MEDIUM: 400, Tempo.FAST: 400}
 RAPPED_EXTRA_LINE_COUNT = 8  # A rapped line takes one bar.
-LIGHT_VOCAL_OMITTED_LINE_COUNT = 2
 
 
 @dataclass(frozen=True)
@@ -24,8 +23,6 @@ class SongLength:
 def choose_length(request: SongRequest) -> SongLength:
     line_count = TARGET_LINE_COUNTS[request.tempo]
     is_light = request.vocal is Vocal.INSTRUMENTAL_LIGHT
-    if is_light and request.tempo is Tempo.FAST:
-        line_count -= LIGHT_VOCAL_OMITTED_LINE_COUNT
     if not is_light and request.genre is Genre.HIP_HOP and request.tempo is Tempo.MEDIUM:
         line_count += RAPPED_EXTRA_LINE_COUNT
     return SongLength(line_count, MAX_SYLLABLE_COUNTS[request.tempo])

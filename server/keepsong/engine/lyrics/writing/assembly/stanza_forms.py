@@ -1,6 +1,6 @@
 """The forms that bank lines give to story lines. Each holds alternatives until it is written."""
 
-from collections.abc import Sequence
+from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 
 from keepsong.engine.lyrics.writing.assembly.candidates import Candidate
@@ -32,10 +32,11 @@ class Closing:
 
     @property
     def line_count(self) -> int:
-        return self.has_intro + (len(self.phrases[0].lines) if self.phrases else 0)
+        phrase_line_count = len(self.phrases[0].lines) if self.phrases else 0
+        return self.has_intro + (2 if self.lead_ins else phrase_line_count)
 
     def write_stanza(self, story_lines: Lines, picker: PhrasePicker) -> Lines:
-        closing_lines = self._write_closing_lines(picker) if self.phrases else ()
+        closing_lines = self._write_closing_lines(picker) if self.phrases or self.lead_ins else ()
         intro_lines = picker.pick_lines(self.intros) if self.intros else ()
         return (*intro_lines, *story_lines, *closing_lines)
 
@@ -52,18 +53,19 @@ class Closing:
 
 
 @dataclass(frozen=True)
-class Enclosure:
-    """A quatrain whose third line, which needs no rhyme, is the one story line."""
+class AsideClosing:
+    """Three bank lines after one story line: an aside, and a closing that rhymes with it."""
 
     cost: float
-    phrases: Sequence[Candidate]
+    asides: Sequence[Candidate]
+    close_lines: Callable[[Lines], Closing]
     has_rhyme = True
-    has_intro = True
+    has_intro = False
     line_count = 3
 
     def write_stanza(self, story_lines: Lines, picker: PhrasePicker) -> Lines:
-        first, second, last = picker.pick_lines(self.phrases)
-        return (first, second, *story_lines, last)
+        lines = (*story_lines, *picker.pick_lines(self.asides))
+        return self.close_lines(lines).write_stanza(lines, picker)
 
 
-StanzaForm = Closing | Enclosure
+StanzaForm = Closing | AsideClosing

@@ -1,6 +1,7 @@
 """The part of a statement that names literal and welcome things."""
 
 from collections.abc import Sequence
+from itertools import pairwise
 
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.stories.motifs.vocabulary import MOTIF_WORDS
@@ -13,7 +14,9 @@ BACK_REFERENCES = frozenset({"it", "them", "there", "they"})
 
 def has_blocker(leaves: Sequence[Node]) -> bool:
     """Return whether leaves tell of a hardship, or have a word of the blockers list."""
-    terms = list_terms(leaf.word for leaf in leaves)
+    # "Gives up chocolate" has a blocker, but "never gives up" has none.
+    keys = [leaf.key for leaf in leaves]
+    terms = list_terms(key for previous, key in pairwise(["", *keys]) if previous != "never")
     return "hardship" in find_tones(leaves) or not terms.isdisjoint(MOTIF_WORDS["blockers"])
 
 

@@ -10,9 +10,9 @@ from keepsong.engine.lyrics.writing.stories.model import IDEA_KINDS, StoryKind
 from keepsong.engine.lyrics.writing.stories.repairs import repair_segment
 from keepsong.engine.request import SongRequest
 
-BEST_HOOK_SYLLABLES = 6
+BEST_HOOK_SYLLABLES = 6.5
 MAX_HOOK_SYLLABLES = 11
-REPEATED_HOOK_COST = 1.5
+PADDED_HOOK_COST = 2.0
 HOOK_SOURCES = (StoryKind.SUBJECT, StoryKind.ENDING, StoryKind.IMAGES)  # In order of preference.
 DEFAULT_HOOK = "right here and right now"
 # A phrase is still complete when it is cut before one of these.
@@ -34,8 +34,8 @@ def find_hook(request: SongRequest) -> str:
 
 def get_hook_cost(hook: str) -> float:
     syllable_count = count_syllables(hook)
-    needs_repeat = syllable_count < MIN_LINE_SYLLABLES - 1
-    return abs(syllable_count - BEST_HOOK_SYLLABLES) + needs_repeat * REPEATED_HOOK_COST
+    needs_padding = syllable_count < MIN_LINE_SYLLABLES
+    return abs(syllable_count - BEST_HOOK_SYLLABLES) + needs_padding * PADDED_HOOK_COST
 
 
 def find_message(request: SongRequest) -> str:

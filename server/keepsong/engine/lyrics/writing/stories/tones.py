@@ -1,5 +1,6 @@
 """The tones of a statement: the phrase bank's tags that decide which lines can answer it."""
 
+import re
 from collections.abc import Sequence
 from itertools import pairwise
 
@@ -18,13 +19,15 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import (
 )
 
 SINGER_PRONOUNS = frozenset({"we", "us", "our", "me"})
+# "You left too soon", but not "you left me the crust".
+DEPARTURE_PATTERN = re.compile(r"\byou left\b(?! (me |us )?(a|an|the|your|little|notes)\b)")
 LOSS_VERBS = frozenset({"lost", "losing"})
 
 
 def find_tones(leaves: Sequence[Node]) -> frozenset[str]:
     terms = list_literal_terms(leaves)
     tones = {tone for tone in ("death", "hardship", "comic") if terms & CUES[tone]}
-    if "death" in tones or tells_of_loss(leaves):
+    if "death" in tones or tells_of_loss(leaves) or tells_of_desertion(leaves):
         tones.add("hardship")
     if terms & (CUES["negation"] | CUES["dislike"] | CUES["mishap"]):
         tones.add("negative")
@@ -52,6 +55,12 @@ def tells_of_loss(leaves: Sequence[Node]) -> bool:
     heads = [find_head_noun(phrase) or phrase.leaves[0] for phrase in objects]
     losses = CUES["losses"] | PERSON_NOUNS | PEOPLE["pet"]
     return any(list_relations(head.word) & losses for head in heads)
+
+
+def tells_of_desertion(leaves: Sequence[Node]) -> bool:
+    """Return True for "after Tom left" and "when Tom left me"."""
+    ending = [leaf for leaf in leaves if leaf.key not in ("me", "us")][-2:]
+    return any(name.label == "NAME" and verb.key == "left" for name, verb in pairwise(ending))
 
 
 def tells_of_meeting(leaves: Sequence[Node]) -> bool:
@@ -98,7 +107,8 @@ def find_subject_tones(phrase: Node) -> frozenset[str]:
 
 def find_occasion_tones(words: Sequence[str], context: FrameContext) -> frozenset[str]:
     """Return the tones that the sung words have only on one occasion."""
-    if context.is_memorial and list_terms(words) & CUES["grief"]:
+    tells_of_grief = list_terms(words) & CUES["grief"] or DEPARTURE_PATTERN.search(" ".join(words))
+    if context.is_memorial and tells_of_grief:
         return frozenset({"hardship", "death"})
     if context.is_shared_future and context.kind is StoryKind.WISH:
         return frozenset({"personal"})

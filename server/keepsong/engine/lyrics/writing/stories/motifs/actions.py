@@ -14,14 +14,13 @@ from keepsong.engine.lyrics.writing.stories.motifs.vocabulary import MOTIF_WORDS
 from keepsong.engine.lyrics.writing.stories.tones import is_affirmative
 
 MAX_ACTION_SYLLABLES = 10
-MIN_ACTION_WORD_COUNT = 2
 # Words that refer to something outside the action.
 REFERRING_WORDS = frozenset(
     "it its them they their he him his she her there that this one too anyway also back ,".split()
 )
 HABITUAL_WORDS = frozenset("always every each used would whenever years".split())
 TIME_PREPOSITIONS = frozenset("after before during until till since".split())
-PLACE_PREPOSITIONS = frozenset({"in", "at", "on"})
+PLACE_PREPOSITIONS = frozenset("at behind in on over through under with".split())
 OPTIONAL_LABELS = frozenset({"Time", "Subordinate", "Gerund"})
 TRANSITIVE_LABELS = ("TRANSITIVE", "DITRANSITIVE", "TAKES_RECEIVER")
 SINGER_WORDS = frozenset({"me", "us", "my", "our"})
@@ -92,14 +91,12 @@ def write_opening(
         return Motif(gerund, MotifKind.ACTIVITY) if gerund != verb.key else None
     if subject != "you":
         return None
-    if kind is StoryKind.MEMORY:
+    if any(leaf.key in ("used", "would") for leaf in leaves[: leaves.index(verb)]):
+        return Motif(f"the way you'd {verb.text}", MotifKind.HABIT)
+    if kind is StoryKind.MEMORY or (kind.is_idea and verb.form == "past"):
         is_single = verb.form == "past" and HABITUAL_WORDS.isdisjoint(leaf.key for leaf in leaves)
         return Motif(f"the time you {verb.text}", MotifKind.MOMENT) if is_single else None
-    has_auxiliary = any(leaf.key in ("used", "would") for leaf in leaves[: leaves.index(verb)])
-    if kind.is_idea and verb.form == "past":
-        return None
-    pronoun = "you'd" if has_auxiliary else "you"
-    return Motif(f"the way {pronoun} {verb.text}", MotifKind.HABIT)
+    return Motif(f"the way you {verb.text}", MotifKind.HABIT)
 
 
 def list_complete_actions(leaves: Sequence[Node]) -> Iterator[Sequence[Node]]:
@@ -109,6 +106,8 @@ def list_complete_actions(leaves: Sequence[Node]) -> Iterator[Sequence[Node]]:
         can_end = leaves[index - 1].label in (*NOUN_LABELS, "PARTICLE", "OBJECT")
         if can_end and starts_optional_part(leaves[index], leaves[0]):
             yield leaves[:index]
+    if has_lemma(leaves[0], "complete_verbs"):
+        yield leaves[:1]
 
 
 def starts_optional_part(leaf: Node, verb: Node) -> bool:
@@ -123,7 +122,7 @@ def starts_optional_part(leaf: Node, verb: Node) -> bool:
 
 def is_safe(action: Sequence[Node], kind: MotifKind) -> bool:
     """A trait is offered as lovable, but an event is welcome only if it has a listed word."""
-    if len(action) < MIN_ACTION_WORD_COUNT or not is_affirmative(action[1:]):
+    if not (action[1:] or has_lemma(action[0], "complete_verbs")) or not is_affirmative(action[1:]):
         return False
     segment = action[0].list_ancestors()[-1]
     if action[-1].end > segment.end or any(leaf.label == "QUOTE" for leaf in action):
@@ -136,4 +135,6 @@ def is_safe(action: Sequence[Node], kind: MotifKind) -> bool:
         or (has_lemma(action[0], "favor_verbs") and action[1].text in SINGER_WORDS)
     )
     is_virtue = has_lemma(action[0], "never_verbs")
+    if kind is MotifKind.MOMENT and not action[1:]:
+        return False
     return (kind is MotifKind.HABIT or is_welcome) and (is_virtue or is_affirmative(action))
