@@ -31,10 +31,11 @@ def load_writer() -> None:
     load_spell_checker()
     compile_purpose_patterns()
     inflect_verb("sings", "s", "p")
-    find_violation("\n".join(list_all_lines()))  # Compiles the policy's cues for common words.
-    for line in list_all_lines():
-        count_syllables(line)
-        find_line_ending(line)
+    words = sorted({word for line in list_all_lines() for word in line.split()})
+    find_violation(" ".join(words))  # Compiles the policy's cues for common words.
+    for word in words:
+        find_line_ending(word)
+        count_syllables(word)
 
 
 def write_lyrics(request: SongRequest, seed: int) -> Lyrics:

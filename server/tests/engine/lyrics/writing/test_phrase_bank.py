@@ -36,7 +36,7 @@ from keepsong.engine.safety.screening import find_violation
 
 COLLECTIONS = list_collections()
 LINE_COLLECTIONS = [name for name in COLLECTIONS if name != "answers/openings"]
-RHYMED_COLLECTIONS = [name for name in COLLECTIONS if re.search("people|ideas", name)]
+RHYMED_COLLECTIONS = [name for name in COLLECTIONS if re.search("people|ideas|tercets", name)]
 SLOT_TEXTS = {
     "name": ("Al", "Anna", "Tom and Ann"),
     "detail toast": ("Rome and waffles", "the way you sing to cats"),
@@ -57,7 +57,7 @@ SLOTS = {
 }
 OTHER_TAGS = """memory trait wish idea images ending hardship death negative comic shared
 third_party declaration favor lesson meeting hope personal couple distant pet young solemn long_name
-first_verse"""
+first_verse support"""
 PURPOSE_TAGS = {tag for purpose in PURPOSES.values() for tag in purpose.tags}
 
 
@@ -82,7 +82,10 @@ def list_phrases(collection):
 
 
 def list_rhyme_pairs(collection):
-    return [pair for lines in list_phrases(collection) for pair in pair_lines(lines)]
+    phrases = list_phrases(collection)
+    if collection == "answers/tercets":
+        return [lines[::2] for lines in phrases]
+    return [pair for lines in phrases for pair in pair_lines(lines)]
 
 
 def list_condition_tags(collection):

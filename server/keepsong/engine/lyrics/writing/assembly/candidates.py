@@ -26,8 +26,7 @@ OPTIONAL_WORD_COST = 0.5
 SYLLABLE_DIFFERENCE_COST = 0.25
 UNEVEN_PAIR_COST = 3.0
 UNSINGABLE_LINE_COST = 100.0
-COMFORTABLE_SYLLABLES = 10
-LONG_LINE_COST = 0.3
+LONG_LINE_COSTS = {11: 0.3, 12: 0.7, 13: 2.5}  # By syllable count.
 
 
 class Filler(NamedTuple):
@@ -107,6 +106,6 @@ def get_fit_cost(lines: Lines) -> float:
 @lru_cache(CACHE_SIZE)
 def get_length_cost(counts: tuple[int, ...]) -> float:
     excess = sum(max(MIN_LINE_SYLLABLES - count, count - MAX_LINE_SYLLABLES, 0) for count in counts)
-    strain = sum(max(count - COMFORTABLE_SYLLABLES, 0) for count in counts)
+    strain = sum(LONG_LINE_COSTS.get(count, 0) for count in counts)
     is_uneven = abs(counts[len(counts) // 2 - 1] - counts[-1]) > MAX_PAIR_DIFFERENCE
-    return excess * UNSINGABLE_LINE_COST + strain * LONG_LINE_COST + is_uneven * UNEVEN_PAIR_COST
+    return excess * UNSINGABLE_LINE_COST + strain + is_uneven * UNEVEN_PAIR_COST

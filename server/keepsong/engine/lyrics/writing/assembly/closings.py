@@ -9,13 +9,11 @@ from keepsong.engine.lyrics.writing.assembly.candidates import (
 )
 from keepsong.engine.lyrics.writing.assembly.catalog import PhraseCatalog
 from keepsong.engine.lyrics.writing.assembly.stanza_forms import (
-    AsideClosing,
     Closing,
     LeadIn,
-    StanzaForm,
 )
 from keepsong.engine.lyrics.writing.assembly.stanza_tags import list_stanza_tags, list_stanza_topics
-from keepsong.engine.lyrics.writing.bank.phrases import Lines
+from keepsong.engine.lyrics.writing.bank.phrases import LINE_SEPARATOR, Lines
 from keepsong.engine.lyrics.writing.prosody import rate_rhyme
 from keepsong.engine.lyrics.writing.stories.model import Statement, StoryKind
 
@@ -23,6 +21,7 @@ LEAD_IN_COST = 0.8
 PLAIN_LEAD_IN_COST = 1.0  # Without a pattern, the two halves of the sentence fit loosely.
 INTRO_COST = 1.4
 ASIDE_COST = 2.4
+TERCET_COST = 2.8
 COUPLET_COST = 5.0  # A couplet leaves the story lines before it without a rhyme.
 LATE_RHYME_COST = 4.0  # For a quatrain whose only rhyme is between its last two lines.
 UNRHYMED_COST = 7.0
@@ -45,14 +44,25 @@ class StanzaCloser:
         self._topics = list_stanza_topics(statements)
         self._answer_collection = f"answers/{self._kind.answer_kind}"
 
-    def list_forms(self, lines: Lines, allows_intro: bool) -> Iterator[StanzaForm]:
+    def list_forms(self, lines: Lines, allows_intro: bool) -> Iterator[Closing]:
         yield from self._list_closings(lines)
         if allows_intro and len(lines) <= MAX_INTRODUCED_LINE_COUNT:
             yield from self._list_introduced_closings(lines)
-        asides = self._catalog.list_candidates("answers/asides", self._tags)
-        if len(lines) == 1 and asides and (lead_ins := self._list_lead_in_lines(lines[0])):
-            cost = ASIDE_COST + LEAD_IN_COST + FIT_WEIGHT * min(item.cost for item in lead_ins)
-            yield AsideClosing(cost, asides, self._close_with_two_lines)
+        if len(lines) == 1:
+            yield from self._list_three_line_closings()
+
+    def _list_three_line_closings(self) -> Iterator[Closing]:
+        """The lines of these closings rhyme with each other, so the story line needs no rhyme."""
+        if tercets := self._catalog.list_candidates("answers/tercets", self._tags):
+            yield Closing(TERCET_COST, tercets)
+        lead_ins = [
+            LeadIn(join_phrases(aside, lead_in), endings)
+            for lead_in in self._list_topic_lead_ins()
+            for aside in self._catalog.list_candidates("answers/asides", self._tags)
+            if (endings := self._list_endings(lead_in.theme, aside.lines[0]))
+        ]
+        if lead_ins:
+            yield Closing(ASIDE_COST, lead_ins=lead_ins)
 
     def _list_introduced_closings(self, lines: Lines) -> Iterator[Closing]:
         """An intro makes the first story line the second of a quatrain, so the rhyme is with it."""
@@ -86,16 +96,17 @@ class StanzaCloser:
         return [*couplets, *self._list_topic_couplets()]
 
     def _list_topic_couplets(self) -> list[Candidate]:
+        return self._list_topical_phrases(f"{self._catalog.context.directory}/topic_couplets")
+
+    def _list_topical_phrases(self, collection: str) -> list[Candidate]:
+        """Only a free idea can have several phrases on one topic."""
         if not self._topics:
             return []
-        collection = f"{self._catalog.context.directory}/topic_couplets"
-        couplets = self._catalog.list_candidates(collection, self._tags | self._topics)
-        return list(map(self._mark_topical, couplets))
-
-    def _mark_topical(self, candidate: Candidate) -> Candidate:
-        """Favor candidate. Only a free idea can have several phrases on one topic."""
         facts = frozenset(f"<{topic}>" for topic in self._topics if not self._kind.is_idea)
-        return candidate.add_cost(-TOPIC_BONUS)._replace(facts=candidate.facts | facts)
+        return [
+            candidate._replace(cost=candidate.cost - TOPIC_BONUS, facts=facts)
+            for candidate in self._catalog.list_candidates(collection, self._tags | self._topics)
+        ]
 
     def _close_with_one_line(self, lines: Lines) -> Closing:
         """Prefer to end a quatrain with the rhyme of its second line."""
@@ -160,20 +171,27 @@ class StanzaCloser:
             if motif.text.split()[-1] not in line and statement.kind is self._kind
         )
         general = self._catalog.list_candidates("answers/lead_ins", self._tags, motifs)
-        topical = (
-            self._catalog.list_candidates("answers/topic_lead_ins", self._tags | self._topics)
-            if self._topics and not self._kind.is_idea
-            else ()
-        )
         return [
             candidate.add_cost(0 if candidate.theme else PLAIN_LEAD_IN_COST)
-            for candidate in (*general, *map(self._mark_topical, topical))
+            for candidate in (*general, *self._list_topic_lead_ins())
         ]
+
+    def _list_topic_lead_ins(self) -> list[Candidate]:
+        return [] if self._kind.is_idea else self._list_topical_phrases("answers/topic_lead_ins")
 
 
 def get_lead_in_cost(lead_in: LeadIn) -> float:
     ending_cost = min(ending.cost for ending in lead_in.endings)
     return LEAD_IN_COST + FIT_WEIGHT * lead_in.candidate.cost + ending_cost
+
+
+def join_phrases(first: Candidate, second: Candidate) -> Candidate:
+    return second._replace(
+        template=f"{first.template}{LINE_SEPARATOR}{second.template}",
+        lines=first.lines + second.lines,
+        cost=first.cost + second.cost,
+        words=first.words | second.words,
+    )
 
 
 def join_sentence(opening: Candidate, ending: Candidate, rhymed_line: str) -> Candidate:

@@ -9,7 +9,7 @@ from keepsong.engine.lyrics.writing.stories.motifs.model import Motif, MotifKind
 
 # How well a motif of each kind recalls its story on its own.
 KIND_BONUSES = {
-    MotifKind.HABIT: 1.6,
+    MotifKind.HABIT: 1.9,
     MotifKind.ACTIVITY: 1.6,
     MotifKind.SCENE: 1.5,
     MotifKind.MOMENT: 1.4,
@@ -21,10 +21,11 @@ KIND_BONUSES = {
 }
 DEFAULT_KIND_BONUS = 0.7
 MOTIF_BONUS = 1.0  # For any phrase that has a motif.
+SECOND_MOTIF_COST = 2.0  # Keeps the few phrases with two motifs from winning every time.
 MAX_PAIR_SYLLABLES = 10
 MAX_FILLER_COUNT = 5
 MAX_PAIR_COUNT = 3
-ACTION_KINDS = frozenset({MotifKind.ACTIVITY, MotifKind.MOMENT, MotifKind.HABIT})
+UNPAIRED_KINDS = frozenset({MotifKind.SCENE, MotifKind.ACTIVITY, MotifKind.MOMENT, MotifKind.HABIT})
 GOAL_KINDS = frozenset({MotifKind.GOAL, MotifKind.PLACE})
 FRAMING_WORDS = frozenset({"way", "time"})
 # Slots for a motif as the story has it, such as "your jollof".
@@ -46,7 +47,8 @@ GENERIC_SLOT_KINDS = {
 def build_motif_slots(motifs: Sequence[Motif]) -> dict[str, list[Filler]]:
     """Return the slots for the motifs of memories, traits and a free idea's images."""
     details = list_details(motifs)
-    slots = {"detail": details, "other_detail": details, "toast": details}
+    other_details = [detail._replace(cost=detail.cost + SECOND_MOTIF_COST) for detail in details]
+    slots = {"detail": details, "other_detail": other_details, "toast": details}
     for name, kinds in SPECIFIC_SLOT_KINDS.items():
         slots[name] = keep_best(create_filler(motif) for motif in motifs if motif.kind in kinds)
     for name, kinds in GENERIC_SLOT_KINDS.items():
@@ -69,7 +71,7 @@ def build_wish_slots(motifs: Sequence[Motif]) -> Slots:
 
 def list_details(motifs: Sequence[Motif]) -> list[Filler]:
     """Return the best single motifs, and the best pairs such as "Vegas and tacos"."""
-    things = [create_filler(motif) for motif in motifs if motif.kind not in ACTION_KINDS]
+    things = [create_filler(motif) for motif in motifs if motif.kind not in UNPAIRED_KINDS]
     best_things = keep_best(things)
     pairs = (
         Filler(f"{first.text} and {second.text}", first.cost + second.cost + MOTIF_BONUS, facts)

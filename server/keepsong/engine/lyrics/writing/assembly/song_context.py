@@ -26,7 +26,7 @@ from keepsong.engine.request import SongRequest
 MAX_NAME_SYLLABLES = 10
 MAX_SHORT_NAME_SYLLABLES = 6
 MAX_CHILD_AGE = 12
-FACT_BONUSES = {"relation": 1.0, "date": 1.6, "count": 2.6}
+FACT_BONUSES = {"relation": 0.4, "date": 1.6, "count": 2.6}
 MESSAGE_BONUS = 3.5
 DEFAULT_ADDRESS = "my dear"
 # With other stances, the person named may be the singer: "a lullaby from Grandma".

@@ -7,9 +7,9 @@ from keepsong.engine.lyrics.writing.prosody import count_syllables
 from keepsong.engine.options import Genre, Tempo, Vocal
 from keepsong.engine.request import SongRequest
 
-MAX_LINE_COUNT = 44
 # A sung line takes two bars, so these counts give about three minutes at each tempo.
 TARGET_LINE_COUNTS = {Tempo.SLOW: 26, Tempo.MEDIUM: 26, Tempo.FAST: 32}
+MAX_LINE_COUNTS = {Tempo.SLOW: 32, Tempo.MEDIUM: 44, Tempo.FAST: 44}
 MAX_SYLLABLE_COUNTS = {Tempo.SLOW: 330, Tempo.MEDIUM: 400, Tempo.FAST: 400}
 RAPPED_EXTRA_LINE_COUNT = 8  # A rapped line takes one bar.
 
@@ -17,6 +17,7 @@ RAPPED_EXTRA_LINE_COUNT = 8  # A rapped line takes one bar.
 @dataclass(frozen=True)
 class SongLength:
     target_line_count: int  # Bank lines fill a song up to this; only stories take it further.
+    max_line_count: int
     max_syllable_count: int
 
 
@@ -25,7 +26,9 @@ def choose_length(request: SongRequest) -> SongLength:
     is_light = request.vocal is Vocal.INSTRUMENTAL_LIGHT
     if not is_light and request.genre is Genre.HIP_HOP and request.tempo is Tempo.MEDIUM:
         line_count += RAPPED_EXTRA_LINE_COUNT
-    return SongLength(line_count, MAX_SYLLABLE_COUNTS[request.tempo])
+    return SongLength(
+        line_count, MAX_LINE_COUNTS[request.tempo], MAX_SYLLABLE_COUNTS[request.tempo]
+    )
 
 
 @dataclass
@@ -50,7 +53,7 @@ class Draft:
     def fits(self, length: SongLength) -> bool:
         lines = self.list_lines()
         syllable_count = sum(map(count_syllables, lines))
-        return len(lines) <= MAX_LINE_COUNT and syllable_count <= length.max_syllable_count
+        return len(lines) <= length.max_line_count and syllable_count <= length.max_syllable_count
 
     def build_lyrics(self) -> Lyrics:
         return Lyrics(

@@ -1,6 +1,6 @@
 """The forms that bank lines give to story lines. Each holds alternatives until it is written."""
 
-from collections.abc import Callable, Sequence
+from collections.abc import Sequence
 from dataclasses import dataclass
 
 from keepsong.engine.lyrics.writing.assembly.candidates import Candidate
@@ -32,8 +32,9 @@ class Closing:
 
     @property
     def line_count(self) -> int:
-        phrase_line_count = len(self.phrases[0].lines) if self.phrases else 0
-        return self.has_intro + (2 if self.lead_ins else phrase_line_count)
+        if self.lead_ins:
+            return self.has_intro + len(self.lead_ins[0].candidate.lines) + 1
+        return self.has_intro + (len(self.phrases[0].lines) if self.phrases else 0)
 
     def write_stanza(self, story_lines: Lines, picker: PhrasePicker) -> Lines:
         closing_lines = self._write_closing_lines(picker) if self.phrases or self.lead_ins else ()
@@ -50,22 +51,3 @@ class Closing:
             return choice.lines
         [ending] = picker.pick_lines(endings_by_lead_in[choice])
         return (*choice.lines, ending.removeprefix("And "))
-
-
-@dataclass(frozen=True)
-class AsideClosing:
-    """Three bank lines after one story line: an aside, and a closing that rhymes with it."""
-
-    cost: float
-    asides: Sequence[Candidate]
-    close_lines: Callable[[Lines], Closing]
-    has_rhyme = True
-    has_intro = False
-    line_count = 3
-
-    def write_stanza(self, story_lines: Lines, picker: PhrasePicker) -> Lines:
-        lines = (*story_lines, *picker.pick_lines(self.asides))
-        return self.close_lines(lines).write_stanza(lines, picker)
-
-
-StanzaForm = Closing | AsideClosing

@@ -22,6 +22,8 @@ WISH_TAG_PATTERNS = {
     ),
     # "Never stop dancing"
     "continuation": re.compile(r"\b(keep|stay|never (stop|change|lose)|always be|continue)"),
+    # "Many more mornings on the porch"
+    "repetition": re.compile(r"\b(?<!no )(?<!one )(more(?! than)|another \w+ years)\b"),
 }
 # Tones that apply to a whole stanza when any of its statements has them.
 LASTING_TONES = frozenset({"hardship", "death", "meeting", "lesson"})

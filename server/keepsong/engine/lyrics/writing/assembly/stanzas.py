@@ -12,7 +12,7 @@ from keepsong.engine.lyrics.writing.assembly.line_breaking import (
     keep_cheapest,
     list_layouts,
 )
-from keepsong.engine.lyrics.writing.assembly.stanza_forms import StanzaForm
+from keepsong.engine.lyrics.writing.assembly.stanza_forms import Closing
 from keepsong.engine.lyrics.writing.bank.phrases import Lines
 from keepsong.engine.lyrics.writing.prosody import count_syllables
 from keepsong.engine.lyrics.writing.stories.model import Statement, Story, StoryKind
@@ -30,7 +30,7 @@ INTERRUPTED_REFERENCE_COST = 4.0
 class Stanza:
     statements: Sequence[Statement]
     story_lines: Lines
-    form: StanzaForm
+    form: Closing
     cost: float
     starts_story: bool
 

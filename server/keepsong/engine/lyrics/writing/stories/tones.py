@@ -7,7 +7,6 @@ from itertools import pairwise
 from keepsong.engine.lyrics.writing.parsing.morphology import list_lemmas
 from keepsong.engine.lyrics.writing.parsing.syntax import find_head_noun, find_subject
 from keepsong.engine.lyrics.writing.parsing.tree import Node
-from keepsong.engine.lyrics.writing.parsing.vocabulary import PROPER_NOUNS
 from keepsong.engine.lyrics.writing.stories.frames.context import FrameContext
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
 from keepsong.engine.lyrics.writing.stories.vocabulary import (
@@ -36,7 +35,7 @@ def find_tones(leaves: Sequence[Node]) -> frozenset[str]:
     flags = {
         "shared": bool(terms & SINGER_PRONOUNS),
         "meeting": tells_of_meeting(leaves),
-        "trip": bool(terms & CUES["trip"]) or tells_of_visit(leaves),
+        "support": tells_of_support(leaves),
     }
     return frozenset(tones | {tone for tone in flags if flags[tone]})
 
@@ -69,11 +68,14 @@ def tells_of_meeting(leaves: Sequence[Node]) -> bool:
     return is_mutual or bool(list_terms(leaf.text for leaf in leaves) & CUES["meeting"])
 
 
-def tells_of_visit(leaves: Sequence[Node]) -> bool:
-    return any(
-        list_lemmas(verb.word) & {"see", "visit"} and place.word in PROPER_NOUNS["places"]
-        for verb, place in pairwise(leaves)
+def tells_of_support(leaves: Sequence[Node]) -> bool:
+    """Return True for "you sat with me". In a story of hardship, such a deed gets thanks."""
+    verbs = (
+        leaf for leaf in leaves if leaf.form and list_lemmas(leaf.word) & CUES["support_verbs"]
     )
+    subjects = filter(None, map(find_subject, verbs))
+    mentions_singer = any(leaf.text in ("I", "my", "me", "us", "our") for leaf in leaves)
+    return mentions_singer and any(subject.text == "you" for subject in subjects)
 
 
 def find_favor_tones(leaves: Sequence[Node]) -> set[str]:
