@@ -19,7 +19,7 @@ from keepsong.engine.composition.midi import build_midi_file
 from keepsong.engine.composition.model import Score
 from keepsong.engine.generator import INSTRUMENTAL_FILE_NAME, SONG_FILE_NAME, ProgressCallback
 from keepsong.engine.mixing.band import mix_band
-from keepsong.engine.mixing.dynamics import duck_band
+from keepsong.engine.mixing.dynamic_equalizer import duck_band
 from keepsong.engine.mixing.encoding import Segment, start_encoding, write_m4a
 from keepsong.engine.mixing.master import master_audio
 from keepsong.engine.mixing.tags import write_tags
@@ -82,7 +82,7 @@ def render_song_files(
             instrumental_future = executor.submit(_encode_master, band.copy(), executor)
         voices, timings = voices_future.result()
         report_progress(VOICES_PROGRESS)
-        duck_band(band, voices.lead, voices.singing)
+        duck_band(band, voices.lead, voices.line_spans)
         if ExtraOutput.STEMS in extra_outputs:
             _write_stems(song.score, voices.lead, band, output_directory)
         band += voices.bus
@@ -106,7 +106,7 @@ def render_clip(score: Score, output_path: Path) -> None:
         if voices_future:
             voices, _ = voices_future.result()
             mix *= SUNG_CLIP_BAND_GAIN
-            duck_band(mix, voices.lead, voices.singing)
+            duck_band(mix, voices.lead, voices.line_spans)
             mix += voices.bus
         write_m4a(_encode_master(mix, executor), output_path)
 

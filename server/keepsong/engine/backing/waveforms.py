@@ -12,6 +12,7 @@ MAX_RELEASE_SECONDS = 4.0
 RELEASE_CHUNK_FRAME_COUNT = 8192
 # A waveform ends when it has decayed this far below its peak.
 DECAY_FLOOR_GAIN = convert_db_to_gain(-54)
+END_FADE_FRAME_COUNT = count_frames(0.01)
 REFERENCE_VELOCITY = 100
 REFERENCE_FRAME_COUNT = 16_384
 REFERENCE_RMS = 0.05
@@ -30,7 +31,12 @@ def synthesize_note(synthesizer: Synthesizer, articulation: Articulation) -> Aud
             break
     synthesizer.stop_all_sound()
     waveform = np.concatenate(chunks, axis=1)
-    return waveform[:, : np.flatnonzero((waveform > floor).any(axis=0)).max(initial=0)]
+    is_audible = (waveform > floor).any(axis=0)
+    waveform = waveform[:, : len(is_audible) - is_audible[::-1].argmax()]
+    # A step, even from the level of the floor, is a click above a dark instrument's spectrum.
+    ending = waveform[:, -END_FADE_FRAME_COUNT:]
+    ending *= np.linspace(1, 0, ending.shape[1], dtype=np.float32)
+    return waveform
 
 
 def synthesize_reference(synthesizer: Synthesizer, pitch: int) -> Audio:

@@ -11,9 +11,9 @@ from keepsong.engine.mixing.loudness import (
     BLOCK_SECONDS,
     BLOCK_SIZE,
     K_WEIGHTING,
+    get_block_range,
     integrate_loudness,
     measure_block_powers,
-    slice_blocks,
 )
 
 # One value for each block of audio.
@@ -48,7 +48,7 @@ def automate_loudness(audio: Audio, targets: Sequence[LoudnessTarget]) -> None:
     """Move each span of audio towards its target in place, with ramps between the spans."""
     powers = measure_block_powers(audio, K_WEIGHTING)
     corrections_db = [
-        lufs - integrate_loudness(slice_blocks(powers, start_seconds, end_seconds))
+        lufs - integrate_loudness(powers[get_block_range((start_seconds, end_seconds))])
         for start_seconds, end_seconds, lufs in targets
     ]
     median_db = np.median(corrections_db)

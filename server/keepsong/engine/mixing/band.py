@@ -6,6 +6,7 @@ from concurrent.futures import Executor
 import numpy as np
 
 from keepsong.engine.audio import (
+    SAMPLE_RATE,
     Audio,
     convert_db_to_gain,
     count_frames,
@@ -30,8 +31,11 @@ from keepsong.engine.mixing.stereo import (
 # The band's loudness difference between section intensities 0 and 1.
 INTENSITY_RANGE_DB = 7.0
 # Makes up for part of the voice's loudness in sections without it.
-INSTRUMENTAL_LIFT_DB = 1.0
+INSTRUMENTAL_LIFT_DB = 1.25
 SECTION_RAMP_SECONDS = 0.4
+# Looped samples would hold the last chord at its full level until their release cuts it off.
+LAST_CHORD_HOLD_SECONDS = 0.4
+LAST_CHORD_DECAY_DB_PER_SECOND = 7.0
 
 
 class BandBus:
@@ -85,7 +89,15 @@ def mix_band(
     scale_stereo_width(band, production.era.stereo_width)
     automate_loudness(band, _build_section_targets(score))
     saturate_audio(band, production.era.tape_ceiling_db)
+    _decay_last_chord(band, score)
     return band
+
+
+def _decay_last_chord(band: Audio, score: Score) -> None:
+    onset_seconds = max(note.start_seconds for track in score.tracks for note in track.notes)
+    tail = band[:, count_frames(onset_seconds + LAST_CHORD_HOLD_SECONDS) :]
+    times = np.arange(tail.shape[1]) / SAMPLE_RATE
+    tail *= convert_db_to_gain(-LAST_CHORD_DECAY_DB_PER_SECOND) ** times
 
 
 def _build_section_targets(score: Score) -> list[LoudnessTarget]:

@@ -13,6 +13,8 @@ from keepsong.engine.mixing.filters import Curve, compute_response
 # The mean square of each consecutive block, summed over channels.
 BlockPowers = NDArray[np.float32]
 BlockMask = NDArray[np.bool_]
+# A start and an end in seconds.
+Span = tuple[float, float]
 
 # The fastest FFT size near the standard's 100 ms.
 BLOCK_SIZE = 4096
@@ -28,8 +30,6 @@ K_WEIGHTING: Curve = (
     *((10, -23.8), (20, -13.3), (30, -8.3), (40, -5.6), (60, -2.9), (100, -1.1), (200, -0.25)),
     *((500, 0.05), (700, 0.2), (1000, 0.7), (1500, 2.0), (2000, 3.05), (3000, 3.8), (5000, 4.0)),
 )
-# The band that carries the intelligibility of words.
-PRESENCE_BAND: Curve = ((900, -80), (1000, 0), (4000, 0), (4400, -80))
 
 
 def measure_block_powers(audio: Audio, *curves: Curve, block_size: int = BLOCK_SIZE) -> BlockPowers:
@@ -78,8 +78,9 @@ def measure_loudness(audio: Audio) -> float:
     return integrate_loudness(powers * weighting_gain)
 
 
-def slice_blocks(powers: BlockPowers, start_seconds: float, end_seconds: float) -> BlockPowers:
-    return powers[round(start_seconds / BLOCK_SECONDS) : round(end_seconds / BLOCK_SECONDS)]
+def get_block_range(span: Span) -> slice:
+    start_seconds, end_seconds = span
+    return slice(round(start_seconds / BLOCK_SECONDS), round(end_seconds / BLOCK_SECONDS))
 
 
 def find_active_blocks(powers: BlockPowers) -> BlockMask:

@@ -2,6 +2,9 @@
 
 from dataclasses import dataclass
 
+import numpy as np
+from scipy import ndimage
+
 from keepsong.engine.audio import (
     Audio,
     convert_db_to_gain,
@@ -15,15 +18,12 @@ from keepsong.engine.lyrics.model import SectionKind
 from keepsong.engine.mixing.automation import (
     Envelope,
     LoudnessTarget,
+    apply_gain_envelope,
     automate_loudness,
     fade_edges,
 )
-from keepsong.engine.mixing.dynamics import (
-    attenuate_audio,
-    compress_audio,
-    detect_singing,
-    reduce_sibilance,
-)
+from keepsong.engine.mixing.dynamic_equalizer import reduce_sibilance
+from keepsong.engine.mixing.dynamics import compress_audio
 from keepsong.engine.mixing.filters import Curve, convolve_audio, equalize_in_place
 from keepsong.engine.mixing.impulse_responses import (
     build_echo_response,
@@ -33,6 +33,7 @@ from keepsong.engine.mixing.impulse_responses import (
 from keepsong.engine.mixing.loudness import (
     K_WEIGHTING,
     BlockPowers,
+    Span,
     find_active_blocks,
     integrate_loudness,
     measure_block_powers,
@@ -48,7 +49,7 @@ from keepsong.engine.mixing.stereo import add_panned_audio, create_doubles, scal
 from keepsong.engine.mixing.tone import design_corrective_curve
 from keepsong.engine.vocals.renderer import VocalStems
 
-LEAD_LUFS = REFERENCE_LUFS - 1.0
+LEAD_LUFS = REFERENCE_LUFS - 0.5
 # The lead's loudness difference between section intensities 0 and 1.
 INTENSITY_RANGE_DB = 4.0
 VOICE_TONE: Curve = ((40, -24), (90, -3), (160, -1), (350, -1.5), (800, 0), (7000, 0), (12000, 1.5))
@@ -60,7 +61,7 @@ VOICE_OCTAVE_LIMITS = {
     4000: OctaveLimit(min_db=-14.5, max_db=-12),
     8000: OctaveLimit(min_db=-25, max_db=-17),
 }
-LEAD_COMPRESSION = Compression(threshold_db=-3, ratio=3, attack_ms=8, release_ms=120)
+LEAD_COMPRESSION = Compression(threshold_db=-4.5, ratio=3, attack_ms=8, release_ms=120)
 # Supporting voices leave the consonants to the lead.
 PARTNER_TONE: Curve = ((3500, 0), (6000, -5))
 HARMONY_TONE: Curve = ((100, -8), (300, -1), (1200, 0), (3000, -2), (6500, -7), (12000, -3))
@@ -70,26 +71,30 @@ HARMONY_DB = -8.0
 DOUBLE_FADE_SECONDS = 0.15
 # Reverb and echo are lower under the words, and rise to their full level in the rests.
 AMBIENCE_DUCKING_DB = 3.0
+# They stay low through shorter rests than this, so that they do not pump between words.
+AMBIENCE_HOLD_BLOCK_COUNT = 7
+AMBIENCE_RAMP_BLOCK_COUNT = 3
 
 
 @dataclass(frozen=True)
 class VocalMix:
     lead: Audio  # Mono, at its level in bus, without doubles, reverb or echo.
     bus: Audio  # Stereo: every voice and effect.
-    singing: Envelope  # From detect_singing.
+    line_spans: tuple[Span, ...]
 
 
 def mix_voices(stems: VocalStems, score: Score) -> VocalMix:
     """Return the finished voices. This overwrites the arrays of stems, to limit peak memory."""
     production = load_production(score.genre, score.era)
     lead = _process_lead(stems.lead, score, production)
-    singing = detect_singing(lead)
-    bus = _mix_supporting_voices(stems, lead, production)
+    lead_powers = measure_block_powers(lead, K_WEIGHTING)
+    bus = _mix_supporting_voices(stems, lead_powers, production)
     add_panned_audio(bus, lead, pan=0)
     _add_chorus_doubles(bus, lead, score, production)
-    bus += _render_ambience(bus, singing, score, production)
+    bus += _render_ambience(bus, _detect_singing(lead_powers), score, production)
     scale_stereo_width(bus, production.era.stereo_width)
-    return VocalMix(lead, bus, singing)
+    line_spans = ((line.words[0].start_sec, line.words[-1].end_sec) for line in stems.timings.lines)
+    return VocalMix(lead, bus, tuple(line_spans))
 
 
 def _process_lead(lead: Audio, score: Score, production: Production) -> Audio:
@@ -111,8 +116,9 @@ def _equalize_voice(stem: Audio, *curves: Curve) -> None:
     equalize_in_place(stem, correction, VOICE_TONE, *curves)
 
 
-def _mix_supporting_voices(stems: VocalStems, lead: Audio, production: Production) -> Audio:
-    lead_powers = measure_block_powers(lead, K_WEIGHTING)
+def _mix_supporting_voices(
+    stems: VocalStems, lead_powers: BlockPowers, production: Production
+) -> Audio:
     bus = stems.harmonies.T
     _equalize_voice(bus, HARMONY_TONE, production.era.tone)
     _match_lead_level(bus, lead_powers, HARMONY_DB)
@@ -142,6 +148,13 @@ def _add_chorus_doubles(bus: Audio, lead: Audio, score: Score, production: Produ
             bus[:, start:end] += doubles * convert_db_to_gain(production.era.double_db)
 
 
+def _detect_singing(lead_powers: BlockPowers) -> Envelope:
+    """Return an envelope that is 1 during phrases and ramps to 0 in rests."""
+    activity = find_active_blocks(lead_powers).astype(np.float32)
+    held = ndimage.grey_closing(activity, AMBIENCE_HOLD_BLOCK_COUNT)
+    return np.asarray(ndimage.uniform_filter1d(held, AMBIENCE_RAMP_BLOCK_COUNT))
+
+
 def _render_ambience(bus: Audio, singing: Envelope, score: Score, production: Production) -> Audio:
     reverb_db = production.era.voice_reverb_db + production.genre.reverb_db
     response = sum_responses(
@@ -149,11 +162,11 @@ def _render_ambience(bus: Audio, singing: Envelope, score: Score, production: Pr
         build_echo_response(production.era.echo, score.beats_per_minute),
     )
     ambience = convolve_audio(fold_to_mono(bus), response)
-    attenuate_audio(ambience, AMBIENCE_DUCKING_DB * singing)
+    apply_gain_envelope(ambience, convert_db_to_gain(-AMBIENCE_DUCKING_DB) ** singing)
     return ambience
 
 
-def _get_sung_span(section: ScoreSection) -> tuple[float, float]:
+def _get_sung_span(section: ScoreSection) -> Span:
     """Return the times of the first and last note, which pickups can place outside section."""
     first_note = section.lines[0].lead.notes[0]
     last_note = section.lines[-1].lead.notes[-1]

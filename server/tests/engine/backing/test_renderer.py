@@ -41,6 +41,13 @@ def test_a_note_lasts_for_its_duration(duration_seconds):
     assert end_seconds == pytest.approx(duration_seconds, abs=0.04)
 
 
+@pytest.mark.parametrize("program", [PIANO, ORGAN, FLUTE])
+def test_a_note_ends_without_a_step(program):
+    audio = np.trim_zeros(fold_to_mono(render_notes(Note(0, 0.3, 48, 90), program=program)))
+
+    assert abs(audio[-1]) < audio.max() * 1e-4
+
+
 def test_close_velocities_keep_their_level_difference():
     soft, loud = np.split(render_notes(Note(0, 1, 60, 81), Note(1.5, 1, 60, 91)), 2, axis=-1)
 

@@ -4,7 +4,7 @@ from itertools import product
 import pytest
 
 from keepsong.engine.audio import count_frames
-from keepsong.engine.composition.model import Score, ScoreSection, TrackRole
+from keepsong.engine.composition.model import Note, Score, ScoreSection, TrackRole
 from keepsong.engine.lyrics.model import SectionKind
 from keepsong.engine.mixing.band import mix_band
 from keepsong.engine.mixing.channel import render_channel
@@ -73,6 +73,16 @@ def test_loudness_follows_section_intensity():
     soft, loud = (measure_loudness(slice_seconds(band, start, start + 3.5)) for start in (0, 4))
 
     assert loud - soft == pytest.approx(3.5, abs=0.3)
+
+
+def test_a_sustained_last_chord_dies_away():
+    band = mix_track(build_track([Note(0, 3.5, 60, 90)], program=ORGAN), Era.SEVENTIES)
+
+    start_db, end_db = (
+        measure_level_db(slice_seconds(band, start, start + 0.4)) for start in (0, 3)
+    )
+
+    assert end_db < start_db - 15
 
 
 def test_the_1950s_are_almost_mono():
