@@ -48,7 +48,7 @@ WORD_TOO_LONG_MESSAGE = "“{word:.20}…” is too long to sing in one breath. 
 
 def validate_request(request: SongRequest) -> None:
     """Raise RequestRefusedError unless every field that is in use can be sung."""
-    for field, text in list_texts(request):
+    for field, text in dict.fromkeys(list_texts(request)):
         validate_content(field, text, request.recipient_name)
     if request.recipient_name:
         validate_name_length("recipientName", request.recipient_name)

@@ -13,13 +13,19 @@ MAX_CANDIDATE_COUNT = 32
 MIN_STEM_LENGTH = 3
 MAX_STEM_LENGTH = 12
 SUFFIXES = "s es ed ing er est ly ness less ful ish y ie ies".split()
-# British spelling patterns and their American equivalents.
-AMERICAN_SPELLINGS = (
+# British spellings, elisions and common misspellings, and their equivalents in the dictionary.
+SPELLING_VARIANTS = (
     (r"(?<=\w\w)our", "or"),
     (r"(?<=\w\w[iy])s(?=e[ds]?$|ing$|ation)", "z"),
     (r"(?<=[tb])re(?=s?$)", "er"),
     (r"ence(?=s?$)", "ense"),
     (r"ll(?=ed$|ing$|ers?$|ous$)", "l"),
+    (r"(?<=[^aeiou])ae(?=[dm])", "e"),
+    (r"(?<=\w\w)'(?=[lnr])", "e"),
+    (r"ei", "ie"),
+    (r"ie", "ei"),
+    (r"ate(?=ly$)", "ite"),
+    (r"(\w)\1([aeiou])(\w)", r"\1\2\3\3"),  # "tommorow"
 )
 
 
@@ -34,7 +40,7 @@ def transcribe_english(spelling: str) -> str | None:
     return (
         look_up_word(spelling)
         or transcribe_dropped_g(spelling)
-        or transcribe_british(spelling)
+        or transcribe_variant(spelling)
         or transcribe_elongated(spelling)
         or transcribe_suffixed(spelling)
         or transcribe_compound(spelling)
@@ -48,8 +54,8 @@ def transcribe_dropped_g(spelling: str) -> str | None:
     return re.sub("ng$", "n", full_form) if full_form else None
 
 
-def transcribe_british(spelling: str) -> str | None:
-    variants = (re.sub(pattern, letters, spelling) for pattern, letters in AMERICAN_SPELLINGS)
+def transcribe_variant(spelling: str) -> str | None:
+    variants = (re.sub(pattern, letters, spelling) for pattern, letters in SPELLING_VARIANTS)
     return next(filter(None, map(look_up_word, variants)), None)
 
 

@@ -1,10 +1,9 @@
 """Interpretation of the user's pronunciation hints."""
 
+import re
 from collections.abc import Sequence
 from difflib import SequenceMatcher
 from functools import cache
-
-import regex
 
 from keepsong.engine.pronunciation.english import look_up_word
 from keepsong.engine.pronunciation.expansion import expand_text
@@ -24,26 +23,26 @@ from keepsong.engine.request import PronunciationHint
 MAX_NAME_SYLLABLE_COUNT = 16
 MAX_NAME_PART_COUNT = 8
 # "Siobhan → ", "it's pronounced ", "sounds like "
-PREFIX_PATTERN = regex.compile(
+PREFIX_PATTERN = re.compile(
     r"^(?:.*(?:→|->|=|:)\s*)?\W*"
     r"(?:(?:it['’]?s? |we |just )?(?:pronounced?(?: it)?|say it|said|sounds)(?: as| like)? "
     r"|like (?=\S{3})|(?:it['’]s|(?:we|just) say) |(?:its|say) (?=\w+-))?",
-    regex.IGNORECASE,
+    re.IGNORECASE,
 )
 # A description, from its first word to the end: "(rhymes with Steve)", ", not NEE-am"
-COMMENT_PATTERN = regex.compile(
+COMMENT_PATTERN = re.compile(
     r"(?:\s\(|(?:^|[\s,;])(?:rhymes?|as in|not|stress|emphasis|accent|same as)\s"
     r"|\s(?:sounds )?like\s|\sor\s(?=\S*(?-i:[-A-Z]))|\s(?:please|pls|thanks)\b).*",
-    regex.IGNORECASE,
+    re.IGNORECASE,
 )
-# Descriptions that modify the rest of the hint, digits, and phonetic symbols.
-UNREADABLE_PATTERN = regex.compile(
+# Descriptions that modify the rest of the hint, and phonetic symbols.
+UNREADABLE_PATTERN = re.compile(
     r"\b(?:silent|without|with an?|but|spell\w*|spelt|sounds?|looks|written|normal\w*|usual|idk)\s"
-    r"|^(?:the|hard|soft|long|short)\s\w\s|^the\s|\bn/a\b|\p{Number}|[\u0250-\u02af\u02c8\u02d0æðθŋ]",
-    regex.IGNORECASE,
+    r"|^(?:the|hard|soft|long|short)\s\w\s|^the\s|\bn/a\b|[\u0250-\u02af\u02c8\u02d0æðθŋ]",
+    re.IGNORECASE,
 )
 # A name that has an "o", and no spelling of the vowel of "cow".
-LONG_O_PATTERN = regex.compile("(?!.*(?:a[ou]|o[uw])).*o.*")
+LONG_O_PATTERN = re.compile("(?!.*(?:a[ou]|o[uw])).*o.*")
 
 Alignment = tuple[float, tuple[str | None, ...]]  # Cost, and a transcription for each name part.
 
@@ -72,15 +71,15 @@ def transcribe_hint(hint: PronunciationHint) -> dict[str, str]:
 
 def remove_restated_name(hint: PronunciationHint) -> str:
     """Return the "my-uh" of "Mya is my-uh", "Mya - my-uh" or "Mya (my-uh)"."""
-    pattern = rf"^{regex.escape(hint.name)}(?: is | [-–—] | ?\()"
-    return regex.sub(pattern, "", hint.hint, flags=regex.IGNORECASE)
+    pattern = rf"^{re.escape(hint.name)}(?: is | [-–—] | ?\()"
+    return re.sub(pattern, "", hint.hint, flags=re.IGNORECASE)
 
 
 def extract_segments(hint_text: str) -> list[str]:
     respelling = COMMENT_PATTERN.sub("", PREFIX_PATTERN.sub("", hint_text))
     segments = split_segments(respelling)
     is_unreadable = UNREADABLE_PATTERN.search(f"{respelling} ") or has_non_latin_letter(respelling)
-    if is_unreadable or not segments:
+    if is_unreadable or any(map(str.isnumeric, respelling)) or not segments:
         raise InvalidHintError(f"hint_text={hint_text!r} is not a respelling")
     if count_vowels(transcribe_respelling(segments)) > MAX_NAME_SYLLABLE_COUNT:
         raise InvalidHintError(f"hint_text={hint_text!r} exceeds MAX_NAME_SYLLABLE_COUNT")
@@ -120,8 +119,8 @@ def resolve_segment(segment: str, part: str, default_transcription: str) -> str:
     spelling, lowercase_segment = fold_spelling(part), segment.lower()
     if lowercase_segment == "gee" and "jh" in default_transcription:  # Angie, unlike Geeta.
         resolved_segment = "jee"
-    elif lowercase_segment.endswith("ow") and LONG_O_PATTERN.fullmatch(spelling):  # Chloe
-        resolved_segment = f"{lowercase_segment[:-1]}h"
+    elif lowercase_segment.endswith(("ow", "own")) and LONG_O_PATTERN.fullmatch(spelling):  # Chloe
+        resolved_segment = lowercase_segment.replace("ow", "oh")
     elif segment == "A" and default_transcription.startswith("ey"):  # Eilidh, unlike Amir.
         resolved_segment = "ay"
     else:

@@ -108,8 +108,10 @@ def spell_plural(match: re.Match[str]) -> str:
 
 
 def spell_measure(match: re.Match[str]) -> str:
-    singular, plural = load_table("units.txt")[match[2].lower()].split(", ")
-    return f"{spell_quantity(match[1])} {singular if match[1] == '1' else plural}"
+    """A hyphenated unit is singular: "10-min" is "ten minute"."""
+    amount, hyphen, unit = match.groups()
+    singular, plural = load_table("units.txt")[unit.lower()].split(", ")
+    return f"{spell_quantity(amount)} {singular if amount == '1' or hyphen else plural}"
 
 
 CURRENCY = f"(?P<currency>[{''.join(CURRENCIES)}])"
@@ -136,7 +138,7 @@ READINGS: tuple[tuple[str, Callable[[re.Match[str]], str]], ...] = (
     (r"(\d+)[x×](?=\d)", lambda match: f"{match[1]} by"),
     # A range has two different numbers, unlike "50-50" and "1-2-3".
     (r"(?<!-)(\d+)[-–](?!\1\b)(?=\d++(?!-\d))", lambda match: f"{spell_number(match[1])} to"),
-    (rf"({NUMBER})({UNIT}){WORD_END}", spell_measure),
+    (rf"({NUMBER})(-?)({UNIT}){WORD_END}", spell_measure),
     (r"#(?=\d)", lambda _: "number"),
     (NUMBER, lambda match: spell_number(match[0])),
 )

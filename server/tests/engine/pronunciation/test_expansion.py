@@ -124,6 +124,7 @@ def test_ambiguous_date_names_no_month():
         ("$5-10", "five to ten dollars"),
         ("20 €", "twenty euros"),
         ("a 2hr drive", "a two hour drive"),
+        ("our 40-km ride", "our forty kilometer ride"),
         ("20 min late", "twenty minutes late"),
         ("5ft 2in", "five foot two"),
         ("-10°C", "minus ten degrees"),

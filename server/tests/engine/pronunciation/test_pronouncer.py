@@ -46,6 +46,12 @@ def test_spelled_letter_a_has_its_name():
         ("flavourful", "flavorful"),
         ("memorised", "memorized"),
         ("café", "cafe"),
+        ("paediatric", "pediatric"),
+        ("heav'n", "heaven"),
+        ("freind", "friend"),
+        ("wierd", "weird"),
+        ("definately", "definitely"),
+        ("tommorow", "tomorrow"),
     ],
 )
 def test_variant_spelling_sounds_like_the_standard_one(typed, standard):
@@ -72,6 +78,7 @@ def test_words_outside_the_dictionary_are_derived(text, expected):
     ("text", "expected"),
     [
         ("close your eyes", "K.L.OW.Z"),
+        ("so close your sleepy eyes", "K.L.OW.Z"),
         ("hold me close", "K.L.OW.S"),
         ("we live here", "L.IH.V"),
         ("live music", "L.AY.V"),
