@@ -183,6 +183,8 @@ def test_members_of_a_couple_are_named_once():
         ("she is the bravest woman i know", "you were the bravest woman I know"),
         ("her house smells of coffee", "your house smelled of coffee"),
         ("she's never missed a game", "you never missed a game"),
+        ("she's always said what she thinks", "you always said what you thought"),
+        ("she never let go of my hand", "you never let go of my hand"),
         ("cant pass a bakery", "you couldn't pass a bakery"),
     ],
 )

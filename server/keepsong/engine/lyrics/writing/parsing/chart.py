@@ -7,6 +7,7 @@ import numpy as np
 from keepsong.engine.lyrics.writing.parsing.grammar import SEQUENCE_SEPARATOR, Costs, load_grammar
 from keepsong.engine.lyrics.writing.parsing.tokens import Token
 from keepsong.engine.lyrics.writing.parsing.tree import Node
+from keepsong.engine.lyrics.writing.parsing.word_rules import LEFT, RIGHT, WordRules
 
 # Bounds the parse time, which is quadratic in the length of the longest phrase.
 MAX_PHRASE_LENGTH = 30
@@ -23,7 +24,6 @@ class Chart:
     def __init__(self, tokens: Sequence[Token]) -> None:
         self._tokens = tokens
         self._grammar = load_grammar()
-        self._lexical_costs = self._build_lexical_costs()
         max_length = min(len(tokens), MAX_PHRASE_LENGTH)
         span_shape = (max_length + 1, len(tokens) + 1)
         rule_shape = (*span_shape, len(self._grammar.phrase_pair_rules.costs))
@@ -32,15 +32,22 @@ class Chart:
         # The costs of each phrase pair's children: by span start on the left, by end on the right.
         self._left_costs = np.empty(rule_shape, dtype=np.float32)
         self._right_costs = np.empty(rule_shape, dtype=np.float32)
-        self._store_costs(1, self._lexical_costs.copy())
+        token_costs = self._build_lexical_costs()
+        self._store_costs(1, token_costs)
+        self._word_rules = (
+            WordRules(self._grammar.word_first_rules, token_costs, LEFT),
+            WordRules(self._grammar.word_last_rules, token_costs, RIGHT),
+        )
         for length in range(2, max_length + 1):
             self._store_costs(length, self._apply_binary_rules(length))
 
-    def get_costs_ending_at(self, symbols: Sequence[str], end: int) -> Costs:
-        """Return the costs of symbols over the spans before end. Row i has length i + 1."""
-        lengths = np.arange(1, min(end, MAX_PHRASE_LENGTH) + 1)
+    def get_costs_by_end(self, symbols: Sequence[str]) -> Costs:
+        """Return the costs of symbols, indexed by span end, span length minus one and symbol."""
         symbol_ids = [self._grammar.symbol_ids[symbol] for symbol in symbols]
-        return self._costs[lengths, end - lengths][:, symbol_ids]
+        costs = create_costs(len(self._tokens) + 1, len(self._costs) - 1, len(symbols))
+        for length, span_costs in enumerate(self._costs[1:], start=1):
+            costs[length:, length - 1] = span_costs[:-length].take(symbol_ids, axis=1)
+        return costs
 
     def build_tree(self, symbol: str, start: int, end: int) -> Node:
         """Return the cheapest parse of the span as symbol, whose cost must be finite."""
@@ -65,10 +72,8 @@ class Chart:
         grammar = self._grammar
         span_count = len(self._tokens) - length + 1
         costs = create_costs(span_count, len(grammar.symbols))
-        for rules, split in ((grammar.word_first_rules, 1), (grammar.word_last_rules, length - 1)):
-            left = self._costs[split, :span_count].take(rules.children[0], axis=1)
-            right = self._costs[length - split, split:][:span_count].take(rules.children[1], axis=1)
-            rules.relax_parents(costs, left + right + (split - 1) * rules.distance_costs)
+        for rules in self._word_rules:
+            rules.relax_parents(costs, self._costs[length - 1], length)
         left = self._left_costs[1:length, :span_count]
         right = self._right_costs[length - 1 : 0 : -1, length:]
         grammar.phrase_pair_rules.relax_parents(costs, (left + right).min(axis=0))

@@ -1,7 +1,6 @@
 """Reading costs that depend on the adjacent words."""
 
 from collections.abc import Sequence
-from dataclasses import replace
 
 from keepsong.engine.lyrics.writing.parsing.morphology import find_lemmas, list_lemmas
 from keepsong.engine.lyrics.writing.parsing.tokens import Token
@@ -142,7 +141,5 @@ def is_likely_head(word: str) -> bool:
 def add_costs(token: Token, costs: dict[str, float]) -> Token:
     if not costs:
         return token
-    readings = (
-        replace(item, cost=item.cost + costs.get(item.category, 0)) for item in token.readings
-    )
+    readings = (item.add_cost(costs.get(item.category, 0)) for item in token.readings)
     return Token(token.text, tuple(readings))

@@ -35,7 +35,7 @@ class RuleTable:
     """Rules with one child count, as arrays that are sorted by parent."""
 
     def __init__(self, rules: list[Rule], symbol_ids: dict[str, int]) -> None:
-        parents = np.array([symbol_ids[rule.parent] for rule in rules])
+        self.parents: Indexes = np.array([symbol_ids[rule.parent] for rule in rules])
         self.children: Indexes = np.array(
             [[symbol_ids[child] for child in rule.children] for rule in rules]
         ).T
@@ -45,8 +45,8 @@ class RuleTable:
             np.float32(SHORT_PHRASE_DISTANCE_COST),
             np.float32(DISTANCE_COST),
         )
-        self._parents, self._group_starts = np.unique(parents, return_index=True)
-        self._offsets: list[int] = parents.searchsorted(range(len(symbol_ids) + 1)).tolist()
+        self._distinct_parents, self._group_starts = np.unique(self.parents, return_index=True)
+        self._offsets: list[int] = self.parents.searchsorted(range(len(symbol_ids) + 1)).tolist()
 
     def get_rule_slice(self, parent_id: int) -> slice:
         return slice(self._offsets[parent_id], self._offsets[parent_id + 1])
@@ -54,7 +54,9 @@ class RuleTable:
     def relax_parents(self, costs: Costs, child_costs: Costs) -> None:
         """Lower costs (spans, symbols) where a rule is cheaper, from child_costs (spans, rules)."""
         best_costs = np.minimum.reduceat(child_costs + self.costs, self._group_starts, axis=1)
-        costs[:, self._parents] = np.minimum(costs.take(self._parents, axis=1), best_costs)
+        costs[:, self._distinct_parents] = np.minimum(
+            costs.take(self._distinct_parents, axis=1), best_costs
+        )
 
 
 @dataclass(frozen=True)

@@ -2,7 +2,6 @@
 
 import re
 from collections.abc import Iterator
-from dataclasses import replace
 from functools import lru_cache
 
 from keepsong.engine.lyrics.writing.parsing.morphology import (
@@ -76,7 +75,7 @@ def list_readings(word: str) -> Iterator[Reading]:
     elif word != key and word != "I":
         yield from list_name_readings(word, 0.0)
         # Phones capitalize ordinary words by accident, as in "she Loves tea".
-        yield from (replace(item, cost=item.cost + RARE_COST) for item in list_common_readings(key))
+        yield from (item.add_cost(RARE_COST) for item in list_common_readings(key))
     else:
         yield from list_common_readings(key)
     yield from list_homograph_readings(word)

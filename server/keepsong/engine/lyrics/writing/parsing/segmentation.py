@@ -84,11 +84,12 @@ def find_best_steps(chart: Chart, tokens: Sequence[Token]) -> list[Step]:
     """Return, for each token boundary, the last segment of the cheapest path to it."""
     steps = [Step(0.0, CONNECTOR, 0)]
     start_costs = np.zeros((len(tokens), len(SEGMENT_SYMBOLS)))
+    costs_by_end = chart.get_costs_by_end(SEGMENT_SYMBOLS)
     for index, token in enumerate(tokens):
         path_cost, last_symbol, _ = steps[-1]
         start_costs[index] = list_start_costs(token, is_run_on=last_symbol != CONNECTOR)
         start_costs[index] += path_cost
-        phrase_costs = chart.get_costs_ending_at(SEGMENT_SYMBOLS, index + 1)
+        phrase_costs = costs_by_end[index + 1, : index + 1]
         costs = phrase_costs + start_costs[index::-1][: len(phrase_costs)]
         row, column = divmod(int(costs.argmin()), len(SEGMENT_SYMBOLS))
         phrase_step = Step(float(costs[row, column]), SEGMENT_SYMBOLS[column], index - row)

@@ -21,13 +21,13 @@ from keepsong.engine.pronunciation.dictionary import look_up_dictionary
 from keepsong.engine.pronunciation.terms import look_up_name
 
 NAME_WORDS = GIVEN_NAMES.union(*map(str.split, PROPER_SPELLINGS))
-CORRECTABLE_PATTERN = re.compile("[a-z]{4,20}")
+CORRECTABLE_PATTERN = re.compile("[a-z]{4,15}")
 STRETCHED_LETTER_PATTERN = re.compile(r"([a-z])\1{2,}")
 DOUBLE_LETTER_PATTERN = re.compile(r"(.)\1")
 # Shorter unknown words are often names or dishes that are one letter away from a common word.
 MIN_LENGTH_FOR_ANY_EDIT = 7
 MIN_LENGTH_FOR_OMISSION = 5
-MIN_CORRECTION_FREQUENCY = 5000
+MIN_CORRECTION_FREQUENCY = 2500
 
 
 @cache
@@ -51,7 +51,7 @@ def correct_spelling(word: str) -> str:
     for variant in list_informal_variants(word):
         if is_common_word(variant):
             return variant
-    if len(word) < MIN_LENGTH_FOR_ANY_EDIT and look_up_dictionary(word):  # A name or slang.
+    if look_up_dictionary(word):  # A name or slang. Most songs thus never load the spell checker.
         return word
     checker = load_spell_checker()
     candidates = [
@@ -65,7 +65,7 @@ def correct_spelling(word: str) -> str:
 def list_informal_variants(word: str) -> list[str]:
     """Return the standard spellings that word may stand for, as in "sooo", "dancin" and "crys"."""
     variants = [STRETCHED_LETTER_PATTERN.sub(repeat, word) for repeat in (r"\1\1", r"\1")]
-    if word in load_spell_checker():
+    if not word.endswith(("in", "ys")) or word in load_spell_checker():
         return variants
     return [*variants, re.sub("in$", "ing", word), re.sub("ys$", "ies", word)]
 

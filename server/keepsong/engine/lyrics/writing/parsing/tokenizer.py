@@ -1,7 +1,7 @@
 """Conversion of typed text to sentences of standard words."""
 
 import unicodedata
-from collections.abc import Iterator, Sequence
+from collections.abc import Iterable, Iterator, Sequence
 
 import regex
 
@@ -47,6 +47,9 @@ OPENING_WORDS = LINKING_WORDS | WORD_CLASSES["POSSESSIVE"] - {"her"} | {"a", "an
 NOUN_OR_VERB_MARKERS = frozenset("he she the her his their all other".split())
 DECORATION = "*"
 MIN_RUN_ON_PART_LENGTH = 14
+RUN_ON_OPENERS = frozenset("he she we they now".split())
+# Bounds the parse time. Only single letters or digits reach it within the length limit of a story.
+MAX_WORD_COUNT = 150
 
 
 def split_sentences(text: str, names: Sequence[str] = ()) -> list[list[str]]:
@@ -58,19 +61,21 @@ def split_sentences(text: str, names: Sequence[str] = ()) -> list[list[str]]:
         for words in scan_sentences(plain_text)
     )
     parts = (part for sentence in sentences for part in split_run_on(sentence))
-    return [part for part in map(trim_commas, parts) if part]
+    return list(limit_word_count(filter(None, map(trim_commas, parts))))
+
+
+def limit_word_count(sentences: Iterable[list[str]]) -> Iterator[list[str]]:
+    remaining_count = MAX_WORD_COUNT
+    for words in sentences:
+        if remaining_count > 0:
+            yield words[:remaining_count]
+        remaining_count -= len(words)
 
 
 def split_run_on(words: list[str]) -> list[list[str]]:
     """Cut a very long sentence before "and she" and the like, which shortens its parse."""
     for index in range(MIN_RUN_ON_PART_LENGTH, len(words) - MIN_RUN_ON_PART_LENGTH):
-        if words[index] in ("and", "but") and words[index + 1] in (
-            "he",
-            "she",
-            "we",
-            "they",
-            "now",
-        ):
+        if words[index] in ("and", "but") and words[index + 1] in RUN_ON_OPENERS:
             return [words[:index], *split_run_on(words[index:])]
     return [words]
 

@@ -1,20 +1,21 @@
 """The values that the tokenizer and the lexicon pass to the parser."""
 
 from collections.abc import Iterable
-from dataclasses import dataclass
+from typing import NamedTuple
 
 CLITICS = frozenset({"'s", "'re", "'ve", "'ll", "'d", "'m", "'"})
 
 
-@dataclass(frozen=True)
-class Reading:
+class Reading(NamedTuple):
     category: str  # A lexical category of grammar.txt.
     cost: float = 0.0
     respelling: str | None = None  # The intended spelling, if the reading assumes a typing error.
 
+    def add_cost(self, cost: float) -> "Reading":
+        return Reading(self.category, self.cost + cost, self.respelling)
 
-@dataclass(frozen=True)
-class Token:
+
+class Token(NamedTuple):
     """A word, a clitic, a comma, a multi-word name or a whole quotation."""
 
     text: str

@@ -22,13 +22,10 @@ class Node:
 
     def __post_init__(self) -> None:
         self.label, _, self.form = self.symbol.partition(".")
+        self.key = self.word.lower()
         self.leaves: list[Node] = list_leaves(self.children) if self.children else [self]
         for child in self.children:
             child.parent = self
-
-    @property
-    def key(self) -> str:
-        return self.word.lower()
 
     @property
     def text(self) -> str:
@@ -55,7 +52,12 @@ class Node:
 
     def list_ancestors(self) -> list["Node"]:
         """Return the ancestors, innermost first."""
-        return [self.parent, *self.parent.list_ancestors()] if self.parent else []
+        ancestors = []
+        node = self
+        while node.parent:
+            node = node.parent
+            ancestors.append(node)
+        return ancestors
 
     def find_root(self) -> "Node":
         return self.parent.find_root() if self.parent else self

@@ -3,6 +3,7 @@
 from keepsong.engine.lyrics.writing.parsing.morphology import inflect_verb
 from keepsong.engine.lyrics.writing.parsing.syntax import (
     CLAUSE_LABELS,
+    VERB_PHRASE_LABELS,
     find_main_clause,
     list_head_verbs,
 )
@@ -103,11 +104,13 @@ def is_about_recipient(clause: Node) -> bool:
 
 
 def shift_verb_to_past(verb: Node) -> None:
-    if verb.label != "HAVE":
+    if verb.label != "HAVE" and verb.text != "'ve":
         verb.replacement = get_past_form(verb)
     elif verb.text in ("have", "'ve") and verb.parent:  # "You've always been": "you always were".
         verb.replacement = ""
-        for participle in list_head_verbs(verb.parent.children[-1]):
+        rest = verb.parent.children[-1]
+        phrase = next((node for node in rest.walk() if node.label in VERB_PHRASE_LABELS), rest)
+        for participle in list_head_verbs(phrase):
             past_form = inflect_verb(participle.key, "en", "past")
             participle.replacement = {"been": "were", "got": "had"}.get(participle.key, past_form)
 

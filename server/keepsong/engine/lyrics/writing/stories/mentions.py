@@ -2,7 +2,6 @@
 
 import re
 from collections.abc import Sequence
-from dataclasses import replace
 
 from keepsong.engine.lyrics.writing.parsing.lexicon import create_token
 from keepsong.engine.lyrics.writing.parsing.spelling import is_common_word
@@ -68,10 +67,7 @@ def create_mention_token(words: Sequence[str], recipient: Recipient) -> Token:
     text = text.replace(" ,", ",")
     readings = [Reading("RECIPIENT.p" if recipient.is_plural else "RECIPIENT.s")]
     if text.islower() and is_common_word(text):  # As for the names Will, Hope and Mum.
-        readings.extend(
-            replace(item, cost=item.cost + COMMON_READING_COST)
-            for item in create_token(text).readings
-        )
+        readings.extend(item.add_cost(COMMON_READING_COST) for item in create_token(text).readings)
     return Token(text, tuple(readings))
 
 

@@ -30,7 +30,12 @@ from keepsong.engine.lyrics.writing.stories.coreference.resolution import (
     find_omissible_clause,
     resolve_story,
 )
-from keepsong.engine.lyrics.writing.stories.recipient import Gender, Recipient, find_name_gender
+from keepsong.engine.lyrics.writing.stories.recipient import (
+    Gender,
+    Recipient,
+    find_gender,
+    find_name_gender,
+)
 from keepsong.engine.lyrics.writing.stories.vocabulary import CUES, list_terms
 
 SAY_FORMS = frozenset({"say", "says", "said"})  # Unlike "tell", these take no listener as object.
@@ -38,6 +43,7 @@ COOKING_VERBS = frozenset("make makes bake bakes cook cooks".split())
 GENERIC_REMARK_PATTERN = re.compile(
     r"you (always|never|just|can|could) (\w+ )?(kn[eo]w|tell|feel|felt|hear|smell|leave|left)\b"
 )
+GENERAL_PRONOUNS = {"your": "their", "yourself": "themselves"}
 FIRST_PERSON_PRONOUNS = {"you": "me", "your": "my", "yours": "mine", "yourself": "myself"}
 
 
@@ -107,8 +113,9 @@ def name_couple_members(leaves: Sequence[Node], recipient: Recipient) -> None:
 
 def replace_reference(leaf: Node, references: References, recipient: Recipient) -> None:
     leaf.replacement = choose_pronoun(leaf, references, recipient)
-    if is_bound_by_relative(leaf):
-        leaf.replacement = {"your": "their", "yourself": "themselves"}.get(leaf.text, leaf.text)
+    if leaf.text in GENERAL_PRONOUNS and (description := find_binding_description(leaf)):
+        has_gender = any(map(find_gender, description.children[0].keys))  # "A man who loved his"
+        leaf.replacement = None if has_gender else GENERAL_PRONOUNS[leaf.text]
     function = find_noun_function(leaf)
     if function and function.label == "Subject" and function.parent and leaf.text != "yours":
         conjugate_for_plural(function.parent)
@@ -146,10 +153,11 @@ def choose_pronoun(leaf: Node, references: References, recipient: Recipient) -> 
     return "your" if leaf.label == "POSSESSIVE" or is_possessive else "you"
 
 
-def is_bound_by_relative(leaf: Node) -> bool:
-    """Return whether leaf is as "her" in "she is someone who speaks her mind"."""
+def find_binding_description(leaf: Node) -> Node | None:
+    """Return the predicate noun phrase for the "her" of "she is someone who speaks her mind"."""
     scope = leaf.find_ancestor("Relative", "Clause", "GapClause")
-    return bool(scope and scope.label == "Relative" and scope.find_ancestor("Predicate"))
+    is_bound = scope and scope.label == "Relative" and scope.find_ancestor("Predicate")
+    return scope.parent if scope and is_bound else None
 
 
 def is_generic_you(leaf: Node, segment: Node, references: References) -> bool:

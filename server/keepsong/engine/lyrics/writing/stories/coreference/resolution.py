@@ -52,8 +52,9 @@ def visit_leaf(leaf: Node, discourse: Discourse) -> None:
     elif leaf.key in ("you", "your") and not discourse.mentions_recipient(discourse.leaves):
         discourse.is_second_person = True
     elif antecedent := create_antecedent(leaf):
+        is_recipients_kind = leaf.key in discourse.recipient.relationship
         # In a song for a dog, "he didn't want a dog" introduces no second one.
-        if not (antecedent.is_indefinite and leaf.key in discourse.recipient.relationship):
+        if not (antecedent.is_indefinite and is_recipients_kind):
             discourse.antecedents.append(antecedent)
 
 

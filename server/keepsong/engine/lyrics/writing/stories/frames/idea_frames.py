@@ -32,7 +32,7 @@ def choose_idea_frame(segment: Node, context: FrameContext, purpose: Purpose) ->
         return "i_am"
     if context.kind is StoryKind.ENDING:
         return choose_ending_frame(segment)
-    words = {leaf.text for leaf in segment.leaves}
+    words = {leaf.replacement for leaf in segment.leaves}
     is_about_recipient = context.kind is StoryKind.SUBJECT and words & {"you", "your"}
     if is_about_recipient and is_topic(segment):
         return "toast" if purpose.stance not in SOMBER_STANCES else "association"
