@@ -24,6 +24,7 @@ LEAD_VOICES = {
 REGISTER_OFFSETS = {Theme.VERSE: 5, Theme.PRE_CHORUS: 8, Theme.BRIDGE: 9, Theme.CHORUS: 11}
 # The lowest tonic, in the same unit. A verse moves around it, and a chorus near the fifth above.
 TONIC_OFFSETS = range(1, 8)
+BLUES_TONIC_OFFSETS = range(4, 8)  # The blues scale has more notes below its fifth than above.
 TONIC_HEADROOM = 9  # A hook needs the sixth above the tonic.
 
 
@@ -47,7 +48,8 @@ def create_context(style: Style, tempo_map: TempoMap, vocal: Vocal, seed: int) -
     start = max(VOICE_RANGES[voice].start - VOICE_TRANSPOSITIONS[voice] for voice in voices)
     stop = min(VOICE_RANGES[voice].stop - VOICE_TRANSPOSITIONS[voice] for voice in voices)
     pitch_range = range(start, stop - style.key_change_semitones)
-    offsets = [offset for offset in TONIC_OFFSETS if offset + TONIC_HEADROOM < len(pitch_range)]
+    options = BLUES_TONIC_OFFSETS if style.has_blues_scale else TONIC_OFFSETS
+    offsets = [offset for offset in options if offset + TONIC_HEADROOM < len(pitch_range)]
     tonic_pitch = start + create_random_stream(seed, "key", style.genre_id).choice(offsets)
     key = Key(tonic_pitch % OCTAVE, style.mode)
     return SongContext(style, key, tempo_map, pitch_range, seed)

@@ -89,6 +89,50 @@ def test_slow_blues_verse_has_twelve_bars(vocal):
     assert bar_counts == [12, 12]
 
 
+def test_slow_blues_chorus_is_an_eight_bar_blues_with_a_turnaround():
+    song = create_song(approved_lyrics=QUATRAIN_LYRICS, genre="blues", tempo="slow")
+    chorus = next(section for section in song.sheet.sections if section.plan.kind == "chorus")
+
+    roots = [(span.chord.root - song.context.key.tonic) % 12 for span in chorus.chords]
+
+    assert roots[2:] == [5, 5, 0, 7, 0, 5, 0, 7]
+
+
+@pytest.mark.parametrize("seed", range(5))
+def test_bridge_opens_on_a_chord_of_its_own(seed):
+    roots = {
+        section.plan.kind: section.chords[0].chord.root
+        for section in create_song(seed).sheet.sections
+    }
+
+    assert roots["bridge"] not in (roots["verse"], roots["chorus"])
+
+
+def test_calm_gospel_keeps_its_handclaps():
+    assert (
+        list_pitches(get_track(create_score(genre="gospel", mood="calm"), "drums").notes).count(
+            load_drum_keys()["clap"]
+        )
+        > 20
+    )
+
+
+def test_bass_plays_only_the_chord_changes_in_the_last_bar():
+    song = create_song()
+    last_bar_beat = song.sheet.final_chord_beat - 4
+    change_times = [
+        song.plan.tempo_map.convert_beat(span.start_beat)
+        for span in song.sheet.chart.spans
+        if span.start_beat >= last_bar_beat
+    ]
+
+    notes = get_track(create_score(), "bass").notes[-len(change_times) :]
+
+    assert [note.start_seconds for note in notes] == pytest.approx(
+        change_times, abs=MAX_TIMING_OFFSET_SECONDS
+    )
+
+
 @pytest.mark.parametrize(
     ("genre", "tempo"), list(product(("blues", "gospel", "jazz"), ("slow", "medium")))
 )

@@ -8,7 +8,13 @@ from keepsong.engine.composition.style.resolver import resolve_style
 from keepsong.engine.options import Era, Genre, Mood, Tempo
 from keepsong.engine.pronunciation.model import PronouncedLine
 from keepsong.engine.pronunciation.pronouncer import pronounce_line
-from tests.engine.composition.builders import build_request, create_score, get_text, list_lines
+from tests.engine.composition.builders import (
+    build_request,
+    create_score,
+    get_text,
+    get_track,
+    list_lines,
+)
 
 create_beat_example = cache(compose_beat_example)
 
@@ -28,6 +34,16 @@ def test_beat_example_is_15_to_20_seconds_without_vocals(genre, era):
 
     assert 15 <= example.duration_seconds <= 20
     assert list_lines(example) == []
+
+
+@pytest.mark.parametrize(("genre", "era"), list(product(Genre, Era)))
+def test_beat_example_tune_ends_on_the_root_of_the_final_chord(genre, era):
+    example = create_beat_example(genre, era)
+    bass_note = next(track for track in example.tracks if track.role == "bass").notes[-1]
+    lead_note = get_track(example, "lead").notes[-1]
+
+    assert (lead_note.pitch - bass_note.pitch) % 12 == 0
+    assert lead_note.end_seconds > bass_note.start_seconds + 1
 
 
 def test_every_genre_and_era_has_its_own_instruments():

@@ -3,7 +3,7 @@ from statistics import median
 
 import pytest
 
-from benchmarks.composition_metrics import list_syllable_seconds
+from benchmarks.composition_metrics import list_syllable_seconds, measure_longest_vocal_rest_seconds
 from keepsong.engine.composition.form.phrase_roles import assign_phrase_roles
 from keepsong.engine.options import Genre, Tempo
 from tests.engine.composition.builders import (
@@ -93,6 +93,13 @@ def test_short_fast_lyrics_are_repeated_to_fill_a_song():
 
     assert 120 <= score.duration_seconds <= 240
     assert texts == SHORT_LINES * (len(texts) // 2)
+
+
+@pytest.mark.parametrize("genre", ["blues", "folk", "pop"])
+def test_short_slow_lyrics_are_not_padded_with_a_long_solo(genre):
+    score = create_score(own_lyrics="\n".join(SHORT_LINES), genre=genre, tempo="slow")
+
+    assert measure_longest_vocal_rest_seconds(score) < 25
 
 
 def test_3000_slow_characters_are_sung_in_order_within_240_seconds():

@@ -113,6 +113,47 @@ def test_every_chorus_has_the_same_melody():
     assert first == second == last
 
 
+@pytest.fixture
+def varied_choruses():
+    """The first and last choruses of a song whose last chorus has a new third line."""
+    lyrics = "The candles are all aglow".join(LYRICS.rsplit("The candles start to glow", 1))
+    first, _, last = list_sections(create_score(approved_lyrics=lyrics), "chorus")
+    return first, last
+
+
+def test_changed_line_of_the_last_chorus_keeps_the_tune(varied_choruses):
+    first, last = varied_choruses
+
+    assert measure_similarity(first.lines[2:3], last.lines[2:3]) > 0.7
+
+
+def test_other_lines_of_a_changed_chorus_keep_their_pitches(varied_choruses):
+    first, last = (
+        [list_pitches(chorus.lines[index].lead.notes) for index in (0, 1, 3)]
+        for chorus in varied_choruses
+    )
+
+    assert first == last
+
+
+def test_playful_tune_skips_more_than_a_calm_one():
+    playful_share, calm_share = (
+        fmean(metrics.measure_step_share(create_song(seed, mood=mood)) for seed in range(3))
+        for mood in ("playful", "calm")
+    )
+
+    assert playful_share < calm_share - 0.1
+
+
+def test_blues_melody_keeps_to_the_minor_pentatonic_scale():
+    song = create_song(genre="blues")
+    intervals = [
+        (note.pitch - song.context.key.tonic) % 12 for note in metrics.list_melody_notes(song)
+    ]
+
+    assert fmean(interval in (0, 3, 5, 7, 10) for interval in intervals) > 0.9
+
+
 def test_uplifting_song_raises_the_last_chorus_by_a_tone():
     first, _, last = map(describe_melody, list_sections(create_score(mood="uplifting"), "chorus"))
 

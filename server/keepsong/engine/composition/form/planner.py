@@ -32,20 +32,23 @@ TEMPO_CHANGE_COST = 120.0  # Times the squared log ratio to the preferred tempo.
 DURATION_COST_PER_SECOND = 0.015
 MAX_SOLO_SECONDS = 20.0
 LONG_SOLO_COST_PER_SECOND = 0.25
+LIGHT_PASSAGE_COST = -4.0  # Times the log of an instrumental-light song's bars without lyrics.
 
-# The cost of each choice in a normal song and in an instrumental-light one.
 PASSAGE_COSTS = {
-    PassageLengths(intro=2, build=0, interlude=0, solo=0, outro=0): (1.3, 7.0),
-    PassageLengths(intro=2, build=0, interlude=2, solo=0, outro=0): (0.8, 6.0),
-    PassageLengths(intro=4, build=0, interlude=2, solo=0, outro=0): (0.5, 5.5),
-    PassageLengths(intro=4, build=0, interlude=2, solo=0, outro=2): (0.3, 5.0),
-    PassageLengths(intro=2, build=0, interlude=2, solo=4, outro=2): (0.4, 2.5),
-    PassageLengths(intro=4, build=0, interlude=2, solo=4, outro=2): (0.1, 2.2),
-    PassageLengths(intro=2, build=0, interlude=4, solo=8, outro=2): (0.4, 1.5),
-    PassageLengths(intro=4, build=0, interlude=4, solo=8, outro=2): (0.0, 1.2),
-    PassageLengths(intro=4, build=2, interlude=4, solo=8, outro=6): (0.3, 0.5),
-    PassageLengths(intro=4, build=2, interlude=8, solo=8, outro=6): (0.9, 0.0),
-    PassageLengths(intro=4, build=2, interlude=8, solo=16, outro=6): (1.5, 0.0),
+    PassageLengths(intro=2, build=0, interlude=0, solo=0, outro=0): 1.3,
+    PassageLengths(intro=2, build=0, interlude=2, solo=0, outro=0): 0.8,
+    PassageLengths(intro=2, build=0, interlude=4, solo=0, outro=0): 0.8,
+    PassageLengths(intro=4, build=0, interlude=2, solo=0, outro=0): 0.5,
+    PassageLengths(intro=4, build=0, interlude=2, solo=0, outro=2): 0.3,
+    PassageLengths(intro=2, build=0, interlude=2, solo=4, outro=2): 0.4,
+    PassageLengths(intro=4, build=0, interlude=2, solo=4, outro=2): 0.1,
+    PassageLengths(intro=4, build=0, interlude=4, solo=4, outro=2): 0.1,
+    PassageLengths(intro=2, build=0, interlude=4, solo=8, outro=2): 0.4,
+    PassageLengths(intro=4, build=0, interlude=4, solo=8, outro=2): 0.0,
+    PassageLengths(intro=4, build=0, interlude=4, solo=8, outro=4): 0.1,
+    PassageLengths(intro=4, build=2, interlude=4, solo=8, outro=6): 0.3,
+    PassageLengths(intro=4, build=2, interlude=8, solo=8, outro=6): 0.6,
+    PassageLengths(intro=4, build=2, interlude=8, solo=16, outro=6): 1.5,
 }
 
 
@@ -54,6 +57,7 @@ class _Candidate:
     beats_per_minute: int
     target_beats_per_minute: float
     bar_count: int
+    passage_bar_count: int
     solo_bar_count: int
     layouts: tuple[Layout, ...]
     lengths: PassageLengths
@@ -117,7 +121,13 @@ def _list_candidates(
             beats_per_minute = fit_tempo(target, bar_count, min_seconds, max_seconds)
             if 60 * lengths.intro * BEATS_PER_BAR / beats_per_minute < MAX_INTRO_SECONDS:
                 yield _Candidate(
-                    beats_per_minute, target, bar_count, solo_bar_count, layouts, lengths
+                    beats_per_minute,
+                    target,
+                    bar_count,
+                    passage_bar_count,
+                    solo_bar_count,
+                    layouts,
+                    lengths,
                 )
 
 
@@ -158,9 +168,9 @@ def _compute_cost(candidate: _Candidate, style: Style) -> float:
     tempo_ratio = candidate.beats_per_minute / candidate.target_beats_per_minute
     duration_seconds = candidate.bar_count * BEATS_PER_BAR * beat_seconds + FINAL_CHORD_SECONDS
     solo_seconds = candidate.solo_bar_count * BEATS_PER_BAR * beat_seconds
-    normal_cost, light_cost = PASSAGE_COSTS[candidate.lengths]
     return (
-        (light_cost if style.is_light else normal_cost)
+        PASSAGE_COSTS[candidate.lengths]
+        + LIGHT_PASSAGE_COST * style.is_light * math.log(candidate.passage_bar_count)
         + sum(layout.compute_cost(beat_seconds) for layout in candidate.layouts)
         + LONG_SOLO_COST_PER_SECOND * max(0, solo_seconds - MAX_SOLO_SECONDS)
         + TEMPO_CHANGE_COST * math.log(tempo_ratio) ** 2

@@ -11,7 +11,6 @@ from numpy.typing import NDArray
 
 from keepsong.engine.composition.context import SongContext
 from keepsong.engine.composition.search import Costs
-from keepsong.engine.composition.style.schema import MelodyScale
 from keepsong.engine.composition.theory import MAJOR_SCALE, OCTAVE, Mode
 
 MAJOR_PENTATONIC = (0, 2, 4, 7, 9)
@@ -20,7 +19,7 @@ SEQUENCE_STEP_COUNTS = (-2, -1, 1, 2)
 # Each pair of a curvature and a rounding offset is one way to spread a figure over a phrase.
 STRETCH_EXPONENTS = (0.75, 1.0, 1.3)
 STRETCH_OFFSETS = (0.15, 0.5, 0.85)
-MAX_VARIETY_COST = 4.0  # The upper bound of a random cost for each figure.
+MAX_VARIETY_COST = 5.0  # The upper bound of a random cost for each figure.
 
 PitchRows = NDArray[np.int64]  # One row for each candidate and one column for each note.
 
@@ -117,5 +116,5 @@ def _slice_figure(figure: str, note_count: int) -> PitchRows:
 def _find_figure_tonic(context: SongContext) -> int:
     """Return the pitch class of a figure's degree 1."""
     key = context.key
-    is_minor = key.mode is Mode.MINOR or context.style.genre.melody_scale is MelodyScale.BLUES
+    is_minor = key.mode is Mode.MINOR or context.style.has_blues_scale
     return (key.tonic + RELATIVE_MAJOR_INTERVAL * is_minor) % OCTAVE

@@ -29,6 +29,7 @@ from keepsong.engine.composition.theory import OCTAVE
 HELD_CLASH_COST = 20.0
 CADENCE_DISSONANCE_COST = 9.0
 STRONG_BEAT_DISSONANCE_COST = 3.3
+BLUE_NOTE_DISSONANCE_COST = 2.3  # Replaces the strong beat's cost in a blues.
 WHOLE_BEAT_DISSONANCE_COST = 0.8
 BACKBEAT_DISSONANCE_COST = 0.3
 PASSING_DISSONANCE_COST = 0.05
@@ -112,6 +113,8 @@ class PitchSearch:
         )
         shape_costs *= np.where(target_intervals == 0, TARGET_REPETITION_WEIGHT, 1.0)
         change_costs = TARGET_CHANGE_COST * (distances > 0) + TARGET_DISTANCE_COST * distances
+        is_repetition = target_intervals.ravel() == 0
+        change_costs[1:-1][is_repetition[:-1] & is_repetition[1:]] *= TARGET_REPETITION_WEIGHT
         path = find_cheapest_second_order_path(
             list(self._note_costs + change_costs),
             list(self._motion_costs + shape_costs),
@@ -142,7 +145,8 @@ class PitchSearch:
         if syllable.prosody.is_cadence or syllable.prosody.is_main_name_stress:
             return CADENCE_DISSONANCE_COST
         if syllable.start_beat % 2 == 0 or syllable.end_beat - syllable.start_beat > 1:
-            return STRONG_BEAT_DISSONANCE_COST
+            is_blues = self._context.style.has_blues_scale
+            return BLUE_NOTE_DISSONANCE_COST if is_blues else STRONG_BEAT_DISSONANCE_COST
         if syllable.end_beat - syllable.start_beat >= 1:
             return WHOLE_BEAT_DISSONANCE_COST
         return BACKBEAT_DISSONANCE_COST if syllable.start_beat % 1 == 0 else PASSING_DISSONANCE_COST

@@ -30,7 +30,9 @@ SYLLABLE_SECONDS = {
 RAPPED_SYLLABLE_SECONDS = 0.2
 MAX_USUAL_SYLLABLE_SECONDS = 0.55
 MIN_SLOW_SYLLABLE_SECONDS = 0.24
-SUNG_SLOT_SHARE = 0.42  # Short lines stretch to fill about this much of their slot.
+SUNG_SLOT_SHARE = (
+    0.42  # Outside a verse, short lines stretch to fill about this much of their slot.
+)
 
 # The cost of the time between one line's last onset and the next line's first.
 LINE_GAP_STEPS = (0, 2, 3, 4, 5, 7)
@@ -40,7 +42,8 @@ UNHELD_LINE_GAP_COSTS = (8.0, 2.0, 0.6, 0.0, 0.0, 0.0)
 LATEST_ENTRY_BEAT = 4
 OFF_MOTIF_COST = 0.55
 STRESS_SHIFT_COST_PER_STEP = 0.5
-EARLY_CADENCE_COST = 0.3  # For each step.
+LATE_VERSE_ENTRY_WEIGHT = 0.3  # A short verse line enters later, and so keeps speech rhythm.
+EARLY_CADENCE_COST = 0.8  # For each step. A line with one stress is exempt.
 EARLY_FINAL_CADENCE_COST = 4.0
 # Each pair is for a genre syncopation of 0 and of 1.
 PLANNED_SYNCOPATION_COSTS = (0.4, -0.5)
@@ -93,6 +96,7 @@ class _LineSearch:
         self._grid = RhythmGrid(window, section.step_beats, min_note_seconds, context.tempo_map)
         self._relative_beats = self._grid.beats - slot.start_beat
         self._usual_seconds = _compute_usual_seconds(slot, section, context)
+        self._late_entry_weight = LATE_VERSE_ENTRY_WEIGHT if section.theme is Theme.VERSE else 1.0
         self._syncopation = context.style.genre.syncopation
         self._onset_costs = self._compute_onset_costs(window, holds_last_syllable(section, slot))
         self._onset_costs[self._stress_indexes[-1]] += self._compute_cadence_costs(slot, section)
@@ -124,11 +128,14 @@ class _LineSearch:
         """Draw every syllable to an onset of motif, and the outer stresses to those of motif."""
         costs = np.zeros_like(self._onset_costs)
         costs += OFF_MOTIF_COST * ~_find_onsets(self._relative_beats, motif)
-        for index in (0, -1)[: len(self._stress_indexes)]:
-            shift_steps = (
-                np.abs(self._relative_beats - motif.stress_beats[index]) / self._grid.step_beats
+        first_index, last_index = self._stress_indexes[0], self._stress_indexes[-1]
+        cost_per_beat = STRESS_SHIFT_COST_PER_STEP / self._grid.step_beats
+        delays = self._relative_beats - motif.stress_beats[0]
+        costs[first_index] += cost_per_beat * np.maximum(-delays, self._late_entry_weight * delays)
+        if last_index != first_index:
+            costs[last_index] += cost_per_beat * np.abs(
+                self._relative_beats - motif.stress_beats[-1]
             )
-            costs[self._stress_indexes[index]] += STRESS_SHIFT_COST_PER_STEP * shift_steps
         return costs
 
     def _compute_syncopation_costs(self, motif: LineRhythm) -> Costs:
@@ -154,9 +161,9 @@ class _LineSearch:
     def _compute_cadence_costs(self, slot: LineSlot, section: SectionPlan) -> Costs:
         """The cadence waits for the phrase's closing chord, halfway through the slot."""
         early_steps = (slot.beat_count / 2 - self._relative_beats) / section.step_beats - 1
-        cost_per_step = (
-            EARLY_FINAL_CADENCE_COST if slot is section.slots[-1] else EARLY_CADENCE_COST
-        )
+        cost_per_step = EARLY_CADENCE_COST if len(self._stress_indexes) > 1 else 0.0
+        if slot is section.slots[-1]:
+            cost_per_step = EARLY_FINAL_CADENCE_COST
         early_costs: Costs = cost_per_step * early_steps.clip(min=0)
         return self._grid.compute_cadence_costs() + early_costs
 
@@ -178,7 +185,8 @@ def _compute_usual_seconds(slot: LineSlot, section: SectionPlan, context: SongCo
     speech_seconds = (
         RAPPED_SYLLABLE_SECONDS if section.is_rapped else SYLLABLE_SECONDS[section.theme]
     )
-    stretched_seconds = SUNG_SLOT_SHARE * slot.beat_count * beat_seconds / len(slot.line.syllables)
+    slot_share = 0 if section.theme is Theme.VERSE else SUNG_SLOT_SHARE
+    stretched_seconds = slot_share * slot.beat_count * beat_seconds / len(slot.line.syllables)
     usual_seconds = max(speech_seconds, min(stretched_seconds, MAX_USUAL_SYLLABLE_SECONDS))
     return usual_seconds * context.style.mood.note_length_factor
 

@@ -1,7 +1,7 @@
 """What the rhythm and pitch searches need to know about each syllable of a line."""
 
 import re
-from collections.abc import Sequence
+from collections.abc import Container, Sequence
 from dataclasses import replace
 from functools import lru_cache
 from itertools import pairwise, zip_longest
@@ -76,15 +76,16 @@ def _list_sung_stresses(line: PronouncedLine) -> list[bool]:
     """Adjust each word's stresses to its neighbors. At least one of the last three is true."""
     stresses = [syllable.is_stressed for syllable in line.syllables]
     index = len(stresses)
-    for word in reversed(line.words):
+    previous_words = (None, *line.words[:-1])
+    for previous_word, word in zip(reversed(previous_words), reversed(line.words), strict=True):
         index -= len(word.syllables)
         if len(word.syllables) > 1 or word.is_name:
             continue
-        spelling = word.spoken_words[0].spelling
         follows_stress = index > 0 and stresses[index - 1]
         if index == len(stresses) - 1 or CLAUSE_END.search(word.text):
-            stresses[index] |= _has_final_stress(spelling, follows_stress)
-        elif spelling in LIGHT_WORDS and any(stresses[index + 1 :]):
+            follows_light_word = _is_listed(previous_word, LIGHT_WORDS)
+            stresses[index] |= _has_final_stress(word, follows_stress and not follows_light_word)
+        elif _is_listed(word, LIGHT_WORDS) and any(stresses[index + 1 :]):
             stresses[index] &= not (follows_stress or stresses[index + 1])
     # "Memory" takes a stress on its last vowel, but "Jessica" does not.
     is_weak = not WEAK_VOWELS.isdisjoint(line.syllables[-1].phones)
@@ -93,9 +94,13 @@ def _list_sung_stresses(line: PronouncedLine) -> list[bool]:
     return stresses
 
 
-def _has_final_stress(spelling: str, follows_stress: bool) -> bool:
+def _has_final_stress(word: Word, follows_stress: bool) -> bool:
     """A clause's last word is stressed in "hold on" and "sing to you", but not in "miss you"."""
-    return spelling != "it" and not (follows_stress and spelling in OBJECT_PRONOUNS)
+    return not _is_listed(word, OBJECT_PRONOUNS if follows_stress else {"it"})
+
+
+def _is_listed(word: Word | None, spellings: Container[str]) -> bool:
+    return word is not None and " ".join(part.spelling for part in word.spoken_words) in spellings
 
 
 def _count_consonants(line: PronouncedLine) -> list[int]:
@@ -107,7 +112,7 @@ def _count_consonants(line: PronouncedLine) -> list[int]:
 def _analyze_word(word: Word, next_word: Word | None) -> list[SyllableProsody]:
     syllables = word.syllables
     ends_clause = next_word is None or bool(CLAUSE_END.search(word.text))
-    is_reduced_word = len(syllables) == 1 and word.spoken_words[0].spelling in REDUCED_WORDS
+    is_reduced_word = _is_listed(word, REDUCED_WORDS)
     precedes_name = next_word is not None and next_word.is_name and not ends_clause
     main_index = _find_main_stress_index(word) if word.is_name and not precedes_name else None
     return [

@@ -49,9 +49,12 @@ class Style:
         return max(self.genre.key_change_semitones, self.mood.key_change_semitones)
 
     @property
+    def has_blues_scale(self) -> bool:
+        return self.genre.melody_scale is MelodyScale.BLUES
+
+    @property
     def skip_share(self) -> float:
-        is_blues = self.genre.melody_scale is MelodyScale.BLUES
-        return max(self.mood.skip_share, BLUES_SKIP_SHARE * is_blues)
+        return max(self.mood.skip_share, BLUES_SKIP_SHARE * self.has_blues_scale)
 
     def merge_grooves(self, texture: Texture) -> DrumLanes:
         layers = (layer for layer in self.grooves if texture in layer.textures)
