@@ -5,7 +5,6 @@ from collections.abc import Iterable, Sequence
 from keepsong.engine.lyrics.writing.assembly.candidates import Candidate
 from keepsong.engine.lyrics.writing.assembly.catalog import PhraseCatalog
 from keepsong.engine.lyrics.writing.assembly.choruses import write_choruses
-from keepsong.engine.lyrics.writing.assembly.closings import StanzaCloser
 from keepsong.engine.lyrics.writing.assembly.picker import PhrasePicker
 from keepsong.engine.lyrics.writing.assembly.planning import (
     BRIDGE_INDEX,
@@ -16,6 +15,7 @@ from keepsong.engine.lyrics.writing.assembly.planning import (
     SongPlan,
 )
 from keepsong.engine.lyrics.writing.assembly.song_form import Draft, SongLength
+from keepsong.engine.lyrics.writing.assembly.stanza_phrases import StanzaPhrases
 from keepsong.engine.lyrics.writing.assembly.stanza_tags import Tags, list_stanza_tags
 from keepsong.engine.lyrics.writing.assembly.stanzas import Stanza
 
@@ -74,7 +74,7 @@ class DraftWriter:
         return [
             line
             for stanza in stanzas
-            for line in stanza.form.write_stanza(stanza.story_lines, self._picker)
+            for line in stanza.closing.write_stanza(stanza.story_lines, self._picker)
         ]
 
     def _list_phrases(self, collection: str, tags: Tags = frozenset()) -> list[Candidate]:
@@ -114,7 +114,7 @@ class DraftWriter:
 
     def _list_openers(self, index: int) -> list[Candidate]:
         first_stanzas = self._verse_plans[index][:1]
-        has_opening = any(item.form.has_intro or not item.starts_story for item in first_stanzas)
+        has_opening = any(item.closing.has_intro or not item.starts_story for item in first_stanzas)
         if has_opening or index in self._opened_verse_indexes:
             return []
         if self._catalog.context.is_idea:
@@ -131,7 +131,7 @@ class DraftWriter:
         # An empty verse of a free idea continues with the scenery of its subject.
         stanzas = self._verse_plans[index] or (self._verse_plans[0][:1] if is_idea else [])
         couplets = (
-            StanzaCloser(stanzas[-1].statements, self._catalog).list_couplets()
+            StanzaPhrases(stanzas[-1].statements, self._catalog).list_couplets()
             if stanzas
             else self._list_phrases("verse_couplets")
         )
@@ -141,7 +141,7 @@ class DraftWriter:
         if len(self._draft.bridge) >= MAX_BRIDGE_LINES:
             return
         couplets = (
-            StanzaCloser(self._bridge_plan[-1].statements, self._catalog).list_couplets()
+            StanzaPhrases(self._bridge_plan[-1].statements, self._catalog).list_couplets()
             if self._bridge_plan
             else self._list_phrases("bridge_couplets")
         )

@@ -16,6 +16,9 @@ from keepsong.engine.lyrics.writing.stories.model import Story
 from keepsong.engine.safety.screening import find_violation
 
 MAX_DRAFT_COUNT = 3
+TEMPERATURE = 0.6
+# Songs without stories differ only in their bank lines, so they sample them more evenly.
+STORYLESS_TEMPERATURE = 1.1
 # Tried in order until the song fits its length.
 SYLLABLE_COSTS = (0.05, 0.3, 0.6, 1.0, 1.6, 2.2, 2.6, 3.0, 3.5, 4.5, 8.0, 50.0)
 
@@ -58,7 +61,8 @@ def write_fitting_draft(
 ) -> Draft:
     for syllable_cost in SYLLABLE_COSTS:
         plan = plan_song(options, syllable_cost)
-        draft = DraftWriter(plan, catalog, PhrasePicker(stream)).write_draft(length)
+        picker = PhrasePicker(stream, TEMPERATURE if plan.placements else STORYLESS_TEMPERATURE)
+        draft = DraftWriter(plan, catalog, picker).write_draft(length)
         if draft.fits(length):
             break
     return draft

@@ -9,8 +9,6 @@ from keepsong.engine.lyrics.writing.assembly.candidates import Candidate, list_s
 from keepsong.engine.lyrics.writing.bank.phrases import Lines
 from keepsong.engine.lyrics.writing.prosody import LineEnding, find_line_ending
 
-# A candidate that costs this much more than another is picked e times less often.
-TEMPERATURE = 0.55
 REPEATED_WORD_COST = 0.8
 REPEATED_ENDING_COST = 1.5
 REPEATED_THEME_COST = 4.0
@@ -21,9 +19,10 @@ REPEATED_PHRASE_COST = 50.0
 class PhrasePicker:
     """Samples candidates by cost, with extra costs for what the song already has."""
 
-    def __init__(self, stream: random.Random) -> None:
+    def __init__(self, stream: random.Random, temperature: float) -> None:
+        """A candidate that costs temperature more than another is picked e times less often."""
         # The minimum under Gumbel noise is a softmax sample.
-        self._noise = defaultdict[str, float](lambda: TEMPERATURE * math.log(stream.expovariate(1)))
+        self._noise = defaultdict[str, float](lambda: temperature * math.log(stream.expovariate(1)))
         self._used_templates: set[str] = set()
         self._used_themes: set[str] = set()
         self._used_endings: set[LineEnding] = set()

@@ -88,7 +88,9 @@ def add_story(
         sources = plans_by_index[index]
         omit_statement(sources, plans_by_index[index + 1], get_omission_cost(options.story, index))
         for stanza, stanza_cost in price_stanzas(stanzas, syllable_cost):
-            shape = StanzaShape(stanza.line_count, stanza.form.has_rhyme, index == 0, allows_bridge)
+            shape = StanzaShape(
+                stanza.line_count, stanza.closing.has_rhyme, index == 0, allows_bridge
+            )
             targets = plans_by_index[index + len(stanza.statements)]
             add_stanza(sources, targets, stanza, stanza_cost, shape)
     return plans_by_index[-1]
@@ -116,7 +118,7 @@ def price_stanzas(stanzas: Iterable[Stanza], syllable_cost: float) -> list[tuple
     """Return the cheapest of each set of interchangeable stanzas, with its cost."""
     priced = [(stanza, stanza.cost + stanza.syllable_count * syllable_cost) for stanza in stanzas]
     cheapest = {
-        (len(stanza.statements), stanza.line_count, stanza.form.has_rhyme): (stanza, cost)
+        (len(stanza.statements), stanza.line_count, stanza.closing.has_rhyme): (stanza, cost)
         for stanza, cost in sorted(priced, key=lambda item: -item[1])
     }
     return list(cheapest.values())

@@ -3,6 +3,7 @@
 import re
 from collections.abc import Sequence
 from dataclasses import dataclass
+from itertools import zip_longest
 
 from keepsong.engine.lyrics.writing.assembly.candidates import Filler, Slots
 from keepsong.engine.lyrics.writing.assembly.motif_slots import build_motif_slots, build_wish_slots
@@ -15,7 +16,7 @@ from keepsong.engine.lyrics.writing.prosody import (
 )
 from keepsong.engine.lyrics.writing.stories.hook import find_hook, find_message
 from keepsong.engine.lyrics.writing.stories.images import list_image_lines
-from keepsong.engine.lyrics.writing.stories.model import Story, StoryKind
+from keepsong.engine.lyrics.writing.stories.model import Statement, Story, StoryKind
 from keepsong.engine.lyrics.writing.stories.motifs.model import Motif
 from keepsong.engine.lyrics.writing.stories.purposes import Purpose, find_purpose
 from keepsong.engine.lyrics.writing.stories.recipient import Recipient
@@ -121,8 +122,18 @@ def choose_bond_tag(request: SongRequest, recipient: Recipient) -> str:
 
 
 def list_motifs(stories: Sequence[Story], *kinds: StoryKind) -> list[Motif]:
-    statements = (item for story in stories for item in story if item.kind in kinds)
-    return [motif for statement in statements for motif in statement.motifs]
+    return [
+        motif
+        for story in stories
+        for statement, following in zip_longest(story, story[1:])
+        if statement.kind in kinds and not (following and is_retraction(following))
+        for motif in statement.motifs
+    ]
+
+
+def is_retraction(statement: Statement) -> bool:
+    """Return True for "we hated it", which spoils what the previous statement named."""
+    return statement.needs_previous and "negative" in statement.tones
 
 
 def find_family_title(request: SongRequest, purpose: Purpose) -> str:

@@ -6,13 +6,14 @@ from functools import cached_property
 
 from keepsong.engine.lyrics.writing.assembly.candidates import get_pairing_cost
 from keepsong.engine.lyrics.writing.assembly.catalog import PhraseCatalog
-from keepsong.engine.lyrics.writing.assembly.closings import StanzaCloser
+from keepsong.engine.lyrics.writing.assembly.closing_options import list_closings
+from keepsong.engine.lyrics.writing.assembly.closings import Closing
 from keepsong.engine.lyrics.writing.assembly.line_breaking import (
     Layout,
     keep_cheapest,
     list_layouts,
 )
-from keepsong.engine.lyrics.writing.assembly.stanza_forms import Closing
+from keepsong.engine.lyrics.writing.assembly.stanza_phrases import StanzaPhrases
 from keepsong.engine.lyrics.writing.bank.phrases import Lines
 from keepsong.engine.lyrics.writing.prosody import count_syllables
 from keepsong.engine.lyrics.writing.stories.model import Statement, Story, StoryKind
@@ -30,18 +31,18 @@ INTERRUPTED_REFERENCE_COST = 4.0
 class Stanza:
     statements: Sequence[Statement]
     story_lines: Lines
-    form: Closing
+    closing: Closing
     cost: float
     starts_story: bool
 
     @cached_property
     def line_count(self) -> int:
-        return len(self.story_lines) + self.form.line_count
+        return len(self.story_lines) + self.closing.line_count
 
     @cached_property
     def syllable_count(self) -> int:
         story_count = sum(map(count_syllables, self.story_lines))
-        return story_count + self.form.line_count * BANK_LINE_SYLLABLES
+        return story_count + self.closing.line_count * BANK_LINE_SYLLABLES
 
 
 def list_stanzas(story: Story, catalog: PhraseCatalog) -> list[list[Stanza]]:
@@ -60,11 +61,11 @@ def list_opening_stanzas(
     for end in range(1, len(story) + 1):
         passages = extend_passages(passages, layouts[end - 1])
         interruption_cost = get_interruption_cost(story[end]) if end < len(story) else 0
-        closer = StanzaCloser(story[:end], catalog)
+        phrases = StanzaPhrases(story[:end], catalog)
         for passage in passages:
             cost = get_passage_cost(passage) + interruption_cost
-            for form in closer.list_forms(passage.lines, allows_intro=starts_story):
-                yield Stanza(story[:end], passage.lines, form, cost + form.cost, starts_story)
+            for closing in list_closings(passage.lines, phrases, allows_intro=starts_story):
+                yield Stanza(story[:end], passage.lines, closing, cost + closing.cost, starts_story)
 
 
 def extend_passages(passages: list[Layout], layouts: list[Layout]) -> list[Layout]:

@@ -7,6 +7,7 @@ from keepsong.engine.lyrics.writing.parsing.syntax import find_subject, list_hea
 from keepsong.engine.lyrics.writing.parsing.tokens import join_words
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.prosody import count_syllables
+from keepsong.engine.lyrics.writing.stories.affirmation import list_affirmed_leaves
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
 from keepsong.engine.lyrics.writing.stories.motifs.model import Motif, MotifKind
 from keepsong.engine.lyrics.writing.stories.motifs.nouns import NOUN_LABELS, list_noun_motifs
@@ -46,7 +47,8 @@ def find_action_motif(
     if has_lemma(verb, "habit_verbs") and not is_plain_habit:
         return None
     prefix = opening.text.replace("you", "you never", 1) if is_virtue else opening.text
-    for action in list_complete_actions(leaves[index:]):
+    usable_leaves = (leaves if is_virtue else list_affirmed_leaves(leaves))[index:]
+    for action in list_complete_actions(usable_leaves) if usable_leaves else ():
         text = join_words([prefix, *(leaf.text for leaf in action[1:])])
         if count_syllables(text) <= MAX_ACTION_SYLLABLES and is_safe(action, opening.kind):
             return Motif(text, opening.kind)

@@ -1,0 +1,97 @@
+"""The ways to bring story lines to an even count and a rhyme, each with its cost."""
+
+from collections.abc import Iterator
+
+from keepsong.engine.lyrics.writing.assembly.candidates import Candidate, get_pairing_cost
+from keepsong.engine.lyrics.writing.assembly.closings import Closing, LeadIn
+from keepsong.engine.lyrics.writing.assembly.stanza_phrases import TOPIC_BONUS, StanzaPhrases
+from keepsong.engine.lyrics.writing.bank.phrases import Lines
+from keepsong.engine.lyrics.writing.prosody import rate_rhyme
+
+LEAD_IN_COST = 0.8
+INTRO_COST = 1.4
+ASIDE_COST = 2.4
+TERCET_COST = 2.8
+LATE_RHYME_COST = 4.0  # For a quatrain whose only rhyme is between its last two lines.
+COUPLET_COST = 5.0  # A couplet leaves the story lines before it without a rhyme.
+UNRHYMED_COST = 7.0
+# With this few rhymes, the rest of the song may use them all, so unrhymed answers are offered too.
+MAX_SCARCE_ANSWER_COUNT = 1
+UNRHYMED_ANSWER_COUNT = 24
+# The choice of a stanza counts this share of how well its lead-in or couplet fits the story.
+FIT_WEIGHT = 0.4
+
+
+def list_closings(lines: Lines, phrases: StanzaPhrases, allows_intro: bool) -> Iterator[Closing]:
+    if len(lines) % 2:
+        yield close_with_one_line(lines, phrases)
+    else:
+        yield close_with_two_lines(lines, phrases)
+        if "hardship" not in phrases.tags:  # A hardship always gets a gentle answer.
+            yield close_without_lines(lines)
+    if len(lines) == 1:
+        yield from list_three_line_closings(phrases)
+    if allows_intro:
+        yield from list_introduced_closings(lines, phrases)
+
+
+def close_without_lines(lines: Lines) -> Closing:
+    partners = [line for line in lines[-3:-1] if rate_rhyme(line, lines[-1])]
+    costs = (get_pairing_cost(line, lines[-1]) for line in partners)
+    return Closing(min(costs, default=UNRHYMED_COST), has_rhyme=bool(partners))
+
+
+def close_with_one_line(lines: Lines, phrases: StanzaPhrases) -> Closing:
+    """Prefer to end a quatrain with the rhyme of its second line."""
+    starts_couplet = len(lines) == 1 or rate_rhyme(lines[-3], lines[-2])
+    partner = lines[-1] if starts_couplet else lines[-2]
+    answers = phrases.list_answers(partner)
+    if not starts_couplet:
+        answers += [answer.add_cost(LATE_RHYME_COST) for answer in phrases.list_answers(lines[-1])]
+    if not answers:
+        return Closing(UNRHYMED_COST, list_unrhymed_answers(partner, phrases), has_rhyme=False)
+    if len({answer.template for answer in answers}) <= MAX_SCARCE_ANSWER_COUNT:
+        answers += list_unrhymed_answers(partner, phrases)
+    # A couplet on the topic is a good way to fill the rest of the section.
+    bonus = TOPIC_BONUS if len(lines) == 1 and phrases.list_topic_couplets() else 0
+    return Closing(min(answer.cost for answer in answers) - bonus, answers)
+
+
+def list_unrhymed_answers(line: str, phrases: StanzaPhrases) -> list[Candidate]:
+    """Return the answers at the end of their file, which lists the most specific ones last."""
+    return [
+        answer.add_cost(UNRHYMED_COST + get_pairing_cost(line, answer.lines[0]))
+        for answer in phrases.list_unrhymed_answers()[-UNRHYMED_ANSWER_COUNT:]
+    ]
+
+
+def close_with_two_lines(lines: Lines, phrases: StanzaPhrases) -> Closing:
+    lead_ins = phrases.list_lead_ins(lines[-1])
+    couplets = phrases.list_couplets()
+    couplet_cost = 0 if rate_rhyme(lines[-2], lines[-1]) else COUPLET_COST
+    costs = [couplet_cost + FIT_WEIGHT * couplet.cost for couplet in couplets]
+    cost = min([*costs, *map(get_lead_in_cost, lead_ins)])
+    return Closing(cost, [couplet.add_cost(couplet_cost) for couplet in couplets], lead_ins)
+
+
+def list_three_line_closings(phrases: StanzaPhrases) -> Iterator[Closing]:
+    """The lines of these closings rhyme with each other, so the story line needs no rhyme."""
+    if tercets := phrases.list_tercets():
+        yield Closing(TERCET_COST, tercets)
+    if lead_ins := phrases.list_lead_ins_after_aside():
+        yield Closing(ASIDE_COST, lead_ins=lead_ins)
+
+
+def list_introduced_closings(lines: Lines, phrases: StanzaPhrases) -> Iterator[Closing]:
+    """An intro makes the first story line the second of a quatrain, so the rhyme is with it."""
+    intros = phrases.list_intros()
+    if intros and len(lines) == 1 and (lead_ins := phrases.list_lead_ins(lines[0])):
+        cost = INTRO_COST + min(map(get_lead_in_cost, lead_ins))
+        yield Closing(cost, lead_ins=lead_ins, intros=intros)
+    if intros and len(lines) == 2 and (answers := phrases.list_answers(lines[0])):
+        yield Closing(INTRO_COST + min(answer.cost for answer in answers), answers, intros=intros)
+
+
+def get_lead_in_cost(lead_in: LeadIn) -> float:
+    ending_cost = min(ending.cost for ending in lead_in.endings)
+    return LEAD_IN_COST + FIT_WEIGHT * lead_in.candidate.cost + ending_cost

@@ -1,0 +1,120 @@
+"""The bank phrases that suit one stanza."""
+
+from collections.abc import Sequence
+
+from keepsong.engine.lyrics.writing.assembly.candidates import (
+    UNSINGABLE_LINE_COST,
+    Candidate,
+    get_fit_cost,
+    get_pairing_cost,
+)
+from keepsong.engine.lyrics.writing.assembly.catalog import PhraseCatalog
+from keepsong.engine.lyrics.writing.assembly.closings import LeadIn
+from keepsong.engine.lyrics.writing.assembly.stanza_tags import list_stanza_tags, list_stanza_topics
+from keepsong.engine.lyrics.writing.bank.phrases import LINE_SEPARATOR
+from keepsong.engine.lyrics.writing.stories.model import Statement, StoryKind
+
+TOPIC_BONUS = 1.8
+PLAIN_LEAD_IN_COST = 1.0  # Without a pattern, the two halves of the sentence fit loosely.
+
+
+class StanzaPhrases:
+    def __init__(self, statements: Sequence[Statement], catalog: PhraseCatalog) -> None:
+        self._statements = statements
+        self._catalog = catalog
+        self._kind = statements[-1].kind
+        self._topics = list_stanza_topics(statements)
+        self._answer_collection = f"answers/{self._kind.answer_kind}"
+        self.tags = list_stanza_tags(statements)
+
+    def list_intros(self) -> list[Candidate]:
+        tags = list_stanza_tags(self._statements[:1]) | (self.tags & {"hardship"})
+        return self._catalog.list_candidates("answers/intros", tags)
+
+    def list_tercets(self) -> list[Candidate]:
+        return self._catalog.list_candidates("answers/tercets", self.tags)
+
+    def list_couplets(self) -> list[Candidate]:
+        """Return the couplets that continue the thought of the statements."""
+        is_last = self._kind in (StoryKind.WISH, StoryKind.ENDING)
+        name = "bridge_couplets" if is_last else "verse_couplets"
+        collection = f"{self._catalog.context.directory}/{name}"
+        return [*self._catalog.list_candidates(collection, self.tags), *self.list_topic_couplets()]
+
+    def list_topic_couplets(self) -> list[Candidate]:
+        return self._list_topical_phrases(f"{self._catalog.context.directory}/topic_couplets")
+
+    def list_unrhymed_answers(self) -> list[Candidate]:
+        return self._catalog.list_candidates(self._answer_collection, self.tags)
+
+    def list_answers(self, line: str) -> list[Candidate]:
+        """Return the answers that rhyme with line, and the one-line sentences of a pattern."""
+        sentences = [
+            join_sentence(opening, ending, line)
+            for opening in self._catalog.list_candidates("answers/openings", self.tags)
+            for ending in self._catalog.list_rhymes_of_any_length(
+                f"endings/{opening.theme}", self.tags, line
+            )
+        ]
+        return [
+            *self._catalog.list_rhymes(self._answer_collection, self.tags, line),
+            *(item for item in sentences if get_fit_cost(item.lines) < UNSINGABLE_LINE_COST),
+        ]
+
+    def list_lead_ins(self, line: str) -> list[LeadIn]:
+        """Return the lead-ins that follow line, and whose sentence can end with a rhyme for it."""
+        # A lead-in does not repeat a thing from the line just before it.
+        motifs = tuple(
+            motif
+            for statement in self._statements
+            for motif in statement.motifs
+            if motif.text.split()[-1] not in line and statement.kind is self._kind
+        )
+        general_lead_ins = self._catalog.list_candidates("answers/lead_ins", self.tags, motifs)
+        return [
+            LeadIn(candidate.add_cost(0 if candidate.theme else PLAIN_LEAD_IN_COST), endings)
+            for candidate in (*general_lead_ins, *self._list_topic_lead_ins())
+            if (endings := self._list_endings(candidate.theme, line))
+        ]
+
+    def list_lead_ins_after_aside(self) -> list[LeadIn]:
+        """Return each aside joined to each lead-in on the topic, with the rhymes for the aside."""
+        return [
+            LeadIn(join_phrases(aside, lead_in), endings)
+            for lead_in in self._list_topic_lead_ins()
+            for aside in self._catalog.list_candidates("answers/asides", self.tags)
+            if (endings := self._list_endings(lead_in.theme, aside.lines[0]))
+        ]
+
+    def _list_endings(self, pattern: str, line: str) -> list[Candidate]:
+        if pattern:
+            return self._catalog.list_rhymes(f"endings/{pattern}", self.tags, line)
+        return self._catalog.list_rhymes(self._answer_collection, self.tags | {"led"}, line)
+
+    def _list_topic_lead_ins(self) -> list[Candidate]:
+        return [] if self._kind.is_idea else self._list_topical_phrases("answers/topic_lead_ins")
+
+    def _list_topical_phrases(self, collection: str) -> list[Candidate]:
+        if not self._topics:
+            return []
+        # Only a free idea can have several phrases on one topic.
+        facts = frozenset(f"<{topic}>" for topic in self._topics if not self._kind.is_idea)
+        return [
+            candidate._replace(cost=candidate.cost - TOPIC_BONUS, facts=facts)
+            for candidate in self._catalog.list_candidates(collection, self.tags | self._topics)
+        ]
+
+
+def join_phrases(first: Candidate, second: Candidate) -> Candidate:
+    return second._replace(
+        template=f"{first.template}{LINE_SEPARATOR}{second.template}",
+        lines=first.lines + second.lines,
+        cost=first.cost + second.cost,
+        words=first.words | second.words,
+    )
+
+
+def join_sentence(opening: Candidate, ending: Candidate, rhymed_line: str) -> Candidate:
+    text = f"{opening.lines[0]} {ending.lines[0]}"
+    cost = opening.cost + ending.cost + get_pairing_cost(rhymed_line, text) + get_fit_cost((text,))
+    return Candidate(ending.template, (text,), cost, opening.words | ending.words, opening.theme)

@@ -1,0 +1,59 @@
+"""What a bank line may repeat from a story."""
+
+import pytest
+
+from tests.engine.lyrics.writing.helpers import MEMORY, TRAIT, WISH, list_statements
+
+
+def list_motif_texts(story, prompt_index, **fields):
+    statements = list_statements(story, prompt_index, **fields)
+    return [motif.text for statement in statements for motif in statement.motifs]
+
+
+@pytest.mark.parametrize(
+    ("story", "prompt_index", "expected"),
+    [
+        ("we missed our flight in vegas", MEMORY, "Vegas"),
+        ("she let me drive a tractor", MEMORY, "the tractor"),
+        ("she let me drive a tractor", MEMORY, "the time you let me drive a tractor"),
+        ("we ate chips on the beach", MEMORY, "eating chips on the beach"),
+        ("she used to line up her teddies", MEMORY, "the way you'd line up your teddies"),
+        ("our trip to goa when the scooter broke down", MEMORY, "Goa"),
+        ("she makes the best jollof", TRAIT, "your jollof"),
+        ("she always has mints in her purse", TRAIT, "mints in your purse"),
+        ("she checks my oil every time i visit", TRAIT, "the way you check my oil"),
+        ("she never gives up", TRAIT, "the way you never give up"),
+        ("i hope she opens her own bakery", WISH, "your bakery"),
+    ],
+)
+def test_motif_is_clear_away_from_its_story(story, prompt_index, expected):
+    assert expected in list_motif_texts(story, prompt_index)
+
+
+@pytest.mark.parametrize(
+    "story",
+    [
+        "she brought pizza the night my divorce was final",
+        "she had cancer. we sat in the garden",
+        "we cried in the airport bathroom",
+        "we went to paris and hated it",
+        "she served in vietnam",
+        "she gave up chocolate",
+        "she is allergic to strawberries",
+        "she doesn't like tacos",
+        "she threw up on the ferry",
+        "we found a dead bird",
+    ],
+)
+def test_unwelcome_thing_is_no_motif(story):
+    assert list_motif_texts(story, MEMORY) == []
+
+
+@pytest.mark.parametrize("story", ["she is a peach", "she is a night owl", "she swims like a duck"])
+def test_figure_of_speech_names_no_thing(story):
+    assert [text for text in list_motif_texts(story, TRAIT) if "the way" not in text] == []
+
+
+def test_action_keeps_the_place_that_its_verb_needs():
+    motifs = list_motif_texts("she puts her freezing feet on my side of the bed", TRAIT)
+    assert "the way you put your freezing feet" not in motifs
