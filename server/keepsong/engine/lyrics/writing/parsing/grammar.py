@@ -18,7 +18,7 @@ SEQUENCE_SEPARATOR = " "
 # For each further token of a left child, so that a modifier attaches to the nearest phrase.
 DISTANCE_COST = 0.01
 # Replaces DISTANCE_COST for the phrases that are rarely long.
-SHORT_PHRASE_DISTANCE_COST = 0.2
+SHORT_PHRASE_DISTANCE_COST = 0.3
 SHORT_PHRASES = frozenset({"Subject.s", "Subject.p", "Conjunct", "Receiver"})
 
 Costs = NDArray[np.float32]

@@ -50,6 +50,7 @@ COMPLEMENT_CATEGORIES = {
     "object_infinitive_verbs": "TAKES_OBJECT_INFINITIVE",
     "object_adjective_verbs": "TAKES_OBJECT_ADJECTIVE",
     "infinitive_verbs": "TAKES_INFINITIVE",
+    "bare_infinitive_verbs": "TAKES_BARE",
     "gerund_verbs": "TAKES_GERUND",
     "linking_verbs": "LINKING",
 }

@@ -7,6 +7,7 @@ from spellchecker import SpellChecker
 
 from keepsong.engine.lyrics.writing.parsing.morphology import (
     CACHE_SIZE,
+    conjugate_verb,
     find_lemmas,
     is_proper_noun,
 )
@@ -51,6 +52,8 @@ def correct_spelling(word: str) -> str:
     for variant in list_informal_variants(word):
         if is_common_word(variant):
             return variant
+    if past_form := correct_past_form(word):
+        return past_form
     if look_up_dictionary(word):  # A name or slang. Most songs thus never load the spell checker.
         return word
     checker = load_spell_checker()
@@ -60,6 +63,13 @@ def correct_spelling(word: str) -> str:
         if checker[candidate] >= MIN_CORRECTION_FREQUENCY and is_likely_typo(word, candidate)
     ]
     return max(candidates, key=checker.__getitem__, default=word)
+
+
+def correct_past_form(word: str) -> str | None:
+    """Return "taught" for "teached", and "stopped" for "stoped"."""
+    lemma = word.removesuffix("ed")
+    is_verb = lemma != word and lemma in find_lemmas(lemma).get("VERB", ())
+    return conjugate_verb(lemma)["past"][0] if is_verb else None
 
 
 def list_informal_variants(word: str) -> list[str]:

@@ -48,7 +48,8 @@ LEADING_CATEGORIES = frozenset(
     'as' 'so' 'if' 'than' 'how' 'out' 'because' 'which' 'before' 'after' 'in' 'at'""".split()
 )
 DETERMINER_CATEGORIES = frozenset(
-    "DETERMINER TIME_DETERMINER POSSESSIVE GENITIVE VERB_PREFIX 'a' 'the' 'no' 'each' 'every'".split()
+    """DETERMINER TIME_DETERMINER POSSESSIVE GENITIVE VERB_PREFIX COMPOUND_START 'a' 'the' 'no'
+    'each' 'every'""".split()
 )
 
 

@@ -80,6 +80,9 @@ def shift_to_past(segment: Node) -> None:
 
 
 def shift_clauses_to_past(node: Node, is_in_past: bool) -> None:
+    is_reported_speech = node.parent and node.parent.keys[0] == "said" and node.keys[0] == "you"
+    if is_reported_speech:
+        return
     is_clause = node.label in CLAUSE_LABELS and not node.find_child("Clause")
     if is_clause:
         is_dependent = is_in_past and (node.find_ancestor("Subordinate") or node.keys[0] != "i")

@@ -22,7 +22,7 @@ PURPOSE_VERB = (
     r"|make|sing|remember|hono?u?r)"
 )
 SUBJECT_LINK = (
-    r"(?:about|abt|for|to|on|where|in which|called|dedicated to|based on|inspired by"
+    r"(?:about|abt|for|from|to|on|where|in which|called|dedicated to|based on|inspired by"
     r"|(?:that |which )?(?:(?:celebrat|describ|captur|teas)(?:es|ing)|says"
     r"|(?:roast|hono?u?r|remember)(?:s|ing)|(?:mak|pok)(?:es|ing) fun (?:of|at)))"
 )
@@ -32,7 +32,7 @@ EXPECTATION = r"(?:i want it to|it should|the song should|should|make it)"
 REMINDER = r"(?:make sure (?:to|you)|be sure to|don'?t forget to|must)"
 STYLE = (
     r"(?:funny|upbeat|rhyme|sad|light|sweet|catchy|cheesy|silly|emotional|soppy|sappy|angry|cute"
-    r"|uplifting|romantic|heartfelt|epic|dramatic)"
+    r"|uplifting|romantic|heartfelt|epic|dramatic|hopeful|happy|fun)"
 )
 FILLER = (
     r"(?:ok(?:ay)?|basically|yeah|yep|hmm+|oh|well,|so(?= (?:basically|yeah|we|i|in|s?he|one) ))"
@@ -90,7 +90,8 @@ SUBJECT_REPLACEMENTS = {
     # "A lullaby for", "something upbeat about", "a song that celebrates", "a breakup song."
     rf"{IDEA_START}(?:{SONG_KIND}|something(?: \w+)??) {SUBJECT_LINK}\b"
     r"(?: (?:me|myself)\b[.,]?(?: about)?)?": "",
-    rf"{IDEA_START}(?:{SONG_KIND}|something(?: \w+)?)(?: please| pls)?(?: ?[.,:!-]|$)": "",
+    rf"{IDEA_START}(?:{SONG_KIND}|(?:some|any)thing(?: \w+)?)(?: please| pls| really)?"
+    r"(?: ?[.,:!-]|$)": "",
     rf"^{DESIRE} {SONG_KIND} {SUBJECT_LINK}\b": "",
     # Any other order for a song
     rf"^\W*{POLITENESS}{ORDER} (?:me |us )?{SONG_KIND}\b(?: that\b| which\b)?": "",

@@ -1,20 +1,15 @@
 """Rewriting of references to the recipient as "you"."""
 
-import re
 from collections.abc import Sequence
 from dataclasses import replace
 
 from keepsong.engine.lyrics.writing.parsing.syntax import (
     find_noun_function,
-    find_subject,
-    list_enclosing_verbs,
-    list_head_verbs,
 )
 from keepsong.engine.lyrics.writing.parsing.tokens import is_attached
 from keepsong.engine.lyrics.writing.parsing.tree import Node, Sentence
 from keepsong.engine.lyrics.writing.stories.conjugation import (
     conjugate_for_plural,
-    conjugate_for_singer,
 )
 from keepsong.engine.lyrics.writing.stories.coreference.antecedents import Antecedent
 from keepsong.engine.lyrics.writing.stories.coreference.discourse import (
@@ -30,21 +25,20 @@ from keepsong.engine.lyrics.writing.stories.coreference.resolution import (
     find_omissible_clause,
     resolve_story,
 )
+from keepsong.engine.lyrics.writing.stories.generic_you import (
+    FIRST_PERSON_PRONOUNS,
+    is_generic_you,
+    replace_generic_you,
+)
 from keepsong.engine.lyrics.writing.stories.recipient import (
     Gender,
     Recipient,
     find_gender,
     find_name_gender,
 )
-from keepsong.engine.lyrics.writing.stories.vocabulary import CUES, list_terms
 
-SAY_FORMS = frozenset({"say", "says", "said"})  # Unlike "tell", these take no listener as object.
 COOKING_VERBS = frozenset("make makes bake bakes cook cooks".split())
-GENERIC_REMARK_PATTERN = re.compile(
-    r"you (always|never|just|can|could) (\w+ )?(kn[eo]w|tell|feel|felt|hear|smell|leave|left)\b"
-)
 GENERAL_PRONOUNS = {"your": "their", "yourself": "themselves"}
-FIRST_PERSON_PRONOUNS = {"you": "me", "your": "my", "yours": "mine", "yourself": "myself"}
 
 
 def rewrite_references(
@@ -53,6 +47,8 @@ def rewrite_references(
     recipient = replace(
         recipient, gender=recipient.gender or infer_gender(stories, recipient.name, is_idea)
     )
+    if recipient.bond == "pet" and recipient.gender is Gender.NEUTRAL:
+        recipient = replace(recipient, gender=None)
     shared_antecedents: list[Antecedent] = []
     for sentences in stories:
         discourse = Discourse(recipient, list(shared_antecedents))
@@ -143,14 +139,20 @@ def choose_pronoun(leaf: Node, references: References, recipient: Recipient) -> 
         return "yourselves" if recipient.is_plural else "yourself"
     if leaf.label == "PRONOUN":
         return "yours"
-    # In "she makes her dresses", the recipient cannot also be the indirect object.
-    is_indirect = leaf.key == "her" and function and function.label in ("Receiver", "Verb")
-    # Nor can someone who has died, in "I still make her scones".
-    is_recipe = recipient.has_died and any(
-        verb.key in COOKING_VERBS for verb in list_enclosing_verbs(leaf)
-    )
-    is_possessive = is_indirect and (has_recipient_subject(leaf, references) or is_recipe)
-    return "your" if leaf.label == "POSSESSIVE" or is_possessive else "you"
+    is_possessive = leaf.label == "POSSESSIVE" or is_misread_owner(leaf, references, recipient)
+    return "your" if is_possessive else "you"
+
+
+def is_misread_owner(leaf: Node, references: References, recipient: Recipient) -> bool:
+    """Return whether leaf is a "her" that was parsed as an indirect object but cannot be one."""
+    phrase = leaf.find_ancestor("Verb")
+    direct_object = phrase.find_child("Object") if phrase and leaf.key == "her" else None
+    if not (phrase and direct_object and direct_object.start == leaf.end):
+        return False
+    if direct_object.leaves[0].label in ("DETERMINER", "POSSESSIVE", "PRONOUN", "WH", "WH_ADVERB"):
+        return False
+    is_recipe = recipient.has_died and phrase.keys[0] in COOKING_VERBS  # "I still make her scones"
+    return is_recipe or has_recipient_subject(leaf, references)  # "She makes her dresses"
 
 
 def find_binding_description(leaf: Node) -> Node | None:
@@ -158,34 +160,3 @@ def find_binding_description(leaf: Node) -> Node | None:
     scope = leaf.find_ancestor("Relative", "Clause", "GapClause")
     is_bound = scope and scope.label == "Relative" and scope.find_ancestor("Predicate")
     return scope.parent if scope and is_bound else None
-
-
-def is_generic_you(leaf: Node, segment: Node, references: References) -> bool:
-    """Return whether leaf is as "you" in "she makes you feel welcome"."""
-    referents = map(references.get, segment.leaves)
-    is_remark = Referent.RECIPIENT in references.values() and GENERIC_REMARK_PATTERN.match(
-        " ".join(segment.keys)
-    )
-    is_about_recipient = (
-        Referent.RECIPIENT in referents or segment.symbol == "Verb.s" or bool(is_remark)
-    )
-    subject = find_subject(leaf)
-    if subject and subject.keys in (["i"], ["we"]):
-        return False
-    verbs = [verb for node in leaf.list_ancestors() for verb in list_head_verbs(node)]
-    is_speech = any(
-        list_terms([verb.word]) & CUES["speech_verbs"]
-        and not (verb.end == leaf.start and leaf.label == "OBJECT" and verb.key not in SAY_FORMS)
-        for verb in verbs
-    )
-    is_aside = bool(leaf.find_ancestor("Subordinate")) and not leaf.find_ancestor(
-        "Complement", "Speech"
-    )
-    return is_about_recipient and (is_aside or not is_speech)
-
-
-def replace_generic_you(leaf: Node) -> None:
-    subject = leaf.find_role("Subject")
-    leaf.replacement = "I" if subject else FIRST_PERSON_PRONOUNS[leaf.key]
-    if subject and subject.parent:
-        conjugate_for_singer(subject.parent)

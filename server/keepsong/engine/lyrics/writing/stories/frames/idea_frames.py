@@ -18,6 +18,7 @@ from keepsong.engine.lyrics.writing.stories.purposes import Purpose
 from keepsong.engine.lyrics.writing.stories.vocabulary import CUES, PERSON_NOUNS, list_relations
 
 TOPIC_LABELS = (*NOUN_LABELS, "Gerund", "Embedded", "Scene")
+OWN_STANCES = frozenset({"determined", "enduring", "reflective"})
 SOMBER_STANCES = frozenset({"remorseful", "sorrowful", "supportive"})
 SINGER_GERUNDS = frozenset("asking missing sending thanking thinking welcoming wishing".split())
 
@@ -52,7 +53,8 @@ def choose_omitted_subject(phrase: Node, context: FrameContext, purpose: Purpose
         has_object = list_head_verbs(phrase)[0].label != "INTRANSITIVE"
         is_recipients = context.previous_subject == "you" or (is_trait and has_object)
         return "you" if is_recipients and purpose.uses_second_person else "none"
-    is_own_news = context.kind is StoryKind.SUBJECT and context.starts_story and "my" in phrase.keys
+    is_own_story = context.kind is StoryKind.SUBJECT or purpose.stance in OWN_STANCES
+    is_own_news = is_own_story and context.starts_story and phrase.keys[1:2] == ["my"]
     return "i" if is_own_news else "none"  # "Passed my driving test"
 
 

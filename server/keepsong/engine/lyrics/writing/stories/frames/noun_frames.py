@@ -64,7 +64,11 @@ def is_foreign(segment: Node) -> bool:
 def is_elliptical_sentence(segment: Node) -> bool:
     """Return True for "health first" and "six years but worth it", which only look like nouns."""
     last_keys = {item.keys[-1] for item in list_items(segment)}
-    return "but" in segment.keys[2:] or bool(last_keys & {"first", "second", "next", "only"})
+    return (
+        segment.keys[0] == "due"
+        or "but" in segment.keys[2:]
+        or bool(last_keys & {"first", "second", "next", "only"})
+    )
 
 
 def choose_memory_frame(segment: Node, context: FrameContext) -> str:

@@ -180,5 +180,7 @@ def choose_infinitive_frame(segment: Node, context: FrameContext) -> str:
         return "intention"
     if context.is_memorial and not list_outer_terms(segment) & CUES["repose"]:
         return "intention"
-    is_shared = context.is_shared_future and " your" not in segment.text
+    is_shared = context.is_shared_future and list_outer_terms(segment).isdisjoint(
+        {"your", "yourself"}
+    )
     return "joint_intention" if is_shared else "wished_action"

@@ -1,0 +1,54 @@
+"""The "you" that means anyone, which becomes the singer once the recipient is "you"."""
+
+import re
+
+from keepsong.engine.lyrics.writing.parsing.syntax import (
+    find_subject,
+    list_head_verbs,
+)
+from keepsong.engine.lyrics.writing.parsing.tree import Node
+from keepsong.engine.lyrics.writing.stories.conjugation import (
+    conjugate_for_singer,
+)
+from keepsong.engine.lyrics.writing.stories.coreference.discourse import (
+    References,
+    Referent,
+)
+from keepsong.engine.lyrics.writing.stories.vocabulary import CUES, list_terms
+
+SAY_FORMS = frozenset({"say", "says", "said"})  # Unlike "tell", these take no listener as object.
+GENERIC_REMARK_PATTERN = re.compile(
+    r"you (always|never|just|can|could) (\w+ )?(kn[eo]w|tell|feel|felt|hear|smell|leave|left)\b"
+)
+FIRST_PERSON_PRONOUNS = {"you": "me", "your": "my", "yours": "mine", "yourself": "myself"}
+
+
+def is_generic_you(leaf: Node, segment: Node, references: References) -> bool:
+    """Return whether leaf is as "you" in "she makes you feel welcome"."""
+    referents = map(references.get, segment.leaves)
+    is_remark = Referent.RECIPIENT in references.values() and GENERIC_REMARK_PATTERN.match(
+        " ".join(segment.keys)
+    )
+    is_about_recipient = (
+        Referent.RECIPIENT in referents or segment.symbol == "Verb.s" or bool(is_remark)
+    )
+    subject = find_subject(leaf)
+    if subject and subject.keys in (["i"], ["we"]):
+        return False
+    verbs = [verb for node in leaf.list_ancestors() for verb in list_head_verbs(node)]
+    is_speech = any(
+        list_terms([verb.word]) & CUES["speech_verbs"]
+        and not (verb.end == leaf.start and leaf.label == "OBJECT" and verb.key not in SAY_FORMS)
+        for verb in verbs
+    )
+    is_aside = bool(leaf.find_ancestor("Subordinate")) and not leaf.find_ancestor(
+        "Complement", "Speech"
+    )
+    return is_about_recipient and (is_aside or not is_speech)
+
+
+def replace_generic_you(leaf: Node) -> None:
+    subject = leaf.find_role("Subject")
+    leaf.replacement = "I" if subject else FIRST_PERSON_PRONOUNS[leaf.key]
+    if subject and subject.parent:
+        conjugate_for_singer(subject.parent)
