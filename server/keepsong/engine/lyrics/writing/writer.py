@@ -1,5 +1,7 @@
 """Entry points of the lyrics writer."""
 
+import gc
+
 from keepsong.engine.lyrics.model import Line, Lyrics
 from keepsong.engine.lyrics.writing.assembly.drafting import assemble_lyrics
 from keepsong.engine.lyrics.writing.assembly.song_context import build_song_context
@@ -36,6 +38,7 @@ def load_writer() -> None:
     for word in words:
         find_line_ending(word)
         count_syllables(word)
+    gc.freeze()  # The lexicons are permanent, and scanning them would pause a song for 150 ms.
 
 
 def write_lyrics(request: SongRequest, seed: int) -> Lyrics:

@@ -36,7 +36,7 @@ from keepsong.engine.safety.screening import find_violation
 
 COLLECTIONS = list_collections()
 LINE_COLLECTIONS = [name for name in COLLECTIONS if name != "answers/openings"]
-RHYMED_COLLECTIONS = [name for name in COLLECTIONS if re.search("people|ideas|tercets", name)]
+RHYMED_COLLECTIONS = [name for name in COLLECTIONS if re.search("people|ideas", name)]
 SLOT_TEXTS = {
     "name": ("Al", "Anna", "Tom and Ann"),
     "detail toast": ("Rome and waffles", "the way you sing to cats"),
@@ -57,7 +57,7 @@ SLOTS = {
 }
 OTHER_TAGS = """memory trait wish idea images ending hardship death negative comic shared
 third_party declaration favor lesson meeting hope personal couple distant pet young solemn long_name
-first_verse support"""
+first_verse support subject"""
 PURPOSE_TAGS = {tag for purpose in PURPOSES.values() for tag in purpose.tags}
 
 
@@ -83,7 +83,7 @@ def list_phrases(collection):
 
 def list_rhyme_pairs(collection):
     phrases = list_phrases(collection)
-    if collection == "answers/tercets":
+    if collection.endswith("tercets"):
         return [lines[::2] for lines in phrases]
     return [pair for lines in phrases for pair in pair_lines(lines)]
 
@@ -162,7 +162,7 @@ def test_every_purpose_has_phrases(collection):
     uncovered_names = [
         name
         for name, purpose in PURPOSES.items()
-        if not any(list_templates(collection, purpose.tags))
+        if not any(list_templates(collection, purpose.tags | {"subject"}))
     ]
     assert uncovered_names == []
 

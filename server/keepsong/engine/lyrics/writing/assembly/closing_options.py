@@ -22,16 +22,17 @@ UNRHYMED_ANSWER_COUNT = 24
 FIT_WEIGHT = 0.4
 
 
-def list_closings(lines: Lines, phrases: StanzaPhrases, allows_intro: bool) -> Iterator[Closing]:
+def list_closings(lines: Lines, phrases: StanzaPhrases, starts_story: bool) -> Iterator[Closing]:
     if len(lines) % 2:
         yield close_with_one_line(lines, phrases)
     else:
         yield close_with_two_lines(lines, phrases)
         if "hardship" not in phrases.tags:  # A hardship always gets a gentle answer.
             yield close_without_lines(lines)
-    if len(lines) == 1:
+    # Each story has at most one of these, so that their few phrases are not repeated.
+    if starts_story and len(lines) == 1:
         yield from list_three_line_closings(phrases)
-    if allows_intro:
+    if starts_story:
         yield from list_introduced_closings(lines, phrases)
 
 
@@ -52,8 +53,8 @@ def close_with_one_line(lines: Lines, phrases: StanzaPhrases) -> Closing:
         return Closing(UNRHYMED_COST, list_unrhymed_answers(partner, phrases), has_rhyme=False)
     if len({answer.template for answer in answers}) <= MAX_SCARCE_ANSWER_COUNT:
         answers += list_unrhymed_answers(partner, phrases)
-    # A couplet on the topic is a good way to fill the rest of the section.
-    bonus = TOPIC_BONUS if len(lines) == 1 and phrases.list_topic_couplets() else 0
+    # A specific couplet is a good way to fill the rest of the section.
+    bonus = TOPIC_BONUS if len(lines) == 1 and phrases.has_specific_couplets() else 0
     return Closing(min(answer.cost for answer in answers) - bonus, answers)
 
 

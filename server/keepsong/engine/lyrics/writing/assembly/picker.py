@@ -54,7 +54,7 @@ class PhrasePicker:
         fact_count = max((self._used_facts[fact] for fact in candidate.facts), default=0)
         return (
             candidate.cost
-            + word_count * REPEATED_WORD_COST / len(candidate.lines) ** 2
+            + word_count * REPEATED_WORD_COST / len(candidate.lines)
             + fact_count * REPEATED_FACT_COST
             + (candidate.theme in self._used_themes) * REPEATED_THEME_COST
             + (find_line_ending(candidate.lines[-1]) in self._used_endings) * REPEATED_ENDING_COST

@@ -32,16 +32,22 @@ class StanzaPhrases:
         return self._catalog.list_candidates("answers/intros", tags)
 
     def list_tercets(self) -> list[Candidate]:
-        return self._catalog.list_candidates("answers/tercets", self.tags)
+        return self._catalog.list_candidates(
+            f"{self._catalog.context.directory}/tercets", self.tags
+        )
 
     def list_couplets(self) -> list[Candidate]:
         """Return the couplets that continue the thought of the statements."""
         is_last = self._kind in (StoryKind.WISH, StoryKind.ENDING)
         name = "bridge_couplets" if is_last else "verse_couplets"
         collection = f"{self._catalog.context.directory}/{name}"
-        return [*self._catalog.list_candidates(collection, self.tags), *self.list_topic_couplets()]
+        return [*self._catalog.list_candidates(collection, self.tags), *self._list_topic_couplets()]
 
-    def list_topic_couplets(self) -> list[Candidate]:
+    def has_specific_couplets(self) -> bool:
+        """Return whether some couplets are about the statements' topic or the idea's purpose."""
+        return self._kind.is_idea or bool(self._list_topic_couplets())
+
+    def _list_topic_couplets(self) -> list[Candidate]:
         return self._list_topical_phrases(f"{self._catalog.context.directory}/topic_couplets")
 
     def list_unrhymed_answers(self) -> list[Candidate]:

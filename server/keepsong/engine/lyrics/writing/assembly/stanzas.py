@@ -64,7 +64,7 @@ def list_opening_stanzas(
         phrases = StanzaPhrases(story[:end], catalog)
         for passage in passages:
             cost = get_passage_cost(passage) + interruption_cost
-            for closing in list_closings(passage.lines, phrases, allows_intro=starts_story):
+            for closing in list_closings(passage.lines, phrases, starts_story):
                 yield Stanza(story[:end], passage.lines, closing, cost + closing.cost, starts_story)
 
 

@@ -22,7 +22,7 @@ PATTERN_SEPARATOR = ": "
 OPTIONAL_PATTERN = re.compile(r"\((.+?)\)")
 TENSE_PATTERN = re.compile(r"\{(.+?)\|(.+?)\}")
 SLOT_PATTERN = re.compile(r"<(\w+)>")
-KIND_TAGS = frozenset({"memory", "trait", "wish", "idea", "ending"})
+KIND_TAGS = frozenset({"memory", "trait", "wish", "idea", "subject", "images", "ending"})
 EXCLUSIONS = load_table(DATA_DIRECTORY / "exclusions.toml")
 
 Lines = tuple[str, ...]

@@ -10,7 +10,7 @@ from keepsong.engine.lyrics.writing.stories.model import IDEA_KINDS, StoryKind
 from keepsong.engine.lyrics.writing.stories.repairs import repair_segment
 from keepsong.engine.request import SongRequest
 
-BEST_HOOK_SYLLABLES = 6.5
+BEST_HOOK_SYLLABLES = 8
 MAX_HOOK_SYLLABLES = 11
 PADDED_HOOK_COST = 2.0
 HOOK_SOURCES = (StoryKind.SUBJECT, StoryKind.ENDING, StoryKind.IMAGES)  # In order of preference.

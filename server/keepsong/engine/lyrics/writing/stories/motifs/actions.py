@@ -21,7 +21,7 @@ REFERRING_WORDS = frozenset(
 )
 HABITUAL_WORDS = frozenset("always every each used would whenever years".split())
 TIME_PREPOSITIONS = frozenset("after before during until till since".split())
-PLACE_PREPOSITIONS = frozenset("at behind in on over through under with".split())
+PLACE_PREPOSITIONS = frozenset("at behind by in on over through under with".split())
 OPTIONAL_LABELS = frozenset({"Time", "Subordinate", "Gerund"})
 TRANSITIVE_LABELS = ("TRANSITIVE", "DITRANSITIVE", "TAKES_RECEIVER")
 SINGER_WORDS = frozenset({"me", "us", "my", "our"})

@@ -84,7 +84,10 @@ def describe_noun(head: Node, previous_leaves: Sequence[Node]) -> Motif | None:
         return None
     typed = " ".join(leaf.text for leaf in phrase.leaves if leaf.start < nominal.start).lower()
     is_counted = head.symbol == "NOUN.s" and not is_mass_noun(head.key)
-    determiner = choose_determiner(typed, is_counted and kind not in UNCOUNTED_KINDS)
+    is_named = words[0] in PROPER_NOUNS["places"]  # As in "Brighton pier".
+    determiner = choose_determiner(
+        typed, is_counted and kind not in UNCOUNTED_KINDS and not is_named
+    )
     if is_recipients_own(phrase, kind, preceding_leaves) and typed != "my":
         determiner = "your"
     if determiner is None or (kind is MotifKind.FEATURE and determiner != "your"):
