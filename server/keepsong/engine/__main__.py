@@ -10,4 +10,6 @@ from keepsong.engine.cli import run_command_line
 os.environ["OPENBLAS_NUM_THREADS"] = "1"
 # One song creates few reference cycles, and each collection would scan all the language data.
 gc.disable()
-sys.exit(run_command_line(sys.argv[1:]))
+exit_status = run_command_line(sys.argv[1:])
+gc.freeze()  # Shutdown collects even while collection is disabled.
+sys.exit(exit_status)

@@ -1,7 +1,7 @@
 """The engine's command line. It needs no database.
 
-Imports and data files take a large part of a run. One process therefore writes the lyrics and the
-score while another loads the audio libraries, and each imports only the stages that it runs.
+Imports and data files take a large part of a run. One process therefore writes the lyrics while
+another loads the later stages, and each imports only the stages that it runs.
 """
 
 import argparse
@@ -13,9 +13,9 @@ from pathlib import Path
 
 from pydantic import ValidationError
 
-from keepsong.engine.composition.model import Score
 from keepsong.engine.errors import MissingDependencyError, RequestRefusedError
 from keepsong.engine.generator import SONG_FILE_NAME
+from keepsong.engine.pronunciation.model import PronouncedSection
 from keepsong.engine.request import SongRequest
 from keepsong.schema import format_field_path
 
@@ -89,23 +89,29 @@ def _write_lyrics_file(request: SongRequest, seed: int, output_directory: Path) 
     return lyrics_text
 
 
-def _prepare_score(request: SongRequest, seed: int, output_directory: Path) -> tuple[str, Score]:
-    """Write the lyrics file, and return its text and its score."""
-    from keepsong.engine.scoring import compose_song
+def _prepare_sung_lyrics(
+    request: SongRequest, seed: int, output_directory: Path
+) -> tuple[str, Sequence[PronouncedSection]]:
+    """Write the lyrics file, and return its text and pronunciation."""
+    from keepsong.engine.lyrics.parser import parse_lyrics
+    from keepsong.engine.pronunciation.pronouncer import pronounce_lyrics
 
     lyrics_text = _write_lyrics_file(request, seed, output_directory)
-    return lyrics_text, compose_song(request, lyrics_text, seed)
+    return lyrics_text, pronounce_lyrics(parse_lyrics(lyrics_text), request)
 
 
 def _write_song_files(
     request: SongRequest, seed: int, output_directory: Path, include_stems: bool
 ) -> None:
     with ProcessPoolExecutor(max_workers=1) as executor:
-        score_future = executor.submit(_prepare_score, request, seed, output_directory)
+        lyrics_future = executor.submit(_prepare_sung_lyrics, request, seed, output_directory)
         from keepsong.engine import rendering
+        from keepsong.engine.composition.composer import compose_score
 
         rendering.prepare_audio_stages()
-    song = rendering.Song(request.title, *score_future.result(), seed)
+        lyrics_text, sections = lyrics_future.result()
+        score = compose_score(sections, request, seed)
+    song = rendering.Song(request.title, lyrics_text, score, seed)
     extra_outputs = rendering.ExtraOutput.STEMS if include_stems else rendering.ExtraOutput.NONE
     timings = rendering.render_song_files(song, output_directory, extra_outputs)
     _write_text_file(output_directory / TIMINGS_FILE_NAME, timings.model_dump_json(indent=2))

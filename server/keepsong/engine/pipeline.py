@@ -5,17 +5,20 @@ from pathlib import Path
 from keepsong.engine.composition.composer import (
     compose_beat_example,
     compose_name_preview,
+    compose_score,
 )
+from keepsong.engine.composition.model import Score
 from keepsong.engine.generator import (
     ProgressCallback,
     RenderedSong,
 )
 from keepsong.engine.lyrics.formatter import format_lyrics
+from keepsong.engine.lyrics.parser import parse_lyrics
 from keepsong.engine.lyrics.stage import prepare_lyrics
 from keepsong.engine.lyrics.writing.writer import load_writer, write_name_line
 from keepsong.engine.options import Era, Genre
 from keepsong.engine.pronunciation.model import PronouncedLine
-from keepsong.engine.pronunciation.pronouncer import pronounce_line
+from keepsong.engine.pronunciation.pronouncer import pronounce_line, pronounce_lyrics
 from keepsong.engine.rendering import (
     ExtraOutput,
     Song,
@@ -24,7 +27,6 @@ from keepsong.engine.rendering import (
     render_song_files,
 )
 from keepsong.engine.request import SongRequest
-from keepsong.engine.scoring import compose_song
 
 WARM_UP_REQUEST = SongRequest.model_validate(
     {
@@ -41,6 +43,10 @@ WARM_UP_REQUEST = SongRequest.model_validate(
         "era": "modern",
     }
 )
+
+
+def compose_song(request: SongRequest, lyrics_text: str, seed: int) -> Score:
+    return compose_score(pronounce_lyrics(parse_lyrics(lyrics_text), request), request, seed)
 
 
 class SongEngine:

@@ -1,7 +1,6 @@
 """What the backing and the mix know about General MIDI percussion keys."""
 
 import tomllib
-from dataclasses import replace
 from itertools import pairwise
 from pathlib import Path
 
@@ -18,17 +17,18 @@ def get_drum_level_db(pitch: int) -> float:
     return float(next(levels_db, DRUM_DATA["default_level_db"]))
 
 
-def select_pieces(drums: Track, *piece_names: str) -> Track:
-    """Return drums with only the notes of the named pieces in drums.toml."""
-    pitches = {pitch for name in piece_names for pitch in DRUM_DATA["pieces"][name]["pitches"]}
-    return replace(drums, notes=tuple(note for note in drums.notes if note.pitch in pitches))
+def get_piece_pitches(*piece_names: str) -> set[int]:
+    """Return the keys of the named pieces in drums.toml."""
+    return {pitch for name in piece_names for pitch in DRUM_DATA["pieces"][name]["pitches"]}
 
 
 def find_choke_delays(track: Track) -> dict[Note, float]:
     """Map each hi-hat note to the seconds until the next one, which silences it."""
     if track.role is not TrackRole.DRUMS:
         return {}
-    notes = sorted(select_pieces(track, *HI_HAT_PIECES).notes, key=lambda note: note.start_seconds)
+    pitches = get_piece_pitches(*HI_HAT_PIECES)
+    notes = [note for note in track.notes if note.pitch in pitches]
+    notes.sort(key=lambda note: note.start_seconds)
     return {
         note: next_note.start_seconds - note.start_seconds for note, next_note in pairwise(notes)
     }

@@ -1,7 +1,7 @@
 """Mix a score's tracks into the band."""
 
 from collections.abc import Callable
-from concurrent.futures import Executor
+from concurrent.futures import Executor, Future
 
 import numpy as np
 
@@ -77,14 +77,21 @@ def mix_band(
     """Return the stereo band. report_progress receives the fraction of tracks rendered."""
     production = load_production(score.genre, score.era)
     frame_count = count_frames(score.duration_seconds)
-    channels = executor.map(
-        lambda track: render_channel(track, frame_count, production), score.tracks
-    )
     bus = BandBus(production, frame_count)
-    # Summing in score order keeps the result independent of thread timing.
-    for track_number, track in enumerate(score.tracks, start=1):
-        bus.add_channel(track, next(channels))
-        report_progress(track_number / len(score.tracks))
+
+    def add_track(track: Track, previous_future: Future[None] | None) -> None:
+        audio = render_channel(track, frame_count, production)
+        if previous_future:
+            # Summing in score order keeps the result independent of thread timing.
+            previous_future.result()
+        bus.add_channel(track, audio)
+
+    futures: list[Future[None]] = []
+    for track in score.tracks:
+        futures.append(executor.submit(add_track, track, futures[-1] if futures else None))
+    for track_number, future in enumerate(futures, start=1):
+        future.result()
+        report_progress(track_number / len(futures))
     band = bus.apply_effects(executor)
     scale_stereo_width(band, production.era.stereo_width)
     automate_loudness(band, _build_section_targets(score))

@@ -4,9 +4,10 @@ With prediction off, an AAC packet depends on the previous one only for the wind
 One segment can therefore continue with the next after any packet to which both gave one window.
 """
 
+import math
 from collections.abc import Iterator
 from concurrent.futures import Executor
-from functools import partial, reduce
+from functools import reduce
 from pathlib import Path
 
 import av
@@ -19,7 +20,9 @@ Packet = av.Packet[av.stream.Stream]
 Segment = dict[int, Packet]
 
 PACKET_FRAME_COUNT = 1024
-SEGMENT_FRAME_COUNT = 900 * PACKET_FRAME_COUNT
+# A multiple of the number of threads, so that they finish together.
+SEGMENT_COUNT = 8
+MIN_SEGMENT_PACKET_COUNT = 220
 OVERLAP_FRAME_COUNT = 24 * PACKET_FRAME_COUNT
 # At each end of a segment, this many packets are affected by the silence beyond it.
 EDGE_PACKET_COUNT = 3
@@ -40,8 +43,11 @@ COMMON_WINDOW_BYTE = 0b001_0000_1
 
 def start_encoding(audio: Audio, executor: Executor) -> Iterator[Segment]:
     """Submit the segments of stereo audio to executor. The result waits for each in turn."""
-    starts = range(0, max(1, audio.shape[1] - OVERLAP_FRAME_COUNT), SEGMENT_FRAME_COUNT)
-    return executor.map(partial(_encode_segment, audio), starts)
+    packet_count = math.ceil(audio.shape[1] / PACKET_FRAME_COUNT / SEGMENT_COUNT)
+    hop = max(MIN_SEGMENT_PACKET_COUNT, packet_count) * PACKET_FRAME_COUNT
+    starts = range(0, max(1, audio.shape[1] - OVERLAP_FRAME_COUNT), hop)
+    parts = [audio[:, start : start + hop + OVERLAP_FRAME_COUNT] for start in starts]
+    return executor.map(_encode_segment, parts, starts)
 
 
 def write_m4a(segments: Iterator[Segment], output_path: Path) -> None:
@@ -55,8 +61,7 @@ def write_m4a(segments: Iterator[Segment], output_path: Path) -> None:
 
 
 def _encode_segment(audio: Audio, start: int) -> Segment:
-    samples = audio[:, start : start + SEGMENT_FRAME_COUNT + OVERLAP_FRAME_COUNT]
-    frame = av.AudioFrame.from_ndarray(np.ascontiguousarray(samples), "fltp", "stereo")
+    frame = av.AudioFrame.from_ndarray(np.ascontiguousarray(audio), "fltp", "stereo")
     frame.sample_rate, frame.pts = SAMPLE_RATE, start
     encoder = av.CodecContext.create("aac", "w")
     encoder.sample_rate, encoder.format, encoder.layout = SAMPLE_RATE, frame.format, frame.layout

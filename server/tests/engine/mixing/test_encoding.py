@@ -12,6 +12,7 @@ from keepsong.engine.backing.renderer import render_track
 from keepsong.engine.composition.model import Note, TrackRole
 from keepsong.engine.mixing import encoding
 from keepsong.engine.mixing.encoding import (
+    MIN_SEGMENT_PACKET_COUNT,
     OVERLAP_FRAME_COUNT,
     PACKET_FRAME_COUNT,
     start_encoding,
@@ -53,20 +54,21 @@ def m4a_path(tmp_path):
 
 
 @pytest.mark.parametrize("extra_frame_count", [-1, 0, 1, 1500])
-def test_encoding_keeps_channels_and_timing_at_any_length(extra_frame_count, tmp_path, monkeypatch):
-    monkeypatch.setattr(encoding, "SEGMENT_FRAME_COUNT", OVERLAP_FRAME_COUNT)
-    audio = CHORD[:, : 4 * OVERLAP_FRAME_COUNT + extra_frame_count]
+def test_encoding_keeps_channels_and_timing_at_any_length(extra_frame_count, tmp_path):
+    segment_frame_count = MIN_SEGMENT_PACKET_COUNT * PACKET_FRAME_COUNT + OVERLAP_FRAME_COUNT
+    audio = CHORD[:, : segment_frame_count + extra_frame_count]
 
     assert measure_level_db(measure_coding_error(audio, tmp_path)) < measure_level_db(audio) - 30
 
 
 def test_joining_segments_adds_no_coding_error(tmp_path, monkeypatch):
     drums = build_irregular_drums(seconds=20)
-    monkeypatch.setattr(encoding, "SEGMENT_FRAME_COUNT", drums.shape[1])
+    monkeypatch.setattr(encoding, "SEGMENT_COUNT", 1)
     expected = measure_coding_error(drums, tmp_path)
 
     # In a short overlap, the two encoders often choose different windows.
-    monkeypatch.setattr(encoding, "SEGMENT_FRAME_COUNT", 10 * PACKET_FRAME_COUNT)
+    monkeypatch.setattr(encoding, "SEGMENT_COUNT", 100)
+    monkeypatch.setattr(encoding, "MIN_SEGMENT_PACKET_COUNT", 10)
     monkeypatch.setattr(encoding, "OVERLAP_FRAME_COUNT", 10 * PACKET_FRAME_COUNT)
     error = measure_coding_error(drums, tmp_path)
 
