@@ -65,6 +65,10 @@ def test_only_the_recipients_verbs_change(story, expected):
         ("she deserves a life of her own again", "you deserve a life of your own again"),
         ("i called her crying", "I called you crying"),
         ("they wanted to hold her back", "they wanted to hold you back"),
+        ("we spent her last birthday in rome", "we spent your last birthday in Rome"),
+        ("i watched her dance in the rain", "I watched you dance in the rain"),
+        ("i kept her company all night", "I kept you company all night"),
+        ("she lets nobody tell her what to do", "you let nobody tell you what to do"),
         ("now hers is better", "now yours is better"),
     ],
 )
@@ -281,3 +285,7 @@ def test_subject_is_repeated_after_a_negated_verb():
 def test_singer_is_not_made_the_subject_of_a_verb_before_me():
     story = "You sold your piano so I could go on the school trip and told me you never played it"
     assert "I told me" not in rewrite_story(story)
+
+
+def test_thank_you_is_not_a_generic_you():
+    assert rewrite_story("thank you Ana for all the lifts", WISH).startswith("thank you")

@@ -2,37 +2,49 @@
 
 from collections.abc import Sequence
 
-from keepsong.engine.lyrics.writing.parsing.morphology import find_lemmas, list_lemmas
-from keepsong.engine.lyrics.writing.parsing.tokens import Token
+from keepsong.engine.lyrics.writing.parsing.her_costs import find_her_costs
+from keepsong.engine.lyrics.writing.parsing.morphology import (
+    find_lemmas,
+    is_plain_noun,
+    list_lemmas,
+)
+from keepsong.engine.lyrics.writing.parsing.tokens import (
+    PROHIBITIVE_COST,
+    SLIGHT_COST,
+    STRONG_COST,
+    Token,
+)
 from keepsong.engine.lyrics.writing.parsing.vocabulary import (
     CONTENT_WORDS,
     FUNCTION_WORDS,
     WORD_CLASSES,
 )
 
-SLIGHT_COST = 1.2
-STRONG_COST = 2.5
-PROHIBITIVE_COST = 10.0
 CLAUSE_STARTS = frozenset("i you he she we they my your his her our their the".split())
 CLAUSE_BOUNDARIES = WORD_CLASSES["SUBORDINATOR"] | WORD_CLASSES["CONJUNCTION"] | {","}
 USUAL_VOCATIVES = frozenset("babe bro darling kiddo mate sis son sweetheart".split())
 KIN_MODIFIERS = frozenset(
     "baby class flat foster god house room school soul step team uni work".split()
 )
+ITS_PREDICATE_STARTS = FUNCTION_WORDS - WORD_CLASSES["ADVERB 1.5"] | {"time"}
 VERB_FOLLOWERS = frozenset("to on for about".split())
 OBJECT_STARTS = WORD_CLASSES["OBJECT"] - {"you"} | set("his my our their a an everyone".split())
 
 
 def apply_context_costs(tokens: Sequence[Token]) -> list[Token]:
-    keys = [",", *(token.key for token in tokens), ","]
+    keys = [",", *(token.key for token in tokens), ",", ","]
     return [
-        add_costs(token, find_context_costs(*keys[index : index + 3]))
+        add_costs(token, find_context_costs(*keys[index : index + 4]))
         for index, token in enumerate(tokens)
     ]
 
 
-def find_context_costs(previous_key: str, key: str, next_key: str) -> dict[str, float]:
+def find_context_costs(
+    previous_key: str, key: str, next_key: str, later_key: str
+) -> dict[str, float]:
     """Return the extra cost of each category that is unlikely for key."""
+    if key == "her":
+        return find_her_costs(previous_key, next_key, later_key)
     if key in FUNCTION_WORDS:
         return find_function_word_costs(previous_key, key, next_key)
     return find_content_word_costs(previous_key, key, next_key)
@@ -50,7 +62,7 @@ def find_function_word_costs(previous_key: str, key: str, next_key: str) -> dict
         return {} if next_key.endswith("ing") else {"SUBJECT_BE": PROHIBITIVE_COST}
     if key == "too" and next_key in WORD_CLASSES["ADVERB"] | WORD_CLASSES["ADVERB 1.5"]:
         return {"PREPOSITION": PROHIBITIVE_COST}  # "Too soon" is not a misspelled "to soon".
-    if key == "its" and next_key in FUNCTION_WORDS - WORD_CLASSES["ADVERB 1.5"]:  # "Its so loud"
+    if key == "its" and next_key in ITS_PREDICATE_STARTS:  # "Its so loud"
         return {"POSSESSIVE": PROHIBITIVE_COST}
     if key == "that" and previous_key in (",", "and") and next_key in CLAUSE_STARTS:
         return {"PRONOUN.s": PROHIBITIVE_COST}
@@ -59,19 +71,10 @@ def find_function_word_costs(previous_key: str, key: str, next_key: str) -> dict
     if key in WORD_CLASSES["REFLEXIVE"] and next_key in CLAUSE_BOUNDARIES:
         is_emphatic = list_lemmas(previous_key) & CONTENT_WORDS["creation_verbs"]
         return {"OBJECT": PROHIBITIVE_COST} if is_emphatic else {}
-    return find_her_costs(previous_key, next_key) if key == "her" else {}
-
-
-def find_her_costs(previous_key: str, next_key: str) -> dict[str, float]:
-    """Tell the "her" that becomes "you" from the one that becomes "your"."""
-    if next_key == "own" or (
-        previous_key in WORD_CLASSES["PREPOSITION"] and is_plain_noun(next_key)
-    ):
-        return {"OBJECT": PROHIBITIVE_COST}  # "At her table"
-    if previous_key == "and" and is_plain_noun(next_key):
-        return {"OBJECT": STRONG_COST}  # "Her cooking and her gossip"
-    if list_lemmas(previous_key) & CONTENT_WORDS["contact_verbs"] and next_key.endswith("ing"):
-        return {"POSSESSIVE": STRONG_COST}  # "I called her crying"
+    if key in WORD_CLASSES["PREPOSITION"] and next_key in ("i", "he", "she", "we", "they"):
+        return {"PREPOSITION": STRONG_COST}  # "Before I do"
+    if key == "were" and previous_key == "," and next_key.endswith("ing"):
+        return {"BE.past": PROHIBITIVE_COST}
     return {}
 
 
@@ -117,10 +120,6 @@ def find_content_word_costs(previous_key: str, key: str, next_key: str) -> dict[
     ):
         return {"ADJECTIVE": PROHIBITIVE_COST, "VERB.en": PROHIBITIVE_COST}  # "Shy, loved cheese"
     return {}
-
-
-def is_plain_noun(word: str) -> bool:
-    return word not in FUNCTION_WORDS and "NOUN" in find_lemmas(word) and not word.endswith("ing")
 
 
 def is_noun_compound(first_key: str, second_key: str) -> bool:

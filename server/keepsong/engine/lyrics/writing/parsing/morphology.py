@@ -4,7 +4,7 @@ from functools import lru_cache
 
 from lemminflect import getAllInflections, getAllInflectionsOOV, getAllLemmas
 
-from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS
+from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS, FUNCTION_WORDS
 
 CACHE_SIZE = 20_000
 ADJECTIVE_SUFFIXES = tuple("able al ant ate ect ed ent ful ic ing ish ite ive less ous ar".split())
@@ -94,3 +94,7 @@ def list_plurals(lemma: str) -> tuple[str, ...]:
 def is_proper_noun(word: str) -> bool:
     """Return whether the lexicon lists lowercase word only with a capital."""
     return not find_lemmas(word) and bool(getAllLemmas(word, "PROPN"))
+
+
+def is_plain_noun(word: str) -> bool:
+    return word not in FUNCTION_WORDS and "NOUN" in find_lemmas(word) and not word.endswith("ing")

@@ -54,7 +54,10 @@ def is_name(earlier_key: str, previous_key: str, key: str, next_key: str) -> boo
         return False
     if key in CONTENT_WORDS["name_titles"]:
         return next_key in GIVEN_NAMES and next_key not in CONTENT_WORDS["rarely_verbs"]
-    if previous_key in CONTENT_WORDS["name_titles"] and key in GIVEN_NAMES:
+    if key == "god":
+        return previous_key not in ("a", "the", "greek", "rock")
+    is_relative = earlier_key in OWNERS and previous_key in CONTENT_WORDS["owner_nouns"]
+    if key in GIVEN_NAMES and (is_relative or previous_key in CONTENT_WORDS["name_titles"]):
         return True
     is_named_object = earlier_key in NAMING_VERBS and previous_key in ("him", "it")
     if previous_key in NAMING_VERBS or is_named_object:

@@ -47,7 +47,8 @@ def correct_spelling(word: str) -> str:
     """Return the intended spelling of a lowercase word; return any other word unchanged."""
     if not CORRECTABLE_PATTERN.fullmatch(word) or is_common_word(word):
         return word
-    if word in NAME_WORDS or is_proper_noun(word) or look_up_name(word):
+    is_possessive = word.removesuffix("s") in CONTENT_WORDS["family_titles"]  # "Daddys"
+    if is_possessive or word in NAME_WORDS or is_proper_noun(word) or look_up_name(word):
         return word
     for variant in list_informal_variants(word):
         if is_common_word(variant):

@@ -4,6 +4,10 @@ from collections.abc import Iterable
 from typing import NamedTuple
 
 CLITICS = frozenset({"'s", "'re", "'ve", "'ll", "'d", "'m", "'"})
+# What a reading costs in addition when its context makes it unlikely.
+SLIGHT_COST = 1.2
+STRONG_COST = 2.5
+PROHIBITIVE_COST = 10.0
 
 
 class Reading(NamedTuple):

@@ -74,7 +74,8 @@ def split_dedication(tokens: list[Token], recipient: Recipient) -> list[list[Tok
         genitive = [create_token("'s")] if clause[0].key == "whose" else []
         return [[first], [first, *genitive, *clause[1:]]]
     if is_descriptive_mention(first):
-        return [[first], tokens if clause == rest else clause] if clause else [tokens]
+        has_own_subject = clause != rest or any(token.key in ("he", "she") for token in clause[:1])
+        return [[first], clause if has_own_subject else tokens] if clause else [tokens]
     description = next(filter(is_descriptive_mention, rest), None)
     return [[description], tokens] if description and not recipient.name else [tokens]
 

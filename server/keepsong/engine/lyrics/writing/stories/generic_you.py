@@ -33,7 +33,8 @@ def is_generic_you(leaf: Node, segment: Node, references: References) -> bool:
         Referent.RECIPIENT in referents or segment.symbol == "Verb.s" or bool(is_remark)
     )
     subject = find_subject(leaf)
-    if subject and subject.keys in (["i"], ["we"]):
+    is_formula = segment.keys[leaf.start - segment.start - 1] in ("thank", "bless")
+    if is_formula or (subject and subject.keys in (["i"], ["we"])) or segment.symbol == "Verb.p":
         return False
     verbs = [verb for node in leaf.list_ancestors() for verb in list_head_verbs(node)]
     is_speech = any(

@@ -105,7 +105,7 @@ def choose_verb_frame(phrase: Node, context: FrameContext) -> str:
     if is_command or is_likely_noun or "love" in verbs or context.kind is not StoryKind.WISH:
         return "none"
     if mentions_recipient(phrase):
-        return "hoped_own_action"
+        return "none" if phrase.text.endswith(" for you") else "hoped_own_action"
     joint_words = (
         JOINT_WORDS - SINGER_OBJECTS - (RECIPROCAL_WORDS if context.is_for_couple else set())
     )

@@ -1,0 +1,40 @@
+"""Reading costs that tell the "her" that becomes "you" from the one that becomes "your"."""
+
+from keepsong.engine.lyrics.writing.parsing.morphology import is_plain_noun, list_lemmas
+from keepsong.engine.lyrics.writing.parsing.tokens import PROHIBITIVE_COST, SLIGHT_COST, STRONG_COST
+from keepsong.engine.lyrics.writing.parsing.vocabulary import (
+    CONTENT_WORDS,
+    PROPER_SPELLINGS,
+    WORD_CLASSES,
+)
+
+ORDINALS = frozenset("first second third fourth fifth last next".split())
+# After "last" or "next", these tell when: "I saw her last week".
+RELATIVE_TIMES = frozenset(
+    "autumn fall month morning night spring summer time week weekend winter year".split()
+)
+PERCEPTION_VERBS = frozenset({"hear", "see", "watch"})
+
+
+def find_her_costs(previous_key: str, next_key: str, later_key: str) -> dict[str, float]:
+    """Return the extra cost of each unlikely category, given one word before and two after."""
+    verbs = list_lemmas(previous_key)
+    if next_key == "own" or is_ranked_noun(next_key, later_key):
+        return {"OBJECT": PROHIBITIVE_COST}
+    if previous_key in WORD_CLASSES["PREPOSITION"] and is_plain_noun(next_key):
+        return {"OBJECT": PROHIBITIVE_COST}  # "At her table"
+    if previous_key == "and" and is_plain_noun(next_key):
+        return {"OBJECT": STRONG_COST}  # "Her cooking and her gossip"
+    is_idiom = any(f"{verb} {next_key}" in CONTENT_WORDS["object_idioms"] for verb in verbs)
+    if is_idiom or (verbs & CONTENT_WORDS["contact_verbs"] and next_key.endswith("ing")):
+        return {"POSSESSIVE": 2 * STRONG_COST}  # "I kept her company", "I called her crying"
+    if verbs & PERCEPTION_VERBS and next_key in CONTENT_WORDS["intransitive_verbs"]:
+        return {"POSSESSIVE": SLIGHT_COST}  # "I watched her dance"
+    return {}
+
+
+def is_ranked_noun(first_key: str, second_key: str) -> bool:
+    """Return True for "last birthday" and "third language", but not for "last week"."""
+    is_time = second_key in RELATIVE_TIMES or second_key in PROPER_SPELLINGS
+    is_date = first_key in ("last", "next") and is_time
+    return first_key in ORDINALS and is_plain_noun(second_key) and not is_date
