@@ -12,6 +12,7 @@ from keepsong.engine.lyrics.writing.parsing.morphology import (
     is_proper_noun,
 )
 from keepsong.engine.lyrics.writing.parsing.vocabulary import (
+    CONTENT_WORDS,
     FUNCTION_WORDS,
     GIVEN_NAMES,
     HOMOGRAPHS,

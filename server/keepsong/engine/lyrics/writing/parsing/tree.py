@@ -44,6 +44,10 @@ class Node:
         for node in (self, *self.list_ancestors()):
             node.leaves = list_leaves(node.children)
 
+    def omit_words(self) -> None:
+        for leaf in self.leaves:
+            leaf.is_omitted = True
+
     def walk(self) -> Iterator["Node"]:
         """Yield this node and its descendants in pre-order."""
         yield self

@@ -27,6 +27,9 @@ INFORMAL_SUBJECT_PATTERN = re.compile(
     r"(?:this (?:man|woman|guy|girl|boy|kid|lady|dude)|dude|bro|homegirl|homeboy|the (?:man|woman))"
     r"(?= (?:is|'s|has|can|can't|cannot|will|won't|never|always|really|[a-z]+(?<!wa)s) )"
 )
+GREETINGS = frozenset(
+    "bye cheers congratulations dear goodbye goodnight hello hey hi thanks".split()
+)
 NAMING_WORDS = frozenset("called named nicknamed became become as spell".split())
 PERSON_WORDS = PERSON_NOUNS.union(STANDARD_RELATIONS)
 COMMON_READING_COST = 1.5
@@ -77,7 +80,9 @@ def is_literal_mention(mention: Node, leaves: Sequence[Node]) -> bool:
     if not preceding:
         return False
     following = [leaf.key for leaf in leaves[mention.end : mention.end + 1]]
-    is_set_off = preceding[-1].key == "," and following in ([], [","])
+    is_set_off = preceding[-1].key in GREETINGS or (
+        preceding[-1].key == "," and following in ([], [","])
+    )
     is_address = (
         is_set_off
         or ends_command(mention, preceding[-1])

@@ -33,6 +33,12 @@ def repair_segment(segment: Node) -> None:
                 repair_subject(node)
             case "Modifier" if node.find_child("NOUN") and node.children[0].form == "p":
                 repair_possessive(node.children[0])
+            case "Prepositional" if node.text == "to you" and segment.text.startswith(
+                "thank you to"
+            ):
+                node.omit_words()
+            case "Vocative":
+                append_missing_comma(node)
             case "Prepositional":
                 repair_place(node)
             case "Opener" if node.find_child("Subordinate") or node.text.endswith(" you"):

@@ -70,8 +70,7 @@ def remove_uncertain_references(references: References) -> None:
         if leaf.label == "POSSESSIVE":
             leaf.replacement = "the"
         elif leaf.label == "SUBJECT" and (clause := find_omissible_clause(leaf)):
-            for omitted_leaf in clause.leaves:
-                omitted_leaf.is_omitted = True
+            clause.omit_words()
 
 
 def address_recipient(segment: Node, references: References, recipient: Recipient) -> None:
