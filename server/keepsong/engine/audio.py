@@ -49,8 +49,8 @@ def scale_audio(audio: Audio, gain: float) -> None:
 
 
 def is_silent(audio: Audio) -> bool:
-    # The first sample settles most cases, and max and min are several times faster than any.
-    return bool(audio.flat[0] == 0 and audio.max() == 0 and audio.min() == 0)
+    # The first sample settles most cases, and a dot product is several times faster than any().
+    return bool(audio.flat[0] == 0 and not np.vecdot(audio, audio).any())
 
 
 def convert_db_to_gain(level_db: float) -> float:

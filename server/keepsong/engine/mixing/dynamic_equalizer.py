@@ -7,7 +7,7 @@ from scipy import ndimage
 
 from keepsong.engine.audio import Audio, convert_db_to_gain
 from keepsong.engine.mixing.automation import Envelope, interpolate_envelope
-from keepsong.engine.mixing.filters import Curve, equalize_batches
+from keepsong.engine.mixing.filters import Curve, equalize_blocks
 from keepsong.engine.mixing.loudness import (
     BLOCK_SIZE,
     SILENCE_POWER,
@@ -74,7 +74,7 @@ def _apply_dynamic_cut(audio: Audio, cut: Curve, depth_db: Envelope, block_size:
     """Crossfade audio in place towards its filtered copy, for a cut of depth_db in each block."""
     full_cut_gain = convert_db_to_gain(min(gain_db for _, gain_db in cut))
     wet_fractions = np.clip((1 - 10 ** (-depth_db / 20)) / (1 - full_cut_gain), 0, 1)
-    for frames, change in equalize_batches(audio, cut):
+    for frames, change in equalize_blocks(audio, cut):
         change -= audio[..., frames]
         change *= interpolate_envelope(wet_fractions, block_size, frames)
         audio[..., frames] += change

@@ -38,11 +38,11 @@ def equalize_audio(audio: Audio, *curves: Curve) -> Audio:
 
 
 def equalize_in_place(audio: Audio, *curves: Curve) -> None:
-    for frames, filtered in equalize_batches(audio, *curves):
+    for frames, filtered in equalize_blocks(audio, *curves):
         audio[..., frames] = filtered
 
 
-def equalize_batches(audio: Audio, *curves: Curve) -> Iterator[tuple[slice, Audio]]:
+def equalize_blocks(audio: Audio, *curves: Curve) -> Iterator[tuple[slice, Audio]]:
     """Filter audio by curves, at minimum phase so that transients do not pre-ring.
 
     Each result is a frame range and its output. The caller may overwrite that range of audio.
@@ -51,7 +51,7 @@ def equalize_batches(audio: Audio, *curves: Curve) -> Iterator[tuple[slice, Audi
     cepstrum = fft.irfft(np.log(compute_response(curves, fft_size)))[: fft_size // 2]
     cepstrum[1:] *= 2
     taps = fft.irfft(np.exp(fft.rfft(cepstrum, fft_size)))[:EQUALIZER_TAP_COUNT]
-    return _convolve_batches(audio, taps)
+    return convolve_blocks(audio, taps)
 
 
 def convolve_audio(send: Audio, impulse_response: Audio) -> Audio:
@@ -62,15 +62,16 @@ def convolve_audio(send: Audio, impulse_response: Audio) -> Audio:
 
 
 def add_convolution(destination: Audio, send: Audio, impulse_response: Audio) -> None:
-    for frames, filtered in _convolve_batches(send, impulse_response):
+    for frames, filtered in convolve_blocks(send, impulse_response):
         destination[:, frames] += filtered
 
 
-def _convolve_batches(audio: Audio, impulse_response: Audio) -> Iterator[tuple[slice, Audio]]:
-    """Yield the convolution's non-silent parts, last first so that they can overwrite audio.
+def convolve_blocks(audio: Audio, impulse_response: Audio) -> Iterator[tuple[slice, Audio]]:
+    """Yield the frame range and samples of each non-silent block of the convolution.
 
-    This is overlap-save. scipy.signal.oaconvolve gives the same result, but it transforms a whole
-    song at once, which takes several times the time and memory.
+    This is overlap-save, from the last batch to the first so that blocks can overwrite audio.
+    scipy.signal.oaconvolve gives the same result, but it transforms a whole song at once, which
+    takes several times the time and memory.
     """
     frame_count, overlap = audio.shape[-1], impulse_response.shape[-1] - 1
     fft_size = fft.next_fast_len(max(MIN_FFT_SIZE, 3 * overlap), real=True)
@@ -83,7 +84,9 @@ def _convolve_batches(audio: Audio, impulse_response: Audio) -> Iterator[tuple[s
             continue
         blocks = sliding_window_view(padded, fft_size, axis=-1)[..., ::hop, :]
         filtered = fft.irfft(fft.rfft(blocks) * response, fft_size)[..., overlap:]
-        yield slice(start, start + length), filtered.reshape(*filtered.shape[:-2], -1)[..., :length]
+        for index, block_start in enumerate(range(start, start + length, hop)):
+            block = filtered[..., index, : frame_count - block_start]
+            yield slice(block_start, block_start + block.shape[-1]), block
 
 
 def _slice_with_padding(audio: Audio, start: int, end: int) -> Audio:

@@ -18,19 +18,20 @@ from keepsong.engine.lyrics.model import SectionKind
 from keepsong.engine.mixing.automation import (
     Envelope,
     LoudnessTarget,
-    apply_gain_envelope,
     automate_loudness,
     fade_edges,
+    interpolate_envelope,
 )
 from keepsong.engine.mixing.dynamic_equalizer import reduce_sibilance
 from keepsong.engine.mixing.dynamics import compress_audio
-from keepsong.engine.mixing.filters import Curve, convolve_audio, equalize_in_place
+from keepsong.engine.mixing.filters import Curve, convolve_blocks, equalize_in_place
 from keepsong.engine.mixing.impulse_responses import (
     build_echo_response,
     build_reverb_response,
     sum_responses,
 )
 from keepsong.engine.mixing.loudness import (
+    BLOCK_SIZE,
     K_WEIGHTING,
     BlockPowers,
     Span,
@@ -91,7 +92,7 @@ def mix_voices(stems: VocalStems, score: Score) -> VocalMix:
     bus = _mix_supporting_voices(stems, lead_powers, production)
     add_panned_audio(bus, lead, pan=0)
     _add_chorus_doubles(bus, lead, score, production)
-    bus += _render_ambience(bus, _detect_singing(lead_powers), score, production)
+    _add_ambience(bus, _detect_singing(lead_powers), score, production)
     scale_stereo_width(bus, production.era.stereo_width)
     line_spans = ((line.words[0].start_sec, line.words[-1].end_sec) for line in stems.timings.lines)
     return VocalMix(lead, bus, tuple(line_spans))
@@ -155,15 +156,16 @@ def _detect_singing(lead_powers: BlockPowers) -> Envelope:
     return np.asarray(ndimage.uniform_filter1d(held, AMBIENCE_RAMP_BLOCK_COUNT))
 
 
-def _render_ambience(bus: Audio, singing: Envelope, score: Score, production: Production) -> Audio:
+def _add_ambience(bus: Audio, singing: Envelope, score: Score, production: Production) -> None:
     reverb_db = production.era.voice_reverb_db + production.genre.reverb_db
     response = sum_responses(
         build_reverb_response(production.reverb, reverb_db),
         build_echo_response(production.era.echo, score.beats_per_minute),
     )
-    ambience = convolve_audio(fold_to_mono(bus), response)
-    apply_gain_envelope(ambience, convert_db_to_gain(-AMBIENCE_DUCKING_DB) ** singing)
-    return ambience
+    gains = convert_db_to_gain(-AMBIENCE_DUCKING_DB) ** singing
+    for frames, ambience in convolve_blocks(fold_to_mono(bus), response):
+        ambience *= interpolate_envelope(gains, BLOCK_SIZE, frames)
+        bus[:, frames] += ambience
 
 
 def _get_sung_span(section: ScoreSection) -> Span:
