@@ -57,7 +57,7 @@ SLOTS = {
 }
 OTHER_TAGS = """memory trait wish idea images ending hardship death negative comic shared
 third_party declaration favor lesson meeting hope personal couple distant pet young solemn long_name
-first_verse support subject"""
+first_verse support helped subject"""
 PURPOSE_TAGS = {tag for purpose in PURPOSES.values() for tag in purpose.tags}
 
 

@@ -107,9 +107,11 @@ def choose_refrain(images: Sequence[str], last_refrain: str) -> str:
 
 
 def list_common_tags(request: SongRequest, name: str, stories: Sequence[Story]) -> frozenset[str]:
+    tone_sets = [statement.tones for story in stories for statement in story]
     flags = {
         "long_name": count_syllables(name) > MAX_SHORT_NAME_SYLLABLES,
-        "solemn": any("hardship" in item.tones for story in stories for item in story),
+        "solemn": any("hardship" in tones for tones in tone_sets),
+        "helped": any({"hardship", "support"} <= tones for tones in tone_sets),
     }
     return frozenset({request.occasion, request.mood, *(tag for tag in flags if flags[tag])})
 

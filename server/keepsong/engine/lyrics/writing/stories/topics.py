@@ -15,7 +15,7 @@ ROLES = ("phrases", "nouns", "verbs", "settings")  # Keys of topics.toml, in ord
 SIDE_CLAUSE_LABELS = ("Subordinate", "Relative", "Opener", "Time")
 SETTING_PREPOSITIONS = frozenset("along at by down in into on through to under up".split())
 # "Obsessed with dinosaurs" is as much about dinosaurs as "loves dinosaurs".
-OBJECT_PREPOSITIONS = frozenset({"about", "for", "with"})
+OBJECT_PREPOSITIONS = frozenset({"about", "with"})
 
 TOPIC_TABLES = tomllib.loads((DATA_DIRECTORY / "topics.toml").read_text(encoding="utf-8"))
 UNHAPPY_TOPICS = frozenset(name for name in TOPIC_TABLES if TOPIC_TABLES[name].get("is_unhappy"))

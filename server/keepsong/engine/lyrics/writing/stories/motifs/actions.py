@@ -14,7 +14,8 @@ from keepsong.engine.lyrics.writing.stories.motifs.nouns import NOUN_LABELS, lis
 from keepsong.engine.lyrics.writing.stories.motifs.vocabulary import MOTIF_WORDS
 from keepsong.engine.lyrics.writing.stories.tones import is_affirmative
 
-MAX_ACTION_SYLLABLES = 10
+BEST_SYLLABLES = 8.6
+MAX_SYLLABLES = 11
 # Words that refer to something outside the action.
 REFERRING_WORDS = frozenset(
     "it its them they their he him his she her there that this one too anyway also back ,".split()
@@ -31,7 +32,7 @@ JOINT_SUBJECTS = frozenset({"we", "you and I", "we both", "we all"})
 def find_action_motif(
     leaves: Sequence[Node], sung_words: Sequence[str], kind: StoryKind
 ) -> Motif | None:
-    """Return the main action of a statement, if it is complete within MAX_ACTION_SYLLABLES."""
+    """Return the main action of a statement, if it is complete within MAX_SYLLABLES."""
     verb = find_action_verb(leaves)
     if verb is None:
         return None
@@ -48,11 +49,14 @@ def find_action_motif(
         return None
     prefix = opening.text.replace("you", "you never", 1) if is_virtue else opening.text
     usable_leaves = (leaves if is_virtue else list_affirmed_leaves(leaves))[index:]
-    for action in list_complete_actions(usable_leaves) if usable_leaves else ():
-        text = join_words([prefix, *(leaf.text for leaf in action[1:])])
-        if count_syllables(text) <= MAX_ACTION_SYLLABLES and is_safe(action, opening.kind):
-            return Motif(text, opening.kind)
-    return None
+    texts = [
+        join_words([prefix, *(leaf.text for leaf in action[1:])])
+        for action in list_complete_actions(usable_leaves)
+        if is_safe(action, opening.kind)
+    ]
+    counts = {text: count for text in texts if (count := count_syllables(text)) <= MAX_SYLLABLES}
+    best_text = min(counts, key=lambda text: abs(counts[text] - BEST_SYLLABLES), default="")
+    return Motif(best_text, opening.kind) if best_text else None
 
 
 def has_lemma(verb: Node, list_name: str) -> bool:
@@ -102,9 +106,12 @@ def write_opening(
 
 
 def list_complete_actions(leaves: Sequence[Node]) -> Iterator[Sequence[Node]]:
-    """Yield leaves, which start at a verb, and then each shorter prefix that is complete."""
-    yield leaves
-    for index in range(len(leaves) - 1, 1, -1):
+    """Yield each short prefix of leaves, which start at a verb, that is a complete action."""
+    if not leaves:
+        return
+    if len(leaves) <= MAX_SYLLABLES:
+        yield leaves
+    for index in range(min(len(leaves) - 1, MAX_SYLLABLES), 1, -1):
         can_end = leaves[index - 1].label in (*NOUN_LABELS, "PARTICLE", "OBJECT")
         if can_end and starts_optional_part(leaves[index], leaves[0]):
             yield leaves[:index]
