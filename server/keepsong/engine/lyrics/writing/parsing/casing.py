@@ -26,7 +26,9 @@ def has_reliable_capitals(text: str) -> bool:
     has_capitalized_function_word = any(
         word.lower() in FUNCTION_WORDS for word in capitalized_words
     )
-    is_mostly_capitalized = len(capitalized_words) > MAX_CAPITALIZED_SHARE * (len(words) - 1)
+    is_mostly_capitalized = len(capitalized_words) > max(
+        MAX_CAPITALIZED_SHARE * (len(words) - 1), 1
+    )
     return not (text.isupper() or (is_mostly_capitalized and has_capitalized_function_word))
 
 

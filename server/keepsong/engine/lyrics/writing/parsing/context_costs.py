@@ -5,6 +5,7 @@ from collections.abc import Sequence
 from keepsong.engine.lyrics.writing.parsing.her_costs import find_her_costs
 from keepsong.engine.lyrics.writing.parsing.morphology import (
     find_lemmas,
+    is_mostly_adjective,
     is_plain_noun,
     list_lemmas,
 )
@@ -92,6 +93,8 @@ def find_content_word_costs(previous_key: str, key: str, next_key: str) -> dict[
         }  # "Hands like shovels"
     if previous_key == "," and next_key == "better" and key not in CONTENT_WORDS["mostly_verbs"]:
         return dict.fromkeys(("VERB.p", "TRANSITIVE.p", "INTRANSITIVE.p"), PROHIBITIVE_COST)
+    if is_lone_adjective(previous_key, key, next_key):  # "Funny, kind"
+        return {"NOUN.s": PROHIBITIVE_COST, "MASS": PROHIBITIVE_COST, "INTRANSITIVE.p": STRONG_COST}
     is_list_item = {previous_key, next_key} <= {",", "and"} and key in CONTENT_WORDS["mass_nouns"]
     if is_list_item or previous_key == next_key == ",":  # "Rest and sleep"
         return {"INTRANSITIVE.p": STRONG_COST, "INTRANSITIVE.s": SLIGHT_COST}
@@ -120,6 +123,11 @@ def find_content_word_costs(previous_key: str, key: str, next_key: str) -> dict[
     ):
         return {"ADJECTIVE": PROHIBITIVE_COST, "VERB.en": PROHIBITIVE_COST}  # "Shy, loved cheese"
     return {}
+
+
+def is_lone_adjective(previous_key: str, key: str, next_key: str) -> bool:
+    is_alone = previous_key == "," and next_key in (",", "but")
+    return is_alone and is_mostly_adjective(key) and key not in CONTENT_WORDS["mass_nouns"]
 
 
 def is_noun_compound(first_key: str, second_key: str) -> bool:

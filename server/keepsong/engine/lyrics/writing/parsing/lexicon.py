@@ -6,6 +6,7 @@ from functools import lru_cache
 
 from keepsong.engine.lyrics.writing.parsing.morphology import (
     CACHE_SIZE,
+    LISTED_ADJECTIVES,
     can_be_mass_noun,
     find_lemmas,
     find_verb_forms,
@@ -183,7 +184,7 @@ def list_noun_readings(word: str, lemma: str) -> Iterator[Reading]:
 
 def get_noun_cost(word: str) -> float:
     verb_lemmas = set(find_lemmas(word).get("VERB", ()))
-    if word in CONTENT_WORDS["participle_adjectives"]:
+    if word in LISTED_ADJECTIVES:
         return CONVERSION_COST
     if verb_lemmas & CONTENT_WORDS["mostly_verbs"] or is_mostly_adjective(word):
         return 2 * COMMON_COST if word in CONTENT_WORDS["mass_nouns"] else UNUSUAL_COST
@@ -193,9 +194,9 @@ def get_noun_cost(word: str) -> float:
 def list_verb_readings(word: str, lemma: str) -> Iterator[Reading]:
     cost = get_verb_cost(word, lemma)
     for form in find_verb_forms(word, lemma):
-        is_adjectival = word in CONTENT_WORDS["participle_adjectives"]
+        is_adjectival = word in LISTED_ADJECTIVES
         yield from list_complement_readings(lemma, form, cost + is_adjectival * 2 * COMMON_COST)
-        if form == "ing":
+        if form == "ing" and word not in LISTED_ADJECTIVES:
             yield from (Reading("NOUN.s", 1.5), Reading("MASS", 1.5))
 
 

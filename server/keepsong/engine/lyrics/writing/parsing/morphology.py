@@ -8,6 +8,7 @@ from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS, FUN
 
 CACHE_SIZE = 20_000
 ADJECTIVE_SUFFIXES = tuple("able al ant ate ect ed ent ful ic ing ish ite ive less ous ar".split())
+LISTED_ADJECTIVES = CONTENT_WORDS["participle_adjectives"] | CONTENT_WORDS["trait_adjectives"]
 PENN_TAGS = {"p": "VB", "s": "VBZ", "past": "VBD", "ing": "VBG", "en": "VBN"}
 EXTRA_VERB_LEMMAS = {
     spelling: lemma
@@ -23,6 +24,8 @@ def find_lemmas(word: str) -> dict[str, tuple[str, ...]]:
     lemmas: dict[str, tuple[str, ...]] = dict(getAllLemmas(word))
     if word in EXTRA_VERB_LEMMAS:
         lemmas.setdefault("VERB", (EXTRA_VERB_LEMMAS[word],))
+    if word in CONTENT_WORDS["trait_adjectives"]:
+        lemmas.setdefault("ADJ", (word,))
     for singular in sorted({word, word.removesuffix("s")} & CONTENT_WORDS["extra_nouns"]):
         lemmas.setdefault("NOUN", (singular,))
     return lemmas
@@ -66,7 +69,7 @@ def list_lemmas(word: str) -> frozenset[str]:
 
 def is_mostly_adjective(word: str) -> bool:
     """Return False for a noun that the lexicon also lists as an adjective, such as "house"."""
-    if word in CONTENT_WORDS["participle_adjectives"]:
+    if word in LISTED_ADJECTIVES:
         return True
     lemmas = find_lemmas(word).get("ADJ", ())
     if not lemmas or word in CONTENT_WORDS["noun_or_adjective"]:

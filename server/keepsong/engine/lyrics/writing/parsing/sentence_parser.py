@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from keepsong.engine.lyrics.writing.parsing.context_costs import apply_context_costs
 from keepsong.engine.lyrics.writing.parsing.lexicon import create_token
 from keepsong.engine.lyrics.writing.parsing.segmentation import segment_tokens
-from keepsong.engine.lyrics.writing.parsing.tokenizer import split_clitic
+from keepsong.engine.lyrics.writing.parsing.standardization import split_clitic
 from keepsong.engine.lyrics.writing.parsing.tokens import Token
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS, GIVEN_NAMES

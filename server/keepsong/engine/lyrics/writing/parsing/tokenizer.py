@@ -9,13 +9,10 @@ from keepsong.engine.lyrics.writing.parsing.casing import (
     has_reliable_capitals,
     normalize_case,
 )
-from keepsong.engine.lyrics.writing.parsing.proper_nouns import capitalize_names, merge_listed_nouns
-from keepsong.engine.lyrics.writing.parsing.spelling import correct_spelling, is_common_word
+from keepsong.engine.lyrics.writing.parsing.morphology import is_mostly_adjective, is_plain_noun
+from keepsong.engine.lyrics.writing.parsing.spelling import is_common_word
+from keepsong.engine.lyrics.writing.parsing.standardization import LINKING_WORDS, standardize_words
 from keepsong.engine.lyrics.writing.parsing.vocabulary import (
-    CONTENT_WORDS,
-    FUNCTION_WORDS,
-    GIVEN_NAMES,
-    PROPER_SPELLINGS,
     RESPELLINGS,
     WORD_CLASSES,
 )
@@ -40,11 +37,8 @@ TOKEN_PATTERN = regex.compile(
     regex.VERBOSE,
 )
 SENTENCE_OPENER_PATTERN = regex.compile(r"(?<=\w{3}[.!?] )(?<!Mrs\. )\p{Lu}\p{Ll}+")
-CLITIC_PATTERN = regex.compile(r"(?i)(?<=\w)(?<!^let)(?='(?:s|re|ve|ll|d|m|)$)")
-# A decoration such as an emoji separates two phrases unless one of these words is beside it.
-LINKING_WORDS = WORD_CLASSES["PREPOSITION"] | {"and", "or", "but", "of", "&", ","}
+# A decoration such as an emoji separates two phrases unless one of these words is before it.
 OPENING_WORDS = LINKING_WORDS | WORD_CLASSES["POSSESSIVE"] - {"her"} | {"a", "an", "the", "is"}
-NOUN_OR_VERB_MARKERS = frozenset("he she the her his their all other".split())
 DECORATION = "*"
 MIN_RUN_ON_PART_LENGTH = 14
 RUN_ON_OPENERS = frozenset("he she we they now".split())
@@ -60,7 +54,7 @@ def split_sentences(text: str, names: Sequence[str] = ()) -> list[list[str]]:
         standardize_words(normalize_case(replace_decorations(words), keeps_capitals), names)
         for words in scan_sentences(plain_text)
     )
-    parts = (part for sentence in sentences for part in split_run_on(sentence))
+    parts = (part for sentence in sentences for part in split_run_on(separate_noun_pairs(sentence)))
     return list(limit_word_count(filter(None, map(trim_commas, parts))))
 
 
@@ -70,6 +64,17 @@ def limit_word_count(sentences: Iterable[list[str]]) -> Iterator[list[str]]:
         if remaining_count > 0:
             yield words[:remaining_count]
         remaining_count -= len(words)
+
+
+def separate_noun_pairs(words: list[str]) -> list[str]:
+    """Put commas in a sentence such as "rough hands soft heart"."""
+    adjectives, nouns = words[::2], words[1::2]
+    is_paired = len(adjectives) == len(nouns) and all(map(is_plain_noun, nouns))
+    if not (is_paired and all(map(is_mostly_adjective, adjectives))) or any(
+        map(is_mostly_adjective, nouns)
+    ):
+        return words
+    return [word for pair in zip(adjectives, nouns, strict=True) for word in (*pair, ",")]
 
 
 def split_run_on(words: list[str]) -> list[list[str]]:
@@ -127,44 +132,6 @@ def replace_decorations(words: list[str]) -> list[str]:
             is_inside_phrase = result[-1].lower() in OPENING_WORDS or next_word in LINKING_WORDS
             result.extend([] if is_inside_phrase else [","])
     return result
-
-
-def standardize_words(words: list[str], names: Sequence[str]) -> list[str]:
-    name_spellings = {name.lower(): name for name in names if not is_common_word(name.lower())}
-    standard_words: list[str] = []
-    for word in restore_name_apostrophes(words, names):
-        if word.startswith('"'):
-            standard_words.append(word)
-            continue
-        spelling = name_spellings.get(word.lower()) or RESPELLINGS.get(word, correct_spelling(word))
-        for part in spelling.split():
-            standard_words.extend(
-                [part] if part.lower() in PROPER_SPELLINGS else split_clitic(part)
-            )
-    standard_words = ["I" if word == "i" else word for word in standard_words]
-    return capitalize_names(merge_listed_nouns(standard_words))
-
-
-def restore_name_apostrophes(words: list[str], names: Sequence[str]) -> Iterator[str]:
-    """Turn "mikes chili" into "mike's chili", but leave "loves roses" for a Rose."""
-    own_names = {name.lower() for name in names} - FUNCTION_WORDS
-    for previous_word, word, next_word in zip(["", *words], words, [*words[1:], ","], strict=False):
-        key = word.lower()
-        stem = key[:-1] if key.endswith("s") and key not in GIVEN_NAMES else ""
-        is_free_standing = next_word in LINKING_WORDS or previous_word in NOUN_OR_VERB_MARKERS
-        if stem in own_names:
-            is_possessive = not (is_common_word(word) and is_free_standing)
-        else:
-            is_titled = previous_word.lower() in CONTENT_WORDS["name_titles"]
-            is_listed = f"{previous_word} {word}".lower() in PROPER_SPELLINGS
-            is_ordinary = is_common_word(key) or is_listed or previous_word == "the"
-            is_possessive = stem in GIVEN_NAMES and (is_titled or not is_ordinary)
-        yield f"{word[:-1]}'s" if is_possessive else word
-
-
-def split_clitic(word: str) -> list[str]:
-    """Split "she's" into "she" and "'s". Negations such as "doesn't" stay whole."""
-    return CLITIC_PATTERN.split(word)
 
 
 def trim_commas(words: list[str]) -> list[str]:

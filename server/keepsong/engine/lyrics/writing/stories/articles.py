@@ -14,7 +14,9 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import (
     CUES,
 )
 
-DEFINITE_OPENINGS = frozenset({"king of", "queen of", "life of", "life and", "salt of"})
+DEFINITE_OPENINGS = frozenset(
+    {"king of", "queen of", "life of", "life and", "salt of", "summer of", "winter of"}
+)
 ABSTRACT_SUFFIXES = tuple("ance dom ence ery hood ion ism ity ment ness ude".split())
 
 

@@ -26,7 +26,8 @@ def repair_segment(segment: Node) -> None:
             case "Noun" if len(items := list_items(node)) >= MIN_LIST_LENGTH:
                 join_last_item(segment, items)
             case "Adjective" if node.find_child("ADJECTIVE") and node.find_child("Adjective"):
-                node.leaves[0].suffix = "," if "and" in segment.keys else ""
+                is_list = "and" in segment.keys or node.keys[1] in CONTENT_WORDS["trait_adjectives"]
+                node.leaves[0].suffix = "," if is_list else ""
             case "Adjective" | "Verb" if node.form != "p":
                 join_last_item(segment, list_conjuncts(node)[::2])
             case "Subject":

@@ -17,6 +17,9 @@ SHORTHAND_REPLACEMENTS = {
     r"\b(s[aiu]ng(?:s|ing)?|danc\w+ to) ((?-i:let it go|let it be|my way|my girl|stand by me"
     r"|lean on me|you are my sunshine|i will survive|shake it off|at last))\b": r'\1 "\2"',
     r"\b(?=r rated|u turn|v neck|t shirt|t rex|x ray)(\w) ": r"\1-",
+    rf"{SENTENCE_START}(?=known (?:her|him|them|you|u)\b)": " I've ",
+    rf"{SENTENCE_START}(?:been )?(?=(?:best )?friends (?:since|for \d|\d+ y))": " we've been ",
+    rf"{SENTENCE_START}(?=do anything for)": " would ",
     r"\bin n out\b": "In-N-Out",
     r"\beach others\b": "each other's",
     r"\b((?:at|out of|round|back to) (?:mum|mom|dad|nan|gran|grandma|nana))s(?= ?[.,!]|$)": r"\1's",

@@ -33,6 +33,11 @@ class FrameContext:
         return self.occasion is Occasion.MEMORIAL
 
     @property
+    def tells_achievement(self) -> bool:
+        """Whether the segment answers a graduation's "what makes you proud"."""
+        return self.kind is StoryKind.TRAIT and self.occasion is Occasion.GRADUATION
+
+    @property
     def tells_beginning(self) -> bool:
         """Whether the segment opens the answer to an anniversary's "how it all began"."""
         is_opening = self.kind is StoryKind.MEMORY and self.starts_story

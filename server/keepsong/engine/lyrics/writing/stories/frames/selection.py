@@ -65,14 +65,18 @@ def choose_governing_frame(segment: Node, context: FrameContext) -> str:
             return choose_infinitive_frame(segment, context)
         case "Adjective" | "Predicate":
             return choose_predicate_frame(segment, context)
+        case "Gerund" if context.tells_achievement and not mentions_recipient(segment):
+            return "pride"
         case "Noun" | "Undetermined" | "Gerund" | "Scene":
             return choose_noun_frame(segment, context)
-        case "Embedded" | "Subordinate" if segment.keys[0] in ("how", "when"):
+        case "Embedded" | "Subordinate" if segment.keys[0] in ("how", "when", "who"):
             is_living_trait = context.kind is StoryKind.TRAIT and not context.is_memorial
             frame = "appreciation" if is_living_trait else "recollection"
             return frame if context.ends_sentence or not is_living_trait else "none"
         case "Prepositional" | "Adjunct" if segment.keys[0] == "for":
             return "wished_event" if context.kind is StoryKind.WISH else "thanks"
+        case "Prepositional" if context.kind is StoryKind.TRAIT and segment.keys[0] == "always":
+            return "you_were" if context.is_memorial else "you_are"
         case "Prepositional" | "Adjunct" if context.tells_beginning:
             return "first_setting"
     return "none"
@@ -86,12 +90,15 @@ def is_formula(segment: Node) -> bool:
 
 def choose_predicate_frame(segment: Node, context: FrameContext) -> str:
     is_feeling = CONTENT_WORDS["feelings"].intersection(segment.keys)
-    if is_feeling and (mentions_recipient(segment) or list_terms(segment.keys) & SINGER_FEELINGS):
+    is_about_recipient = mentions_recipient(segment) or (
+        "proud" in segment.keys and "you" in segment.text.split()
+    )
+    if is_feeling and (is_about_recipient or list_terms(segment.keys) & SINGER_FEELINGS):
         return "i_am"
     if not can_describe_recipient(segment, context):
         return "none"
     if context.kind is StoryKind.WISH:
-        return "blessed_state" if segment.keys[0] in CUES["wished_states"] else "none"
+        return "blessed_state" if CUES["wished_states"].intersection(segment.keys[:2]) else "none"
     if context.kind is StoryKind.MEMORY and segment.keys[0] != "born":
         return "none"  # It may describe the event, as "so funny" does.
     return "you_were" if context.is_memorial or segment.keys[0] == "born" else "you_are"
@@ -102,6 +109,8 @@ def can_describe_recipient(segment: Node, context: FrameContext) -> bool:
     is_verbal = any(node.label == "Passive" for node in segment.walk()) and keys[0] != "born"
     is_comment = not context.starts_story and keys[-1] in CUES["comments"]
     is_afterthought = keys[0] in ("not", "just", "only", "same", "even", "especially")
-    starts_with_noun = segment.leaves[0].label in ("OBJECT", "NOUN", "MASS", "NAME")
+    starts_with_noun = (
+        segment.leaves[0].label in ("OBJECT", "NOUN", "MASS", "NAME") and "free" not in keys
+    )
     is_other = is_verbal or is_comment or is_afterthought or starts_with_noun
     return not (is_other or mentions_recipient(segment))

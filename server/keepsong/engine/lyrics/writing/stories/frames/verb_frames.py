@@ -160,8 +160,14 @@ def choose_past_subject(phrase: Node, verbs: set[str], context: FrameContext) ->
     if context.kind is StoryKind.TRAIT or terms & {*SINGER_OBJECTS, "with our", "for our"}:
         return "you"
     if context.is_for_couple and context.tells_beginning:
-        return "you"
+        return "you_were" if is_passive(phrase) else "you"
+    if context.tells_beginning and is_passive(phrase):
+        return "we_were"
     return "we" if terms & JOINT_WORDS or verbs & CUES["joint_verbs"] else "none"
+
+
+def is_passive(phrase: Node) -> bool:
+    return phrase.text.startswith(("introduced ", "set up by", "set up on", "paired ", "seated "))
 
 
 def has_impersonal_subject(phrase: Node) -> bool:
