@@ -181,3 +181,13 @@ def test_list_item_after_a_full_stop_shares_the_frame():
 def test_couple_started_out_as_what_they_were():
     story = "high school sweethearts"
     assert rewrite_story(story, occasion="anniversary") == f"we started out as {story}"
+
+
+def test_wish_for_the_singers_own_anniversary_is_shared():
+    fields = {"occasion": "anniversary", "relationship": "girlfriend"}
+    assert rewrite_story("get married", WISH, **fields) == "I hope we get married"
+
+
+def test_gerund_about_a_graduate_is_the_reason_for_pride():
+    expected = "I'm proud of you for never giving up"
+    assert rewrite_story("never giving up", TRAIT, occasion="graduation") == expected

@@ -73,3 +73,8 @@ def test_fragment_gets_a_main_clause(story, prompt_index, expected):
 @pytest.mark.parametrize("story", ["only 40 more days", "same time again next year"])
 def test_closing_slogan_is_sung_as_typed(story):
     assert rewrite_story(story, ENDING, **ANONYMOUS_IDEA) == story
+
+
+@pytest.mark.parametrize("story", ["make them cry", "I want it to be funny", "up to you"])
+def test_direction_for_the_songs_effect_is_not_sung(story):
+    assert rewrite_story(story, ENDING, **ANONYMOUS_IDEA) == ""

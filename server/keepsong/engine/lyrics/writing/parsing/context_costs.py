@@ -28,6 +28,7 @@ KIN_MODIFIERS = frozenset(
     "baby class flat foster god house room school soul step team uni work".split()
 )
 ITS_PREDICATE_STARTS = FUNCTION_WORDS - WORD_CLASSES["ADVERB 1.5"] | {"time"}
+GENERAL_SUBJECTS = frozenset("family friendship happiness home hope kindness life love".split())
 VERB_FOLLOWERS = frozenset("to on for about".split())
 OBJECT_STARTS = WORD_CLASSES["OBJECT"] - {"you"} | set("his my our their a an everyone".split())
 
@@ -65,6 +66,8 @@ def find_function_word_costs(previous_key: str, key: str, next_key: str) -> dict
         return {"PREPOSITION": PROHIBITIVE_COST}  # "Too soon" is not a misspelled "to soon".
     if key == "its" and next_key in ITS_PREDICATE_STARTS:  # "Its so loud"
         return {"POSSESSIVE": PROHIBITIVE_COST}
+    if key == "that" and previous_key == "," and next_key in GENERAL_SUBJECTS:  # "That love wins"
+        return {"DETERMINER.s": STRONG_COST}
     if key == "that" and previous_key in (",", "and") and next_key in CLAUSE_STARTS:
         return {"PRONOUN.s": PROHIBITIVE_COST}
     if key in ("off", "up", "down") and previous_key.endswith("ing") and next_key == "the":

@@ -46,7 +46,9 @@ def remove_homographs(token: Token) -> Token:
 def is_in_name_position(leaf: Node, previous_leaf: Node | None) -> bool:
     if leaf.label == "RECIPIENT":
         is_label = leaf.find_role("Vocative") or (previous_leaf and previous_leaf.label == "OBJECT")
-        return bool(is_label) and " " not in leaf.word
+        return leaf.word in CONTENT_WORDS["family_titles"] or (
+            bool(is_label) and " " not in leaf.word
+        )
     if leaf.label != "NAME" or leaf.find_role("Modifier", "Nominal"):
         return False
     is_listed = leaf.word in CONTENT_WORDS["family_titles"] or leaf.word in GIVEN_NAMES

@@ -75,7 +75,8 @@ REPLACEMENTS = {
     # A signature: "Love always, Jen"
     rf"{SENTENCE_START}(?:lots of |with |all my |much )?love(?: always,?|,| from) \w+"
     r"(?: (?:and|&) \w+)?[\Wx]*$": "",
-    r"^\W*(?:n/?a|none|nothing|idk|not sure|no idea|skip|dunno)\W*$": "",
+    r"^\W*(?:n/?a|none|nothing|idk|not sure|no idea|skip|dunno|up to you|surprise me|you decide"
+    r"|whatever you (?:want|like|think))\W*$": "",
 }
 # Only for the subject of a free idea: among its images, "bird song" is not a request.
 SUBJECT_REPLACEMENTS = {
@@ -101,6 +102,11 @@ SUBJECT_REPLACEMENTS = {
 }
 # In a story about a person, the same words can be part of the story: "it ends with a hug".
 IDEA_REPLACEMENTS = {
+    # "Make them cry", "I want her to laugh", "I want it to be funny", "end happy"
+    rf"{SENTENCE_START}(?:(?:{EXPECTATION} )?(?:make|leave)|i want) (?:her|him|them)(?: to)? "
+    r"(?:cry|laugh|smil|tear up)[^.!?\n]*": " ",
+    rf"{SENTENCE_START}(?:{EXPECTATION} be|end) (?:\w+ )?{STYLE}\b[^.!?\n]*": " ",
+    r"^\W*(?:on a high|with a (?:laugh|smile|bang))\W*$": "",
     # "It should end on the feeling that", "the message is", "it should feel"
     rf"{REQUEST_START}(?:{EXPECTATION} )?(?:end|finish)s? (?:it )?on an? (\w+) note\b": r" \1",
     rf"{REQUEST_START}(?:{EXPECTATION} )?(?:end|finish)s? (?:it )?(?:on|with|by saying|saying)"

@@ -12,6 +12,7 @@ from keepsong.engine.lyrics.writing.stories.frames.context import (
     JOINT_WORDS,
     NOUN_LABELS,
     FrameContext,
+    list_outer_terms,
 )
 from keepsong.engine.lyrics.writing.stories.frames.wish_frames import choose_wish_frame
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
@@ -111,7 +112,11 @@ def choose_trait_frame(segment: Node, context: FrameContext) -> str:
     is_memorial = context.is_memorial
     if is_description(segment):
         return "you_were" if is_memorial else "you_are"
-    if is_attribute(segment):
+    if segment.label == "Gerund" and not is_memorial and "me" in list_outer_terms(segment):
+        return "thanks"
+    if is_attribute(segment) and len(segment.leaves) == 1:
+        return "missed_feature" if is_memorial else "admired_feature"
+    if is_attribute(segment) and not segment.find_child("GapClause"):
         return "you_had" if is_memorial else "you_have"
     if list_terms(segment.keys) & (CUES["hardship"] | CUES["death"]):
         return "association"

@@ -2,6 +2,7 @@
 
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS
+from keepsong.engine.lyrics.writing.stories.frames.clause_frames import choose_clause_frame
 from keepsong.engine.lyrics.writing.stories.frames.context import (
     FrameContext,
     is_verbless,
@@ -12,7 +13,6 @@ from keepsong.engine.lyrics.writing.stories.frames.noun_frames import (
     choose_noun_frame,
 )
 from keepsong.engine.lyrics.writing.stories.frames.verb_frames import (
-    choose_clause_frame,
     choose_infinitive_frame,
     choose_verb_frame,
 )

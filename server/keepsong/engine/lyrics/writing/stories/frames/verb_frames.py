@@ -1,4 +1,4 @@
-"""Frames for clauses, and for verb phrases that lack a subject."""
+"""Frames for verb phrases that lack a subject."""
 
 import re
 
@@ -6,11 +6,9 @@ from keepsong.engine.lyrics.writing.parsing.lexicon import is_mostly_noun
 from keepsong.engine.lyrics.writing.parsing.morphology import find_lemmas
 from keepsong.engine.lyrics.writing.parsing.spelling import is_common_word
 from keepsong.engine.lyrics.writing.parsing.syntax import (
-    find_subject,
     list_head_verbs,
 )
 from keepsong.engine.lyrics.writing.parsing.tree import Node
-from keepsong.engine.lyrics.writing.parsing.vocabulary import FUNCTION_WORDS
 from keepsong.engine.lyrics.writing.stories.frames.context import (
     JOINT_WORDS,
     FrameContext,
@@ -24,7 +22,6 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import (
 )
 
 RECIPROCAL_WORDS = frozenset({"together", "each other"})
-UNREAL_VERBS = frozenset({"could", "would", "had", "hadn't", "were"})  # "That he could see us"
 SINGER_OBJECTS = frozenset({"me", "us"})
 SINGER_PATTERN = re.compile(
     r"(just |still |really |honestly )?(wanted (to (say|tell|let|thank)|\w+ to know)"
@@ -36,51 +33,6 @@ IMPERSONAL_PATTERN = re.compile(
     r"took (me|us) (\w+ ){0,2}(ages|forever|while|(minute|hour|day|week|month|year)s?)\b"
     r"|(cost|hit|scared|surprised|shocked|changed|broke|nearly killed) (me|us)\b"
 )
-
-
-def choose_clause_frame(segment: Node, context: FrameContext) -> str:
-    if segment.keys[:2] in (["that", "time"], ["the", "time"]):
-        return "recollection"
-    if context.kind is not StoryKind.WISH or not is_unmarked_wish(segment, context):
-        return "none"
-    is_unreal = any(verb.key in UNREAL_VERBS for verb in list_head_verbs(segment))
-    return "unreal_wish" if is_unreal else "hope"
-
-
-def is_unmarked_wish(segment: Node, context: FrameContext) -> bool:
-    """Return whether segment needs "I hope" to be a wish, as "(that) she gets the job" does."""
-    subject = find_subject(segment)
-    if segment.keys[0] == "that" and subject and subject.keys != ["that"]:
-        return True
-    if (
-        not subject
-        or subject.text == "I"
-        or segment.keys[0] in ("may", "long", "hopefully", "here")
-    ):
-        return False
-    verb = list_head_verbs(segment)[0]
-    if verb.form == "past" or list_terms([verb.word]) & CUES["stative_verbs"]:
-        return False
-    is_opening_event = (
-        subject.text in ("you", "we") and not segment.start and is_wished_event(segment)
-    )
-    # With nothing else in the answer, "his visa comes through" can only be the wish.
-    is_sole_event = context.is_whole_story and not context.is_memorial and is_plain_event(segment)
-    return context.follows_hope or is_opening_event or is_sole_event
-
-
-def is_plain_event(clause: Node) -> bool:
-    is_definite = clause.leaves[0].label in ("SUBJECT", "POSSESSIVE", "DETERMINER", "NAME")
-    verb = list_head_verbs(clause)[0].key
-    is_doubtful = verb in FUNCTION_WORDS or "," in clause.keys
-    return is_definite and not is_doubtful and CUES["fact_markers"].isdisjoint(clause.keys)
-
-
-def is_wished_event(phrase: Node) -> bool:
-    verbs = list_terms([list_head_verbs(phrase)[0].word])
-    return (
-        bool(verbs & CUES["wished_verbs"] or "finally" in phrase.keys) and "me" not in phrase.keys
-    )
 
 
 def choose_verb_frame(phrase: Node, context: FrameContext) -> str:
@@ -99,7 +51,11 @@ def choose_verb_frame(phrase: Node, context: FrameContext) -> str:
         return choose_past_subject(phrase, verbs, context)
     is_command = verbs & CUES["imperative_verbs"] or phrase.keys[0] in ("please", "go", "come")
     is_likely_noun = is_mostly_noun(verb_key)  # "Vet school, here you come"
-    is_habit = context.is_for_couple or phrase.keys[0] in ("always", "still", "ain't")
+    is_habit = (
+        context.is_for_couple
+        or phrase.keys[1:2] == ["me"]
+        or phrase.keys[0] in ("always", "still", "ain't")
+    )
     if context.kind is StoryKind.TRAIT and is_habit and not is_likely_noun:
         return "you"
     if is_command or is_likely_noun or "love" in verbs or context.kind is not StoryKind.WISH:
@@ -109,7 +65,12 @@ def choose_verb_frame(phrase: Node, context: FrameContext) -> str:
     joint_words = (
         JOINT_WORDS - SINGER_OBJECTS - (RECIPROCAL_WORDS if context.is_for_couple else set())
     )
-    return "hoped_joint_action" if list_terms(phrase.keys) & joint_words else "hoped_action"
+    is_joint = list_terms(phrase.keys) & joint_words or is_shared_wish(phrase, context)
+    return "hoped_joint_action" if is_joint else "hoped_action"
+
+
+def is_shared_wish(phrase: Node, context: FrameContext) -> bool:
+    return context.is_shared_future and list_outer_terms(phrase).isdisjoint({"your", "yourself"})
 
 
 def has_singer_subject(phrase: Node) -> bool:
@@ -186,7 +147,4 @@ def choose_infinitive_frame(segment: Node, context: FrameContext) -> str:
         return "intention"
     if context.is_memorial and not list_outer_terms(segment) & CUES["repose"]:
         return "intention"
-    is_shared = context.is_shared_future and list_outer_terms(segment).isdisjoint(
-        {"your", "yourself"}
-    )
-    return "joint_intention" if is_shared else "wished_action"
+    return "joint_intention" if is_shared_wish(segment, context) else "wished_action"

@@ -1,0 +1,63 @@
+"""Frames for clauses, most of which need none."""
+
+from keepsong.engine.lyrics.writing.parsing.syntax import (
+    find_subject,
+    list_head_verbs,
+)
+from keepsong.engine.lyrics.writing.parsing.tree import Node
+from keepsong.engine.lyrics.writing.parsing.vocabulary import FUNCTION_WORDS
+from keepsong.engine.lyrics.writing.stories.frames.context import (
+    FrameContext,
+)
+from keepsong.engine.lyrics.writing.stories.model import StoryKind
+from keepsong.engine.lyrics.writing.stories.vocabulary import (
+    CUES,
+    list_terms,
+)
+
+UNREAL_VERBS = frozenset({"could", "would", "had", "hadn't", "were"})  # "That he could see us"
+
+
+def choose_clause_frame(segment: Node, context: FrameContext) -> str:
+    if segment.keys[:2] in (["that", "time"], ["the", "time"]):
+        return "recollection"
+    if context.kind is not StoryKind.WISH or not is_unmarked_wish(segment, context):
+        return "none"
+    is_unreal = any(verb.key in UNREAL_VERBS for verb in list_head_verbs(segment))
+    return "unreal_wish" if is_unreal else "hope"
+
+
+def is_unmarked_wish(segment: Node, context: FrameContext) -> bool:
+    """Return whether segment needs "I hope" to be a wish, as "(that) she gets the job" does."""
+    subject = find_subject(segment)
+    if segment.keys[0] == "that" and subject and subject.keys != ["that"]:
+        return True
+    if (
+        not subject
+        or subject.text == "I"
+        or segment.keys[0] in ("may", "long", "hopefully", "here")
+    ):
+        return False
+    verb = list_head_verbs(segment)[0]
+    if verb.form == "past" or list_terms([verb.word]) & CUES["stative_verbs"]:
+        return False
+    is_opening_event = (
+        subject.text in ("you", "we") and not segment.start and is_wished_event(segment)
+    )
+    # With nothing else in the answer, "his visa comes through" can only be the wish.
+    is_sole_event = context.is_whole_story and not context.is_memorial and is_plain_event(segment)
+    return context.follows_hope or is_opening_event or is_sole_event
+
+
+def is_plain_event(clause: Node) -> bool:
+    is_definite = clause.leaves[0].label in ("SUBJECT", "POSSESSIVE", "DETERMINER", "NAME")
+    verb = list_head_verbs(clause)[0].key
+    is_doubtful = verb in FUNCTION_WORDS or "," in clause.keys
+    return is_definite and not is_doubtful and CUES["fact_markers"].isdisjoint(clause.keys)
+
+
+def is_wished_event(phrase: Node) -> bool:
+    verbs = list_terms([list_head_verbs(phrase)[0].word])
+    return (
+        bool(verbs & CUES["wished_verbs"] or "finally" in phrase.keys) and "me" not in phrase.keys
+    )
