@@ -148,6 +148,12 @@ def test_every_topic_has_lines():
     assert TOPIC_TABLES.keys() - set().union(*tags) == set()
 
 
+def test_wish_for_the_future_has_no_topic_lines_in_a_memorial():
+    tags = {"wish", "hope", "event", "memorial", "travel", "boats", "home", "work", "rest"}
+    collections = [name for name in COLLECTIONS if "topic" in name and "ideas" not in name]
+    assert [template for name in collections for template in list_templates(name, tags)] == []
+
+
 def test_every_pattern_has_endings():
     patterns = {split_pattern(template)[0] for template in list_all_templates()} - {""}
     assert {f"endings/{name}" for name in patterns} == {

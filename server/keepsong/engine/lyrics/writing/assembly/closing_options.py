@@ -9,6 +9,7 @@ from keepsong.engine.lyrics.writing.bank.phrases import Lines
 from keepsong.engine.lyrics.writing.prosody import rate_rhyme
 
 LEAD_IN_COST = 0.8
+TOPIC_TERCET_COST = 0.8
 INTRO_COST = 1.4
 ASIDE_COST = 2.4
 TERCET_COST = 2.8
@@ -77,6 +78,8 @@ def close_with_two_lines(lines: Lines, phrases: StanzaPhrases) -> Closing:
 
 def list_three_line_closings(phrases: StanzaPhrases) -> Iterator[Closing]:
     """The lines of these closings rhyme with each other, so the story line needs no rhyme."""
+    if topic_tercets := phrases.list_topic_tercets():
+        yield Closing(TOPIC_TERCET_COST, topic_tercets)
     if tercets := phrases.list_tercets():
         yield Closing(TERCET_COST, tercets)
     if lead_ins := phrases.list_lead_ins_after_aside():

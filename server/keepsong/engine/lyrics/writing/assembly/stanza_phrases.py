@@ -1,5 +1,6 @@
 """The bank phrases that suit one stanza."""
 
+import re
 from collections.abc import Sequence
 
 from keepsong.engine.lyrics.writing.assembly.candidates import (
@@ -14,6 +15,7 @@ from keepsong.engine.lyrics.writing.assembly.stanza_tags import list_stanza_tags
 from keepsong.engine.lyrics.writing.bank.phrases import LINE_SEPARATOR
 from keepsong.engine.lyrics.writing.stories.model import Statement, StoryKind
 
+COMPOUND_PATTERN = re.compile(r",| (and|but) ")
 TOPIC_BONUS = 1.8
 PLAIN_LEAD_IN_COST = 1.0  # Without a pattern, the two halves of the sentence fit loosely.
 
@@ -35,6 +37,12 @@ class StanzaPhrases:
         return self._catalog.list_candidates(
             f"{self._catalog.context.directory}/tercets", self.tags
         )
+
+    def list_topic_tercets(self) -> list[Candidate]:
+        """A tercet continues the sentence, so the whole statement must be on its topic."""
+        is_compound = COMPOUND_PATTERN.search(self._statements[-1].text) or len(self._topics) > 1
+        is_suitable = not (is_compound or self._kind.is_idea)
+        return self._list_topical_phrases("people/topic_tercets") if is_suitable else []
 
     def list_couplets(self) -> list[Candidate]:
         """Return the couplets that continue the thought of the statements."""

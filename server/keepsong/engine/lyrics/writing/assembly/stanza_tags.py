@@ -4,6 +4,7 @@ import re
 from collections.abc import Sequence
 
 from keepsong.engine.lyrics.writing.stories.model import Statement, StoryKind
+from keepsong.engine.lyrics.writing.stories.motifs.model import MotifKind
 
 WISH_PATTERN = re.compile(r"\b(hop(e|ing)|wish|want|may\b|here's to|love for you|deserve)")
 # The singer as more than the one who wishes.
@@ -25,6 +26,7 @@ WISH_TAG_PATTERNS = {
     # "Many more mornings on the porch"
     "repetition": re.compile(r"\b(?<!no )(?<!one )(more(?! than)|another \w+ years)\b"),
 }
+JOURNEY_PATTERN = re.compile(r"\b(see|visit|take you|holiday|vacation|trip|cruise|travel)\b")
 # Tones that apply to a whole stanza when any of its statements has them.
 LASTING_TONES = frozenset({"hardship", "death", "meeting", "lesson"})
 # Tones that restrict only the answers to a trait.
@@ -59,4 +61,10 @@ def list_stanza_topics(statements: Sequence[Statement]) -> Tags:
     last = statements[-1]
     previous = statements[-2] if last.continues_sentence and len(statements) > 1 else last
     is_continued = previous.kind is last.kind is StoryKind.MEMORY and "negative" not in last.tones
+    if last.kind is StoryKind.WISH and JOURNEY_PATTERN.search(last.text) and names_place(last):
+        return frozenset({"travel"})
     return last.topics or (previous.topics if is_continued else frozenset())
+
+
+def names_place(statement: Statement) -> bool:
+    return any(motif.kind is MotifKind.PLACE for motif in statement.motifs)
