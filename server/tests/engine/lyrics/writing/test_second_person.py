@@ -30,6 +30,8 @@ from tests.engine.lyrics.writing.helpers import (
         ("color codes her notes", "you color code your notes"),
         ("she no longer smokes", "you no longer smoke"),
         ("she's deployed right now", "you're deployed right now"),
+        ("Ana, who hates heights, climbs with me", "you, who hate heights, climb with me"),
+        ("she, my mum and I cook on Sundays", "you, my mum and I cook on Sundays"),
         ("never once does she complain", "never once do you complain"),
     ],
 )

@@ -57,7 +57,8 @@ def is_typed_name(words: list[str], index: int) -> bool:
     stem = key if key.endswith("n't") else key.partition("'")[0]
     if word in AMBIGUOUS_NAMES or " ".join(words[index - 1 : index + 1]) in NAME_PHRASES:
         return index > 0
-    if is_in_title(words, index):
+    is_named = index > 0 and words[index - 1] in ("called", "named") and word not in PERSONAL_WORDS
+    if is_in_title(words, index) or (is_named and word.istitle()):
         return True
     if word == key or stem in FUNCTION_WORDS or stem in RESPELLINGS:
         return False

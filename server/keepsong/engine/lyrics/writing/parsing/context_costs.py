@@ -64,7 +64,7 @@ def find_function_word_costs(previous_key: str, key: str, next_key: str) -> dict
         return {} if next_key.endswith("ing") else {"SUBJECT_BE": PROHIBITIVE_COST}
     if key == "too" and next_key in WORD_CLASSES["ADVERB"] | WORD_CLASSES["ADVERB 1.5"]:
         return {"PREPOSITION": PROHIBITIVE_COST}  # "Too soon" is not a misspelled "to soon".
-    if key == "its" and next_key in ITS_PREDICATE_STARTS:  # "Its so loud"
+    if key == "its" and (next_key in ITS_PREDICATE_STARTS or next_key.isdigit()):  # "Its so loud"
         return {"POSSESSIVE": PROHIBITIVE_COST}
     if key == "that" and previous_key == "," and next_key in GENERAL_SUBJECTS:  # "That love wins"
         return {"DETERMINER.s": STRONG_COST}

@@ -12,6 +12,7 @@ INSIDE_QUOTATION_COST = 6.0
 AFTER_FUNCTION_WORD_COST = 5.0
 AFTER_DETERMINER_COST = 20.0
 AFTER_VERB_COST = 2.0
+NAMING_PHRASE_COST = 4.0
 NOUN_MODIFIER_COST = 0.5
 PARTICIPLE_PHRASE_COST = 1.2
 SHORT_PHRASE_COST = 2.5
@@ -110,6 +111,8 @@ def get_break_cost(previous_leaf: Node, leaf: Node) -> float:
 
 def get_phrase_start_cost(starting_phrases: list[Node], divided_phrase: Node) -> float:
     labels = [phrase.label for phrase in starting_phrases]
+    if "Reduced" in labels and starting_phrases[0].keys[0] in ("called", "named"):
+        return NAMING_PHRASE_COST
     if "Complement" in labels:
         return PHRASE_START_COSTS["Complement"]
     if labels[-2:] in (["Gerund", "Reduced"], ["Gerund", "Adjunct"]):

@@ -48,6 +48,8 @@ class Group:
     def is_misparsed(self) -> bool:
         """Whether a verbless head runs into words that it cannot take, so no frame is safe."""
         next_label = self.tail[0].label if self.tail else ""
+        if self.head.label == "Embedded":  # "How you did it I will never know"
+            return next_label == "Clause"
         if self.head.label == "Adjective":
             return next_label in ("Verb", "Gerund", UNPARSED, *NOUN_LABELS)
         return self.head.label in NOUN_LABELS and next_label in ("Verb", "Gerund", UNPARSED)

@@ -51,6 +51,7 @@ REQUEST_END = r"(?:(?! (?:because|but|and (?:i|we|s?he|they)) )[^.!?,\n])*"
 REPLACEMENTS = {
     rf"{SENTENCE_START}(?:{FILLER}(?:[,. ]+|$))+": " ",
     r"^\W*(?:just|only|mostly|mainly|simply) (?=that |to |for )": "",
+    r"^\W*(?:(?:my |our )?(?:fav\w*|best) )?(?:memory|wish|story|answer) ?[:-]": "",
     # "Write me a sad song about"
     rf"{REQUEST_START}(?:{ORDER} (?:me |us )?)?(?:an? (?:[\w-]+,? ){{0,3}}?|[\w-]+ )?{SONG} "
     rf"(?:[\w-]+ )??{ABOUT}": " ",

@@ -13,7 +13,6 @@ from keepsong.engine.lyrics.writing.stories.conjugation import (
 )
 from keepsong.engine.lyrics.writing.stories.coreference.antecedents import Antecedent
 from keepsong.engine.lyrics.writing.stories.coreference.discourse import (
-    PRONOUN_GENDERS,
     Discourse,
     References,
     Referent,
@@ -25,6 +24,7 @@ from keepsong.engine.lyrics.writing.stories.coreference.resolution import (
     find_omissible_clause,
     resolve_story,
 )
+from keepsong.engine.lyrics.writing.stories.couples import name_couple_members
 from keepsong.engine.lyrics.writing.stories.generic_you import (
     FIRST_PERSON_PRONOUNS,
     is_generic_you,
@@ -34,7 +34,6 @@ from keepsong.engine.lyrics.writing.stories.recipient import (
     Gender,
     Recipient,
     find_gender,
-    find_name_gender,
 )
 
 COOKING_VERBS = frozenset("make makes bake bakes cook cooks".split())
@@ -89,21 +88,6 @@ def choose_joint_pronoun(leaf: Node, segment: Node) -> str:
         return "your"
     has_clitic = any(is_attached(other.word) for other in segment.leaves if other.start == leaf.end)
     return "you" if has_clitic else "you two"
-
-
-def name_couple_members(leaves: Sequence[Node], recipient: Recipient) -> None:
-    """Turn "he stood on her foot" into "Dad stood on Mum's foot" in a song for "Mum and Dad"."""
-    members = " ".join(recipient.name_words).split(" and ")
-    for gender in (Gender.FEMALE, Gender.MALE):
-        names = [name for name in members if find_name_gender(name) is gender]
-        mentions = (
-            leaf
-            for leaf in leaves
-            if gender in (PRONOUN_GENDERS.get(leaf.key), find_name_gender(leaf.word))
-        )
-        first = next(mentions, None)
-        if len(names) == 1 and first and first.key in ("he", "she", "him", "her", "his"):
-            first.replacement = f"{names[0]}'s" if first.label == "POSSESSIVE" else names[0]
 
 
 def replace_reference(leaf: Node, references: References, recipient: Recipient) -> None:

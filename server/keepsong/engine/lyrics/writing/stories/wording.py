@@ -4,6 +4,7 @@ from dataclasses import replace
 
 from keepsong.engine.lyrics.writing.parsing.segmentation import CONNECTOR, UNPARSED
 from keepsong.engine.lyrics.writing.parsing.tokens import is_attached
+from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.parsing.vocabulary import FUNCTION_WORDS
 from keepsong.engine.lyrics.writing.stories.break_costs import (
     INSIDE_PHRASE_COST,
@@ -31,13 +32,19 @@ def word_group(group: Group, frame_text: str) -> list[StoryWord]:
         elif words and is_attached(segment.word):
             words[-1] = replace(words[-1], text=words[-1].text + segment.text)
         else:
-            if {segment.label, previous_segment.label} <= {"Noun"} or segment.label == "Vocative":
+            if needs_comma(previous_segment, segment):
                 append_comma(words)
             is_cut_off = previous_segment.label in (CONNECTOR, UNPARSED)
             cost = INSIDE_PHRASE_COST if is_cut_off else BETWEEN_SEGMENTS_COST
             append_words(words, list_story_words(segment), cost)
             previous_segment = segment
     return words
+
+
+def needs_comma(previous_segment: Node, segment: Node) -> bool:
+    is_noun_list = previous_segment.label == segment.label == "Noun" and segment.keys[0] != "every"
+    is_command_list = previous_segment.symbol == segment.symbol == "Verb.p"
+    return is_noun_list or is_command_list or segment.label == "Vocative"
 
 
 def get_frame_break_cost(frame_words: list[StoryWord]) -> float:

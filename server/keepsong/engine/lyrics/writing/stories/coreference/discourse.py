@@ -43,6 +43,10 @@ class Discourse:
         """Return the words between leaf, which may be in an earlier story, and the current one."""
         return self.leaves[self.leaves.index(leaf) + 1 :] if leaf in self.leaves else self.leaves
 
+    def get_next_key(self, leaf: Node) -> str:
+        """Return the key after leaf in the current sentence, or "" at its end."""
+        return "".join(other.key for other in self.sentence_leaves[leaf.end : leaf.end + 1])
+
     def mentions_recipient(self, leaves: Iterable[Node]) -> bool:
         return Referent.RECIPIENT in map(self.references.get, leaves)
 

@@ -75,7 +75,16 @@ def resolve_pronoun(pronoun: Node, rival: Antecedent | None, discourse: Discours
         is_joint = rival is None and is_joint_reference(pronoun, discourse)
         return Referent.BOTH if is_joint else Referent.OTHER
     if rival is None:
-        is_other = pronoun.key in ("him", "them") and is_recipients_object(pronoun, discourse)
+        may_be_owner = pronoun.key == "her" and discourse.get_next_key(pronoun) not in (
+            "a",
+            "an",
+            "the",
+        )
+        is_other = (
+            pronoun.key in ("her", "him", "them")
+            and not may_be_owner
+            and is_recipients_object(pronoun, discourse)
+        )
         return Referent.OTHER if is_other else Referent.RECIPIENT
     if discourse.is_second_person or is_group_reference(rival, discourse):
         return Referent.OTHER
@@ -98,7 +107,7 @@ def is_group_reference(rival: Antecedent, discourse: Discourse) -> bool:
 def is_joint_reference(pronoun: Node, discourse: Discourse) -> bool:
     companions = {other.noun for other in discourse.antecedents if other.is_animate}
     is_pair = len(companions) == 1 and discourse.mentions_recipient(discourse.leaves)
-    next_key = "".join(leaf.key for leaf in discourse.sentence_leaves[pronoun.end :][:1])
+    next_key = discourse.get_next_key(pronoun)
     is_agent = pronoun.key == "them" and next_key.endswith(
         ("ing", "together")
     )  # "I saw them dancing"

@@ -47,9 +47,15 @@ def score_subject(pronoun: Node, rival: Antecedent, discourse: Discourse) -> flo
         + score_description(clause, rival, discourse)
         + score_species(pronoun, clause, rival, discourse)
         + score_tense(pronoun, rival, discourse)
-        + WEAK * (rival.gender is None and not rival.is_pet)
-        - WEAK * rival.is_indefinite
+        + score_rival(rival)
     )
+
+
+def score_rival(rival: Antecedent) -> float:
+    """Score how unlikely any pronoun is to stand for rival."""
+    if rival.gender is None and rival.mention.label == "NAME" and not rival.is_subject:
+        return OVERRIDING  # It may name a car or a band.
+    return WEAK * (rival.gender is None and not rival.is_pet) - WEAK * rival.is_indefinite
 
 
 def score_position(pronoun: Node, rival: Antecedent, discourse: Discourse) -> float:
