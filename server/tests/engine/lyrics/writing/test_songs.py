@@ -228,3 +228,13 @@ def test_emphatic_reflexive_stays_in_its_relative_clause():
 def test_line_is_not_broken_inside_a_prepositional_verb():
     stories = ["", "Her laugh, and the way she looks after her little brother"]
     assert find_matches(r"look\nafter", write_versions(stories=stories, **SISTER)) == []
+
+
+def test_wish_for_a_recovery_gets_no_cheerful_answer():
+    text = write_versions(stories=["", "", "I hope her heart surgery goes well"], **SISTER)
+    assert find_matches(r"goes well\n.*(?:tales to tell|luck|celebrat|cheer)", text) == []
+
+
+def test_singer_does_not_claim_the_recipients_deed():
+    text = write_versions(stories=["She pulled me up the whole of the mountain"], **SISTER)
+    assert find_matches(r"I'd do it again", text) == []

@@ -6,6 +6,7 @@ from itertools import pairwise
 
 from keepsong.engine.lyrics.writing.parsing.morphology import list_lemmas
 from keepsong.engine.lyrics.writing.parsing.syntax import find_head_noun, find_subject
+from keepsong.engine.lyrics.writing.parsing.tokens import join_words
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.stories.frames.context import FrameContext
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
@@ -17,7 +18,12 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import (
     list_terms,
 )
 
-SINGER_PRONOUNS = frozenset({"we", "us", "our", "me"})
+# Sung words that tell of something the singer did too. "You pushed me" is not shared.
+SHARED_PATTERN = re.compile(
+    r"^(our|us)\b|\b(we|together|you and I|with you|t(ook|akes?) (me|us))\b"
+)
+# "You sold your bike to pay for my school", "you worked nights so I could study"
+SACRIFICE_PATTERN = re.compile(r"^you\b.*\b(so (that )?(I|we) could|pay for (my|our)|for (me|us)$)")
 # "You left too soon", but not "you left me the crust".
 DEPARTURE_PATTERN = re.compile(r"\byou left\b(?! (me |us )?(a|an|the|your|little|notes)\b)")
 LOSS_VERBS = frozenset({"lost", "losing"})
@@ -25,15 +31,16 @@ LOSS_VERBS = frozenset({"lost", "losing"})
 
 def find_tones(leaves: Sequence[Node]) -> frozenset[str]:
     terms = list_literal_terms(leaves)
+    text = join_words(leaf.text for leaf in leaves)
     tones = {tone for tone in ("death", "hardship", "comic") if terms & CUES[tone]}
     if "death" in tones or tells_of_loss(leaves) or tells_of_desertion(leaves):
         tones.add("hardship")
     if terms & (CUES["negation"] | CUES["dislike"] | CUES["mishap"]):
         tones.add("negative")
     if tones.isdisjoint({"negative", "comic"}):
-        tones |= find_favor_tones(leaves)
+        tones |= {"favor"} if SACRIFICE_PATTERN.search(text) else find_favor_tones(leaves)
     flags = {
-        "shared": bool(terms & SINGER_PRONOUNS),
+        "shared": bool(SHARED_PATTERN.search(text)),
         "meeting": tells_of_meeting(leaves),
         "support": tells_of_support(leaves),
     }
