@@ -45,7 +45,7 @@ class Statement:
     topics: frozenset[str] = frozenset()
     details: frozenset[str] = frozenset()  # Its concrete words, in lowercase.
     motifs: tuple[Motif, ...] = ()  # Short noun phrases that a chorus can repeat.
-    is_fragment: bool = False  # It has no main clause, even with its frame.
+    is_fragment: bool = False  # It has no main clause, and belongs to the previous statement.
     continues_sentence: bool = False
     needs_previous: bool = False  # It refers back, as in "he barks all day".
 

@@ -67,7 +67,8 @@ def build_statement(
     frame_text = "" if is_implied else picker.pick_wording(frame, group.head.text)
     statement = describe_statement(group, word_group(group, frame_text), context)
     is_complete = frame_text or group.has_clause or is_formula(group.head)
-    return replace(statement, is_fragment=not is_complete)
+    introduces_rest = group.head.start == 0 and not context.ends_sentence
+    return replace(statement, is_fragment=not (is_complete or introduces_rest))
 
 
 def is_remark_to_app(group: Group, kind: StoryKind) -> bool:

@@ -13,6 +13,7 @@ from keepsong.engine.lyrics.writing.parsing.vocabulary import (
 from keepsong.engine.lyrics.writing.stories.recipient import Gender, find_gender, find_name_gender
 from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE, PERSON_NOUNS, list_relations
 
+ROLE_LABELS = ("Modifier", "Owner", "Partitive", "Predicate", "Prepositional", "Subject", "Verb")
 INDEFINITE_PRONOUNS = frozenset("everyone everybody someone somebody anyone anybody nobody".split())
 
 
@@ -94,6 +95,7 @@ def is_description(noun: Node) -> bool:
     """Return whether noun introduces nobody, as in "she is a nurse" and "dog person"."""
     function = find_noun_function(noun)
     if function:
-        return function.label == "Modifier" or function.find_role("Predicate") is not None
+        role = noun.find_ancestor(*ROLE_LABELS)
+        return role is not None and role.label in ("Modifier", "Predicate")
     phrase = noun.find_ancestor("Noun")
     return not (noun.label == "NAME" or noun.form == "p" or (phrase and phrase.find_child("Owner")))
