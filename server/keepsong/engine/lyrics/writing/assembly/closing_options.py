@@ -4,18 +4,19 @@ from collections.abc import Iterator
 
 from keepsong.engine.lyrics.writing.assembly.candidates import Candidate, get_pairing_cost
 from keepsong.engine.lyrics.writing.assembly.closings import Closing, LeadIn
-from keepsong.engine.lyrics.writing.assembly.stanza_phrases import TOPIC_BONUS, StanzaPhrases
+from keepsong.engine.lyrics.writing.assembly.stanza_phrases import StanzaPhrases
 from keepsong.engine.lyrics.writing.bank.phrases import Lines
 from keepsong.engine.lyrics.writing.prosody import rate_rhyme
 
 LEAD_IN_COST = 0.8
 TOPIC_TERCET_COST = 0.8
-INTRO_COST = 1.4
+INTRO_COST = 2.0
 ASIDE_COST = 2.4
 TERCET_COST = 2.8
 LATE_RHYME_COST = 4.0  # For a quatrain whose only rhyme is between its last two lines.
-COUPLET_COST = 5.0  # A couplet leaves the story lines before it without a rhyme.
+COUPLET_COST = 4.4  # A couplet leaves the story lines before it without a rhyme.
 UNRHYMED_COST = 7.0
+SPECIFIC_COUPLET_BONUS = 1.8
 # With this few rhymes, the rest of the song may use them all, so unrhymed answers are offered too.
 MAX_SCARCE_ANSWER_COUNT = 1
 UNRHYMED_ANSWER_COUNT = 24
@@ -55,7 +56,7 @@ def close_with_one_line(lines: Lines, phrases: StanzaPhrases) -> Closing:
     if len({answer.template for answer in answers}) <= MAX_SCARCE_ANSWER_COUNT:
         answers += list_unrhymed_answers(partner, phrases)
     # A specific couplet is a good way to fill the rest of the section.
-    bonus = TOPIC_BONUS if len(lines) == 1 and phrases.has_specific_couplets() else 0
+    bonus = SPECIFIC_COUPLET_BONUS if len(lines) == 1 and phrases.has_specific_couplets() else 0
     return Closing(min(answer.cost for answer in answers) - bonus, answers)
 
 

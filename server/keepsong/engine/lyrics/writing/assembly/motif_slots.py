@@ -1,10 +1,11 @@
 """The slots that repeat motifs. Each takes the kinds for which its lines are true."""
 
 from collections.abc import Iterable, Sequence
-from itertools import combinations
+from itertools import combinations, zip_longest
 
 from keepsong.engine.lyrics.writing.assembly.candidates import Filler, Slots, list_content_words
 from keepsong.engine.lyrics.writing.prosody import count_syllables
+from keepsong.engine.lyrics.writing.stories.model import Statement, Story, StoryKind
 from keepsong.engine.lyrics.writing.stories.motifs.model import Motif, MotifKind
 
 # How well a motif of each kind recalls its story on its own.
@@ -42,6 +43,21 @@ GENERIC_SLOT_KINDS = {
     "nature": {MotifKind.NATURE},
     "sight": {MotifKind.NATURE, MotifKind.OBJECT, MotifKind.FOOD},
 }
+
+
+def list_motifs(stories: Sequence[Story], *kinds: StoryKind) -> list[Motif]:
+    return [
+        motif
+        for story in stories
+        for statement, following in zip_longest(story, story[1:])
+        if statement.kind in kinds and not (following and is_retraction(following))
+        for motif in statement.motifs
+    ]
+
+
+def is_retraction(statement: Statement) -> bool:
+    """Return True for "we hated it", which spoils what the previous statement named."""
+    return statement.needs_previous and "negative" in statement.tones
 
 
 def build_motif_slots(motifs: Sequence[Motif]) -> dict[str, list[Filler]]:

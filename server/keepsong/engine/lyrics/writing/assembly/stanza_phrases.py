@@ -16,7 +16,8 @@ from keepsong.engine.lyrics.writing.bank.phrases import LINE_SEPARATOR
 from keepsong.engine.lyrics.writing.stories.model import Statement, StoryKind
 
 COMPOUND_PATTERN = re.compile(r",| (and|but) ")
-TOPIC_BONUS = 1.8
+TOPIC_BONUS = 3.0
+ONE_LINE_SENTENCE_COST = 0.9  # Their few openings would otherwise start most answers.
 PLAIN_LEAD_IN_COST = 1.0  # Without a pattern, the two halves of the sentence fit loosely.
 
 
@@ -64,7 +65,7 @@ class StanzaPhrases:
     def list_answers(self, line: str) -> list[Candidate]:
         """Return the answers that rhyme with line, and the one-line sentences of a pattern."""
         sentences = [
-            join_sentence(opening, ending, line)
+            join_sentence(opening, ending, line).add_cost(ONE_LINE_SENTENCE_COST)
             for opening in self._catalog.list_candidates("answers/openings", self.tags)
             for ending in self._catalog.list_rhymes_of_any_length(
                 f"endings/{opening.theme}", self.tags, line

@@ -55,7 +55,7 @@ def classify_wish(text: str) -> str:
 
 
 def list_stanza_topics(statements: Sequence[Statement]) -> Tags:
-    """Return the topics of the last statement that has any. "We met on a train" has none."""
+    """Return the topics of the last sentence. "We met on a train" has none."""
     if not list_stanza_tags(statements).isdisjoint({"meeting", "hardship"}):
         return frozenset()
     last = statements[-1]
@@ -63,7 +63,7 @@ def list_stanza_topics(statements: Sequence[Statement]) -> Tags:
     is_continued = previous.kind is last.kind is StoryKind.MEMORY and "negative" not in last.tones
     if last.kind is StoryKind.WISH and JOURNEY_PATTERN.search(last.text) and names_place(last):
         return frozenset({"travel"})
-    return last.topics or (previous.topics if is_continued else frozenset())
+    return last.topics | previous.topics if is_continued else last.topics
 
 
 def names_place(statement: Statement) -> bool:

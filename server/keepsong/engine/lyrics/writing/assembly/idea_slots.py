@@ -1,0 +1,40 @@
+"""The slots that are whole lines of a free idea's chorus."""
+
+from collections.abc import Sequence
+
+from keepsong.engine.lyrics.writing.assembly.candidates import Filler, Slots
+from keepsong.engine.lyrics.writing.prosody import (
+    MIN_LINE_SYLLABLES,
+    count_syllables,
+    have_similar_length,
+)
+from keepsong.engine.lyrics.writing.stories.hook import find_hook, find_message
+from keepsong.engine.lyrics.writing.stories.images import list_image_lines
+from keepsong.engine.lyrics.writing.stories.model import Story
+from keepsong.engine.lyrics.writing.stories.purposes import Purpose
+from keepsong.engine.request import SongRequest
+
+MESSAGE_BONUS = 3.5
+
+
+def build_idea_slots(request: SongRequest, purpose: Purpose, name: str, ending: Story) -> Slots:
+    hook, message = find_hook(request), find_message(request)
+    images = [] if name or purpose.address else list_image_lines(request)
+    last_refrain = write_dedication(name) if name else message or hook
+    return {
+        "hook": [Filler(hook)],
+        "message": [Filler(ending[0].text, -MESSAGE_BONUS)] if message and len(ending) == 1 else [],
+        "refrain": [Filler(choose_refrain(images, last_refrain))],
+        "last_refrain": [Filler(last_refrain)],
+    }
+
+
+def choose_refrain(images: Sequence[str], last_refrain: str) -> str:
+    """Return the first image that shares a tune with last_refrain, or else the first of all."""
+    matches = [image for image in images if have_similar_length(image, last_refrain)]
+    return [*matches, *images, last_refrain][0]
+
+
+def write_dedication(name: str) -> str:
+    line = f"here's to {name}"
+    return line if count_syllables(line) >= MIN_LINE_SYLLABLES else f"this one is for {name}"
