@@ -29,7 +29,7 @@ from keepsong.engine.mixing.stereo import (
 )
 
 # The band's loudness difference between section intensities 0 and 1.
-INTENSITY_RANGE_DB = 7.0
+INTENSITY_RANGE_DB = 8.0
 # Makes up for part of the voice's loudness in sections without it.
 INSTRUMENTAL_LIFT_DB = 1.25
 SECTION_RAMP_SECONDS = 0.4

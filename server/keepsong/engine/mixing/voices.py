@@ -50,9 +50,9 @@ from keepsong.engine.mixing.stereo import add_panned_audio, create_doubles, scal
 from keepsong.engine.mixing.tone import design_corrective_curve
 from keepsong.engine.vocals.renderer import VocalStems
 
-LEAD_LUFS = REFERENCE_LUFS - 0.5
+LEAD_LUFS = REFERENCE_LUFS - 0.25
 # The lead's loudness difference between section intensities 0 and 1.
-INTENSITY_RANGE_DB = 4.0
+INTENSITY_RANGE_DB = 5.5
 VOICE_TONE: Curve = ((40, -24), (90, -3), (160, -1), (350, -1.5), (800, 0), (7000, 0), (12000, 1.5))
 VOICE_OCTAVE_LIMITS = {
     125: OctaveLimit(max_db=-10),
