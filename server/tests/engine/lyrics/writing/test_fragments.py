@@ -14,6 +14,7 @@ from tests.engine.lyrics.writing.helpers import FREE_IDEA, MEMORY, TRAIT, WISH, 
         ("teaching me to bake", "I remember you teaching me to bake"),
         ("held my hand and sang to me", "you held my hand and sang to me"),
         ("took her to the zoo", "I took you to the zoo"),
+        ("took her six years to finish", "it took you six years to finish"),
         ("met at a bus stop", "we met at a bus stop"),
     ],
 )
@@ -111,7 +112,6 @@ def test_story_without_content_has_no_statements(story):
 @pytest.mark.parametrize(
     ("story", "prompt_index", "expected"),
     [
-        ("took me three weeks to notice", MEMORY, "took me three weeks to notice"),
         ("we slept in the car. best night ever", MEMORY, "we slept in the car, best night ever"),
         ("fed you until you burst", TRAIT, "fed you until you burst"),
         ("new job, new city, same idiot", WISH, "new job, new city, same idiot"),

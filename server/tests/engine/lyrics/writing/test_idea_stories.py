@@ -78,3 +78,13 @@ def test_closing_slogan_is_sung_as_typed(story):
 @pytest.mark.parametrize("story", ["make them cry", "I want it to be funny", "up to you"])
 def test_direction_for_the_songs_effect_is_not_sung(story):
     assert rewrite_story(story, ENDING, **ANONYMOUS_IDEA) == ""
+
+
+@pytest.mark.parametrize(
+    "subject",
+    ["Grandma is in the hospital", "Song for our teacher Mrs Kaur who is leaving", "my hamster"],
+)
+def test_addressee_without_a_name_field_is_never_she(subject):
+    stories = [subject, "she hums and stuffs her cheeks"]
+    text = write_text(stories=stories, mood="heartfelt", **ANONYMOUS_IDEA)
+    assert "You hum and stuff your cheeks" in text

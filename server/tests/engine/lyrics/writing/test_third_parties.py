@@ -81,3 +81,13 @@ def test_given_names_tell_the_members_of_a_couple_apart():
 def test_unlisted_name_is_no_rival():
     story = "He bought a beat up Civic when he was 17"
     assert rewrite_story(story, **BROTHER).endswith("when you were 17")
+
+
+def test_keepsake_belongs_to_the_person_who_died():
+    story = "His dad passed last year and he wore his watch to every exam"
+    assert "you wore his watch" in rewrite_story(story, **BROTHER)
+
+
+def test_them_after_a_plural_noun_is_not_the_recipient():
+    story = "They knit tiny hats for their cat and he hates them"
+    assert rewrite_story(story, relationship="sibling").endswith("he hates them")

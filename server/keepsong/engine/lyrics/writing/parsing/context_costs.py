@@ -29,6 +29,7 @@ KIN_MODIFIERS = frozenset(
 )
 ITS_PREDICATE_STARTS = FUNCTION_WORDS - WORD_CLASSES["ADVERB 1.5"] | {"time"}
 GENERAL_SUBJECTS = frozenset("family friendship happiness home hope kindness life love".split())
+SINGULAR_SUBJECTS = frozenset({"he", "nobody", "she"})
 VERB_FOLLOWERS = frozenset("to on for about".split())
 OBJECT_STARTS = WORD_CLASSES["OBJECT"] - {"you"} | set("his my our their a an everyone".split())
 
@@ -77,12 +78,16 @@ def find_function_word_costs(previous_key: str, key: str, next_key: str) -> dict
         return {"OBJECT": PROHIBITIVE_COST} if is_emphatic else {}
     if key in WORD_CLASSES["PREPOSITION"] and next_key in ("i", "he", "she", "we", "they"):
         return {"PREPOSITION": STRONG_COST}  # "Before I do"
+    if key in ("in", "on", "over") and next_key == "when":  # "Took her in when"
+        return {"PREPOSITION": STRONG_COST}
     if key == "were" and previous_key == "," and next_key.endswith("ing"):
         return {"BE.past": PROHIBITIVE_COST}
     return {}
 
 
 def find_content_word_costs(previous_key: str, key: str, next_key: str) -> dict[str, float]:
+    if previous_key in SINGULAR_SUBJECTS and key.endswith("s") and "VERB" in find_lemmas(key):
+        return {"NOUN.p": PROHIBITIVE_COST}  # "Nobody parks like him"
     if is_noun_compound(previous_key, key):
         return {"NOUN.s": -STRONG_COST, "NOUN.p": -STRONG_COST}
     if next_key in WORD_CLASSES["REFLEXIVE"] and list_lemmas(key) & CONTENT_WORDS["creation_verbs"]:

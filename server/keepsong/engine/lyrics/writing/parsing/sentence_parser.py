@@ -44,7 +44,7 @@ def remove_homographs(token: Token) -> Token:
 
 
 def is_in_name_position(leaf: Node, previous_leaf: Node | None) -> bool:
-    if leaf.label == "RECIPIENT":
+    if leaf.label == "RECIPIENT" and leaf.word not in CONTENT_WORDS["endearments"]:
         is_label = leaf.find_role("Vocative") or (previous_leaf and previous_leaf.label == "OBJECT")
         return leaf.word in CONTENT_WORDS["family_titles"] or (
             bool(is_label) and " " not in leaf.word

@@ -7,7 +7,8 @@ from keepsong.engine.lyrics.writing.parsing.lexicon import create_token
 from keepsong.engine.lyrics.writing.parsing.sentence_parser import parse_sentence
 from keepsong.engine.lyrics.writing.parsing.tokenizer import split_sentences
 from keepsong.engine.lyrics.writing.parsing.tree import Sentence
-from keepsong.engine.lyrics.writing.stories.addressee import describe_addressee, split_dedication
+from keepsong.engine.lyrics.writing.stories.addressee import describe_addressee
+from keepsong.engine.lyrics.writing.stories.dedication import split_dedication
 from keepsong.engine.lyrics.writing.stories.frames.context import FrameContext
 from keepsong.engine.lyrics.writing.stories.frames.picker import FramePicker
 from keepsong.engine.lyrics.writing.stories.instructions import remove_instructions

@@ -38,7 +38,9 @@ def lacks_article(phrase: Node) -> bool:
         return False
     is_gerund = head.key.endswith("ing") and "VERB" in find_lemmas(head.key)
     is_activity = is_gerund and head.key not in CUES["counted_ing_nouns"]
-    is_numbered = head.parent and head.parent.find_child("NUMBER")  # "Mile 20"
+    is_numbered = any(
+        leaf.start == head.end and leaf.key.isdigit() for leaf in phrase.leaves
+    )  # "Mile 20"
     if is_activity or is_numbered or first_leaf.key in CUES["quantity_adjectives"]:
         return False
     if first_leaf is not head and first_leaf.key in CUES["counting_adjectives"]:

@@ -46,7 +46,8 @@ PHRASE_START_COSTS = {
 LEADING_CATEGORIES = frozenset(
     """SUBJECT PREPOSITION OF CONJUNCTION SUBORDINATOR RELATIVE PREVERB FOCUS DEGREE DO HAVE BE
     WH WH_ADVERB PREDETERMINER 'to' 'that' 'and' 'like' 'may' 'for' 'when' 'where' 'though'
-    'as' 'so' 'if' 'than' 'how' 'out' 'because' 'which' 'before' 'after' 'in' 'at'""".split()
+    LINKING 'as' 'so' 'if' 'than' 'how' 'out' 'because' 'which' 'before' 'after' 'in'
+    'at'""".split()
 )
 DETERMINER_CATEGORIES = frozenset(
     """DETERMINER TIME_DETERMINER POSSESSIVE GENITIVE VERB_PREFIX COMPOUND_START 'a' 'the' 'no'

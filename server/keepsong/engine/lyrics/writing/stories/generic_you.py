@@ -4,6 +4,7 @@ import re
 
 from keepsong.engine.lyrics.writing.parsing.syntax import (
     find_subject,
+    list_enclosing_verbs,
     list_head_verbs,
 )
 from keepsong.engine.lyrics.writing.parsing.tree import Node
@@ -51,5 +52,8 @@ def is_generic_you(leaf: Node, segment: Node, references: References) -> bool:
 def replace_generic_you(leaf: Node) -> None:
     subject = leaf.find_role("Subject")
     leaf.replacement = "I" if subject else FIRST_PERSON_PRONOUNS[leaf.key]
+    is_hypothetical = any(verb.key in ("would", "'d") for verb in list_enclosing_verbs(leaf))
+    if is_hypothetical and "give me " in leaf.find_root().text:  # "He'd give you his last penny"
+        leaf.replacement = "anyone" if leaf.text == "me" else leaf.replacement
     if subject and subject.parent:
         conjugate_for_singer(subject.parent)

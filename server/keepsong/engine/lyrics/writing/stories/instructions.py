@@ -39,11 +39,12 @@ FILLER = (
 )
 # "And I need", "so can you make", "would love"
 DESIRE = (
-    rf"(?:{SENTENCE_START}|,? (?:and|so|but) |, | (?=(?:i|we|can|could|please)\b))"
+    rf"(?:{SENTENCE_START}|,? (?:and|so|but) |, | lol | (?=(?:i|we|can|could|please)\b))"
     r"(?:(?:i|we) ?)?(?:just |really |now )?"
     r"(?:need(?:ed)?|want(?:ed)?|(?:'?d|would) (?:love|like)|(?:'?m |am )?looking for"
-    r"|(?:(?:can|could) (?:you|u) (?:please )?|please |pls )(?:write|make|do|create)(?: me| us)?"
-    r"|(?:write|make) (?:me|us))"
+    r"|(?:(?:can|could) (?:you|u) (?:please )?|please |pls )(?:write|make|do|create)"
+    r"|(?:want|(?:'?d|would) (?:love|like)) to (?:write|make|give|get|send)"
+    r"|(?<!i )(?<!we )(?:write|make))(?: (?:me|us|her|him|them))?"
 )
 # The rest of a request, up to the next clause
 REQUEST_END = r"(?:(?! (?:because|but|and (?:i|we|s?he|they)) )[^.!?,\n])*"
@@ -126,7 +127,8 @@ REQUEST_REPLACEMENTS = {
     r"(?:please|pls)\b": ".",
     rf"\b{POLITENESS}(?:make|do) (?:it|this) (?:as |like |into )?(?=an? ){SONG_KIND}"
     rf"\b{REQUEST_END}": " ",
-    rf"(?<=\w)[.!,]+ {POLITENESS}(?:roast|tease|make fun of) (?:him|her|them)\b{REQUEST_END}": ".",
+    rf"(?<=\w)[.!,]+ {POLITENESS}(?:(?:roast|tease|make fun of) (?:him|her|them)"
+    rf"|(?:hype|pump|cheer) me up)\b{REQUEST_END}": ".",
     rf",? ?\b{POLITENESS}(?:(?:make|do) it )?in the style of\b{REQUEST_END}": " ",
 }
 

@@ -26,6 +26,8 @@ DETERMINERS = frozenset("a an the her his their your 's best another".split())
 INFORMAL_SUBJECT_PATTERN = re.compile(
     r"(?:this (?:man|woman|guy|girl|boy|kid|lady|dude)|dude|bro|homegirl|homeboy|the (?:man|woman))"
     r"(?= (?:is|'s|has|can|can't|cannot|will|won't|never|always|really|[a-z]+(?<!wa)s) )"
+    r"|(?:this (?:man|woman|guy|girl)|dude|bro|homegirl|homeboy|man|girl)"
+    r"(?= (?:[a-z]+(?:ed|ght|pt)|ate|came|did|drove|fell|gave|got|had|made|ran|took|went|won) )"
 )
 GREETINGS = frozenset(
     "bye cheers congratulations dear goodbye goodnight hello hey hi thanks".split()

@@ -98,7 +98,10 @@ def repair_possessive(noun: Node) -> None:
     is_duration = phrase.keys[0] == "a" and noun.key[:-1] in CONTENT_WORDS["time_nouns"]
     is_person = list_relations(noun.word) & (PERSON_NOUNS | PEOPLE["descriptions"])
     is_owner = noun.key.endswith("s") and (is_duration or is_person)
-    if is_owner and phrase.keys[-1] not in FUNCTION_WORDS:  # Not "keeps her friends close".
+    is_apposition = f"us {noun.key}" in noun.find_root().text  # "Taught us grandkids poker"
+    if (
+        is_owner and not is_apposition and phrase.keys[-1] not in FUNCTION_WORDS
+    ):  # Not "keeps her friends close".
         is_plural = noun.key in PEOPLE["usually_plural"] and phrase.keys[0] not in ("every", "each")
         noun.replacement = f"{noun.word}'" if is_plural else f"{noun.word[:-1]}'s"
 

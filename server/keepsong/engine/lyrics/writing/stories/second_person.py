@@ -60,6 +60,8 @@ def rewrite_references(
             name_couple_members(discourse.leaves, recipient)
         if is_idea:  # After "my friend whose dad died", the other answers can be about the dad.
             shared_antecedents = [other for other in discourse.antecedents if other.has_died]
+        if is_idea and Referent.BOTH in discourse.references.values():  # "My brother and his wife"
+            recipient = replace(recipient, gender=Gender.NEUTRAL, is_plural=True)
 
 
 def remove_uncertain_references(references: References) -> None:

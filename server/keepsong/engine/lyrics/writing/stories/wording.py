@@ -16,7 +16,7 @@ from keepsong.engine.lyrics.writing.stories.model import StoryWord
 
 SUNG_CONNECTORS = ("and", "but", "so", "or", "then")
 AFTER_FRAME_COST = 4.0
-AFTER_OPEN_FRAME_COST = 8.0  # After a frame that ends like "I think about".
+AFTER_OPEN_FRAME_COST = 12.0  # After a frame that ends like "I think about".
 BETWEEN_SEGMENTS_COST = 1.0
 
 

@@ -28,7 +28,7 @@ class Antecedent:
 
     @property
     def is_pet(self) -> bool:
-        return self.is_listed_in("pet")
+        return self.is_listed_in("pet") or self.is_listed_in("animals")
 
     @property
     def is_child(self) -> bool:
@@ -71,6 +71,8 @@ def create_antecedent(leaf: Node) -> Antecedent | None:
         return None
     phrase = leaf.find_ancestor("Noun") or leaf
     is_animate = bool(relations & (PERSON_NOUNS | PEOPLE["pet"])) or leaf.key == "people"
+    if relations & PEOPLE["animals"] and phrase.find_role("Subject") and phrase.start == 0:
+        is_animate = True
     if leaf.form == "p" or (phrase.keys[0] in ("every", "each") and is_animate):
         return Antecedent(leaf, leaf, Gender.NEUTRAL, is_animate)
     name = phrase.find_child("Name")  # As in "his friend Jake".

@@ -16,6 +16,7 @@ from keepsong.engine.lyrics.writing.stories.coreference.subject_scores import (
     list_verb_terms,
     resembles_recipient,
 )
+from keepsong.engine.lyrics.writing.stories.recipient import Gender
 from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE, list_terms
 
 
@@ -24,16 +25,21 @@ def resolve_possessive(pronoun: Node, rival: Antecedent, discourse: Discourse) -
     possessed = list_possessed_terms(pronoun, discourse)
     if rival.is_pet and possessed & PEOPLE["pet_possessions"]:
         return Referent.OTHER
+    if rival.has_died and possessed & PEOPLE["keepsakes"]:
+        return Referent.OTHER
     if find_subject_head(pronoun) is rival.mention:
         return resolve_subject_possessive(pronoun, rival, discourse)
+    if rival.mention not in discourse.sentence_leaves or rival.gender is Gender.NEUTRAL:
+        return Referent.RECIPIENT
+    is_cared_for = rival.is_child or list_verb_terms(rival.mention) & PEOPLE["care_verbs"]
     is_rivals = (
         (rival.gender and possessed & PEOPLE["object_possessions"])
-        or (rival.is_child and possessed & PEOPLE["care_objects"])
+        or (is_cared_for and possessed & PEOPLE["care_objects"])
         or (rival.noun.label == "NAME" and possessed & PEOPLE["works"])
         or (rival.gender and is_celebration(pronoun, discourse))
+        or (rival.is_listed_in("animals") and not discourse.mentions_recipient(discourse.leaves))
     )
-    is_near = rival.mention in discourse.sentence_leaves
-    return Referent.OTHER if is_rivals and is_near else Referent.RECIPIENT
+    return Referent.OTHER if is_rivals else Referent.RECIPIENT
 
 
 def list_possessed_terms(pronoun: Node, discourse: Discourse) -> set[str]:

@@ -36,7 +36,9 @@ YOUNG_AGE_PATTERN = re.compile(
 )
 OLD_AGE_PATTERN = re.compile(rf"{AGE_START}([7-9]|10)\d\b")
 # Clauses about a third party's opinion: "and she was wrong", "the kindest boy he has taught".
-OPINION_PATTERN = re.compile(r"^\w+ (was (so )?(right|wrong)|('s|has) (ever )?(met|seen|taught))$")
+OPINION_PATTERN = re.compile(
+    r"^\w+ (was (so )?(right|wrong|furious|livid|fuming)|('s|has) (ever )?(met|seen|taught))$"
+)
 
 
 def score_subject(pronoun: Node, rival: Antecedent, discourse: Discourse) -> float:

@@ -44,14 +44,20 @@ def choose_idea_frame(segment: Node, context: FrameContext, purpose: Purpose) ->
 
 
 def choose_omitted_subject(phrase: Node, context: FrameContext, purpose: Purpose) -> str:
-    if has_singer_subject(phrase):
+    if has_singer_subject(phrase) or phrase.keys[:2] == ["need", "to"]:
         return "i"
-    if phrase.form == "p" or mentions_recipient(phrase):
+    if mentions_recipient(phrase):
         return "none"
+    if phrase.form == "p":
+        return "you" if context.is_for_couple and phrase.keys[0] == "still" else "none"
     if phrase.form == "s":
-        is_trait = context.kind is StoryKind.IMAGES and context.starts_story
-        has_object = list_head_verbs(phrase)[0].label != "INTRANSITIVE"
-        is_recipients = context.previous_subject == "you" or (is_trait and has_object)
+        verb = list_head_verbs(phrase)[0]
+        may_be_noun = (
+            verb.label == "INTRANSITIVE"
+            and verb is phrase.leaves[0]
+            and " your " not in phrase.text
+        )
+        is_recipients = context.previous_subject == "you" or not may_be_noun  # "Kicks at midnight"
         return "you" if is_recipients and purpose.uses_second_person else "none"
     is_own_story = context.kind is StoryKind.SUBJECT or purpose.stance in OWN_STANCES
     is_own_news = is_own_story and context.starts_story and phrase.keys[1:2] == ["my"]

@@ -9,10 +9,13 @@ from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.parsing.vocabulary import FUNCTION_WORDS, PROPER_SPELLINGS
 from keepsong.engine.lyrics.writing.stories.articles import insert_article
 from keepsong.engine.lyrics.writing.stories.frames.context import (
-    JOINT_WORDS,
     NOUN_LABELS,
     FrameContext,
     list_outer_terms,
+)
+from keepsong.engine.lyrics.writing.stories.frames.memory_frames import (
+    choose_memory_frame,
+    has_singer_object,
 )
 from keepsong.engine.lyrics.writing.stories.frames.wish_frames import choose_wish_frame
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
@@ -26,10 +29,7 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import (
     list_relations,
     list_terms,
 )
-from keepsong.engine.options import Occasion
 
-# Before "friends", these words show that the friends are not the couple.
-OTHERS_MARKERS = frozenset("her his mutual my our some the their two".split())
 DEFINITE_FRAMES = frozenset(
     "admiration association dedication grievance imagery longing recollection toast".split()
 )
@@ -70,42 +70,6 @@ def is_elliptical_sentence(segment: Node) -> bool:
         or "but" in segment.keys[2:]
         or bool(last_keys & {"first", "second", "next", "only"})
     )
-
-
-def choose_memory_frame(segment: Node, context: FrameContext) -> str:
-    if not context.starts_story or segment.keys[0] == "not":
-        return "none"
-    if context.tells_beginning:
-        return choose_beginning_frame(segment, context)
-    return "none" if has_unknown_agent(segment, context) else "recollection"
-
-
-def choose_beginning_frame(segment: Node, context: FrameContext) -> str:
-    head = find_head_noun(segment)
-    if head and head.key in PEOPLE["pairs"] and segment.keys[0] not in OTHERS_MARKERS:
-        return "couples_first_role" if context.is_for_couple else "first_role"
-    return "none" if segment.keys[0].isdigit() else "beginning"
-
-
-def has_unknown_agent(segment: Node, context: FrameContext) -> bool:
-    """Return True for "writing her thesis", which "I remember" would make the singer's act."""
-    if segment.label != "Gerund" or has_singer_object(segment):
-        return False
-    words = {leaf.text for leaf in segment.leaves}
-    is_graduates = context.occasion is Occasion.GRADUATION and words.isdisjoint(
-        {"you", *JOINT_WORDS}
-    )
-    objects = {leaf.text for leaf in segment.leaves if not leaf.find_ancestor("Prepositional")}
-    return is_graduates or "your" in objects or "me" in words
-
-
-def has_singer_object(gerund: Node) -> bool:
-    is_care = gerund.keys[0] in CUES["care_gerunds"] and " ".join(gerund.keys[1:3]) in (
-        "my hair",
-        "my hand",
-        "my back",
-    )
-    return is_care or not {"me", "us"}.isdisjoint(gerund.keys[:3])
 
 
 def choose_trait_frame(segment: Node, context: FrameContext) -> str:

@@ -30,7 +30,7 @@ SINGER_PATTERN = re.compile(
     r"|don't know (what|where|how) i|(will|gonna) (\w+ )?(miss|forget|remember|love))\b"
 )
 IMPERSONAL_PATTERN = re.compile(
-    r"took (me|us) (\w+ ){0,2}(ages|forever|while|(minute|hour|day|week|month|year)s?)\b"
+    r"took (me|us|you) (\w+ ){0,2}(ages|forever|while|(minute|hour|day|week|month|year)s?)\b"
     r"|(cost|hit|scared|surprised|shocked|changed|broke|nearly killed) (me|us)\b"
 )
 
@@ -50,6 +50,12 @@ def choose_verb_frame(phrase: Node, context: FrameContext) -> str:
     if phrase.form == "past" and not is_plain_wish:
         return choose_past_subject(phrase, verbs, context)
     is_command = verbs & CUES["imperative_verbs"] or phrase.keys[0] in ("please", "go", "come")
+    continues_command = (
+        phrase.start
+        and not context.starts_story
+        and context.previous_frame == "none"
+        and not context.previous_subject
+    )
     is_likely_noun = is_mostly_noun(verb_key)  # "Vet school, here you come"
     is_habit = (
         context.is_for_couple
@@ -58,7 +64,13 @@ def choose_verb_frame(phrase: Node, context: FrameContext) -> str:
     )
     if context.kind is StoryKind.TRAIT and is_habit and not is_likely_noun:
         return "you"
-    if is_command or is_likely_noun or "love" in verbs or context.kind is not StoryKind.WISH:
+    if (
+        is_command
+        or continues_command
+        or is_likely_noun
+        or "love" in verbs
+        or context.kind is not StoryKind.WISH
+    ):
         return "none"
     if mentions_recipient(phrase):
         return "none" if phrase.text.endswith(" for you") else "hoped_own_action"
@@ -103,14 +115,18 @@ def is_misread_noun(verb: Node) -> bool:
 
 def choose_past_subject(phrase: Node, verbs: set[str], context: FrameContext) -> str:
     """Without evidence for a subject, leave it out, as songs often do."""
-    if "you" in phrase.keys and context.kind is StoryKind.TRAIT:  # "Fed you until you burst"
-        return "none"
+    if has_impersonal_subject(phrase):
+        return "it" if phrase.keys[0] == "took" else "none"
+    if context.kind is StoryKind.TRAIT and any(
+        leaf.key == leaf.text == "you" for leaf in phrase.leaves
+    ):
+        return "none"  # "Fed you until you burst"
     if mentions_recipient(phrase) and SINGER_OBJECTS.isdisjoint(phrase.keys[:3]):
         if context.previous_subject == "we":
             return "we"
         return "none" if phrase.start and not context.previous_subject else "i"
     terms = list_terms(leaf.text for leaf in phrase.leaves)
-    if context.kind is StoryKind.WISH or has_impersonal_subject(phrase):
+    if context.kind is StoryKind.WISH:
         return "none"
     if phrase.start and context.previous_subject:
         is_impersonal = context.previous_subject != "you" and terms & SINGER_OBJECTS

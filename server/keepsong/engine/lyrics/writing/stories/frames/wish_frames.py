@@ -47,9 +47,10 @@ def is_part_of_saying(segment: Node, context: FrameContext) -> bool:
     is_age = [leaf.label for leaf in first_item.leaves] == ["NUMBER"] or first_item.keys[
         -1
     ] == "digits"
-    is_later_item = segment.start > 1
+    is_later_item = segment.start > 1 or (segment.keys[0] == "just" and not context.starts_story)
     is_bare = lacks_article(first_item) or len(segment.leaves) == 1
-    return is_age or is_later_item or (is_bare and not context.ends_sentence)
+    is_motto = segment.text.endswith("at a time")
+    return is_age or is_motto or is_later_item or (is_bare and not context.ends_sentence)
 
 
 def is_wished_agent(segment: Node) -> bool:
@@ -64,5 +65,6 @@ def can_be_given(segment: Node) -> bool:
     """Return whether segment reads well after "I wish you"."""
     is_shared = list_terms(segment.keys) & {*JOINT_WORDS, "one more", "more years", "another"}
     is_definite = segment.text.startswith(("the ", "your ")) and not is_superlative(segment.keys[1])
-    is_common_noun = segment.label in NOUN_LABELS and segment.leaves[0].label != "NAME"
+    has_only_nouns = all(item.label in NOUN_LABELS for item in list_items(segment))
+    is_common_noun = has_only_nouns and segment.leaves[0].label != "NAME"
     return is_common_noun and not (is_shared or is_definite or mentions_recipient(segment))

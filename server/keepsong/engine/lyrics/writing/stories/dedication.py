@@ -1,0 +1,32 @@
+"""The opening "this one is for my friend" of a free idea that is sung to someone."""
+
+from keepsong.engine.lyrics.writing.parsing.lexicon import create_token
+from keepsong.engine.lyrics.writing.parsing.tokens import Token
+from keepsong.engine.lyrics.writing.stories.recipient import Recipient
+
+RELATIVE_PRONOUNS = frozenset({"who", "whose", "that"})
+
+
+def split_dedication(tokens: list[Token], recipient: Recipient) -> list[list[Token]]:
+    """Turn "my friend (who) moved" into the sentences "my friend" and "my friend moved".
+
+    The first keeps the description, which becomes "you" in the second.
+    """
+    first, *rest = tokens
+    clause = rest[1:] if rest and rest[0].key == "," else rest
+    if is_mention(first) and clause and clause[0].key in RELATIVE_PRONOUNS:
+        genitive = [create_token("'s")] if clause[0].key == "whose" else []
+        return [[first], [first, *genitive, *clause[1:]]]
+    if is_descriptive_mention(first):
+        has_own_subject = clause != rest or any(token.key in ("he", "she") for token in clause[:1])
+        return [[first], clause if has_own_subject else tokens] if clause else [tokens]
+    description = next(filter(is_descriptive_mention, rest), None)
+    return [[description], tokens] if description and not recipient.name else [tokens]
+
+
+def is_mention(token: Token) -> bool:
+    return any(reading.category.startswith("RECIPIENT") for reading in token.readings)
+
+
+def is_descriptive_mention(token: Token) -> bool:
+    return is_mention(token) and not {"my", "our"}.isdisjoint(token.key.split())

@@ -1,0 +1,65 @@
+"""Frames for a noun phrase or a gerund that answers the memory prompt."""
+
+from keepsong.engine.lyrics.writing.parsing.syntax import (
+    find_head_noun,
+)
+from keepsong.engine.lyrics.writing.parsing.tree import Node
+from keepsong.engine.lyrics.writing.stories.frames.context import (
+    JOINT_WORDS,
+    FrameContext,
+    list_outer_terms,
+)
+from keepsong.engine.lyrics.writing.stories.vocabulary import (
+    CUES,
+    PEOPLE,
+)
+from keepsong.engine.options import Occasion
+
+# Before "friends", these words show that the friends are not the couple.
+OTHERS_MARKERS = frozenset("her his mutual my our some the their two".split())
+
+
+def choose_memory_frame(segment: Node, context: FrameContext) -> str:
+    if not context.starts_story or segment.keys[0] == "not":
+        return "none"
+    if context.tells_beginning:
+        return choose_beginning_frame(segment, context)
+    if is_graduates_effort(segment, context):
+        return "recalled_effort"
+    return "none" if has_unknown_agent(segment, context) else "recollection"
+
+
+def choose_beginning_frame(segment: Node, context: FrameContext) -> str:
+    head = find_head_noun(segment)
+    if head and head.key in PEOPLE["pairs"] and segment.keys[0] not in OTHERS_MARKERS:
+        return "couples_first_role" if context.is_for_couple else "first_role"
+    return "none" if segment.keys[0].isdigit() else "beginning"
+
+
+def is_graduates_effort(segment: Node, context: FrameContext) -> bool:
+    """Return True for "doing her essays at 5am" in a graduation song."""
+    is_effort = segment.label == "Gerund" and segment.keys[0] in CUES["effort_gerunds"]
+    terms = list_outer_terms(segment)
+    is_own = "your" in terms and terms.isdisjoint({"you", *JOINT_WORDS})
+    return is_effort and is_own and context.occasion is Occasion.GRADUATION
+
+
+def has_unknown_agent(segment: Node, context: FrameContext) -> bool:
+    """Return True for "writing her thesis", which "I remember" would make the singer's act."""
+    if segment.label != "Gerund" or has_singer_object(segment):
+        return False
+    words = {leaf.text for leaf in segment.leaves}
+    is_graduates = context.occasion is Occasion.GRADUATION and words.isdisjoint(
+        {"you", *JOINT_WORDS}
+    )
+    objects = {leaf.text for leaf in segment.leaves if not leaf.find_ancestor("Prepositional")}
+    return is_graduates or "your" in objects or "me" in words
+
+
+def has_singer_object(gerund: Node) -> bool:
+    is_care = gerund.keys[0] in CUES["care_gerunds"] and " ".join(gerund.keys[1:3]) in (
+        "my hair",
+        "my hand",
+        "my back",
+    )
+    return is_care or not {"me", "us"}.isdisjoint(gerund.keys[:3])
