@@ -13,7 +13,7 @@ from keepsong.engine.composition.rhythm.phrasing import TimedSyllable
 from keepsong.engine.composition.search import Costs
 
 MIN_PITCH_COUNT = 4
-MISSING_PITCH_COST = 1.5
+MISSING_PITCH_COST = 2.2
 SKIP_COUNT_COST = 1.3  # For each skip more or fewer than the mood prefers.
 MAX_REPETITION_SHARE = 0.2
 REPETITION_COST = 1.0

@@ -14,10 +14,9 @@ CLAUSE_END = re.compile(r"[,;:.!?…—]\W*$")
 WEAK_VOWELS = frozenset(("ax", "ah", "er", "ih"))
 # Function words that the dictionary gives a full vowel.
 REDUCED_WORDS = frozenset("an and as at for nor or than the to".split())
-# These lose their stress beside another stress, as in "a friend like you" and "this spring".
+# These lose their stress beside another stress, as in "a friend like you" and "may go".
 LIGHT_WORDS = frozenset(
-    "each here's just like may might must off one's round since some there there's these this"
-    " those though through what what's where while who who's".split()
+    "each just like may might must one's round since some there there's though while who".split()
 )
 OBJECT_PRONOUNS = frozenset("em her him it me them us ya you".split())
 MAX_TRAILING_SYLLABLE_COUNT = 2  # After the last stress of a line, as in "Jessica".
