@@ -5,7 +5,7 @@ GIL, and a Celery worker's child process cannot use multiprocessing.
 """
 
 from collections.abc import Iterator
-from concurrent.futures import Executor, ThreadPoolExecutor
+from concurrent.futures import Executor, Future, ThreadPoolExecutor
 from dataclasses import dataclass
 from enum import Flag, auto
 from pathlib import Path
@@ -23,7 +23,7 @@ from keepsong.engine.mixing.dynamic_equalizer import duck_band
 from keepsong.engine.mixing.encoding import Segment, start_encoding, write_m4a
 from keepsong.engine.mixing.master import master_audio
 from keepsong.engine.mixing.tags import write_tags
-from keepsong.engine.mixing.voices import VocalMix, mix_voices
+from keepsong.engine.mixing.voices import VocalMix, add_vocal_effects, mix_voices
 from keepsong.engine.timings import Timings
 from keepsong.engine.vocals.renderer import load_voices, render_vocals
 
@@ -73,14 +73,14 @@ def render_song_files(
 ) -> Timings:
     """Write song and extra_outputs to output_directory, and return the word timings."""
     with ThreadPoolExecutor(THREAD_COUNT) as executor:
-        voices_future = executor.submit(_render_voices, song.score, song.seed)
+        voices_future = executor.submit(_render_voices, song.score, song.seed, executor)
         band = mix_band(
             song.score, executor, lambda fraction: report_progress(TRACKS_PROGRESS * fraction)
         )
         instrumental_future = None
         if ExtraOutput.INSTRUMENTAL in extra_outputs:
             instrumental_future = executor.submit(_encode_master, band.copy(), executor)
-        voices, timings = voices_future.result()
+        voices = voices_future.result().result()
         report_progress(VOICES_PROGRESS)
         duck_band(band, voices.lead, voices.line_spans)
         if ExtraOutput.STEMS in extra_outputs:
@@ -94,26 +94,29 @@ def render_song_files(
             write_tags(instrumental_path, f"{song.title} (Instrumental)", lyrics=None)
         write_m4a(segments, output_directory / SONG_FILE_NAME)
         write_tags(output_directory / SONG_FILE_NAME, song.title, song.lyrics_text)
-    return timings
+    return voices.timings
 
 
 def render_clip(score: Score, output_path: Path) -> None:
     """Write a short score, with or without vocal lines, through the same mix as a song."""
     has_vocals = any(section.lines for section in score.sections)
     with ThreadPoolExecutor(THREAD_COUNT) as executor:
-        voices_future = executor.submit(_render_voices, score, CLIP_SEED) if has_vocals else None
+        voices_future = None
+        if has_vocals:
+            voices_future = executor.submit(_render_voices, score, CLIP_SEED, executor)
         mix = mix_band(score, executor)
         if voices_future:
-            voices, _ = voices_future.result()
+            voices = voices_future.result().result()
             mix *= SUNG_CLIP_BAND_GAIN
             duck_band(mix, voices.lead, voices.line_spans)
             mix += voices.bus
         write_m4a(_encode_master(mix, executor), output_path)
 
 
-def _render_voices(score: Score, seed: int) -> tuple[VocalMix, Timings]:
-    stems = render_vocals(score, seed)
-    return mix_voices(stems, score), stems.timings
+def _render_voices(score: Score, seed: int, executor: Executor) -> Future[VocalMix]:
+    voices = mix_voices(render_vocals(score, seed), score)
+    # Queued behind the remaining tracks, these effects run at the same time as the band's.
+    return executor.submit(add_vocal_effects, voices, score)
 
 
 def _encode_master(mix: Audio, executor: Executor) -> Iterator[Segment]:

@@ -9,7 +9,7 @@ from keepsong.engine.backing.articulations import Articulation
 from keepsong.engine.backing.synthesizer import Synthesizer
 
 MAX_RELEASE_SECONDS = 4.0
-RELEASE_CHUNK_FRAME_COUNT = 8192
+RELEASE_CHUNK_FRAME_COUNT = 4096
 # A waveform ends when it has decayed this far below its peak.
 DECAY_FLOOR_GAIN = convert_db_to_gain(-54)
 END_FADE_FRAME_COUNT = count_frames(0.01)

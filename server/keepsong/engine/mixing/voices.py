@@ -48,6 +48,7 @@ from keepsong.engine.mixing.production import (
 )
 from keepsong.engine.mixing.stereo import add_panned_audio, create_doubles, scale_stereo_width
 from keepsong.engine.mixing.tone import design_corrective_curve
+from keepsong.engine.timings import Timings
 from keepsong.engine.vocals.renderer import VocalStems
 
 LEAD_LUFS = REFERENCE_LUFS - 0.25
@@ -80,22 +81,32 @@ AMBIENCE_RAMP_BLOCK_COUNT = 3
 @dataclass(frozen=True)
 class VocalMix:
     lead: Audio  # Mono, at its level in bus, without doubles, reverb or echo.
-    bus: Audio  # Stereo: every voice and effect.
-    line_spans: tuple[Span, ...]
+    bus: Audio  # Stereo: every voice.
+    singing: Envelope  # 1 during the lead's phrases, with ramps to 0 in its rests.
+    timings: Timings
+
+    @property
+    def line_spans(self) -> list[Span]:
+        return [(line.words[0].start_sec, line.words[-1].end_sec) for line in self.timings.lines]
 
 
 def mix_voices(stems: VocalStems, score: Score) -> VocalMix:
-    """Return the finished voices. This overwrites the arrays of stems, to limit peak memory."""
+    """Return the voices without effects. This overwrites the arrays of stems, to limit memory."""
     production = load_production(score.genre, score.era)
     lead = _process_lead(stems.lead, score, production)
     lead_powers = measure_block_powers(lead, K_WEIGHTING)
     bus = _mix_supporting_voices(stems, lead_powers, production)
     add_panned_audio(bus, lead, pan=0)
-    _add_chorus_doubles(bus, lead, score, production)
-    _add_ambience(bus, _detect_singing(lead_powers), score, production)
-    scale_stereo_width(bus, production.era.stereo_width)
-    line_spans = ((line.words[0].start_sec, line.words[-1].end_sec) for line in stems.timings.lines)
-    return VocalMix(lead, bus, tuple(line_spans))
+    return VocalMix(lead, bus, _detect_singing(lead_powers), stems.timings)
+
+
+def add_vocal_effects(voices: VocalMix, score: Score) -> VocalMix:
+    """Add the doubles, reverb and echo to the bus of voices in place, and return voices."""
+    production = load_production(score.genre, score.era)
+    _add_chorus_doubles(voices.bus, voices.lead, score, production)
+    _add_ambience(voices.bus, voices.singing, score, production)
+    scale_stereo_width(voices.bus, production.era.stereo_width)
+    return voices
 
 
 def _process_lead(lead: Audio, score: Score, production: Production) -> Audio:
@@ -150,7 +161,6 @@ def _add_chorus_doubles(bus: Audio, lead: Audio, score: Score, production: Produ
 
 
 def _detect_singing(lead_powers: BlockPowers) -> Envelope:
-    """Return an envelope that is 1 during phrases and ramps to 0 in rests."""
     activity = find_active_blocks(lead_powers).astype(np.float32)
     held = ndimage.grey_closing(activity, AMBIENCE_HOLD_BLOCK_COUNT)
     return np.asarray(ndimage.uniform_filter1d(held, AMBIENCE_RAMP_BLOCK_COUNT))

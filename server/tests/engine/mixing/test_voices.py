@@ -13,7 +13,7 @@ from keepsong.engine.composition.model import (
 from keepsong.engine.lyrics.model import SectionKind, Singer
 from keepsong.engine.mixing.filters import equalize_audio
 from keepsong.engine.mixing.loudness import measure_loudness
-from keepsong.engine.mixing.voices import mix_voices
+from keepsong.engine.mixing.voices import add_vocal_effects, mix_voices
 from keepsong.engine.options import Era, Genre
 from keepsong.engine.timings import Timings
 from keepsong.engine.vocals.renderer import VocalStems
@@ -46,7 +46,8 @@ def mix_stems(lead=VOICE, partner=SILENCE, left_harmony=SILENCE, era=Era.SEVENTI
     )
     harmonies = np.stack((left_harmony, SILENCE)).T
     stems = VocalStems(lead.copy(), partner.copy(), harmonies, Timings(lines=()))
-    return mix_voices(stems, Score(Genre.POP, era, 120, DURATION_SECONDS, sections, ()))
+    score = Score(Genre.POP, era, 120, DURATION_SECONDS, sections, ())
+    return add_vocal_effects(mix_voices(stems, score), score)
 
 
 def test_the_lead_level_does_not_depend_on_the_stem_level():
