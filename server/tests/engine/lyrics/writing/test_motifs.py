@@ -57,3 +57,18 @@ def test_figure_of_speech_names_no_thing(story):
 def test_action_keeps_the_place_that_its_verb_needs():
     motifs = list_motif_texts("she puts her freezing feet on my side of the bed", TRAIT)
     assert "the way you put your freezing feet" not in motifs
+
+
+@pytest.mark.parametrize(
+    ("story", "unexpected"),
+    [
+        ("A gentleman.", "the way you a gentleman"),
+        ("she always leaves the porch light on", "the porch"),
+        (
+            "she picks up the phone at 3am for guys she barely knows",
+            "the way you pick up the phone",
+        ),
+    ],
+)
+def test_motif_is_not_a_piece_of_a_phrase(story, unexpected):
+    assert unexpected not in list_motif_texts(story, TRAIT)

@@ -35,14 +35,13 @@ from keepsong.engine.options import Mood, Occasion
 from keepsong.engine.safety.screening import find_violation
 
 COLLECTIONS = list_collections()
-LINE_COLLECTIONS = [name for name in COLLECTIONS if name != "answers/openings"]
 RHYMED_COLLECTIONS = [name for name in COLLECTIONS if re.search("people|ideas", name)]
 SLOT_TEXTS = {
     "name": ("Al", "Anna", "Tom and Ann"),
     "detail toast": ("Rome and waffles", "the way you sing to cats"),
     "other_detail": ("the lake and tacos",),
-    "quality moment": ("the way you hum songs",),
-    "place destination title food pastime nature sight goal": ("Lisbon", "Argentina"),
+    "quality moment vignette": ("the way you hum songs",),
+    "place destination title pastime nature sight goal": ("Lisbon", "Argentina"),
     "hook refrain message": ("missing the last train",),
     "relation": ("sister",),
     "a_relation": ("a sister",),
@@ -57,7 +56,7 @@ SLOTS = {
 }
 OTHER_TAGS = """memory trait wish idea images ending hardship death negative comic shared
 third_party declaration favor lesson meeting hope personal couple distant pet young solemn long_name
-first_verse support helped subject"""
+first_verse support infant helped subject"""
 PURPOSE_TAGS = {tag for purpose in PURPOSES.values() for tag in purpose.tags}
 
 
@@ -98,14 +97,14 @@ def test_bank_has_at_least_1500_lines():
     assert len({line for template in templates for line in template.split(" / ")}) >= 1500
 
 
-@pytest.mark.parametrize("collection", LINE_COLLECTIONS)
+@pytest.mark.parametrize("collection", COLLECTIONS)
 def test_lines_have_a_singable_length(collection):
     allowed_counts = range(MIN_LINE_SYLLABLES, MAX_LINE_SYLLABLES + 1)
     lines = [line for phrase in list_phrases(collection) for line in phrase]
     assert [line for line in lines if count_syllables(line) not in allowed_counts] == []
 
 
-@pytest.mark.parametrize("collection", LINE_COLLECTIONS)
+@pytest.mark.parametrize("collection", COLLECTIONS)
 def test_lines_have_only_words_and_commas(collection):
     lines = [line for phrase in list_phrases(collection) for line in phrase]
     assert [line for line in lines if not re.fullmatch(r"([\w'-]+,? )*[\w'-]+", line)] == []

@@ -238,3 +238,13 @@ def test_wish_for_a_recovery_gets_no_cheerful_answer():
 def test_singer_does_not_claim_the_recipients_deed():
     text = write_versions(stories=["She pulled me up the whole of the mountain"], **SISTER)
     assert find_matches(r"I'd do it again", text) == []
+
+
+def test_lack_is_not_approved_of():
+    text = write_versions(stories=["", "She never thought she was clever enough"], **SISTER)
+    assert find_matches(r"never stop|wouldn't change|any other way", text) == []
+
+
+def test_memorial_for_a_baby_recalls_no_deeds():
+    text = write_versions(occasion="memorial", relationship="baby son", stories=[])
+    assert find_matches(r"stories|kindness|should call", text) == []

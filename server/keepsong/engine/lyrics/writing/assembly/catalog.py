@@ -1,6 +1,6 @@
 """The bank phrases that suit one song."""
 
-from collections.abc import Iterator, Sequence
+from collections.abc import Sequence
 
 from keepsong.engine.lyrics.writing.assembly.candidates import (
     Candidate,
@@ -17,7 +17,7 @@ from keepsong.engine.lyrics.writing.bank.rhyme_index import list_rhyming_templat
 from keepsong.engine.lyrics.writing.prosody import RhymeQuality
 from keepsong.engine.lyrics.writing.stories.motifs.model import Motif
 
-NEAR_RHYME_COST = 1.4
+RHYME_COSTS = {RhymeQuality.PERFECT: 0.0, RhymeQuality.NEAR: 1.4}
 
 Motifs = tuple[Motif, ...]
 
@@ -45,22 +45,19 @@ class PhraseCatalog:
         return self._candidates[key]
 
     def list_rhymes(self, collection: str, tags: Tags, line: str) -> list[Candidate]:
-        """Return the one-line phrases that rhyme with line, costed by rhyme and length as well."""
+        """Return the phrases whose end rhymes with line, costed by rhyme and length as well."""
         key = (collection, tags, line)
         if key not in self._rhymes:
+            all_tags = self.context.tags | tags
+            matches = list_rhyming_templates(collection, all_tags, line, self._is_past)
             self._rhymes[key] = [
-                rhyme.add_cost(get_pairing_cost(line, rhyme.lines[0]))
-                for rhyme in self.list_rhymes_of_any_length(collection, tags, line)
+                candidate.add_cost(
+                    get_pairing_cost(line, candidate.lines[-1]) + RHYME_COSTS[quality]
+                )
+                for template, specificity, quality in matches
+                for candidate in list_unfilled_candidates(template, specificity, self._is_past)
             ]
         return self._rhymes[key]
-
-    def list_rhymes_of_any_length(
-        self, collection: str, tags: Tags, line: str
-    ) -> Iterator[Candidate]:
-        matches = list_rhyming_templates(collection, self.context.tags | tags, line, self._is_past)
-        for template, specificity, quality in matches:
-            for candidate in list_unfilled_candidates(template, specificity, self._is_past):
-                yield candidate.add_cost((quality is RhymeQuality.NEAR) * NEAR_RHYME_COST)
 
     def expand_template(self, template: str, specificity: int, slots: Slots) -> Sequence[Candidate]:
         candidates = list_unfilled_candidates(template, specificity, self._is_past)

@@ -10,11 +10,11 @@ from keepsong.engine.lyrics.writing.prosody import rate_rhyme
 
 LEAD_IN_COST = 0.8
 TOPIC_TERCET_COST = 0.8
-INTRO_COST = 2.0
+INTRO_COST = 1.8
 ASIDE_COST = 2.4
 TERCET_COST = 2.8
 LATE_RHYME_COST = 4.0  # For a quatrain whose only rhyme is between its last two lines.
-COUPLET_COST = 4.4  # A couplet leaves the story lines before it without a rhyme.
+COUPLET_COST = 5.2  # A couplet leaves the story lines before it without a rhyme.
 UNRHYMED_COST = 7.0
 SPECIFIC_COUPLET_BONUS = 1.8
 # With this few rhymes, the rest of the song may use them all, so unrhymed answers are offered too.
@@ -48,7 +48,7 @@ def close_with_one_line(lines: Lines, phrases: StanzaPhrases) -> Closing:
     """Prefer to end a quatrain with the rhyme of its second line."""
     starts_couplet = len(lines) == 1 or rate_rhyme(lines[-3], lines[-2])
     partner = lines[-1] if starts_couplet else lines[-2]
-    answers = phrases.list_answers(partner)
+    answers = list(phrases.list_answers(partner))
     if not starts_couplet:
         answers += [answer.add_cost(LATE_RHYME_COST) for answer in phrases.list_answers(lines[-1])]
     if not answers:
@@ -72,9 +72,14 @@ def close_with_two_lines(lines: Lines, phrases: StanzaPhrases) -> Closing:
     lead_ins = phrases.list_lead_ins(lines[-1])
     couplets = phrases.list_couplets()
     couplet_cost = 0 if rate_rhyme(lines[-2], lines[-1]) else COUPLET_COST
-    costs = [couplet_cost + FIT_WEIGHT * couplet.cost for couplet in couplets]
-    cost = min([*costs, *map(get_lead_in_cost, lead_ins)])
-    return Closing(cost, [couplet.add_cost(couplet_cost) for couplet in couplets], lead_ins)
+    answers = phrases.list_two_line_answers(lines[-1])
+    costs = [
+        *(answer.cost for answer in answers),
+        *map(get_lead_in_cost, lead_ins),
+        *(couplet_cost + FIT_WEIGHT * couplet.cost for couplet in couplets),
+    ]
+    alternatives = [*answers, *(couplet.add_cost(couplet_cost) for couplet in couplets)]
+    return Closing(min(costs), alternatives, lead_ins)
 
 
 def list_three_line_closings(phrases: StanzaPhrases) -> Iterator[Closing]:

@@ -32,13 +32,13 @@ FRAMING_WORDS = frozenset({"way", "time"})
 # Slots for a motif as the story has it, such as "your jollof".
 SPECIFIC_SLOT_KINDS = {
     "quality": {MotifKind.HABIT, MotifKind.FEATURE},
+    "vignette": {MotifKind.HABIT, MotifKind.FEATURE, MotifKind.ACTIVITY, MotifKind.SCENE},
     "moment": {MotifKind.ACTIVITY, MotifKind.MOMENT},
 }
 # Slots for any one of its sort, such as "jollof" and "a tractor".
 GENERIC_SLOT_KINDS = {
     "place": {MotifKind.PLACE},
     "title": {MotifKind.TITLE},
-    "food": {MotifKind.FOOD},
     "pastime": {MotifKind.PASTIME},
     "nature": {MotifKind.NATURE},
     "sight": {MotifKind.NATURE, MotifKind.OBJECT, MotifKind.FOOD},

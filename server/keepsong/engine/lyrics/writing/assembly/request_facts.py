@@ -39,6 +39,10 @@ COUNT_SLOTS = {
     Occasion.BIRTHDAY: ("age", AGE_PATTERNS),
     Occasion.ANNIVERSARY: ("years", YEAR_COUNT_PATTERNS),
 }
+INFANT_RELATIONSHIP_PATTERN = r"(?i)\b(baby(?! (bro|sis|cousin))|infant|newborn|stillborn|unborn)\b"
+INFANT_STORY_PATTERN = (
+    r"(?i)\b(stillborn|born sleeping|miscarri|only (had|lived) (\w+ ){1,3}(hours|days|weeks)\b)"
+)
 NAMED_ACQUAINTANCES = frozenset(
     "boss coach colleague coworker mentor neighbor neighbour student teacher teammate".split()
 )
@@ -83,3 +87,11 @@ def find_relation(recipient: Recipient) -> str:
     is_known = bond and list_relations(noun) & (PERSON_NOUNS | PEOPLE["pet"])
     is_plain = PEOPLE["mention_adjectives"].issuperset(modifiers)
     return noun if is_direct and is_plain and (is_known or noun in NAMED_ACQUAINTANCES) else ""
+
+
+def is_infant(request: SongRequest) -> bool:
+    """Return whether the subject of a memorial died as a baby."""
+    relationship = request.relationship or ""
+    is_child = find_bond(split_relationship(relationship)) == "child"
+    has_short_life = is_child and re.search(INFANT_STORY_PATTERN, " ".join(request.stories))
+    return bool(has_short_life or re.search(INFANT_RELATIONSHIP_PATTERN, relationship))

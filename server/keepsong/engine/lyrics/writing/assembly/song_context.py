@@ -11,7 +11,7 @@ from keepsong.engine.lyrics.writing.assembly.motif_slots import (
     list_motifs,
 )
 from keepsong.engine.lyrics.writing.assembly.names import choose_address, shorten_name
-from keepsong.engine.lyrics.writing.assembly.request_facts import find_request_facts
+from keepsong.engine.lyrics.writing.assembly.request_facts import find_request_facts, is_infant
 from keepsong.engine.lyrics.writing.prosody import (
     count_syllables,
 )
@@ -58,6 +58,7 @@ def build_song_context(
     }
     flags = {
         "couple": recipient.is_plural,
+        "infant": recipient.has_died and is_infant(request),
         "young": any(int(age.text) <= MAX_CHILD_AGE for age in slots.get("age", ())),
     }
     tags = {choose_bond_tag(request, recipient), *(tag for tag in flags if flags[tag])}

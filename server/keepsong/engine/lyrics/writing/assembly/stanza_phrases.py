@@ -4,10 +4,7 @@ import re
 from collections.abc import Sequence
 
 from keepsong.engine.lyrics.writing.assembly.candidates import (
-    UNSINGABLE_LINE_COST,
     Candidate,
-    get_fit_cost,
-    get_pairing_cost,
 )
 from keepsong.engine.lyrics.writing.assembly.catalog import PhraseCatalog
 from keepsong.engine.lyrics.writing.assembly.closings import LeadIn
@@ -17,7 +14,6 @@ from keepsong.engine.lyrics.writing.stories.model import Statement, StoryKind
 
 COMPOUND_PATTERN = re.compile(r",| (and|but) ")
 TOPIC_BONUS = 3.0
-ONE_LINE_SENTENCE_COST = 0.9  # Their few openings would otherwise start most answers.
 PLAIN_LEAD_IN_COST = 1.0  # Without a pattern, the two halves of the sentence fit loosely.
 
 
@@ -63,18 +59,10 @@ class StanzaPhrases:
         return self._catalog.list_candidates(self._answer_collection, self.tags)
 
     def list_answers(self, line: str) -> list[Candidate]:
-        """Return the answers that rhyme with line, and the one-line sentences of a pattern."""
-        sentences = [
-            join_sentence(opening, ending, line).add_cost(ONE_LINE_SENTENCE_COST)
-            for opening in self._catalog.list_candidates("answers/openings", self.tags)
-            for ending in self._catalog.list_rhymes_of_any_length(
-                f"endings/{opening.theme}", self.tags, line
-            )
-        ]
-        return [
-            *self._catalog.list_rhymes(self._answer_collection, self.tags, line),
-            *(item for item in sentences if get_fit_cost(item.lines) < UNSINGABLE_LINE_COST),
-        ]
+        return self._catalog.list_rhymes(self._answer_collection, self.tags, line)
+
+    def list_two_line_answers(self, line: str) -> list[Candidate]:
+        return self._catalog.list_rhymes("answers/two_lines", self.tags, line)
 
     def list_lead_ins(self, line: str) -> list[LeadIn]:
         """Return the lead-ins that follow line, and whose sentence can end with a rhyme for it."""
@@ -127,9 +115,3 @@ def join_phrases(first: Candidate, second: Candidate) -> Candidate:
         cost=first.cost + second.cost,
         words=first.words | second.words,
     )
-
-
-def join_sentence(opening: Candidate, ending: Candidate, rhymed_line: str) -> Candidate:
-    text = f"{opening.lines[0]} {ending.lines[0]}"
-    cost = opening.cost + ending.cost + get_pairing_cost(rhymed_line, text) + get_fit_cost((text,))
-    return Candidate(ending.template, (text,), cost, opening.words | ending.words, opening.theme)

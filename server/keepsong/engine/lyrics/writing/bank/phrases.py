@@ -23,6 +23,9 @@ OPTIONAL_PATTERN = re.compile(r"\((.+?)\)")
 TENSE_PATTERN = re.compile(r"\{(.+?)\|(.+?)\}")
 SLOT_PATTERN = re.compile(r"<(\w+)>")
 KIND_TAGS = frozenset({"memory", "trait", "wish", "idea", "subject", "images", "ending"})
+# Tags of circumstances whose few lines must win over the many general ones.
+RARE_TAGS = frozenset({"infant", "helped", "support"})
+RARE_TAG_WEIGHT = 4
 EXCLUSIONS = load_table(DATA_DIRECTORY / "exclusions.toml")
 
 Lines = tuple[str, ...]
@@ -48,8 +51,12 @@ class PhraseGroup:
 
     @property
     def specificity(self) -> int:
-        """The count of the conditions that tie the group to some requests or stories only."""
-        return sum(not (absent or present <= KIND_TAGS) for present, absent in self.conditions)
+        """How closely the conditions tie the group to some requests or stories only."""
+        return sum(
+            RARE_TAG_WEIGHT if present_tags <= RARE_TAGS else 1
+            for present_tags, absent_tags in self.conditions
+            if not (absent_tags or present_tags <= KIND_TAGS)
+        )
 
 
 @cache

@@ -1,4 +1,4 @@
-"""Look-up of one-line phrases by their rhyme."""
+"""Look-up of phrases by the rhyme of their last line."""
 
 from collections import defaultdict
 from collections.abc import Iterator, Mapping, Sequence, Set

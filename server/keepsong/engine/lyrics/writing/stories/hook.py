@@ -11,7 +11,7 @@ from keepsong.engine.lyrics.writing.stories.repairs import repair_segment
 from keepsong.engine.request import SongRequest
 
 BEST_HOOK_SYLLABLES = 8
-MAX_HOOK_SYLLABLES = 11
+MAX_HOOK_SYLLABLES = 12
 PADDED_HOOK_COST = 2.0
 HOOK_SOURCES = (StoryKind.SUBJECT, StoryKind.ENDING, StoryKind.IMAGES)  # In order of preference.
 DEFAULT_HOOK = "right here and right now"
@@ -60,7 +60,8 @@ def list_openings(sentence: Sentence) -> Iterator[str]:
         last_leaf = leaves[end - 1]
         is_incomplete = last_leaf.label == "INTRANSITIVE" or last_leaf.key in GENERIC_NOUNS
         if end == len(leaves) or not is_incomplete:
-            yield join_words(leaf.text for leaf in leaves[:end]).replace("how much I ", "I ")
+            text = join_words(leaf.text for leaf in leaves[:end]).replace("how much I ", "I ")
+            yield text.removeprefix("me ") if sentence[0].label == "Scene" else text
 
 
 def list_phrase_ends(phrase: Node) -> Iterator[int]:

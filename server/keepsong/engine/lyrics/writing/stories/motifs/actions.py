@@ -2,7 +2,7 @@
 
 from collections.abc import Iterator, Sequence
 
-from keepsong.engine.lyrics.writing.parsing.morphology import inflect_verb, list_lemmas
+from keepsong.engine.lyrics.writing.parsing.morphology import find_lemmas, inflect_verb, list_lemmas
 from keepsong.engine.lyrics.writing.parsing.syntax import find_subject, list_head_verbs
 from keepsong.engine.lyrics.writing.parsing.tokens import join_words
 from keepsong.engine.lyrics.writing.parsing.tree import Node
@@ -20,7 +20,7 @@ MAX_SYLLABLES = 11
 REFERRING_WORDS = frozenset(
     "it its them they their he him his she her there that this one too anyway also back ,".split()
 )
-HABITUAL_WORDS = frozenset("always every each used would whenever years".split())
+HABITUAL_WORDS = frozenset("always every each mornings nights whenever years".split())
 TIME_PREPOSITIONS = frozenset("after before during until till since".split())
 PLACE_PREPOSITIONS = frozenset("at behind by in on over through under with".split())
 OPTIONAL_LABELS = frozenset({"Time", "Subordinate", "Gerund"})
@@ -34,7 +34,8 @@ def find_action_motif(
 ) -> Motif | None:
     """Return the main action of a statement, if it is complete within MAX_SYLLABLES."""
     verb = find_action_verb(leaves)
-    if verb is None:
+    # The parser can take any word for a verb, such as the first of "a gentleman".
+    if verb is None or "VERB" not in find_lemmas(verb.key):
         return None
     index = leaves.index(verb)
     is_negated = not is_affirmative(leaves[:index])
@@ -99,8 +100,10 @@ def write_opening(
         return None
     if any(leaf.key in ("used", "would") for leaf in leaves[: leaves.index(verb)]):
         return Motif(f"the way you'd {verb.text}", MotifKind.HABIT)
-    if kind is StoryKind.MEMORY or (kind.is_idea and verb.form == "past"):
-        is_single = verb.form == "past" and HABITUAL_WORDS.isdisjoint(leaf.key for leaf in leaves)
+    is_habitual = not HABITUAL_WORDS.isdisjoint(leaf.key for leaf in leaves)
+    is_kindness = is_habitual and any(leaf.text in SINGER_WORDS for leaf in leaves)
+    if (kind is StoryKind.MEMORY or (kind.is_idea and verb.form == "past")) and not is_kindness:
+        is_single = verb.form == "past" and not is_habitual
         return Motif(f"the time you {verb.text}", MotifKind.MOMENT) if is_single else None
     return Motif(f"the way you {verb.text}", MotifKind.HABIT)
 
@@ -113,18 +116,21 @@ def list_complete_actions(leaves: Sequence[Node]) -> Iterator[Sequence[Node]]:
         yield leaves
     for index in range(min(len(leaves) - 1, MAX_SYLLABLES), 1, -1):
         can_end = leaves[index - 1].label in (*NOUN_LABELS, "PARTICLE", "OBJECT")
-        if can_end and starts_optional_part(leaves[index], leaves[0]):
+        if can_end and starts_optional_part(leaves[index], leaves[:index]):
             yield leaves[:index]
     if has_lemma(leaves[0], "complete_verbs"):
         yield leaves[:1]
 
 
-def starts_optional_part(leaf: Node, verb: Node) -> bool:
+def starts_optional_part(leaf: Node, action: Sequence[Node]) -> bool:
+    """A place is optional only after a concrete thing: "picks up the phone at 3am" needs it."""
+    verb = action[0]
     phrases = list_phrases_from(leaf)
     labels = {node.label for node in phrases}
     if "Joint" in labels:
         return phrases[-1].parent in verb.list_ancestors()
-    is_place = leaf.key in PLACE_PREPOSITIONS and not has_lemma(verb, "placing_verbs")
+    is_complete = not has_lemma(verb, "placing_verbs") and any(list_noun_motifs(action))
+    is_place = leaf.key in PLACE_PREPOSITIONS and is_complete
     is_optional_phrase = "Prepositional" in labels and (is_place or leaf.key in TIME_PREPOSITIONS)
     return is_optional_phrase or ("Adjunct" in labels and bool(labels & OPTIONAL_LABELS))
 

@@ -2,7 +2,7 @@
 
 from collections.abc import Iterator, Sequence
 
-from keepsong.engine.lyrics.writing.parsing.morphology import is_mass_noun, list_lemmas
+from keepsong.engine.lyrics.writing.parsing.morphology import find_lemmas, is_mass_noun, list_lemmas
 from keepsong.engine.lyrics.writing.parsing.syntax import find_subject
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.parsing.vocabulary import FUNCTION_WORDS, PROPER_NOUNS
@@ -31,10 +31,23 @@ def list_noun_motifs(leaves: Sequence[Node]) -> Iterator[Motif]:
         is_name = leaf.label == "NAME" and not leaf.text.islower()
         if is_name and (motif := describe_name(leaf, leaves[:index])):
             yield motif
-        is_noun = leaf.label in NOUN_LABELS and not is_name
+        is_noun = leaf.label in NOUN_LABELS and not (is_name or starts_compound(leaves[index:]))
         if is_noun and (motif := describe_noun(leaf, leaves[:index])):
             yield motif
             yield from list_scenes(motif, leaves[index + 1 :])
+
+
+def starts_compound(leaves: Sequence[Node]) -> bool:
+    """Return True for "porch light", whose second noun the parser can take for something else."""
+    following_keys = [leaf.key for leaf in leaves[1:2] if leaf.label != "TIME"]
+    is_object = not leaves[0].find_ancestor("Subject")
+    return is_object and any(
+        key.isalpha()
+        and key not in FUNCTION_WORDS
+        and not key.endswith("ing")
+        and ("NOUN" in find_lemmas(key) or not find_lemmas(key))
+        for key in following_keys
+    )
 
 
 def list_scenes(motif: Motif, following_leaves: Sequence[Node]) -> Iterator[Motif]:
@@ -84,7 +97,7 @@ def describe_noun(head: Node, previous_leaves: Sequence[Node]) -> Motif | None:
         return None
     typed = " ".join(leaf.text for leaf in phrase.leaves if leaf.start < nominal.start).lower()
     is_counted = head.symbol == "NOUN.s" and not is_mass_noun(head.key)
-    is_named = words[0] in PROPER_NOUNS["places"]  # As in "Brighton pier".
+    is_named = words[0].istitle()  # As in "Brighton pier".
     determiner = choose_determiner(
         typed, is_counted and kind not in UNCOUNTED_KINDS and not is_named
     )
