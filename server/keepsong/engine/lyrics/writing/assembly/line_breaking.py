@@ -7,21 +7,19 @@ from itertools import accumulate
 from keepsong.engine.lyrics.writing.bank.phrases import Lines
 from keepsong.engine.lyrics.writing.prosody import (
     MAX_LINE_SYLLABLES,
-    MIN_LINE_SYLLABLES,
     count_syllables,
 )
 from keepsong.engine.lyrics.writing.stories.model import Statement
-from keepsong.engine.lyrics.writing.stories.wording import SUNG_CONNECTORS
 
+MIN_STORY_LINE_SYLLABLES = 4  # A short line sings better than a break inside a phrase.
 # The cost of a line by its syllable count. Lines of 7 to 10 syllables sing best.
-LENGTH_COSTS = {5: 0.9, 6: 0.3, 11: 0.4, 12: 1.2, 13: 2.2}
+LENGTH_COSTS = {4: 4.5, 5: 0.9, 6: 0.3, 11: 0.4, 12: 1.2, 13: 2.2}
 BREAK_COST_EXPONENT = 1.35  # Makes a break inside a phrase worse than a missing rhyme.
 STRADDLE_WEIGHT = 2.0
 MAX_CLAUSE_BREAK_COST = 0.5
 CROSSED_CLAUSE_COST = 3.0  # For a line that joins the end of one clause to the start of the next.
 STRANDED_WORD_COST = 4.0  # For a line that ends with the first word of the next phrase.
-PADDING = "oh,"  # Lengthens the first line of a sentence if it is one syllable too short.
-PADDING_COST = 7.0
+JOINED_SENTENCES_COST = 1.5
 # No saving in lines or gain in rhyme is worth a layout that is this much worse than the best.
 MAX_EXTRA_LAYOUT_COST = 5.0
 
@@ -44,7 +42,9 @@ def list_layouts(statement: Statement) -> list[Layout]:
         layouts: list[Layout] = []
         for start in range(end):
             # The sum is approximate, since "June 3" is longer than its two words.
-            may_fit = MIN_LINE_SYLLABLES - 2 <= offsets[end] - offsets[start] <= MAX_LINE_SYLLABLES
+            may_fit = (
+                MIN_STORY_LINE_SYLLABLES - 1 <= offsets[end] - offsets[start] <= MAX_LINE_SYLLABLES
+            )
             if may_fit and layouts_by_end[start] and (line := build_line(statement, start, end)):
                 layouts.extend(layout.extend(line) for layout in layouts_by_end[start])
         layouts_by_end.append(keep_cheapest(layouts))
@@ -57,11 +57,8 @@ def build_line(statement: Statement, start: int, end: int) -> Layout | None:
     text = " ".join(word.text for word in words).rstrip(",")
     end_cost = statement.words[end].break_cost if end < len(statement.words) else 0
     cost = get_boundary_cost([word.break_cost for word in words], end_cost)
-    starts_sentence = words[0].break_cost == 0 and words[0].text not in SUNG_CONNECTORS
-    if starts_sentence and count_syllables(text) == MIN_LINE_SYLLABLES - 1:
-        text, cost = f"{PADDING} {text}", cost + PADDING_COST
     syllable_count = count_syllables(text)
-    if not MIN_LINE_SYLLABLES <= syllable_count <= MAX_LINE_SYLLABLES:
+    if not MIN_STORY_LINE_SYLLABLES <= syllable_count <= MAX_LINE_SYLLABLES:
         return None
     return Layout((text,), cost + LENGTH_COSTS.get(syllable_count, 0))
 
@@ -77,6 +74,7 @@ def get_boundary_cost(break_costs: list[float], end_cost: float) -> float:
         math.pow(start_cost, BREAK_COST_EXPONENT)
         + max(straddle, 0) * STRADDLE_WEIGHT
         + (STRANDED_WORD_COST if has_stranded_word else 0)
+        + (JOINED_SENTENCES_COST if 0 in inner_costs else 0)
         + (CROSSED_CLAUSE_COST if crosses_clause else 0)
     )
 

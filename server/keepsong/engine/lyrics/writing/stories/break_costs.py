@@ -114,6 +114,8 @@ def get_phrase_start_cost(starting_phrases: list[Node], divided_phrase: Node) ->
     labels = [phrase.label for phrase in starting_phrases]
     if "Reduced" in labels and starting_phrases[0].keys[0] in ("called", "named"):
         return NAMING_PHRASE_COST
+    if divided_phrase.label in ("List", "Object") and len(divided_phrase.children[0].leaves) == 1:
+        return SHORT_PHRASE_COST  # "With you and Uncle Hemi"
     if "Complement" in labels:
         return PHRASE_START_COSTS["Complement"]
     if labels[-2:] in (["Gerund", "Reduced"], ["Gerund", "Adjunct"]):
