@@ -111,7 +111,7 @@ def _write_song_files(
         rendering.prepare_audio_stages()
         lyrics_text, sections = lyrics_future.result()
         score = compose_score(sections, request, seed)
-    song = rendering.Song(request.title, lyrics_text, score, seed)
+    song = rendering.ComposedSong(request.title, lyrics_text, score, seed)
     extra_outputs = rendering.ExtraOutput.STEMS if include_stems else rendering.ExtraOutput.NONE
     timings = rendering.render_song_files(song, output_directory, extra_outputs)
     _write_text_file(output_directory / TIMINGS_FILE_NAME, timings.model_dump_json(indent=2))

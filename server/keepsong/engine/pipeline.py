@@ -20,8 +20,8 @@ from keepsong.engine.options import Era, Genre
 from keepsong.engine.pronunciation.model import PronouncedLine
 from keepsong.engine.pronunciation.pronouncer import pronounce_line, pronounce_lyrics
 from keepsong.engine.rendering import (
+    ComposedSong,
     ExtraOutput,
-    Song,
     prepare_audio_stages,
     render_clip,
     render_song_files,
@@ -72,7 +72,7 @@ class SongEngine:
         extra_outputs: ExtraOutput = ExtraOutput.INSTRUMENTAL,
     ) -> RenderedSong:
         score = compose_song(request, lyrics_text, seed)
-        song = Song(request.title, lyrics_text, score, seed)
+        song = ComposedSong(request.title, lyrics_text, score, seed)
         timings = render_song_files(song, output_directory, extra_outputs, report_progress)
         report_progress(1.0)
         return RenderedSong(score.duration_seconds, timings)

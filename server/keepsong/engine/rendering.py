@@ -50,7 +50,7 @@ class ExtraOutput(Flag):
 
 
 @dataclass(frozen=True)
-class Song:
+class ComposedSong:
     title: str
     lyrics_text: str
     score: Score
@@ -66,7 +66,7 @@ def prepare_audio_stages() -> None:
 
 
 def render_song_files(
-    song: Song,
+    song: ComposedSong,
     output_directory: Path,
     extra_outputs: ExtraOutput,
     report_progress: ProgressCallback = lambda _fraction: None,

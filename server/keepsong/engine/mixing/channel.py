@@ -8,7 +8,7 @@ from keepsong.engine.audio import Audio, convert_db_to_gain, fold_to_mono, scale
 from keepsong.engine.backing.drums import get_piece_pitches
 from keepsong.engine.backing.renderer import NoteEffect, render_track
 from keepsong.engine.composition.model import Track, TrackRole
-from keepsong.engine.mixing.dynamics import compress_audio, saturate_audio
+from keepsong.engine.mixing.dynamics import compress_audio, remove_dc_offset, saturate_audio
 from keepsong.engine.mixing.filters import convolve_audio, equalize_in_place
 from keepsong.engine.mixing.impulse_responses import build_gated_response
 from keepsong.engine.mixing.loudness import measure_loudness
@@ -29,6 +29,9 @@ def render_channel(track: Track, frame_count: int, production: Production) -> Au
     target_lufs = production.get_target_lufs(track.role) + track.gain_db
     scale_audio(audio, convert_db_to_gain(target_lufs - measure_loudness(audio)))
     saturate_audio(audio, strip.saturation_ceiling_db)
+    if track.role is TrackRole.BASS:
+        # Saturation turns the asymmetry of a bass waveform into an offset.
+        remove_dc_offset(audio)
     return audio
 
 

@@ -7,11 +7,8 @@ from pedalboard import BrickwallLimiter, Compressor, Plugin
 from scipy import ndimage
 
 from keepsong.engine.audio import SAMPLE_RATE, Audio, convert_db_to_gain, iterate_audible_chunks
-from keepsong.engine.mixing.automation import Envelope, apply_gain_envelope
-from keepsong.engine.mixing.loudness import (
-    measure_block_powers,
-    measure_loudness,
-)
+from keepsong.engine.mixing.automation import Envelope, apply_gain_envelope, interpolate_envelope
+from keepsong.engine.mixing.loudness import measure_block_powers, measure_loudness
 from keepsong.engine.mixing.production import REFERENCE_LUFS, Compression
 
 # The compressor and the limiter compute one gain for each block of this many frames (0.7 ms).
@@ -20,6 +17,9 @@ CONTROL_RATE = SAMPLE_RATE / CONTROL_BLOCK_SIZE
 MIN_CONTROL_LEVEL = 1e-6
 LIMITER_ATTACK_BLOCK_COUNT = 7
 LIMITER_RELEASE_MS = 60
+# The moving average contains only frequencies below 20 Hz.
+DC_BLOCK_SIZE = 64
+DC_SIGMA_BLOCK_COUNT = 16
 
 
 def compress_audio(audio: Audio, compression: Compression) -> None:
@@ -61,6 +61,14 @@ def saturate_audio(audio: Audio, ceiling_db: float | None) -> None:
             chunk *= 1 / ceiling
             np.tanh(chunk, out=chunk)
             chunk *= ceiling
+
+
+def remove_dc_offset(audio: Audio) -> None:
+    """Subtract the moving average of mono audio in place."""
+    block_count = len(audio) // DC_BLOCK_SIZE
+    means = audio[: block_count * DC_BLOCK_SIZE].reshape(block_count, -1).mean(axis=1)
+    offsets = ndimage.gaussian_filter1d(means, DC_SIGMA_BLOCK_COUNT)
+    audio -= interpolate_envelope(offsets, DC_BLOCK_SIZE, slice(0, len(audio)))
 
 
 def _compute_plugin_gains(levels: Envelope, plugin: Plugin) -> Envelope:

@@ -1,6 +1,6 @@
 """AAC encoding, in overlapping segments that run in parallel.
 
-With prediction off, an AAC packet depends on the previous one only for the window of their overlap.
+An AAC-LC packet depends on the previous one only for the window of their overlap.
 One segment can therefore continue with the next after any packet to which both gave one window.
 """
 

@@ -20,7 +20,7 @@ from tests.support.audio import (
     slice_seconds,
 )
 
-ORGAN = 16
+ORGAN, FINGER_BASS = 16, 33
 KICK, SNARE, HI_HAT = 36, 38, 42
 SECTION_SECONDS = 4
 LEFT_ORGAN = build_track(repeat_note(60, 16), program=ORGAN, pan=-0.4)
@@ -65,6 +65,14 @@ def test_any_instrument_reaches_its_role_level_plus_its_gain(program, velocity):
 
     expected = production.get_target_lufs(TrackRole.CHORDS) - 3
     assert measure_loudness(audio) == pytest.approx(expected, abs=0.2)
+
+
+def test_a_saturated_bass_has_no_dc_offset():
+    track = build_track(repeat_note(40, 8), TrackRole.BASS, program=FINGER_BASS)
+
+    audio = render_channel(track, count_frames(5), load_production(Genre.POP, Era.MODERN))
+
+    assert abs(audio.mean()) < audio.std() * 0.002
 
 
 def test_loudness_follows_section_intensity():
