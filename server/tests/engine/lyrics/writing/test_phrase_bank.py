@@ -42,7 +42,7 @@ SLOT_TEXTS = {
     "other_detail": ("the lake and tacos",),
     "quality moment vignette": ("the way you hum songs",),
     "place destination title pastime nature sight goal": ("Lisbon", "Argentina"),
-    "hook refrain message": ("missing the last train",),
+    "hook refrain message trait_line": ("missing the last train",),
     "relation": ("sister",),
     "a_relation": ("a sister",),
     "month": ("April",),

@@ -10,7 +10,7 @@ from keepsong.engine.lyrics.writing.assembly.picker import PhrasePicker
 from keepsong.engine.lyrics.writing.bank.phrases import Lines
 from keepsong.engine.lyrics.writing.prosody import have_similar_length
 
-MOTIF_CHORUS_BONUS = 2.5
+MOTIF_CHORUS_BONUS = 3.5
 GOAL_BONUS = 1.5  # The last chorus follows the wish, so it prefers to toast what is wished for.
 
 

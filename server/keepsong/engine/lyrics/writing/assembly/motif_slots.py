@@ -23,6 +23,7 @@ KIND_BONUSES = {
 DEFAULT_KIND_BONUS = 0.7
 MOTIF_BONUS = 1.0  # For any phrase that has a motif.
 SECOND_MOTIF_COST = 2.0  # Keeps the few phrases with two motifs from winning every time.
+TRAIT_LINE_COST = -0.5  # Above any motif's, since a verse has the same line.
 MAX_PAIR_SYLLABLES = 10
 MAX_FILLER_COUNT = 5
 MAX_PAIR_COUNT = 3
@@ -74,6 +75,19 @@ def build_motif_slots(motifs: Sequence[Motif]) -> dict[str, list[Filler]]:
             if motif.kind in kinds
         )
     return slots
+
+
+def list_trait_lines(stories: Sequence[Story]) -> list[Filler]:
+    """Return the traits that a chorus can sing as a line, such as "you're calm in a crisis"."""
+    return [
+        Filler(statement.text, TRAIT_LINE_COST)
+        for story in stories
+        for statement in story
+        if statement.kind is StoryKind.TRAIT
+        and statement.words[0].text in ("you", "you're", "you've")
+        and statement.tones.isdisjoint({"hardship", "negative"})
+        and not statement.needs_previous
+    ]
 
 
 def build_wish_slots(motifs: Sequence[Motif]) -> Slots:

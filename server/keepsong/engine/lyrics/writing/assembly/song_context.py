@@ -9,6 +9,7 @@ from keepsong.engine.lyrics.writing.assembly.motif_slots import (
     build_motif_slots,
     build_wish_slots,
     list_motifs,
+    list_trait_lines,
 )
 from keepsong.engine.lyrics.writing.assembly.names import choose_address, shorten_name
 from keepsong.engine.lyrics.writing.assembly.request_facts import find_request_facts, is_infant
@@ -66,6 +67,7 @@ def build_song_context(
     motif_slots = {
         **build_motif_slots(list_motifs(stories, StoryKind.MEMORY, StoryKind.TRAIT)),
         **build_wish_slots(wish_motifs),
+        "trait_line": list_trait_lines(stories)[:1],
     }
     return SongContext(name, list_common_tags(request, name, stories) | tags, slots, motif_slots)
 
