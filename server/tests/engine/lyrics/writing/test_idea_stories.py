@@ -15,6 +15,7 @@ SUBJECT, IMAGES, ENDING = range(3)
         " so can you make a song about that",
         "!! song for the start line please",
         ", would love a song that keeps me going",
+        ", can you write something for me",
         " make it a rap",
         " and i want something epic to play at mile 20",
     ],
@@ -88,3 +89,9 @@ def test_addressee_without_a_name_field_is_never_she(subject):
     stories = [subject, "she hums and stuffs her cheeks"]
     text = write_text(stories=stories, mood="heartfelt", **ANONYMOUS_IDEA)
     assert "You hum and stuff your cheeks" in text
+
+
+def test_breed_describes_a_named_pet():
+    fields = {**FREE_IDEA, "recipient_name": "Moose", "relationship": "dog"}
+    story = "our great dane thinks hes a lap dog"
+    assert rewrite_story(story, **fields).endswith("| you think you're a lap dog")

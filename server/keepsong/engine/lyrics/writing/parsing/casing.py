@@ -13,9 +13,11 @@ AMBIGUOUS_MONTHS = frozenset({"may", "march"})
 MONTH_MARKERS = frozenset("in last this next since of every until".split())
 # Function words that are also given names.
 AMBIGUOUS_NAMES = frozenset({"May", "Will"})
-NAME_PHRASES = frozenset({"the US", "an A", "straight As", "in IT"})
+NAME_PHRASES = frozenset({"the US", "the SAT", "the ACT", "an A", "straight As", "in IT"})
 PERSONAL_WORDS = frozenset("I And You Your He Him His She Her We They Them Their".split())
-DERIVATION_SUFFIXES = tuple("able ally dly ely ful gly iest ish less ness ous sly tion".split())
+DERIVATION_SUFFIXES = tuple(
+    "able ally ssed pped tted ked dly ely ful gly iest ish less ness ous sly tion".split()
+)
 TITLES = frozenset("mr mrs ms dr st mt".split())
 
 
@@ -60,7 +62,8 @@ def is_typed_name(words: list[str], index: int) -> bool:
     is_named = index > 0 and words[index - 1] in ("called", "named") and word not in PERSONAL_WORDS
     if is_in_title(words, index) or (is_named and word.istitle()):
         return True
-    if word == key or stem in FUNCTION_WORDS or stem in RESPELLINGS:
+    is_numeral = key[0].isdigit() and key.endswith(("st", "nd", "rd", "th", "am", "pm"))
+    if word == key or is_numeral or stem in FUNCTION_WORDS or stem in RESPELLINGS:
         return False
     if word.isupper():
         return len(word) <= MAX_ACRONYM_LENGTH and not is_common_word(stem)

@@ -12,6 +12,7 @@ from keepsong.engine.lyrics.writing.parsing.vocabulary import (
 )
 from keepsong.engine.lyrics.writing.stories.coreference.discourse import PRONOUN_GENDERS
 from keepsong.engine.lyrics.writing.stories.instructions import remove_instructions
+from keepsong.engine.lyrics.writing.stories.mention_patterns import BOTH_PARENTS
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
 from keepsong.engine.lyrics.writing.stories.recipient import Recipient, describe_recipient
 from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE, PERSON_NOUNS, list_relations
@@ -32,7 +33,8 @@ def describe_addressee(request: SongRequest) -> Recipient:
     """Return the recipient, with a missing name or relationship taken from the subject."""
     recipient = describe_recipient(request)
     subject = remove_instructions("".join(request.stories[:1]), StoryKind.SUBJECT)
-    sentences = split_sentences(CHILD_PATTERN.sub("child", subject), recipient.name_words)
+    subject = re.sub(f"(?i)(?<=my ){BOTH_PARENTS}", "parents", CHILD_PATTERN.sub("child", subject))
+    sentences = split_sentences(subject, recipient.name_words)
     words = [word for words in sentences for word in (*words, ",")]
     relationship, name = read_first_person(words, recipient)
     update = {

@@ -123,6 +123,7 @@ REQUEST_REPLACEMENTS = {
     rf"{DESIRE} {SONG_KIND} {ABOUT}(?! (?:that|this|it|him|her|them)\W*$)": ". This one is about",
     rf"{DESIRE} (?:{SONG_KIND}|something (?:\w+ )?{STYLE}|(?:this|the) song to)"
     rf"\b{REQUEST_END}": ".",
+    rf"{DESIRE}(?<=write) something\b{REQUEST_END}": ".",
     rf"(?<=\w)[.!?,]+ (?:(?:write|make) )?{SONG_KIND} (?:(?:for|about) [^.!?,\n]+ )?"
     r"(?:please|pls)\b": ".",
     rf"\b{POLITENESS}(?:make|do) (?:it|this) (?:as |like |into )?(?=an? ){SONG_KIND}"

@@ -19,6 +19,13 @@ NAME_TITLES = "|".join(
     [r"(?:dr|mrs?|ms)\.?|doctor|nurse|baby", *sorted(CONTENT_WORDS["name_titles"])]
 )
 AGE = r"\w+[ -](?:year|month)[ -]old"
+BOTH_PARENTS = "(?:mum|mom|mam|mother) and (?:dad|father)"
+# Other descriptions of a recipient, by bond or relationship.
+PARAPHRASES = {
+    "child": f"{AGE}|little one",
+    "parents": BOTH_PARENTS,
+    "pet": f"(?:[a-z]+ )?(?:{'|'.join(sorted(PEOPLE['breeds']))})",
+}
 NO_MATCH = "(?!)"
 MIN_SHORT_FORM_LENGTH = 3
 TITLED_BONDS = ("parent", "grandparent", "sibling", "partner")
@@ -42,8 +49,8 @@ def build_mention_pattern(recipient: Recipient) -> str:
     *modifiers, noun = recipient.relationship
     words = [word for word in modifiers if word not in PEOPLE["mention_adjectives"]]
     relation = "[ -]".join(map(build_word_pattern, [*words, noun]))
-    nicknames = f"|{AGE}|little one" if recipient.bond == "child" else ""
-    description = f"{owner}(?:{relation}{nicknames})(?: of [^ ]+ years)?"
+    paraphrase = PARAPHRASES.get(recipient.bond or noun, NO_MATCH)
+    description = f"{owner}(?:{relation}|{paraphrase})(?: of [^ ]+ years)?"
     alternatives = [
         f"{description} , {name} ,",
         f"{name} , {description} ,",

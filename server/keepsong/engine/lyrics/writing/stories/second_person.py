@@ -5,6 +5,7 @@ from dataclasses import replace
 
 from keepsong.engine.lyrics.writing.parsing.syntax import (
     find_noun_function,
+    list_head_verbs,
 )
 from keepsong.engine.lyrics.writing.parsing.tokens import is_attached
 from keepsong.engine.lyrics.writing.parsing.tree import Node, Sentence
@@ -141,7 +142,10 @@ def is_misread_owner(leaf: Node, references: References, recipient: Recipient) -
 
 
 def find_binding_description(leaf: Node) -> Node | None:
-    """Return the predicate noun phrase for the "her" of "she is someone who speaks her mind"."""
+    """Return the description that binds the "her" of "(she is) someone who speaks her mind"."""
     scope = leaf.find_ancestor("Relative", "Clause", "GapClause")
-    is_bound = scope and scope.label == "Relative" and scope.find_ancestor("Predicate")
-    return scope.parent if scope and is_bound else None
+    if not (scope and scope.parent and scope.label == "Relative"):
+        return None
+    is_fragment = scope.parent is scope.find_root() and scope.parent.keys[0] in ("a", "an")
+    is_portrait = is_fragment and any(verb.form == "past" for verb in list_head_verbs(scope))
+    return scope.parent if is_portrait or scope.find_ancestor("Predicate") else None

@@ -74,7 +74,10 @@ def choose_ending_frame(segment: Node) -> str:
         return "feeling"
     heads = [find_head_noun(item) for item in list_items(segment)]
     is_theme = all(head and list_relations(head.word) & CUES["themes"] for head in heads)
-    has_only_nouns = heads[-1] is segment.leaves[-1] and segment.keys[0] not in ("no", "twice")
+    other_words = [leaf for leaf in segment.leaves if leaf not in heads]
+    has_only_nouns = all(
+        leaf.label in ("ADJECTIVE", "COMMA", "CONJUNCTION") for leaf in other_words
+    )
     return "conclusion" if segment.label in NOUN_LABELS and is_theme and has_only_nouns else "none"
 
 

@@ -74,7 +74,10 @@ def is_elliptical_sentence(segment: Node) -> bool:
 
 def choose_trait_frame(segment: Node, context: FrameContext) -> str:
     is_memorial = context.is_memorial
-    if is_description(segment):
+    is_own = segment.keys[0] == "the" and any(
+        leaf.label == "SUBJECT" and leaf.text == "you" for leaf in segment.leaves
+    )
+    if is_description(segment) and not is_own:
         return "you_were" if is_memorial else "you_are"
     if segment.label == "Gerund" and not is_memorial and "me" in list_outer_terms(segment):
         return "thanks"
@@ -84,9 +87,6 @@ def choose_trait_frame(segment: Node, context: FrameContext) -> str:
         return "you_had" if is_memorial else "you_have"
     if list_terms(segment.keys) & (CUES["hardship"] | CUES["death"]):
         return "association"
-    is_own = segment.keys[0] == "the" and any(
-        leaf.label == "SUBJECT" and leaf.text == "you" for leaf in segment.leaves
-    )
     if is_own or segment.text.startswith(("your ", "the way ")):  # "The face you make"
         return "longing" if is_memorial else "admiration"
     # A memorial's noun may be a description, and a singular one after a clause a comment on it.
@@ -113,7 +113,7 @@ def is_description(segment: Node) -> bool:
         return True
     item = list_items(segment)[0]
     head = find_head_noun(item)
-    if head is None or head.form == "p" or {"you", "your"} & {leaf.text for leaf in item.leaves}:
+    if head is None or head.form == "p" or {"you", "your"} & list_outer_terms(item):
         return False
     is_rated_agent = segment.keys[0] in CUES["ratings"] and head.key.endswith(("er", "ian", "ist"))
     return is_rated_agent or bool(
