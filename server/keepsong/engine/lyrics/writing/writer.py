@@ -33,9 +33,8 @@ def load_writer() -> None:
     load_spell_checker()
     compile_purpose_patterns()
     inflect_verb("sings", "s", "p")
-    words = sorted({word for line in list_all_lines() for word in line.split()})
-    find_violation(" ".join(words))  # Compiles the policy's cues for common words.
-    for word in words:
+    find_violation("hello")  # Loads the content classifier.
+    for word in {word for line in list_all_lines() for word in line.split()}:
         find_line_ending(word)
         count_syllables(word)
     gc.freeze()  # The lexicons are permanent, and scanning them would pause a song for 150 ms.

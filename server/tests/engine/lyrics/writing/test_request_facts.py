@@ -16,6 +16,7 @@ def find_request_count(**fields):
         ("she's turning 40", "40"),
         ("We bake. Ana is turning 6.", "6"),
         ("Happy 90th!", "90"),
+        ("he's 4 today", "4"),
         ("her son is turning 5", ""),
         ("when she was turning 7 we moved", ""),
         ("I hope she retires before she turns 60", ""),

@@ -24,6 +24,7 @@ DEFAULT_KIND_BONUS = 0.7
 MOTIF_BONUS = 1.0  # For any phrase that has a motif.
 SECOND_MOTIF_COST = 2.0  # Keeps the few phrases with two motifs from winning every time.
 TRAIT_LINE_COST = -0.5  # Above any motif's, since a verse has the same line.
+MAX_TRAIT_LINE_SYLLABLES = 12
 MAX_PAIR_SYLLABLES = 10
 MAX_FILLER_COUNT = 5
 MAX_PAIR_COUNT = 3
@@ -87,6 +88,7 @@ def list_trait_lines(stories: Sequence[Story]) -> list[Filler]:
         and statement.words[0].text in ("you", "you're", "you've")
         and statement.tones.isdisjoint({"hardship", "negative"})
         and not statement.needs_previous
+        and count_syllables(statement.text) <= MAX_TRAIT_LINE_SYLLABLES
     ]
 
 

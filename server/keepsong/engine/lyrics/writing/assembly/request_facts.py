@@ -19,13 +19,12 @@ COUNT = r"(?P<count>[2-9]|[1-9]\d|10\d)"
 ORDINAL = rf"{COUNT}(?:st|nd|rd|th)"
 SENTENCE_START = r"(?:^|[.!,]\s*)"
 # Within a longer sentence, a count may belong to the past or to someone else.
-PHRASE_END = (
-    r"(?=\s*(?:$|[^\w\s:/%'’-]\D?(?<!\d)|today|tomorrow|this\b|now\b|already|and\b))(?![.,]\d)"
-)
+PHRASE_END = r"(?=\s*(?:$|[.,](?!\d)|[^\w\s.,:/%-]|(?:today|tomorrow|this|now|already|and)\b))"
+RECIPIENT_IS = r"\b(?:s?he|you|u|<name>)(?: is| are|['’]?s|['’]?re) "
 AGE_PATTERNS = (
-    rf"(?:{SENTENCE_START}|\b(?:s?he|you|u|<name>)(?: is| are|['’]?s|['’]?re) )"
-    rf"turning {COUNT}{PHRASE_END}",
+    rf"(?:{SENTENCE_START}|{RECIPIENT_IS})turning {COUNT}{PHRASE_END}",
     rf"{SENTENCE_START}(?:s?he|you|<name>) turns? {COUNT}{PHRASE_END}",
+    rf"(?:{SENTENCE_START}|{RECIPIENT_IS}){COUNT} today",
     rf"\bhappy {ORDINAL}\b(?! (?:of|anniv|wedding))",
 )
 YEAR_COUNT_PATTERNS = (

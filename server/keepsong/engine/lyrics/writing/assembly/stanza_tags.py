@@ -14,7 +14,9 @@ PERSONAL_PATTERN = re.compile(
 )
 WISH_TAG_PATTERNS = {
     # "I hope you know how loved you are"
-    "assurance": re.compile(r"\b(know|reali[sz]e|remember|forget|see yourself|believe|understand)"),
+    "assurance": re.compile(
+        r"\b(know|reali[sz]e|(remember|forget)(?! (me|us|to)\b)|see yourself|believe|understand)"
+    ),
     # "I hope you get the job", which comes true on one day.
     "event": re.compile(
         r"\b(you|we|us|to|let's) (finally |actually |both |can |will )?(become|buy|finish|get"

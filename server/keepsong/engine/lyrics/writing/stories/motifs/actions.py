@@ -1,6 +1,7 @@
 """Motifs that name an action, such as "the way you steal my fries" and "getting lost in Rome"."""
 
 from collections.abc import Iterator, Sequence
+from dataclasses import replace
 
 from keepsong.engine.lyrics.writing.parsing.morphology import find_lemmas, inflect_verb, list_lemmas
 from keepsong.engine.lyrics.writing.parsing.syntax import find_subject, list_head_verbs
@@ -14,11 +15,12 @@ from keepsong.engine.lyrics.writing.stories.motifs.nouns import NOUN_LABELS, lis
 from keepsong.engine.lyrics.writing.stories.motifs.vocabulary import MOTIF_WORDS
 from keepsong.engine.lyrics.writing.stories.tones import is_affirmative
 
-BEST_SYLLABLES = 8.6
+BEST_SYLLABLES = 9
 MAX_SYLLABLES = 11
 # Words that refer to something outside the action.
 REFERRING_WORDS = frozenset(
-    "it its them they their he him his she her there that this one too anyway also back ,".split()
+    """it its them they their he him his she her there that this one mine yours same
+    too anyway also back even ,""".split()
 )
 HABITUAL_WORDS = frozenset("always every each mornings nights whenever years".split())
 TIME_PREPOSITIONS = frozenset("after before during until till since".split())
@@ -37,23 +39,29 @@ def find_action_motif(
     # The parser can take any word for a verb, such as the first of "a gentleman".
     if verb is None or "VERB" not in find_lemmas(verb.key):
         return None
-    index = leaves.index(verb)
-    is_negated = not is_affirmative(leaves[:index])
-    is_virtue = leaves[index - 1].key == "never" and has_lemma(verb, "never_verbs")
-    if not is_virtue and (is_negated or has_lemma(verb, "state_verbs")):
-        return None
     opening = write_opening(verb, leaves, sung_words, kind)
-    if opening is None or (is_virtue and opening.kind is not MotifKind.HABIT):
+    if opening is None:
         return None
-    is_plain_habit = opening.kind is MotifKind.HABIT and verb.label in TRANSITIVE_LABELS
-    if has_lemma(verb, "habit_verbs") and not is_plain_habit:
-        return None
-    prefix = opening.text.replace("you", "you never", 1) if is_virtue else opening.text
-    usable_leaves = (leaves if is_virtue else list_affirmed_leaves(leaves))[index:]
+    index = leaves.index(verb)
+    if leaves[index - 1].key == "never" and has_lemma(verb, "never_verbs"):
+        virtue = replace(opening, text=opening.text.replace(verb.text, f"never {verb.text}"))
+        return complete_motif(virtue, leaves[index:]) if opening.kind is MotifKind.HABIT else None
+    is_action = is_action_verb(verb, opening.kind)
+    return complete_motif(opening, list_affirmed_leaves(leaves)[index:]) if is_action else None
+
+
+def is_action_verb(verb: Node, kind: MotifKind) -> bool:
+    if has_lemma(verb, "habit_verbs"):
+        return kind is MotifKind.HABIT and verb.label in TRANSITIVE_LABELS
+    return not has_lemma(verb, "state_verbs")
+
+
+def complete_motif(opening: Motif, leaves: Sequence[Node]) -> Motif | None:
+    """Return opening with the words after its verb, which is the first of leaves."""
     texts = [
-        join_words([prefix, *(leaf.text for leaf in action[1:])])
-        for action in list_complete_actions(usable_leaves)
-        if is_safe(action, opening.kind)
+        join_words([opening.text, *(leaf.text for leaf in action[1:])])
+        for action in list_complete_actions(leaves)
+        if is_self_contained(action) and is_welcome(action, opening.kind)
     ]
     counts = {text: count for text in texts if (count := count_syllables(text)) <= MAX_SYLLABLES}
     best_text = min(counts, key=lambda text: abs(counts[text] - BEST_SYLLABLES), default="")
@@ -135,21 +143,21 @@ def starts_optional_part(leaf: Node, action: Sequence[Node]) -> bool:
     return is_optional_phrase or ("Adjunct" in labels and bool(labels & OPTIONAL_LABELS))
 
 
-def is_safe(action: Sequence[Node], kind: MotifKind) -> bool:
-    """A trait is offered as lovable, but an event is welcome only if it has a listed word."""
-    if not (action[1:] or has_lemma(action[0], "complete_verbs")) or not is_affirmative(action[1:]):
-        return False
+def is_self_contained(action: Sequence[Node]) -> bool:
     segment = action[0].list_ancestors()[-1]
-    if action[-1].end > segment.end or any(leaf.label == "QUOTE" for leaf in action):
-        return False
-    if any(leaf.text in REFERRING_WORDS for leaf in action):
-        return False
-    is_welcome = (
-        has_lemma(action[0], "activity_verbs")
-        or any(list_noun_motifs(action))
-        or (has_lemma(action[0], "favor_verbs") and action[1].text in SINGER_WORDS)
+    return (
+        (len(action) > 1 or has_lemma(action[0], "complete_verbs"))
+        and action[-1].end <= segment.end
+        and not any(leaf.text in REFERRING_WORDS or leaf.label == "QUOTE" for leaf in action)
     )
-    is_virtue = has_lemma(action[0], "never_verbs")
-    if kind is MotifKind.MOMENT and not action[1:]:
+
+
+def is_welcome(action: Sequence[Node], kind: MotifKind) -> bool:
+    """A habit is offered as lovable, but an event is welcome only if it has a listed word."""
+    verb, *other_leaves = action
+    if not is_affirmative(other_leaves):
         return False
-    return (kind is MotifKind.HABIT or is_welcome) and (is_virtue or is_affirmative(action))
+    if kind is MotifKind.HABIT or not other_leaves:
+        return kind is not MotifKind.MOMENT
+    is_favor = has_lemma(verb, "favor_verbs") and other_leaves[0].text in SINGER_WORDS
+    return is_favor or has_lemma(verb, "activity_verbs") or any(list_noun_motifs(action))
