@@ -2,6 +2,7 @@
 
 import re
 
+from keepsong.engine.lyrics.writing.assembly.request_facts import find_relation
 from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS
 from keepsong.engine.lyrics.writing.prosody import (
     count_syllables,
@@ -20,8 +21,11 @@ def choose_address(request: SongRequest, purpose: Purpose) -> str:
     """Return what an addressed idea calls its recipient when the name field is empty."""
     if not purpose.address:
         return ""
-    subject_name = shorten_name(describe_addressee(request).name)
-    return subject_name or find_family_title(request, purpose) or purpose.address
+    addressee = describe_addressee(request)
+    relation = find_relation(addressee)
+    # A sister is not "my friend".
+    address = f"my {relation}" if relation and purpose.address == "my friend" else purpose.address
+    return shorten_name(addressee.name) or find_family_title(request, purpose) or address
 
 
 def find_family_title(request: SongRequest, purpose: Purpose) -> str:
