@@ -24,6 +24,6 @@ def synthesize_breath(voice: Voice, max_seconds: float, generator: np.random.Gen
     frame_count = int(min(generator.uniform(*BREATH_SECONDS), max_seconds) / FRAME_SECONDS)
     progress = (np.arange(frame_count) + 0.5) / frame_count
     shape_db = 20 * np.log10(np.sin(np.pi * progress**SKEW_EXPONENT))
-    neutral_cepstrum = get_vowel_cepstra().mean(axis=0, keepdims=True)
+    neutral_cepstrum = get_vowel_cepstra(voice).mean(axis=0, keepdims=True)
     envelope_db = compute_envelope_db(neutral_cepstrum, voice) + TURBULENCE_DB
     return synthesize_noise(envelope_db, generator.uniform(*PEAK_LEVEL_DB) + shape_db, generator)

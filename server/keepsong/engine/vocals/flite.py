@@ -1,17 +1,26 @@
-"""ctypes declarations for Flite 2.2 and its rms voice, from the library's public headers."""
+"""ctypes declarations for Flite 2.2 and its voices, from the library's public headers."""
 
 import ctypes
 from ctypes import POINTER, c_char_p, c_float, c_int, c_void_p
+from enum import StrEnum
 from functools import cache
 from typing import Any
 
 from keepsong.engine.errors import MissingDependencyError
 
 FLITE_LIBRARY = "libflite.so.1"
-VOICE_LIBRARY = "libflite_cmu_us_rms.so.1"
+VOICE_LIBRARY_TEMPLATE = "libflite_cmu_us_{speaker}.so.1"
 STREAM_STOP = -1  # CST_AUDIO_STREAM_STOP
 
 StreamCallback = ctypes.CFUNCTYPE(c_int, c_void_p, c_int, c_int, c_int, c_void_p)
+
+
+class Speaker(StrEnum):
+    """Flite's statistical English voices."""
+
+    AMERICAN_MALE = "rms"
+    AMERICAN_FEMALE = "slt"
+    SCOTTISH_MALE = "awb"
 
 
 class Utterance(ctypes.Structure):
@@ -65,17 +74,27 @@ _SIGNATURES: dict[str, tuple[Any, ...]] = {
 
 
 @cache
-def load_flite_voice() -> tuple[ctypes.CDLL, int]:
-    """Return libflite and a pointer to the rms voice."""
-    try:
-        flite = ctypes.CDLL(FLITE_LIBRARY)
-        # PyDLL holds the GIL, because registration initialises a lexicon that threads share.
-        register_voice = ctypes.PyDLL(VOICE_LIBRARY).register_cmu_us_rms
-    except OSError as error:
-        message = f"Flite's rms voice is required (Debian: libflite1): {error}"
-        raise MissingDependencyError(message) from error
+def load_flite() -> ctypes.CDLL:
+    flite = _load_library(ctypes.CDLL, FLITE_LIBRARY)
     for name, (result_type, *argument_types) in _SIGNATURES.items():
         getattr(flite, name).restype = result_type
         getattr(flite, name).argtypes = argument_types
+    return flite
+
+
+@cache
+def load_flite_voice(speaker: Speaker) -> int:
+    """Return a pointer to the speaker's cst_voice."""
+    # PyDLL holds the GIL, because registration initialises a lexicon that threads share.
+    library = _load_library(ctypes.PyDLL, VOICE_LIBRARY_TEMPLATE.format(speaker=speaker))
+    register_voice = library[f"register_cmu_us_{speaker}"]
     register_voice.restype = c_void_p
-    return flite, register_voice(None)
+    return int(register_voice(None))
+
+
+def _load_library(library_type: type[ctypes.CDLL], file_name: str) -> ctypes.CDLL:
+    try:
+        return library_type(file_name)
+    except OSError as error:
+        message = f"Flite and its voices are required (Debian: libflite1): {error}"
+        raise MissingDependencyError(message) from error

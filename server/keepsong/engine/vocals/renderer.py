@@ -6,15 +6,14 @@ from functools import cache
 import numpy as np
 
 from keepsong.engine.audio import SAMPLE_RATE, Audio, count_frames
-from keepsong.engine.composition.model import Score
+from keepsong.engine.composition.model import Score, Voice
 from keepsong.engine.randomness import create_random_stream
 from keepsong.engine.timings import Timings, WordTiming
+from keepsong.engine.vocals.blending import blend_speeches, predict_speeches
 from keepsong.engine.vocals.breath import BREATH_HOLD_SECONDS, MIN_BREATH_SECONDS, synthesize_breath
-from keepsong.engine.vocals.flite import load_flite_voice
 from keepsong.engine.vocals.layers import Layer, Stem, assign_layers
 from keepsong.engine.vocals.phrasing import RELEASE_SECONDS, Phrase, plan_phrases
 from keepsong.engine.vocals.singer import Recording, Take, sing_take
-from keepsong.engine.vocals.speech import predict_speech
 from keepsong.engine.vocals.vocal_tract import get_vowel_cepstra
 from keepsong.engine.vocals.word_timings import group_word_timings, time_words
 
@@ -32,9 +31,9 @@ class VocalStems:
 
 
 def load_voices() -> None:
-    """Load the speech model, or raise MissingDependencyError, and measure its vowels."""
-    load_flite_voice()
-    get_vowel_cepstra()
+    """Load the speech models, or raise MissingDependencyError, and measure their vowels."""
+    for voice in Voice:
+        get_vowel_cepstra(voice)
 
 
 def render_vocals(score: Score, seed: int) -> VocalStems:
@@ -60,7 +59,7 @@ class _PhraseRenderer:
             for stem, channel_count in CHANNEL_COUNTS.items()
         }
         self._seed = seed
-        self._get_speech = cache(predict_speech)
+        self._get_speeches = cache(predict_speeches)
         self._recordings: dict[Take, Recording] = {}
 
     def add_phrase(self, phrase: Phrase) -> Recording:
@@ -80,7 +79,8 @@ class _PhraseRenderer:
     def _get_recording(self, take: Take) -> Recording:
         if take not in self._recordings:
             generator = self._create_generator(repr(take.part), take.layer_index)
-            self._recordings[take] = sing_take(take, self._get_speech(take.words), generator)
+            speech = blend_speeches(self._get_speeches(take.words), take.part.voice)
+            self._recordings[take] = sing_take(take, speech, generator)
         return self._recordings[take]
 
     def _add_breath(self, layer: Layer, phrase: Phrase, recording: Recording) -> None:

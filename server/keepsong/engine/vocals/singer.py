@@ -8,7 +8,7 @@ import numpy as np
 from keepsong.engine.audio import Audio
 from keepsong.engine.composition.model import VocalPart
 from keepsong.engine.pronunciation.model import SpokenWord, Syllable
-from keepsong.engine.vocals import dynamics, excitation, vocal_tract
+from keepsong.engine.vocals import diction, dynamics, excitation, vocal_tract
 from keepsong.engine.vocals.alignment import AlignedPhone, align_phones, map_to_spoken_times
 from keepsong.engine.vocals.frames import FRAME_SECONDS, Contour, interpolate_knots
 from keepsong.engine.vocals.phonetics import Excitation, Segment
@@ -107,11 +107,12 @@ def _build_frames(
 ) -> VocoderFrames:
     voice, profile = take.part.voice, VOICE_PROFILES[take.part.voice]
     spoken_cepstra = speech.sample_cepstra(map_to_spoken_times(times, phones))
-    cepstra = vocal_tract.sharpen_cepstra(spoken_cepstra)
+    cepstra = diction.sharpen_cepstra(spoken_cepstra, voice)
+    cepstra += diction.build_equalizer_cepstra(times, phones)
     envelope_db = vocal_tract.compute_envelope_db(cepstra, voice)
     weights = excitation.build_excitation_weights(times, phones, envelope_db)
     envelope_db += excitation.build_source_db(weights, profile, expression.brightness_db)
-    spoken_level_db = vocal_tract.measure_spoken_level(spoken_cepstra)
+    spoken_level_db = vocal_tract.measure_spoken_level(spoken_cepstra, voice)
     level_db = dynamics.build_articulation_level(times, phones, spoken_level_db)
     level_db += dynamics.build_glottal_onsets(times, take.part, take.words)
     if take.layer_index > 0:

@@ -1,4 +1,4 @@
-"""Predict how words are spoken: phone durations and mel-cepstra from Flite's statistical model.
+"""Predict how words are spoken: phone durations and mel-cepstra from Flite's statistical models.
 
 The utterance is assembled from the given phones, so Flite's tokeniser, lexicon and post-lexical
 rules cannot add, drop or change one.
@@ -12,13 +12,21 @@ from dataclasses import dataclass
 import numpy as np
 
 from keepsong.engine.pronunciation.model import SpokenWord, Syllable
-from keepsong.engine.vocals.flite import STREAM_STOP, StreamCallback, Utterance, load_flite_voice
+from keepsong.engine.vocals.flite import (
+    STREAM_STOP,
+    Speaker,
+    StreamCallback,
+    Utterance,
+    load_flite,
+    load_flite_voice,
+)
 from keepsong.engine.vocals.frames import Contour, Matrix, interpolate_rows
 from keepsong.engine.vocals.phonetics import Segment
 
 FLITE_FRAME_SECONDS = 0.005
-# Flite's smoothing blurs slow speech less. Its times are scaled back to the normal rate.
-DURATION_STRETCH = 1.25
+# Flite's cost is proportional to its frame count. Its times are scaled back to the normal rate.
+DURATION_STRETCH = 0.9
+SPEECH_FRAME_SECONDS = FLITE_FRAME_SECONDS / DURATION_STRETCH
 RELATION_NAMES = (b"Token", b"Phrase", b"Word", b"Syllable", b"SylStructure", b"Segment")
 # Flite finds function words by name and reduces them, whereas singers give them full vowels.
 CONTENT_WORD_NAME = b"word"
@@ -31,12 +39,22 @@ class Speech:
     segments: tuple[Segment, ...]  # One per phone. Silence precedes and follows them.
     cepstra: Matrix
 
+    @property
+    def frame_times(self) -> Contour:
+        return np.arange(len(self.cepstra), dtype=np.float64) * SPEECH_FRAME_SECONDS
+
+    @property
+    def boundary_times(self) -> Contour:
+        """The start of each phone, then the end of the last."""
+        starts = [segment.start_seconds for segment in self.segments]
+        return np.array([*starts, self.segments[-1].end_seconds])
+
     def sample_cepstra(self, times: Contour) -> Matrix:
-        return interpolate_rows(self.cepstra, times * DURATION_STRETCH / FLITE_FRAME_SECONDS)
+        return interpolate_rows(self.cepstra, times / SPEECH_FRAME_SECONDS)
 
 
-def predict_speech(words: Sequence[SpokenWord]) -> Speech:
-    with closing(_FliteUtterance()) as utterance:
+def predict_speech(words: Sequence[SpokenWord], speaker: Speaker) -> Speech:
+    with closing(_FliteUtterance(speaker)) as utterance:
         for word in words:
             utterance.add_word(word)
         cepstra = utterance.predict_cepstra()
@@ -51,9 +69,9 @@ def _has_full_vowel(syllable: Syllable, word: SpokenWord) -> bool:
 class _FliteUtterance:
     """A native utterance of one phrase."""
 
-    def __init__(self) -> None:
-        self._flite, voice = load_flite_voice()
-        self._handle = self._flite.utt_init(self._flite.new_utterance(), voice)
+    def __init__(self, speaker: Speaker) -> None:
+        self._flite = load_flite()
+        self._handle = self._flite.utt_init(self._flite.new_utterance(), load_flite_voice(speaker))
         self._features = Utterance.from_address(self._handle).features
         for name in RELATION_NAMES:
             self._flite.utt_relation_create(self._handle, name)

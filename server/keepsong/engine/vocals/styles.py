@@ -3,13 +3,15 @@
 from dataclasses import dataclass
 
 from keepsong.engine.composition.model import Delivery, Voice
+from keepsong.engine.vocals.flite import Speaker
 
 
 @dataclass(frozen=True)
 class VoiceProfile:
-    """Each dictionary is a curve over frequency in Hz."""
+    """A dictionary with integer keys is a curve over frequency in Hz."""
 
-    formant_ratios: dict[int, float]  # Sung formant frequency over the speech model's.
+    speaker_weights: dict[Speaker, float]  # The weights sum to 1.
+    formant_ratios: dict[int, float]  # Sung formant frequency over the reference speaker's.
     source_db: dict[int, float]  # The voiced spectrum's gain, including the singer's formant.
     noise_db: dict[int, float]  # The aspiration noise in vowels, relative to the envelope.
     vibrato_hz: float
@@ -26,12 +28,22 @@ class DeliveryStyle:
 
 VOICE_PROFILES = {
     Voice.FEMALE: VoiceProfile(
-        formant_ratios={600: 1.1, 1800: 1.13, 3200: 1.17},
+        speaker_weights={
+            Speaker.AMERICAN_MALE: 0.36,
+            Speaker.AMERICAN_FEMALE: 0.42,
+            Speaker.SCOTTISH_MALE: 0.22,
+        },
+        formant_ratios={600: 1.15, 1800: 1.16, 3200: 1.18},
         source_db={150: -6, 400: 0, 1800: -4, 3000: 0, 4200: 1, 7000: -4, 16_000: -20},
         noise_db={0: -28, 250: -22, 2000: -20, 4000: -14, 7000: -6, 11_000: -2},
         vibrato_hz=5.7,
     ),
     Voice.MALE: VoiceProfile(
+        speaker_weights={
+            Speaker.AMERICAN_MALE: 0.5,
+            Speaker.AMERICAN_FEMALE: 0.25,
+            Speaker.SCOTTISH_MALE: 0.25,
+        },
         formant_ratios={0: 1.0},
         source_db={150: -4, 400: 0, 1800: -2, 2900: 4, 4000: 0, 7000: -6, 16_000: -22},
         noise_db={0: -30, 2000: -26, 4000: -15, 7000: -7, 11_000: -2},

@@ -99,8 +99,8 @@ def test_repeated_line_is_synthesized_once(monkeypatch):
 
 
 def test_missing_voice_library_is_named(monkeypatch):
-    monkeypatch.setattr(flite, "VOICE_LIBRARY", "libflite_absent.so.1")
+    monkeypatch.setattr(flite, "VOICE_LIBRARY_TEMPLATE", "libflite_absent.so.1")
     flite.load_flite_voice.cache_clear()
 
     with pytest.raises(MissingDependencyError, match=r"libflite1.*libflite_absent"):
-        renderer.load_voices()
+        flite.load_flite_voice(flite.Speaker.AMERICAN_FEMALE)

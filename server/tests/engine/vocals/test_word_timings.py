@@ -6,16 +6,17 @@ from benchmarks.vocal_scores import build_test_melody, build_vocal_score
 from keepsong.engine.composition.model import Voice
 from keepsong.engine.vocals.renderer import render_vocals
 from tests.engine.vocals.builders import build_line, render_lines
+from tests.support.audio import measure_level_db, slice_seconds
 
 
 def get_word_timings(*lines):
     return [word for line in render_lines(*lines).timings.lines for word in line.words]
 
 
-@pytest.mark.parametrize("voice", Voice)
-def test_median_distance_from_a_forced_alignment_is_under_20_ms(voice):
+@pytest.mark.parametrize(("voice", "root_pitch"), [(Voice.MALE, 46), (Voice.FEMALE, 58)])
+def test_median_distance_from_a_forced_alignment_is_under_20_ms(voice, root_pitch):
     text = "We met beside the station in the pouring rain and you gave me your favorite jacket"
-    score = build_vocal_score([build_test_melody(text, voice, seed=0)])
+    score = build_vocal_score([build_test_melody(text, voice, root_pitch, seed=0)])
 
     errors = measure_timing_errors_seconds(score, render_vocals(score, seed=0))
 
@@ -46,3 +47,14 @@ def test_line_ends_early_for_the_consonants_of_an_adjacent_line():
 
 def test_first_word_never_starts_before_the_song():
     assert get_word_timings(build_line("stay", start_seconds=0))[0].start_sec == 0
+
+
+def test_last_word_ends_when_its_sound_has_faded():
+    stems = render_lines(build_line("me", note_seconds=1))
+    end_seconds = stems.timings.lines[0].words[0].end_sec
+
+    held_db = measure_level_db(slice_seconds(stems.lead, 1.4, 1.6))
+    before_db = measure_level_db(slice_seconds(stems.lead, end_seconds - 0.05, end_seconds))
+    after_db = measure_level_db(slice_seconds(stems.lead, end_seconds, end_seconds + 0.05))
+
+    assert before_db > held_db - 20 > after_db
