@@ -35,6 +35,7 @@ def test_no_subject_is_invented_for_a_memory():
         ("hardworking, loves tea", "you're hardworking, you love tea"),
         ("kind caring funny", "you're kind, caring, funny"),
         ("tinkers with radios", "you tinker with radios"),
+        ("knows when to yell and when to hug", "you know when to yell and when to hug"),
         ("terrible driver", "you're a terrible driver"),
         ("best cook in the family", "you're the best cook in the family"),
         ("heart of gold", "you've got a heart of gold"),

@@ -87,7 +87,8 @@ def split_words(text: str, first_break_cost: float) -> list[StoryWord]:
 
 def is_prepositional_verb(verb: Node, preposition: Node) -> bool:
     pairs = {f"{lemma} {preposition.key}" for lemma in list_lemmas(verb.key)}
-    return not pairs.isdisjoint(CONTENT_WORDS["prepositional_verbs"])
+    is_phrasal = preposition.key == "out" and verb.label in ("INTRANSITIVE", "TRANSITIVE")
+    return is_phrasal or not pairs.isdisjoint(CONTENT_WORDS["prepositional_verbs"])
 
 
 def get_break_cost(previous_leaf: Node, leaf: Node) -> float:

@@ -25,7 +25,8 @@ SHORTHAND_REPLACEMENTS = {
     r"\b((?:a|more|long|good) (?:lie|sleep)) (ins?)\b(?! (?:the|a|her|his|my|bed)\b)": r"\1-\2",
     r"\bin n out\b": "In-N-Out",
     r"\beach others\b": "each other's",
-    r"\b((?:at|out of|round|back to) (?:mum|mom|dad|nan|gran|grandma|nana))s(?= ?[.,!]|$)": r"\1's",
+    r"\b((?:at|out of|round|back to) (?:my )?(?:mum|mom|dad|nan|gran|grandma|nana|nonna))s"
+    r"(?= ?[.,!]|$)": r"\1's",
     r"#1\b": "number one",
     r"\ba[ -]levels\b": "A-levels",
     r"(?<=\d) ([ap])\.?m\b(?:\.(?= (?-i:[a-z])))?": r"\1m",

@@ -37,6 +37,8 @@ def choose_idea_frame(segment: Node, context: FrameContext, purpose: Purpose) ->
     is_about_recipient = context.kind is StoryKind.SUBJECT and words & {"you", "your"}
     if is_about_recipient and is_topic(segment):
         return "toast" if purpose.stance not in SOMBER_STANCES else "association"
+    if context.kind is StoryKind.SUBJECT and context.starts_story and segment.keys[0] == "for":
+        return "open_dedication"
     can_have_frame = context.starts_story or context.previous_frame == "imagery"
     if not (can_have_frame and (names_person(segment) or is_topic(segment))):
         return "none"

@@ -13,9 +13,9 @@ from keepsong.engine.lyrics.writing.stories.frames.noun_frames import (
     choose_noun_frame,
 )
 from keepsong.engine.lyrics.writing.stories.frames.verb_frames import (
-    choose_infinitive_frame,
     choose_verb_frame,
 )
+from keepsong.engine.lyrics.writing.stories.frames.wished_actions import choose_infinitive_frame
 from keepsong.engine.lyrics.writing.stories.grouping import Group
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
 from keepsong.engine.lyrics.writing.stories.vocabulary import (
@@ -61,7 +61,7 @@ def choose_governing_frame(segment: Node, context: FrameContext) -> str:
             return choose_clause_frame(segment, context)
         case "Verb":
             return choose_verb_frame(segment, context)
-        case "Infinitive":
+        case "Infinitive" if context.kind is StoryKind.WISH:
             return choose_infinitive_frame(segment, context)
         case "Adjective" | "Predicate":
             return choose_predicate_frame(segment, context)

@@ -12,16 +12,15 @@ from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.stories.frames.context import (
     JOINT_WORDS,
     FrameContext,
-    list_outer_terms,
     mentions_recipient,
 )
+from keepsong.engine.lyrics.writing.stories.frames.wished_actions import choose_action_frame
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
 from keepsong.engine.lyrics.writing.stories.vocabulary import (
     CUES,
     list_terms,
 )
 
-RECIPROCAL_WORDS = frozenset({"together", "each other"})
 SINGER_OBJECTS = frozenset({"me", "us"})
 SINGER_PATTERN = re.compile(
     r"(just |still |really |honestly )?(wanted (to (say|tell|let|thank)|\w+ to know)"
@@ -49,40 +48,13 @@ def choose_verb_frame(phrase: Node, context: FrameContext) -> str:
     is_plain_wish = context.kind is StoryKind.WISH and verbs <= CUES["invariable_verbs"]
     if phrase.form == "past" and not is_plain_wish:
         return choose_past_subject(phrase, verbs, context)
-    is_command = verbs & CUES["imperative_verbs"] or phrase.keys[0] in ("please", "go", "come")
-    continues_command = (
-        phrase.start
-        and not context.starts_story
-        and context.previous_frame == "none"
-        and not context.previous_subject
-    )
-    is_likely_noun = is_mostly_noun(verb_key)  # "Vet school, here you come"
-    is_habit = (
-        context.is_for_couple
-        or phrase.keys[1:2] == ["me"]
-        or phrase.keys[0] in ("always", "still", "ain't")
-    )
-    if context.kind is StoryKind.TRAIT and is_habit and not is_likely_noun:
-        return "you"
-    if (
-        is_command
-        or continues_command
-        or is_likely_noun
-        or "love" in verbs
-        or context.kind is not StoryKind.WISH
-    ):
+    if is_mostly_noun(verb_key):  # "Vet school, here you come"
         return "none"
-    if mentions_recipient(phrase):
-        return "none" if phrase.text.endswith(" for you") else "hoped_own_action"
-    joint_words = (
-        JOINT_WORDS - SINGER_OBJECTS - (RECIPROCAL_WORDS if context.is_for_couple else set())
-    )
-    is_joint = list_terms(phrase.keys) & joint_words or is_shared_wish(phrase, context)
-    return "hoped_joint_action" if is_joint else "hoped_action"
-
-
-def is_shared_wish(phrase: Node, context: FrameContext) -> bool:
-    return context.is_shared_future and list_outer_terms(phrase).isdisjoint({"your", "yourself"})
+    if context.kind is StoryKind.WISH:
+        return choose_action_frame(phrase, context)
+    is_habit = phrase.keys[1:2] == ["me"] or phrase.keys[0] in ("always", "still", "ain't")
+    is_trait = context.kind is StoryKind.TRAIT and (is_habit or context.is_for_couple)
+    return "you" if is_trait else "none"
 
 
 def has_singer_subject(phrase: Node) -> bool:
@@ -150,17 +122,3 @@ def is_passive(phrase: Node) -> bool:
 def has_impersonal_subject(phrase: Node) -> bool:
     """Return whether the omitted subject may be "it": "took me three weeks", "made me cry"."""
     return IMPERSONAL_PATTERN.match(phrase.text) is not None
-
-
-def choose_infinitive_frame(segment: Node, context: FrameContext) -> str:
-    if context.kind is not StoryKind.WISH:
-        return "none"
-    if list_terms(segment.keys) & RECIPROCAL_WORDS:
-        return "wished_action" if context.is_for_couple else "joint_intention"
-    is_singers_wish = list_outer_terms(segment) & {*JOINT_WORDS, "say", "thank"}
-    is_close = " your " in segment.text and list_outer_terms(segment) & CUES["closeness"]
-    if is_singers_wish or is_close or mentions_recipient(segment):
-        return "intention"
-    if context.is_memorial and not list_outer_terms(segment) & CUES["repose"]:
-        return "intention"
-    return "joint_intention" if is_shared_wish(segment, context) else "wished_action"

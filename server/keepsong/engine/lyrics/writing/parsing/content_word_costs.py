@@ -1,0 +1,101 @@
+"""Reading costs for the nouns, verbs and adjectives whose neighbors show their category."""
+
+from keepsong.engine.lyrics.writing.parsing.morphology import (
+    find_lemmas,
+    is_mostly_adjective,
+    is_plain_noun,
+    list_lemmas,
+)
+from keepsong.engine.lyrics.writing.parsing.tokens import (
+    PROHIBITIVE_COST,
+    SLIGHT_COST,
+    STRONG_COST,
+)
+from keepsong.engine.lyrics.writing.parsing.vocabulary import (
+    CONTENT_WORDS,
+    FUNCTION_WORDS,
+    WORD_CLASSES,
+)
+
+USUAL_VOCATIVES = frozenset("babe bro darling kiddo mate sis son sweetheart".split())
+KIN_MODIFIERS = frozenset(
+    "baby class flat foster god house room school soul step team uni work".split()
+)
+SINGULAR_SUBJECTS = frozenset({"he", "nobody", "she"})
+VERB_FOLLOWERS = frozenset("to on for about".split())
+OBJECT_STARTS = WORD_CLASSES["OBJECT"] - {"you"} | set("his my our their a an everyone".split())
+
+
+def find_content_word_costs(previous_key: str, key: str, next_key: str) -> dict[str, float]:
+    if key in USUAL_VOCATIVES and next_key == "," and is_likely_head(previous_key):
+        return {"NOUN.s": 2 * STRONG_COST, "MASS": 2 * STRONG_COST}  # "The sky is the limit son"
+    if is_lone_adjective(previous_key, key, next_key):  # "Funny, kind"
+        return {"NOUN.s": PROHIBITIVE_COST, "MASS": PROHIBITIVE_COST, "INTRANSITIVE.p": STRONG_COST}
+    if previous_key in SINGULAR_SUBJECTS and key.endswith("s") and "VERB" in find_lemmas(key):
+        return {"NOUN.p": PROHIBITIVE_COST}  # "Nobody parks like him"
+    return favor_noun(previous_key, key, next_key) or disfavor_noun(previous_key, key, next_key)
+
+
+def favor_noun(previous_key: str, key: str, next_key: str) -> dict[str, float]:
+    """Return the costs for a context in which key is likely a noun, or else none."""
+    if is_noun_compound(previous_key, key):
+        return {"NOUN.s": -STRONG_COST, "NOUN.p": -STRONG_COST}
+    if key in CONTENT_WORDS["body_parts"] and next_key in ("like", "of", "full", "in"):
+        return dict.fromkeys(("INTRANSITIVE.s", "VERB.s"), PROHIBITIVE_COST)  # "Hands like shovels"
+    if previous_key == "," and next_key == "better" and key not in CONTENT_WORDS["mostly_verbs"]:
+        return dict.fromkeys(("VERB.p", "TRANSITIVE.p", "INTRANSITIVE.p"), PROHIBITIVE_COST)
+    is_list_item = {previous_key, next_key} <= {",", "and"} and key in CONTENT_WORDS["mass_nouns"]
+    if is_list_item or previous_key == next_key == ",":  # "Rest and sleep"
+        return {"INTRANSITIVE.p": STRONG_COST, "INTRANSITIVE.s": SLIGHT_COST}
+    if next_key in (",", "and"):  # "Hugs and kisses"
+        follows_singular = is_likely_head(previous_key) and not previous_key.endswith("s")
+        return {"INTRANSITIVE.s": SLIGHT_COST, "INTRANSITIVE.p": SLIGHT_COST * follows_singular}
+    return {}
+
+
+def disfavor_noun(previous_key: str, key: str, next_key: str) -> dict[str, float]:
+    """Return the costs for a context in which key likely governs what follows, or else none."""
+    if next_key in WORD_CLASSES["REFLEXIVE"] and list_lemmas(key) & CONTENT_WORDS["creation_verbs"]:
+        return dict.fromkeys(("INTRANSITIVE.past", "INTRANSITIVE.s"), PROHIBITIVE_COST)
+    has_object = previous_key in (",", "and") and next_key in OBJECT_STARTS  # "And irons it"
+    if has_object and next_key in WORD_CLASSES["OBJECT"] - {"her"}:
+        return {"NOUN.p": PROHIBITIVE_COST}
+    if has_object or f"{key} {next_key}" in CONTENT_WORDS["verb_collocations"]:
+        return {"NOUN.p": STRONG_COST}
+    if (
+        previous_key == "and"
+        and key.endswith("s")
+        and key[:-1] in CONTENT_WORDS["transitive_verbs"]
+    ):
+        return dict.fromkeys(("NOUN.s", "NOUN.p", "MASS"), PROHIBITIVE_COST)  # "And means half"
+    if previous_key == "," and key[:-1] in CONTENT_WORDS["family_titles"]:  # "Mums face"
+        return {"NOUN.p": STRONG_COST}
+    if key.endswith("ing") and previous_key not in FUNCTION_WORDS and next_key in VERB_FOLLOWERS:
+        return {"NOUN.s": STRONG_COST, "MASS": STRONG_COST}  # "On fire trying to"
+    if (
+        previous_key == ","
+        and key in ("loved", "hated", "adored")
+        and next_key not in FUNCTION_WORDS
+    ):
+        return {"ADJECTIVE": PROHIBITIVE_COST, "VERB.en": PROHIBITIVE_COST}  # "Shy, loved cheese"
+    return {}
+
+
+def is_lone_adjective(previous_key: str, key: str, next_key: str) -> bool:
+    is_alone = previous_key == "," and next_key in (",", "but")
+    return is_alone and is_mostly_adjective(key) and key not in CONTENT_WORDS["mass_nouns"]
+
+
+def is_noun_compound(first_key: str, second_key: str) -> bool:
+    """Return True for "bus stops" and "morning walks"."""
+    is_pastime = (
+        first_key in CONTENT_WORDS["time_nouns"] and second_key in CONTENT_WORDS["pastimes"]
+    )
+    return (
+        is_pastime
+        or f"{first_key} {second_key.removesuffix('s')}" in CONTENT_WORDS["noun_compounds"]
+    )
+
+
+def is_likely_head(word: str) -> bool:
+    return is_plain_noun(word) and "ADJ" not in find_lemmas(word) and word not in KIN_MODIFIERS

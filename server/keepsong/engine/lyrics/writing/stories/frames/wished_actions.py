@@ -1,0 +1,55 @@
+"""Frames for a plain verb phrase or an infinitive that answers the wish prompt."""
+
+from keepsong.engine.lyrics.writing.parsing.syntax import (
+    list_head_verbs,
+)
+from keepsong.engine.lyrics.writing.parsing.tree import Node
+from keepsong.engine.lyrics.writing.stories.frames.context import (
+    JOINT_WORDS,
+    FrameContext,
+    list_outer_terms,
+    mentions_recipient,
+)
+from keepsong.engine.lyrics.writing.stories.vocabulary import (
+    CUES,
+    list_terms,
+)
+
+RECIPROCAL_WORDS = frozenset({"together", "each other"})
+
+
+def choose_action_frame(phrase: Node, context: FrameContext) -> str:
+    if is_command(phrase, context):
+        return "none"
+    if mentions_recipient(phrase):
+        return "hoped_own_action"
+    joint_words = {"we", "our"} if context.is_for_couple else {"we", "our", *RECIPROCAL_WORDS}
+    is_joint = list_terms(phrase.keys) & joint_words or is_shared_wish(phrase, context)
+    return "hoped_joint_action" if is_joint else "hoped_action"
+
+
+def is_command(phrase: Node, context: FrameContext) -> bool:
+    """Return whether phrase sings best as typed, as "keep dancing" does."""
+    if phrase.text.startswith("take you "):
+        return False
+    follows_unframed = not context.starts_story and context.previous_frame == "none"
+    continues_command = phrase.start > 0 and follows_unframed and not context.previous_subject
+    is_listed = list_head_verbs(phrase)[0].key in CUES["imperative_verbs"]
+    is_request = phrase.keys[0] in ("please", "go", "come") or phrase.text.endswith(" for you")
+    return continues_command or is_listed or is_request
+
+
+def is_shared_wish(phrase: Node, context: FrameContext) -> bool:
+    return context.is_shared_future and list_outer_terms(phrase).isdisjoint({"your", "yourself"})
+
+
+def choose_infinitive_frame(segment: Node, context: FrameContext) -> str:
+    if list_terms(segment.keys) & RECIPROCAL_WORDS:
+        return "wished_action" if context.is_for_couple else "joint_intention"
+    is_singers_wish = list_outer_terms(segment) & {*JOINT_WORDS, "say", "thank"}
+    is_close = " your " in segment.text and list_outer_terms(segment) & CUES["closeness"]
+    if is_singers_wish or is_close or mentions_recipient(segment):
+        return "intention"
+    if context.is_memorial and not list_outer_terms(segment) & CUES["repose"]:
+        return "intention"
+    return "joint_intention" if is_shared_wish(segment, context) else "wished_action"
