@@ -40,7 +40,7 @@ def list_layouts(statement: Statement) -> list[Layout]:
     layouts_by_end = [[Layout()]]
     for end in range(1, len(words) + 1):
         layouts: list[Layout] = []
-        for start in range(end):
+        for start in range(max(end - MAX_LINE_SYLLABLES, 0), end):
             # The sum is approximate, since "June 3" is longer than its two words.
             may_fit = (
                 MIN_STORY_LINE_SYLLABLES - 1 <= offsets[end] - offsets[start] <= MAX_LINE_SYLLABLES

@@ -11,6 +11,8 @@ from keepsong.engine.lyrics.writing.parsing.word_rules import LEFT, RIGHT, WordR
 
 # Bounds the parse time, which is quadratic in the length of the longest phrase.
 MAX_PHRASE_LENGTH = 30
+MAX_RUN_ON_PHRASE_LENGTH = 18
+MIN_RUN_ON_LENGTH = 50
 ROUNDING_TOLERANCE = 0.001
 
 
@@ -24,7 +26,8 @@ class Chart:
     def __init__(self, tokens: Sequence[Token]) -> None:
         self._tokens = tokens
         self._grammar = load_grammar()
-        max_length = min(len(tokens), MAX_PHRASE_LENGTH)
+        is_run_on = len(tokens) >= MIN_RUN_ON_LENGTH
+        max_length = min(len(tokens), MAX_RUN_ON_PHRASE_LENGTH if is_run_on else MAX_PHRASE_LENGTH)
         span_shape = (max_length + 1, len(tokens) + 1)
         rule_shape = (*span_shape, len(self._grammar.phrase_pair_rules.costs))
         # Indexed by span length, span start and symbol.
