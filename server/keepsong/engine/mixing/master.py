@@ -16,7 +16,7 @@ from keepsong.engine.mixing.loudness import (
 
 TARGET_LUFS = -14.0
 # A sample peak. Inter-sample peaks and AAC's coding error must fit between it and -1 dBTP.
-CEILING_DB = -2.4
+CEILING_DB = -3.2
 GAIN_ITERATION_COUNT = 4
 FADE_IN_SECONDS = 0.003
 FADE_OUT_SECONDS = 0.8
