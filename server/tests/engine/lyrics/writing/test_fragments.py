@@ -15,6 +15,7 @@ from tests.engine.lyrics.writing.helpers import FREE_IDEA, MEMORY, TRAIT, WISH, 
         ("held my hand and sang to me", "you held my hand and sang to me"),
         ("took her to the zoo", "I took you to the zoo"),
         ("took her six years to finish", "it took you six years to finish"),
+        ("the night we got locked out", "I remember the night we got locked out"),
         ("met at a bus stop", "we met at a bus stop"),
     ],
 )

@@ -33,6 +33,8 @@ def find_content_word_costs(previous_key: str, key: str, next_key: str) -> dict[
         return {"NOUN.s": PROHIBITIVE_COST, "MASS": PROHIBITIVE_COST, "INTRANSITIVE.p": STRONG_COST}
     if previous_key in SINGULAR_SUBJECTS and key.endswith("s") and "VERB" in find_lemmas(key):
         return {"NOUN.p": PROHIBITIVE_COST}  # "Nobody parks like him"
+    if key == "got" and next_key.endswith("ed"):  # "The night we got locked out"
+        return dict.fromkeys(("TRANSITIVE.past", "INTRANSITIVE.past"), 2 * STRONG_COST)
     return favor_noun(previous_key, key, next_key) or disfavor_noun(previous_key, key, next_key)
 
 

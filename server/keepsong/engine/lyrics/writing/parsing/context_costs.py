@@ -69,6 +69,8 @@ def find_function_word_costs(previous_key: str, key: str, next_key: str) -> dict
         return {"OBJECT": PROHIBITIVE_COST} if is_emphatic else {}
     if key in WORD_CLASSES["PREPOSITION"] and next_key in ("i", "he", "she", "we", "they"):
         return {"PREPOSITION": STRONG_COST}  # "Before I do"
+    if key in ("before", "until", "till") and next_key in ("everyone", "everybody", "everything"):
+        return {"PREPOSITION": 2 * STRONG_COST}  # "The summer before everyone left"
     if key in ("in", "on", "over") and next_key == "when":  # "Took her in when"
         return {"PREPOSITION": STRONG_COST}
     if key == "were" and previous_key == "," and next_key.endswith("ing"):

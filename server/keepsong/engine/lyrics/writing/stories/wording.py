@@ -42,7 +42,10 @@ def word_group(group: Group, frame_text: str) -> list[StoryWord]:
 
 
 def needs_comma(previous_segment: Node, segment: Node) -> bool:
-    is_noun_list = previous_segment.label == segment.label == "Noun" and segment.keys[0] != "every"
+    is_noun_list = previous_segment.label == segment.label == "Noun" and segment.keys[0] not in (
+        "every",
+        "that",
+    )
     is_command_list = previous_segment.symbol == segment.symbol == "Verb.p"
     return is_noun_list or is_command_list or segment.label == "Vocative"
 

@@ -2,7 +2,9 @@
 
 from dataclasses import dataclass
 
+from keepsong.engine.lyrics.writing.parsing.lexicon import is_mostly_noun
 from keepsong.engine.lyrics.writing.parsing.tree import Node
+from keepsong.engine.lyrics.writing.parsing.vocabulary import FUNCTION_WORDS
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
 from keepsong.engine.lyrics.writing.stories.purposes import Purpose
 from keepsong.engine.lyrics.writing.stories.vocabulary import (
@@ -45,6 +47,8 @@ class FrameContext:
 
 
 def is_verbless(segment: Node) -> bool:
+    if segment.symbol == "Verb.p":  # "Radio on" is a scene and not a command.
+        return is_mostly_noun(segment.keys[0]) and segment.keys[0] not in FUNCTION_WORDS
     return segment.label not in ("Clause", "Content", "Question", "Exclamation", "Verb")
 
 

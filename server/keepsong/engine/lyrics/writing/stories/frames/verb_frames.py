@@ -71,7 +71,7 @@ def choose_present_subject(phrase: Node, context: FrameContext) -> str:
     if (
         is_impersonal
         or (context.kind is not StoryKind.TRAIT and is_misread_noun(verb))
-        or mentions_recipient(phrase)
+        or (mentions_recipient(phrase) and verb.label != "TAKES_OBJECT_INFINITIVE")
     ):
         return "none"
     is_fact = list_terms([verb.word]) & CUES["stative_verbs"]
