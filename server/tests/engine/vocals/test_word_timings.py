@@ -1,8 +1,8 @@
 import numpy as np
 import pytest
 
-from benchmarks.vocal_measures import measure_timing_errors_seconds
 from benchmarks.vocal_scores import build_test_melody, build_vocal_score
+from benchmarks.word_boundaries import measure_timing_errors_seconds
 from keepsong.engine.composition.model import Voice
 from keepsong.engine.vocals.renderer import render_vocals
 from tests.engine.vocals.builders import build_line, render_lines
