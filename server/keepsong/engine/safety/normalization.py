@@ -1,18 +1,23 @@
-"""Reduction of text to the plain form that the policy's patterns match.
+"""Reduction of text to the plain form that the rules and the classifier read.
 
 The result is lowercase ASCII words with one separator between them: a space, a newline for a comma
 or line break, or " . " for the end of a sentence.
 """
 
 import re
+from collections.abc import Mapping
+from dataclasses import dataclass
+from functools import cache
 
 import regex
 from anyascii import anyascii
 
-from keepsong.engine.safety.policy import load_spellings
+from keepsong.engine.safety.policy import read_toml
 
 LAUGHING_EMOJI_PATTERN = re.compile("[😂🤣😆😅😜😝😛]")
 EMOJI_PATTERN = regex.compile(r"\p{Extended_Pictographic}")
+# Without its apostrophe, each of these contractions is another word.
+CONTRACTIONS = {"he'll": "he will", "we'll": "we will", "we're": "we are"}
 LOOKALIKE_LETTERS = str.maketrans("0134579@$!", "oieastgasi")
 INNER_LOOKALIKE_PATTERN = re.compile("(?<=[a-z])[0134579@$]+(?=[a-z])")
 SPACED_LETTERS_PATTERN = re.compile(r"(?<![a-z])[a-z]([ ._-])[a-z](?:\1[a-z])+(?![a-z])")
@@ -20,8 +25,23 @@ TOKEN_PATTERN = re.compile(r"[a-z0-9@$]+(?:[!*#]+[a-z0-9@$]+)*\**|[.!?;]|[,\n:(\
 SEPARATORS = {**dict.fromkeys(".!?;", "."), **dict.fromkeys(',\n:("', "\n")}
 
 
+@dataclass(frozen=True)
+class Spellings:
+    expansions: Mapping[str, str]
+    disguised_words: tuple[str, ...]  # Longest first.
+
+
+@cache
+def load_spellings() -> Spellings:
+    document = read_toml("spellings.toml")
+    disguised_words = sorted(document["disguised_words"].split(), key=len, reverse=True)
+    return Spellings(document["expansions"], tuple(disguised_words))
+
+
 def normalize_for_screening(text: str) -> str:
     ascii_text = anyascii(replace_emoji(text)).lower()
+    for contraction, expansion in CONTRACTIONS.items():
+        ascii_text = ascii_text.replace(contraction, expansion)
     ascii_text = SPACED_LETTERS_PATTERN.sub(join_spaced_letters, re.sub("['`]", "", ascii_text))
     tokens = TOKEN_PATTERN.findall(ascii_text)
     words = " ".join(SEPARATORS.get(token) or normalize_word(token) for token in tokens)

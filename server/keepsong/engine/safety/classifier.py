@@ -1,0 +1,74 @@
+"""The trained classifier, which averages recurrent networks and a linear model of word pairs."""
+
+from collections.abc import Mapping, Sequence
+from dataclasses import dataclass
+from functools import cache
+from pathlib import Path
+
+import numpy as np
+
+from keepsong.engine.safety.network import Array, Weights, compute_category_logits, encode_passages
+from keepsong.engine.safety.pairs import extract_pair_features
+from keepsong.engine.safety.passages import Tokens
+from keepsong.engine.safety.policy import DATA_DIRECTORY, Category
+
+MODEL_DIRECTORY = DATA_DIRECTORY / "model"
+PADDING_INDEX = 0
+UNKNOWN_INDEX = 1
+MIN_CANDIDATE_LOGIT = -3  # Below this, the linear model's score stands and the networks do not run.
+
+
+@dataclass(frozen=True)
+class Classifier:
+    word_indexes: Mapping[str, int]
+    pair_model: Weights
+    networks: Sequence[Weights]
+
+
+def score_passages(passages: Sequence[Tokens]) -> Array:
+    """Return the log-odds of a violation, with a row per passage and a column per Category."""
+    classifier = load_classifier()
+    indexes = index_words(passages, classifier.word_indexes, max(map(len, passages)))
+    pair_logits = run_pair_model(classifier.pair_model, indexes)
+    scores = np.repeat(pair_logits[:, None], len(Category), axis=1)
+    is_candidate = pair_logits >= MIN_CANDIDATE_LOGIT
+    if is_candidate.any():
+        logits = [run_network(weights, indexes[is_candidate]) for weights in classifier.networks]
+        scores[is_candidate] = (scores[is_candidate] + np.mean(logits, axis=0)) / 2
+    return scores
+
+
+def index_words(passages: Sequence[Tokens], word_indexes: Mapping[str, int], length: int) -> Array:
+    """Return a row of vocabulary indexes per passage, padded to length."""
+    indexes = np.full((len(passages), length), PADDING_INDEX)
+    for row, passage in zip(indexes, passages, strict=True):
+        row[: len(passage)] = [word_indexes.get(word, UNKNOWN_INDEX) for word in passage]
+    return indexes
+
+
+def run_network(weights: Weights, indexes: Array) -> Array:
+    vectors = weights["word_vectors"][indexes.T] * weights["scale"]
+    mask = indexes.T[..., None] != PADDING_INDEX
+    return compute_category_logits(weights, encode_passages(weights, vectors, mask))
+
+
+def run_pair_model(weights: Weights, indexes: Array) -> Array:
+    rows, buckets, values = extract_pair_features(weights["word_hashes"][indexes])
+    sums = np.bincount(rows, weights["bucket_weights"][buckets] * values, minlength=len(indexes))
+    logits: Array = sums * weights["scale"] + weights["bias"]
+    return logits
+
+
+@cache
+def load_classifier() -> Classifier:
+    words = (MODEL_DIRECTORY / "vocabulary.txt").read_text(encoding="utf-8").split()
+    return Classifier(
+        word_indexes={word: index for index, word in enumerate(words)},
+        pair_model=read_weights(MODEL_DIRECTORY / "pairs.npz"),
+        networks=[read_weights(path) for path in sorted(MODEL_DIRECTORY.glob("network_*.npz"))],
+    )
+
+
+def read_weights(path: Path) -> Weights:
+    with np.load(path) as archive:
+        return dict(archive)

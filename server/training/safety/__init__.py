@@ -1,0 +1,3 @@
+from pathlib import Path
+
+DATA_DIRECTORY = Path(__file__).parent / "data"
