@@ -114,7 +114,7 @@ def render_clip(score: Score, output_path: Path) -> None:
 
 
 def _render_voices(score: Score, seed: int, executor: Executor) -> Future[VocalMix]:
-    voices = mix_voices(render_vocals(score, seed), score)
+    voices = mix_voices(render_vocals(score, seed, executor), score)
     # Queued behind the remaining tracks, these effects run at the same time as the band's.
     return executor.submit(add_vocal_effects, voices, score)
 

@@ -2,6 +2,7 @@
 
 import ctypes
 import ctypes.util
+import threading
 from collections.abc import Iterator
 from contextlib import ExitStack, contextmanager
 from ctypes import c_char_p, c_double, c_int, c_void_p
@@ -23,6 +24,8 @@ INTEGER_SETTINGS = {
     b"synth.reverb.active": 0,  # The mix adds the effects.
     b"synth.chorus.active": 0,
 }
+# The first new_fluid_synth of a process initializes global modulators, without a lock.
+CREATION_LOCK = threading.Lock()
 # Function name: (result type, *argument types).
 SIGNATURES = {
     "new_fluid_settings": (c_void_p,),
@@ -90,7 +93,8 @@ def open_synthesizer(bank: int, program: int) -> Iterator[Synthesizer]:
         library.fluid_settings_setnum(settings, b"synth.sample-rate", SAMPLE_RATE)
         for name, value in INTEGER_SETTINGS.items():
             library.fluid_settings_setint(settings, name, value)
-        handle = library.new_fluid_synth(settings)
+        with CREATION_LOCK:
+            handle = library.new_fluid_synth(settings)
         cleanup.callback(library.delete_fluid_synth, handle)
         _load_preset(library, handle, bank, program)
         yield Synthesizer(library, handle)
