@@ -193,3 +193,35 @@ def test_wish_for_the_singers_own_anniversary_is_shared():
 def test_gerund_about_a_graduate_is_the_reason_for_pride():
     expected = "I'm proud of you for never giving up"
     assert rewrite_story("never giving up", TRAIT, occasion="graduation") == expected
+
+
+@pytest.mark.parametrize(
+    ("story", "occasion", "expected"),
+    [
+        ("took two buses every day", "graduation", "you took two buses every day"),
+        ("scored her first goal", "birthday", "you scored your first goal"),
+    ],
+)
+def test_milestone_without_a_subject_is_the_recipients(story, occasion, expected):
+    assert rewrite_story(story, occasion=occasion) == expected
+
+
+def test_warning_about_the_recipient_is_not_a_command_to_them():
+    assert rewrite_story("dont touch her tongs", TRAIT) == "I know not to touch your tongs"
+
+
+def test_participle_before_a_bare_noun_is_not_an_act():
+    assert rewrite_story("iced coffee in january", TRAIT) == "here's to iced coffee in January"
+
+
+def test_plural_noun_is_not_put_in_the_past_tense():
+    assert "tamales every" in rewrite_story("tamales every christmas eve", occasion="memorial")
+
+
+def test_wished_noun_that_ends_like_a_verb_gets_no_hope():
+    assert "hope" not in rewrite_story("a year with no hospital visits", WISH)
+
+
+def test_participle_after_a_comma_is_not_a_second_act():
+    expected = "I found you behind a shed, covered in mud"
+    assert rewrite_story("found her behind a shed, covered in mud") == expected

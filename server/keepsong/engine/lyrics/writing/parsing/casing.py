@@ -2,6 +2,7 @@
 
 from keepsong.engine.lyrics.writing.parsing.spelling import correct_spelling, is_common_word
 from keepsong.engine.lyrics.writing.parsing.vocabulary import (
+    CONTENT_WORDS,
     FUNCTION_WORDS,
     RESPELLINGS,
 )
@@ -69,6 +70,8 @@ def is_typed_name(words: list[str], index: int) -> bool:
         return len(word) <= MAX_ACRONYM_LENGTH and not is_common_word(stem)
     if index > 0:
         return True
+    if " ".join(words[:2]).lower() in CONTENT_WORDS["extra_nouns"]:  # "Med school"
+        return False
     is_name_prefix = len(stem) == 1 and stem != key  # As in "O'Brien".
     is_derived = stem.endswith(DERIVATION_SUFFIXES)
     return is_name_prefix or not (

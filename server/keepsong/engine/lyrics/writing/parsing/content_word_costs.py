@@ -33,6 +33,9 @@ def find_content_word_costs(previous_key: str, key: str, next_key: str) -> dict[
         return {"NOUN.s": PROHIBITIVE_COST, "MASS": PROHIBITIVE_COST, "INTRANSITIVE.p": STRONG_COST}
     if previous_key in SINGULAR_SUBJECTS and key.endswith("s") and "VERB" in find_lemmas(key):
         return {"NOUN.p": PROHIBITIVE_COST}  # "Nobody parks like him"
+    is_attributive = previous_key == "," and key in CONTENT_WORDS["attributive_participles"]
+    if is_attributive and next_key not in FUNCTION_WORDS:
+        return dict.fromkeys(("TRANSITIVE.past", "DITRANSITIVE.past"), PROHIBITIVE_COST)
     if key == "got" and next_key.endswith("ed"):  # "The night we got locked out"
         return dict.fromkeys(("TRANSITIVE.past", "INTRANSITIVE.past"), 2 * STRONG_COST)
     return favor_noun(previous_key, key, next_key) or disfavor_noun(previous_key, key, next_key)
@@ -44,6 +47,8 @@ def favor_noun(previous_key: str, key: str, next_key: str) -> dict[str, float]:
         return {"NOUN.s": -STRONG_COST, "NOUN.p": -STRONG_COST}
     if key in CONTENT_WORDS["body_parts"] and next_key in ("like", "of", "full", "in"):
         return dict.fromkeys(("INTRANSITIVE.s", "VERB.s"), PROHIBITIVE_COST)  # "Hands like shovels"
+    if previous_key == "," and next_key in ("every", "each") and "VERB" not in find_lemmas(key):
+        return dict.fromkeys(("INTRANSITIVE.s", "TRANSITIVE.s"), PROHIBITIVE_COST)
     if previous_key == "," and next_key == "better" and key not in CONTENT_WORDS["mostly_verbs"]:
         return dict.fromkeys(("VERB.p", "TRANSITIVE.p", "INTRANSITIVE.p"), PROHIBITIVE_COST)
     is_list_item = {previous_key, next_key} <= {",", "and"} and key in CONTENT_WORDS["mass_nouns"]
@@ -64,21 +69,15 @@ def disfavor_noun(previous_key: str, key: str, next_key: str) -> dict[str, float
         return {"NOUN.p": PROHIBITIVE_COST}
     if has_object or f"{key} {next_key}" in CONTENT_WORDS["verb_collocations"]:
         return {"NOUN.p": STRONG_COST}
-    if (
-        previous_key == "and"
-        and key.endswith("s")
-        and key[:-1] in CONTENT_WORDS["transitive_verbs"]
-    ):
+    is_transitive = key.endswith("s") and key[:-1] in CONTENT_WORDS["transitive_verbs"]
+    if previous_key == "and" and is_transitive:
         return dict.fromkeys(("NOUN.s", "NOUN.p", "MASS"), PROHIBITIVE_COST)  # "And means half"
     if previous_key == "," and key[:-1] in CONTENT_WORDS["family_titles"]:  # "Mums face"
         return {"NOUN.p": STRONG_COST}
     if key.endswith("ing") and previous_key not in FUNCTION_WORDS and next_key in VERB_FOLLOWERS:
         return {"NOUN.s": STRONG_COST, "MASS": STRONG_COST}  # "On fire trying to"
-    if (
-        previous_key == ","
-        and key in ("loved", "hated", "adored")
-        and next_key not in FUNCTION_WORDS
-    ):
+    is_attitude = key in ("loved", "hated", "adored")
+    if previous_key == "," and is_attitude and next_key not in FUNCTION_WORDS:
         return {"ADJECTIVE": PROHIBITIVE_COST, "VERB.en": PROHIBITIVE_COST}  # "Shy, loved cheese"
     return {}
 

@@ -22,6 +22,7 @@ from keepsong.engine.lyrics.writing.parsing.vocabulary import (
 CLAUSE_STARTS = frozenset("i you he she we they my your his her our their the".split())
 CLAUSE_BOUNDARIES = WORD_CLASSES["SUBORDINATOR"] | WORD_CLASSES["CONJUNCTION"] | {","}
 ITS_PREDICATE_STARTS = FUNCTION_WORDS - WORD_CLASSES["ADVERB 1.5"] | {"time"}
+LOCATING_VERBS = frozenset("be been being go going sat stayed stood went".split())
 GENERAL_SUBJECTS = frozenset("family friendship happiness home hope kindness life love".split())
 
 
@@ -54,6 +55,8 @@ def find_function_word_costs(previous_key: str, key: str, next_key: str) -> dict
         return {"PRONOUN.s": PROHIBITIVE_COST}
     if key in ("he", "she") and (next_key == "better" or "VERB" in find_lemmas(next_key)):
         return {} if next_key.endswith("ing") else {"SUBJECT_BE": PROHIBITIVE_COST}
+    if key == "there" and (next_key in FUNCTION_WORDS or previous_key in LOCATING_VERBS):
+        return {"POSSESSIVE": PROHIBITIVE_COST}  # "Get there first"
     if key == "too" and next_key in WORD_CLASSES["ADVERB"] | WORD_CLASSES["ADVERB 1.5"]:
         return {"PREPOSITION": PROHIBITIVE_COST}  # "Too soon" is not a misspelled "to soon".
     if key == "its" and (next_key in ITS_PREDICATE_STARTS or next_key.isdigit()):  # "Its so loud"

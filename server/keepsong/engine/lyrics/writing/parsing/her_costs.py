@@ -13,6 +13,7 @@ ORDINALS = frozenset("first second third fourth fifth last next".split())
 RELATIVE_TIMES = frozenset(
     "autumn fall month morning night spring summer time week weekend winter year".split()
 )
+OBJECT_STARTS = frozenset("a an her his it me my out the them up".split())
 PERCEPTION_VERBS = frozenset({"hear", "see", "watch"})
 
 
@@ -23,6 +24,8 @@ def find_her_costs(previous_key: str, next_key: str, later_key: str) -> dict[str
         return {"OBJECT": PROHIBITIVE_COST}
     if previous_key in WORD_CLASSES["PREPOSITION"] and is_plain_noun(next_key):
         return {"OBJECT": PROHIBITIVE_COST}  # "At her table"
+    if next_key in CONTENT_WORDS["usual_possessions"] and later_key not in OBJECT_STARTS:
+        return {"OBJECT": 2 * STRONG_COST}
     if previous_key == "and" and is_plain_noun(next_key):
         return {"OBJECT": STRONG_COST}  # "Her cooking and her gossip"
     is_idiom = any(f"{verb} {next_key}" in CONTENT_WORDS["object_idioms"] for verb in verbs)

@@ -43,6 +43,7 @@ COMPLEMENT_CATEGORIES = {
     "ditransitive_verbs": "DITRANSITIVE",
     "receiver_verbs": "TAKES_RECEIVER",
     "direction_verbs": "TAKES_DIRECTION",
+    "naming_verbs": "TAKES_NICKNAME",
     "list_verbs": "TAKES_LIST",
     "object_gerund_verbs": "TAKES_OBJECT_GERUND",
     "speech_verbs": "TAKES_SPEECH",
@@ -230,6 +231,8 @@ def list_modifier_readings(word: str) -> Iterator[Reading]:
         is_noun_first = "NOUN" in lemmas and not is_mostly_adjective(word)
         noun_cost = COMMON_COST if word in CONTENT_WORDS["noun_or_adjective"] else UNUSUAL_COST
         yield Reading("ADJECTIVE", noun_cost if is_noun_first else 0.0)
+    if word in CONTENT_WORDS["attributive_participles"]:
+        yield Reading("ADJECTIVE", 2 * COMMON_COST)
     if "ADV" in lemmas:
         is_manner = word.endswith("ly") and "ADJ" not in lemmas
         yield Reading("MANNER") if is_manner else Reading("ADVERB", UNUSUAL_COST)

@@ -88,6 +88,7 @@ def is_likely_typo(word: str, candidate: str) -> bool:
     is_doubling = DOUBLE_LETTER_PATTERN.sub(r"\1", word) == DOUBLE_LETTER_PATTERN.sub(
         r"\1", candidate
     )
-    is_omission = len(candidate) > len(word) >= MIN_LENGTH_FOR_OMISSION
+    is_long = len(word.removesuffix("s")) >= MIN_LENGTH_FOR_OMISSION
+    is_omission = is_long and len(candidate) > len(word)
     is_likely_edit = is_transposition or is_doubling or is_omission
     return word[0] == candidate[0] and (is_likely_edit or len(word) >= MIN_LENGTH_FOR_ANY_EDIT)

@@ -24,7 +24,8 @@ CHILD_PATTERN = re.compile(
 )
 # The words before an addressee's noun: "thank my big", but not "in front of my".
 INTRODUCTION_PATTERN = re.compile(
-    r"(^|\b(about|for|to|with|lost|(ask|los|lov|miss|roast|tell|thank|wish)(e|ing)?) )"
+    r"(^|\b(about|for|to|with|lost|(ask|los|lov|miss|roast|tell|thank|wish)(e|ing)?"
+    r"|calm|comfort|congratulate|encourage|get|help|motivate|remind|teach|welcome) )"
     r"((?P<determiner>my|our|the) (?P<modifiers>((?!and |for |to |of )[\w-]+ ){0,3}))?$"
 )
 
@@ -61,9 +62,8 @@ def read_first_person(words: list[str], recipient: Recipient) -> tuple[str, str]
         return "", read_name(
             [words[start].title() if is_title else words[start], *words[start + 1 :]]
         )
-    nouns = list(
-        takewhile(is_addressee_noun, [words[start].lower(), *words[start + 1 :]])
-    )  # "Baby boy"
+    # A relationship can have several nouns, as "baby boy" has.
+    nouns = list(takewhile(is_addressee_noun, [words[start].lower(), *words[start + 1 :]]))
     rest = words[start + len(nouns) :]
     if recipient.name and rest[0] == "'s":
         return "", ""

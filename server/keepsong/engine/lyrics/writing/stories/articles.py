@@ -17,12 +17,15 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import (
 DEFINITE_OPENINGS = frozenset(
     {"king of", "queen of", "life of", "life and", "salt of", "summer of", "winter of"}
 )
+BARE_OPENINGS = frozenset({"first class", "first grade", "first place", "first prize"})
 ABSTRACT_SUFFIXES = tuple("ance dom ence ery hood ion ism ity ment ness ude".split())
 
 
 def insert_article(phrase: Node, is_indefinite: bool) -> None:
     """Give a noun phrase such as "best hugs" or "road trip" the article that it lacks."""
     first_leaf = phrase.leaves[0]
+    if " ".join(phrase.keys[:2]) in BARE_OPENINGS:
+        return
     if is_superlative(first_leaf.key) or " ".join(phrase.keys[:2]) in DEFINITE_OPENINGS:
         insert_before(phrase, "the")
     elif lacks_article(phrase):
@@ -34,13 +37,14 @@ def lacks_article(phrase: Node) -> bool:
     first_leaf, head = phrase.leaves[0], find_head_noun(phrase)
     if first_leaf.key in ("a", "an", "the"):
         return False
+    if head and head.key in CUES["sound_gerunds"] and first_leaf.symbol == "NOUN.s":
+        return first_leaf is not head and not is_mass_noun(first_leaf.key)
     if head is None or head.symbol not in ("NOUN.s", "MASS") or is_mass_noun(head.key):
         return False
     is_gerund = head.key.endswith("ing") and "VERB" in find_lemmas(head.key)
     is_activity = is_gerund and head.key not in CUES["counted_ing_nouns"]
-    is_numbered = any(
-        leaf.start == head.end and leaf.key.isdigit() for leaf in phrase.leaves
-    )  # "Mile 20"
+    # As in "mile 20".
+    is_numbered = any(leaf.start == head.end and leaf.key.isdigit() for leaf in phrase.leaves)
     if is_activity or is_numbered or first_leaf.key in CUES["quantity_adjectives"]:
         return False
     if first_leaf is not head and first_leaf.key in CUES["counting_adjectives"]:

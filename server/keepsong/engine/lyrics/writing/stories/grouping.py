@@ -19,6 +19,7 @@ from keepsong.engine.lyrics.writing.stories.frames.noun_frames import is_descrip
 from keepsong.engine.lyrics.writing.stories.vocabulary import CUES
 
 MAX_GROUP_LENGTH = 36
+MAX_RELATIVE_LENGTH = 4
 MIN_CONJUNCT_SYLLABLES = MIN_LINE_SYLLABLES - 2  # "And you" makes it a line.
 REPEATABLE_SUBJECTS = frozenset({"I", "you", "we"})
 # Segments that continue the previous one even after a comma or "and".
@@ -89,7 +90,18 @@ def continues_group(group: Group, segment: Node, connectors: list[str]) -> bool:
     is_cut_off = group.leaves[-1].label == UNPARSED or group.leaves[-1].key in ("like", "time")
     # "Stuck in a Pringles can" parses as a clause, but real run-on clauses start less oddly.
     has_bare_subject = segment.label == "Clause" and segment.leaves[0].label in ("MASS", "NOUN")
-    return is_cut_off or has_bare_subject or segment.label not in INDEPENDENT_LABELS
+    is_dependent = segment.label not in INDEPENDENT_LABELS or may_be_relative(segment, group)
+    return is_cut_off or has_bare_subject or is_dependent
+
+
+def may_be_relative(segment: Node, group: Group) -> bool:
+    """Return whether a clause that runs on from a noun ends without an object: "she saved"."""
+    last_leaf = segment.leaves[-1]
+    is_intransitive = list_lemmas(last_leaf.key) & CONTENT_WORDS["intransitive_verbs"]
+    lacks_object = last_leaf.label == "INTRANSITIVE" and not is_intransitive
+    is_about_recipient = segment.label == "Clause" and segment.leaves[0].text == "you"
+    is_short = len(segment.leaves) <= MAX_RELATIVE_LENGTH
+    return group.leaves[-1].label == "NOUN" and is_about_recipient and is_short and lacks_object
 
 
 def is_doubtful_verb(verb: Node, group: Group) -> bool:
@@ -131,10 +143,7 @@ def split_conjuncts(group: Group) -> list[Group]:
 def split_contrast(group: Group) -> list[Group]:
     """Split "can't cook but brings me coffee", where "but bring" would fall under "can't"."""
     match list_conjuncts(group.head):
-        case [first, joint, last] if "but" in joint.keys and (first.form, last.form) == (
-            "past",
-            "s",
-        ):
+        case [Node(form="past") as first, joint, Node(form="s") as last] if "but" in joint.keys:
             return [
                 Group(first, group.connectors, subject="you"),
                 Group(last, joint.keys, group.tail, subject="you"),

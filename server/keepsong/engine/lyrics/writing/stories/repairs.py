@@ -13,10 +13,13 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import (
     PEOPLE,
     PERSON_NOUNS,
     list_relations,
+    list_terms,
 )
 
 MIN_LIST_LENGTH = 3  # Two nouns with a comma may be in apposition, as in "Rome, the best week".
 SUPERLATIVES = frozenset("best worst most first last same".split())
+AFTERTHOUGHT_OPENERS = frozenset("all especially even just maybe mostly not whatever".split())
+NON_ITEM_LABELS = frozenset({"ADJECTIVE", "TIME", "TAKES_GERUND"})
 PLACE_PREPOSITIONS = frozenset("at in on into from with".split())
 
 
@@ -40,6 +43,8 @@ def repair_segment(segment: Node) -> None:
                 node.omit_words()
             case "Vocative":
                 append_missing_comma(node)
+            case "RECIPIENT" if is_closing_address(node, segment):
+                segment.leaves[-2].suffix = ","
             case "Prepositional":
                 repair_place(node)
             case "Opener" if node.find_child("Subordinate") or node.text.endswith(" you"):
@@ -47,41 +52,41 @@ def repair_segment(segment: Node) -> None:
     separate_list_items(segment.leaves)
 
 
+def is_closing_address(mention: Node, segment: Node) -> bool:
+    """Return True for "we'll keep making them Tia", but not for "we call her Tia"."""
+    ends_with_object = [leaf.label for leaf in segment.leaves[-2:]] == ["OBJECT", "RECIPIENT"]
+    is_naming = list_terms(segment.keys) & {"call", "name", "nickname"}
+    is_sung_as_typed = mention.replacement is None and mention is segment.leaves[-1]
+    return ends_with_object and is_sung_as_typed and not is_naming
+
+
 def separate_list_items(leaves: list[Node]) -> None:
     """Turn "unicorns rainbows and glitter" into "unicorns, rainbows and glitter"."""
     for first, second, third in zip(leaves, leaves[1:], leaves[2:], strict=False):
         keys = {first.key, second.key}
+        if third.key != "and" or keys & FUNCTION_WORDS or first.label in NON_ITEM_LABELS:
+            continue
         is_alike = keys <= CUES["blessings"] or all(key.endswith("ing") for key in keys)
         is_plural = first.symbol == "NOUN.p" and second.label in ("NOUN", "MASS")
-        is_content = not keys & FUNCTION_WORDS and first.label not in (
-            "ADJECTIVE",
-            "TIME",
-            "TAKES_GERUND",
-        )
-        if (
-            third.key == "and"
-            and is_content
-            and (is_alike or (is_plural and not first.replacement))
-        ):
+        if is_alike or (is_plural and not first.replacement):
             first.suffix = ","
 
 
 def join_last_item(segment: Node, items: list[Node]) -> None:
     """Turn "tea, cats, naps" into "tea, cats and naps", unless the list goes on."""
-    if len(items) < 2 or items[0].find_ancestor("Subject"):
+    if len(items) < 2 or items[0].find_ancestor("Subject") or is_afterthought(items[-1]):
         return
     separator = segment.leaves[items[-1].start - segment.start - 1]
     next_keys = segment.keys[items[-1].end - segment.start :][:1]
-    is_afterthought = items[-1].keys[0] in (
-        "even",
-        "especially",
-        "not",
-        "just",
-        "mostly",
-        "whatever",
-    )
-    if separator.word == "," and not is_afterthought and not {"and", "but", ","} & set(next_keys):
+    if separator.word == "," and {"and", "but", ","}.isdisjoint(next_keys):
         separator.replacement = "and"
+
+
+def is_afterthought(item: Node) -> bool:
+    """Return True for "even naps", and for the participle of "found him, covered in fleas"."""
+    first_leaf = item.leaves[0]
+    is_participle = first_leaf.symbol == "INTRANSITIVE.past" and first_leaf.key.endswith("ed")
+    return is_participle or first_leaf.key in AFTERTHOUGHT_OPENERS
 
 
 def repair_subject(subject: Node) -> None:
@@ -99,9 +104,8 @@ def repair_possessive(noun: Node) -> None:
     is_person = list_relations(noun.word) & (PERSON_NOUNS | PEOPLE["descriptions"])
     is_owner = noun.key.endswith("s") and (is_duration or is_person)
     is_apposition = f"us {noun.key}" in noun.find_root().text  # "Taught us grandkids poker"
-    if (
-        is_owner and not is_apposition and phrase.keys[-1] not in FUNCTION_WORDS
-    ):  # Not "keeps her friends close".
+    has_possession = phrase.keys[-1] not in FUNCTION_WORDS  # Not "keeps her friends close".
+    if is_owner and has_possession and not is_apposition:
         is_plural = noun.key in PEOPLE["usually_plural"] and phrase.keys[0] not in ("every", "each")
         noun.replacement = f"{noun.word}'" if is_plural else f"{noun.word[:-1]}'s"
 

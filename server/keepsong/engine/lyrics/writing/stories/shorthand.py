@@ -8,7 +8,8 @@ SHORTHAND_REPLACEMENTS = {
     r"\b(?:(\d+)x|(?-i:x)(\d+))\b|(?<!\d) (?-i:x) (\d+)\b": r" \1\2\3 times",
     r"(?-i:\bX(\d+)\b)": r"X-\1",  # "BMW X5" at the end of a line would repeat the line.
     r"\b(s?he|we|i|they) use to\b": r"\1 used to",
-    r"\b((?:more|less|fewer) (?!and|or)\w+) (?=(?:more|less|fewer) )": r"\1, ",
+    r"\b((?:more|less|fewer)(?: (?!(?:and|or|but|with|for|of|to|no|than|is)\b)\w+){1,2})"
+    r" (?=(?:more|less|fewer) )": r"\1, ",
     r"\b(loves?|loved|likes?|liked|enjoys|hates|is|was|are) ?:(?![()DP]\B)": r"\1 ",
     r"(?m)^ ?\d[.)] |(?<= )[2-5]\) ": ". ",  # List numbers
     r"\b((big|good|bad|great|long) (?!and|or)\w+) (?=\2 )": r"\1, ",
@@ -23,6 +24,11 @@ SHORTHAND_REPLACEMENTS = {
     r"\b(\w*parents)(?= (?:\d+(?:st|nd|rd|th)|anniversary|wedding|golden)\b)": r"\1'",
     r"\b((?:the|my|a|her|his) drive) thru\b": r"\1-thru",
     r"\b((?:a|more|long|good) (?:lie|sleep)) (ins?)\b(?! (?:the|a|her|his|my|bed)\b)": r"\1-\2",
+    rf"{SENTENCE_START}(?=(?:promise|swear)\W*$)": " I ",
+    r"\b(under) (\d+s)\b": r"\1-\2",
+    r"\b(one|left|right|single|empty|red) (handed(?:ly)?)\b(?! (?:me|us|it|him|her|the|a)\b)": (
+        r"\1-\2"
+    ),
     r"\bin n out\b": "In-N-Out",
     r"\beach others\b": "each other's",
     r"\b((?:at|out of|round|back to) (?:my )?(?:mum|mom|dad|nan|gran|grandma|nana|nonna))s"

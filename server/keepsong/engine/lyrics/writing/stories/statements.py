@@ -91,14 +91,18 @@ def complete_group(group: Group, frame: str, context: FrameContext) -> None:
     """Set the verb forms and the small words that group needs after frame."""
     if group.head.label == "Verb" and frame in ("you", "we", "hoped_action"):
         conjugate_for_plural(group.head)
+    if frame == "warning":
+        group.head.leaves[0].replacement = "not to"
     if group.head.label == "Content":
         group.head.leaves[0].replacement = ""
     if frame != "none" and group.leaves[-1].key == "please" and context.kind is StoryKind.WISH:
         group.leaves[-1].is_omitted = group.leaves[-1].label in ("ADVERB", UNPARSED)
     is_continuing = list_terms(leaf.word for leaf in group.leaves) & CUES["continuing"]
+    is_in_past = context.is_memorial and context.kind is not StoryKind.WISH and not is_continuing
     for segment in (group.head, *group.tail):
         repair_segment(segment)
-        if context.is_memorial and context.kind is not StoryKind.WISH and not is_continuing:
+        may_be_noun = segment.symbol == "Verb.s" and segment is group.head and frame == "none"
+        if is_in_past and not may_be_noun:
             shift_to_past(segment)
     complete_fragment(group.head, frame)
 

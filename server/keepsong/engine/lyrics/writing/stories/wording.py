@@ -42,10 +42,8 @@ def word_group(group: Group, frame_text: str) -> list[StoryWord]:
 
 
 def needs_comma(previous_segment: Node, segment: Node) -> bool:
-    is_noun_list = previous_segment.label == segment.label == "Noun" and segment.keys[0] not in (
-        "every",
-        "that",
-    )
+    may_be_time = segment.keys[0] in ("every", "that")
+    is_noun_list = previous_segment.label == segment.label == "Noun" and not may_be_time
     is_command_list = previous_segment.symbol == segment.symbol == "Verb.p"
     return is_noun_list or is_command_list or segment.label == "Vocative"
 
@@ -53,11 +51,8 @@ def needs_comma(previous_segment: Node, segment: Node) -> bool:
 def get_frame_break_cost(frame_words: list[StoryWord]) -> float:
     if not frame_words:
         return 0.0
-    return (
-        AFTER_OPEN_FRAME_COST
-        if frame_words[-1].text.lower() in FUNCTION_WORDS
-        else AFTER_FRAME_COST
-    )
+    is_open = frame_words[-1].text.lower() in FUNCTION_WORDS
+    return AFTER_OPEN_FRAME_COST if is_open else AFTER_FRAME_COST
 
 
 def append_words(words: list[StoryWord], new_words: list[StoryWord], break_cost: float) -> None:

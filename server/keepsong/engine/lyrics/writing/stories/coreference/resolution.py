@@ -75,16 +75,7 @@ def resolve_pronoun(pronoun: Node, rival: Antecedent | None, discourse: Discours
         is_joint = rival is None and is_joint_reference(pronoun, discourse)
         return Referent.BOTH if is_joint else Referent.OTHER
     if rival is None:
-        may_be_owner = pronoun.key == "her" and discourse.get_next_key(pronoun) not in (
-            "a",
-            "an",
-            "the",
-        )
-        is_other = (
-            pronoun.key in ("her", "him", "them")
-            and not may_be_owner
-            and is_recipients_object(pronoun, discourse)
-        )
+        is_other = is_sure_object(pronoun, discourse) and is_recipients_object(pronoun, discourse)
         return Referent.OTHER if is_other else Referent.RECIPIENT
     if discourse.is_second_person or is_group_reference(rival, discourse):
         return Referent.OTHER
@@ -93,6 +84,12 @@ def resolve_pronoun(pronoun: Node, rival: Antecedent | None, discourse: Discours
     if pronoun.label == "OBJECT" and not is_reflexive(pronoun):
         return resolve_object(pronoun, rival, discourse)
     return resolve_possessive(pronoun, rival, discourse)
+
+
+def is_sure_object(pronoun: Node, discourse: Discourse) -> bool:
+    """Return False for a "her" that may be a possessive, whatever its parse."""
+    precedes_article = discourse.get_next_key(pronoun) in ("a", "an", "the")
+    return pronoun.key in ("him", "them") or (pronoun.key == "her" and precedes_article)
 
 
 def is_group_reference(rival: Antecedent, discourse: Discourse) -> bool:
@@ -108,9 +105,8 @@ def is_joint_reference(pronoun: Node, discourse: Discourse) -> bool:
     companions = {other.noun for other in discourse.antecedents if other.is_animate}
     is_pair = len(companions) == 1 and discourse.mentions_recipient(discourse.leaves)
     next_key = discourse.get_next_key(pronoun)
-    is_agent = pronoun.key == "them" and next_key.endswith(
-        ("ing", "together")
-    )  # "I saw them dancing"
+    # As in "I saw them dancing".
+    is_agent = pronoun.key == "them" and next_key.endswith(("ing", "together"))
     return is_pair and (is_agent or pronoun.key in ("they", "their"))
 
 

@@ -15,16 +15,28 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import (
     list_terms,
 )
 
+DEFINITE_LABELS = frozenset({"SUBJECT", "POSSESSIVE", "NAME"})
+DEFINITE_WORDS = frozenset("all everything that the these things this those".split())
 UNREAL_VERBS = frozenset({"could", "would", "had", "hadn't", "were"})  # "That he could see us"
 
 
 def choose_clause_frame(segment: Node, context: FrameContext) -> str:
-    if segment.keys[:2] in (["that", "time"], ["the", "time"]):
+    if segment.keys[:2] in (["that", "time"], ["the", "time"]) or is_recalled_time(
+        segment, context
+    ):
         return "recollection"
     if context.kind is not StoryKind.WISH or not is_unmarked_wish(segment, context):
         return "none"
     is_unreal = any(verb.key in UNREAL_VERBS for verb in list_head_verbs(segment))
     return "unreal_wish" if is_unreal else "hope"
+
+
+def is_recalled_time(clause: Node, context: FrameContext) -> bool:
+    """Return whether a memory that opens with "when" may have no main clause after all."""
+    subject = find_subject(clause)
+    has_sure_subject = subject is not None and subject.text in ("I", "you", "we")
+    is_opening = context.kind is StoryKind.MEMORY and context.starts_story
+    return is_opening and clause.keys[0] == "when" and not (has_sure_subject or "," in clause.keys)
 
 
 def is_unmarked_wish(segment: Node, context: FrameContext) -> bool:
@@ -50,7 +62,8 @@ def is_unmarked_wish(segment: Node, context: FrameContext) -> bool:
 
 
 def is_plain_event(clause: Node) -> bool:
-    is_definite = clause.leaves[0].label in ("SUBJECT", "POSSESSIVE", "DETERMINER", "NAME")
+    first_leaf = clause.leaves[0]
+    is_definite = first_leaf.label in DEFINITE_LABELS or first_leaf.key in DEFINITE_WORDS
     verb = list_head_verbs(clause)[0].key
     is_doubtful = verb in FUNCTION_WORDS or "," in clause.keys
     return is_definite and not is_doubtful and CUES["fact_markers"].isdisjoint(clause.keys)

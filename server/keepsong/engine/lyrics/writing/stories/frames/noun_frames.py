@@ -89,10 +89,18 @@ def choose_trait_frame(segment: Node, context: FrameContext) -> str:
         return "association"
     if is_own or segment.text.startswith(("your ", "the way ")):  # "The face you make"
         return "longing" if is_memorial else "admiration"
+    if is_memorial and is_rated_plural(segment):
+        return "missed_feature"
     # A memorial's noun may be a description, and a singular one after a clause a comment on it.
     may_be_comment = context.previous_subject and segment.form != "p"
     may_be_description = is_memorial or any(map(is_description, list_items(segment)))
     return "none" if may_be_description or may_be_comment or not is_thing(segment) else "toast"
+
+
+def is_rated_plural(segment: Node) -> bool:
+    """Return whether segment starts like "terrible jokes", and so can follow "your"."""
+    head = find_head_noun(list_items(segment)[0])
+    return segment.keys[0] in CUES["ratings"] and head is not None and head.form == "p"
 
 
 def is_thing(segment: Node) -> bool:
@@ -102,7 +110,8 @@ def is_thing(segment: Node) -> bool:
     is_unknown = first.label == "NAME" and len(list_items(segment)) == 1
     if first.key.endswith("s") and (is_unknown or is_modifier):
         return first.key in PROPER_SPELLINGS
-    return first.key not in ("no", "not", "every") and first.label != "NUMBER"
+    is_trait = first.label == "ADJECTIVE" and segment.keys[1:2] == [","]  # "Patient, bad ties"
+    return not (is_trait or first.key in ("no", "not", "every") or first.label == "NUMBER")
 
 
 def is_description(segment: Node) -> bool:

@@ -20,6 +20,7 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import (
     CUES,
     list_terms,
 )
+from keepsong.engine.options import Occasion
 
 SINGER_OBJECTS = frozenset({"me", "us"})
 SINGER_PATTERN = re.compile(
@@ -52,9 +53,19 @@ def choose_verb_frame(phrase: Node, context: FrameContext) -> str:
         return "none"
     if context.kind is StoryKind.WISH:
         return choose_action_frame(phrase, context)
+    if is_warning(phrase, context):
+        return "warning"
     is_habit = phrase.keys[1:2] == ["me"] or phrase.keys[0] in ("always", "still", "ain't")
     is_trait = context.kind is StoryKind.TRAIT and (is_habit or context.is_for_couple)
     return "you" if is_trait else "none"
+
+
+def is_warning(phrase: Node, context: FrameContext) -> bool:
+    """Return True for "don't touch his tongs", which is not addressed to the recipient."""
+    is_negative = phrase.keys[0] in ("don't", "never")
+    has_risky_verb = not CUES["risky_verbs"].isdisjoint(phrase.keys[1:3])
+    is_rewritten = any(leaf.replacement in ("you", "your") for leaf in phrase.leaves)
+    return context.kind is StoryKind.TRAIT and is_negative and has_risky_verb and is_rewritten
 
 
 def has_singer_subject(phrase: Node) -> bool:
@@ -112,7 +123,21 @@ def choose_past_subject(phrase: Node, verbs: set[str], context: FrameContext) ->
         return "you_were" if is_passive(phrase) else "you"
     if context.tells_beginning and is_passive(phrase):
         return "we_were"
-    return "we" if terms & JOINT_WORDS or verbs & CUES["joint_verbs"] else "none"
+    if terms & JOINT_WORDS or verbs & CUES["joint_verbs"]:
+        return "we"
+    return "you" if is_recipients_act(terms, verbs, context) else "none"
+
+
+def is_recipients_act(terms: set[str], verbs: set[str], context: FrameContext) -> bool:
+    """Return True for "scored his first goal", and for a graduate's "took two buses"."""
+    if not context.starts_story or verbs & CUES["onlooker_verbs"]:
+        return False
+    if context.occasion is Occasion.GRADUATION:
+        return terms.isdisjoint({"i", "my", "to your"})
+    is_milestone = "your first" in terms and terms.isdisjoint({"to your", "at your", "for your"})
+    return is_milestone or (
+        context.is_memorial and {"used to", "my"} <= terms and "your" not in terms
+    )
 
 
 def is_passive(phrase: Node) -> bool:

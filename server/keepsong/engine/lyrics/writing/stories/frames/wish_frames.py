@@ -44,9 +44,8 @@ def is_misread_command(segment: Node) -> bool:
 def is_part_of_saying(segment: Node, context: FrameContext) -> bool:
     """Return True for the nouns of "new city, same idiot" and "thirty, flirty and thriving"."""
     first_item = list_items(segment)[0]
-    is_age = [leaf.label for leaf in first_item.leaves] == ["NUMBER"] or first_item.keys[
-        -1
-    ] == "digits"
+    is_number = [leaf.label for leaf in first_item.leaves] == ["NUMBER"]
+    is_age = is_number or first_item.keys[-1] == "digits"
     is_later_item = segment.start > 1 or (segment.keys[0] == "just" and not context.starts_story)
     is_bare = lacks_article(first_item) or len(segment.leaves) == 1
     is_motto = segment.text.endswith("at a time")
@@ -55,10 +54,14 @@ def is_part_of_saying(segment: Node, context: FrameContext) -> bool:
 
 def is_wished_agent(segment: Node) -> bool:
     """Return True for "Liverpool to win" and "her knee to heal", but not for "time to rest"."""
-    reduced = segment.find_child("Reduced")
+    item = list_items(segment)[0]
+    reduced = segment.find_child("Reduced") or item.find_child("Reduced")
+    if not (reduced and reduced.find_child("Infinitive")):
+        return False
+    if segment.keys[0] == "the":
+        return CUES["resources"].isdisjoint(segment.keys[: reduced.start - segment.start])
     is_definite = segment.leaves[0].label in ("NAME", "POSSESSIVE")
-    is_agent = is_definite or segment.keys[0] in {"everything", *PEOPLE["usually_plural"]}
-    return bool(is_agent and reduced and reduced.find_child("Infinitive"))
+    return is_definite or segment.keys[0] in {"everything", *PEOPLE["usually_plural"]}
 
 
 def can_be_given(segment: Node) -> bool:
