@@ -1,5 +1,6 @@
 """Syllable counts and rhyme. Pronunciation hints are ignored, so they never change the words."""
 
+import re
 from dataclasses import dataclass
 from enum import IntEnum
 from functools import cached_property, lru_cache
@@ -11,6 +12,7 @@ MIN_LINE_SYLLABLES = 5
 MAX_LINE_SYLLABLES = 13
 MAX_PAIR_DIFFERENCE = 2  # In syllables, between two lines that rhyme.
 CACHE_SIZE = 50_000
+DIGIT_OR_PERIOD_PATTERN = re.compile(r"[\d.]")
 # Two consonants are related if they share a manner and a voicing, or differ only in voicing.
 CONSONANT_FAMILIES = tuple(
     frozenset(family.split())
@@ -67,9 +69,9 @@ def list_syllables(text: str) -> tuple[Syllable, ...]:
 @lru_cache(CACHE_SIZE)
 def count_syllables(text: str) -> int:
     # Only numerals and abbreviations depend on their neighbors, as in "May 5" and "Dr. Lee".
-    if any(character.isdigit() or character == "." for character in text):
+    if DIGIT_OR_PERIOD_PATTERN.search(text):
         return len(list_syllables(text))
-    return sum(len(list_syllables(word)) for word in text.split())
+    return sum(map(len, map(list_syllables, text.split())))
 
 
 def have_similar_length(first_line: str, second_line: str) -> bool:

@@ -16,7 +16,7 @@ from keepsong.engine.lyrics.writing.stories.model import Story
 from keepsong.engine.safety.screening import find_violation
 
 MAX_DRAFT_COUNT = 3
-TEMPERATURE = 0.6
+TEMPERATURE = 0.7
 # Songs without stories differ only in their bank lines, so they sample them more evenly.
 STORYLESS_TEMPERATURE = 1.1
 # Tried in order until the song fits its length.
@@ -60,7 +60,7 @@ def write_fitting_draft(
     stream: random.Random,
 ) -> Draft:
     for syllable_cost in SYLLABLE_COSTS:
-        plan = plan_song(options, syllable_cost)
+        plan = plan_song(options, syllable_cost, length.max_verse_count)
         picker = PhrasePicker(stream, TEMPERATURE if plan.placements else STORYLESS_TEMPERATURE)
         draft = DraftWriter(plan, catalog, picker).write_draft(length)
         if draft.fits(length):

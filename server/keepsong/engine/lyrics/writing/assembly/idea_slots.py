@@ -1,5 +1,6 @@
 """The slots that are whole lines of a free idea's chorus."""
 
+import re
 from collections.abc import Sequence
 
 from keepsong.engine.lyrics.writing.assembly.candidates import Filler, Slots
@@ -15,9 +16,13 @@ from keepsong.engine.lyrics.writing.stories.purposes import Purpose
 from keepsong.engine.request import SongRequest
 
 MESSAGE_BONUS = 3.5
+# The first 120 characters, and the rest of their last phrase. A slot takes no later words.
+OPENING_PATTERN = re.compile(r"^.{,120}[^,.!?\n]{,80}", re.DOTALL)
 
 
 def build_idea_slots(request: SongRequest, purpose: Purpose, name: str, ending: Story) -> Slots:
+    openings = [OPENING_PATTERN.findall(story)[0] for story in request.stories]
+    request = request.model_copy(update={"stories": openings})  # Bounds the parse time.
     hook, message = find_hook(request), find_message(request)
     images = [] if name or purpose.address else list_image_lines(request)
     last_refrain = write_dedication(name) if name else message or hook

@@ -47,13 +47,20 @@ class Position(NamedTuple):
         return rhyme_cost + (0 < self.line_count < MIN_VERSE_LINES) * filling_cost
 
 
+class SectionLimits(NamedTuple):
+    """The sections that a story can be sung in."""
+
+    verse_count: int
+    allows_bridge: bool
+
+
 class StanzaShape(NamedTuple):
     """All that the possible placements of a stanza depend on."""
 
     line_count: int
     has_rhyme: bool
     starts_story: bool
-    allows_bridge: bool
+    limits: SectionLimits
 
 
 class SongPlan(NamedTuple):
@@ -67,11 +74,14 @@ class SongPlan(NamedTuple):
 Plans = dict[Position, SongPlan]  # The cheapest plan that reaches each position.
 
 
-def plan_song(stories: Sequence[StoryOptions], syllable_cost: float) -> SongPlan:
+def plan_song(
+    stories: Sequence[StoryOptions], syllable_cost: float, max_verse_count: int
+) -> SongPlan:
     """Return the cheapest plan. A higher syllable_cost gives a denser and then a shorter song."""
     plans = {Position(0, 0, ends_with_rhyme=True): SongPlan(0, ())}
     for options in stories:
-        plans = add_story(plans, options, syllable_cost, allows_bridge=options is stories[-1])
+        limits = SectionLimits(max_verse_count, allows_bridge=options is stories[-1])
+        plans = add_story(plans, options, syllable_cost, limits)
 
     def get_final_cost(position: Position) -> float:
         bridge_cost = 0 if position.section_index == BRIDGE_INDEX else EMPTY_BRIDGE_COST
@@ -81,16 +91,14 @@ def plan_song(stories: Sequence[StoryOptions], syllable_cost: float) -> SongPlan
 
 
 def add_story(
-    plans: Plans, options: StoryOptions, syllable_cost: float, allows_bridge: bool
+    plans: Plans, options: StoryOptions, syllable_cost: float, limits: SectionLimits
 ) -> Plans:
     plans_by_index: list[Plans] = [plans, *({} for _ in options.story)]
     for index, stanzas in enumerate(options.stanzas):
         sources = plans_by_index[index]
         omit_statement(sources, plans_by_index[index + 1], get_omission_cost(options.story, index))
         for stanza, stanza_cost in price_stanzas(stanzas, syllable_cost):
-            shape = StanzaShape(
-                stanza.line_count, stanza.closing.has_rhyme, index == 0, allows_bridge
-            )
+            shape = StanzaShape(stanza.line_count, stanza.closing.has_rhyme, index == 0, limits)
             targets = plans_by_index[index + len(stanza.statements)]
             add_stanza(sources, targets, stanza, stanza_cost, shape)
     return plans_by_index[-1]
@@ -128,18 +136,18 @@ def price_stanzas(stanzas: Iterable[Stanza], syllable_cost: float) -> list[tuple
 def list_moves(position: Position, shape: StanzaShape) -> Mapping[Position, float]:
     """Return the position after each possible placement of a stanza, with the placement's cost."""
     section_index, line_count, _ = position
-    added_count, has_rhyme, starts_story, allows_bridge = shape
+    added_count, has_rhyme, starts_story, limits = shape
     is_in_bridge = section_index == BRIDGE_INDEX
     moves = {}
     if line_count + added_count <= (MAX_BRIDGE_LINES if is_in_bridge else MAX_VERSE_LINES):
         cost = SHARED_VERSE_COST if starts_story and line_count else 0
         moves[Position(section_index, line_count + added_count, has_rhyme)] = cost
-    if line_count and section_index + 1 < MAX_VERSE_COUNT:
+    if line_count and section_index + 1 < limits.verse_count:
         cost = (not starts_story) * SPLIT_STORY_COST + (section_index > 0) * THIRD_VERSE_COST
         moves[Position(section_index + 1, added_count, has_rhyme)] = (
             cost + position.section_end_cost
         )
-    if allows_bridge and not is_in_bridge and added_count <= MAX_BRIDGE_LINES:
+    if limits.allows_bridge and not is_in_bridge and added_count <= MAX_BRIDGE_LINES:
         moves[Position(BRIDGE_INDEX, added_count, has_rhyme)] = position.section_end_cost
     return moves
 

@@ -42,6 +42,16 @@ INFANT_RELATIONSHIP_PATTERN = r"(?i)\b(baby(?! (bro|sis|cousin))|infant|newborn|
 INFANT_STORY_PATTERN = (
     r"(?i)\b(stillborn|born sleeping|miscarri|only (had|lived) (\w+ ){1,3}(hours|days|weeks)\b)"
 )
+CIRCUMSTANCE_PATTERNS = {
+    "apart": re.compile(
+        r"(?i)\b(deploy|long.distance|overseas|abroad|(far|miles|moved|moving) away|lived? closer"
+        r"|(comes?|coming) (home|back)|miss (you|u|her|him|them)\b|(talk|speak) again|facetime)"
+    ),
+    "young": re.compile(
+        r"(?i)\b(kindergarten|pre-?school|nursery|toddler|tedd(y|ies)|big school|first grade"
+        r"|first (steps|word|tooth)|training wheels|stabili[sz]ers|potty|bedtime|dinosaur|unicorn)"
+    ),
+}
 NAMED_ACQUAINTANCES = frozenset(
     "boss coach colleague coworker mentor neighbor neighbour student teacher teammate".split()
 )
@@ -86,6 +96,12 @@ def find_relation(recipient: Recipient) -> str:
     is_known = bond and list_relations(noun) & (PERSON_NOUNS | PEOPLE["pet"])
     is_plain = PEOPLE["mention_adjectives"].issuperset(modifiers)
     return noun if is_direct and is_plain and (is_known or noun in NAMED_ACQUAINTANCES) else ""
+
+
+def find_circumstances(request: SongRequest) -> set[str]:
+    """Return the tags for a recipient who may be far away, or a young child."""
+    text = " ".join(request.stories)
+    return {tag for tag, pattern in CIRCUMSTANCE_PATTERNS.items() if pattern.search(text)}
 
 
 def is_infant(request: SongRequest) -> bool:

@@ -7,26 +7,30 @@ from keepsong.engine.lyrics.writing.assembly.candidates import Filler, Slots
 from keepsong.engine.lyrics.writing.assembly.idea_slots import build_idea_slots
 from keepsong.engine.lyrics.writing.assembly.motif_slots import (
     build_motif_slots,
-    build_wish_slots,
     list_motifs,
-    list_trait_lines,
+    list_single_details,
 )
 from keepsong.engine.lyrics.writing.assembly.names import choose_address, shorten_name
-from keepsong.engine.lyrics.writing.assembly.request_facts import find_request_facts, is_infant
-from keepsong.engine.lyrics.writing.prosody import (
-    count_syllables,
+from keepsong.engine.lyrics.writing.assembly.request_facts import (
+    find_circumstances,
+    find_request_facts,
+    is_infant,
 )
+from keepsong.engine.lyrics.writing.prosody import count_syllables
 from keepsong.engine.lyrics.writing.stories.model import Story, StoryKind
 from keepsong.engine.lyrics.writing.stories.purposes import find_purpose
 from keepsong.engine.lyrics.writing.stories.recipient import Recipient
 from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE
-from keepsong.engine.options import Occasion
+from keepsong.engine.options import Mood, Occasion
 from keepsong.engine.request import SongRequest
 
 MAX_SHORT_NAME_SYLLABLES = 6
 MAX_CHILD_AGE = 12
 FACT_BONUSES = {"relation": 0.4, "date": 1.6, "count": 2.6}
 DEFAULT_ADDRESS = "my dear"
+# The other occasions tell of a person's traits in the past tense.
+PRESENT_OCCASIONS = frozenset({Occasion.BIRTHDAY, Occasion.ANNIVERSARY, Occasion.JUST_BECAUSE})
+LIGHT_MOODS = frozenset({Mood.PLAYFUL, Mood.JOYFUL})  # Their jokes suit no song with a hardship.
 
 
 @dataclass(frozen=True)
@@ -60,14 +64,14 @@ def build_song_context(
     flags = {
         "couple": recipient.is_plural,
         "infant": recipient.has_died and is_infant(request),
+        "troubled": request.occasion in PRESENT_OCCASIONS and has_present_hardship(stories),
         "young": any(int(age.text) <= MAX_CHILD_AGE for age in slots.get("age", ())),
     }
     tags = {choose_bond_tag(request, recipient), *(tag for tag in flags if flags[tag])}
     wish_motifs = [] if recipient.has_died else list_motifs(stories, StoryKind.WISH)
     motif_slots = {
         **build_motif_slots(list_motifs(stories, StoryKind.MEMORY, StoryKind.TRAIT)),
-        **build_wish_slots(wish_motifs),
-        "trait_line": list_trait_lines(stories)[:1],
+        "wished": list_single_details(wish_motifs),
     }
     return SongContext(name, list_common_tags(request, name, stories) | tags, slots, motif_slots)
 
@@ -98,7 +102,16 @@ def list_common_tags(request: SongRequest, name: str, stories: Sequence[Story]) 
         "solemn": any("hardship" in tones for tones in tone_sets),
         "helped": any({"hardship", "support"} <= tones for tones in tone_sets),
     }
-    return frozenset({request.occasion, request.mood, *(tag for tag in flags if flags[tag])})
+    tags = {request.occasion, *find_circumstances(request), *(tag for tag in flags if flags[tag])}
+    is_mood_unsuitable = flags["solemn"] and request.mood in LIGHT_MOODS
+    return frozenset(tags if is_mood_unsuitable else {*tags, request.mood})
+
+
+def has_present_hardship(stories: Sequence[Story]) -> bool:
+    statements = (statement for story in stories for statement in story)
+    return any(
+        "hardship" in item.tones and item.kind is not StoryKind.MEMORY for item in statements
+    )
 
 
 def choose_bond_tag(request: SongRequest, recipient: Recipient) -> str:

@@ -10,6 +10,7 @@ from keepsong.engine.request import SongRequest
 # A sung line takes two bars, so these counts give about three minutes at each tempo.
 TARGET_LINE_COUNTS = {Tempo.SLOW: 26, Tempo.MEDIUM: 26, Tempo.FAST: 32}
 MAX_LINE_COUNTS = {Tempo.SLOW: 32, Tempo.MEDIUM: 44, Tempo.FAST: 44}
+MAX_VERSE_COUNTS = {Tempo.SLOW: 2, Tempo.MEDIUM: 3, Tempo.FAST: 3}
 MAX_SYLLABLE_COUNTS = {Tempo.SLOW: 330, Tempo.MEDIUM: 400, Tempo.FAST: 400}
 RAPPED_EXTRA_LINE_COUNT = 8  # A rapped line takes one bar.
 
@@ -19,6 +20,7 @@ class SongLength:
     target_line_count: int  # Bank lines fill a song up to this; only stories take it further.
     max_line_count: int
     max_syllable_count: int
+    max_verse_count: int
 
 
 def choose_length(request: SongRequest) -> SongLength:
@@ -27,7 +29,10 @@ def choose_length(request: SongRequest) -> SongLength:
     if not is_light and request.genre is Genre.HIP_HOP and request.tempo is Tempo.MEDIUM:
         line_count += RAPPED_EXTRA_LINE_COUNT
     return SongLength(
-        line_count, MAX_LINE_COUNTS[request.tempo], MAX_SYLLABLE_COUNTS[request.tempo]
+        line_count,
+        MAX_LINE_COUNTS[request.tempo],
+        MAX_SYLLABLE_COUNTS[request.tempo],
+        MAX_VERSE_COUNTS[request.tempo],
     )
 
 

@@ -3,16 +3,16 @@
 import re
 from collections.abc import Sequence
 
-from keepsong.engine.lyrics.writing.assembly.candidates import (
-    Candidate,
-)
+from keepsong.engine.lyrics.writing.assembly.candidates import Candidate
 from keepsong.engine.lyrics.writing.assembly.catalog import PhraseCatalog
 from keepsong.engine.lyrics.writing.assembly.closings import LeadIn
 from keepsong.engine.lyrics.writing.assembly.stanza_tags import list_stanza_tags, list_stanza_topics
 from keepsong.engine.lyrics.writing.bank.phrases import LINE_SEPARATOR
 from keepsong.engine.lyrics.writing.stories.model import Statement, StoryKind
+from keepsong.engine.lyrics.writing.stories.motifs.model import MotifKind
 
 COMPOUND_PATTERN = re.compile(r",| (and|but) ")
+NAMED_KINDS = (MotifKind.PLACE, MotifKind.TITLE)
 TOPIC_BONUS = 3.0
 PLAIN_LEAD_IN_COST = 1.0  # Without a pattern, the two halves of the sentence fit loosely.
 
@@ -22,9 +22,11 @@ class StanzaPhrases:
         self._statements = statements
         self._catalog = catalog
         self._kind = statements[-1].kind
-        self._topics = list_stanza_topics(statements)
         self._answer_collection = f"answers/{self._kind.answer_kind}"
         self.tags = list_stanza_tags(statements)
+        if self._kind is StoryKind.WISH and "troubled" in catalog.context.tags:
+            self.tags = self.tags - {"pleasant"} | {"hardship"}
+        self._topics = list_stanza_topics(statements, self.tags)
 
     def list_intros(self) -> list[Candidate]:
         tags = list_stanza_tags(self._statements[:1]) | (self.tags & {"hardship"})
@@ -66,12 +68,12 @@ class StanzaPhrases:
 
     def list_lead_ins(self, line: str) -> list[LeadIn]:
         """Return the lead-ins that follow line, and whose sentence can end with a rhyme for it."""
-        # A lead-in does not repeat a thing from the line just before it.
+        # A lead-in does not repeat a name from the line just before it.
         motifs = tuple(
             motif
             for statement in self._statements
             for motif in statement.motifs
-            if motif.text.split()[-1] not in line and statement.kind is self._kind
+            if motif.kind in NAMED_KINDS and motif.text not in line and statement.kind is self._kind
         )
         general_lead_ins = self._catalog.list_candidates("answers/lead_ins", self.tags, motifs)
         return [

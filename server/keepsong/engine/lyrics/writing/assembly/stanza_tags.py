@@ -29,8 +29,10 @@ WISH_TAG_PATTERNS = {
     "repetition": re.compile(r"\b(?<!no )(?<!one )(more(?! than)|another \w+ years)\b"),
 }
 JOURNEY_PATTERN = re.compile(r"\b(see|visit|take you|holiday|vacation|trip|cruise|travel)\b")
+# A trait without this, such as "I love your laugh", has no verb for "and you always will".
+RECIPIENT_CLAUSE_PATTERN = re.compile(r"\byou('\w+)? \w")
 # Tones that apply to a whole stanza when any of its statements has them.
-LASTING_TONES = frozenset({"hardship", "death", "meeting", "lesson"})
+LASTING_TONES = frozenset({"hardship", "death", "negative", "meeting", "lesson"})
 # Tones that restrict only the answers to a trait.
 TRAIT_TONES = frozenset({"third_party", "declaration"})
 
@@ -41,8 +43,11 @@ def list_stanza_tags(statements: Sequence[Statement]) -> Tags:
     last = statements[-1]
     tones = frozenset[str]().union(*(statement.tones for statement in statements))
     tags = last.tones | (tones & LASTING_TONES) | {last.kind.value, last.kind.answer_kind}
+    # Fond lines need evidence: a statement with no known subject may be sad by implication.
+    if (last.topics or last.motifs) and tags.isdisjoint({"hardship", "negative"}):
+        tags |= {"pleasant"}
     if last.kind is StoryKind.TRAIT:
-        return tags
+        return tags if RECIPIENT_CLAUSE_PATTERN.search(last.text) else tags | {"nominal"}
     if last.kind is not StoryKind.WISH:
         return tags - TRAIT_TONES
     wish_tags = [tag for tag, pattern in WISH_TAG_PATTERNS.items() if pattern.search(last.text)]
@@ -56,9 +61,9 @@ def classify_wish(text: str) -> str:
     return "hope" if WISH_PATTERN.search(text) else "declaration"
 
 
-def list_stanza_topics(statements: Sequence[Statement]) -> Tags:
+def list_stanza_topics(statements: Sequence[Statement], tags: Tags) -> Tags:
     """Return the topics of the last sentence. "We met on a train" has none."""
-    if not list_stanza_tags(statements).isdisjoint({"meeting", "hardship"}):
+    if not tags.isdisjoint({"meeting", "hardship"}):
         return frozenset()
     last = statements[-1]
     previous = statements[-2] if last.continues_sentence and len(statements) > 1 else last

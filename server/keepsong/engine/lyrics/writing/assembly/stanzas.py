@@ -60,6 +60,8 @@ def list_opening_stanzas(
     passages = [Layout()]
     for end in range(1, len(story) + 1):
         passages = extend_passages(passages, layouts[end - 1])
+        if not passages:
+            return
         interruption_cost = get_interruption_cost(story[end]) if end < len(story) else 0
         phrases = StanzaPhrases(story[:end], catalog)
         for passage in passages:

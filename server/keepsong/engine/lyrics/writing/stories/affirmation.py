@@ -5,7 +5,7 @@ from itertools import pairwise
 
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.stories.motifs.vocabulary import MOTIF_WORDS
-from keepsong.engine.lyrics.writing.stories.tones import find_tones, is_affirmative
+from keepsong.engine.lyrics.writing.stories.tones import find_trouble_tones, is_affirmative
 from keepsong.engine.lyrics.writing.stories.vocabulary import list_terms
 
 CLAUSE_JOINERS = frozenset(", and but when after because even until so".split())
@@ -17,7 +17,7 @@ def has_blocker(leaves: Sequence[Node]) -> bool:
     # "Gives up chocolate" has a blocker, but "never gives up" has none.
     keys = [leaf.key for leaf in leaves]
     terms = list_terms(key for previous, key in pairwise(["", *keys]) if previous != "never")
-    return "hardship" in find_tones(leaves) or not terms.isdisjoint(MOTIF_WORDS["blockers"])
+    return "hardship" in find_trouble_tones(leaves) or not terms.isdisjoint(MOTIF_WORDS["blockers"])
 
 
 def list_affirmed_leaves(leaves: Sequence[Node]) -> Sequence[Node]:

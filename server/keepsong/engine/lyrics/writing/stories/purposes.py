@@ -6,6 +6,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from functools import cache
 
+from keepsong.engine.lyrics.writing.stories.hardship import find_word_tones
 from keepsong.engine.lyrics.writing.stories.vocabulary import (
     CUES,
     DATA_DIRECTORY,
@@ -60,16 +61,27 @@ DEFAULT_PURPOSE = PURPOSES["story"]
 
 def find_purpose(request: SongRequest) -> Purpose:
     """Return the first purpose that matches a free idea."""
-    matches = (purpose for purpose in PURPOSES.values() if matches_request(purpose, request))
+    cues = find_excluding_cues(request.stories)
+    matches = (
+        purpose
+        for purpose in PURPOSES.values()
+        if cues.isdisjoint(purpose.excluding_cues) and matches_request(purpose, request)
+    )
     return next(matches, DEFAULT_PURPOSE)
+
+
+def find_excluding_cues(stories: Sequence[str]) -> frozenset[str]:
+    """Return the tones of any of stories, and whether the subject tells of dislike or sadness."""
+    word_lists = [tuple(re.findall(r"[\w']+|,", text.replace("’", "'"))) for text in stories]
+    subject_terms = list_terms(word for words in word_lists[:1] for word in words)
+    subject_cues = frozenset(cue for cue in ("dislike", "sadness") if subject_terms & CUES[cue])
+    return subject_cues.union(*map(find_word_tones, word_lists))
 
 
 def matches_request(purpose: Purpose, request: SongRequest) -> bool:
     if purpose.moods and request.mood not in purpose.moods:
         return False
     subject, _, message, *_ = (*request.stories, "", "", "")
-    if any(list_terms(re.findall(r"\w+", subject)) & CUES[cue] for cue in purpose.excluding_cues):
-        return False
     relationship_line = f"\nmy {request.relationship}" if request.relationship else ""
     return (
         has_match(purpose.subject_pattern, subject + relationship_line)

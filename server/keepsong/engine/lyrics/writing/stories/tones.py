@@ -9,6 +9,7 @@ from keepsong.engine.lyrics.writing.parsing.syntax import find_head_noun, find_s
 from keepsong.engine.lyrics.writing.parsing.tokens import join_words
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.stories.frames.context import FrameContext
+from keepsong.engine.lyrics.writing.stories.hardship import find_word_tones
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
 from keepsong.engine.lyrics.writing.stories.vocabulary import (
     CUES,
@@ -26,31 +27,31 @@ SHARED_PATTERN = re.compile(
 SACRIFICE_PATTERN = re.compile(r"^you\b.*\b(so (that )?(I|we) could|pay for (my|our)|for (me|us)$)")
 # "You left too soon", but not "you left me the crust".
 DEPARTURE_PATTERN = re.compile(r"\byou left\b(?! (me |us )?(a|an|the|your|little|notes)\b)")
+SHELTER_PATTERN = re.compile(r"\byou (took (me|us) in|let (me|us) (stay|live|sleep|crash))\b")
+# In "you held my hand before you died", the hardship is the recipient's and not the singer's.
+OWN_HARDSHIP_PATTERN = re.compile(
+    r"\byou (died|passed|were|got|had)\b|\b(after|during|before) your\b"
+)
 LOSS_VERBS = frozenset({"lost", "losing"})
 
 
 def find_tones(leaves: Sequence[Node]) -> frozenset[str]:
-    terms = list_literal_terms(leaves)
     text = join_words(leaf.text for leaf in leaves)
-    tones = {tone for tone in ("death", "hardship", "comic") if terms & CUES[tone]}
-    if "death" in tones or tells_of_loss(leaves) or tells_of_desertion(leaves):
-        tones.add("hardship")
-    if terms & (CUES["negation"] | CUES["dislike"] | CUES["mishap"]):
-        tones.add("negative")
+    tones = find_trouble_tones(leaves)
     if tones.isdisjoint({"negative", "comic"}):
         tones |= {"favor"} if SACRIFICE_PATTERN.search(text) else find_favor_tones(leaves)
     flags = {
         "shared": bool(SHARED_PATTERN.search(text)),
         "meeting": tells_of_meeting(leaves),
-        "support": tells_of_support(leaves),
+        "support": tells_of_support(leaves, text),
     }
-    return frozenset(tones | {tone for tone in flags if flags[tone]})
+    return tones | {tone for tone in flags if flags[tone]}
 
 
-def list_literal_terms(leaves: Sequence[Node]) -> set[str]:
-    """Return the terms of leaves without those of harmless idioms, such as "died laughing"."""
-    terms = list_terms(leaf.word for leaf in leaves)
-    return terms - list_terms(" ".join(terms & CUES["harmless_idioms"]).split())
+def find_trouble_tones(leaves: Sequence[Node]) -> frozenset[str]:
+    """Return those of the tones "death", "hardship", "negative" and "comic" that leaves have."""
+    tones = find_word_tones(tuple(leaf.word for leaf in leaves))
+    return tones | {"hardship"} if tells_of_loss(leaves) or tells_of_desertion(leaves) else tones
 
 
 def tells_of_loss(leaves: Sequence[Node]) -> bool:
@@ -75,8 +76,12 @@ def tells_of_meeting(leaves: Sequence[Node]) -> bool:
     return is_mutual or bool(list_terms(leaf.text for leaf in leaves) & CUES["meeting"])
 
 
-def tells_of_support(leaves: Sequence[Node]) -> bool:
+def tells_of_support(leaves: Sequence[Node], text: str) -> bool:
     """Return True for "you sat with me". In a story of hardship, such a deed gets thanks."""
+    if SHELTER_PATTERN.search(text):
+        return True
+    if OWN_HARDSHIP_PATTERN.search(text):
+        return False
     verbs = (
         leaf for leaf in leaves if leaf.form and list_lemmas(leaf.word) & CUES["support_verbs"]
     )
@@ -101,7 +106,7 @@ def find_favor_tones(leaves: Sequence[Node]) -> set[str]:
 
 def is_affirmative(leaves: Sequence[Node]) -> bool:
     """Return whether the things that leaves name can be celebrated."""
-    return find_tones(leaves).isdisjoint({"negative", "hardship"})
+    return find_trouble_tones(leaves).isdisjoint({"negative", "hardship"})
 
 
 def find_subject_tones(phrase: Node) -> frozenset[str]:

@@ -8,7 +8,7 @@ from keepsong.engine.lyrics.writing.parsing.morphology import list_lemmas
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.parsing.vocabulary import PROPER_SPELLINGS
 from keepsong.engine.lyrics.writing.stories.affirmation import has_blocker, list_affirmed_leaves
-from keepsong.engine.lyrics.writing.stories.tones import find_tones
+from keepsong.engine.lyrics.writing.stories.tones import find_trouble_tones
 from keepsong.engine.lyrics.writing.stories.vocabulary import CUES, DATA_DIRECTORY, list_terms
 
 ROLES = ("phrases", "nouns", "verbs", "settings")  # Keys of topics.toml, in order of precedence.
@@ -37,7 +37,7 @@ TOPICS_BY_KEYWORD = index_topics()
 
 
 def find_topics(leaves: Sequence[Node]) -> frozenset[str]:
-    tones = find_tones(leaves)
+    tones = find_trouble_tones(leaves)
     if "hardship" in tones:
         return match_topics(leaves, UNHAPPY_TOPICS) | {"hardship"}
     if topics := match_topics(leaves, UNHAPPY_TOPICS):

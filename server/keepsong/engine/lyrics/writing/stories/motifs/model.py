@@ -27,4 +27,3 @@ class MotifKind(StrEnum):
 class Motif:
     text: str  # A noun phrase, singular or plural, that is clear away from its story.
     kind: MotifKind
-    generic_text: str = ""  # Any one of its sort, if that makes sense: "a tractor", "tacos".

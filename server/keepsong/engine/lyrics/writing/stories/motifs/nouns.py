@@ -6,7 +6,6 @@ from keepsong.engine.lyrics.writing.parsing.morphology import find_lemmas, is_ma
 from keepsong.engine.lyrics.writing.parsing.syntax import find_subject
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.parsing.vocabulary import FUNCTION_WORDS, PROPER_NOUNS
-from keepsong.engine.lyrics.writing.prosody import starts_with_vowel
 from keepsong.engine.lyrics.writing.stories.motifs.model import Motif, MotifKind
 from keepsong.engine.lyrics.writing.stories.motifs.vocabulary import MOTIF_WORDS, NOUN_KINDS
 from keepsong.engine.lyrics.writing.stories.repairs import is_superlative
@@ -77,10 +76,10 @@ def describe_name(leaf: Node, previous_leaves: Sequence[Node]) -> Motif | None:
     if phrase.find_ancestor("Owner"):
         return None
     if phrase.text in PROPER_NOUNS["places"] and is_marked:
-        return Motif(phrase.text, MotifKind.PLACE, phrase.text)
+        return Motif(phrase.text, MotifKind.PLACE)
     verbs = previous_keys[-2:-1] if previous_keys[-2:] == ["listen", "to"] else previous_keys[-1:]
     is_title = list_terms(verbs) & MOTIF_WORDS["title_verbs"]
-    return Motif(phrase.text, MotifKind.TITLE, phrase.text) if is_title else None
+    return Motif(phrase.text, MotifKind.TITLE) if is_title else None
 
 
 def describe_noun(head: Node, previous_leaves: Sequence[Node]) -> Motif | None:
@@ -105,9 +104,7 @@ def describe_noun(head: Node, previous_leaves: Sequence[Node]) -> Motif | None:
         determiner = "your"
     if determiner is None or (kind is MotifKind.FEATURE and determiner != "your"):
         return None
-    takes_article = is_counted and (kind not in UNCOUNTED_KINDS or typed in ("a", "an"))
-    article = ("an" if starts_with_vowel(words[0]) else "a") if takes_article else ""
-    return Motif(" ".join([determiner, *words]).strip(), kind, " ".join([article, *words]).strip())
+    return Motif(" ".join([determiner, *words]).strip(), kind)
 
 
 def find_noun_kind(nominal: Node) -> MotifKind | None:
