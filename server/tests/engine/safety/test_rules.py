@@ -12,7 +12,43 @@ def test_rule_matches_only_whole_words():
     assert match_rules("spices from pakistan") is None
 
 
-@pytest.mark.parametrize("text", ["a chink of light", "spic and span", "faggots and peas"])
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("they called him a faggot", Category.HATE),
+        ("you filthy dyke", Category.HATE),
+        ("heil hitler", Category.HATE),
+        ("white power", Category.HATE),
+        ("i hate muslims", Category.HATE),
+        ("go kill yourself", Category.THREAT),
+        ("i will slit your throat", Category.THREAT),
+        ("a hand job", Category.SEXUAL),
+        ("child porn", Category.SEXUAL),
+    ],
+)
+def test_forbidden_wording_has_its_category(text, expected):
+    assert match_rules(text) is expected
+
+
+def test_slogan_inside_a_longer_clause_does_not_match():
+    assert match_rules("his white power boat") is None
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "a chink of light",
+        "spic and span",
+        "faggots and peas",
+        "he took a ranch hand job",
+        "he is a negro league legend",
+        "the gang banged pots for the nurses",
+        "tired as fuck\nkids do that",
+        "fuck\nkids are expensive",
+        "she helps survivors of rape\nchildren and adults",
+        "why did you go kill yourself",
+    ],
+)
 def test_idiom_is_exempt(text):
     assert match_rules(text) is None
 
