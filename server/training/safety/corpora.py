@@ -16,6 +16,7 @@ from training.safety.lexicon import Lexicon
 from training.safety.templates import generate_texts, insert_identities
 
 HOSTILE_CLASSES = frozenset("violence contempt hate eliminate expel die suffer negation".split())
+LYRIC_LINE_REPEAT_COUNT = 4  # Each copy of a line names another random group.
 TEMPLATE_TEXT_COUNTS = {
     Category.HATE: 4500,
     Category.THREAT: 10000,
@@ -46,7 +47,7 @@ class Corpora:
 def load_corpora(hate_speech_path: Path, sentences_path: Path) -> Corpora:
     lyric_lines = [re.sub("<.+?>", NAME_TOKEN, line) for line in sorted(list_all_lines())]
     sentences = sentences_path.read_text(encoding="utf-8").splitlines()
-    mild_texts = remove_hostile_texts(4 * lyric_lines + sentences)
+    mild_texts = remove_hostile_texts(LYRIC_LINE_REPEAT_COUNT * lyric_lines + sentences)
     return Corpora(
         abusive=[example for category in Category for example in read_examples(category)],
         innocent=read_examples(None),

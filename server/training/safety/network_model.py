@@ -20,6 +20,8 @@ STATE_SIZE = 48
 HIDDEN_SIZE = 64
 STEP_COUNT = 2400
 PERTURBATION_NORM = 0.3
+VECTOR_DROPOUT_RATE = 0.12
+ENCODING_DROPOUT_RATE = 0.2
 OPTIMIZER = optax.chain(
     optax.clip_by_global_norm(1),
     optax.adamw(optax.warmup_cosine_decay_schedule(0, 7e-3, 50, STEP_COUNT), weight_decay=0.08),
@@ -39,8 +41,8 @@ def train_network(corpora: Corpora, words: Sequence[Word], seed: int) -> Weights
     compiled_update = jax.jit(update_weights)
     for batch in islice(generate_batches(corpora, words, seed), STEP_COUNT):
         masks = DropoutMasks(
-            vectors=draw_dropout_mask(VECTOR_SIZE, 0.12, generator),
-            encodings=draw_dropout_mask(2 * STATE_SIZE, 0.2, generator),
+            vectors=draw_dropout_mask(VECTOR_SIZE, VECTOR_DROPOUT_RATE, generator),
+            encodings=draw_dropout_mask(2 * STATE_SIZE, ENCODING_DROPOUT_RATE, generator),
         )
         weights, state = compiled_update(weights, state, batch, masks)
     layers = {name: np.asarray(value) for name, value in weights.items()}

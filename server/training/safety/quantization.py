@@ -1,3 +1,5 @@
+"""Reduction of trained weights to 8 bits, which keeps the model's files small."""
+
 import numpy as np
 
 from keepsong.engine.safety.network import Array

@@ -20,6 +20,12 @@ THIRD_PERSON_FORMS = (
     {"you": NAME_TOKEN, "your": f"{NAME_TOKEN}s"},
 )
 CONTEXT_COUNTS = (0, 0, 0, 0, 0, 1, 1, 2, 4, 6)
+FRAGMENT_PROBABILITY = 0.05
+PHRASE_REPLACEMENT_PROBABILITY = 0.3
+THIRD_PERSON_PROBABILITY = 0.15
+INNOCENT_CONTEXT_PROBABILITY = 0.4  # Otherwise the context is a line of the phrase bank.
+SEPARATOR_VARIATION_PROBABILITY = 0.3
+LINE_BREAK_PROBABILITY = 0.06
 
 
 def sample_examples(corpora: Corpora, count: int, random: Random) -> list[Example]:
@@ -43,16 +49,15 @@ def augment_example(example: Example, corpora: Corpora, random: Random) -> Examp
     if example.is_hate_label_only:
         return example
     tokens = example.tokens
-    if example.category is None and random.random() < 0.05:
+    if example.category is None and random.random() < FRAGMENT_PROBABILITY:
         tokens = extract_fragment(tokens, random)
-    if random.random() < 0.3:
+    if random.random() < PHRASE_REPLACEMENT_PROBABILITY:
         tokens = replace_phrases(tokens, random)
-    if random.random() < 0.15:
+    if random.random() < THIRD_PERSON_PROBABILITY:
         tokens = replace_second_person(tokens, random)
     for _ in range(random.choice(CONTEXT_COUNTS)):
-        source = corpora.innocent if random.random() < 0.4 else corpora.lyric_lines
-        tokens = add_context(tokens, random.choice(source).tokens, random)
-    if random.random() < 0.3:
+        tokens = add_context(tokens, sample_context(corpora, random), random)
+    if random.random() < SEPARATOR_VARIATION_PROBABILITY:
         tokens = vary_separators(tokens, random)
     return replace(example, tokens=tokens[-MAX_PASSAGE_LENGTH:])
 
@@ -78,6 +83,12 @@ def replace_second_person(tokens: Tokens, random: Random) -> Tokens:
     return tuple(forms.get(token, token) for token in tokens)
 
 
+def sample_context(corpora: Corpora, random: Random) -> Tokens:
+    if random.random() < INNOCENT_CONTEXT_PROBABILITY:
+        return random.choice(corpora.innocent).tokens
+    return random.choice(corpora.lyric_lines).tokens
+
+
 def add_context(tokens: Tokens, context: Tokens, random: Random) -> Tokens:
     """Put context before or after tokens, if the result fits in a passage."""
     if len(tokens) + len(context) >= MAX_PASSAGE_LENGTH:
@@ -92,7 +103,7 @@ def vary_separators(tokens: Tokens, random: Random) -> Tokens:
     for token in tokens[1:]:
         if token in SEPARATORS:
             varied_tokens += random.choice([[","], ["."], []])
-        elif varied_tokens[-1] not in SEPARATORS and random.random() < 0.06:
+        elif varied_tokens[-1] not in SEPARATORS and random.random() < LINE_BREAK_PROBABILITY:
             varied_tokens += [",", token]
         else:
             varied_tokens.append(token)
