@@ -2,17 +2,21 @@
 
 import re
 
-DATE = r"\d{1,4}[/.-]\d\d?(?:[/.-]\d{2,4})?"
+DAY_AND_MONTH = r"\d{1,4}[/.-]\d\d?"
+YEAR = r"[/.-]\d{2,4}"
+DATE = f"{DAY_AND_MONTH}(?:{YEAR})?"
 TIME = r"\d\d?[:.]\d\d(?::\d\d)?(?:\s?[AaPp]\.?[Mm]\.?)?"
 MESSAGE_TIMESTAMP = f"(?:{DATE},? {TIME}|{TIME},? {DATE})"
-MESSAGE_PREFIX = rf"\[{MESSAGE_TIMESTAMP}\] |{MESSAGE_TIMESTAMP} - "
+MESSAGE_PREFIX = rf"\[{MESSAGE_TIMESTAMP}\] |{DAY_AND_MONTH}{YEAR},? {TIME} - "
 SENDER = r"[^:\n]{1,40}: ?"
 SUBTITLE_TIMESTAMP = r"(?:\d\d:)?\d\d:\d\d[,.]\d{3}"
 EMAIL_ADDRESS = r"\w@[\w-]+\.\w"
 MAIL_FIELD = r"\**(?:From|To|Cc|Reply-To|Sent|Date|Subject):\** "
-CHATBOT_GREETING = "Sure|Of course|Absolutely|Certainly|Okay|Got it|I'd (?:love|be happy) to"
+CHATBOT_GREETING = (
+    "(?:Sure|Of course|Absolutely|Certainly|Okay|Got it|I'd (?:love|be happy) to) ?[!,.—]"
+)
 CHATBOT_INTRODUCTION = (
-    r"(?i:(?:.*[!,.—] ?)?(?:here(?:'s| is| are)|below (?:is|are)|I've written) "
+    r"(?i:(?:.*[!,.—] ?)?(?:here(?:'s| is| are)(?! to )|below (?:is|are)|I've written) "
     r".*\b(?:song|lyrics|version|draft|a \w+ one)\b).*"
 )
 CHATBOT_OFFER = (
@@ -21,10 +25,11 @@ CHATBOT_OFFER = (
     r"|I can also|(?:\w+ )?(?i:notes?|tips?):)"
 )
 EDITING_TERM = (
-    r"\b(?i:(?:any|some|make) changes|adjust\w*|tweak\w*|revis(?:e|ions?)|personali[sz]e"
+    r"\b(?i:(?:any|some|make) changes|adjust(?:ments?|ed| (?!to\b)\w+)|tweak\w*"
+    r"|revis(?:e|ions?)|personali[sz]e"
     r"|customi[sz]e|personal details|(?:another|an? \w+) (?:verse|version)(?! of)"
-    r"|the (?:lyrics|chorus can)|replace \W\w+"
-    r"|make it (?:even )?(?:funnier|shorter|longer|rhyme|more))\b"
+    r"|(?:change|edit|modify|adapt|shorten) the lyrics|the chorus can|replace \W\w+"
+    r"|make it (?:even )?(?:funnier|shorter|longer|rhyme|more(?! than)))\b"
 )
 LIST_ITEM = r"\n+(?:[-•*]|\d\.) .*"
 
@@ -41,39 +46,49 @@ BOILERPLATE_PATTERNS = {
         r"|On .*20\d\d,? (?:at )?\d\d?:\d\d.*\swrote:)$"
     ),
     "mail_header": (
-        rf"^(?=(?:{MAIL_FIELD}.*\n)*?(?:\**Subject:|{MAIL_FIELD}.*{EMAIL_ADDRESS}))"
+        rf"^(?=(?:{MAIL_FIELD}.*\n)*?{MAIL_FIELD}.*(?:{EMAIL_ADDRESS}|20\d\d.* {TIME}))"
         rf"(?:{MAIL_FIELD}.*\n){{2,}}"
     ),
     "mail_image": r"\n?\[(?:cid|image):[^\]\n]*\]",
     "mail_signature": (
         r"^(?:Sent from (?:my (?:iPhone|iPad|Samsung|Galaxy|Android)|Outlook|Yahoo Mail)"
-        r"|Sent from Mail for Windows|Get Outlook for )\b.*"
+        r"|Sent from Mail for Windows|Get Outlook for)"
+        r"(?: (?:i?[A-Z\d]\w*|for|on|(?:smart)?phone|device|tablet))*(?:\.| ?<http\S+)?$"
         rf"|^--\n(?=[\s\S]*(?:{EMAIL_ADDRESS}|\d{{3}}[ -]\d{{4}}))(?:.+(?:\n|\Z)){{1,6}}"
     ),
     "mail_disclaimer": (
-        r"^(?:[A-Z ]+: )?This (?:e-?mail|message and any) .*\bconfidential.*(?:\n.+)*"
+        r"^(?=.*\b(?:attachments?|files|intended|privileged)\b)"
+        r"(?:[A-Z ]+: )?This (?:e-?mail|message and any) .*\bconfidential.*(?:\n.+)*"
     ),
-    "page_number": r"^Page \d+ of \d+$\n?",
+    "page_number": r"^Page \d of \d$\n?",
     "subtitle_cue": rf"\AWEBVTT\n|\n?^(?:\d+\n)?{SUBTITLE_TIMESTAMP} --> .*\n",
     "lyrics_site_header": r"\A\d+ Contributors?(?:.*\n)??.* Lyrics(?=\[|$)|\A\d+ Contributors?$",
     "lyrics_site_link": (
-        r"^You might also like(?:\n|(?=\[))|(?:^|\d+)Embed\s*\Z"
+        r"^You might also like\n?(?=\[|\d*Embed)|(?:^|\d+)Embed\s*\Z"
         r"|^See .+ Live\n?Get tickets as low as \W\d+(?:You might also like)?\n?"
     ),
     "chatbot_button": r"^(?:(?:\w+\n)?Copy(?: code|\n?Edit)|ChatGPT said:)$",
-    # Without a greeting, a colon or Markdown below it, "Here's a song for you" is a lyric.
+    # "Sure, here's a song for you" is a lyric, so its layout must also be a chatbot's.
     "chatbot_opening": (
-        rf"\A(?=(?:{CHATBOT_GREETING}) ?[!,.—]|.*:\n\n|.*lyrics:\n|.*\n+(?:---|\*\*|#))"
+        rf"\A(?={CHATBOT_GREETING}.*(?::\n|\n+(?:\*\*|#|\[?Verse 1))"
+        r"|.*:\n+(?:\*\*|#|\[?Verse 1)|.*lyrics:\n|.*\n+---)"
         rf"(?!.*\bmy\b){CHATBOT_INTRODUCTION}"
     ),
+    "impersonal_chatbot_opening": (
+        rf"\A(?={CHATBOT_GREETING}.*[^\w\s]\n\n|.*:\n\n|.*\n+(?:\*\*|#))"
+        rf"(?!.*\b(?:my|me|we|our|us|you(?! can| could| asked))\b){CHATBOT_INTRODUCTION}"
+    ),
     "chatbot_closing": (
-        rf"^(?={CHATBOT_OFFER})(?=.*(?:{LIST_ITEM})*?{EDITING_TERM}).*[^\w\s]"
+        r"(?:(?<=\n\n)|(?<=[-*_]{3}\n))"  # An offer that ends a stanza is a lyric.
+        rf"(?={CHATBOT_OFFER})(?=.*(?:{LIST_ITEM})*?{EDITING_TERM}).*[^\w\s]"
         rf"(?:{LIST_ITEM})*(?:\n+.*(?i:let me know|tell me).*)?\s*\Z"
     ),
 }
 BOILERPLATE_PATTERN = re.compile("|".join(BOILERPLATE_PATTERNS.values()), re.MULTILINE)
-# A title and its author, above a blank row.
-BYLINE_PATTERN = re.compile(r"\A(?P<title>.+\n)by(?: [A-Z][\w.'-]*){1,3}\n(?=\n)")
+# A title that ends with a capitalized word, and its author, above a blank row.
+BYLINE_PATTERN = re.compile(
+    r"\A(?P<title>(?!\[).*\b[A-Z][\w']*[^\w\n]*\n)by(?: [A-Z][\w.'-]*){1,3}\n(?=\n)"
+)
 
 
 def remove_boilerplate(text: str) -> str:

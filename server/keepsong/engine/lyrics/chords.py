@@ -2,6 +2,8 @@
 
 import re
 
+from keepsong.engine.pronunciation.spelling import is_common_word
+
 NOTE = "[A-G][#b♯♭]?"
 EXTENSION = r"(?:sus|add|maj|[#b♯♭])\d\d?"
 CHORD = (
@@ -14,8 +16,8 @@ CHORD_ROW_PATTERN = re.compile(
     rf"(?P<chords>(?>(?:\(?{CHORD}[)*]?|N\.C\.)(?:[\s|]++(?:[-./%][\s|]*+)*+|$))+)"
     r"(?:\(?(?:x\d|\dx)\)?\s*)?"
 )
-# "D A D" may be spelled letters, and "Am" a word. Wide gaps, bars or chord symbols rule that out.
-CHORD_EVIDENCE_PATTERN = re.compile(r"\S\s{2,}\S|\S\S\s+\S|\S\s+\S\S|\|")
+# "B E A" may be spelled letters. Wide gaps or longer chord symbols rule that out.
+CHORD_EVIDENCE_PATTERN = re.compile(r"\S\s{2,}\S|\S\S\s+\S|\S\s+\S\S")
 TABLATURE_ROW_PATTERN = re.compile(r"\s*[A-Ga-g]?[#b]?\s?[|:](?=.*--)[-\d|hpbrx/\\~()\s]+")
 FINGERING_ROW_PATTERN = re.compile(rf"\s*(?:{CHORD}[\s:=-]+[xX\d](?:-?[xX\d]){{5}}\s*)+")
 
@@ -41,13 +43,20 @@ def remove_chord_rows(rows: list[str]) -> list[str]:
 
 
 def has_chord_evidence(match: re.Match[str]) -> bool:
-    return bool(match["label"] or CHORD_EVIDENCE_PATTERN.search(match["chords"]))
+    """Return whether a row can only be chords, unlike "Em Em Em", "D  A  D" and "A  B  C"."""
+    symbols = match["chords"].lower().split()
+    if match["label"] or "|" in match["chords"]:
+        return True
+    spelling = "".join(symbols)
+    if len(set(symbols)) == 1 or is_common_word(spelling) or "abcdefg".startswith(spelling):
+        return False
+    return CHORD_EVIDENCE_PATTERN.search(match["chords"]) is not None
 
 
 def remove_inline_chords(rows: list[str]) -> list[str]:
     """Remove chords such as "[Am]". With no other chord, "[F]" is the female voice."""
     text = "\n".join(rows)
-    if re.search(rf"\[(?!F\]){CHORD}\]", text):
+    if re.search(rf"(?<!\ba )(?<!\ban )\[(?!F\]){CHORD}\]", text):  # "an [A]" is a grade.
         return [re.sub(rf"\[{CHORD}\]", "", row) for row in rows]
     # A letter in parentheses may be an echo, unless it is attached to the next word.
     if re.search(rf"\((?!F\)){CHORD}\)\w", text):

@@ -3,10 +3,11 @@
 import re
 import unicodedata
 
+from keepsong.engine.lyrics.acrostics import normalize_acrostics
 from keepsong.engine.lyrics.boilerplate import remove_boilerplate
 from keepsong.engine.lyrics.chords import remove_chords
 from keepsong.engine.lyrics.markup import convert_html, remove_block_markup, remove_row_markup
-from keepsong.engine.lyrics.metadata import is_metadata
+from keepsong.engine.lyrics.metadata import remove_metadata
 from keepsong.engine.lyrics.row_prefixes import remove_row_prefixes
 from keepsong.text import normalize_text
 
@@ -44,8 +45,8 @@ def extract_content_rows(text: str) -> list[str]:
     """Return the rows that are not boilerplate, chords or metadata, with their row markup."""
     text = remove_block_markup(normalize_text(convert_html(normalize_text(text))))
     text = remove_boilerplate(normalize_typography(text))
-    rows = [" ".join(row.split()) for row in remove_chords(text.split("\n"))]
-    return [row for row in rows if not is_metadata(remove_row_markup(row))]
+    rows = remove_chords(normalize_acrostics(text.split("\n")))
+    return remove_metadata([" ".join(row.split()) for row in rows])
 
 
 def normalize_typography(text: str) -> str:

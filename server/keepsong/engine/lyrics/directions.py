@@ -50,14 +50,15 @@ KEYWORD = "|".join(
 VOCABULARY = "|".join([KEYWORD, *MODIFIERS, *FILLERS, r"\d+"])
 # Terms that mark a direction whatever accompanies them, unless a LYRIC_WORD does.
 TECHNICAL_TERM = (
-    "chorus|verse|intro|outro|instrumental|interlude|riff|repeat|vocals?|sung|spoken|tempo|bpm"
+    "chorus|verse|intro|outro|instrumental|interlude|riff|vocals?|tempo|bpm"
+    r"|^(?:\w+ly |half |almost |then )?(?:repeat|sung|spoken)"  # Unlike "on repeat".
     f"|key change|ad libs?|beat drops?|(?:{'|'.join(INSTRUMENTS)}) (?:solo|break|fades?)"
     "|^(?:bridge|refrain)(?! over| of| to| from)"
 )
 LYRIC_WORD = "i|im|ive|me|my|you|your|youre|youve|youll|shes|hes|we|weve|us|our|oh|yeah|baby"
 REPEAT_OPENING = "^(?:repeat|(?:(?:go )?back|go|return) to(?= (?:the )?chorus(?! line)| verse))"
 HEADER_TERM = (
-    f"{TECHNICAL_TERM}|prechorus|chorous|^ch|refrain|hook|bridge|middle|coda|stanza"
+    f"{TECHNICAL_TERM}|repeat|prechorus|chorous|^ch|refrain|hook|bridge|middle|coda|stanza"
     r"|male|female|vs? \d|x \d+|\d+ x"
 )
 
@@ -115,7 +116,9 @@ def is_bare_header(text: str) -> bool:
     words = re.sub(REPEAT_OPENING, "repeat", normalize_words(text))
     if search_words("|".join(FILLERS), words) and not words.startswith(("repeat", "last line")):
         return False
-    return words != "repeat" and is_in_vocabulary(words) and bool(search_words(HEADER_TERM, words))
+    if set(words.split()) <= {"repeat", "and"}:
+        return False
+    return is_in_vocabulary(words) and bool(search_words(HEADER_TERM, words))
 
 
 def is_bracketed_lyric(text: str) -> bool:

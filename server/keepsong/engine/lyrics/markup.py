@@ -29,11 +29,12 @@ BLOCK_MARKUP_PATTERN = re.compile(
 )
 LINK_PATTERN = re.compile(r"\[([^\[\]]+)\]\(https?://[^\s()]+\)")
 ROW_MARKUP_PATTERN = re.compile(
-    r"<?(?:https?://|www\.)\S+"
+    r"<?(?:https?://|\bwww\.[\w-]+\.\w)\S+"
     r"|[\[<]\d+:\d\d(?:[.:]\d+)?[\]>]"  # The timestamps of karaoke files.
     r"|(?<![\w*])\*{2,}|\*{2,}(?![\w*])"  # Bold, but not "f**k".
     r"|\b_{1,2}(?=[^\s_])|(?<=[^\s_])_{1,2}\b"
-    r"|^\s*(?:(?:[-–—*+>|]|#+)\s+|[•·◦▪●○☐☑✓\uf0a7\uf0b7]\s*|-(?=[A-Za-z]))+"  # Bullets, headings.
+    # Bullets and headings, but not "# 1 Dad".
+    r"|^(?!# 1 )\s*(?:(?:[-–—*+>|]|#+)\s+|[•·◦▪●○☐☑✓\uf0a7\uf0b7]\s*|-(?=[A-Za-z]))+"
     r"| \|$"
     r"|[\[{(<](?i:(?:end[ _]of[ _]|/)(?:verse|chorus|bridge|intro|outro)[ \d]*|eo[vcb])[\]})>]"
 )

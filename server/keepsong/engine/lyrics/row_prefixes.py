@@ -18,7 +18,14 @@ def remove_numbering(rows: list[str]) -> list[str]:
     numbers = [match["number"] for match in map(NUMBERING_PATTERN.match, rows) if match]
     if numbers[:2] not in (["1", "2"], ["I", "II"], ["a", "b"]):
         return rows
-    return [NUMBERING_PATTERN.sub("", row) for row in rows]
+
+    def remove_list_number(match: re.Match[str]) -> str:
+        number = match["number"]
+        if numbers[0] == "1":
+            return "" if number.isdigit() and int(number) <= len(numbers) else match[0]
+        return match[0] if number.isdigit() else ""
+
+    return [NUMBERING_PATTERN.sub(remove_list_number, row) for row in rows]
 
 
 def remove_timestamps(rows: list[str]) -> list[str]:
