@@ -91,10 +91,22 @@ def test_abbreviation_is_read_from_its_context(text, expected):
         ("14.03.87", "march fourteenth eighty seven"),
         ("2027-03-04", "march fourth twenty twenty seven"),
         ("in May 5 years ago", "in may five years ago"),
+        ("Happy 30th April", "happy thirtieth april"),
+        ("Happy 18th Jan", "happy eighteenth jan"),
+        ("You're 21 May all go well", "you're twenty one may all go well"),
+        ("the sun 93 million miles away", "the sun ninety three million miles away"),
     ],
 )
 def test_dates_are_sung_as_spoken(text, expected):
     assert format_spellings(text) == expected
+
+
+@pytest.mark.parametrize(
+    "text",
+    ["Rev It Up", "LET IT RIP", "I believe in US", "I LOVE LA LA LA", "my friend Raf", "my x"],
+)
+def test_word_that_resembles_an_abbreviation_is_not_expanded(text):
+    assert format_spellings(text) == text.lower()
 
 
 def test_ambiguous_date_names_no_month():
@@ -154,6 +166,8 @@ def test_times_amounts_and_measures_are_sung_as_spoken(text, expected):
         ("NHS", "n h s"),
         ("BFFs", "b f f's"),
         ("NASA", "nasa"),
+        ("the RAF", "the r a f"),
+        ("RIP Dad", "r i p dad"),
         ("L-O-V-E", "l o v e"),
     ],
 )
@@ -169,6 +183,7 @@ def test_abbreviations_are_sung_as_spoken(text, expected):
         ("4ever!", "forever"),
         ("w/ ppl", "with people"),
         ("I ❤️ you", "i love you"),
+        ("love you x100", "love you times one hundred"),
         ("w/you", "with you"),
         ("love you xxx", "love you"),
         ("🎂 x", "x"),
