@@ -1,4 +1,4 @@
-"""Bounds on a song's duration, on the lyrics that fit it, and on what the voices can sing."""
+"""Bounds on a song's duration, on the lyrics that fit it, and on the notes of voices and bass."""
 
 from keepsong.engine.composition.model import Voice
 
@@ -14,3 +14,4 @@ MAX_LINE_COUNT = 200
 MIN_CLEAR_NOTE_SECONDS = 0.18  # Shorter syllables are hard to understand.
 MIN_HELD_NOTE_SECONDS = 0.55  # A dissonance of this length no longer sounds like a passing note.
 VOICE_RANGES = {Voice.MALE: range(45, 63), Voice.FEMALE: range(55, 73)}  # MIDI pitches.
+MIN_BASS_PITCH = 28  # A bass's open E string.

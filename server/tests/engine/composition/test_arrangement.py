@@ -6,6 +6,7 @@ import pytest
 
 from benchmarks.composition_metrics import list_held_clashes, measure_overlap_seconds
 from keepsong.engine.composition.arrangement.voicing import choose_voicing
+from keepsong.engine.composition.limits import MIN_BASS_PITCH
 from keepsong.engine.composition.style.data_files import load_drum_keys
 from keepsong.engine.composition.style.schema import Voicing
 from keepsong.engine.composition.theory import Key, Mode, parse_chord
@@ -69,6 +70,13 @@ def test_jazz_bass_walks():
 
     assert list_first_bar_beats(score, "bass") == [0, 1, 2, 3]
     assert fmean(1 <= abs(second - first) <= 4 for first, second in pairwise(pitches)) > 0.8
+
+
+@pytest.mark.parametrize("genre", ["blues", "gospel"])
+def test_walking_bass_stays_within_the_range_of_a_bass(genre):
+    tracks = [get_track(create_score(seed, genre=genre), "bass") for seed in range(4)]
+
+    assert min(note.pitch for track in tracks for note in track.notes) >= MIN_BASS_PITCH
 
 
 def test_blues_chorus_has_twelve_bars():

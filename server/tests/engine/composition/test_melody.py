@@ -199,6 +199,17 @@ def test_new_seed_gives_a_new_chorus():
     assert len({tuple(describe_melody(chorus)) for chorus in choruses}) == 10
 
 
+@pytest.mark.parametrize("genre", ["pop", "hip_hop"])
+def test_new_seed_changes_the_intervals_of_the_shortest_own_lyrics(genre):
+    def list_intervals(seed):
+        lyrics = "Happy birthday to you my dear old friend, love you"
+        score = create_score(seed, genre=genre, lyrics_mode="own", own_lyrics=lyrics)
+        pitches = [note.pitch for line in list_lines(score) for note in line.lead.notes]
+        return tuple(pitch - pitches[0] for pitch in pitches)
+
+    assert len(set(map(list_intervals, range(8)))) == 8
+
+
 def test_changing_a_hint_leaves_lines_without_the_name_alone():
     def list_other_pitches(score):
         return [

@@ -7,6 +7,7 @@ from itertools import groupby
 from keepsong.engine.composition.arrangement.part_rhythm import ChordHit
 from keepsong.engine.composition.arrangement.sung_pitches import SungPitches
 from keepsong.engine.composition.arrangement.walking_bass import choose_walking_pitches
+from keepsong.engine.composition.limits import MIN_BASS_PITCH
 from keepsong.engine.composition.melody.pitch_costs import MAX_STEP
 from keepsong.engine.composition.notation import BeatNote, ChordChart
 from keepsong.engine.composition.theory import OCTAVE, Chord, find_pitch_from, find_scale_neighbor
@@ -18,7 +19,6 @@ ON_BEAT_VELOCITY = 98
 OFF_BEAT_VELOCITY = 86
 MAJOR_SIXTH = 9
 MINOR_SEVENTH = 10
-LOWEST_PITCH = 28  # The open E string.
 
 
 def play_bass(
@@ -76,7 +76,7 @@ def _find_degree_pitch(symbol: str, bass_pitch: int, chord: Chord) -> int:
     if symbol == "8":
         return bass_pitch + OCTAVE
     if symbol == "v":
-        return find_pitch_from(max(LOWEST_PITCH, bass_pitch - OCTAVE), alternate)
+        return find_pitch_from(max(MIN_BASS_PITCH, bass_pitch - OCTAVE), alternate)
     pitch_classes = {
         "1": chord.bass,
         "3": third,

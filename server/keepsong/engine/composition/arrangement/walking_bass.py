@@ -8,6 +8,7 @@ import numpy as np
 
 from keepsong.engine.composition.arrangement.part_rhythm import ChordHit
 from keepsong.engine.composition.arrangement.sung_pitches import SungPitches
+from keepsong.engine.composition.limits import MIN_BASS_PITCH
 from keepsong.engine.composition.melody.pitch_costs import compute_intervals, expand_interval_costs
 from keepsong.engine.composition.search import (
     FORBIDDEN_COST,
@@ -30,7 +31,8 @@ VARIATION_COST = 0.7  # The upper bound of a random cost that varies repeated pr
 def choose_walking_pitches(
     hits: Sequence[ChordHit], center_pitch: int, sung_pitches: SungPitches, stream: random.Random
 ) -> list[int]:
-    pitch_range = range(center_pitch - HALF_RANGE, center_pitch + HALF_RANGE + 1)
+    lowest_pitch = max(MIN_BASS_PITCH, center_pitch - HALF_RANGE)
+    pitch_range = range(lowest_pitch, center_pitch + HALF_RANGE + 1)
     changes = [first.span.chord.bass != second.span.chord.bass for first, second in pairwise(hits)]
     note_costs = []
     for hit, is_new_chord, is_approach in zip(
