@@ -225,3 +225,8 @@ def test_wished_noun_that_ends_like_a_verb_gets_no_hope():
 def test_participle_after_a_comma_is_not_a_second_act():
     expected = "I found you behind a shed, covered in mud"
     assert rewrite_story("found her behind a shed, covered in mud") == expected
+
+
+@pytest.mark.parametrize("story", ["naps for everyone", "ring please"])
+def test_wish_that_may_be_a_noun_is_not_sung_as_an_action(story):
+    assert "hope" not in rewrite_story(story, WISH)

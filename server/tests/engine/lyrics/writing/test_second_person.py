@@ -291,3 +291,11 @@ def test_singer_is_not_made_the_subject_of_a_verb_before_me():
 
 def test_thank_you_is_not_a_generic_you():
     assert rewrite_story("thank you Ana for all the lifts", WISH).startswith("thank you")
+
+
+def test_particle_follows_the_pronoun_that_replaces_a_name():
+    assert rewrite_story("I picked up Ana at the airport") == "I picked you up at the airport"
+
+
+def test_clitic_before_a_state_stands_for_is():
+    assert rewrite_story("she sings when shes shattered") == "you sing when you're shattered"

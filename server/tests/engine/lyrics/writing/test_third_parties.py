@@ -91,3 +91,19 @@ def test_keepsake_belongs_to_the_person_who_died():
 def test_them_after_a_plural_noun_is_not_the_recipient():
     story = "They knit tiny hats for their cat and he hates them"
     assert rewrite_story(story, relationship="sibling").endswith("he hates them")
+
+
+def test_companion_of_the_recipient_is_a_third_party():
+    story = "my son was sad so he shot hoops with him"
+    assert rewrite_story(story, **BROTHER).endswith("you shot hoops with him")
+
+
+def test_subject_of_an_indirect_question_is_not_the_asker():
+    assert (
+        rewrite_story("the nurse asked if she was hungry") == "the nurse asked if you were hungry"
+    )
+
+
+def test_they_after_a_joint_subject_includes_the_recipient():
+    story = "him and Marco took dads truck and they got it stuck"
+    assert rewrite_story(story, **BROTHER).endswith("you two got it stuck")

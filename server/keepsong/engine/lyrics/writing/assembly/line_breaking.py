@@ -1,6 +1,7 @@
 """Division of a statement into singable lines."""
 
 import math
+from bisect import bisect_left, bisect_right
 from dataclasses import dataclass
 from itertools import accumulate
 
@@ -35,21 +36,25 @@ class Layout:
 
 def list_layouts(statement: Statement) -> list[Layout]:
     """Return the cheapest layout of statement for each line count that breaks it well."""
-    words = statement.words
-    offsets = [0, *accumulate(count_syllables(word.text) for word in words)]
+    # The sums are approximate, since "June 3" is longer than its two words.
+    offsets = [0, *accumulate(count_syllables(word.text) for word in statement.words)]
     layouts_by_end = [[Layout()]]
-    for end in range(1, len(words) + 1):
+    for end in range(1, len(offsets)):
         layouts: list[Layout] = []
-        for start in range(max(end - MAX_LINE_SYLLABLES, 0), end):
-            # The sum is approximate, since "June 3" is longer than its two words.
-            may_fit = (
-                MIN_STORY_LINE_SYLLABLES - 1 <= offsets[end] - offsets[start] <= MAX_LINE_SYLLABLES
-            )
-            if may_fit and layouts_by_end[start] and (line := build_line(statement, start, end)):
+        for start in list_line_starts(offsets, end):
+            if layouts_by_end[start] and (line := build_line(statement, start, end)):
                 layouts.extend(layout.extend(line) for layout in layouts_by_end[start])
         layouts_by_end.append(keep_cheapest(layouts))
-    best_cost = min((layout.cost for layout in layouts_by_end[-1]), default=0)
-    return [item for item in layouts_by_end[-1] if item.cost <= best_cost + MAX_EXTRA_LAYOUT_COST]
+    return layouts_by_end[-1]
+
+
+def list_line_starts(offsets: list[int], end: int) -> range:
+    """Return the indexes at which a line can start if it ends before the word at end."""
+    min_length = MIN_STORY_LINE_SYLLABLES - 1
+    if 0 < offsets[-1] - offsets[end] < min_length:
+        return range(0)
+    first_start = bisect_left(offsets, offsets[end] - MAX_LINE_SYLLABLES)
+    return range(first_start, bisect_right(offsets, offsets[end] - min_length))
 
 
 def build_line(statement: Statement, start: int, end: int) -> Layout | None:
@@ -80,5 +85,8 @@ def get_boundary_cost(break_costs: list[float], end_cost: float) -> float:
 
 
 def keep_cheapest(layouts: list[Layout]) -> list[Layout]:
+    """Return the cheapest of layouts for each line count, if it is near the best cost."""
+    max_cost = min((layout.cost for layout in layouts), default=0) + MAX_EXTRA_LAYOUT_COST
     by_falling_cost = sorted(layouts, key=lambda layout: -layout.cost)
-    return list({len(layout.lines): layout for layout in by_falling_cost}.values())
+    cheapest = {len(layout.lines): layout for layout in by_falling_cost if layout.cost <= max_cost}
+    return list(cheapest.values())

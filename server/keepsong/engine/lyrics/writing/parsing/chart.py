@@ -4,13 +4,16 @@ from collections.abc import Sequence
 
 import numpy as np
 
-from keepsong.engine.lyrics.writing.parsing.grammar import SEQUENCE_SEPARATOR, Costs, load_grammar
+from keepsong.engine.lyrics.writing.parsing.grammar import (
+    MAX_PHRASE_LENGTH,
+    SEQUENCE_SEPARATOR,
+    Costs,
+    load_grammar,
+)
 from keepsong.engine.lyrics.writing.parsing.tokens import Token
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.parsing.word_rules import LEFT, RIGHT, WordRules
 
-# Bounds the parse time, which is quadratic in the length of the longest phrase.
-MAX_PHRASE_LENGTH = 30
 MAX_RUN_ON_PHRASE_LENGTH = 18
 MIN_RUN_ON_LENGTH = 50
 ROUNDING_TOLERANCE = 0.001
@@ -54,12 +57,11 @@ class Chart:
 
     def build_tree(self, symbol: str, start: int, end: int) -> Node:
         """Return the cheapest parse of the span as symbol, whose cost must be finite."""
-        symbol_id = self._grammar.symbol_ids[symbol]
-        if child := self._find_unary_child(symbol_id, start, end):
+        if child := self._find_unary_child(symbol, start, end):
             return Node(symbol, start, end, (child,))
         if end - start == 1:
             return Node(symbol, start, end, word=self._tokens[start].text)
-        left, right = self._find_binary_children(symbol_id, start, end)
+        left, right = self._find_binary_children(symbol, start, end)
         is_sequence = SEQUENCE_SEPARATOR in right.symbol
         return Node(symbol, start, end, (left, *right.children) if is_sequence else (left, right))
 
@@ -92,26 +94,26 @@ class Chart:
         self._left_costs[length, : len(costs)] = costs.take(left_ids, 1) + distance_costs
         self._right_costs[length, length:] = costs.take(right_ids, 1)
 
-    def _find_unary_child(self, symbol_id: int, start: int, end: int) -> Node | None:
-        rules = self._grammar.unary_rules
-        indexes = rules.get_rule_slice(symbol_id)
+    def _find_unary_child(self, symbol: str, start: int, end: int) -> Node | None:
+        symbol_ids = self._grammar.symbol_ids
         costs = self._costs[end - start, start]
-        for index in range(indexes.start, indexes.stop):
-            child_id = rules.children[0, index]
-            if costs[child_id] + rules.costs[index] <= costs[symbol_id] + ROUNDING_TOLERANCE:
-                return self.build_tree(self._grammar.symbols[child_id], start, end)
+        max_cost = costs.item(symbol_ids[symbol]) + ROUNDING_TOLERANCE
+        for _, (child,), rule_cost in self._grammar.unary_rules.get(symbol, ()):
+            if costs.item(symbol_ids[child]) + rule_cost <= max_cost:
+                return self.build_tree(child, start, end)
         return None
 
-    def _find_binary_children(self, symbol_id: int, start: int, end: int) -> tuple[Node, Node]:
+    def _find_binary_children(self, symbol: str, start: int, end: int) -> tuple[Node, Node]:
         rules = self._grammar.binary_rules
-        indexes = rules.get_rule_slice(symbol_id)
+        indexes = rules.get_rule_slice(self._grammar.symbol_ids[symbol])
         children = rules.children[:, indexes]
-        splits = np.arange(1, end - start)[:, np.newaxis]
-        distance_costs = (splits - 1) * rules.distance_costs[indexes]
-        left_costs = self._costs[splits, start, children[0]] + distance_costs
-        right_costs = self._costs[end - start - splits, start + splits, children[1]]
-        costs = left_costs + right_costs + rules.costs[indexes]
+        length = end - start
+        # Both are indexed by split point and symbol.
+        left_costs = self._costs[1:length, start]
+        right_costs = self._costs[length - 1 : 0 : -1, start + 1 : end].diagonal().T
+        costs = left_costs[:, children[0]] + right_costs[:, children[1]]
+        costs += rules.costs_by_split[: length - 1, indexes]
         split_index, rule_index = divmod(int(costs.argmin()), costs.shape[1])
         middle = start + 1 + split_index
-        left, right = (self._grammar.symbols[id_] for id_ in children[:, rule_index])
+        left, right = (self._grammar.symbols[id_] for id_ in children[:, rule_index].tolist())
         return self.build_tree(left, start, middle), self.build_tree(right, middle, end)

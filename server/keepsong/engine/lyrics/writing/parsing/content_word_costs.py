@@ -36,6 +36,8 @@ def find_content_word_costs(previous_key: str, key: str, next_key: str) -> dict[
     is_attributive = previous_key == "," and key in CONTENT_WORDS["attributive_participles"]
     if is_attributive and next_key not in FUNCTION_WORDS:
         return dict.fromkeys(("TRANSITIVE.past", "DITRANSITIVE.past"), PROHIBITIVE_COST)
+    if previous_key == "never" and key.endswith("ed") and next_key in OBJECT_STARTS:
+        return {"ADJECTIVE": PROHIBITIVE_COST}  # "Never missed a game"
     if key == "got" and next_key.endswith("ed"):  # "The night we got locked out"
         return dict.fromkeys(("TRANSITIVE.past", "INTRANSITIVE.past"), 2 * STRONG_COST)
     return favor_noun(previous_key, key, next_key) or disfavor_noun(previous_key, key, next_key)
@@ -44,7 +46,7 @@ def find_content_word_costs(previous_key: str, key: str, next_key: str) -> dict[
 def favor_noun(previous_key: str, key: str, next_key: str) -> dict[str, float]:
     """Return the costs for a context in which key is likely a noun, or else none."""
     if is_noun_compound(previous_key, key):
-        return {"NOUN.s": -STRONG_COST, "NOUN.p": -STRONG_COST}
+        return {"NOUN.s": -STRONG_COST, "NOUN.p": -STRONG_COST, "INTRANSITIVE.s": SLIGHT_COST}
     if key in CONTENT_WORDS["body_parts"] and next_key in ("like", "of", "full", "in"):
         return dict.fromkeys(("INTRANSITIVE.s", "VERB.s"), PROHIBITIVE_COST)  # "Hands like shovels"
     if previous_key == "," and next_key in ("every", "each") and "VERB" not in find_lemmas(key):
@@ -73,7 +75,7 @@ def disfavor_noun(previous_key: str, key: str, next_key: str) -> dict[str, float
     if previous_key == "and" and is_transitive:
         return dict.fromkeys(("NOUN.s", "NOUN.p", "MASS"), PROHIBITIVE_COST)  # "And means half"
     if previous_key == "," and key[:-1] in CONTENT_WORDS["family_titles"]:  # "Mums face"
-        return {"NOUN.p": STRONG_COST}
+        return {"NOUN.p": 2 * STRONG_COST}
     if key.endswith("ing") and previous_key not in FUNCTION_WORDS and next_key in VERB_FOLLOWERS:
         return {"NOUN.s": STRONG_COST, "MASS": STRONG_COST}  # "On fire trying to"
     is_attitude = key in ("loved", "hated", "adored")

@@ -13,6 +13,8 @@ from numpy.typing import NDArray
 from keepsong.engine.lyrics.writing.parsing.vocabulary import DATA_DIRECTORY
 
 VARIABLES = {"n": ("s", "p"), "t": ("s", "p", "past"), "f": ("s", "p", "past", "ing", "en")}
+# Bounds the parse time, which is quadratic in the length of the longest phrase.
+MAX_PHRASE_LENGTH = 30
 # Joins the children of a symbol that binarization introduces.
 SEQUENCE_SEPARATOR = " "
 # For each further token of a left child, so that a modifier attaches to the nearest phrase.
@@ -45,6 +47,9 @@ class RuleTable:
             np.float32(SHORT_PHRASE_DISTANCE_COST),
             np.float32(DISTANCE_COST),
         )
+        # Indexed by the length of the left child minus one, and by rule.
+        distances = np.arange(MAX_PHRASE_LENGTH, dtype=np.float32)[:, np.newaxis]
+        self.costs_by_split: Costs = self.costs + distances * self.distance_costs
         self._distinct_parents, self._group_starts = np.unique(self.parents, return_index=True)
         self._offsets: list[int] = self.parents.searchsorted(range(len(symbol_ids) + 1)).tolist()
 
@@ -63,7 +68,7 @@ class RuleTable:
 class Grammar:
     symbols: list[str]
     symbol_ids: dict[str, int]
-    unary_rules: RuleTable
+    unary_rules: dict[str, list[Rule]]  # By parent.
     unary_chains: RuleTable  # The transitive closure of unary_rules.
     phrase_unary_chains: RuleTable  # The chains that can apply to more than one token.
     binary_rules: RuleTable
@@ -88,7 +93,10 @@ def load_grammar() -> Grammar:
     return Grammar(
         symbols,
         symbol_ids,
-        RuleTable(unary_rules, symbol_ids),
+        {
+            parent: list(group)
+            for parent, group in itertools.groupby(unary_rules, lambda rule: rule.parent)
+        },
         RuleTable(chains, symbol_ids),
         RuleTable(phrase_chains, symbol_ids),
         RuleTable(binary_rules, symbol_ids),

@@ -157,6 +157,8 @@ def list_unknown_readings(word: str) -> Iterator[Reading]:
     yield from list_name_readings(word, 1.0)
     is_adjective_like = "-" in word or word.endswith(("y", "est", "ed", "ish", "ful", "ous"))
     yield Reading("ADJECTIVE", COMMON_COST if is_adjective_like else RARE_COST)
+    if word.endswith("-handed"):
+        yield Reading("ADVERB")
     if word.endswith("ly"):
         yield Reading("MANNER", 0.0 if "ADJ" in find_lemmas(word[:-2]) else UNUSUAL_COST)
     for suffix, form in (("ed", "past"), ("ed", "en"), ("ing", "ing")):

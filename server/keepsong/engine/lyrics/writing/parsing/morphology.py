@@ -37,7 +37,8 @@ def conjugate_verb(lemma: str) -> dict[str, tuple[str, ...]]:
     inflections = getAllInflections(lemma, "VERB")
     if "VBD" in inflections:
         inflections.setdefault("VBN", inflections["VBD"])
-    inflections = getAllInflectionsOOV(lemma, "VERB") | inflections
+    if not inflections.keys() >= set(PENN_TAGS.values()):
+        inflections = getAllInflectionsOOV(lemma, "VERB") | inflections
     return {form: inflections[tag] for form, tag in PENN_TAGS.items()}
 
 
@@ -67,6 +68,7 @@ def list_lemmas(word: str) -> frozenset[str]:
     return frozenset({key, *lemmas.get("NOUN", ()), *lemmas.get("VERB", ())})
 
 
+@lru_cache(CACHE_SIZE)
 def is_mostly_adjective(word: str) -> bool:
     """Return False for a noun that the lexicon also lists as an adjective, such as "house"."""
     if word in LISTED_ADJECTIVES:
@@ -87,6 +89,7 @@ def can_be_mass_noun(lemma: str) -> bool:
     return lemma in list_plurals(lemma) and lemma not in CONTENT_WORDS["count_nouns"]
 
 
+@lru_cache(CACHE_SIZE)
 def list_plurals(lemma: str) -> tuple[str, ...]:
     """Return the plurals of lemma. The lexicon lists an uncountable noun as its own plural."""
     if lemma in CONTENT_WORDS["extra_nouns"]:

@@ -7,6 +7,7 @@ from typing import NamedTuple
 import numpy as np
 
 from keepsong.engine.lyrics.writing.parsing.chart import Chart
+from keepsong.engine.lyrics.writing.parsing.grammar import Costs
 from keepsong.engine.lyrics.writing.parsing.lexicon import UNUSUAL_COST
 from keepsong.engine.lyrics.writing.parsing.morphology import CACHE_SIZE
 from keepsong.engine.lyrics.writing.parsing.tokens import CLITICS, Token
@@ -51,6 +52,10 @@ CONVERTED_NOUN_COST = 3.0
 # Added when no connector separates a segment from the previous one.
 RUN_ON_COSTS = {"Clause": 1.7, "Verb.s": 1.0, "Vocative": 0.5}
 DEFAULT_RUN_ON_COST = 3.0
+RUN_ON_SEGMENT_COSTS = {
+    symbol: cost + RUN_ON_COSTS.get(symbol, DEFAULT_RUN_ON_COST)
+    for symbol, cost in SEGMENT_COSTS.items()
+}
 PRONOUN_RUN_ON_COST = 0.7
 SUBJECTLESS_VERBS = frozenset("love miss hope wish thank".split())
 SUBJECT_PRONOUNS = frozenset("i you he she it we they".split())
@@ -101,21 +106,20 @@ def find_best_steps(chart: Chart, tokens: Sequence[Token]) -> list[Step]:
 
 
 @lru_cache(CACHE_SIZE)
-def list_start_costs(first_token: Token, is_run_on: bool) -> Sequence[float]:
-    return [get_start_cost(symbol, first_token, is_run_on) for symbol in SEGMENT_SYMBOLS]
-
-
-def get_start_cost(symbol: str, first_token: Token, is_run_on: bool) -> float:
-    cost = SEGMENT_COSTS[symbol] + (first_token.key in CLITICS) * UNPARSED_COST
-    if symbol == "Clause" and first_token.key in SUBJECT_PRONOUNS:
-        return cost + is_run_on * PRONOUN_RUN_ON_COST
-    if symbol == "Verb.p" and first_token.key in SUBJECTLESS_VERBS:
-        return SEGMENT_COSTS["Verb.s"] + is_run_on * PRONOUN_RUN_ON_COST
-    if symbol == "Clause" and is_bare_word(first_token):
-        cost += BARE_SUBJECT_COST
-    if symbol in ("Verb.p", "Adjective") and is_usually_noun(first_token):
-        cost += CONVERTED_NOUN_COST
-    return cost + is_run_on * RUN_ON_COSTS.get(symbol, DEFAULT_RUN_ON_COST)
+def list_start_costs(first_token: Token, is_run_on: bool) -> Costs:
+    """Return the cost of starting each of SEGMENT_SYMBOLS with first_token."""
+    costs = dict(RUN_ON_SEGMENT_COSTS if is_run_on else SEGMENT_COSTS)
+    if first_token.key in SUBJECT_PRONOUNS:
+        costs["Clause"] = SEGMENT_COSTS["Clause"] + is_run_on * PRONOUN_RUN_ON_COST
+    elif is_bare_word(first_token):
+        costs["Clause"] += BARE_SUBJECT_COST
+    if is_usually_noun(first_token):
+        costs["Verb.p"] += CONVERTED_NOUN_COST
+        costs["Adjective"] += CONVERTED_NOUN_COST
+    if first_token.key in SUBJECTLESS_VERBS:
+        costs["Verb.p"] = SEGMENT_COSTS["Verb.s"] + is_run_on * PRONOUN_RUN_ON_COST
+    clitic_cost = UNPARSED_COST if first_token.key in CLITICS else 0.0
+    return np.array([cost + clitic_cost for cost in costs.values()], dtype=np.float32)
 
 
 def is_usually_noun(token: Token) -> bool:

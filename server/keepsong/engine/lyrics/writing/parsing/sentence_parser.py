@@ -49,7 +49,7 @@ def is_in_name_position(leaf: Node, previous_leaf: Node | None) -> bool:
         return leaf.word in CONTENT_WORDS["family_titles"] or (
             bool(is_label) and " " not in leaf.word
         )
-    if leaf.label != "NAME" or leaf.find_role("Modifier", "Nominal"):
+    if leaf.label != "NAME" or "-" in leaf.word or leaf.find_role("Modifier", "Nominal"):
         return False
     is_listed = leaf.word in CONTENT_WORDS["family_titles"] or leaf.word in GIVEN_NAMES
     if is_listed or leaf.find_role("Subject", "Conjunct") or leaf.find_ancestor("Owner"):

@@ -59,9 +59,12 @@ def correct_spelling(word: str) -> str:
     if look_up_dictionary(word):  # A name or slang. Most songs thus never load the spell checker.
         return word
     checker = load_spell_checker()
+    frequencies = checker.word_frequency.dictionary
+    if word in frequencies:
+        return word
     candidates = [
         candidate
-        for candidate in sorted(checker.candidates(word) or ())
+        for candidate in sorted(frequencies.keys() & checker.edit_distance_1(word))
         if checker[candidate] >= MIN_CORRECTION_FREQUENCY and is_likely_typo(word, candidate)
     ]
     return max(candidates, key=checker.__getitem__, default=word)

@@ -41,13 +41,20 @@ SENTENCE_OPENER_PATTERN = regex.compile(r"(?<=\w{3}[.!?] )(?<!Mrs\. )\p{Lu}\p{Ll
 OPENING_WORDS = LINKING_WORDS | WORD_CLASSES["POSSESSIVE"] - {"her"} | {"a", "an", "the", "is"}
 DECORATION = "*"
 MIN_RUN_ON_PART_LENGTH = 14
+LONG_RUN_ON_LENGTH = 36
+MAIN_CLAUSE_MARKERS = frozenset("'m 's also always hope is just never still was wish".split())
 RUN_ON_OPENERS = frozenset("he she we they now".split())
 # Bounds the parse time. Only single letters or digits reach it within the length limit of a story.
 MAX_WORD_COUNT = 150
 
 
-def split_sentences(text: str, names: Sequence[str] = ()) -> list[list[str]]:
-    """Return the words and commas of each sentence. Words in names are never corrected."""
+def split_sentences(
+    text: str, names: Sequence[str] = (), max_sentence_start: int = MAX_WORD_COUNT
+) -> list[list[str]]:
+    """Return the words and commas of each sentence that starts before max_sentence_start.
+
+    Words in names are never corrected.
+    """
     plain_text = simplify_text(text)
     keeps_capitals = has_reliable_capitals(plain_text)
     sentences = (
@@ -55,15 +62,16 @@ def split_sentences(text: str, names: Sequence[str] = ()) -> list[list[str]]:
         for words in scan_sentences(plain_text)
     )
     parts = (part for sentence in sentences for part in split_run_on(separate_noun_pairs(sentence)))
-    return list(limit_word_count(filter(None, map(trim_commas, parts))))
+    return list(limit_word_count(filter(None, map(trim_commas, parts)), max_sentence_start))
 
 
-def limit_word_count(sentences: Iterable[list[str]]) -> Iterator[list[str]]:
-    remaining_count = MAX_WORD_COUNT
+def limit_word_count(sentences: Iterable[list[str]], max_start: int) -> Iterator[list[str]]:
+    start = 0
     for words in sentences:
-        if remaining_count > 0:
-            yield words[:remaining_count]
-        remaining_count -= len(words)
+        yield words[: MAX_WORD_COUNT - start]
+        start += len(words)
+        if start >= min(max_start, MAX_WORD_COUNT):
+            return
 
 
 def separate_noun_pairs(words: list[str]) -> list[str]:
@@ -80,9 +88,17 @@ def separate_noun_pairs(words: list[str]) -> list[str]:
 def split_run_on(words: list[str]) -> list[list[str]]:
     """Cut a very long sentence before "and she" and the like, which shortens its parse."""
     for index in range(MIN_RUN_ON_PART_LENGTH, len(words) - MIN_RUN_ON_PART_LENGTH):
-        if words[index] in ("and", "but") and words[index + 1] in RUN_ON_OPENERS:
+        is_joined_clause = words[index] in ("and", "but") and words[index + 1] in RUN_ON_OPENERS
+        if is_joined_clause or (index >= LONG_RUN_ON_LENGTH and starts_main_clause(words, index)):
             return [words[:index], *split_run_on(words[index:])]
     return [words]
+
+
+def starts_main_clause(words: list[str], index: int) -> bool:
+    """Return True for "(her tea) she always", but not for "(the cake) she made"."""
+    previous_word, subject, next_word = words[index - 1 : index + 2]
+    is_clause = subject in RUN_ON_OPENERS | {"I"} and next_word in MAIN_CLAUSE_MARKERS
+    return is_clause and is_plain_noun(previous_word) and previous_word not in ("way", "hope")
 
 
 def simplify_text(text: str) -> str:

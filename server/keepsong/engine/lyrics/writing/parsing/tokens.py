@@ -36,4 +36,4 @@ def is_attached(word: str) -> bool:
 
 
 def join_words(words: Iterable[str]) -> str:
-    return "".join(word if is_attached(word) else f" {word}" for word in words if word).strip()
+    return "".join([word if is_attached(word) else f" {word}" for word in words if word]).strip()

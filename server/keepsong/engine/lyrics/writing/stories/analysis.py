@@ -1,11 +1,12 @@
 """The entry point of story analysis."""
 
 import random
+from collections.abc import Sequence
 from dataclasses import replace
 
 from keepsong.engine.lyrics.writing.parsing.lexicon import create_token
 from keepsong.engine.lyrics.writing.parsing.sentence_parser import parse_sentence
-from keepsong.engine.lyrics.writing.parsing.tokenizer import split_sentences
+from keepsong.engine.lyrics.writing.parsing.tokenizer import MAX_WORD_COUNT, split_sentences
 from keepsong.engine.lyrics.writing.parsing.tree import Sentence
 from keepsong.engine.lyrics.writing.stories.addressee import describe_addressee
 from keepsong.engine.lyrics.writing.stories.dedication import split_dedication
@@ -27,6 +28,8 @@ from keepsong.engine.lyrics.writing.stories.statements import build_statements
 from keepsong.engine.options import Occasion
 from keepsong.engine.request import MAX_STORY_COUNT, SongRequest
 
+SINGABLE_WORD_COUNT = 180  # More words of the stories than the longest song has room for.
+MIN_WORD_LIMIT = 40
 HARDSHIP = frozenset({"hardship"})
 
 
@@ -41,20 +44,21 @@ def analyze_stories(
     texts = (*request.stories, *[""] * (MAX_STORY_COUNT - len(request.stories)))
     kinds = IDEA_KINDS if purpose else PERSONAL_KINDS
     parsed_stories = [
-        parse_story(text, kind, recipient if is_addressed else None)
-        for text, kind in zip(texts, kinds, strict=True)
+        parse_story(text, kind, recipient if is_addressed else None, word_limit)
+        for text, kind, word_limit in zip(texts, kinds, list_word_limits(texts), strict=True)
     ]
     if is_addressed:
         rewrite_references(parsed_stories, recipient, is_idea=purpose is not None)
     picker = FramePicker(stream)
+    is_own_anniversary = request.occasion is Occasion.ANNIVERSARY and recipient.bond == "partner"
     stories = []
     for kind, sentences in zip(kinds, parsed_stories, strict=True):
         context = FrameContext(
             kind,
             request.occasion,
             is_for_couple=recipient.is_plural,
-            is_shared_future=request.occasion is Occasion.ANNIVERSARY
-            and recipient.bond == "partner",
+            is_for_pet=recipient.bond == "pet",
+            is_shared_future=is_own_anniversary,
             purpose=purpose,
         )
         statements = build_statements(sentences, context, picker)
@@ -81,14 +85,25 @@ def spread_hardship(story: Story) -> Story:
     )
 
 
-def parse_story(text: str, kind: StoryKind, recipient: Recipient | None = None) -> list[Sentence]:
+def list_word_limits(texts: Sequence[str]) -> list[int]:
+    """Return the word count after which no further sentence of each text is parsed.
+
+    The first is a narrative, whose ending matters. The other two share what it leaves.
+    """
+    first_count, second_count, third_count = (len(text.split()) for text in texts)
+    room = max(SINGABLE_WORD_COUNT - first_count, 2 * MIN_WORD_LIMIT)
+    return [MAX_WORD_COUNT, max(room // 2, room - third_count), max(room // 2, room - second_count)]
+
+
+def parse_story(
+    text: str, kind: StoryKind, recipient: Recipient | None = None, word_limit: int = MAX_WORD_COUNT
+) -> list[Sentence]:
     """Return the parsed sentences of text, with any mentions of recipient marked."""
-    text = remove_instructions(text, kind)
+    names = recipient.name_words if recipient else []
+    sentence_words = split_sentences(remove_instructions(text, kind), names, word_limit)
     if recipient is None:
-        return [parse_sentence(list(map(create_token, words))) for words in split_sentences(text)]
-    sentences = [
-        create_tokens(item, recipient) for item in split_sentences(text, recipient.name_words)
-    ]
+        return [parse_sentence(list(map(create_token, words))) for words in sentence_words]
+    sentences = [create_tokens(words, recipient) for words in sentence_words]
     if kind is StoryKind.SUBJECT and sentences:
         sentences[:1] = split_dedication(sentences[0], recipient)
     return list(map(parse_sentence, sentences))

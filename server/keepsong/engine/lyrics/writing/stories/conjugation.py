@@ -57,12 +57,16 @@ def conjugate_for_plural(phrase: Node) -> None:
 
 
 def stands_for_has(clitic: Node) -> bool:
-    """Before a participle, "'s" is rarely a passive: "like he's always said"."""
+    """Return True for "he's always said" and "he's changed", but not for "he's shattered"."""
     rest = clitic.parent.children[-1] if clitic.parent else clitic
+    is_bare_participle = len(rest.leaves) == 1
     while inner_predicate := rest.find_child("Predicate"):
         rest = inner_predicate
-    is_perfect = rest.find_child("Passive") and CUES["state_participles"].isdisjoint(rest.keys)
-    return clitic.label == "HAVE" or bool(is_perfect)
+    if not rest.find_child("Passive"):
+        return clitic.label == "HAVE"
+    if is_bare_participle and rest.keys[0].endswith("ed"):
+        return rest.keys[0] in CUES["perfect_participles"]
+    return CUES["state_participles"].isdisjoint(rest.keys)
 
 
 def conjugate_for_singer(clause: Node) -> None:

@@ -24,7 +24,7 @@ NEGATIVE_CUES = CUES["negation"] | CUES["dislike"] | CUES["mishap"]
 
 @lru_cache(CACHE_SIZE)
 def find_word_tones(words: tuple[str, ...]) -> frozenset[str]:
-    """Return those of the tones "death", "hardship", "negative" and "comic" that words have."""
+    """Return which of "apology", "comic", "death", "hardship" and "negative" apply to words."""
     terms = list_literal_terms(words)
     keys = (word.lower() for word in words)
     text = " ".join(PERSON_PLACEHOLDER if key in PERSON_WORDS else key for key in keys)

@@ -45,6 +45,8 @@ def repair_segment(segment: Node) -> None:
                 append_missing_comma(node)
             case "RECIPIENT" if is_closing_address(node, segment):
                 segment.leaves[-2].suffix = ","
+            case "RECIPIENT" if node.text == "you":
+                move_particle(node)
             case "Prepositional":
                 repair_place(node)
             case "Opener" if node.find_child("Subordinate") or node.text.endswith(" you"):
@@ -58,6 +60,15 @@ def is_closing_address(mention: Node, segment: Node) -> bool:
     is_naming = list_terms(segment.keys) & {"call", "name", "nickname"}
     is_sung_as_typed = mention.replacement is None and mention is segment.leaves[-1]
     return ends_with_object and is_sung_as_typed and not is_naming
+
+
+def move_particle(mention: Node) -> None:
+    """Turn "picked up you", from "picked up Dad", into "picked you up"."""
+    direct_object = mention.find_ancestor("Object")
+    phrase = direct_object.parent if direct_object else None
+    particle = phrase.find_child("PARTICLE") if phrase else None
+    if particle and particle.end == mention.start:
+        particle.replacement, mention.replacement = mention.text, particle.text
 
 
 def separate_list_items(leaves: list[Node]) -> None:

@@ -19,6 +19,7 @@ SHORTHAND_REPLACEMENTS = {
     r"|lean on me|you are my sunshine|i will survive|shake it off|at last))\b": r'\1 "\2"',
     r"\b(?=r rated|u turn|v neck|t shirt|t rex|x ray)(\w) ": r"\1-",
     rf"{SENTENCE_START}(?=known (?:her|him|them|you|u)\b)": " I've ",
+    rf"{SENTENCE_START}(?=(?:best )?friends for \w+ \w+,? (?:before|until|then))": " we were ",
     rf"{SENTENCE_START}(?:been )?(?=(?:best )?friends (?:since|for \d|\d+ y))": " we've been ",
     rf"{SENTENCE_START}(?=do anything for)": " would ",
     r"\b(\w*parents)(?= (?:\d+(?:st|nd|rd|th)|anniversary|wedding|golden)\b)": r"\1'",
@@ -29,6 +30,7 @@ SHORTHAND_REPLACEMENTS = {
     r"\b(one|left|right|single|empty|red) (handed(?:ly)?)\b(?! (?:me|us|it|him|her|the|a)\b)": (
         r"\1-\2"
     ),
+    r"\bcuz(?=\W*$)": "cousin",
     r"\bin n out\b": "In-N-Out",
     r"\beach others\b": "each other's",
     r"\b((?:at|out of|round|back to) (?:my )?(?:mum|mom|dad|nan|gran|grandma|nana|nonna))s"
@@ -41,6 +43,7 @@ SHORTHAND_REPLACEMENTS = {
     r"\b(?:no cap|on god)\b": " ",
     rf"{SENTENCE_START}(?:just |really )?(?=(?:hoping|praying) (?!wom[ae]n|m[ae]n|hands))": " I'm ",
     rf"{SENTENCE_START}(?=both (?:\w+ed|got|had|went|were|took)\b)": " we ",
+    r"\b(i|we) want (?:that )?(s?he|we|they)(?: should)?\b": r"\1 hope \2",
     # "I wish she will pass" is a hope.
     r"\bwish(?= (?:that )?(?:s?he|they|you|we|(?:his|her|their|your) \w+) (?:will|can)\b"
     r"| (?:that )?s?he (?!was)\w+s\b)": "hope",

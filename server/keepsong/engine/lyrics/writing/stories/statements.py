@@ -60,9 +60,8 @@ def build_statement(
     group: Group, frame: str, context: FrameContext, picker: FramePicker
 ) -> Statement:
     complete_group(group, frame, context)
-    is_list_item = frame == "imagery" or (
-        "and" in group.connectors and group.head.label in NOUN_LABELS
-    )
+    is_listed = group.connectors[-1:] in (["and"], [","])
+    is_list_item = frame == "imagery" or (is_listed and group.head.label in NOUN_LABELS)
     is_implied = is_list_item and frame == context.previous_frame
     frame_text = "" if is_implied else picker.pick_wording(frame, group.head.text)
     statement = describe_statement(group, word_group(group, frame_text), context)

@@ -61,11 +61,12 @@ def resolve_subject_possessive(pronoun: Node, rival: Antecedent, discourse: Disc
     if resembles_recipient(clause, rival) or any(leaf.key == pronoun.key for leaf in between):
         return Referent.RECIPIENT  # The second "her" of "Mum sold her car to pay her fees".
     verbs = list_verb_terms(pronoun)
-    is_body_part = list_possessed_terms(pronoun, discourse) & PEOPLE["body_parts"]
-    if verbs & PEOPLE["owner_verbs"] or (is_body_part and "have" in verbs):
+    possessed = list_possessed_terms(pronoun, discourse)
+    if verbs & PEOPLE["owner_verbs"] or (possessed & PEOPLE["body_parts"] and "have" in verbs):
         return Referent.OTHER
     is_present = any(verb.form == "s" for verb in list_enclosing_verbs(pronoun))
     is_inherited = discourse.recipient.has_died and is_present  # "My son wears his watch"
-    if not rival.gender or is_inherited or verbs & PEOPLE["admirer_verbs"]:
+    is_dated = possessed & {"semester", "term", "year"}  # "Her mum passed in her second year"
+    if not rival.gender or is_inherited or is_dated or verbs & PEOPLE["admirer_verbs"]:
         return Referent.RECIPIENT
     return Referent.UNCERTAIN

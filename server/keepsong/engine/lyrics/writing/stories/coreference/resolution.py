@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import replace
 
-from keepsong.engine.lyrics.writing.parsing.syntax import CLAUSE_LABELS, list_enclosing_verbs
+from keepsong.engine.lyrics.writing.parsing.syntax import CLAUSE_LABELS
 from keepsong.engine.lyrics.writing.parsing.tree import Node, Sentence, list_leaves
 from keepsong.engine.lyrics.writing.stories.coreference.antecedents import (
     Antecedent,
@@ -25,10 +25,10 @@ from keepsong.engine.lyrics.writing.stories.coreference.subject_scores import (
 )
 from keepsong.engine.lyrics.writing.stories.mentions import is_literal_mention
 from keepsong.engine.lyrics.writing.stories.recipient import Gender
-from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE
+from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE, list_terms
 
-# Prepositions whose object can be the subject, as in "she takes it with her".
-REFLEXIVE_PREPOSITIONS = frozenset({"with", "around", "behind"})
+# Prepositions whose object can be the subject, as in "she lifts everyone around her".
+REFLEXIVE_PREPOSITIONS = frozenset({"around", "behind"})
 
 
 def resolve_story(sentences: Sequence[Sentence], discourse: Discourse) -> None:
@@ -102,12 +102,22 @@ def is_group_reference(rival: Antecedent, discourse: Discourse) -> bool:
 
 
 def is_joint_reference(pronoun: Node, discourse: Discourse) -> bool:
-    companions = {other.noun for other in discourse.antecedents if other.is_animate}
-    is_pair = len(companions) == 1 and discourse.mentions_recipient(discourse.leaves)
+    """Return whether pronoun stands for the recipient together with a third party."""
     next_key = discourse.get_next_key(pronoun)
     # As in "I saw them dancing".
     is_agent = pronoun.key == "them" and next_key.endswith(("ing", "together"))
-    return is_pair and (is_agent or pronoun.key in ("they", "their"))
+    if not (is_agent or pronoun.key in ("they", "their")):
+        return False
+    companions = {other.noun for other in discourse.antecedents if other.is_animate}
+    conjuncts = (leaf for leaf in discourse.leaves if leaf.find_role("Conjunct", "Partner"))
+    if discourse.mentions_recipient(conjuncts):  # "Him and Marco took Dad's truck"
+        return any(noun.find_ancestor("Conjunct") for noun in companions)
+    is_omitted_subject = (
+        pronoun.find_root().symbol == "Verb.s" and "with" in pronoun.find_root().keys
+    )
+    has_gender = any(other.gender for other in discourse.antecedents)
+    is_mentioned = discourse.mentions_recipient(discourse.leaves)
+    return len(companions) == 1 and (is_mentioned or (is_omitted_subject and has_gender))
 
 
 def resolve_subject(pronoun: Node, rival: Antecedent, discourse: Discourse) -> Referent:
@@ -147,8 +157,9 @@ def is_recipients_object(pronoun: Node, discourse: Discourse) -> bool:
     if not (subject and has_recipient_subject(pronoun, discourse.references)):
         return False
     between = discourse.list_leaves_after(subject)
-    has_object = any(verb.label == "TRANSITIVE" for verb in list_enclosing_verbs(pronoun))
-    if has_object and between and between[-1].key in REFLEXIVE_PREPOSITIONS:
+    is_carrying = list_terms(leaf.key for leaf in between) & PEOPLE["carrying_verbs"]
+    preposition = "".join(leaf.key for leaf in between[-1:])
+    if preposition in REFLEXIVE_PREPOSITIONS or (is_carrying and preposition == "with"):
         return False
     inner_phrase = pronoun.find_ancestor("Bare", "Infinitive", "Relative", "Reduced")
     has_other_agent = inner_phrase and any(

@@ -65,8 +65,8 @@ def is_plain_event(clause: Node) -> bool:
     first_leaf = clause.leaves[0]
     is_definite = first_leaf.label in DEFINITE_LABELS or first_leaf.key in DEFINITE_WORDS
     verb = list_head_verbs(clause)[0].key
-    is_doubtful = verb in FUNCTION_WORDS or "," in clause.keys
-    return is_definite and not is_doubtful and CUES["fact_markers"].isdisjoint(clause.keys)
+    is_doubtful = verb in FUNCTION_WORDS or "," in clause.keys or first_leaf.key == "my"
+    return is_definite and not is_doubtful and CUES["fact_markers"].isdisjoint(clause.keys[1:])
 
 
 def is_wished_event(phrase: Node) -> bool:

@@ -21,6 +21,7 @@ class FrameContext:
     kind: StoryKind  # The prompt that the story answers.
     occasion: Occasion
     is_for_couple: bool
+    is_for_pet: bool
     is_shared_future: bool  # The singer's own anniversary, where "to travel" is a wish for both.
     previous_subject: str | None = None  # "i", "we" or "you", if the last statement had one.
     previous_frame: str = "none"

@@ -54,15 +54,12 @@ def choose_omitted_subject(phrase: Node, context: FrameContext, purpose: Purpose
         return "you" if context.is_for_couple and phrase.keys[0] == "still" else "none"
     if phrase.form == "s":
         verb = list_head_verbs(phrase)[0]
-        may_be_noun = (
-            verb.label == "INTRANSITIVE"
-            and verb is phrase.leaves[0]
-            and " your " not in phrase.text
-        )
+        is_bare = verb.label == "INTRANSITIVE" and verb is phrase.leaves[0]
+        may_be_noun = is_bare and " your " not in phrase.text
         is_recipients = context.previous_subject == "you" or not may_be_noun  # "Kicks at midnight"
         return "you" if is_recipients and purpose.uses_second_person else "none"
     is_own_story = context.kind is StoryKind.SUBJECT or purpose.stance in OWN_STANCES
-    is_own_news = is_own_story and context.starts_story and phrase.keys[1:2] == ["my"]
+    is_own_news = is_own_story and context.starts_story and "my" in phrase.keys[1:4]
     return "i" if is_own_news else "none"  # "Passed my driving test"
 
 

@@ -15,6 +15,7 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import (
 )
 from keepsong.engine.options import Occasion
 
+CARE_OBJECTS = frozenset({"my back", "my hair", "my hand"})
 # Before "friends", these words show that the friends are not the couple.
 OTHERS_MARKERS = frozenset("her his mutual my our some the their two".split())
 
@@ -32,6 +33,8 @@ def choose_memory_frame(segment: Node, context: FrameContext) -> str:
 def choose_beginning_frame(segment: Node, context: FrameContext) -> str:
     head = find_head_noun(segment)
     if head and head.key in PEOPLE["pairs"] and segment.keys[0] not in OTHERS_MARKERS:
+        if "since" in segment.keys:
+            return "none"
         return "couples_first_role" if context.is_for_couple else "first_role"
     return "none" if segment.keys[0].isdigit() else "beginning"
 
@@ -49,17 +52,14 @@ def has_unknown_agent(segment: Node, context: FrameContext) -> bool:
     if segment.label != "Gerund" or has_singer_object(segment):
         return False
     words = {leaf.text for leaf in segment.leaves}
-    is_graduates = context.occasion is Occasion.GRADUATION and words.isdisjoint(
-        {"you", *JOINT_WORDS}
-    )
+    is_likely_agent = context.is_for_pet or context.occasion is Occasion.GRADUATION
+    if is_likely_agent and list_outer_terms(segment).isdisjoint({"you", *JOINT_WORDS}):
+        return True
     objects = {leaf.text for leaf in segment.leaves if not leaf.find_ancestor("Prepositional")}
-    return is_graduates or "your" in objects or "me" in words
+    return "your" in objects or "me" in words or ("my" in objects and "you" not in words)
 
 
 def has_singer_object(gerund: Node) -> bool:
-    is_care = gerund.keys[0] in CUES["care_gerunds"] and " ".join(gerund.keys[1:3]) in (
-        "my hair",
-        "my hand",
-        "my back",
-    )
-    return is_care or not {"me", "us"}.isdisjoint(gerund.keys[:3])
+    verb, *object_keys = gerund.keys[:3]
+    is_care = verb in CUES["care_gerunds"] and " ".join(object_keys) in CARE_OBJECTS
+    return is_care or not {"me", "us"}.isdisjoint(object_keys)

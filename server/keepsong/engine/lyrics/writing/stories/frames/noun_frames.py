@@ -1,5 +1,7 @@
 """Frames for noun phrases and gerunds."""
 
+import re
+
 from keepsong.engine.lyrics.writing.parsing.spelling import is_common_word
 from keepsong.engine.lyrics.writing.parsing.syntax import (
     find_head_noun,
@@ -30,6 +32,7 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import (
     list_terms,
 )
 
+MEASURE_PATTERN = re.compile(r"\d\d$|\d foot\b")  # An age or a height.
 DEFINITE_FRAMES = frozenset(
     "admiration association dedication grievance imagery longing recollection toast".split()
 )
@@ -68,7 +71,7 @@ def is_elliptical_sentence(segment: Node) -> bool:
     return (
         segment.keys[0] == "due"
         or "but" in segment.keys[2:]
-        or bool(last_keys & {"first", "second", "next", "only"})
+        or bool(last_keys & {"first", "second", "next", "only", "repeat"})
     )
 
 
@@ -77,7 +80,8 @@ def choose_trait_frame(segment: Node, context: FrameContext) -> str:
     is_own = segment.keys[0] == "the" and any(
         leaf.label == "SUBJECT" and leaf.text == "you" for leaf in segment.leaves
     )
-    if is_description(segment) and not is_own:
+    is_measure = MEASURE_PATTERN.match(segment.text) and not context.tells_achievement
+    if (is_description(segment) or is_measure) and not is_own:
         return "you_were" if is_memorial else "you_are"
     if segment.label == "Gerund" and not is_memorial and "me" in list_outer_terms(segment):
         return "thanks"

@@ -69,7 +69,7 @@ def choose_governing_frame(segment: Node, context: FrameContext) -> str:
             return "pride"
         case "Noun" | "Undetermined" | "Gerund" | "Scene":
             return choose_noun_frame(segment, context)
-        case "Embedded" | "Subordinate" if segment.keys[0] in ("how", "when", "who"):
+        case "Embedded" | "Subordinate" if can_be_object(segment):
             is_living_trait = context.kind is StoryKind.TRAIT and not context.is_memorial
             frame = "appreciation" if is_living_trait else "recollection"
             return frame if context.ends_sentence or not is_living_trait else "none"
@@ -80,6 +80,12 @@ def choose_governing_frame(segment: Node, context: FrameContext) -> str:
         case "Prepositional" | "Adjunct" if context.tells_beginning:
             return "first_setting"
     return "none"
+
+
+def can_be_object(clause: Node) -> bool:
+    """Return True for "how she laughs" and "who she is", but not for "who does that"."""
+    is_description = clause.keys[0] == "who" and clause.find_child("GapClause") is not None
+    return is_description or clause.keys[0] in ("how", "when")
 
 
 def is_formula(segment: Node) -> bool:

@@ -14,10 +14,14 @@ from keepsong.engine.lyrics.writing.stories.frames.context import (
     FrameContext,
     mentions_recipient,
 )
-from keepsong.engine.lyrics.writing.stories.frames.wished_actions import choose_action_frame
+from keepsong.engine.lyrics.writing.stories.frames.wished_actions import (
+    choose_action_frame,
+    may_be_noun_phrase,
+)
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
 from keepsong.engine.lyrics.writing.stories.vocabulary import (
     CUES,
+    PEOPLE,
     list_terms,
 )
 from keepsong.engine.options import Occasion
@@ -87,13 +91,15 @@ def choose_present_subject(phrase: Node, context: FrameContext) -> str:
         return "none"
     is_fact = list_terms([verb.word]) & CUES["stative_verbs"]
     is_wish = context.kind is StoryKind.WISH and not is_fact and "me" not in phrase.keys[:3]
-    return "hoped_action" if is_wish else "you"
+    if not is_wish:
+        return "you"
+    return "none" if may_be_noun_phrase(phrase) else "hoped_action"
 
 
 def is_misread_noun(verb: Node) -> bool:
     """Return True for the first words of "weekends, at last" and "masters next"."""
     lemmas = find_lemmas(verb.key).get("VERB", ())
-    return verb.label == "INTRANSITIVE" and all(map(is_mostly_noun, lemmas))
+    return verb.label in ("INTRANSITIVE", "VERB") and all(map(is_mostly_noun, lemmas))
 
 
 def choose_past_subject(phrase: Node, verbs: set[str], context: FrameContext) -> str:
@@ -134,6 +140,8 @@ def is_recipients_act(terms: set[str], verbs: set[str], context: FrameContext) -
         return False
     if context.occasion is Occasion.GRADUATION:
         return terms.isdisjoint({"i", "my", "to your"})
+    if context.is_for_pet and (verbs & PEOPLE["animal_verbs"] or terms & {"ate my", "on my"}):
+        return True
     is_milestone = "your first" in terms and terms.isdisjoint({"to your", "at your", "for your"})
     return is_milestone or (
         context.is_memorial and {"used to", "my"} <= terms and "your" not in terms

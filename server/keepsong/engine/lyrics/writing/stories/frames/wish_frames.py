@@ -48,8 +48,8 @@ def is_part_of_saying(segment: Node, context: FrameContext) -> bool:
     is_age = is_number or first_item.keys[-1] == "digits"
     is_later_item = segment.start > 1 or (segment.keys[0] == "just" and not context.starts_story)
     is_bare = lacks_article(first_item) or len(segment.leaves) == 1
-    is_motto = segment.text.endswith("at a time")
-    return is_age or is_motto or is_later_item or (is_bare and not context.ends_sentence)
+    is_complete = segment.text.endswith("at a time") or segment.keys[0] == "maybe"
+    return is_age or is_complete or is_later_item or (is_bare and not context.ends_sentence)
 
 
 def is_wished_agent(segment: Node) -> bool:

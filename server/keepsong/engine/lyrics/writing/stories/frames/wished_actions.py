@@ -1,9 +1,11 @@
 """Frames for a plain verb phrase or an infinitive that answers the wish prompt."""
 
+from keepsong.engine.lyrics.writing.parsing.morphology import find_lemmas
 from keepsong.engine.lyrics.writing.parsing.syntax import (
     list_head_verbs,
 )
 from keepsong.engine.lyrics.writing.parsing.tree import Node
+from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS
 from keepsong.engine.lyrics.writing.stories.frames.context import (
     JOINT_WORDS,
     FrameContext,
@@ -15,11 +17,12 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import (
     list_terms,
 )
 
+OBJECT_OPENERS = frozenset("DETERMINER NAME OBJECT PARTICLE POSSESSIVE PRONOUN".split())
 RECIPROCAL_WORDS = frozenset({"together", "each other"})
 
 
 def choose_action_frame(phrase: Node, context: FrameContext) -> str:
-    if is_command(phrase, context):
+    if is_command(phrase, context) or may_be_noun_phrase(phrase):
         return "none"
     if mentions_recipient(phrase):
         return "hoped_own_action"
@@ -39,6 +42,13 @@ def is_command(phrase: Node, context: FrameContext) -> bool:
     return continues_command or is_listed or is_request
 
 
+def may_be_noun_phrase(phrase: Node) -> bool:
+    """Return True for "vet school" and "naps for all", but not for "visit her sister"."""
+    lemmas = find_lemmas(phrase.keys[0])
+    is_ambiguous = "NOUN" in lemmas and CONTENT_WORDS["mostly_verbs"].isdisjoint(lemmas["NOUN"])
+    return is_ambiguous and not any(leaf.label in OBJECT_OPENERS for leaf in phrase.leaves[1:2])
+
+
 def is_shared_wish(phrase: Node, context: FrameContext) -> bool:
     return context.is_shared_future and list_outer_terms(phrase).isdisjoint({"your", "yourself"})
 
@@ -52,4 +62,6 @@ def choose_infinitive_frame(segment: Node, context: FrameContext) -> str:
         return "intention"
     if context.is_memorial and not list_outer_terms(segment) & CUES["repose"]:
         return "intention"
-    return "joint_intention" if is_shared_wish(segment, context) else "wished_action"
+    if is_shared_wish(segment, context):
+        return "intention" if "i" in segment.keys else "joint_intention"
+    return "wished_action"
