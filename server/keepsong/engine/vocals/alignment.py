@@ -11,6 +11,7 @@ from keepsong.engine.vocals.phonetics import Excitation, Segment
 MAX_CONSONANT_SHARE = 0.6  # The rest of a note is reserved for its vowel.
 MAX_CONSONANT_SECONDS = 0.18
 MIN_CONSONANT_SECONDS = 0.06  # Before a cluster is compressed to fit its note.
+DOUBLED_CONSONANT_SECONDS = 0.025  # The first "s" of "this song", which is sung with one "s".
 ONSET_STRETCH = 0.85  # For the consonants before a phrase's first note.
 MAX_TRANSITION_STRETCH = 2.5  # Slower formant transitions turn into extra syllables.
 
@@ -86,6 +87,9 @@ def _fit_consonants(
     consonants: Sequence[Segment], stretch: float, limit_seconds: float
 ) -> list[float]:
     durations = [_stretch_consonant(consonant, stretch) for consonant in consonants]
+    for index, (consonant, next_consonant) in enumerate(pairwise(consonants)):
+        if consonant.phone == next_consonant.phone:
+            durations[index] = DOUBLED_CONSONANT_SECONDS
     compression = limit_seconds / max(sum(durations), limit_seconds)
     return [compression * duration for duration in durations]
 

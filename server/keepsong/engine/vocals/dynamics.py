@@ -25,6 +25,7 @@ MIN_VOWEL_LEVEL_DB = -5
 FLOOR_EDGE_SECONDS = 0.025
 ARTICULATION_SMOOTHING_SECONDS = 0.004
 GLOTTAL_ONSET_DB = -7
+HIATUS_ONSET_DB = -16  # Between two vowels, nothing else marks the start of the word.
 GLOTTAL_ONSET_SECONDS = 0.04
 
 REFERENCE_VELOCITY = 90
@@ -64,14 +65,16 @@ def build_articulation_level(
 
 def build_glottal_onsets(times: Contour, part: VocalPart, words: Sequence[SpokenWord]) -> Contour:
     """Dip before each word that starts with a vowel, which separates "an aim" from "a name"."""
-    dips = np.zeros_like(times)
+    dips_db = np.zeros_like(times)
     syllable_indexes = accumulate(len(word.syllables) for word in words[:-1])
-    for word, syllable_index in zip(words[1:], syllable_indexes, strict=True):
+    for (previous_word, word), index in zip(pairwise(words), syllable_indexes, strict=True):
         if word.syllables[0].phones[0] in VOWELS:
-            start = part.syllable_notes[syllable_index][0].start_seconds
-            dips += build_ramp(times, start - GLOTTAL_ONSET_SECONDS, start)
-            dips -= build_ramp(times, start, start + GLOTTAL_ONSET_SECONDS)
-    return GLOTTAL_ONSET_DB * dips
+            follows_vowel = previous_word.syllables[-1].phones[-1] in VOWELS
+            start = part.syllable_notes[index][0].start_seconds
+            descent = build_ramp(times, start - GLOTTAL_ONSET_SECONDS, start)
+            ascent = build_ramp(times, start, start + GLOTTAL_ONSET_SECONDS)
+            dips_db += (HIATUS_ONSET_DB if follows_vowel else GLOTTAL_ONSET_DB) * (descent - ascent)
+    return dips_db
 
 
 def build_effort(

@@ -62,3 +62,9 @@ def test_rapped_line_does_not_hold_its_last_note():
     lead = render_lines(build_line("go", note_seconds=2, delivery=Delivery.RAPPED)).lead
 
     assert not slice_seconds(lead, 1.6, 3).any()
+
+
+def test_level_dips_between_the_vowels_of_two_words():
+    lead = render_lines(build_line("we eat")).lead
+
+    assert measure_span_db(lead, 1.39, 1.41) < measure_span_db(lead, 1.2, 1.3) - 12
