@@ -79,13 +79,27 @@ def load_request(context: Context, version: SongVersion) -> SongRequest:
         return session.get_one(Song, version.song_id).build_request(version.approved_lyrics)
 
 
+def load_parsed_lyrics(context: Context, version: SongVersion) -> str | None:
+    """Return the parsed form of the same verbatim lyrics from another version, if any.
+
+    Parsing omits a row that repeats the song's title, which may have changed since.
+    """
+    with open_transaction(context.database) as session:
+        versions = session.get_one(Song, version.song_id).versions
+        texts = (
+            other.lyrics for other in versions if other.approved_lyrics == version.approved_lyrics
+        )
+        return next(filter(None, texts), None)
+
+
 def write_lyrics(context: WorkerContext, version: SongVersion, request: SongRequest) -> str:
     attempt = get_current_attempt(version)
     if request.lyrics_mode is LyricsMode.GENERATED:
         with open_transaction(context.database) as session:
             status = VersionStatus.WRITING_LYRICS
             advance_version(context, session, attempt, status, LYRICS_START_PROGRESS)
-    lyrics = context.generator.write_lyrics(request, version.seed)
+    parsed_lyrics = load_parsed_lyrics(context, version) if request.verbatim_lyrics else None
+    lyrics = parsed_lyrics or context.generator.write_lyrics(request, version.seed)
     with open_transaction(context.database) as session:
         status = VersionStatus.GENERATING
         locked_version = advance_version(context, session, attempt, status, RENDER_START_PROGRESS)

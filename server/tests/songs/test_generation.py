@@ -72,6 +72,18 @@ def test_new_version_keeps_approved_lyrics_unless_asked(user, job_queue, rewrite
     assert [version["lyrics"].strip() == LYRICS for version in versions] == [True, is_kept]
 
 
+def test_renaming_a_song_does_not_change_its_own_lyrics(user, job_queue):
+    user.grant_credits(pack=2)
+    song = user.create_song(title="Home", lyricsMode="own", ownLyrics=f"Home\n\n{LYRICS}").json()
+    job_queue.run_jobs(GENERATE_VERSION)
+    user.patch(f"/songs/{song['id']}", json={"title": "For Ann"})
+    user.post(f"/songs/{song['id']}/versions", json={})
+
+    job_queue.run_jobs(GENERATE_VERSION)
+
+    assert [version["lyrics"] for version in user.get_song(song)["versions"]] == [LYRICS, LYRICS]
+
+
 @pytest.mark.parametrize(
     ("error", "expected_code"),
     [
