@@ -230,3 +230,11 @@ def test_participle_after_a_comma_is_not_a_second_act():
 @pytest.mark.parametrize("story", ["naps for everyone", "ring please"])
 def test_wish_that_may_be_a_noun_is_not_sung_as_an_action(story):
     assert "hope" not in rewrite_story(story, WISH)
+
+
+@pytest.mark.parametrize(
+    ("prompt_index", "expected"),
+    [(MEMORY, "I remember rides on your motorbike"), (TRAIT, "you ride on your motorbike")],
+)
+def test_prompt_decides_whether_the_first_word_is_a_noun(prompt_index, expected):
+    assert rewrite_story("rides on her motorbike", prompt_index) == expected

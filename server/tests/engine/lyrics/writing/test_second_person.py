@@ -299,3 +299,7 @@ def test_particle_follows_the_pronoun_that_replaces_a_name():
 
 def test_clitic_before_a_state_stands_for_is():
     assert rewrite_story("she sings when shes shattered") == "you sing when you're shattered"
+
+
+def test_verb_with_the_singer_as_object_does_not_get_the_singer_as_subject():
+    assert "I danced" not in rewrite_story("she saved so i could have a party and danced with me")

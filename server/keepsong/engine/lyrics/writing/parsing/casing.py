@@ -14,7 +14,19 @@ AMBIGUOUS_MONTHS = frozenset({"may", "march"})
 MONTH_MARKERS = frozenset("in last this next since of every until".split())
 # Function words that are also given names.
 AMBIGUOUS_NAMES = frozenset({"May", "Will"})
-NAME_PHRASES = frozenset({"the US", "the SAT", "the ACT", "an A", "straight As", "in IT"})
+NAME_PHRASES = frozenset(
+    {
+        "the US",
+        "the SAT",
+        "the ACT",
+        "an A",
+        "straight As",
+        "Straight As",
+        "the A",
+        "all As",
+        "in IT",
+    }
+)
 PERSONAL_WORDS = frozenset("I And You Your He Him His She Her We They Them Their".split())
 DERIVATION_SUFFIXES = tuple(
     "able ally ssed pped tted ked dly ely ful gly iest ish less ness ous sly tion".split()

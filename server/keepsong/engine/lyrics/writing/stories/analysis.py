@@ -21,6 +21,7 @@ from keepsong.engine.lyrics.writing.stories.model import (
     Story,
     StoryKind,
 )
+from keepsong.engine.lyrics.writing.stories.openings import favor_opening_noun
 from keepsong.engine.lyrics.writing.stories.purposes import Purpose, find_purpose
 from keepsong.engine.lyrics.writing.stories.recipient import Recipient
 from keepsong.engine.lyrics.writing.stories.second_person import rewrite_references
@@ -101,9 +102,13 @@ def parse_story(
     """Return the parsed sentences of text, with any mentions of recipient marked."""
     names = recipient.name_words if recipient else []
     sentence_words = split_sentences(remove_instructions(text, kind), names, word_limit)
-    if recipient is None:
-        return [parse_sentence(list(map(create_token, words))) for words in sentence_words]
-    sentences = [create_tokens(words, recipient) for words in sentence_words]
-    if kind is StoryKind.SUBJECT and sentences:
+    sentences = [
+        create_tokens(words, recipient) if recipient else list(map(create_token, words))
+        for words in sentence_words
+    ]
+    if not sentences:
+        return []
+    sentences[0] = favor_opening_noun(sentences[0], kind)
+    if recipient and kind is StoryKind.SUBJECT:
         sentences[:1] = split_dedication(sentences[0], recipient)
     return list(map(parse_sentence, sentences))

@@ -26,6 +26,9 @@ PLURAL_FORMS = {
     "doesn't": "don't",
 }
 FIRST_PERSON_FORMS = {"are": "am", "'re": "'m", "aren't": "am not", "were": "was"}
+PERFECT_OPENINGS = frozenset(
+    {"done for", "done so", "gone above", "gone from", "gone on", "gone through", "gone to"}
+)
 PAST_FORMS = {
     "is": "was",
     "am": "was",
@@ -63,7 +66,7 @@ def stands_for_has(clitic: Node) -> bool:
     while inner_predicate := rest.find_child("Predicate"):
         rest = inner_predicate
     if not rest.find_child("Passive"):
-        return clitic.label == "HAVE"
+        return clitic.label == "HAVE" or " ".join(rest.keys[:2]) in PERFECT_OPENINGS
     if is_bare_participle and rest.keys[0].endswith("ed"):
         return rest.keys[0] in CUES["perfect_participles"]
     return CUES["state_participles"].isdisjoint(rest.keys)

@@ -31,7 +31,8 @@ def classify_statement(phrase: Node, prompt_kind: StoryKind, occasion: Occasion)
     has_past_traits = occasion in (Occasion.MEMORIAL, Occasion.GRADUATION)
     if has_past_traits or verbs[0].key in MODALS or "remember" in phrase.keys:
         return prompt_kind
-    if verbs[0].form == "past":
+    is_beginning = prompt_kind is StoryKind.MEMORY and occasion is Occasion.ANNIVERSARY
+    if verbs[0].form == "past" or (is_beginning and "still" not in phrase.keys):
         return StoryKind.MEMORY
     # "I still think about it" belongs to the memory that it follows.
     return prompt_kind if phrase.keys[0] == "i" else StoryKind.TRAIT

@@ -129,7 +129,7 @@ def split_conjuncts(group: Group) -> list[Group]:
     first, *others = list_conjuncts(predicate)
     joints, conjuncts = others[::2], others[1::2]
     # In "you sold it so I could go and told me", the last verb belongs to an earlier subject.
-    is_misattached = subject.text != "you" and any("me" in item.keys[:2] for item in conjuncts)
+    is_misattached = subject.text != "you" and any("me" in item.keys for item in conjuncts)
     if not conjuncts or is_misattached or not can_stand_apart([first, *conjuncts], joints):
         return [group]
     clause.replace_last_child(first)

@@ -100,7 +100,7 @@ SUBJECT_REPLACEMENTS = {
     rf"^\W*{POLITENESS}{ORDER} (?:me |us )?{SONG_KIND}\b(?: that\b| which\b)?": "",
     r"^\W*(?:it'?s |it is |make it )?(?:about|abt)\b(?! \d| a (?:year|month|week))": "",
     # "For my friend who"
-    rf"{IDEA_START}for (?=(?:my|our)(?: \w+){{1,2}}(?: whose\b| who\b|[.,]|$))": "",
+    rf"{IDEA_START}(?:for|to) (?=(?:my|our)(?: \w+){{1,2}}(?: whose\b| who\b|[.,]|$))": "",
 }
 # In a story about a person, the same words can be part of the story: "it ends with a hug".
 IDEA_REPLACEMENTS = {

@@ -31,6 +31,7 @@ SHORTHAND_REPLACEMENTS = {
         r"\1-\2"
     ),
     r"\bcuz(?=\W*$)": "cousin",
+    r"^(?=(?:hinge|tinder)(?: lol| haha)? ?(?:[.,!]|$))": "on ",
     r"\bin n out\b": "In-N-Out",
     r"\beach others\b": "each other's",
     r"\b((?:at|out of|round|back to) (?:my )?(?:mum|mom|dad|nan|gran|grandma|nana|nonna))s"

@@ -145,7 +145,10 @@ def resolve_object(pronoun: Node, rival: Antecedent, discourse: Discourse) -> Re
     is_trait = pronoun.find_root().symbol == "Verb.s" and not pronoun.find_ancestor(*CLAUSE_LABELS)
     subject = find_subject_head(pronoun)
     is_near_thing = not rival.is_animate and rival.mention in discourse.sentence_leaves
-    if is_near_thing and subject and subject.key not in ("i", "we"):
+    is_personal = (
+        list_terms(leaf.key for leaf in discourse.leaves[-1:]) & PEOPLE["person_governors"]
+    )
+    if is_near_thing and subject and not is_personal:
         return Referent.OTHER  # "They knit hats for the cat and he hates them"
     is_other = is_trait or is_recipients_object(pronoun, discourse)
     return Referent.OTHER if is_other or is_sole_candidate(rival, discourse) else Referent.RECIPIENT

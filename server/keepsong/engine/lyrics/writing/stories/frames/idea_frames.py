@@ -1,5 +1,6 @@
 """Frames for the three answers of a free idea."""
 
+from keepsong.engine.lyrics.writing.parsing.spelling import is_common_word
 from keepsong.engine.lyrics.writing.parsing.syntax import (
     find_head_noun,
     list_head_verbs,
@@ -71,6 +72,8 @@ def choose_ending_frame(segment: Node) -> str:
     """Most closing fragments, such as "same time next year", are complete as typed."""
     if segment.label == "Adjective" and len(segment.keys) == 1:
         return "feeling"
+    if segment.label in NOUN_LABELS and [leaf.label for leaf in segment.leaves] == ["MASS"]:
+        return "conclusion" if is_common_word(segment.keys[0]) else "none"
     heads = [find_head_noun(item) for item in list_items(segment)]
     is_theme = all(head and list_relations(head.word) & CUES["themes"] for head in heads)
     other_words = [leaf for leaf in segment.leaves if leaf not in heads]

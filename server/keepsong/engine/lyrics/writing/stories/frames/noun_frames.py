@@ -97,7 +97,10 @@ def choose_trait_frame(segment: Node, context: FrameContext) -> str:
         return "missed_feature"
     # A memorial's noun may be a description, and a singular one after a clause a comment on it.
     may_be_comment = context.previous_subject and segment.form != "p"
-    may_be_description = is_memorial or any(map(is_description, list_items(segment)))
+    follows_description = segment.start > 0 and context.previous_frame == "you_are"
+    may_be_description = (
+        is_memorial or follows_description or any(map(is_description, list_items(segment)))
+    )
     return "none" if may_be_description or may_be_comment or not is_thing(segment) else "toast"
 
 

@@ -27,6 +27,7 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import (
 from keepsong.engine.options import Occasion
 
 SINGER_OBJECTS = frozenset({"me", "us"})
+COMMENT_VERBS = frozenset({"feels", "seems", "sounds", "tastes"})  # Their omitted subject is "it".
 SINGER_PATTERN = re.compile(
     r"(just |still |really |honestly )?(wanted (to (say|tell|let|thank)|\w+ to know)"
     r"|(can't|cannot|couldn't) (wait|believe|imagine|ask for|thank|have (asked|done)|be \w+er$"
@@ -81,13 +82,11 @@ def has_singer_subject(phrase: Node) -> bool:
 
 
 def choose_present_subject(phrase: Node, context: FrameContext) -> str:
-    is_impersonal = phrase.keys[0] in ("seems", "feels") and context.kind is StoryKind.MEMORY
+    is_trait = context.kind is StoryKind.TRAIT
+    is_comment = phrase.keys[0] in COMMENT_VERBS and not (is_trait and context.starts_story)
     verb = list_head_verbs(phrase)[0]
-    if (
-        is_impersonal
-        or (context.kind is not StoryKind.TRAIT and is_misread_noun(verb))
-        or (mentions_recipient(phrase) and verb.label != "TAKES_OBJECT_INFINITIVE")
-    ):
+    has_other_subject = mentions_recipient(phrase) and verb.label != "TAKES_OBJECT_INFINITIVE"
+    if is_comment or has_other_subject or (is_misread_noun(verb) and not is_trait):
         return "none"
     is_fact = list_terms([verb.word]) & CUES["stative_verbs"]
     is_wish = context.kind is StoryKind.WISH and not is_fact and "me" not in phrase.keys[:3]

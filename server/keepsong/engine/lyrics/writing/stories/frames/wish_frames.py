@@ -58,7 +58,7 @@ def is_wished_agent(segment: Node) -> bool:
     reduced = segment.find_child("Reduced") or item.find_child("Reduced")
     if not (reduced and reduced.find_child("Infinitive")):
         return False
-    if segment.keys[0] == "the":
+    if segment.keys[0] == "the" or reduced.keys[-1] in ("behave", "end", "heal", "stop"):
         return CUES["resources"].isdisjoint(segment.keys[: reduced.start - segment.start])
     is_definite = segment.leaves[0].label in ("NAME", "POSSESSIVE")
     return is_definite or segment.keys[0] in {"everything", *PEOPLE["usually_plural"]}
