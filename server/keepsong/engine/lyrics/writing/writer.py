@@ -7,6 +7,7 @@ from keepsong.engine.lyrics.writing.assembly.drafting import assemble_lyrics
 from keepsong.engine.lyrics.writing.assembly.song_context import build_song_context
 from keepsong.engine.lyrics.writing.assembly.song_form import choose_length
 from keepsong.engine.lyrics.writing.bank.phrases import list_all_lines
+from keepsong.engine.lyrics.writing.bank.rhyme_index import build_rhyme_indexes
 from keepsong.engine.lyrics.writing.parsing.grammar import load_grammar
 from keepsong.engine.lyrics.writing.parsing.morphology import inflect_verb
 from keepsong.engine.lyrics.writing.parsing.spelling import load_spell_checker
@@ -37,6 +38,7 @@ def load_writer() -> None:
     for word in {word for line in list_all_lines() for word in line.split()}:
         find_line_ending(word)
         count_syllables(word)
+    build_rhyme_indexes()
     gc.freeze()  # The lexicons are permanent, and scanning them would pause a song for 150 ms.
 
 

@@ -45,6 +45,14 @@ def test_chorus_repeats_nothing_from_a_hardship():
     assert re.findall("pizza|hospital|cancer", str(choruses)) == []
 
 
+@pytest.mark.parametrize(
+    ("story", "noun"), [("i remember the kitchen", "kitchen"), ("she had hot sauce", "sauce")]
+)
+def test_chorus_does_not_repeat_one_common_noun(story, noun):
+    choruses = [write_choruses(seed, stories=[story], **SISTER) for seed in range(5)]
+    assert noun not in str(choruses)
+
+
 def test_memorial_does_not_toast_a_detail():
     text = write_versions(occasion="memorial", stories=STORIES[:2], **SISTER)
     assert re.findall("here's to|cheers", text, re.IGNORECASE) == []

@@ -21,6 +21,8 @@ IMAGES_INDEX = 1
         ("my hamster died", "playful", "grief"),
         ("my phone died again", "playful", "ode"),
         ("our first christmas without dad", "joyful", "grief"),
+        ("the baby we lost", "heartfelt", "infant_loss"),
+        ("telling my husband I'm pregnant", "playful", "expecting"),
         ("losing my way", "uplifting", "story"),
         ("for my friend whose dad just died", "heartfelt", "comfort"),
         ("one year sober", "uplifting", "sobriety"),

@@ -55,7 +55,7 @@ SLOTS = {
 }
 OTHER_TAGS = """memory trait wish idea images ending hardship death negative comic shared
 third_party declaration favor lesson meeting hope personal couple distant pet young solemn long_name
-first_verse support infant helped subject pleasant nominal troubled"""
+first_verse support infant helped subject pleasant nominal troubled apology"""
 PURPOSE_TAGS = {tag for purpose in PURPOSES.values() for tag in purpose.tags}
 
 

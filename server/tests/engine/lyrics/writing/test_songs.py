@@ -116,6 +116,11 @@ def test_hook_is_not_cut_inside_a_relative_clause():
     assert "The house we grew up" not in list_lines(song, SectionKind.CHORUS)
 
 
+def test_hook_is_not_cut_inside_a_compound_noun():
+    song = write_song(stories=["working the night shift at a care home"], **FREE_IDEA)
+    assert "Working the night shift at a care" not in list_lines(song, SectionKind.CHORUS)
+
+
 def test_memorial_tells_its_stories_in_the_past_tense():
     text = join_lines(write_song(**MEMORIAL))
     assert "you died of cancer in may" in text

@@ -14,12 +14,12 @@ INTRO_COST = 1.8
 ASIDE_COST = 2.4
 TERCET_COST = 2.8
 LATE_RHYME_COST = 4.0  # For a quatrain whose only rhyme is between its last two lines.
-COUPLET_COST = 5.2  # A couplet leaves the story lines before it without a rhyme.
+COUPLET_COST = 6.9  # A couplet leaves the story lines before it without a rhyme.
 UNRHYMED_COST = 7.0
 SPECIFIC_COUPLET_BONUS = 1.8
 # With this few rhymes, the rest of the song may use them all, so unrhymed answers are offered too.
 MAX_SCARCE_ANSWER_COUNT = 1
-UNRHYMED_ANSWER_COUNT = 24
+UNRHYMED_ANSWER_COUNT = 12
 # The choice of a stanza counts this share of how well its lead-in or couplet fits the story.
 FIT_WEIGHT = 0.4
 

@@ -57,24 +57,30 @@ def is_retraction(statement: Statement) -> bool:
 
 def build_motif_slots(motifs: Sequence[Motif]) -> dict[str, list[Filler]]:
     """Return the slots for the motifs of memories, traits and a free idea's images."""
-    details = list_details(motifs)
+    details = [*list_single_details(motifs), *list_paired_details(motifs)]
     return {"detail": details, "toast": details} | {
         name: keep_best(create_filler(motif) for motif in motifs if motif.kind in kinds)
         for name, kinds in SLOT_KINDS.items()
     }
 
 
-def list_details(motifs: Sequence[Motif]) -> list[Filler]:
-    """Return the best single motifs, and the best pairs such as "Vegas and tacos"."""
-    things = [create_filler(motif) for motif in motifs if motif.kind not in UNPAIRED_KINDS]
-    best_things = keep_best(things)
+def list_paired_details(motifs: Sequence[Motif]) -> list[Filler]:
+    """Return the best pairs, such as "Vegas and tacos". One of each pair is distinctive."""
+    things = {create_filler(motif): motif for motif in motifs if motif.kind not in UNPAIRED_KINDS}
+    best_fillers = keep_best(things)
     pairs = (
-        Filler(f"{first.text} and {second.text}", first.cost + second.cost + PAIR_COST, facts)
-        for first, second in combinations([item for item in things if item in best_things], 2)
-        if len(facts := first.facts | second.facts) == len(first.facts) + len(second.facts)
+        join_fillers(first, second)
+        for first, second in combinations([item for item in things if item in best_fillers], 2)
+        if first.facts.isdisjoint(second.facts)
+        and (is_distinctive(things[first]) or is_distinctive(things[second]))
     )
     short_pairs = (pair for pair in pairs if count_syllables(pair.text) <= MAX_PAIR_SYLLABLES)
-    return [*list_single_details(motifs), *keep_best(short_pairs)[:MAX_PAIR_COUNT]]
+    return keep_best(short_pairs)[:MAX_PAIR_COUNT]
+
+
+def join_fillers(first: Filler, second: Filler) -> Filler:
+    cost = first.cost + second.cost + PAIR_COST
+    return Filler(f"{first.text} and {second.text}", cost, first.facts | second.facts)
 
 
 def list_single_details(motifs: Sequence[Motif]) -> list[Filler]:

@@ -10,6 +10,7 @@ from keepsong.engine.lyrics.writing.bank.phrases import Lines
 from keepsong.engine.lyrics.writing.prosody import LineEnding, find_line_ending
 
 REPEATED_WORD_COST = 0.8
+MAX_COUNTED_REPEATS = 2  # Otherwise the few lines that do not open with "and" always win.
 REPEATED_ENDING_COST = 1.5
 REPEATED_THEME_COST = 4.0
 REPEATED_FACT_COST = 3.5
@@ -49,7 +50,8 @@ class PhrasePicker:
 
     def get_cost(self, candidate: Candidate) -> float:
         word_count = sum(
-            self._used_words[word] for word in self._used_words.keys() & candidate.words
+            min(self._used_words[word], MAX_COUNTED_REPEATS)
+            for word in self._used_words.keys() & candidate.words
         )
         fact_count = max((self._used_facts[fact] for fact in candidate.facts), default=0)
         return (

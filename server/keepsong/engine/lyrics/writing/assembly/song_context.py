@@ -26,7 +26,7 @@ from keepsong.engine.request import SongRequest
 
 MAX_SHORT_NAME_SYLLABLES = 6
 MAX_CHILD_AGE = 12
-FACT_BONUSES = {"relation": 0.4, "date": 1.6, "count": 2.6}
+FACT_BONUSES = {"relation": 0.2, "date": 1.6, "count": 2.6}
 DEFAULT_ADDRESS = "my dear"
 # The other occasions tell of a person's traits in the past tense.
 PRESENT_OCCASIONS = frozenset({Occasion.BIRTHDAY, Occasion.ANNIVERSARY, Occasion.JUST_BECAUSE})
@@ -108,9 +108,11 @@ def list_common_tags(request: SongRequest, name: str, stories: Sequence[Story]) 
 
 
 def has_present_hardship(stories: Sequence[Story]) -> bool:
-    statements = (statement for story in stories for statement in story)
     return any(
-        "hardship" in item.tones and item.kind is not StoryKind.MEMORY for item in statements
+        "hardship" in statement.tones and "apology" not in statement.tones
+        for story in stories
+        for statement in story
+        if statement.kind is not StoryKind.MEMORY
     )
 
 

@@ -24,7 +24,7 @@ TENSE_PATTERN = re.compile(r"\{(.+?)\|(.+?)\}")
 SLOT_PATTERN = re.compile(r"<(\w+)>")
 KIND_TAGS = frozenset({"memory", "trait", "wish", "idea", "subject", "images", "ending"})
 # Tags of circumstances whose few lines must win over the many general ones.
-RARE_TAGS = frozenset({"infant", "helped", "support", "troubled"})
+RARE_TAGS = frozenset({"apology", "infant", "helped", "support", "troubled"})
 RARE_TAG_WEIGHT = 4
 EXCLUSIONS = load_table(DATA_DIRECTORY / "exclusions.toml")
 

@@ -3,6 +3,7 @@
 from collections import defaultdict
 from collections.abc import Iterator, Mapping, Sequence, Set
 from functools import cache
+from itertools import product
 from typing import NamedTuple
 
 from keepsong.engine.lyrics.writing.bank.phrases import (
@@ -10,6 +11,7 @@ from keepsong.engine.lyrics.writing.bank.phrases import (
     PhraseGroup,
     apply_tense,
     is_excluded,
+    list_collections,
     load_groups,
 )
 from keepsong.engine.lyrics.writing.prosody import (
@@ -35,6 +37,12 @@ def index_by_rhyme(collection: str, is_past: bool) -> Mapping[RhymeClass, Sequen
             ending = find_line_ending(apply_tense(template, is_past))
             index[ending.rhyme_class].append(IndexEntry(template, group, ending))
     return dict(index)
+
+
+def build_rhyme_indexes() -> None:
+    for collection, is_past in product(list_collections(), (False, True)):
+        if collection.startswith(("answers/", "endings/")):
+            index_by_rhyme(collection, is_past)
 
 
 def list_rhyming_templates(

@@ -7,7 +7,6 @@ from keepsong.engine.lyrics.writing.parsing.tree import Node, Sentence, list_lea
 from keepsong.engine.lyrics.writing.prosody import MIN_LINE_SYLLABLES, count_syllables
 from keepsong.engine.lyrics.writing.stories.analysis import parse_story
 from keepsong.engine.lyrics.writing.stories.model import IDEA_KINDS, StoryKind
-from keepsong.engine.lyrics.writing.stories.motifs.nouns import starts_compound
 from keepsong.engine.lyrics.writing.stories.repairs import repair_segment
 from keepsong.engine.request import SongRequest
 
@@ -60,7 +59,7 @@ def list_openings(sentence: Sentence) -> Iterator[str]:
         # "A robot who falls" is not the point of "a robot who falls in love".
         last_leaf = leaves[end - 1]
         is_incomplete = last_leaf.label == "INTRANSITIVE" or last_leaf.key in GENERIC_NOUNS
-        if end == len(leaves) or not (is_incomplete or starts_compound(leaves[end - 1 :])):
+        if end == len(leaves) or not is_incomplete:
             text = join_words(leaf.text for leaf in leaves[:end]).replace("how much I ", "I ")
             yield text.removeprefix("me ") if sentence[0].label == "Scene" else text
 
@@ -70,6 +69,8 @@ def list_phrase_ends(phrase: Node) -> Iterator[int]:
     for node in phrase.walk():
         subject = node.find_ancestor("Subject")
         if node.find_ancestor("Opener", "Modifier", "GapClause") or (subject and subject.start):
+            continue
+        if node.keys == ["home"]:  # The parser takes the end of "a care home" for an adverb.
             continue
         modifies_noun = node.parent is not None and node.parent.label in ("Noun", "Undetermined")
         if node.label in OPTIONAL_LABELS or (node.label == "Prepositional" and modifies_noun):

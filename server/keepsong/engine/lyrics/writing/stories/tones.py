@@ -24,10 +24,16 @@ SHARED_PATTERN = re.compile(
     r"^(our|us)\b|\b(we|together|you and I|with you|t(ook|akes?) (me|us))\b"
 )
 # "You sold your bike to pay for my school", "you worked nights so I could study"
-SACRIFICE_PATTERN = re.compile(r"^you\b.*\b(so (that )?(I|we) could|pay for (my|our)|for (me|us)$)")
-# "You left too soon", but not "you left me the crust".
-DEPARTURE_PATTERN = re.compile(r"\byou left\b(?! (me |us )?(a|an|the|your|little|notes)\b)")
-SHELTER_PATTERN = re.compile(r"\byou (took (me|us) in|let (me|us) (stay|live|sleep|crash))\b")
+SACRIFICE_PATTERN = re.compile(
+    r"^you\b.*\b(so (that )?(I|we|me and [\w ]+) could|pay for (my|our)|for (me|us)$)"
+)
+# "You left too soon" and "you were 19", but not "you left me the crust".
+DEPARTURE_PATTERN = re.compile(
+    r"\byou left\b(?! (me |us )?(a|an|the|your|little|notes)\b)|^you were \d\d?,?$"
+)
+SUPPORT_PATTERN = re.compile(
+    r"\byou ((showed|turned) up|took (me|us) in|let (me|us) (stay|live|sleep|crash))\b"
+)
 # In "you held my hand before you died", the hardship is the recipient's and not the singer's.
 OWN_HARDSHIP_PATTERN = re.compile(
     r"\byou (died|passed|were|got|had)\b|\b(after|during|before) your\b"
@@ -49,7 +55,7 @@ def find_tones(leaves: Sequence[Node]) -> frozenset[str]:
 
 
 def find_trouble_tones(leaves: Sequence[Node]) -> frozenset[str]:
-    """Return those of the tones "death", "hardship", "negative" and "comic" that leaves have."""
+    """Return the tones of the words of leaves, and any hardship that only their parse shows."""
     tones = find_word_tones(tuple(leaf.word for leaf in leaves))
     return tones | {"hardship"} if tells_of_loss(leaves) or tells_of_desertion(leaves) else tones
 
@@ -78,7 +84,7 @@ def tells_of_meeting(leaves: Sequence[Node]) -> bool:
 
 def tells_of_support(leaves: Sequence[Node], text: str) -> bool:
     """Return True for "you sat with me". In a story of hardship, such a deed gets thanks."""
-    if SHELTER_PATTERN.search(text):
+    if SUPPORT_PATTERN.search(text):
         return True
     if OWN_HARDSHIP_PATTERN.search(text):
         return False

@@ -1,5 +1,6 @@
 """Motifs that name one thing, such as "your jollof" and "Lisbon"."""
 
+import re
 from collections.abc import Iterator, Sequence
 
 from keepsong.engine.lyrics.writing.parsing.morphology import find_lemmas, is_mass_noun, list_lemmas
@@ -19,6 +20,8 @@ NOUN_LABELS = ("NOUN", "MASS", "NAME")
 NOMINAL_LABELS = ("Nominal", "Mass")
 KEPT_DETERMINERS = frozenset({"your", "our"})
 DEFINITE_DETERMINERS = frozenset("a an the that this those these my".split())
+# A frame can put one before a word.
+ADDED_DETERMINER_PATTERN = re.compile(r"^(.* )?(an?|and|the|your|our|my) ")
 COMPARISONS = frozenset({"like", "as", "than"})
 UNCOUNTED_KINDS = frozenset({MotifKind.FOOD, MotifKind.DRINK, MotifKind.PASTIME})
 
@@ -118,7 +121,7 @@ def find_noun_kind(nominal: Node) -> MotifKind | None:
 def list_lasting_words(nominal: Node) -> list[str]:
     """Return the words of nominal that are clear away from the story, or [] if it is unsuitable."""
     words = [
-        leaf.text.split()[-1]  # A frame can put an article before a word.
+        ADDED_DETERMINER_PATTERN.sub("", leaf.text)
         for leaf in nominal.leaves
         if leaf.text
         and not is_superlative(leaf.key)
@@ -153,4 +156,4 @@ def is_recipients_own(phrase: Node, kind: MotifKind, preceding_leaves: Sequence[
     is_made = list_terms(leaf.word for leaf in preceding_leaves[-1:]) & MOTIF_WORDS["making_verbs"]
     if kind is MotifKind.FEATURE:
         return bool(is_made) or not phrase.find_ancestor("Verb", "Prepositional", "Clause")
-    return bool(is_made) and any(map(is_superlative, phrase.keys))
+    return bool(is_made) and "last" not in phrase.keys and any(map(is_superlative, phrase.keys))
