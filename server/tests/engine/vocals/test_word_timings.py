@@ -7,7 +7,6 @@ from keepsong.engine.composition.model import Voice
 from keepsong.engine.vocals.renderer import render_vocals
 from tests.engine.vocals.builders import build_line, render_lines
 from tests.support.audio import measure_level_db, slice_seconds
-from tests.support.audio import measure_level_db, slice_seconds
 
 
 def get_word_timings(*lines):
@@ -48,17 +47,6 @@ def test_line_ends_early_for_the_consonants_of_an_adjacent_line():
 
 def test_first_word_never_starts_before_the_song():
     assert get_word_timings(build_line("stay", start_seconds=0))[0].start_sec == 0
-
-
-def test_last_word_ends_when_its_sound_has_faded():
-    stems = render_lines(build_line("me", note_seconds=1))
-    end_seconds = stems.timings.lines[0].words[0].end_sec
-
-    held_db = measure_level_db(slice_seconds(stems.lead, 1.4, 1.6))
-    before_db = measure_level_db(slice_seconds(stems.lead, end_seconds - 0.05, end_seconds))
-    after_db = measure_level_db(slice_seconds(stems.lead, end_seconds, end_seconds + 0.05))
-
-    assert before_db > held_db - 20 > after_db
 
 
 def test_last_word_ends_when_its_sound_has_faded():
