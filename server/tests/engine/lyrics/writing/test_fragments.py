@@ -238,3 +238,7 @@ def test_wish_that_may_be_a_noun_is_not_sung_as_an_action(story):
 )
 def test_prompt_decides_whether_the_first_word_is_a_noun(prompt_index, expected):
     assert rewrite_story("rides on her motorbike", prompt_index) == expected
+
+
+def test_story_with_a_question_tag_is_sung_without_it():
+    assert rewrite_story("proved them all wrong didnt she", TRAIT) == "you proved them all wrong"

@@ -82,3 +82,25 @@ def test_final_so_is_not_taken_for_a_connector():
 
 def test_title_of_function_words_keeps_its_capitals():
     assert rewrite_story("She sang My Way at every party") == "you sang My Way at every party"
+
+
+@pytest.mark.parametrize(
+    ("story", "expected"),
+    [
+        ("we met threw old friends", "we met through old friends"),
+        ("we had a amazing day an she cried", "we had an amazing day and you cried"),
+        ("she is the funniest person i no", "you are the funniest person I know"),
+        ("she made me to feel at home", "you made me feel at home"),
+        ("we have been friends since 15 years", "we have been friends for 15 years"),
+    ],
+)
+def test_common_usage_error_is_corrected(story, expected):
+    assert rewrite_story(story) == expected
+
+
+@pytest.mark.parametrize(
+    "story",
+    ["we rode a unicycle", "we took a one hour nap", "we have been friends since 5 years old"],
+)
+def test_correct_usage_that_resembles_an_error_is_kept(story):
+    assert rewrite_story(story) == story

@@ -27,13 +27,18 @@ def standardize_words(words: list[str], names: Sequence[str]) -> list[str]:
         if word.startswith('"'):
             standard_words.append(word)
             continue
-        spelling = name_spellings.get(word.lower()) or RESPELLINGS.get(word, correct_spelling(word))
+        spelling = name_spellings.get(word.lower()) or standardize_spelling(word)
         for part in spelling.split():
             standard_words.extend(
                 [part] if part.lower() in PROPER_SPELLINGS else split_clitic(part)
             )
     standard_words = ["I" if word == "i" else word for word in standard_words]
     return capitalize_names(merge_listed_nouns(standard_words))
+
+
+def standardize_spelling(word: str) -> str:
+    corrected_word = correct_spelling(word)
+    return RESPELLINGS.get(corrected_word, corrected_word)
 
 
 def restore_name_apostrophes(words: list[str], names: Sequence[str]) -> Iterator[str]:

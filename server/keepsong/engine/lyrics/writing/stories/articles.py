@@ -1,5 +1,7 @@
 """The articles that a noun phrase needs after a frame."""
 
+import re
+
 from keepsong.engine.lyrics.writing.parsing.morphology import (
     can_be_mass_noun,
     find_lemmas,
@@ -17,20 +19,31 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import (
 DEFINITE_OPENINGS = frozenset(
     {"king of", "queen of", "life of", "life and", "salt of", "summer of", "winter of"}
 )
-BARE_OPENINGS = frozenset({"first class", "first grade", "first place", "first prize"})
+RANKED_NOUNS = frozenset({"class", "grade", "period", "place", "prize"})
+RANK_PATTERN = re.compile(r"first|second|third|\w+th|\d\w\w")
 ABSTRACT_SUFFIXES = tuple("ance dom ence ery hood ion ism ity ment ness ude".split())
 
 
 def insert_article(phrase: Node, is_indefinite: bool) -> None:
     """Give a noun phrase such as "best hugs" or "road trip" the article that it lacks."""
     first_leaf = phrase.leaves[0]
-    if " ".join(phrase.keys[:2]) in BARE_OPENINGS:
+    if is_named_or_ranked(phrase):
         return
     if is_superlative(first_leaf.key) or " ".join(phrase.keys[:2]) in DEFINITE_OPENINGS:
         insert_before(phrase, "the")
     elif lacks_article(phrase):
         indefinite_article = "an" if starts_with_vowel(first_leaf.word) else "a"
         insert_before(phrase, indefinite_article if is_indefinite else "the")
+
+
+def is_named_or_ranked(phrase: Node) -> bool:
+    """Return True for "Dublin airport" and "8th grade", but not for "8th grade dance"."""
+    first_leaf, head = phrase.leaves[0], find_head_noun(phrase)
+    if head is None or head.start != first_leaf.end:
+        return False
+    if first_leaf.label == "NAME":
+        return head.key in ("airport", "beach", "pier", "station", "zoo")
+    return head.key in RANKED_NOUNS and RANK_PATTERN.fullmatch(first_leaf.key) is not None
 
 
 def lacks_article(phrase: Node) -> bool:

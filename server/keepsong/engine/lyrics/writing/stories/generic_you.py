@@ -26,27 +26,34 @@ FIRST_PERSON_PRONOUNS = {"you": "me", "your": "my", "yours": "mine", "yourself":
 
 def is_generic_you(leaf: Node, segment: Node, references: References) -> bool:
     """Return whether leaf is as "you" in "she makes you feel welcome"."""
-    referents = map(references.get, segment.leaves)
-    is_remark = Referent.RECIPIENT in references.values() and GENERIC_REMARK_PATTERN.match(
-        " ".join(segment.keys)
-    )
-    is_about_recipient = (
-        Referent.RECIPIENT in referents or segment.symbol == "Verb.s" or bool(is_remark)
-    )
     subject = find_subject(leaf)
     is_formula = segment.keys[leaf.start - segment.start - 1] in ("thank", "bless")
     if is_formula or (subject and subject.keys in (["i"], ["we"])) or segment.symbol == "Verb.p":
         return False
-    verbs = [verb for node in leaf.list_ancestors() for verb in list_head_verbs(node)]
-    is_speech = any(
-        list_terms([verb.word]) & CUES["speech_verbs"]
-        and not (verb.end == leaf.start and leaf.label == "OBJECT" and verb.key not in SAY_FORMS)
+    return describes_recipient(segment, references) and not is_quoted(leaf)
+
+
+def describes_recipient(segment: Node, references: References) -> bool:
+    if segment.symbol == "Verb.s" or Referent.RECIPIENT in map(references.get, segment.leaves):
+        return True
+    is_remark = GENERIC_REMARK_PATTERN.match(" ".join(segment.keys)) is not None
+    return is_remark and Referent.RECIPIENT in references.values()
+
+
+def is_quoted(pronoun: Node) -> bool:
+    """Return True for "she says you can do it", but not for "she tells you when you're wrong"."""
+    aside = pronoun.find_ancestor("Subordinate")
+    scope_start = aside.start if aside and not pronoun.find_ancestor("Complement", "Speech") else 0
+    verbs = (verb for node in pronoun.list_ancestors() for verb in list_head_verbs(node))
+    return any(
+        list_terms([verb.word]) & CUES["speech_verbs"] and not is_listener(pronoun, verb)
         for verb in verbs
+        if scope_start <= verb.start < pronoun.start
     )
-    is_aside = bool(leaf.find_ancestor("Subordinate")) and not leaf.find_ancestor(
-        "Complement", "Speech"
-    )
-    return is_about_recipient and (is_aside or not is_speech)
+
+
+def is_listener(pronoun: Node, verb: Node) -> bool:
+    return verb.end == pronoun.start and pronoun.label == "OBJECT" and verb.key not in SAY_FORMS
 
 
 def replace_generic_you(leaf: Node) -> None:

@@ -5,6 +5,10 @@ from functools import cache
 
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
 from keepsong.engine.lyrics.writing.stories.shorthand import SENTENCE_START, SHORTHAND_REPLACEMENTS
+from keepsong.engine.lyrics.writing.stories.usage_errors import (
+    GRAMMAR_REPLACEMENTS,
+    HOMOPHONE_REPLACEMENTS,
+)
 
 POLITENESS = r"(?:(?:please|pls|plz|can you|could you|can u|also|and|just|maybe) ){0,3}"
 REQUEST_START = SENTENCE_START + POLITENESS
@@ -35,7 +39,8 @@ STYLE = (
     r"|uplifting|romantic|heartfelt|epic|dramatic|hopeful|happy|fun)"
 )
 FILLER = (
-    r"(?:ok(?:ay)?|basically|yeah|yep|hmm+|oh|well,|so(?= (?:basically|yeah|we|i|in|s?he|one) ))"
+    r"(?:ok(?:ay)?|basically|idk|yeah|yep|hmm+|oh|well,"
+    r"|so(?= (?:basically|yeah|we|i|in|s?he|one) ))"
 )
 # "And I need", "so can you make", "would love"
 DESIRE = (
@@ -70,7 +75,7 @@ REPLACEMENTS = {
     r"^\W*(?:idk,? )?(?:there are |there'?s )?(?:way )?(?:too|so) many(?: memories)?[.,! ]+"
     r"(?:but )?(?=prob|maybe|def|i think|i guess)": "",
     r"^\W*(?:prob(?:ably|s)?|maybe|def(?:initely|o)?|i think|i guess|(?:it )?has to be|gotta be) "
-    r"(?=(?:when|the (?:time|day|night|way)|that (?:time|day|night)|our|how) )": "",
+    r"(?=(?:when|the (?:time|day|night|way)|that (?:time|day|night)|our|how|him|her|us) )": "",
     rf"{SENTENCE_START}(?:where (?:do i|to) (?:even )?(?:start|begin)|(?:it'?s )?hard to "
     r"(?:pick|choose)(?: just)?(?: one)?|i don'?t know|(?:i )?can'?t think of (?:any|one|anything))"
     r"(?:[.!?,]+(?: but)?|$)": " ",
@@ -138,6 +143,8 @@ def remove_instructions(story: str, kind: StoryKind) -> str:
     replacements = (
         REPLACEMENTS
         | SHORTHAND_REPLACEMENTS
+        | HOMOPHONE_REPLACEMENTS
+        | GRAMMAR_REPLACEMENTS
         | (SUBJECT_REPLACEMENTS if kind is StoryKind.SUBJECT else {})
         | (IDEA_REPLACEMENTS if kind.is_idea else {})
         | REQUEST_REPLACEMENTS

@@ -14,4 +14,4 @@ def favor_opening_noun(tokens: list[Token], kind: StoryKind) -> list[Token]:
     first, *rest = tokens
     if kind not in NOUN_FIRST_KINDS or any(token.key in OBJECT_STARTS for token in rest[:1]):
         return tokens
-    return [add_costs(first, {"INTRANSITIVE.s": STRONG_COST}), *rest]
+    return [add_costs(first, {"INTRANSITIVE.s": STRONG_COST, "VERB.s": STRONG_COST}), *rest]

@@ -7,7 +7,6 @@ SHORTHAND_REPLACEMENTS = {
     r"\b(born) (?=\d{4}\b)": r"\1 in ",
     r"\b(?:(\d+)x|(?-i:x)(\d+))\b|(?<!\d) (?-i:x) (\d+)\b": r" \1\2\3 times",
     r"(?-i:\bX(\d+)\b)": r"X-\1",  # "BMW X5" at the end of a line would repeat the line.
-    r"\b(s?he|we|i|they) use to\b": r"\1 used to",
     r"\b((?:more|less|fewer)(?: (?!(?:and|or|but|with|for|of|to|no|than|is)\b)\w+){1,2})"
     r" (?=(?:more|less|fewer) )": r"\1, ",
     r"\b(loves?|loved|likes?|liked|enjoys|hates|is|was|are) ?:(?![()DP]\B)": r"\1 ",
@@ -32,6 +31,9 @@ SHORTHAND_REPLACEMENTS = {
     ),
     r"\bcuz(?=\W*$)": "cousin",
     r"^(?=(?:hinge|tinder)(?: lol| haha)? ?(?:[.,!]|$))": "on ",
+    r"\bwind up (?=merchant)": "wind-up ",
+    # A question tag
+    r"(?<=\w\w)(?<!why),? (?:did|does|is|was|has|ai)n'?t s?he(?= ?(?:[.!?]|$))": "",
     r"\bin n out\b": "In-N-Out",
     r"\beach others\b": "each other's",
     r"\b((?:at|out of|round|back to) (?:my )?(?:mum|mom|dad|nan|gran|grandma|nana|nonna))s"
@@ -44,8 +46,4 @@ SHORTHAND_REPLACEMENTS = {
     r"\b(?:no cap|on god)\b": " ",
     rf"{SENTENCE_START}(?:just |really )?(?=(?:hoping|praying) (?!wom[ae]n|m[ae]n|hands))": " I'm ",
     rf"{SENTENCE_START}(?=both (?:\w+ed|got|had|went|were|took)\b)": " we ",
-    r"\b(i|we) want (?:that )?(s?he|we|they)(?: should)?\b": r"\1 hope \2",
-    # "I wish she will pass" is a hope.
-    r"\bwish(?= (?:that )?(?:s?he|they|you|we|(?:his|her|their|your) \w+) (?:will|can)\b"
-    r"| (?:that )?s?he (?!was)\w+s\b)": "hope",
 }

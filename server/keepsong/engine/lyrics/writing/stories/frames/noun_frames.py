@@ -32,6 +32,7 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import (
     list_terms,
 )
 
+OWNED_OPENINGS = ("your ", "the way ", "the smell of ", "the sound of ")
 MEASURE_PATTERN = re.compile(r"\d\d$|\d foot\b")  # An age or a height.
 DEFINITE_FRAMES = frozenset(
     "admiration association dedication grievance imagery longing recollection toast".split()
@@ -80,8 +81,7 @@ def choose_trait_frame(segment: Node, context: FrameContext) -> str:
     is_own = segment.keys[0] == "the" and any(
         leaf.label == "SUBJECT" and leaf.text == "you" for leaf in segment.leaves
     )
-    is_measure = MEASURE_PATTERN.match(segment.text) and not context.tells_achievement
-    if (is_description(segment) or is_measure) and not is_own:
+    if (is_description(segment) or MEASURE_PATTERN.match(segment.text)) and not is_own:
         return "you_were" if is_memorial else "you_are"
     if segment.label == "Gerund" and not is_memorial and "me" in list_outer_terms(segment):
         return "thanks"
@@ -91,7 +91,7 @@ def choose_trait_frame(segment: Node, context: FrameContext) -> str:
         return "you_had" if is_memorial else "you_have"
     if list_terms(segment.keys) & (CUES["hardship"] | CUES["death"]):
         return "association"
-    if is_own or segment.text.startswith(("your ", "the way ")):  # "The face you make"
+    if is_own or segment.text.startswith(OWNED_OPENINGS):
         return "longing" if is_memorial else "admiration"
     if is_memorial and is_rated_plural(segment):
         return "missed_feature"

@@ -110,7 +110,7 @@ def choose_past_subject(phrase: Node, verbs: set[str], context: FrameContext) ->
     ):
         return "none"  # "Fed you until you burst"
     if mentions_recipient(phrase) and SINGER_OBJECTS.isdisjoint(phrase.keys[:3]):
-        if context.previous_subject == "we":
+        if context.previous_subject == "we" and not context.is_shared_future:
             return "we"
         return "none" if phrase.start and not context.previous_subject else "i"
     terms = list_terms(leaf.text for leaf in phrase.leaves)
@@ -134,17 +134,17 @@ def choose_past_subject(phrase: Node, verbs: set[str], context: FrameContext) ->
 
 
 def is_recipients_act(terms: set[str], verbs: set[str], context: FrameContext) -> bool:
-    """Return True for "scored his first goal", and for a graduate's "took two buses"."""
+    """Return True for "fixed my sink", "got his first job" and a graduate's "took two buses"."""
     if not context.starts_story or verbs & CUES["onlooker_verbs"]:
         return False
+    is_favor = verbs & (CUES["support_verbs"] | CUES["chore_verbs"])
+    is_for_singer = "my" in terms and terms.isdisjoint({"you", "your"})
+    if context.is_whole_story and is_for_singer and (is_favor or context.is_for_pet):
+        return True
     if context.occasion is Occasion.GRADUATION:
         return terms.isdisjoint({"i", "my", "to your"})
-    if context.is_for_pet and (verbs & PEOPLE["animal_verbs"] or terms & {"ate my", "on my"}):
-        return True
     is_milestone = "your first" in terms and terms.isdisjoint({"to your", "at your", "for your"})
-    return is_milestone or (
-        context.is_memorial and {"used to", "my"} <= terms and "your" not in terms
-    )
+    return is_milestone or (context.is_for_pet and bool(verbs & PEOPLE["animal_verbs"]))
 
 
 def is_passive(phrase: Node) -> bool:

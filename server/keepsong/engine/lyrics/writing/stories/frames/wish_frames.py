@@ -61,7 +61,7 @@ def is_wished_agent(segment: Node) -> bool:
     if segment.keys[0] == "the" or reduced.keys[-1] in ("behave", "end", "heal", "stop"):
         return CUES["resources"].isdisjoint(segment.keys[: reduced.start - segment.start])
     is_definite = segment.leaves[0].label in ("NAME", "POSSESSIVE")
-    return is_definite or segment.keys[0] in {"everything", *PEOPLE["usually_plural"]}
+    return is_definite or segment.keys[0] in {"all", "everything", *PEOPLE["usually_plural"]}
 
 
 def can_be_given(segment: Node) -> bool:

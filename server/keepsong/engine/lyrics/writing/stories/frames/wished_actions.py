@@ -18,6 +18,7 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import (
 )
 
 OBJECT_OPENERS = frozenset("DETERMINER NAME OBJECT PARTICLE POSSESSIVE PRONOUN".split())
+PERSONAL_WORDS = frozenset({"me", "your", "yourself"})
 RECIPROCAL_WORDS = frozenset({"together", "each other"})
 
 
@@ -50,7 +51,7 @@ def may_be_noun_phrase(phrase: Node) -> bool:
 
 
 def is_shared_wish(phrase: Node, context: FrameContext) -> bool:
-    return context.is_shared_future and list_outer_terms(phrase).isdisjoint({"your", "yourself"})
+    return context.is_shared_future and list_outer_terms(phrase).isdisjoint(PERSONAL_WORDS)
 
 
 def choose_infinitive_frame(segment: Node, context: FrameContext) -> str:
