@@ -23,6 +23,8 @@ IMAGES_INDEX = 1
         ("our first christmas without dad", "joyful", "grief"),
         ("the baby we lost", "heartfelt", "infant_loss"),
         ("telling my husband I'm pregnant", "playful", "expecting"),
+        ("drifting apart from my best friend", "bittersweet", "reminiscence"),
+        ("our town after the flood", "heartfelt", "story"),
         ("losing my way", "uplifting", "story"),
         ("for my friend whose dad just died", "heartfelt", "comfort"),
         ("one year sober", "uplifting", "sobriety"),

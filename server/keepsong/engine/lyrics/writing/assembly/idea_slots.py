@@ -16,22 +16,30 @@ from keepsong.engine.lyrics.writing.stories.purposes import Purpose
 from keepsong.engine.request import SongRequest
 
 MESSAGE_BONUS = 3.5
-# The first 120 characters, and the rest of their last phrase. A slot takes no later words.
-OPENING_PATTERN = re.compile(r"^.{,120}[^,.!?\n]{,80}", re.DOTALL)
+# The first 100 characters, and the rest of their last phrase. A slot takes no later words.
+OPENING_PATTERN = re.compile(r"^.{,100}[^,.!?\n]{,50}", re.DOTALL)
 
 
 def build_idea_slots(request: SongRequest, purpose: Purpose, name: str, ending: Story) -> Slots:
-    openings = [OPENING_PATTERN.findall(story)[0] for story in request.stories]
-    request = request.model_copy(update={"stories": openings})  # Bounds the parse time.
-    hook, message = find_hook(request), find_message(request)
-    images = [] if name or purpose.address else list_image_lines(request)
+    short_request = truncate_stories(request)
+    message = find_message(short_request) if len(ending) == 1 else ""
+    slots = {"message": [Filler(ending[0].text, -MESSAGE_BONUS)] if message else []}
+    if purpose.address:  # Its choruses have the name in place of a hook and a refrain.
+        return slots
+    hook = find_hook(short_request)
+    images = [] if name else list_image_lines(short_request)
     last_refrain = write_dedication(name) if name else message or hook
-    return {
+    return slots | {
         "hook": [Filler(hook)],
-        "message": [Filler(ending[0].text, -MESSAGE_BONUS)] if message and len(ending) == 1 else [],
         "refrain": [Filler(choose_refrain(images, last_refrain))],
         "last_refrain": [Filler(last_refrain)],
     }
+
+
+def truncate_stories(request: SongRequest) -> SongRequest:
+    """Keep only the opening of each story, which bounds the time to parse it again."""
+    openings = [OPENING_PATTERN.findall(story)[0] for story in request.stories]
+    return request.model_copy(update={"stories": openings})
 
 
 def choose_refrain(images: Sequence[str], last_refrain: str) -> str:

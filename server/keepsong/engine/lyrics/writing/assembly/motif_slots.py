@@ -23,6 +23,7 @@ KIND_BONUSES = {
 DEFAULT_KIND_BONUS = 0.7
 MOTIF_BONUS = 1.0  # For any phrase that has a motif.
 PAIR_COST = 1.6  # Ranks "our honeymoon and Crete" below "our honeymoon in Crete".
+MIN_MOMENT_SYLLABLES = 7  # "The time you ate the bread" has lost its point.
 MAX_PAIR_SYLLABLES = 10
 MAX_FILLER_COUNT = 4
 MAX_PAIR_COUNT = 2
@@ -92,6 +93,8 @@ def is_distinctive(motif: Motif) -> bool:
     """Return False for "the kitchen" and "hot sauce", and True for "the Lego castle"."""
     if motif.kind in (MotifKind.FOOD, MotifKind.DRINK):
         return motif.text.startswith("your ")
+    if motif.kind is MotifKind.MOMENT:
+        return count_syllables(motif.text) >= MIN_MOMENT_SYLLABLES
     return motif.kind not in COMMON_KINDS or len(list_content_words(motif.text)) > 1
 
 
