@@ -303,3 +303,14 @@ def test_clitic_before_a_state_stands_for_is():
 
 def test_verb_with_the_singer_as_object_does_not_get_the_singer_as_subject():
     assert "I danced" not in rewrite_story("she saved so i could have a party and danced with me")
+
+
+@pytest.mark.parametrize(
+    ("story", "expected"),
+    [
+        ("she did her last year from home", "you did your last year from home"),
+        ("her reading glasses on a chain", "I remember your reading glasses on a chain"),
+    ],
+)
+def test_her_before_an_ambiguous_noun_is_possessive(story, expected):
+    assert rewrite_story(story) == expected

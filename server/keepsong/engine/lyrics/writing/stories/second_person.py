@@ -38,6 +38,7 @@ from keepsong.engine.lyrics.writing.stories.recipient import (
 )
 
 COOKING_VERBS = frozenset("make makes bake bakes cook cooks".split())
+DETERMINING_LABELS = frozenset({"DETERMINER", "POSSESSIVE", "PRONOUN", "WH", "WH_ADVERB"})
 GENERAL_PRONOUNS = {"your": "their", "yourself": "themselves"}
 
 
@@ -130,15 +131,23 @@ def choose_pronoun(leaf: Node, references: References, recipient: Recipient) -> 
 
 
 def is_misread_owner(leaf: Node, references: References, recipient: Recipient) -> bool:
-    """Return whether leaf is a "her" that was parsed as an indirect object but cannot be one."""
+    """Return whether leaf is a "her" that was parsed as an object but cannot be one."""
     phrase = leaf.find_ancestor("Verb")
-    direct_object = phrase.find_child("Object") if phrase and leaf.key == "her" else None
-    if not (phrase and direct_object and direct_object.start == leaf.end):
-        return False
-    if direct_object.leaves[0].label in ("DETERMINER", "POSSESSIVE", "PRONOUN", "WH", "WH_ADVERB"):
+    if leaf.key != "her" or phrase is None or not precedes_bare_noun(leaf, phrase):
         return False
     is_recipe = recipient.has_died and phrase.keys[0] in COOKING_VERBS  # "I still make her scones"
     return is_recipe or has_recipient_subject(leaf, references)  # "She makes her dresses"
+
+
+def precedes_bare_noun(pronoun: Node, verb_phrase: Node) -> bool:
+    """Return whether a second object without a determiner, or "last" or "next", follows pronoun."""
+    next_leaves = [leaf for leaf in pronoun.find_root().leaves if leaf.start == pronoun.end]
+    if any(leaf.key in ("last", "next") for leaf in next_leaves):
+        follows_verb = pronoun.start == verb_phrase.start + 1
+        return follows_verb and verb_phrase.find_ancestor("Bare", "Infinitive") is None
+    direct_object = verb_phrase.find_child("Object")
+    is_adjacent = direct_object is not None and direct_object.start == pronoun.end
+    return is_adjacent and next_leaves[0].label not in DETERMINING_LABELS
 
 
 def find_binding_description(leaf: Node) -> Node | None:

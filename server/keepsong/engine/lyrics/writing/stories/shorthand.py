@@ -21,7 +21,7 @@ SHORTHAND_REPLACEMENTS = {
     rf"{SENTENCE_START}(?=(?:best )?friends for \w+ \w+,? (?:before|until|then))": " we were ",
     rf"{SENTENCE_START}(?:been )?(?=(?:best )?friends (?:since|for \d|\d+ y))": " we've been ",
     rf"{SENTENCE_START}(?=do anything for)": " would ",
-    r"\b(\w*parents)(?= (?:\d+(?:st|nd|rd|th)|anniversary|wedding|golden)\b)": r"\1'",
+    r"\b(\w*parents)(?= (?:\d+(?:st|nd|rd|th)|anniversary|wedding|golden|farm|house)\b)": r"\1'",
     r"\b((?:the|my|a|her|his) drive) thru\b": r"\1-thru",
     r"\b((?:a|more|long|good) (?:lie|sleep)) (ins?)\b(?! (?:the|a|her|his|my|bed)\b)": r"\1-\2",
     rf"{SENTENCE_START}(?=(?:promise|swear)\W*$)": " I ",

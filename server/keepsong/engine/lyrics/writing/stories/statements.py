@@ -2,9 +2,8 @@
 
 from collections.abc import Iterator, Sequence
 from dataclasses import replace
-from itertools import takewhile
 
-from keepsong.engine.lyrics.writing.parsing.segmentation import CONNECTOR, UNPARSED
+from keepsong.engine.lyrics.writing.parsing.segmentation import UNPARSED
 from keepsong.engine.lyrics.writing.parsing.syntax import find_subject
 from keepsong.engine.lyrics.writing.parsing.tree import Node, Sentence
 from keepsong.engine.lyrics.writing.parsing.vocabulary import FUNCTION_WORDS
@@ -38,8 +37,7 @@ def build_statements(
     for groups in sentence_groups:
         is_hoping = False
         for group in groups:
-            remove_unparsed_subject(group)
-            if not group.head.text or is_remark_to_app(group, context.kind):
+            if is_unsingable(group, context) or is_remark_to_app(group, context.kind):
                 continue
             if context.starts_story:
                 group.connectors = []
@@ -80,20 +78,14 @@ def is_remark_to_app(group: Group, kind: StoryKind) -> bool:
     return kind is StoryKind.MEMORY and group.head.label == "Noun" and not content_words
 
 
-def remove_unparsed_subject(group: Group) -> None:
-    """End group before a rewritten subject whose verb is unknown, or omit such a first word."""
-    if is_unparsed_subject(group.head):
-        group.head.omit_words()
-        if group.tail:
-            group.head, *group.tail = group.tail
-    tail = list(takewhile(lambda segment: not is_unparsed_subject(segment), group.tail))
-    while tail != group.tail and tail and tail[-1].label in (CONNECTOR, UNPARSED):
-        tail.pop()
-    group.tail = tail
+def is_unsingable(group: Group, context: FrameContext) -> bool:
+    """Return whether group is omitted, or has a rewritten subject whose verb is unknown."""
+    has_unparsed_subject = any(map(is_unparsed_subject, group.leaves))
+    return not group.head.text or (has_unparsed_subject and not context.is_whole_story)
 
 
-def is_unparsed_subject(segment: Node) -> bool:
-    return segment.label == UNPARSED and segment.key in ("he", "she") and segment.text == "you"
+def is_unparsed_subject(leaf: Node) -> bool:
+    return leaf.label == UNPARSED and leaf.key in ("he", "she") and leaf.text == "you"
 
 
 def complete_group(group: Group, frame: str, context: FrameContext) -> None:

@@ -18,7 +18,7 @@ HOMOPHONE_REPLACEMENTS = {
     rf"\bthe dr{CLAUSE_END}": "the doctor",
     r"\b(s?he|to|will|gonna|always|never) (?-i:b)(?= )": r"\1 be",
     r"\b(s?he|we|i|they|and me) use to\b": r"\1 used to",
-    r"\b(s?he|we|i|they|never|just) new\b": r"\1 knew",
+    r"\b(s?he|we|i|they|never) new\b": r"\1 knew",
     r"\b(could|can|still|to|wanna|i) here (?=(?:him|his|her|you|your|them)\b)": r"\1 hear ",
     r"\b(can'?t|couldn'?t|barely|hardly) breath\b": r"\1 breathe",
     rf"\b(the|a|{OWNER}) hole (?=day|family|life|night|thing|time|way|world|year)": r"\1 whole ",

@@ -151,7 +151,9 @@ def resolve_object(pronoun: Node, rival: Antecedent, discourse: Discourse) -> Re
     if is_near_thing and subject and not is_personal:
         return Referent.OTHER  # "They knit hats for the cat and he hates them"
     is_other = is_trait or is_recipients_object(pronoun, discourse)
-    return Referent.OTHER if is_other or is_sole_candidate(rival, discourse) else Referent.RECIPIENT
+    is_agent = not rival.is_animate and discourse.get_next_key(pronoun).endswith("ing")
+    is_rival = is_sole_candidate(rival, discourse) and not is_agent
+    return Referent.OTHER if is_other or is_rival else Referent.RECIPIENT
 
 
 def is_recipients_object(pronoun: Node, discourse: Discourse) -> bool:

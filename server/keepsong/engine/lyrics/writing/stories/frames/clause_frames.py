@@ -5,7 +5,7 @@ from keepsong.engine.lyrics.writing.parsing.syntax import (
     list_head_verbs,
 )
 from keepsong.engine.lyrics.writing.parsing.tree import Node
-from keepsong.engine.lyrics.writing.parsing.vocabulary import FUNCTION_WORDS
+from keepsong.engine.lyrics.writing.parsing.vocabulary import FUNCTION_WORDS, PROPER_NOUNS
 from keepsong.engine.lyrics.writing.stories.frames.context import (
     FrameContext,
 )
@@ -53,6 +53,8 @@ def is_unmarked_wish(segment: Node, context: FrameContext) -> bool:
     verb = list_head_verbs(segment)[0]
     if verb.form == "past" or list_terms([verb.word]) & CUES["stative_verbs"]:
         return False
+    if PROPER_NOUNS["calendar"].intersection(segment.text.split()) and "in" in segment.keys:
+        return context.follows_hope  # "He gets out in May" is a fact.
     is_opening_event = (
         subject.text in ("you", "we") and not segment.start and is_wished_event(segment)
     )

@@ -139,7 +139,7 @@ def is_recipients_act(terms: set[str], verbs: set[str], context: FrameContext) -
         return False
     is_favor = verbs & (CUES["support_verbs"] | CUES["chore_verbs"])
     is_for_singer = "my" in terms and terms.isdisjoint({"you", "your"})
-    if context.is_whole_story and is_for_singer and (is_favor or context.is_for_pet):
+    if is_for_singer and (is_favor or context.is_for_pet):
         return True
     if context.occasion is Occasion.GRADUATION:
         return terms.isdisjoint({"i", "my", "to your"})
