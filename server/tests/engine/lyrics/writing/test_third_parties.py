@@ -107,3 +107,11 @@ def test_subject_of_an_indirect_question_is_not_the_asker():
 def test_they_after_a_joint_subject_includes_the_recipient():
     story = "him and Marco took dads truck and they got it stuck"
     assert rewrite_story(story, **BROTHER).endswith("you two got it stuck")
+
+
+def test_person_who_is_helped_owns_the_task():
+    assert rewrite_story("she helped my aunt with her baby") == "you helped my aunt with her baby"
+
+
+def test_newborn_is_not_the_subject_of_an_adults_act():
+    assert rewrite_story("our son was born and he fainted", **BROTHER).endswith("you fainted")

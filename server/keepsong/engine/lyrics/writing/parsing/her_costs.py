@@ -21,7 +21,8 @@ def find_her_costs(previous_key: str, next_key: str, later_key: str) -> dict[str
     """Return the extra cost of each unlikely category, given one word before and two after."""
     verbs = list_lemmas(previous_key)
     is_compound = f"{next_key} {later_key}" in CONTENT_WORDS["gerund_compounds"]
-    if next_key == "own" or is_compound or is_ranked_noun(next_key, later_key):
+    is_effort = "give" in verbs and next_key == "all" and later_key in (",", "for", "in", "to")
+    if next_key == "own" or is_compound or is_effort or is_ranked_noun(next_key, later_key):
         return {"OBJECT": PROHIBITIVE_COST}
     if previous_key in WORD_CLASSES["PREPOSITION"] and is_plain_noun(next_key):
         return {"OBJECT": PROHIBITIVE_COST}  # "At her table"

@@ -6,7 +6,6 @@ from keepsong.engine.lyrics.writing.parsing.morphology import (
     can_be_mass_noun,
     find_lemmas,
     is_mass_noun,
-    is_mostly_adjective,
 )
 from keepsong.engine.lyrics.writing.parsing.syntax import find_head_noun
 from keepsong.engine.lyrics.writing.parsing.tree import Node
@@ -59,7 +58,7 @@ def lacks_article(phrase: Node) -> bool:
     is_activity = is_gerund and head.key not in CUES["counted_ing_nouns"]
     # As in "mile 20".
     is_numbered = any(leaf.start == head.end and leaf.key.isdigit() for leaf in phrase.leaves)
-    is_predicate = first_leaf.key.endswith("ing") and is_mostly_adjective(head.key)  # "Growing old"
+    is_predicate = first_leaf.key in ("getting", "growing", "staying")  # "Growing old"
     if is_activity or is_numbered or is_predicate or first_leaf.key in CUES["quantity_adjectives"]:
         return False
     if first_leaf is not head and first_leaf.key in CUES["counting_adjectives"]:

@@ -32,8 +32,10 @@ def resolve_possessive(pronoun: Node, rival: Antecedent, discourse: Discourse) -
     if rival.mention not in discourse.sentence_leaves or rival.gender is Gender.NEUTRAL:
         return Referent.RECIPIENT
     is_cared_for = rival.is_child or list_verb_terms(rival.mention) & PEOPLE["care_verbs"]
+    is_helped = "help" in list_terms(leaf.key for leaf in discourse.leaves[-4:])
     is_rivals = (
-        (rival.gender and possessed & PEOPLE["object_possessions"])
+        (is_helped and discourse.leaves[-2] is rival.mention)  # "Helps my sister with her baby"
+        or (rival.gender and possessed & PEOPLE["object_possessions"])
         or (is_cared_for and possessed & PEOPLE["care_objects"])
         or (rival.noun.label == "NAME" and possessed & PEOPLE["works"])
         or (rival.gender and is_celebration(pronoun, discourse))

@@ -96,9 +96,9 @@ def is_group_reference(rival: Antecedent, discourse: Discourse) -> bool:
     """Return True for "they" after "my parents", unless it already stood for the recipient."""
     pronouns = (leaf for leaf in discourse.leaves if leaf.key in PRONOUN_GENDERS)
     is_group = rival.gender is Gender.NEUTRAL and rival.is_animate
-    return is_group and not (
-        discourse.mentions_recipient(pronouns) or discourse.recipient.is_plural
-    )
+    is_near = rival.noun.key == "people" and rival.noun in discourse.sentence_leaves
+    is_established = discourse.mentions_recipient(pronouns) or discourse.recipient.is_plural
+    return is_group and (is_near or not is_established)
 
 
 def is_joint_reference(pronoun: Node, discourse: Discourse) -> bool:

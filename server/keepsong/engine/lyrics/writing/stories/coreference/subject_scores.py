@@ -85,6 +85,8 @@ def is_main_subject(leaf: Node) -> bool:
 def score_after_subject(pronoun: Node, rival: Antecedent, between_keys: list[str]) -> float:
     if rival.mention.find_ancestor("Subordinate") or between_keys[-1:] in (["but"], ["so"]):
         return MODERATE
+    if "born" in between_keys and not list_verb_terms(pronoun) & PEOPLE["newborn_verbs"]:
+        return MODERATE
     if "ask" in list_terms(between_keys[-2:-1]) and rival.mention is rival.noun:
         return STRONG  # "The nurse asked if she was hungry"
     if pronoun.find_ancestor("Complement", "Embedded", "GapClause"):

@@ -58,19 +58,24 @@ def choose_verb_frame(phrase: Node, context: FrameContext) -> str:
         return "none"
     if context.kind is StoryKind.WISH:
         return choose_action_frame(phrase, context)
-    if is_warning(phrase, context):
+    return choose_plain_trait_frame(phrase, context) if context.kind is StoryKind.TRAIT else "none"
+
+
+def choose_plain_trait_frame(phrase: Node, context: FrameContext) -> str:
+    if is_warning(phrase):
         return "warning"
+    if phrase.text.startswith(("ask you ", "give you ")):
+        return "i"  # "Ask him anything and he'll answer"
     is_habit = phrase.keys[1:2] == ["me"] or phrase.keys[0] in ("always", "still", "ain't")
-    is_trait = context.kind is StoryKind.TRAIT and (is_habit or context.is_for_couple)
-    return "you" if is_trait else "none"
+    return "you" if is_habit or context.is_for_couple else "none"
 
 
-def is_warning(phrase: Node, context: FrameContext) -> bool:
+def is_warning(phrase: Node) -> bool:
     """Return True for "don't touch his tongs", which is not addressed to the recipient."""
     is_negative = phrase.keys[0] in ("don't", "never")
     has_risky_verb = not CUES["risky_verbs"].isdisjoint(phrase.keys[1:3])
     is_rewritten = any(leaf.replacement in ("you", "your") for leaf in phrase.leaves)
-    return context.kind is StoryKind.TRAIT and is_negative and has_risky_verb and is_rewritten
+    return is_negative and has_risky_verb and is_rewritten
 
 
 def has_singer_subject(phrase: Node) -> bool:

@@ -25,7 +25,8 @@ RECIPROCAL_WORDS = frozenset({"together", "each other"})
 def choose_action_frame(phrase: Node, context: FrameContext) -> str:
     if is_command(phrase, context) or may_be_noun_phrase(phrase):
         return "none"
-    if mentions_recipient(phrase):
+    is_introduction = phrase.text.startswith(("meet your family", "meet your parents"))
+    if mentions_recipient(phrase) or is_introduction:
         return "hoped_own_action"
     joint_words = {"we", "our"} if context.is_for_couple else {"we", "our", *RECIPROCAL_WORDS}
     is_joint = list_terms(phrase.keys) & joint_words or is_shared_wish(phrase, context)
