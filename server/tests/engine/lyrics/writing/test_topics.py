@@ -9,6 +9,8 @@ from tests.engine.lyrics.writing.helpers import TRAIT, list_statements
         ("she names the snails in the garden", {"small_creatures"}),
         ("she sings to the cat", {"singing"}),
         ("she waves when she passes a dog", set()),
+        ("she hugs the mailman", set()),
+        ("she paints her mom's house", set()),
         ("she naps at the beach", {"sea"}),
         ("she cheats at dominoes", {"cheating"}),
         ("she never cheats at dominoes", set()),

@@ -9,7 +9,7 @@ from keepsong.engine.lyrics.writing.stories.motifs.model import MotifKind
 WISH_PATTERN = re.compile(r"\b(hop(e|ing)|wish|want|may\b|here's to|love for you|deserve)")
 # The singer as more than the one who wishes.
 PERSONAL_PATTERN = re.compile(
-    r"\b(us|our|thanks?|with you$)\b"
+    r"\b(us|our|(buy|for) me|thanks?|with you$)\b"
     r"|\b(I|we)\b(?!('m|'d)? (\w+ )?(hop|wish|pray|want you|love for you))"
 )
 WISH_TAG_PATTERNS = {
@@ -26,7 +26,7 @@ WISH_TAG_PATTERNS = {
     # "Never stop dancing"
     "continuation": re.compile(r"\b(keep|stay|never (stop|change|lose)|always be|continue)"),
     # "Many more mornings on the porch"
-    "repetition": re.compile(r"\b(?<!no )(?<!one )(more(?! than)|another \w+ years)\b"),
+    "repetition": re.compile(r"\b(?<!no )(?<!one )(more(?= \w)(?! than)|another \w+ years)\b"),
 }
 JOURNEY_PATTERN = re.compile(r"\b(see|visit|take you|holiday|vacation|trip|cruise|travel)\b")
 # A trait without this, such as "I love your laugh", has no verb for "and you always will".

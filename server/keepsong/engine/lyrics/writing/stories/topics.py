@@ -70,8 +70,17 @@ def list_keywords(leaf: Node) -> set[Keyword]:
     is_unlisted_name = leaf.label in ("NAME", "RECIPIENT") and leaf.key not in PROPER_SPELLINGS
     if is_unlisted_name or leaf.find_role("Modifier"):  # A cat named Biscuit, or "garden gate".
         return set()
+    if is_owned_by_another(leaf):
+        return set()
     role = find_keyword_role(leaf)
     return {(role, lemma) for lemma in list_lemmas(leaf.word)} if role else set()
+
+
+def is_owned_by_another(leaf: Node) -> bool:
+    """Return True for the last word of "Mom's house"."""
+    phrase = leaf.find_ancestor("Noun")
+    owner = phrase.find_child("Owner") if phrase else None
+    return owner is not None and owner.text.endswith("'s")
 
 
 def find_keyword_role(leaf: Node) -> str | None:
