@@ -1,5 +1,6 @@
 import pytest
 
+from keepsong.engine.lyrics.writing.parsing.tokenizer import split_sentences
 from tests.engine.lyrics.writing.helpers import rewrite_story
 
 
@@ -104,3 +105,8 @@ def test_common_usage_error_is_corrected(story, expected):
 )
 def test_correct_usage_that_resembles_an_error_is_kept(story):
     assert rewrite_story(story) == story
+
+
+def test_sentence_that_starts_after_the_word_limit_is_not_read():
+    sentences = split_sentences("we ran. we swam far. we slept", max_sentence_start=3)
+    assert sentences == [["we", "ran"], ["we", "swam", "far"]]

@@ -40,6 +40,9 @@ def find_context_costs(
     """Return the extra cost of each category that is unlikely for key."""
     if key == "her":
         return find_her_costs(previous_key, next_key, later_key)
+    is_word_pair = previous_key in CLAUSE_BOUNDARIES and later_key == ","
+    if key == "its" and is_word_pair and "ADJ" in find_lemmas(next_key):  # "Its temporary"
+        return {"POSSESSIVE": PROHIBITIVE_COST}
     if key in FUNCTION_WORDS:
         return find_function_word_costs(previous_key, key, next_key)
     return find_content_word_costs(previous_key, key, next_key)

@@ -21,7 +21,7 @@ from keepsong.engine.lyrics.writing.stories.model import (
     Story,
     StoryKind,
 )
-from keepsong.engine.lyrics.writing.stories.openings import favor_opening_noun
+from keepsong.engine.lyrics.writing.stories.openings import apply_opening_costs
 from keepsong.engine.lyrics.writing.stories.purposes import Purpose, find_purpose
 from keepsong.engine.lyrics.writing.stories.recipient import Recipient
 from keepsong.engine.lyrics.writing.stories.second_person import rewrite_references
@@ -29,8 +29,8 @@ from keepsong.engine.lyrics.writing.stories.statements import build_statements
 from keepsong.engine.options import Occasion
 from keepsong.engine.request import MAX_STORY_COUNT, SongRequest
 
-SINGABLE_WORD_COUNT = 180  # More words of the stories than the longest song has room for.
-MIN_WORD_LIMIT = 40
+SINGABLE_WORD_COUNT = 170  # More words of the stories than the longest song has room for.
+MIN_WORD_LIMIT = 30
 HARDSHIP = frozenset({"hardship"})
 
 
@@ -108,7 +108,7 @@ def parse_story(
     ]
     if not sentences:
         return []
-    sentences[0] = favor_opening_noun(sentences[0], kind)
+    sentences[0] = apply_opening_costs(sentences[0], kind)
     if recipient and kind is StoryKind.SUBJECT:
         sentences[:1] = split_dedication(sentences[0], recipient)
     return list(map(parse_sentence, sentences))

@@ -20,6 +20,8 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import (
     list_terms,
 )
 
+SHARED_WISH_TERMS = JOINT_WORDS | {"another", "for me", "more years", "one more"}
+
 
 def choose_wish_frame(segment: Node, context: FrameContext) -> str:
     if segment.keys[0] in CUES["singer_participles"]:
@@ -66,7 +68,7 @@ def is_wished_agent(segment: Node) -> bool:
 
 def can_be_given(segment: Node) -> bool:
     """Return whether segment reads well after "I wish you"."""
-    is_shared = list_terms(segment.keys) & {*JOINT_WORDS, "one more", "more years", "another"}
+    is_shared = list_terms(segment.keys) & SHARED_WISH_TERMS
     is_definite = segment.text.startswith(("the ", "your ")) and not is_superlative(segment.keys[1])
     has_only_nouns = all(item.label in NOUN_LABELS for item in list_items(segment))
     is_common_noun = has_only_nouns and segment.leaves[0].label != "NAME"
