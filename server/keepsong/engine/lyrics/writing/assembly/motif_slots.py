@@ -95,7 +95,10 @@ def is_distinctive(motif: Motif) -> bool:
         return motif.text.startswith("your ")
     if motif.kind is MotifKind.MOMENT:
         return count_syllables(motif.text) >= MIN_MOMENT_SYLLABLES
-    return motif.kind not in COMMON_KINDS or len(list_content_words(motif.text)) > 1
+    if motif.kind in COMMON_KINDS:
+        is_definite = motif.text.startswith(("the ", "your ", "our "))
+        return is_definite and len(list_content_words(motif.text)) > 1
+    return True
 
 
 def create_filler(motif: Motif) -> Filler:
