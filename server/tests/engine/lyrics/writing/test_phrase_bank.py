@@ -171,6 +171,11 @@ def test_every_purpose_has_phrases(collection):
     assert uncovered_names == []
 
 
+@pytest.mark.parametrize("name", PURPOSES)
+def test_purpose_has_two_couplets_for_an_empty_bridge(name):
+    assert len(list(list_templates("ideas/bridge_couplets", PURPOSES[name].tags))) >= 2
+
+
 def test_exclusion_matches_an_optional_word():
     assert is_excluded("I love you for (little) things like this", "graduation")
 
