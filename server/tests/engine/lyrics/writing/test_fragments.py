@@ -242,3 +242,8 @@ def test_prompt_decides_whether_the_first_word_is_a_noun(prompt_index, expected)
 
 def test_story_with_a_question_tag_is_sung_without_it():
     assert rewrite_story("proved them all wrong didnt she", TRAIT) == "you proved them all wrong"
+
+
+def test_relative_clause_stays_with_its_noun():
+    story = "she kept every drawing we ever gave her"
+    assert rewrite_story(story) == "you kept every drawing we ever gave you"

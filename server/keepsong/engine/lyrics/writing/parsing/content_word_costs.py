@@ -76,6 +76,9 @@ def disfavor_noun(previous_key: str, key: str, next_key: str) -> dict[str, float
         return dict.fromkeys(("NOUN.s", "NOUN.p", "MASS"), PROHIBITIVE_COST)  # "And means half"
     if previous_key == "," and key[:-1] in CONTENT_WORDS["family_titles"]:  # "Mums face"
         return {"NOUN.p": 2 * STRONG_COST}
+    is_title = key.endswith("s") and key[:-1] in CONTENT_WORDS["family_titles"]
+    if is_title and previous_key in ("my", "our") and next_key not in FUNCTION_WORDS:
+        return dict.fromkeys(("NAME", "NOUN.s", "MASS"), STRONG_COST)  # "My nans bungalow"
     if key.endswith("ing") and previous_key not in FUNCTION_WORDS and next_key in VERB_FOLLOWERS:
         return {"NOUN.s": STRONG_COST, "MASS": STRONG_COST}  # "On fire trying to"
     is_attitude = key in ("loved", "hated", "adored")

@@ -20,7 +20,7 @@ DEFINITE_OPENINGS = frozenset(
     {"king of", "queen of", "life of", "life and", "salt of", "summer of", "winter of"}
 )
 RANKED_NOUNS = frozenset({"class", "grade", "period", "place", "prize"})
-RANK_PATTERN = re.compile(r"first|second|third|\w+th|\d\w\w")
+RANK_PATTERN = re.compile(r"last|first|second|third|\w+th|\d\w\w")
 ABSTRACT_SUFFIXES = tuple("ance dom ence ery hood ion ism ity ment ness ude".split())
 
 

@@ -95,13 +95,15 @@ def continues_group(group: Group, segment: Node, connectors: list[str]) -> bool:
 
 
 def may_be_relative(segment: Node, group: Group) -> bool:
-    """Return whether a clause that runs on from a noun ends without an object: "she saved"."""
+    """Return True for a clause such as "she saved" or "we ever gave her" right after a noun."""
+    if segment.label != "Clause" or group.leaves[-1].label != "NOUN":
+        return False
     last_leaf = segment.leaves[-1]
     is_intransitive = list_lemmas(last_leaf.key) & CONTENT_WORDS["intransitive_verbs"]
     lacks_object = last_leaf.label == "INTRANSITIVE" and not is_intransitive
-    is_about_recipient = segment.label == "Clause" and segment.leaves[0].text == "you"
     is_short = len(segment.leaves) <= MAX_RELATIVE_LENGTH
-    return group.leaves[-1].label == "NOUN" and is_about_recipient and is_short and lacks_object
+    is_about_recipient = segment.leaves[0].text == "you"
+    return "ever" in segment.keys[1:3] or (is_about_recipient and is_short and lacks_object)
 
 
 def is_doubtful_verb(verb: Node, group: Group) -> bool:

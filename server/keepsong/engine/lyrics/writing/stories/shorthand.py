@@ -34,6 +34,7 @@ SHORTHAND_REPLACEMENTS = {
     r"\bwind up (?=merchant)": "wind-up ",
     # A question tag
     r"(?<=\w\w)(?<!why),? (?:did|does|is|was|has|ai)n'?t s?he(?= ?(?:[.!?]|$))": "",
+    r"\bpost (its\b|it(?= notes?\b))": r"post-\1",
     r"\bin n out\b": "In-N-Out",
     r"\beach others\b": "each other's",
     r"\b((?:at|out of|round|back to) (?:my )?(?:mum|mom|dad|nan|gran|grandma|nana|nonna))s"

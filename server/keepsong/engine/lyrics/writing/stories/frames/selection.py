@@ -90,6 +90,8 @@ def can_be_object(clause: Node) -> bool:
 
 def is_formula(segment: Node) -> bool:
     keys = segment.keys
+    if segment.symbol == "Verb.s" and keys[1:2] in (["the"], ["every"]):  # "Thanks the driver"
+        return False
     is_greeting = keys[0] == "happy" and any(key[0].isdigit() for key in keys[1:2])
     return is_greeting or bool({keys[0], " ".join(keys[:2])} & CUES["formulas"])
 
@@ -112,7 +114,8 @@ def choose_predicate_frame(segment: Node, context: FrameContext) -> str:
 
 def can_describe_recipient(segment: Node, context: FrameContext) -> bool:
     keys = segment.keys
-    is_verbal = any(node.label == "Passive" for node in segment.walk()) and keys[0] != "born"
+    has_passive = any(node.label == "Passive" for node in segment.walk())
+    is_verbal = has_passive and keys[0] != "born" and segment.leaves[0].label != "ADJECTIVE"
     is_comment = not context.starts_story and keys[-1] in CUES["comments"]
     is_afterthought = keys[0] in ("not", "just", "only", "same", "even", "especially")
     starts_with_noun = (
