@@ -95,3 +95,9 @@ def test_breed_describes_a_named_pet():
     fields = {**FREE_IDEA, "recipient_name": "Moose", "relationship": "dog"}
     story = "our great dane thinks hes a lap dog"
     assert rewrite_story(story, **fields).endswith("| you think you're a lap dog")
+
+
+def test_order_to_tell_the_recipient_becomes_the_singers_wish():
+    fields = {**FREE_IDEA, "recipient_name": "Ben", "relationship": "husband"}
+    expected = "I want to tell you I'm pregnant"
+    assert rewrite_story("tell my husband im pregnant", **fields) == expected

@@ -18,7 +18,9 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import (
 
 MIN_LIST_LENGTH = 3  # Two nouns with a comma may be in apposition, as in "Rome, the best week".
 SUPERLATIVES = frozenset("best worst most first last same".split())
-AFTERTHOUGHT_OPENERS = frozenset("all especially even just maybe mostly not whatever".split())
+AFTERTHOUGHT_OPENERS = frozenset(
+    "all especially even just maybe mostly not really whatever".split()
+)
 NON_ITEM_LABELS = frozenset({"ADJECTIVE", "TIME", "TAKES_GERUND"})
 PLACE_PREPOSITIONS = frozenset("at in on into from with".split())
 

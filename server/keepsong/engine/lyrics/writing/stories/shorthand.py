@@ -13,7 +13,7 @@ SHORTHAND_REPLACEMENTS = {
     r"(?m)^ ?\d[.)] |(?<= )[2-5]\) ": ". ",  # List numbers
     r"\b((big|good|bad|great|long) (?!and|or)\w+) (?=\2 )": r"\1, ",
     r"\b((?:my|our) (?:son|daughter|sister|brother|friend|niece|nephew|dog|cat))s"
-    r"(?= (?:first|last|\d+(?:st|nd|rd|th)|birthday|wedding|graduation|new)\b)": r"\1's",
+    r"(?= (?:first|last|\d+(?:st|nd|rd|th)|birthday|wedding|graduation|new|face)\b)": r"\1's",
     r"\b(s[aiu]ng(?:s|ing)?|danc\w+ to) ((?-i:let it go|let it be|my way|my girl|stand by me"
     r"|lean on me|you are my sunshine|i will survive|shake it off|at last))\b": r'\1 "\2"',
     r"\b(?=r rated|u turn|v neck|t shirt|t rex|x ray)(\w) ": r"\1-",
@@ -35,6 +35,7 @@ SHORTHAND_REPLACEMENTS = {
     # A question tag
     r"(?<=\w\w)(?<!why),? (?:did|does|is|was|has|ai)n'?t s?he(?= ?(?:[.!?]|$))": "",
     r"\bpost (its\b|it(?= notes?\b))": r"post-\1",
+    r", like,? (?=really|actually|literally|properly)": ", ",
     r"\bin n out\b": "In-N-Out",
     r"\beach others\b": "each other's",
     r"\b((?:at|out of|round|back to) (?:my )?(?:mum|mom|dad|nan|gran|grandma|nana|nonna))s"

@@ -21,6 +21,7 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import CUES, PERSON_NOUNS
 TOPIC_LABELS = (*NOUN_LABELS, "Gerund", "Embedded", "Scene")
 OWN_STANCES = frozenset({"determined", "enduring", "reflective"})
 SOMBER_STANCES = frozenset({"remorseful", "sorrowful", "supportive"})
+PURPOSE_VERBS = frozenset("ask cheer congratulate encourage help remind tell".split())
 SINGER_GERUNDS = frozenset("asking missing sending thanking thinking welcoming wishing".split())
 
 
@@ -50,7 +51,8 @@ def choose_omitted_subject(phrase: Node, context: FrameContext, purpose: Purpose
     if has_singer_subject(phrase) or phrase.keys[:2] == ["need", "to"]:
         return "i"
     if mentions_recipient(phrase):
-        return "none"
+        is_purpose = context.kind is StoryKind.SUBJECT and phrase.keys[0] in PURPOSE_VERBS
+        return "hoped_own_action" if is_purpose else "none"
     if phrase.form == "p":
         return "you" if context.is_for_couple and phrase.keys[0] == "still" else "none"
     if phrase.form == "s":
