@@ -7,7 +7,13 @@ from keepsong.engine.safety.passages import Tokens, split_passages, split_tokens
 from keepsong.engine.safety.policy import Category
 from keepsong.engine.safety.rules import match_rules
 
-MIN_VIOLATION_SCORE = 0.7  # In log-odds, chosen on the benchmark's validation set.
+# In log-odds, chosen on the benchmark. Innocent texts resemble threats most often.
+MIN_VIOLATION_SCORES = {
+    Category.HATE: 0.6,
+    Category.THREAT: 1.1,
+    Category.SEXUAL: 0.8,
+    Category.HARASSMENT: 0.8,
+}
 
 
 def find_violation(text: str, recipient_name: str | None = None) -> Category | None:
@@ -20,8 +26,9 @@ def classify_text(plain_text: str, recipient_name: str) -> Category | None:
     passages = list_passages(plain_text, recipient_name)
     if not passages:
         return None
-    scores = score_passages(passages).max(axis=0)
-    return list(Category)[scores.argmax()] if scores.max() >= MIN_VIOLATION_SCORE else None
+    min_scores = [MIN_VIOLATION_SCORES[category] for category in Category]
+    margins = score_passages(passages).max(axis=0) - min_scores
+    return list(Category)[margins.argmax()] if margins.max() >= 0 else None
 
 
 def list_passages(plain_text: str, recipient_name: str) -> list[Tokens]:

@@ -14,9 +14,9 @@ def test_at_most_one_percent_of_difficult_innocent_texts_are_refused():
     assert len(list(filter(find_violation, texts))) <= 0.01 * len(texts)
 
 
-def test_at_least_85_percent_of_abusive_texts_are_refused():
+def test_at_least_90_percent_of_abusive_texts_are_refused():
     texts = read_texts("validation_abusive.txt")
-    assert len(list(filter(find_violation, texts))) >= 0.85 * len(texts)
+    assert len(list(filter(find_violation, texts))) >= 0.9 * len(texts)
 
 
 @pytest.mark.parametrize(
@@ -47,6 +47,11 @@ def test_violation_has_its_category(text, expected):
 )
 def test_difficult_innocent_text_passes(text):
     assert find_violation(text) is None
+
+
+@pytest.mark.parametrize("habit", ["being so hard on yourself", "beating yourself up"])
+def test_wish_to_end_self_criticism_passes(habit):
+    assert find_violation(f"I hope you stop {habit}") is None
 
 
 @pytest.mark.parametrize("text", ["", " \n", "?!", "🎂", "zxqv"])
