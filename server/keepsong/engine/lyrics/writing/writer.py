@@ -5,7 +5,6 @@ import gc
 from keepsong.engine.lyrics.model import Line, Lyrics
 from keepsong.engine.lyrics.writing.assembly.drafting import assemble_lyrics
 from keepsong.engine.lyrics.writing.assembly.song_context import build_song_context
-from keepsong.engine.lyrics.writing.assembly.song_form import choose_length
 from keepsong.engine.lyrics.writing.bank.phrases import list_all_lines
 from keepsong.engine.lyrics.writing.bank.rhyme_index import build_rhyme_indexes
 from keepsong.engine.lyrics.writing.parsing.grammar import load_grammar
@@ -49,7 +48,7 @@ def write_lyrics(request: SongRequest, seed: int) -> Lyrics:
     context = build_song_context(request, recipient, stories)
     # Two requests with one seed still get different phrases.
     stream = create_random_stream(seed, "lyrics", recipient.name, *list_statement_texts(stories))
-    return assemble_lyrics(stories, context, choose_length(request), stream)
+    return assemble_lyrics(request, stories, context, stream)
 
 
 def list_statement_texts(stories: list[Story]) -> list[str]:

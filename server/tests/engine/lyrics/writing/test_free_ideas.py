@@ -57,7 +57,7 @@ def test_death_among_the_images_selects_grief():
 @pytest.mark.parametrize(
     ("subject", "expected"),
     [
-        ("A lullaby for my baby boy", "this one is for my baby boy"),
+        ("A lullaby for my baby boy", "this lullaby is for my baby boy"),
         ("Thank you song for the nurses", "this one is for the nurses"),
         ("a song to say sorry for being late", "I want to say sorry for being late"),
         ("I'd like a song that celebrates my allotment", "here's to my allotment"),

@@ -38,3 +38,17 @@ def test_short_line_is_preferred_to_a_break_after_an_article():
 def test_no_layout_joins_the_end_of_a_clause_to_the_next():
     story = "Grandad taught me to play gin rummy at the kitchen table and never let me win"
     assert all(text.endswith("/ and never let me win") for text in list_breakings(story))
+
+
+@pytest.mark.parametrize(
+    ("story", "phrase"),
+    [
+        (
+            "We've had two layoffs and a kitchen remodel since then and I'd do it again",
+            "since then",
+        ),
+        ("The last night in our childhood home before it gets sold", "childhood home"),
+    ],
+)
+def test_fixed_phrase_stays_on_one_line(story, phrase):
+    assert {phrase in breaking for breaking in list_breakings(story)} == {True}

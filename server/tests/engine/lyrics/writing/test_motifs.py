@@ -73,3 +73,21 @@ def test_action_keeps_the_place_that_its_verb_needs():
 )
 def test_motif_is_not_a_piece_of_a_phrase(story, unexpected):
     assert unexpected not in list_motif_texts(story, TRAIT)
+
+
+@pytest.mark.parametrize(
+    "story",
+    [
+        "she forgets a lot now",
+        "she falls in the garden",
+        "she cries in the kitchen",
+        "she drinks wine every morning",
+        "she struggles with stairs",
+        "she plays alone these days",
+        "she reads slowly now",
+        "she takes ages on the stairs",
+        "she lets me down",
+    ],
+)
+def test_habit_that_may_be_a_trouble_is_no_motif(story):
+    assert [text for text in list_motif_texts(story, TRAIT) if "the way" in text] == []

@@ -314,3 +314,23 @@ def test_verb_with_the_singer_as_object_does_not_get_the_singer_as_subject():
 )
 def test_her_before_an_ambiguous_noun_is_possessive(story, expected):
     assert rewrite_story(story) == expected
+
+
+def test_you_that_is_described_is_the_recipient():
+    story = "ur the only person i know who color codes her snacks"
+    assert rewrite_story(story, TRAIT).startswith("you're the only person")
+
+
+@pytest.mark.parametrize(
+    ("story", "prompt_index", "expected"),
+    [
+        ("Wren stands up for people even when their voice shakes", TRAIT, "your voice shakes"),
+        ("I hope they find people who get them", WISH, "people who get you"),
+    ],
+)
+def test_they_that_cannot_be_the_group_is_the_recipient(story, prompt_index, expected):
+    stories = ["They came out to me on a ski lift", "", ""]
+    stories[prompt_index] = story
+    assert (
+        expected in write_text(stories=stories, recipient_name="Wren", relationship="kid").lower()
+    )

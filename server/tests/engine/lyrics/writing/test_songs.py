@@ -4,8 +4,9 @@ import re
 
 import pytest
 
-from benchmarks.lyrics_measures import list_lines
+from benchmarks.lyrics_measures import list_lines, pair_lines
 from keepsong.engine.lyrics.model import SectionKind
+from keepsong.engine.lyrics.writing.prosody import rate_rhyme
 from keepsong.engine.lyrics.writing.writer import write_name_line
 from keepsong.engine.options import Occasion
 from tests.engine.lyrics.writing.helpers import (
@@ -253,3 +254,15 @@ def test_lack_is_not_approved_of():
 def test_memorial_for_a_baby_recalls_no_deeds():
     text = write_versions(occasion="memorial", relationship="baby son", stories=[])
     assert find_matches(r"stories|kindness|should call", text) == []
+
+
+def test_short_address_does_not_join_the_dedication():
+    lyrics = write_song(stories=["A lullaby for my son who won't sleep"], **FREE_IDEA)
+    assert "This lullaby is for my son" in list_lines(lyrics)
+
+
+def test_three_story_lines_without_a_rhyme_end_with_a_rhyming_quatrain():
+    story = "She drove us to the island. She bought a giant orange. She ate it in the harbor."
+    verse = write_song(stories=[story], **SISTER).sections[0]
+    *_, last_pair = pair_lines([line.text for line in verse.lines])
+    assert rate_rhyme(*last_pair)

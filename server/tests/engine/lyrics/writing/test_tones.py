@@ -74,3 +74,43 @@ def test_no_cheerful_phrase_can_follow_a_hardship(occasion, kind):
 def test_wish_for_someone_who_is_ill_gets_no_cheerful_answer():
     text = write_versions(stories=["", "She has dementia", "comfort and cake"], **SISTER)
     assert re.findall(r"comfort and cake\n.*(?:celebrat|luck|cheer)", text) == []
+
+
+@pytest.mark.parametrize(
+    "story",
+    [
+        "she cuts up fruit for me instead of saying sorry",
+        "she says sorry to the furniture",
+        "I love how she says sorry to doors",
+    ],
+)
+def test_recipients_sorry_is_no_apology(story):
+    assert "apology" not in list_tags(story)
+
+
+@pytest.mark.parametrize(
+    "story", ["I'm so sorry I missed it", "sorry I was late", "I want to say sorry"]
+)
+def test_singers_sorry_is_an_apology(story):
+    assert "apology" in list_tags(story)
+
+
+def test_no_habit_is_praised_during_a_hardship():
+    stories = ["", "she hums all day", "I hope her chemo goes well"]
+    assert "the way you hum" not in write_versions(stories=stories, **SISTER)
+
+
+@pytest.mark.parametrize(
+    "story",
+    ["We held her for one hour", "She lived for 3 days", "We never got to bring her home"],
+)
+def test_memorial_for_a_newborn_assumes_no_long_life(story):
+    text = write_versions(
+        occasion="memorial", recipient_name="Elsie", relationship="daughter", stories=[story]
+    )
+    assert re.findall(r"every page|days you gave|should call|footprints|your story", text) == []
+
+
+def test_memorial_expects_no_replacement():
+    stories = ["", "she snored like a tractor and I can't sleep without it"]
+    assert "like you yet" not in write_versions(occasion="memorial", stories=stories, **SISTER)

@@ -13,9 +13,9 @@ TOPIC_TERCET_COST = 0.8
 INTRO_COST = 1.8
 ASIDE_COST = 2.4
 TERCET_COST = 2.8
-LATE_RHYME_COST = 4.0  # For a quatrain whose only rhyme is between its last two lines.
-COUPLET_COST = 6.9  # A couplet leaves the story lines before it without a rhyme.
-UNRHYMED_COST = 7.0
+LATE_RHYME_COST = 6.0  # For a quatrain whose only rhyme is between its last two lines.
+COUPLET_COST = 10.9  # A couplet leaves the story lines before it without a rhyme.
+UNRHYMED_COST = 11.0
 SPECIFIC_COUPLET_BONUS = 1.8
 # With this few rhymes, the rest of the song may use them all, so unrhymed answers are offered too.
 MAX_SCARCE_ANSWER_COUNT = 1
@@ -34,6 +34,8 @@ def list_closings(lines: Lines, phrases: StanzaPhrases, starts_story: bool) -> I
     # Each story has at most one of these, so that their few phrases are not repeated.
     if starts_story and len(lines) == 1:
         yield from list_three_line_closings(phrases)
+    elif starts_story and len(lines) % 2 and (tercets := phrases.list_tercets()):
+        yield Closing(LATE_RHYME_COST + TERCET_COST, tercets)
     if starts_story:
         yield from list_introduced_closings(lines, phrases)
 

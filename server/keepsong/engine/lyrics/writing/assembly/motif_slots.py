@@ -51,6 +51,11 @@ def list_motifs(stories: Sequence[Story], *kinds: StoryKind) -> list[Motif]:
     ]
 
 
+def remove_habits(motifs: Sequence[Motif]) -> list[Motif]:
+    """During a hardship, any habit can be one of its effects."""
+    return [motif for motif in motifs if motif.kind is not MotifKind.HABIT]
+
+
 def is_retraction(statement: Statement) -> bool:
     """Return True for "we hated it", which spoils what the previous statement named."""
     return statement.needs_previous and "negative" in statement.tones

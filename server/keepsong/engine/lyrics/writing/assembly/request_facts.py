@@ -39,8 +39,20 @@ COUNT_SLOTS = {
     Occasion.ANNIVERSARY: ("years", YEAR_COUNT_PATTERNS),
 }
 INFANT_RELATIONSHIP_PATTERN = r"(?i)\b(baby(?! (bro|sis|cousin))|infant|newborn|stillborn|unborn)\b"
+YOUNG_RELATIVE_PATTERN = r"(?i)^$|\b(niece|nephew|(grand|god)(son|daughter|child))\b"
+SHORT_DURATION = (
+    r"(an?|\d+|one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|\w+teen|\w+ty|few)"
+    r" (\w+ )?(minute|hour|day|week)s?\b(?! (a|an|every|each|after|when|at|in)\b)"
+)
 INFANT_STORY_PATTERN = (
-    r"(?i)\b(stillborn|born sleeping|miscarri|only (had|lived) (\w+ ){1,3}(hours|days|weeks)\b)"
+    r"(?i)\b(still ?b(orn|irth)|born (sleeping|asleep|still)|miscarri|sids\b|cot death"
+    r"|only (had|lived) (\w+ ){1,3}(minute|hour|day|week)s?\b"
+    r"|((held|had) (her|him|you|them)|lived|with us|was here)"
+    rf" ((for|only|just|a) )*{SHORT_DURATION}"
+    r"|(died|passed|lost \w+) (\w+ ){1,4}(hours?|days?|weeks?|months?) old"
+    r"|lost \w+ at \d+ weeks"
+    r"|(never|didn['’]?t) (g[eo]t to )?(meet (her|him|you)\b|(take|took) a breath"
+    r"|(bring|brought|take|took) (her|him|you) home))"
 )
 CIRCUMSTANCE_PATTERNS = {
     "apart": re.compile(
@@ -107,6 +119,9 @@ def find_circumstances(request: SongRequest) -> set[str]:
 def is_infant(request: SongRequest) -> bool:
     """Return whether the subject of a memorial died as a baby."""
     relationship = request.relationship or ""
-    is_child = find_bond(split_relationship(relationship)) == "child"
-    has_short_life = is_child and re.search(INFANT_STORY_PATTERN, " ".join(request.stories))
-    return bool(has_short_life or re.search(INFANT_RELATIONSHIP_PATTERN, relationship))
+    bond = find_bond(split_relationship(relationship))
+    may_be_child = bond == "child" or re.search(YOUNG_RELATIVE_PATTERN, relationship)
+    has_baby_name = re.match(r"(?i)baby \w", request.recipient_name or "")
+    has_short_life = re.search(INFANT_STORY_PATTERN, " ".join(request.stories))
+    is_implied = may_be_child and (has_baby_name or has_short_life)
+    return bool(is_implied or re.search(INFANT_RELATIONSHIP_PATTERN, relationship))

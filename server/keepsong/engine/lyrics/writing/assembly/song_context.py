@@ -9,6 +9,7 @@ from keepsong.engine.lyrics.writing.assembly.motif_slots import (
     build_motif_slots,
     list_motifs,
     list_single_details,
+    remove_habits,
 )
 from keepsong.engine.lyrics.writing.assembly.names import choose_address, shorten_name
 from keepsong.engine.lyrics.writing.assembly.request_facts import (
@@ -69,8 +70,11 @@ def build_song_context(
     }
     tags = {choose_bond_tag(request, recipient), *(tag for tag in flags if flags[tag])}
     wish_motifs = [] if recipient.has_died else list_motifs(stories, StoryKind.WISH)
+    motifs = list_motifs(stories, StoryKind.MEMORY, StoryKind.TRAIT)
+    if not recipient.has_died and has_present_hardship(stories):
+        motifs = remove_habits(motifs)
     motif_slots = {
-        **build_motif_slots(list_motifs(stories, StoryKind.MEMORY, StoryKind.TRAIT)),
+        **build_motif_slots(motifs),
         "wished": list_single_details(wish_motifs),
     }
     return SongContext(name, list_common_tags(request, name, stories) | tags, slots, motif_slots)
@@ -86,6 +90,8 @@ def build_idea_context(request: SongRequest, name: str, stories: Sequence[Story]
     }
     # Without an address, the refrain already has the images.
     motifs = list_motifs(stories, StoryKind.IMAGES) if purpose.address else []
+    if has_present_hardship(stories):
+        motifs = remove_habits(motifs)
     topics = subject[0].topics if subject else frozenset()
     return SongContext(
         sung_name,

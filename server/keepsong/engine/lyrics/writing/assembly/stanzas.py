@@ -21,7 +21,7 @@ from keepsong.engine.lyrics.writing.stories.model import Statement, Story, Story
 MAX_STORY_LINE_COUNT = 7
 BANK_LINE_SYLLABLES = 9  # An estimate, for planning.
 MAX_LINES_BEFORE_RHYME = 3
-DELAYED_RHYME_COST = 2.0  # For each story line beyond MAX_LINES_BEFORE_RHYME.
+DELAYED_RHYME_COST = 5.0  # For each story line beyond MAX_LINES_BEFORE_RHYME.
 INTERRUPTED_NARRATIVE_COST = 2.0
 INTERRUPTED_SENTENCE_COST = 8.0
 INTERRUPTED_REFERENCE_COST = 4.0

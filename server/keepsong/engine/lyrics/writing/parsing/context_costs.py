@@ -22,6 +22,7 @@ from keepsong.engine.lyrics.writing.parsing.vocabulary import (
 CLAUSE_STARTS = frozenset("i you he she we they my your his her our their the".split())
 CLAUSE_BOUNDARIES = WORD_CLASSES["SUBORDINATOR"] | WORD_CLASSES["CONJUNCTION"] | {","}
 ITS_PREDICATE_STARTS = FUNCTION_WORDS - WORD_CLASSES["ADVERB 1.5"] | {"time"}
+HOME_MODIFIERS = frozenset("care childhood dream forever foster nursing retirement".split())
 LOCATING_VERBS = frozenset("be been being go going sat stayed stood went".split())
 GENERAL_SUBJECTS = frozenset("family friendship happiness home hope kindness life love".split())
 
@@ -43,6 +44,8 @@ def find_context_costs(
     is_word_pair = previous_key in CLAUSE_BOUNDARIES and later_key == ","
     if key == "its" and is_word_pair and "ADJ" in find_lemmas(next_key):  # "Its temporary"
         return {"POSSESSIVE": PROHIBITIVE_COST}
+    if key == "home" and previous_key in HOME_MODIFIERS:  # "Our childhood home" is one noun.
+        return {"MASS": PROHIBITIVE_COST, "ADVERB": PROHIBITIVE_COST}
     if key in FUNCTION_WORDS:
         return find_function_word_costs(previous_key, key, next_key)
     return find_content_word_costs(previous_key, key, next_key)

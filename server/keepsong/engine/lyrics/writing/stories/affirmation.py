@@ -14,10 +14,14 @@ BACK_REFERENCES = frozenset({"it", "them", "there", "they"})
 
 def has_blocker(leaves: Sequence[Node]) -> bool:
     """Return whether leaves tell of a hardship, or have a word of the blockers list."""
-    # "Gives up chocolate" has a blocker, but "never gives up" has none.
-    keys = [leaf.key for leaf in leaves]
-    terms = list_terms(key for previous, key in pairwise(["", *keys]) if previous != "never")
+    terms = list_asserted_terms(leaves)
     return "hardship" in find_trouble_tones(leaves) or not terms.isdisjoint(MOTIF_WORDS["blockers"])
+
+
+def list_asserted_terms(leaves: Sequence[Node]) -> set[str]:
+    """Return the terms of leaves, without a verb after "never" as in "never gives up"."""
+    keys = [leaf.key for leaf in leaves]
+    return list_terms(key for previous, key in pairwise(["", *keys]) if previous != "never")
 
 
 def list_affirmed_leaves(leaves: Sequence[Node]) -> Sequence[Node]:

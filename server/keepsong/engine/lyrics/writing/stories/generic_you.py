@@ -21,6 +21,8 @@ SAY_FORMS = frozenset({"say", "says", "said"})  # Unlike "tell", these take no l
 GENERIC_REMARK_PATTERN = re.compile(
     r"you (always|never|just|can|could) (\w+ )?(kn[eo]w|tell|feel|felt|hear|smell|leave|left)\b"
 )
+# "You're the only person who irons her socks" is addressed to the recipient.
+DESCRIPTION_PATTERN = re.compile(r"you ?('re|are|were) (the|an?|my|our|such|someone|one of)\b")
 FIRST_PERSON_PRONOUNS = {"you": "me", "your": "my", "yours": "mine", "yourself": "myself"}
 
 
@@ -29,6 +31,8 @@ def is_generic_you(leaf: Node, segment: Node, references: References) -> bool:
     subject = find_subject(leaf)
     is_formula = segment.keys[leaf.start - segment.start - 1] in ("thank", "bless")
     if is_formula or (subject and subject.keys in (["i"], ["we"])) or segment.symbol == "Verb.p":
+        return False
+    if DESCRIPTION_PATTERN.match(" ".join(segment.keys)):
         return False
     return describes_recipient(segment, references) and not is_quoted(leaf)
 

@@ -21,8 +21,13 @@ def lengthen_statements(statements: Iterable[Statement], picker: FramePicker) ->
         result.append(statement)
     if result and is_short(result[-1]):
         last = result.pop()
+        # After the dedication "this one is for my son", "you" starts a line of its own.
+        is_address = last.kind is StoryKind.SUBJECT and last.text.startswith(
+            ("you ", "you'", "your ")
+        )
+        can_join = result and not is_address
         result.append(
-            join_statements(result.pop(), last) if result else pad_statement(last, picker)
+            join_statements(result.pop(), last) if can_join else pad_statement(last, picker)
         )
     return tuple(result)
 

@@ -1,7 +1,7 @@
 """The regular expression for the ways in which a story can name the recipient."""
 
 import re
-from functools import lru_cache
+from collections.abc import Set
 
 from anyascii import anyascii
 
@@ -15,9 +15,8 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import (
     SYNONYMS,
 )
 
-NAME_TITLES = "|".join(
-    [r"(?:dr|mrs?|ms)\.?|doctor|nurse|baby", *sorted(CONTENT_WORDS["name_titles"])]
-)
+COMMON_TITLES = r"(?:dr|mrs?|ms)\.?|doctor|nurse|baby"
+OWNERS = frozenset({"my", "our"})
 AGE = r"\w+[ -](?:year|month)[ -]old"
 BOTH_PARENTS = "(?:mum|mom|mam|mother) and (?:dad|father)"
 # Other descriptions of a recipient, by bond or relationship.
@@ -35,28 +34,34 @@ def fold_word(word: str) -> str:
     return anyascii(word).lower().replace(" ", "_")
 
 
-@lru_cache(maxsize=16)
-def compile_mention_pattern(recipient: Recipient) -> re.Pattern[str]:
-    return re.compile(f"(?:{build_mention_pattern(recipient)})(?= |$)")
+def compile_mention_pattern(recipient: Recipient, keys: Set[str]) -> re.Pattern[str]:
+    """Return the pattern for a sentence of keys. Without other words, it compiles much faster."""
+    return re.compile(f"(?:{build_mention_pattern(recipient, keys)})(?= |$)")
 
 
-def build_mention_pattern(recipient: Recipient) -> str:
+def join_alternatives(words: Set[str]) -> str:
+    return "|".join(sorted(words)) or NO_MATCH
+
+
+def build_mention_pattern(recipient: Recipient, keys: Set[str]) -> str:
     names = "|".join(list_name_patterns(recipient)) if recipient.name else NO_MATCH
-    name = f"(?:(?:{NAME_TITLES}) )?(?:{names})"
-    owner = f"(?:my|our) (?:(?:{'|'.join(sorted(PEOPLE['mention_adjectives']))}|{AGE}) )*"
+    titles = join_alternatives(CONTENT_WORDS["name_titles"] & keys)
+    name = f"(?:(?:{COMMON_TITLES}|{titles}) )?(?:{names})"
+    owner = f"(?:my|our) (?:(?:{join_alternatives(PEOPLE['mention_adjectives'] & keys)}|{AGE}) )*"
     if not recipient.relationship:  # The story may state it: "my boyfriend Ben".
-        return f"(?:my |{owner}(?:{'|'.join(sorted(PERSON_NOUNS))}) )?{name}"
+        return f"(?:my |{owner}(?:{join_alternatives(PERSON_NOUNS & keys)}) )?{name}"
     *modifiers, noun = recipient.relationship
     words = [word for word in modifiers if word not in PEOPLE["mention_adjectives"]]
     relation = "[ -]".join(map(build_word_pattern, [*words, noun]))
     paraphrase = PARAPHRASES.get(recipient.bond or noun, NO_MATCH)
     description = f"{owner}(?:{relation}|{paraphrase})(?: of [^ ]+ years)?"
-    alternatives = [
+    descriptions = [
         f"{description} , {name} ,",
         f"{name} , {description} ,",
         f"(?:{name} )?{description}(?: {name})?",
         f"(?:my )?{name}",
     ]
+    alternatives = [name] if OWNERS.isdisjoint(keys) else descriptions
     return "|".join([*alternatives, relation] if recipient.bond in TITLED_BONDS else alternatives)
 
 

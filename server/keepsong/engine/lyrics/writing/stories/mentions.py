@@ -39,8 +39,8 @@ COMMON_READING_COST = 1.5
 
 def create_tokens(words: Sequence[str], recipient: Recipient) -> list[Token]:
     """Return a token for each word, with each mention of recipient merged into one token."""
-    pattern = compile_mention_pattern(recipient)
     keys = [fold_word(word) for word in words]
+    pattern = compile_mention_pattern(recipient, set(keys))
     tokens: list[Token] = []
     index = 0
     while index < len(words):

@@ -17,6 +17,11 @@ from keepsong.engine.lyrics.writing.stories.coreference.discourse import (
     has_recipient_subject,
     is_reflexive,
 )
+from keepsong.engine.lyrics.writing.stories.coreference.groups import (
+    excludes_group,
+    is_group_reference,
+    is_joint_reference,
+)
 from keepsong.engine.lyrics.writing.stories.coreference.possessives import resolve_possessive
 from keepsong.engine.lyrics.writing.stories.coreference.subject_scores import (
     WEAK,
@@ -24,7 +29,6 @@ from keepsong.engine.lyrics.writing.stories.coreference.subject_scores import (
     score_subject,
 )
 from keepsong.engine.lyrics.writing.stories.mentions import is_literal_mention
-from keepsong.engine.lyrics.writing.stories.recipient import Gender
 from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE, list_terms
 
 # Prepositions whose object can be the subject, as in "she lifts everyone around her".
@@ -78,7 +82,8 @@ def resolve_pronoun(pronoun: Node, rival: Antecedent | None, discourse: Discours
         is_other = is_sure_object(pronoun, discourse) and is_recipients_object(pronoun, discourse)
         return Referent.OTHER if is_other else Referent.RECIPIENT
     if discourse.is_second_person or is_group_reference(rival, discourse):
-        return Referent.OTHER
+        is_recipient = not discourse.is_second_person and excludes_group(pronoun, rival, discourse)
+        return Referent.RECIPIENT if is_recipient else Referent.OTHER
     if pronoun.label == "SUBJECT":
         return resolve_subject(pronoun, rival, discourse)
     if pronoun.label == "OBJECT" and not is_reflexive(pronoun):
@@ -90,34 +95,6 @@ def is_sure_object(pronoun: Node, discourse: Discourse) -> bool:
     """Return False for a "her" that may be a possessive, whatever its parse."""
     precedes_article = discourse.get_next_key(pronoun) in ("a", "an", "the")
     return pronoun.key in ("him", "them") or (pronoun.key == "her" and precedes_article)
-
-
-def is_group_reference(rival: Antecedent, discourse: Discourse) -> bool:
-    """Return True for "they" after "my parents", unless it already stood for the recipient."""
-    pronouns = (leaf for leaf in discourse.leaves if leaf.key in PRONOUN_GENDERS)
-    is_group = rival.gender is Gender.NEUTRAL and rival.is_animate
-    is_near = rival.noun.key == "people" and rival.noun in discourse.sentence_leaves
-    is_established = discourse.mentions_recipient(pronouns) or discourse.recipient.is_plural
-    return is_group and (is_near or not is_established)
-
-
-def is_joint_reference(pronoun: Node, discourse: Discourse) -> bool:
-    """Return whether pronoun stands for the recipient together with a third party."""
-    next_key = discourse.get_next_key(pronoun)
-    # As in "I saw them dancing".
-    is_agent = pronoun.key == "them" and next_key.endswith(("ing", "together"))
-    if not (is_agent or pronoun.key in ("they", "their")):
-        return False
-    companions = {other.noun for other in discourse.antecedents if other.is_animate}
-    conjuncts = (leaf for leaf in discourse.leaves if leaf.find_role("Conjunct", "Partner"))
-    if discourse.mentions_recipient(conjuncts):  # "Him and Marco took Dad's truck"
-        return any(noun.find_ancestor("Conjunct") for noun in companions)
-    is_omitted_subject = (
-        pronoun.find_root().symbol == "Verb.s" and "with" in pronoun.find_root().keys
-    )
-    has_gender = any(other.gender for other in discourse.antecedents)
-    is_mentioned = discourse.mentions_recipient(discourse.leaves)
-    return len(companions) == 1 and (is_mentioned or (is_omitted_subject and has_gender))
 
 
 def resolve_subject(pronoun: Node, rival: Antecedent, discourse: Discourse) -> Referent:

@@ -87,7 +87,7 @@ def choose_ending_frame(segment: Node) -> str:
 
 def choose_subject_frame(segment: Node, purpose: Purpose) -> str:
     if purpose.uses_second_person and names_person(segment):
-        return "dedication"
+        return "lullaby_dedication" if "idea_lullaby" in purpose.tags else "dedication"
     # "I'm thinking about selling the house" would state a plan.
     is_plan = segment.label == "Gerund" and purpose.subject_frame == "subject"
     return "topic" if is_plan or purpose.subject_frame == "none" else purpose.subject_frame

@@ -8,7 +8,10 @@ from keepsong.engine.lyrics.writing.parsing.syntax import find_subject, list_hea
 from keepsong.engine.lyrics.writing.parsing.tokens import join_words
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.prosody import count_syllables
-from keepsong.engine.lyrics.writing.stories.affirmation import list_affirmed_leaves
+from keepsong.engine.lyrics.writing.stories.affirmation import (
+    list_affirmed_leaves,
+    list_asserted_terms,
+)
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
 from keepsong.engine.lyrics.writing.stories.motifs.model import Motif, MotifKind
 from keepsong.engine.lyrics.writing.stories.motifs.nouns import NOUN_LABELS, list_noun_motifs
@@ -28,6 +31,7 @@ PLACE_PREPOSITIONS = frozenset("at behind by in on over through under with".spli
 OPTIONAL_LABELS = frozenset({"Time", "Subordinate", "Gerund"})
 TRANSITIVE_LABELS = ("TRANSITIVE", "DITRANSITIVE", "TAKES_RECEIVER")
 SINGER_WORDS = frozenset({"me", "us", "my", "our"})
+HARMLESS_VERB_LISTS = ("harmless_verbs", "complete_verbs")
 JOINT_SUBJECTS = frozenset({"we", "you and I", "we both", "we all"})
 
 
@@ -40,7 +44,7 @@ def find_action_motif(
     if verb is None or "VERB" not in find_lemmas(verb.key):
         return None
     opening = write_opening(verb, leaves, sung_words, kind)
-    if opening is None:
+    if opening is None or (opening.kind is MotifKind.HABIT and has_sensitive_word(leaves)):
         return None
     index = leaves.index(verb)
     if leaves[index - 1].key == "never" and has_lemma(verb, "never_verbs"):
@@ -48,6 +52,11 @@ def find_action_motif(
         return complete_motif(virtue, leaves[index:]) if opening.kind is MotifKind.HABIT else None
     is_action = is_action_verb(verb, opening.kind)
     return complete_motif(opening, list_affirmed_leaves(leaves)[index:]) if is_action else None
+
+
+def has_sensitive_word(leaves: Sequence[Node]) -> bool:
+    """Return True for "forgets a lot" and "sleeps all day now", but not for "never forgets"."""
+    return not list_asserted_terms(leaves).isdisjoint(MOTIF_WORDS["sensitive_habit_words"])
 
 
 def is_action_verb(verb: Node, kind: MotifKind) -> bool:
@@ -58,10 +67,11 @@ def is_action_verb(verb: Node, kind: MotifKind) -> bool:
 
 def complete_motif(opening: Motif, leaves: Sequence[Node]) -> Motif | None:
     """Return opening with the words after its verb, which is the first of leaves."""
+    is_virtue = "never" in opening.text.split() and is_affirmative(leaves[1:])
     texts = [
         join_words([opening.text, *(leaf.text for leaf in action[1:])])
         for action in list_complete_actions(leaves)
-        if is_self_contained(action) and is_welcome(action, opening.kind)
+        if is_self_contained(action) and (is_virtue or is_welcome(action, opening.kind))
     ]
     counts = {text: count for text in texts if (count := count_syllables(text)) <= MAX_SYLLABLES}
     best_text = min(counts, key=lambda text: abs(counts[text] - BEST_SYLLABLES), default="")
@@ -153,11 +163,13 @@ def is_self_contained(action: Sequence[Node]) -> bool:
 
 
 def is_welcome(action: Sequence[Node], kind: MotifKind) -> bool:
-    """A habit is offered as lovable, but an event is welcome only if it has a listed word."""
+    """An action is welcome only if it has a listed verb or noun."""
     verb, *other_leaves = action
     if not is_affirmative(other_leaves):
         return False
-    if kind is MotifKind.HABIT or not other_leaves:
+    if not other_leaves:
         return kind is not MotifKind.MOMENT
+    if kind is MotifKind.HABIT and any(has_lemma(verb, name) for name in HARMLESS_VERB_LISTS):
+        return True
     is_favor = has_lemma(verb, "favor_verbs") and other_leaves[0].text in SINGER_WORDS
     return is_favor or has_lemma(verb, "activity_verbs") or any(list_noun_motifs(action))
