@@ -44,6 +44,11 @@ def test_subject_and_mood_select_the_purpose(subject, mood, expected):
     assert find_purpose(request).name == expected
 
 
+def test_divorce_that_only_dates_the_subject_does_not_select_a_breakup():
+    request = build_request(stories=["my first marathon after my divorce"], **ANONYMOUS_IDEA)
+    assert find_purpose(request).name != "breakup"
+
+
 def test_message_selects_the_purpose():
     request = build_request(stories=["five years", "", "Will you marry me?"], **ANONYMOUS_IDEA)
     assert find_purpose(request).name == "proposal"

@@ -12,7 +12,8 @@ from keepsong.engine.lyrics.writing.stories.usage_errors import (
 
 POLITENESS = r"(?:(?:please|pls|plz|can you|could you|can u|also|and|just|maybe) ){0,3}"
 REQUEST_START = SENTENCE_START + POLITENESS
-ORDER = r"(?:write|make|create|do|sing|i want|i need|i'?d like|i would like|this is|it'?s)"
+COMMAND = r"(?:write|make|create|do|sing|i want|i need|i'?d like|i would like)"
+ORDER = rf"(?:{COMMAND}|this is|it'?s)"
 SONG = r"(?:song|ballad|anthem|lullaby|tune|ode|rap|jingle|tribute|shanty)"
 IDEA_START = rf"^\W*{POLITENESS}(?:{ORDER} (?:me |us )?)?"
 # "A funny get well song" and "an apology", but not "our song" or "I sang a song".
@@ -33,7 +34,8 @@ SUBJECT_LINK = (
 ABOUT = r"(?:(?:should be|is|that'?s|all) )?(?:about|abt)\b"
 ENDING = r"(?:feeling|message|moral|idea|note|sense|vibe|thought|reminder)"
 EXPECTATION = r"(?:i want it to|it should|the song should|should|make it)"
-REMINDER = r"(?:make sure (?:to|you)|be sure to|don'?t forget to|must)"
+REMINDER = r"(?:make sure (?:to|you)|be sure to|don'?t forget to)"
+MENTION = r"(?:mention|include|talk about)(?: that\b| ?:|\b)"
 STYLE = (
     r"(?:funny|upbeat|rhyme|sad|light|sweet|catchy|cheesy|silly|emotional|soppy|sappy|angry|cute"
     r"|uplifting|romantic|heartfelt|epic|dramatic|hopeful|happy|fun)"
@@ -63,7 +65,9 @@ REPLACEMENTS = {
     rf"(?:[\w-]+ )??{ABOUT}": " ",
     # "Please mention"; "don't mention" withholds the rest of its sentence.
     rf"\b{POLITENESS}(?:don'?t|do not) (?:mention|include|bring up)\b[^.!?\n]*": " ",
-    rf"{REQUEST_START}(?:{REMINDER} )?(?:mention|include|talk about)(?: that\b| ?:|\b)": " ",
+    rf"{REQUEST_START}(?:{REMINDER} |must )?{MENTION}": " ",
+    # Inside a sentence, only an explicit request counts: "we sit and talk about" is a story.
+    rf",? {POLITENESS}(?:please|pl[sz]|(?:can|could) (?:you|u)|{REMINDER}) {MENTION}": ",",
     # "Make it funny"
     rf"\b{POLITENESS}(?:don'?t )?(?:make|keep) (?:it|the song|this) (?:\w+ )?{STYLE}"
     r"(?: please| pls)? ?(?=[.!,]|$)": " ",
@@ -103,7 +107,10 @@ SUBJECT_REPLACEMENTS = {
     rf"^{DESIRE} {SONG_KIND} {SUBJECT_LINK}\b": "",
     # Any other order for a song
     rf"^\W*{POLITENESS}{ORDER} (?:me |us )?{SONG_KIND}\b(?: that\b| which\b)?": "",
-    r"^\W*(?:it'?s |it is |make it )?(?:about|abt)\b(?! \d| a (?:year|month|week))": "",
+    r"^\W*(?:it'?s |it is |this is )?(?:about|abt)\b(?! \d| a (?:year|month|week))": "",
+    # "Write about", "can you make one about", "I want it to be about"
+    rf"^\W*{POLITENESS}(?:{COMMAND}|{EXPECTATION})(?: me| us)?(?: it| this| one| lyrics)?"
+    r"(?: to)?(?: be)?(?: all)? (?:about|abt)\b": "",
     # "For my friend who"
     rf"{IDEA_START}(?:for|to) (?=(?:my|our)(?: \w+){{1,2}}(?: whose\b| who\b|[.,]|$))": "",
 }
