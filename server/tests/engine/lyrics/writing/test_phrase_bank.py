@@ -33,29 +33,15 @@ from keepsong.engine.lyrics.writing.stories.recipient import BONDS
 from keepsong.engine.lyrics.writing.stories.topics import TOPIC_TABLES
 from keepsong.engine.options import Mood, Occasion
 from keepsong.engine.safety.screening import find_violation
+from tests.engine.lyrics.writing.bank_vocabulary import OTHER_TAGS, SLOT_TEXTS
 
 COLLECTIONS = list_collections()
 RHYMED_COLLECTIONS = [name for name in COLLECTIONS if re.search("people|ideas", name)]
-SLOT_TEXTS = {
-    "name": ("Al", "Anna", "Tom and Ann"),
-    "detail toast": ("Rome and waffles", "the way you sing to cats"),
-    "quality moment": ("the way you hum songs",),
-    "place title": ("Lisbon", "Argentina"),
-    "hook refrain message": ("missing the last train",),
-    "relation": ("sister",),
-    "a_relation": ("a sister",),
-    "month": ("April",),
-    "date": ("the 9th of April",),
-    "age years": ("40",),
-}
 SLOTS = {
     name: [Filler(text) for text in texts]
     for names, texts in SLOT_TEXTS.items()
     for name in names.split()
 }
-OTHER_TAGS = """memory trait wish idea images ending hardship death negative comic shared
-third_party declaration favor lesson meeting hope personal couple distant pet young solemn long_name
-first_verse support infant helped subject pleasant nominal troubled apology"""
 PURPOSE_TAGS = {tag for purpose in PURPOSES.values() for tag in purpose.tags}
 
 
@@ -118,7 +104,7 @@ def test_no_group_repeats_a_phrase(collection):
 @pytest.mark.parametrize("collection", COLLECTIONS)
 def test_conditions_use_known_tags(collection):
     request_tags = {*Occasion, *Mood, *BONDS, *PURPOSE_TAGS}
-    story_tags = {*TOPIC_TABLES, *WISH_TAG_PATTERNS, *OTHER_TAGS.split()}
+    story_tags = {*TOPIC_TABLES, *WISH_TAG_PATTERNS, *OTHER_TAGS}
     assert list_condition_tags(collection) - request_tags - story_tags == set()
 
 

@@ -4,13 +4,17 @@ In a data file, a header such as "[birthday|graduation !child]" lists the condit
 below it: each must hold, "|" separates alternatives and "!" negates a tag. A row is one phrase, and
 " / " separates its lines. "(word)" is optional, "{is|was}" is the wording for a living recipient
 and for a memorial, and "<name>" is a slot. A lead-in starts with its pattern, as in "trade: ".
+
+A collection such as "people/choruses" is the file people/choruses.txt and every file in the
+directory people/choruses.
 """
 
 import itertools
 import re
-from collections.abc import Iterator, Set
+from collections import defaultdict
+from collections.abc import Iterator, Mapping, Sequence, Set
 from dataclasses import dataclass
-from functools import cache
+from functools import cache, cached_property
 from pathlib import Path
 from typing import NamedTuple
 
@@ -49,7 +53,7 @@ class PhraseGroup:
                 return False
         return True
 
-    @property
+    @cached_property
     def specificity(self) -> int:
         """How closely the conditions tie the group to some requests or stories only."""
         return sum(
@@ -70,26 +74,44 @@ def parse_condition(text: str) -> Condition:
 
 @cache
 def load_groups(collection: str) -> tuple[PhraseGroup, ...]:
-    text = (DATA_DIRECTORY / f"{collection}.txt").read_text(encoding="utf-8")
+    paths = [*DATA_DIRECTORY.glob(f"{collection}.txt"), *DATA_DIRECTORY.glob(f"{collection}/*.txt")]
+    texts = (path.read_text(encoding="utf-8") for path in sorted(paths))
+    return tuple(group for text in texts for group in parse_groups(text))
+
+
+def parse_groups(text: str) -> Iterator[PhraseGroup]:
     _, *parts = re.split(r"^\[(.*)\]$", text, flags=re.MULTILINE)
-    return tuple(
-        PhraseGroup(tuple(map(parse_condition, header.split())), list_rows(body))
-        for header, body in zip(parts[::2], parts[1::2], strict=True)
-    )
+    for header, body in zip(parts[::2], parts[1::2], strict=True):
+        yield PhraseGroup(tuple(map(parse_condition, header.split())), list_rows(body))
 
 
 def list_rows(body: str) -> tuple[str, ...]:
     return tuple(row for row in body.splitlines() if row and not row.startswith("#"))
 
 
+@cache
+def index_groups(collection: str) -> Mapping[str | None, Sequence[int]]:
+    """Return the group indexes by each tag that their first condition needs, or else by None."""
+    indexes = defaultdict[str | None, list[int]](list)
+    for index, group in enumerate(load_groups(collection)):
+        needs_tag = group.conditions and not group.conditions[0].absent_tags
+        for tag in group.conditions[0].present_tags if needs_tag else [None]:
+            indexes[tag].append(index)
+    return dict(indexes)
+
+
+def list_matching_groups(collection: str, tags: Set[str]) -> list[PhraseGroup]:
+    groups, indexes_by_tag = load_groups(collection), index_groups(collection)
+    indexes = {index for tag in (None, *tags) for index in indexes_by_tag.get(tag, ())}
+    return [groups[index] for index in sorted(indexes) if groups[index].matches(tags)]
+
+
 def list_templates(collection: str, tags: Set[str]) -> Iterator[tuple[str, int]]:
     """Yield each template of collection that suits tags, with the specificity of its group."""
     excluding_tags = EXCLUSIONS.keys() & tags
-    for group in load_groups(collection):
-        if group.matches(tags):
-            excluded = {item for tag in excluding_tags for item in list_excluded(group, tag)}
-            specificity = group.specificity
-            yield from ((item, specificity) for item in group.templates if item not in excluded)
+    for group in list_matching_groups(collection, tags):
+        excluded = {item for tag in excluding_tags for item in list_excluded(group, tag)}
+        yield from ((item, group.specificity) for item in group.templates if item not in excluded)
 
 
 @cache
@@ -124,8 +146,8 @@ def list_wordings(template: str, is_past: bool) -> tuple[Lines, ...]:
 
 
 def list_collections() -> list[str]:
-    paths = DATA_DIRECTORY.rglob("*.txt")
-    return sorted(path.relative_to(DATA_DIRECTORY).with_suffix("").as_posix() for path in paths)
+    paths = (path.relative_to(DATA_DIRECTORY) for path in DATA_DIRECTORY.rglob("*.txt"))
+    return sorted({"/".join(path.with_suffix("").parts[:2]) for path in paths})
 
 
 def list_all_templates() -> list[str]:

@@ -1,0 +1,59 @@
+"""The slots and tags that the phrase bank may use."""
+
+# Sample fillers, by the names of the slots that take them.
+SLOT_TEXTS = {
+    # From the request.
+    "name": ("Al", "Anna", "Tom and Ann"),
+    "relation": ("sister",),
+    "a_relation": ("a sister",),
+    "month": ("April",),
+    "date": ("the 9th of April",),
+    "age years": ("40",),
+    # From motifs.
+    "detail toast": ("Rome and waffles", "the way you sing to cats"),
+    "quality moment": ("the way you hum songs",),
+    "place title": ("Lisbon", "Argentina"),
+    # From a free idea.
+    "hook refrain message": ("missing the last train",),
+}
+
+# The tags other than occasions, moods, bonds, purposes, topics and kinds of wish.
+OTHER_TAGS = {
+    # Of a song.
+    "couple",
+    "distant",
+    "helped",
+    "infant",
+    "long_name",
+    "pet",
+    "solemn",
+    "troubled",
+    "young",
+    # Of a statement's tone.
+    "apology",
+    "comic",
+    "death",
+    "declaration",
+    "favor",
+    "hardship",
+    "lesson",
+    "meeting",
+    "negative",
+    "shared",
+    "support",
+    "third_party",
+    # Of a free idea.
+    "ending",
+    "idea",
+    "images",
+    "subject",
+    # Of a stanza.
+    "first_verse",
+    "hope",
+    "memory",
+    "nominal",
+    "personal",
+    "pleasant",
+    "trait",
+    "wish",
+}
