@@ -52,6 +52,7 @@ def join_statements(first: Statement, second: Statement) -> Statement:
         kind=second.kind,
         tones=first.tones | second.tones,
         topics=first.topics | second.topics,
+        side_topics=first.side_topics | second.side_topics,
         details=first.details | second.details,
         motifs=first.motifs + second.motifs,
     )

@@ -43,6 +43,7 @@ class Statement:
     kind: StoryKind  # By its content, which may differ from the prompt that it answers.
     tones: frozenset[str] = frozenset()  # Phrase bank tags, such as hardship and comic.
     topics: frozenset[str] = frozenset()
+    side_topics: frozenset[str] = frozenset()  # All that it mentions, even in passing.
     details: frozenset[str] = frozenset()  # Its concrete words, in lowercase.
     motifs: tuple[Motif, ...] = ()  # Short noun phrases that a chorus can repeat.
     is_fragment: bool = False  # It has no main clause, and belongs to the previous statement.

@@ -22,7 +22,7 @@ from keepsong.engine.lyrics.writing.stories.tones import (
     find_subject_tones,
     find_tones,
 )
-from keepsong.engine.lyrics.writing.stories.topics import find_topics
+from keepsong.engine.lyrics.writing.stories.topics import find_side_topics, find_topics
 from keepsong.engine.lyrics.writing.stories.vocabulary import CUES, list_terms
 from keepsong.engine.lyrics.writing.stories.wording import word_group
 
@@ -126,6 +126,7 @@ def describe_statement(group: Group, words: list[StoryWord], context: FrameConte
         kind=kind,
         tones=tones | find_occasion_tones(sung_words, context),
         topics=find_topics(leaves),
+        side_topics=find_side_topics(leaves),
         details=content.find_details(leaves),
         motifs=find_motifs(leaves, sung_words, kind),
         continues_sentence=bool(group.connectors),

@@ -52,6 +52,13 @@ def find_topics(leaves: Sequence[Node]) -> frozenset[str]:
     return match_topics(list_affirmed_leaves(leaves), frozenset(TOPIC_TABLES))
 
 
+def find_side_topics(leaves: Sequence[Node]) -> frozenset[str]:
+    lemmas = {lemma for leaf in leaves if leaf.label == "NOUN" for lemma in list_lemmas(leaf.word)}
+    return frozenset(
+        name for lemma in lemmas for name in TOPICS_BY_KEYWORD.get(("nouns", lemma), ())
+    )
+
+
 def match_topics(leaves: Sequence[Node], allowed_topics: frozenset[str]) -> frozenset[str]:
     """Return the allowed topics of the first role that has any."""
     keywords = {keyword for leaf in leaves for keyword in list_keywords(leaf)}
