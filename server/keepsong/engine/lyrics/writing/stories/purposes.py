@@ -40,6 +40,8 @@ class Purpose:
     address: str = ""
     subject_frame: str = "subject"
     has_scenery: bool = False
+    lead: str = "there's something about"
+    ending_lead: str = "and after it all,"
 
     @property
     def tags(self) -> frozenset[str]:
@@ -57,6 +59,7 @@ def load_purposes() -> dict[str, Purpose]:
 
 PURPOSES = load_purposes()
 DEFAULT_PURPOSE = PURPOSES["story"]
+IDEA_TAGS = frozenset(tag for purpose in PURPOSES.values() for tag in purpose.tags)
 
 
 def find_purpose(request: SongRequest) -> Purpose:

@@ -1,0 +1,63 @@
+"""The closings of a free idea's stanzas, which prefer lines about its subject to a bare rhyme."""
+
+from collections.abc import Iterator, Sequence
+
+from keepsong.engine.lyrics.writing.assembly.catalog import PhraseCatalog
+from keepsong.engine.lyrics.writing.assembly.closing_options import (
+    close_with_one_line,
+    close_without_lines,
+)
+from keepsong.engine.lyrics.writing.assembly.closings import Closing
+from keepsong.engine.lyrics.writing.assembly.picker import PhrasePicker
+from keepsong.engine.lyrics.writing.assembly.stanza_phrases import StanzaPhrases
+from keepsong.engine.lyrics.writing.bank.phrases import Lines
+from keepsong.engine.lyrics.writing.prosody import rate_rhyme
+from keepsong.engine.lyrics.writing.stories.model import Statement, StoryKind
+
+INTERLEAVED_COST = -2.0
+TERCET_COST = -2.0
+LATE_TERCET_COST = 8.0  # The story lines before the last one get no rhyme.
+COUPLET_COST = 9.0  # The story lines get no rhyme.
+
+
+class InterleavedClosing(Closing):
+    """Two bank lines that rhyme with each other, one after each of two story lines."""
+
+    def write_stanza(self, story_lines: Lines, picker: PhrasePicker) -> Lines:
+        pairs = zip(story_lines, picker.pick_lines(self.phrases), strict=True)
+        return tuple(line for pair in pairs for line in pair)
+
+
+def list_idea_closings(
+    lines: Lines, statements: Sequence[Statement], catalog: PhraseCatalog, starts_story: bool
+) -> Iterator[Closing]:
+    phrases = StanzaPhrases(statements, catalog)
+    if len(lines) % 2:
+        yield close_with_one_line(lines, phrases)
+        name = "ending_tercets" if statements[-1].kind is StoryKind.ENDING else "tercets"
+        # Each story has at most one tercet, so that none is repeated.
+        if starts_story and (tercets := catalog.list_candidates(f"ideas/{name}", phrases.tags)):
+            yield Closing(TERCET_COST if len(lines) == 1 else LATE_TERCET_COST, tercets)
+        return
+    yield close_with_reply(lines, phrases, catalog)
+    if "hardship" not in phrases.tags:
+        yield close_without_lines(lines)
+    pairs = catalog.list_candidates("ideas/pairs", phrases.tags)
+    if pairs and are_separate_images(lines, statements):
+        yield InterleavedClosing(INTERLEAVED_COST, pairs)
+
+
+def close_with_reply(lines: Lines, phrases: StanzaPhrases, catalog: PhraseCatalog) -> Closing:
+    """Offer the two-line answers that rhyme with the last of lines, and the couplets."""
+    couplet_cost = 0 if rate_rhyme(lines[-2], lines[-1]) else COUPLET_COST
+    alternatives = [
+        *catalog.list_rhymes("answers/idea_two_lines", phrases.tags, lines[-1]),
+        *(couplet.add_cost(couplet_cost) for couplet in phrases.list_couplets()),
+    ]
+    return Closing(min(item.cost for item in alternatives), alternatives)
+
+
+def are_separate_images(lines: Lines, statements: Sequence[Statement]) -> bool:
+    last = statements[-1]
+    is_separate = last.kind is StoryKind.IMAGES and not last.needs_previous
+    return is_separate and len(lines) == len(statements) == 2
