@@ -34,12 +34,12 @@ def list_idea_closings(
     phrases = StanzaPhrases(statements, catalog)
     if len(lines) % 2:
         yield close_with_one_line(lines, phrases)
-        name = "ending_tercets" if statements[-1].kind is StoryKind.ENDING else "tercets"
+        tercets = catalog.list_candidates(f"ideas/{statements[-1].kind}_tercets", phrases.tags)
         # Each story has at most one tercet, so that none is repeated.
-        if starts_story and (tercets := catalog.list_candidates(f"ideas/{name}", phrases.tags)):
+        if starts_story and tercets:
             yield Closing(TERCET_COST if len(lines) == 1 else LATE_TERCET_COST, tercets)
         return
-    yield close_with_reply(lines, phrases, catalog)
+    yield close_with_reply(lines, phrases)
     if "hardship" not in phrases.tags:
         yield close_without_lines(lines)
     pairs = catalog.list_candidates("ideas/pairs", phrases.tags)
@@ -47,11 +47,11 @@ def list_idea_closings(
         yield InterleavedClosing(INTERLEAVED_COST, pairs)
 
 
-def close_with_reply(lines: Lines, phrases: StanzaPhrases, catalog: PhraseCatalog) -> Closing:
+def close_with_reply(lines: Lines, phrases: StanzaPhrases) -> Closing:
     """Offer the two-line answers that rhyme with the last of lines, and the couplets."""
     couplet_cost = 0 if rate_rhyme(lines[-2], lines[-1]) else COUPLET_COST
     alternatives = [
-        *catalog.list_rhymes("answers/idea_two_lines", phrases.tags, lines[-1]),
+        *phrases.list_two_line_answers(lines[-1]),
         *(couplet.add_cost(couplet_cost) for couplet in phrases.list_couplets()),
     ]
     return Closing(min(item.cost for item in alternatives), alternatives)
