@@ -48,7 +48,7 @@ WORD_TOO_LONG_MESSAGE = "“{word:.20}…” is too long to sing in one breath. 
 
 def validate_request(request: SongRequest) -> None:
     """Raise RequestRefusedError unless every field that is in use can be sung."""
-    for field, text in dict.fromkeys(list_texts(request)):
+    for field, text in list_texts(request):
         validate_content(field, text, request.recipient_name)
     if request.recipient_name:
         validate_name_length("recipientName", request.recipient_name)
@@ -72,13 +72,18 @@ def list_texts(request: SongRequest) -> Iterator[tuple[str, str]]:
     if request.verbatim_lyrics is None:
         yield from ((f"stories.{index}", story) for index, story in enumerate(request.stories))
     else:
-        yield get_lyrics_field(request), request.verbatim_lyrics
-        # Removing directions joins words that the typed text keeps apart.
-        yield get_lyrics_field(request), "\n".join(extract_sung_texts(request.verbatim_lyrics))
+        field = get_lyrics_field(request)
+        yield from ((field, text) for text in list_screened_forms(request.verbatim_lyrics))
     yield "title", request.title
     for index, hint in enumerate(request.pronunciations):
         yield f"pronunciations.{index}.name", hint.name
         yield f"pronunciations.{index}.hint", f"{hint.hint}. {hint.hint.replace('-', '')}"
+
+
+def list_screened_forms(lyrics_text: str) -> list[str]:
+    """Return lyrics_text with and without directions, whose removal makes other words adjacent."""
+    sung_text = "\n".join(extract_sung_texts(lyrics_text))
+    return [lyrics_text] if sung_text == lyrics_text else [lyrics_text, sung_text]
 
 
 def validate_name_length(field: str, name: str) -> None:

@@ -6,18 +6,24 @@ from keepsong.engine.lyrics.formatter import format_lyrics
 from keepsong.engine.lyrics.model import Lyrics
 from keepsong.engine.lyrics.rows import SungRow, parse_rows
 from keepsong.engine.safety.screening import find_violation
+from keepsong.engine.validation import list_screened_forms
 
 
 def can_be_approved(lyrics: Lyrics, recipient_name: str | None) -> bool:
-    """Screen lyrics both with and without section headers, as validate_request does."""
     lines = [line.text for section in lyrics.sections for line in section.lines]
-    return is_allowed(lines, recipient_name) and (
-        find_violation(format_lyrics(lyrics), recipient_name) is None
-    )
+    return has_no_directions(lines) and passes_policy(format_lyrics(lyrics), recipient_name)
 
 
 def is_allowed(lines: Sequence[str], recipient_name: str | None) -> bool:
-    """Return whether lines pass the content policy, and none would be parsed as a direction."""
-    text = "\n".join(lines)
-    is_sung_once = (isinstance(row, SungRow) and row.play_count == 1 for row in parse_rows(text))
-    return all(is_sung_once) and find_violation(text, recipient_name) is None
+    return has_no_directions(lines) and passes_policy("\n".join(lines), recipient_name)
+
+
+def has_no_directions(lines: Sequence[str]) -> bool:
+    rows = parse_rows("\n".join(lines))
+    return all(isinstance(row, SungRow) and row.play_count == 1 for row in rows)
+
+
+def passes_policy(lyrics_text: str, recipient_name: str | None) -> bool:
+    return not any(
+        find_violation(text, recipient_name) for text in list_screened_forms(lyrics_text)
+    )
