@@ -12,6 +12,7 @@ from keepsong.engine.lyrics.writing.stories.addressee import describe_addressee
 from keepsong.engine.lyrics.writing.stories.dedication import split_dedication
 from keepsong.engine.lyrics.writing.stories.frames.context import FrameContext
 from keepsong.engine.lyrics.writing.stories.frames.picker import FramePicker
+from keepsong.engine.lyrics.writing.stories.idea_statements import arrange_idea_statements
 from keepsong.engine.lyrics.writing.stories.instructions import remove_instructions
 from keepsong.engine.lyrics.writing.stories.lengths import lengthen_statements
 from keepsong.engine.lyrics.writing.stories.mentions import create_tokens
@@ -22,7 +23,7 @@ from keepsong.engine.lyrics.writing.stories.model import (
     StoryKind,
 )
 from keepsong.engine.lyrics.writing.stories.openings import apply_opening_costs
-from keepsong.engine.lyrics.writing.stories.purposes import Purpose, find_purpose
+from keepsong.engine.lyrics.writing.stories.purposes import find_purpose
 from keepsong.engine.lyrics.writing.stories.recipient import Recipient
 from keepsong.engine.lyrics.writing.stories.second_person import rewrite_references
 from keepsong.engine.lyrics.writing.stories.statements import build_statements
@@ -63,15 +64,11 @@ def analyze_stories(
             purpose=purpose,
         )
         statements = build_statements(sentences, context, picker)
-        stories.append(spread_hardship(lengthen_statements(statements, picker)))
-    return share_subject_topics(stories, purpose) if purpose else stories
-
-
-def share_subject_topics(stories: list[Story], purpose: Purpose) -> list[Story]:
-    """Give every statement the subject's topics, if purpose allows scenery."""
-    subject = stories[0]
-    topics = subject[0].topics if subject and purpose.has_scenery else frozenset()
-    return [tuple(replace(statement, topics=topics) for statement in story) for story in stories]
+        if purpose:
+            stories.append(arrange_idea_statements(statements, purpose))
+        else:
+            stories.append(lengthen_statements(statements, picker))
+    return list(map(spread_hardship, stories))
 
 
 def spread_hardship(story: Story) -> Story:

@@ -24,11 +24,6 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import (
 )
 from keepsong.engine.options import Occasion
 
-DETACHED_FRAMES = {
-    StoryKind.MEMORY: "recalled_scene",
-    StoryKind.SUBJECT: "scene",
-    StoryKind.IMAGES: "scene",
-}
 SINGER_FEELINGS = frozenset({"proud that", "so proud"})
 
 
@@ -49,7 +44,7 @@ def choose_detached_frame(context: FrameContext) -> str:
         return "first_scene"
     if context.kind is StoryKind.TRAIT and context.occasion is not Occasion.GRADUATION:
         return "past_portrait" if context.is_memorial else "portrait"
-    return DETACHED_FRAMES.get(context.kind, "none")
+    return "recalled_scene" if context.kind is StoryKind.MEMORY else "none"
 
 
 def choose_governing_frame(segment: Node, context: FrameContext) -> str:
