@@ -9,6 +9,7 @@ from keepsong.engine.lyrics.writing.prosody import (
 )
 from keepsong.engine.lyrics.writing.stories.addressee import describe_addressee
 from keepsong.engine.lyrics.writing.stories.purposes import Purpose
+from keepsong.engine.lyrics.writing.stories.typed_names import NAME_JOINERS, NAME_PARTICLES
 from keepsong.engine.lyrics.writing.stories.vocabulary import PERSON_NOUNS, list_relations
 from keepsong.engine.request import SongRequest
 
@@ -40,7 +41,8 @@ def shorten_name(name: str) -> str:
     """Drop trailing words until name leaves room for other words in a line."""
     words = name.split()
     while len(words) > 1 and (
-        count_syllables(" ".join(words)) > MAX_NAME_SYLLABLES or words[-1].islower()
+        count_syllables(" ".join(words)) > MAX_NAME_SYLLABLES
+        or words[-1] in NAME_PARTICLES | NAME_JOINERS
     ):
         words.pop()
     return " ".join(words).rstrip(",")

@@ -6,11 +6,8 @@ import re
 from num2words import num2words
 
 from keepsong.engine.lyrics.writing.prosody import starts_with_vowel
-from keepsong.engine.lyrics.writing.stories.recipient import (
-    Recipient,
-    find_bond,
-    split_relationship,
-)
+from keepsong.engine.lyrics.writing.stories.recipient import Recipient, get_title
+from keepsong.engine.lyrics.writing.stories.relationships import find_bond, split_relationship
 from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE, PERSON_NOUNS, list_relations
 from keepsong.engine.options import Occasion
 from keepsong.engine.request import SongRequest
@@ -64,6 +61,7 @@ CIRCUMSTANCE_PATTERNS = {
         r"|first (steps|word|tooth)|training wheels|stabili[sz]ers|potty|bedtime|dinosaur|unicorn)"
     ),
 }
+FORMAL_ROLES = frozenset({"grandparent", "parent", "pet", "sibling", "spouse"})
 NAMED_ACQUAINTANCES = frozenset(
     "boss coach colleague coworker mentor neighbor neighbour student teacher teammate".split()
 )
@@ -98,13 +96,11 @@ def find_count(request: SongRequest, recipient: Recipient) -> str:
 
 def find_relation(recipient: Recipient) -> str:
     """Return the noun that is true after "my", such as "sister" for "big sister", or else ""."""
-    if recipient.is_plural or not recipient.relationship:
+    if recipient.is_plural or FORMAL_ROLES.issuperset(recipient.relationship):
         return ""
     *modifiers, noun = recipient.relationship
     bond = find_bond((noun,))
-    # With the name "Mum", the relationship "daughter" describes the singer.
-    title_bond = find_bond(split_relationship(recipient.name)[:1])
-    is_direct = bond == recipient.bond and title_bond in (None, bond)
+    is_direct = bond == recipient.bond and find_bond(get_title(recipient.name)) in (None, bond)
     is_known = bond and list_relations(noun) & (PERSON_NOUNS | PEOPLE["pet"])
     is_plain = PEOPLE["mention_adjectives"].issuperset(modifiers)
     return noun if is_direct and is_plain and (is_known or noun in NAMED_ACQUAINTANCES) else ""

@@ -6,11 +6,8 @@ from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.stories.coreference.discourse import (
     PRONOUN_GENDERS,
 )
-from keepsong.engine.lyrics.writing.stories.recipient import (
-    Gender,
-    Recipient,
-    find_name_gender,
-)
+from keepsong.engine.lyrics.writing.stories.recipient import Recipient
+from keepsong.engine.lyrics.writing.stories.relationships import Gender, find_name_gender
 
 
 def name_couple_members(leaves: Sequence[Node], recipient: Recipient) -> None:

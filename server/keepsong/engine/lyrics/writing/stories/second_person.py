@@ -31,11 +31,8 @@ from keepsong.engine.lyrics.writing.stories.generic_you import (
     is_generic_you,
     replace_generic_you,
 )
-from keepsong.engine.lyrics.writing.stories.recipient import (
-    Gender,
-    Recipient,
-    find_gender,
-)
+from keepsong.engine.lyrics.writing.stories.recipient import Recipient
+from keepsong.engine.lyrics.writing.stories.relationships import Gender, find_gender
 
 COOKING_VERBS = frozenset("make makes bake bakes cook cooks".split())
 DETERMINING_LABELS = frozenset({"DETERMINER", "POSSESSIVE", "PRONOUN", "WH", "WH_ADVERB"})

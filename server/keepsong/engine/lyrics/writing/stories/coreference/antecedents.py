@@ -10,7 +10,11 @@ from keepsong.engine.lyrics.writing.parsing.vocabulary import (
     PROPER_NOUNS,
     PROPER_SPELLINGS,
 )
-from keepsong.engine.lyrics.writing.stories.recipient import Gender, find_gender, find_name_gender
+from keepsong.engine.lyrics.writing.stories.relationships import (
+    Gender,
+    find_gender,
+    find_name_gender,
+)
 from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE, PERSON_NOUNS, list_relations
 
 ROLE_LABELS = ("Modifier", "Owner", "Partitive", "Predicate", "Prepositional", "Subject", "Verb")

@@ -7,7 +7,8 @@ from enum import Enum, auto
 from keepsong.engine.lyrics.writing.parsing.syntax import find_head_noun, find_subject
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.stories.coreference.antecedents import Antecedent
-from keepsong.engine.lyrics.writing.stories.recipient import Gender, Recipient
+from keepsong.engine.lyrics.writing.stories.recipient import Recipient
+from keepsong.engine.lyrics.writing.stories.relationships import Gender
 
 PRONOUN_GENDERS = {
     **dict.fromkeys("she her hers herself".split(), Gender.FEMALE),

@@ -16,7 +16,7 @@ from keepsong.engine.lyrics.writing.stories.coreference.subject_scores import (
     list_verb_terms,
     resembles_recipient,
 )
-from keepsong.engine.lyrics.writing.stories.recipient import Gender
+from keepsong.engine.lyrics.writing.stories.relationships import Gender
 from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE, list_terms
 
 

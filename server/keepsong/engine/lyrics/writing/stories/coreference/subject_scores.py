@@ -17,7 +17,7 @@ from keepsong.engine.lyrics.writing.stories.coreference.discourse import (
     Discourse,
     Referent,
 )
-from keepsong.engine.lyrics.writing.stories.recipient import find_bond
+from keepsong.engine.lyrics.writing.stories.relationships import find_bond
 from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE, list_terms
 
 WEAK = 1.0
