@@ -2,13 +2,14 @@
 
 import re
 from collections.abc import Sequence
-from difflib import SequenceMatcher
 from functools import cache
 
+from keepsong.engine.pronunciation.data_files import load_table
 from keepsong.engine.pronunciation.english import look_up_word
 from keepsong.engine.pronunciation.expansion import expand_text
+from keepsong.engine.pronunciation.hint_descriptions import transcribe_description
 from keepsong.engine.pronunciation.model import VOWELS
-from keepsong.engine.pronunciation.phones import count_vowels, split_phones
+from keepsong.engine.pronunciation.phones import count_edits, count_vowels, split_phones
 from keepsong.engine.pronunciation.respelling import split_segments, transcribe_respelling
 from keepsong.engine.pronunciation.spelling import (
     build_name_key,
@@ -17,21 +18,23 @@ from keepsong.engine.pronunciation.spelling import (
     is_common_word,
     split_clitic,
 )
-from keepsong.engine.pronunciation.terms import transcribe_term
+from keepsong.engine.pronunciation.terms import expand_abbreviation, transcribe_term
 from keepsong.engine.request import PronunciationHint
 
 MAX_NAME_SYLLABLE_COUNT = 16
 MAX_NAME_PART_COUNT = 8
-# "Siobhan → ", "it's pronounced ", "sounds like "
+# "Siobhan → ", "it's pronounced ", "not TAM-ruh, it's ", "just like the letter "
 PREFIX_PATTERN = re.compile(
-    r"^(?:.*(?:→|->|=|:)\s*)?\W*"
+    r"^(?:.*(?:→|->|=|:)\s*|not [\w-]+(?:,| but| -|(?= it))(?: but| its)? )?\W*"
     r"(?:(?:it['’]?s? |we |just )?(?:pronounced?(?: it)?|say it|said|sounds)(?: as| like)? "
-    r"|like (?=\S{3})|(?:it['’]s|(?:we|just) say) |(?:its|say) (?=\w+-))?",
+    r"|(?:it['’]?s )?(?:just )?(?:like|same as) (?=\S{3})|(?:it['’]s|(?:we|just) say|just) "
+    r"|(?:its|say) (?=\w+-))?(?:(?:the )?letters? |the (?:word|name) )?",
     re.IGNORECASE,
 )
 # A description, from its first word to the end: "(rhymes with Steve)", ", not NEE-am"
 COMMENT_PATTERN = re.compile(
     r"(?:\s\(|(?:^|[\s,;])(?:rhymes?|as in|not|stress|emphasis|accent|same as)\s"
+    r"|, (?:with |the |silent |hard |soft )"
     r"|\s(?:sounds )?like\s|\sor\s(?=\S*(?-i:[-A-Z]))|\s(?:please|pls|thanks)\b).*",
     re.IGNORECASE,
 )
@@ -48,7 +51,7 @@ Alignment = tuple[float, tuple[str | None, ...]]  # Cost, and a transcription fo
 
 
 class InvalidHintError(ValueError):
-    """The hint is not a respelling of its name."""
+    """The hint is neither a respelling nor a supported description of its name."""
 
 
 def transcribe_hint(hint: PronunciationHint) -> dict[str, str]:
@@ -61,7 +64,10 @@ def transcribe_hint(hint: PronunciationHint) -> dict[str, str]:
     parts = [split_clitic(term)[0] for term in expand_text(hint.name) if build_name_key(term)]
     if not 1 <= len(parts) <= MAX_NAME_PART_COUNT:
         raise InvalidHintError(f"name={hint.name!r} must have 1 to {MAX_NAME_PART_COUNT} words")
-    transcriptions = align_segments(parts, extract_segments(remove_restated_name(hint)))
+    hint_text = remove_restated_name(hint)
+    if described_transcriptions := transcribe_described_part(parts, hint_text):
+        return described_transcriptions
+    transcriptions = align_segments(parts, extract_segments(hint_text))
     return {
         build_name_key(part): transcription
         for part, transcription in zip(parts, transcriptions, strict=True)
@@ -69,9 +75,22 @@ def transcribe_hint(hint: PronunciationHint) -> dict[str, str]:
     }
 
 
+def transcribe_described_part(parts: Sequence[str], hint_text: str) -> dict[str, str]:
+    """Return the transcription, by name key, of the first part that hint_text can describe."""
+    for part in sorted(parts, key=is_title):
+        if transcription := transcribe_description(hint_text, part):
+            return {build_name_key(part): transcription}
+    return {}
+
+
+def is_title(part: str) -> bool:
+    """Return whether a name part is a common word or an abbreviation, like "Aunt" and "Mrs"."""
+    return is_common_word(fold_spelling(part)) or bool(expand_abbreviation(part, is_name=True))
+
+
 def remove_restated_name(hint: PronunciationHint) -> str:
     """Return the "my-uh" of "Mya is my-uh", "Mya - my-uh" or "Mya (my-uh)"."""
-    pattern = rf"^{re.escape(hint.name)}(?: is | [-–—] | ?\()"
+    pattern = rf"^{re.escape(hint.name)}(?: is | [-–—] | ?\(| (?=rhymes ))"
     return re.sub(pattern, "", hint.hint, flags=re.IGNORECASE)
 
 
@@ -83,7 +102,12 @@ def extract_segments(hint_text: str) -> list[str]:
         raise InvalidHintError(f"hint_text={hint_text!r} is not a respelling")
     if count_vowels(transcribe_respelling(segments)) > MAX_NAME_SYLLABLE_COUNT:
         raise InvalidHintError(f"hint_text={hint_text!r} exceeds MAX_NAME_SYLLABLE_COUNT")
-    return segments
+    return expand_listed_name(segments[0]) if len(segments) == 1 else segments
+
+
+def expand_listed_name(segment: str) -> list[str]:
+    """Return the segments of a hint that is another name, such as "Callie" for Kaleigh."""
+    return split_segments(load_table("names.txt").get(segment.lower(), segment))
 
 
 def align_segments(parts: Sequence[str], segments: Sequence[str]) -> tuple[str | None, ...]:
@@ -117,8 +141,8 @@ def align_segments(parts: Sequence[str], segments: Sequence[str]) -> tuple[str |
 def resolve_segment(segment: str, part: str, default_transcription: str) -> str:
     """Respell a segment that has two readings with the one that fits the name part."""
     spelling, lowercase_segment = fold_spelling(part), segment.lower()
-    if lowercase_segment == "gee" and "jh" in default_transcription:  # Angie, unlike Geeta.
-        resolved_segment = "jee"
+    if lowercase_segment.startswith("ge") and "jh" in default_transcription:  # Angie, unlike Geeta.
+        resolved_segment = f"j{lowercase_segment[1:]}"
     elif lowercase_segment.endswith(("ow", "own")) and LONG_O_PATTERN.fullmatch(spelling):  # Chloe
         resolved_segment = lowercase_segment.replace("ow", "oh")
     elif segment == "A" and default_transcription.startswith("ey"):  # Eilidh, unlike Amir.
@@ -142,5 +166,4 @@ def measure_distance(first_transcription: str, second_transcription: str) -> int
         ["vowel" if phone in VOWELS else phone for phone in split_phones(transcription)]
         for transcription in (first_transcription, second_transcription)
     )
-    blocks = SequenceMatcher(a=first, b=second).get_matching_blocks()
-    return max(len(first), len(second)) - sum(block.size for block in blocks)
+    return count_edits(first, second)

@@ -5,6 +5,8 @@ secondary stress: "s eh1 l ax b r ey2 t".
 """
 
 import re
+from collections.abc import Sequence
+from difflib import SequenceMatcher
 from itertools import pairwise
 
 from keepsong.engine.pronunciation.model import CONSONANTS, VOWELS, Syllable
@@ -40,6 +42,12 @@ def split_phones(transcription: str) -> list[str]:
 
 def count_vowels(transcription: str) -> int:
     return sum(phone in VOWELS for phone in split_phones(transcription))
+
+
+def count_edits(first_phones: Sequence[str], second_phones: Sequence[str]) -> int:
+    """Return how many phones of the longer sequence have no match in the other."""
+    blocks = SequenceMatcher(a=first_phones, b=second_phones).get_matching_blocks()
+    return max(len(first_phones), len(second_phones)) - sum(block.size for block in blocks)
 
 
 def build_syllables(transcription: str) -> tuple[Syllable, ...]:

@@ -109,8 +109,10 @@ def infer_stress(phones: Sequence[str], default_transcription: str) -> int:
     has_default_length = len(default_vowels) == len(vowels)
     if has_default_length and vowels[default_index][:2] == default_vowels[default_index][:2]:
         return default_index
+    if vowels[-1] in LONG_VOWELS and not is_vowel(phones[-1]):  # "hay-soos"
+        return len(vowels) - 1
     # "on-dray-a", but not the "see" of "a-lee-see-a".
-    if len(vowels) > 2 and vowels[-2] in LONG_VOWELS and not has_final_hiatus(phones):
+    if len(vowels) > 2 and vowels[-2] in {*LONG_VOWELS, "eh"} and not has_final_hiatus(phones):
         return len(vowels) - 2
     if has_default_length and vowels[default_index] != "ah/ax":
         return default_index

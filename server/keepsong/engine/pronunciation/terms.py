@@ -13,6 +13,7 @@ from keepsong.engine.pronunciation.expansion import expand_text, spell_letters
 from keepsong.engine.pronunciation.letter_to_sound import predict_transcription
 from keepsong.engine.pronunciation.model import SpokenWord
 from keepsong.engine.pronunciation.name_rules import transcribe_foreign_word
+from keepsong.engine.pronunciation.name_variants import list_name_variants
 from keepsong.engine.pronunciation.phones import (
     append_suffix,
     build_syllables,
@@ -31,7 +32,7 @@ from keepsong.engine.pronunciation.spelling import (
 # Letters whose sound is lost in the dictionary's unaccented spelling of a name.
 DISTINCT_LETTER_PATTERN = re.compile("[čćçđğłńñřśşšșțźżžãõåø]|é$")
 # Runs of vowel letters, except a lone "e" that may be silent.
-SOUNDED_VOWEL_PATTERN = re.compile("[aeiouy]{2,}|[aiouy]|e(?=[lnrt]$)")
+SOUNDED_VOWEL_PATTERN = re.compile("[aeiouy]{2,}|[aiouy]|e(?=[lnrt]$|[^aeiouy]{2})")
 # No vowel, or capitals that are too few or too clustered to form a word.
 INITIALISM_PATTERN = re.compile(
     r"(?i:[b-df-hj-np-tv-xz]{2,6})|[A-Z]{2,3}|(?=[A-Z]{4,5}$).*[^AEIOUY]{3}.*"
@@ -89,9 +90,11 @@ def transcribe_word(word: str, is_name: bool) -> str:
     spelling = fold_spelling(word)
     transcription = (
         look_up_name(word)
+        or (is_name and look_up_name(word, "ambiguous_names.txt"))
         or transcribe_name_form(word)
         or look_up_english(word, is_name)
         or transcribe_foreign_word(word)
+        or (is_name and transcribe_name_variant(spelling))
         or transcribe_english(spelling)
         or predict_english(spelling)
     )
@@ -99,16 +102,17 @@ def transcribe_word(word: str, is_name: bool) -> str:
 
 
 def predict_english(spelling: str) -> str:
-    """Return Flite's transcription, or read spelling as a respelling if Flite drops a syllable."""
+    """Return Flite's transcription, or read spelling as a respelling if Flite drops a sound."""
     transcription = predict_transcription(spelling)
-    if count_vowels(transcription) < len(SOUNDED_VOWEL_PATTERN.findall(spelling)):
+    lacks_vowel = count_vowels(transcription) < len(SOUNDED_VOWEL_PATTERN.findall(spelling))
+    if lacks_vowel or any(letter in spelling and letter not in transcription for letter in "rv"):
         return transcribe_respelling([spelling])
     return transcription
 
 
-def look_up_name(word: str) -> str | None:
-    """Return the transcription from names.txt, preferring an entry with the same accents."""
-    respellings = load_table("names.txt")
+def look_up_name(word: str, file_name: str = "names.txt") -> str | None:
+    """Return the transcription from file_name, preferring an entry with the same accents."""
+    respellings = load_table(file_name)
     unaccented_name = fold_spelling(word).replace("'", "")
     respelling = respellings.get(word.lower()) or respellings.get(unaccented_name)
     return transcribe_respelling(split_segments(respelling)) if respelling else None
@@ -121,6 +125,14 @@ def transcribe_name_form(word: str) -> str | None:
         return None
     transcription = look_up_name(word[:-1])
     return append_suffix(transcription, "s") if transcription else None
+
+
+def transcribe_name_variant(spelling: str) -> str | None:
+    """Return the transcription of the closest known variant of spelling, if any."""
+    transcriptions = (
+        look_up_name(variant) or look_up_word(variant) for variant in list_name_variants(spelling)
+    )
+    return next(filter(None, transcriptions), None)
 
 
 def look_up_english(word: str, is_name: bool) -> str | None:

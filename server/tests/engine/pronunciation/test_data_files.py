@@ -12,10 +12,12 @@ from keepsong.engine.pronunciation.phones import build_syllables, split_phones
 from keepsong.engine.pronunciation.spelling import is_common_word
 from keepsong.engine.pronunciation.terms import look_up_name
 
+NAME_FILES = ["ambiguous_names.txt", "names.txt"]
+
 
 @pytest.mark.parametrize(
     "file_name",
-    ["abbreviations.txt", "names.txt", "symbols.txt", "titles.txt", "units.txt", "words.txt"],
+    [*NAME_FILES, "abbreviations.txt", "symbols.txt", "titles.txt", "units.txt", "words.txt"],
 )
 def test_table_keys_are_unique(file_name):
     counts = Counter(key for row in read_rows(file_name) for key in row.split(": ")[0].split())
@@ -33,11 +35,12 @@ def test_data_files_contain_only_known_phones():
     assert set(split_phones(" ".join(transcriptions).replace("/", " "))) <= VOWELS | CONSONANTS
 
 
-def test_listed_names_have_the_syllables_and_stress_of_their_respelling():
+@pytest.mark.parametrize("file_name", NAME_FILES)
+def test_listed_names_have_the_syllables_and_stress_of_their_respelling(file_name):
     mismatches = [
         name
-        for name, respelling in load_table("names.txt").items()
-        if [syllable.is_stressed for syllable in build_syllables(look_up_name(name))]
+        for name, respelling in load_table(file_name).items()
+        if [syllable.is_stressed for syllable in build_syllables(look_up_name(name, file_name))]
         != [segment.isupper() for segment in respelling.split("-")]
     ]
     assert mismatches == []

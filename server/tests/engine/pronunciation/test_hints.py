@@ -33,6 +33,9 @@ from tests.support.text_stages import format_phones
         ("Tomas", "to-MAHS", "t.ow-M.AA.S"),
         ("Oksana", "ok-SAH-na", "aa.k-S.AA-n.ax"),
         ("Andrea", "on-dray-a", "aa.n-D.R.EY-ax"),
+        ("Kaye", "like the letter K", "K.EY"),
+        ("Kaleigh", "same as Callie", "K.AE-l.iy"),
+        ("Jesus", "hay-soos", "hh.ey-S.UW.S"),
         ("花子", "HAH-nah-koh", "HH.AA-n.aa-k.ow"),
     ],
 )
@@ -61,6 +64,7 @@ def test_hint_sets_the_pronunciation(name, hint, expected):
         "Tamara is tuh-MAR-uh",
         "we say tuh-MAR-uh",
         "its tuh-MAR-uh please",
+        "not TAM-ruh, it's tuh-MAR-uh",
     ],
 )
 def test_hint_notations_are_equivalent(hint):
@@ -105,8 +109,32 @@ def test_hint_leaves_the_ordinary_word_with_the_same_spelling():
     assert format_phones("an egg for An", {"An": "AHN"}) == "ae.n EH.G f.ao.r AA.N"
 
 
-@pytest.mark.parametrize("hint", ["", "Siobhan", "siobhan"])
-def test_blank_or_repeated_hint_keeps_the_default(hint):
+@pytest.mark.parametrize(
+    ("name", "hint", "expected"),
+    [
+        ("Kira", "rhymes with Myra", "K.AY-r.ax"),
+        ("Tamara", "Rhymes with camera.", "T.AE.M-r.ax"),
+        ("Zoe", "Zoe rhymes with Joe", "Z.OW"),
+        ("Noel", "it rhymes with bell", "n.ow-EH.L"),
+        ("Taron", "like Karen with a T", "T.EH-r.ax.n"),
+        ("Aron", "Karen without the K", "EH-r.ax.n"),
+        ("Zara", "Sarah without the h", "S.EH-r.ax"),
+        ("Anthony", "the h is silent", "AE.N-t.ax-n.iy"),
+        ("Gina", "with a hard G", "G.IY-n.ax"),
+        ("Bernard", "stress the first syllable", "B.ER-n.aa.r.d"),
+        ("Leah", "like Princess Leia", "L.EY-ax"),
+    ],
+)
+def test_description_sets_the_pronunciation(name, hint, expected):
+    assert format_phones(name, {name: hint}) == expected
+
+
+def test_description_applies_to_the_part_after_a_title():
+    assert format_phones("Aunt Kira", {"Aunt Kira": "rhymes with Myra"}) == "AE.N.T K.AY-r.ax"
+
+
+@pytest.mark.parametrize("hint", ["", "Siobhan", "siobhan", "the usual way", "how it's spelled"])
+def test_hint_without_information_keeps_the_default(hint):
     assert format_phones("Siobhan", {"Siobhan": hint}) == "sh.ih-V.AO.N"
 
 
@@ -118,9 +146,8 @@ def test_blank_or_repeated_hint_keeps_the_default(hint):
         "😀",
         "/niːv/",
         "ニーヴ",
-        "rhymes with Steve",
         "the mh is a v",
-        "Eve with an N",
+        "like sleeve but shorter",
         "la " * 20,
     ],
 )
