@@ -14,10 +14,24 @@ from keepsong.engine.lyrics.writing.prosody import starts_with_vowel
 from keepsong.engine.lyrics.writing.stories.repairs import insert_before, is_superlative
 from keepsong.engine.lyrics.writing.stories.vocabulary import (
     CUES,
+    PEOPLE,
 )
 
 DEFINITE_OPENINGS = frozenset(
-    {"king of", "queen of", "life of", "life and", "salt of", "summer of", "winter of"}
+    {
+        "king of",
+        "queen of",
+        "life of",
+        "life and",
+        "salt of",
+        "summer of",
+        "winter of",
+        "army",
+        "navy",
+        "sound of",
+        "noise of",
+        "smell of",
+    }
 )
 RANKED_NOUNS = frozenset({"class", "grade", "period", "place", "prize"})
 RANK_PATTERN = re.compile(r"last|first|second|third|\w+th|\d\w\w")
@@ -29,11 +43,21 @@ def insert_article(phrase: Node, is_indefinite: bool) -> None:
     first_leaf = phrase.leaves[0]
     if is_named_or_ranked(phrase):
         return
-    if is_superlative(first_leaf.key) or " ".join(phrase.keys[:2]) in DEFINITE_OPENINGS:
+    if is_unique(phrase):
         insert_before(phrase, "the")
     elif lacks_article(phrase):
         indefinite_article = "an" if starts_with_vowel(first_leaf.word) else "a"
         insert_before(phrase, indefinite_article if is_indefinite else "the")
+
+
+def is_unique(phrase: Node) -> bool:
+    """Return True for "best hugs", "only boy" and "captain of the team"."""
+    first_key, opening = phrase.keys[0], " ".join(phrase.keys[:2])
+    if opening in ("first generation", "first class", "only child"):
+        return False
+    is_office = first_key in PEOPLE["distinctions"] and opening.endswith(" of")
+    is_sole = first_key == "only" and lacks_article(phrase)
+    return is_superlative(first_key) or is_office or is_sole or opening in DEFINITE_OPENINGS
 
 
 def is_named_or_ranked(phrase: Node) -> bool:

@@ -11,6 +11,7 @@ DATA_DIRECTORY = Path(__file__).parent / "data"
 
 PEOPLE = load_word_sets(DATA_DIRECTORY / "people.toml")
 CUES = load_word_sets(DATA_DIRECTORY / "cues.toml")
+FRAGMENT_WORDS = load_word_sets(DATA_DIRECTORY / "fragments.toml")
 FRAMES = {
     name: tuple(alternative.strip() for alternative in alternatives.split("|"))
     for name, alternatives in load_table(DATA_DIRECTORY / "frames.toml").items()

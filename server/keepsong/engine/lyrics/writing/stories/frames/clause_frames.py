@@ -43,7 +43,7 @@ def is_unmarked_wish(segment: Node, context: FrameContext) -> bool:
     """Return whether segment needs "I hope" to be a wish, as "(that) she gets the job" does."""
     subject = find_subject(segment)
     if segment.keys[0] == "that" and subject and subject.keys != ["that"]:
-        return True
+        return not context.follows_report
     if (
         not subject
         or subject.text == "I"

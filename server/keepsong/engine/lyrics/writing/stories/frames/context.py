@@ -29,6 +29,8 @@ class FrameContext:
     starts_story: bool = True
     ends_sentence: bool = True
     follows_hope: bool = False  # The segment continues a sentence that began "I hope".
+    follows_report: bool = False  # It continues a sentence that began "I want you to know".
+    sentence_has_clause: bool = False
     purpose: Purpose | None = None  # Only a free idea has one.
 
     @property

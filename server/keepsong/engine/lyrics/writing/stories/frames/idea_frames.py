@@ -12,7 +12,7 @@ from keepsong.engine.lyrics.writing.stories.frames.context import (
     FrameContext,
     mentions_recipient,
 )
-from keepsong.engine.lyrics.writing.stories.frames.noun_frames import is_plain_phrase
+from keepsong.engine.lyrics.writing.stories.frames.noun_phrases import is_plain_phrase
 from keepsong.engine.lyrics.writing.stories.frames.verb_frames import has_singer_subject
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
 from keepsong.engine.lyrics.writing.stories.purposes import Purpose

@@ -4,6 +4,7 @@ from keepsong.engine.lyrics.writing.parsing.syntax import (
     find_head_noun,
 )
 from keepsong.engine.lyrics.writing.parsing.tree import Node
+from keepsong.engine.lyrics.writing.parsing.vocabulary import PROPER_NOUNS
 from keepsong.engine.lyrics.writing.stories.frames.context import (
     JOINT_WORDS,
     FrameContext,
@@ -11,6 +12,7 @@ from keepsong.engine.lyrics.writing.stories.frames.context import (
 )
 from keepsong.engine.lyrics.writing.stories.vocabulary import (
     CUES,
+    FRAGMENT_WORDS,
     PEOPLE,
 )
 from keepsong.engine.options import Occasion
@@ -25,6 +27,8 @@ def choose_memory_frame(segment: Node, context: FrameContext) -> str:
         return "none"
     if context.tells_beginning:
         return choose_beginning_frame(segment, context)
+    if context.occasion is Occasion.GRADUATION and is_distinction(segment):
+        return "you_are" if segment.keys[0] == "first" else "you_were"
     if is_graduates_effort(segment, context):
         return "recalled_effort"
     return "none" if has_unknown_agent(segment, context) else "recollection"
@@ -36,7 +40,21 @@ def choose_beginning_frame(segment: Node, context: FrameContext) -> str:
         if "since" in segment.keys:
             return "none"
         return "couples_first_role" if context.is_for_couple else "first_role"
-    return "none" if segment.keys[0].isdigit() else "beginning"
+    if segment.keys[0].isdigit():
+        return "none"
+    if head and head.key in FRAGMENT_WORDS["settings_at"]:
+        return "first_setting_at"
+    is_place = head and (
+        head.key in FRAGMENT_WORDS["settings_in"] or head.word in PROPER_NOUNS["places"]
+    )
+    return "first_setting_in" if is_place else "beginning"
+
+
+def is_distinction(segment: Node) -> bool:
+    """Return True for "first in the family" and "captain of the team"."""
+    head = find_head_noun(segment)
+    is_role = head is not None and head.key in PEOPLE["distinctions"]
+    return is_role and segment.leaves[0].label != "POSSESSIVE"
 
 
 def is_graduates_effort(segment: Node, context: FrameContext) -> bool:

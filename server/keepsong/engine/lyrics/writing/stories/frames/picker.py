@@ -23,9 +23,15 @@ class FramePicker:
     def pick_wording(self, frame: str, fragment: str = "") -> str:
         """Return the next wording that fits one line with fragment, or that is a line itself."""
         wordings = [next(self._rotations[frame]), *FRAMES[frame]]
-        room = MAX_LINE_SYLLABLES - count_syllables(fragment)
-        fitting_wordings = (wording for wording in wordings if count_syllables(wording) <= room)
-        whole_lines = filter(can_be_line, wordings if room >= 0 else ())
+        length = count_syllables(fragment)
+        fitting_wordings = (
+            wording
+            for wording in (*wordings, *FRAMES.get(f"{frame}_long", ()))
+            if MIN_LINE_SYLLABLES * bool(fragment)
+            <= length + count_syllables(wording)
+            <= MAX_LINE_SYLLABLES
+        )
+        whole_lines = filter(can_be_line, wordings if length <= MAX_LINE_SYLLABLES else ())
         return next(chain(fitting_wordings, whole_lines), min(wordings, key=count_syllables))
 
 

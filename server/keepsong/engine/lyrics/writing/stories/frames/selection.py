@@ -1,7 +1,9 @@
 """Choice of the frame that turns a fragment into a sentence. frames.toml has the wording."""
 
+from keepsong.engine.lyrics.writing.parsing.syntax import find_head_noun
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS
+from keepsong.engine.lyrics.writing.prosody import MIN_LINE_SYLLABLES, count_syllables
 from keepsong.engine.lyrics.writing.stories.frames.clause_frames import choose_clause_frame
 from keepsong.engine.lyrics.writing.stories.frames.context import (
     FrameContext,
@@ -9,11 +11,18 @@ from keepsong.engine.lyrics.writing.stories.frames.context import (
     mentions_recipient,
 )
 from keepsong.engine.lyrics.writing.stories.frames.idea_frames import choose_idea_frame
-from keepsong.engine.lyrics.writing.stories.frames.noun_frames import (
-    choose_noun_frame,
+from keepsong.engine.lyrics.writing.stories.frames.memory_frames import choose_memory_frame
+from keepsong.engine.lyrics.writing.stories.frames.noun_phrases import (
+    is_description,
+    is_plain_phrase,
 )
+from keepsong.engine.lyrics.writing.stories.frames.trait_frames import choose_trait_frame
 from keepsong.engine.lyrics.writing.stories.frames.verb_frames import (
     choose_verb_frame,
+)
+from keepsong.engine.lyrics.writing.stories.frames.wish_frames import (
+    choose_stated_wish_frame,
+    choose_wish_frame,
 )
 from keepsong.engine.lyrics.writing.stories.frames.wished_actions import choose_infinitive_frame
 from keepsong.engine.lyrics.writing.stories.grouping import Group
@@ -31,15 +40,29 @@ def choose_frame(group: Group, context: FrameContext) -> str:
     """Return a key of frames.toml."""
     if group.subject:
         return group.subject
-    if is_formula(group.head):
+    if is_formula(group.head) or (group.head.label == "Subordinate" and group.has_clause):
         return "none"
     frame = "none" if group.is_misparsed else choose_governing_frame(group.head, context)
+    if frame == "none" and context.kind is StoryKind.WISH and is_too_short(group, context):
+        return "stated_joint_wish" if context.is_shared_future else "stated_wish"
     is_dangling = frame == "none" and context.starts_story and is_verbless(group.head)
-    return choose_detached_frame(context) if is_dangling and not group.has_clause else frame
+    return (
+        choose_detached_frame(group.head, context)
+        if is_dangling and not group.has_clause
+        else frame
+    )
 
 
-def choose_detached_frame(context: FrameContext) -> str:
+def is_too_short(group: Group, context: FrameContext) -> bool:
+    """Return whether group is a whole story that does not fill a line even if sung twice."""
+    syllable_count = sum(count_syllables(leaf.text) for leaf in group.leaves[:MIN_LINE_SYLLABLES])
+    return context.is_whole_story and 2 * syllable_count < MIN_LINE_SYLLABLES
+
+
+def choose_detached_frame(segment: Node, context: FrameContext) -> str:
     """Return a frame that is a whole clause, and so suits a fragment of any form."""
+    if context.kind is StoryKind.WISH:
+        return choose_stated_wish_frame(segment, context)
     if context.tells_beginning:
         return "first_scene"
     if context.kind is StoryKind.TRAIT and context.occasion is not Occasion.GRADUATION:
@@ -77,6 +100,18 @@ def choose_governing_frame(segment: Node, context: FrameContext) -> str:
     return "none"
 
 
+def choose_noun_frame(segment: Node, context: FrameContext) -> str:
+    if segment.leaves[0].label == "QUOTE":
+        return "none" if context.kind is StoryKind.WISH else "quotation"
+    if not is_plain_phrase(segment):
+        return "none"
+    if context.kind is StoryKind.MEMORY:
+        return choose_memory_frame(segment, context)
+    if context.kind is StoryKind.TRAIT:
+        return choose_trait_frame(segment, context)
+    return choose_wish_frame(segment, context)
+
+
 def can_be_object(clause: Node) -> bool:
     """Return True for "how she laughs" and "who she is", but not for "who does that"."""
     is_description = clause.keys[0] == "who" and clause.find_child("GapClause") is not None
@@ -86,6 +121,8 @@ def can_be_object(clause: Node) -> bool:
 def is_formula(segment: Node) -> bool:
     keys = segment.keys
     if segment.symbol == "Verb.s" and keys[1:2] in (["the"], ["every"]):  # "Thanks the driver"
+        return False
+    if keys == ["rest"]:  # As a noun, it needs a frame.
         return False
     is_greeting = keys[0] == "happy" and any(key[0].isdigit() for key in keys[1:2])
     return is_greeting or bool({keys[0], " ".join(keys[:2])} & CUES["formulas"])
@@ -117,4 +154,13 @@ def can_describe_recipient(segment: Node, context: FrameContext) -> bool:
         segment.leaves[0].label in ("OBJECT", "NOUN", "MASS", "NAME") and "free" not in keys
     )
     is_other = is_verbal or is_comment or is_afterthought or starts_with_noun
-    return not (is_other or mentions_recipient(segment))
+    return not (is_other or starts_with_thing(segment) or mentions_recipient(segment))
+
+
+def starts_with_thing(predicate: Node) -> bool:
+    """Return True for "never a bad word", but not for "always a gentleman"."""
+    while inner_predicate := predicate.find_child("Predicate"):
+        predicate = inner_predicate
+    complement = predicate.find_child("Object")
+    noun = complement.find_child("Noun") if complement else None
+    return noun is not None and find_head_noun(noun) is not None and not is_description(noun)

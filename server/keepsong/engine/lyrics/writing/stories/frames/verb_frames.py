@@ -10,10 +10,10 @@ from keepsong.engine.lyrics.writing.parsing.syntax import (
 )
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.stories.frames.context import (
-    JOINT_WORDS,
     FrameContext,
     mentions_recipient,
 )
+from keepsong.engine.lyrics.writing.stories.frames.past_subjects import choose_past_subject
 from keepsong.engine.lyrics.writing.stories.frames.wished_actions import (
     choose_action_frame,
     may_be_noun_phrase,
@@ -21,22 +21,17 @@ from keepsong.engine.lyrics.writing.stories.frames.wished_actions import (
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
 from keepsong.engine.lyrics.writing.stories.vocabulary import (
     CUES,
-    PEOPLE,
     list_terms,
 )
-from keepsong.engine.options import Occasion
 
-SINGER_OBJECTS = frozenset({"me", "us"})
-COMMENT_VERBS = frozenset({"feels", "seems", "sounds", "tastes"})  # Their omitted subject is "it".
+# Their omitted subject is "it".
+COMMENT_VERBS = frozenset({"feels", "seems", "sounds", "tastes"})
+IMPERSONAL_OPENINGS = ("turns out", "depends", "doesn't matter", "goes to show")
 SINGER_PATTERN = re.compile(
     r"(just |still |really |honestly )?(wanted (to (say|tell|let|thank)|\w+ to know)"
     r"|(can't|cannot|couldn't) (wait|believe|imagine|ask for|thank|have (asked|done)|be \w+er$"
     r"|be more)|wouldn't (trade|change|swap|have it)|would (love|give anything|be lost)"
     r"|don't know (what|where|how) i|(will|gonna) (\w+ )?(miss|forget|remember|love))\b"
-)
-IMPERSONAL_PATTERN = re.compile(
-    r"took (me|us|you) (\w+ ){0,2}(ages|forever|while|(minute|hour|day|week|month|year)s?)\b"
-    r"|(cost|hit|scared|surprised|shocked|changed|broke|nearly killed) (me|us)\b"
 )
 
 
@@ -45,7 +40,9 @@ def choose_verb_frame(phrase: Node, context: FrameContext) -> str:
     if has_singer_subject(phrase):
         return "i"
     verb_key = list_head_verbs(phrase)[0].key
-    if not (is_common_word(verb_key) or verb_key.endswith(("s", "ed"))):  # Another language
+    if not (
+        is_common_word(verb_key) or verb_key.endswith(("s", "ed")) or phrase.form == "past"
+    ):  # Another language
         return "none"
     if phrase.form == "s":
         return choose_present_subject(phrase, context)
@@ -53,7 +50,7 @@ def choose_verb_frame(phrase: Node, context: FrameContext) -> str:
     # "Put" and "quit" are also plain forms, which a wish is likelier to have.
     is_plain_wish = context.kind is StoryKind.WISH and verbs <= CUES["invariable_verbs"]
     if phrase.form == "past" and not is_plain_wish:
-        return choose_past_subject(phrase, verbs, context)
+        return choose_past_subject(phrase, context)
     if is_mostly_noun(verb_key):  # "Vet school, here you come"
         return "none"
     if context.kind is StoryKind.WISH:
@@ -91,7 +88,12 @@ def choose_present_subject(phrase: Node, context: FrameContext) -> str:
     is_comment = phrase.keys[0] in COMMENT_VERBS and not (is_trait and context.starts_story)
     verb = list_head_verbs(phrase)[0]
     has_other_subject = mentions_recipient(phrase) and verb.label != "TAKES_OBJECT_INFINITIVE"
-    if is_comment or has_other_subject or (is_misread_noun(verb) and not is_trait):
+    if (
+        is_comment
+        or phrase.text.startswith(IMPERSONAL_OPENINGS)
+        or has_other_subject
+        or (is_misread_noun(verb) and not is_trait)
+    ):
         return "none"
     is_fact = list_terms([verb.word]) & CUES["stative_verbs"]
     is_wish = context.kind is StoryKind.WISH and not is_fact and "me" not in phrase.keys[:3]
@@ -104,58 +106,3 @@ def is_misread_noun(verb: Node) -> bool:
     """Return True for the first words of "weekends, at last" and "masters next"."""
     lemmas = find_lemmas(verb.key).get("VERB", ())
     return verb.label in ("INTRANSITIVE", "VERB") and all(map(is_mostly_noun, lemmas))
-
-
-def choose_past_subject(phrase: Node, verbs: set[str], context: FrameContext) -> str:
-    """Without evidence for a subject, leave it out, as songs often do."""
-    if has_impersonal_subject(phrase):
-        return "it" if phrase.keys[0] == "took" else "none"
-    if context.kind is StoryKind.TRAIT and any(
-        leaf.key == leaf.text == "you" for leaf in phrase.leaves
-    ):
-        return "none"  # "Fed you until you burst"
-    if mentions_recipient(phrase) and SINGER_OBJECTS.isdisjoint(phrase.keys[:3]):
-        if context.previous_subject == "we" and not context.is_shared_future:
-            return "we"
-        return "none" if phrase.start and not context.previous_subject else "i"
-    terms = list_terms(leaf.text for leaf in phrase.leaves)
-    if context.kind is StoryKind.WISH:
-        return "none"
-    if phrase.start and context.previous_subject:
-        is_impersonal = context.previous_subject != "you" and terms & SINGER_OBJECTS
-        may_be_participle = phrase.leaves[-1].label == "INTRANSITIVE"  # "Coupons, usually expired"
-        return "none" if is_impersonal or may_be_participle else context.previous_subject
-    if terms & {"between us", "of us"} and "me" not in terms:
-        return "we"
-    if context.kind is StoryKind.TRAIT or terms & {*SINGER_OBJECTS, "with our", "for our"}:
-        return "you"
-    if context.is_for_couple and context.tells_beginning:
-        return "you_were" if is_passive(phrase) else "you"
-    if context.tells_beginning and is_passive(phrase):
-        return "we_were"
-    if terms & JOINT_WORDS or verbs & CUES["joint_verbs"]:
-        return "we"
-    return "you" if is_recipients_act(terms, verbs, context) else "none"
-
-
-def is_recipients_act(terms: set[str], verbs: set[str], context: FrameContext) -> bool:
-    """Return True for "fixed my sink", "got his first job" and a graduate's "took two buses"."""
-    if not context.starts_story or verbs & CUES["onlooker_verbs"]:
-        return False
-    is_favor = verbs & (CUES["support_verbs"] | CUES["chore_verbs"])
-    is_for_singer = "my" in terms and terms.isdisjoint({"you", "your"})
-    if is_for_singer and (is_favor or context.is_for_pet):
-        return True
-    if context.occasion is Occasion.GRADUATION:
-        return terms.isdisjoint({"i", "my", "to your"})
-    is_milestone = "your first" in terms and terms.isdisjoint({"to your", "at your", "for your"})
-    return is_milestone or (context.is_for_pet and bool(verbs & PEOPLE["animal_verbs"]))
-
-
-def is_passive(phrase: Node) -> bool:
-    return phrase.text.startswith(("introduced ", "set up by", "set up on", "paired ", "seated "))
-
-
-def has_impersonal_subject(phrase: Node) -> bool:
-    """Return whether the omitted subject may be "it": "took me three weeks", "made me cry"."""
-    return IMPERSONAL_PATTERN.match(phrase.text) is not None

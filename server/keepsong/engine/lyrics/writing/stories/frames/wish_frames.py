@@ -1,9 +1,11 @@
 """Frames for a noun phrase or a gerund that answers the wish prompt."""
 
 from keepsong.engine.lyrics.writing.parsing.syntax import (
+    find_head_noun,
     list_items,
 )
 from keepsong.engine.lyrics.writing.parsing.tree import Node
+from keepsong.engine.lyrics.writing.parsing.vocabulary import FUNCTION_WORDS
 from keepsong.engine.lyrics.writing.stories.articles import lacks_article
 from keepsong.engine.lyrics.writing.stories.frames.context import (
     JOINT_WORDS,
@@ -11,15 +13,18 @@ from keepsong.engine.lyrics.writing.stories.frames.context import (
     FrameContext,
     mentions_recipient,
 )
+from keepsong.engine.lyrics.writing.stories.frames.noun_phrases import is_foreign
 from keepsong.engine.lyrics.writing.stories.repairs import (
     is_superlative,
 )
 from keepsong.engine.lyrics.writing.stories.vocabulary import (
     CUES,
+    FRAGMENT_WORDS,
     PEOPLE,
     list_terms,
 )
 
+NOUN_WISH_FRAMES = frozenset({"desire", "gift", "shared_wish", "wished_toast"})
 SHARED_WISH_TERMS = JOINT_WORDS | {"another", "for me", "more years", "one more"}
 
 
@@ -30,11 +35,38 @@ def choose_wish_frame(segment: Node, context: FrameContext) -> str:
         return "none"
     if is_wished_agent(segment):
         return "intention"
-    if can_be_given(segment) and not context.is_shared_future:
-        return "gift"
+    if not (context.starts_story or is_later_wish(segment, context)):
+        return "none"
+    if can_be_given(segment):
+        return "shared_wish" if context.is_shared_future else "gift"
     if context.is_memorial:
-        return "none" if segment.label == "Gerund" else "desire"
-    return "toast"
+        return (
+            "none" if segment.label == "Gerund" or segment.leaves[0].label == "NAME" else "desire"
+        )
+    return "wished_toast"
+
+
+def choose_stated_wish_frame(segment: Node, context: FrameContext) -> str:
+    """Return the clause that introduces a wish of nouns which no frame can govern."""
+    is_noun = segment.label in NOUN_LABELS and segment.leaves[0].label != "NUMBER"
+    if (
+        not is_noun
+        or context.sentence_has_clause
+        or is_misread_command(segment)
+        or is_foreign(segment)
+    ):
+        return "none"
+    return "stated_joint_wish" if context.is_shared_future else "stated_wish"
+
+
+def is_later_wish(segment: Node, context: FrameContext) -> bool:
+    """Return True for "a year of luck" after another statement, but not for "43 days to go"."""
+    first_leaf = segment.leaves[0]
+    if list_terms(segment.keys[:2]) & FRAGMENT_WORDS["wish_openers"] - set(segment.keys[1:2]):
+        return True
+    is_item = first_leaf.key in ("the", "that") and context.previous_frame in NOUN_WISH_FRAMES
+    is_content_word = first_leaf.key not in FUNCTION_WORDS and first_leaf.label != "NUMBER"
+    return is_item or is_content_word or first_leaf.label == "POSSESSIVE"
 
 
 def is_misread_command(segment: Node) -> bool:
@@ -48,10 +80,10 @@ def is_part_of_saying(segment: Node, context: FrameContext) -> bool:
     first_item = list_items(segment)[0]
     is_number = [leaf.label for leaf in first_item.leaves] == ["NUMBER"]
     is_age = is_number or first_item.keys[-1] == "digits"
-    is_later_item = segment.start > 1 or (segment.keys[0] == "just" and not context.starts_story)
+    is_later_item = segment.start > 1 and context.previous_frame not in NOUN_WISH_FRAMES
     is_bare = lacks_article(first_item) or len(segment.leaves) == 1
-    is_complete = segment.text.endswith("at a time") or segment.keys[0] == "maybe"
-    return is_age or is_complete or is_later_item or (is_bare and not context.ends_sentence)
+    is_complete = segment.text.endswith("at a time") or segment.keys[0] in ("maybe", "same")
+    return is_age or is_complete or is_later_item or (is_bare and context.sentence_has_clause)
 
 
 def is_wished_agent(segment: Node) -> bool:
@@ -68,8 +100,19 @@ def is_wished_agent(segment: Node) -> bool:
 
 def can_be_given(segment: Node) -> bool:
     """Return whether segment reads well after "I wish you"."""
+    if segment.text == "the world" or segment.text.startswith(("lots of love", "all the")):
+        return True
     is_shared = list_terms(segment.keys) & SHARED_WISH_TERMS
-    is_definite = segment.text.startswith(("the ", "your ")) and not is_superlative(segment.keys[1])
+    is_owned = segment.text.startswith(("the ", "your ", "own "))
+    is_definite = is_owned and not is_superlative(segment.keys[1])
     has_only_nouns = all(item.label in NOUN_LABELS for item in list_items(segment))
     is_common_noun = has_only_nouns and segment.leaves[0].label != "NAME"
-    return is_common_noun and not (is_shared or is_definite or mentions_recipient(segment))
+    return is_common_noun and not (
+        is_shared or is_definite or is_destination(segment) or mentions_recipient(segment)
+    )
+
+
+def is_destination(segment: Node) -> bool:
+    head = find_head_noun(list_items(segment)[0])
+    is_listed = head is not None and head.key in FRAGMENT_WORDS["destinations"]
+    return is_listed and segment.keys[0] not in ("a", "an")

@@ -18,6 +18,7 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import (
 )
 
 OBJECT_OPENERS = frozenset("DETERMINER NAME OBJECT PARTICLE POSSESSIVE PRONOUN".split())
+COMMAND_VERBS = frozenset({"drive", "look", "remember", "sit", "stand"})
 PERSONAL_WORDS = frozenset({"me", "your", "yourself"})
 RECIPROCAL_WORDS = frozenset({"together", "each other"})
 
@@ -39,7 +40,14 @@ def is_command(phrase: Node, context: FrameContext) -> bool:
         return False
     follows_unframed = not context.starts_story and context.previous_frame == "none"
     continues_command = phrase.start > 0 and follows_unframed and not context.previous_subject
-    is_listed = list_head_verbs(phrase)[0].key in CUES["imperative_verbs"]
+    verb_key = list_head_verbs(phrase)[0].key
+    is_advice = not (
+        context.starts_story
+        or context.follows_hope
+        or mentions_recipient(phrase)
+        or verb_key in CUES["wished_verbs"]
+    )
+    is_listed = is_advice or verb_key in CUES["imperative_verbs"] | COMMAND_VERBS
     is_request = phrase.keys[0] in ("please", "go", "come") or phrase.text.endswith(" for you")
     return continues_command or is_listed or is_request
 

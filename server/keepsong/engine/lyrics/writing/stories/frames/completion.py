@@ -1,0 +1,64 @@
+"""The verb forms and the small words that a fragment needs after its frame."""
+
+from keepsong.engine.lyrics.writing.parsing.morphology import inflect_verb
+from keepsong.engine.lyrics.writing.parsing.segmentation import UNPARSED
+from keepsong.engine.lyrics.writing.parsing.syntax import list_head_verbs, list_items
+from keepsong.engine.lyrics.writing.parsing.tree import Node
+from keepsong.engine.lyrics.writing.stories.articles import insert_article
+from keepsong.engine.lyrics.writing.stories.conjugation import conjugate_for_plural, shift_to_past
+from keepsong.engine.lyrics.writing.stories.frames.context import NOUN_LABELS, FrameContext
+from keepsong.engine.lyrics.writing.stories.frames.memory_frames import has_singer_object
+from keepsong.engine.lyrics.writing.stories.grouping import Group
+from keepsong.engine.lyrics.writing.stories.model import StoryKind
+from keepsong.engine.lyrics.writing.stories.repairs import insert_before, repair_segment
+from keepsong.engine.lyrics.writing.stories.vocabulary import CUES, list_terms
+
+DEFINITE_FRAMES = frozenset(
+    """admiration admired_result association dedication grievance imagery longing recollection toast
+    you_gave you_give""".split()
+)
+INDEFINITE_FRAMES = frozenset(
+    """beginning desire first_setting_at first_setting_in gift legend shared_wish subject tale topic
+    wished_toast you_are you_had you_have you_were""".split()
+)
+MAX_PAIRED_ITEM_LENGTH = 3
+
+
+def complete_group(group: Group, frame: str, context: FrameContext) -> None:
+    adapt_verbs(group.head, frame)
+    if frame != "none" and group.leaves[-1].key == "please" and context.kind is StoryKind.WISH:
+        group.leaves[-1].is_omitted = group.leaves[-1].label in ("ADVERB", UNPARSED)
+    is_continuing = list_terms(leaf.word for leaf in group.leaves) & CUES["continuing"]
+    is_in_past = context.is_memorial and context.kind is not StoryKind.WISH and not is_continuing
+    for segment in (group.head, *group.tail):
+        repair_segment(segment)
+        may_be_noun = segment.symbol == "Verb.s" and segment is group.head and frame == "none"
+        if is_in_past and not may_be_noun:
+            shift_to_past(segment)
+    if group.head.label in NOUN_LABELS and frame != "none":
+        for item in list_items(group.head):
+            complete_noun(item, frame, context)
+
+
+def adapt_verbs(segment: Node, frame: str) -> None:
+    match segment.label, frame:
+        case "Verb", "you" | "we" | "hoped_action":
+            conjugate_for_plural(segment)
+        case "Verb", "warning":
+            segment.leaves[0].replacement = "not to"
+        case "Content", _:
+            segment.leaves[0].replacement = ""
+        case "Gerund", "admired_habit":
+            for verb in list_head_verbs(segment):
+                verb.replacement = inflect_verb(verb.key, "ing", "p")
+        case "Gerund", "recollection" | "beginning" if has_singer_object(segment):
+            insert_before(segment, "you")
+
+
+def complete_noun(phrase: Node, frame: str, context: FrameContext) -> None:
+    if phrase.keys[0] == "own":
+        insert_before(phrase, "our" if context.is_shared_future else "your")
+    elif phrase.keys == ["everything"] and frame in ("admiration", "admired_result"):
+        phrase.leaves[0].replacement = "everything you do"
+    elif frame in INDEFINITE_FRAMES | DEFINITE_FRAMES:
+        insert_article(phrase, is_indefinite=frame in INDEFINITE_FRAMES)

@@ -1,0 +1,57 @@
+"""Lists whose items were typed as separate fragments, as in "Health. Wealth. Wine."."""
+
+from collections.abc import Iterable
+
+from keepsong.engine.lyrics.writing.stories.frames.context import NOUN_LABELS
+from keepsong.engine.lyrics.writing.stories.frames.framing import FramedGroup
+from keepsong.engine.lyrics.writing.stories.frames.noun_phrases import (
+    is_description,
+    is_plain_phrase,
+)
+from keepsong.engine.lyrics.writing.stories.frames.selection import is_formula
+from keepsong.engine.lyrics.writing.stories.model import StoryKind
+
+MAX_ITEM_LENGTH = 5
+# Frames that suit any noun phrase, and so replace the frames of later items.
+OPEN_FRAMES = frozenset({"past_portrait", "portrait", "shared_wish", "toast", "wished_toast"})
+LIST_LABELS = (*NOUN_LABELS, "Adjective", "Gerund", "Predicate")
+
+FragmentList = list[FramedGroup]
+
+
+def collect_lists(items: Iterable[FramedGroup]) -> list[FragmentList]:
+    """Return items in runs that share one frame. Most runs have one item."""
+    lists: list[FragmentList] = []
+    for item in items:
+        if lists and continues_list(lists[-1][-1], item):
+            item.frame, item.shares_frame = lists[-1][-1].frame, True
+            lists[-1].append(item)
+        else:
+            lists.append([item])
+    return lists
+
+
+def continues_list(previous: FramedGroup, item: FramedGroup) -> bool:
+    if item.context.purpose:
+        return item.frame == previous.frame == "imagery"
+    if item.group.head.keys[:2] == ["many", "more"] and is_formula(previous.group.head):
+        return True  # "Happy 80th! Many more"
+    if previous.frame == "none" or not (is_list_item(previous) and is_list_item(item)):
+        return False
+    is_short = len(item.group.leaves) <= MAX_ITEM_LENGTH
+    is_linked = is_short or item.group.connectors[-1:] in (["and"], [","])
+    return is_linked and (item.frame == previous.frame or can_adopt_frame(item, previous.frame))
+
+
+def is_list_item(item: FramedGroup) -> bool:
+    return item.group.head.label in LIST_LABELS and not item.group.has_clause
+
+
+def can_adopt_frame(item: FramedGroup, frame: str) -> bool:
+    head = item.group.head
+    if head.label not in NOUN_LABELS or is_formula(head) or not is_plain_phrase(head):
+        return False
+    if item.context.kind is StoryKind.MEMORY:
+        return frame in ("recollection", "beginning") and not item.group.is_misparsed
+    is_open = frame in OPEN_FRAMES and not (frame == "toast" and is_description(head))
+    return is_open and (item.frame != "none" or item.context.is_memorial)

@@ -1,0 +1,73 @@
+"""The "and" that a typed list lacks before its last item."""
+
+from keepsong.engine.lyrics.writing.parsing.spelling import is_common_word
+from keepsong.engine.lyrics.writing.parsing.tree import Node
+from keepsong.engine.lyrics.writing.parsing.vocabulary import PROPER_SPELLINGS
+from keepsong.engine.lyrics.writing.stories.frames.fragment_lists import FragmentList, is_list_item
+from keepsong.engine.lyrics.writing.stories.model import StoryKind
+
+MAX_ITEM_LENGTH = 5
+MIN_MEMORY_LIST_LENGTH = 3  # The second of two nouns is often the setting: "lessons, Kmart lot".
+AFTERTHOUGHT_OPENERS = frozenset(
+    "all any even every just lots maybe mostly not only part same".split()
+)
+ITEM_LABELS = ("Noun", "Undetermined", "Gerund")
+DESCRIPTION_LABELS = (*ITEM_LABELS, "Adjective", "Predicate")
+
+Item = list[Node]  # The leaves between two separators.
+
+
+def insert_conjunction(fragments: FragmentList) -> None:
+    last = fragments[-1]
+    if (
+        last.context.purpose
+        or not is_list_item(last)
+        or (last.frame == "none" and len(fragments) == 1)
+    ):
+        return
+    items = [item for fragment in fragments for item in split_items(fragment.group.leaves)]
+    labels = DESCRIPTION_LABELS if last.frame in ("you_are", "you_were") else ITEM_LABELS
+    if not (is_open_list(items, last.context.kind) and can_end_list(items[-1], labels)):
+        return
+    if previous_leaves := last.group.leaves[: last.group.leaves.index(items[-1][0])]:
+        replace_comma(previous_leaves[-1])
+    elif last.group.connectors in ([], [","]):
+        last.group.connectors = ["and"]
+
+
+def split_items(leaves: list[Node]) -> list[Item]:
+    items: list[Item] = [[]]
+    for leaf in leaves:
+        items[-1].extend([] if leaf.text == "," else [leaf])
+        if "," in (leaf.text, leaf.suffix):
+            items.append([])
+    return [item for item in items if item]
+
+
+def is_open_list(items: list[Item], kind: StoryKind) -> bool:
+    """Return whether the last two items are short, alike and without a conjunction."""
+    last_items = items[-2:]
+    words = {word for item in last_items for leaf in item for word in leaf.text.split()}
+    is_short = all(len(item) <= MAX_ITEM_LENGTH for item in last_items)
+    is_plural = all(item[-1].form == "p" for item in last_items)
+    is_alike = kind is not StoryKind.MEMORY or len(items) >= MIN_MEMORY_LIST_LENGTH or is_plural
+    return (
+        len(items) > 1 and is_short and is_alike and words.isdisjoint({"and", "but", "or", "then"})
+    )
+
+
+def can_end_list(item: Item, labels: tuple[str, ...]) -> bool:
+    first_leaf = item[0]
+    is_phrase = any(
+        node.label in labels and (node.start, node.end) == (first_leaf.start, item[-1].end)
+        for node in first_leaf.list_ancestors()
+    )
+    is_name = first_leaf.label in ("NAME", "RECIPIENT") or not is_common_word(first_leaf.key)
+    may_be_address = is_name and first_leaf.key not in PROPER_SPELLINGS
+    return is_phrase and not may_be_address and first_leaf.key not in AFTERTHOUGHT_OPENERS
+
+
+def replace_comma(leaf: Node) -> None:
+    """Replace leaf, or the comma after it, with "and"."""
+    leaf.replacement = "and" if leaf.text == "," else f"{leaf.text} and"
+    leaf.suffix = ""

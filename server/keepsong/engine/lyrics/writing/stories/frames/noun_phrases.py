@@ -1,0 +1,85 @@
+"""What a noun phrase or a gerund that was typed alone stands for."""
+
+from keepsong.engine.lyrics.writing.parsing.spelling import is_common_word
+from keepsong.engine.lyrics.writing.parsing.syntax import (
+    find_head_noun,
+    list_items,
+)
+from keepsong.engine.lyrics.writing.parsing.tree import Node
+from keepsong.engine.lyrics.writing.parsing.vocabulary import FUNCTION_WORDS, PROPER_SPELLINGS
+from keepsong.engine.lyrics.writing.stories.frames.context import (
+    list_outer_terms,
+)
+from keepsong.engine.lyrics.writing.stories.vocabulary import (
+    CUES,
+    PEOPLE,
+    PERSON_NOUNS,
+    list_relations,
+)
+
+
+def is_plain_phrase(segment: Node) -> bool:
+    """Return whether segment can surely be the object of a frame."""
+    return not (is_foreign(segment) or is_elliptical_sentence(segment))
+
+
+def is_foreign(segment: Node) -> bool:
+    """Return whether segment is a phrase in another language, such as "te quiero mucho"."""
+    words = [leaf.word for leaf in segment.leaves]
+    unknown_count = sum(word.islower() and not is_common_word(word) for word in words)
+    return unknown_count > 1 and FUNCTION_WORDS.intersection(words) <= {","}
+
+
+def is_elliptical_sentence(segment: Node) -> bool:
+    """Return True for "health first" and "six years but worth it", which only look like nouns."""
+    last_keys = {item.keys[-1] for item in list_items(segment)}
+    return (
+        segment.keys[0] == "due"
+        or "but" in segment.keys[2:]
+        or bool(last_keys & {"first", "second", "next", "only", "repeat"})
+    )
+
+
+def is_rated_plural(segment: Node) -> bool:
+    """Return whether segment starts like "terrible jokes", and so can follow "your"."""
+    head = find_head_noun(list_items(segment)[0])
+    return segment.keys[0] in CUES["ratings"] and head is not None and head.form == "p"
+
+
+def is_thing(segment: Node) -> bool:
+    """Return False for "no fuss" and "7 years", and for an unknown verb: "headbutts shoes"."""
+    first = segment.leaves[0]
+    is_modifier = first.symbol == "NOUN.p" and first.find_role("Modifier")
+    is_unknown = first.label == "NAME" and len(list_items(segment)) == 1
+    if first.key.endswith("s") and (is_unknown or is_modifier):
+        return first.key in PROPER_SPELLINGS
+    is_trait = first.label == "ADJECTIVE" and segment.keys[1:2] == [","]  # "Patient, bad ties"
+    return not (is_trait or first.key in ("no", "not", "every") or first.label == "NUMBER")
+
+
+def is_description(segment: Node) -> bool:
+    """Return whether segment says what the recipient is: "terrible driver", "always singing"."""
+    if segment.label == "Gerund":
+        return segment.leaves[0].label in ("PREVERB", "MANNER") and "being" not in segment.keys
+    if " ".join(segment.keys[:2]) in PEOPLE["description_openings"]:
+        return True
+    item = list_items(segment)[0]
+    head = find_head_noun(item)
+    if head is None or head.form == "p" or item.text.startswith("your ") or head.label == "NAME":
+        return False
+    is_rated = not CUES["ratings"].isdisjoint(segment.keys[:2])
+    is_rated_agent = is_rated and head.key.endswith(("er", "ian", "ist"))
+    return (is_rated_agent or is_person_noun(head)) and "you" not in list_outer_terms(item)
+
+
+def is_person_noun(noun: Node) -> bool:
+    return bool(list_relations(noun.word) & (PERSON_NOUNS | PEOPLE["descriptions"]))
+
+
+def is_attribute(segment: Node) -> bool:
+    """Return whether each item of segment is something that a person has: "big heart"."""
+    heads = map(find_head_noun, list_items(segment))
+    is_indefinite = not segment.text.startswith(("your ", "that ", "those ", "the way"))
+    return is_indefinite and all(
+        head and list_relations(head.word) & PEOPLE["attributes"] for head in heads
+    )

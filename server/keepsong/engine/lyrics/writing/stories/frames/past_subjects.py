@@ -1,0 +1,146 @@
+"""The omitted subject of a verb phrase in the past tense."""
+
+import re
+
+from keepsong.engine.lyrics.writing.parsing.syntax import list_head_verbs
+from keepsong.engine.lyrics.writing.parsing.tree import Node
+from keepsong.engine.lyrics.writing.stories.frames.context import (
+    JOINT_WORDS,
+    FrameContext,
+    mentions_recipient,
+)
+from keepsong.engine.lyrics.writing.stories.model import StoryKind
+from keepsong.engine.lyrics.writing.stories.vocabulary import CUES, FRAGMENT_WORDS, list_terms
+from keepsong.engine.options import Occasion
+
+SINGER_OBJECTS = frozenset({"me", "us"})
+OBJECT_LABELS = frozenset(
+    {"DETERMINER", "MASS", "NAME", "NOUN", "NUMBER", "OBJECT", "POSSESSIVE", "PRONOUN", "ADJECTIVE"}
+)
+HABIT_OPENINGS = ("always ", "never ", "used to ", "would ", "made the best ")
+IMPERSONAL_PATTERN = re.compile(
+    r"took (me|us|you) (\w+ ){0,2}(ages|forever|while|(minute|hour|day|week|month|year)s?)\b"
+    r"|(cost|hit|scared|surprised|shocked|changed|broke|nearly killed) (me|us)\b"
+)
+
+
+def choose_past_subject(phrase: Node, context: FrameContext) -> str:
+    """Without evidence for a subject, leave it out, as songs often do."""
+    if IMPERSONAL_PATTERN.match(phrase.text):  # "Took me three weeks"
+        return "it" if phrase.keys[0] == "took" else "none"
+    if is_passive(phrase) and context.kind is not StoryKind.WISH:
+        return choose_passive_subject(phrase, context)
+    is_trait = context.kind is StoryKind.TRAIT
+    if is_trait and any(leaf.key == leaf.text == "you" for leaf in phrase.leaves):
+        return "none"  # "Fed you until you burst"
+    if mentions_recipient(phrase) and SINGER_OBJECTS.isdisjoint(phrase.keys[:3]):
+        return choose_singer_subject(phrase, context)
+    if context.kind is StoryKind.WISH:
+        return "none"
+    if phrase.start and context.previous_subject:
+        return choose_repeated_subject(phrase, context.previous_subject)
+    if is_trait and phrase.text.startswith("always got a") and not context.is_memorial:
+        return "you_perfect"
+    return "you" if is_trait else choose_memory_subject(phrase, context)
+
+
+def is_passive(phrase: Node) -> bool:
+    """Return True for "laid off at 41" and "voted class clown", but not for "raised five kids"."""
+    first_key, next_labels = phrase.keys[0], [leaf.label for leaf in phrase.leaves[1:3]]
+    if first_key in FRAGMENT_WORDS["titling_participles"]:
+        return (
+            phrase.keys[1:2] in (["he"], ["she"])
+            if first_key == "told"
+            else next_labels[:1] not in (["OBJECT"], ["PREPOSITION"])
+        )
+    has_particle = " ".join(phrase.keys[:2]) in FRAGMENT_WORDS["passive_participles"]
+    is_listed = has_particle or first_key in FRAGMENT_WORDS["passive_participles"]
+    return is_listed and OBJECT_LABELS.isdisjoint(next_labels[has_particle:][:1])
+
+
+def choose_passive_subject(phrase: Node, context: FrameContext) -> str:
+    if phrase.start:
+        return "none"
+    if phrase.keys[0] == "arranged":
+        return "it_was"
+    is_joint = context.tells_beginning or "our" in phrase.keys
+    if context.kind is StoryKind.MEMORY and is_joint and not context.is_for_couple:
+        return "we_were"
+    is_personal = (
+        context.occasion is Occasion.GRADUATION or context.is_for_pet or context.is_for_couple
+    )
+    return "you_were" if is_personal or context.kind is StoryKind.TRAIT else "none"
+
+
+def choose_singer_subject(phrase: Node, context: FrameContext) -> str:
+    if context.previous_subject == "we" and not context.is_shared_future:
+        return "we"
+    return "none" if phrase.start and not context.previous_subject else "i"
+
+
+def choose_repeated_subject(phrase: Node, previous_subject: str) -> str:
+    is_impersonal = previous_subject != "you" and not SINGER_OBJECTS.isdisjoint(phrase.text.split())
+    may_be_participle = phrase.leaves[-1].label == "INTRANSITIVE"  # "Coupons, usually expired"
+    return "none" if is_impersonal or may_be_participle else previous_subject
+
+
+def choose_memory_subject(phrase: Node, context: FrameContext) -> str:
+    terms = list_terms(leaf.text for leaf in phrase.leaves)
+    verbs = list_terms([list_head_verbs(phrase)[0].key])
+    if terms & {"between us", "of us"} and "me" not in terms:
+        return "we"
+    if terms & {*SINGER_OBJECTS, "with our", "for our"} or (
+        context.is_for_couple and context.tells_beginning
+    ):
+        return "you"
+    is_chore = verbs & CUES["chore_verbs"] and phrase.keys[1:2] == ["our"]
+    if is_chore and not context.is_shared_future:  # "Shoveled our drive"
+        return "you"
+    if terms & (JOINT_WORDS | FRAGMENT_WORDS["joint_markers"]) or verbs & CUES["joint_verbs"]:
+        return "we"
+    return "you" if is_recipients_act(phrase, terms, verbs, context) else "none"
+
+
+def is_recipients_act(
+    phrase: Node, terms: set[str], verbs: set[str], context: FrameContext
+) -> bool:
+    """Return True for "fixed my sink", "got his first job" and a graduate's "took two buses"."""
+    if context.previous_subject in ("i", "we") or is_onlookers_act(terms, verbs):
+        return False
+    if is_favor(terms, verbs) or is_habit(phrase, terms, context):
+        return True
+    if not context.starts_story:
+        return False
+    if context.is_for_pet:
+        return "my" in terms or not verbs & FRAGMENT_WORDS["owner_verbs"]
+    if context.occasion is Occasion.GRADUATION:
+        return terms.isdisjoint({"i", "my", "to your"})
+    return "your first" in terms and terms.isdisjoint({"to your", "at your", "for your"})
+
+
+def is_onlookers_act(terms: set[str], verbs: set[str]) -> bool:
+    return bool(verbs & CUES["onlooker_verbs"]) and "when i" not in terms
+
+
+def is_favor(terms: set[str], verbs: set[str]) -> bool:
+    is_for_singer = terms & {"my", "when i", "no questions", "up with"} and terms.isdisjoint(
+        {"you", "your"}
+    )
+    return bool(is_for_singer and verbs & FRAGMENT_WORDS["favor_verbs"])
+
+
+def is_habit(phrase: Node, terms: set[str], context: FrameContext) -> bool:
+    """Return True for "used to cut my hair" and "always had mints in her purse"."""
+    is_personal = terms & {"my", "your"} or context.is_memorial
+    is_singers = terms & {
+        "love",
+        "hate",
+        "like",
+        "forget",
+        "to your",
+        "at your",
+        "on your",
+        "got to",
+        "i",
+    }
+    return phrase.text.startswith(HABIT_OPENINGS) and bool(is_personal) and not is_singers

@@ -1,0 +1,137 @@
+"""Frames for a noun phrase or a gerund that answers the trait prompt."""
+
+import re
+
+from keepsong.engine.lyrics.writing.parsing.morphology import is_mostly_adjective
+from keepsong.engine.lyrics.writing.parsing.spelling import is_common_word
+from keepsong.engine.lyrics.writing.parsing.syntax import (
+    find_head_noun,
+    list_head_verbs,
+    list_items,
+)
+from keepsong.engine.lyrics.writing.parsing.tree import Node
+from keepsong.engine.lyrics.writing.parsing.vocabulary import FUNCTION_WORDS
+from keepsong.engine.lyrics.writing.stories.frames.context import (
+    FrameContext,
+    list_outer_terms,
+    mentions_recipient,
+)
+from keepsong.engine.lyrics.writing.stories.frames.noun_phrases import (
+    is_attribute,
+    is_description,
+    is_person_noun,
+    is_rated_plural,
+    is_thing,
+)
+from keepsong.engine.lyrics.writing.stories.repairs import is_superlative
+from keepsong.engine.lyrics.writing.stories.vocabulary import CUES, FRAGMENT_WORDS, list_terms
+
+OWNED_OPENINGS = ("your ", "the way ", "the smell of ", "the sound of ", "that ", "those ")
+MEASURE_PATTERN = re.compile(r"\d\d$|(\d|four|five|six) (foot|feet)\b")  # An age or a height.
+MAX_FEATURE_LENGTH = 3
+
+
+def choose_trait_frame(segment: Node, context: FrameContext) -> str:
+    if describes_recipient(segment, context):
+        return "you_were" if context.is_memorial else "you_are"
+    if segment.label == "Gerund" and not context.is_memorial:
+        return choose_habit_frame(segment)
+    if frame := choose_feature_frame(segment, context.is_memorial):
+        return frame
+    if list_terms(segment.keys) & (CUES["hardship"] | CUES["death"]):
+        return "association"
+    if is_recipients(segment):
+        living_frame = "admired_result" if context.tells_achievement else "admiration"
+        return "longing" if context.is_memorial else living_frame
+    if context.is_memorial:  # Its noun may be a description.
+        return "missed_feature" if is_rated_plural(segment) else "none"
+    return choose_thing_frame(segment, context)
+
+
+def describes_recipient(segment: Node, context: FrameContext) -> bool:
+    head = find_head_noun(segment)
+    if context.is_for_couple:
+        return (
+            head is not None
+            and head.form == "p"
+            and is_person_noun(head)
+            and not is_recipients(segment)
+        )
+    # As in "she feeds people, the postman, the inspector".
+    is_example = segment.start > 0 and context.previous_subject and len(list_items(segment)) > 1
+    is_described = is_description(segment) and not has_own_relative(segment)
+    return bool(is_described or MEASURE_PATTERN.match(segment.text)) and not is_example
+
+
+def has_own_relative(segment: Node) -> bool:
+    """Return True for "the man he has become", but not for "the one who calls when he can"."""
+    has_subject = any(leaf.label == "SUBJECT" and leaf.text == "you" for leaf in segment.leaves)
+    return segment.keys[0] == "the" and has_subject and "who" not in segment.keys
+
+
+def is_recipients(segment: Node) -> bool:
+    is_owned = segment.text.startswith(OWNED_OPENINGS) or segment.keys == ["everything"]
+    return is_owned or has_own_relative(segment)
+
+
+def choose_habit_frame(gerund: Node) -> str:
+    if mentions_recipient(gerund):
+        return "appreciation"  # "Watching her dance"
+    if list_outer_terms(gerund) & {"me", "being"}:
+        return "gratitude"
+    verbs = list_head_verbs(gerund)
+    if gerund.leaves[0] is not verbs[0] and gerund.leaves[0].label != "PREVERB":
+        return "admired_feature"  # "Parallel parking"
+    # As in "caring nature" and "wedding cake".
+    may_be_modifier = (
+        is_mostly_adjective(verbs[0].key)
+        and gerund.keys[1:2] != []
+        and gerund.keys[1] not in FUNCTION_WORDS
+    )
+    has_bare_object = any(leaf.find_role("Undetermined") for leaf in gerund.leaves[1:2])
+    is_shared = list_outer_terms(gerund) & {"together", "each other"}
+    return "toast" if may_be_modifier or has_bare_object or is_shared else "admired_habit"
+
+
+def choose_feature_frame(segment: Node, is_memorial: bool) -> str | None:
+    if (
+        is_superlative(segment.keys[0])
+        and list_terms(segment.keys[1:2]) & FRAGMENT_WORDS["given_things"]
+    ):
+        return "you_gave" if is_memorial else "you_give"
+    if not is_attribute(segment) or segment.find_child("GapClause"):
+        return None
+    if len(list_items(segment)[0].leaves) == 1:
+        return "missed_feature" if is_memorial else "admired_feature"
+    return "you_had" if is_memorial else "you_have"
+
+
+def choose_thing_frame(segment: Node, context: FrameContext) -> str:
+    # After a clause, a noun is a comment on it or an example of it.
+    is_comment = context.previous_subject and (segment.form != "p" or segment.start > 0)
+    follows_description = segment.start > 0 and context.previous_frame == "you_are"
+    may_be_description = follows_description or any(map(is_description, list_items(segment)))
+    if is_comment or may_be_description:
+        return "none"
+    if context.tells_achievement and is_achievement(segment):
+        return "admired_achievement"
+    if not is_thing(segment):
+        return "none"
+    return "admired_feature" if is_speciality(segment) else "toast"
+
+
+def is_achievement(segment: Node) -> bool:
+    """Return whether segment can follow "your", as "full scholarship" and "4.0 GPA" can."""
+    is_grade = segment.keys[1:2] in (["gpa"], ["degree"])
+    is_bare = segment.start == 0 and segment.keys[0] not in FUNCTION_WORDS
+    return is_grade or (is_bare and is_thing(segment) and any(map(is_common_word, segment.keys)))
+
+
+def is_speciality(segment: Node) -> bool:
+    """Return True for "dad jokes" and "lasagna", but not for "golf" or "coffee in bed"."""
+    is_bare = FUNCTION_WORDS.isdisjoint(segment.keys) and not is_superlative(segment.keys[0])
+    is_interest = list_terms(segment.keys[-1:]) & FRAGMENT_WORDS["interests"]
+    is_common_noun = segment.leaves[-1].word.islower()
+    return (
+        is_bare and is_common_noun and len(segment.keys) <= MAX_FEATURE_LENGTH and not is_interest
+    )

@@ -1,0 +1,104 @@
+import pytest
+
+from tests.engine.lyrics.writing.helpers import MEMORY, TRAIT, WISH, rewrite_story
+
+WIFE = {"occasion": "anniversary", "relationship": "wife"}
+
+
+@pytest.mark.parametrize(
+    ("story", "prompt_index", "expected"),
+    [
+        ("Funny. Kind. Loud.", TRAIT, "you're funny, kind and loud"),
+        ("good listener, great cook", TRAIT, "you're a good listener and a great cook"),
+        ("Health. Wealth. Wine.", WISH, "I wish you health, wealth and wine"),
+        ("less overtime, more pottery", WISH, "I wish you less overtime and more pottery"),
+        ("Happy 80th! Many more", WISH, "happy 80th and many more"),
+        ("puddles, yellow boots", MEMORY, "I remember puddles and yellow boots"),
+    ],
+)
+def test_list_has_one_frame_and_a_final_conjunction(story, prompt_index, expected):
+    assert rewrite_story(story, prompt_index) == expected
+
+
+def test_afterthought_is_not_a_list_item():
+    story = "ordinary Tuesdays, lots of them"
+    assert rewrite_story(story, WISH) == f"I wish you {story}"
+
+
+@pytest.mark.parametrize(
+    ("story", "expected"),
+    [
+        ("coin tricks", "I love your coin tricks"),
+        ("singing off key", "I love the way you sing off key"),
+        ("calling me every sunday", "thank you for calling me every Sunday"),
+        ("best hugs", "you give the best hugs"),
+        ("everything", "I love everything you do"),
+    ],
+)
+def test_bare_trait_belongs_to_the_recipient(story, expected):
+    assert rewrite_story(story, TRAIT) == expected
+
+
+@pytest.mark.parametrize(
+    ("story", "prompt_index", "expected"),
+    [
+        ("first in our family to graduate", MEMORY, "you're the first in our family to graduate"),
+        ("captain of the debate team", MEMORY, "you were the captain of the debate team"),
+        ("diagnosed with dyslexia at 9", MEMORY, "you were diagnosed with dyslexia at 9"),
+        ("accepted into med school", TRAIT, "you were accepted into med school"),
+        ("raised three kids", TRAIT, "I love that you raised three kids"),
+        ("full scholarship", TRAIT, "I'm proud of your full scholarship"),
+    ],
+)
+def test_fragment_about_a_graduate_keeps_its_voice(story, prompt_index, expected):
+    assert rewrite_story(story, prompt_index, occasion="graduation") == expected
+
+
+@pytest.mark.parametrize(
+    ("story", "expected"),
+    [
+        ("art school in Glasgow", "here's to art school in Glasgow"),
+        ("own bakery", "here's to your own bakery"),
+        ("peace", "I'm wishing you peace"),
+        ("health and family first", "here's my wish for you, health and family first"),
+    ],
+)
+def test_wished_noun_gets_a_frame_that_can_govern_it(story, expected):
+    assert rewrite_story(story, WISH) == expected
+
+
+def test_wished_thing_is_indefinite():
+    assert rewrite_story("bigger greenhouse", WISH, **WIFE) == "here's to a bigger greenhouse"
+
+
+def test_sign_off_is_not_sung():
+    assert rewrite_story("Enjoy every minute. Love Grandma", WISH) == "enjoy every minute"
+
+
+def test_news_after_i_want_her_to_know_is_not_a_hope():
+    story = "I want her to know that I am managing, that I have fixed the gate"
+    assert "hope" not in rewrite_story(story, WISH)
+
+
+@pytest.mark.parametrize(
+    ("story", "expected"),
+    [
+        ("used to cut my hair", "you used to cut my hair"),
+        ("brought soup when i was sick", "you brought soup when I was sick"),
+        ("got matching tattoos", "we got matching tattoos"),
+    ],
+)
+def test_omitted_subject_follows_from_the_act(story, expected):
+    assert rewrite_story(story) == expected
+
+
+def test_act_in_a_pets_memory_is_the_pets():
+    assert rewrite_story("ate a whole cake", relationship="dog") == "you ate a whole cake"
+
+
+@pytest.mark.parametrize(
+    ("story", "expected"),
+    [("high school", "it all began in high school"), ("a bar", "it all began at a bar")],
+)
+def test_setting_of_a_first_meeting_gets_its_preposition(story, expected):
+    assert rewrite_story(story, **WIFE) == expected
