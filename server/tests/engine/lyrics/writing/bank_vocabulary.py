@@ -20,6 +20,7 @@ SLOT_TEXTS = {
 # The tags other than occasions, moods, bonds, purposes, topics and kinds of wish.
 OTHER_TAGS = {
     # Of a song.
+    "apart",
     "couple",
     "distant",
     "helped",
@@ -48,6 +49,7 @@ OTHER_TAGS = {
     "images",
     "subject",
     # Of a stanza.
+    "deed",
     "first_verse",
     "hope",
     "memory",

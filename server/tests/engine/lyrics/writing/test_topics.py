@@ -7,7 +7,7 @@ from tests.engine.lyrics.writing.helpers import TRAIT, list_statements
     ("story", "expected"),
     [
         ("she names the snails in the garden", {"small_creatures"}),
-        ("she sings to the cat", {"singing"}),
+        ("she sings to the cat", {"made_up_songs", "singing"}),
         ("she waves when she passes a dog", set()),
         ("she hugs the mailman", set()),
         ("she paints her mom's house", set()),

@@ -9,19 +9,19 @@ from keepsong.engine.lyrics.writing.bank.phrases import Lines
 from keepsong.engine.lyrics.writing.prosody import rate_rhyme
 
 LEAD_IN_COST = 0.8
-TOPIC_TERCET_COST = 0.8
-INTRO_COST = 1.8
-ASIDE_COST = 2.4
+TOPIC_TERCET_COST = 1.0
+INTRO_COST = 3.2
+ASIDE_COST = 3.6
 TERCET_COST = 2.8
 LATE_RHYME_COST = 6.0  # For a quatrain whose only rhyme is between its last two lines.
 COUPLET_COST = 10.9  # A couplet leaves the story lines before it without a rhyme.
 UNRHYMED_COST = 11.0
-SPECIFIC_COUPLET_BONUS = 1.8
+SPECIFIC_COUPLET_BONUS = 2.4
 # With this few rhymes, the rest of the song may use them all, so unrhymed answers are offered too.
 MAX_SCARCE_ANSWER_COUNT = 1
 UNRHYMED_ANSWER_COUNT = 12
 # The choice of a stanza counts this share of how well its lead-in or couplet fits the story.
-FIT_WEIGHT = 0.4
+FIT_WEIGHT = 0.6
 
 
 def list_closings(lines: Lines, phrases: StanzaPhrases, starts_story: bool) -> Iterator[Closing]:
@@ -87,11 +87,11 @@ def close_with_two_lines(lines: Lines, phrases: StanzaPhrases) -> Closing:
 def list_three_line_closings(phrases: StanzaPhrases) -> Iterator[Closing]:
     """The lines of these closings rhyme with each other, so the story line needs no rhyme."""
     if topic_tercets := phrases.list_topic_tercets():
-        yield Closing(TOPIC_TERCET_COST, topic_tercets)
+        yield Closing(TOPIC_TERCET_COST + FIT_WEIGHT * topic_tercets[0].cost, topic_tercets)
     if tercets := phrases.list_tercets():
         yield Closing(TERCET_COST, tercets)
-    if lead_ins := phrases.list_lead_ins_after_aside():
-        yield Closing(ASIDE_COST, lead_ins=lead_ins)
+    if not topic_tercets and (lead_ins := phrases.list_lead_ins_after_aside()):
+        yield Closing(ASIDE_COST + min(map(get_lead_in_cost, lead_ins)), lead_ins=lead_ins)
 
 
 def list_introduced_closings(lines: Lines, phrases: StanzaPhrases) -> Iterator[Closing]:

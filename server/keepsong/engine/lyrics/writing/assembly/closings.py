@@ -49,5 +49,4 @@ class Closing:
         choice = picker.pick_candidate([*self.phrases, *endings_by_lead_in])
         if choice not in endings_by_lead_in:
             return choice.lines
-        [ending] = picker.pick_lines(endings_by_lead_in[choice])
-        return (*choice.lines, ending.removeprefix("And "))
+        return choice.lines + picker.pick_lines(endings_by_lead_in[choice])

@@ -1,6 +1,7 @@
 """Writes out one plan, and fills it up to its length with bank lines."""
 
 from collections.abc import Iterable, Sequence
+from itertools import repeat
 
 from keepsong.engine.lyrics.writing.assembly.candidates import Candidate
 from keepsong.engine.lyrics.writing.assembly.catalog import PhraseCatalog
@@ -50,10 +51,12 @@ class DraftWriter:
         )
 
     def write_draft(self, length: SongLength) -> Draft:
-        for index in range(len(self._draft.verses)):
+        for index, verse in enumerate(self._draft.verses):
+            self._add_topic_couplet(verse, self._verse_plans[index], MIN_VERSE_LINES)
             self._complete_verse(index)
         if not self._draft.bridge:
             self._extend_bridge()
+        self._answer_remaining_topics(length)
         if self._count_missing_lines(length) > 0:
             self._draft.outro = self._pick_from("outros")
         if self._count_missing_lines(length) > 0:
@@ -83,6 +86,29 @@ class DraftWriter:
 
     def _pick_from(self, collection: str) -> list[str]:
         return list(self._picker.pick_lines(self._list_phrases(collection)))
+
+    def _answer_remaining_topics(self, length: SongLength) -> None:
+        """Lengthen the sections that have only general answers, while the song has room."""
+        verses = zip(self._draft.verses, self._verse_plans, repeat(MAX_VERSE_LINES))
+        bridge = (self._draft.bridge, self._bridge_plan, MAX_BRIDGE_LINES)
+        for section, stanzas, max_line_count in (bridge, *verses):
+            if self._draft.has_room_for_couplet(length):
+                self._add_topic_couplet(section, stanzas, max_line_count)
+
+    def _add_topic_couplet(
+        self, section: list[str], stanzas: Sequence[Stanza], max_line_count: int
+    ) -> None:
+        """Add a couplet about the last of stanzas, unless a line of section is about it."""
+        if not stanzas or len(section) >= max_line_count:
+            return
+        phrases = StanzaPhrases(stanzas[-1].statements, self._catalog)
+        topic_lines = {phrase.lines[0] for phrase in phrases.topic_phrases}
+        if topic_lines and topic_lines.isdisjoint(section):
+            sung_lines = set(self._draft.list_lines())
+            couplets = [
+                item for item in phrases.topic_couplets if sung_lines.isdisjoint(item.lines)
+            ]
+            section.extend(self._picker.pick_lines(couplets) if couplets else ())
 
     def _complete_verse(self, index: int) -> None:
         verse = self._draft.verses[index]

@@ -3,7 +3,7 @@
 from dataclasses import dataclass, field
 
 from keepsong.engine.lyrics.model import Line, Lyrics, Section, SectionKind
-from keepsong.engine.lyrics.writing.prosody import count_syllables
+from keepsong.engine.lyrics.writing.prosody import MAX_LINE_SYLLABLES, count_syllables
 from keepsong.engine.options import Genre, Tempo, Vocal
 from keepsong.engine.request import SongRequest
 
@@ -56,9 +56,17 @@ class Draft:
         return [line for _, lines in self.list_sections() for line in lines]
 
     def fits(self, length: SongLength) -> bool:
-        lines = self.list_lines()
-        syllable_count = sum(map(count_syllables, lines))
-        return len(lines) <= length.max_line_count and syllable_count <= length.max_syllable_count
+        return self._has_room(length, added_line_count=0)
+
+    def has_room_for_couplet(self, length: SongLength) -> bool:
+        return self._has_room(length, added_line_count=2)
+
+    def _has_room(self, length: SongLength, added_line_count: int) -> bool:
+        counts = [
+            *map(count_syllables, self.list_lines()),
+            *[MAX_LINE_SYLLABLES] * added_line_count,
+        ]
+        return len(counts) <= length.max_line_count and sum(counts) <= length.max_syllable_count
 
     def build_lyrics(self) -> Lyrics:
         return Lyrics(

@@ -2,18 +2,21 @@
 
 import re
 from collections.abc import Sequence
+from functools import cached_property
 
 from keepsong.engine.lyrics.writing.assembly.candidates import Candidate
 from keepsong.engine.lyrics.writing.assembly.catalog import PhraseCatalog
 from keepsong.engine.lyrics.writing.assembly.closings import LeadIn
-from keepsong.engine.lyrics.writing.assembly.stanza_tags import list_stanza_tags, list_stanza_topics
+from keepsong.engine.lyrics.writing.assembly.stanza_tags import list_stanza_tags
+from keepsong.engine.lyrics.writing.assembly.topic_phrases import list_topic_phrases
 from keepsong.engine.lyrics.writing.bank.phrases import LINE_SEPARATOR
 from keepsong.engine.lyrics.writing.stories.model import Statement, StoryKind
 from keepsong.engine.lyrics.writing.stories.motifs.model import MotifKind
 
 COMPOUND_PATTERN = re.compile(r",| (and|but) ")
 NAMED_KINDS = (MotifKind.PLACE, MotifKind.TITLE)
-TOPIC_BONUS = 3.0
+JOINED_COUPLET_COST = 1.0  # A lead-in and an ending were not written for each other.
+MAX_LEAD_IN_COUNT = 6
 PLAIN_LEAD_IN_COST = 1.0  # Without a pattern, the two halves of the sentence fit loosely.
 
 
@@ -26,7 +29,14 @@ class StanzaPhrases:
         self.tags = list_stanza_tags(statements)
         if self._kind is StoryKind.WISH and "troubled" in catalog.context.tags:
             self.tags = self.tags - {"pleasant"} | {"hardship"}
-        self._topics = list_stanza_topics(statements, self.tags)
+
+    @cached_property
+    def topic_phrases(self) -> list[Candidate]:
+        """The phrases of any line count about the statements, cheapest first."""
+        if self._kind.is_idea:
+            return []
+        phrases = list_topic_phrases(self._statements, self.tags, self._catalog)
+        return sorted(phrases, key=lambda phrase: phrase.cost)
 
     def list_intros(self) -> list[Candidate]:
         tags = list_stanza_tags(self._statements[:1]) | (self.tags & {"hardship"})
@@ -39,23 +49,28 @@ class StanzaPhrases:
 
     def list_topic_tercets(self) -> list[Candidate]:
         """A tercet continues the sentence, so the whole statement must be on its topic."""
-        is_compound = COMPOUND_PATTERN.search(self._statements[-1].text) or len(self._topics) > 1
-        is_suitable = not (is_compound or self._kind.is_idea)
-        return self._list_topical_phrases("people/topic_tercets") if is_suitable else []
+        is_compound = COMPOUND_PATTERN.search(self._statements[-1].text)
+        return [] if is_compound else self._list_topic_phrases(line_count=3)
 
     def list_couplets(self) -> list[Candidate]:
         """Return the couplets that continue the thought of the statements."""
         is_last = self._kind in (StoryKind.WISH, StoryKind.ENDING)
         name = "bridge_couplets" if is_last else "verse_couplets"
         collection = f"{self._catalog.context.directory}/{name}"
-        return [*self._catalog.list_candidates(collection, self.tags), *self._list_topic_couplets()]
+        return [*self._catalog.list_candidates(collection, self.tags), *self.topic_couplets]
 
     def has_specific_couplets(self) -> bool:
         """Return whether some couplets are about the statements' topic or the idea's purpose."""
-        return self._kind.is_idea or bool(self._list_topic_couplets())
+        return self._kind.is_idea or bool(self.topic_couplets)
 
-    def _list_topic_couplets(self) -> list[Candidate]:
-        return self._list_topical_phrases(f"{self._catalog.context.directory}/topic_couplets")
+    @cached_property
+    def topic_couplets(self) -> list[Candidate]:
+        """The couplets about the statements, or else lead-ins joined to endings that rhyme."""
+        return self._list_topic_phrases(line_count=2) or [
+            join_phrases(lead_in, ending).add_cost(JOINED_COUPLET_COST)
+            for lead_in in self._list_topic_lead_ins()
+            for ending in self._list_endings(lead_in.theme, lead_in.lines[0])
+        ]
 
     def list_unrhymed_answers(self) -> list[Candidate]:
         return self._catalog.list_candidates(self._answer_collection, self.tags)
@@ -68,6 +83,13 @@ class StanzaPhrases:
 
     def list_lead_ins(self, line: str) -> list[LeadIn]:
         """Return the lead-ins that follow line, and whose sentence can end with a rhyme for it."""
+        topical = [
+            LeadIn(candidate, self._list_endings(candidate.theme, line))
+            for candidate in self._list_topic_lead_ins()
+        ]
+        return [item for item in (*self._list_general_lead_ins(line), *topical) if item.endings]
+
+    def _list_general_lead_ins(self, line: str) -> list[LeadIn]:
         # A lead-in does not repeat a name from the line just before it.
         motifs = tuple(
             motif
@@ -75,12 +97,17 @@ class StanzaPhrases:
             for motif in statement.motifs
             if motif.kind in NAMED_KINDS and motif.text not in line and statement.kind is self._kind
         )
-        general_lead_ins = self._catalog.list_candidates("answers/lead_ins", self.tags, motifs)
         return [
-            LeadIn(candidate.add_cost(0 if candidate.theme else PLAIN_LEAD_IN_COST), endings)
-            for candidate in (*general_lead_ins, *self._list_topic_lead_ins())
-            if (endings := self._list_endings(candidate.theme, line))
+            LeadIn(candidate, self._list_endings(candidate.theme, line))
+            if candidate.theme
+            else LeadIn(candidate.add_cost(PLAIN_LEAD_IN_COST), self._list_main_clauses(line))
+            for candidate in self._catalog.list_candidates("answers/lead_ins", self.tags, motifs)
         ]
+
+    def _list_main_clauses(self, line: str) -> list[Candidate]:
+        """Return the answers to line that can end the sentence of a lead-in without a pattern."""
+        answers = self._catalog.list_rhymes(self._answer_collection, self.tags | {"led"}, line)
+        return [item._replace(lines=(item.lines[0].removeprefix("And "),)) for item in answers]
 
     def list_lead_ins_after_aside(self) -> list[LeadIn]:
         """Return each aside joined to each lead-in on the topic, with the rhymes for the aside."""
@@ -92,22 +119,16 @@ class StanzaPhrases:
         ]
 
     def _list_endings(self, pattern: str, line: str) -> list[Candidate]:
+        """Return the rhymes for line that end pattern. Any answer can follow a remark."""
         if pattern:
             return self._catalog.list_rhymes(f"endings/{pattern}", self.tags, line)
-        return self._catalog.list_rhymes(self._answer_collection, self.tags | {"led"}, line)
+        return self.list_answers(line)
 
     def _list_topic_lead_ins(self) -> list[Candidate]:
-        return [] if self._kind.is_idea else self._list_topical_phrases("answers/topic_lead_ins")
+        return self._list_topic_phrases(line_count=1)[:MAX_LEAD_IN_COUNT]
 
-    def _list_topical_phrases(self, collection: str) -> list[Candidate]:
-        if not self._topics:
-            return []
-        # Only a free idea can have several phrases on one topic.
-        facts = frozenset(f"<{topic}>" for topic in self._topics if not self._kind.is_idea)
-        return [
-            candidate._replace(cost=candidate.cost - TOPIC_BONUS, facts=facts)
-            for candidate in self._catalog.list_candidates(collection, self.tags | self._topics)
-        ]
+    def _list_topic_phrases(self, line_count: int) -> list[Candidate]:
+        return [phrase for phrase in self.topic_phrases if len(phrase.lines) == line_count]
 
 
 def join_phrases(first: Candidate, second: Candidate) -> Candidate:
@@ -116,4 +137,6 @@ def join_phrases(first: Candidate, second: Candidate) -> Candidate:
         lines=first.lines + second.lines,
         cost=first.cost + second.cost,
         words=first.words | second.words,
+        theme=first.theme or second.theme,
+        facts=first.facts | second.facts,
     )

@@ -4,7 +4,6 @@ import re
 from collections.abc import Sequence
 
 from keepsong.engine.lyrics.writing.stories.model import Statement, StoryKind
-from keepsong.engine.lyrics.writing.stories.motifs.model import MotifKind
 
 WISH_PATTERN = re.compile(r"\b(hop(e|ing)|wish|want|may\b|here's to|love for you|deserve)")
 # The singer as more than the one who wishes.
@@ -28,7 +27,6 @@ WISH_TAG_PATTERNS = {
     # "Many more mornings on the porch"
     "repetition": re.compile(r"\b(?<!no )(?<!one )(more(?= \w)(?! than)|another \w+ years)\b"),
 }
-JOURNEY_PATTERN = re.compile(r"\b(see|visit|take you|holiday|vacation|trip|cruise|travel)\b")
 # A trait without this, such as "I love your laugh", has no verb for "and you always will".
 RECIPIENT_CLAUSE_PATTERN = re.compile(r"\byou('\w+)? \w")
 # Tones that apply to a whole stanza when any of its statements has them.
@@ -59,19 +57,3 @@ def classify_wish(text: str) -> str:
     if PERSONAL_PATTERN.search(text):
         return "personal"
     return "hope" if WISH_PATTERN.search(text) else "declaration"
-
-
-def list_stanza_topics(statements: Sequence[Statement], tags: Tags) -> Tags:
-    """Return the topics of the last sentence. "We met on a train" has none."""
-    if not tags.isdisjoint({"meeting", "hardship"}):
-        return frozenset()
-    last = statements[-1]
-    previous = statements[-2] if last.continues_sentence and len(statements) > 1 else last
-    is_continued = previous.kind is last.kind is StoryKind.MEMORY and "negative" not in last.tones
-    if last.kind is StoryKind.WISH and JOURNEY_PATTERN.search(last.text) and names_place(last):
-        return frozenset({"travel"})
-    return last.topics | previous.topics if is_continued else last.topics
-
-
-def names_place(statement: Statement) -> bool:
-    return any(motif.kind is MotifKind.PLACE for motif in statement.motifs)

@@ -55,7 +55,7 @@ def describe_statement(group: Group, words: list[StoryWord], context: FrameConte
         words=tuple(words),
         kind=kind,
         tones=tones | find_occasion_tones(sung_words, context),
-        topics=find_topics(leaves),
+        topics=find_topics(leaves, kind, context.is_memorial),
         side_topics=find_side_topics(leaves),
         details=content.find_details(leaves),
         motifs=find_motifs(leaves, sung_words, kind),

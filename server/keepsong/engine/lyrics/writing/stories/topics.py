@@ -1,86 +1,158 @@
-"""The topics of a statement, by its main verb and head nouns."""
+"""The topics of a statement: what its main clause is about, and what it mentions in passing."""
 
-import tomllib
-from collections import defaultdict
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
+from itertools import pairwise, takewhile
 
+from keepsong.engine.lyrics.writing.bank.topic_index import list_answered_topics
 from keepsong.engine.lyrics.writing.parsing.morphology import list_lemmas
+from keepsong.engine.lyrics.writing.parsing.tokens import join_words
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.parsing.vocabulary import PROPER_SPELLINGS
 from keepsong.engine.lyrics.writing.stories.affirmation import has_blocker, list_affirmed_leaves
+from keepsong.engine.lyrics.writing.stories.model import StoryKind
 from keepsong.engine.lyrics.writing.stories.tones import find_trouble_tones
-from keepsong.engine.lyrics.writing.stories.vocabulary import CUES, DATA_DIRECTORY, list_terms
+from keepsong.engine.lyrics.writing.stories.topic_keywords import (
+    COMIC_TOPICS,
+    TOPICS_BY_WORD,
+    UNHAPPY_TOPICS,
+    WORD_ROLES,
+    Tokens,
+    list_parents,
+    list_phrase_matches,
+    list_tokens,
+)
+from keepsong.engine.lyrics.writing.stories.vocabulary import CUES
 
-ROLES = ("phrases", "nouns", "verbs", "settings")  # Keys of topics.toml, in order of precedence.
+NOUN_LABELS = ("NOUN", "MASS", "NAME", "PASTIME", "TIME", "ADJECTIVE")
 SIDE_CLAUSE_LABELS = ("Subordinate", "Relative", "Opener", "Time")
-SETTING_PREPOSITIONS = frozenset("along at by down in into on through to under up".split())
+SETTING_PREPOSITIONS = frozenset("along at by down in into off on through to under up".split())
 # "Obsessed with dinosaurs" is as much about dinosaurs as "loves dinosaurs".
-OBJECT_PREPOSITIONS = frozenset({"about", "with"})
-
-TOPIC_TABLES = tomllib.loads((DATA_DIRECTORY / "topics.toml").read_text(encoding="utf-8"))
-UNHAPPY_TOPICS = frozenset(name for name in TOPIC_TABLES if TOPIC_TABLES[name].get("is_unhappy"))
-COMIC_TOPICS = frozenset(name for name in TOPIC_TABLES if TOPIC_TABLES[name].get("is_comic"))
-
-Keyword = tuple[str, str]  # One of ROLES, and a lemma or a word pair.
-
-
-def index_topics() -> dict[Keyword, set[str]]:
-    topics = defaultdict(set)
-    for name, table in TOPIC_TABLES.items():
-        for role in ROLES:
-            for keyword in table.get(role, "").split():
-                topics[role, keyword.replace("_", " ")].add(name)
-    return dict(topics)
+OBJECT_PREPOSITIONS = frozenset({"about", "of", "with"})
+CLAUSE_BOUNDARIES = frozenset(", and because but so until when".split())
+# Praise of cooking would mock "your terrible cooking".
+CRITICISMS = frozenset("awful bad badly burn burnt disaster horrible terrible worst".split())
+# After a negation, these affirm what follows: "never stop dancing".
+NEGATIVE_VERBS = frozenset("fail forget lose miss resist stop wait without".split())
 
 
-TOPICS_BY_KEYWORD = index_topics()
+class TopicMatcher:
+    """The keywords in one statement."""
 
+    def __init__(self, leaves: Sequence[Node]) -> None:
+        self._leaves = leaves
+        self._tokens = list_tokens(join_words(leaf.text for leaf in leaves))
+        self._matches = list_phrase_matches(self._tokens)
+        self._excluded_topics = {match.topic for match in self._matches if match.role == "unless"}
 
-def find_topics(leaves: Sequence[Node]) -> frozenset[str]:
-    tones = find_trouble_tones(leaves)
-    if "hardship" in tones:
-        return match_topics(leaves, UNHAPPY_TOPICS) | {"hardship"}
-    if topics := match_topics(leaves, UNHAPPY_TOPICS):
-        return topics
-    if has_blocker(leaves):
+    def find_main_topics(self, allowed_topics: frozenset[str]) -> frozenset[str]:
+        ranks = self._list_ranks(self._leaves)
+        unhappy_topics = self._choose_topics(ranks, allowed_topics & UNHAPPY_TOPICS)
+        if "hardship" in find_trouble_tones(self._leaves):
+            return unhappy_topics | {"hardship"}
+        ranks = self._list_ranks(self._list_literal_leaves(), allows_negation=False)
+        topics = unhappy_topics or self._choose_topics(ranks, allowed_topics & COMIC_TOPICS)
+        is_critical = any(CRITICISMS & lemmas for lemmas in self._tokens)
+        return topics if topics or is_critical else self._choose_topics(ranks, allowed_topics)
+
+    def find_all_topics(self) -> frozenset[str]:
+        topics = {match.topic for match in self._matches}
+        for leaf in self._leaves:
+            if not (is_unlisted_name(leaf) or is_in_simile(leaf)):
+                topics.update(*(find_word_topics(leaf, role) for role in list_possible_roles(leaf)))
+        topics -= self._excluded_topics
+        return list_parents(topics) | topics
+
+    def _list_literal_leaves(self) -> Sequence[Node]:
+        leaves = remove_double_negatives(self._leaves)
+        return () if has_blocker(leaves) else list_affirmed_leaves(leaves)
+
+    def _list_ranks(self, leaves: Sequence[Node], allows_negation: bool = True) -> list[set[str]]:
+        """Return the topics of the statement's phrases, and then those of leaves in each role."""
+        phrase_topics = {
+            topic
+            for topic, role, start in self._matches
+            if role == "phrases" and (allows_negation or not ends_in_negation(self._tokens[:start]))
+        }
+        topics_by_role = {role: set[str]() for role in WORD_ROLES}
+        for leaf in leaves:
+            for role in list_possible_roles(leaf):
+                if (topics := find_word_topics(leaf, role)) and has_main_role(leaf, role):
+                    topics_by_role[role] |= topics
+        return [phrase_topics, *topics_by_role.values()]
+
+    def _choose_topics(
+        self, ranks: Sequence[set[str]], allowed_topics: frozenset[str]
+    ) -> frozenset[str]:
+        """Return the allowed topics of the first rank that has any, and their parents."""
+        for rank in ranks:
+            if topics := (rank & allowed_topics) - self._excluded_topics:
+                return list_parents(topics) | topics
         return frozenset()
-    keys = [leaf.key for leaf in leaves]
-    end = next((index for index, key in enumerate(keys) if key in CUES["negation"]), len(keys))
-    topics = match_topics(leaves[:end], COMIC_TOPICS)
-    if topics or "comic" in tones:  # Praise of cooking would mock "your terrible cooking".
-        return topics
-    return match_topics(list_affirmed_leaves(leaves), frozenset(TOPIC_TABLES))
+
+
+def find_topics(leaves: Sequence[Node], kind: StoryKind, is_memorial: bool) -> frozenset[str]:
+    """Return the main topics, among those that the phrase bank can answer for kind."""
+    wish_situations = ["farewell"] if is_memorial else ["wish", "assurance"]
+    situations = wish_situations if kind is StoryKind.WISH else [kind.value]
+    return TopicMatcher(leaves).find_main_topics(list_answered_topics(*situations))
 
 
 def find_side_topics(leaves: Sequence[Node]) -> frozenset[str]:
-    lemmas = {lemma for leaf in leaves if leaf.label == "NOUN" for lemma in list_lemmas(leaf.word)}
-    return frozenset(
-        name for lemma in lemmas for name in TOPICS_BY_KEYWORD.get(("nouns", lemma), ())
-    )
+    return TopicMatcher(leaves).find_all_topics()
 
 
-def match_topics(leaves: Sequence[Node], allowed_topics: frozenset[str]) -> frozenset[str]:
-    """Return the allowed topics of the first role that has any."""
-    keywords = {keyword for leaf in leaves for keyword in list_keywords(leaf)}
-    keywords |= {("phrases", term) for term in list_terms(leaf.word for leaf in leaves)}
-    matches = keywords & TOPICS_BY_KEYWORD.keys()
-    for role in ROLES:
-        topics = {
-            name for match in matches if match[0] == role for name in TOPICS_BY_KEYWORD[match]
-        }
-        if topics & allowed_topics:
-            return allowed_topics & topics
-    return frozenset()
+def remove_double_negatives(leaves: Sequence[Node]) -> list[Node]:
+    pairs = [
+        (first, second)
+        for first, second in pairwise(leaves)
+        if first.key in CUES["negation"] and list_lemmas(second.word) & NEGATIVE_VERBS
+    ]
+    return [leaf for leaf in leaves if not any(leaf in pair for pair in pairs)]
 
 
-def list_keywords(leaf: Node) -> set[Keyword]:
-    is_unlisted_name = leaf.label in ("NAME", "RECIPIENT") and leaf.key not in PROPER_SPELLINGS
-    if is_unlisted_name or leaf.find_role("Modifier"):  # A cat named Biscuit, or "garden gate".
-        return set()
-    if is_owned_by_another(leaf):
-        return set()
-    role = find_keyword_role(leaf)
-    return {(role, lemma) for lemma in list_lemmas(leaf.word)} if role else set()
+def ends_in_negation(tokens: Tokens) -> bool:
+    """Return whether the last clause of tokens negates or dislikes what follows it."""
+    lemmas = frozenset[str]().union(*takewhile(CLAUSE_BOUNDARIES.isdisjoint, reversed(tokens)))
+    if lemmas & CUES["negation"]:
+        return lemmas.isdisjoint(NEGATIVE_VERBS)
+    return bool(lemmas & CUES["dislike"])
+
+
+def find_word_topics(leaf: Node, role: str) -> set[str]:
+    lemmas = list_lemmas(leaf.word)
+    return {name for lemma in lemmas for name in TOPICS_BY_WORD.get((role, lemma), ())}
+
+
+def list_possible_roles(leaf: Node) -> Iterator[str]:
+    if leaf.label in NOUN_LABELS:
+        yield from ("nouns", "settings")
+    elif leaf.form:
+        yield "verbs"
+
+
+def has_main_role(leaf: Node, role: str) -> bool:
+    """Return whether the segment of leaf is about it, in role."""
+    if is_unlisted_name(leaf) or leaf.find_role("Modifier") or is_owned_by_another(leaf):
+        return False  # A cat named Biscuit, "garden gate" or "Mom's house".
+    if any(node.label in SIDE_CLAUSE_LABELS for node in leaf.list_ancestors()[:-1]):
+        return False
+    preposition = find_preposition(leaf)
+    if role == "settings":
+        return preposition in SETTING_PREPOSITIONS
+    return role == "verbs" or preposition is None or preposition in OBJECT_PREPOSITIONS
+
+
+def find_preposition(leaf: Node) -> str | None:
+    phrase = leaf.find_ancestor("Prepositional", "Verb")
+    return phrase.keys[0] if phrase and phrase.label == "Prepositional" else None
+
+
+def is_in_simile(leaf: Node) -> bool:
+    return find_preposition(leaf) in ("like", "than")
+
+
+def is_unlisted_name(leaf: Node) -> bool:
+    return leaf.label in ("NAME", "RECIPIENT") and leaf.key not in PROPER_SPELLINGS
 
 
 def is_owned_by_another(leaf: Node) -> bool:
@@ -88,16 +160,3 @@ def is_owned_by_another(leaf: Node) -> bool:
     phrase = leaf.find_ancestor("Noun")
     owner = phrase.find_child("Owner") if phrase else None
     return owner is not None and owner.text.endswith("'s")
-
-
-def find_keyword_role(leaf: Node) -> str | None:
-    """Return the role of leaf in its segment, or None if the segment is not about it."""
-    inner_ancestors = leaf.list_ancestors()[:-1]
-    if any(node.label in SIDE_CLAUSE_LABELS for node in inner_ancestors):
-        return None
-    if leaf.label not in ("NOUN", "MASS", "NAME", "PASTIME", "TIME", "ADJECTIVE"):
-        return "verbs" if leaf.form else None
-    phrase = leaf.find_ancestor("Prepositional", "Verb")
-    if phrase is None or phrase.label == "Verb" or phrase.keys[0] in OBJECT_PREPOSITIONS:
-        return "nouns"
-    return "settings" if phrase.keys[0] in SETTING_PREPOSITIONS else None

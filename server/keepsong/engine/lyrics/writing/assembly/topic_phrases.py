@@ -1,0 +1,112 @@
+"""The bank phrases that are about the topics of some statements."""
+
+import re
+from collections.abc import Iterator, Sequence
+from typing import NamedTuple
+
+from keepsong.engine.lyrics.writing.assembly.candidates import Candidate
+from keepsong.engine.lyrics.writing.assembly.catalog import PhraseCatalog
+from keepsong.engine.lyrics.writing.assembly.stanza_tags import Tags, list_stanza_tags
+from keepsong.engine.lyrics.writing.bank.topic_index import SITUATIONS, TOPIC_COLLECTION
+from keepsong.engine.lyrics.writing.stories.model import Statement, StoryKind
+from keepsong.engine.lyrics.writing.stories.motifs.model import MotifKind
+from keepsong.engine.lyrics.writing.stories.topic_keywords import list_parents
+from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE, PERSON_NOUNS, list_relations
+
+# The lines of these situations assume that the statement's main clause is about the topic.
+MAIN_TOPIC_SITUATIONS = frozenset({"memory", "trait", "wish"})
+TOPIC_BONUS = 3.4
+PARENT_TOPIC_COST = 1.2
+SIDE_TOPIC_COST = 0.9
+MENTION_COST = 1.4
+EARLIER_STATEMENT_COST = 0.7
+DEED_PATTERN = re.compile(r"^(\w+ )?you (?!and\b)|\b(when|how|time) you (?!and\b|were\b)")
+JOURNEY_PATTERN = re.compile(r"\b(see|visit|to|holiday|vacation|trip|travel)\b")
+
+
+class TopicQuery(NamedTuple):
+    situation: str
+    topics: Tags
+    cost: float
+
+
+def list_topic_phrases(
+    statements: Sequence[Statement], stanza_tags: Tags, catalog: PhraseCatalog
+) -> list[Candidate]:
+    """Return the phrases about any of statements. Those about the last one cost the least."""
+    last = statements[-1]
+    lasting_tags = stanza_tags & {"hardship", "support", "meeting"}
+    candidates = [
+        candidate.add_cost(0 if statement is last else EARLIER_STATEMENT_COST)
+        for statement in statements
+        if statement.kind is last.kind
+        for candidate in list_statement_phrases(statement, lasting_tags, catalog)
+    ]
+    by_falling_cost = sorted(candidates, key=lambda candidate: -candidate.cost)
+    return list({candidate.lines: candidate for candidate in by_falling_cost}.values())
+
+
+def list_statement_phrases(
+    statement: Statement, lasting_tags: Tags, catalog: PhraseCatalog
+) -> Iterator[Candidate]:
+    tags = list_subject_tags(statement) | lasting_tags
+    situation = choose_situation(statement.kind, tags | catalog.context.tags)
+    for query in list_queries(statement, situation):
+        parents = list_parents(query.topics)
+        for topic in sorted(query.topics):
+            cost = query.cost + (topic in parents) * PARENT_TOPIC_COST - TOPIC_BONUS
+            facts = frozenset({f"<{topic}>"})
+            query_tags = tags - SITUATIONS | {query.situation, topic}
+            for candidate in catalog.list_candidates(TOPIC_COLLECTION, query_tags):
+                yield candidate._replace(cost=candidate.cost + cost, facts=facts)
+
+
+def list_subject_tags(statement: Statement) -> Tags:
+    """Add "deed" for an act of the recipient. "Your laugh is loud" is about no third party."""
+    tags = list_stanza_tags([statement])
+    words = [word.text.lower() for word in statement.words[:4]]
+    beings = PERSON_NOUNS | PEOPLE["pet"]
+    if "your" in words[:2] and not any(list_relations(word) & beings for word in words):
+        return tags - {"third_party"}
+    return tags | {"deed"} if DEED_PATTERN.search(statement.text) else tags
+
+
+def choose_situation(kind: StoryKind, tags: Tags) -> str | None:
+    """Return the one of SITUATIONS whose lines suit tags, or None if no topical line does."""
+    if not tags.isdisjoint({"apology", "gentle", "infant"}):
+        return None
+    if kind is StoryKind.WISH:
+        return choose_wish_situation(tags)
+    if situation := next((tag for tag in ("hardship", "meeting") if tag in tags), None):
+        return situation
+    if "pet" in tags:
+        return "pet_story"
+    # The singer may not have witnessed a couple's memory.
+    is_secondhand = "third_party" in tags or {"memory", "couple"} <= tags
+    return "mention" if is_secondhand else kind.value
+
+
+def choose_wish_situation(tags: Tags) -> str | None:
+    if "memorial" in tags:
+        return "farewell"
+    if "hardship" in tags:
+        return None
+    return "assurance" if "assurance" in tags else "wish"
+
+
+def list_queries(statement: Statement, situation: str | None) -> Iterator[TopicQuery]:
+    topics = statement.topics or ({"travel"} if is_wished_journey(statement) else set())
+    main_topics, side_topics = frozenset(topics), statement.side_topics - topics
+    if situation not in (None, "mention"):
+        yield TopicQuery(situation, main_topics - {"hardship"}, 0)
+        if situation not in MAIN_TOPIC_SITUATIONS:
+            yield TopicQuery(situation, side_topics, SIDE_TOPIC_COST)
+    if situation in ("memory", "trait", "meeting", "pet_story", "mention"):
+        yield TopicQuery("mention", main_topics, MENTION_COST)
+        yield TopicQuery("mention", side_topics, MENTION_COST + SIDE_TOPIC_COST)
+
+
+def is_wished_journey(statement: Statement) -> bool:
+    names_place = any(motif.kind is MotifKind.PLACE for motif in statement.motifs)
+    is_wish = statement.kind is StoryKind.WISH
+    return is_wish and names_place and JOURNEY_PATTERN.search(statement.text) is not None

@@ -1,0 +1,118 @@
+"""The keywords that select each topic of the phrase bank.
+
+A table of data/topics/*.toml has these keys, each a list of lemmas:
+
+phrases: sung words anywhere in a statement. "_" joins adjacent words, "~" allows up to
+    MAX_GAP_LENGTH words between two, and "/" separates alternatives: "take/pull~apart".
+nouns: the subject, the object or the predicate of the main clause, or the head of a fragment.
+verbs: a verb of the main clause.
+settings: where it happens, as in "at the lake".
+hints: phrases that only mention the topic, such as "every_sunday".
+unless: phrases that show another sense of a keyword, such as "coffee_table".
+
+parent names a wider topic whose lines suit this one too. A topic with is_comic outranks the others
+and can be a fault. One with is_unhappy also matches a hardship, a complaint or a negation.
+"""
+
+import re
+import tomllib
+from collections import defaultdict
+from collections.abc import Iterable, Iterator, Sequence
+from typing import NamedTuple
+
+from keepsong.engine.lyrics.writing.parsing.morphology import list_lemmas
+from keepsong.engine.lyrics.writing.stories.vocabulary import DATA_DIRECTORY
+
+WORD_ROLES = ("nouns", "verbs", "settings")  # In order of precedence.
+PHRASE_ROLES = ("phrases", "hints", "unless")
+MAX_GAP_LENGTH = 4
+TOKEN_PATTERN = re.compile(r"[\w']+|[,\"]")
+STEP_PATTERN = re.compile(r"(^|[_~])([^_~]+)")
+
+TOPIC_TABLES = {
+    name: table
+    for path in sorted((DATA_DIRECTORY / "topics").glob("*.toml"))
+    for name, table in tomllib.loads(path.read_text(encoding="utf-8")).items()
+}
+UNHAPPY_TOPICS = frozenset(name for name in TOPIC_TABLES if TOPIC_TABLES[name].get("is_unhappy"))
+COMIC_TOPICS = frozenset(name for name in TOPIC_TABLES if TOPIC_TABLES[name].get("is_comic"))
+
+Tokens = Sequence[frozenset[str]]  # The lemmas of each word, comma and quotation mark.
+
+
+class PhraseStep(NamedTuple):
+    max_gap_length: int
+    lemmas: frozenset[str]
+
+
+class PhraseKeyword(NamedTuple):
+    topic: str
+    role: str
+    steps: tuple[PhraseStep, ...]
+
+
+class PhraseMatch(NamedTuple):
+    topic: str
+    role: str
+    start: int  # The index of its first token.
+
+
+def list_keywords(roles: Iterable[str]) -> Iterator[tuple[str, str, str]]:
+    """Yield the topic, the role and the text of each keyword in roles."""
+    for role in roles:
+        for name, table in TOPIC_TABLES.items():
+            yield from ((name, role, keyword) for keyword in table.get(role, "").split())
+
+
+def index_words() -> dict[tuple[str, str], set[str]]:
+    topics = defaultdict(set)
+    for name, role, lemma in list_keywords(WORD_ROLES):
+        topics[role, lemma].add(name)
+    return dict(topics)
+
+
+def index_phrases() -> dict[str, list[PhraseKeyword]]:
+    keywords = defaultdict(list)
+    for name, role, phrase in list_keywords(PHRASE_ROLES):
+        steps = tuple(
+            PhraseStep(MAX_GAP_LENGTH if joint == "~" else 0, frozenset(lemmas.split("/")))
+            for joint, lemmas in STEP_PATTERN.findall(phrase)
+        )
+        for lemma in steps[0].lemmas:
+            keywords[lemma].append(PhraseKeyword(name, role, steps))
+    return dict(keywords)
+
+
+TOPICS_BY_WORD = index_words()  # By role and lemma.
+PHRASES_BY_FIRST_LEMMA = index_phrases()
+
+
+def list_tokens(text: str) -> Tokens:
+    return [list_lemmas(token) for token in TOKEN_PATTERN.findall(text)]
+
+
+def list_phrase_matches(tokens: Tokens) -> list[PhraseMatch]:
+    return [
+        PhraseMatch(topic, role, start)
+        for start, lemmas in enumerate(tokens)
+        for lemma in lemmas
+        for topic, role, steps in PHRASES_BY_FIRST_LEMMA.get(lemma, ())
+        if matches_steps(tokens[start + 1 :], steps[1:])
+    ]
+
+
+def matches_steps(tokens: Tokens, steps: Sequence[PhraseStep]) -> bool:
+    """Return whether tokens start with steps. A gap never includes a comma."""
+    if not steps:
+        return True
+    for index, lemmas in enumerate(tokens[: steps[0].max_gap_length + 1]):
+        if lemmas & steps[0].lemmas and matches_steps(tokens[index + 1 :], steps[1:]):
+            return True
+        if "," in lemmas:
+            break
+    return False
+
+
+def list_parents(topics: Iterable[str]) -> frozenset[str]:
+    tables = (TOPIC_TABLES.get(name, {}) for name in topics)
+    return frozenset(table["parent"] for table in tables if "parent" in table)
