@@ -12,7 +12,11 @@ SLOT_TEXTS = {
     # From motifs.
     "detail toast": ("Rome and waffles", "the way you sing to cats"),
     "quality moment": ("the way you hum songs",),
-    "place title": ("Lisbon", "Argentina"),
+    "place title destination": ("Lisbon", "Argentina"),
+    "pair": ("Rome and waffles", "the bread van and tacos"),
+    "thing other_thing episode trait food wished": ("the tractor",),
+    "habit saying": ("sing to the cat",),
+    "nickname": ("Peanut",),
     # From a free idea.
     "hook refrain message": ("missing the last train",),
 }

@@ -67,9 +67,14 @@ def list_unfilled_candidates(template: str, specificity: int, is_past: bool) -> 
     )
 
 
+@cache
+def list_slot_names(template: str) -> tuple[str, ...]:
+    return tuple(dict.fromkeys(SLOT_PATTERN.findall(template)))
+
+
 def fill_slots(candidate: Candidate, slots: Slots) -> Iterator[Candidate]:
     """Yield candidate with each combination of fillers that tells no fact twice."""
-    names = list(dict.fromkeys(SLOT_PATTERN.findall(candidate.template)))
+    names = list_slot_names(candidate.template)
     for fillers in product(*(slots.get(name, ()) for name in names)):
         facts = frozenset[str]().union(*(filler.facts for filler in fillers))
         if len(facts) < sum(len(filler.facts) for filler in fillers):

@@ -1,6 +1,6 @@
 """The bank phrases that suit one song."""
 
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
 
 from keepsong.engine.lyrics.writing.assembly.candidates import (
     Candidate,
@@ -25,6 +25,7 @@ Motifs = tuple[Motif, ...]
 class PhraseCatalog:
     def __init__(self, context: SongContext) -> None:
         self.context = context
+        self.slots = {**context.request_slots, **context.motif_slots}
         self._is_past = "memorial" in context.tags
         self._candidates: dict[tuple[str, Tags, Motifs | None], list[Candidate]] = {}
         self._rhymes: dict[tuple[str, Tags, str], list[Candidate]] = {}
@@ -39,10 +40,22 @@ class PhraseCatalog:
             slots = {**self.context.request_slots, **motif_slots}
             self._candidates[key] = [
                 candidate
-                for template, specificity in list_templates(collection, self.context.tags | tags)
+                for template, specificity in self._list_templates(collection, tags)
                 for candidate in self.expand_template(template, specificity, slots)
             ]
         return self._candidates[key]
+
+    def list_unfilled_candidates(self, collection: str) -> list[Candidate]:
+        return [
+            candidate
+            for template, specificity in self._list_templates(collection)
+            for candidate in list_unfilled_candidates(template, specificity, self._is_past)
+        ]
+
+    def _list_templates(
+        self, collection: str, tags: Tags = frozenset()
+    ) -> Iterator[tuple[str, int]]:
+        return list_templates(collection, self.context.tags | tags)
 
     def list_rhymes(self, collection: str, tags: Tags, line: str) -> list[Candidate]:
         """Return the phrases whose end rhymes with line, costed by rhyme and length as well."""

@@ -1,43 +1,74 @@
 """The chorus, and its changed words at the end of the song."""
 
+from collections.abc import Iterable
+
 from keepsong.engine.lyrics.writing.assembly.candidates import (
     UNEVEN_PAIR_COST,
     Candidate,
     get_fit_cost,
+    list_slot_names,
 )
 from keepsong.engine.lyrics.writing.assembly.catalog import PhraseCatalog
 from keepsong.engine.lyrics.writing.assembly.picker import PhrasePicker
+from keepsong.engine.lyrics.writing.assembly.turns import write_turned_chorus
 from keepsong.engine.lyrics.writing.bank.phrases import Lines
-from keepsong.engine.lyrics.writing.prosody import have_similar_length
+from keepsong.engine.lyrics.writing.prosody import find_line_ending, have_similar_length
 
-MOTIF_CHORUS_BONUS = 3.5
-GOAL_BONUS = 1.5  # The last chorus follows the wish, so it prefers to toast what is wished for.
+NO_MOTIF_COST = 3.5
+TURN_BONUS = 1.2  # For a hook chorus, if the wish has a motif to turn toward.
+REPEATED_RHYME_COST = 20.0
 
 
 def write_choruses(catalog: PhraseCatalog, picker: PhrasePicker) -> tuple[Lines, Lines]:
-    """Return the chorus and the last chorus, which differ at most in their slots."""
-    motif_slots = [f"<{name}>" for name in catalog.context.motif_slots]
-    chorus = picker.pick_candidate(
-        item.add_cost(-MOTIF_CHORUS_BONUS * any(slot in item.template for slot in motif_slots))
-        for item in catalog.list_candidates(f"{catalog.context.directory}/choruses")
+    """Return the chorus and the last chorus, which share a tune."""
+    hook_choruses = catalog.list_unfilled_candidates(f"{catalog.context.directory}/hook_choruses")
+    chorus = pick_chorus(hook_choruses, catalog, picker)
+    if any(chorus.template == item.template for item in hook_choruses):
+        return chorus.lines, write_turned_chorus(chorus, catalog, picker) or chorus.lines
+    variants = list_refrain_variants(chorus, catalog)
+    return chorus.lines, min(variants, key=lambda item: item.cost, default=chorus).lines
+
+
+def pick_chorus(
+    hook_choruses: Iterable[Candidate], catalog: PhraseCatalog, picker: PhrasePicker
+) -> Candidate:
+    motif_slots = catalog.context.motif_slots
+    turn_bonus = TURN_BONUS * bool(motif_slots.get("wished"))
+    choruses = [
+        *catalog.list_unfilled_candidates(f"{catalog.context.directory}/choruses"),
+        *(chorus.add_cost(-turn_bonus) for chorus in hook_choruses),
+    ]
+    return picker.pick_filled_candidate(
+        (
+            chorus.add_cost(NO_MOTIF_COST)
+            if motif_slots.keys().isdisjoint(list_slot_names(chorus.template))
+            else chorus
+            for chorus in choruses
+        ),
+        catalog.slots,
     )
-    last_chorus = min(list_variants(chorus, catalog), key=lambda item: item.cost, default=chorus)
-    picker.record_facts(last_chorus.facts - chorus.facts)
-    return chorus.lines, last_chorus.lines
 
 
-def list_variants(chorus: Candidate, catalog: PhraseCatalog) -> list[Candidate]:
-    """Return the wordings of chorus that have a new motif or refrain and still fit its tune."""
-    slots = {**catalog.context.request_slots, **catalog.context.motif_slots}
-    goals = [goal._replace(cost=goal.cost - GOAL_BONUS) for goal in slots.get("wished", ())]
-    slots["toast"] = [*goals, *slots["toast"]]
-    slots["refrain"] = slots.get("last_refrain", ())
-    told_details = [item for item in slots["detail"] if item.facts & chorus.facts]
-    for name in ("toast", "detail"):
-        slots[name] = [filler for filler in slots[name] if filler not in told_details]
+def list_refrain_variants(chorus: Candidate, catalog: PhraseCatalog) -> list[Candidate]:
+    """Return the wordings of chorus that have a free idea's last refrain and still fit its tune."""
+    if "<refrain>" not in chorus.template:
+        return []
+    slots = {**catalog.slots, "refrain": catalog.slots.get("last_refrain", ())}
     return [
         variant
         for variant in catalog.expand_template(chorus.template, 0, slots)
         if get_fit_cost(variant.lines) < UNEVEN_PAIR_COST
         and all(map(have_similar_length, variant.lines, chorus.lines))
     ]
+
+
+def write_chorus_tag(
+    chorus_lines: Iterable[str], catalog: PhraseCatalog, picker: PhrasePicker
+) -> Lines:
+    """Return a couplet to follow chorus_lines, preferably with none of their last words."""
+    endings = set(map(find_line_ending, chorus_lines))
+    tags = catalog.list_candidates(f"{catalog.context.directory}/chorus_tags")
+    return picker.pick_lines(
+        tag.add_cost(REPEATED_RHYME_COST * len(endings & set(map(find_line_ending, tag.lines))))
+        for tag in tags
+    )

@@ -1,4 +1,15 @@
-"""The slots that repeat motifs. Each takes the kinds for which its lines are true."""
+"""The slots that repeat motifs. Each takes the motifs for which its lines are true.
+
+detail, toast   Any motif or pair: "Vegas and tacos", "the way you whistle"
+pair            Two things, so always plural: "Vegas and tacos"
+thing           The first of the best pair, whose second is other_thing
+episode         What can name a memory: "Vegas", "the bread van", "dancing in the rain"
+trait           What can name a trait: "iced coffee", "your laugh", "the way you whistle"
+habit           An infinitive, which also follows "you": "steal my fries"
+wished          What the wish looks forward to, or destination if that is a place
+
+SLOT_KINDS has the others.
+"""
 
 from collections.abc import Iterable, Sequence
 from itertools import combinations, zip_longest
@@ -7,48 +18,57 @@ from keepsong.engine.lyrics.writing.assembly.candidates import Filler, list_cont
 from keepsong.engine.lyrics.writing.prosody import count_syllables
 from keepsong.engine.lyrics.writing.stories.model import Statement, Story, StoryKind
 from keepsong.engine.lyrics.writing.stories.motifs.model import Motif, MotifKind
+from keepsong.engine.lyrics.writing.stories.motifs.vocabulary import MOTIF_WORDS
+from keepsong.engine.lyrics.writing.stories.vocabulary import list_terms
 
-# How well a motif of each kind recalls its story on its own.
-KIND_BONUSES = {
-    MotifKind.HABIT: 1.9,
-    MotifKind.ACTIVITY: 1.6,
-    MotifKind.SCENE: 1.5,
-    MotifKind.MOMENT: 1.4,
-    MotifKind.PLACE: 1.0,
-    MotifKind.TITLE: 1.0,
-    MotifKind.FEATURE: 0.9,
-    MotifKind.FOOD: 0.9,
-    MotifKind.SPOT: 0.4,
-}
-DEFAULT_KIND_BONUS = 0.7
-MOTIF_BONUS = 1.0  # For any phrase that has a motif.
-PAIR_COST = 1.6  # Ranks "our honeymoon and Crete" below "our honeymoon in Crete".
-MIN_MOMENT_SYLLABLES = 7  # "The time you ate the bread" has lost its point.
-MAX_PAIR_SYLLABLES = 10
-MAX_FILLER_COUNT = 4
-MAX_PAIR_COUNT = 2
-UNPAIRED_KINDS = frozenset(
-    {MotifKind.SCENE, MotifKind.ACTIVITY, MotifKind.MOMENT, MotifKind.HABIT, MotifKind.SPOT}
-)
-FRAMING_WORDS = frozenset({"way", "time"})
-COMMON_KINDS = frozenset({MotifKind.SPOT, MotifKind.OBJECT, MotifKind.NATURE, MotifKind.GOAL})
+SALIENCE_BONUS = 1.6
+MIN_SALIENCE = 0.85  # "The kitchen" and "tea" could be anyone's.
+MAX_THING_SYLLABLES = 6
+EXTRA_SYLLABLE_COST = 0.1  # For each one beyond MAX_THING_SYLLABLES.
+MAX_PAIR_SYLLABLES = 11
+SAME_STORY_COST = 0.8  # For a pair that recalls only one story.
+MAX_FILLER_COUNT = 3
+# Few phrases have a slot for these kinds, and must win over the many that have two motifs.
+KIND_BONUSES = {MotifKind.SAYING: 4.5, MotifKind.NICKNAME: 4.5}
+ACTION_KINDS = frozenset({MotifKind.ACTIVITY, MotifKind.MOMENT, MotifKind.HABIT})
+NAME_KINDS = frozenset({MotifKind.PLACE, MotifKind.TITLE, MotifKind.NAME})
 SLOT_KINDS = {
     "quality": {MotifKind.HABIT, MotifKind.FEATURE},
     "moment": {MotifKind.ACTIVITY, MotifKind.MOMENT},
     "place": {MotifKind.PLACE},
     "title": {MotifKind.TITLE},
+    "food": {MotifKind.FOOD},
+    "saying": {MotifKind.SAYING},
+    "nickname": {MotifKind.NICKNAME},
 }
+FRAMING_WORDS = frozenset({"way", "time"})
+
+Pair = tuple[Motif, Motif]
 
 
 def list_motifs(stories: Sequence[Story], *kinds: StoryKind) -> list[Motif]:
+    """Return the motifs of the statements of kinds, except any that may recall a hardship."""
+    painful_terms = list_painful_terms(stories)
     return [
         motif
         for story in stories
-        if not any("hardship" in statement.tones for statement in story)
+        if not has_hardship(story)
         for statement, following in zip_longest(story, story[1:])
         if statement.kind in kinds and not (following and is_retraction(following))
         for motif in statement.motifs
+        if painful_terms.isdisjoint(list_terms(list_facts(motif)))
     ]
+
+
+def has_hardship(story: Story) -> bool:
+    return any("hardship" in statement.tones for statement in story)
+
+
+def list_painful_terms(stories: Sequence[Story]) -> set[str]:
+    """Return the details of each story of hardship and, if there is one, the risky nouns."""
+    statements = [statement for story in filter(has_hardship, stories) for statement in story]
+    details = list_terms(word for statement in statements for word in statement.details)
+    return details | MOTIF_WORDS["risky_nouns"] if statements else set()
 
 
 def remove_habits(motifs: Sequence[Motif]) -> list[Motif]:
@@ -58,57 +78,96 @@ def remove_habits(motifs: Sequence[Motif]) -> list[Motif]:
 
 def is_retraction(statement: Statement) -> bool:
     """Return True for "we hated it", which spoils what the previous statement named."""
-    return statement.needs_previous and "negative" in statement.tones
+    words = statement.text.replace(",", "").split()
+    return statement.needs_previous and bool(list_terms(words) & MOTIF_WORDS["retracting_words"])
 
 
 def build_motif_slots(motifs: Sequence[Motif]) -> dict[str, list[Filler]]:
     """Return the slots for the motifs of memories, traits and a free idea's images."""
-    details = [*list_single_details(motifs), *list_paired_details(motifs)]
-    return {"detail": details, "toast": details} | {
-        name: keep_best(create_filler(motif) for motif in motifs if motif.kind in kinds)
-        for name, kinds in SLOT_KINDS.items()
+    pairs = list_best_pairs(motifs)
+    pair_fillers = list(map(join_pair, pairs))
+    details = [*list_single_details(motifs), *pair_fillers]
+    habits = [create_filler(motif)._replace(text=motif.verb_phrase) for motif in motifs]
+    return {
+        "detail": details,
+        "toast": details,
+        "pair": pair_fillers,
+        "thing": [create_filler(first) for first, _ in pairs[:1]],
+        "other_thing": [create_second_filler(pair) for pair in pairs[:1]],
+        "episode": list_single_details(filter(names_episode, motifs)),
+        "trait": list_single_details(filter(names_trait, motifs)),
+        "habit": keep_best(habit for habit in habits if habit.text),
+    } | {name: list_fillers(motifs, *kinds) for name, kinds in SLOT_KINDS.items()}
+
+
+def build_wish_slots(motifs: Sequence[Motif]) -> dict[str, list[Filler]]:
+    return {
+        "wished": list_single_details(motifs),
+        "destination": list_fillers(motifs, MotifKind.PLACE),
     }
 
 
-def list_paired_details(motifs: Sequence[Motif]) -> list[Filler]:
-    """Return the best pairs, such as "Vegas and tacos". One of each pair is distinctive."""
-    things = {create_filler(motif): motif for motif in motifs if motif.kind not in UNPAIRED_KINDS}
-    best_fillers = keep_best(things)
-    pairs = (
-        join_fillers(first, second)
-        for first, second in combinations([item for item in things if item in best_fillers], 2)
-        if first.facts.isdisjoint(second.facts)
-        and (is_distinctive(things[first]) or is_distinctive(things[second]))
-    )
-    short_pairs = (pair for pair in pairs if count_syllables(pair.text) <= MAX_PAIR_SYLLABLES)
-    return keep_best(short_pairs)[:MAX_PAIR_COUNT]
+def names_episode(motif: Motif) -> bool:
+    """Return False for "peas" and "glitter", which name no single occasion."""
+    is_event = motif.kind in (*NAME_KINDS, MotifKind.SCENE, *SLOT_KINDS["moment"])
+    return not motif.is_trait and (is_event or motif.text.startswith(("the ", "your ", "our ")))
 
 
-def join_fillers(first: Filler, second: Filler) -> Filler:
-    cost = first.cost + second.cost + PAIR_COST
-    return Filler(f"{first.text} and {second.text}", cost, first.facts | second.facts)
+def names_trait(motif: Motif) -> bool:
+    """Return False for "the windshield" and "Leeds", which are only where a trait shows."""
+    is_incidental = motif.kind in NAME_KINDS or motif.text.startswith("the ")
+    return motif.is_trait and (motif.kind is MotifKind.HABIT or not is_incidental)
 
 
-def list_single_details(motifs: Sequence[Motif]) -> list[Filler]:
-    """Return the best of the motifs that recall their story without a second one."""
-    return keep_best(create_filler(motif) for motif in motifs if is_distinctive(motif))
+def is_detail(motif: Motif) -> bool:
+    return motif.salience >= MIN_SALIENCE and motif.kind not in KIND_BONUSES
 
 
-def is_distinctive(motif: Motif) -> bool:
-    """Return False for "the kitchen" and "hot sauce", and True for "the Lego castle"."""
-    if motif.kind in (MotifKind.FOOD, MotifKind.DRINK):
-        return motif.text.startswith("your ")
-    if motif.kind is MotifKind.MOMENT:
-        return count_syllables(motif.text) >= MIN_MOMENT_SYLLABLES
-    if motif.kind in COMMON_KINDS:
-        is_definite = motif.text.startswith(("the ", "your ", "our "))
-        return is_definite and len(list_content_words(motif.text)) > 1
-    return True
+def list_single_details(motifs: Iterable[Motif]) -> list[Filler]:
+    return keep_best(map(create_filler, filter(is_detail, motifs)))
+
+
+def list_fillers(motifs: Sequence[Motif], *kinds: MotifKind) -> list[Filler]:
+    return keep_best(create_filler(motif) for motif in motifs if motif.kind in kinds)
+
+
+def list_best_pairs(motifs: Sequence[Motif]) -> list[Pair]:
+    """Return the best pairs of short things, each in the order of the stories."""
+    things = [
+        motif
+        for motif in filter(is_detail, motifs)
+        if motif.kind not in ACTION_KINDS and count_syllables(motif.text) <= MAX_THING_SYLLABLES
+    ]
+    pairs = filter(can_be_paired, combinations(things, 2))
+    return sorted(pairs, key=lambda pair: join_pair(pair).cost)[:MAX_FILLER_COUNT]
+
+
+def can_be_paired(pair: Pair) -> bool:
+    first, second = pair
+    syllable_count = count_syllables(first.text) + count_syllables(second.text) + 1
+    return syllable_count <= MAX_PAIR_SYLLABLES and list_facts(first).isdisjoint(list_facts(second))
+
+
+def join_pair(pair: Pair) -> Filler:
+    first, second = create_filler(pair[0]), create_second_filler(pair)
+    text = f"{first.text} and {second.text}"
+    return Filler(text, first.cost + second.cost, first.facts | second.facts)
+
+
+def create_second_filler(pair: Pair) -> Filler:
+    first, second = pair
+    filler = create_filler(second)
+    return filler._replace(cost=filler.cost + SAME_STORY_COST * (first.is_trait == second.is_trait))
 
 
 def create_filler(motif: Motif) -> Filler:
-    bonus = MOTIF_BONUS + KIND_BONUSES.get(motif.kind, DEFAULT_KIND_BONUS)
-    return Filler(motif.text, -bonus, list_content_words(motif.text) - FRAMING_WORDS)
+    extra_syllable_count = max(count_syllables(motif.text) - MAX_THING_SYLLABLES, 0)
+    bonus = SALIENCE_BONUS * motif.salience + KIND_BONUSES.get(motif.kind, 0)
+    return Filler(motif.text, extra_syllable_count * EXTRA_SYLLABLE_COST - bonus, list_facts(motif))
+
+
+def list_facts(motif: Motif) -> frozenset[str]:
+    return list_content_words(motif.text) - FRAMING_WORDS
 
 
 def keep_best(fillers: Iterable[Filler]) -> list[Filler]:

@@ -4,8 +4,15 @@ import math
 import random
 from collections import Counter, defaultdict
 from collections.abc import Iterable
+from operator import itemgetter
 
-from keepsong.engine.lyrics.writing.assembly.candidates import Candidate, list_salient_words
+from keepsong.engine.lyrics.writing.assembly.candidates import (
+    Candidate,
+    Slots,
+    fill_slots,
+    list_salient_words,
+    list_slot_names,
+)
 from keepsong.engine.lyrics.writing.bank.phrases import Lines
 from keepsong.engine.lyrics.writing.prosody import LineEnding, find_line_ending
 
@@ -31,12 +38,40 @@ class PhrasePicker:
         self._used_words: Counter[str] = Counter()
 
     def pick_candidate(self, candidates: Iterable[Candidate]) -> Candidate:
-        best = min(candidates, key=lambda item: self.get_cost(item) + self._noise[item.template])
+        best = min(candidates, key=self._get_noisy_cost)
         self._used_templates.add(best.template)
         self._used_themes.update(filter(None, [best.theme]))
         self.record_facts(best.facts)
         self.record_lines(best.lines)
         return best
+
+    def pick_filled_candidate(self, unfilled: Iterable[Candidate], slots: Slots) -> Candidate:
+        """Pick among all the fillings of unfilled, but fill only the candidates that can win."""
+        shortlist: list[Candidate] = []
+        best_cost = math.inf
+        for min_cost, candidate in self._sort_by_min_cost(unfilled, slots):
+            if min_cost >= best_cost:
+                break
+            for filled in fill_slots(candidate, slots):
+                shortlist.append(filled)
+                best_cost = min(best_cost, self._get_noisy_cost(filled))
+        return self.pick_candidate(shortlist)
+
+    def _sort_by_min_cost(
+        self, unfilled: Iterable[Candidate], slots: Slots
+    ) -> list[tuple[float, Candidate]]:
+        """Return each of unfilled after a lower bound on its noisy cost with any fillers."""
+        slot_costs = {name: min(item.cost for item in slots[name]) for name in slots if slots[name]}
+        bounds = []
+        for item in unfilled:
+            filler_cost = sum(
+                slot_costs.get(name, math.inf) for name in list_slot_names(item.template)
+            )
+            bounds.append((item.cost + filler_cost + self._noise[item.template], item))
+        return sorted(bounds, key=itemgetter(0))
+
+    def _get_noisy_cost(self, candidate: Candidate) -> float:
+        return self.get_cost(candidate) + self._noise[candidate.template]
 
     def pick_lines(self, candidates: Iterable[Candidate]) -> Lines:
         return self.pick_candidate(candidates).lines

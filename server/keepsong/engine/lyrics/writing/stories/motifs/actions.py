@@ -2,8 +2,9 @@
 
 from collections.abc import Iterator, Sequence
 from dataclasses import replace
+from typing import NamedTuple
 
-from keepsong.engine.lyrics.writing.parsing.morphology import find_lemmas, inflect_verb, list_lemmas
+from keepsong.engine.lyrics.writing.parsing.morphology import find_lemmas, inflect_verb
 from keepsong.engine.lyrics.writing.parsing.syntax import find_subject, list_head_verbs
 from keepsong.engine.lyrics.writing.parsing.tokens import join_words
 from keepsong.engine.lyrics.writing.parsing.tree import Node
@@ -14,16 +15,19 @@ from keepsong.engine.lyrics.writing.stories.affirmation import (
 )
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
 from keepsong.engine.lyrics.writing.stories.motifs.model import Motif, MotifKind
-from keepsong.engine.lyrics.writing.stories.motifs.nouns import NOUN_LABELS, list_noun_motifs
-from keepsong.engine.lyrics.writing.stories.motifs.vocabulary import MOTIF_WORDS
+from keepsong.engine.lyrics.writing.stories.motifs.nouns import NOUN_LABELS
+from keepsong.engine.lyrics.writing.stories.motifs.salience import create_motif
+from keepsong.engine.lyrics.writing.stories.motifs.things import list_things
+from keepsong.engine.lyrics.writing.stories.motifs.vocabulary import MOTIF_WORDS, has_lemma
 from keepsong.engine.lyrics.writing.stories.tones import is_affirmative
 
+HABIT_OPENING = "the way you "
 BEST_SYLLABLES = 9
 MAX_SYLLABLES = 11
 # Words that refer to something outside the action.
 REFERRING_WORDS = frozenset(
     """it its them they their he him his she her there that this one mine yours same
-    too anyway also back even ,""".split()
+    too anyway also back even and ,""".split()
 )
 HABITUAL_WORDS = frozenset("always every each mornings nights whenever years".split())
 TIME_PREPOSITIONS = frozenset("after before during until till since".split())
@@ -35,23 +39,40 @@ HARMLESS_VERB_LISTS = ("harmless_verbs", "complete_verbs")
 JOINT_SUBJECTS = frozenset({"we", "you and I", "we both", "we all"})
 
 
-def find_action_motif(
+class Opening(NamedTuple):
+    """A motif up to and including its verb."""
+
+    text: str
+    kind: MotifKind
+
+
+def list_action_motifs(
     leaves: Sequence[Node], sung_words: Sequence[str], kind: StoryKind
-) -> Motif | None:
-    """Return the main action of a statement, if it is complete within MAX_SYLLABLES."""
-    verb = find_action_verb(leaves)
-    # The parser can take any word for a verb, such as the first of "a gentleman".
-    if verb is None or "VERB" not in find_lemmas(verb.key):
-        return None
-    opening = write_opening(verb, leaves, sung_words, kind)
-    if opening is None or (opening.kind is MotifKind.HABIT and has_sensitive_word(leaves)):
+) -> Iterator[Motif]:
+    """Yield each main action of a statement that is complete within MAX_SYLLABLES."""
+    for verb in list_action_verbs(leaves):
+        opening = write_opening(verb, leaves, sung_words, kind)
+        if opening and (motif := describe_action(opening, verb, leaves)):
+            yield motif
+
+
+def describe_action(opening: Opening, verb: Node, leaves: Sequence[Node]) -> Motif | None:
+    if opening.kind is MotifKind.HABIT and has_sensitive_word(leaves):
         return None
     index = leaves.index(verb)
     if leaves[index - 1].key == "never" and has_lemma(verb, "never_verbs"):
-        virtue = replace(opening, text=opening.text.replace(verb.text, f"never {verb.text}"))
+        virtue = opening._replace(text=opening.text.replace(verb.text, f"never {verb.text}"))
         return complete_motif(virtue, leaves[index:]) if opening.kind is MotifKind.HABIT else None
-    is_action = is_action_verb(verb, opening.kind)
-    return complete_motif(opening, list_affirmed_leaves(leaves)[index:]) if is_action else None
+    if not is_action_verb(verb, opening.kind):
+        return None
+    motif = complete_motif(opening, list_affirmed_leaves(leaves)[index:])
+    if motif and opening.text == HABIT_OPENING + verb.text and is_present_tense(verb):
+        return replace(motif, verb_phrase=motif.text.removeprefix(HABIT_OPENING))
+    return motif
+
+
+def is_present_tense(verb: Node) -> bool:
+    return verb.form != "past" and verb.text in find_lemmas(verb.key)["VERB"]
 
 
 def has_sensitive_word(leaves: Sequence[Node]) -> bool:
@@ -65,7 +86,7 @@ def is_action_verb(verb: Node, kind: MotifKind) -> bool:
     return not has_lemma(verb, "state_verbs")
 
 
-def complete_motif(opening: Motif, leaves: Sequence[Node]) -> Motif | None:
+def complete_motif(opening: Opening, leaves: Sequence[Node]) -> Motif | None:
     """Return opening with the words after its verb, which is the first of leaves."""
     is_virtue = "never" in opening.text.split() and is_affirmative(leaves[1:])
     texts = [
@@ -75,11 +96,7 @@ def complete_motif(opening: Motif, leaves: Sequence[Node]) -> Motif | None:
     ]
     counts = {text: count for text in texts if (count := count_syllables(text)) <= MAX_SYLLABLES}
     best_text = min(counts, key=lambda text: abs(counts[text] - BEST_SYLLABLES), default="")
-    return Motif(best_text, opening.kind) if best_text else None
-
-
-def has_lemma(verb: Node, list_name: str) -> bool:
-    return not list_lemmas(verb.word).isdisjoint(MOTIF_WORDS[list_name])
+    return create_motif(best_text, opening.kind) if best_text else None
 
 
 def list_phrases_from(leaf: Node) -> list[Node]:
@@ -87,43 +104,56 @@ def list_phrases_from(leaf: Node) -> list[Node]:
     return [node for node in leaf.list_ancestors() if node.start == leaf.start]
 
 
-def find_action_verb(leaves: Sequence[Node]) -> Node | None:
-    """Return the first segment's main verb, looking past "used to", "would" and "remember"."""
+def list_action_verbs(leaves: Sequence[Node]) -> list[Node]:
+    """Return the first segment's main verbs, looking past "used to", "would" and "remember"."""
     root = [leaves[0], *list_phrases_from(leaves[0])][-1]
     if root.label in ("Noun", "Embedded", "Subordinate"):  # As in "that time we got lost".
         is_framed = root.label != "Noun" or not {"time", "way"}.isdisjoint(root.keys[:3])
         clauses = (node for node in root.walk() if node.label == "Clause" and is_framed)
         root = next(clauses, root)
-    verb = next((item for item in list_head_verbs(root) if item in leaves), None)
-    if verb is None or verb.key not in ("used", "would", "remember"):
+    verbs = (skip_auxiliary(verb, leaves) for verb in list_head_verbs(root) if verb in leaves)
+    # The parser can take any word for a verb, such as the first of "a gentleman".
+    return [
+        verb for verb in verbs if verb and verb.label != "DO" and "VERB" in find_lemmas(verb.key)
+    ]
+
+
+def skip_auxiliary(verb: Node, leaves: Sequence[Node]) -> Node | None:
+    if verb.key not in ("used", "would", "remember"):
         return verb
     return next((leaf for leaf in leaves if leaf.start > verb.start and leaf.form), None)
 
 
 def write_opening(
     verb: Node, leaves: Sequence[Node], sung_words: Sequence[str], kind: StoryKind
-) -> Motif | None:
-    """Return the motif up to and including verb, or None if no form suits its subject and tense."""
+) -> Opening | None:
+    """Return None if no form suits the subject and tense of verb."""
     subject_phrase = find_subject(verb)
     supplied_subjects = (word for word in sung_words[:2] if word in ("you", "we"))
     subject = subject_phrase.text if subject_phrase else next(supplied_subjects, "")
     if verb.form == "ing":
         is_recalled = leaves[leaves.index(verb) - 1].key == "remember"
         is_scene = (is_recalled or not subject_phrase) and kind is not StoryKind.TRAIT
-        return Motif(verb.text, MotifKind.ACTIVITY) if is_scene else None
+        return Opening(verb.text, MotifKind.ACTIVITY) if is_scene else None
     if subject in JOINT_SUBJECTS:
-        gerund = inflect_verb(verb.key, verb.form, "ing")
-        return Motif(gerund, MotifKind.ACTIVITY) if gerund != verb.key else None
+        gerund = write_gerund(verb)
+        return Opening(gerund, MotifKind.ACTIVITY) if gerund != verb.key else None
     if subject != "you":
         return None
     if any(leaf.key in ("used", "would") for leaf in leaves[: leaves.index(verb)]):
-        return Motif(f"the way you'd {verb.text}", MotifKind.HABIT)
+        return Opening(f"the way you'd {verb.text}", MotifKind.HABIT)
     is_habitual = not HABITUAL_WORDS.isdisjoint(leaf.key for leaf in leaves)
     is_kindness = is_habitual and any(leaf.text in SINGER_WORDS for leaf in leaves)
     if (kind is StoryKind.MEMORY or (kind.is_idea and verb.form == "past")) and not is_kindness:
         is_single = verb.form == "past" and not is_habitual
-        return Motif(f"the time you {verb.text}", MotifKind.MOMENT) if is_single else None
-    return Motif(f"the way you {verb.text}", MotifKind.HABIT)
+        return Opening(f"the time you {verb.text}", MotifKind.MOMENT) if is_single else None
+    return Opening(HABIT_OPENING + verb.text, MotifKind.HABIT)
+
+
+def write_gerund(verb: Node) -> str:
+    """Prefer the past reading of verb: "we found" is of "find", and not of "found"."""
+    gerund = inflect_verb(verb.key, "past", "ing")
+    return gerund if gerund != verb.key else inflect_verb(verb.key, verb.form, "ing")
 
 
 def list_complete_actions(leaves: Sequence[Node]) -> Iterator[Sequence[Node]]:
@@ -147,7 +177,7 @@ def starts_optional_part(leaf: Node, action: Sequence[Node]) -> bool:
     labels = {node.label for node in phrases}
     if "Joint" in labels:
         return phrases[-1].parent in verb.list_ancestors()
-    is_complete = not has_lemma(verb, "placing_verbs") and any(list_noun_motifs(action))
+    is_complete = not has_lemma(verb, "placing_verbs") and any(list_things(action))
     is_place = leaf.key in PLACE_PREPOSITIONS and is_complete
     is_optional_phrase = "Prepositional" in labels and (is_place or leaf.key in TIME_PREPOSITIONS)
     return is_optional_phrase or ("Adjunct" in labels and bool(labels & OPTIONAL_LABELS))
@@ -172,4 +202,4 @@ def is_welcome(action: Sequence[Node], kind: MotifKind) -> bool:
     if kind is MotifKind.HABIT and any(has_lemma(verb, name) for name in HARMLESS_VERB_LISTS):
         return True
     is_favor = has_lemma(verb, "favor_verbs") and other_leaves[0].text in SINGER_WORDS
-    return is_favor or has_lemma(verb, "activity_verbs") or any(list_noun_motifs(action))
+    return is_favor or has_lemma(verb, "activity_verbs") or any(list_things(action))

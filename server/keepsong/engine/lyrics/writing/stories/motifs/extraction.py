@@ -1,13 +1,21 @@
 """The motifs of one statement."""
 
 from collections.abc import Sequence
+from dataclasses import replace
 
 from keepsong.engine.lyrics.writing.parsing.tree import Node
-from keepsong.engine.lyrics.writing.stories.affirmation import has_blocker, list_affirmed_leaves
+from keepsong.engine.lyrics.writing.stories.affirmation import has_blocker
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
-from keepsong.engine.lyrics.writing.stories.motifs.actions import find_action_motif
+from keepsong.engine.lyrics.writing.stories.motifs.actions import list_action_motifs
+from keepsong.engine.lyrics.writing.stories.motifs.determiners import is_made_by_recipient
+from keepsong.engine.lyrics.writing.stories.motifs.goals import is_goal
 from keepsong.engine.lyrics.writing.stories.motifs.model import Motif, MotifKind
-from keepsong.engine.lyrics.writing.stories.motifs.nouns import list_noun_motifs
+from keepsong.engine.lyrics.writing.stories.motifs.nouns import ADDED_DETERMINER_PATTERN
+from keepsong.engine.lyrics.writing.stories.motifs.sayings import list_quoted_motifs
+from keepsong.engine.lyrics.writing.stories.motifs.scope import list_welcome_parts
+from keepsong.engine.lyrics.writing.stories.motifs.things import list_things
+
+OWNED_KINDS = frozenset({MotifKind.FOOD, MotifKind.DRINK, MotifKind.NATURE, MotifKind.OBJECT})
 
 
 def find_motifs(
@@ -16,8 +24,22 @@ def find_motifs(
     """Return what a song can safely repeat from the rewritten leaves of a statement."""
     if has_blocker(leaves):
         return ()
-    nouns = list(list_noun_motifs(list_affirmed_leaves(leaves)))
+    things = [thing for part in list_welcome_parts(leaves) for thing in list_things(part)]
     if kind is StoryKind.WISH:
-        return tuple(motif for motif in nouns if motif.kind is not MotifKind.FEATURE)
-    motifs = (*nouns, find_action_motif(leaves, sung_words, kind))
-    return tuple(motif for motif in motifs if motif and motif.kind is not MotifKind.GOAL)
+        return tuple(motif for head, motif in things if is_goal(head, motif))
+    is_trait = kind is StoryKind.TRAIT
+    motifs = (
+        *(attribute_thing(head, motif) if is_trait else motif for head, motif in things),
+        *list_action_motifs(leaves, sung_words, kind),
+        *list_quoted_motifs(sung_words, kind),
+    )
+    return tuple(
+        replace(item, is_trait=is_trait) for item in motifs if item.kind is not MotifKind.GOAL
+    )
+
+
+def attribute_thing(head: Node, motif: Motif) -> Motif:
+    """Return "your tomatoes" for the traits "grows tomatoes" and "tomatoes"."""
+    if motif.kind in OWNED_KINDS and is_made_by_recipient(head.find_ancestor("Noun") or head):
+        return replace(motif, text=f"your {ADDED_DETERMINER_PATTERN.sub('', motif.text)}")
+    return motif

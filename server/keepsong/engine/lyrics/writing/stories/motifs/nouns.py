@@ -1,159 +1,140 @@
-"""Motifs that name one thing, such as "your jollof" and "Lisbon"."""
+"""Motifs that are common nouns, such as "your jollof" and "the bread van"."""
 
 import re
-from collections.abc import Iterator, Sequence
+from collections.abc import Sequence
 
-from keepsong.engine.lyrics.writing.parsing.morphology import find_lemmas, is_mass_noun, list_lemmas
-from keepsong.engine.lyrics.writing.parsing.syntax import find_subject
+from keepsong.engine.lyrics.writing.parsing.morphology import find_lemmas, list_plurals
 from keepsong.engine.lyrics.writing.parsing.tree import Node
-from keepsong.engine.lyrics.writing.parsing.vocabulary import FUNCTION_WORDS, PROPER_NOUNS
+from keepsong.engine.lyrics.writing.parsing.vocabulary import FUNCTION_WORDS
+from keepsong.engine.lyrics.writing.prosody import count_syllables
+from keepsong.engine.lyrics.writing.stories.motifs.determiners import (
+    SERVED_KINDS,
+    choose_determiner,
+    is_recipients_own,
+)
 from keepsong.engine.lyrics.writing.stories.motifs.model import Motif, MotifKind
-from keepsong.engine.lyrics.writing.stories.motifs.vocabulary import MOTIF_WORDS, NOUN_KINDS
+from keepsong.engine.lyrics.writing.stories.motifs.roles import (
+    follows_listed_word,
+    is_figurative,
+    list_preceding_keys,
+    measure_prominence,
+)
+from keepsong.engine.lyrics.writing.stories.motifs.salience import create_motif
+from keepsong.engine.lyrics.writing.stories.motifs.vocabulary import (
+    GENERIC_NOUN_KINDS,
+    MOTIF_NOUNS,
+    MOTIF_WORDS,
+    NOUN_KINDS,
+    find_entry,
+)
 from keepsong.engine.lyrics.writing.stories.repairs import is_superlative
-from keepsong.engine.lyrics.writing.stories.vocabulary import list_terms
 
-MAX_WORD_COUNT = 3
-MAX_SETTING_LENGTH = 3
-SCENE_PREPOSITIONS = frozenset({"in", "on", "at", "by", "under", "over", "along"})
-SETTING_DETERMINERS = frozenset({"the", "a", "my", "your", "our"})
+MAX_WORD_COUNT = 4
+MAX_SYLLABLES = 6
 NOUN_LABELS = ("NOUN", "MASS", "NAME")
 NOMINAL_LABELS = ("Nominal", "Mass")
-KEPT_DETERMINERS = frozenset({"your", "our"})
-DEFINITE_DETERMINERS = frozenset("a an the that this those these my".split())
 # A frame can put one before a word.
-ADDED_DETERMINER_PATTERN = re.compile(r"^(.* )?(an?|and|the|your|our|my) ")
-COMPARISONS = frozenset({"like", "as", "than"})
-UNCOUNTED_KINDS = frozenset({MotifKind.FOOD, MotifKind.DRINK, MotifKind.PASTIME})
+ADDED_DETERMINER_PATTERN = re.compile(r"^((an?|and|the|your|our|my) )+")
+UNCOUNTED_KINDS = SERVED_KINDS | {MotifKind.PASTIME, MotifKind.STUDY}
+UNSUITABLE_WORDS = FUNCTION_WORDS - {"little"} | MOTIF_WORDS["unwelcome_modifiers"]
 
 
-def list_noun_motifs(leaves: Sequence[Node]) -> Iterator[Motif]:
-    for index, leaf in enumerate(leaves):
-        if not leaf.text or leaf.find_role("Modifier"):
-            continue
-        is_name = leaf.label == "NAME" and not leaf.text.islower()
-        if is_name and (motif := describe_name(leaf, leaves[:index])):
-            yield motif
-        is_noun = leaf.label in NOUN_LABELS and not (is_name or starts_compound(leaves[index:]))
-        if is_noun and (motif := describe_noun(leaf, leaves[:index])):
-            yield motif
-            yield from list_scenes(motif, leaves[index + 1 :])
-
-
-def starts_compound(leaves: Sequence[Node]) -> bool:
-    """Return True for "porch light", whose second noun the parser can take for something else."""
-    following_keys = [leaf.key for leaf in leaves[1:2] if leaf.label != "TIME"]
-    is_object = not leaves[0].find_ancestor("Subject")
-    return is_object and any(
-        key.isalpha()
-        and key not in FUNCTION_WORDS
-        and not key.endswith("ing")
-        and ("NOUN" in find_lemmas(key) or not find_lemmas(key))
-        for key in following_keys
-    )
-
-
-def list_scenes(motif: Motif, following_leaves: Sequence[Node]) -> Iterator[Motif]:
-    """Yield motif with the setting that follows it, as in "chips on the beach"."""
-    if not following_leaves or following_leaves[0].key not in SCENE_PREPOSITIONS:
-        return
-    for index, leaf in enumerate(following_leaves[: MAX_SETTING_LENGTH + 1]):
-        if leaf.label not in NOUN_LABELS or leaf.find_role("Modifier"):
-            continue
-        setting = [item.text for item in following_leaves[: index + 1]]
-        is_spot = any(NOUN_KINDS.get(lemma) is MotifKind.SPOT for lemma in list_lemmas(leaf.word))
-        is_listed = is_spot or list_lemmas(leaf.word) & MOTIF_WORDS["scene_nouns"]
-        next_labels = {item.label for item in following_leaves[index + 1 : index + 2]}
-        is_complete = next_labels.isdisjoint({"OF", "GENITIVE", *NOUN_LABELS})
-        is_clear = FUNCTION_WORDS.intersection(setting[1:]) <= SETTING_DETERMINERS
-        if (is_listed or leaf.text in PROPER_NOUNS["places"]) and is_complete and is_clear:
-            yield Motif(" ".join([motif.text, *setting]), MotifKind.SCENE)
-        return
-
-
-def describe_name(leaf: Node, previous_leaves: Sequence[Node]) -> Motif | None:
-    phrase = leaf.find_ancestor("Noun")
-    if not phrase or phrase.start != leaf.start or phrase.children[-1].label != "Name":
-        return None
-    previous_keys = [item.key for item in previous_leaves]
-    is_marked = not previous_keys or list_lemmas(previous_keys[-1]) & MOTIF_WORDS["place_markers"]
-    if phrase.find_ancestor("Owner"):
-        return None
-    if phrase.text in PROPER_NOUNS["places"] and is_marked:
-        return Motif(phrase.text, MotifKind.PLACE)
-    verbs = previous_keys[-2:-1] if previous_keys[-2:] == ["listen", "to"] else previous_keys[-1:]
-    is_title = list_terms(verbs) & MOTIF_WORDS["title_verbs"]
-    return Motif(phrase.text, MotifKind.TITLE) if is_title else None
-
-
-def describe_noun(head: Node, previous_leaves: Sequence[Node]) -> Motif | None:
-    nominal = head
-    while nominal.parent and nominal.parent.label in NOMINAL_LABELS:
-        nominal = nominal.parent
-    kind = find_noun_kind(nominal)
+def describe_noun(head: Node) -> Motif | None:
+    nominal = find_nominal(head)
     phrase = nominal.find_ancestor("Noun") or nominal
-    if kind is None or phrase.find_ancestor("Owner"):
+    leaves = list_lasting_leaves(nominal)
+    kind = find_noun_kind(leaves, phrase)
+    words = shorten_nominal(leaves)
+    if kind is None or not words or phrase.find_ancestor("Owner") or is_figurative(phrase):
         return None
-    preceding_leaves = [leaf for leaf in previous_leaves if leaf.start < phrase.start]
-    words = list_lasting_words(nominal)
-    if not words or is_figurative(phrase, preceding_leaves):
-        return None
-    typed = " ".join(leaf.text for leaf in phrase.leaves if leaf.start < nominal.start).lower()
-    is_counted = head.symbol == "NOUN.s" and not is_mass_noun(head.key)
-    is_named = words[0].istitle()  # As in "Brighton pier".
-    determiner = choose_determiner(
-        typed, is_counted and kind not in UNCOUNTED_KINDS and not is_named
-    )
-    if is_recipients_own(phrase, kind, preceding_leaves) and typed != "my":
+    is_counted = head.form != "p" and not is_uncounted(words)
+    is_named = words[0].istitle() and kind is MotifKind.SPOT  # As in "Brighton pier".
+    needs_article = is_counted and kind not in UNCOUNTED_KINDS and not is_named
+    determiner = choose_determiner(phrase, nominal, needs_article)
+    if is_recipients_own(phrase, kind) and determiner is not None:
         determiner = "your"
+    elif is_counted and list_preceding_keys(nominal, 1) == ["every"]:
+        determiner, words = "", [*words[:-1], list_plurals(head.key)[0]]
     if determiner is None or (kind is MotifKind.FEATURE and determiner != "your"):
         return None
-    return Motif(" ".join([determiner, *words]).strip(), kind)
+    return create_motif(" ".join([determiner, *words]).strip(), kind, measure_prominence(phrase))
 
 
-def find_noun_kind(nominal: Node) -> MotifKind | None:
-    """Return the kind of the compound that ends nominal, or else that of its head."""
-    *modifiers, head = nominal.keys
-    lemmas = sorted(list_lemmas(head))
-    compounds = [f"{modifier} {lemma}" for modifier in modifiers[-1:] for lemma in lemmas]
-    return next(filter(None, map(NOUN_KINDS.get, (*compounds, *lemmas))), None)
+def is_uncounted(words: Sequence[str]) -> bool:
+    """A word that the lexicon lacks, such as "ladoos", can be a plural whatever its parse."""
+    head = words[-1].lower()
+    is_plural = head.endswith("s") and head.removesuffix("s") in NOUN_KINDS
+    return is_plural or not MOTIF_NOUNS["uncounted"].isdisjoint([head, find_entry(words)])
 
 
-def list_lasting_words(nominal: Node) -> list[str]:
-    """Return the words of nominal that are clear away from the story, or [] if it is unsuitable."""
-    words = [
-        ADDED_DETERMINER_PATTERN.sub("", leaf.text)
-        for leaf in nominal.leaves
+def find_nominal(head: Node) -> Node:
+    """Return the phrase of head and its modifiers."""
+    nominal = head.find_role("Nominal") or head
+    while nominal.parent and nominal.parent.label in NOMINAL_LABELS:
+        nominal = nominal.parent
+    return nominal
+
+
+def list_lasting_leaves(nominal: Node) -> list[Node]:
+    """Return the leaves of nominal without modifiers such as "best", which need their story."""
+    modifiers, entry = split_entry(nominal.leaves)
+    # A plural is no modifier: the parser has joined two phrases, as in "makes the kids pancakes".
+    plural_ends = [
+        leaf.end for leaf in modifiers if leaf.symbol == "NOUN.p" and leaf.text.islower()
+    ]
+    return [
+        leaf
+        for leaf in modifiers
         if leaf.text
+        and leaf.start >= max(plural_ends, default=0)
+        and leaf.label != "NUMBER"
         and not is_superlative(leaf.key)
         and leaf.key not in MOTIF_WORDS["dropped_modifiers"]
-    ]
-    unsuitable_words = FUNCTION_WORDS - {"little"} | MOTIF_WORDS["unwelcome_modifiers"] | {","}
-    is_suitable = len(words) <= MAX_WORD_COUNT and unsuitable_words.isdisjoint(words)
-    return words if is_suitable else []
+    ] + entry
 
 
-def is_figurative(phrase: Node, preceding_leaves: Sequence[Node]) -> bool:
-    """Return True for "is a peach" and "eats like a horse", but not for "smells like lavender"."""
-    keys = [leaf.key for leaf in preceding_leaves[-2:]]
-    is_comparison = COMPARISONS.intersection(keys[-1:]) and "smell" not in list_terms(keys)
-    return bool(is_comparison or phrase.find_role("Predicate"))
+def split_entry(leaves: Sequence[Node]) -> tuple[list[Node], list[Node]]:
+    """Return the modifiers, and the leaves of the head or of the listed compound."""
+    entry = find_entry([leaf.key for leaf in leaves])
+    index = len(leaves) - 1 - max(entry.count(" ") - leaves[-1].key.count(" "), 0)
+    return list(leaves[:index]), list(leaves[index:])
 
 
-def choose_determiner(typed_determiner: str, needs_article: bool) -> str | None:
-    """Return None if typed_determiner, such as "every" or "Dad's", has no safe replacement."""
-    if typed_determiner in KEPT_DETERMINERS:
-        return typed_determiner
-    if typed_determiner in DEFINITE_DETERMINERS or (needs_article and not typed_determiner):
-        return "the"
-    return "" if typed_determiner in ("", "some", "more") else None
+def shorten_nominal(leaves: Sequence[Node]) -> list[str]:
+    """Return the words of leaves that fit a line, or [] if a modifier is unsuitable."""
+    modifiers, entry = split_entry(leaves)
+    if not UNSUITABLE_WORDS.isdisjoint(leaf.key for leaf in modifiers):
+        return []
+    # Only an adjective can be dropped on its own: "9 minute voice notes" are not "minute notes".
+    nouns = [leaf for leaf in modifiers if leaf.label != "ADJECTIVE" or leaf is not modifiers[0]]
+    for kept_modifiers in (modifiers, nouns, []):
+        words = [ADDED_DETERMINER_PATTERN.sub("", leaf.text) for leaf in (*kept_modifiers, *entry)]
+        if len(words) <= MAX_WORD_COUNT and count_syllables(" ".join(words)) <= MAX_SYLLABLES:
+            return words if kept_modifiers or not modifiers or find_entry(words) else []
+    return []
 
 
-def is_recipients_own(phrase: Node, kind: MotifKind, preceding_leaves: Sequence[Node]) -> bool:
-    """Return True for "makes the best jollof", "has a big laugh" and the fragment "big laugh"."""
-    subject = find_subject(phrase)
-    if (subject and subject.text != "you") or phrase.find_child("Owner"):
+def find_noun_kind(leaves: Sequence[Node], phrase: Node) -> MotifKind | None:
+    keys = [leaf.key for leaf in leaves]
+    kind = NOUN_KINDS.get(find_entry(keys))
+    if kind in (None, MotifKind.GOAL) and any(map(is_specific_modifier, leaves[:-1])):
+        kind = GENERIC_NOUN_KINDS.get(find_entry(keys, GENERIC_NOUN_KINDS), kind)
+    return kind or (MotifKind.FOOD if is_food_in_context(keys, phrase) else None)
+
+
+def is_specific_modifier(leaf: Node) -> bool:
+    is_listed = leaf.key in NOUN_KINDS or leaf.key in MOTIF_WORDS["vivid_modifiers"]
+    is_noun = leaf.label in NOUN_LABELS and "ADJ" not in find_lemmas(leaf.key)
+    return is_listed or is_noun or leaf.form == "ing"
+
+
+def is_food_in_context(keys: Sequence[str], phrase: Node) -> bool:
+    """Return True for "grills ribs" and "BBQ ribs", and for an unknown word after "cooks"."""
+    *modifiers, head = keys
+    is_ambiguous = head.removesuffix("s") in MOTIF_NOUNS["ambiguous_foods"]
+    if not is_ambiguous and (find_lemmas(head) or not head.isalpha()):
         return False
-    is_made = list_terms(leaf.word for leaf in preceding_leaves[-1:]) & MOTIF_WORDS["making_verbs"]
-    if kind is MotifKind.FEATURE:
-        return bool(is_made) or not phrase.find_ancestor("Verb", "Prepositional", "Clause")
-    return bool(is_made) and "last" not in phrase.keys and any(map(is_superlative, phrase.keys))
+    has_food_modifier = any(NOUN_KINDS.get(key) is MotifKind.FOOD for key in modifiers)
+    is_specialty = is_recipients_own(phrase, MotifKind.FOOD) and phrase.find_ancestor("Verb")
+    is_cooked = is_specialty or follows_listed_word(phrase, "food_verbs")
+    return bool(is_cooked or (is_ambiguous and has_food_modifier))

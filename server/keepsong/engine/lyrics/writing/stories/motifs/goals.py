@@ -1,0 +1,27 @@
+"""The things of a wish that it looks forward to."""
+
+from keepsong.engine.lyrics.writing.parsing.tree import Node
+from keepsong.engine.lyrics.writing.stories.motifs.model import Motif, MotifKind
+from keepsong.engine.lyrics.writing.stories.motifs.roles import list_preceding_keys
+from keepsong.engine.lyrics.writing.stories.motifs.vocabulary import has_lemma
+
+DEPARTURE_WORDS = frozenset("about after away before from off out past than until".split())
+DESTINATION_KINDS = frozenset({MotifKind.PLACE, MotifKind.SPOT, MotifKind.EVENT})
+DESTINATION_PREPOSITIONS = frozenset("around at by in on to".split())
+
+
+def is_goal(head: Node, motif: Motif) -> bool:
+    """Return True for "gets to Alaska" and "more chai", but not for "comes home from Dubai"."""
+    phrase = head.find_ancestor("Noun") or head
+    ancestors = phrase.list_ancestors()
+    prepositions = {node.keys[0] for node in ancestors if node.label == "Prepositional"}
+    is_aside = prepositions & DEPARTURE_WORDS or phrase.find_ancestor("Subordinate", "Relative")
+    if motif.kind is MotifKind.FEATURE or is_aside:
+        return False
+    if phrase.find_ancestor("Subject"):  # "Your bakery opens", unlike "the heron leaves".
+        return motif.text.startswith(("your ", "our "))
+    verb_phrase = phrase.find_ancestor("Verb")
+    if verb_phrase is None or has_lemma(verb_phrase.leaves[0], "goal_verbs"):
+        return True
+    is_destination = not DESTINATION_PREPOSITIONS.isdisjoint(list_preceding_keys(phrase, 1))
+    return is_destination and motif.kind in DESTINATION_KINDS

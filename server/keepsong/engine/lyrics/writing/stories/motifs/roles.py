@@ -1,0 +1,48 @@
+"""The part that a noun phrase has in its sentence."""
+
+from keepsong.engine.lyrics.writing.parsing.syntax import find_subject
+from keepsong.engine.lyrics.writing.parsing.tree import Node
+from keepsong.engine.lyrics.writing.stories.motifs.vocabulary import MOTIF_WORDS
+from keepsong.engine.lyrics.writing.stories.vocabulary import list_terms
+
+COMPARISONS = frozenset({"like", "as", "than"})
+SETTING_PREPOSITIONS = frozenset(
+    "at behind by down from in inside into near off on onto outside through to under".split()
+)
+SETTING_PROMINENCE = -0.2
+SUBORDINATE_PROMINENCE = -0.3
+THIRD_PARTY_PROMINENCE = -0.2
+SINGERS_OWN_PROMINENCE = -0.2
+
+
+def list_preceding_keys(phrase: Node, count: int) -> list[str]:
+    """Return up to count lowercase words of the same segment that come just before phrase."""
+    return [leaf.key for leaf in phrase.find_root().leaves if leaf.start < phrase.start][-count:]
+
+
+def follows_listed_word(phrase: Node, list_name: str, distance: int = 1) -> bool:
+    return not list_terms(list_preceding_keys(phrase, distance)).isdisjoint(MOTIF_WORDS[list_name])
+
+
+def is_figurative(phrase: Node) -> bool:
+    """Return True for "is a peach" and "eats like a horse", but not for "smells like lavender"."""
+    for node in (phrase, *phrase.list_ancestors()):
+        keys = list_preceding_keys(node, 2)
+        if COMPARISONS.intersection(keys[-1:]) and node.parent and node.parent.label != "Verb":
+            return "smell" not in list_terms(keys)
+    subject = find_subject(phrase)
+    is_favorite = subject and not {"favorite", "favourite"}.isdisjoint(subject.keys)
+    return bool(phrase.find_role("Predicate")) and not is_favorite
+
+
+def measure_prominence(phrase: Node) -> float:
+    """Return 0 for what a statement is about, and less for its setting or an aside."""
+    subject = find_subject(phrase)
+    subordinate = phrase.find_ancestor("Subordinate", "Relative")
+    is_setting = not SETTING_PREPOSITIONS.isdisjoint(list_preceding_keys(phrase, 1))
+    return (
+        SINGERS_OWN_PROMINENCE * (phrase.leaves[0].text == "my")
+        + SETTING_PROMINENCE * is_setting
+        + SUBORDINATE_PROMINENCE * bool(subordinate and subordinate.parent)
+        + THIRD_PARTY_PROMINENCE * bool(subject and subject.text not in ("you", "we", "you and I"))
+    )
