@@ -3,7 +3,7 @@
 # Sample fillers, by the names of the slots that take them.
 SLOT_TEXTS = {
     # From the request.
-    "name": ("Al", "Anna", "Tom and Ann"),
+    "name": ("Al", "Anna", "Tom and Ann", "Grandma and Grandpa"),
     "relation": ("sister",),
     "a_relation": ("a sister",),
     "month": ("April",),
@@ -11,7 +11,7 @@ SLOT_TEXTS = {
     "age years": ("40",),
     # From motifs.
     "detail toast": ("Rome and waffles", "the way you sing to cats"),
-    "quality moment": ("the way you hum songs",),
+    "quality": ("the way you hum songs",),
     "place title destination": ("Lisbon", "Argentina"),
     "pair": ("Rome and waffles", "the bread van and tacos"),
     "thing other_thing episode trait food wished": ("the tractor",),

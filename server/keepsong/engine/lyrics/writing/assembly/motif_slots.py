@@ -34,7 +34,6 @@ ACTION_KINDS = frozenset({MotifKind.ACTIVITY, MotifKind.MOMENT, MotifKind.HABIT}
 NAME_KINDS = frozenset({MotifKind.PLACE, MotifKind.TITLE, MotifKind.NAME})
 SLOT_KINDS = {
     "quality": {MotifKind.HABIT, MotifKind.FEATURE},
-    "moment": {MotifKind.ACTIVITY, MotifKind.MOMENT},
     "place": {MotifKind.PLACE},
     "title": {MotifKind.TITLE},
     "food": {MotifKind.FOOD},
@@ -109,7 +108,7 @@ def build_wish_slots(motifs: Sequence[Motif]) -> dict[str, list[Filler]]:
 
 def names_episode(motif: Motif) -> bool:
     """Return False for "peas" and "glitter", which name no single occasion."""
-    is_event = motif.kind in (*NAME_KINDS, MotifKind.SCENE, *SLOT_KINDS["moment"])
+    is_event = motif.kind in (*NAME_KINDS, MotifKind.SCENE, *ACTION_KINDS)
     return not motif.is_trait and (is_event or motif.text.startswith(("the ", "your ", "our ")))
 
 
