@@ -37,7 +37,11 @@ from keepsong.engine.safety.screening import find_violation
 from tests.engine.lyrics.writing.bank_vocabulary import OTHER_TAGS, SLOT_TEXTS
 
 COLLECTIONS = list_collections()
-RHYMED_COLLECTIONS = [name for name in COLLECTIONS if re.search("people|ideas|topics", name)]
+RHYMED_COLLECTIONS = [
+    name
+    for name in COLLECTIONS
+    if re.search("people|ideas|topics|gentle/(?!intros|lead_ins|one_line|two_lines)", name)
+]
 SLOTS = {
     name: [Filler(text) for text in texts]
     for names, texts in SLOT_TEXTS.items()

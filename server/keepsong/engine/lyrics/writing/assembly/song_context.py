@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 
+from keepsong.engine.lyrics.writing.assembly.avoided_themes import find_avoided_themes
 from keepsong.engine.lyrics.writing.assembly.candidates import Filler, Slots
 from keepsong.engine.lyrics.writing.assembly.idea_slots import build_idea_slots
 from keepsong.engine.lyrics.writing.assembly.motif_slots import (
@@ -21,6 +22,7 @@ from keepsong.engine.lyrics.writing.prosody import count_syllables
 from keepsong.engine.lyrics.writing.stories.model import Story, StoryKind
 from keepsong.engine.lyrics.writing.stories.purposes import find_purpose
 from keepsong.engine.lyrics.writing.stories.recipient import Recipient
+from keepsong.engine.lyrics.writing.stories.sensitivity import find_sensitivity_tags
 from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE
 from keepsong.engine.options import Mood, Occasion
 from keepsong.engine.request import SongRequest
@@ -29,9 +31,8 @@ MAX_SHORT_NAME_SYLLABLES = 6
 MAX_CHILD_AGE = 12
 FACT_BONUSES = {"relation": 0.2, "date": 1.6, "count": 2.6}
 DEFAULT_ADDRESS = "my dear"
-# The other occasions tell of a person's traits in the past tense.
-PRESENT_OCCASIONS = frozenset({Occasion.BIRTHDAY, Occasion.ANNIVERSARY, Occasion.JUST_BECAUSE})
 LIGHT_MOODS = frozenset({Mood.PLAYFUL, Mood.JOYFUL})  # Their jokes suit no song with a hardship.
+GENTLE_COLLECTION_NAMES = {"memory": "one_line", "trait": "one_line", "wish": "one_line"}
 
 
 @dataclass(frozen=True)
@@ -50,6 +51,13 @@ class SongContext:
         """The directory of the phrase bank that has this song's sections."""
         return "ideas" if self.is_idea else "people"
 
+    def resolve_collection(self, collection: str) -> str:
+        """Return the collection that replaces collection in a gentle song. It may be empty."""
+        directory, _, name = collection.partition("/")
+        if "gentle" not in self.tags or directory == "endings":  # A lead-in selects its endings.
+            return collection
+        return f"gentle/{GENTLE_COLLECTION_NAMES.get(name, name)}"
+
 
 def build_song_context(
     request: SongRequest, recipient: Recipient, stories: Sequence[Story]
@@ -64,14 +72,13 @@ def build_song_context(
     }
     flags = {
         "couple": recipient.is_plural,
-        "infant": recipient.has_died and is_infant(request),
-        "troubled": request.occasion in PRESENT_OCCASIONS and has_present_hardship(stories),
         "young": any(int(age.text) <= MAX_CHILD_AGE for age in slots.get("age", ())),
     }
     tags = {choose_bond_tag(request, recipient), *(tag for tag in flags if flags[tag])}
+    tags |= list_gentle_tags(request, recipient)
     wish_motifs = [] if recipient.has_died else list_motifs(stories, StoryKind.WISH)
     motifs = list_motifs(stories, StoryKind.MEMORY, StoryKind.TRAIT)
-    if not recipient.has_died and has_present_hardship(stories):
+    if "gentle" in tags:
         motifs = remove_habits(motifs)
     motif_slots = {
         **build_motif_slots(motifs),
@@ -109,8 +116,16 @@ def list_common_tags(request: SongRequest, name: str, stories: Sequence[Story]) 
         "helped": any({"hardship", "support"} <= tones for tones in tone_sets),
     }
     tags = {request.occasion, *find_circumstances(request), *(tag for tag in flags if flags[tag])}
+    tags |= find_avoided_themes(request.stories)
     is_mood_unsuitable = flags["solemn"] and request.mood in LIGHT_MOODS
     return frozenset(tags if is_mood_unsuitable else {*tags, request.mood})
+
+
+def list_gentle_tags(request: SongRequest, recipient: Recipient) -> frozenset[str]:
+    if not recipient.has_died:
+        return find_sensitivity_tags(request, recipient)
+    # The other memorial lines assume habits, deeds and years.
+    return frozenset({"gentle"} if is_infant(request) else ())
 
 
 def has_present_hardship(stories: Sequence[Story]) -> bool:

@@ -27,8 +27,6 @@ class StanzaPhrases:
         self._kind = statements[-1].kind
         self._answer_collection = f"answers/{self._kind.answer_kind}"
         self.tags = list_stanza_tags(statements)
-        if self._kind is StoryKind.WISH and "troubled" in catalog.context.tags:
-            self.tags = self.tags - {"pleasant"} | {"hardship"}
 
     @cached_property
     def topic_phrases(self) -> list[Candidate]:

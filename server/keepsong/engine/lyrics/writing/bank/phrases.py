@@ -28,7 +28,10 @@ TENSE_PATTERN = re.compile(r"\{(.+?)\|(.+?)\}")
 SLOT_PATTERN = re.compile(r"<(\w+)>")
 KIND_TAGS = frozenset({"memory", "trait", "wish", "mention", "idea", "subject", "images", "ending"})
 # Tags of circumstances whose few lines must win over the many general ones.
-RARE_TAGS = frozenset({"apology", "infant", "helped", "support", "troubled"})
+RARE_TAGS = frozenset(
+    """absent apology baby_loss bereaved caregiving distressed estranged heartbroken helped ill
+    memory_loss recovering setback support terminal troubled""".split()
+)
 RARE_TAG_WEIGHT = 4
 EXCLUSIONS = load_table(DATA_DIRECTORY / "exclusions.toml")
 

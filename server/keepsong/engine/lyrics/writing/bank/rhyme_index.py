@@ -41,7 +41,7 @@ def index_by_rhyme(collection: str, is_past: bool) -> Mapping[RhymeClass, Sequen
 
 def build_rhyme_indexes() -> None:
     for collection, is_past in product(list_collections(), (False, True)):
-        if collection.startswith(("answers/", "endings/")):
+        if collection.startswith(("answers/", "endings/", "gentle/")):
             index_by_rhyme(collection, is_past)
 
 

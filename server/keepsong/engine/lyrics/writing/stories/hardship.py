@@ -3,41 +3,62 @@
 import re
 from functools import lru_cache
 
+from keepsong.engine.lyrics.writing.stories.cues import CueText, load_cues
 from keepsong.engine.lyrics.writing.stories.vocabulary import (
     CUES,
-    DATA_DIRECTORY,
     PERSON_NOUNS,
     STANDARD_RELATIONS,
     list_terms,
 )
-from keepsong.engine.lyrics.writing.word_lists import load_table
 
 CACHE_SIZE = 2000
-PERSON_WORDS = PERSON_NOUNS.union(STANDARD_RELATIONS, ("he", "she"))
+HARDSHIP_CUES = load_cues("hardships.toml")
+TONE_CUES = load_cues("tone_cues.toml")
+LITERAL_PERSON_WORDS = frozenset({"baby", "doctor", "ex", "nurse"})  # Patterns name these.
+PERSON_WORDS = PERSON_NOUNS.union(STANDARD_RELATIONS, ("he", "she")) - LITERAL_PERSON_WORDS
 PERSON_PLACEHOLDER = "PERSON"
-TONE_PATTERNS = {
-    tone: re.compile(r"\b(?:{})\b".format(pattern.replace("\n", "")))
-    for tone, pattern in load_table(DATA_DIRECTORY / "hardship_patterns.toml").items()
-}
 NEGATIVE_CUES = CUES["negation"] | CUES["dislike"] | CUES["mishap"]
+WORD_PATTERN = re.compile(r"\w+n't|'?[\w-]+|,")
+
+Words = tuple[str, ...]
+
+
+def split_words(text: str) -> Words:
+    """Return the words, clitics and commas of text, whose spelling is already standard."""
+    return tuple(WORD_PATTERN.findall(text))
 
 
 @lru_cache(CACHE_SIZE)
-def find_word_tones(words: tuple[str, ...]) -> frozenset[str]:
+def find_word_tones(words: Words) -> frozenset[str]:
     """Return which of "apology", "comic", "death", "hardship" and "negative" apply to words."""
-    terms = list_literal_terms(words)
-    keys = (word.lower() for word in words)
+    terms = read_literally(words).terms
+    kinds = find_hardship_kinds(words)
+    is_apology = has_cue(words, "apology")
+    flags = {
+        "apology": is_apology,
+        "comic": terms & CUES["comic"],
+        "death": "death" in kinds,
+        "hardship": kinds or is_apology,
+        "negative": terms & NEGATIVE_CUES or has_cue(words, "strong_hint"),
+    }
+    return frozenset(tone for tone in flags if flags[tone])
+
+
+@lru_cache(CACHE_SIZE)
+def find_hardship_kinds(words: Words) -> frozenset[str]:
+    """Return the names of the tables of hardships.toml that match words."""
+    sentence = read_literally(words)
+    return frozenset(kind for kind, cue in HARDSHIP_CUES.items() if cue.matches(sentence))
+
+
+def has_cue(words: Words, name: str) -> bool:
+    """Return whether the table of tone_cues.toml called name matches words."""
+    return TONE_CUES[name].matches(read_literally(words))
+
+
+@lru_cache(CACHE_SIZE)
+def read_literally(words: Words) -> CueText:
+    """Return words without harmless phrases, such as "died laughing" and "hospice nurse"."""
+    keys = TONE_CUES["harmless"].pattern.sub("_", " ".join(words).lower()).split()
     text = " ".join(PERSON_PLACEHOLDER if key in PERSON_WORDS else key for key in keys)
-    tones = {tone for tone in ("death", "hardship", "comic") if terms & CUES[tone]}
-    tones |= {tone for tone, pattern in TONE_PATTERNS.items() if pattern.search(text)}
-    if "death" in tones:
-        tones.add("hardship")
-    if terms & NEGATIVE_CUES:
-        tones.add("negative")
-    return frozenset(tones)
-
-
-def list_literal_terms(words: tuple[str, ...]) -> set[str]:
-    """Return the terms of words without those of harmless idioms, such as "died laughing"."""
-    terms = list_terms(words)
-    return terms - list_terms(" ".join(terms & CUES["harmless_idioms"]).split())
+    return CueText(list_terms(keys), text)

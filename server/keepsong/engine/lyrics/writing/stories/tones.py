@@ -9,7 +9,7 @@ from keepsong.engine.lyrics.writing.parsing.syntax import find_head_noun, find_s
 from keepsong.engine.lyrics.writing.parsing.tokens import join_words
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.stories.frames.context import FrameContext
-from keepsong.engine.lyrics.writing.stories.hardship import find_word_tones
+from keepsong.engine.lyrics.writing.stories.hardship import find_word_tones, has_cue, split_words
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
 from keepsong.engine.lyrics.writing.stories.vocabulary import (
     CUES,
@@ -26,10 +26,6 @@ SHARED_PATTERN = re.compile(
 # "You sold your bike to pay for my school", "you worked nights so I could study"
 SACRIFICE_PATTERN = re.compile(
     r"^you\b.*\b(so (that )?(I|we|me and [\w ]+) could|pay for (my|our)|for (me|us)$)"
-)
-# "You left too soon" and "you were 19", but not "you left me the crust".
-DEPARTURE_PATTERN = re.compile(
-    r"\byou left\b(?! (me |us )?(a|an|the|your|little|notes)\b)|^you were \d\d?,?$"
 )
 SUPPORT_PATTERN = re.compile(
     r"\byou ((showed|turned) up|took (me|us) in|let (me|us) (stay|live|sleep|crash))\b"
@@ -127,8 +123,7 @@ def find_subject_tones(phrase: Node) -> frozenset[str]:
 
 def find_occasion_tones(words: Sequence[str], context: FrameContext) -> frozenset[str]:
     """Return the tones that the sung words have only on one occasion."""
-    tells_of_grief = list_terms(words) & CUES["grief"] or DEPARTURE_PATTERN.search(" ".join(words))
-    if context.is_memorial and tells_of_grief:
+    if context.is_memorial and has_cue(split_words(" ".join(words)), "grief"):
         return frozenset({"hardship", "death"})
     if context.is_shared_future and context.kind is StoryKind.WISH:
         return frozenset({"personal"})

@@ -23,8 +23,9 @@ from keepsong.engine.lyrics.writing.stories.frames.noun_phrases import (
     is_rated_plural,
     is_thing,
 )
+from keepsong.engine.lyrics.writing.stories.hardship import find_hardship_kinds
 from keepsong.engine.lyrics.writing.stories.repairs import is_superlative
-from keepsong.engine.lyrics.writing.stories.vocabulary import CUES, FRAGMENT_WORDS, list_terms
+from keepsong.engine.lyrics.writing.stories.vocabulary import FRAGMENT_WORDS, list_terms
 
 OWNED_OPENINGS = ("your ", "the way ", "the smell of ", "the sound of ", "that ", "those ")
 MEASURE_PATTERN = re.compile(r"\d\d$|(\d|four|five|six) (foot|feet)\b")  # An age or a height.
@@ -38,7 +39,7 @@ def choose_trait_frame(segment: Node, context: FrameContext) -> str:
         return choose_habit_frame(segment)
     if frame := choose_feature_frame(segment, context.is_memorial):
         return frame
-    if list_terms(segment.keys) & (CUES["hardship"] | CUES["death"]):
+    if find_hardship_kinds(tuple(segment.keys)):
         return "association"
     if is_recipients(segment):
         living_frame = "admired_result" if context.tells_achievement else "admiration"

@@ -1,0 +1,60 @@
+"""Private notes to the app."""
+
+import pytest
+
+from keepsong.engine.lyrics.writing.assembly.avoided_themes import find_avoided_themes
+from keepsong.engine.lyrics.writing.stories.asides import remove_asides
+
+
+@pytest.mark.parametrize(
+    "aside",
+    [
+        "don't mention his ex",
+        "pls dont say cured",
+        "Nothing about cake or food",
+        "(no lines about growing old)",
+        "leave out where he was",
+        "fyi she is in a wheelchair",
+        "his mom will hear this",
+    ],
+)
+def test_aside_is_removed(aside):
+    assert remove_asides(f"A quiet year. {aside}") == "A quiet year."
+
+
+def test_aside_without_punctuation_is_removed():
+    assert remove_asides("a trip to rome and please dont mention her ex") == "a trip to rome."
+
+
+@pytest.mark.parametrize(
+    "story",
+    [
+        "she has memory loss so keep it simple",
+        "we met in a bar but leave that out",
+        "The tumor is back. He doesn't know yet",
+        "She lost her job. Please don't mention it.",
+        "Don't bring up his age. He hates it",
+    ],
+)
+def test_reason_for_an_aside_is_removed_too(story):
+    assert remove_asides(story) == ""
+
+
+@pytest.mark.parametrize(
+    "story",
+    [
+        "I don't say it enough but she is the best",
+        "he knows nothing about cars",
+        "we don't talk about Vegas",
+        "she doesn't know how brilliant she is",
+        "never say no to dessert",
+        "she always says, keep it simple",
+        'he fixed my car and said "oh, don\'t mention it"',
+    ],
+)
+def test_story_that_resembles_an_aside_is_kept(story):
+    assert remove_asides(story) == story
+
+
+def test_only_an_aside_names_an_avoided_theme():
+    assert find_avoided_themes(["she loves cake", "nothing religious"]) == {"avoids_religion"}

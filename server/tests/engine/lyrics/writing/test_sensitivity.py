@@ -1,0 +1,91 @@
+"""Which requests get a gentle song, and what it may say."""
+
+import re
+
+import pytest
+
+from keepsong.engine.lyrics.writing.stories.recipient import describe_recipient
+from keepsong.engine.lyrics.writing.stories.sensitivity import (
+    correct_occasion,
+    find_sensitivity_tags,
+)
+from tests.engine.lyrics.writing.helpers import SISTER, write_versions
+from tests.support.text_stages import build_request
+
+CHEERFUL_PATTERN = r"never stop|many more|cake|party|hooray|cheer|in store|the best\b"
+
+
+def find_tags(memory="", trait="", wish="", **fields):
+    fields = {**SISTER, "mood": "heartfelt", **fields}
+    request = build_request(stories=[memory, trait, wish], **fields)
+    return find_sensitivity_tags(request, describe_recipient(request))
+
+
+@pytest.mark.parametrize(
+    ("trait", "kind"),
+    [
+        ("she paints her nails before chemo", "ill"),
+        ("she doesnt always know my name", "memory_loss"),
+        ("this may be her last birthday", "terminal"),
+        ("her husband died last month", "bereaved"),
+        ("we havent spoken in years", "estranged"),
+        ("she writes from her deployment", "absent"),
+        ("she just lost her job", "setback"),
+    ],
+)
+def test_present_hardship_has_its_kind(trait, kind):
+    assert find_tags(trait=trait) == {"gentle", "troubled", kind}
+
+
+def test_illness_of_a_third_party_is_not_the_recipients():
+    assert find_tags(trait="her husband has dementia") == {"gentle", "troubled"}
+
+
+def test_private_hardship_is_not_acknowledged():
+    assert find_tags(wish="she has cancer but please don't mention it") == {"gentle"}
+
+
+@pytest.mark.parametrize(
+    "trait", ["on good days she hums along", "she used to have the loudest laugh"]
+)
+def test_hint_of_decline_makes_the_song_gentle(trait):
+    assert find_tags(trait=trait) == {"gentle"}
+
+
+@pytest.mark.parametrize(("mood", "expected"), [("bittersweet", {"gentle"}), ("playful", set())])
+def test_mood_decides_a_weak_hint(mood, expected):
+    assert find_tags(trait="she still tries to dance", mood=mood) == expected
+
+
+@pytest.mark.parametrize(
+    "trait",
+    [
+        "she beat cancer ten years ago",
+        "she drove me to all my chemo",
+        "she is a hospice nurse",
+        "she has us dying of laughter",
+        "she is a coffee addict",
+    ],
+)
+def test_past_or_figurative_hardship_leaves_the_song_cheerful(trait):
+    assert find_tags(trait=trait) == set()
+
+
+@pytest.mark.parametrize("occasion", ["birthday", "graduation", "anniversary", "just_because"])
+def test_gentle_song_has_no_cheerful_line(occasion):
+    stories = ["we baked bread", "she is in a hospice", "one more summer"]
+    text = write_versions(occasion=occasion, mood="joyful", tempo="fast", stories=stories, **SISTER)
+    assert re.findall(CHEERFUL_PATTERN, text, re.IGNORECASE) == []
+
+
+@pytest.mark.parametrize(
+    ("fields", "expected"),
+    [
+        ({"relationship": "my late husband"}, "memorial"),
+        ({"stories": ["", "", "Happy heavenly birthday"]}, "memorial"),
+        ({"relationship": "my late husband's sister"}, "birthday"),
+        ({"stories": ["Her dad is in heaven"]}, "birthday"),
+    ],
+)
+def test_birthday_of_someone_who_has_died_is_a_memorial(fields, expected):
+    assert correct_occasion(build_request(occasion="birthday", **fields)).occasion == expected
