@@ -1,6 +1,10 @@
 import pytest
 
-from keepsong.engine.lyrics.writing.assembly.request_facts import find_count, find_relation
+from keepsong.engine.lyrics.writing.assembly.request_facts import (
+    find_circumstances,
+    find_count,
+    find_relation,
+)
 from keepsong.engine.lyrics.writing.stories.recipient import describe_recipient
 from tests.support.text_stages import build_request
 
@@ -63,3 +67,11 @@ def test_year_count_is_that_of_this_anniversary(story, expected):
 def test_relation_is_true_after_my(name, relationship, expected):
     request = build_request(recipient_name=name, relationship=relationship)
     assert find_relation(describe_recipient(request)) == expected
+
+
+@pytest.mark.parametrize(
+    ("story", "expected"),
+    [("she takes her teddy everywhere", {"young"}), ("she took her teddy to college", set())],
+)
+def test_cue_of_childhood_counts_only_without_a_cue_of_adulthood(story, expected):
+    assert find_circumstances(build_request(stories=[story])) == expected

@@ -58,9 +58,17 @@ CIRCUMSTANCE_PATTERNS = {
     ),
     "young": re.compile(
         r"(?i)\b(kindergarten|pre-?school|nursery|toddler|tedd(y|ies)|big school|first grade"
-        r"|first (steps|word|tooth)|training wheels|stabili[sz]ers|potty|bedtime|dinosaur|unicorn)"
+        r"|first (steps|word|tooth)|training wheels|stabili[sz]ers|potty|bedtime|dinosaur|unicorn"
+        r"|double digits|wobbly tooth|tooth fairy|(being|turning|turns) [1-9]\b(?![.,]\d))"
     ),
 }
+# With one of these, a cue of "young" belongs to a memory of childhood.
+ADULT_PATTERN = re.compile(
+    r"(?i)\b(college|uni(versity)?|degree|thesis|high school|year 1[0-3]|job|career|promotion"
+    r"|driving|apartment|mortgage|retire\w*|grown|used to|when (s?he was|you were|we were)"
+    r"|(his|her|your) (own )?(wedding|kids|children|son|daughter|husband|wife|students)"
+    r"|(turning|turns|happy) (1[3-9]|[2-9]\d))\b"
+)
 FORMAL_ROLES = frozenset({"grandparent", "parent", "pet", "sibling", "spouse"})
 NAMED_ACQUAINTANCES = frozenset(
     "boss coach colleague coworker mentor neighbor neighbour student teacher teammate".split()
@@ -109,7 +117,8 @@ def find_relation(recipient: Recipient) -> str:
 def find_circumstances(request: SongRequest) -> set[str]:
     """Return the tags for a recipient who may be far away, or a young child."""
     text = " ".join(request.stories)
-    return {tag for tag, pattern in CIRCUMSTANCE_PATTERNS.items() if pattern.search(text)}
+    tags = {tag for tag, pattern in CIRCUMSTANCE_PATTERNS.items() if pattern.search(text)}
+    return tags - {"young"} if ADULT_PATTERN.search(text) else tags
 
 
 def is_infant(request: SongRequest) -> bool:

@@ -9,6 +9,8 @@ from keepsong.engine.lyrics.writing.parsing.sentence_parser import parse_sentenc
 from keepsong.engine.lyrics.writing.parsing.tokenizer import MAX_WORD_COUNT, split_sentences
 from keepsong.engine.lyrics.writing.parsing.tree import Sentence
 from keepsong.engine.lyrics.writing.stories.addressee import describe_addressee
+from keepsong.engine.lyrics.writing.stories.asides import remove_asides
+from keepsong.engine.lyrics.writing.stories.back_references import link_to_antecedents
 from keepsong.engine.lyrics.writing.stories.dedication import split_dedication
 from keepsong.engine.lyrics.writing.stories.frames.context import FrameContext
 from keepsong.engine.lyrics.writing.stories.frames.picker import FramePicker
@@ -63,7 +65,7 @@ def analyze_stories(
             is_shared_future=is_own_anniversary,
             purpose=purpose,
         )
-        statements = build_statements(sentences, context, picker)
+        statements = link_to_antecedents(build_statements(sentences, context, picker))
         if purpose:
             stories.append(arrange_idea_statements(statements, purpose))
         else:
@@ -98,7 +100,9 @@ def parse_story(
 ) -> list[Sentence]:
     """Return the parsed sentences of text, with any mentions of recipient marked."""
     names = recipient.name_words if recipient else []
-    sentence_words = split_sentences(remove_instructions(text, kind), names, word_limit)
+    sentence_words = split_sentences(
+        remove_instructions(remove_asides(text), kind), names, word_limit
+    )
     sentences = [
         create_tokens(words, recipient) if recipient else list(map(create_token, words))
         for words in sentence_words

@@ -90,6 +90,8 @@ def shift_clauses_to_past(node: Node, is_in_past: bool) -> None:
     is_reported_speech = node.parent and node.parent.keys[0] == "said" and node.keys[0] == "you"
     if is_reported_speech:
         return
+    if node.label == "GapClause" and node.keys == ["i", "know"] and is_ranked(node):
+        node.leaves[-1].replacement = "ever knew"
     is_clause = node.label in CLAUSE_LABELS and not node.find_child("Clause")
     if is_clause:
         is_dependent = is_in_past and (node.find_ancestor("Subordinate") or node.keys[0] != "i")
@@ -101,6 +103,12 @@ def shift_clauses_to_past(node: Node, is_in_past: bool) -> None:
             shift_verb_to_past(verb)
     for child in node.children:
         shift_clauses_to_past(child, is_in_past)
+
+
+def is_ranked(clause: Node) -> bool:
+    """Return whether clause modifies a superlative, as in "the funniest person I know"."""
+    noun = clause.find_ancestor("Noun", "Undetermined") or clause
+    return any(key.endswith("est") or key in ("most", "worst") for key in noun.keys)
 
 
 def is_about_recipient(clause: Node) -> bool:
@@ -128,6 +136,8 @@ def shift_verb_to_past(verb: Node) -> None:
 def get_past_form(verb: Node) -> str:
     if verb.text == "'s":
         return "was"
+    if verb.key in ("lie", "lies") and {"about", "to"} & set(verb.find_root().keys):
+        return "lied"
     if verb.text in PAST_FORMS or verb.form == "past":
         return PAST_FORMS.get(verb.text, verb.text)
     return inflect_verb(verb.key, verb.form, "past")

@@ -17,6 +17,7 @@ from keepsong.engine.lyrics.writing.stories.coreference.discourse import (
 )
 from keepsong.engine.lyrics.writing.stories.vocabulary import CUES, list_terms
 
+FORMULA_WORDS = frozenset({"birthday", "bless", "congratulations", "thank"})  # Before "you".
 SAY_FORMS = frozenset({"say", "says", "said"})  # Unlike "tell", these take no listener as object.
 GENERIC_REMARK_PATTERN = re.compile(
     r"you (always|never|just|can|could) (\w+ )?(kn[eo]w|tell|feel|felt|hear|smell|leave|left)\b"
@@ -29,7 +30,7 @@ FIRST_PERSON_PRONOUNS = {"you": "me", "your": "my", "yours": "mine", "yourself":
 def is_generic_you(leaf: Node, segment: Node, references: References) -> bool:
     """Return whether leaf is as "you" in "she makes you feel welcome"."""
     subject = find_subject(leaf)
-    is_formula = segment.keys[leaf.start - segment.start - 1] in ("thank", "bless")
+    is_formula = segment.keys[leaf.start - segment.start - 1] in FORMULA_WORDS
     if is_formula or (subject and subject.keys in (["i"], ["we"])) or segment.symbol == "Verb.p":
         return False
     if DESCRIPTION_PATTERN.match(" ".join(segment.keys)):
@@ -46,6 +47,13 @@ def describes_recipient(segment: Node, references: References) -> bool:
 
 def is_quoted(pronoun: Node) -> bool:
     """Return True for "she says you can do it", but not for "she tells you when you're wrong"."""
+    phrase = pronoun.find_ancestor("Verb", "Clause")
+    if (
+        phrase
+        and phrase.form == "s"
+        and not (pronoun.find_ancestor("Complement", "Speech") or has_speech_verb(phrase))
+    ):
+        return False  # "She tells you the truth and hands you a mint"
     aside = pronoun.find_ancestor("Subordinate")
     scope_start = aside.start if aside and not pronoun.find_ancestor("Complement", "Speech") else 0
     verbs = (verb for node in pronoun.list_ancestors() for verb in list_head_verbs(node))
@@ -54,6 +62,10 @@ def is_quoted(pronoun: Node) -> bool:
         for verb in verbs
         if scope_start <= verb.start < pronoun.start
     )
+
+
+def has_speech_verb(phrase: Node) -> bool:
+    return bool(list_terms(verb.word for verb in list_head_verbs(phrase)) & CUES["speech_verbs"])
 
 
 def is_listener(pronoun: Node, verb: Node) -> bool:

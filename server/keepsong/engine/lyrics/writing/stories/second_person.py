@@ -4,7 +4,6 @@ from collections.abc import Sequence
 from dataclasses import replace
 
 from keepsong.engine.lyrics.writing.parsing.syntax import (
-    find_noun_function,
     list_head_verbs,
 )
 from keepsong.engine.lyrics.writing.parsing.tokens import is_attached
@@ -20,17 +19,21 @@ from keepsong.engine.lyrics.writing.stories.coreference.discourse import (
     has_recipient_subject,
     is_reflexive,
 )
+from keepsong.engine.lyrics.writing.stories.coreference.distant_referents import (
+    name_distant_referents,
+)
 from keepsong.engine.lyrics.writing.stories.coreference.gender import infer_gender
 from keepsong.engine.lyrics.writing.stories.coreference.resolution import (
     find_omissible_clause,
     resolve_story,
 )
-from keepsong.engine.lyrics.writing.stories.couples import name_couple_members
+from keepsong.engine.lyrics.writing.stories.couples import address_couple_members
 from keepsong.engine.lyrics.writing.stories.generic_you import (
     FIRST_PERSON_PRONOUNS,
     is_generic_you,
     replace_generic_you,
 )
+from keepsong.engine.lyrics.writing.stories.pronouns import replace_with_you
 from keepsong.engine.lyrics.writing.stories.recipient import Recipient
 from keepsong.engine.lyrics.writing.stories.relationships import Gender, find_gender
 
@@ -48,15 +51,19 @@ def rewrite_references(
     if recipient.bond == "pet" and recipient.gender is Gender.NEUTRAL:
         recipient = replace(recipient, gender=None)
     shared_antecedents: list[Antecedent] = []
+    earlier_antecedents: list[Antecedent] = []
     for sentences in stories:
-        discourse = Discourse(recipient, list(shared_antecedents))
+        discourse = Discourse(recipient, list(shared_antecedents), tuple(earlier_antecedents))
         resolve_story(sentences, discourse)
         for sentence in sentences:
             for segment in sentence:
                 address_recipient(segment, discourse.references, recipient)
         remove_uncertain_references(discourse.references)
         if recipient.is_plural:
-            name_couple_members(discourse.leaves, recipient)
+            address_couple_members(discourse.leaves, recipient)
+        elif not is_idea:
+            name_distant_referents(discourse)
+            earlier_antecedents.extend(discourse.antecedents)
         if is_idea:  # After "my friend whose dad died", the other answers can be about the dad.
             shared_antecedents = [other for other in discourse.antecedents if other.has_died]
         if is_idea and Referent.BOTH in discourse.references.values():  # "My brother and his wife"
@@ -85,20 +92,25 @@ def address_recipient(segment: Node, references: References, recipient: Recipien
 
 
 def choose_joint_pronoun(leaf: Node, segment: Node) -> str:
-    if leaf.label == "POSSESSIVE":
-        return "your"
+    if leaf.label == "POSSESSIVE" or is_reflexive(leaf):
+        return "yourselves" if is_reflexive(leaf) else "your"
     has_clitic = any(is_attached(other.word) for other in segment.leaves if other.start == leaf.end)
     return "you" if has_clitic else "you two"
 
 
 def replace_reference(leaf: Node, references: References, recipient: Recipient) -> None:
-    leaf.replacement = choose_pronoun(leaf, references, recipient)
+    replace_with_you(leaf, recipient.is_plural)
+    if (
+        leaf.key == "her"
+        and leaf.label == "OBJECT"
+        and is_misread_owner(leaf, references, recipient)
+    ):
+        leaf.replacement = "your"
+    elif leaf.key == "her" and is_wish_receiver(leaf):
+        leaf.replacement = "you"
     if leaf.text in GENERAL_PRONOUNS and (description := find_binding_description(leaf)):
         has_gender = any(map(find_gender, description.children[0].keys))  # "A man who loved his"
         leaf.replacement = None if has_gender else GENERAL_PRONOUNS[leaf.text]
-    function = find_noun_function(leaf)
-    if function and function.label == "Subject" and function.parent and leaf.text != "yours":
-        conjugate_for_plural(function.parent)
     noun = leaf.find_role("Noun")
     if noun and noun.parent and (relative := noun.parent.find_child("Relative")):
         replace_relative_pronoun(leaf, relative)
@@ -114,26 +126,20 @@ def replace_relative_pronoun(mention: Node, relative: Node) -> None:
             mention.suffix = "" if relative.find_child("COMMA") else ","
 
 
-def choose_pronoun(leaf: Node, references: References, recipient: Recipient) -> str:
-    function = find_noun_function(leaf)
-    if function and (genitive := function.find_child("GENITIVE")):
-        genitive.replacement = ""
-        return "your"
-    if is_reflexive(leaf):
-        return "yourselves" if recipient.is_plural else "yourself"
-    if leaf.label == "PRONOUN":
-        return "yours"
-    is_possessive = leaf.label == "POSSESSIVE" or is_misread_owner(leaf, references, recipient)
-    return "your" if is_possessive else "you"
-
-
 def is_misread_owner(leaf: Node, references: References, recipient: Recipient) -> bool:
     """Return whether leaf is a "her" that was parsed as an object but cannot be one."""
     phrase = leaf.find_ancestor("Verb")
-    if leaf.key != "her" or phrase is None or not precedes_bare_noun(leaf, phrase):
+    if phrase is None or not precedes_bare_noun(leaf, phrase):
         return False
     is_recipe = recipient.has_died and phrase.keys[0] in COOKING_VERBS  # "I still make her scones"
     return is_recipe or has_recipient_subject(leaf, references)  # "She makes her dresses"
+
+
+def is_wish_receiver(leaf: Node) -> bool:
+    """Return True for "I wish her green lights", but not for "I wish her knee would heal"."""
+    phrase = leaf.find_ancestor("Verb", "Clause")
+    is_wish = phrase and phrase.label == "Verb" and phrase.keys[0] in ("wish", "wishing")
+    return bool(phrase and is_wish and phrase.leaves[1] is leaf)
 
 
 def precedes_bare_noun(pronoun: Node, verb_phrase: Node) -> bool:

@@ -5,6 +5,7 @@ from dataclasses import replace
 
 from keepsong.engine.lyrics.writing.parsing.tree import Sentence
 from keepsong.engine.lyrics.writing.stories import content
+from keepsong.engine.lyrics.writing.stories.back_references import refers_back
 from keepsong.engine.lyrics.writing.stories.frames.completion import complete_group
 from keepsong.engine.lyrics.writing.stories.frames.context import FrameContext
 from keepsong.engine.lyrics.writing.stories.frames.fragment_lists import collect_lists
@@ -22,8 +23,6 @@ from keepsong.engine.lyrics.writing.stories.tones import (
 )
 from keepsong.engine.lyrics.writing.stories.topics import find_side_topics, find_topics
 from keepsong.engine.lyrics.writing.stories.wording import word_group
-
-BACK_REFERENCES = frozenset("he she it they him them there".split())
 
 
 def build_statements(
@@ -62,8 +61,3 @@ def describe_statement(group: Group, words: list[StoryWord], context: FrameConte
         continues_sentence=bool(group.connectors),
         needs_previous=refers_back(group) or context.follows_hope,
     )
-
-
-def refers_back(group: Group) -> bool:
-    has_pronoun = any(leaf.text in BACK_REFERENCES for leaf in group.leaves)
-    return has_pronoun or not {"but", "so"}.isdisjoint(group.connectors)

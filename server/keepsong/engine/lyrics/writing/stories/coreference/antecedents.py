@@ -94,14 +94,19 @@ def is_personal_name(leaf: Node) -> bool:
         return leaf.word in PROPER_NOUNS["entertainment"] and leaf.key.split()[0] in GIVEN_NAMES
     phrase = leaf.find_ancestor("Prepositional")
     is_place = phrase and phrase.keys[0] in ("in", "at", "from", "to", "on")
-    return bool(find_name_gender(leaf.word)) or (leaf.word.istitle() and not is_place)
+    is_participant = leaf.find_ancestor("Subject", "Verb") and not (
+        is_place or leaf.find_ancestor("Partitive")
+    )
+    return bool(find_name_gender(leaf.word) or (leaf.word.istitle() and is_participant))
 
 
 def is_description(noun: Node) -> bool:
-    """Return whether noun introduces nobody, as in "she is a nurse" and "dog person"."""
+    """Return whether noun introduces nobody, as in "she is a nurse" and "as a girl"."""
     function = find_noun_function(noun)
     if function:
         role = noun.find_ancestor(*ROLE_LABELS)
-        return role is not None and role.label in ("Modifier", "Predicate")
+        return role is not None and (
+            role.label in ("Modifier", "Predicate") or role.keys[:2] == ["as", "a"]
+        )
     phrase = noun.find_ancestor("Noun")
     return not (noun.label == "NAME" or noun.form == "p" or (phrase and phrase.find_child("Owner")))

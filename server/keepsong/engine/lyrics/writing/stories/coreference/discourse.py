@@ -31,6 +31,7 @@ References = dict[Node, Referent]
 class Discourse:
     recipient: Recipient
     antecedents: list[Antecedent] = field(default_factory=list)  # In order of mention.
+    earlier_antecedents: tuple[Antecedent, ...] = ()  # Of the previous stories.
     references: References = field(default_factory=dict)
     leaves: list[Node] = field(default_factory=list)  # Of the story, before the current word.
     sentence_leaves: list[Node] = field(default_factory=list)  # Of the whole current sentence.

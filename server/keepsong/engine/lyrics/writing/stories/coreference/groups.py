@@ -22,7 +22,8 @@ def is_joint_reference(pronoun: Node, discourse: Discourse) -> bool:
     next_key = discourse.get_next_key(pronoun)
     # As in "I saw them dancing".
     is_agent = pronoun.key == "them" and next_key.endswith(("ing", "together"))
-    if not (is_agent or pronoun.key in ("they", "their")):
+    is_generic = next_key in ("say", "let", "call")
+    if is_generic or not (is_agent or pronoun.key in ("they", "their", "themselves")):
         return False
     companions = {other.noun for other in discourse.antecedents if other.is_animate}
     conjuncts = (leaf for leaf in discourse.leaves if leaf.find_role("Conjunct", "Partner"))

@@ -16,7 +16,7 @@ from keepsong.engine.lyrics.writing.stories.coreference.subject_scores import (
     list_verb_terms,
     resembles_recipient,
 )
-from keepsong.engine.lyrics.writing.stories.relationships import Gender
+from keepsong.engine.lyrics.writing.stories.relationships import Gender, find_bond
 from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE, list_terms
 
 
@@ -37,6 +37,7 @@ def resolve_possessive(pronoun: Node, rival: Antecedent, discourse: Discourse) -
         (is_helped and discourse.leaves[-2] is rival.mention)  # "Helps my sister with her baby"
         or (rival.gender and possessed & PEOPLE["object_possessions"])
         or (is_cared_for and possessed & PEOPLE["care_objects"])
+        or (rival.is_child and rival.is_indefinite and find_bond(tuple(possessed)) == "parent")
         or (rival.noun.label == "NAME" and possessed & PEOPLE["works"])
         or (rival.gender and is_celebration(pronoun, discourse))
         or (rival.is_listed_in("animals") and not discourse.mentions_recipient(discourse.leaves))

@@ -17,6 +17,9 @@ from keepsong.engine.lyrics.writing.stories.coreference.discourse import (
     has_recipient_subject,
     is_reflexive,
 )
+from keepsong.engine.lyrics.writing.stories.coreference.distant_referents import (
+    is_posthumous_subject,
+)
 from keepsong.engine.lyrics.writing.stories.coreference.groups import (
     excludes_group,
     is_group_reference,
@@ -78,6 +81,8 @@ def resolve_pronoun(pronoun: Node, rival: Antecedent | None, discourse: Discours
     if PRONOUN_GENDERS[pronoun.key] is not discourse.recipient.gender:
         is_joint = rival is None and is_joint_reference(pronoun, discourse)
         return Referent.BOTH if is_joint else Referent.OTHER
+    if is_posthumous_subject(pronoun, discourse):
+        return Referent.OTHER
     if rival is None:
         is_other = is_sure_object(pronoun, discourse) and is_recipients_object(pronoun, discourse)
         return Referent.OTHER if is_other else Referent.RECIPIENT
@@ -93,8 +98,8 @@ def resolve_pronoun(pronoun: Node, rival: Antecedent | None, discourse: Discours
 
 def is_sure_object(pronoun: Node, discourse: Discourse) -> bool:
     """Return False for a "her" that may be a possessive, whatever its parse."""
-    precedes_article = discourse.get_next_key(pronoun) in ("a", "an", "the")
-    return pronoun.key in ("him", "them") or (pronoun.key == "her" and precedes_article)
+    ends_phrase = discourse.get_next_key(pronoun) in ("a", "an", "the", "she", "that")
+    return pronoun.key in ("him", "them") or (pronoun.key == "her" and ends_phrase)
 
 
 def resolve_subject(pronoun: Node, rival: Antecedent, discourse: Discourse) -> Referent:

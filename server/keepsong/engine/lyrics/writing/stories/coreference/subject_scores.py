@@ -35,6 +35,7 @@ YOUNG_AGE_PATTERN = re.compile(
     r"|\b(born|tiny|premature|teething)\b"
 )
 OLD_AGE_PATTERN = re.compile(rf"{AGE_START}([7-9]|10)\d\b")
+DEATH_PATTERN = re.compile(r"\w+ (died(?! laughing)|passed away|passed$)")
 # Clauses about a third party's opinion: "and she was wrong", "the kindest boy he has taught".
 OPINION_PATTERN = re.compile(
     r"^\w+ (was (so )?(right|wrong|furious|livid|fuming)|('s|has) (ever )?(met|seen|taught))$"
@@ -65,17 +66,41 @@ def score_position(pronoun: Node, rival: Antecedent, discourse: Discourse) -> fl
     between = discourse.list_leaves_after(rival.mention)
     if rival.mention.find_ancestor("Owner"):
         return OVERRIDING
+    if is_asked_by_recipient(between, discourse) and discourse.get_next_key(pronoun) not in (
+        "can",
+        "could",
+    ):
+        return -STRONG
     if discourse.mentions_recipient(between) or any(map(is_main_subject, between)):
         return STRONG
     if discourse.references.get(rival.mention) is Referent.UNCERTAIN:
         return 0.0
     if rival.is_subject:
+        if between and between[-1].key == "and" and awaits_recipient(rival, discourse):
+            return MODERATE
         return score_after_subject(pronoun, rival, [leaf.key for leaf in between])
     if pronoun.find_ancestor("Subordinate") and rival.mention in discourse.sentence_leaves:
         is_cared_for = list_verb_terms(rival.mention) & PEOPLE["care_verbs"]
         return -STRONG if is_cared_for and between[-1].key in ("when", "whenever", "until") else 0.0
     is_fragment = find_subject(rival.mention) is None
     return MODERATE * (is_fragment or discourse.mentions_recipient(discourse.leaves))
+
+
+def is_asked_by_recipient(preceding: list[Node], discourse: Discourse) -> bool:
+    """Return whether preceding ends like "he just asked if", with the recipient as "he"."""
+    is_question = [leaf.key for leaf in preceding[-2:]] in (["asked", "if"], ["asks", "if"])
+    return is_question and discourse.mentions_recipient(preceding[-4:])
+
+
+def awaits_recipient(rival: Antecedent, discourse: Discourse) -> bool:
+    """Return True after "her daughter drew on the wall and", where the recipient has yet to act."""
+    verbs = list_enclosing_verbs(rival.mention)
+    is_event = any(verb.form == "past" and verb.label not in ("BE", "DO") for verb in verbs)
+    participants = [leaf for leaf in discourse.leaves if leaf.label != "POSSESSIVE"]
+    has_acted = discourse.mentions_recipient(participants) or any(
+        leaf.key in ("we", "us") for leaf in participants
+    )
+    return is_event and rival.mention is rival.noun and not has_acted
 
 
 def is_main_subject(leaf: Node) -> bool:
@@ -124,7 +149,8 @@ def score_description(clause: Node, rival: Antecedent, discourse: Discourse) -> 
     is_other_relative = is_copular and bond and stated_bond not in (None, "friend", bond)
     if is_young or is_old or is_other_relative or resembles_recipient(clause, rival):
         return -DECISIVE
-    if OPINION_PATTERN.search(text):
+    is_death = DEATH_PATTERN.match(text) and not discourse.recipient.has_died
+    if is_death or OPINION_PATTERN.search(text):
         return -DECISIVE
     if list_terms(clause.keys) & PEOPLE["praise"]:
         return OVERRIDING
