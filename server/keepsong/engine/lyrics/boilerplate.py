@@ -40,7 +40,14 @@ BOILERPLATE_PATTERNS = {
     ),
     "message_prefix": f"^(?:{MESSAGE_PREFIX}){SENDER}",
     "message_heading": r"^[^,\n]{1,40}, \[\d[^\]\n]{5,20}\d:\d\d[^\]\n]{0,6}\]:?\n",
-    "message_suffix": "<(?:Media omitted|This message was edited)>",
+    "message_sender_and_time": (
+        rf"^[\w. ]{{1,40}} — (?:Today at|Yesterday at|{DATE},?) {TIME}\n"  # Discord
+        rf"|^[A-Z]\w+(?: [A-Z]\w+){{1,2}}  {TIME}\n"  # Slack
+    ),
+    "message_status": rf"\A(?:Today|Yesterday) {TIME}\n|^Read {TIME}\s*\Z",
+    "message_suffix": r"<(?:Media omitted|This message was edited)>|\s\(edited\)$",
+    "hashtags": r"^(?:[#@][\w.]+ ){1,30}[#@][\w.]+\s*\Z",
+    "poem_signature": r"(?<=\n\n)[-–—~] ?[A-Z][\w.']*(?: [A-Z][\w.'-]*){1,2}, \d{4}\s*\Z",
     "mail_introduction": (
         r"^(?:-+ ?(?:Forwarded|Original) [Mm]essage ?-+|Begin forwarded message:"
         r"|On .*20\d\d,? (?:at )?\d\d?:\d\d.*\swrote:)$"
@@ -63,11 +70,15 @@ BOILERPLATE_PATTERNS = {
     "page_number": r"^Page \d of \d$\n?",
     "subtitle_cue": rf"\AWEBVTT\n|\n?^(?:\d+\n)?{SUBTITLE_TIMESTAMP} --> .*\n",
     "lyrics_site_header": r"\A\d+ Contributors?(?:.*\n)??.* Lyrics(?=\[|$)|\A\d+ Contributors?$",
+    "lyrics_heading": r'\A(?:\W*(?i:(?:song )?lyrics)\W*?|".*" lyrics\n.* Lyrics)\n',
     "lyrics_site_link": (
         r"^You might also like\n?(?=\[|\d*Embed)|(?:^|\d+)Embed\s*\Z"
         r"|^See .+ Live\n?Get tickets as low as \W\d+(?:You might also like)?\n?"
     ),
-    "chatbot_button": r"^(?:(?:\w+\n)?Copy(?: code|\n?Edit)|ChatGPT said:)$",
+    "chatbot_notes": (
+        r"^[-*_]{3}\n+\W*(?i:(?:\w+ )?(?:notes|tips|suggestions)(?: (?:on|for) [\w ]+)?)[:*]*"
+        rf"(?:{LIST_ITEM})+\s*\Z"
+    ),
     # "Sure, here's a song for you" is a lyric, so its layout must also be a chatbot's.
     "chatbot_opening": (
         rf"\A(?={CHATBOT_GREETING}.*(?::\n|\n+(?:\*\*|#|\[?Verse 1))"
@@ -85,6 +96,16 @@ BOILERPLATE_PATTERNS = {
     ),
 }
 BOILERPLATE_PATTERN = re.compile("|".join(BOILERPLATE_PATTERNS.values()), re.MULTILINE)
+# Removed first, because a chatbot's opening and closing are anchored to the ends of the text.
+CHATBOT_INTERFACE_PATTERN = re.compile(
+    r"^(?:(?:\w+\n)?Copy(?: code|\n?Edit)|ChatGPT said:|Thought for \d+(?:s| seconds)"
+    r"|(?:ChatGPT|Claude|Gemini) can make mistakes\b.*)$",
+    re.MULTILINE,
+)
+# A Markdown title, and an italic description of the song below it.
+SUBTITLE_PATTERN = re.compile(
+    r"\A(?P<title>#+ .*\n)\n?[*_]\(?An? [^*\n]*\b(?:song|ballad|anthem|lullaby)\b.*[*_]\n(?=\n)"
+)
 # A title that ends with a capitalized word, and its author, above a blank row.
 BYLINE_PATTERN = re.compile(
     r"\A(?P<title>(?!\[).*\b[A-Z][\w']*[^\w\n]*\n)by(?: [A-Z][\w.'-]*){1,3}\n(?=\n)"
@@ -92,4 +113,6 @@ BYLINE_PATTERN = re.compile(
 
 
 def remove_boilerplate(text: str) -> str:
-    return BYLINE_PATTERN.sub(r"\g<title>", BOILERPLATE_PATTERN.sub("", text))
+    text = CHATBOT_INTERFACE_PATTERN.sub("", text).strip("\n")
+    text = BOILERPLATE_PATTERN.sub("", text)
+    return SUBTITLE_PATTERN.sub(r"\g<title>", BYLINE_PATTERN.sub(r"\g<title>", text))

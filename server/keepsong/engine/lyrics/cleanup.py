@@ -6,6 +6,7 @@ import unicodedata
 from keepsong.engine.lyrics.acrostics import normalize_acrostics
 from keepsong.engine.lyrics.boilerplate import remove_boilerplate
 from keepsong.engine.lyrics.chords import remove_chords
+from keepsong.engine.lyrics.labels import convert_labels
 from keepsong.engine.lyrics.markup import convert_html, remove_block_markup, remove_row_markup
 from keepsong.engine.lyrics.metadata import remove_metadata
 from keepsong.engine.lyrics.row_prefixes import remove_row_prefixes
@@ -38,7 +39,7 @@ def clean_rows(text: str) -> list[str]:
     """Return the rows of text with single spaces and plain punctuation. Blank rows are empty."""
     rows = [SUBTITLED_HEADER_PATTERN.sub(r"[\1]", row) for row in extract_content_rows(text)]
     parts = [part for row in rows for part in LINE_SEPARATOR_PATTERN.split(row)]
-    return remove_row_prefixes([remove_row_markup(part) for part in parts])
+    return convert_labels(remove_row_prefixes([remove_row_markup(part) for part in parts]))
 
 
 def extract_content_rows(text: str) -> list[str]:

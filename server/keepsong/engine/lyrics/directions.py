@@ -5,20 +5,24 @@ from dataclasses import dataclass
 
 from keepsong.engine.lyrics.model import SectionKind, Singer
 
+# With their frequent misspellings.
+CHORUS = "chorus|chorous|chours|chrous|corus"
+VERSE = r"verse|(?:vers|verce|vesre|vs?)(?= \d)"
+BRIDGE = "bridge|brige|bridg"
 # In order of precedence: "pre-chorus" is not a chorus, and "instrumental intro" is an intro.
 KIND_PATTERNS = {
     SectionKind.PRE_CHORUS: "pre ?(?:chorus|hook)|build ?up",
-    SectionKind.CHORUS: "(?:post ?)?chorus|chorous|^ch(?! ch)|^soc$|refrain|hook",
-    SectionKind.BRIDGE: "bridge|middle (?:8|eight)|breakdown",
+    SectionKind.CHORUS: f"(?:post ?)?(?:{CHORUS})|^ch(?! ch)|^soc$|refrain|hook",
+    SectionKind.BRIDGE: f"{BRIDGE}|middle (?:8|eight)|breakdown",
     SectionKind.INTRO: "intro|introduction",
     SectionKind.OUTRO: "outro|coda|ending",
-    SectionKind.VERSE: r"verse|stanza|rap|vs?(?= \d)",
+    SectionKind.VERSE: f"{VERSE}|stanza|rap",
     SectionKind.INSTRUMENTAL: "instrumental|interlude|solo|break|riff",
 }
 SINGER_PATTERNS = {
-    Singer.MALE: "male|man|men|boy|guy|him|he|m",
-    Singer.FEMALE: "female|woman|women|girl|her|she|f",
-    Singer.BOTH: "both|duet|together|all|everyone|everybody|unison",
+    Singer.MALE: "male|man|men|boy|guy|him|he|m|groom|husband|his(?= part)|dad(?= sings)",
+    Singer.FEMALE: "female|woman|women|girl|her|she|f|bride|wife|m[uo]m(?= sings)",
+    Singer.BOTH: "both(?! lines)|duet|together|all|everyone|everybody|unison",
 }
 ANY_VOICE_LABEL = "Any voice"
 INSTRUMENTS = """instrumental music musical guitar guitars piano keys organ synth sax saxophone
@@ -32,7 +36,7 @@ DELIVERY_WORDS = """soft softly softer gentle gently quiet quietly loud loudly s
 MODIFIERS = """x times once twice thrice final last first second third fourth st nd rd th one two
     three four five six i ii iii iv v part double again reprise lead backing only any
     sing sings""".split()
-FILLERS = "a the and with in out to till until by of line plays starts stops".split()
+FILLERS = "a the and with in out to till until by of line lines plays starts stops".split()
 NUMBERS = {
     **dict.fromkeys(["one", "first", "i"], 1),
     **dict.fromkeys(["two", "second", "ii", "twice", "double"], 2),
@@ -53,13 +57,20 @@ TECHNICAL_TERM = (
     "chorus|verse|intro|outro|instrumental|interlude|riff|vocals?|tempo|bpm"
     r"|^(?:\w+ly |half |almost |then )?(?:repeat|sung|spoken)"  # Unlike "on repeat".
     f"|key change|ad libs?|beat drops?|(?:{'|'.join(INSTRUMENTS)}) (?:solo|break|fades?)"
+    f"|(?:{'|'.join(INSTRUMENTS)}|band) (?:builds?|swells?|enters?|(?:kicks?|comes?) in)"
+    r"|^big finish|^pause for|hold (?:the )?(?:\w+ )?note"
     "|^(?:bridge|refrain)(?! over| of| to| from)"
 )
 LYRIC_WORD = "i|im|ive|me|my|you|your|youre|youve|youll|shes|hes|we|weve|us|our|oh|yeah|baby"
 REPEAT_OPENING = "^(?:repeat|(?:(?:go )?back|go|return) to(?= (?:the )?chorus(?! line)| verse))"
 HEADER_TERM = (
-    f"{TECHNICAL_TERM}|repeat|prechorus|chorous|^ch|refrain|hook|bridge|middle|coda|stanza"
-    r"|male|female|vs? \d|x \d+|\d+ x"
+    f"{TECHNICAL_TERM}|{CHORUS}|{VERSE}|{BRIDGE}|repeat|prechorus|^ch|refrain|hook|middle|coda"
+    r"|stanza|male|female|x \d+|\d+ x"
+)
+# Words that an undelimited header may have besides VOCABULARY: "Guitar solo here".
+HEADER_REMARK = (
+    r"^same as (?:the )?|(?<=verse )no (?=\d)|(?:(?<=\d)|(?<=chorus)) \w+ sings$"
+    r"|(?<!^repeat) (?:here|now|\d+ bars|as above|as before|(?:and |then |to )+fade(?: out)?)$"
 )
 
 
@@ -69,11 +80,12 @@ class Direction:
 
     kind: SectionKind | None = None
     number: int | None = None  # The 2 of "Verse 2".
+    is_post_chorus: bool = False
     is_instrumental: bool = False
     sets_singer: bool = False
     singer: Singer | None = None
     is_repeat: bool = False  # "Repeat" or "Repeat chorus"
-    is_line_repeat: bool = False  # "Repeat last line"
+    repeated_line_count: int | None = None  # The 2 of "Repeat last two lines".
     play_count: int | None = None  # The 3 of "x3".
 
 
@@ -91,14 +103,19 @@ def parse_direction(text: str) -> Direction:
     return Direction(
         kind=kind,
         number=find_number(f"({NUMBER})", re.sub(rf"\b(?:{COUNT})\b", "", words)) if kind else None,
+        is_post_chorus=bool(search_words("post ?chorus", words)),
         is_instrumental=kind is SectionKind.INSTRUMENTAL
         or bool(search_words("instrumental", words)),
         sets_singer=bool(singers) or words == ANY_VOICE_LABEL.lower(),
         singer=Singer.BOTH if len(singers) > 1 else next(iter(singers), None),
         is_repeat=bool(search_words(REPEAT_OPENING if kind else "repeat(?:s|ed)?", words)),
-        is_line_repeat=bool(search_words("last line", words)),
+        repeated_line_count=find_repeated_line_count(words),
         play_count=find_number(COUNT, words),
     )
+
+
+def find_repeated_line_count(words: str) -> int | None:
+    return 1 if search_words("last line", words) else find_number(f"last ({NUMBER}) lines", words)
 
 
 def is_direction(text: str) -> bool:
@@ -113,7 +130,7 @@ def is_direction(text: str) -> bool:
 
 def is_bare_header(text: str) -> bool:
     """Return whether an undelimited row is a direction, like "Chorus" and unlike "The bridge"."""
-    words = re.sub(REPEAT_OPENING, "repeat", normalize_words(text))
+    words = re.sub(HEADER_REMARK, "", re.sub(REPEAT_OPENING, "repeat", normalize_words(text)))
     if search_words("|".join(FILLERS), words) and not words.startswith(("repeat", "last line")):
         return False
     if set(words.split()) <= {"repeat", "and"}:

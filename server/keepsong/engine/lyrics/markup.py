@@ -22,7 +22,7 @@ ENTITY_PATTERN = re.compile(r"&(?:amp;)*(#?\w+;)")
 BLOCK_MARKUP_PATTERN = re.compile(
     r"^ *```\w* *$|```"
     r"|^ *(?:> ?)+"  # The quotation marks of a mail reply.
-    r"|^ *[o§]\t"  # Word's bullets.
+    r"|^ *(?:[o§]|\d\d?)\t"  # Word's bullets and line numbers.
     r"|^\|.*\|\n\|[-:| ]+\|$"  # The header of a table.
     r"|\\(?=[^\w\s]|$)",  # Escapes and hard line breaks.
     re.MULTILINE,
@@ -30,6 +30,7 @@ BLOCK_MARKUP_PATTERN = re.compile(
 LINK_PATTERN = re.compile(r"\[([^\[\]]+)\]\(https?://[^\s()]+\)")
 ROW_MARKUP_PATTERN = re.compile(
     r"<?(?:https?://|\bwww\.[\w-]+\.\w)\S+"
+    r"|(?<=[a-z.,])\[\d\]"  # Footnote markers.
     r"|[\[<]\d+:\d\d(?:[.:]\d+)?[\]>]"  # The timestamps of karaoke files.
     r"|(?<![\w*])\*{2,}|\*{2,}(?![\w*])"  # Bold, but not "f**k".
     r"|\b_{1,2}(?=[^\s_])|(?<=[^\s_])_{1,2}\b"

@@ -24,8 +24,9 @@ UNAMBIGUOUS_PATTERNS = {
     "credit": rf"(?:(?:{CREDIT}|(?:words |music )?by):|{CREDIT}(?= {NAME} {NAME})) {AUTHORS}",
     "lyrics_site": (
         rf"(?:song)?writer(?:s|\(s\)): {NAME} {NAME}|source: (?:musixmatch|lyricfind)"
-        "|submit corrections$"
+        "|submit corrections$|thanks to .* for (?:adding|correcting) these lyrics"
     ),
+    "statistics": r"(?:word|character) count: [\d,]+$",
     "copyright": r"(?:.* lyrics |copyright )?©",
 }
 # Rows that may also be lyrics: "Written by Fate", "Three Chords by Candlelight".

@@ -46,15 +46,31 @@ def find_repeated_lines(stanzas: Sequence[Stanza], index: int) -> list[Line]:
     header = stanzas[index].header
     if header.is_instrumental or header.kind in (SectionKind.INTRO, SectionKind.OUTRO):
         return []
+    find_sources = find_verse_sources if header.kind is SectionKind.VERSE else find_section_sources
+    lines = next((stanza.lines for stanza in find_sources(stanzas, index)), [])
+    return [replace(line, singer=header.singer) for line in lines] if header.sets_singer else lines
+
+
+def find_verse_sources(stanzas: Sequence[Stanza], index: int) -> list[Stanza]:
+    """Return the verse that "Repeat verse 2" counts to. A bare "Verse" repeats nothing."""
+    header = stanzas[index].header
+    sources = find_section_sources(stanzas, index)
+    if header.number:
+        earlier_verses = [stanza for stanza in stanzas[:index] if stanza in sources]
+        return earlier_verses[header.number - 1 : header.number]
+    return sources if header.is_repeat else []
+
+
+def find_section_sources(stanzas: Sequence[Stanza], index: int) -> list[Stanza]:
+    """Return the stanzas of the header's kind: those with its number first, then the nearest."""
+    header = stanzas[index].header
     sources = [
         stanza
         for stanza in (*reversed(stanzas[:index]), *stanzas[index:])
-        if stanza.header.kind is header.kind and stanza.lines
+        if stanza.lines
+        and stanza.header.kind is header.kind
+        and stanza.header.is_post_chorus == header.is_post_chorus
     ]
-    if header.kind is SectionKind.VERSE and header.number:
-        verses = [stanza for stanza in stanzas[:index] if stanza in sources]
-        sources = verses[header.number - 1 : header.number]
-    elif header.kind is SectionKind.VERSE and not header.is_repeat:
-        return []
-    lines = sources[0].lines if sources else []
-    return [replace(line, singer=header.singer) for line in lines] if header.sets_singer else lines
+    if not header.number:
+        return sources
+    return sorted(sources, key=lambda stanza: stanza.header.number != header.number)

@@ -1,16 +1,13 @@
-"""Removal of prefixes that are recognized by their recurrence: numbers, times and singers."""
+"""Removal of prefixes that are recognized by their recurrence: list numbers and timestamps."""
 
 import re
 
-from keepsong.engine.lyrics.directions import ANY_VOICE_LABEL, is_direction
-
 NUMBERING_PATTERN = re.compile(r"^\(?(?P<number>\d\d?|[IVX]+|[a-z])(?:[.)](?: |$)|(?<=[IVX])$)")
 TIMESTAMP_PATTERN = re.compile(r"^\(?(?P<minutes>\d\d?):\d\d\)?(?: [-–] | |$)")
-SINGER_PATTERN = re.compile(r"^(?P<name>[A-Z]\w+):(?= |$)")
 
 
 def remove_row_prefixes(rows: list[str]) -> list[str]:
-    return replace_singer_names(remove_timestamps(remove_numbering(rows)))
+    return remove_timestamps(remove_numbering(rows))
 
 
 def remove_numbering(rows: list[str]) -> list[str]:
@@ -34,16 +31,3 @@ def remove_timestamps(rows: list[str]) -> list[str]:
     if minutes[:2] != [0, 0]:
         return rows
     return [TIMESTAMP_PATTERN.sub("", row) for row in rows if not TIMESTAMP_PATTERN.fullmatch(row)]
-
-
-def replace_singer_names(rows: list[str]) -> list[str]:
-    """Replace "Ann:" and "Ben:" by a voice direction, if "Both:" shows that they are singers."""
-    labels = {match["name"].lower() for match in map(SINGER_PATTERN.match, rows) if match}
-    names = {label for label in labels if not is_direction(label)}
-    if len(names) != 2 or labels.isdisjoint({"both", "together"}):
-        return rows
-
-    def replace_label(match: re.Match[str]) -> str:
-        return f"[{ANY_VOICE_LABEL}]" if match["name"].lower() in names else match[0]
-
-    return [SINGER_PATTERN.sub(replace_label, row) for row in rows]

@@ -27,6 +27,7 @@ CANDIDATE_PATTERN = re.compile(
     r"|^(?P<label>\w[\w &/()-]{0,30}?)(?::| ?[-–—] (?![xX×]\d)|(?<=[Ee] \d)[.)] )"
     r"|(?P<inner_label>\b(?:(?=[A-Z])|(?<=[.!?] ))"
     r"(?i:verse \w+|(?:pre-?)?chorus|bridge|outro|male|female|both)):"
+    r"|(?<=[.!?] )(?P<inner_header>(?i:(?:repeat )?chorus))(?:\.|$)"
     # An undelimited count has one digit, unlike "love you x100", and is no model or size.
     r"|(?<!\S)(?<!\ban )(?<!\byour )(?<!BMW )(?<!\bsize )(?:[-–—] )?"
     r"(?P<count>[xX×]\d|(?<!\d )[xX×] \d|\d[xX×])\.?$"
@@ -38,7 +39,8 @@ SPEECH_LABEL = "spoken|sung|whisper(?:ed)?|shouted|backing|choir"
 ITALIC_ROW_PATTERN = re.compile(r"^\*([^*]+)\*$")
 # In parentheses after sung words these are ad-libs, not directions.
 AD_LIB_WORDS = frozenset(
-    "all together everyone everybody girl boy man woman her him she he again end the and".split()
+    """all together everyone everybody girl boy man woman husband wife groom bride her him she he
+    again end the and""".split()
 )
 # These set a voice even if the lyrics name no other voice.
 VOICE_TAG_PATTERN = re.compile(r"[\[{].*|\(all\)|(?:all|him|her|he|she):", re.IGNORECASE)

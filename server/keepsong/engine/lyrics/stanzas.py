@@ -89,7 +89,7 @@ class StanzaBuilder:
         if direction.sets_singer:
             self._singer, self._is_singer_pending = direction.singer, True
         if (direction.play_count or direction.is_repeat) and self.stanzas:
-            self._add_repeat(direction.play_count or 2, direction.is_line_repeat)
+            self._add_repeat(direction.play_count or 2, direction.repeated_line_count)
 
     def add_blank_row(self) -> None:
         if not self._is_open:
@@ -99,11 +99,11 @@ class StanzaBuilder:
         else:
             self._has_spaced_headers = True
 
-    def _add_repeat(self, play_count: int, is_line_repeat: bool) -> None:
+    def _add_repeat(self, play_count: int, line_count: int | None) -> None:
         stanza = self.stanzas[-1]
-        if is_line_repeat:
-            check_repeat_limit(1, play_count)
-            stanza.lines += stanza.lines[-1:] * (play_count - 1)
+        if line_count:
+            check_repeat_limit(line_count, play_count)
+            stanza.lines += stanza.lines[-line_count:] * (play_count - 1)
         else:
             stanza.play_count = play_count
             self._is_open = self._is_open and not stanza.lines

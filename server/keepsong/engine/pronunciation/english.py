@@ -1,18 +1,23 @@
 """Transcription of English words and of their informal, British and derived forms."""
 
 import re
+from collections.abc import Iterable
 from functools import lru_cache
 from itertools import groupby, islice, product
 
 from keepsong.engine.pronunciation.data_files import load_table
 from keepsong.engine.pronunciation.dictionary import look_up_dictionary
 from keepsong.engine.pronunciation.phones import append_suffix
+from keepsong.engine.pronunciation.rewrite_rules import merge_double_consonants
 from keepsong.engine.pronunciation.spelling import is_common_word, is_common_word_form
 
 MAX_CANDIDATE_COUNT = 32
 MIN_STEM_LENGTH = 3
 MAX_STEM_LENGTH = 12
-SUFFIXES = "s es ed ing er est ly ness less ful ish y ie ies".split()
+# Shorter dictionary entries are often abbreviations, or match a foreign word by chance.
+MIN_UNCOMMON_STEM_LENGTH = 4
+PREFIXES = {"un": "ah n", "re": "r iy", "dis": "d ih s", "mis": "m ih s", "non": "n aa n"}
+SUFFIXES = "s es ed ing er est ly ness less ful ish y ie ies able ally".split()
 # British spellings, elisions and common misspellings, and their equivalents in the dictionary.
 SPELLING_VARIANTS = (
     (r"(?<=\w\w)our", "or"),
@@ -44,6 +49,7 @@ def transcribe_english(spelling: str) -> str | None:
         or transcribe_elongated(spelling)
         or transcribe_suffixed(spelling)
         or transcribe_compound(spelling)
+        or transcribe_prefixed(spelling)
     )
 
 
@@ -93,11 +99,28 @@ def list_stem_candidates(stem: str, suffix: str) -> list[str]:
     return sorted(candidates, key=is_common_word, reverse=True)
 
 
-def transcribe_compound(spelling: str) -> str | None:
-    """Transcribe two common words that were typed as one, such as "bestfriend"."""
-    for index in range(MIN_STEM_LENGTH, min(len(spelling) - MIN_STEM_LENGTH, MAX_STEM_LENGTH) + 1):
-        parts = (spelling[:index], spelling[index:])
-        first, second = map(look_up_word, parts)
-        if first and second and all(map(is_common_word_form, parts)):
-            return f"{first} {second.replace('1', '2')}"
+def transcribe_prefixed(spelling: str) -> str | None:
+    for prefix, phones in PREFIXES.items():
+        stem = spelling.removeprefix(prefix)
+        if len(stem) >= MIN_UNCOMMON_STEM_LENGTH and (transcription := look_up_word(stem)):
+            return f"{phones} {transcription}"
     return None
+
+
+def transcribe_compound(spelling: str) -> str | None:
+    """Transcribe two words that are written as one, such as "bestfriend" and "windowsill"."""
+    indexes = range(MIN_STEM_LENGTH, min(len(spelling) - MIN_STEM_LENGTH, MAX_STEM_LENGTH) + 1)
+    splits = [(spelling[:index], spelling[index:]) for index in indexes]
+    for stems in sorted(splits, key=count_common_words, reverse=True):
+        first, second = map(look_up_word, stems)
+        if first and second and all(map(is_plausible_stem, stems)):
+            return " ".join(merge_double_consonants(f"{first} {second.replace('1', '2')}".split()))
+    return None
+
+
+def count_common_words(spellings: Iterable[str]) -> int:
+    return sum(map(is_common_word_form, spellings))
+
+
+def is_plausible_stem(spelling: str) -> bool:
+    return len(spelling) >= MIN_UNCOMMON_STEM_LENGTH or is_common_word_form(spelling)

@@ -24,6 +24,7 @@ class Language(BaseModel, frozen=True, extra="forbid"):
     """A table of name_rules.toml, which describes the fields."""
 
     pattern: str
+    is_for_names_only: bool = False
     stress: Literal["first", "penultimate", "last"] = "penultimate"
     final_stress_pattern: str | None = None
     rules: dict[str, str] = {}
@@ -43,16 +44,22 @@ def load_rules(language_name: str) -> RewriteRules:
     return RewriteRules(rules)
 
 
-def detect_language(word: str) -> str:
+@cache
+def compile_pattern(pattern: str) -> regex.Pattern[str]:
+    return regex.compile(pattern, regex.VERBOSE)
+
+
+def detect_language(word: str, is_name: bool) -> str:
     for name, language in load_languages().items():
-        if regex.search(language.pattern, word.lower(), regex.VERBOSE):
+        is_applicable = is_name or not language.is_for_names_only
+        if is_applicable and compile_pattern(language.pattern).search(word.lower()):
             return name
     return ENGLISH
 
 
-def transcribe_foreign_word(word: str) -> str | None:
+def transcribe_foreign_word(word: str, is_name: bool) -> str | None:
     """Return the transcription of word in any script, or None if word looks English."""
-    language_name = detect_language(word)
+    language_name = detect_language(word, is_name)
     if language_name == ENGLISH:
         return None
     letters = romanize_word(word) if has_non_latin_letter(word) else word.lower()
@@ -68,6 +75,6 @@ def transcribe_foreign_word(word: str) -> str | None:
 
 def select_stress(language: Language, letters: str, syllable_count: int) -> int:
     pattern = language.final_stress_pattern
-    if language.stress == "last" or (pattern and regex.search(pattern, letters)):
+    if language.stress == "last" or (pattern and compile_pattern(pattern).search(letters)):
         return syllable_count - 1
     return 0 if language.stress == "first" else max(syllable_count - 2, 0)

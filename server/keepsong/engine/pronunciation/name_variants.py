@@ -18,7 +18,8 @@ EQUIVALENT_SPELLINGS = (
 def list_name_variants(spelling: str) -> list[str]:
     """Return the spellings that differ by one substitution, then those that differ by two."""
     variants = substitute_letters(spelling)
-    return variants + [second for first in variants for second in substitute_letters(first)]
+    variants += [second for first in variants for second in substitute_letters(first)]
+    return list(dict.fromkeys(variants))
 
 
 def substitute_letters(spelling: str) -> list[str]:

@@ -21,6 +21,8 @@ VOICELESS_CONSONANTS = frozenset("p t k f th s sh ch".split())
 SYLLABIC_CONSONANTS = frozenset("m n ng l".split())
 INVARIANT_SUFFIXES = {
     "'re": "er",
+    "able": "ax b ax l",
+    "ally": "l iy",
     "er": "er",
     "est": "ax s t",
     "ful": "f ax l",

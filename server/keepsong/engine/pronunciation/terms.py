@@ -93,7 +93,7 @@ def transcribe_word(word: str, is_name: bool) -> str:
         or (is_name and look_up_name(word, "ambiguous_names.txt"))
         or transcribe_name_form(word)
         or look_up_english(word, is_name)
-        or transcribe_foreign_word(word)
+        or transcribe_foreign_word(word, is_name)
         or (is_name and transcribe_name_variant(spelling))
         or transcribe_english(spelling)
         or predict_english(spelling)

@@ -57,11 +57,34 @@ def test_header_may_share_a_row_or_stand_apart(text):
 
 
 @pytest.mark.parametrize(
-    "reference", ["[Chorus]", "Chorus", "(Repeat chorus)", "repeat the chorus", "Back to chorus"]
+    "reference",
+    [
+        "[Chorus]",
+        "Chorus",
+        "(Repeat chorus)",
+        "repeat the chorus",
+        "Back to chorus",
+        "Same as first chorus",
+    ],
 )
 def test_bare_header_repeats_the_chorus(reference):
     text = f"[Chorus]\nHold on\n\n[Verse]\nWe met\n\n{reference}\n\nWe left"
     assert parse_lines(text) == ["Hold on", "We met", "Hold on", "We left"]
+
+
+def test_bare_chorus_header_skips_the_post_chorus():
+    text = "[Chorus]\nHold on\n[Post-Chorus]\nLa la\n[Verse]\nWe met\n[Chorus]"
+    assert parse_lines(text) == ["Hold on", "La la", "We met", "Hold on"]
+
+
+def test_numbered_chorus_is_repeated():
+    text = "[Chorus 1]\nHold on\n[Chorus 2]\nLet go\n(repeat chorus 1)"
+    assert parse_lines(text) == ["Hold on", "Let go", "Hold on"]
+
+
+def test_chorus_is_repeated_inside_a_paragraph():
+    text = "Chorus: Hold on. Verse 1: We met. Chorus."
+    assert parse_lines(text) == ["Hold on.", "We met.", "Hold on."]
 
 
 def test_numbered_verse_is_repeated():
@@ -103,7 +126,16 @@ def test_excessive_repeat_is_an_error(text):
 
 
 @pytest.mark.parametrize(
-    "direction", ["(guitar solo)", "[Instrumental]", "*epic sax solo*", "Piano solo", "[Break]"]
+    "direction",
+    [
+        "(guitar solo)",
+        "[Instrumental]",
+        "*epic sax solo*",
+        "Piano solo",
+        "[Break]",
+        "Guitar solo here",
+        "Instrumental - 8 bars",
+    ],
 )
 def test_instrumental_direction_adds_a_passage(direction):
     assert parse_sections(f"We met\n{direction}\nHold on") == [
@@ -121,6 +153,7 @@ def test_instrumental_direction_adds_a_passage(direction):
         "Hold on\n(fade out)",
         "[dreamy synth pads]\nHold on",
         "Hold on *laughs*",
+        "(music builds)\nHold on\n(hold the last note)",
         "Hold on\n[End]",
     ],
 )
@@ -165,6 +198,10 @@ def test_lyric_that_resembles_a_direction_is_sung(line):
         "We met (male)\nWe left (female)\nHold on (both)",
         "[Verse 1: Male]\nWe met\nVerse 2 (Female)\nWe left\n[Chorus - Male / Female]\nHold on",
         "(Male: We met)\n[Female: We left]\n(Both) Hold on",
+        "HIM\nWe met\nHER\nWe left\nBOTH\nHold on",
+        "Man - We met\nWoman - We left\nBoth - Hold on",
+        "Groom: We met\nBride: We left\nBoth: Hold on",
+        "Verse 1 - Dad sings\nWe met\nVerse 2 - Mum sings\nWe left\nChorus - all\nHold on",
         "[Male] We met [Female] We left [Duet] Hold on",
     ],
 )
@@ -190,12 +227,10 @@ def test_description_inside_a_direction_is_not_sung():
     assert parse_lines("[Vocals: warm, breathy]\nHold on") == ["Hold on"]
 
 
-def test_names_of_two_singers_are_not_sung():
-    assert parse_lines("Ann: We met\nBen: We left\nBoth: Hold on") == [
-        "We met",
-        "We left",
-        "Hold on",
-    ]
+@pytest.mark.parametrize("label", ["Both", "Ann & Ben"])
+def test_names_of_two_singers_are_not_sung(label):
+    text = f"Ann: We met\nBen: We left\n{label}: Hold on"
+    assert parse_lines(text) == ["We met", "We left", "Hold on"]
 
 
 def test_names_that_may_be_addressed_are_sung():
@@ -206,6 +241,11 @@ def test_names_that_may_be_addressed_are_sung():
 @pytest.mark.parametrize("direction", ["(repeat last line)", "Last line x2"])
 def test_last_line_is_repeated(direction):
     assert parse_lines(f"We met\nHold on\n{direction}") == ["We met", "Hold on", "Hold on"]
+
+
+def test_last_two_lines_are_repeated():
+    text = "We met\nHold on\nTo me\n(repeat last two lines)"
+    assert parse_lines(text) == ["We met", "Hold on", "To me", "Hold on", "To me"]
 
 
 def test_lone_line_above_the_first_verse_is_sung_as_an_intro():

@@ -26,6 +26,8 @@ AMBIGUOUS_LINES = [
     "This email says it's confidential",
     "You might also like",
     "Page 1 of 100",
+    "Today at 9:41 you came",
+    "#blessed",
     # Metadata
     "by Lake Louise",
     "Written by Fate",
@@ -58,6 +60,12 @@ AMBIGUOUS_LINES = [
     "(Never spoken)",
     "Repeat and repeat",
     "Love you x100",
+    "Eat - sleep - repeat",
+    "Wife: the best word I know",
+    "Verse 1 was all about you",
+    "Bridge of sighs and summer skies",
+    "Together",
+    "All together now",
     "You drove a BMW X5",
 ]
 

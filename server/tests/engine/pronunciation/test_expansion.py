@@ -47,6 +47,8 @@ def test_numbers_are_sung_as_spoken(text, expected):
         ("2024", "twenty twenty four"),
         ("'05", "oh five"),
         ("'90s", "nineties"),
+        ("100s of times", "hundreds of times"),
+        ("the U14s", "the under fourteens"),
         ("80’s", "eighties"),
         ("1960s", "nineteen sixties"),
         ("1950–2020", "nineteen fifty to twenty twenty"),

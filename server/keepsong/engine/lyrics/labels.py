@@ -1,0 +1,64 @@
+"""Conversion of labels to bracketed directions, where other rows show that they are not lyrics."""
+
+import re
+
+from keepsong.engine.lyrics.directions import ANY_VOICE_LABEL, Direction, parse_direction
+
+# "HER" on its own row, or "Both - " before lyrics.
+VOICE_LABEL_PATTERN = re.compile(
+    r"^(him|her|he|she|man|woman|male|female|boy|girl|both|together|all)(?:$| [-–—] )",
+    re.IGNORECASE,
+)
+NAME = r"[A-Z]\w+(?: [12])?"
+SINGER_LABEL_PATTERN = re.compile(rf"^(?P<name>{NAME})(?P<partner> (?:&|and|\+) {NAME})?:(?= |$)")
+INLINE_HEADER_PATTERN = re.compile(
+    r"^(verse \d|(?:pre-?)?chorus|bridge|outro) (?!(?:of|over|to|from|is|was|line)\b)"
+    r"(?=[a-z][\w']* \w[\w']*,? \w)",
+    re.IGNORECASE,
+)
+INITIAL_HEADERS = {"C": "[Chorus]", "PC": "[Pre-Chorus]", "B": "[Bridge]"}
+
+
+def convert_labels(rows: list[str]) -> list[str]:
+    rows = convert_inline_headers(convert_initial_headers(rows))
+    return convert_singer_names(convert_voice_labels(rows))
+
+
+def convert_initial_headers(rows: list[str]) -> list[str]:
+    """Convert "C" to "[Chorus]", if the first verse's header is "V1"."""
+    if "V1" not in (row.removesuffix(":") for row in rows):
+        return rows
+    return [INITIAL_HEADERS.get(row.removesuffix(":"), row) for row in rows]
+
+
+def convert_inline_headers(rows: list[str]) -> list[str]:
+    """Convert "CHORUS Hold on to me", if the first verse's header also has no punctuation."""
+    headers = [match[1].lower() for match in map(INLINE_HEADER_PATTERN.match, rows) if match]
+    if "verse 1" not in headers:
+        return rows
+    return [INLINE_HEADER_PATTERN.sub(r"[\1] ", row) for row in rows]
+
+
+def convert_voice_labels(rows: list[str]) -> list[str]:
+    """Convert "HIM" to "[HIM]", if such labels name three voices, or two in capitals."""
+    labels = [match[1] for match in map(VOICE_LABEL_PATTERN.match, rows) if match]
+    min_singer_count = 2 if all(map(str.isupper, labels)) else 3
+    if len({parse_direction(label).singer for label in labels}) < min_singer_count:
+        return rows
+    return [VOICE_LABEL_PATTERN.sub(r"[\1] ", row).strip() for row in rows]
+
+
+def convert_singer_names(rows: list[str]) -> list[str]:
+    """Convert "Ann:" and "Ben:", if "Both:" or "Ann & Ben:" shows that they are singers."""
+    matches = [match for match in map(SINGER_LABEL_PATTERN.match, rows) if match]
+    labels = {"both" if match["partner"] else match["name"].lower() for match in matches}
+    names = {label for label in labels if parse_direction(label) == Direction()}
+    if len(names) != 2 or labels.isdisjoint({"both", "together"}):
+        return rows
+
+    def convert_label(match: re.Match[str]) -> str:
+        if match["name"].lower() not in names:
+            return match[0]
+        return "[Both]" if match["partner"] else f"[{ANY_VOICE_LABEL}]"
+
+    return [SINGER_LABEL_PATTERN.sub(convert_label, row) for row in rows]
