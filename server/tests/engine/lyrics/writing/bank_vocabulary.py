@@ -18,6 +18,7 @@ SLOT_TEXTS = {
     "habit saying": ("sing to the cat",),
     "nickname": ("Peanut",),
     # From a free idea.
+    "subject": ("rain", "garlic bread", "missing the last train"),
     "hook refrain message": ("missing the last train",),
 }
 

@@ -5,19 +5,18 @@ from collections.abc import Iterator, Sequence
 from keepsong.engine.lyrics.writing.assembly.catalog import PhraseCatalog
 from keepsong.engine.lyrics.writing.assembly.closing_options import (
     close_with_one_line,
+    close_with_two_lines,
     close_without_lines,
 )
 from keepsong.engine.lyrics.writing.assembly.closings import Closing
 from keepsong.engine.lyrics.writing.assembly.picker import PhrasePicker
 from keepsong.engine.lyrics.writing.assembly.stanza_phrases import StanzaPhrases
 from keepsong.engine.lyrics.writing.bank.phrases import Lines
-from keepsong.engine.lyrics.writing.prosody import rate_rhyme
 from keepsong.engine.lyrics.writing.stories.model import Statement, StoryKind
 
 INTERLEAVED_COST = -2.0
-TERCET_COST = -2.0
+TERCET_COST = -3.0
 LATE_TERCET_COST = 8.0  # The story lines before the last one get no rhyme.
-COUPLET_COST = 9.0  # The story lines get no rhyme.
 
 
 class InterleavedClosing(Closing):
@@ -39,22 +38,12 @@ def list_idea_closings(
         if starts_story and tercets:
             yield Closing(TERCET_COST if len(lines) == 1 else LATE_TERCET_COST, tercets)
         return
-    yield close_with_reply(lines, phrases)
+    yield close_with_two_lines(lines, phrases)
     if "hardship" not in phrases.tags:
         yield close_without_lines(lines)
     pairs = catalog.list_candidates("ideas/pairs", phrases.tags)
     if pairs and are_separate_images(lines, statements):
         yield InterleavedClosing(INTERLEAVED_COST, pairs)
-
-
-def close_with_reply(lines: Lines, phrases: StanzaPhrases) -> Closing:
-    """Offer the two-line answers that rhyme with the last of lines, and the couplets."""
-    couplet_cost = 0 if rate_rhyme(lines[-2], lines[-1]) else COUPLET_COST
-    alternatives = [
-        *phrases.list_two_line_answers(lines[-1]),
-        *(couplet.add_cost(couplet_cost) for couplet in phrases.list_couplets()),
-    ]
-    return Closing(min(item.cost for item in alternatives), alternatives)
 
 
 def are_separate_images(lines: Lines, statements: Sequence[Statement]) -> bool:

@@ -1,39 +1,44 @@
-"""The slots that are whole lines of a free idea's chorus."""
+"""The slots that put a free idea's own words into bank lines."""
 
 import re
-from collections.abc import Sequence
 
 from keepsong.engine.lyrics.writing.assembly.candidates import Filler, Slots
-from keepsong.engine.lyrics.writing.prosody import (
-    MIN_LINE_SYLLABLES,
-    count_syllables,
-    have_similar_length,
-)
-from keepsong.engine.lyrics.writing.stories.hook import find_hook, find_message
-from keepsong.engine.lyrics.writing.stories.images import list_image_lines
+from keepsong.engine.lyrics.writing.prosody import MIN_LINE_SYLLABLES, count_syllables
+from keepsong.engine.lyrics.writing.stories.hook import Hook, find_hook
+from keepsong.engine.lyrics.writing.stories.idea_statements import MAX_HOOK_SYLLABLES
 from keepsong.engine.lyrics.writing.stories.model import Story
 from keepsong.engine.lyrics.writing.stories.purposes import Purpose
 from keepsong.engine.request import SongRequest
 
-MESSAGE_BONUS = 3.5
+MESSAGE_BONUS = 0.7
+SUBJECT_BONUS = 0.9
 # The first 100 characters, and the rest of their last phrase. A slot takes no later words.
 OPENING_PATTERN = re.compile(r"^.{,100}[^,.!?\n]{,50}", re.DOTALL)
 
 
 def build_idea_slots(request: SongRequest, purpose: Purpose, name: str, ending: Story) -> Slots:
-    short_request = truncate_stories(request)
-    message = find_message(short_request) if len(ending) == 1 else ""
-    slots = {"message": [Filler(ending[0].text, -MESSAGE_BONUS)] if message else []}
-    if purpose.address:  # Its choruses have the name in place of a hook and a refrain.
-        return slots
-    hook = find_hook(short_request)
-    images = [] if name else list_image_lines(short_request)
-    last_refrain = write_dedication(name) if name else message or hook
-    return slots | {
-        "hook": [Filler(hook)],
-        "refrain": [Filler(choose_refrain(images, last_refrain))],
-        "last_refrain": [Filler(last_refrain)],
-    }
+    """Return the fillers of the idea's slots.
+
+    <message> and <hook> are whole lines. <subject> is a noun phrase inside a line. A song with a
+    name has <refrain> instead of the last two, because only its choruses have room for the name.
+    """
+    if purpose.address:
+        return {"message": list_messages(ending)}
+    hook = find_hook(truncate_stories(request), purpose)
+    lines = [Filler(write_hook_line(hook, purpose))]
+    if name:
+        return {"refrain": lines}
+    return {"hook": lines, "subject": [Filler(hook.text, -SUBJECT_BONUS)] if hook.is_noun else []}
+
+
+def list_messages(ending: Story) -> list[Filler]:
+    return [
+        Filler(statement.text, -MESSAGE_BONUS)
+        for statement in ending
+        if len(ending) == 1
+        and not statement.is_fragment
+        and MIN_LINE_SYLLABLES <= count_syllables(statement.text) <= MAX_HOOK_SYLLABLES
+    ]
 
 
 def truncate_stories(request: SongRequest) -> SongRequest:
@@ -42,12 +47,9 @@ def truncate_stories(request: SongRequest) -> SongRequest:
     return request.model_copy(update={"stories": openings})
 
 
-def choose_refrain(images: Sequence[str], last_refrain: str) -> str:
-    """Return the first image that shares a tune with last_refrain, or else the first of all."""
-    matches = [image for image in images if have_similar_length(image, last_refrain)]
-    return [*matches, *images, last_refrain][0]
-
-
-def write_dedication(name: str) -> str:
-    line = f"here's to {name}"
-    return line if count_syllables(line) >= MIN_LINE_SYLLABLES else f"this one is for {name}"
+def write_hook_line(hook: Hook, purpose: Purpose) -> str:
+    """Lengthen a hook that is too short for a line: "give me Sunday rain"."""
+    leads = (purpose.lead, "there's something about") if hook.is_noun else ("oh,",)
+    lines = (hook.text, *(f"{lead} {hook.text}" for lead in leads))
+    fitting_lines = (line for line in lines if count_syllables(line) >= MIN_LINE_SYLLABLES)
+    return next(fitting_lines, f"I keep on saying, {hook.text}")

@@ -41,9 +41,7 @@ class StanzaPhrases:
         return self._catalog.list_candidates("answers/intros", tags)
 
     def list_tercets(self) -> list[Candidate]:
-        return self._catalog.list_candidates(
-            f"{self._catalog.context.directory}/tercets", self.tags
-        )
+        return self._catalog.list_candidates("people/tercets", self.tags)
 
     def list_topic_tercets(self) -> list[Candidate]:
         """A tercet continues the sentence, so the whole statement must be on its topic."""

@@ -8,6 +8,7 @@ from keepsong.engine.lyrics.writing.assembly.candidates import get_pairing_cost
 from keepsong.engine.lyrics.writing.assembly.catalog import PhraseCatalog
 from keepsong.engine.lyrics.writing.assembly.closing_options import list_closings
 from keepsong.engine.lyrics.writing.assembly.closings import Closing
+from keepsong.engine.lyrics.writing.assembly.idea_closings import list_idea_closings
 from keepsong.engine.lyrics.writing.assembly.line_breaking import (
     Layout,
     keep_cheapest,
@@ -66,7 +67,12 @@ def list_opening_stanzas(
         phrases = StanzaPhrases(story[:end], catalog)
         for passage in passages:
             cost = get_passage_cost(passage) + interruption_cost
-            for closing in list_closings(passage.lines, phrases, starts_story):
+            closings = (
+                list_idea_closings(passage.lines, story[:end], catalog, starts_story)
+                if catalog.context.is_idea
+                else list_closings(passage.lines, phrases, starts_story)
+            )
+            for closing in closings:
                 yield Stanza(story[:end], passage.lines, closing, cost + closing.cost, starts_story)
 
 

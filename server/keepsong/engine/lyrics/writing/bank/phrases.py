@@ -18,6 +18,11 @@ from functools import cache, cached_property
 from pathlib import Path
 from typing import NamedTuple
 
+from keepsong.engine.lyrics.writing.bank.labeled_files import (
+    LABELS_BY_COLLECTION,
+    read_labeled_text,
+)
+from keepsong.engine.lyrics.writing.stories.themes import THEME_TAG_PREFIX
 from keepsong.engine.lyrics.writing.word_lists import load_table
 
 DATA_DIRECTORY = Path(__file__).parent / "data"
@@ -29,8 +34,8 @@ SLOT_PATTERN = re.compile(r"<(\w+)>")
 KIND_TAGS = frozenset({"memory", "trait", "wish", "mention", "idea", "subject", "images", "ending"})
 # Tags of circumstances whose few lines must win over the many general ones.
 RARE_TAGS = frozenset(
-    """absent apology baby_loss bereaved caregiving distressed estranged heartbroken helped ill
-    memory_loss recovering setback support terminal troubled""".split()
+    """absent apology baby_loss bereaved caregiving distressed estranged heartbroken helped
+    idea_reminiscence ill memory_loss recovering setback support terminal troubled""".split()
 )
 RARE_TAG_WEIGHT = 4
 EXCLUSIONS = load_table(DATA_DIRECTORY / "exclusions.toml")
@@ -60,10 +65,14 @@ class PhraseGroup:
     def specificity(self) -> int:
         """How closely the conditions tie the group to some requests or stories only."""
         return sum(
-            RARE_TAG_WEIGHT if present_tags <= RARE_TAGS else 1
+            RARE_TAG_WEIGHT if all(map(is_rare_tag, present_tags)) else 1
             for present_tags, absent_tags in self.conditions
             if not (absent_tags or present_tags <= KIND_TAGS)
         )
+
+
+def is_rare_tag(tag: str) -> bool:
+    return tag in RARE_TAGS or tag.startswith(THEME_TAG_PREFIX)
 
 
 @cache
@@ -78,7 +87,8 @@ def parse_condition(text: str) -> Condition:
 @cache
 def load_groups(collection: str) -> tuple[PhraseGroup, ...]:
     paths = [*DATA_DIRECTORY.glob(f"{collection}.txt"), *DATA_DIRECTORY.glob(f"{collection}/*.txt")]
-    texts = (path.read_text(encoding="utf-8") for path in sorted(paths))
+    texts = [path.read_text(encoding="utf-8") for path in sorted(paths)]
+    texts.append(read_labeled_text(collection))
     return tuple(group for text in texts for group in parse_groups(text))
 
 
@@ -150,7 +160,8 @@ def list_wordings(template: str, is_past: bool) -> tuple[Lines, ...]:
 
 def list_collections() -> list[str]:
     paths = (path.relative_to(DATA_DIRECTORY) for path in DATA_DIRECTORY.rglob("*.txt"))
-    return sorted({"/".join(path.with_suffix("").parts[:2]) for path in paths})
+    names = {"/".join(path.with_suffix("").parts[:2]) for path in paths}
+    return sorted(names | LABELS_BY_COLLECTION.keys())
 
 
 def list_all_templates() -> list[str]:

@@ -1,58 +1,66 @@
-"""The phrases of a free idea that its chorus repeats."""
+"""The words of a free idea that its chorus repeats."""
 
 from collections.abc import Iterator
+from typing import NamedTuple
 
 from keepsong.engine.lyrics.writing.parsing.tokens import join_words
 from keepsong.engine.lyrics.writing.parsing.tree import Node, Sentence, list_leaves
-from keepsong.engine.lyrics.writing.prosody import MIN_LINE_SYLLABLES, count_syllables
+from keepsong.engine.lyrics.writing.prosody import count_syllables
 from keepsong.engine.lyrics.writing.stories.analysis import parse_story
+from keepsong.engine.lyrics.writing.stories.articles import insert_article
+from keepsong.engine.lyrics.writing.stories.frames.completion import INDEFINITE_FRAMES
+from keepsong.engine.lyrics.writing.stories.frames.context import NOUN_LABELS
+from keepsong.engine.lyrics.writing.stories.frames.idea_frames import choose_title_frame
+from keepsong.engine.lyrics.writing.stories.idea_statements import MAX_HOOK_SYLLABLES
 from keepsong.engine.lyrics.writing.stories.model import IDEA_KINDS, StoryKind
+from keepsong.engine.lyrics.writing.stories.purposes import Purpose
 from keepsong.engine.lyrics.writing.stories.repairs import repair_segment
 from keepsong.engine.request import SongRequest
 
-BEST_HOOK_SYLLABLES = 8
-MAX_HOOK_SYLLABLES = 12
-PADDED_HOOK_COST = 2.0
 HOOK_SOURCES = (StoryKind.SUBJECT, StoryKind.ENDING, StoryKind.IMAGES)  # In order of preference.
-DEFAULT_HOOK = "right here and right now"
 # A phrase is still complete when it is cut before one of these.
 OPTIONAL_LABELS = frozenset({"Adjunct", "Relative", "Reduced", "Joint", "COMMA"})
 GENERIC_NOUNS = frozenset("boy day girl guy man people person someone things time woman".split())
 
 
-def find_hook(request: SongRequest) -> str:
-    """Return the complete opening of the idea that is closest to the length of a chorus line."""
+class Hook(NamedTuple):
+    text: str
+    is_noun: bool  # It can be the object of a verb or a preposition.
+
+
+DEFAULT_HOOK = Hook("right here and right now", is_noun=False)
+
+
+def find_hook(request: SongRequest, purpose: Purpose) -> Hook:
+    """Return the longest complete opening of the idea that fits a line."""
     texts = dict(zip(IDEA_KINDS, request.stories, strict=False))
     sources = [(texts.get(kind, ""), kind) for kind in HOOK_SOURCES]
-    for text, kind in (*sources, (request.title, StoryKind.SUBJECT)):
-        sentences = parse_story(text, kind)
-        openings = [item for sentence in sentences[:1] for item in list_openings(sentence)]
-        if hooks := [item for item in openings if 0 < count_syllables(item) <= MAX_HOOK_SYLLABLES]:
-            return lengthen_hook(min(hooks, key=get_hook_cost))
-    return DEFAULT_HOOK
+    hooks = (
+        hook
+        for text, kind in (*sources, (request.title, StoryKind.SUBJECT))
+        for sentence in parse_story(text, kind)[:1]
+        if (hook := read_hook(sentence, purpose))
+    )
+    return next(hooks, DEFAULT_HOOK)
 
 
-def get_hook_cost(hook: str) -> float:
-    syllable_count = count_syllables(hook)
-    needs_padding = syllable_count < MIN_LINE_SYLLABLES
-    return abs(syllable_count - BEST_HOOK_SYLLABLES) + needs_padding * PADDED_HOOK_COST
-
-
-def find_message(request: SongRequest) -> str:
-    """Return the idea's closing message if it is one sentence that fits a line, or else ""."""
-    sentences = parse_story("".join(request.stories[2:]), StoryKind.ENDING)
-    if len(sentences) != 1 or sentences[0][0].symbol not in ("Clause", "Content", "Verb.p"):
-        return ""
-    text = join_words(leaf.text for leaf in list_leaves(sentences[0]))
-    message = text.removeprefix("that ") if sentences[0][0].label == "Content" else text
-    fits_line = MIN_LINE_SYLLABLES - 1 <= count_syllables(message) <= MAX_HOOK_SYLLABLES
-    return lengthen_hook(message) if fits_line else ""
+def read_hook(sentence: Sentence, purpose: Purpose) -> Hook | None:
+    for segment in sentence:
+        repair_segment(segment)
+    phrase = sentence[0]
+    frame = choose_title_frame(phrase, purpose)
+    if phrase.label in NOUN_LABELS and frame != "none":
+        insert_article(phrase, is_indefinite=frame in INDEFINITE_FRAMES)
+    openings = [
+        text for text in list_openings(sentence) if 0 < count_syllables(text) <= MAX_HOOK_SYLLABLES
+    ]
+    text = max(openings, key=len, default="")
+    is_noun = phrase.label in (*NOUN_LABELS, "Gerund") and len(text) <= len(phrase.text)
+    return Hook(text, is_noun) if text else None
 
 
 def list_openings(sentence: Sentence) -> Iterator[str]:
     """Yield sentence, and each prefix of it that is a complete phrase."""
-    for segment in sentence:
-        repair_segment(segment)
     leaves = list_leaves(sentence)
     ends = [len(leaves), *(list_phrase_ends(sentence[0]) if sentence[0].children else ())]
     for end in ends:
@@ -68,6 +76,8 @@ def list_phrase_ends(phrase: Node) -> Iterator[int]:
     yield phrase.end
     for node in phrase.walk():
         subject = node.find_ancestor("Subject")
+        if node.label == "GapClause" and node.parent and node.parent.label == "Noun":
+            yield node.start
         if node.find_ancestor("Opener", "Modifier", "GapClause") or (subject and subject.start):
             continue
         if node.keys == ["home"]:  # The parser takes the end of "a care home" for an adverb.
@@ -77,11 +87,3 @@ def list_phrase_ends(phrase: Node) -> Iterator[int]:
             yield node.start
         elif node.label == "Noun" and not node.start:
             yield node.end
-
-
-def lengthen_hook(hook: str) -> str:
-    """Repeat a hook that is too short for a line: "Mondays, oh Mondays"."""
-    line = f"oh, {hook}" if count_syllables(hook) == MIN_LINE_SYLLABLES - 1 else hook
-    while count_syllables(line) < MIN_LINE_SYLLABLES:
-        line = f"{line}, oh {hook}"
-    return line

@@ -3,10 +3,14 @@
 import re
 import tomllib
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from functools import cache
 
-from keepsong.engine.lyrics.writing.stories.hardship import find_word_tones
+from keepsong.engine.lyrics.writing.stories.asides import remove_asides
+from keepsong.engine.lyrics.writing.stories.hardship import find_word_tones, split_words
+from keepsong.engine.lyrics.writing.stories.instructions import remove_instructions
+from keepsong.engine.lyrics.writing.stories.model import StoryKind
+from keepsong.engine.lyrics.writing.stories.themes import THEME_TAG_PREFIX, THEMES, find_theme
 from keepsong.engine.lyrics.writing.stories.vocabulary import (
     CUES,
     DATA_DIRECTORY,
@@ -17,7 +21,7 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import (
 from keepsong.engine.request import SongRequest
 
 # Stories with these stances are told to an audience, so they keep their third person.
-NARRATED_STANCES = frozenset({"humorous", "united"})
+NARRATED_STANCES = frozenset({"humorous", "narrative", "united"})
 FAMILY_BONDS = ("grandparent", "parent", "child", "sibling", "relative")
 NOUN_CLASSES = {
     "partner": PEOPLE["bond_partner"] - {"love"},  # As in "my love of cheese".
@@ -35,17 +39,20 @@ class Purpose:
     subject_pattern: str = ""
     message_pattern: str = ""
     story_pattern: str = ""
+    relationship_pattern: str = ""
     moods: Sequence[str] = ()
     excluding_cues: Sequence[str] = ()
     address: str = ""
-    subject_frame: str = "subject"
+    subject_frame: str = "imagery"
     has_scenery: bool = False
-    lead: str = "there's something about"
+    lead: str = "here's to"
     ending_lead: str = "and after it all,"
+    theme: str = ""  # Of one request, not of the table.
 
     @property
     def tags(self) -> frozenset[str]:
-        return frozenset({f"idea_{self.name}", self.stance})
+        theme_tags = [THEME_TAG_PREFIX + self.theme] if self.theme else []
+        return frozenset({f"idea_{self.name}", self.stance, *theme_tags})
 
     @property
     def uses_second_person(self) -> bool:
@@ -59,23 +66,39 @@ def load_purposes() -> dict[str, Purpose]:
 
 PURPOSES = load_purposes()
 DEFAULT_PURPOSE = PURPOSES["story"]
-IDEA_TAGS = frozenset(tag for purpose in PURPOSES.values() for tag in purpose.tags)
+IDEA_TAGS = frozenset(THEME_TAG_PREFIX + theme.name for theme in THEMES).union(
+    *(purpose.tags for purpose in PURPOSES.values())
+)
 
 
 def find_purpose(request: SongRequest) -> Purpose:
-    """Return the first purpose that matches a free idea."""
+    """Return the first purpose that matches a free idea, with the idea's theme."""
     cues = find_excluding_cues(request.stories)
     matches = (
         purpose
         for purpose in PURPOSES.values()
         if cues.isdisjoint(purpose.excluding_cues) and matches_request(purpose, request)
     )
-    return next(matches, DEFAULT_PURPOSE)
+    purpose = next(matches, DEFAULT_PURPOSE)
+    return replace(purpose, theme=choose_theme(request, purpose, cues))
+
+
+def choose_theme(request: SongRequest, purpose: Purpose, cues: frozenset[str]) -> str:
+    """A general theme is fond of its subject, so it suits neither a dislike nor a death."""
+    first_story, *details = map(remove_asides, request.stories or [""])
+    subject = remove_instructions(first_story, StoryKind.SUBJECT)
+    is_general = purpose.has_scenery and cues.isdisjoint({"death", "dislike"})
+    purposes = {purpose.name, "general"} if is_general else {purpose.name}
+    relationship = request.relationship if purpose.uses_second_person else None
+    # The request itself can name the theme: "a halloween song for my class".
+    return find_theme(f"{relationship or ''} {subject}", "", purposes) or find_theme(
+        first_story, " ".join(details), purposes
+    )
 
 
 def find_excluding_cues(stories: Sequence[str]) -> frozenset[str]:
     """Return the tones of any of stories, and whether the subject tells of dislike or sadness."""
-    word_lists = [tuple(re.findall(r"[\w']+|,", text.replace("’", "'"))) for text in stories]
+    word_lists = [split_words(text.replace("’", "'")) for text in stories]
     subject_terms = list_terms(word for words in word_lists[:1] for word in words)
     subject_cues = frozenset(cue for cue in ("dislike", "sadness") if subject_terms & CUES[cue])
     return subject_cues.union(*map(find_word_tones, word_lists))
@@ -85,11 +108,12 @@ def matches_request(purpose: Purpose, request: SongRequest) -> bool:
     if purpose.moods and request.mood not in purpose.moods:
         return False
     subject, _, message, *_ = (*request.stories, "", "", "")
-    relationship_line = f"\nmy {request.relationship}" if request.relationship else ""
+    relationship = request.relationship or ""
     return (
-        has_match(purpose.subject_pattern, subject + relationship_line)
+        has_match(purpose.subject_pattern, subject)
         or has_match(purpose.message_pattern, message)
         or has_match(purpose.story_pattern, "\n".join(request.stories))
+        or has_match(purpose.relationship_pattern, relationship)
     )
 
 
@@ -103,6 +127,7 @@ def compile_purpose_patterns() -> None:
         compile_pattern(purpose.subject_pattern)
         compile_pattern(purpose.message_pattern)
         compile_pattern(purpose.story_pattern)
+        compile_pattern(purpose.relationship_pattern)
 
 
 @cache

@@ -19,9 +19,10 @@ from keepsong.engine.lyrics.writing.stories.purposes import Purpose
 from keepsong.engine.lyrics.writing.stories.vocabulary import CUES, PERSON_NOUNS, list_relations
 
 TOPIC_LABELS = (*NOUN_LABELS, "Gerund", "Embedded", "Scene")
-OWN_STANCES = frozenset({"determined", "enduring", "reflective"})
+OWN_STANCES = frozenset({"determined", "enduring", "reflective", "restful", "wistful"})
 SOMBER_STANCES = frozenset({"remorseful", "sorrowful", "supportive"})
 PURPOSE_VERBS = frozenset("ask cheer congratulate encourage help remind tell".split())
+TIME_NOUNS = frozenset("afternoon day evening hour morning night season time weather".split())
 SINGER_GERUNDS = frozenset("asking missing sending thanking thinking welcoming wishing".split())
 
 
@@ -41,10 +42,9 @@ def choose_idea_frame(segment: Node, context: FrameContext, purpose: Purpose) ->
         return "toast" if purpose.stance not in SOMBER_STANCES else "association"
     if context.kind is StoryKind.SUBJECT and context.starts_story and segment.keys[0] == "for":
         return "open_dedication"
-    can_have_frame = context.starts_story or context.previous_frame == "imagery"
-    if not (can_have_frame and (names_person(segment) or is_topic(segment))):
-        return "none"
-    return "imagery" if context.kind is StoryKind.IMAGES else choose_subject_frame(segment, purpose)
+    if context.kind is StoryKind.SUBJECT and context.starts_story:
+        return choose_subject_frame(segment, purpose)
+    return "imagery" if is_topic(segment) else "none"
 
 
 def choose_omitted_subject(phrase: Node, context: FrameContext, purpose: Purpose) -> str:
@@ -87,10 +87,14 @@ def choose_ending_frame(segment: Node) -> str:
 
 def choose_subject_frame(segment: Node, purpose: Purpose) -> str:
     if purpose.uses_second_person and names_person(segment):
-        return "lullaby_dedication" if "idea_lullaby" in purpose.tags else "dedication"
-    # "I'm thinking about selling the house" would state a plan.
-    is_plan = segment.label == "Gerund" and purpose.subject_frame == "subject"
-    return "topic" if is_plan or purpose.subject_frame == "none" else purpose.subject_frame
+        return "lullaby_dedication" if purpose.name == "lullaby" else "dedication"
+    return choose_title_frame(segment, purpose)
+
+
+def choose_title_frame(segment: Node, purpose: Purpose) -> str:
+    """Return the frame of a subject that is no sentence, which also decides its article."""
+    is_named_time = len(segment.keys) == 2 and segment.keys[1] in TIME_NOUNS  # "Leg day"
+    return purpose.subject_frame if is_topic(segment) and not is_named_time else "none"
 
 
 def names_person(segment: Node) -> bool:
