@@ -29,7 +29,6 @@ OTHER_TAGS = {
     "couple",
     "distant",
     "helped",
-    "infant",
     "long_name",
     "pet",
     "solemn",

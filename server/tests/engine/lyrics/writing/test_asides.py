@@ -58,3 +58,16 @@ def test_story_that_resembles_an_aside_is_kept(story):
 
 def test_only_an_aside_names_an_avoided_theme():
     assert find_avoided_themes(["she loves cake", "nothing religious"]) == {"avoids_religion"}
+
+
+@pytest.mark.parametrize(
+    ("story", "expected"),
+    [
+        ("This is probably his last birthday. He loves jazz", "He loves jazz"),
+        ("she has dementia but still sings every hymn", "she still sings every hymn"),
+        ("he only has a few weeks left and I want to thank him", "I want to thank him"),
+        ("she is dying to see Paris", "she is dying to see Paris"),
+    ],
+)
+def test_prognosis_is_not_sung(story, expected):
+    assert remove_asides(story) == expected

@@ -34,7 +34,6 @@ class PhraseCatalog:
         self, collection: str, tags: Tags = frozenset(), motifs: Motifs | None = None
     ) -> list[Candidate]:
         """Return the phrases for tags. Their slots take motifs, or else those of the whole song."""
-        collection = self.context.resolve_collection(collection)
         key = (collection, tags, motifs)
         if key not in self._candidates:
             motif_slots = self.context.motif_slots if motifs is None else build_motif_slots(motifs)
@@ -56,7 +55,7 @@ class PhraseCatalog:
     def _list_templates(
         self, collection: str, tags: Tags = frozenset()
     ) -> Iterator[tuple[str, int]]:
-        return list_templates(collection, self.context.tags | tags)
+        return list_templates(self.context.resolve_collection(collection), self.context.tags | tags)
 
     def list_rhymes(self, collection: str, tags: Tags, line: str) -> list[Candidate]:
         """Return the phrases whose end rhymes with line, costed by rhyme and length as well."""

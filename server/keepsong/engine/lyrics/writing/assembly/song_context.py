@@ -123,7 +123,8 @@ def list_common_tags(request: SongRequest, name: str, stories: Sequence[Story]) 
 
 def list_gentle_tags(request: SongRequest, recipient: Recipient) -> frozenset[str]:
     if not recipient.has_died:
-        return find_sensitivity_tags(request, recipient)
+        tags = find_sensitivity_tags(request, recipient)
+        return tags | {request.mood} if tags else tags  # No gentle line of a light mood is a joke.
     # The other memorial lines assume habits, deeds and years.
     return frozenset({"gentle"} if is_infant(request) else ())
 

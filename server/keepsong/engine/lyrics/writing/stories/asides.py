@@ -6,6 +6,8 @@ from functools import lru_cache
 from itertools import pairwise
 from typing import NamedTuple
 
+from keepsong.engine.lyrics.writing.stories.prognosis import remove_prognosis
+
 CACHE_SIZE = 100
 PLAIN_QUOTES = str.maketrans("’“”", '\'""')
 # A bracketed note, or a sentence. A quotation and an abbreviation do not end a sentence.
@@ -121,7 +123,7 @@ class SplitStory(NamedTuple):
 
 
 def remove_asides(story: str) -> str:
-    return split_asides(story).public_text
+    return remove_prognosis(split_asides(story).public_text.translate(PLAIN_QUOTES))
 
 
 @lru_cache(CACHE_SIZE)

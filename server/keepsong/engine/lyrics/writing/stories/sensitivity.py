@@ -22,12 +22,14 @@ MIN_GENTLE_SCORE = 3
 HINT_WEIGHTS = {"strong_hint": 3, "weak_hint": 1}
 PAST_HARDSHIP_WEIGHT = 1
 ASIDE_WEIGHT = 4
-MOOD_WEIGHTS = {Mood.BITTERSWEET: 2, Mood.CALM: 1, Mood.JOYFUL: -1, Mood.PLAYFUL: -1}
+MOOD_WEIGHTS = {Mood.BITTERSWEET: 2, Mood.CALM: 1, Mood.JOYFUL: -1, Mood.PLAYFUL: -2}
 # "Don't mention her age" and "it's a surprise" hint at no hardship.
 LIGHT_ASIDE_PATTERN = re.compile(
     r"(?i)\b(age|old|\d0|(thir|for|fif|six|seven|eigh)ty|surprise|propos\w+|chees\w+|soppy|sappy"
     r"|mushy|light|upbeat|short)\b"
 )
+# After "don't mention the divorce", a playful song only has to leave it out.
+AVOIDABLE_KINDS = frozenset({"heartbroken", "setback"})
 LASTING_KINDS = frozenset({"memory_loss", "terminal"})
 # Lines for these kinds say that the recipient is the one who has them.
 PERSONAL_HARDSHIPS = frozenset(
@@ -87,7 +89,9 @@ def split_passages(request: SongRequest, recipient: Recipient) -> Iterator[Passa
 def tells_of_present_hardship(passage: Passage, occasion: Occasion) -> bool:
     """Return False for a hardship that is over, or is the singer's own."""
     kinds = find_hardship_kinds(passage.words)
-    if not kinds or passage.is_private or "estranged" in kinds:
+    if passage.is_private:
+        return bool(kinds - AVOIDABLE_KINDS)
+    if not kinds or "estranged" in kinds:
         return bool(kinds)
     if passage.prompt_kind is StoryKind.WISH:
         return True
@@ -130,5 +134,5 @@ def score_passage(passage: Passage) -> int:
     if passage.prompt_kind is StoryKind.TRAIT and has_cue(words, "decline"):
         return HINT_WEIGHTS["strong_hint"]
     if find_hardship_kinds(words):
-        return PAST_HARDSHIP_WEIGHT
+        return 0 if passage.is_private else PAST_HARDSHIP_WEIGHT
     return next((weight for name, weight in HINT_WEIGHTS.items() if has_cue(words, name)), 0)
