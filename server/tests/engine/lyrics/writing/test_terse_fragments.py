@@ -31,6 +31,9 @@ def test_afterthought_is_not_a_list_item():
         ("coin tricks", "I love your coin tricks"),
         ("singing off key", "I love the way you sing off key"),
         ("calling me every sunday", "thank you for calling me every Sunday"),
+        ("phone calls", "I love your phone calls"),
+        ("flowers every friday", "I love your flowers every Friday"),
+        ("light up a room", "I love the way you light up a room"),
         ("best hugs", "you give the best hugs"),
         ("everything", "I love everything you do"),
     ],
@@ -85,6 +88,8 @@ def test_news_after_i_want_her_to_know_is_not_a_hope():
     [
         ("used to cut my hair", "you used to cut my hair"),
         ("brought soup when i was sick", "you brought soup when I was sick"),
+        ("riding on my shoulders", "I remember you riding on my shoulders"),
+        ("first kiss in the rain", "I remember our first kiss in the rain"),
         ("got matching tattoos", "we got matching tattoos"),
     ],
 )

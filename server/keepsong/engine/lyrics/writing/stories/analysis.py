@@ -62,6 +62,7 @@ def analyze_stories(
             request.occasion,
             is_for_couple=recipient.is_plural,
             is_for_pet=recipient.bond == "pet",
+            is_for_child=recipient.bond == "child",
             is_shared_future=is_own_anniversary,
             purpose=purpose,
         )

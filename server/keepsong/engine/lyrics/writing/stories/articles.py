@@ -15,6 +15,8 @@ from keepsong.engine.lyrics.writing.stories.repairs import insert_before, is_sup
 from keepsong.engine.lyrics.writing.stories.vocabulary import (
     CUES,
     PEOPLE,
+    PERSON_NOUNS,
+    list_relations,
 )
 
 DEFINITE_OPENINGS = frozenset(
@@ -55,9 +57,18 @@ def is_unique(phrase: Node) -> bool:
     first_key, opening = phrase.keys[0], " ".join(phrase.keys[:2])
     if opening in ("first generation", "first class", "only child"):
         return False
-    is_office = first_key in PEOPLE["distinctions"] and opening.endswith(" of")
+    is_office = phrase.keys[1:3] in (["of", "the"], ["of", "our"]) or opening in (
+        "class president",
+        "team captain",
+        "valedictorian",
+    )
     is_sole = first_key == "only" and lacks_article(phrase)
-    return is_superlative(first_key) or is_office or is_sole or opening in DEFINITE_OPENINGS
+    return (
+        is_superlative(first_key)
+        or (is_office and phrase.leaves[0].symbol in ("NOUN.s", "MASS"))
+        or is_sole
+        or opening in DEFINITE_OPENINGS
+    )
 
 
 def is_named_or_ranked(phrase: Node) -> bool:
@@ -74,6 +85,10 @@ def lacks_article(phrase: Node) -> bool:
     first_leaf, head = phrase.leaves[0], find_head_noun(phrase)
     if first_leaf.key in ("a", "an", "the"):
         return False
+    if head and head.label == "MASS" and list_relations(head.key) & PERSON_NOUNS:
+        return first_leaf.label == "ADJECTIVE"  # "Amazing nan"
+    if head and head.label == "NAME" and head.word in PEOPLE["descriptions"]:
+        return first_leaf.label in ("ADJECTIVE", "NAME")
     if head and head.key in CUES["sound_gerunds"] and first_leaf.symbol == "NOUN.s":
         return first_leaf is not head and not is_mass_noun(first_leaf.key)
     if head is None or head.symbol not in ("NOUN.s", "MASS") or is_mass_noun(head.key):
@@ -85,7 +100,8 @@ def lacks_article(phrase: Node) -> bool:
     is_predicate = first_leaf.key in ("getting", "growing", "staying")  # "Growing old"
     if is_activity or is_numbered or is_predicate or first_leaf.key in CUES["quantity_adjectives"]:
         return False
-    if first_leaf is not head and first_leaf.key in CUES["counting_adjectives"]:
+    is_counted = first_leaf.key in CUES["counting_adjectives"] or first_leaf.key.endswith("day")
+    if first_leaf is not head and is_counted and head.key != "school":
         return True
     nominal = head.find_ancestor("Undetermined", "Noun")
     is_bare = nominal and (nominal.label == "Undetermined" or nominal.find_child("Mass"))
@@ -99,5 +115,13 @@ def is_idiomatic_without_article(noun: Node, is_modified: bool) -> bool:
     if noun.key in CUES["counted_abstractions"]:
         return False
     if noun.key in CONTENT_WORDS["bare_nouns"]:
-        return not is_modified or noun.key in ("school", "college", "class", "work", "practice")
+        return not is_modified or noun.key in (
+            "school",
+            "college",
+            "class",
+            "work",
+            "practice",
+            "night",
+            "graduation",
+        )
     return noun.key.endswith(ABSTRACT_SUFFIXES) and can_be_mass_noun(noun.key)

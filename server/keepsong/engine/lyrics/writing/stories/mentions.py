@@ -21,7 +21,10 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import (
 )
 
 # After one of these words, "mum" or "rose" is an ordinary noun.
-DETERMINERS = frozenset("a an the her his their your 's best another ex first second".split())
+DETERMINERS = frozenset(
+    """a an the her his their your 's best another ex first second amazing devoted good great loving
+    proud single wonderful""".split()
+)
 # At the start of a sentence these mean the recipient: "this man can't cook", "dude never sleeps".
 INFORMAL_SUBJECT_PATTERN = re.compile(
     r"(?:this (?:man|woman|guy|girl|boy|kid|lady|dude)|dude|bro|homegirl|homeboy|the (?:man|woman))"

@@ -1,21 +1,55 @@
-"""The likelier reading of a story's first word, given the prompt that it answers."""
+"""The likelier readings of a story's first words, given the prompt that it answers."""
 
 from keepsong.engine.lyrics.writing.parsing.content_word_costs import OBJECT_STARTS
 from keepsong.engine.lyrics.writing.parsing.context_costs import add_costs
+from keepsong.engine.lyrics.writing.parsing.morphology import is_plain_noun
 from keepsong.engine.lyrics.writing.parsing.tokens import STRONG_COST, Token
+from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
+from keepsong.engine.lyrics.writing.stories.vocabulary import FRAGMENT_WORDS
 
 # The answers to these prompts rarely start with a verb in the present tense.
 NOUN_FIRST_KINDS = frozenset({StoryKind.MEMORY, StoryKind.SUBJECT})
 PARTICLES = frozenset("along around away out over up".split())
+NON_VERB_LABELS = ("NOUN", "MASS", "NAME", "ADJECTIVE", "TIME", "NUMBER", "RECIPIENT")
+NOUN_PREFERENCE = 3 * STRONG_COST
 
 
 def apply_opening_costs(tokens: list[Token], kind: StoryKind) -> list[Token]:
     """Make "rides on his bike" a noun phrase as a memory, and "flops over" a habit as a trait."""
     first, *rest = tokens
     next_key = rest[0].key if rest else ""
+    if noun_count := count_opening_nouns(tokens):
+        return [*map(prefer_noun, tokens[:noun_count]), *tokens[noun_count:]]
     if kind is StoryKind.TRAIT and next_key in PARTICLES:
         return [add_costs(first, {"NOUN.p": 2 * STRONG_COST}), *rest]
     if kind in NOUN_FIRST_KINDS and next_key not in OBJECT_STARTS:
-        return [add_costs(first, {"INTRANSITIVE.s": STRONG_COST, "VERB.s": STRONG_COST}), *rest]
+        costs = {"INTRANSITIVE.s": STRONG_COST, "VERB.s": STRONG_COST}
+        return [add_costs(first, costs | get_participle_costs(first)), *rest]
     return tokens
+
+
+def count_opening_nouns(tokens: list[Token]) -> int:
+    """Return 1 for "flowers every Friday" and 2 for "phone calls", but 0 for "phones me"."""
+    first_key, second_key, third_key = [*(token.key for token in tokens), "", ""][:3]
+    if second_key in OBJECT_STARTS | {"the"} or first_key not in FRAGMENT_WORDS["opening_nouns"]:
+        return 0
+    is_compound = is_plain_noun(second_key) and third_key not in OBJECT_STARTS | {"the"}
+    if first_key.endswith("s"):
+        return int(not is_compound)
+    return 2 if is_compound else int(not second_key)
+
+
+def prefer_noun(token: Token) -> Token:
+    categories = (reading.category for reading in token.readings)
+    return add_costs(
+        token,
+        {item: NOUN_PREFERENCE for item in categories if not item.startswith(NON_VERB_LABELS)},
+    )
+
+
+def get_participle_costs(token: Token) -> dict[str, float]:
+    """Make the first word of "made varsity" a verb, unlike that of "stolen socks"."""
+    is_past = any(reading.category == "VERB.past" for reading in token.readings)
+    is_verb = is_past and token.key not in CONTENT_WORDS["attributive_participles"]
+    return {"VERB.en": STRONG_COST} if is_verb else {}

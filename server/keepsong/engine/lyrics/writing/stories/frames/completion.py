@@ -11,7 +11,7 @@ from keepsong.engine.lyrics.writing.stories.frames.memory_frames import has_sing
 from keepsong.engine.lyrics.writing.stories.grouping import Group
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
 from keepsong.engine.lyrics.writing.stories.repairs import insert_before, repair_segment
-from keepsong.engine.lyrics.writing.stories.vocabulary import CUES, list_terms
+from keepsong.engine.lyrics.writing.stories.vocabulary import CUES, FRAGMENT_WORDS, list_terms
 
 DEFINITE_FRAMES = frozenset(
     """admiration admired_result association dedication grievance imagery longing recollection toast
@@ -48,6 +48,8 @@ def adapt_verbs(segment: Node, frame: str) -> None:
             segment.leaves[0].replacement = "not to"
         case "Content", _:
             segment.leaves[0].replacement = ""
+        case "Scene", "appreciation" if segment.leaves[0].text == "you":
+            segment.leaves[0].replacement = "your"
         case "Gerund", "admired_habit":
             for verb in list_head_verbs(segment):
                 verb.replacement = inflect_verb(verb.key, "ing", "p")
@@ -56,9 +58,23 @@ def adapt_verbs(segment: Node, frame: str) -> None:
 
 
 def complete_noun(phrase: Node, frame: str, context: FrameContext) -> None:
-    if phrase.keys[0] == "own":
-        insert_before(phrase, "our" if context.is_shared_future else "your")
+    if frame not in INDEFINITE_FRAMES | DEFINITE_FRAMES:
+        return
+    if owner := find_omitted_owner(phrase, context):
+        insert_before(phrase, owner)
     elif phrase.keys == ["everything"] and frame in ("admiration", "admired_result"):
         phrase.leaves[0].replacement = "everything you do"
-    elif frame in INDEFINITE_FRAMES | DEFINITE_FRAMES:
+    else:
         insert_article(phrase, is_indefinite=frame in INDEFINITE_FRAMES)
+
+
+def find_omitted_owner(phrase: Node, context: FrameContext) -> str:
+    """Return "your" for "own shop" and "first steps", "our" for "first kiss", and else ""."""
+    if context.purpose:
+        return ""
+    if phrase.keys[0] in ("own", "dream") and len(phrase.keys) > 1:
+        return "our" if context.is_shared_future else "your"
+    terms = list_terms(phrase.keys[1:2]) if phrase.keys[0] in ("first", "1st") else set()
+    if terms & FRAGMENT_WORDS["joint_firsts"] and context.kind is StoryKind.MEMORY:
+        return "your" if context.is_for_couple else "our"
+    return "your" if terms & (FRAGMENT_WORDS["own_firsts"] | FRAGMENT_WORDS["joint_firsts"]) else ""

@@ -22,6 +22,7 @@ class FrameContext:
     occasion: Occasion
     is_for_couple: bool
     is_for_pet: bool
+    is_for_child: bool  # The recipient is the singer's child or grandchild, of any age.
     is_shared_future: bool  # The singer's own anniversary, where "to travel" is a wish for both.
     previous_subject: str | None = None  # "i", "we" or "you", if the last statement had one.
     previous_frame: str = "none"

@@ -1,5 +1,7 @@
 """Frames for a noun phrase or a gerund that answers the memory prompt."""
 
+from itertools import pairwise
+
 from keepsong.engine.lyrics.writing.parsing.syntax import (
     find_head_noun,
 )
@@ -14,6 +16,7 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import (
     CUES,
     FRAGMENT_WORDS,
     PEOPLE,
+    list_terms,
 )
 from keepsong.engine.options import Occasion
 
@@ -29,7 +32,7 @@ def choose_memory_frame(segment: Node, context: FrameContext) -> str:
         return choose_beginning_frame(segment, context)
     if context.occasion is Occasion.GRADUATION and is_distinction(segment):
         return "you_are" if segment.keys[0] == "first" else "you_were"
-    if is_graduates_effort(segment, context):
+    if is_recipients_act(segment, context):
         return "recalled_effort"
     return "none" if has_unknown_agent(segment, context) else "recollection"
 
@@ -57,12 +60,18 @@ def is_distinction(segment: Node) -> bool:
     return is_role and segment.leaves[0].label != "POSSESSIVE"
 
 
-def is_graduates_effort(segment: Node, context: FrameContext) -> bool:
-    """Return True for "doing her essays at 5am" in a graduation song."""
-    is_effort = segment.label == "Gerund" and segment.keys[0] in CUES["effort_gerunds"]
+def is_recipients_act(segment: Node, context: FrameContext) -> bool:
+    """Return True for "riding on my shoulders", and for a graduate's "doing essays at 5am"."""
     terms = list_outer_terms(segment)
-    is_own = "your" in terms and terms.isdisjoint({"you", *JOINT_WORDS})
-    return is_effort and is_own and context.occasion is Occasion.GRADUATION
+    if segment.label != "Gerund" or terms & {"you", *JOINT_WORDS}:
+        return False
+    possessions = list_terms(noun for owner, noun in pairwise(segment.keys[2:]) if owner == "my")
+    if possessions & FRAGMENT_WORDS["body_parts"] and "your" not in terms:
+        return True
+    if context.occasion is Occasion.GRADUATION:
+        is_effort = segment.keys[0] in CUES["effort_gerunds"] or "the stage" in terms
+        return is_effort and terms.isdisjoint({"my", "at your"})
+    return segment.keys[0] == "learning" and context.is_for_child
 
 
 def has_unknown_agent(segment: Node, context: FrameContext) -> bool:

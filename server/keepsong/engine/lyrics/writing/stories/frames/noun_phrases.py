@@ -32,12 +32,9 @@ def is_foreign(segment: Node) -> bool:
 
 def is_elliptical_sentence(segment: Node) -> bool:
     """Return True for "health first" and "six years but worth it", which only look like nouns."""
-    last_keys = {item.keys[-1] for item in list_items(segment)}
-    return (
-        segment.keys[0] == "due"
-        or "but" in segment.keys[2:]
-        or bool(last_keys & {"first", "second", "next", "only", "repeat"})
-    )
+    last_keys = {item.keys[-1] for item in list_items(segment) if item.label != "Gerund"}
+    is_ordered = bool(last_keys & {"first", "second", "next", "only", "repeat"})
+    return segment.keys[0] == "due" or "but" in segment.keys[2:] or is_ordered
 
 
 def is_rated_plural(segment: Node) -> bool:
@@ -61,11 +58,17 @@ def is_description(segment: Node) -> bool:
     """Return whether segment says what the recipient is: "terrible driver", "always singing"."""
     if segment.label == "Gerund":
         return segment.leaves[0].label in ("PREVERB", "MANNER") and "being" not in segment.keys
-    if " ".join(segment.keys[:2]) in PEOPLE["description_openings"]:
+    is_center = segment.keys[:3] in (["heart", "of", "the"], ["heart", "of", "our"])
+    if is_center or " ".join(segment.keys[:2]) in PEOPLE["description_openings"]:
         return True
     item = list_items(segment)[0]
     head = find_head_noun(item)
-    if head is None or head.form == "p" or item.text.startswith("your ") or head.label == "NAME":
+    if (
+        head is None
+        or head.form == "p"
+        or item.text.startswith("your ")
+        or (head.label == "NAME" and head.word.istitle())
+    ):
         return False
     is_rated = not CUES["ratings"].isdisjoint(segment.keys[:2])
     is_rated_agent = is_rated and head.key.endswith(("er", "ian", "ist"))

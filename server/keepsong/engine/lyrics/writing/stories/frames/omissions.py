@@ -27,7 +27,10 @@ def is_remark_to_app(group: Group, kind: StoryKind) -> bool:
     content_words = keys - FUNCTION_WORDS
     if kind is StoryKind.ENDING:
         return bool(content_words) and content_words <= CUES["styles"]
-    is_empty_memory = kind is StoryKind.MEMORY and not (content_words or group.has_clause)
+    has_owner = any(leaf.label == "POSSESSIVE" for leaf in group.leaves)
+    is_empty_memory = kind is StoryKind.MEMORY and not (
+        content_words or group.has_clause or has_owner
+    )
     return is_empty_memory or keys <= FRAGMENT_WORDS["interjections"]
 
 

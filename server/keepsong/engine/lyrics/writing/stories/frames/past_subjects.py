@@ -20,14 +20,14 @@ OBJECT_LABELS = frozenset(
 HABIT_OPENINGS = ("always ", "never ", "used to ", "would ", "made the best ")
 IMPERSONAL_PATTERN = re.compile(
     r"took (me|us|you) (\w+ ){0,2}(ages|forever|while|(minute|hour|day|week|month|year)s?)\b"
-    r"|(cost|hit|scared|surprised|shocked|changed|broke|nearly killed) (me|us)\b"
+    r"|would have to be|(cost|hit|scared|shocked|changed|broke|nearly killed) (me|us)\b"
 )
 
 
 def choose_past_subject(phrase: Node, context: FrameContext) -> str:
     """Without evidence for a subject, leave it out, as songs often do."""
     if IMPERSONAL_PATTERN.match(phrase.text):  # "Took me three weeks"
-        return "it" if phrase.keys[0] == "took" else "none"
+        return "it" if phrase.keys[0] in ("took", "would") else "none"
     if is_passive(phrase) and context.kind is not StoryKind.WISH:
         return choose_passive_subject(phrase, context)
     is_trait = context.kind is StoryKind.TRAIT
@@ -113,7 +113,9 @@ def is_recipients_act(
         return False
     if context.is_for_pet:
         return "my" in terms or not verbs & FRAGMENT_WORDS["owner_verbs"]
-    if context.occasion is Occasion.GRADUATION:
+    if phrase.keys[:2] == ["said", "i"] and "your" in terms:
+        return True
+    if context.occasion is Occasion.GRADUATION or (context.is_for_child and "go" not in verbs):
         return terms.isdisjoint({"i", "my", "to your"})
     return "your first" in terms and terms.isdisjoint({"to your", "at your", "for your"})
 

@@ -1,8 +1,6 @@
 """Choice of the frame that turns a fragment into a sentence. frames.toml has the wording."""
 
-from keepsong.engine.lyrics.writing.parsing.syntax import find_head_noun
 from keepsong.engine.lyrics.writing.parsing.tree import Node
-from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS
 from keepsong.engine.lyrics.writing.prosody import MIN_LINE_SYLLABLES, count_syllables
 from keepsong.engine.lyrics.writing.stories.frames.clause_frames import choose_clause_frame
 from keepsong.engine.lyrics.writing.stories.frames.context import (
@@ -13,8 +11,11 @@ from keepsong.engine.lyrics.writing.stories.frames.context import (
 from keepsong.engine.lyrics.writing.stories.frames.idea_frames import choose_idea_frame
 from keepsong.engine.lyrics.writing.stories.frames.memory_frames import choose_memory_frame
 from keepsong.engine.lyrics.writing.stories.frames.noun_phrases import (
-    is_description,
     is_plain_phrase,
+)
+from keepsong.engine.lyrics.writing.stories.frames.predicate_frames import (
+    choose_predicate_frame,
+    find_leading_noun,
 )
 from keepsong.engine.lyrics.writing.stories.frames.trait_frames import choose_trait_frame
 from keepsong.engine.lyrics.writing.stories.frames.verb_frames import (
@@ -29,11 +30,8 @@ from keepsong.engine.lyrics.writing.stories.grouping import Group
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
 from keepsong.engine.lyrics.writing.stories.vocabulary import (
     CUES,
-    list_terms,
 )
 from keepsong.engine.options import Occasion
-
-SINGER_FEELINGS = frozenset({"proud that", "so proud"})
 
 
 def choose_frame(group: Group, context: FrameContext) -> str:
@@ -81,6 +79,10 @@ def choose_governing_frame(segment: Node, context: FrameContext) -> str:
             return choose_verb_frame(segment, context)
         case "Infinitive" if context.kind is StoryKind.WISH:
             return choose_infinitive_frame(segment, context)
+        case "Predicate" if context.kind is not StoryKind.TRAIT and (
+            noun := find_leading_noun(segment)
+        ):
+            return choose_noun_frame(noun, context) if noun.start == segment.start else "none"
         case "Adjective" | "Predicate":
             return choose_predicate_frame(segment, context)
         case "Gerund" if context.tells_achievement and not mentions_recipient(segment):
@@ -122,45 +124,7 @@ def is_formula(segment: Node) -> bool:
     keys = segment.keys
     if segment.symbol == "Verb.s" and keys[1:2] in (["the"], ["every"]):  # "Thanks the driver"
         return False
-    if keys == ["rest"]:  # As a noun, it needs a frame.
+    if keys[:2] in (["rest"], ["rest", "and"]):  # As a noun, it needs a frame.
         return False
     is_greeting = keys[0] == "happy" and any(key[0].isdigit() for key in keys[1:2])
     return is_greeting or bool({keys[0], " ".join(keys[:2])} & CUES["formulas"])
-
-
-def choose_predicate_frame(segment: Node, context: FrameContext) -> str:
-    is_feeling = CONTENT_WORDS["feelings"].intersection(segment.keys)
-    is_about_recipient = mentions_recipient(segment) or (
-        "proud" in segment.keys and "you" in segment.text.split()
-    )
-    if is_feeling and (is_about_recipient or list_terms(segment.keys) & SINGER_FEELINGS):
-        return "i_am"
-    if not can_describe_recipient(segment, context):
-        return "none"
-    if context.kind is StoryKind.WISH:
-        return "blessed_state" if CUES["wished_states"].intersection(segment.keys[:2]) else "none"
-    if context.kind is StoryKind.MEMORY and segment.keys[0] != "born":
-        return "none"  # It may describe the event, as "so funny" does.
-    return "you_were" if context.is_memorial or segment.keys[0] == "born" else "you_are"
-
-
-def can_describe_recipient(segment: Node, context: FrameContext) -> bool:
-    keys = segment.keys
-    has_passive = any(node.label == "Passive" for node in segment.walk())
-    is_verbal = has_passive and keys[0] != "born" and segment.leaves[0].label != "ADJECTIVE"
-    is_comment = not context.starts_story and keys[-1] in CUES["comments"]
-    is_afterthought = keys[0] in ("not", "just", "only", "same", "even", "especially")
-    starts_with_noun = (
-        segment.leaves[0].label in ("OBJECT", "NOUN", "MASS", "NAME") and "free" not in keys
-    )
-    is_other = is_verbal or is_comment or is_afterthought or starts_with_noun
-    return not (is_other or starts_with_thing(segment) or mentions_recipient(segment))
-
-
-def starts_with_thing(predicate: Node) -> bool:
-    """Return True for "never a bad word", but not for "always a gentleman"."""
-    while inner_predicate := predicate.find_child("Predicate"):
-        predicate = inner_predicate
-    complement = predicate.find_child("Object")
-    noun = complement.find_child("Noun") if complement else None
-    return noun is not None and find_head_noun(noun) is not None and not is_description(noun)

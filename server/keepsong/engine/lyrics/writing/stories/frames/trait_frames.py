@@ -3,7 +3,6 @@
 import re
 
 from keepsong.engine.lyrics.writing.parsing.morphology import is_mostly_adjective
-from keepsong.engine.lyrics.writing.parsing.spelling import is_common_word
 from keepsong.engine.lyrics.writing.parsing.syntax import (
     find_head_noun,
     list_head_verbs,
@@ -27,7 +26,15 @@ from keepsong.engine.lyrics.writing.stories.hardship import find_hardship_kinds
 from keepsong.engine.lyrics.writing.stories.repairs import is_superlative
 from keepsong.engine.lyrics.writing.stories.vocabulary import FRAGMENT_WORDS, list_terms
 
-OWNED_OPENINGS = ("your ", "the way ", "the smell of ", "the sound of ", "that ", "those ")
+OWNED_OPENINGS = (
+    "your ",
+    "the way ",
+    "the smell of ",
+    "the sound of ",
+    "that ",
+    "those ",
+    "all of it",
+)
 MEASURE_PATTERN = re.compile(r"\d\d$|(\d|four|five|six) (foot|feet)\b")  # An age or a height.
 MAX_FEATURE_LENGTH = 3
 
@@ -35,6 +42,8 @@ MAX_FEATURE_LENGTH = 3
 def choose_trait_frame(segment: Node, context: FrameContext) -> str:
     if describes_recipient(segment, context):
         return "you_were" if context.is_memorial else "you_are"
+    if segment.label == "Scene" and segment.keys[0] == "her" and not context.is_memorial:
+        return "appreciation" if segment.find_child("Gerund") else "association"
     if segment.label == "Gerund" and not context.is_memorial:
         return choose_habit_frame(segment)
     if frame := choose_feature_frame(segment, context.is_memorial):
@@ -71,7 +80,7 @@ def has_own_relative(segment: Node) -> bool:
 
 
 def is_recipients(segment: Node) -> bool:
-    is_owned = segment.text.startswith(OWNED_OPENINGS) or segment.keys == ["everything"]
+    is_owned = segment.text.startswith(OWNED_OPENINGS) or segment.keys[0] == "everything"
     return is_owned or has_own_relative(segment)
 
 
@@ -118,21 +127,35 @@ def choose_thing_frame(segment: Node, context: FrameContext) -> str:
         return "admired_achievement"
     if not is_thing(segment):
         return "none"
-    return "admired_feature" if is_speciality(segment) else "toast"
+    is_own = segment.start == 0 and is_speciality(segment) and not context.tells_achievement
+    return "admired_feature" if is_own else "toast"
 
 
 def is_achievement(segment: Node) -> bool:
-    """Return whether segment can follow "your", as "full scholarship" and "4.0 GPA" can."""
-    is_grade = segment.keys[1:2] in (["gpa"], ["degree"])
-    is_bare = segment.start == 0 and segment.keys[0] not in FUNCTION_WORDS
-    return is_grade or (is_bare and is_thing(segment) and any(map(is_common_word, segment.keys)))
+    """Return whether segment can follow "your", as "full scholarship" and "hard work" can."""
+    item = list_items(segment)[0]
+    head = find_head_noun(item)
+    is_quality = head is not None and head.label == "MASS" and head.word.islower()
+    is_award = not FRAGMENT_WORDS["achievements"].isdisjoint(list_terms(item.keys[:3]))
+    return segment.start == 0 and is_bare(item) and (is_award or (is_quality and is_thing(item)))
+
+
+def is_bare(phrase: Node) -> bool:
+    return phrase.keys[0] not in FUNCTION_WORDS or phrase.leaves[0].label in ("ADJECTIVE", "NOUN")
 
 
 def is_speciality(segment: Node) -> bool:
     """Return True for "dad jokes" and "lasagna", but not for "golf" or "coffee in bed"."""
-    is_bare = FUNCTION_WORDS.isdisjoint(segment.keys) and not is_superlative(segment.keys[0])
+    is_compound = (
+        is_bare(segment)
+        and FUNCTION_WORDS.isdisjoint(segment.keys[1:])
+        and not is_superlative(segment.keys[0])
+    )
     is_interest = list_terms(segment.keys[-1:]) & FRAGMENT_WORDS["interests"]
     is_common_noun = segment.leaves[-1].word.islower()
     return (
-        is_bare and is_common_noun and len(segment.keys) <= MAX_FEATURE_LENGTH and not is_interest
+        is_compound
+        and is_common_noun
+        and len(segment.keys) <= MAX_FEATURE_LENGTH
+        and not is_interest
     )

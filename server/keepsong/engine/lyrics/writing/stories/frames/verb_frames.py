@@ -9,6 +9,7 @@ from keepsong.engine.lyrics.writing.parsing.syntax import (
     list_head_verbs,
 )
 from keepsong.engine.lyrics.writing.parsing.tree import Node
+from keepsong.engine.lyrics.writing.parsing.vocabulary import FUNCTION_WORDS
 from keepsong.engine.lyrics.writing.stories.frames.context import (
     FrameContext,
     mentions_recipient,
@@ -39,6 +40,8 @@ def choose_verb_frame(phrase: Node, context: FrameContext) -> str:
     """Return the frame with the omitted subject of a verb phrase."""
     if has_singer_subject(phrase):
         return "i"
+    if context.kind is StoryKind.MEMORY and phrase.keys[:2] == ["never", "forget"]:
+        return "i_will"
     verb_key = list_head_verbs(phrase)[0].key
     if not (
         is_common_word(verb_key) or verb_key.endswith(("s", "ed")) or phrase.form == "past"
@@ -64,7 +67,14 @@ def choose_plain_trait_frame(phrase: Node, context: FrameContext) -> str:
     if phrase.text.startswith(("ask you ", "give you ")):
         return "i"  # "Ask him anything and he'll answer"
     is_habit = phrase.keys[1:2] == ["me"] or phrase.keys[0] in ("always", "still", "ain't")
-    return "you" if is_habit or context.is_for_couple else "none"
+    if is_habit or context.is_for_couple:
+        return "you"
+    is_answer = context.is_whole_story and phrase.keys[0] not in FUNCTION_WORDS  # "Fix things"
+    return (
+        "admired_habit"
+        if is_answer and not (context.is_memorial or mentions_recipient(phrase))
+        else "none"
+    )
 
 
 def is_warning(phrase: Node) -> bool:

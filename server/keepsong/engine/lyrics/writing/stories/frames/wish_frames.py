@@ -72,7 +72,14 @@ def is_later_wish(segment: Node, context: FrameContext) -> bool:
 def is_misread_command(segment: Node) -> bool:
     """Return True for "sleep well little guy", but not for "sleep and rest"."""
     first_key, *other_keys = segment.keys
-    return first_key in CUES["imperative_verbs"] and other_keys[:1] not in ([], [","], ["and"])
+    is_modifier = (
+        first_key in FRAGMENT_WORDS["opening_nouns"] or segment.leaves[0].label == "ADJECTIVE"
+    )
+    return (
+        first_key in CUES["imperative_verbs"]
+        and not is_modifier
+        and other_keys[:1] not in ([], [","], ["and"])
+    )
 
 
 def is_part_of_saying(segment: Node, context: FrameContext) -> bool:
@@ -103,7 +110,7 @@ def can_be_given(segment: Node) -> bool:
     if segment.text == "the world" or segment.text.startswith(("lots of love", "all the")):
         return True
     is_shared = list_terms(segment.keys) & SHARED_WISH_TERMS
-    is_owned = segment.text.startswith(("the ", "your ", "own "))
+    is_owned = segment.text.startswith(("the ", "your ", "own ", "dream ", "first "))
     is_definite = is_owned and not is_superlative(segment.keys[1])
     has_only_nouns = all(item.label in NOUN_LABELS for item in list_items(segment))
     is_common_noun = has_only_nouns and segment.leaves[0].label != "NAME"
