@@ -12,7 +12,7 @@ from keepsong.engine.lyrics.writing.stories.sensitivity import (
 from tests.engine.lyrics.writing.helpers import SISTER, write_versions
 from tests.support.text_stages import build_request
 
-CHEERFUL_PATTERN = r"never stop|many more|cake|party|hooray|cheer|in store|the best\b"
+CHEERFUL_PATTERN = r"never stop|many more|cake|party|hooray|cheer|in store"
 
 
 def find_tags(memory="", trait="", wish="", **fields):

@@ -89,20 +89,17 @@ def build_song_context(
 
 def build_idea_context(request: SongRequest, name: str, stories: Sequence[Story]) -> SongContext:
     purpose = find_purpose(request)
-    subject, _, ending = stories
     sung_name = name or choose_address(request, purpose)
     slots = {
         "name": [Filler(sung_name)] if sung_name else [],
-        **build_idea_slots(request, purpose, name, ending),
+        **build_idea_slots(request, purpose, name, stories[-1]),
     }
-    # Without an address, the refrain already has the images.
     motifs = list_motifs(stories, StoryKind.IMAGES) if purpose.address else []
     if has_present_hardship(stories):
         motifs = remove_habits(motifs)
-    topics = subject[0].topics if subject else frozenset()
     return SongContext(
         sung_name,
-        list_common_tags(request, name, stories) | purpose.tags | topics - {"hardship"},
+        list_common_tags(request, name, stories) | purpose.tags,
         slots,
         build_motif_slots(motifs),
     )

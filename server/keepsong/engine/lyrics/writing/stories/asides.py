@@ -20,7 +20,7 @@ LINK = rf"(?:(?:so|but|and|also|just|oh|maybe|{PLEASE}),? )"
 CLAUSE_START = rf"(?:^\W*|[,:] | [-–—] | (?=(?:so|but|{PLEASE}) )){LINK}*"
 DO_NOT = (
     r"(?:don'?t|do not|(?:try|best|better|prefer) not(?: to)?|no need to|let'?s not"
-    r"|(?:i'?d |i would )?rather (?:you |it )?(?:didn'?t|not)|(?:can|could) (?:you|u) not"
+    r"|(?:i'?d |i would )?rather (?:you |it |the song )?(?:didn'?t|not)|(?:can|could) (?:you|u) not"
     r"|(?:it|the song) (?:shouldn'?t|should not|mustn'?t|must not|can'?t))"
 )
 # With a subject before it, "don't" tells a story: "we don't talk about Vegas".
@@ -36,15 +36,22 @@ DELICATE_STYLE = (
 )
 # These are instructions wherever they stand, even without punctuation.
 CLEAR_DIRECTIVES = (
-    rf"{DO_NOT} (?:\w+ly |even |ever )?(?:mention|include|refer|bring (?:\w+ )?up|dwell|focus on"
-    r"|(?:talk|sing|write|joke|say anything|put anything) about|go into (?:it|that|detail)"
+    rf"{DO_NOT} (?:\w+ly |even |ever )?(?:mention|include|refer\w*|hint|allude|touch on"
+    r"|bring (?:\w+ )?up|dwell|focus on"
+    r"|(?:talk|sing|write|joke|\w+ anything) about|go into (?:it|that|detail)|go there(?= though"
+    r"|\W*$)"
     r"|(?:use|say) the (?:\w+ )?(?:words?|name|phrase)|put (?:that|this|it) in(?: the song|\W*$)"
     rf"|make {THE_SONG} (?:sound|about|a goodbye|(?:too |all )?{DELICATE_STYLE}))",
     rf"(?:no|without(?: any)?|avoid(?: any)?) {WORDING} (?:about|of|to|on|like)",
     r"(?:avoid|without) (?:mentioning|saying the|the words?)",
     r"leave (?:that|this|it|all that)(?: part| bit)? out(?: of the song|(?= ?[^\w ]|\W*$))",
     r"keep (?:that|this) (?:part|bit|out|vague|private|between)",
-    r"not (?:for|in) the (?:song|lyrics)|out of the (?:song|lyrics)",
+    r"(?:not|\w+n'?t (?:be|go|want (?:it|that|this))) (?:for|in) the (?:song|lyrics)",
+    r"out of the (?:song|lyrics)|only mention|(?:stay|keep) (?:away from|off) (?:that"
+    r"|the (?:subject|topic))",
+    r"(?:it|this|the song) should(?:n'?t| not) (?:be|sound|feel|have)|(?:don'?t"
+    rf"|do not) want {THE_SONG} "
+    rf"(?:to (?:be |sound |feel ))?(?:about|too \w+|like a|{DELICATE_STYLE})",
 )
 # These are instructions only at the start of a clause: "he knows nothing about cars" is a story.
 OPENING_DIRECTIVES = (
@@ -55,7 +62,7 @@ OPENING_DIRECTIVES = (
     rf"nothing (?:about|with|on|like|that (?:sounds|says|mentions)|too \w+|{DELICATE_STYLE})"
     r"(?! (?:him|her|you|them|it) (?:is|was|has|ever)\b)",
     rf"no (?:[\w'-]+ ){{1,4}}{WORDING}(?= ?[^\w ]|\W*$| {PLEASE}| or )",
-    r"no (?:angels?|heaven|god|religion|pity|battles?|demons|warrior|get well|clich[eé]s)",
+    r"no (?:angels?|heaven|god|religion|pity|battles?|demons|warrior|get well|clich[eé]s|'\w+)",
     r"(?:(?<=please )|(?<=pl[sz] ))no(?! more)",
     r"leave out|leave (?:[\w']+ ){1,3}out(?: of (?:it|this))?(?=\W*$|,)|steer clear of",
     r"avoid(?! (?:the|a|all|getting|being) )|(?:avoid|skip) (?:the (?:subject|topic|part)"
@@ -73,7 +80,13 @@ DIRECTIVE_PATTERN = re.compile(
 UNAWARE = r"(?:doesn'?t|don'?t|does not|do not) know"
 # A sentence with one of these is a secret, or is about the song and its audience.
 CONFIDENCES = (
-    rf"(?<!\bi )(?<!\bwe )(?<=\w ){UNAWARE}(?: (?:it|this|that|about \w+))? yet",
+    rf"(?<!\bi )(?<!\bwe )(?<=\w ){UNAWARE}(?: (?:it|this|that|about \w+))? yet(?! how| what)",
+    r"(?:doesn'?t|don'?t) want (?:\w+ ){1,2}(?:to know|knowing)|(?:sensitive|touchy"
+    r"|self.conscious) about",
+    r"(?:sore|touchy|sensitive) (?:subject|topic|point)|(?:simple|easy|plain|short) (?:words"
+    r"|language|lyrics) (?:would|please|pls|only|are best)",
+    r"just so you know,? (?:s?he|my|her|his|they)|(?:doesn'?t like|hates) (?:to talk|talking"
+    r"|being reminded) (?:about|of) (?:it|that)",
     rf"(?:s?he|they|kids|family|friends|parents) {UNAWARE}"
     r"(?: (?:that )?(?:i|we)(?:'?m|'?re| am| are| know| found)|(?: about)? this| how (?:bad|ill"
     r"|sick|long)"
@@ -81,7 +94,7 @@ CONFIDENCES = (
     r"(?:haven'?t|have not|not|hasn'?t) (?:been told|(?:told|telling) (?:him|her|them|anyone"
     r"|the \w+))"
     r"(?= yet|\W*$|,| so | about)",
-    r"(?:nobody|no one) (?:else )?knows(?= yet|\W*$)|only told me|it'?s (?:still )?a (?:secret"
+    r"(?:nobody|no one) (?:else )?knows(?= yet| so |\W*$)|only told me|it'?s (?:still )?a (?:secret"
     r"|surprise)",
     r"fyi|for context|for background|for your info\w*|between (?:you and me|us),|off the record",
     r"^\W*(?:note|nb|context|background) ?[:-]|^\W*(?:mom|mum|dad) here",
@@ -94,7 +107,8 @@ CONFIDENCE_PATTERN = re.compile(rf"(?i)(?:^|\b)(?:{'|'.join(CONFIDENCES)})(?![a-
 BACK_REFERENCE_PATTERN = re.compile(
     r"(?i)\b(?:(?:mention|include|refer to|bring|about|into|put|leave|say|on) (?:any of |all )?"
     r"(?:that|this|it)(?= (?:out|up|in|at all|part|bit|though|directly|please|pls)\b| ?[^\w ]|\W*$)"
-    r"|keep (?:that|this) (?!one)|not (?:for|in) the (?:song|lyrics)"
+    r"|keep (?:that|this) (?!one)|go there|(?:that|this) should|want (?:it|that|this) in"
+    r"|not (?:for|in) the (?:song|lyrics)"
     r"|(?:know|knows|told|telling|tell)(?: him| her| them| anyone| it| this| that)?(?: yet)?\W*$)"
 )
 # After an aside, "it upsets him" explains it.

@@ -34,6 +34,9 @@ class Cue(NamedTuple):
     def matches(self, sentence: CueText) -> bool:
         return not self.terms.isdisjoint(sentence.terms) or bool(self.pattern.search(sentence.text))
 
+    def count_matches(self, sentence: CueText) -> int:
+        return len(self.terms & sentence.terms) + len(self.pattern.findall(sentence.text))
+
 
 @cache
 def load_cues(file_name: str) -> Mapping[str, Cue]:

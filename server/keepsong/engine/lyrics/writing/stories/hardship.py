@@ -13,6 +13,7 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import (
 
 CACHE_SIZE = 2000
 HARDSHIP_CUES = load_cues("hardships.toml")
+HINT_CUES = load_cues("hints.toml")
 TONE_CUES = load_cues("tone_cues.toml")
 LITERAL_PERSON_WORDS = frozenset({"baby", "doctor", "ex", "nurse"})  # Patterns name these.
 PERSON_WORDS = PERSON_NOUNS.union(STANDARD_RELATIONS, ("he", "she")) - LITERAL_PERSON_WORDS
@@ -31,15 +32,16 @@ def split_words(text: str) -> Words:
 @lru_cache(CACHE_SIZE)
 def find_word_tones(words: Words) -> frozenset[str]:
     """Return which of "apology", "comic", "death", "hardship" and "negative" apply to words."""
-    terms = read_literally(words).terms
+    sentence = read_literally(words)
     kinds = find_hardship_kinds(words)
     is_apology = has_cue(words, "apology")
+    has_hint = any(HINT_CUES[name].matches(sentence) for name in ("strong", "medium"))
     flags = {
         "apology": is_apology,
-        "comic": terms & CUES["comic"],
+        "comic": sentence.terms & CUES["comic"],
         "death": "death" in kinds,
         "hardship": kinds or is_apology,
-        "negative": terms & NEGATIVE_CUES or has_cue(words, "strong_hint"),
+        "negative": sentence.terms & NEGATIVE_CUES or has_hint,
     }
     return frozenset(tone for tone in flags if flags[tone])
 

@@ -7,22 +7,26 @@ from typing import NamedTuple
 from keepsong.engine.lyrics.writing.parsing.tokenizer import split_sentences
 from keepsong.engine.lyrics.writing.stories.asides import split_asides
 from keepsong.engine.lyrics.writing.stories.hardship import (
+    HINT_CUES,
     Words,
     find_hardship_kinds,
     has_cue,
+    read_literally,
 )
 from keepsong.engine.lyrics.writing.stories.model import PERSONAL_KINDS, StoryKind
 from keepsong.engine.lyrics.writing.stories.recipient import Gender, Recipient
 from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE, PERSON_NOUNS, list_relations
-from keepsong.engine.options import Mood, Occasion
+from keepsong.engine.options import Mood, Occasion, Tempo
 from keepsong.engine.request import SongRequest
 
 # Without a present hardship, a song is gentle if the weights of its hints reach MIN_GENTLE_SCORE.
 MIN_GENTLE_SCORE = 3
-HINT_WEIGHTS = {"strong_hint": 3, "weak_hint": 1}
-PAST_HARDSHIP_WEIGHT = 1
+HINT_WEIGHTS = {"strong": 4, "medium": 2, "weak": 1, "cheerful": -1}
+MAX_PAST_SCORE = 2  # Of one sentence about the past.
+WORDS_PER_CHANCE_HINT = 45  # Cheerful stories score about one point in this many words.
 ASIDE_WEIGHT = 4
-MOOD_WEIGHTS = {Mood.BITTERSWEET: 2, Mood.CALM: 1, Mood.JOYFUL: -1, Mood.PLAYFUL: -2}
+MOOD_WEIGHTS = {Mood.BITTERSWEET: 2, Mood.JOYFUL: -1, Mood.PLAYFUL: -2}
+TEMPO_WEIGHTS = {Tempo.SLOW: 1, Tempo.MEDIUM: 0, Tempo.FAST: -1}
 # "Don't mention her age" and "it's a surprise" hint at no hardship.
 LIGHT_ASIDE_PATTERN = re.compile(
     r"(?i)\b(age|old|\d0|(thir|for|fif|six|seven|eigh)ty|surprise|propos\w+|chees\w+|soppy|sappy"
@@ -66,8 +70,10 @@ def find_sensitivity_tags(request: SongRequest, recipient: Recipient) -> frozens
     if told := [passage for passage in present if not passage.is_private]:
         kinds = (list_recipient_hardships(passage.words, recipient) for passage in told)
         return frozenset({"gentle", "troubled"}).union(*kinds)
-    score = MOOD_WEIGHTS.get(request.mood, 0) + score_hints(passages)
-    return frozenset({"gentle"} if present or score >= MIN_GENTLE_SCORE else ())
+    hint_score = score_hints(passages)
+    style_score = MOOD_WEIGHTS.get(request.mood, 0) + TEMPO_WEIGHTS[request.tempo]
+    is_hinted = hint_score > 0 and hint_score + style_score >= MIN_GENTLE_SCORE
+    return frozenset({"gentle"} if present or is_hinted else ())
 
 
 def correct_occasion(request: SongRequest) -> SongRequest:
@@ -125,14 +131,18 @@ def mentions_other_person(words: Words, recipient: Recipient) -> bool:
 def score_hints(passages: Sequence[Passage]) -> int:
     asides = (" ".join(passage.words) for passage in passages if passage.is_private)
     has_serious_aside = any(not LIGHT_ASIDE_PATTERN.search(aside) for aside in asides)
-    return has_serious_aside * ASIDE_WEIGHT + sum(map(score_passage, passages))
+    chance_score = sum(len(passage.words) for passage in passages) // WORDS_PER_CHANCE_HINT
+    hint_score = max(sum(map(score_passage, passages)) - chance_score, 0)
+    return has_serious_aside * ASIDE_WEIGHT + hint_score
 
 
 def score_passage(passage: Passage) -> int:
-    """Return the weight of the strongest hint in passage."""
-    words = passage.words
-    if passage.prompt_kind is StoryKind.TRAIT and has_cue(words, "decline"):
-        return HINT_WEIGHTS["strong_hint"]
-    if find_hardship_kinds(words):
-        return 0 if passage.is_private else PAST_HARDSHIP_WEIGHT
-    return next((weight for name, weight in HINT_WEIGHTS.items() if has_cue(words, name)), 0)
+    sentence = read_literally(passage.words)
+    if passage.prompt_kind is StoryKind.TRAIT and HINT_CUES["decline"].matches(sentence):
+        return HINT_WEIGHTS["strong"]
+    if find_hardship_kinds(passage.words):
+        return 0 if passage.is_private else MAX_PAST_SCORE
+    score = sum(
+        HINT_CUES[name].count_matches(sentence) * HINT_WEIGHTS[name] for name in HINT_WEIGHTS
+    )
+    return min(score, MAX_PAST_SCORE) if passage.prompt_kind is StoryKind.MEMORY else score
