@@ -2,15 +2,17 @@
 
 import math
 from bisect import bisect_left, bisect_right
+from collections.abc import Sequence
 from dataclasses import dataclass
 from itertools import accumulate
 
 from keepsong.engine.lyrics.writing.bank.phrases import Lines
 from keepsong.engine.lyrics.writing.prosody import (
     MAX_LINE_SYLLABLES,
+    MIN_LINE_SYLLABLES,
     count_syllables,
 )
-from keepsong.engine.lyrics.writing.stories.model import Statement
+from keepsong.engine.lyrics.writing.stories.model import Statement, StoryWord
 
 MIN_STORY_LINE_SYLLABLES = 4  # A short line sings better than a break inside a phrase.
 # The cost of a line by its syllable count. Lines of 7 to 10 syllables sing best.
@@ -21,6 +23,8 @@ MAX_CLAUSE_BREAK_COST = 0.5
 CROSSED_CLAUSE_COST = 3.0  # For a line that joins the end of one clause to the start of the next.
 STRANDED_WORD_COST = 4.0  # For a line that ends with the first word of the next phrase.
 JOINED_SENTENCES_COST = 1.5
+DANGLING_LINE_COST = 2.5
+MAX_DANGLING_WORDS = 3
 # No saving in lines or gain in rhyme is worth a layout that is this much worse than the best.
 MAX_EXTRA_LAYOUT_COST = 5.0
 
@@ -65,7 +69,14 @@ def build_line(statement: Statement, start: int, end: int) -> Layout | None:
     syllable_count = count_syllables(text)
     if not MIN_STORY_LINE_SYLLABLES <= syllable_count <= MAX_LINE_SYLLABLES:
         return None
+    cost += DANGLING_LINE_COST * is_dangling(words, syllable_count)
     return Layout((text,), cost + LENGTH_COSTS.get(syllable_count, 0))
+
+
+def is_dangling(words: Sequence[StoryWord], syllable_count: int) -> bool:
+    """Return True for a line such as "on the balcony", a short remainder of the previous one."""
+    is_short = len(words) <= MAX_DANGLING_WORDS or syllable_count <= MIN_LINE_SYLLABLES
+    return is_short and words[0].break_cost > MAX_CLAUSE_BREAK_COST
 
 
 def get_boundary_cost(break_costs: list[float], end_cost: float) -> float:

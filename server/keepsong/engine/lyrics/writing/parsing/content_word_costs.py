@@ -17,10 +17,14 @@ from keepsong.engine.lyrics.writing.parsing.vocabulary import (
     WORD_CLASSES,
 )
 
-USUAL_VOCATIVES = frozenset("babe bro darling kiddo mate sis son sweetheart".split())
-KIN_MODIFIERS = frozenset(
-    "baby class flat foster god house room school soul step team uni work".split()
+USUAL_VOCATIVES = frozenset(
+    "babe bestie bro bruv bud buddy darling dude kiddo mate mija mijo sis son sweetheart".split()
 )
+KIN_MODIFIERS = frozenset(
+    "army baby class college flat foster god golf gym house room school soul step study team"
+    " travel uni work".split()
+)
+USUAL_VERBS = CONTENT_WORDS["mostly_verbs"] | CONTENT_WORDS["noun_or_verb"]
 SINGULAR_SUBJECTS = frozenset({"he", "nobody", "she"})
 VERB_FOLLOWERS = frozenset("to on for about".split())
 OBJECT_STARTS = WORD_CLASSES["OBJECT"] - {"you"} | set("his my our their a an everyone".split())
@@ -29,6 +33,8 @@ OBJECT_STARTS = WORD_CLASSES["OBJECT"] - {"you"} | set("his my our their a an ev
 def find_content_word_costs(previous_key: str, key: str, next_key: str) -> dict[str, float]:
     if key in USUAL_VOCATIVES and next_key == "," and is_likely_head(previous_key):
         return {"NOUN.s": 2 * STRONG_COST, "MASS": 2 * STRONG_COST}  # "The sky is the limit son"
+    if key in CONTENT_WORDS["verb_prefixes"] and next_key in ("'s", "has", "is", "was"):
+        return {"VERB_PREFIX": PROHIBITIVE_COST}  # "Sky's the limit"
     if is_lone_adjective(previous_key, key, next_key):  # "Funny, kind"
         return {"NOUN.s": PROHIBITIVE_COST, "MASS": PROHIBITIVE_COST, "INTRANSITIVE.p": STRONG_COST}
     if previous_key in SINGULAR_SUBJECTS and key.endswith("s") and "VERB" in find_lemmas(key):
@@ -49,7 +55,7 @@ def favor_noun(previous_key: str, key: str, next_key: str) -> dict[str, float]:
         return {"NOUN.s": -STRONG_COST, "NOUN.p": -STRONG_COST, "INTRANSITIVE.s": SLIGHT_COST}
     if key in CONTENT_WORDS["body_parts"] and next_key in ("like", "of", "full", "in"):
         return dict.fromkeys(("INTRANSITIVE.s", "VERB.s"), PROHIBITIVE_COST)  # "Hands like shovels"
-    if previous_key == "," and next_key in ("every", "each") and "VERB" not in find_lemmas(key):
+    if previous_key == "," and next_key in ("every", "each") and not list_lemmas(key) & USUAL_VERBS:
         return dict.fromkeys(("INTRANSITIVE.s", "TRANSITIVE.s"), PROHIBITIVE_COST)
     if previous_key == "," and next_key == "better" and key not in CONTENT_WORDS["mostly_verbs"]:
         return dict.fromkeys(("VERB.p", "TRANSITIVE.p", "INTRANSITIVE.p"), PROHIBITIVE_COST)

@@ -57,6 +57,8 @@ def find_function_word_costs(previous_key: str, key: str, next_key: str) -> dict
         return {"BE.s": PROHIBITIVE_COST}
     if key == "'s" and previous_key not in FUNCTION_WORDS:  # "Ana's wedding day"
         return {"BE.s": STRONG_COST, "HAVE.s": STRONG_COST}
+    if key == "it" and previous_key in ("and", "but"):
+        return {"OBJECT": PROHIBITIVE_COST}
     if key == "his" and next_key not in FUNCTION_WORDS:
         return {"PRONOUN.s": PROHIBITIVE_COST}
     if key in ("he", "she") and (next_key == "better" or "VERB" in find_lemmas(next_key)):

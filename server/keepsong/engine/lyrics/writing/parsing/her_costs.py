@@ -33,9 +33,17 @@ def find_her_costs(previous_key: str, next_key: str, later_key: str) -> dict[str
     is_idiom = any(f"{verb} {next_key}" in CONTENT_WORDS["object_idioms"] for verb in verbs)
     if is_idiom or (verbs & CONTENT_WORDS["contact_verbs"] and next_key.endswith("ing")):
         return {"POSSESSIVE": 2 * STRONG_COST}  # "I kept her company", "I called her crying"
+    if verbs & CONTENT_WORDS["object_gerund_verbs"] and starts_action(next_key, later_key):
+        return {"POSSESSIVE": 2 * STRONG_COST}
     if verbs & PERCEPTION_VERBS and next_key in CONTENT_WORDS["intransitive_verbs"]:
         return {"POSSESSIVE": SLIGHT_COST}  # "I watched her dance"
     return {}
+
+
+def starts_action(first_key: str, second_key: str) -> bool:
+    """Return True for "playing doctor", but not for "wedding day" or a final "cooking"."""
+    is_common_verb = list_lemmas(first_key) & CONTENT_WORDS["mostly_verbs"]
+    return first_key.endswith("ing") and bool(is_common_verb) and second_key not in (",", "and")
 
 
 def is_ranked_noun(first_key: str, second_key: str) -> bool:

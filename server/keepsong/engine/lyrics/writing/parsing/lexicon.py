@@ -32,6 +32,9 @@ NUMBER_PATTERN = re.compile(r"[$£€]?\d[\d,.:/& -]*%?")
 ORDINAL_PATTERN = re.compile(r"\d+(st|nd|rd|th)")
 WORD_CATEGORIES = {
     "pastimes": "PASTIME",
+    "interjections": "INTERJECTION",
+    "units": "UNIT",
+    "affections": "AFFECTION",
     "endearments": "ENDEARMENT",
     "sort_nouns": "SORT",
     "verb_prefixes": "VERB_PREFIX",

@@ -22,6 +22,8 @@ EXTRA_VERB_LEMMAS = {
 def find_lemmas(word: str) -> dict[str, tuple[str, ...]]:
     """Return the lemmas of a lowercase word by part of speech: NOUN, VERB, ADJ or ADV."""
     lemmas: dict[str, tuple[str, ...]] = dict(getAllLemmas(word))
+    if word in CONTENT_WORDS["single_lemma_verbs"]:
+        lemmas["VERB"] = lemmas["VERB"][:1]
     if word in EXTRA_VERB_LEMMAS:
         lemmas.setdefault("VERB", (EXTRA_VERB_LEMMAS[word],))
     if word in CONTENT_WORDS["trait_adjectives"]:

@@ -10,6 +10,9 @@ from keepsong.engine.lyrics.writing.parsing.chart import Chart
 from keepsong.engine.lyrics.writing.parsing.grammar import Costs
 from keepsong.engine.lyrics.writing.parsing.lexicon import UNUSUAL_COST
 from keepsong.engine.lyrics.writing.parsing.morphology import CACHE_SIZE
+from keepsong.engine.lyrics.writing.parsing.tagging.costs import get_boundary_cost
+from keepsong.engine.lyrics.writing.parsing.tagging.labels import Boundary
+from keepsong.engine.lyrics.writing.parsing.tagging.tagger import Prediction
 from keepsong.engine.lyrics.writing.parsing.tokens import CLITICS, Token
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.parsing.vocabulary import FUNCTION_WORDS
@@ -19,7 +22,7 @@ LIST = "List"
 UNPARSED = "UNPARSED"
 CONNECTOR_WORDS = frozenset(", and but so then or also plus".split())
 CONNECTOR_COST = 0.2
-UNPARSED_COST = 12.0
+UNPARSED_COST = 16.0
 # The cost of each symbol as a segment: a clause is likelier than a fragment.
 SEGMENT_COSTS = {
     "Clause": 2.0,
@@ -57,6 +60,8 @@ RUN_ON_SEGMENT_COSTS = {
     for symbol, cost in SEGMENT_COSTS.items()
 }
 PRONOUN_RUN_ON_COST = 0.7
+# Added so that "a cup of tea she can finish" is one noun phrase.
+AFTER_NOUN_FRAGMENT_COST = 2.0
 SUBJECTLESS_VERBS = frozenset("love miss hope wish thank".split())
 SUBJECT_PRONOUNS = frozenset("i you he she it we they".split())
 
@@ -67,10 +72,10 @@ class Step(NamedTuple):
     start: int
 
 
-def segment_tokens(tokens: Sequence[Token]) -> list[Node]:
+def segment_tokens(tokens: Sequence[Token], predictions: Sequence[Prediction]) -> list[Node]:
     """Return the cheapest sequence of phrases, connectors and unparsed words that covers tokens."""
     chart = Chart(tokens)
-    steps = find_best_steps(chart, tokens)
+    steps = find_best_steps(chart, tokens, predictions)
     segments: list[Node] = []
     end = len(tokens)
     while end:
@@ -85,15 +90,17 @@ def segment_tokens(tokens: Sequence[Token]) -> list[Node]:
     return segments[::-1]
 
 
-def find_best_steps(chart: Chart, tokens: Sequence[Token]) -> list[Step]:
+def find_best_steps(chart: Chart, tokens: Sequence[Token], predictions: Sequence[Prediction]) -> list[Step]:
     """Return, for each token boundary, the last segment of the cheapest path to it."""
     steps = [Step(0.0, CONNECTOR, 0)]
     start_costs = np.zeros((len(tokens), len(SEGMENT_SYMBOLS)))
     costs_by_end = chart.get_costs_by_end(SEGMENT_SYMBOLS)
     for index, token in enumerate(tokens):
         path_cost, last_symbol, _ = steps[-1]
-        start_costs[index] = list_start_costs(token, is_run_on=last_symbol != CONNECTOR)
-        start_costs[index] += path_cost
+        is_run_on = last_symbol != CONNECTOR
+        start_costs[index] = path_cost + list_start_costs(token, is_run_on)
+        if is_run_on:
+            start_costs[index] += list_boundary_costs(predictions[index], last_symbol)
         phrase_costs = costs_by_end[index + 1, : index + 1]
         costs = phrase_costs + start_costs[index::-1][: len(phrase_costs)]
         row, column = divmod(int(costs.argmin()), len(SEGMENT_SYMBOLS))
@@ -103,6 +110,14 @@ def find_best_steps(chart: Chart, tokens: Sequence[Token]) -> list[Step]:
         else:
             steps.append(min(phrase_step, Step(path_cost + UNPARSED_COST, UNPARSED, index)))
     return steps
+
+
+def list_boundary_costs(prediction: Prediction, last_symbol: str) -> list[float]:
+    """Return the tagger's cost of starting each of SEGMENT_SYMBOLS without punctuation."""
+    costs = {"Clause": get_boundary_cost(prediction.boundaries[Boundary.STOP]), "Vocative": 0.0}
+    costs["Clause"] += AFTER_NOUN_FRAGMENT_COST * last_symbol.startswith("Noun")
+    pause_cost = get_boundary_cost(prediction.pause_probability)
+    return [costs.get(symbol, pause_cost) for symbol in SEGMENT_SYMBOLS]
 
 
 @lru_cache(CACHE_SIZE)

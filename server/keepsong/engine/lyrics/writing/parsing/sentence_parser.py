@@ -3,9 +3,13 @@
 from collections.abc import Sequence
 
 from keepsong.engine.lyrics.writing.parsing.context_costs import apply_context_costs
+from keepsong.engine.lyrics.writing.parsing.grammar import load_grammar
 from keepsong.engine.lyrics.writing.parsing.lexicon import create_token
 from keepsong.engine.lyrics.writing.parsing.segmentation import segment_tokens
+from keepsong.engine.lyrics.writing.parsing.spelling import is_dictionary_word, load_typo_corrector
 from keepsong.engine.lyrics.writing.parsing.standardization import split_clitic
+from keepsong.engine.lyrics.writing.parsing.tagging.costs import add_tag_costs
+from keepsong.engine.lyrics.writing.parsing.tagging.tagger import load_tagger, predict_labels
 from keepsong.engine.lyrics.writing.parsing.tokens import Token
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS, GIVEN_NAMES
@@ -13,9 +17,18 @@ from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS, GIV
 NAME_MARKERS = frozenset("called named in at to from".split())
 
 
+def load_parser() -> None:
+    """Load the grammar, the tagger and the lexicons, which the first parse would wait for."""
+    load_grammar()
+    load_tagger()
+    load_typo_corrector()
+
+
 def parse_sentence(tokens: Sequence[Token]) -> list[Node]:
     """Return the segments of a sentence, with homographs respelled and names capitalized."""
-    segments = segment_tokens(apply_context_costs(tokens))
+    predictions = predict_labels(tokens)
+    weighted_tokens = list(map(add_tag_costs, apply_context_costs(tokens), predictions))
+    segments = segment_tokens(weighted_tokens, predictions)
     leaves = [leaf for segment in segments for leaf in segment.leaves]
     respelled_tokens = [
         token for leaf in leaves for token in respell_token(tokens[leaf.start], leaf)
@@ -23,6 +36,7 @@ def parse_sentence(tokens: Sequence[Token]) -> list[Node]:
     if respelled_tokens != list(tokens):
         return parse_sentence(respelled_tokens)
     for previous_leaf, leaf in zip([None, *leaves], leaves, strict=False):
+        leaf.pause_probability = predictions[leaf.start].pause_probability
         if leaf.word.islower() and is_in_name_position(leaf, previous_leaf):
             leaf.word = leaf.word.capitalize()
     return segments
@@ -53,7 +67,7 @@ def is_in_name_position(leaf: Node, previous_leaf: Node | None) -> bool:
         return False
     is_listed = leaf.word in CONTENT_WORDS["family_titles"] or leaf.word in GIVEN_NAMES
     if is_listed or leaf.find_role("Subject", "Conjunct") or leaf.find_ancestor("Owner"):
-        return True
-    return previous_leaf is not None and (
-        previous_leaf.key in NAME_MARKERS or previous_leaf.label == "NOUN"
-    )
+        return is_listed or not is_dictionary_word(leaf.word)
+    if previous_leaf is None or is_dictionary_word(leaf.word):
+        return False
+    return previous_leaf.key in NAME_MARKERS or previous_leaf.key in CONTENT_WORDS["owner_nouns"]

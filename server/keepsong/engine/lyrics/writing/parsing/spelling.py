@@ -11,6 +11,7 @@ from keepsong.engine.lyrics.writing.parsing.morphology import (
     find_lemmas,
     is_proper_noun,
 )
+from keepsong.engine.lyrics.writing.parsing.typos import TypoCorrector
 from keepsong.engine.lyrics.writing.parsing.vocabulary import (
     CONTENT_WORDS,
     FUNCTION_WORDS,
@@ -23,24 +24,30 @@ from keepsong.engine.pronunciation.dictionary import look_up_dictionary
 from keepsong.engine.pronunciation.terms import look_up_name
 
 NAME_WORDS = GIVEN_NAMES.union(*map(str.split, PROPER_SPELLINGS))
-CORRECTABLE_PATTERN = re.compile("[a-z]{4,15}")
+CORRECTABLE_PATTERN = re.compile("[a-z]{3,15}")
 STRETCHED_LETTER_PATTERN = re.compile(r"([a-z])\1{2,}")
-DOUBLE_LETTER_PATTERN = re.compile(r"(.)\1")
-# Shorter unknown words are often names or dishes that are one letter away from a common word.
-MIN_LENGTH_FOR_ANY_EDIT = 7
-MIN_LENGTH_FOR_OMISSION = 5
-MIN_CORRECTION_FREQUENCY = 2500
 
 
 @cache
 def load_spell_checker() -> SpellChecker:
-    return SpellChecker(distance=1)
+    return SpellChecker()
+
+
+@cache
+def load_typo_corrector() -> TypoCorrector:
+    return TypoCorrector(load_spell_checker().word_frequency.dictionary)
 
 
 def is_common_word(word: str) -> bool:
     """Return whether a lowercase word is a known word other than a name."""
     is_listed = word in FUNCTION_WORDS or word in RESPELLINGS or word in HOMOGRAPHS
     return is_listed or bool(find_lemmas(word))
+
+
+def is_dictionary_word(word: str) -> bool:
+    """Return whether lowercase word is an ordinary word, even one that the lexicon lacks."""
+    is_loanword = not CONTENT_WORDS["loanwords"].isdisjoint({word, word.removesuffix("s")})
+    return is_loanword or (word in load_spell_checker() and word not in NAME_WORDS)
 
 
 @lru_cache(CACHE_SIZE)
@@ -58,16 +65,7 @@ def correct_spelling(word: str) -> str:
         return past_form
     if look_up_dictionary(word):  # A name or slang. Most songs thus never load the spell checker.
         return word
-    checker = load_spell_checker()
-    frequencies = checker.word_frequency.dictionary
-    if word in frequencies:
-        return word
-    candidates = [
-        candidate
-        for candidate in sorted(frequencies.keys() & checker.edit_distance_1(word))
-        if checker[candidate] >= MIN_CORRECTION_FREQUENCY and is_likely_typo(word, candidate)
-    ]
-    return max(candidates, key=checker.__getitem__, default=word)
+    return word if is_dictionary_word(word) else load_typo_corrector().correct_word(word)
 
 
 def correct_past_form(word: str) -> str | None:
@@ -83,15 +81,3 @@ def list_informal_variants(word: str) -> list[str]:
     if not word.endswith(("in", "ys")) or word in load_spell_checker():
         return variants
     return [*variants, re.sub("in$", "ing", word), re.sub("ys$", "ies", word)]
-
-
-def is_likely_typo(word: str, candidate: str) -> bool:
-    """Return whether word is plausibly a mistyping of candidate, which is one edit away."""
-    is_transposition = sorted(word) == sorted(candidate)
-    is_doubling = DOUBLE_LETTER_PATTERN.sub(r"\1", word) == DOUBLE_LETTER_PATTERN.sub(
-        r"\1", candidate
-    )
-    is_long = len(word.removesuffix("s")) >= MIN_LENGTH_FOR_OMISSION
-    is_omission = is_long and len(candidate) > len(word)
-    is_likely_edit = is_transposition or is_doubling or is_omission
-    return word[0] == candidate[0] and (is_likely_edit or len(word) >= MIN_LENGTH_FOR_ANY_EDIT)

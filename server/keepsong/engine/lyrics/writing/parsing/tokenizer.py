@@ -19,6 +19,14 @@ from keepsong.engine.lyrics.writing.parsing.vocabulary import (
 
 PLAIN_PUNCTUATION = str.maketrans("‘’´`“”„«»–—", '\'\'\'\'"""""——')
 ADDRESS_PATTERN = regex.compile(r"https?://\S+|www\.\S+|\S+@\S+\.\w+|</?\p{L}[^<>]*>|#\p{L}\w*")
+# The period of an abbreviation inside a sentence.
+ABBREVIATION_PERIOD_PATTERN = regex.compile(
+    r"""(?xi)
+      \b(?: approx | capt | esp | incl | prof | rev | sgt | vs ) \K\.
+    | \b(?: appt | aug | ave | blvd | dec | dept | etc | feb | ft | govt | hrs? | lbs? | mins? | nov
+        | oct | oz | rd | sept? | sr | yrs? ) \K\. (?=\ (?-i:[a-z\d]))(?!\ (?:i|s?he|we|it)\b)
+    """
+)
 HEART_VERB_PATTERN = regex.compile(r"(?i)\b(?:(s?he)|i|we|they)\s*\K(?:<3|[❤♥💕💖💗]\ufe0f?)+")
 SINGLE_QUOTATION_PATTERN = regex.compile(r"(?<!\S)'(\p{L}.{2,}?)'(?!\w)")
 TOKEN_PATTERN = regex.compile(
@@ -28,7 +36,7 @@ TOKEN_PATTERN = regex.compile(
         | \b(?i: a?(?:ha){2,}h? | (?:he){2,} | x{2,} | (?:xo)+x? | x$ | lol | lmao )\b )
     | (?P<word> \b(?i: mrs? | ms | dr | st | mt | jr )\. | (?:\p{L}\.){2,}
         | \b(?i: w/o\b | w/ | b/c\b ) | '\d\ds?\b | [$£€]?\d+(?:[.,:/]\d+)+\w*
-        | \b\p{L}&\p{L}\b | \b\d+\ &\ \d+\b
+        | \b\p{L}&\p{L}s?\b | \b\d+\ &\ \d+\b
         | [$£€]?[\p{L}\p{N}][\p{L}\p{M}\p{N}]*(?:['-][\p{L}\p{N}]+)*(?:%|(?<=s)')?
         | [&+@] )
     | (?P<stop> [.!?;\n•] )
@@ -103,7 +111,7 @@ def starts_main_clause(words: list[str], index: int) -> bool:
 
 def simplify_text(text: str) -> str:
     text = unicodedata.normalize("NFKC", text.translate(PLAIN_PUNCTUATION))
-    text = ADDRESS_PATTERN.sub(" ", text)
+    text = ABBREVIATION_PERIOD_PATTERN.sub("", ADDRESS_PATTERN.sub(" ", text))
     text = HEART_VERB_PATTERN.sub(lambda match: " loves " if match[1] else " love ", text)
     return SINGLE_QUOTATION_PATTERN.sub(r'"\1"', text)
 

@@ -18,6 +18,7 @@ class Node:
     replacement: str | None = None  # The text to sing instead of word.
     suffix: str = ""  # Punctuation to add after the word.
     is_omitted: bool = False  # The word is not sung, whatever its replacement.
+    pause_probability: float = 0.0  # That a comma or a full stop is missing before the word.
     parent: "Node | None" = field(default=None, repr=False)
 
     def __post_init__(self) -> None:

@@ -20,6 +20,7 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import CUES
 
 MAX_GROUP_LENGTH = 36
 MAX_RELATIVE_LENGTH = 4
+MIN_CLAUSE_PAUSE_PROBABILITY = 0.25  # Below it, a run-on clause more likely shows a parse error.
 MIN_CONJUNCT_SYLLABLES = MIN_LINE_SYLLABLES - 2  # "And you" makes it a line.
 REPEATABLE_SUBJECTS = frozenset({"I", "you", "we"})
 # Segments that continue the previous one even after a comma or "and".
@@ -67,7 +68,8 @@ def group_segments(segments: Sequence[Node]) -> Iterator[Group]:
             group.tail.extend([*connectors, segment])
         else:
             yield from split_conjuncts(group) if group else ()
-            group = Group(segment, [connector.key for connector in connectors])
+            implied_comma = [","] if group else []  # A run-on is sung without interruption.
+            group = Group(segment, [connector.key for connector in connectors] or implied_comma)
         connectors = []
     if group and [node.key for node in connectors] in (["so"], ["then"]):  # "I told you so"
         group.tail.extend(connectors)
@@ -91,7 +93,10 @@ def continues_group(group: Group, segment: Node, connectors: list[str]) -> bool:
     # "Stuck in a Pringles can" parses as a clause, but real run-on clauses start less oddly.
     has_bare_subject = segment.label == "Clause" and segment.leaves[0].label in ("MASS", "NOUN")
     is_dependent = segment.label not in INDEPENDENT_LABELS or may_be_relative(segment, group)
-    return is_cut_off or has_bare_subject or is_dependent
+    is_doubtful = segment.label == "Clause" and (
+        segment.leaves[0].pause_probability < MIN_CLAUSE_PAUSE_PROBABILITY
+    )
+    return is_cut_off or has_bare_subject or is_dependent or is_doubtful
 
 
 def may_be_relative(segment: Node, group: Group) -> bool:

@@ -8,6 +8,7 @@ from keepsong.engine.lyrics.writing.parsing.syntax import list_conjuncts, list_i
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS, FUNCTION_WORDS
 from keepsong.engine.lyrics.writing.stories.conjugation import conjugate_for_plural
+from keepsong.engine.lyrics.writing.stories.grammar_repairs import repair_grammar
 from keepsong.engine.lyrics.writing.stories.vocabulary import (
     CUES,
     PEOPLE,
@@ -22,17 +23,20 @@ AFTERTHOUGHT_OPENERS = frozenset(
     "all especially even just maybe mostly not really whatever".split()
 )
 NON_ITEM_LABELS = frozenset({"ADJECTIVE", "TIME", "TAKES_GERUND"})
+TERMS_OF_ADDRESS = CONTENT_WORDS["endearments"] | CONTENT_WORDS["family_titles"]
+PHRASE_END_SYMBOLS = frozenset({"OBJECT", "PRONOUN.s"})
+GREETINGS = frozenset({"happy birthday", "happy anniversary", "good luck", "well done"})
 PLACE_PREPOSITIONS = frozenset("at in on into from with".split())
 
 
 def repair_segment(segment: Node) -> None:
     for node in segment.walk():
+        repair_grammar(node)
         match node.label:
             case "Noun" if len(items := list_items(node)) >= MIN_LIST_LENGTH:
                 join_last_item(segment, items)
             case "Adjective" if node.find_child("ADJECTIVE") and node.find_child("Adjective"):
-                is_list = "and" in segment.keys or node.keys[1] in CONTENT_WORDS["trait_adjectives"]
-                node.leaves[0].suffix = "," if is_list else ""
+                separate_adjectives(node, has_conjunction="and" in segment.keys)
             case "Adjective" | "Verb" if node.form != "p":
                 join_last_item(segment, list_conjuncts(node)[::2])
             case "Subject":
@@ -45,8 +49,6 @@ def repair_segment(segment: Node) -> None:
                 node.omit_words()
             case "Vocative":
                 append_missing_comma(node)
-            case "RECIPIENT" if is_closing_address(node, segment):
-                segment.leaves[-2].suffix = ","
             case "RECIPIENT" if node.text == "you":
                 move_particle(node)
             case "Prepositional":
@@ -54,14 +56,19 @@ def repair_segment(segment: Node) -> None:
             case "Opener" if node.find_child("Subordinate") or node.text.endswith(" you"):
                 append_missing_comma(node)
     separate_list_items(segment.leaves)
+    if len(segment.leaves) > 1 and ends_with_address(segment):
+        segment.leaves[-2].suffix = ","
 
 
-def is_closing_address(mention: Node, segment: Node) -> bool:
+def ends_with_address(segment: Node) -> bool:
     """Return True for "we'll keep making them Tia", but not for "we call her Tia"."""
-    ends_with_object = [leaf.label for leaf in segment.leaves[-2:]] == ["OBJECT", "RECIPIENT"]
+    previous_leaf, last_leaf = segment.leaves[-2:]
+    is_address = last_leaf.label == "RECIPIENT" or last_leaf.key in TERMS_OF_ADDRESS
     is_naming = list_terms(segment.keys) & {"call", "name", "nickname"}
-    is_sung_as_typed = mention.replacement is None and mention is segment.leaves[-1]
-    return ends_with_object and is_sung_as_typed and not is_naming
+    if not is_address or is_naming or last_leaf.replacement or last_leaf.find_ancestor("Vocative"):
+        return False
+    is_greeting = " ".join(segment.keys[-3:-1]) in GREETINGS
+    return is_greeting or previous_leaf.symbol in PHRASE_END_SYMBOLS
 
 
 def move_particle(mention: Node) -> None:
@@ -71,6 +78,17 @@ def move_particle(mention: Node) -> None:
     particle = phrase.find_child("PARTICLE") if phrase else None
     if particle and particle.end == mention.start:
         particle.replacement, mention.replacement = mention.text, particle.text
+
+
+def separate_adjectives(phrase: Node, has_conjunction: bool) -> None:
+    """Turn "kind caring funny" into "kind, caring and funny", but leave "bright red"."""
+    first, second, *others = phrase.leaves
+    if not (has_conjunction or second.key in CONTENT_WORDS["trait_adjectives"]):
+        return
+    if has_conjunction or others:
+        first.suffix = ","
+    else:
+        insert_before(second, "and")
 
 
 def separate_list_items(leaves: list[Node]) -> None:

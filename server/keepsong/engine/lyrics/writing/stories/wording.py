@@ -1,23 +1,30 @@
 """The sung words of a group of segments."""
 
 from dataclasses import replace
+from itertools import pairwise
 
 from keepsong.engine.lyrics.writing.parsing.segmentation import CONNECTOR, UNPARSED
 from keepsong.engine.lyrics.writing.parsing.tokens import is_attached
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.parsing.vocabulary import FUNCTION_WORDS
 from keepsong.engine.lyrics.writing.stories.break_costs import (
-    INSIDE_PHRASE_COST,
+    AFTER_COMMA_COST,
     list_story_words,
     split_words,
 )
 from keepsong.engine.lyrics.writing.stories.grouping import Group
+from keepsong.engine.lyrics.writing.stories.junctions import INSIDE_PHRASE_COST
 from keepsong.engine.lyrics.writing.stories.model import StoryWord
 
 SUNG_CONNECTORS = ("and", "but", "so", "or", "then")
 AFTER_FRAME_COST = 4.0
 AFTER_OPEN_FRAME_COST = 12.0  # After a frame that ends like "I think about".
 BETWEEN_SEGMENTS_COST = 1.0
+# Added where the tagger expects no pause before a function word, or before a content word.
+PHRASE_DOUBT_COST = 2.0
+WORD_DOUBT_COST = 7.0
+MIN_COMMA_PROBABILITY = 0.8
+MIN_LIST_COMMA_PROBABILITY = 0.3  # Between two segments of one kind.
 
 
 def word_group(group: Group, frame_text: str) -> list[StoryWord]:
@@ -25,27 +32,45 @@ def word_group(group: Group, frame_text: str) -> list[StoryWord]:
     connectors = [connector for connector in group.connectors if connector in SUNG_CONNECTORS]
     words = split_words(" ".join([*connectors[-2:], frame_text]), 0.0)
     append_words(words, list_story_words(group.head), get_frame_break_cost(words))
-    previous_segment = group.head
-    for segment in group.tail:
-        if segment.word == ",":
-            append_comma(words)
-        elif words and is_attached(segment.word):
-            words[-1] = replace(words[-1], text=words[-1].text + segment.text)
-        else:
-            if needs_comma(previous_segment, segment):
-                append_comma(words)
-            is_cut_off = previous_segment.label in (CONNECTOR, UNPARSED)
-            cost = INSIDE_PHRASE_COST if is_cut_off else BETWEEN_SEGMENTS_COST
-            append_words(words, list_story_words(segment), cost)
-            previous_segment = segment
+    for previous_segment, segment in pairwise([group.head, *group.tail]):
+        append_segment(words, previous_segment, segment)
     return words
 
 
+def append_segment(words: list[StoryWord], previous_segment: Node, segment: Node) -> None:
+    if segment.word == ",":
+        append_comma(words)
+    elif words and is_attached(segment.word):
+        words[-1] = replace(words[-1], text=words[-1].text + segment.text)
+    elif previous_segment.word == "," or needs_comma(previous_segment, segment):
+        append_comma(words)
+        append_words(words, list_story_words(segment), AFTER_COMMA_COST)
+    else:
+        append_words(words, list_story_words(segment), get_run_on_cost(previous_segment, segment))
+
+
 def needs_comma(previous_segment: Node, segment: Node) -> bool:
-    may_be_time = segment.keys[0] in ("every", "that")
-    is_noun_list = previous_segment.label == segment.label == "Noun" and not may_be_time
-    is_command_list = previous_segment.symbol == segment.symbol == "Verb.p"
-    return is_noun_list or is_command_list or segment.label == "Vocative"
+    """Return whether a comma is surely missing. A doubtful boundary may be a parse error."""
+    if segment.label == "Vocative":
+        return True
+    if {previous_segment.label, segment.label} & {CONNECTOR, UNPARSED}:
+        return False
+    is_list = previous_segment.label == segment.label
+    min_probability = MIN_LIST_COMMA_PROBABILITY if is_list else MIN_COMMA_PROBABILITY
+    return segment.leaves[0].pause_probability >= min_probability
+
+
+def get_run_on_cost(previous_segment: Node, segment: Node) -> float:
+    """Return the cost of a line break between two segments that no comma separates."""
+    if previous_segment.label in (CONNECTOR, UNPARSED) and previous_segment.key in FUNCTION_WORDS:
+        return INSIDE_PHRASE_COST
+    if segment.label == CONNECTOR:
+        return AFTER_COMMA_COST
+    if segment.label in ("Subordinate", "Prepositional", "Content"):
+        return BETWEEN_SEGMENTS_COST
+    doubt = 1 - segment.leaves[0].pause_probability
+    is_phrase_start = segment.leaves[0].key in FUNCTION_WORDS
+    return BETWEEN_SEGMENTS_COST + doubt * (PHRASE_DOUBT_COST if is_phrase_start else WORD_DOUBT_COST)
 
 
 def get_frame_break_cost(frame_words: list[StoryWord]) -> float:
