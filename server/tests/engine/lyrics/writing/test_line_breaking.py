@@ -48,7 +48,17 @@ def test_no_layout_joins_the_end_of_a_clause_to_the_next():
             "since then",
         ),
         ("The last night in our childhood home before it gets sold", "childhood home"),
+        ("I wish somebody would look after her the way she looks after us", "the way you"),
+        ("We slow danced in the garage the night before she shipped out", "the night before"),
+        ("She fell asleep ten minutes into the movie that she picked", "ten minutes into"),
+        ("We finally had a long, quiet holiday without the children", "long, quiet holiday"),
     ],
 )
 def test_fixed_phrase_stays_on_one_line(story, phrase):
     assert {phrase in breaking for breaking in list_breakings(story)} == {True}
+
+
+def test_short_remainder_does_not_get_a_line_of_its_own():
+    statement = list_statements("We finished it on my phone in a Waffle House")[0]
+    best_layout = min(list_layouts(statement), key=lambda layout: layout.cost)
+    assert best_layout.lines == ("we finished it on my phone in a Waffle House",)

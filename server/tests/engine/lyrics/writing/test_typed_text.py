@@ -110,3 +110,33 @@ def test_correct_usage_that_resembles_an_error_is_kept(story):
 def test_sentence_that_starts_after_the_word_limit_is_not_read():
     sentences = split_sentences("we ran. we swam far. we slept", max_sentence_start=3)
     assert sentences == [["we", "ran"], ["we", "swam", "far"]]
+
+
+@pytest.mark.parametrize(
+    ("story", "expected"),
+    [
+        ("she fixes everything, incl. our toaster", "you fix everything, including our toaster"),
+        ("we met on Sept. 3rd at noon", "we met on September 3rd at noon"),
+        ("she is my no. 1 fan", "you are my number one fan"),
+        ("she got her Ph.D. last year", "you got your PhD last year"),
+    ],
+)
+def test_period_of_an_abbreviation_does_not_end_the_sentence(story, expected):
+    assert rewrite_story(story) == expected
+
+
+@pytest.mark.parametrize(("typo", "expected"), [("nigjt", "night"), ("peopke", "people")])
+def test_adjacent_key_is_corrected(typo, expected):
+    assert rewrite_story(f"she loved the quiet {typo}") == f"you loved the quiet {expected}"
+
+
+@pytest.mark.parametrize(
+    ("story", "expected"),
+    [
+        ("she walked me down the isle", "you walked me down the aisle"),
+        ("she thought me how to ride a bike", "you taught me how to ride a bike"),
+        ("she called form the airport", "you called from the airport"),
+    ],
+)
+def test_wrong_real_word_is_corrected(story, expected):
+    assert rewrite_story(story) == expected

@@ -90,7 +90,9 @@ def segment_tokens(tokens: Sequence[Token], predictions: Sequence[Prediction]) -
     return segments[::-1]
 
 
-def find_best_steps(chart: Chart, tokens: Sequence[Token], predictions: Sequence[Prediction]) -> list[Step]:
+def find_best_steps(
+    chart: Chart, tokens: Sequence[Token], predictions: Sequence[Prediction]
+) -> list[Step]:
     """Return, for each token boundary, the last segment of the cheapest path to it."""
     steps = [Step(0.0, CONNECTOR, 0)]
     start_costs = np.zeros((len(tokens), len(SEGMENT_SYMBOLS)))

@@ -4,7 +4,7 @@ import re
 from collections import defaultdict
 from collections.abc import Iterator, Mapping
 from enum import IntEnum
-from os.path import commonprefix
+from itertools import zip_longest
 
 DOUBLE_LETTER_PATTERN = re.compile(r"(.)\1")
 KEYBOARD_ROWS = "qwertyuiop asdfghjkl zxcvbnm"
@@ -69,7 +69,7 @@ def get_min_frequency(word: str, candidate: str) -> float:
 
 
 def classify_edit(word: str, candidate: str) -> Edit:
-    index = len(commonprefix([word, candidate]))
+    index = [typed == intended for typed, intended in zip_longest(word, candidate)].index(False)
     is_inner_omission = len(candidate) > len(word) > index
     is_doubling = len({DOUBLE_LETTER_PATTERN.sub(r"\1", text) for text in (word, candidate)}) == 1
     if is_inner_omission or is_doubling or sorted(word) == sorted(candidate):

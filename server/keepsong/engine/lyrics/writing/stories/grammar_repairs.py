@@ -83,7 +83,9 @@ def is_plural_quantity(modifiers: list[Node]) -> bool:
 
 def choose_article(phrase: Node, modifiers: list[Node]) -> str | None:
     """Return the article of an object that lacks one, if its governing word shows which."""
-    if phrase.parent is None or any(leaf.label not in ("ADJECTIVE", "DEGREE") for leaf in modifiers):
+    if phrase.parent is None or any(
+        leaf.label not in ("ADJECTIVE", "DEGREE") for leaf in modifiers
+    ):
         return None
     governor = phrase.parent.leaves[0]
     if f"{governor.key} {phrase.keys[0]}" in CONTENT_WORDS["bare_idioms"]:

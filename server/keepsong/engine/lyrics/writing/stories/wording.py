@@ -70,7 +70,9 @@ def get_run_on_cost(previous_segment: Node, segment: Node) -> float:
         return BETWEEN_SEGMENTS_COST
     doubt = 1 - segment.leaves[0].pause_probability
     is_phrase_start = segment.leaves[0].key in FUNCTION_WORDS
-    return BETWEEN_SEGMENTS_COST + doubt * (PHRASE_DOUBT_COST if is_phrase_start else WORD_DOUBT_COST)
+    return BETWEEN_SEGMENTS_COST + doubt * (
+        PHRASE_DOUBT_COST if is_phrase_start else WORD_DOUBT_COST
+    )
 
 
 def get_frame_break_cost(frame_words: list[StoryWord]) -> float:

@@ -1,0 +1,38 @@
+import pytest
+
+from tests.engine.lyrics.writing.helpers import WISH, rewrite_story
+
+
+@pytest.mark.parametrize(
+    ("story", "expected"),
+    [
+        ("i hope nursing is everything she dreamed", "I hope nursing is everything you dreamed"),
+        ("she found the ring I threw away", "you found the ring I threw away"),
+        ("she was told she could never walk again", "you were told you could never walk again"),
+    ],
+)
+def test_clause_without_that_stays_in_its_sentence(story, expected):
+    assert rewrite_story(story) == expected
+
+
+def test_past_time_joins_the_past_clause_of_a_run_on():
+    story = "she loves the water last summer she learned to swim"
+    assert rewrite_story(story) == "you love the water | last summer you learned to swim"
+
+
+@pytest.mark.parametrize(
+    ("story", "expected"),
+    [
+        ("Enjoy the cruise you two", "enjoy the cruise, you two"),
+        ("keep shining my beautiful girl", "keep shining, my beautiful girl"),
+        ("happy birthday you old goat", "happy birthday, you old goat"),
+        ("thanks for everything mom", "thanks for everything, Mom"),
+    ],
+)
+def test_final_term_of_address_gets_a_comma(story, expected):
+    assert rewrite_story(story, WISH) == expected
+
+
+def test_her_before_an_action_is_an_object():
+    story = "i remember her playing doctor with her teddy bears"
+    assert rewrite_story(story) == "I remember you playing doctor with your teddy bears"

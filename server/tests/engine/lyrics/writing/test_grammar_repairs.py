@@ -1,0 +1,45 @@
+import pytest
+
+from tests.engine.lyrics.writing.helpers import rewrite_story
+
+
+@pytest.mark.parametrize(
+    ("story", "expected"),
+    [
+        ("we picked mushrooms in forest", "we picked mushrooms in the forest"),
+        ("we missed last train", "we missed the last train"),
+        ("she has beautiful smile", "you have a beautiful smile"),
+        ("she became engineer", "you became an engineer"),
+    ],
+)
+def test_missing_article_is_inserted(story, expected):
+    assert rewrite_story(story) == expected
+
+
+@pytest.mark.parametrize(
+    "story",
+    [
+        "we went to Rome by train",
+        "we are young at heart",
+        "we met at book club",
+        "we went from door to door",
+        "we became husband and wife",
+        "we took a two hour nap",
+    ],
+)
+def test_correct_bare_noun_is_kept(story):
+    assert rewrite_story(story) == story
+
+
+@pytest.mark.parametrize(
+    ("story", "expected"),
+    [
+        ("I seen her at the fair", "I saw you at the fair"),
+        ("we didn't went to the party", "we didn't go to the party"),
+        ("she was study by the candle", "you were studying by the candle"),
+        ("everybody love her soup", "everybody loves your soup"),
+        ("we walked for two hour", "we walked for two hours"),
+    ],
+)
+def test_wrong_inflection_is_corrected(story, expected):
+    assert rewrite_story(story) == expected
