@@ -16,7 +16,8 @@ SLOT_TEXTS = {
     "pair": ("Rome and waffles", "the bread van and tacos"),
     "thing other_thing episode trait food wished": ("the tractor",),
     "habit saying": ("sing to the cat",),
-    "nickname": ("Peanut",),
+    "nickname keyword": ("Peanut",),
+    "profession": ("a midwife",),
     # From a free idea.
     "subject": ("rain", "garlic bread", "missing the last train"),
     "hook refrain message": ("missing the last train",),

@@ -1,10 +1,12 @@
 """The slots that repeat motifs. Each takes the motifs for which its lines are true.
 
 detail, toast   Any motif or pair: "Vegas and tacos", "the way you whistle"
+things          The same without actions: "Vegas and tacos", "chips on the beach"
 pair            Two things, so always plural: "Vegas and tacos"
 thing           The first of the best pair, whose second is other_thing
 episode         What can name a memory: "Vegas", "the bread van", "dancing in the rain"
 trait           What can name a trait: "iced coffee", "your laugh", "the way you whistle"
+keyword         A thing in quotation marks, without its determiner: '"bread van"'
 habit           An infinitive, which also follows "you": "steal my fries"
 wished          What the wish looks forward to, or destination if that is a place
 
@@ -12,24 +14,24 @@ SLOT_KINDS has the others.
 """
 
 from collections.abc import Iterable, Sequence
-from itertools import combinations, zip_longest
+from itertools import combinations
 
 from keepsong.engine.lyrics.writing.assembly.candidates import Filler, list_content_words
 from keepsong.engine.lyrics.writing.prosody import count_syllables
-from keepsong.engine.lyrics.writing.stories.model import Statement, Story, StoryKind
+from keepsong.engine.lyrics.writing.stories.motifs.determiners import remove_determiner
 from keepsong.engine.lyrics.writing.stories.motifs.model import Motif, MotifKind
-from keepsong.engine.lyrics.writing.stories.motifs.vocabulary import MOTIF_WORDS
-from keepsong.engine.lyrics.writing.stories.vocabulary import list_terms
 
 SALIENCE_BONUS = 1.6
-MIN_SALIENCE = 0.85  # "The kitchen" and "tea" could be anyone's.
+MIN_SALIENCE = 0.8  # "Coffee" and "the hat" could be anyone's.
+MIN_THING_SALIENCE = 1.0  # For a keyword, and for each of a pair.
 MAX_THING_SYLLABLES = 6
 EXTRA_SYLLABLE_COST = 0.1  # For each one beyond MAX_THING_SYLLABLES.
 MAX_PAIR_SYLLABLES = 11
 SAME_STORY_COST = 0.8  # For a pair that recalls only one story.
+LONE_WORD_COST = 1.0  # "I think of cod" has lost its story, and is better as a keyword.
 MAX_FILLER_COUNT = 3
 # Few phrases have a slot for these kinds, and must win over the many that have two motifs.
-KIND_BONUSES = {MotifKind.SAYING: 4.5, MotifKind.NICKNAME: 4.5}
+KIND_BONUSES = {MotifKind.SAYING: 4.0, MotifKind.NICKNAME: 4.5, MotifKind.PROFESSION: 2.5}
 ACTION_KINDS = frozenset({MotifKind.ACTIVITY, MotifKind.MOMENT, MotifKind.HABIT})
 NAME_KINDS = frozenset({MotifKind.PLACE, MotifKind.TITLE, MotifKind.NAME})
 SLOT_KINDS = {
@@ -39,46 +41,11 @@ SLOT_KINDS = {
     "food": {MotifKind.FOOD},
     "saying": {MotifKind.SAYING},
     "nickname": {MotifKind.NICKNAME},
+    "profession": {MotifKind.PROFESSION},
 }
 FRAMING_WORDS = frozenset({"way", "time"})
 
 Pair = tuple[Motif, Motif]
-
-
-def list_motifs(stories: Sequence[Story], *kinds: StoryKind) -> list[Motif]:
-    """Return the motifs of the statements of kinds, except any that may recall a hardship."""
-    painful_terms = list_painful_terms(stories)
-    return [
-        motif
-        for story in stories
-        if not has_hardship(story)
-        for statement, following in zip_longest(story, story[1:])
-        if statement.kind in kinds and not (following and is_retraction(following))
-        for motif in statement.motifs
-        if painful_terms.isdisjoint(list_terms(list_facts(motif)))
-    ]
-
-
-def has_hardship(story: Story) -> bool:
-    return any("hardship" in statement.tones for statement in story)
-
-
-def list_painful_terms(stories: Sequence[Story]) -> set[str]:
-    """Return the details of each story of hardship and, if there is one, the risky nouns."""
-    statements = [statement for story in filter(has_hardship, stories) for statement in story]
-    details = list_terms(word for statement in statements for word in statement.details)
-    return details | MOTIF_WORDS["risky_nouns"] if statements else set()
-
-
-def remove_habits(motifs: Sequence[Motif]) -> list[Motif]:
-    """During a hardship, any habit can be one of its effects."""
-    return [motif for motif in motifs if motif.kind is not MotifKind.HABIT]
-
-
-def is_retraction(statement: Statement) -> bool:
-    """Return True for "we hated it", which spoils what the previous statement named."""
-    words = statement.text.replace(",", "").split()
-    return statement.needs_previous and bool(list_terms(words) & MOTIF_WORDS["retracting_words"])
 
 
 def build_motif_slots(motifs: Sequence[Motif]) -> dict[str, list[Filler]]:
@@ -86,15 +53,18 @@ def build_motif_slots(motifs: Sequence[Motif]) -> dict[str, list[Filler]]:
     pairs = list_best_pairs(motifs)
     pair_fillers = list(map(join_pair, pairs))
     details = [*list_single_details(motifs), *pair_fillers]
+    things = [motif for motif in motifs if motif.kind not in ACTION_KINDS]
     habits = [create_filler(motif)._replace(text=motif.verb_phrase) for motif in motifs]
     return {
         "detail": details,
         "toast": details,
+        "things": [*list_single_details(things), *pair_fillers],
         "pair": pair_fillers,
         "thing": [create_filler(first) for first, _ in pairs[:1]],
         "other_thing": [create_second_filler(pair) for pair in pairs[:1]],
         "episode": list_single_details(filter(names_episode, motifs)),
         "trait": list_single_details(filter(names_trait, motifs)),
+        "keyword": keep_best(map(create_keyword, list_short_things(motifs))),
         "habit": keep_best(habit for habit in habits if habit.text),
     } | {name: list_fillers(motifs, *kinds) for name, kinds in SLOT_KINDS.items()}
 
@@ -109,7 +79,7 @@ def build_wish_slots(motifs: Sequence[Motif]) -> dict[str, list[Filler]]:
 def names_episode(motif: Motif) -> bool:
     """Return False for "peas" and "glitter", which name no single occasion."""
     is_event = motif.kind in (*NAME_KINDS, MotifKind.SCENE, *ACTION_KINDS)
-    return not motif.is_trait and (is_event or motif.text.startswith(("the ", "your ", "our ")))
+    return not motif.is_trait and (is_event or has_determiner(motif.text))
 
 
 def names_trait(motif: Motif) -> bool:
@@ -123,22 +93,49 @@ def is_detail(motif: Motif) -> bool:
 
 
 def list_single_details(motifs: Iterable[Motif]) -> list[Filler]:
-    return keep_best(map(create_filler, filter(is_detail, motifs)))
+    fillers = map(create_filler, filter(is_detail, motifs))
+    return keep_best(
+        item._replace(cost=item.cost + LONE_WORD_COST) if is_lone_word(item.text) else item
+        for item in fillers
+    )
+
+
+def is_lone_word(text: str) -> bool:
+    return text.isalpha() and text.islower()
 
 
 def list_fillers(motifs: Sequence[Motif], *kinds: MotifKind) -> list[Filler]:
     return keep_best(create_filler(motif) for motif in motifs if motif.kind in kinds)
 
 
-def list_best_pairs(motifs: Sequence[Motif]) -> list[Pair]:
-    """Return the best pairs of short things, each in the order of the stories."""
-    things = [
+def list_short_things(motifs: Sequence[Motif]) -> list[Motif]:
+    return [
         motif
         for motif in filter(is_detail, motifs)
-        if motif.kind not in ACTION_KINDS and count_syllables(motif.text) <= MAX_THING_SYLLABLES
+        if motif.kind not in ACTION_KINDS
+        and motif.salience >= MIN_THING_SALIENCE
+        and count_syllables(motif.text) <= MAX_THING_SYLLABLES
     ]
-    pairs = filter(can_be_paired, combinations(things, 2))
+
+
+def create_keyword(motif: Motif) -> Filler:
+    return create_filler(motif)._replace(text=f'"{remove_determiner(motif.text)}"')
+
+
+def list_best_pairs(motifs: Sequence[Motif]) -> list[Pair]:
+    """Return the best pairs of short things, each in the order of the stories."""
+    scenes = [motif.text for motif in motifs if motif.kind is MotifKind.SCENE]
+    pairs = (
+        pair
+        for pair in combinations(list_short_things(motifs), 2)
+        if can_be_paired(pair) and not any(is_one_scene(pair, scene) for scene in scenes)
+    )
     return sorted(pairs, key=lambda pair: join_pair(pair).cost)[:MAX_FILLER_COUNT]
+
+
+def is_one_scene(pair: Pair, scene: str) -> bool:
+    """Return True for "our honeymoon" and "Crete" of "our honeymoon in Crete"."""
+    return all(remove_determiner(motif.text) in scene for motif in pair)
 
 
 def can_be_paired(pair: Pair) -> bool:
@@ -149,7 +146,9 @@ def can_be_paired(pair: Pair) -> bool:
 
 def join_pair(pair: Pair) -> Filler:
     first, second = create_filler(pair[0]), create_second_filler(pair)
-    text = f"{first.text} and {second.text}"
+    # A first determiner would seem to apply to both, as in "our pajamas and cereal".
+    texts = sorted((first.text, second.text), key=has_determiner)
+    text = " and ".join(texts)
     return Filler(text, first.cost + second.cost, first.facts | second.facts)
 
 

@@ -6,11 +6,10 @@ from dataclasses import dataclass
 from keepsong.engine.lyrics.writing.assembly.avoided_themes import find_avoided_themes
 from keepsong.engine.lyrics.writing.assembly.candidates import Filler, Slots
 from keepsong.engine.lyrics.writing.assembly.idea_slots import build_idea_slots
+from keepsong.engine.lyrics.writing.assembly.motif_selection import list_motifs, remove_habits
 from keepsong.engine.lyrics.writing.assembly.motif_slots import (
     build_motif_slots,
-    list_motifs,
-    list_single_details,
-    remove_habits,
+    build_wish_slots,
 )
 from keepsong.engine.lyrics.writing.assembly.names import choose_address, shorten_name
 from keepsong.engine.lyrics.writing.assembly.request_facts import (
@@ -80,10 +79,7 @@ def build_song_context(
     motifs = list_motifs(stories, StoryKind.MEMORY, StoryKind.TRAIT)
     if "gentle" in tags:
         motifs = remove_habits(motifs)
-    motif_slots = {
-        **build_motif_slots(motifs),
-        "wished": list_single_details(wish_motifs),
-    }
+    motif_slots = build_motif_slots(motifs) | build_wish_slots(wish_motifs)
     return SongContext(name, list_common_tags(request, name, stories) | tags, slots, motif_slots)
 
 

@@ -9,12 +9,22 @@ from keepsong.engine.lyrics.writing.stories.motifs.model import MotifKind
 from keepsong.engine.lyrics.writing.stories.motifs.vocabulary import has_lemma
 from keepsong.engine.lyrics.writing.stories.repairs import is_superlative
 
+OPENING_DETERMINER_PATTERN = re.compile(r"^((an?|and|the|your|our|my) )+")
 KEPT_DETERMINER_PATTERN = re.compile(r"y?our|[A-Z]\w+'s")
 DEFINITE_DETERMINER_PATTERN = re.compile(
     r"an?|the|th(at|is|ose|ese)|my|his|her|their|one|another|.*'s?"
 )
 EXCLUDING_DETERMINERS = frozenset("any each every fewer less no what whatever which zero".split())
 SERVED_KINDS = frozenset({MotifKind.FOOD, MotifKind.DRINK})
+
+
+def remove_determiner(text: str) -> str:
+    """Also remove the "and" or the article that a frame has added to a leaf's text."""
+    return OPENING_DETERMINER_PATTERN.sub("", text)
+
+
+def has_determiner(text: str) -> bool:
+    return remove_determiner(text) != text
 
 
 def choose_determiner(phrase: Node, nominal: Node, needs_article: bool) -> str | None:

@@ -7,10 +7,16 @@ from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.stories.affirmation import has_blocker
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
 from keepsong.engine.lyrics.writing.stories.motifs.actions import list_action_motifs
-from keepsong.engine.lyrics.writing.stories.motifs.determiners import is_made_by_recipient
-from keepsong.engine.lyrics.writing.stories.motifs.goals import is_goal
+from keepsong.engine.lyrics.writing.stories.motifs.determiners import (
+    is_made_by_recipient,
+    remove_determiner,
+)
+from keepsong.engine.lyrics.writing.stories.motifs.goals import describe_goal
 from keepsong.engine.lyrics.writing.stories.motifs.model import Motif, MotifKind
-from keepsong.engine.lyrics.writing.stories.motifs.nouns import ADDED_DETERMINER_PATTERN
+from keepsong.engine.lyrics.writing.stories.motifs.professions import (
+    list_professions,
+    list_wished_professions,
+)
 from keepsong.engine.lyrics.writing.stories.motifs.sayings import list_quoted_motifs
 from keepsong.engine.lyrics.writing.stories.motifs.scope import list_welcome_parts
 from keepsong.engine.lyrics.writing.stories.motifs.things import list_things
@@ -26,12 +32,14 @@ def find_motifs(
         return ()
     things = [thing for part in list_welcome_parts(leaves) for thing in list_things(part)]
     if kind is StoryKind.WISH:
-        return tuple(motif for head, motif in things if is_goal(head, motif))
+        goals = (describe_goal(head, motif, sung_words) for head, motif in things)
+        return (*filter(None, goals), *list_wished_professions(sung_words))
     is_trait = kind is StoryKind.TRAIT
     motifs = (
         *(attribute_thing(head, motif) if is_trait else motif for head, motif in things),
         *list_action_motifs(leaves, sung_words, kind),
         *list_quoted_motifs(sung_words, kind),
+        *list_professions(sung_words),
     )
     return tuple(
         replace(item, is_trait=is_trait) for item in motifs if item.kind is not MotifKind.GOAL
@@ -41,5 +49,5 @@ def find_motifs(
 def attribute_thing(head: Node, motif: Motif) -> Motif:
     """Return "your tomatoes" for the traits "grows tomatoes" and "tomatoes"."""
     if motif.kind in OWNED_KINDS and is_made_by_recipient(head.find_ancestor("Noun") or head):
-        return replace(motif, text=f"your {ADDED_DETERMINER_PATTERN.sub('', motif.text)}")
+        return replace(motif, text=f"your {remove_determiner(motif.text)}")
     return motif

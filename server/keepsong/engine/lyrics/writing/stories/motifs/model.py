@@ -14,6 +14,7 @@ class MotifKind(StrEnum):
     HABIT = "habit"  # "the way you steal my fries"
     SAYING = "saying"  # '"this too shall pass"'
     NICKNAME = "nickname"  # "Bug", from "we call her Bug"
+    PROFESSION = "profession"  # "a midwife"
     # The other kinds are keys of motif_nouns.toml, which lists their nouns.
     SPOT = "spot"
     FOOD = "food"

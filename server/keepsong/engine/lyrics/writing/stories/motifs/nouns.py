@@ -1,16 +1,16 @@
 """Motifs that are common nouns, such as "your jollof" and "the bread van"."""
 
-import re
 from collections.abc import Sequence
 
 from keepsong.engine.lyrics.writing.parsing.morphology import find_lemmas, list_plurals
 from keepsong.engine.lyrics.writing.parsing.tree import Node
-from keepsong.engine.lyrics.writing.parsing.vocabulary import FUNCTION_WORDS
+from keepsong.engine.lyrics.writing.parsing.vocabulary import FUNCTION_WORDS, PROPER_NOUNS
 from keepsong.engine.lyrics.writing.prosody import count_syllables
 from keepsong.engine.lyrics.writing.stories.motifs.determiners import (
     SERVED_KINDS,
     choose_determiner,
     is_recipients_own,
+    remove_determiner,
 )
 from keepsong.engine.lyrics.writing.stories.motifs.model import Motif, MotifKind
 from keepsong.engine.lyrics.writing.stories.motifs.roles import (
@@ -28,13 +28,13 @@ from keepsong.engine.lyrics.writing.stories.motifs.vocabulary import (
     find_entry,
 )
 from keepsong.engine.lyrics.writing.stories.repairs import is_superlative
+from keepsong.engine.lyrics.writing.stories.vocabulary import PERSON_NOUNS
 
 MAX_WORD_COUNT = 4
 MAX_SYLLABLES = 6
+GENERIC_PROMINENCE = -0.3  # An unlisted compound may be a mistake of the parser.
 NOUN_LABELS = ("NOUN", "MASS", "NAME")
 NOMINAL_LABELS = ("Nominal", "Mass")
-# A frame can put one before a word.
-ADDED_DETERMINER_PATTERN = re.compile(r"^((an?|and|the|your|our|my) )+")
 UNCOUNTED_KINDS = SERVED_KINDS | {MotifKind.PASTIME, MotifKind.STUDY}
 UNSUITABLE_WORDS = FUNCTION_WORDS - {"little"} | MOTIF_WORDS["unwelcome_modifiers"]
 
@@ -57,7 +57,12 @@ def describe_noun(head: Node) -> Motif | None:
         determiner, words = "", [*words[:-1], list_plurals(head.key)[0]]
     if determiner is None or (kind is MotifKind.FEATURE and determiner != "your"):
         return None
-    return create_motif(" ".join([determiner, *words]).strip(), kind, measure_prominence(phrase))
+    prominence = measure_prominence(phrase) + (0 if has_listed_word(words) else GENERIC_PROMINENCE)
+    return create_motif(" ".join([determiner, *words]).strip(), kind, prominence)
+
+
+def has_listed_word(words: Sequence[str]) -> bool:
+    return any(find_entry(words[:end]) for end in range(1, len(words) + 1))
 
 
 def is_uncounted(words: Sequence[str]) -> bool:
@@ -78,19 +83,25 @@ def find_nominal(head: Node) -> Node:
 def list_lasting_leaves(nominal: Node) -> list[Node]:
     """Return the leaves of nominal without modifiers such as "best", which need their story."""
     modifiers, entry = split_entry(nominal.leaves)
-    # A plural is no modifier: the parser has joined two phrases, as in "makes the kids pancakes".
-    plural_ends = [
-        leaf.end for leaf in modifiers if leaf.symbol == "NOUN.p" and leaf.text.islower()
-    ]
     return [
         leaf
-        for leaf in modifiers
+        for leaf in remove_joined_phrase(modifiers)
         if leaf.text
-        and leaf.start >= max(plural_ends, default=0)
         and leaf.label != "NUMBER"
         and not is_superlative(leaf.key)
         and leaf.key not in MOTIF_WORDS["dropped_modifiers"]
     ] + entry
+
+
+def remove_joined_phrase(modifiers: Sequence[Node]) -> Sequence[Node]:
+    """Drop a noun that the parser has mistaken for a modifier, as in "makes the kids pancakes"."""
+    for index, leaf in reversed(list(enumerate(modifiers))):
+        is_plural = leaf.symbol == "NOUN.p" and leaf.text.islower()
+        is_person = leaf.key in PERSON_NOUNS and leaf.key != "dad"  # As in "dad jokes".
+        precedes_adjective = any(item.label == "ADJECTIVE" for item in modifiers[index + 1 :])
+        if is_plural or is_person or (leaf.label in NOUN_LABELS and precedes_adjective):
+            return modifiers[index + 1 :]
+    return modifiers
 
 
 def split_entry(leaves: Sequence[Node]) -> tuple[list[Node], list[Node]]:
@@ -108,7 +119,7 @@ def shorten_nominal(leaves: Sequence[Node]) -> list[str]:
     # Only an adjective can be dropped on its own: "9 minute voice notes" are not "minute notes".
     nouns = [leaf for leaf in modifiers if leaf.label != "ADJECTIVE" or leaf is not modifiers[0]]
     for kept_modifiers in (modifiers, nouns, []):
-        words = [ADDED_DETERMINER_PATTERN.sub("", leaf.text) for leaf in (*kept_modifiers, *entry)]
+        words = [remove_determiner(leaf.text) for leaf in (*kept_modifiers, *entry)]
         if len(words) <= MAX_WORD_COUNT and count_syllables(" ".join(words)) <= MAX_SYLLABLES:
             return words if kept_modifiers or not modifiers or find_entry(words) else []
     return []
@@ -125,7 +136,9 @@ def find_noun_kind(leaves: Sequence[Node], phrase: Node) -> MotifKind | None:
 def is_specific_modifier(leaf: Node) -> bool:
     is_listed = leaf.key in NOUN_KINDS or leaf.key in MOTIF_WORDS["vivid_modifiers"]
     is_noun = leaf.label in NOUN_LABELS and "ADJ" not in find_lemmas(leaf.key)
-    return is_listed or is_noun or leaf.form == "ing"
+    return (
+        is_listed or (is_noun and leaf.word not in PROPER_NOUNS["calendar"]) or leaf.form == "ing"
+    )
 
 
 def is_food_in_context(keys: Sequence[str], phrase: Node) -> bool:

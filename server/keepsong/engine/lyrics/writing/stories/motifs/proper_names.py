@@ -2,13 +2,15 @@
 
 import re
 
-from keepsong.engine.lyrics.writing.parsing.spelling import load_spell_checker
+from keepsong.engine.lyrics.writing.parsing.morphology import find_lemmas
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.parsing.vocabulary import GIVEN_NAMES, PROPER_NOUNS
-from keepsong.engine.lyrics.writing.stories.motifs.determiners import choose_determiner
+from keepsong.engine.lyrics.writing.stories.motifs.determiners import (
+    choose_determiner,
+    remove_determiner,
+)
 from keepsong.engine.lyrics.writing.stories.motifs.model import Motif, MotifKind
 from keepsong.engine.lyrics.writing.stories.motifs.nouns import (
-    ADDED_DETERMINER_PATTERN,
     find_nominal,
 )
 from keepsong.engine.lyrics.writing.stories.motifs.roles import (
@@ -17,16 +19,18 @@ from keepsong.engine.lyrics.writing.stories.motifs.roles import (
     list_preceding_keys,
     measure_prominence,
 )
-from keepsong.engine.lyrics.writing.stories.motifs.salience import create_motif
+from keepsong.engine.lyrics.writing.stories.motifs.salience import create_motif, measure_rarity
 from keepsong.engine.lyrics.writing.stories.motifs.vocabulary import MOTIF_WORDS
 from keepsong.engine.lyrics.writing.stories.vocabulary import PERSON_NOUNS, list_relations
 
+MIN_NAME_LENGTH = 4
 NAMED_THING_LISTS = ("other", "schools", "sports", "brands", "entertainment")
 NAMED_THINGS = frozenset[str]().union(*(PROPER_NOUNS[name] for name in NAMED_THING_LISTS))
 YEAR_PATTERN = re.compile(r" (\d{4}|\d+[ap]m)$")  # As in "Vegas 2019" and "Taco Bell 2am".
 LOCATING_PATTERN = re.compile(r"\b(at|in|(drove|flew|go|going|retire|trip|went) to)$")
 PLACE_NAME_PATTERN = re.compile(
-    r"(Cape|Lake|Loch|Mount) \w+|.+ (Avenue|Bay|Beach|Bridge|Falls|Island|Lake|Park|River|Street)"
+    r"(Cape|Lake|Loch|Mount) \w+"
+    r"|.+ (Avenue|Bay|Beach|Bridge|Falls|Island|Lake|Market|Park|River|Street)"
 )
 
 
@@ -34,7 +38,7 @@ def describe_name(name: Node) -> Motif | None:
     phrase = name.find_ancestor("Noun") or name
     if phrase.find_ancestor("Owner") or is_figurative(phrase):
         return None
-    text = YEAR_PATTERN.sub("", ADDED_DETERMINER_PATTERN.sub("", name.text))
+    text = YEAR_PATTERN.sub("", remove_determiner(name.text))
     nominal = find_nominal(name)
     is_apposition = name.parent is phrase and phrase.start < name.start  # As in "her cat Elvis".
     if is_apposition or nominal.end > name.end or text.lower() in MOTIF_WORDS["unsuitable_names"]:
@@ -56,19 +60,27 @@ def classify_name(text: str, phrase: Node) -> MotifKind | None:
     distance = 2 if list_preceding_keys(phrase, 2)[:1] == ["listen"] else 1
     if follows_listed_word(phrase, "title_verbs", distance) and not may_be_person:
         return MotifKind.TITLE
-    is_named_thing = text in NAMED_THINGS or is_unlisted_place(text, phrase)
+    is_named_thing = text in NAMED_THINGS or is_unlisted_thing(text, phrase)
     return MotifKind.NAME if is_named_thing and not may_be_person else None
 
 
-def is_unlisted_place(text: str, phrase: Node) -> bool:
-    """Return True for "at Tramore", but not for "at Easter", "in Law" or "laughs at Femi"."""
+def is_unlisted_thing(text: str, phrase: Node) -> bool:
+    """Return True for "at Tramore" and "the Nullarbor", but not for "laughs at Femi"."""
+    if PLACE_NAME_PATTERN.fullmatch(text):
+        return True
+    is_located = LOCATING_PATTERN.search(" ".join(list_preceding_keys(phrase, 2)))
+    is_place = is_located and not follows_listed_word(phrase, "placeless_words", distance=3)
+    return bool(is_place or phrase.keys[0] in ("the", "our")) and is_unknown_name(text)
+
+
+def is_unknown_name(text: str) -> bool:
+    """Return False for "Easter", "Law", "Aunt Jo" and "JSS2"."""
     words = text.lower().split()
-    return bool(PLACE_NAME_PATTERN.fullmatch(text)) or (
-        bool(LOCATING_PATTERN.search(" ".join(list_preceding_keys(phrase, 2))))
-        and not follows_listed_word(phrase, "placeless_words", distance=3)
-        and text.istitle()
+    return (
+        text.istitle()
+        and len(text) >= MIN_NAME_LENGTH
         and all(word.isalpha() and list_relations(word).isdisjoint(PERSON_NOUNS) for word in words)
-        and (len(words) > 1 or words[0] not in load_spell_checker())
+        and (len(words) > 1 or not (find_lemmas(words[0]) or measure_rarity(words[0]) < 1))
         and MOTIF_WORDS["unsuitable_names"].isdisjoint(words)
         and PROPER_NOUNS["calendar"].isdisjoint([text, *text.split()])
     )

@@ -3,21 +3,24 @@
 import math
 import re
 
+from keepsong.engine.lyrics.writing.parsing.morphology import list_lemmas
 from keepsong.engine.lyrics.writing.parsing.spelling import load_spell_checker
 from keepsong.engine.lyrics.writing.parsing.vocabulary import FUNCTION_WORDS
 from keepsong.engine.lyrics.writing.stories.motifs.model import Motif, MotifKind
+from keepsong.engine.lyrics.writing.stories.motifs.vocabulary import MOTIF_WORDS
 
 KIND_SALIENCES = {
     MotifKind.SAYING: 1.5,
     MotifKind.NICKNAME: 1.5,
-    MotifKind.PLACE: 0.9,
+    MotifKind.PLACE: 1.1,
     MotifKind.TITLE: 0.9,
     MotifKind.FOOD: 0.9,
     MotifKind.PASTIME: 0.9,
+    MotifKind.HABIT: 0.7,
     MotifKind.NAME: 0.6,
     MotifKind.MOMENT: 0.3,
 }
-DEFAULT_SALIENCE = 0.7
+DEFAULT_SALIENCE = 0.8
 MODIFIER_SALIENCE = 0.4  # "Red lipstick" tells more than "lipstick".
 # Powers of ten of a word's count in the spell checker's corpus: "coffee" has 5 and "fern" has 2.8.
 COMMON_LOG_FREQUENCY = 5.0
@@ -38,6 +41,9 @@ def create_motif(text: str, kind: MotifKind, prominence: float = 0.0) -> Motif:
 
 def measure_rarity(word: str) -> float:
     """Return 0 for a common lowercase word, and up to 1 for a rare one."""
-    log_frequency = math.log10(load_spell_checker()[word] + 1)
+    if list_lemmas(word) & MOTIF_WORDS["plain_words"]:
+        return 0
+    spell_checker = load_spell_checker()
+    log_frequency = math.log10(max(spell_checker[word], spell_checker[word.removesuffix("s")]) + 1)
     rarity = (COMMON_LOG_FREQUENCY - log_frequency) / (COMMON_LOG_FREQUENCY - RARE_LOG_FREQUENCY)
     return min(max(rarity, 0), 1)

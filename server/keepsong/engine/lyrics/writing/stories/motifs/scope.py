@@ -1,57 +1,75 @@
-"""The words of a statement that no negation, dislike or mishap applies to."""
+"""The words of a statement that no negation, dislike or mishap applies to.
 
-from collections.abc import Iterator, Sequence
+A trouble applies to its own scope, such as a clause or a list item, and to the scopes inside it.
+"""
+
+from collections import defaultdict
+from collections.abc import Sequence
+from itertools import groupby
 
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.stories.motifs.vocabulary import has_lemma
 from keepsong.engine.lyrics.writing.stories.tones import is_affirmative
 
-JOINER_LABELS = ("COMMA", "CONJUNCTION", "SUBORDINATOR")
+RELATIVE_LABELS = ("Relative", "GapClause")
+SCOPE_LABELS = ("Subordinate", "Item", *RELATIVE_LABELS)
 PHRASE_NEGATORS = frozenset({"no", "without", "less", "fewer"})
 BACK_REFERENCES = frozenset({"it", "them", "there", "they"})
 
 
-def list_welcome_parts(leaves: Sequence[Node]) -> list[Sequence[Node]]:
-    """Return "loved sticks" of "loved sticks, hated baths".
-
-    A negative clause that refers back, as in "saw Paris and hated it", removes those before it.
-    """
-    parts: list[Sequence[Node]] = []
-    for clause in split_clauses(leaves):
-        part = remove_negated_phrase(clause)
-        if is_affirmative([leaf for leaf in part if not is_harmless(leaf)]):
-            parts.append(part)
-        elif any(leaf.key in BACK_REFERENCES for leaf in clause):
-            parts.clear()
-    return parts
+def list_welcome_parts(leaves: Sequence[Node]) -> list[list[Node]]:
+    """Return the runs of welcome leaves, such as "loved sticks" of "loved sticks, hated baths"."""
+    unwelcome_leaves = list_unwelcome_leaves(leaves)
+    runs = groupby(leaves, key=lambda leaf: leaf not in unwelcome_leaves)
+    return [list(run) for is_welcome, run in runs if is_welcome]
 
 
-def split_clauses(leaves: Sequence[Node]) -> Iterator[Sequence[Node]]:
-    start = 0
-    for index, leaf in enumerate(leaves):
-        if index and joins_clauses(leaf):
-            yield leaves[start:index]
-            start = index
-    yield leaves[start:]
+def list_unwelcome_leaves(leaves: Sequence[Node]) -> set[Node]:
+    if not has_trouble(leaves):
+        return set()
+    leaves_by_scope = defaultdict[Node, list[Node]](list)
+    for leaf in leaves:
+        leaves_by_scope[find_scope(leaf)].append(leaf)
+    spoiled_leaves = {
+        leaf
+        for scope, own_leaves in leaves_by_scope.items()
+        if has_trouble(own_leaves)
+        for leaf in list_spoiled_leaves(scope, leaves)
+    }
+    return spoiled_leaves or set(leaves)  # The trouble's words are in several scopes.
 
 
-def joins_clauses(leaf: Node) -> bool:
-    """Return False inside a negation, as in "hates olives and jam" or "can't ski or surf"."""
-    phrase = leaf.parent and (leaf.parent.parent if leaf.parent.label == "Joint" else leaf.parent)
-    if leaf.label not in JOINER_LABELS or phrase is None or leaf.key in ("or", "nor"):
-        return False
-    is_finite = phrase.label == "Verb" and phrase.form in ("s", "past")
-    return is_finite or phrase.label == "Subordinate"
-
-
-def remove_negated_phrase(clause: Sequence[Node]) -> Sequence[Node]:
-    """Return "a house in Coorg with" of "a house in Coorg with no wifi"."""
-    for index, leaf in enumerate(clause):
-        if leaf.key in PHRASE_NEGATORS and leaf.find_ancestor("Prepositional"):
-            return clause[:index]
-    return clause
+def has_trouble(leaves: Sequence[Node]) -> bool:
+    return not is_affirmative([leaf for leaf in leaves if not is_harmless(leaf)])
 
 
 def is_harmless(leaf: Node) -> bool:
     """Return True for "argue" and the noun of "bus stop", which spoil none of the things named."""
     return has_lemma(leaf, "harmless_troubles") or (leaf.key == "stop" and leaf.label == "NOUN")
+
+
+def find_scope(leaf: Node) -> Node:
+    return next(filter(is_scope, leaf.list_ancestors()), leaf.find_root())
+
+
+def is_scope(node: Node) -> bool:
+    is_negated_phrase = node.label in ("Noun", "Prepositional") and node.keys[0] in PHRASE_NEGATORS
+    is_negated_object = is_negated_phrase and not node.find_ancestor("Subject")
+    return node.label in SCOPE_LABELS or is_negated_object or is_conjunct(node)
+
+
+def is_conjunct(node: Node) -> bool:
+    """Return False after "or", which continues a negation: "can't ski or surf"."""
+    siblings = node.parent.children if node.parent else ()
+    is_coordinated = [sibling.label for sibling in siblings[::2]] == ["Verb", "Verb"]
+    return is_coordinated and node.label == "Verb" and "or" not in siblings[1].keys
+
+
+def list_spoiled_leaves(scope: Node, leaves: Sequence[Node]) -> Sequence[Node]:
+    """Return the leaves of scope, those that it refers back to, and a fragment that follows it."""
+    indexes = [index for index, leaf in enumerate(leaves) if leaf in scope.leaves]
+    start, end = indexes[0], indexes[-1] + 1
+    is_dislike = any(has_lemma(leaf, "retracting_words") for leaf in scope.leaves)
+    if BACK_REFERENCES.intersection(scope.keys) or (is_dislike and scope.label in RELATIVE_LABELS):
+        start = 0  # As in "saw Paris and hated it".
+    return leaves[start:] if scope.parent is None else leaves[start:end]

@@ -7,6 +7,7 @@ from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.parsing.vocabulary import FUNCTION_WORDS, PROPER_NOUNS
 from keepsong.engine.lyrics.writing.stories.motifs.model import Motif, MotifKind
 from keepsong.engine.lyrics.writing.stories.motifs.nouns import (
+    MAX_WORD_COUNT,
     NOUN_LABELS,
     UNCOUNTED_KINDS,
     describe_noun,
@@ -20,7 +21,9 @@ from keepsong.engine.lyrics.writing.stories.motifs.vocabulary import (
 )
 
 MAX_SETTING_LENGTH = 3
-SETTING_SALIENCE = 0.3
+SETTING_SALIENCE = 0.6
+MODIFIER_PROMINENCE = -0.4
+PURSUIT_KINDS = frozenset({MotifKind.PASTIME, MotifKind.STUDY})
 SCENE_PREPOSITIONS = frozenset({"in", "on", "at", "by", "under", "over", "along"})
 SETTING_DETERMINERS = frozenset({"the", "a", "my", "your", "our"})
 
@@ -33,14 +36,25 @@ def list_things(leaves: Sequence[Node]) -> Iterator[tuple[Node, Motif]]:
             yield leaf, motif
             if scene := find_scene(motif, leaves[index + 1 :]):
                 yield leaf, scene
-        elif not is_head and (motif := describe_misread_compound(leaves, index)):
+        elif not is_head and (motif := describe_misread_noun(leaves, index)):
             yield leaf, motif
 
 
-def describe_misread_compound(leaves: Sequence[Node], index: int) -> Motif | None:
-    """Return a listed compound that is a whole statement, as the parser misses "double dutch"."""
-    text = " ".join(leaf.key for leaf in leaves) if index == len(leaves) - 1 else ""
-    return create_motif(text, NOUN_KINDS[text]) if NOUN_KINDS.get(text) in UNCOUNTED_KINDS else None
+def describe_misread_noun(leaves: Sequence[Node], index: int) -> Motif | None:
+    """Return a listed noun that needs no article, if it ends at index and the parser has missed it.
+
+    It is either the whole statement, as "voice notes" is, or a pursuit, as in "welding cert".
+    """
+    text = " ".join(leaf.key for leaf in leaves[: index + 1])
+    entry = find_entry(text.split()[-MAX_WORD_COUNT:]) if text.strip() else ""
+    kind = NOUN_KINDS.get(entry)
+    if kind is None or not leaves[index].text:
+        return None
+    if index == len(leaves) - 1 and entry.count(" ") == text.count(" "):
+        is_plural_compound = " " in text and text.endswith("s")
+        return create_motif(text, kind) if kind in UNCOUNTED_KINDS or is_plural_compound else None
+    is_pursuit = kind in PURSUIT_KINDS and leaves[index].find_role("Modifier")
+    return create_motif(entry, kind, MODIFIER_PROMINENCE) if is_pursuit else None
 
 
 def describe_thing(leaves: Sequence[Node]) -> Motif | None:

@@ -1,0 +1,59 @@
+"""The motifs that a song can repeat, given everything that its request tells."""
+
+from collections.abc import Iterator, Sequence
+from itertools import takewhile, zip_longest
+
+from keepsong.engine.lyrics.writing.stories.model import Statement, Story, StoryKind
+from keepsong.engine.lyrics.writing.stories.motifs.model import Motif, MotifKind
+from keepsong.engine.lyrics.writing.stories.motifs.vocabulary import MOTIF_WORDS
+from keepsong.engine.lyrics.writing.stories.vocabulary import list_terms
+
+
+def list_motifs(stories: Sequence[Story], *kinds: StoryKind) -> list[Motif]:
+    """Return the motifs of the statements of kinds, except any that may recall a hardship."""
+    painful_terms = list_painful_terms(stories)
+    return [
+        motif
+        for story in stories
+        for statement in list_welcome_statements(story)
+        if statement.kind in kinds
+        for motif in statement.motifs
+        if painful_terms.isdisjoint(list_terms(motif.text.split()))
+    ]
+
+
+def list_painful_terms(stories: Sequence[Story]) -> set[str]:
+    """Return the details of each hardship and, if there is one, the risky nouns."""
+    hardships = [item for story in stories for item in story if "hardship" in item.tones]
+    details = list_terms(word for statement in hardships for word in sorted(statement.details))
+    return details | MOTIF_WORDS["risky_nouns"] if hardships else set()
+
+
+def list_welcome_statements(story: Story) -> Iterator[Statement]:
+    """Yield the statements before the sentence of the first hardship, except retracted ones."""
+    for index, (statement, following) in enumerate(zip_longest(story, story[1:])):
+        if leads_to_hardship(story[index:]):
+            return
+        if not (following and is_retraction(following)):
+            yield statement
+
+
+def leads_to_hardship(statements: Story) -> bool:
+    """Return whether the first of statements, or the rest of its sentence, tells of a hardship."""
+    first, *others = statements
+    sentence = [
+        first,
+        *takewhile(lambda item: item.continues_sentence or item.needs_previous, others),
+    ]
+    return any("hardship" in statement.tones for statement in sentence)
+
+
+def is_retraction(statement: Statement) -> bool:
+    """Return True for "we hated it", which spoils what the previous statement named."""
+    words = statement.text.replace(",", "").split()
+    return statement.needs_previous and bool(list_terms(words) & MOTIF_WORDS["retracting_words"])
+
+
+def remove_habits(motifs: Sequence[Motif]) -> list[Motif]:
+    """During a hardship, any habit can be one of its effects."""
+    return [motif for motif in motifs if motif.kind is not MotifKind.HABIT]
