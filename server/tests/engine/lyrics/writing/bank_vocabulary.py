@@ -13,7 +13,7 @@ SLOT_TEXTS = {
     "detail toast": ("Rome and waffles", "the way you sing to cats"),
     "quality": ("the way you hum songs",),
     "place title destination": ("Lisbon", "Argentina"),
-    "pair": ("Rome and waffles", "the bread van and tacos"),
+    "pair things": ("Rome and waffles", "the bread van and tacos"),
     "thing other_thing episode trait food wished": ("the tractor",),
     "habit saying": ("sing to the cat",),
     "nickname keyword": ("Peanut",),

@@ -25,6 +25,22 @@ def list_motif_texts(story, prompt_index, **fields):
         ("her 9 minute voice notes", TRAIT, "your voice notes"),
         ("she never gives up", TRAIT, "the way you never give up"),
         ("i hope she opens her own bakery", WISH, "your bakery"),
+        ("i hope she grows lots of tomatoes", WISH, "more tomatoes"),
+        ("i hope she becomes a vet", WISH, "life as a vet"),
+        ("she is now a qualified midwife", TRAIT, "a midwife"),
+        ("she makes pancakes shaped like dinosaurs", TRAIT, "your dinosaur pancakes"),
+        ("she leaves sticky notes in my lunchbox", TRAIT, "sticky notes"),
+        ("she wears red lipstick", TRAIT, "your red lipstick"),
+        ("she knows every bus route", TRAIT, "bus routes"),
+        ("she grills the best ribs", TRAIT, "your ribs"),
+        ('she always says "big stretch"', TRAIT, '"big stretch"'),
+        ("we all call her Bug", TRAIT, "Bug"),
+        ("she took me to my first Cubs game", MEMORY, "the Cubs game"),
+        ("she backed into my Buick", MEMORY, "the Buick"),
+        ("we had a picnic at Tramore", MEMORY, "Tramore"),
+        ("we found a fossil", MEMORY, "finding a fossil"),
+        ("we argue about the thermostat", TRAIT, "the thermostat"),
+        ("she hates mornings but loves pancakes", TRAIT, "pancakes"),
     ],
 )
 def test_motif_is_clear_away_from_its_story(story, prompt_index, expected):
@@ -44,6 +60,13 @@ def test_motif_is_clear_away_from_its_story(story, prompt_index, expected):
         "she doesn't like tacos",
         "she threw up on the ferry",
         "we found a dead bird",
+        "she hates olives, pickles and jam",
+        "she can't eat peanuts or shrimp",
+        "we lived on food stamps",
+        "she fell off the trampoline",
+        "she sprained her wrist at the roller rink",
+        "the doctor checked her ribs",
+        'she said "get out"',
     ],
 )
 def test_unwelcome_thing_is_no_motif(story):
@@ -91,3 +114,15 @@ def test_motif_is_not_a_piece_of_a_phrase(story, unexpected):
 )
 def test_habit_that_may_be_a_trouble_is_no_motif(story):
     assert [text for text in list_motif_texts(story, TRAIT) if "the way" in text] == []
+
+
+@pytest.mark.parametrize(
+    "wish", ["i hope she comes home from dubai", "i hope the heron leaves her pond alone"]
+)
+def test_thing_that_is_not_wished_for_is_no_motif(wish):
+    assert list_motif_texts(wish, WISH) == []
+
+
+def test_rare_thing_is_more_salient_than_a_common_one():
+    (statement,) = list_statements("she loves coffee and pierogi", TRAIT)
+    assert max(statement.motifs, key=lambda motif: motif.salience).text == "pierogi"

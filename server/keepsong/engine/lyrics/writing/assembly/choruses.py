@@ -3,16 +3,14 @@
 from collections.abc import Iterable
 
 from keepsong.engine.lyrics.writing.assembly.candidates import (
-    UNEVEN_PAIR_COST,
     Candidate,
-    get_fit_cost,
     list_slot_names,
 )
 from keepsong.engine.lyrics.writing.assembly.catalog import PhraseCatalog
 from keepsong.engine.lyrics.writing.assembly.picker import PhrasePicker
 from keepsong.engine.lyrics.writing.assembly.turns import write_turned_chorus
 from keepsong.engine.lyrics.writing.bank.phrases import Lines
-from keepsong.engine.lyrics.writing.prosody import find_line_ending, have_similar_length
+from keepsong.engine.lyrics.writing.prosody import find_line_ending
 
 NO_MOTIF_COST = 3.5
 TURN_BONUS = 1.2  # For a hook chorus, if the wish has a motif to turn toward.
@@ -23,10 +21,9 @@ def write_choruses(catalog: PhraseCatalog, picker: PhrasePicker) -> tuple[Lines,
     """Return the chorus and the last chorus, which share a tune."""
     hook_choruses = catalog.list_unfilled_candidates(f"{catalog.context.directory}/hook_choruses")
     chorus = pick_chorus(hook_choruses, catalog, picker)
-    if any(chorus.template == item.template for item in hook_choruses):
-        return chorus.lines, write_turned_chorus(chorus, catalog, picker) or chorus.lines
-    variants = list_refrain_variants(chorus, catalog)
-    return chorus.lines, min(variants, key=lambda item: item.cost, default=chorus).lines
+    has_hook = any(chorus.template == item.template for item in hook_choruses)
+    turned_chorus = write_turned_chorus(chorus, catalog, picker) if has_hook else None
+    return chorus.lines, turned_chorus or chorus.lines
 
 
 def pick_chorus(
@@ -47,19 +44,6 @@ def pick_chorus(
         ),
         catalog.slots,
     )
-
-
-def list_refrain_variants(chorus: Candidate, catalog: PhraseCatalog) -> list[Candidate]:
-    """Return the wordings of chorus that have a free idea's last refrain and still fit its tune."""
-    if "<refrain>" not in chorus.template:
-        return []
-    slots = {**catalog.slots, "refrain": catalog.slots.get("last_refrain", ())}
-    return [
-        variant
-        for variant in catalog.expand_template(chorus.template, 0, slots)
-        if get_fit_cost(variant.lines) < UNEVEN_PAIR_COST
-        and all(map(have_similar_length, variant.lines, chorus.lines))
-    ]
 
 
 def write_chorus_tag(

@@ -1,10 +1,11 @@
 """The motifs that a song can repeat, given everything that its request tells."""
 
 from collections.abc import Iterator, Sequence
-from itertools import takewhile, zip_longest
+from itertools import takewhile
 
 from keepsong.engine.lyrics.writing.stories.model import Statement, Story, StoryKind
 from keepsong.engine.lyrics.writing.stories.motifs.model import Motif, MotifKind
+from keepsong.engine.lyrics.writing.stories.motifs.scope import BACK_REFERENCES
 from keepsong.engine.lyrics.writing.stories.motifs.vocabulary import MOTIF_WORDS
 from keepsong.engine.lyrics.writing.stories.vocabulary import list_terms
 
@@ -31,10 +32,10 @@ def list_painful_terms(stories: Sequence[Story]) -> set[str]:
 
 def list_welcome_statements(story: Story) -> Iterator[Statement]:
     """Yield the statements before the sentence of the first hardship, except retracted ones."""
-    for index, (statement, following) in enumerate(zip_longest(story, story[1:])):
+    for index, statement in enumerate(story):
         if leads_to_hardship(story[index:]):
             return
-        if not (following and is_retraction(following)):
+        if not any(map(is_retraction, story[index : index + 2])):
             yield statement
 
 
@@ -49,9 +50,9 @@ def leads_to_hardship(statements: Story) -> bool:
 
 
 def is_retraction(statement: Statement) -> bool:
-    """Return True for "we hated it", which spoils what the previous statement named."""
-    words = statement.text.replace(",", "").split()
-    return statement.needs_previous and bool(list_terms(words) & MOTIF_WORDS["retracting_words"])
+    """Return True for "we hated it", which spoils what was named before it."""
+    terms = list_terms(statement.text.replace(",", "").split())
+    return bool(terms & BACK_REFERENCES and terms & MOTIF_WORDS["retracting_words"])
 
 
 def remove_habits(motifs: Sequence[Motif]) -> list[Motif]:

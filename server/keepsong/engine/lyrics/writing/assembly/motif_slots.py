@@ -18,12 +18,15 @@ from itertools import combinations
 
 from keepsong.engine.lyrics.writing.assembly.candidates import Filler, list_content_words
 from keepsong.engine.lyrics.writing.prosody import count_syllables
-from keepsong.engine.lyrics.writing.stories.motifs.determiners import remove_determiner
+from keepsong.engine.lyrics.writing.stories.motifs.determiners import (
+    has_determiner,
+    remove_determiner,
+)
 from keepsong.engine.lyrics.writing.stories.motifs.model import Motif, MotifKind
 
 SALIENCE_BONUS = 1.6
-MIN_SALIENCE = 0.8  # "Coffee" and "the hat" could be anyone's.
-MIN_THING_SALIENCE = 1.0  # For a keyword, and for each of a pair.
+MIN_SALIENCE = 0.9  # "Coffee" and "the hat" could be anyone's.
+MIN_THING_SALIENCE = 1.05  # For a keyword, and for each of a pair.
 MAX_THING_SYLLABLES = 6
 EXTRA_SYLLABLE_COST = 0.1  # For each one beyond MAX_THING_SYLLABLES.
 MAX_PAIR_SYLLABLES = 11

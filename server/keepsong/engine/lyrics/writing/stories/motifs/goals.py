@@ -23,8 +23,8 @@ def describe_goal(head: Node, motif: Motif, sung_words: Sequence[str]) -> Motif 
     if motif.kind in GOAL_KINDS:
         return motif
     if has_determiner(motif.text):
-        is_one_thing = head.form != "p" and motif.kind not in (*SERVED_KINDS, MotifKind.FEATURE)
-        return motif if is_one_thing else None
+        is_owned = head.form == "p" and motif.text.startswith("your ")
+        return None if is_owned or motif.kind in (*SERVED_KINDS, MotifKind.FEATURE) else motif
     is_repeated = not REPETITION_WORDS.isdisjoint(sung_words)
     return replace(motif, text=f"more {motif.text}") if is_repeated else None
 
