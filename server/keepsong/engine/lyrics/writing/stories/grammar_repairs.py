@@ -35,7 +35,7 @@ def repair_grammar(node: Node) -> None:
 def repair_verb_form(clause: Node) -> None:
     """Turn "I seen her" into "I saw her", and "everybody love her" into "everybody loves her"."""
     subject = clause.find_child("Subject")
-    if subject is None or clause.parent or clause.start:  # Elsewhere, a parse error is likelier.
+    if subject is None or subject.start:  # Inside a sentence, a parse error is likelier.
         return
     for verb in list_head_verbs(clause)[:1]:
         if verb.form == "en" and verb.key in NONSTANDARD_PAST_FORMS:
@@ -63,7 +63,7 @@ def repair_object(phrase: Node) -> None:
     if head is None or head.key not in CONTENT_WORDS["determined_nouns"] or head.replacement:
         return
     *modifiers, _ = phrase.leaves[: head.end - phrase.start]
-    if may_start_compound(head):
+    if may_be_cut_off(head):
         return
     if is_plural_quantity(modifiers):
         head.replacement = list_plurals(head.key)[0]
@@ -71,10 +71,10 @@ def repair_object(phrase: Node) -> None:
         phrase.leaves[0].replacement = f"{article} {phrase.leaves[0].text}"
 
 
-def may_start_compound(noun: Node) -> bool:
-    """Return whether a parse error may have cut noun off from the noun that it modifies."""
+def may_be_cut_off(noun: Node) -> bool:
+    """Return whether a parse error may have cut noun off from the rest of its phrase."""
     next_keys = [leaf.key for leaf in noun.find_root().leaves if leaf.start == noun.end]
-    return any(map(is_plain_noun, next_keys))
+    return any(key == "or" or is_plain_noun(key) for key in next_keys)
 
 
 def is_plural_quantity(modifiers: list[Node]) -> bool:

@@ -45,6 +45,7 @@ SHORTHAND_REPLACEMENTS = {
     r",? \(?i\.e\b\.?,?": ",",
     r"\bph\. ?d\b(?:\.(?= (?-i:[a-z])))?": "PhD",
     r"\b(move|drop|pick) (in|off|up)(?= (?:day|line)\b)": r"\1-\2",
+    r"\bfarmers(?= market)": "farmers'",
     r"\band/or\b": "or",
     r"\bac/dc\b": "AC-DC",
     r"\b(?-i:([A-D]))\+(?!\w)": r"\1-plus",
