@@ -4,6 +4,7 @@ import pytest
 
 from keepsong.engine.lyrics.writing.assembly.avoided_themes import find_avoided_themes
 from keepsong.engine.lyrics.writing.stories.asides import remove_asides
+from keepsong.engine.lyrics.writing.stories.model import StoryKind
 
 
 @pytest.mark.parametrize(
@@ -71,3 +72,16 @@ def test_only_an_aside_names_an_avoided_theme():
 )
 def test_prognosis_is_not_sung(story, expected):
     assert remove_asides(story) == expected
+
+
+@pytest.mark.parametrize(
+    ("kind", "expected"),
+    [(StoryKind.WISH, "Rest."), (StoryKind.MEMORY, "Rest. No cake or candles")],
+)
+def test_bare_refusal_is_an_aside_only_in_the_wish(kind, expected):
+    assert remove_asides("Rest. No cake or candles", kind) == expected
+
+
+def test_background_of_an_aside_in_the_wish_is_removed():
+    story = "He thinks the move is for two weeks. I hope he settles. Don't say goodbye"
+    assert remove_asides(story, StoryKind.WISH) == "I hope he settles."

@@ -5,11 +5,12 @@ from collections.abc import Sequence
 
 from keepsong.engine.lyrics.writing.bank.phrases import EXCLUSIONS
 from keepsong.engine.lyrics.writing.stories.asides import split_asides
+from keepsong.engine.lyrics.writing.stories.model import PERSONAL_KINDS
 
 THEME_TAGS = tuple(tag for tag in EXCLUSIONS if tag.startswith("avoids_"))
 
 
 def find_avoided_themes(stories: Sequence[str]) -> set[str]:
     """Return the tags of exclusions.toml whose words occur in the private notes of stories."""
-    text = "\n".join(split_asides(story).private_text for story in stories)
+    text = "\n".join(story.private_text for story in map(split_asides, stories, PERSONAL_KINDS))
     return {tag for tag in THEME_TAGS if re.search(EXCLUSIONS[tag], text, re.IGNORECASE)}

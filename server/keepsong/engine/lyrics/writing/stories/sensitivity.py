@@ -5,7 +5,7 @@ from collections.abc import Iterator, Sequence
 from typing import NamedTuple
 
 from keepsong.engine.lyrics.writing.parsing.tokenizer import split_sentences
-from keepsong.engine.lyrics.writing.stories.asides import split_asides
+from keepsong.engine.lyrics.writing.stories.asides import is_serious, split_asides
 from keepsong.engine.lyrics.writing.stories.hardship import (
     HINT_CUES,
     Words,
@@ -26,12 +26,9 @@ MAX_PAST_SCORE = 2  # Of one sentence about the past.
 WORDS_PER_CHANCE_HINT = 45  # Cheerful stories score about one point in this many words.
 ASIDE_WEIGHT = 4
 MOOD_WEIGHTS = {Mood.BITTERSWEET: 2, Mood.JOYFUL: -1, Mood.PLAYFUL: -2}
+# A parting makes a graduation bittersweet, but these need a sadder reason.
+YEARLY_OCCASIONS = frozenset({Occasion.ANNIVERSARY, Occasion.BIRTHDAY})
 TEMPO_WEIGHTS = {Tempo.SLOW: 1, Tempo.MEDIUM: 0, Tempo.FAST: -1}
-# "Don't mention her age" and "it's a surprise" hint at no hardship.
-LIGHT_ASIDE_PATTERN = re.compile(
-    r"(?i)\b(age|old|\d0|(thir|for|fif|six|seven|eigh)ty|surprise|propos\w+|chees\w+|soppy|sappy"
-    r"|mushy|light|upbeat|short)\b"
-)
 # After "don't mention the divorce", a playful song only has to leave it out.
 AVOIDABLE_KINDS = frozenset({"heartbroken", "setback"})
 LASTING_KINDS = frozenset({"memory_loss", "terminal"})
@@ -70,7 +67,8 @@ def find_sensitivity_tags(request: SongRequest, recipient: Recipient) -> frozens
     if told := [passage for passage in present if not passage.is_private]:
         kinds = (list_recipient_hardships(passage.words, recipient) for passage in told)
         return frozenset({"gentle", "troubled"}).union(*kinds)
-    hint_score = score_hints(passages)
+    is_sad_festivity = request.mood is Mood.BITTERSWEET and request.occasion in YEARLY_OCCASIONS
+    hint_score = score_hints(passages) + is_sad_festivity
     style_score = MOOD_WEIGHTS.get(request.mood, 0) + TEMPO_WEIGHTS[request.tempo]
     is_hinted = hint_score > 0 and hint_score + style_score >= MIN_GENTLE_SCORE
     return frozenset({"gentle"} if present or is_hinted else ())
@@ -87,7 +85,7 @@ def correct_occasion(request: SongRequest) -> SongRequest:
 
 def split_passages(request: SongRequest, recipient: Recipient) -> Iterator[Passage]:
     for story, kind in zip(request.stories, PERSONAL_KINDS, strict=False):
-        for text, is_private in zip(split_asides(story), (False, True), strict=True):
+        for text, is_private in zip(split_asides(story, kind), (False, True), strict=True):
             for words in split_sentences(text, recipient.name_words):
                 yield Passage(tuple(words), kind, is_private)
 
@@ -130,7 +128,7 @@ def mentions_other_person(words: Words, recipient: Recipient) -> bool:
 
 def score_hints(passages: Sequence[Passage]) -> int:
     asides = (" ".join(passage.words) for passage in passages if passage.is_private)
-    has_serious_aside = any(not LIGHT_ASIDE_PATTERN.search(aside) for aside in asides)
+    has_serious_aside = any(map(is_serious, asides))
     chance_score = sum(len(passage.words) for passage in passages) // WORDS_PER_CHANCE_HINT
     hint_score = max(sum(map(score_passage, passages)) - chance_score, 0)
     return has_serious_aside * ASIDE_WEIGHT + hint_score
@@ -141,7 +139,7 @@ def score_passage(passage: Passage) -> int:
     if passage.prompt_kind is StoryKind.TRAIT and HINT_CUES["decline"].matches(sentence):
         return HINT_WEIGHTS["strong"]
     if find_hardship_kinds(passage.words):
-        return 0 if passage.is_private else MAX_PAST_SCORE
+        return 0 if passage.is_private or has_cue(passage.words, "singer") else MAX_PAST_SCORE
     score = sum(
         HINT_CUES[name].count_matches(sentence) * HINT_WEIGHTS[name] for name in HINT_WEIGHTS
     )

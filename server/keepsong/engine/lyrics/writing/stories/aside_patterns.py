@@ -1,0 +1,133 @@
+"""The wording of private notes to the app."""
+
+import re
+
+PLEASE = r"(?:please|pl[sz])"
+LINK = rf"(?:(?:so|but|and|also|just|oh|maybe|obviously|definitely|{PLEASE}),? )"
+CLAUSE_START = rf"(?:^\W*|[,:] | [-–—] | (?=(?:so|but|{PLEASE}) )){LINK}*"
+CLAUSE_END = r"(?= ?[^\w ']|\W*$)"
+DO_NOT = (
+    r"(?:don'?t|do not|(?:try|best|better|prefer|careful) not(?: to)?|no need to|let'?s not"
+    r"|(?:i'?d |i would )?(?:rather|prefer) (?:you |it |the song )?(?:didn'?t|not)"
+    r"|(?:can|could) (?:you|u) not|make sure (?:not to|(?:you|it) do(?:es)?n'?t)"
+    r"|(?:it|the song) (?:shouldn'?t|should not|mustn'?t|must not|can'?t))"
+)
+# With a subject before it, "don't" tells a story: "we don't talk about Vegas".
+NO_SUBJECT = "".join(
+    rf"(?<!\b{word} )"
+    for word in "i we you u they who that he she still really say says said is was".split()
+)
+THEM = r"(?:him|her|them)"
+THE_SONG = r"(?:it|this|this one|the song|the lyrics|things)"
+WORDING = (
+    r"(?:lines?|lyrics|mentions?|references?|jokes?|talk|stuff|language|clich[eé]s|words?|wording"
+    r"|images?|imagery|metaphors?|platitudes|vibes?)"
+)
+DELICATE_STYLE = (
+    r"(?:romantic|religious|sad|gushy|mushy|soppy|sappy|heavy|morbid|depressing|sentimental|jolly"
+    r"|emotional|preachy|dark|serious|deep|final|babyish|patroni[sz]ing|obvious|weird|awkward)"
+)
+# These are instructions wherever they stand, even without punctuation.
+CLEAR_DIRECTIVES = (
+    rf"{DO_NOT} (?:\w+ly |even |ever )?(?:mention|include|refer\w*|hint|allude|touch on|dwell"
+    r"|bring (?:\w+ )?up|focus on|(?:talk|sing|write|joke|go on|\w+ anything) about|sugar ?coat"
+    r"|go into (?:it|that|detail)|go there(?= though|\W*$)|(?:word|phrase) (?:it|that|this)"
+    r"|(?:use|say) the (?:\w+ )?(?:words?|name|phrase)|draw attention"
+    rf"|put (?:any of )?(?:that|this|it)(?: part| bit)? in(?: the song| there| though|{CLAUSE_END})"
+    rf"|make {THE_SONG} (?:about|a goodbye|(?:too |all )?{DELICATE_STYLE})"
+    rf"|make (?:{THE_SONG}|{THEM}|me|us) (?:sound|seem|out to be))",
+    rf"(?:no|without(?: any)?|avoid(?: any)?) {WORDING} (?:about|of|to|on|like)",
+    r"(?:avoid|without) (?:mentioning|saying the|the words?)|only mention",
+    rf"leave (?:that|this|it|all that)(?: part| bit)? out{CLAUSE_END}",
+    r"keep (?:that|this) (?:part|bit|out|vague|private|between)",
+    r"(?:(?:not|\w+n'?t (?:be|go|want (?:it|that|this))) (?:for|in)|out of) the (?:song|lyrics)",
+    r"(?:stay|keep) (?:away from|off) (?:that(?! \w)|the (?:subject|topic))",
+    r"(?:it|this|the song) should(?:n'?t| not) (?:be too|sound|feel like)",
+    rf"(?:i |we )?(?:don'?t|do not) want {THE_SONG} (?:to (?:be |sound |feel ))?"
+    rf"(?:about|too \w+|like a|mentioned|{DELICATE_STYLE})",
+)
+# These are instructions only at the start of a clause: "he knows nothing about cars" is a story.
+OPENING_DIRECTIVES = (
+    rf"(?:{DO_NOT}|never|can'?t) (?:say|promise|imply|suggest)"
+    r"(?! (?:yes|no|never|die|much|sorry|i didn'?t|(?:\w+ ){0,4}(?:enough|often))\b)",
+    rf"{DO_NOT} (?:name|(?:call|tell|remind|describe|compare|blame|upset|ask|wish) {THEM}|call it"
+    r"|let on|give it away|use (?:his|her|their) \w*\s?name)",
+    rf"nothing (?:about|with|on|like|that (?:sounds|says|mentions|\w+ {THEM})|too \w+"
+    rf"|{DELICATE_STYLE})(?! (?:him|her|you|them|it) (?:is|was|has|ever)\b)",
+    rf"no (?:[\w'-]+,? ){{1,7}}{WORDING}(?:{CLAUSE_END}|(?= (?:{PLEASE}|or|s?he|they|it)\b))",
+    r"no (?:angels?|heaven|god|religion|pity|battles?|demons|warrior|get well|clich[eé]s|'\w+)",
+    r"(?:(?<=please )|(?<=pl[sz] ))no(?! more)",
+    r"leave out|(?:leave|keep) (?:[\w']+ ){1,3}out(?: of (?:it|this))?(?=\W*$|,)|steer clear of",
+    r"avoid(?! (?:the|a|all|getting|being) )|(?:avoid|skip) (?:the (?:subject|topic|part)|any\w*)",
+    rf"go (?:easy|light) on (?:[\w']+ )+{WORDING}|go gentl[ey]|tread (?:carefully|lightly)",
+    r"be (?:sensitive|tactful|subtle|vague|careful (?:with|about) (?:the word|that|how))",
+    rf"keep {THE_SONG} (?:\w+ )?(?:simple|gentle|vague|general|neutral|positive|light|short|calm"
+    r"|soft|subtle|low[ -]key|about|in the present|upbeat|happy|hopeful|cheerful|platonic)",
+    rf"make {THE_SONG} (?:sound|seem|look) (?:like|normal)|not an? (?:\w+ ){{1,3}}song",
+)
+# Most notes are in the last answer. In a memory, "no phones, no wifi" is a story.
+FINAL_DIRECTIVES = (
+    rf"{DO_NOT} (?:use(?! (?:my|your|all|up|it)\b)|make {THE_SONG}|call me (?!(?:at|when|before)\b)"
+    r"\w+|write|add|pretend|lecture|preach|lay it on|(?:be|get|go) too)",
+    r"(?:i|we) (?:can'?t|cannot|don'?t want to|won'?t|would rather not) say(?! (?:it|this|how)\b)",
+    r"no(?! (?:more|one|matter|pressure|regrets?|idea|way|stress|drama|worries|work|alarms?)\b)"
+    rf"(?:(?<=so no)|(?<=^no)(?=.* (?:or|no|{PLEASE})\b))",
+    rf"skip|(?:i )?(?:just )?want {THE_SONG} (?:to be )?(?:gentle|simple|soft)",
+)
+UNAWARE = r"(?:doesn'?t|don'?t|does not|do not) know"
+# A sentence with one of these is a secret, or is about the song and its audience.
+CONFIDENCES = (
+    rf"(?<!\bi )(?<!\bwe )(?<=\w ){UNAWARE}(?: (?:it|this|that|about \w+))? yet(?! how| what)",
+    rf"(?:s?he|they|kids|family|friends|parents) {UNAWARE}(?:(?: about)? this|(?=\W*$| so )"
+    r"| (?:that )?(?:i|we)(?:'?m|'?re| am| are| know| found)| how (?:bad|ill|sick|long))",
+    rf"(?:haven'?t|not|hasn'?t) (?:been told|(?:told|telling) (?:{THEM}|anyone|the \w+))"
+    r"(?= yet|\W*$|,| so | about)",
+    r"(?:nobody|no one) (?:else )?knows(?= yet| so |\W*$)|only told me",
+    r"(?:doesn'?t|don'?t) want (?:\w+ ){1,2}(?:to know|knowing)",
+    r"it'?s (?:still )?a (?:secret|surprise)",
+    r"(?:sensitive|touchy|self.conscious) about|(?:sore|touchy|sensitive) (?:subject|topic|point)",
+    r"(?:doesn'?t like|hates|can'?t stand|sick of) (?:(?:to talk|talking) about (?:it|that)"
+    r"|being (?:reminded|pitied|(?:called|told s?he'?s) (?:an? )?(?:brave|strong|inspir\w+|hero))"
+    r"|the word|pity|(?:\w+ ){0,3}(?:warrior|fighter|battle|journey|hero) (?:stuff|talk|language))",
+    r"fyi|for context|for background|for your info\w*|between (?:you and me|us),|off the record",
+    r"^\W*(?:note|context|background) ?[:-]|^\W*(?:nb|(?:mom|mum|dad) here)",
+    r"just so you know,? (?:s?he|my|her|his|they)",
+    r"(?:will|ll|gonna|going to|want to|plan to) (?:be listening|(?:be )?(?:play|hear)(?:ing)? "
+    r"(?:this|the song|it (?:at|to|for|down|over|in))(?! but))",
+    r"this (?:song )?is (?:only|just) for me|this song is (?:his|her|their) (?:present|gift)",
+    r"(?:i|we) (?:just )?need something (?:for|to play|that)",
+)
+CONFIDENCE_PATTERN = re.compile(rf"(?i)(?:^|\b)(?:{'|'.join(CONFIDENCES)})(?![a-z])")
+DIRECTIVE_PATTERN = re.compile(
+    rf"(?i)\W*\b{LINK}*{NO_SUBJECT}(?:{'|'.join(CLEAR_DIRECTIVES)})\b"
+    rf"|{CLAUSE_START}(?:{'|'.join(OPENING_DIRECTIVES)})\b"
+)
+FINAL_DIRECTIVE_PATTERN = re.compile(
+    rf"{DIRECTIVE_PATTERN.pattern}|{CLAUSE_START}(?:{'|'.join(FINAL_DIRECTIVES)})\b"
+)
+# "Don't mention it" and "he doesn't know yet" withhold what was told just before.
+BACK_REFERENCE_PATTERN = re.compile(
+    r"(?i)\b(?:(?:mention|include|refer to|bring|about|into|put|leave|say|on|at|from|want) "
+    r"(?:any of |all )?(?:that|this|it)"
+    rf"(?:{CLAUSE_END}|(?= (?:out|up|in|at all|part|bit|though|directly|mentioned|{PLEASE})\b))"
+    r"|keep (?:that|this) (?!one)|go there|(?:that|this) should|not (?:for|in) the (?:song|lyrics)"
+    rf"|(?:knows?|told|telling|tell)(?: (?:{THEM}|anyone|it|this|that))?(?: yet)?\W*$)"
+)
+# After an aside, "it upsets him" explains it.
+EXPLANATION_PATTERN = re.compile(
+    r"(?i)\W*(?:(?:it|that)(?:'?s|'?ll| is| will| would)? (?:\w+ ){0,2}"
+    rf"(?:upsets?|sore|raw|sensitive|touchy|painful|complicated|soon|makes? {THEM})\b"
+    r"|(?:s?he|they)(?:'?s|'?d| is| would)? (?:\w+ )?(?:hates? (?:it|that)|upset|livid|sensitive"
+    r"|embarrassed|ashamed|mortified|private|sick of|do(?:es)?n'?t (?:like|want) (?:it|that|to))"
+    r"|long story|(?:thanks|thank you)\W*$)"
+)
+# Beside an aside in the last answer, a fact that is no wish is the aside's background.
+BACKGROUND_PATTERN = re.compile(
+    r"(?i)\W*(?:s?he|they|we|his|her|their|both|honestly)(?:'?s|'?re|'?ve)?\b"
+    r"(?!.*\b(?:hop(?:e|ing)|wish|wants?|deserves?|loves?|loved|proud|miss|dreams?|own)\b)"
+)
+# "Don't mention her age" and "it's a surprise" hint at no hardship.
+LIGHT_ASIDE_PATTERN = re.compile(
+    r"(?i)\b(age|how old|\d0|(thir|for|fif|six|seven|eigh)ty|surprise|propos\w+|chees\w+|soppy"
+    r"|sappy|mushy|light|upbeat|short|swear\w*|rude)\b"
+)
