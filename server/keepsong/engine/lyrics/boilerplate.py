@@ -13,16 +13,17 @@ SUBTITLE_TIMESTAMP = r"(?:\d\d:)?\d\d:\d\d[,.]\d{3}"
 EMAIL_ADDRESS = r"\w@[\w-]+\.\w"
 MAIL_FIELD = r"\**(?:From|To|Cc|Reply-To|Sent|Date|Subject):\** "
 CHATBOT_GREETING = (
-    "(?:Sure|Of course|Absolutely|Certainly|Okay|Got it|I'd (?:love|be happy) to) ?[!,.—]"
+    "(?:Sure(?: thing)?|Of course|Absolutely|Certainly|Okay|Got it|I'd (?:love|be happy) to)"
+    " ?[!,.—]"
 )
 CHATBOT_INTRODUCTION = (
-    r"(?i:(?:.*[!,.—] ?)?(?:here(?:'s| is| are)(?! to )|below (?:is|are)|I've written) "
+    r"(?i:(?:.*[!,.—][^\w\n]{0,4})?(?:here(?:'s| is| are)(?! to )|below (?:is|are)|I've written) "
     r".*\b(?:song|lyrics|version|draft|a \w+ one)\b).*"
 )
 CHATBOT_OFFER = (
     r"(?:.*[.!] )?\W{0,5}(?:(?:Just l|L)et me know|Would you like|Feel free to"
     r"|Do you want|Want me to|If you(?:'d)? (?:like|want),|If you (?:tell|give|share) "
-    r"|I can also|(?:\w+ )?(?i:notes?|tips?):)"
+    r"|I can (?:also|make it)|(?:\w+ )?(?i:notes?|tips?):)"
 )
 EDITING_TERM = (
     r"\b(?i:(?:any|some|make) changes|adjust(?:ments?|ed| (?!to\b)\w+)|tweak\w*"
@@ -31,6 +32,7 @@ EDITING_TERM = (
     r"|(?:change|edit|modify|adapt|shorten) the lyrics|the chorus can|replace \W\w+"
     r"|make it (?:even )?(?:funnier|shorter|longer|rhyme|more(?! than)))\b"
 )
+SONG_START = r"(?:\*\*|#|[\[(]?(?:Verse 1|Intro\b))"
 LIST_ITEM = r"\n+(?:[-•*]|\d\.) .*"
 
 BOILERPLATE_PATTERNS = {
@@ -81,8 +83,8 @@ BOILERPLATE_PATTERNS = {
     ),
     # "Sure, here's a song for you" is a lyric, so its layout must also be a chatbot's.
     "chatbot_opening": (
-        rf"\A(?={CHATBOT_GREETING}.*(?::\n|\n+(?:\*\*|#|\[?Verse 1))"
-        r"|.*:\n+(?:\*\*|#|\[?Verse 1)|.*lyrics:\n|.*\n+---)"
+        rf"\A(?={CHATBOT_GREETING}.*(?::\n|\n+{SONG_START})"
+        rf"|.*:\n+{SONG_START}|.*lyrics:\n|.*\n+---)"
         rf"(?!.*\bmy\b){CHATBOT_INTRODUCTION}"
     ),
     "impersonal_chatbot_opening": (

@@ -62,15 +62,17 @@ TECHNICAL_TERM = (
     "|^(?:bridge|refrain)(?! over| of| to| from)"
 )
 LYRIC_WORD = "i|im|ive|me|my|you|your|youre|youve|youll|shes|hes|we|weve|us|our|oh|yeah|baby"
-REPEAT_OPENING = "^(?:repeat|(?:(?:go )?back|go|return) to(?= (?:the )?chorus(?! line)| verse))"
+REPEAT_OPENING = "^(?:repeat|rpt|(?:(?:go )?back|go|return) to(?= (?:the )?chorus(?! line)| verse))"
 HEADER_TERM = (
     f"{TECHNICAL_TERM}|{CHORUS}|{VERSE}|{BRIDGE}|repeat|prechorus|^ch|refrain|hook|middle|coda"
     r"|stanza|male|female|x \d+|\d+ x"
 )
 # Words that an undelimited header may have besides VOCABULARY: "Guitar solo here".
 HEADER_REMARK = (
-    r"^same as (?:the )?|(?<=verse )no (?=\d)|(?:(?<=\d)|(?<=chorus)) \w+ sings$"
-    r"|(?<!^repeat) (?:here|now|\d+ bars|as above|as before|(?:and |then |to )+fade(?: out)?)$"
+    r"^(?:same as|this is|then|next) (?:the )?(?=(?:\w+ )?(?:chorus|verse))|^the (?=chorus$)"
+    r"|(?<=verse )no (?=\d)|(?:(?<=\d)|(?<=chorus)) \w+ sings$"
+    r"| (?:here|now|\d+ bars|as above|as before|one more time|once more)$"
+    r"| (?:and |then |to )+(?:end|fade(?: out)?)$"
 )
 
 
@@ -155,7 +157,7 @@ def is_in_vocabulary(words: str) -> bool:
 
 def normalize_words(text: str) -> str:
     """Return the lowercase words and numbers of text, space-separated and without apostrophes."""
-    return " ".join(re.findall(r"[^\W\d_]+|\d+", text.lower().replace("×", "x").replace("'", "")))
+    return " ".join(re.findall(r"[^\W\d_]+|\d+", text.lower().replace("×", " x").replace("'", "")))
 
 
 def search_words(pattern: str, words: str) -> re.Match[str] | None:

@@ -6,7 +6,7 @@ from keepsong.engine.lyrics.directions import ANY_VOICE_LABEL, Direction, parse_
 
 # "HER" on its own row, or "Both - " before lyrics.
 VOICE_LABEL_PATTERN = re.compile(
-    r"^(him|her|he|she|man|woman|male|female|boy|girl|both|together|all)(?:$| [-–—] )",
+    r"^(him|her|he|she|man|woman|male|female|boy|girl|both|together|all)(?: ?[-–—]?$| [-–—] )",
     re.IGNORECASE,
 )
 NAME = r"[A-Z]\w+(?: [12])?"
@@ -16,12 +16,17 @@ INLINE_HEADER_PATTERN = re.compile(
     r"(?=[a-z][\w']* \w[\w']*,? \w)",
     re.IGNORECASE,
 )
+INITIAL_VOICE_PATTERN = re.compile(r"^(W|B|[MFW] ?[/&+] ?[MFW]):")
+REFERENCE_PATTERN = re.compile(
+    r"\W*(?:(?:same )?as (?:above|before)|same|repeat)\W*", re.IGNORECASE
+)
+CHORUS_HEADER_PATTERN = re.compile(r"\W*chorus\W*", re.IGNORECASE)
 INITIAL_HEADERS = {"C": "[Chorus]", "PC": "[Pre-Chorus]", "B": "[Bridge]"}
 
 
 def convert_labels(rows: list[str]) -> list[str]:
-    rows = convert_inline_headers(convert_initial_headers(rows))
-    return convert_singer_names(convert_voice_labels(rows))
+    rows = remove_chorus_references(convert_inline_headers(convert_initial_headers(rows)))
+    return convert_singer_names(convert_voice_labels(convert_initial_voices(rows)))
 
 
 def convert_initial_headers(rows: list[str]) -> list[str]:
@@ -37,6 +42,30 @@ def convert_inline_headers(rows: list[str]) -> list[str]:
     if "verse 1" not in headers:
         return rows
     return [INLINE_HEADER_PATTERN.sub(r"[\1] ", row) for row in rows]
+
+
+def remove_chorus_references(rows: list[str]) -> list[str]:
+    """Remove "(same as above)" if it is the only row of a chorus other than the first."""
+    header_indexes = [
+        index for index, row in enumerate(rows) if CHORUS_HEADER_PATTERN.fullmatch(row)
+    ]
+    reference_indexes = {
+        index + 1
+        for index in header_indexes[1:]
+        if REFERENCE_PATTERN.fullmatch("".join(rows[index + 1 : index + 3]))
+    }
+    return [row for index, row in enumerate(rows) if index not in reference_indexes]
+
+
+def convert_initial_voices(rows: list[str]) -> list[str]:
+    """Convert "W:", "B:" and "M/W:", if another row starts with "M:"."""
+    if not any(row.startswith("M:") for row in rows):
+        return rows
+
+    def convert_label(match: re.Match[str]) -> str:
+        return "[Female]" if match[1] == "W" else "[Both]"
+
+    return [INITIAL_VOICE_PATTERN.sub(convert_label, row) for row in rows]
 
 
 def convert_voice_labels(rows: list[str]) -> list[str]:

@@ -32,7 +32,7 @@ UNAMBIGUOUS_PATTERNS = {
 # Rows that may also be lyrics: "Written by Fate", "Three Chords by Candlelight".
 AMBIGUOUS_PATTERNS = {
     "title": TITLE,
-    "tune": rf"{TUNE}[\"'].*[\"'] by |tune: \W?(?-i:[A-Z])",
+    "tune": rf"{TUNE}[\"'].*[\"'] by |{TUNE}{NAME}|tune(?::| [-–—]) \W?(?-i:[A-Z])",
     "credit": rf"(?:{CREDIT}|(?:words|music) by(?= {NAME} {NAME})) {AUTHORS}",
     "chord_site": r".* (?-i:Chords|Tab) by (?-i:[A-Z])",
     "copyright": r"copyright \W*\d{4}|all rights reserved\W*$",

@@ -42,7 +42,7 @@ def apply_rhyme(match: re.Match[str], part: str) -> str:
     return select_closest((" ".join([*phones[:index], rime]) for index in vowel_indexes), part)
 
 
-def select_namesake(match: re.Match[str], part: str) -> str | None:
+def select_closest_word(match: re.Match[str], part: str) -> str | None:
     """Return the "Leia" of "like Princess Leia"."""
     transcriptions = list(map(transcribe_name, match["words"].split()))
     excess_count = sum(map(count_vowels, transcriptions)) - count_vowels(transcribe_name(part))
@@ -68,14 +68,14 @@ def split_onset(transcription: str) -> tuple[list[str], list[str]]:
     return phones[:index], phones[index:]
 
 
-def remove_h(_match: re.Match[str], part: str) -> str | None:
+def remove_h_sound(_match: re.Match[str], part: str) -> str | None:
     if "h" not in fold_spelling(part):
         return None
     phones = (PHONES_WITHOUT_H.get(phone, phone) for phone in transcribe_name(part).split())
     return " ".join(filter(None, phones))
 
 
-def replace_g(match: re.Match[str], part: str) -> str | None:
+def replace_g_sound(match: re.Match[str], part: str) -> str | None:
     if "g" not in fold_spelling(part):
         return None
     phone = "g" if match["hard"] else "jh"
@@ -99,12 +99,12 @@ DESCRIPTIONS: dict[str, Callable[[re.Match[str], str], str | None]] = {
     rf"(?:it )?rh?[yi]h?mes (?:with|w/) ?['\"“]?(?P<word>{WORD})": apply_rhyme,
     rf"(?:{LIKE} )?(?P<word>{WORD}),? (?:but )?with(?P<omission>out)? (?:an?|the) (?P<letter>[a-z])"
     r"(?: in front| at the (?:start|front|beginning))?": replace_onset,
-    r"(?:with )?(?:a |the )?(?:silent h|h is silent)": remove_h,
-    r"(?:with )?(?:a )?(?:(?P<hard>hard)|soft) g": replace_g,
+    r"(?:with )?(?:a |the )?(?:silent h|h is silent)": remove_h_sound,
+    r"(?:with )?(?:a )?(?:(?P<hard>hard)|soft) g": replace_g_sound,
     r"(?:the )?(?:stress|emphasis|accent)(?: is)?(?: on)?(?: the)? "
     rf"(?P<ordinal>{'|'.join(SYLLABLE_INDEXES)})(?: syllable| part| bit)?": move_stress,
     rf"{LIKE} (?!the (?:letter|word))(?!.*\b(?:with|without|but|not)\b)"
-    rf"(?P<words>{WORD}(?: {WORD})+)": select_namesake,
+    rf"(?P<words>{WORD}(?: {WORD})+)": select_closest_word,
 }
 
 

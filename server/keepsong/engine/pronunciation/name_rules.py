@@ -46,6 +46,7 @@ def load_rules(language_name: str) -> RewriteRules:
 
 @cache
 def compile_pattern(pattern: str) -> regex.Pattern[str]:
+    """Cache the pattern, because a look-up in the regex package's own cache is slow."""
     return regex.compile(pattern, regex.VERBOSE)
 
 
@@ -64,17 +65,22 @@ def transcribe_foreign_word(word: str, is_name: bool) -> str | None:
         return None
     letters = romanize_word(word) if has_non_latin_letter(word) else word.lower()
     phones = load_rules(language_name).convert_letters(letters)
-    syllable_count = sum(map(is_vowel, phones))
-    if not syllable_count:
+    if not any(map(is_vowel, phones)):
         return None
     stress_index = find_stress(phones)
     if stress_index is None:
-        stress_index = select_stress(load_languages()[language_name], letters, syllable_count)
+        stress_index = select_stress(load_languages()[language_name], letters, phones)
     return apply_stress(phones, stress_index)
 
 
-def select_stress(language: Language, letters: str, syllable_count: int) -> int:
+def select_stress(language: Language, letters: str, phones: list[str]) -> int:
+    """Return the index of the syllable that language stresses."""
+    syllable_count = sum(map(is_vowel, phones))
     pattern = language.final_stress_pattern
     if language.stress == "last" or (pattern and compile_pattern(pattern).search(letters)):
         return syllable_count - 1
-    return 0 if language.stress == "first" else max(syllable_count - 2, 0)
+    if language.stress == "first":
+        return 0
+    # The "i" of Aurelia and Octavio is unstressed.
+    unstressed_count = 2 if regex.search("[^aeiouy]i[ao]$", letters) and phones[-2] == "iy" else 1
+    return max(syllable_count - 1 - unstressed_count, 0)

@@ -87,18 +87,39 @@ def transcribe_term(term: str, is_name: bool = False) -> str:
 
 
 def transcribe_word(word: str, is_name: bool) -> str:
-    spelling = fold_spelling(word)
     transcription = (
         look_up_name(word)
-        or (is_name and look_up_name(word, "ambiguous_names.txt"))
         or transcribe_name_form(word)
-        or look_up_english(word, is_name)
-        or transcribe_foreign_word(word, is_name)
-        or (is_name and transcribe_name_variant(spelling))
-        or transcribe_english(spelling)
-        or predict_english(spelling)
+        or (transcribe_unlisted_name(word) if is_name else transcribe_ordinary_word(word))
+        or predict_english(fold_spelling(word))
     )
     return ensure_stress(ensure_vowel(transcription))
+
+
+def transcribe_unlisted_name(word: str) -> str | None:
+    """Try the dictionary, other languages' rules, then forms of known names and words."""
+    spelling = fold_spelling(word)
+    has_foreign_letter = has_non_latin_letter(word) or DISTINCT_LETTER_PATTERN.search(word.lower())
+    return (
+        look_up_name(word, "ambiguous_names.txt")
+        or look_up_word(word.lower() if has_foreign_letter else spelling)
+        or transcribe_foreign_word(word, is_name=True)
+        or transcribe_name_variant(spelling)
+        or transcribe_english(spelling)
+    )
+
+
+def transcribe_ordinary_word(word: str) -> str | None:
+    """Try the dictionary and forms of known words, then other languages' rules."""
+    if has_non_latin_letter(word):
+        return transcribe_foreign_word(word, is_name=False)
+    spelling = fold_spelling(word)
+    return (
+        load_table("words.txt").get(word.lower())  # "rosé", unlike "rose".
+        or (word.endswith("'") and transcribe_dropped_g(spelling))
+        or transcribe_english(spelling)
+        or transcribe_foreign_word(word, is_name=False)
+    )
 
 
 def predict_english(spelling: str) -> str:
@@ -133,17 +154,3 @@ def transcribe_name_variant(spelling: str) -> str | None:
         look_up_name(variant) or look_up_word(variant) for variant in list_name_variants(spelling)
     )
     return next(filter(None, transcriptions), None)
-
-
-def look_up_english(word: str, is_name: bool) -> str | None:
-    """Return the English reading of word, unless another language's rules take precedence."""
-    spelling = fold_spelling(word)
-    if transcription := load_table("words.txt").get(word.lower()):  # "rosé", unlike "rose".
-        return transcription
-    if has_non_latin_letter(word) or (is_name and DISTINCT_LETTER_PATTERN.search(word.lower())):
-        return None
-    if is_name:
-        return look_up_word(spelling)
-    if word.endswith("'"):
-        return transcribe_dropped_g(spelling) or transcribe_english(spelling)
-    return transcribe_english(spelling)

@@ -65,6 +65,9 @@ def test_header_may_share_a_row_or_stand_apart(text):
         "repeat the chorus",
         "Back to chorus",
         "Same as first chorus",
+        "Then the chorus again",
+        "Rpt chorus one more time",
+        "[Chorus]\n(same as above)",
     ],
 )
 def test_bare_header_repeats_the_chorus(reference):
@@ -200,6 +203,7 @@ def test_lyric_that_resembles_a_direction_is_sung(line):
         "(Male: We met)\n[Female: We left]\n(Both) Hold on",
         "HIM\nWe met\nHER\nWe left\nBOTH\nHold on",
         "Man - We met\nWoman - We left\nBoth - Hold on",
+        "M: We met\nW: We left\nM/W: Hold on",
         "Groom: We met\nBride: We left\nBoth: Hold on",
         "Verse 1 - Dad sings\nWe met\nVerse 2 - Mum sings\nWe left\nChorus - all\nHold on",
         "[Male] We met [Female] We left [Duet] Hold on",

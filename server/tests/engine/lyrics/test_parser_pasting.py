@@ -48,6 +48,8 @@ PASTED_TEXTS = {
     "lyrics_heading": f"Lyrics:\n{CLEAN_TEXT}",
     "word_count": f"{CLEAN_TEXT}\n\nWord count: 21",
     "chatbot_interface": f"Thought for 6 seconds\n\n{CLEAN_TEXT}\n\nChatGPT can make mistakes.",
+    "chatbot_emoji": f"Sure thing! 🎉 Here's a fun one:\n\n(Verse 1)\n{CLEAN_TEXT}",
+    "unquoted_tune": f"To the tune of Jolene\n\n{CLEAN_TEXT}",
     "chatbot_notes": f"{CLEAN_TEXT}\n\n---\n\n**Performance notes:**\n- Keep it gentle",
     "chatbot_subtitle": f"# Home\n\n*A folk ballad for Zoë*\n\n{CLEAN_TEXT}",
     "checklist": CLEAN_TEXT.replace("Hold", "☐ Hold"),

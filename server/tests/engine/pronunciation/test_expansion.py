@@ -48,6 +48,7 @@ def test_numbers_are_sung_as_spoken(text, expected):
         ("'05", "oh five"),
         ("'90s", "nineties"),
         ("100s of times", "hundreds of times"),
+        ("her 21 st birthday", "her twenty first birthday"),
         ("the U14s", "the under fourteens"),
         ("80’s", "eighties"),
         ("1960s", "nineteen sixties"),

@@ -46,6 +46,7 @@ def test_listed_name_needs_no_hint(name, expected):
         ("Farshad", "f.aa.r-SH.AA.D"),
         ("Lashonda", "l.ax-SH.AA.N-d.ax"),
         ("Keshawn", "k.ax-SH.AO.N"),
+        ("Amabilia", "aa-m.aa-B.IY-l.iy-ax"),
         ("Shazza", "SH.AE-z.ax"),
         ("Aubrielle", "ow-b.r.iy-EH.L"),
         ("Nikos", "N.IY-k.ow.s"),
