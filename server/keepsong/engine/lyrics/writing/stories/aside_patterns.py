@@ -73,6 +73,7 @@ FINAL_DIRECTIVES = (
     r"no(?! (?:more|one|matter|pressure|regrets?|idea|way|stress|drama|worries|work|alarms?)\b)"
     rf"(?:(?<=so no)|(?<=^no)(?=.* (?:or|no|{PLEASE})\b))",
     rf"skip|(?:i )?(?:just )?want {THE_SONG} (?:to be )?(?:gentle|simple|soft)",
+    rf"make {THEM} (?:laugh|smile|feel \w+){CLAUSE_END}",
 )
 UNAWARE = r"(?:doesn'?t|don'?t|does not|do not) know"
 # A sentence with one of these is a secret, or is about the song and its audience.
@@ -123,11 +124,13 @@ EXPLANATION_PATTERN = re.compile(
 )
 # Beside an aside in the last answer, a fact that is no wish is the aside's background.
 BACKGROUND_PATTERN = re.compile(
-    r"(?i)\W*(?:s?he|they|we|his|her|their|both|honestly)(?:'?s|'?re|'?ve)?\b"
+    r"(?i)\W*(?:(?:s?he|they|we|honestly)(?:'?s|'?re|'?ve)?"
+    r"|(?:his|her|their|both|my) (?:\w+ ){1,2}(?:is|are|was|will|has|had|just|\w+n'?t))\b"
     r"(?!.*\b(?:hop(?:e|ing)|wish|wants?|deserves?|loves?|loved|proud|miss|dreams?|own)\b)"
 )
 # "Don't mention her age" and "it's a surprise" hint at no hardship.
 LIGHT_ASIDE_PATTERN = re.compile(
-    r"(?i)\b(age|how old|\d0|(thir|for|fif|six|seven|eigh)ty|surprise|propos\w+|chees\w+|soppy"
-    r"|sappy|mushy|light|upbeat|short|swear\w*|rude)\b"
+    r"(?i)\b(?:(?:mention|say|about|up) (?:\S+ ){0,3}(?:age|old|\d+|(?:thir|for|fif|six)ty)"
+    r"|it (?:\w+ )?(?:light|upbeat|short)|make \w+ (?:laugh|smile|feel)|surprise|propos\w+"
+    r"|chees\w+|s[ao]ppy|mushy|swear\w*)\b"
 )

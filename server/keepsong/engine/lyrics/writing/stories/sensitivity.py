@@ -24,8 +24,8 @@ MIN_GENTLE_SCORE = 3
 HINT_WEIGHTS = {"strong": 4, "medium": 2, "weak": 1, "cheerful": -1}
 MAX_PAST_SCORE = 2  # Of one sentence about the past.
 WORDS_PER_CHANCE_HINT = 45  # Cheerful stories score about one point in this many words.
-ASIDE_WEIGHT = 4
-MOOD_WEIGHTS = {Mood.BITTERSWEET: 2, Mood.JOYFUL: -1, Mood.PLAYFUL: -2}
+ASIDE_WEIGHT = 5
+MOOD_WEIGHTS = {Mood.BITTERSWEET: 2, Mood.JOYFUL: -1, Mood.PLAYFUL: -3}
 # A parting makes a graduation bittersweet, but these need a sadder reason.
 YEARLY_OCCASIONS = frozenset({Occasion.ANNIVERSARY, Occasion.BIRTHDAY})
 TEMPO_WEIGHTS = {Tempo.SLOW: 1, Tempo.MEDIUM: 0, Tempo.FAST: -1}
