@@ -110,3 +110,20 @@ def test_person_who_is_helped_owns_the_task():
 
 def test_newborn_is_not_the_subject_of_an_adults_act():
     assert rewrite_story("our son was born and he fainted", **BROTHER).endswith("you fainted")
+
+
+@pytest.mark.parametrize(
+    ("story", "expected"),
+    [
+        ("she taught my daughter to ride her bike", "ride her bike"),
+        ("she carried my gran upstairs so she could see", "so she could see"),
+        ("my mum loves her more than she loves me", "loves you more than she loves me"),
+        ("she crashed my mum's car and she still doesn't know", "she still doesn't know"),
+        ("her daughter drew on the wall and she framed it", "you framed it"),
+        ("a cop pulled us over and she talked her way out", "you talked your way out"),
+        ("as a little girl she wanted to be a vet", "you wanted to be a vet"),
+        ("Ana, Dave and I drove to Vegas", "you, Dave and I drove"),
+    ],
+)
+def test_structure_of_the_sentence_decides_the_referent(story, expected):
+    assert expected in rewrite_story(story)

@@ -29,6 +29,7 @@ FIRST_PERSON_FORMS = {"are": "am", "'re": "'m", "aren't": "am not", "were": "was
 PERFECT_OPENINGS = frozenset(
     {"done for", "done so", "gone above", "gone from", "gone on", "gone through", "gone to"}
 )
+SPEECH_VERBS = frozenset({"said", "say", "says", "tell", "tells", "told"})
 PAST_FORMS = {
     "is": "was",
     "am": "was",
@@ -87,7 +88,9 @@ def shift_to_past(segment: Node) -> None:
 
 
 def shift_clauses_to_past(node: Node, is_in_past: bool) -> None:
-    is_reported_speech = node.parent and node.parent.keys[0] == "said" and node.keys[0] == "you"
+    is_reported_speech = (
+        node.parent and node.parent.keys[0] in SPEECH_VERBS and node.keys[0] == "you"
+    )
     if is_reported_speech:
         return
     if node.label == "GapClause" and node.keys == ["i", "know"] and is_ranked(node):

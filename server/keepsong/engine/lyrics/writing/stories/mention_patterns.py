@@ -21,7 +21,7 @@ AGE = r"\w+[ -](?:year|month)[ -]old"
 BOTH_PARENTS = "(?:mum|mom|mam|mother) and (?:dad|father)"
 # Other descriptions of a recipient, by bond or relationship.
 PARAPHRASES = {
-    "child": f"{AGE}|little one",
+    "child": f"{AGE}|(?:little|baby) (?:one|boy|girl|man|guy)|boy|girl",
     "parents": BOTH_PARENTS,
     "pet": f"(?:[a-z]+ )?(?:{'|'.join(sorted(PEOPLE['breeds']))})",
 }
@@ -59,7 +59,7 @@ def build_mention_pattern(recipient: Recipient, keys: Set[str]) -> str:
         f"{description} , {name} ,",
         f"{name} , {description} ,",
         f"(?:{name} )?{description}(?: {name})?",
-        f"(?:my )?{name}",
+        f"(?:my |our )?{name}",
     ]
     alternatives = [name] if OWNERS.isdisjoint(keys) else descriptions
     return "|".join([*alternatives, relation] if recipient.bond in TITLED_BONDS else alternatives)

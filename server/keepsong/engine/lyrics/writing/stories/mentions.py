@@ -27,7 +27,8 @@ DETERMINERS = frozenset(
 )
 # At the start of a sentence these mean the recipient: "this man can't cook", "dude never sleeps".
 INFORMAL_SUBJECT_PATTERN = re.compile(
-    r"(?:this (?:man|woman|guy|girl|boy|kid|lady|dude)|dude|bro|homegirl|homeboy|the (?:man|woman))"
+    r"(?:th(?:is|at) (?:man|woman|guy|girl|boy|kid|lady|dude)|dude|bro|homegirl|homeboy"
+    r"|the (?:man|woman))"
     r"(?= (?:is|'s|has|can|can't|cannot|will|won't|never|always|really|[a-z]+(?<!wa)s) )"
     r"|(?:this (?:man|woman|guy|girl)|dude|bro|homegirl|homeboy|man|girl)"
     r"(?= (?:[a-z]+(?:ed|ght|pt)|ate|came|did|drove|fell|gave|got|had|made|ran|took|went|won) )"

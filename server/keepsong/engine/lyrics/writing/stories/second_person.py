@@ -156,7 +156,10 @@ def precedes_bare_noun(pronoun: Node, verb_phrase: Node) -> bool:
 def find_binding_description(leaf: Node) -> Node | None:
     """Return the description that binds the "her" of "(she is) someone who speaks her mind"."""
     scope = leaf.find_ancestor("Relative", "Clause", "GapClause")
-    if not (scope and scope.parent and scope.label == "Relative"):
+    if not (scope and scope.parent and scope.label == "Relative") or scope.parent.keys[:2] == [
+        "the",
+        "one",
+    ]:
         return None
     is_fragment = scope.parent is scope.find_root() and scope.parent.keys[0] in ("a", "an")
     is_portrait = is_fragment and any(verb.form == "past" for verb in list_head_verbs(scope))

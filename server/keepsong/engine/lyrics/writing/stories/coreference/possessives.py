@@ -12,9 +12,11 @@ from keepsong.engine.lyrics.writing.stories.coreference.discourse import (
     find_subject_head,
     is_reflexive,
 )
+from keepsong.engine.lyrics.writing.stories.coreference.rival_descriptions import (
+    resembles_recipient,
+)
 from keepsong.engine.lyrics.writing.stories.coreference.subject_scores import (
     list_verb_terms,
-    resembles_recipient,
 )
 from keepsong.engine.lyrics.writing.stories.relationships import Gender, find_bond
 from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE, list_terms
@@ -34,7 +36,8 @@ def resolve_possessive(pronoun: Node, rival: Antecedent, discourse: Discourse) -
     is_cared_for = rival.is_child or list_verb_terms(rival.mention) & PEOPLE["care_verbs"]
     is_helped = "help" in list_terms(leaf.key for leaf in discourse.leaves[-4:])
     is_rivals = (
-        (is_helped and discourse.leaves[-2] is rival.mention)  # "Helps my sister with her baby"
+        is_rivals_infinitive(pronoun, rival)
+        or (is_helped and discourse.leaves[-2] is rival.mention)  # "Helps my sister with her baby"
         or (rival.gender and possessed & PEOPLE["object_possessions"])
         or (is_cared_for and possessed & PEOPLE["care_objects"])
         or (rival.is_child and rival.is_indefinite and find_bond(tuple(possessed)) == "parent")
@@ -43,6 +46,13 @@ def resolve_possessive(pronoun: Node, rival: Antecedent, discourse: Discourse) -
         or (rival.is_listed_in("animals") and not discourse.mentions_recipient(discourse.leaves))
     )
     return Referent.OTHER if is_rivals else Referent.RECIPIENT
+
+
+def is_rivals_infinitive(pronoun: Node, rival: Antecedent) -> bool:
+    """Return True for "she taught our daughter to ride her bike"."""
+    infinitive = pronoun.find_ancestor("Infinitive")
+    is_taught = list_verb_terms(pronoun) & {"get", "help", "remind", "teach"}
+    return bool(is_taught and infinitive and 0 <= infinitive.start - rival.mention.end <= 1)
 
 
 def list_possessed_terms(pronoun: Node, discourse: Discourse) -> set[str]:

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import replace
 
-from keepsong.engine.lyrics.writing.parsing.syntax import CLAUSE_LABELS
+from keepsong.engine.lyrics.writing.parsing.syntax import CLAUSE_LABELS, find_subject
 from keepsong.engine.lyrics.writing.parsing.tree import Node, Sentence, list_leaves
 from keepsong.engine.lyrics.writing.stories.coreference.antecedents import (
     Antecedent,
@@ -69,12 +69,21 @@ def is_referring_mention(mention: Node, discourse: Discourse) -> bool:
     """Return False for "she is my sister", "we named her Ana" and "love you, Ana"."""
     if mention.find_ancestor("Owner") or mention.find_role("Subject", "Conjunct"):
         return True
+    if starts_listed_subject(mention):
+        return True
     is_literal = is_literal_mention(mention, discourse.sentence_leaves)
     is_address = discourse.is_second_person and mention is discourse.sentence_leaves[-1]
     if is_literal or is_address or mention.find_role("Predicate", "Vocative"):
         return False
     is_alone = len(mention.find_root().leaves) == 1
     return not (is_alone or has_recipient_subject(mention, discourse.references))
+
+
+def starts_listed_subject(mention: Node) -> bool:
+    """Return True for "Mike, Dave and I drove", which parses as an address to Mike."""
+    subject = find_subject(mention) if mention.find_role("Vocative") else None
+    is_list = subject is not None and subject.keys[-2:] in (["and", "i"], ["and", "me"])
+    return is_list and {"you", "your"}.isdisjoint(mention.find_root().keys)
 
 
 def resolve_pronoun(pronoun: Node, rival: Antecedent | None, discourse: Discourse) -> Referent:
@@ -132,7 +141,11 @@ def resolve_object(pronoun: Node, rival: Antecedent, discourse: Discourse) -> Re
     )
     if is_near_thing and subject and not is_personal:
         return Referent.OTHER  # "They knit hats for the cat and he hates them"
-    is_other = is_trait or is_recipients_object(pronoun, discourse)
+    # As in "she held her all night and wouldn't let us take her".
+    repeats_object = (
+        rival.mention.label == "OBJECT" and subject and find_subject_head(rival.mention) is subject
+    )
+    is_other = is_trait or repeats_object or is_recipients_object(pronoun, discourse)
     is_agent = not rival.is_animate and discourse.get_next_key(pronoun).endswith("ing")
     is_rival = is_sole_candidate(rival, discourse) and not is_agent
     return Referent.OTHER if is_other or is_rival else Referent.RECIPIENT

@@ -3,8 +3,6 @@
 A positive score favors the recipient, and a negative one the rival.
 """
 
-import re
-
 from keepsong.engine.lyrics.writing.parsing.syntax import (
     CLAUSE_LABELS,
     find_subject,
@@ -17,7 +15,10 @@ from keepsong.engine.lyrics.writing.stories.coreference.discourse import (
     Discourse,
     Referent,
 )
-from keepsong.engine.lyrics.writing.stories.relationships import find_bond
+from keepsong.engine.lyrics.writing.stories.coreference.rival_descriptions import (
+    describes_rival,
+    is_copular,
+)
 from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE, list_terms
 
 WEAK = 1.0
@@ -25,21 +26,6 @@ MODERATE = 1.5
 STRONG = 2.0
 OVERRIDING = 3.5
 DECISIVE = 8.0
-RESEMBLANCE_PATTERN = re.compile(
-    r"\b(has|got) (his|her) (eyes|ears|hair|smile|laugh|nose|chin|dimples|curls|temper|name)$"
-    r"|\b(\w+ like|(takes|named) after|looks up to) (him|her)\b"
-)
-AGE_START = r"^\w+ ('s|is|turns|turned) (only |just |now |nearly |almost )?"
-YOUNG_AGE_PATTERN = re.compile(
-    rf"{AGE_START}(1?\d|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve)\b"
-    r"|\b(born|tiny|premature|teething)\b"
-)
-OLD_AGE_PATTERN = re.compile(rf"{AGE_START}([7-9]|10)\d\b")
-DEATH_PATTERN = re.compile(r"\w+ (died(?! laughing)|passed away|passed$)")
-# Clauses about a third party's opinion: "and she was wrong", "the kindest boy he has taught".
-OPINION_PATTERN = re.compile(
-    r"^\w+ (was (so )?(right|wrong|furious|livid|fuming)|('s|has) (ever )?(met|seen|taught))$"
-)
 
 
 def score_subject(pronoun: Node, rival: Antecedent, discourse: Discourse) -> float:
@@ -66,10 +52,7 @@ def score_position(pronoun: Node, rival: Antecedent, discourse: Discourse) -> fl
     between = discourse.list_leaves_after(rival.mention)
     if rival.mention.find_ancestor("Owner"):
         return OVERRIDING
-    if is_asked_by_recipient(between, discourse) and discourse.get_next_key(pronoun) not in (
-        "can",
-        "could",
-    ):
+    if is_rivals_position(pronoun, rival, discourse):
         return -STRONG
     if discourse.mentions_recipient(between) or any(map(is_main_subject, between)):
         return STRONG
@@ -86,10 +69,20 @@ def score_position(pronoun: Node, rival: Antecedent, discourse: Discourse) -> fl
     return MODERATE * (is_fragment or discourse.mentions_recipient(discourse.leaves))
 
 
-def is_asked_by_recipient(preceding: list[Node], discourse: Discourse) -> bool:
-    """Return whether preceding ends like "he just asked if", with the recipient as "he"."""
-    is_question = [leaf.key for leaf in preceding[-2:]] in (["asked", "if"], ["asks", "if"])
-    return is_question and discourse.mentions_recipient(preceding[-4:])
+def is_rivals_position(pronoun: Node, rival: Antecedent, discourse: Discourse) -> bool:
+    """Return whether the words around pronoun give its clause to rival."""
+    between = discourse.list_leaves_after(rival.mention)
+    link = " " + " ".join(leaf.key for leaf in between[-2:])
+    is_enabled = discourse.get_next_key(pronoun) in ("can", "could")
+    if link.endswith((" asked if", " asks if")):  # "He just asked if he was hungry"
+        return discourse.mentions_recipient(between[-4:]) and not is_enabled
+    if link.endswith((" so", " so that")):  # "He carried Grandad up so he could see"
+        return (
+            is_enabled
+            and not rival.is_subject
+            and bool(list_verb_terms(rival.mention) & PEOPLE["care_verbs"])
+        )
+    return link.endswith(" than") and rival.is_subject  # "Mum loves her more than she loves me"
 
 
 def awaits_recipient(rival: Antecedent, discourse: Discourse) -> bool:
@@ -120,7 +113,7 @@ def score_after_subject(pronoun: Node, rival: Antecedent, between_keys: list[str
     if rival.mention.find_ancestor("Complement", "Content") and rival.mention is rival.noun:
         return 0.0
     includes_recipient = not {"we", "us"}.isdisjoint(between_keys)
-    return -STRONG + MODERATE * includes_recipient
+    return -STRONG + OVERRIDING * includes_recipient
 
 
 def score_other_mentions(pronoun: Node, clause: Node, rival: Antecedent) -> float:
@@ -133,29 +126,18 @@ def score_other_mentions(pronoun: Node, clause: Node, rival: Antecedent) -> floa
             return OVERRIDING if is_own_object else -MODERATE  # "She said I'd like her"
     rival_clause = rival.mention.find_ancestor(*CLAUSE_LABELS) or rival.mention
     continues_action = "us" in clause.keys and not {"we", "us"}.isdisjoint(rival_clause.keys)
-    return -STRONG * (rival.is_subject and continues_action)  # "Mum caught us and she made us weed"
+    # As in "Mum caught us and she made us weed".
+    return -OVERRIDING * (rival.is_subject and continues_action)
 
 
 def score_description(clause: Node, rival: Antecedent, discourse: Discourse) -> float:
     """Score whom the words of clause suit."""
-    text = " ".join(clause.keys)
-    bond = discourse.recipient.bond
-    is_young = (
-        (rival.is_child or rival.is_pet) and bond != "child" and YOUNG_AGE_PATTERN.search(text)
-    )
-    is_old = rival.is_listed_in("bond_grandparent") and OLD_AGE_PATTERN.search(text)
-    stated_bond = find_bond(tuple(clause.keys[-1:])) if clause.keys[-2:-1] == ["my"] else None
-    is_copular = any(verb.label == "BE" for verb in list_enclosing_verbs(clause.leaves[0]))
-    is_other_relative = is_copular and bond and stated_bond not in (None, "friend", bond)
-    if is_young or is_old or is_other_relative or resembles_recipient(clause, rival):
-        return -DECISIVE
-    is_death = DEATH_PATTERN.match(text) and not discourse.recipient.has_died
-    if is_death or OPINION_PATTERN.search(text):
+    if describes_rival(clause, rival, discourse.recipient):
         return -DECISIVE
     if list_terms(clause.keys) & PEOPLE["praise"]:
         return OVERRIDING
     # A state more often describes the person who was just introduced.
-    return -WEAK * ((is_copular or clause.keys[1:2] == ["has"]) and not rival.is_subject)
+    return -WEAK * ((is_copular(clause) or clause.keys[1:2] == ["has"]) and not rival.is_subject)
 
 
 def score_species(pronoun: Node, clause: Node, rival: Antecedent, discourse: Discourse) -> float:
@@ -177,11 +159,6 @@ def score_tense(pronoun: Node, rival: Antecedent, discourse: Discourse) -> float
     if is_present or rival.noun in discourse.sentence_leaves:
         return DECISIVE
     return STRONG if rival.noun in discourse.leaves else -OVERRIDING
-
-
-def resembles_recipient(clause: Node, rival: Antecedent) -> bool:
-    """Return True for "she has her eyes" after a child, who is then the subject."""
-    return rival.is_child and RESEMBLANCE_PATTERN.search(" ".join(clause.keys)) is not None
 
 
 def list_verb_terms(leaf: Node) -> set[str]:

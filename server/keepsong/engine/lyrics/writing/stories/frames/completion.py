@@ -1,8 +1,10 @@
 """The verb forms and the small words that a fragment needs after its frame."""
 
+from itertools import pairwise
+
 from keepsong.engine.lyrics.writing.parsing.morphology import inflect_verb
 from keepsong.engine.lyrics.writing.parsing.segmentation import UNPARSED
-from keepsong.engine.lyrics.writing.parsing.syntax import list_head_verbs, list_items
+from keepsong.engine.lyrics.writing.parsing.syntax import find_subject, list_head_verbs, list_items
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.stories.articles import insert_article
 from keepsong.engine.lyrics.writing.stories.conjugation import conjugate_for_plural, shift_to_past
@@ -28,7 +30,11 @@ def complete_group(group: Group, frame: str, context: FrameContext) -> None:
     adapt_verbs(group.head, frame)
     if frame != "none" and group.leaves[-1].key == "please" and context.kind is StoryKind.WISH:
         group.leaves[-1].is_omitted = group.leaves[-1].label in ("ADVERB", UNPARSED)
-    is_continuing = list_terms(leaf.word for leaf in group.leaves) & CUES["continuing"]
+    conjugate_tail(group)
+    is_continuing = list_terms(leaf.word for leaf in group.leaves) & {
+        *CUES["continuing"],
+        "always will",
+    }
     is_in_past = context.is_memorial and context.kind is not StoryKind.WISH and not is_continuing
     for segment in (group.head, *group.tail):
         repair_segment(segment)
@@ -40,10 +46,24 @@ def complete_group(group: Group, frame: str, context: FrameContext) -> None:
             complete_noun(item, frame, context)
 
 
+def conjugate_tail(group: Group) -> None:
+    """Make the verb of a later segment such as "and says hello" agree with the head's "you"."""
+    subject = find_subject(group.head)
+    for connector, segment in pairwise(group.tail) if subject and subject.text == "you" else ():
+        if connector.key in ("and", "but", "then") and segment.symbol == "Verb.s":
+            conjugate_for_plural(segment)
+
+
 def adapt_verbs(segment: Node, frame: str) -> None:
     match segment.label, frame:
         case "Verb", "you" | "we" | "hoped_action":
             conjugate_for_plural(segment)
+        case "Verb", "none" if (
+            segment.keys[:2] in (["let", "her"], ["let", "him"])
+            and segment.leaves[1].text == "you"
+            and segment.form == "p"
+        ):
+            segment.leaves[0].replacement = "may"
         case "Verb", "warning":
             segment.leaves[0].replacement = "not to"
         case "Content", _:
