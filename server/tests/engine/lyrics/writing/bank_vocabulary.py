@@ -74,6 +74,7 @@ OTHER_TAGS = {
     "nominal",
     "personal",
     "pleasant",
+    "remarked",
     "trait",
     "wish",
 }

@@ -39,7 +39,7 @@ COLLECTIONS = list_collections()
 RHYMED_COLLECTIONS = [
     name
     for name in COLLECTIONS
-    if re.search("people|ideas|topics|gentle/(?!intros|lead_ins|one_line|two_lines)", name)
+    if re.search("people|ideas|topics|echoes|gentle/(?!intros|lead_ins|one_line|two_lines)", name)
 ]
 SLOTS = {
     name: [Filler(text) for text in texts]

@@ -14,7 +14,7 @@ INTRO_COST = 3.2
 ASIDE_COST = 3.6
 TERCET_COST = 2.8
 LATE_RHYME_COST = 6.0  # For a quatrain whose only rhyme is between its last two lines.
-COUPLET_COST = 10.9  # A couplet leaves the story lines before it without a rhyme.
+COUPLET_COST = 7.4  # A couplet leaves the story lines before it without a rhyme.
 UNRHYMED_COST = 11.0
 SPECIFIC_COUPLET_BONUS = 2.4
 # With this few rhymes, the rest of the song may use them all, so unrhymed answers are offered too.
@@ -32,10 +32,8 @@ def list_closings(lines: Lines, phrases: StanzaPhrases, starts_story: bool) -> I
         if "hardship" not in phrases.tags:  # A hardship always gets a gentle answer.
             yield close_without_lines(lines)
     # Each story has at most one of these, so that their few phrases are not repeated.
-    if starts_story and len(lines) == 1:
-        yield from list_three_line_closings(phrases)
-    elif starts_story and len(lines) % 2 and (tercets := phrases.list_tercets()):
-        yield Closing(LATE_RHYME_COST + TERCET_COST, tercets)
+    if starts_story and len(lines) % 2:
+        yield from list_three_line_closings(phrases, LATE_RHYME_COST if len(lines) > 1 else 0)
     if starts_story:
         yield from list_introduced_closings(lines, phrases)
 
@@ -84,14 +82,14 @@ def close_with_two_lines(lines: Lines, phrases: StanzaPhrases) -> Closing:
     return Closing(min(costs), alternatives, lead_ins)
 
 
-def list_three_line_closings(phrases: StanzaPhrases) -> Iterator[Closing]:
+def list_three_line_closings(phrases: StanzaPhrases, cost: float) -> Iterator[Closing]:
     """The lines of these closings rhyme with each other, so the story line needs no rhyme."""
     if topic_tercets := phrases.list_topic_tercets():
-        yield Closing(TOPIC_TERCET_COST + FIT_WEIGHT * topic_tercets[0].cost, topic_tercets)
-    if tercets := phrases.list_tercets():
-        yield Closing(TERCET_COST, tercets)
-    if not topic_tercets and (lead_ins := phrases.list_lead_ins_after_aside()):
-        yield Closing(ASIDE_COST + min(map(get_lead_in_cost, lead_ins)), lead_ins=lead_ins)
+        yield Closing(cost + TOPIC_TERCET_COST + FIT_WEIGHT * topic_tercets[0].cost, topic_tercets)
+    elif lead_ins := phrases.list_lead_ins_after_aside():
+        yield Closing(cost + ASIDE_COST + min(map(get_lead_in_cost, lead_ins)), lead_ins=lead_ins)
+    elif tercets := phrases.list_tercets():
+        yield Closing(cost + TERCET_COST, tercets)
 
 
 def list_introduced_closings(lines: Lines, phrases: StanzaPhrases) -> Iterator[Closing]:

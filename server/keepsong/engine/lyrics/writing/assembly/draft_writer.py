@@ -22,6 +22,7 @@ from keepsong.engine.lyrics.writing.assembly.stanzas import Stanza
 
 MIN_VERSE_COUNT = 2
 MAX_ADDED_COUPLET_COUNT = 4
+MAX_ANSWERED_BRIDGE_LINES = MAX_BRIDGE_LINES + 2  # With a couplet about a long wish.
 VERSE_LINE_COST = 0.6  # For each line that a verse has before a couplet is added.
 CONTINUATION_COST = 1.2  # A couplet after an answer adds less than one that leads into a story.
 DELAYED_STORY_COST = 1.5  # For a song that does not open with the user's words.
@@ -90,7 +91,7 @@ class DraftWriter:
     def _answer_remaining_topics(self, length: SongLength) -> None:
         """Lengthen the sections that have only general answers, while the song has room."""
         verses = zip(self._draft.verses, self._verse_plans, repeat(MAX_VERSE_LINES))
-        bridge = (self._draft.bridge, self._bridge_plan, MAX_BRIDGE_LINES)
+        bridge = (self._draft.bridge, self._bridge_plan, MAX_ANSWERED_BRIDGE_LINES)
         for section, stanzas, max_line_count in (bridge, *verses):
             if self._draft.has_room_for_couplet(length):
                 self._add_topic_couplet(section, stanzas, max_line_count)

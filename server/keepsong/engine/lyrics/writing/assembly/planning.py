@@ -20,6 +20,7 @@ OMITTED_STORY_COST = 5000.0
 THIRD_VERSE_COST = 2.0
 SHARED_VERSE_COST = 12.0  # For a story that starts in the middle of a verse.
 SPLIT_STORY_COST = 1.0  # For a story that continues in the next verse.
+SPLIT_BRIDGE_COST = 6.0  # For a story that starts in a verse and ends in the bridge.
 EMPTY_BRIDGE_COST = 5.0
 # For a section that a separate couplet has to fill.
 SHORT_VERSE_COST = 2.8
@@ -96,7 +97,8 @@ def add_story(
     plans_by_index: list[Plans] = [plans, *({} for _ in options.story)]
     for index, stanzas in enumerate(options.stanzas):
         sources = plans_by_index[index]
-        omit_statement(sources, plans_by_index[index + 1], get_omission_cost(options.story, index))
+        end = find_reference_end(options.story, index)
+        omit_statements(sources, plans_by_index[end], get_omission_cost(options.story, index, end))
         for stanza, stanza_cost in price_stanzas(stanzas, syllable_cost):
             shape = StanzaShape(stanza.line_count, stanza.closing.has_rhyme, index == 0, limits)
             targets = plans_by_index[index + len(stanza.statements)]
@@ -104,7 +106,7 @@ def add_story(
     return plans_by_index[-1]
 
 
-def omit_statement(sources: Plans, targets: Plans, omission_cost: float) -> None:
+def omit_statements(sources: Plans, targets: Plans, omission_cost: float) -> None:
     for position, plan in sources.items():
         cost = plan.cost + omission_cost
         if position not in targets or cost < targets[position].cost:
@@ -148,15 +150,21 @@ def list_moves(position: Position, shape: StanzaShape) -> Mapping[Position, floa
             cost + position.section_end_cost
         )
     if limits.allows_bridge and not is_in_bridge and added_count <= MAX_BRIDGE_LINES:
-        moves[Position(BRIDGE_INDEX, added_count, has_rhyme)] = position.section_end_cost
+        cost = (not starts_story) * SPLIT_BRIDGE_COST + position.section_end_cost
+        moves[Position(BRIDGE_INDEX, added_count, has_rhyme)] = cost
     return moves
 
 
-def get_omission_cost(story: Story, index: int) -> float:
-    """Return the cost of not singing a statement. Each story keeps its most detailed one."""
-    statement = story[index]
-    if statement is max(story, key=lambda item: (not item.needs_previous, len(item.details))):
+def find_reference_end(story: Story, start: int) -> int:
+    """Return the index after the statement at start and those that refer back to it."""
+    indexes = (index for index in range(start + 1, len(story)) if not story[index].needs_previous)
+    return next(indexes, len(story))
+
+
+def get_omission_cost(story: Story, start: int, end: int) -> float:
+    """Return the cost of not singing the statements of a range. The most detailed one stays."""
+    essential = max(story, key=lambda item: (not item.needs_previous, len(item.details)))
+    if any(statement is essential for statement in story[start:end]):
         return OMITTED_STORY_COST
-    dependents = [item for item in story[index + 1 : index + 2] if item.needs_previous]
-    detail_count = sum(len(item.details) for item in (statement, *dependents))
-    return OMISSION_COST + detail_count * OMITTED_DETAIL_COST + (index == 0) * OMITTED_OPENING_COST
+    costs = (OMISSION_COST + len(item.details) * OMITTED_DETAIL_COST for item in story[start:end])
+    return sum(costs) + (start == 0) * OMITTED_OPENING_COST

@@ -11,10 +11,8 @@ from keepsong.engine.lyrics.writing.assembly.stanza_tags import list_stanza_tags
 from keepsong.engine.lyrics.writing.assembly.topic_phrases import list_topic_phrases
 from keepsong.engine.lyrics.writing.bank.phrases import LINE_SEPARATOR
 from keepsong.engine.lyrics.writing.stories.model import Statement, StoryKind
-from keepsong.engine.lyrics.writing.stories.motifs.model import MotifKind
 
 COMPOUND_PATTERN = re.compile(r",| (and|but) ")
-NAMED_KINDS = (MotifKind.PLACE, MotifKind.TITLE)
 JOINED_COUPLET_COST = 1.0  # A lead-in and an ending were not written for each other.
 MAX_LEAD_IN_COUNT = 6
 PLAIN_LEAD_IN_COST = 1.0  # Without a pattern, the two halves of the sentence fit loosely.
@@ -86,18 +84,11 @@ class StanzaPhrases:
         return [item for item in (*self._list_general_lead_ins(line), *topical) if item.endings]
 
     def _list_general_lead_ins(self, line: str) -> list[LeadIn]:
-        # A lead-in does not repeat a name from the line just before it.
-        motifs = tuple(
-            motif
-            for statement in self._statements
-            for motif in statement.motifs
-            if motif.kind in NAMED_KINDS and motif.text not in line and statement.kind is self._kind
-        )
         return [
             LeadIn(candidate, self._list_endings(candidate.theme, line))
             if candidate.theme
             else LeadIn(candidate.add_cost(PLAIN_LEAD_IN_COST), self._list_main_clauses(line))
-            for candidate in self._catalog.list_candidates("answers/lead_ins", self.tags, motifs)
+            for candidate in self._catalog.list_candidates("answers/lead_ins", self.tags)
         ]
 
     def _list_main_clauses(self, line: str) -> list[Candidate]:
@@ -118,7 +109,7 @@ class StanzaPhrases:
         """Return the rhymes for line that end pattern. Any answer can follow a remark."""
         if pattern:
             return self._catalog.list_rhymes(f"endings/{pattern}", self.tags, line)
-        return self.list_answers(line)
+        return self._catalog.list_rhymes(self._answer_collection, self.tags | {"remarked"}, line)
 
     def _list_topic_lead_ins(self) -> list[Candidate]:
         return self._list_topic_phrases(line_count=1)[:MAX_LEAD_IN_COUNT]

@@ -15,10 +15,13 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE, PERSON_NOU
 
 # The lines of these situations assume that the statement's main clause is about the topic.
 MAIN_TOPIC_SITUATIONS = frozenset({"memory", "trait", "wish"})
+ECHO_COLLECTION = "answers/echoes"
+ECHO_COST = 0.4
+MAX_ECHO_COST = 0.0  # A motif that fits its line has a negative cost.
 TOPIC_BONUS = 3.4
 PARENT_TOPIC_COST = 1.2
 SIDE_TOPIC_COST = 0.9
-MENTION_COST = 1.4
+MENTION_COST = 2.1
 EARLIER_STATEMENT_COST = 0.7
 DEED_PATTERN = re.compile(r"^(\w+ )?you (?!and\b)|\b(when|how|time) you (?!and\b|were\b)")
 JOURNEY_PATTERN = re.compile(r"\b(see|visit|to|holiday|vacation|trip|travel)\b")
@@ -41,6 +44,7 @@ def list_topic_phrases(
         for statement in statements
         if statement.kind is last.kind
         for candidate in list_statement_phrases(statement, lasting_tags, catalog)
+        if statement is last or len(candidate.lines) < 3  # A tercet continues its statement.
     ]
     by_falling_cost = sorted(candidates, key=lambda candidate: -candidate.cost)
     return list({candidate.lines: candidate for candidate in by_falling_cost}.values())
@@ -48,17 +52,29 @@ def list_topic_phrases(
 
 def list_statement_phrases(
     statement: Statement, lasting_tags: Tags, catalog: PhraseCatalog
-) -> Iterator[Candidate]:
+) -> list[Candidate]:
+    """Without a phrase on a main topic of statement, add those that repeat one of its motifs."""
     tags = list_subject_tags(statement) | lasting_tags
     situation = choose_situation(statement.kind, tags | catalog.context.tags)
-    for query in list_queries(statement, situation):
-        parents = list_parents(query.topics)
-        for topic in sorted(query.topics):
-            cost = query.cost + (topic in parents) * PARENT_TOPIC_COST - TOPIC_BONUS
-            facts = frozenset({f"<{topic}>"})
-            query_tags = tags - SITUATIONS | {query.situation, topic}
-            for candidate in catalog.list_candidates(TOPIC_COLLECTION, query_tags):
-                yield candidate._replace(cost=candidate.cost + cost, facts=facts)
+    candidates = [
+        candidate
+        for query in list_queries(statement, situation)
+        for candidate in run_query(query, tags - SITUATIONS, catalog)
+    ]
+    if situation and statement.motifs and all(item.cost > -TOPIC_BONUS for item in candidates):
+        echo_tags = tags - SITUATIONS | {situation}
+        echoes = catalog.list_candidates(ECHO_COLLECTION, echo_tags, statement.motifs)
+        candidates += [echo.add_cost(ECHO_COST) for echo in echoes if echo.cost < MAX_ECHO_COST]
+    return candidates
+
+
+def run_query(query: TopicQuery, tags: Tags, catalog: PhraseCatalog) -> Iterator[Candidate]:
+    parents = list_parents(query.topics)
+    for topic in sorted(query.topics):
+        cost = query.cost + (topic in parents) * PARENT_TOPIC_COST - TOPIC_BONUS
+        facts = frozenset({f"<{topic}>"})
+        for candidate in catalog.list_candidates(TOPIC_COLLECTION, tags | {query.situation, topic}):
+            yield candidate._replace(cost=candidate.cost + cost, facts=facts)
 
 
 def list_subject_tags(statement: Statement) -> Tags:
@@ -73,7 +89,7 @@ def list_subject_tags(statement: Statement) -> Tags:
 
 def choose_situation(kind: StoryKind, tags: Tags) -> str | None:
     """Return the one of SITUATIONS whose lines suit tags, or None if no topical line does."""
-    if not tags.isdisjoint({"apology", "gentle", "infant"}):
+    if not tags.isdisjoint({"apology", "gentle"}):
         return None
     if kind is StoryKind.WISH:
         return choose_wish_situation(tags)
@@ -101,9 +117,13 @@ def list_queries(statement: Statement, situation: str | None) -> Iterator[TopicQ
         yield TopicQuery(situation, main_topics - {"hardship"}, 0)
         if situation not in MAIN_TOPIC_SITUATIONS:
             yield TopicQuery(situation, side_topics, SIDE_TOPIC_COST)
+    if situation == "meeting" and "shared" in statement.tones:
+        yield TopicQuery("memory", main_topics, SIDE_TOPIC_COST)
     if situation in ("memory", "trait", "meeting", "pet_story", "mention"):
         yield TopicQuery("mention", main_topics, MENTION_COST)
         yield TopicQuery("mention", side_topics, MENTION_COST + SIDE_TOPIC_COST)
+    if situation in MAIN_TOPIC_SITUATIONS:
+        yield TopicQuery(f"any_{situation}", statement.side_topics, MENTION_COST + SIDE_TOPIC_COST)
 
 
 def is_wished_journey(statement: Statement) -> bool:

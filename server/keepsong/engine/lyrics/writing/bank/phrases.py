@@ -31,7 +31,7 @@ PATTERN_SEPARATOR = ": "
 OPTIONAL_PATTERN = re.compile(r"\((.+?)\)")
 TENSE_PATTERN = re.compile(r"\{(.+?)\|(.+?)\}")
 SLOT_PATTERN = re.compile(r"<(\w+)>")
-KIND_TAGS = frozenset({"memory", "trait", "wish", "mention", "idea", "subject", "images", "ending"})
+KIND_TAGS = frozenset({"memory", "trait", "wish", "idea", "subject", "images", "ending"})
 # Tags of circumstances whose few lines must win over the many general ones.
 RARE_TAGS = frozenset(
     """absent apology baby_loss bereaved caregiving distressed estranged heartbroken helped

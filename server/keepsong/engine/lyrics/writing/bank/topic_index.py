@@ -16,6 +16,7 @@ SITUATIONS = frozenset(
         "farewell",  # A wish in a memorial.
         "pet_story",  # A memory or a trait of a pet.
         "mention",  # Any memory or trait that names the topic, even in passing or as a dislike.
+        *("any_memory", "any_trait", "any_wish"),  # As "mention", for one kind of story.
     }
 )
 
