@@ -32,6 +32,7 @@ EXTRA_SYLLABLE_COST = 0.1  # For each one beyond MAX_THING_SYLLABLES.
 MAX_PAIR_SYLLABLES = 11
 SAME_STORY_COST = 0.8  # For a pair that recalls only one story.
 LONE_WORD_COST = 1.0  # "I think of cod" has lost its story, and is better as a keyword.
+WISH_COST = 1.2  # The first chorus comes before the wish, so it prefers a memory or a trait.
 MAX_FILLER_COUNT = 3
 # Few phrases have a slot for these kinds, and must win over the many that have two motifs.
 KIND_BONUSES = {MotifKind.SAYING: 4.0, MotifKind.NICKNAME: 4.5, MotifKind.PROFESSION: 2.5}
@@ -73,10 +74,8 @@ def build_motif_slots(motifs: Sequence[Motif]) -> dict[str, list[Filler]]:
 
 
 def build_wish_slots(motifs: Sequence[Motif]) -> dict[str, list[Filler]]:
-    return {
-        "wished": list_single_details(motifs),
-        "destination": list_fillers(motifs, MotifKind.PLACE),
-    }
+    wished = [item._replace(cost=item.cost + WISH_COST) for item in list_single_details(motifs)]
+    return {"wished": wished, "destination": list_fillers(motifs, MotifKind.PLACE)}
 
 
 def names_episode(motif: Motif) -> bool:
@@ -86,8 +85,8 @@ def names_episode(motif: Motif) -> bool:
 
 
 def names_trait(motif: Motif) -> bool:
-    """Return False for "the windshield" and "Leeds", which are only where a trait shows."""
-    is_incidental = motif.kind in NAME_KINDS or motif.text.startswith("the ")
+    """Return False for "my windshield" and "Leeds", which are only where a trait shows."""
+    is_incidental = motif.kind in NAME_KINDS or motif.text.startswith(("the ", "my "))
     return motif.is_trait and (motif.kind is MotifKind.HABIT or not is_incidental)
 
 

@@ -10,9 +10,9 @@ from keepsong.engine.lyrics.writing.stories.motifs.vocabulary import has_lemma
 from keepsong.engine.lyrics.writing.stories.repairs import is_superlative
 
 OPENING_DETERMINER_PATTERN = re.compile(r"^((an?|and|the|your|our|my) )+")
-KEPT_DETERMINER_PATTERN = re.compile(r"y?our|[A-Z]\w+'s")
+KEPT_DETERMINER_PATTERN = re.compile(r"my|y?our|[A-Z]\w+'s")
 DEFINITE_DETERMINER_PATTERN = re.compile(
-    r"an?|the|th(at|is|ose|ese)|my|his|her|their|one|another|.*'s?"
+    r"an?|the|th(at|is|ose|ese)|his|her|their|one|another|.*'s?"
 )
 EXCLUDING_DETERMINERS = frozenset("any each every fewer less no what whatever which zero".split())
 SERVED_KINDS = frozenset({MotifKind.FOOD, MotifKind.DRINK})

@@ -95,6 +95,8 @@ def list_lasting_leaves(nominal: Node) -> list[Node]:
 
 def remove_joined_phrase(modifiers: Sequence[Node]) -> Sequence[Node]:
     """Drop a noun that the parser has mistaken for a modifier, as in "makes the kids pancakes"."""
+    if modifiers and " " in find_entry([leaf.key for leaf in modifiers]):  # "Science fair volcano".
+        return modifiers
     for index, leaf in reversed(list(enumerate(modifiers))):
         is_plural = leaf.symbol == "NOUN.p" and leaf.text.islower()
         is_person = leaf.key in PERSON_NOUNS and leaf.key != "dad"  # As in "dad jokes".

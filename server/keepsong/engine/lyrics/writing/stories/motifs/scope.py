@@ -13,6 +13,7 @@ from keepsong.engine.lyrics.writing.stories.tones import is_affirmative
 
 RELATIVE_LABELS = ("Relative", "GapClause")
 SCOPE_LABELS = ("Subordinate", "Item", *RELATIVE_LABELS)
+CONJUNCT_LABELS = ("Verb", "Adjective", "Predicate")
 PHRASE_NEGATORS = frozenset({"no", "without", "less", "fewer"})
 BACK_REFERENCES = frozenset({"it", "them", "there", "they"})
 
@@ -61,8 +62,8 @@ def is_scope(node: Node) -> bool:
 def is_conjunct(node: Node) -> bool:
     """Return False after "or", which continues a negation: "can't ski or surf"."""
     siblings = node.parent.children if node.parent else ()
-    is_coordinated = [sibling.label for sibling in siblings[::2]] == ["Verb", "Verb"]
-    return is_coordinated and node.label == "Verb" and "or" not in siblings[1].keys
+    is_coordinated = [sibling.label for sibling in siblings[::2]] == [node.label] * 2
+    return is_coordinated and node.label in CONJUNCT_LABELS and "or" not in siblings[1].keys
 
 
 def list_spoiled_leaves(scope: Node, leaves: Sequence[Node]) -> Sequence[Node]:
