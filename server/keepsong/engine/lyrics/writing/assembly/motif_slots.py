@@ -80,8 +80,9 @@ def build_wish_slots(motifs: Sequence[Motif]) -> dict[str, list[Filler]]:
 
 def names_episode(motif: Motif) -> bool:
     """Return False for "peas" and "glitter", which name no single occasion."""
-    is_event = motif.kind in (*NAME_KINDS, MotifKind.SCENE, *ACTION_KINDS)
-    return not motif.is_trait and (is_event or has_determiner(motif.text))
+    is_event = motif.kind in (*NAME_KINDS, MotifKind.SCENE, MotifKind.ACTIVITY, MotifKind.MOMENT)
+    is_definite = has_determiner(motif.text) and motif.kind is not MotifKind.HABIT
+    return not motif.is_trait and (is_event or is_definite)
 
 
 def names_trait(motif: Motif) -> bool:

@@ -48,7 +48,8 @@ def describe_noun(head: Node) -> Motif | None:
     if kind is None or not words or phrase.find_ancestor("Owner") or is_figurative(phrase):
         return None
     is_counted = head.form != "p" and not is_uncounted(words)
-    is_named = words[0].istitle() and kind is MotifKind.SPOT  # As in "Brighton pier".
+    # "Brighton pier" needs no article, but "the Kmart lot" does.
+    is_named = words[0].istitle() and NOUN_KINDS.get(find_entry(words)) is MotifKind.SPOT
     needs_article = is_counted and kind not in UNCOUNTED_KINDS and not is_named
     determiner = choose_determiner(phrase, nominal, needs_article)
     if is_recipients_own(phrase, kind) and determiner is not None:
@@ -87,7 +88,7 @@ def list_lasting_leaves(nominal: Node) -> list[Node]:
         leaf
         for leaf in remove_joined_phrase(modifiers)
         if leaf.text
-        and leaf.label != "NUMBER"
+        and not (leaf.label == "NUMBER" or leaf.key[:1].isdigit())
         and not is_superlative(leaf.key)
         and leaf.key not in MOTIF_WORDS["dropped_modifiers"]
     ] + entry

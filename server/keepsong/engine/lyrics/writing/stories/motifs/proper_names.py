@@ -25,7 +25,9 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import PERSON_NOUNS, list
 
 MIN_NAME_LENGTH = 4
 NAMED_THING_LISTS = ("other", "schools", "sports", "brands", "entertainment")
-NAMED_THINGS = frozenset[str]().union(*(PROPER_NOUNS[name] for name in NAMED_THING_LISTS))
+NAMED_THINGS = MOTIF_WORDS["ambiguous_names"].union(
+    *(PROPER_NOUNS[name] for name in NAMED_THING_LISTS)
+)
 YEAR_PATTERN = re.compile(r" (\d{4}|\d+[ap]m)$")  # As in "Vegas 2019" and "Taco Bell 2am".
 LOCATING_PATTERN = re.compile(r"\b(at|in|(drove|flew|go|going|retire|trip|went) to)$")
 PLACE_NAME_PATTERN = re.compile(

@@ -22,7 +22,7 @@ from keepsong.engine.lyrics.writing.stories.motifs.vocabulary import (
 
 MAX_SETTING_LENGTH = 3
 SETTING_SALIENCE = 0.6
-MODIFIER_PROMINENCE = -0.4
+MODIFIER_PROMINENCE = -0.3
 PURSUIT_KINDS = frozenset({MotifKind.PASTIME, MotifKind.STUDY})
 SCENE_PREPOSITIONS = frozenset({"in", "on", "at", "by", "under", "over", "along"})
 SETTING_DETERMINERS = frozenset({"the", "a", "my", "your", "our"})
@@ -31,30 +31,40 @@ SETTING_DETERMINERS = frozenset({"the", "a", "my", "your", "our"})
 def list_things(leaves: Sequence[Node]) -> Iterator[tuple[Node, Motif]]:
     """Yield each thing and each scene of leaves, with its head."""
     for index, leaf in enumerate(leaves):
-        is_head = leaf.label in NOUN_LABELS and leaf.text and not leaf.find_role("Modifier")
-        if is_head and (motif := describe_thing(leaves[index:])):
+        if motif := describe_leaf(leaves, index):
             yield leaf, motif
             if scene := find_scene(motif, leaves[index + 1 :]):
                 yield leaf, scene
-        elif not is_head and (motif := describe_misread_noun(leaves, index)):
-            yield leaf, motif
 
 
-def describe_misread_noun(leaves: Sequence[Node], index: int) -> Motif | None:
-    """Return a listed noun that needs no article, if it ends at index and the parser has missed it.
-
-    It is either the whole statement, as "voice notes" is, or a pursuit, as in "welding cert".
-    """
-    text = " ".join(leaf.key for leaf in leaves[: index + 1])
-    entry = find_entry(text.split()[-MAX_WORD_COUNT:]) if text.strip() else ""
-    kind = NOUN_KINDS.get(entry)
-    if kind is None or not leaves[index].text:
+def describe_leaf(leaves: Sequence[Node], index: int) -> Motif | None:
+    leaf = leaves[index]
+    if not leaf.text:
         return None
-    if index == len(leaves) - 1 and entry.count(" ") == text.count(" "):
-        is_plural_compound = " " in text and text.endswith("s")
-        return create_motif(text, kind) if kind in UNCOUNTED_KINDS or is_plural_compound else None
-    is_pursuit = kind in PURSUIT_KINDS and leaves[index].find_role("Modifier")
-    return create_motif(entry, kind, MODIFIER_PROMINENCE) if is_pursuit else None
+    if leaf.find_role("Modifier"):
+        return describe_modifier(leaves[: index + 1])
+    motif = describe_thing(leaves[index:]) if leaf.label in NOUN_LABELS else None
+    return motif or (describe_misread_compound(leaves) if leaf is leaves[-1] else None)
+
+
+def describe_modifier(leaves: Sequence[Node]) -> Motif | None:
+    """Return the modifier that ends leaves, if it can stand alone, as in "welding cert"."""
+    leaf = leaves[-1]
+    if leaf.word in PROPER_NOUNS["places"] or leaf.word in PROPER_NOUNS["brands"]:
+        return create_motif(leaf.word, MotifKind.NAME, MODIFIER_PROMINENCE)
+    entry = find_entry([item.key for item in leaves[-MAX_WORD_COUNT:]])
+    is_pursuit = NOUN_KINDS.get(entry) in PURSUIT_KINDS
+    return create_motif(entry, NOUN_KINDS[entry], MODIFIER_PROMINENCE) if is_pursuit else None
+
+
+def describe_misread_compound(leaves: Sequence[Node]) -> Motif | None:
+    """Return a listed compound that is all of leaves: "nursing school" parses as an action."""
+    words = " ".join(leaf.key for leaf in leaves).split()
+    entry = find_entry(words) if 1 < len(words) <= MAX_WORD_COUNT else ""
+    if not entry or len(entry.split()) < len(words):
+        return None
+    needs_article = NOUN_KINDS[entry] not in UNCOUNTED_KINDS and not words[-1].endswith("s")
+    return create_motif(" ".join(["the", *words] if needs_article else words), NOUN_KINDS[entry])
 
 
 def describe_thing(leaves: Sequence[Node]) -> Motif | None:
@@ -66,7 +76,8 @@ def describe_thing(leaves: Sequence[Node]) -> Motif | None:
         motif = describe_noun(head)
         return motif and (find_shaped_thing(motif, leaves) or motif)
     names = [node for node in head.list_ancestors() if node.label == "Name"]
-    return describe_name(names[-1]) if names and names[-1].end == head.end else None
+    is_last_word = bool(names) and not names[0].find_child("Name")
+    return describe_name(names[-1]) if is_last_word else None
 
 
 def starts_compound(leaves: Sequence[Node]) -> bool:
