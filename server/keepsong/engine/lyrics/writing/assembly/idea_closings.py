@@ -1,6 +1,7 @@
 """The closings of a free idea's stanzas, which prefer lines about its subject to a bare rhyme."""
 
 from collections.abc import Iterator, Sequence
+from dataclasses import replace
 
 from keepsong.engine.lyrics.writing.assembly.catalog import PhraseCatalog
 from keepsong.engine.lyrics.writing.assembly.closing_options import (
@@ -14,7 +15,9 @@ from keepsong.engine.lyrics.writing.assembly.stanza_phrases import StanzaPhrases
 from keepsong.engine.lyrics.writing.bank.phrases import Lines
 from keepsong.engine.lyrics.writing.stories.model import Statement, StoryKind
 
-INTERLEAVED_COST = -2.0
+INTERLEAVED_COST = -5.0
+INTERLEAVED_CLAUSE_COST = 3.0  # For each story line that is a sentence and not an image.
+ONE_LINE_COST = 3.0  # A single line has room for little but its rhyme.
 TERCET_COST = -3.0
 LATE_TERCET_COST = 8.0  # The story lines before the last one get no rhyme.
 
@@ -32,7 +35,8 @@ def list_idea_closings(
 ) -> Iterator[Closing]:
     phrases = StanzaPhrases(statements, catalog)
     if len(lines) % 2:
-        yield close_with_one_line(lines, phrases)
+        answer = close_with_one_line(lines, phrases)
+        yield replace(answer, cost=answer.cost + ONE_LINE_COST)
         tercets = catalog.list_candidates(f"ideas/{statements[-1].kind}_tercets", phrases.tags)
         # Each story has at most one tercet, so that none is repeated.
         if starts_story and tercets:
@@ -42,11 +46,12 @@ def list_idea_closings(
     if "hardship" not in phrases.tags:
         yield close_without_lines(lines)
     pairs = catalog.list_candidates("ideas/pairs", phrases.tags)
-    if pairs and are_separate_images(lines, statements):
-        yield InterleavedClosing(INTERLEAVED_COST, pairs)
+    if len(pairs) > 1 and are_separate_images(lines, statements):
+        clause_count = sum(not statement.is_fragment for statement in statements)
+        yield InterleavedClosing(INTERLEAVED_COST + clause_count * INTERLEAVED_CLAUSE_COST, pairs)
 
 
 def are_separate_images(lines: Lines, statements: Sequence[Statement]) -> bool:
     last = statements[-1]
-    is_separate = last.kind is StoryKind.IMAGES and not last.needs_previous
-    return is_separate and len(lines) == len(statements) == 2
+    is_dependent = last.needs_previous or last.words[0].text == "and"
+    return last.kind is StoryKind.IMAGES and not is_dependent and len(lines) == len(statements) == 2

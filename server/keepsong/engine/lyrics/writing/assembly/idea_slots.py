@@ -5,7 +5,7 @@ import re
 from keepsong.engine.lyrics.writing.assembly.candidates import Filler, Slots
 from keepsong.engine.lyrics.writing.prosody import MIN_LINE_SYLLABLES, count_syllables
 from keepsong.engine.lyrics.writing.stories.hook import Hook, find_hook
-from keepsong.engine.lyrics.writing.stories.idea_statements import MAX_HOOK_SYLLABLES
+from keepsong.engine.lyrics.writing.stories.idea_statements import LONGEST_LEAD, MAX_HOOK_SYLLABLES
 from keepsong.engine.lyrics.writing.stories.model import Story
 from keepsong.engine.lyrics.writing.stories.purposes import Purpose
 from keepsong.engine.request import SongRequest
@@ -19,15 +19,18 @@ OPENING_PATTERN = re.compile(r"^.{,100}[^,.!?\n]{,50}", re.DOTALL)
 def build_idea_slots(request: SongRequest, purpose: Purpose, name: str, ending: Story) -> Slots:
     """Return the fillers of the idea's slots.
 
-    <message> and <hook> are whole lines. <subject> is a noun phrase inside a line. A song with a
-    name has <refrain> instead of the last two, because only its choruses have room for the name.
+    <message>, <hook> and <refrain> are whole lines, and <subject> is a noun phrase inside a line.
+    <refrain> is the hook in the choruses that also have room for a name.
     """
     if purpose.address:
         return {"message": list_messages(ending)}
     hook = find_hook(truncate_stories(request), purpose)
     lines = [Filler(write_hook_line(hook, purpose))]
-    if name:
-        return {"refrain": lines}
+    if name.lower() not in hook.text.lower():
+        # A theme's chorus can follow a dedication, unless it is a joke about the hook.
+        is_dedicated = purpose.theme and purpose.stance not in ("humorous", "narrative")
+        dedication = Filler(f"this one's for you, {name}")
+        return {"refrain": lines, "hook": [dedication] if is_dedicated else []}
     return {"hook": lines, "subject": [Filler(hook.text, -SUBJECT_BONUS)] if hook.is_noun else []}
 
 
@@ -49,7 +52,9 @@ def truncate_stories(request: SongRequest) -> SongRequest:
 
 def write_hook_line(hook: Hook, purpose: Purpose) -> str:
     """Lengthen a hook that is too short for a line: "give me Sunday rain"."""
-    leads = (purpose.lead, "there's something about") if hook.is_noun else ("oh,",)
-    lines = (hook.text, *(f"{lead} {hook.text}" for lead in leads))
-    fitting_lines = (line for line in lines if count_syllables(line) >= MIN_LINE_SYLLABLES)
-    return next(fitting_lines, f"I keep on saying, {hook.text}")
+    if hook.is_noun:
+        leads = ["", purpose.lead, f"oh, {purpose.lead}", LONGEST_LEAD]
+    else:
+        leads = ["", LONGEST_LEAD] if hook.is_gerund else ["", "oh,", "I keep on thinking,"]
+    lines = (f"{lead} {hook.text}".strip() for lead in leads)
+    return next(line for line in lines if count_syllables(line) >= MIN_LINE_SYLLABLES)

@@ -38,6 +38,7 @@ RARE_TAGS = frozenset(
     idea_reminiscence ill memory_loss recovering setback support terminal troubled""".split()
 )
 RARE_TAG_WEIGHT = 4
+THEME_TAG_WEIGHT = 7  # A free idea takes its purpose's lines only when its theme has run out.
 EXCLUSIONS = load_table(DATA_DIRECTORY / "exclusions.toml")
 
 Lines = tuple[str, ...]
@@ -65,14 +66,16 @@ class PhraseGroup:
     def specificity(self) -> int:
         """How closely the conditions tie the group to some requests or stories only."""
         return sum(
-            RARE_TAG_WEIGHT if all(map(is_rare_tag, present_tags)) else 1
+            min(map(get_tag_weight, present_tags))
             for present_tags, absent_tags in self.conditions
             if not (absent_tags or present_tags <= KIND_TAGS)
         )
 
 
-def is_rare_tag(tag: str) -> bool:
-    return tag in RARE_TAGS or tag.startswith(THEME_TAG_PREFIX)
+def get_tag_weight(tag: str) -> int:
+    if tag.startswith(THEME_TAG_PREFIX):
+        return THEME_TAG_WEIGHT
+    return RARE_TAG_WEIGHT if tag in RARE_TAGS else 1
 
 
 @cache

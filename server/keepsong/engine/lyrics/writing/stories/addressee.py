@@ -10,6 +10,7 @@ from keepsong.engine.lyrics.writing.parsing.vocabulary import (
     GIVEN_NAMES,
     PROPER_SPELLINGS,
 )
+from keepsong.engine.lyrics.writing.stories.asides import remove_asides
 from keepsong.engine.lyrics.writing.stories.coreference.discourse import PRONOUN_GENDERS
 from keepsong.engine.lyrics.writing.stories.instructions import remove_instructions
 from keepsong.engine.lyrics.writing.stories.mention_patterns import BOTH_PARENTS
@@ -33,7 +34,7 @@ INTRODUCTION_PATTERN = re.compile(
 def describe_addressee(request: SongRequest) -> Recipient:
     """Return the recipient, with a missing name or relationship taken from the subject."""
     recipient = describe_recipient(request)
-    subject = remove_instructions("".join(request.stories[:1]), StoryKind.SUBJECT)
+    subject = remove_instructions(remove_asides("".join(request.stories[:1])), StoryKind.SUBJECT)
     subject = re.sub(f"(?i)(?<=my ){BOTH_PARENTS}", "parents", CHILD_PATTERN.sub("child", subject))
     sentences = split_sentences(subject, recipient.name_words)
     words = [word for words in sentences for word in (*words, ",")]

@@ -11,13 +11,16 @@ from keepsong.engine.lyrics.writing.stories.articles import insert_article
 from keepsong.engine.lyrics.writing.stories.frames.completion import INDEFINITE_FRAMES
 from keepsong.engine.lyrics.writing.stories.frames.context import NOUN_LABELS
 from keepsong.engine.lyrics.writing.stories.frames.idea_frames import choose_title_frame
-from keepsong.engine.lyrics.writing.stories.idea_statements import MAX_HOOK_SYLLABLES
+from keepsong.engine.lyrics.writing.stories.idea_statements import (
+    MAX_HOOK_SYLLABLES,
+    is_compound_noun,
+)
 from keepsong.engine.lyrics.writing.stories.model import IDEA_KINDS, StoryKind
-from keepsong.engine.lyrics.writing.stories.purposes import Purpose
+from keepsong.engine.lyrics.writing.stories.purposes import Purpose, find_proper_name
 from keepsong.engine.lyrics.writing.stories.repairs import repair_segment
+from keepsong.engine.lyrics.writing.stories.themes import find_keyword
 from keepsong.engine.request import SongRequest
 
-HOOK_SOURCES = (StoryKind.SUBJECT, StoryKind.ENDING, StoryKind.IMAGES)  # In order of preference.
 # A phrase is still complete when it is cut before one of these.
 OPTIONAL_LABELS = frozenset({"Adjunct", "Relative", "Reduced", "Joint", "COMMA"})
 GENERIC_NOUNS = frozenset("boy day girl guy man people person someone things time woman".split())
@@ -25,7 +28,8 @@ GENERIC_NOUNS = frozenset("boy day girl guy man people person someone things tim
 
 class Hook(NamedTuple):
     text: str
-    is_noun: bool  # It can be the object of a verb or a preposition.
+    is_noun: bool  # It can be the object of any verb or preposition.
+    is_gerund: bool = False
 
 
 DEFAULT_HOOK = Hook("right here and right now", is_noun=False)
@@ -34,10 +38,18 @@ DEFAULT_HOOK = Hook("right here and right now", is_noun=False)
 def find_hook(request: SongRequest, purpose: Purpose) -> Hook:
     """Return the longest complete opening of the idea that fits a line."""
     texts = dict(zip(IDEA_KINDS, request.stories, strict=False))
-    sources = [(texts.get(kind, ""), kind) for kind in HOOK_SOURCES]
+    subject = texts.get(StoryKind.SUBJECT, "")
+    if purpose.name == "business" and (name := find_proper_name(subject)):
+        return Hook(name, is_noun=True)
+    sources = [
+        (subject, StoryKind.SUBJECT),
+        (find_keyword(subject), StoryKind.SUBJECT),  # For "a Halloween song".
+        *((texts.get(kind, ""), kind) for kind in (StoryKind.ENDING, StoryKind.IMAGES)),
+        (request.title, StoryKind.SUBJECT),
+    ]
     hooks = (
         hook
-        for text, kind in (*sources, (request.title, StoryKind.SUBJECT))
+        for text, kind in sources
         for sentence in parse_story(text, kind)[:1]
         if (hook := read_hook(sentence, purpose))
     )
@@ -55,8 +67,10 @@ def read_hook(sentence: Sentence, purpose: Purpose) -> Hook | None:
         text for text in list_openings(sentence) if 0 < count_syllables(text) <= MAX_HOOK_SYLLABLES
     ]
     text = max(openings, key=len, default="")
-    is_noun = phrase.label in (*NOUN_LABELS, "Gerund") and len(text) <= len(phrase.text)
-    return Hook(text, is_noun) if text else None
+    label = phrase.label if len(text) <= len(phrase.text) else ""
+    if label == "Gerund":
+        return Hook(text, is_noun=" " not in text, is_gerund=True) if text else None
+    return Hook(text, label in NOUN_LABELS or is_compound_noun(text)) if text else None
 
 
 def list_openings(sentence: Sentence) -> Iterator[str]:
@@ -66,7 +80,9 @@ def list_openings(sentence: Sentence) -> Iterator[str]:
     for end in ends:
         # "A robot who falls" is not the point of "a robot who falls in love".
         last_leaf = leaves[end - 1]
-        is_incomplete = last_leaf.label == "INTRANSITIVE" or last_leaf.key in GENERIC_NOUNS
+        is_incomplete = (
+            last_leaf.label in ("INTRANSITIVE", "OBJECT") or last_leaf.key in GENERIC_NOUNS
+        )
         if end == len(leaves) or not is_incomplete:
             text = join_words(leaf.text for leaf in leaves[:end]).replace("how much I ", "I ")
             yield text.removeprefix("me ") if sentence[0].label == "Scene" else text

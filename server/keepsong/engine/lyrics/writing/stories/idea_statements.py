@@ -1,11 +1,18 @@
 """Arrangement of a free idea's statements into units of at least one line."""
 
-from collections.abc import Iterable, Iterator
+import re
+from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import replace
-from itertools import pairwise
+from itertools import filterfalse, pairwise
 
+from keepsong.engine.lyrics.writing.parsing.morphology import find_lemmas
+from keepsong.engine.lyrics.writing.parsing.vocabulary import FUNCTION_WORDS
 from keepsong.engine.lyrics.writing.prosody import count_syllables
-from keepsong.engine.lyrics.writing.stories.break_costs import AFTER_COMMA_COST, split_words
+from keepsong.engine.lyrics.writing.stories.break_costs import (
+    AFTER_COMMA_COST,
+    INSIDE_PHRASE_COST,
+    split_words,
+)
 from keepsong.engine.lyrics.writing.stories.lengths import join_statements
 from keepsong.engine.lyrics.writing.stories.model import Statement, Story, StoryKind, StoryWord
 from keepsong.engine.lyrics.writing.stories.purposes import Purpose
@@ -13,22 +20,40 @@ from keepsong.engine.lyrics.writing.stories.purposes import Purpose
 MIN_STATEMENT_SYLLABLES = 4
 MAX_JOINED_SYLLABLES = 11
 MAX_HOOK_SYLLABLES = 12
+MAX_COMPOUND_LENGTH = 3
+SLOGAN_VERBS = frozenset(
+    "flies heals hurts matter matters rock rocks rule rules suck sucks wins".split()
+)
+LONGEST_LEAD = "there's something about"
+DEDICATION_PATTERN = re.compile(r"this one is for (my|our)( [\w-]+){1,3}")
 DEPENDENT_OPENINGS = frozenset("because but if or so then when where which while who".split())
 
 
 def arrange_idea_statements(statements: Iterable[Statement], purpose: Purpose) -> Story:
-    """Return one answer's statements, without a subject that the chorus sings as its hook."""
+    """Return one answer's statements, without an opening that the chorus makes redundant."""
     story = [replace(statement, topics=frozenset()) for statement in statements]
-    if len(story) == 1 and is_title(story[0]) and not purpose.address:
-        return ()
-    parts = [part for statement in story for part in split_images(statement)]
-    return tuple(add_lead(statement, purpose) for statement in join_short_statements(parts))
+    if story and story[0].kind is StoryKind.SUBJECT and is_opening_redundant(story, purpose):
+        del story[0]
+    parts = [part for item in story for part in join_short_statements(split_images(item))]
+    return tuple(complete_line(statement, purpose) for statement in join_short_statements(parts))
 
 
-def is_title(statement: Statement) -> bool:
-    is_phrase = statement.kind is StoryKind.SUBJECT and statement.is_fragment
-    fits_line = count_syllables(statement.text) <= MAX_HOOK_SYLLABLES
-    return is_phrase and fits_line and "hardship" not in statement.tones
+def is_opening_redundant(subject: Sequence[Statement], purpose: Purpose) -> bool:
+    """The chorus has the name, or else the hook. "This one is for my dog" only names someone."""
+    opening, *rest = subject
+    if purpose.has_name:
+        return bool(rest) and DEDICATION_PATTERN.fullmatch(opening.text) is not None
+    is_title = opening.is_fragment or is_compound_noun(opening.text)
+    fits_line = count_syllables(opening.text) <= MAX_HOOK_SYLLABLES
+    return is_title and fits_line and not (rest or purpose.address or "hardship" in opening.tones)
+
+
+def is_compound_noun(text: str) -> bool:
+    """Return True for "Sunday rain" and "northern lights", which also parse as clauses."""
+    keys = text.lower().split()
+    lemmas = find_lemmas(keys[-1])
+    ends_with_noun = (not lemmas or "NOUN" in lemmas) and keys[-1] not in SLOGAN_VERBS
+    return ends_with_noun and len(keys) <= MAX_COMPOUND_LENGTH and FUNCTION_WORDS.isdisjoint(keys)
 
 
 def split_images(statement: Statement) -> Iterator[Statement]:
@@ -66,17 +91,26 @@ def join_short_statements(statements: Iterable[Statement]) -> list[Statement]:
 
 def share_line(first: Statement, second: Statement) -> bool:
     syllable_count = count_syllables(first.text) + count_syllables(second.text)
-    return syllable_count <= MAX_JOINED_SYLLABLES
+    return syllable_count <= MAX_JOINED_SYLLABLES and first.is_fragment == second.is_fragment
 
 
 def is_short(statement: Statement) -> bool:
     return count_syllables(statement.text) < MIN_STATEMENT_SYLLABLES
 
 
-def add_lead(statement: Statement, purpose: Purpose) -> Statement:
-    """Lengthen an answer that is too short for a line."""
-    if not is_short(statement):
-        return statement
+def complete_line(statement: Statement, purpose: Purpose) -> Statement:
+    """Lengthen an answer that is too short for a line, and let a list's last image stand alone."""
+    first_word, *other_words = statement.words
+    if statement.kind is StoryKind.IMAGES and statement.is_fragment and first_word.text == "and":
+        image = replace(statement, words=tuple(other_words), continues_sentence=False)
+        statement = statement if is_short(image) else image
     is_thing = statement.is_fragment and statement.kind is not StoryKind.ENDING
-    lead = purpose.lead if is_thing else purpose.ending_lead
-    return replace(statement, words=(*split_words(lead, 0.0), *statement.words))
+    leads = ("", purpose.lead) if is_thing else ("", "and", purpose.ending_lead)
+    lines = (prepend_words(lead, statement) for lead in leads)
+    return next(filterfalse(is_short, lines), prepend_words(LONGEST_LEAD, statement))
+
+
+def prepend_words(text: str, statement: Statement) -> Statement:
+    first_word, *other_words = statement.words
+    opening = replace(first_word, break_cost=INSIDE_PHRASE_COST if text else 0.0)
+    return replace(statement, words=(*split_words(text, 0.0), opening, *other_words))

@@ -3,6 +3,12 @@
 import re
 from functools import cache
 
+from keepsong.engine.lyrics.writing.stories.directions import (
+    AUDIENCE,
+    STYLE,
+    remove_directions,
+    remove_qualifiers,
+)
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
 from keepsong.engine.lyrics.writing.stories.shorthand import SENTENCE_START, SHORTHAND_REPLACEMENTS
 from keepsong.engine.lyrics.writing.stories.usage_errors import (
@@ -14,7 +20,7 @@ POLITENESS = r"(?:(?:please|pls|plz|can you|could you|can u|also|and|just|maybe)
 REQUEST_START = SENTENCE_START + POLITENESS
 COMMAND = r"(?:write|make|create|do|sing|i want|i need|i'?d like|i would like)"
 ORDER = rf"(?:{COMMAND}|this is|it'?s)"
-SONG = r"(?:song|ballad|anthem|lullaby|tune|ode|rap|jingle|tribute|shanty)"
+SONG = r"(?:song|ballad|anthem|lullaby|tune|ode|rap|jingle|tribute|shanty|track|hymn|banger)"
 IDEA_START = rf"^\W*{POLITENESS}(?:{ORDER} (?:me |us )?)?"
 # "A funny get well song" and "an apology", but not "our song" or "I sang a song".
 SONG_KIND = (
@@ -36,10 +42,6 @@ ENDING = r"(?:feeling|message|moral|idea|note|sense|vibe|thought|reminder)"
 EXPECTATION = r"(?:i want it to|it should|the song should|should|make it)"
 REMINDER = r"(?:make sure (?:to|you)|be sure to|don'?t forget to)"
 MENTION = r"(?:mention|include|talk about)(?: that\b| ?:|\b)"
-STYLE = (
-    r"(?:funny|upbeat|rhyme|sad|light|sweet|catchy|cheesy|silly|emotional|soppy|sappy|angry|cute"
-    r"|uplifting|romantic|heartfelt|epic|dramatic|hopeful|happy|fun)"
-)
 FILLER = (
     r"(?:ok(?:ay)?|basically|idk|yeah|yep|hmm+|oh|well,"
     r"|so(?= (?:basically|yeah|we|i|in|s?he|one) ))"
@@ -63,8 +65,7 @@ REPLACEMENTS = {
     # "Write me a sad song about"
     rf"{REQUEST_START}(?:{ORDER} (?:me |us )?)?(?:an? (?:[\w-]+,? ){{0,3}}?|[\w-]+ )?{SONG} "
     rf"(?:[\w-]+ )??{ABOUT}": " ",
-    # "Please mention"; "don't mention" withholds the rest of its sentence.
-    rf"\b{POLITENESS}(?:don'?t|do not) (?:mention|include|bring up)\b[^.!?\n]*": " ",
+    # "Please mention"
     rf"{REQUEST_START}(?:{REMINDER} |must )?{MENTION}": " ",
     # Inside a sentence, only an explicit request counts: "we sit and talk about" is a story.
     rf",? {POLITENESS}(?:please|pl[sz]|(?:can|could) (?:you|u)|{REMINDER}) {MENTION}": ",",
@@ -83,6 +84,11 @@ REPLACEMENTS = {
     rf"{SENTENCE_START}(?:where (?:do i|to) (?:even )?(?:start|begin)|(?:it'?s )?hard to "
     r"(?:pick|choose)(?: just)?(?: one)?|i don'?t know|(?:i )?can'?t think of (?:any|one|anything))"
     r"(?:[.!?,]+(?: but)?|$)": " ",
+    rf"{SENTENCE_START}(?:see above|same as above|(?:i )?can'?t do this one"
+    r"|is (?:it|this) recording"
+    r"|(?:i )?need (?:this|it) by \w+|sorry (?:for|about) (?:the |my )?(?:caps|typos|english)"
+    r"|how do i (?:send|share|pay|save|download)\b[^.!?\n]*"
+    r"|(?:kindly|please|pl[sz]) make (?:an? )?(?:\w+ )?song)(?:[.!?,]+|$)": " ",
     # A signature: "Love always, Jen"
     rf"{SENTENCE_START}(?:lots of |with |all my |much )?love(?: always,?|,| from) \w+"
     r"(?: (?:and|&) \w+)?[\Wx]*$": "",
@@ -91,10 +97,21 @@ REPLACEMENTS = {
 }
 # Only for the subject of a free idea: among its images, "bird song" is not a request.
 SUBJECT_REPLACEMENTS = {
+    rf"{IDEA_START}(?:an? |the )?(?:[\w']+ ){{0,2}}(?:story|tale) (?:about|of) (?=an? |the )": "",
+    rf"{IDEA_START}(?:an? )?(?:pep talk|note|letter|reminder) (?:to|for) (?:me|myself)\b[.,:]?": "",
+    r"(?<=\w) (?:ad|advert|commercial)(?=[.,:]|$)|^\W*(?:an? )?(?:\w+ )?(?:ad|advert) for\b": "",
+    # "Teach the water cycle to 3rd graders", "a song to help my class learn the planets"
+    rf"{IDEA_START}(?:{SONG_KIND} (?:to )?)?teach(?:ing)? ([^.,]+) to {AUDIENCE}": r"\1",
+    rf"{IDEA_START}(?:{SONG_KIND} (?:to )?)?(?:teach|help)(?:ing)? (?:my |the )?{AUDIENCE}"
+    r"(?: learn| remember)?(?: about)?": "",
+    r"\bfrom (?:the (?:point of view|perspective|pov) of ([^.,]+)"
+    r"|((?:my|our|an?|the) \w+?)'?s (?:point of view|perspective|pov))": r"\1\2",
+    rf"{IDEA_START}{SONG_KIND} to (?:get|make) (?:my|our) (?:[\w-]+ ){{1,4}}?to\b": "it's time to",
     rf"{IDEA_START}(?:{SONG_KIND}|something) to (?:play|sing|use) (?:at |for |on )?"
     r"(?=when|my|our|the)": "this one is for ",
     rf"{IDEA_START}(?:an? )?(?:apology|sorry)(?: song)? (?:to|for) "
     r"(?=.{2,25} for )": "I'm saying sorry to ",
+    rf"{IDEA_START}(?:an? )?apology(?: song)? for (?=\w+ing\b)": "I'm sorry for ",
     rf"{IDEA_START}(?:roast|tease|make fun of|celebrate|hono?u?r) (?=(?:my|our) )": "",
     # "A song to say sorry to", "a song asking her to marry me"
     rf"{IDEA_START}{SONG_KIND} to (?={PURPOSE_VERB}\b)": "I want to ",
@@ -116,6 +133,10 @@ SUBJECT_REPLACEMENTS = {
 }
 # In a story about a person, the same words can be part of the story: "it ends with a hug".
 IDEA_REPLACEMENTS = {
+    rf"(?:{SENTENCE_START}|(?<=,) ){POLITENESS}(?:(?:must|should|has to|needs to) (?:use|say|have)"
+    r"|(?:must |should )?(?:mention|include)|use the words?|something about)"
+    r"(?: the words?)?\b": " ",
+    r"(?<=\w) rather than \w+(?:,? please)?\W*$": "",
     # "Make them cry", "I want her to laugh", "I want it to be funny", "end happy"
     rf"{SENTENCE_START}(?:(?:{EXPECTATION} )?(?:make|leave)|i want) (?:her|him|them)(?: to)? "
     r"(?:cry|laugh|smil|tear up)[^.!?\n]*": " ",
@@ -157,6 +178,8 @@ def remove_instructions(story: str, kind: StoryKind) -> str:
         | REQUEST_REPLACEMENTS
     )
     story = re.sub(r"[^\S\n]+", " ", story.replace("’", "'"))
+    story = remove_qualifiers(story) if kind is StoryKind.SUBJECT else story
+    story = remove_directions(story).strip() if kind.is_idea else story
     for pattern, replacement in replacements.items():
         story = compile_pattern(pattern).sub(replacement, story)
     return story.strip()

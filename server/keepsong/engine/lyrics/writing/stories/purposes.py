@@ -29,6 +29,13 @@ NOUN_CLASSES = {
     "pet": PEOPLE["pet"],
 }
 
+DISLIKE_PATTERN = r"hat(e|es|ing)|can'?t stand|(sick|tired) of|fed up|dread\w*|don'?t like|sucks?"
+CAPITALIZED_WORD = r"[A-Z][a-zà-ÿ][\w'’]*"
+PROPER_NAME_PATTERN = re.compile(
+    rf"(?<= )(?<!\bin )(?<!\bon )(?:the )?{CAPITALIZED_WORD}"
+    rf"(?: (?:& |and )?{CAPITALIZED_WORD}){{1,2}}"
+)
+
 
 @dataclass(frozen=True)
 class Purpose:
@@ -42,21 +49,27 @@ class Purpose:
     relationship_pattern: str = ""
     moods: Sequence[str] = ()
     excluding_cues: Sequence[str] = ()
+    required_cues: Sequence[str] = ()
     address: str = ""
     subject_frame: str = "imagery"
     has_scenery: bool = False
     lead: str = "here's to"
     ending_lead: str = "and after it all,"
-    theme: str = ""  # Of one request, not of the table.
+    # These describe one request, and are not in the table.
+    theme: str = ""
+    has_name: bool = False
 
     @property
     def tags(self) -> frozenset[str]:
-        theme_tags = [THEME_TAG_PREFIX + self.theme] if self.theme else []
+        theme_tags = [THEME_TAG_PREFIX + self.theme] if self.theme else ["no_theme"]
         return frozenset({f"idea_{self.name}", self.stance, *theme_tags})
 
     @property
     def uses_second_person(self) -> bool:
         return bool(self.address) and self.stance not in NARRATED_STANCES
+
+    def accepts_cues(self, cues: frozenset[str]) -> bool:
+        return cues.isdisjoint(self.excluding_cues) and cues.issuperset(self.required_cues)
 
 
 def load_purposes() -> dict[str, Purpose]:
@@ -77,10 +90,22 @@ def find_purpose(request: SongRequest) -> Purpose:
     matches = (
         purpose
         for purpose in PURPOSES.values()
-        if cues.isdisjoint(purpose.excluding_cues) and matches_request(purpose, request)
+        if purpose.accepts_cues(cues) and matches_request(purpose, request)
     )
     purpose = next(matches, DEFAULT_PURPOSE)
-    return replace(purpose, theme=choose_theme(request, purpose, cues))
+    team_name = find_proper_name(request.stories[0]) if purpose.name == "team" else ""
+    return replace(
+        purpose,
+        address=team_name or purpose.address,
+        theme=choose_theme(request, purpose, cues),
+        has_name=bool(request.recipient_name),
+    )
+
+
+def find_proper_name(subject: str) -> str:
+    """Return the name of a team or a business, such as "Doyle and Daughters", or else ""."""
+    match = PROPER_NAME_PATTERN.search(subject)
+    return match[0].replace("&", "and") if match else ""
 
 
 def choose_theme(request: SongRequest, purpose: Purpose, cues: frozenset[str]) -> str:
@@ -90,18 +115,20 @@ def choose_theme(request: SongRequest, purpose: Purpose, cues: frozenset[str]) -
     is_general = purpose.has_scenery and cues.isdisjoint({"death", "dislike"})
     purposes = {purpose.name, "general"} if is_general else {purpose.name}
     relationship = request.relationship if purpose.uses_second_person else None
-    # The request itself can name the theme: "a halloween song for my class".
-    return find_theme(f"{relationship or ''} {subject}", "", purposes) or find_theme(
-        first_story, " ".join(details), purposes
-    )
+    # Without a subject, the request itself names the theme: "a Halloween song for my class".
+    text = subject if is_general and subject else f"{relationship or ''}, {first_story}"
+    return find_theme(text, " ".join(details), purposes)
 
 
 def find_excluding_cues(stories: Sequence[str]) -> frozenset[str]:
     """Return the tones of any of stories, and whether the subject tells of dislike or sadness."""
     word_lists = [split_words(text.replace("’", "'")) for text in stories]
     subject_terms = list_terms(word for words in word_lists[:1] for word in words)
-    subject_cues = frozenset(cue for cue in ("dislike", "sadness") if subject_terms & CUES[cue])
-    return subject_cues.union(*map(find_word_tones, word_lists))
+    flags = {
+        "dislike": has_match(DISLIKE_PATTERN, "".join(stories[:1])),
+        "sadness": subject_terms & CUES["sadness"],
+    }
+    return frozenset(cue for cue in flags if flags[cue]).union(*map(find_word_tones, word_lists))
 
 
 def matches_request(purpose: Purpose, request: SongRequest) -> bool:

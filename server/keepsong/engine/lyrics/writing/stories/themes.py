@@ -7,12 +7,20 @@ from collections.abc import Iterator, Sequence, Set
 from dataclasses import dataclass
 from typing import NamedTuple
 
+from keepsong.engine.lyrics.writing.parsing.lexicon import is_mostly_noun
+from keepsong.engine.lyrics.writing.parsing.vocabulary import FUNCTION_WORDS
 from keepsong.engine.lyrics.writing.stories.vocabulary import DATA_DIRECTORY
 
 THEME_TAG_PREFIX = "theme_"
 MAX_KEYWORD_INDEX = 9  # A later word of the subject is a detail of its story.
 MAX_SETTING_WORD_COUNT = 8
 MIN_DETAIL_KEYWORD_COUNT = 3
+# A compound with one of these heads is still about its first word.
+NEUTRAL_HEADS = frozenset(
+    """addiction adventure afternoon air anthem break breeze class club day dinner eve evening fan
+    game holiday lesson life lover memory morning night obsession party practice ride season
+    session shop song sound time trip vacation vibe view weather week weekend""".split()
+)
 
 
 @dataclass(frozen=True)
@@ -23,6 +31,10 @@ class Theme:
     keywords: str  # "_" joins a word pair, and "=time" matches only the whole subject.
     purposes: str = "general"  # The purposes that it suits. "general" is any with has_scenery.
     is_setting: bool = False  # It is often only the time or the place of another subject.
+
+    @property
+    def is_special(self) -> bool:
+        return self.purposes != "general"
 
 
 class KeywordMatch(NamedTuple):
@@ -63,9 +75,25 @@ def find_theme(subject: str, details: str, purposes: Set[str]) -> str:
         for match in list_matches(subject_words, purposes)
         if match.word_index <= max_index and (is_short or not match.theme.is_setting)
     ]
-    if matches:
-        return min(matches, key=lambda match: match.rank).theme.name
+    heads = [match for match in matches if not is_modifier(match, subject_words)]
+    # Any keyword will do among the few themes of a special purpose.
+    if usable_matches := heads or [item for item in matches if item.theme.is_special]:
+        return min(usable_matches, key=lambda match: match.rank).theme.name
     return find_recurring_theme([*subject_words, *split_keys(details)], purposes)
+
+
+def is_modifier(match: KeywordMatch, words: Sequence[str]) -> bool:
+    """Return True for the first word of "office printer", but not of "mango season"."""
+    end = match.word_index + match.keyword.count("_") + 1
+    next_word = words[end] if end < len(words) else ","
+    is_neutral = not NEUTRAL_HEADS.isdisjoint(list_singular_forms(next_word))
+    is_noun = next_word.isalpha() and next_word not in FUNCTION_WORDS and is_mostly_noun(next_word)
+    return is_noun and not (is_neutral or next_word.endswith("ing") or "_" in match.keyword)
+
+
+def find_keyword(text: str) -> str:
+    """Return the first word of text that names a theme, or else ""."""
+    return next((key for key in split_keys(text) if key in THEMES_BY_KEYWORD), "")
 
 
 def find_recurring_theme(words: Sequence[str], purposes: Set[str]) -> str:
@@ -94,4 +122,4 @@ def list_singular_forms(term: str) -> tuple[str, ...]:
 
 
 def split_keys(text: str) -> list[str]:
-    return re.findall(r"\w+(?:['-]\w+)*", text.lower().replace("’", "'"))
+    return re.findall(r"\w+(?:['-]\w+)*|[.,](?=.)", text.lower().replace("’", "'"))

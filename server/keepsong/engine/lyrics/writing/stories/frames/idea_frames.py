@@ -20,6 +20,7 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import CUES, PERSON_NOUNS
 
 TOPIC_LABELS = (*NOUN_LABELS, "Gerund", "Embedded", "Scene")
 OWN_STANCES = frozenset({"determined", "enduring", "reflective", "restful", "wistful"})
+PORTRAYING_STANCES = frozenset({"appreciative", "teasing"})  # Their details are the recipient's.
 SOMBER_STANCES = frozenset({"remorseful", "sorrowful", "supportive"})
 PURPOSE_VERBS = frozenset("ask cheer congratulate encourage help remind tell".split())
 TIME_NOUNS = frozenset("afternoon day evening hour morning night season time weather".split())
@@ -61,6 +62,8 @@ def choose_omitted_subject(phrase: Node, context: FrameContext, purpose: Purpose
         may_be_noun = is_bare and " your " not in phrase.text
         is_recipients = context.previous_subject == "you" or not may_be_noun  # "Kicks at midnight"
         return "you" if is_recipients and purpose.uses_second_person else "none"
+    if purpose.stance in PORTRAYING_STANCES and context.kind is StoryKind.IMAGES:
+        return "you" if context.previous_subject in (None, "you") else "none"
     is_own_story = context.kind is StoryKind.SUBJECT or purpose.stance in OWN_STANCES
     is_own_news = is_own_story and context.starts_story and "my" in phrase.keys[1:4]
     return "i" if is_own_news else "none"  # "Passed my driving test"

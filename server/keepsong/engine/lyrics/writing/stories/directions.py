@@ -1,0 +1,57 @@
+"""Removal of the remarks in a free idea that say how to write or perform the song."""
+
+import re
+
+STYLE = (
+    r"(?:angry|catchy|cheesy|childish|corny|cringe\w*|cute|depressing|dramatic|emotional|epic|fun"
+    r"|funny|happy|heartfelt|hopeful|light|mushy|preachy|religious|rhyme|romantic|rude|sad|sappy"
+    r"|scary|sentimental|serious|silly|soppy|sweet|upbeat|uplifting|over the top|tongue in cheek)"
+)
+GENRE = (
+    r"(?:song|jam|ballad|anthem|shanty|lullaby|hymn|rap|musical|opera|chant|jingle|nursery rhyme"
+    r"|theme tune|style|vibes?|energy)"
+)
+DEGREE = r"(?:(?:a bit|a little|kinda|kind of|quite|really|super|too|totally|very) )*"
+OPENING = r"(?:(?:and|but|just|maybe|please|pl[sz]|can (?:you|u)|could you) )*"
+AUDIENCE = r"(?:\w+ ){0,2}(?:class|students|pupils|graders|preschoolers|toddlers)"
+# Each matches a whole phrase, from one comma or sentence end to the next.
+DIRECTIONS = (
+    rf"(?:don'?t )?(?:make|keep) (?:it|this|the song) .*"
+    rf"\b(?:{STYLE}|{GENRE}|clean|short|simple|tragedy|comedy|saga|duet)\b.*",
+    r"(?:not|nothing) too \w+",
+    r"(?:tell|sing|write|do|make|treat) (?:it|this) (?:sound )?(?:like|as|in|from) .*",
+    rf"(?:not|nothing|don'?t be|no) {DEGREE}{STYLE}(?: (?:or|and) \w+| stuff| though| tho)?",
+    rf"(?:{DEGREE}{STYLE} )?(?:like|as|think|in) an? (?:[\w'-]+ ){{0,3}}{GENRE}",
+    r"(?:[\w'-]+ ){1,3}(?:style|vibes?)",
+    rf"{DEGREE}{STYLE}(?: (?:and|but|but not|not) {DEGREE}{STYLE})+",
+    rf"(?:it )?(?:should|must|needs to|has to) (?:be|sound|feel) {DEGREE}(?:{STYLE}|like)\b.*",
+    r"no .* in it|no (?:swearing|cursing|names|rhymes)|(?:\w+ ){1,3}jokes? max",
+    r"put .* in(?: it| the song| as .*)?|(?:\w+ ){1,3}(?:actions|parts) (?:to|they|we|the kids) .*",
+    r"(?:\w+ and )?(?:clap|jump|stomp|wiggle)\w* (?:actions|bits|parts)",
+    r".*\b(?:in|for|as) (?:the|every|each|a) (?:chorus|verse)\b.*|.*\b(?:catchy|big|easy) chorus.*",
+    r"don'?t make (?:excuses|me sound|her sound|him sound).*|go easy on (?:him|her|them)",
+    r"(?:be |go )?(?:gentle|nice|kind|creative|wild) with it|(?:up to you|you decide|surprise me)",
+)
+DIRECTION_PATTERN = re.compile(
+    rf"(?:^|(?<=[,.!?;(\n])) ?{OPENING}(?:{'|'.join(DIRECTIONS)})(?: please| pl[sz]| lol)?".replace(
+        ".*", r"[^,.!?;)\n]*"
+    )
+    + r" ?(?:[,;]|(?=[.!?)\n]|$))",
+    re.IGNORECASE,
+)
+# These are only the end of a phrase.
+QUALIFIER_PATTERN = re.compile(
+    rf"(?: (?:but|and make it|but make it|but not|(?<!is )(?<!'m )(?<!'s )not) {DEGREE}{STYLE}"
+    r"| for (?:our |my |the )?(?:instagram|insta|tiktok|facebook|youtube|website|radio|socials?)"
+    rf"|(?<=song) for (?:my|our|the) {AUDIENCE})+(?= ?(?:[,.!?\n]|$))",
+    re.IGNORECASE,
+)
+
+
+def remove_directions(story: str) -> str:
+    return DIRECTION_PATTERN.sub("", story)
+
+
+def remove_qualifiers(subject: str) -> str:
+    """Remove "but upbeat" and "for Instagram" from the end of the phrases of subject."""
+    return QUALIFIER_PATTERN.sub("", subject)
