@@ -70,6 +70,7 @@ OTHER_TAGS = {
     "deed",
     "first_verse",
     "hope",
+    "later_verse",
     "memory",
     "nominal",
     "personal",

@@ -225,3 +225,10 @@ def test_three_story_lines_without_a_rhyme_end_with_a_rhyming_quatrain():
     verse = write_song(stories=[story], **SISTER).sections[0]
     *_, last_pair = pair_lines([line.text for line in verse.lines])
     assert rate_rhyme(*last_pair)
+
+
+@pytest.mark.parametrize("occasion", [item for item in Occasion if item is not Occasion.FREE_IDEA])
+@pytest.mark.parametrize("relationship", ["", "wife", "parents", "dog", "son", "boss"])
+def test_song_without_stories_has_two_different_verses(occasion, relationship):
+    song = write_song(occasion=occasion, relationship=relationship or None, stories=[])
+    assert len(set(list_lines(song, SectionKind.VERSE))) >= 8

@@ -114,7 +114,8 @@ class DraftWriter:
     def _complete_verse(self, index: int) -> None:
         verse = self._draft.verses[index]
         if not (verse or self._catalog.context.is_idea):
-            verse.extend(self._pick_from("verses"))
+            tags = frozenset({"later_verse" if index else "first_verse"})
+            verse.extend(self._picker.pick_lines(self._list_phrases("verses", tags)))
         while len(verse) < MIN_VERSE_LINES:
             self._add_best_couplet([index])
 
