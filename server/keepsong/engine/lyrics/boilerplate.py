@@ -30,6 +30,7 @@ EDITING_TERM = (
     r"|revis(?:e|ions?)|personali[sz]e"
     r"|customi[sz]e|personal details|(?:another|an? \w+) (?:verse|version)(?! of)"
     r"|(?:change|edit|modify|adapt|shorten) the lyrics|the chorus can|replace \W\w+"
+    r"|(?:particular|different|specific) (?:style|genre|tone)"
     r"|make it (?:even )?(?:funnier|shorter|longer|rhyme|more(?! than)))\b"
 )
 SONG_START = r"(?:\*\*|#|[\[(]?(?:Verse 1|Intro\b))"
@@ -48,6 +49,7 @@ BOILERPLATE_PATTERNS = {
     ),
     "message_status": rf"\A(?:Today|Yesterday) {TIME}\n|^Read {TIME}\s*\Z",
     "message_suffix": r"<(?:Media omitted|This message was edited)>|\s\(edited\)$",
+    "closing_kisses": r"\n[xX]{2,9}\s*\Z",
     "hashtags": r"^(?:[#@][\w.]+ ){1,30}[#@][\w.]+\s*\Z",
     "poem_signature": r"(?<=\n\n)[-–—~] ?[A-Z][\w.']*(?: [A-Z][\w.'-]*){1,2}, \d{4}\s*\Z",
     "mail_introduction": (

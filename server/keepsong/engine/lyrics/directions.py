@@ -67,12 +67,13 @@ HEADER_TERM = (
     f"{TECHNICAL_TERM}|{CHORUS}|{VERSE}|{BRIDGE}|repeat|prechorus|^ch|refrain|hook|middle|coda"
     r"|stanza|male|female|x \d+|\d+ x"
 )
+AFTER_EACH_VERSE = "(?:after|between) (?:each|every) verse"
 # Words that an undelimited header may have besides VOCABULARY: "Guitar solo here".
 HEADER_REMARK = (
     r"^(?:same as|this is|then|next) (?:the )?(?=(?:\w+ )?(?:chorus|verse))|^the (?=chorus$)"
     r"|(?<=verse )no (?=\d)|(?:(?<=\d)|(?<=chorus)) \w+ sings$"
     r"| (?:here|now|\d+ bars|as above|as before|one more time|once more)$"
-    r"| (?:and |then |to )+(?:end|fade(?: out)?)$"
+    rf"| (?:and |then |to )+(?:end|finish|fade(?: out)?)$| {AFTER_EACH_VERSE}$"
 )
 
 
@@ -83,6 +84,7 @@ class Direction:
     kind: SectionKind | None = None
     number: int | None = None  # The 2 of "Verse 2".
     is_post_chorus: bool = False
+    follows_each_verse: bool = False  # "Chorus (after each verse)"
     is_instrumental: bool = False
     sets_singer: bool = False
     singer: Singer | None = None
@@ -106,6 +108,7 @@ def parse_direction(text: str) -> Direction:
         kind=kind,
         number=find_number(f"({NUMBER})", re.sub(rf"\b(?:{COUNT})\b", "", words)) if kind else None,
         is_post_chorus=bool(search_words("post ?chorus", words)),
+        follows_each_verse=bool(search_words(AFTER_EACH_VERSE, words)),
         is_instrumental=kind is SectionKind.INSTRUMENTAL
         or bool(search_words("instrumental", words)),
         sets_singer=bool(singers) or words == ANY_VOICE_LABEL.lower(),

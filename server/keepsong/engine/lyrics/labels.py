@@ -1,6 +1,7 @@
 """Conversion of labels to bracketed directions, where other rows show that they are not lyrics."""
 
 import re
+from collections import ChainMap
 
 from keepsong.engine.lyrics.directions import ANY_VOICE_LABEL, Direction, parse_direction
 
@@ -21,19 +22,23 @@ REFERENCE_PATTERN = re.compile(
     r"\W*(?:(?:same )?as (?:above|before)|same|repeat)\W*", re.IGNORECASE
 )
 CHORUS_HEADER_PATTERN = re.compile(r"\W*chorus\W*", re.IGNORECASE)
-INITIAL_HEADERS = {"C": "[Chorus]", "PC": "[Pre-Chorus]", "B": "[Bridge]"}
+# By a row that confirms them: lowercase rows that may be lyrics, and their directions.
+AMBIGUOUS_HEADERS = {
+    "v1": {"c": "[Chorus]", "pc": "[Pre-Chorus]", "b": "[Bridge]"},
+    "chorus": {"solo": "[Solo]", "ending": "[Outro]", "fade out": "[Fade out]"},
+    "part 2": {f"part {number}": f"[Verse {number}]" for number in range(1, 10)},
+}
 
 
 def convert_labels(rows: list[str]) -> list[str]:
-    rows = remove_chorus_references(convert_inline_headers(convert_initial_headers(rows)))
+    rows = remove_chorus_references(convert_inline_headers(convert_ambiguous_headers(rows)))
     return convert_singer_names(convert_voice_labels(convert_initial_voices(rows)))
 
 
-def convert_initial_headers(rows: list[str]) -> list[str]:
-    """Convert "C" to "[Chorus]", if the first verse's header is "V1"."""
-    if "V1" not in (row.removesuffix(":") for row in rows):
-        return rows
-    return [INITIAL_HEADERS.get(row.removesuffix(":"), row) for row in rows]
+def convert_ambiguous_headers(rows: list[str]) -> list[str]:
+    labels = [row.removesuffix(":").lower() for row in rows]
+    headers = ChainMap(*(AMBIGUOUS_HEADERS[label] for label in AMBIGUOUS_HEADERS.keys() & labels))
+    return [headers.get(label, row) for label, row in zip(labels, rows, strict=True)]
 
 
 def convert_inline_headers(rows: list[str]) -> list[str]:

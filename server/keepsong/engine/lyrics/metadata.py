@@ -12,7 +12,8 @@ NAME = r"(?!(?:the|an?|my|your|our)\b)(?-i:[A-Z])[\w.'-]*"
 CREDIT = r"(?:written|composed|lyrics|(?:words|music|lyrics) (?:and|&) (?:music|lyrics)) by"
 AUTHORS = rf"{NAME}(?:(?:,| and| &| /)? {NAME})*+(?: for (?!you|me|us).*|\W*(?:\d{{4}}\W*)?)$"
 TUNE = r"(?:sung |sing )?to the tune of:? "
-TITLE = r"(?:song )?title\W{0,3}:\W*(?-i:[A-Z\d])"
+FIELD_SEPARATOR = r"(?:\W{0,3}:| [-–—] )"
+TITLE = rf"(?:song )?title{FIELD_SEPARATOR}\W*(?-i:[A-Z\d])"
 
 # Rows that are metadata at any position.
 UNAMBIGUOUS_PATTERNS = {
@@ -43,7 +44,7 @@ TITLE_PATTERN = re.compile(rf"(?i)\W*{TITLE}")
 # Also ambiguous, and a lyric if the value has a lyric word: "Style: you've got it all".
 FIELD_PATTERN = re.compile(
     r"(?i)\W*(?:(?:song )?title|artist|album|genre|(?:music(?:al)? )?style|mood|tempo|tuning"
-    r"|chords|strumming(?: pattern)?|difficulty)\W{0,3}:(?P<value>.*)"
+    rf"|chords|strumming(?: pattern)?|difficulty){FIELD_SEPARATOR}(?P<value>.*)"
 )
 
 

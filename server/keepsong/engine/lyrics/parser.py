@@ -6,7 +6,7 @@ from dataclasses import replace
 from keepsong.engine.lyrics.model import Line, Lyrics, Section, SectionKind
 from keepsong.engine.lyrics.rows import parse_rows
 from keepsong.engine.lyrics.stanzas import Stanza, check_repeat_limit, group_stanzas
-from keepsong.engine.lyrics.structure import infer_structure
+from keepsong.engine.lyrics.structure import infer_structure, insert_choruses
 from keepsong.engine.lyrics.title import starts_with_title
 
 # What a header becomes when it has no lines and repeats none. Other kinds are dropped.
@@ -27,7 +27,7 @@ def parse_lyrics(text: str, song_title: str = "") -> Lyrics:
     stanzas = group_stanzas(parse_rows(text))
     if starts_with_title(text, stanzas, song_title):
         stanzas = stanzas[1:]
-    stanzas = infer_structure(stanzas)
+    stanzas = insert_choruses(infer_structure(stanzas))
     sections: list[Section] = []
     for index, stanza in enumerate(stanzas):
         kind = stanza.header.kind or SectionKind.VERSE

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from dataclasses import replace
 from itertools import combinations, pairwise, takewhile
 
-from keepsong.engine.lyrics.directions import normalize_words
+from keepsong.engine.lyrics.directions import Direction, normalize_words
 from keepsong.engine.lyrics.model import Line, SectionKind
 from keepsong.engine.lyrics.stanzas import Stanza
 
@@ -26,6 +26,19 @@ def infer_structure(stanzas: Sequence[Stanza]) -> list[Stanza]:
         replace(part, header=replace(part.header, kind=kind))
         for part, kind in zip(parts, kinds, strict=True)
     ]
+
+
+def insert_choruses(stanzas: list[Stanza]) -> list[Stanza]:
+    """Add a bare chorus header after each verse that lacks one, if a header asks for that."""
+    if not any(stanza.header.follows_each_verse for stanza in stanzas):
+        return stanzas
+    completed_stanzas = []
+    for stanza, next_stanza in pairwise([*stanzas, Stanza()]):
+        completed_stanzas.append(stanza)
+        is_verse = stanza.header.kind is SectionKind.VERSE
+        if is_verse and next_stanza.header.kind is not SectionKind.CHORUS:
+            completed_stanzas.append(Stanza(Direction(kind=SectionKind.CHORUS)))
+    return completed_stanzas
 
 
 def find_preamble(stanzas: Sequence[Stanza]) -> list[int]:

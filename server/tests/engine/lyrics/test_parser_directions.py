@@ -80,6 +80,23 @@ def test_bare_chorus_header_skips_the_post_chorus():
     assert parse_lines(text) == ["Hold on", "La la", "We met", "Hold on"]
 
 
+def test_chorus_follows_each_verse_if_its_header_says_so():
+    text = "Chorus (sing after each verse)\nHold on\n\nWe met\n\nWe left"
+    assert parse_lines(text) == ["Hold on", "We met", "Hold on", "We left", "Hold on"]
+
+
+def test_solo_is_a_header_among_undelimited_headers():
+    assert parse_sections("Chorus\nHold on\nSolo") == [
+        ("chorus", ["Hold on"]),
+        ("instrumental", []),
+    ]
+
+
+def test_numbered_parts_are_verses():
+    text = "Part 1\nWe met\nPart 2\nWe left"
+    assert parse_sections(text) == [("verse", ["We met"]), ("verse", ["We left"])]
+
+
 def test_numbered_chorus_is_repeated():
     text = "[Chorus 1]\nHold on\n[Chorus 2]\nLet go\n(repeat chorus 1)"
     assert parse_lines(text) == ["Hold on", "Let go", "Hold on"]

@@ -46,6 +46,8 @@ PASTED_TEXTS = {
     "hashtags": f"{CLEAN_TEXT}\n.\n.\n#birthday #love @ann.lee",
     "poem_signature": f"{CLEAN_TEXT}\n\n— Ann Lee, 2024",
     "lyrics_heading": f"Lyrics:\n{CLEAN_TEXT}",
+    "dashed_fields": f"Title - Home\nGenre - country\n\n{CLEAN_TEXT}",
+    "closing_kisses": f"{CLEAN_TEXT}\nxxx",
     "word_count": f"{CLEAN_TEXT}\n\nWord count: 21",
     "chatbot_interface": f"Thought for 6 seconds\n\n{CLEAN_TEXT}\n\nChatGPT can make mistakes.",
     "chatbot_emoji": f"Sure thing! 🎉 Here's a fun one:\n\n(Verse 1)\n{CLEAN_TEXT}",
