@@ -30,7 +30,9 @@ def test_afterthought_is_not_a_list_item():
     [
         ("coin tricks", "I love your coin tricks"),
         ("singing off key", "I love the way you sing off key"),
-        ("calling me every sunday", "thank you for calling me every Sunday"),
+        ("bringing me tea", "thank you for bringing me tea"),
+        ("would give you anything", "you would give anyone anything"),
+        ("passion for teaching", "I love your passion for teaching"),
         ("phone calls", "I love your phone calls"),
         ("flowers every friday", "I love your flowers every Friday"),
         ("light up a room", "I love the way you light up a room"),

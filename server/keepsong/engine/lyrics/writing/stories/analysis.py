@@ -102,7 +102,7 @@ def parse_story(
     """Return the parsed sentences of text, with any mentions of recipient marked."""
     names = recipient.name_words if recipient else []
     sentence_words = split_sentences(
-        remove_instructions(remove_asides(text), kind), names, word_limit
+        remove_instructions(remove_asides(text, kind), kind), names, word_limit
     )
     sentences = [
         create_tokens(words, recipient) if recipient else list(map(create_token, words))

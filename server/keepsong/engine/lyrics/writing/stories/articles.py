@@ -14,27 +14,12 @@ from keepsong.engine.lyrics.writing.prosody import starts_with_vowel
 from keepsong.engine.lyrics.writing.stories.repairs import insert_before, is_superlative
 from keepsong.engine.lyrics.writing.stories.vocabulary import (
     CUES,
+    FRAGMENT_WORDS,
     PEOPLE,
     PERSON_NOUNS,
     list_relations,
 )
 
-DEFINITE_OPENINGS = frozenset(
-    {
-        "king of",
-        "queen of",
-        "life of",
-        "life and",
-        "salt of",
-        "summer of",
-        "winter of",
-        "army",
-        "navy",
-        "sound of",
-        "noise of",
-        "smell of",
-    }
-)
 RANKED_NOUNS = frozenset({"class", "grade", "period", "place", "prize"})
 RANK_PATTERN = re.compile(r"last|first|second|third|\w+th|\d\w\w")
 ABSTRACT_SUFFIXES = tuple("ance dom ence ery hood ion ism ity ment ness ude".split())
@@ -43,7 +28,12 @@ ABSTRACT_SUFFIXES = tuple("ance dom ence ery hood ion ism ity ment ness ude".spl
 def insert_article(phrase: Node, is_indefinite: bool) -> None:
     """Give a noun phrase such as "best hugs" or "road trip" the article that it lacks."""
     first_leaf = phrase.leaves[0]
-    if is_named_or_ranked(phrase):
+    is_date = (
+        first_leaf.key == "last"
+        and CONTENT_WORDS["time_nouns"].intersection(phrase.keys[1:2])
+        and "of" not in phrase.keys
+    )
+    if is_date or is_named_or_ranked(phrase):
         return
     if is_unique(phrase):
         insert_before(phrase, "the")
@@ -54,21 +44,15 @@ def insert_article(phrase: Node, is_indefinite: bool) -> None:
 
 def is_unique(phrase: Node) -> bool:
     """Return True for "best hugs", "only boy" and "captain of the team"."""
-    first_key, opening = phrase.keys[0], " ".join(phrase.keys[:2])
-    if opening in ("first generation", "first class", "only child"):
-        return False
-    is_office = phrase.keys[1:3] in (["of", "the"], ["of", "our"]) or opening in (
-        "class president",
-        "team captain",
-        "valedictorian",
+    first_leaf, opening = phrase.leaves[0], " ".join(phrase.keys[:2])
+    if opening in FRAGMENT_WORDS["definite_openings"] | FRAGMENT_WORDS["unranked_openings"]:
+        return opening in FRAGMENT_WORDS["definite_openings"]
+    is_office = first_leaf.symbol in ("NOUN.s", "MASS") and phrase.keys[1:3] in (
+        ["of", "the"],
+        ["of", "our"],
     )
-    is_sole = first_key == "only" and lacks_article(phrase)
-    return (
-        is_superlative(first_key)
-        or (is_office and phrase.leaves[0].symbol in ("NOUN.s", "MASS"))
-        or is_sole
-        or opening in DEFINITE_OPENINGS
-    )
+    is_sole = first_leaf.key == "only" and lacks_article(phrase)
+    return is_superlative(first_leaf.key) or is_office or is_sole
 
 
 def is_named_or_ranked(phrase: Node) -> bool:
@@ -114,6 +98,8 @@ def is_idiomatic_without_article(noun: Node, is_modified: bool) -> bool:
     """Return True for "employment" and "college", but not for "promotion" or "gap year"."""
     if noun.key in CUES["counted_abstractions"]:
         return False
+    if noun.key in FRAGMENT_WORDS["uncounted_nouns"]:
+        return not is_modified
     if noun.key in CONTENT_WORDS["bare_nouns"]:
         return not is_modified or noun.key in (
             "school",

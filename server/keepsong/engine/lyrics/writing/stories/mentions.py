@@ -50,7 +50,7 @@ def create_tokens(words: Sequence[str], recipient: Recipient) -> list[Token]:
     while index < len(words):
         rest = " ".join(keys[index:])
         match = pattern.match(rest) or (None if index else INFORMAL_SUBJECT_PATTERN.match(rest))
-        if match and not (index and keys[index - 1] in DETERMINERS and " " not in match[0]):
+        if match and (" " in match[0] or not is_ordinary_noun(keys, index)):
             mention_words = words[index : index + match[0].count(" ") + 1]
             tokens.append(create_mention_token(mention_words, recipient))
             index += len(mention_words)
@@ -59,6 +59,12 @@ def create_tokens(words: Sequence[str], recipient: Recipient) -> list[Token]:
             tokens.append(create_token(words[index].title() if is_member else words[index]))
             index += 1
     return tokens
+
+
+def is_ordinary_noun(keys: Sequence[str], index: int) -> bool:
+    """Return True for the "mother" of "a mother" and "mother of five"."""
+    has_complement = keys[index] in PERSON_WORDS and keys[index + 1 : index + 2] == ["of"]
+    return has_complement or (index > 0 and keys[index - 1] in DETERMINERS)
 
 
 def is_member_name(words: Sequence[str], index: int, couple: Recipient) -> bool:

@@ -32,7 +32,9 @@ def build_statements(
         for item in items:
             complete_group(item.group, item.frame, item.context)
         insert_conjunction(items)
-        fragment = " ".join(item.group.head.text for item in items)
+        fragment = " ".join(
+            segment.text for item in items for segment in (item.group.head, *item.group.tail)
+        )
         frame_text = picker.pick_wording(items[0].frame, fragment)
         for item in items:
             yield build_statement(item.group, "" if item.shares_frame else frame_text, item.context)

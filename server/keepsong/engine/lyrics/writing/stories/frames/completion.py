@@ -10,6 +10,10 @@ from keepsong.engine.lyrics.writing.stories.articles import insert_article
 from keepsong.engine.lyrics.writing.stories.conjugation import conjugate_for_plural, shift_to_past
 from keepsong.engine.lyrics.writing.stories.frames.context import NOUN_LABELS, FrameContext
 from keepsong.engine.lyrics.writing.stories.frames.memory_frames import has_singer_object
+from keepsong.engine.lyrics.writing.stories.generic_you import (
+    FIRST_PERSON_PRONOUNS,
+    replace_generic_you,
+)
 from keepsong.engine.lyrics.writing.stories.grouping import Group
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
 from keepsong.engine.lyrics.writing.stories.repairs import insert_before, repair_segment
@@ -42,7 +46,8 @@ def complete_group(group: Group, frame: str, context: FrameContext) -> None:
         if is_in_past and not may_be_noun:
             shift_to_past(segment)
     if group.head.label in NOUN_LABELS and frame != "none":
-        for item in list_items(group.head):
+        is_idiom = group.head.keys[1:3] == ["and", "soul"]
+        for item in [group.head] if is_idiom else list_items(group.head):
             complete_noun(item, frame, context)
 
 
@@ -64,6 +69,10 @@ def adapt_verbs(segment: Node, frame: str) -> None:
             and segment.form == "p"
         ):
             segment.leaves[0].replacement = "may"
+        case "Verb", "generic_object":
+            for leaf in segment.leaves:
+                if leaf.key == leaf.text and leaf.key in FIRST_PERSON_PRONOUNS:
+                    replace_generic_you(leaf)
         case "Verb", "warning":
             segment.leaves[0].replacement = "not to"
         case "Content", _:
@@ -82,6 +91,8 @@ def complete_noun(phrase: Node, frame: str, context: FrameContext) -> None:
         return
     if owner := find_omitted_owner(phrase, context):
         insert_before(phrase, owner)
+    elif phrase.keys[0] == "mostly" and frame == "admiration":
+        phrase.leaves[0].omit_words()
     elif phrase.keys == ["everything"] and frame in ("admiration", "admired_result"):
         phrase.leaves[0].replacement = "everything you do"
     else:

@@ -82,7 +82,10 @@ def is_person_noun(noun: Node) -> bool:
 def is_attribute(segment: Node) -> bool:
     """Return whether each item of segment is something that a person has: "big heart"."""
     heads = map(find_head_noun, list_items(segment))
-    is_indefinite = not segment.text.startswith(("your ", "that ", "those ", "the way"))
+    is_indefinite = not (
+        segment.text.startswith(("that ", "those ", "the way"))
+        or "your" in list_outer_terms(segment)
+    )
     return is_indefinite and all(
         head and list_relations(head.word) & PEOPLE["attributes"] for head in heads
     )

@@ -32,7 +32,7 @@ def choose_past_subject(phrase: Node, context: FrameContext) -> str:
         return choose_passive_subject(phrase, context)
     is_trait = context.kind is StoryKind.TRAIT
     if is_trait and any(leaf.key == leaf.text == "you" for leaf in phrase.leaves):
-        return "none"  # "Fed you until you burst"
+        return "generic_object" if has_generic_object(phrase, context) else "none"
     if mentions_recipient(phrase) and SINGER_OBJECTS.isdisjoint(phrase.keys[:3]):
         return choose_singer_subject(phrase, context)
     if context.kind is StoryKind.WISH:
@@ -42,6 +42,13 @@ def choose_past_subject(phrase: Node, context: FrameContext) -> str:
     if is_trait and phrase.text.startswith("always got a") and not context.is_memorial:
         return "you_perfect"
     return "you" if is_trait else choose_memory_subject(phrase, context)
+
+
+def has_generic_object(phrase: Node, context: FrameContext) -> bool:
+    """Return True for "would give you anything", but not for "never said I love you"."""
+    is_portrait = context.previous_frame in ("you_are", "you_were") or context.is_memorial
+    is_quoted = not {"i", "said", "say"}.isdisjoint(phrase.keys)
+    return (is_portrait or phrase.keys[0] == "would") and not is_quoted
 
 
 def is_passive(phrase: Node) -> bool:
@@ -98,7 +105,11 @@ def choose_memory_subject(phrase: Node, context: FrameContext) -> str:
         return "you"
     if terms & (JOINT_WORDS | FRAGMENT_WORDS["joint_markers"]) or verbs & CUES["joint_verbs"]:
         return "we"
-    return "you" if is_recipients_act(phrase, terms, verbs, context) else "none"
+    if is_recipients_act(phrase, terms, verbs, context):
+        return "you"
+    if not (verbs & FRAGMENT_WORDS["outing_verbs"] and context.starts_story):
+        return "none"
+    return "i" if "at your" in terms else "none" if terms & {"i", "my", "your"} else "we"
 
 
 def is_recipients_act(

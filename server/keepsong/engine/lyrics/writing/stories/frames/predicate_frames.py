@@ -40,7 +40,9 @@ def can_describe_recipient(segment: Node, context: FrameContext) -> bool:
     has_passive = any(node.label == "Passive" for node in segment.walk())
     is_verbal = has_passive and keys[0] != "born" and segment.leaves[0].label != "ADJECTIVE"
     is_comment = not context.starts_story and keys[-1] in CUES["comments"]
-    is_afterthought = keys[0] in ("not", "just", "only", "same", "even", "especially")
+    is_afterthought = keys[0] in ("same", "even", "especially") or (
+        keys[0] in ("not", "just", "only") and not context.starts_story
+    )
     starts_with_noun = (
         segment.leaves[0].label in ("OBJECT", "NOUN", "MASS", "NAME") and "free" not in keys
     )

@@ -79,10 +79,8 @@ def choose_governing_frame(segment: Node, context: FrameContext) -> str:
             return choose_verb_frame(segment, context)
         case "Infinitive" if context.kind is StoryKind.WISH:
             return choose_infinitive_frame(segment, context)
-        case "Predicate" if context.kind is not StoryKind.TRAIT and (
-            noun := find_leading_noun(segment)
-        ):
-            return choose_noun_frame(noun, context) if noun.start == segment.start else "none"
+        case "Predicate" if (noun := find_leading_noun(segment)) and not noun.start:
+            return choose_noun_frame(noun, context)
         case "Adjective" | "Predicate":
             return choose_predicate_frame(segment, context)
         case "Gerund" if context.tells_achievement and not mentions_recipient(segment):
@@ -95,7 +93,10 @@ def choose_governing_frame(segment: Node, context: FrameContext) -> str:
             return frame if context.ends_sentence or not is_living_trait else "none"
         case "Prepositional" | "Adjunct" if segment.keys[0] == "for":
             return "wished_event" if context.kind is StoryKind.WISH else "thanks"
-        case "Prepositional" if context.kind is StoryKind.TRAIT and segment.keys[0] == "always":
+        case "Prepositional" if context.kind is StoryKind.TRAIT and segment.keys[0] in (
+            "always",
+            "into",
+        ):
             return "you_were" if context.is_memorial else "you_are"
         case "Prepositional" | "Adjunct" if context.tells_beginning:
             return "first_setting"

@@ -26,16 +26,12 @@ from keepsong.engine.lyrics.writing.stories.hardship import find_hardship_kinds
 from keepsong.engine.lyrics.writing.stories.repairs import is_superlative
 from keepsong.engine.lyrics.writing.stories.vocabulary import FRAGMENT_WORDS, list_terms
 
-OWNED_OPENINGS = (
-    "your ",
-    "the way ",
-    "the smell of ",
-    "the sound of ",
-    "that ",
-    "those ",
-    "all of it",
+OWNED_PATTERN = re.compile(
+    r"((mostly )?your|that|those|the way|(the )?(smell|sound) of|all of it|little things)\b"
 )
-MEASURE_PATTERN = re.compile(r"\d\d$|(\d|four|five|six) (foot|feet)\b")  # An age or a height.
+MEASURE_PATTERN = re.compile(
+    r"(\d\d|\w+ty (one|two|three|four|five|six|seven|eight|nine))$|(\d|four|five|six) (foot|feet)\b"
+)  # An age or a height.
 MAX_FEATURE_LENGTH = 3
 
 
@@ -69,7 +65,8 @@ def describes_recipient(segment: Node, context: FrameContext) -> bool:
         )
     # As in "she feeds people, the postman, the inspector".
     is_example = segment.start > 0 and context.previous_subject and len(list_items(segment)) > 1
-    is_described = is_description(segment) and not has_own_relative(segment)
+    is_everything = context.is_memorial and segment.keys[0] == "everything"
+    is_described = is_everything or (is_description(segment) and not has_own_relative(segment))
     return bool(is_described or MEASURE_PATTERN.match(segment.text)) and not is_example
 
 
@@ -80,14 +77,17 @@ def has_own_relative(segment: Node) -> bool:
 
 
 def is_recipients(segment: Node) -> bool:
-    is_owned = segment.text.startswith(OWNED_OPENINGS) or segment.keys[0] == "everything"
+    is_owned = OWNED_PATTERN.match(segment.text) is not None or segment.keys[0] == "everything"
     return is_owned or has_own_relative(segment)
 
 
 def choose_habit_frame(gerund: Node) -> str:
     if mentions_recipient(gerund):
         return "appreciation"  # "Watching her dance"
-    if list_outer_terms(gerund) & {"me", "being"}:
+    is_kindness = (
+        "me" in gerund.keys and list_terms(gerund.keys[:1]) & FRAGMENT_WORDS["favor_verbs"]
+    )
+    if is_kindness or "being" in gerund.keys[:2]:
         return "gratitude"
     verbs = list_head_verbs(gerund)
     if gerund.leaves[0] is not verbs[0] and gerund.leaves[0].label != "PREVERB":
@@ -127,7 +127,10 @@ def choose_thing_frame(segment: Node, context: FrameContext) -> str:
         return "admired_achievement"
     if not is_thing(segment):
         return "none"
-    is_own = segment.start == 0 and is_speciality(segment) and not context.tells_achievement
+    is_quality = segment.keys[0] in FRAGMENT_WORDS["qualities"]
+    is_own = is_quality or (
+        segment.start == 0 and is_speciality(segment) and not context.tells_achievement
+    )
     return "admired_feature" if is_own else "toast"
 
 

@@ -39,7 +39,7 @@ SINGER_PATTERN = re.compile(
 def choose_verb_frame(phrase: Node, context: FrameContext) -> str:
     """Return the frame with the omitted subject of a verb phrase."""
     if has_singer_subject(phrase):
-        return "i"
+        return "own_feeling" if phrase.keys[0] in ("hope", "miss") else "i"
     if context.kind is StoryKind.MEMORY and phrase.keys[:2] == ["never", "forget"]:
         return "i_will"
     verb_key = list_head_verbs(phrase)[0].key
@@ -66,7 +66,13 @@ def choose_plain_trait_frame(phrase: Node, context: FrameContext) -> str:
         return "warning"
     if phrase.text.startswith(("ask you ", "give you ")):
         return "i"  # "Ask him anything and he'll answer"
-    is_habit = phrase.keys[1:2] == ["me"] or phrase.keys[0] in ("always", "still", "ain't")
+    is_for_singer = phrase.keys[1:2] == ["me"] and phrase.keys[0] != "like"
+    is_habit = is_for_singer or phrase.keys[0] in {
+        "always",
+        "still",
+        "ain't",
+        *CUES["invariable_verbs"],
+    }
     if is_habit or context.is_for_couple:
         return "you"
     is_answer = context.is_whole_story and phrase.keys[0] not in FUNCTION_WORDS  # "Fix things"

@@ -88,7 +88,8 @@ def is_part_of_saying(segment: Node, context: FrameContext) -> bool:
     is_number = [leaf.label for leaf in first_item.leaves] == ["NUMBER"]
     is_age = is_number or first_item.keys[-1] == "digits"
     is_later_item = segment.start > 1 and context.previous_frame not in NOUN_WISH_FRAMES
-    is_bare = lacks_article(first_item) or len(segment.leaves) == 1
+    is_blessing = segment.keys[-1] in CUES["blessings"]
+    is_bare = (lacks_article(first_item) or len(segment.leaves) == 1) and not is_blessing
     is_complete = segment.text.endswith("at a time") or segment.keys[0] in ("maybe", "same")
     return is_age or is_complete or is_later_item or (is_bare and context.sentence_has_clause)
 
@@ -96,6 +97,7 @@ def is_part_of_saying(segment: Node, context: FrameContext) -> bool:
 def is_wished_agent(segment: Node) -> bool:
     """Return True for "Liverpool to win" and "her knee to heal", but not for "time to rest"."""
     item = list_items(segment)[0]
+    item = item.children[-1] if item.find_child("PREDETERMINER") else item
     reduced = segment.find_child("Reduced") or item.find_child("Reduced")
     if not (reduced and reduced.find_child("Infinitive")):
         return False

@@ -18,7 +18,7 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import (
 )
 
 OBJECT_OPENERS = frozenset("DETERMINER NAME OBJECT PARTICLE POSSESSIVE PRONOUN".split())
-COMMAND_VERBS = frozenset({"drive", "look", "remember", "sit", "stand"})
+COMMAND_VERBS = frozenset({"bring", "drive", "look", "remember", "sit", "stand"})
 PERSONAL_WORDS = frozenset({"me", "your", "yourself"})
 RECIPROCAL_WORDS = frozenset({"together", "each other"})
 
