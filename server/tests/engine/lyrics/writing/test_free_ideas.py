@@ -19,13 +19,13 @@ IMAGES_INDEX = 1
         ("I want to ask her to marry me", "romantic", "proposal"),
         ("thank you to the nurses who cared for dad before he died", "heartfelt", "gratitude"),
         ("my hamster died", "playful", "grief"),
-        ("my phone died again", "playful", "ode"),
+        ("my phone died again", "playful", "anecdote"),
         ("our first christmas without dad", "joyful", "grief"),
         ("the baby we lost", "heartfelt", "infant_loss"),
         ("telling my husband I'm pregnant", "playful", "expecting"),
-        ("drifting apart from my best friend", "bittersweet", "reminiscence"),
-        ("our town after the flood", "heartfelt", "story"),
-        ("losing my way", "uplifting", "story"),
+        ("drifting apart from my best friend", "bittersweet", "goodbye"),
+        ("our town after the flood", "heartfelt", "place"),
+        ("losing my way", "uplifting", "optimism"),
         ("for my friend whose dad just died", "heartfelt", "comfort"),
         ("one year sober", "uplifting", "sobriety"),
         ("my brother is 2 years sober", "uplifting", "congratulations"),
@@ -36,7 +36,12 @@ IMAGES_INDEX = 1
         ("i hate mondays", "playful", "complaint"),
         ("my love of cheese", "playful", "ode"),
         ("living with depression", "playful", "struggle"),
-        ("a farmer waiting for rain", "heartfelt", "story"),
+        ("a farmer waiting for rain", "heartfelt", "portrait"),
+        ("a song for our dog grooming shop", "joyful", "business"),
+        ("dragon boat crew song", "uplifting", "team"),
+        ("love song to my air fryer", "playful", "ode"),
+        ("my dad has dementia", "heartfelt", "fading"),
+        ("teach the planets to 3rd graders", "joyful", "lesson"),
     ],
 )
 def test_subject_and_mood_select_the_purpose(subject, mood, expected):
@@ -65,15 +70,26 @@ def test_death_among_the_images_selects_grief():
         ("A lullaby for my baby boy", "this lullaby is for my baby boy"),
         ("Thank you song for the nurses", "this one is for the nurses"),
         ("a song to say sorry for being late", "I want to say sorry for being late"),
-        ("I'd like a song that celebrates my allotment", "here's to my allotment"),
+        ("a song to get my twins to brush their teeth", "it's time to brush your teeth"),
+        ("apology for eating the last cookie", "I'm sorry for eating the last cookie"),
         ("make a funny song roasting my dad", "this one is for my dad"),
-        ("One year sober", "here's to one year sober"),
         ("motivational gym song", ""),
         ("Write something sad", ""),
     ],
 )
 def test_subject_is_sung_without_the_request(subject, expected):
     assert rewrite_story(subject, mood="joyful", **ANONYMOUS_IDEA) == expected
+
+
+def test_short_address_does_not_join_the_dedication():
+    song = write_song(stories=["A lullaby for my son who won't sleep"], **FREE_IDEA)
+    assert "This lullaby is for my son" in list_lines(song)
+
+
+def test_thanks_to_god_is_not_a_tribute():
+    stories = ["a morning prayer", "", "Thank you Lord"]
+    request = build_request(stories=stories, mood="calm", **ANONYMOUS_IDEA)
+    assert find_purpose(request).name == "stillness"
 
 
 def test_song_among_the_images_is_sung():

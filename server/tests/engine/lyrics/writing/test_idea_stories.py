@@ -59,16 +59,57 @@ def test_tense_tells_the_addressee_from_the_person_who_died():
     assert "You are really struggling" in text
 
 
+def test_images_are_sung_without_a_frame():
+    story = "flour on my arms, rain against the window, bread in the oven"
+    expected = "flour on my arms, rain against the window | bread in the oven"
+    assert rewrite_story(story, IMAGES, **ANONYMOUS_IDEA) == expected
+
+
+def test_abstract_ending_gets_a_main_clause():
+    expected = "it all comes down to new beginnings"
+    assert rewrite_story("new beginnings", ENDING, **ANONYMOUS_IDEA) == expected
+
+
 @pytest.mark.parametrize(
-    ("story", "prompt_index", "expected"),
+    ("story", "expected"),
+    [("its all worth it", "it's all worth it"), ("I will pass", "and I will pass")],
+)
+def test_short_ending_is_not_repeated(story, expected):
+    assert rewrite_story(story, ENDING, **ANONYMOUS_IDEA) == expected
+
+
+@pytest.mark.parametrize(
+    "story", ["hopeful", "nostalgic but peaceful", "I want it to feel calm", "funny and upbeat"]
+)
+def test_named_feeling_is_not_sung(story):
+    assert rewrite_story(story, ENDING, **ANONYMOUS_IDEA) == ""
+
+
+def test_named_feeling_selects_the_closing_lines():
+    text = write_text(stories=["moss", "", "hopeful"], mood="calm", **ANONYMOUS_IDEA)
+    assert "I'd like to see what morning brings" in text
+
+
+@pytest.mark.parametrize(
+    "direction",
     [
-        ("growing up in iowa", SUBJECT, "this one is about growing up in Iowa"),
-        ("tin roof, cold coffee", IMAGES, "I think of the tin roof, cold coffee"),
-        ("new beginnings", ENDING, "it all comes down to new beginnings"),
+        "make it epic like a tavern song",
+        "tell it like an outlaw legend",
+        "not preachy pls",
+        "no people in it please",
+        "one toilet joke max",
+        "put my kids in as the knights",
+        "country vibes",
     ],
 )
-def test_fragment_gets_a_main_clause(story, prompt_index, expected):
-    assert rewrite_story(story, prompt_index, mood="heartfelt", **ANONYMOUS_IDEA) == expected
+def test_style_direction_among_the_images_is_not_sung(direction):
+    story = f"{direction}. sparks in the dark"
+    assert rewrite_story(story, IMAGES, **ANONYMOUS_IDEA) == "sparks in the dark"
+
+
+@pytest.mark.parametrize("story", ["we make it home by dark", "the water was not warm"])
+def test_image_that_resembles_a_direction_is_sung(story):
+    assert rewrite_story(story, IMAGES, **ANONYMOUS_IDEA) == story
 
 
 @pytest.mark.parametrize("story", ["only 40 more days", "same time again next year"])

@@ -37,7 +37,7 @@ def list_idea_closings(
     if len(lines) % 2:
         answer = close_with_one_line(lines, phrases)
         yield replace(answer, cost=answer.cost + ONE_LINE_COST)
-        tercets = catalog.list_candidates(f"ideas/{statements[-1].kind}_tercets", phrases.tags)
+        tercets = catalog.list_candidates(f"ideas/{statements[-1].kind}_tercets")
         # Each story has at most one tercet, so that none is repeated.
         if starts_story and tercets:
             yield Closing(TERCET_COST if len(lines) == 1 else LATE_TERCET_COST, tercets)
@@ -45,7 +45,7 @@ def list_idea_closings(
     yield close_with_two_lines(lines, phrases)
     if "hardship" not in phrases.tags:
         yield close_without_lines(lines)
-    pairs = catalog.list_candidates("ideas/pairs", phrases.tags)
+    pairs = catalog.list_candidates("ideas/pairs")
     if len(pairs) > 1 and are_separate_images(lines, statements):
         clause_count = sum(not statement.is_fragment for statement in statements)
         yield InterleavedClosing(INTERLEAVED_COST + clause_count * INTERLEAVED_CLAUSE_COST, pairs)

@@ -28,7 +28,7 @@ def build_idea_slots(request: SongRequest, purpose: Purpose, name: str, ending: 
     lines = [Filler(write_hook_line(hook, purpose))]
     if name.lower() not in hook.text.lower():
         # A theme's chorus can follow a dedication, unless it is a joke about the hook.
-        is_dedicated = purpose.theme and purpose.stance not in ("humorous", "narrative")
+        is_dedicated = purpose.tags.isdisjoint({"background", "humorous", "narrative"})
         dedication = Filler(f"this one's for you, {name}")
         return {"refrain": lines, "hook": [dedication] if is_dedicated else []}
     return {"hook": lines, "subject": [Filler(hook.text, -SUBJECT_BONUS)] if hook.is_noun else []}

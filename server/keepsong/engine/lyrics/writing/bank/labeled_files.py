@@ -3,10 +3,12 @@
 Each row of these files starts with a label, such as "chorus: ", which selects its collections.
 """
 
+import re
 from functools import cache
 from pathlib import Path
 
 LABELED_DIRECTORY = Path(__file__).parent / "idea_data"
+THEME_HEADER_PATTERN = re.compile(r"\[theme_(?!of_)")  # "theme_of_hope" is a closing feeling.
 LABELS_BY_COLLECTION = {
     "ideas/choruses": ("chorus",),
     "ideas/chorus_tags": ("tag",),
@@ -26,11 +28,19 @@ LabeledRows = list[tuple[str, str]]
 def read_labeled_text(collection: str) -> str:
     """Return the headers and rows of collection without their labels, or "" if it has none."""
     labels = LABELS_BY_COLLECTION.get(collection, ())
-    groups = (
-        (header, [text for label, text in rows if label in labels])
+    return "\n".join(
+        line
         for header, rows in load_labeled_groups()
+        for label in labels
+        if (texts := [text for row_label, text in rows if row_label == label])
+        for line in (restrict_header(header, label), *texts)
     )
-    return "\n".join(line for header, texts in groups if texts for line in (header, *texts))
+
+
+def restrict_header(header: str, label: str) -> str:
+    """A theme that is only the background of an idea contributes only its pairs of images."""
+    is_restricted = THEME_HEADER_PATTERN.match(header) and label != "pair"
+    return header.replace("]", " !background]") if is_restricted else header
 
 
 @cache

@@ -43,7 +43,7 @@ def is_opening_redundant(subject: Sequence[Statement], purpose: Purpose) -> bool
     opening, *rest = subject
     if purpose.has_name:
         return bool(rest) and DEDICATION_PATTERN.fullmatch(opening.text) is not None
-    is_title = opening.is_fragment or is_compound_noun(opening.text)
+    is_title = opening.is_fragment or is_short(opening) or is_compound_noun(opening.text)
     fits_line = count_syllables(opening.text) <= MAX_HOOK_SYLLABLES
     return is_title and fits_line and not (rest or purpose.address or "hardship" in opening.tones)
 

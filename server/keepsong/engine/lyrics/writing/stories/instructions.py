@@ -9,6 +9,7 @@ from keepsong.engine.lyrics.writing.stories.directions import (
     remove_directions,
     remove_qualifiers,
 )
+from keepsong.engine.lyrics.writing.stories.feelings import find_named_feeling
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
 from keepsong.engine.lyrics.writing.stories.shorthand import SENTENCE_START, SHORTHAND_REPLACEMENTS
 from keepsong.engine.lyrics.writing.stories.usage_errors import (
@@ -168,6 +169,8 @@ REQUEST_REPLACEMENTS = {
 
 
 def remove_instructions(story: str, kind: StoryKind) -> str:
+    if kind is StoryKind.ENDING and find_named_feeling(story):
+        return ""
     replacements = (
         REPLACEMENTS
         | SHORTHAND_REPLACEMENTS

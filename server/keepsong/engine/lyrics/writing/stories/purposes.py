@@ -1,40 +1,34 @@
 """What a free idea is for, such as a lullaby or an apology."""
 
-import re
 import tomllib
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
-from functools import cache
 
 from keepsong.engine.lyrics.writing.stories.asides import remove_asides
-from keepsong.engine.lyrics.writing.stories.hardship import find_word_tones, split_words
+from keepsong.engine.lyrics.writing.stories.feelings import FEELING_WORDS, find_named_feeling
+from keepsong.engine.lyrics.writing.stories.idea_patterns import (
+    compile_pattern,
+    find_cues,
+    find_proper_name,
+    has_match,
+)
 from keepsong.engine.lyrics.writing.stories.instructions import remove_instructions
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
-from keepsong.engine.lyrics.writing.stories.themes import THEME_TAG_PREFIX, THEMES, find_theme
+from keepsong.engine.lyrics.writing.stories.themes import (
+    THEME_TAG_PREFIX,
+    THEMES,
+    ThemeChoice,
+    find_theme,
+)
 from keepsong.engine.lyrics.writing.stories.vocabulary import (
-    CUES,
     DATA_DIRECTORY,
-    PEOPLE,
-    SYNONYMS,
-    list_terms,
 )
 from keepsong.engine.request import SongRequest
 
 # Stories with these stances are told to an audience, so they keep their third person.
 NARRATED_STANCES = frozenset({"humorous", "narrative", "united"})
-FAMILY_BONDS = ("grandparent", "parent", "child", "sibling", "relative")
-NOUN_CLASSES = {
-    "partner": PEOPLE["bond_partner"] - {"love"},  # As in "my love of cheese".
-    "relative": frozenset[str]().union(*(PEOPLE[f"bond_{bond}"] for bond in FAMILY_BONDS)),
-    "pet": PEOPLE["pet"],
-}
-
-DISLIKE_PATTERN = r"hat(e|es|ing)|can'?t stand|(sick|tired) of|fed up|dread\w*|don'?t like|sucks?"
-CAPITALIZED_WORD = r"[A-Z][a-zà-ÿ][\w'’]*"
-PROPER_NAME_PATTERN = re.compile(
-    rf"(?<= )(?<!\bin )(?<!\bon )(?:the )?{CAPITALIZED_WORD}"
-    rf"(?: (?:& |and )?{CAPITALIZED_WORD}){{1,2}}"
-)
+FEELING_TAG_PREFIX = f"{THEME_TAG_PREFIX}of_"
+NO_THEME = ThemeChoice()
 
 
 @dataclass(frozen=True)
@@ -56,13 +50,18 @@ class Purpose:
     lead: str = "here's to"
     ending_lead: str = "and after it all,"
     # These describe one request, and are not in the table.
-    theme: str = ""
+    theme: ThemeChoice = NO_THEME
+    feeling: str = ""
     has_name: bool = False
 
     @property
     def tags(self) -> frozenset[str]:
-        theme_tags = [THEME_TAG_PREFIX + self.theme] if self.theme else ["no_theme"]
-        return frozenset({f"idea_{self.name}", self.stance, *theme_tags})
+        flags = {
+            THEME_TAG_PREFIX + self.theme.name: self.theme.name,
+            FEELING_TAG_PREFIX + self.feeling: self.feeling,
+            "background": self.theme.is_background or not self.theme.name,
+        }
+        return frozenset({f"idea_{self.name}", self.stance, *filter(flags.get, flags)})
 
     @property
     def uses_second_person(self) -> bool:
@@ -80,13 +79,14 @@ def load_purposes() -> dict[str, Purpose]:
 PURPOSES = load_purposes()
 DEFAULT_PURPOSE = PURPOSES["story"]
 IDEA_TAGS = frozenset(THEME_TAG_PREFIX + theme.name for theme in THEMES).union(
-    *(purpose.tags for purpose in PURPOSES.values())
+    (FEELING_TAG_PREFIX + name for name in FEELING_WORDS),
+    *(purpose.tags for purpose in PURPOSES.values()),
 )
 
 
 def find_purpose(request: SongRequest) -> Purpose:
     """Return the first purpose that matches a free idea, with the idea's theme."""
-    cues = find_excluding_cues(request.stories)
+    cues = find_cues(request.stories)
     matches = (
         purpose
         for purpose in PURPOSES.values()
@@ -98,55 +98,42 @@ def find_purpose(request: SongRequest) -> Purpose:
         purpose,
         address=team_name or purpose.address,
         theme=choose_theme(request, purpose, cues),
+        feeling=find_named_feeling("".join(request.stories[2:])),
         has_name=bool(request.recipient_name),
     )
 
 
-def find_proper_name(subject: str) -> str:
-    """Return the name of a team or a business, such as "Doyle and Daughters", or else ""."""
-    match = PROPER_NAME_PATTERN.search(subject)
-    return match[0].replace("&", "and") if match else ""
-
-
-def choose_theme(request: SongRequest, purpose: Purpose, cues: frozenset[str]) -> str:
+def choose_theme(request: SongRequest, purpose: Purpose, cues: frozenset[str]) -> ThemeChoice:
     """A general theme is fond of its subject, so it suits neither a dislike nor a death."""
     first_story, *details = map(remove_asides, request.stories or [""])
     subject = remove_instructions(first_story, StoryKind.SUBJECT)
     is_general = purpose.has_scenery and cues.isdisjoint({"death", "dislike"})
     purposes = {purpose.name, "general"} if is_general else {purpose.name}
-    relationship = request.relationship if purpose.uses_second_person else None
+    relationship = request.relationship or request.recipient_name if purpose.address else None
     # Without a subject, the request itself names the theme: "a Halloween song for my class".
     text = subject if is_general and subject else f"{relationship or ''}, {first_story}"
     return find_theme(text, " ".join(details), purposes)
-
-
-def find_excluding_cues(stories: Sequence[str]) -> frozenset[str]:
-    """Return the tones of any of stories, and whether the subject tells of dislike or sadness."""
-    word_lists = [split_words(text.replace("’", "'")) for text in stories]
-    subject_terms = list_terms(word for words in word_lists[:1] for word in words)
-    flags = {
-        "dislike": has_match(DISLIKE_PATTERN, "".join(stories[:1])),
-        "sadness": subject_terms & CUES["sadness"],
-    }
-    return frozenset(cue for cue in flags if flags[cue]).union(*map(find_word_tones, word_lists))
 
 
 def matches_request(purpose: Purpose, request: SongRequest) -> bool:
     if purpose.moods and request.mood not in purpose.moods:
         return False
     subject, _, message, *_ = (*request.stories, "", "", "")
-    relationship = request.relationship or ""
+    relationship = request.relationship or find_mentioned_name(request)
     return (
-        has_match(purpose.subject_pattern, subject)
+        has_match(purpose.subject_pattern, subject or " ".join(request.stories))
         or has_match(purpose.message_pattern, message)
         or has_match(purpose.story_pattern, "\n".join(request.stories))
         or has_match(purpose.relationship_pattern, relationship)
     )
 
 
-def has_match(pattern: str, text: str) -> bool:
-    """Return whether pattern matches whole words of text. An empty pattern matches nothing."""
-    return bool(pattern and compile_pattern(pattern).search(text.replace("’", "'")))
+def find_mentioned_name(request: SongRequest) -> str:
+    """Return the name in place of a missing relationship, if the stories are about a person."""
+    is_personal = request.recipient_name and has_match(
+        "s?he|her|him|his", " ".join(request.stories)
+    )
+    return request.recipient_name or "" if is_personal else ""
 
 
 def compile_purpose_patterns() -> None:
@@ -155,12 +142,3 @@ def compile_purpose_patterns() -> None:
         compile_pattern(purpose.message_pattern)
         compile_pattern(purpose.story_pattern)
         compile_pattern(purpose.relationship_pattern)
-
-
-@cache
-def compile_pattern(pattern: str) -> re.Pattern[str]:
-    expression = pattern.replace("\n", "")
-    for name, nouns in NOUN_CLASSES.items():
-        words = nouns.union(*(SYNONYMS.get(noun, ()) for noun in nouns))
-        expression = expression.replace(f"<{name}>", f"(?:{'|'.join(sorted(words))})")
-    return re.compile(rf"\b(?:{expression})\b", re.IGNORECASE | re.MULTILINE)

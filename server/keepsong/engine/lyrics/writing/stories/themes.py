@@ -12,14 +12,14 @@ from keepsong.engine.lyrics.writing.parsing.vocabulary import FUNCTION_WORDS
 from keepsong.engine.lyrics.writing.stories.vocabulary import DATA_DIRECTORY
 
 THEME_TAG_PREFIX = "theme_"
-MAX_KEYWORD_INDEX = 9  # A later word of the subject is a detail of its story.
 MAX_SETTING_WORD_COUNT = 8
-MIN_DETAIL_KEYWORD_COUNT = 3
-# A compound with one of these heads is still about its first word.
-NEUTRAL_HEADS = frozenset(
-    """addiction adventure afternoon air anthem break breeze class club day dinner eve evening fan
-    game holiday lesson life lover memory morning night obsession party practice ride season
-    session shop song sound time trip vacation vibe view weather week weekend""".split()
+MIN_DETAIL_KEYWORD_COUNT = 2
+# These do not change what a subject is about: "mango season", "my first day as a nurse".
+NEUTRAL_WORDS = frozenset(
+    """addiction adventure afternoon air anthem big break breeze class club day dinner eve evening
+    fan favorite favourite feeling first game holiday last lesson life little love lover memory
+    morning new night obsession old party practice ride season session smell song sound starter
+    team time trip vacation vibe view weather week weekend""".split()
 )
 
 
@@ -32,19 +32,16 @@ class Theme:
     purposes: str = "general"  # The purposes that it suits. "general" is any with has_scenery.
     is_setting: bool = False  # It is often only the time or the place of another subject.
 
-    @property
-    def is_special(self) -> bool:
-        return self.purposes != "general"
-
 
 class KeywordMatch(NamedTuple):
     theme: Theme
     keyword: str
     word_index: int
 
-    @property
-    def rank(self) -> tuple[bool, bool, int]:
-        return self.theme.is_setting, "_" not in self.keyword, self.word_index
+
+class ThemeChoice(NamedTuple):
+    name: str = ""
+    is_background: bool = False  # The idea mentions the theme, but is about something else.
 
 
 def load_themes() -> list[Theme]:
@@ -65,42 +62,51 @@ THEMES = load_themes()
 THEMES_BY_KEYWORD = index_themes()
 
 
-def find_theme(subject: str, details: str, purposes: Set[str]) -> str:
-    """Return the name of the theme that suits one of purposes, or "" if there is none."""
-    subject_words = split_keys(subject)
-    max_index = MAX_KEYWORD_INDEX if "general" in purposes else len(subject_words)
-    is_short = len(subject_words) <= MAX_SETTING_WORD_COUNT
-    matches = [
-        match
-        for match in list_matches(subject_words, purposes)
-        if match.word_index <= max_index and (is_short or not match.theme.is_setting)
-    ]
-    heads = [match for match in matches if not is_modifier(match, subject_words)]
-    # Any keyword will do among the few themes of a special purpose.
-    if usable_matches := heads or [item for item in matches if item.theme.is_special]:
-        return min(usable_matches, key=lambda match: match.rank).theme.name
-    return find_recurring_theme([*subject_words, *split_keys(details)], purposes)
+def find_theme(subject: str, details: str, purposes: Set[str]) -> ThemeChoice:
+    """Return the theme that suits one of purposes. Its name is empty if there is none."""
+    words = split_keys(subject)
+    all_matches = list_matches([*words, ".", *split_keys(details)], purposes)
+    keywords = dict.fromkeys((match.theme.name, match.keyword) for match in all_matches)
+    keyword_counts = Counter(name for name, _ in keywords)
+    is_general = "general" in purposes
+    if matches := list(list_matches(words, purposes)):
+        best = min(matches, key=lambda match: rank_match(match, words))
+        is_confirmed = not is_general or keyword_counts[best.theme.name] > 1
+        return ThemeChoice(best.theme.name, not (is_confirmed or is_main_topic(best, words)))
+    recurring = (
+        name for name in keyword_counts if keyword_counts[name] >= MIN_DETAIL_KEYWORD_COUNT
+    )
+    return ThemeChoice(next(recurring, ""), is_background=is_general)
+
+
+def rank_match(match: KeywordMatch, words: Sequence[str]) -> tuple[bool, bool, int, bool]:
+    is_single_word = "_" not in match.keyword
+    return match.theme.is_setting, is_modifier(match, words), match.word_index, is_single_word
+
+
+def is_main_topic(match: KeywordMatch, words: Sequence[str]) -> bool:
+    """Return True for "fishing alone at dawn", but not for "a cowboy allergic to horses"."""
+    earlier_words = [word for word in words[: match.word_index] if is_significant(word)]
+    is_only_setting = match.theme.is_setting and len(words) > MAX_SETTING_WORD_COUNT
+    return len(earlier_words) <= 1 and not (is_only_setting or is_modifier(match, words))
+
+
+def is_significant(word: str) -> bool:
+    is_neutral = word in FUNCTION_WORDS or not NEUTRAL_WORDS.isdisjoint(list_singular_forms(word))
+    return word.isalpha() and not is_neutral
 
 
 def is_modifier(match: KeywordMatch, words: Sequence[str]) -> bool:
     """Return True for the first word of "office printer", but not of "mango season"."""
-    end = match.word_index + match.keyword.count("_") + 1
-    next_word = words[end] if end < len(words) else ","
-    is_neutral = not NEUTRAL_HEADS.isdisjoint(list_singular_forms(next_word))
-    is_noun = next_word.isalpha() and next_word not in FUNCTION_WORDS and is_mostly_noun(next_word)
-    return is_noun and not (is_neutral or next_word.endswith("ing") or "_" in match.keyword)
+    word, next_word, *_ = (*words[match.word_index :], ".")
+    if "_" in match.keyword or word != match.keyword:  # A modifier is singular.
+        return False
+    return is_significant(next_word) and not next_word.endswith("ing") and is_mostly_noun(next_word)
 
 
 def find_keyword(text: str) -> str:
     """Return the first word of text that names a theme, or else ""."""
     return next((key for key in split_keys(text) if key in THEMES_BY_KEYWORD), "")
-
-
-def find_recurring_theme(words: Sequence[str], purposes: Set[str]) -> str:
-    keywords = {(match.theme.name, match.keyword): None for match in list_matches(words, purposes)}
-    counts = Counter(name for name, _ in keywords).most_common(1)
-    min_count = MIN_DETAIL_KEYWORD_COUNT if "general" in purposes else 2
-    return next((name for name, count in counts if count >= min_count), "")
 
 
 def list_matches(words: Sequence[str], purposes: Set[str]) -> Iterator[KeywordMatch]:

@@ -97,7 +97,9 @@ def choose_subject_frame(segment: Node, purpose: Purpose) -> str:
 def choose_title_frame(segment: Node, purpose: Purpose) -> str:
     """Return the frame of a subject that is no sentence, which also decides its article."""
     is_named_time = len(segment.keys) == 2 and segment.keys[1] in TIME_NOUNS  # "Leg day"
-    return purpose.subject_frame if is_topic(segment) and not is_named_time else "none"
+    is_bare_word = len(segment.keys) == 1 and purpose.stance != "narrative"  # "Moss"
+    needs_no_article = is_named_time or is_bare_word
+    return purpose.subject_frame if is_topic(segment) and not needs_no_article else "none"
 
 
 def names_person(segment: Node) -> bool:

@@ -1,0 +1,55 @@
+"""Regular expressions over the raw text of a free idea."""
+
+import re
+from collections.abc import Sequence
+from functools import cache
+
+from keepsong.engine.lyrics.writing.stories.hardship import find_word_tones, split_words
+from keepsong.engine.lyrics.writing.stories.vocabulary import CUES, PEOPLE, SYNONYMS, list_terms
+
+FAMILY_BONDS = ("grandparent", "parent", "child", "sibling", "relative")
+NOUN_CLASSES = {
+    "partner": PEOPLE["bond_partner"] - {"love"},  # As in "my love of cheese".
+    "relative": frozenset[str]().union(*(PEOPLE[f"bond_{bond}"] for bond in FAMILY_BONDS)),
+    "pet": PEOPLE["pet"],
+}
+
+DISLIKE_PATTERN = r"hat(e|es|ing)|can'?t stand|(sick|tired) of|fed up|dread\w*|don'?t like|sucks?"
+CAPITALIZED_WORD = r"[A-Z][a-zà-ÿ][\w'’]*"
+PROPER_NAME_PATTERN = re.compile(
+    rf"(?<= )(?<!\bin )(?<!\bon )(?:the )?{CAPITALIZED_WORD}"
+    rf"(?: (?:& |and )?{CAPITALIZED_WORD}){{1,2}}"
+)
+
+
+def find_proper_name(subject: str) -> str:
+    """Return the name of a team or a business, such as "Doyle and Daughters", or else ""."""
+    match = PROPER_NAME_PATTERN.search(subject)
+    return match[0].replace("&", "and") if match else ""
+
+
+def find_cues(stories: Sequence[str]) -> frozenset[str]:
+    """Return the tones of any of stories, and whether the subject tells of dislike or sadness."""
+    word_lists = [split_words(text.replace("’", "'")) for text in stories]
+    subject_terms = list_terms(word for words in word_lists[:1] for word in words)
+    flags = {
+        "dislike": has_match(DISLIKE_PATTERN, "".join(stories[:1])),
+        "sadness": subject_terms & CUES["sadness"],
+    }
+    # An apology counts as a hardship, but "sorry, oven" rules out no purpose.
+    tone_sets = (tones for tones in map(find_word_tones, word_lists) if "apology" not in tones)
+    return frozenset(filter(flags.get, flags)).union(*tone_sets)
+
+
+def has_match(pattern: str, text: str) -> bool:
+    """Return whether pattern matches whole words of text. An empty pattern matches nothing."""
+    return bool(pattern and compile_pattern(pattern).search(text.replace("’", "'")))
+
+
+@cache
+def compile_pattern(pattern: str) -> re.Pattern[str]:
+    expression = pattern.replace("\n", "")
+    for name, nouns in NOUN_CLASSES.items():
+        words = nouns.union(*(SYNONYMS.get(noun, ()) for noun in nouns))
+        expression = expression.replace(f"<{name}>", f"(?:{'|'.join(sorted(words))})")
+    return re.compile(rf"\b(?:{expression})\b", re.IGNORECASE | re.MULTILINE)

@@ -1,0 +1,78 @@
+"""The first line of a free idea's chorus."""
+
+import pytest
+
+from benchmarks.lyrics_measures import list_lines
+from keepsong.engine.lyrics.model import SectionKind
+from keepsong.engine.lyrics.writing.stories.hook import find_hook
+from keepsong.engine.lyrics.writing.stories.purposes import find_purpose
+from tests.engine.lyrics.writing.helpers import FREE_IDEA, write_song
+from tests.support.text_stages import build_request
+
+ANONYMOUS_IDEA = {**FREE_IDEA, "relationship": None}
+
+
+def find_hook_text(subject, mood="heartfelt"):
+    request = build_request(stories=[subject], mood=mood, **ANONYMOUS_IDEA)
+    return find_hook(request, find_purpose(request)).text
+
+
+def write_chorus(subject, **fields):
+    song = write_song(stories=[subject], **{**ANONYMOUS_IDEA, **fields})
+    return list_lines(song, SectionKind.CHORUS)
+
+
+@pytest.mark.parametrize(
+    "opening",
+    ["a song about", "Write about", "can you make one about", "I'd like a song that celebrates"],
+)
+def test_hook_is_the_subject_without_the_request(opening):
+    assert find_hook_text(f"{opening} losing my truck") == "losing my truck"
+
+
+@pytest.mark.parametrize(
+    ("subject", "expected"),
+    [
+        ("We drive to the coast with the radio on and the windows down", "we drive to the coast"),
+        ("working the night shift at a very busy care home", "working the night shift"),
+    ],
+)
+def test_long_subject_is_cut_to_a_complete_phrase(subject, expected):
+    assert find_hook_text(subject) == expected
+
+
+def test_hook_is_not_cut_inside_a_relative_clause():
+    subject = "the house we grew up in being knocked down for a motorway"
+    assert not find_hook_text(subject).endswith("grew up")
+
+
+def test_hook_of_a_jingle_is_the_name_of_the_business():
+    assert find_hook_text("Jingle for our shop Suds & Snouts", "joyful") == "Suds and Snouts"
+
+
+def test_hook_comes_from_the_request_if_there_is_no_subject():
+    assert find_hook_text("a christmas song", "joyful") == "Christmas"
+
+
+def test_chorus_opens_with_the_hook():
+    assert write_chorus("missing the last train home")[0] == "Missing the last train home"
+
+
+def test_short_hook_gets_a_lead_instead_of_a_repetition():
+    assert write_chorus("sunday rain", mood="calm")[0] == "Give me Sunday rain"
+
+
+def test_verses_do_not_repeat_a_title():
+    song = write_song(stories=["night shifts at the bakery"], **ANONYMOUS_IDEA)
+    assert "Night shifts at the bakery" not in list_lines(song, SectionKind.VERSE)
+
+
+@pytest.mark.parametrize("mood", ["calm", "playful", "joyful", "nostalgic", "uplifting"])
+@pytest.mark.parametrize("subject", ["summer rain", "moss"])
+def test_chorus_has_the_name(subject, mood):
+    assert "Dale" in " ".join(write_chorus(subject, mood=mood, recipient_name="Dale"))
+
+
+def test_team_chorus_has_the_name_of_the_team():
+    chorus = write_chorus("chant for our team the Purple Otters", mood="joyful")
+    assert "the Purple Otters" in chorus[0]
