@@ -24,7 +24,14 @@ def write_chorus(subject, **fields):
 
 @pytest.mark.parametrize(
     "opening",
-    ["a song about", "Write about", "can you make one about", "I'd like a song that celebrates"],
+    [
+        "a song about",
+        "Write me a sad country song about",
+        "it's about",
+        "Write about",
+        "can you make one about",
+        "I'd like a song that celebrates",
+    ],
 )
 def test_hook_is_the_subject_without_the_request(opening):
     assert find_hook_text(f"{opening} losing my truck") == "losing my truck"
@@ -33,7 +40,10 @@ def test_hook_is_the_subject_without_the_request(opening):
 @pytest.mark.parametrize(
     ("subject", "expected"),
     [
-        ("We drive to the coast with the radio on and the windows down", "we drive to the coast"),
+        (
+            "We drive to the coast with the radio on and the windows down",
+            "we drive to the coast with the radio on",
+        ),
         ("working the night shift at a very busy care home", "working the night shift"),
     ],
 )

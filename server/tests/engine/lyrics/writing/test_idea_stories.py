@@ -135,7 +135,7 @@ def test_addressee_without_a_name_field_is_never_she(subject):
 def test_breed_describes_a_named_pet():
     fields = {**FREE_IDEA, "recipient_name": "Moose", "relationship": "dog"}
     story = "our great dane thinks hes a lap dog"
-    assert rewrite_story(story, **fields).endswith("| you think you're a lap dog")
+    assert rewrite_story(story, **fields) == "you think you're a lap dog"
 
 
 def test_order_to_tell_the_recipient_becomes_the_singers_wish():

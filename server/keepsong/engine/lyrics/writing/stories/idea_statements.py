@@ -25,7 +25,7 @@ SLOGAN_VERBS = frozenset(
     "flies heals hurts matter matters rock rocks rule rules suck sucks wins".split()
 )
 LONGEST_LEAD = "there's something about"
-DEDICATION_PATTERN = re.compile(r"this one is for (my|our)( [\w-]+){1,3}")
+DEDICATION_PATTERN = re.compile(r"this (one|lullaby) is for (my|our)( [\w-]+){1,3}")
 DEPENDENT_OPENINGS = frozenset("because but if or so then when where which while who".split())
 
 
@@ -42,7 +42,7 @@ def is_opening_redundant(subject: Sequence[Statement], purpose: Purpose) -> bool
     """The chorus has the name, or else the hook. "This one is for my dog" only names someone."""
     opening, *rest = subject
     if purpose.has_name:
-        return bool(rest) and DEDICATION_PATTERN.fullmatch(opening.text) is not None
+        return bool(rest) and is_dedication(opening)
     is_title = opening.is_fragment or is_short(opening) or is_compound_noun(opening.text)
     fits_line = count_syllables(opening.text) <= MAX_HOOK_SYLLABLES
     return is_title and fits_line and not (rest or purpose.address or "hardship" in opening.tones)
@@ -91,7 +91,12 @@ def join_short_statements(statements: Iterable[Statement]) -> list[Statement]:
 
 def share_line(first: Statement, second: Statement) -> bool:
     syllable_count = count_syllables(first.text) + count_syllables(second.text)
-    return syllable_count <= MAX_JOINED_SYLLABLES and first.is_fragment == second.is_fragment
+    are_alike = first.is_fragment == second.is_fragment and not is_dedication(first)
+    return are_alike and syllable_count <= MAX_JOINED_SYLLABLES
+
+
+def is_dedication(statement: Statement) -> bool:
+    return DEDICATION_PATTERN.fullmatch(statement.text) is not None
 
 
 def is_short(statement: Statement) -> bool:
