@@ -15,18 +15,23 @@ from keepsong.engine.lyrics.writing.stories.affirmation import (
 )
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
 from keepsong.engine.lyrics.writing.stories.motifs.model import Motif, MotifKind
-from keepsong.engine.lyrics.writing.stories.motifs.nouns import NOUN_LABELS
+from keepsong.engine.lyrics.writing.stories.motifs.noun_kinds import NOUN_LABELS
 from keepsong.engine.lyrics.writing.stories.motifs.salience import create_motif
 from keepsong.engine.lyrics.writing.stories.motifs.things import list_things
-from keepsong.engine.lyrics.writing.stories.motifs.vocabulary import MOTIF_WORDS, has_lemma
+from keepsong.engine.lyrics.writing.stories.motifs.vocabulary import (
+    MOTIF_NOUNS,
+    MOTIF_WORDS,
+    has_lemma,
+)
 from keepsong.engine.lyrics.writing.stories.tones import is_affirmative
+from keepsong.engine.lyrics.writing.stories.vocabulary import list_terms
 
 HABIT_OPENING = "the way you "
-BEST_SYLLABLES = 9
-MAX_SYLLABLES = 11
+BEST_SYLLABLES = 8
+MAX_SYLLABLES = 12
 # Words that refer to something outside the action.
 REFERRING_WORDS = frozenset(
-    """it its them they their he him his she her there that this one mine yours same
+    """it its them they their he him his she her there that this one ones mine yours same
     too anyway also back even and ,""".split()
 )
 HABITUAL_WORDS = frozenset("always every each mornings nights whenever years".split())
@@ -193,13 +198,22 @@ def is_self_contained(action: Sequence[Node]) -> bool:
 
 
 def is_welcome(action: Sequence[Node], kind: MotifKind) -> bool:
-    """An action is welcome only if it has a listed verb or noun."""
+    """An action other than a harmless habit is welcome only with a listed verb or a thing."""
     verb, *other_leaves = action
     if not is_affirmative(other_leaves):
         return False
     if not other_leaves:
         return kind is not MotifKind.MOMENT
-    if kind is MotifKind.HABIT and any(has_lemma(verb, name) for name in HARMLESS_VERB_LISTS):
+    if kind is MotifKind.HABIT and is_harmless_habit(verb, other_leaves):
         return True
     is_favor = has_lemma(verb, "favor_verbs") and other_leaves[0].text in SINGER_WORDS
     return is_favor or has_lemma(verb, "activity_verbs") or any(list_things(action))
+
+
+def is_harmless_habit(verb: Node, other_leaves: Sequence[Node]) -> bool:
+    """A present habit answers what the singer loves, so doing something to a thing is enough."""
+    if any(has_lemma(verb, name) for name in HARMLESS_VERB_LISTS):
+        return True
+    nouns = [leaf.key for leaf in other_leaves if leaf.label in NOUN_LABELS]
+    is_suitable = bool(nouns) and list_terms(nouns).isdisjoint(MOTIF_NOUNS["unsuitable"])
+    return is_suitable and verb.label in TRANSITIVE_LABELS and is_present_tense(verb)

@@ -6,7 +6,7 @@ from keepsong.engine.lyrics.writing.parsing.syntax import find_subject
 from keepsong.engine.lyrics.writing.parsing.tokens import join_words
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.stories.motifs.model import MotifKind
-from keepsong.engine.lyrics.writing.stories.motifs.vocabulary import has_lemma
+from keepsong.engine.lyrics.writing.stories.motifs.roles import GOVERNOR_LABELS, is_object_of
 from keepsong.engine.lyrics.writing.stories.repairs import is_superlative
 
 OPENING_DETERMINER_PATTERN = re.compile(r"^((an?|and|the|your|our|my) )+")
@@ -52,5 +52,4 @@ def is_made_by_recipient(phrase: Node) -> bool:
     subject = find_subject(phrase)
     if (subject and subject.text != "you") or phrase.find_child("Owner"):
         return False
-    governor = phrase.find_ancestor("Verb", "Prepositional", "Partitive", "Clause")
-    return governor is None or has_lemma(governor.leaves[0], "making_verbs")
+    return not phrase.find_ancestor(*GOVERNOR_LABELS) or is_object_of(phrase, "making_verbs")

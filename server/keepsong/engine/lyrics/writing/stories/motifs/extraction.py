@@ -35,6 +35,7 @@ def find_motifs(
         goals = (describe_goal(head, motif, sung_words) for head, motif in things)
         return (*filter(None, goals), *list_wished_professions(sung_words))
     is_trait = kind is StoryKind.TRAIT
+    excluded_kinds = (MotifKind.GOAL,) if is_trait else (MotifKind.GOAL, MotifKind.FEATURE)
     motifs = (
         *(attribute_thing(head, motif) if is_trait else motif for head, motif in things),
         *list_action_motifs(leaves, sung_words, kind),
@@ -42,7 +43,7 @@ def find_motifs(
         *list_professions(sung_words),
     )
     return tuple(
-        replace(item, is_trait=is_trait) for item in motifs if item.kind is not MotifKind.GOAL
+        replace(item, is_trait=is_trait) for item in motifs if item.kind not in excluded_kinds
     )
 
 

@@ -2,9 +2,9 @@
 
 from collections.abc import Sequence
 
-from keepsong.engine.lyrics.writing.parsing.morphology import find_lemmas, list_plurals
+from keepsong.engine.lyrics.writing.parsing.morphology import list_plurals
 from keepsong.engine.lyrics.writing.parsing.tree import Node
-from keepsong.engine.lyrics.writing.parsing.vocabulary import FUNCTION_WORDS, PROPER_NOUNS
+from keepsong.engine.lyrics.writing.parsing.vocabulary import FUNCTION_WORDS
 from keepsong.engine.lyrics.writing.prosody import count_syllables
 from keepsong.engine.lyrics.writing.stories.motifs.determiners import (
     SERVED_KINDS,
@@ -13,15 +13,14 @@ from keepsong.engine.lyrics.writing.stories.motifs.determiners import (
     remove_determiner,
 )
 from keepsong.engine.lyrics.writing.stories.motifs.model import Motif, MotifKind
+from keepsong.engine.lyrics.writing.stories.motifs.noun_kinds import NOUN_LABELS, find_noun_kind
 from keepsong.engine.lyrics.writing.stories.motifs.roles import (
-    follows_listed_word,
     is_figurative,
     list_preceding_keys,
     measure_prominence,
 )
 from keepsong.engine.lyrics.writing.stories.motifs.salience import create_motif
 from keepsong.engine.lyrics.writing.stories.motifs.vocabulary import (
-    GENERIC_NOUN_KINDS,
     MOTIF_NOUNS,
     MOTIF_WORDS,
     NOUN_KINDS,
@@ -32,8 +31,7 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import PERSON_NOUNS
 
 MAX_WORD_COUNT = 4
 MAX_SYLLABLES = 6
-GENERIC_PROMINENCE = -0.3  # An unlisted compound may be a mistake of the parser.
-NOUN_LABELS = ("NOUN", "MASS", "NAME")
+GENERIC_PROMINENCE = -0.3  # An unlisted noun or compound may be a mistake of the parser.
 NOMINAL_LABELS = ("Nominal", "Mass")
 UNCOUNTED_KINDS = SERVED_KINDS | {MotifKind.PASTIME, MotifKind.STUDY}
 UNSUITABLE_WORDS = FUNCTION_WORDS - {"little"} | MOTIF_WORDS["unwelcome_modifiers"]
@@ -54,6 +52,8 @@ def describe_noun(head: Node) -> Motif | None:
     determiner = choose_determiner(phrase, nominal, needs_article)
     if is_recipients_own(phrase, kind) and determiner is not None:
         determiner = "your"
+    elif determiner == "my" and len(leaves) < len(nominal.leaves):  # As in "my first Cubs game".
+        determiner = "the"
     elif is_counted and list_preceding_keys(nominal, 1) == ["every"]:
         determiner, words = "", [*words[:-1], list_plurals(head.key)[0]]
     if determiner is None or (kind is MotifKind.FEATURE and determiner != "your"):
@@ -126,31 +126,3 @@ def shorten_nominal(leaves: Sequence[Node]) -> list[str]:
         if len(words) <= MAX_WORD_COUNT and count_syllables(" ".join(words)) <= MAX_SYLLABLES:
             return words if kept_modifiers or not modifiers or find_entry(words) else []
     return []
-
-
-def find_noun_kind(leaves: Sequence[Node], phrase: Node) -> MotifKind | None:
-    keys = [leaf.key for leaf in leaves]
-    kind = NOUN_KINDS.get(find_entry(keys))
-    if kind in (None, MotifKind.GOAL) and any(map(is_specific_modifier, leaves[:-1])):
-        kind = GENERIC_NOUN_KINDS.get(find_entry(keys, GENERIC_NOUN_KINDS), kind)
-    return kind or (MotifKind.FOOD if is_food_in_context(keys, phrase) else None)
-
-
-def is_specific_modifier(leaf: Node) -> bool:
-    is_listed = leaf.key in NOUN_KINDS or leaf.key in MOTIF_WORDS["vivid_modifiers"]
-    is_noun = leaf.label in NOUN_LABELS and "ADJ" not in find_lemmas(leaf.key)
-    return (
-        is_listed or (is_noun and leaf.word not in PROPER_NOUNS["calendar"]) or leaf.form == "ing"
-    )
-
-
-def is_food_in_context(keys: Sequence[str], phrase: Node) -> bool:
-    """Return True for "grills ribs" and "BBQ ribs", and for an unknown word after "cooks"."""
-    *modifiers, head = keys
-    is_ambiguous = head.removesuffix("s") in MOTIF_NOUNS["ambiguous_foods"]
-    if not is_ambiguous and (find_lemmas(head) or not head.isalpha()):
-        return False
-    has_food_modifier = any(NOUN_KINDS.get(key) is MotifKind.FOOD for key in modifiers)
-    is_specialty = is_recipients_own(phrase, MotifKind.FOOD) and phrase.find_ancestor("Verb")
-    is_cooked = is_specialty or follows_listed_word(phrase, "food_verbs")
-    return bool(is_cooked or (is_ambiguous and has_food_modifier))

@@ -47,6 +47,8 @@ def describe_name(name: Node) -> Motif | None:
         return None
     kind = classify_name(text, phrase)
     determiner = choose_determiner(phrase, nominal, needs_article=False)
+    if phrase.keys[0] in ("a", "an") and text.endswith("s"):  # As in "had a Greggs".
+        determiner = ""
     if kind is None or determiner is None:
         return None
     return create_motif(f"{determiner} {text}".strip(), kind, measure_prominence(phrase))

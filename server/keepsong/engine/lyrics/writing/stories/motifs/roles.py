@@ -2,9 +2,10 @@
 
 from keepsong.engine.lyrics.writing.parsing.syntax import find_subject
 from keepsong.engine.lyrics.writing.parsing.tree import Node
-from keepsong.engine.lyrics.writing.stories.motifs.vocabulary import MOTIF_WORDS
+from keepsong.engine.lyrics.writing.stories.motifs.vocabulary import MOTIF_WORDS, has_lemma
 from keepsong.engine.lyrics.writing.stories.vocabulary import list_terms
 
+GOVERNOR_LABELS = ("Verb", "Prepositional", "Partitive", "Clause")
 COMPARISONS = frozenset({"like", "as", "than"})
 SETTING_PREPOSITIONS = frozenset(
     "at behind by down from in inside into near off on onto outside through to under".split()
@@ -22,6 +23,12 @@ def list_preceding_keys(phrase: Node, count: int) -> list[str]:
 
 def follows_listed_word(phrase: Node, list_name: str, distance: int = 1) -> bool:
     return not list_terms(list_preceding_keys(phrase, distance)).isdisjoint(MOTIF_WORDS[list_name])
+
+
+def is_object_of(phrase: Node, list_name: str) -> bool:
+    """Return whether phrase is the direct object of a verb of that list."""
+    governor = phrase.find_ancestor(*GOVERNOR_LABELS)
+    return governor is not None and has_lemma(governor.leaves[0], list_name)
 
 
 def is_figurative(phrase: Node) -> bool:

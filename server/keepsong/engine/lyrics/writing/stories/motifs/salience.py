@@ -16,7 +16,7 @@ KIND_SALIENCES = {
     MotifKind.TITLE: 0.9,
     MotifKind.FOOD: 0.9,
     MotifKind.PASTIME: 0.9,
-    MotifKind.HABIT: 0.7,
+    MotifKind.HABIT: 0.9,
     MotifKind.NAME: 0.6,
     MotifKind.MOMENT: 0.3,
 }

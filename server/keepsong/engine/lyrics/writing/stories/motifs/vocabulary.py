@@ -2,7 +2,7 @@
 
 from collections.abc import Mapping, Sequence
 
-from keepsong.engine.lyrics.writing.parsing.morphology import list_lemmas
+from keepsong.engine.lyrics.writing.parsing.morphology import find_lemmas, list_lemmas
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.stories.motifs.model import MotifKind
 from keepsong.engine.lyrics.writing.stories.vocabulary import DATA_DIRECTORY
@@ -23,7 +23,7 @@ def has_lemma(leaf: Node, list_name: str) -> bool:
 def find_entry(words: Sequence[str], kinds: Mapping[str, MotifKind] = NOUN_KINDS) -> str:
     """Return the longest key of kinds that words end with, such as "hot dog", or else ""."""
     *modifiers, head = (word.lower() for word in words)
-    lemmas = [head, *sorted(list_lemmas(head)), head.removesuffix("s")]
+    lemmas = [head, *find_lemmas(head).get("NOUN", ()), head.removesuffix("s")]
     entries = (
         " ".join([*modifiers[index:], lemma]) for index in range(len(words)) for lemma in lemmas
     )
