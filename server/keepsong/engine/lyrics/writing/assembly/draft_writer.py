@@ -5,7 +5,7 @@ from itertools import repeat
 
 from keepsong.engine.lyrics.writing.assembly.candidates import Candidate
 from keepsong.engine.lyrics.writing.assembly.catalog import PhraseCatalog
-from keepsong.engine.lyrics.writing.assembly.choruses import write_choruses
+from keepsong.engine.lyrics.writing.assembly.choruses import write_chorus_tag, write_choruses
 from keepsong.engine.lyrics.writing.assembly.picker import PhrasePicker
 from keepsong.engine.lyrics.writing.assembly.planning import (
     BRIDGE_INDEX,
@@ -63,7 +63,8 @@ class DraftWriter:
         if self._count_missing_lines(length) > 0:
             self._extend_bridge()
         if self._count_missing_lines(length) >= CHORUS_TAG_LINE_COUNT:
-            tag = self._pick_from("chorus_tags")
+            chorus_lines = self._draft.chorus + self._draft.last_chorus
+            tag = write_chorus_tag(chorus_lines, self._catalog, self._picker)
             self._draft.chorus.extend(tag)
             self._draft.last_chorus.extend(tag)
         for _ in range(MAX_ADDED_COUPLET_COUNT):
