@@ -8,6 +8,7 @@ from keepsong.engine.lyrics.writing.stories.recipient import describe_recipient
 from keepsong.engine.lyrics.writing.stories.sensitivity import (
     correct_occasion,
     find_sensitivity_tags,
+    is_tragic,
 )
 from tests.engine.lyrics.writing.helpers import SISTER, write_versions
 from tests.support.text_stages import build_request
@@ -52,6 +53,13 @@ def test_hint_of_decline_makes_the_song_gentle(trait):
     assert find_tags(trait=trait) == {"gentle"}
 
 
+@pytest.mark.parametrize(
+    ("memory", "expected"), [("we had tea", {"gentle"}), ("we met her son", set())]
+)
+def test_person_who_is_never_introduced_is_a_hint(memory, expected):
+    assert find_tags(memory, "she irons his shirts") == expected
+
+
 @pytest.mark.parametrize(("mood", "expected"), [("bittersweet", {"gentle"}), ("playful", set())])
 def test_mood_decides_a_weak_hint(mood, expected):
     assert find_tags(trait="she still tries to dance", mood=mood) == expected
@@ -89,3 +97,11 @@ def test_gentle_song_has_no_cheerful_line(occasion):
 )
 def test_birthday_of_someone_who_has_died_is_a_memorial(fields, expected):
     assert correct_occasion(build_request(occasion="birthday", **fields)).occasion == expected
+
+
+@pytest.mark.parametrize(
+    ("story", "expected"), [("she was killed in a crash", True), ("we met by accident", False)]
+)
+def test_sudden_death_is_tragic(story, expected):
+    request = build_request(occasion="memorial", stories=[story], **SISTER)
+    assert is_tragic(request, describe_recipient(request)) is expected

@@ -21,7 +21,7 @@ from keepsong.engine.lyrics.writing.prosody import count_syllables
 from keepsong.engine.lyrics.writing.stories.model import Story, StoryKind
 from keepsong.engine.lyrics.writing.stories.purposes import find_purpose
 from keepsong.engine.lyrics.writing.stories.recipient import Recipient
-from keepsong.engine.lyrics.writing.stories.sensitivity import find_sensitivity_tags
+from keepsong.engine.lyrics.writing.stories.sensitivity import find_sensitivity_tags, is_tragic
 from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE
 from keepsong.engine.options import Mood, Occasion
 from keepsong.engine.request import SongRequest
@@ -31,6 +31,7 @@ MAX_CHILD_AGE = 12
 FACT_BONUSES = {"relation": 0.2, "date": 1.6, "count": 2.6}
 DEFAULT_ADDRESS = "my dear"
 LIGHT_MOODS = frozenset({Mood.PLAYFUL, Mood.JOYFUL})  # Their jokes suit no song with a hardship.
+EARNEST_MOODS = frozenset({Mood.BITTERSWEET, Mood.CALM, Mood.HEARTFELT, Mood.NOSTALGIC})
 GENTLE_COLLECTION_NAMES = {"memory": "one_line", "trait": "one_line", "wish": "one_line"}
 
 
@@ -71,10 +72,11 @@ def build_song_context(
     }
     flags = {
         "couple": recipient.is_plural,
+        "earnest": request.mood in EARNEST_MOODS and request.occasion is not Occasion.GRADUATION,
         "young": any(int(age.text) <= MAX_CHILD_AGE for age in slots.get("age", ())),
     }
     tags = {choose_bond_tag(request, recipient), *(tag for tag in flags if flags[tag])}
-    tags |= list_gentle_tags(request, recipient)
+    tags |= list_sensitivity_tags(request, recipient)
     wish_motifs = [] if recipient.has_died else list_motifs(stories, StoryKind.WISH)
     motifs = list_motifs(stories, StoryKind.MEMORY, StoryKind.TRAIT)
     if "gentle" in tags:
@@ -90,7 +92,7 @@ def build_idea_context(request: SongRequest, name: str, stories: Sequence[Story]
         "name": [Filler(sung_name)] if sung_name else [],
         **build_idea_slots(request, purpose, name, stories[-1]),
     }
-    motifs = list_motifs(stories, StoryKind.IMAGES) if purpose.address else []
+    motifs = list_motifs(stories, StoryKind.IMAGES)
     if has_present_hardship(stories):
         motifs = remove_habits(motifs)
     return SongContext(
@@ -114,12 +116,13 @@ def list_common_tags(request: SongRequest, name: str, stories: Sequence[Story]) 
     return frozenset(tags if is_mood_unsuitable else {*tags, request.mood})
 
 
-def list_gentle_tags(request: SongRequest, recipient: Recipient) -> frozenset[str]:
+def list_sensitivity_tags(request: SongRequest, recipient: Recipient) -> frozenset[str]:
     if not recipient.has_died:
         tags = find_sensitivity_tags(request, recipient)
         return tags | {request.mood} if tags else tags  # No gentle line of a light mood is a joke.
-    # The other memorial lines assume habits, deeds and years.
-    return frozenset({"gentle"} if is_infant(request) else ())
+    if is_infant(request):  # The other memorial lines assume habits, deeds and years.
+        return frozenset({"gentle"})
+    return frozenset({"tragic"} if is_tragic(request, recipient) else ())
 
 
 def has_present_hardship(stories: Sequence[Story]) -> bool:

@@ -17,6 +17,7 @@ CONDITIONS = (
     r"|(?:near|at) the end(?: of (?:his |her )?life)?)",
     r"(?: only)?(?: has|'?s got| has been given| was given) (?:\w+ ){0,4}(?:days|weeks|months)"
     r" (?:left|to live)",
+    r"(?: has been|'?s been| was) given (?:\w+ ){1,4}(?:weeks|months|year)",
     r" (?:doesn'?t have|hasn'?t got|does not have) (?:long|much (?:time|longer))(?: left)?",
     r" (?:won'?t|(?:may|might|will) not|probably won'?t) (?:be here|live to see|see another)"
     r"(?: \w+){1,3}?",

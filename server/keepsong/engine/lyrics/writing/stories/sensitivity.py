@@ -16,19 +16,11 @@ from keepsong.engine.lyrics.writing.stories.hardship import (
 from keepsong.engine.lyrics.writing.stories.model import PERSONAL_KINDS, StoryKind
 from keepsong.engine.lyrics.writing.stories.recipient import Gender, Recipient
 from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE, PERSON_NOUNS, list_relations
+from keepsong.engine.lyrics.writing.stories.hints import hints_at_hardship
+from keepsong.engine.lyrics.writing.stories.passages import Passage, has_third_party_noun, has_third_party_pronoun, split_passages
 from keepsong.engine.options import Mood, Occasion, Tempo
 from keepsong.engine.request import SongRequest
 
-# Without a present hardship, a song is gentle if the weights of its hints reach MIN_GENTLE_SCORE.
-MIN_GENTLE_SCORE = 3
-HINT_WEIGHTS = {"strong": 4, "medium": 2, "weak": 1, "cheerful": -1}
-MAX_PAST_SCORE = 2  # Of one sentence about the past.
-WORDS_PER_CHANCE_HINT = 45  # Cheerful stories score about one point in this many words.
-ASIDE_WEIGHT = 5
-MOOD_WEIGHTS = {Mood.BITTERSWEET: 2, Mood.JOYFUL: -1, Mood.PLAYFUL: -3}
-# A parting makes a graduation bittersweet, but these need a sadder reason.
-YEARLY_OCCASIONS = frozenset({Occasion.ANNIVERSARY, Occasion.BIRTHDAY})
-TEMPO_WEIGHTS = {Tempo.SLOW: 1, Tempo.MEDIUM: 0, Tempo.FAST: -1}
 # After "don't mention the divorce", a playful song only has to leave it out.
 AVOIDABLE_KINDS = frozenset({"heartbroken", "setback"})
 LASTING_KINDS = frozenset({"memory_loss", "terminal"})
@@ -45,16 +37,6 @@ POSTHUMOUS_PATTERN = re.compile(
     r"|(since|before|after) you (died|passed away)(?! laughing)|your (grave|headstone|funeral was)"
     r"|you would('?ve| have| of) (been|turned) \d+ today|talk to your (picture|photo))"
 )
-OTHER_PRONOUNS = {Gender.FEMALE: {"he", "his", "him"}, Gender.MALE: {"she", "her"}}
-MEDICAL_STAFF = frozenset({"doctor", "nurse", "surgeon", "therapist", "vet"})
-
-
-class Passage(NamedTuple):
-    """One sentence of a request."""
-
-    words: Words
-    prompt_kind: StoryKind
-    is_private: bool
 
 
 def find_sensitivity_tags(request: SongRequest, recipient: Recipient) -> frozenset[str]:
@@ -67,11 +49,15 @@ def find_sensitivity_tags(request: SongRequest, recipient: Recipient) -> frozens
     if told := [passage for passage in present if not passage.is_private]:
         kinds = (list_recipient_hardships(passage.words, recipient) for passage in told)
         return frozenset({"gentle", "troubled"}).union(*kinds)
-    is_sad_festivity = request.mood is Mood.BITTERSWEET and request.occasion in YEARLY_OCCASIONS
-    hint_score = score_hints(passages) + is_sad_festivity
-    style_score = MOOD_WEIGHTS.get(request.mood, 0) + TEMPO_WEIGHTS[request.tempo]
-    is_hinted = hint_score > 0 and hint_score + style_score >= MIN_GENTLE_SCORE
-    return frozenset({"gentle"} if present or is_hinted else ())
+    return frozenset({"gentle"} if present or hints_at_hardship(passages, request, recipient) else ())
+
+
+def is_tragic(request: SongRequest, recipient: Recipient) -> bool:
+    """Return whether a memorial is for a child, for a sudden death, or has something to hide."""
+    return recipient.bond == "child" or any(
+        has_cue(passage.words, "tragedy") or passage.is_serious_aside
+        for passage in split_passages(request, recipient)
+    )
 
 
 def correct_occasion(request: SongRequest) -> SongRequest:
@@ -83,64 +69,25 @@ def correct_occasion(request: SongRequest) -> SongRequest:
     return request.model_copy(update={"occasion": Occasion.MEMORIAL}) if has_died else request
 
 
-def split_passages(request: SongRequest, recipient: Recipient) -> Iterator[Passage]:
-    for story, kind in zip(request.stories, PERSONAL_KINDS, strict=False):
-        for text, is_private in zip(split_asides(story, kind), (False, True), strict=True):
-            for words in split_sentences(text, recipient.name_words):
-                yield Passage(tuple(words), kind, is_private)
-
-
 def tells_of_present_hardship(passage: Passage, occasion: Occasion) -> bool:
     """Return False for a hardship that is over, or is the singer's own."""
-    kinds = find_hardship_kinds(passage.words)
-    if passage.is_private:
+    words, prompt_kind, is_private = passage
+    kinds = find_hardship_kinds(words)
+    if is_private or not kinds:
         return bool(kinds - AVOIDABLE_KINDS)
-    if not kinds or "estranged" in kinds:
-        return bool(kinds)
-    if passage.prompt_kind is StoryKind.WISH:
+    if prompt_kind is StoryKind.WISH or "estranged" in kinds:
         return True
-    if has_cue(passage.words, "past") or (
-        has_cue(passage.words, "singer") and not kinds & LASTING_KINDS
-    ):
+    is_lasting = bool(kinds & LASTING_KINDS)
+    if has_cue(words, "past") or (has_cue(words, "singer") and not is_lasting):
         return False
     # A graduate's trait answers "What makes you proud of them?", which asks about the past.
-    is_about_present = (
-        passage.prompt_kind is StoryKind.TRAIT and occasion is not Occasion.GRADUATION
-    )
-    return is_about_present or bool(kinds & LASTING_KINDS) or has_cue(passage.words, "recent")
+    is_about_present = prompt_kind is StoryKind.TRAIT and occasion is not Occasion.GRADUATION
+    return is_about_present or is_lasting or has_cue(words, "recent")
 
 
 def list_recipient_hardships(words: Words, recipient: Recipient) -> frozenset[str]:
     """Return the kinds of hardship in words, without those that may be someone else's."""
     kinds = find_hardship_kinds(words)
-    if mentions_other_person(words, recipient):
+    if has_third_party_noun(words, recipient) or has_third_party_pronoun(words, recipient):
         kinds -= PERSONAL_HARDSHIPS
     return kinds - {"death"} | {"bereaved"} if "death" in kinds else kinds
-
-
-def mentions_other_person(words: Words, recipient: Recipient) -> bool:
-    own_words = (*recipient.relationship, *recipient.name_words)
-    own_relations = set[str]().union(*map(list_relations, own_words))
-    other_pronouns = OTHER_PRONOUNS.get(recipient.gender or Gender.NEUTRAL, set())
-    others = (PERSON_NOUNS | PEOPLE["pet"] | other_pronouns) - own_relations - MEDICAL_STAFF
-    return any(list_relations(word) & others for word in words)
-
-
-def score_hints(passages: Sequence[Passage]) -> int:
-    asides = (" ".join(passage.words) for passage in passages if passage.is_private)
-    has_serious_aside = any(map(is_serious, asides))
-    chance_score = sum(len(passage.words) for passage in passages) // WORDS_PER_CHANCE_HINT
-    hint_score = max(sum(map(score_passage, passages)) - chance_score, 0)
-    return has_serious_aside * ASIDE_WEIGHT + hint_score
-
-
-def score_passage(passage: Passage) -> int:
-    sentence = read_literally(passage.words)
-    if passage.prompt_kind is StoryKind.TRAIT and HINT_CUES["decline"].matches(sentence):
-        return HINT_WEIGHTS["strong"]
-    if find_hardship_kinds(passage.words):
-        return 0 if passage.is_private or has_cue(passage.words, "singer") else MAX_PAST_SCORE
-    score = sum(
-        HINT_CUES[name].count_matches(sentence) * HINT_WEIGHTS[name] for name in HINT_WEIGHTS
-    )
-    return min(score, MAX_PAST_SCORE) if passage.prompt_kind is StoryKind.MEMORY else score
