@@ -2,9 +2,11 @@
 
 import pytest
 
-from keepsong.engine.lyrics.writing.assembly.avoided_themes import find_avoided_themes
+from keepsong.engine.lyrics.writing.assembly.avoided_themes import THEME_TAGS, find_avoided_themes
+from keepsong.engine.lyrics.writing.bank.phrases import list_templates
 from keepsong.engine.lyrics.writing.stories.asides import remove_asides
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
+from keepsong.engine.options import Occasion
 
 
 @pytest.mark.parametrize(
@@ -85,3 +87,11 @@ def test_bare_refusal_is_an_aside_only_in_the_wish(kind, expected):
 def test_background_of_an_aside_in_the_wish_is_removed():
     story = "He thinks the move is for two weeks. I hope he settles. Don't say goodbye"
     assert remove_asides(story, StoryKind.WISH) == "I hope he settles."
+
+
+@pytest.mark.parametrize("directory", ["people", "gentle"])
+@pytest.mark.parametrize("name", ["choruses", "verses", "bridge_couplets", "outros"])
+@pytest.mark.parametrize("occasion", sorted(set(Occasion) - {Occasion.FREE_IDEA}))
+def test_section_can_be_written_when_every_theme_is_avoided(directory, name, occasion):
+    tags = {occasion, "distant", "first_verse", *THEME_TAGS}
+    assert list(list_templates(f"{directory}/{name}", tags)) != []

@@ -30,7 +30,8 @@ DELICATE_STYLE = (
 # These are instructions wherever they stand, even without punctuation.
 CLEAR_DIRECTIVES = (
     rf"{DO_NOT} (?:\w+ly |even |ever )?(?:mention|include|refer\w*|hint|allude|touch on|dwell"
-    r"|bring (?:\w+ ){0,2}(?:up|into (?:it|this))|focus on|(?:talk|sing|write|joke|go on|\w+ anything) about|sugar ?coat"
+    r"|bring (?:\w+ ){0,2}(?:up|into (?:it|this))|focus on|(?:talk|sing|write|joke|go on"
+    r"|\w+ anything) about|sugar ?coat"
     r"|go into (?:it|that|detail)|go there(?= though|\W*$)|(?:word|phrase) (?:it|that|this)"
     r"|(?:use|say) the (?:\w+ )?(?:words?|name|phrase)|draw attention"
     rf"|put (?:any of )?(?:that|this|it)(?: part| bit)? in(?: the song| there| though|{CLAUSE_END})"
@@ -57,7 +58,8 @@ OPENING_DIRECTIVES = (
     rf"no (?:[\w'-]+,? ){{1,7}}{WORDING}(?:{CLAUSE_END}|(?= (?:{PLEASE}|or|s?he|they|it)\b))",
     r"no (?:angels?|heaven|god|religion|pity|battles?|demons|warrior|get well|clich[eé]s|'\w+)",
     r"(?:(?<=please )|(?<=pl[sz] ))no(?! more)",
-    r"leave out|(?:leave|keep) (?:[\w']+ ){1,3}out(?: of (?:it|this))?(?=\W*$|,)|steer (?:clear of|away from)",
+    r"leave out|(?:leave|keep) (?:[\w']+ ){1,3}out(?: of (?:it|this))?(?=\W*$|,)"
+    r"|steer (?:clear of|away from)",
     r"avoid(?! (?:the|a|all|getting|being) )|(?:avoid|skip) (?:the (?:subject|topic|part)|any\w*)",
     rf"go (?:easy|light) on (?:[\w']+ )+{WORDING}|go gentl[ey]|tread (?:carefully|lightly)",
     r"be (?:sensitive|tactful|subtle|vague|careful (?:with|about) (?:the word|that|how))",

@@ -1,24 +1,22 @@
 """How carefully a song must be worded, judged from the whole request."""
 
 import re
-from collections.abc import Iterator, Sequence
-from typing import NamedTuple
 
-from keepsong.engine.lyrics.writing.parsing.tokenizer import split_sentences
-from keepsong.engine.lyrics.writing.stories.asides import is_serious, split_asides
 from keepsong.engine.lyrics.writing.stories.hardship import (
-    HINT_CUES,
     Words,
     find_hardship_kinds,
     has_cue,
-    read_literally,
 )
-from keepsong.engine.lyrics.writing.stories.model import PERSONAL_KINDS, StoryKind
-from keepsong.engine.lyrics.writing.stories.recipient import Gender, Recipient
-from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE, PERSON_NOUNS, list_relations
 from keepsong.engine.lyrics.writing.stories.hints import hints_at_hardship
-from keepsong.engine.lyrics.writing.stories.passages import Passage, has_third_party_noun, has_third_party_pronoun, split_passages
-from keepsong.engine.options import Mood, Occasion, Tempo
+from keepsong.engine.lyrics.writing.stories.model import StoryKind
+from keepsong.engine.lyrics.writing.stories.passages import (
+    Passage,
+    has_third_party_noun,
+    has_third_party_pronoun,
+    split_passages,
+)
+from keepsong.engine.lyrics.writing.stories.recipient import Recipient
+from keepsong.engine.options import Occasion
 from keepsong.engine.request import SongRequest
 
 # After "don't mention the divorce", a playful song only has to leave it out.
@@ -49,7 +47,9 @@ def find_sensitivity_tags(request: SongRequest, recipient: Recipient) -> frozens
     if told := [passage for passage in present if not passage.is_private]:
         kinds = (list_recipient_hardships(passage.words, recipient) for passage in told)
         return frozenset({"gentle", "troubled"}).union(*kinds)
-    return frozenset({"gentle"} if present or hints_at_hardship(passages, request, recipient) else ())
+    return frozenset(
+        {"gentle"} if present or hints_at_hardship(passages, request, recipient) else ()
+    )
 
 
 def is_tragic(request: SongRequest, recipient: Recipient) -> bool:
