@@ -71,6 +71,7 @@ OTHER_TAGS = {
     "first_verse",
     "hope",
     "later_verse",
+    "joint",
     "memory",
     "nominal",
     "personal",

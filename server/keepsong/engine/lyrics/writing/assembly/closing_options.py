@@ -13,9 +13,11 @@ TOPIC_TERCET_COST = 1.0
 INTRO_COST = 3.2
 ASIDE_COST = 3.6
 TERCET_COST = 2.8
+REMARK_COST = 4.0  # A remark before a couplet leaves the story line without a rhyme.
 LATE_RHYME_COST = 6.0  # For a quatrain whose only rhyme is between its last two lines.
-COUPLET_COST = 7.4  # A couplet leaves the story lines before it without a rhyme.
+COUPLET_COST = 10.0  # A couplet leaves the story lines before it without a rhyme.
 UNRHYMED_COST = 11.0
+MISSED_TOPIC_COST = 2.0
 SPECIFIC_COUPLET_BONUS = 2.4
 # With this few rhymes, the rest of the song may use them all, so unrhymed answers are offered too.
 MAX_SCARCE_ANSWER_COUNT = 1
@@ -88,6 +90,8 @@ def list_three_line_closings(phrases: StanzaPhrases, cost: float) -> Iterator[Cl
         yield Closing(cost + TOPIC_TERCET_COST + FIT_WEIGHT * topic_tercets[0].cost, topic_tercets)
     elif lead_ins := phrases.list_lead_ins_after_aside():
         yield Closing(cost + ASIDE_COST + min(map(get_lead_in_cost, lead_ins)), lead_ins=lead_ins)
+    elif couplets := phrases.list_couplets_after_remark():
+        yield Closing(cost + REMARK_COST, couplets)
     elif tercets := phrases.list_tercets():
         yield Closing(cost + TERCET_COST, tercets)
 
@@ -99,7 +103,8 @@ def list_introduced_closings(lines: Lines, phrases: StanzaPhrases) -> Iterator[C
         cost = INTRO_COST + min(map(get_lead_in_cost, lead_ins))
         yield Closing(cost, lead_ins=lead_ins, intros=intros)
     if intros and len(lines) == 2 and (answers := phrases.list_answers(lines[0])):
-        yield Closing(INTRO_COST + min(answer.cost for answer in answers), answers, intros=intros)
+        cost = INTRO_COST + bool(phrases.topic_couplets) * MISSED_TOPIC_COST
+        yield Closing(cost + min(answer.cost for answer in answers), answers, intros=intros)
 
 
 def get_lead_in_cost(lead_in: LeadIn) -> float:

@@ -31,8 +31,7 @@ class StanzaPhrases:
         """The phrases of any line count about the statements, cheapest first."""
         if self._kind.is_idea:
             return []
-        phrases = list_topic_phrases(self._statements, self.tags, self._catalog)
-        return sorted(phrases, key=lambda phrase: phrase.cost)
+        return list_topic_phrases(self._statements, self.tags, self._catalog)
 
     def list_intros(self) -> list[Candidate]:
         tags = list_stanza_tags(self._statements[:1]) | (self.tags & {"hardship"})
@@ -67,7 +66,8 @@ class StanzaPhrases:
         ]
 
     def list_unrhymed_answers(self) -> list[Candidate]:
-        return self._catalog.list_candidates(self._answer_collection, self.tags)
+        collection = self._answer_collection
+        return self._list_remarks() or self._catalog.list_candidates(collection, self.tags)
 
     def list_answers(self, line: str) -> list[Candidate]:
         return self._catalog.list_rhymes(self._answer_collection, self.tags, line)
@@ -97,13 +97,26 @@ class StanzaPhrases:
         return [item._replace(lines=(item.lines[0].removeprefix("And "),)) for item in answers]
 
     def list_lead_ins_after_aside(self) -> list[LeadIn]:
-        """Return each aside joined to each lead-in on the topic, with the rhymes for the aside."""
+        """Return each remark, or else aside, joined to each lead-in, with the rhymes for it."""
+        asides = self._list_remarks() or self._catalog.list_candidates("answers/asides", self.tags)
         return [
-            LeadIn(join_phrases(aside, lead_in), endings)
+            LeadIn(join_phrases(aside._replace(cost=0), lead_in), endings)
             for lead_in in self._list_topic_lead_ins()
-            for aside in self._catalog.list_candidates("answers/asides", self.tags)
+            if lead_in.theme
+            for aside in asides
             if (endings := self._list_endings(lead_in.theme, aside.lines[0]))
         ]
+
+    def list_couplets_after_remark(self) -> list[Candidate]:
+        return [
+            join_phrases(remark._replace(cost=0), couplet)
+            for remark in self._list_remarks()
+            for couplet in self._list_topic_phrases(line_count=2)
+            if remark.words.isdisjoint(couplet.words)  # Or they would make one point twice.
+        ]
+
+    def _list_remarks(self) -> list[Candidate]:
+        return [phrase for phrase in self._list_topic_lead_ins() if not phrase.theme]
 
     def _list_endings(self, pattern: str, line: str) -> list[Candidate]:
         """Return the rhymes for line that end pattern. Any answer can follow a remark."""

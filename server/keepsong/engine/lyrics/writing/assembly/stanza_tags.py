@@ -14,7 +14,8 @@ PERSONAL_PATTERN = re.compile(
 WISH_TAG_PATTERNS = {
     # "I hope you know how loved you are"
     "assurance": re.compile(
-        r"\b(know|reali[sz]e|(remember|forget)(?! (me|us|to)\b)|see yourself|believe|understand)"
+        r"\b(?<!who )(know|reali[sz]e|(remember|forget)(?! (me|us|to)\b)"
+        r"|see yourself|believe|understand)"
     ),
     # "I hope you get the job", which comes true on one day.
     "event": re.compile(

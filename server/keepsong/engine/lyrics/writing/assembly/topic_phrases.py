@@ -7,6 +7,7 @@ from typing import NamedTuple
 from keepsong.engine.lyrics.writing.assembly.candidates import Candidate
 from keepsong.engine.lyrics.writing.assembly.catalog import PhraseCatalog
 from keepsong.engine.lyrics.writing.assembly.stanza_tags import Tags, list_stanza_tags
+from keepsong.engine.lyrics.writing.bank.phrases import Lines
 from keepsong.engine.lyrics.writing.bank.topic_index import SITUATIONS, TOPIC_COLLECTION
 from keepsong.engine.lyrics.writing.stories.model import Statement, StoryKind
 from keepsong.engine.lyrics.writing.stories.motifs.model import MotifKind
@@ -21,9 +22,13 @@ MAX_ECHO_COST = 0.0  # A motif that fits its line has a negative cost.
 TOPIC_BONUS = 3.4
 PARENT_TOPIC_COST = 1.2
 SIDE_TOPIC_COST = 0.9
-MENTION_COST = 2.1
+MENTION_COST = 2.3
+STORY_KIND_COST = 3.0
 EARLIER_STATEMENT_COST = 0.7
+MAX_COST_RANGE = 2.2  # Rules out the side topics when a main topic has phrases.
 DEED_PATTERN = re.compile(r"^(\w+ )?you (?!and\b)|\b(when|how|time) you (?!and\b|were\b)")
+JOINT_PATTERN = re.compile(r"\b(we|let's|us to|our|together|take you|with you)\b")
+OWN_WISH_PATTERN = re.compile(r"\b(hope|wish|want|here's to) your?\b")
 JOURNEY_PATTERN = re.compile(r"\b(see|visit|to|holiday|vacation|trip|travel)\b")
 
 
@@ -36,7 +41,7 @@ class TopicQuery(NamedTuple):
 def list_topic_phrases(
     statements: Sequence[Statement], stanza_tags: Tags, catalog: PhraseCatalog
 ) -> list[Candidate]:
-    """Return the phrases about any of statements. Those about the last one cost the least."""
+    """Return the phrases about any of statements, cheapest first."""
     last = statements[-1]
     lasting_tags = stanza_tags & {"hardship", "support", "meeting"}
     candidates = [
@@ -46,8 +51,17 @@ def list_topic_phrases(
         for candidate in list_statement_phrases(statement, lasting_tags, catalog)
         if statement is last or len(candidate.lines) < 3  # A tercet continues its statement.
     ]
-    by_falling_cost = sorted(candidates, key=lambda candidate: -candidate.cost)
-    return list({candidate.lines: candidate for candidate in by_falling_cost}.values())
+    return keep_closest(candidates)
+
+
+def keep_closest(candidates: Sequence[Candidate]) -> list[Candidate]:
+    """Return the distinct candidates within MAX_COST_RANGE of the cheapest, in order of cost."""
+    ranked = sorted(candidates, key=lambda candidate: candidate.cost)
+    closest: dict[Lines, Candidate] = {}
+    for candidate in ranked:
+        if candidate.cost <= ranked[0].cost + MAX_COST_RANGE:
+            closest.setdefault(candidate.lines, candidate)
+    return list(closest.values())
 
 
 def list_statement_phrases(
@@ -78,13 +92,23 @@ def run_query(query: TopicQuery, tags: Tags, catalog: PhraseCatalog) -> Iterator
 
 
 def list_subject_tags(statement: Statement) -> Tags:
-    """Add "deed" for an act of the recipient. "Your laugh is loud" is about no third party."""
+    """Add "deed" for an act of the recipient, and "joint" for a wish that the singer shares.
+
+    "Your laugh is loud" is about no third party.
+    """
     tags = list_stanza_tags([statement])
+    if statement.kind is StoryKind.WISH:
+        return tags | {"joint"} if is_joint_wish(statement) else tags
     words = [word.text.lower() for word in statement.words[:4]]
     beings = PERSON_NOUNS | PEOPLE["pet"]
     if "your" in words[:2] and not any(list_relations(word) & beings for word in words):
         return tags - {"third_party"}
     return tags | {"deed"} if DEED_PATTERN.search(statement.text) else tags
+
+
+def is_joint_wish(statement: Statement) -> bool:
+    is_shared = "personal" in statement.tones or JOINT_PATTERN.search(statement.text)
+    return bool(is_shared) and not OWN_WISH_PATTERN.search(statement.text)
 
 
 def choose_situation(kind: StoryKind, tags: Tags) -> str | None:
@@ -123,7 +147,7 @@ def list_queries(statement: Statement, situation: str | None) -> Iterator[TopicQ
         yield TopicQuery("mention", main_topics, MENTION_COST)
         yield TopicQuery("mention", side_topics, MENTION_COST + SIDE_TOPIC_COST)
     if situation in MAIN_TOPIC_SITUATIONS:
-        yield TopicQuery(f"any_{situation}", statement.side_topics, MENTION_COST + SIDE_TOPIC_COST)
+        yield TopicQuery(f"any_{situation}", statement.side_topics, STORY_KIND_COST)
 
 
 def is_wished_journey(statement: Statement) -> bool:

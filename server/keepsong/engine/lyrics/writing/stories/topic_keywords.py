@@ -18,6 +18,7 @@ import re
 import tomllib
 from collections import defaultdict
 from collections.abc import Iterable, Iterator, Sequence
+from functools import lru_cache
 from typing import NamedTuple
 
 from keepsong.engine.lyrics.writing.parsing.morphology import list_lemmas
@@ -26,6 +27,7 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import DATA_DIRECTORY
 WORD_ROLES = ("nouns", "verbs", "settings")  # In order of precedence.
 PHRASE_ROLES = ("phrases", "hints", "unless")
 MAX_GAP_LENGTH = 4
+CACHE_SIZE = 100
 TOKEN_PATTERN = re.compile(r"[\w']+|[,\"]")
 STEP_PATTERN = re.compile(r"(^|[_~])([^_~]+)")
 
@@ -37,7 +39,7 @@ TOPIC_TABLES = {
 UNHAPPY_TOPICS = frozenset(name for name in TOPIC_TABLES if TOPIC_TABLES[name].get("is_unhappy"))
 COMIC_TOPICS = frozenset(name for name in TOPIC_TABLES if TOPIC_TABLES[name].get("is_comic"))
 
-Tokens = Sequence[frozenset[str]]  # The lemmas of each word, comma and quotation mark.
+Tokens = tuple[frozenset[str], ...]  # The lemmas of each word, comma and quotation mark.
 
 
 class PhraseStep(NamedTuple):
@@ -88,10 +90,11 @@ PHRASES_BY_FIRST_LEMMA = index_phrases()
 
 
 def list_tokens(text: str) -> Tokens:
-    return [list_lemmas(token) for token in TOKEN_PATTERN.findall(text)]
+    return tuple(map(list_lemmas, TOKEN_PATTERN.findall(text)))
 
 
-def list_phrase_matches(tokens: Tokens) -> list[PhraseMatch]:
+@lru_cache(CACHE_SIZE)
+def list_phrase_matches(tokens: Tokens) -> Sequence[PhraseMatch]:
     return [
         PhraseMatch(topic, role, start)
         for start, lemmas in enumerate(tokens)

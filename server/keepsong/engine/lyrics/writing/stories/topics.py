@@ -1,7 +1,7 @@
 """The topics of a statement: what its main clause is about, and what it mentions in passing."""
 
 from collections.abc import Iterator, Sequence
-from itertools import pairwise, takewhile
+from itertools import filterfalse, pairwise, takewhile
 
 from keepsong.engine.lyrics.writing.bank.topic_index import list_answered_topics
 from keepsong.engine.lyrics.writing.parsing.morphology import list_lemmas
@@ -63,7 +63,7 @@ class TopicMatcher:
         return list_parents(topics) | topics
 
     def _list_literal_leaves(self) -> Sequence[Node]:
-        leaves = remove_double_negatives(self._leaves)
+        leaves = remove_double_negatives(list(filterfalse(is_in_side_clause, self._leaves)))
         return () if has_blocker(leaves) else list_affirmed_leaves(leaves)
 
     def _list_ranks(self, leaves: Sequence[Node], allows_negation: bool = True) -> list[set[str]]:
@@ -134,12 +134,20 @@ def has_main_role(leaf: Node, role: str) -> bool:
     """Return whether the segment of leaf is about it, in role."""
     if is_unlisted_name(leaf) or leaf.find_role("Modifier") or is_owned_by_another(leaf):
         return False  # A cat named Biscuit, "garden gate" or "Mom's house".
-    if any(node.label in SIDE_CLAUSE_LABELS for node in leaf.list_ancestors()[:-1]):
+    if is_in_side_clause(leaf):
         return False
     preposition = find_preposition(leaf)
     if role == "settings":
         return preposition in SETTING_PREPOSITIONS
     return role == "verbs" or preposition is None or preposition in OBJECT_PREPOSITIONS
+
+
+def is_in_side_clause(leaf: Node) -> bool:
+    inner_ancestors = leaf.list_ancestors()[:-1]
+    return any(
+        node.label in SIDE_CLAUSE_LABELS or node.leaves[0].key == "without"
+        for node in inner_ancestors
+    )
 
 
 def find_preposition(leaf: Node) -> str | None:
