@@ -8,7 +8,10 @@ from num2words import num2words
 from keepsong.engine.lyrics.writing.prosody import starts_with_vowel
 from keepsong.engine.lyrics.writing.stories.recipient import Recipient, get_title
 from keepsong.engine.lyrics.writing.stories.relationships import find_bond, split_relationship
-from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE, PERSON_NOUNS, list_relations
+from keepsong.engine.lyrics.writing.stories.vocabulary import (
+    PEOPLE,
+    is_role_noun,
+)
 from keepsong.engine.options import Occasion
 from keepsong.engine.request import SongRequest
 
@@ -109,7 +112,7 @@ def find_relation(recipient: Recipient) -> str:
     *modifiers, noun = recipient.relationship
     bond = find_bond((noun,))
     is_direct = bond == recipient.bond and find_bond(get_title(recipient.name)) in (None, bond)
-    is_known = bond and list_relations(noun) & (PERSON_NOUNS | PEOPLE["pet"])
+    is_known = bond and is_role_noun(noun)
     is_plain = PEOPLE["mention_adjectives"].issuperset(modifiers)
     return noun if is_direct and is_plain and (is_known or noun in NAMED_ACQUAINTANCES) else ""
 

@@ -9,7 +9,7 @@ from keepsong.engine.lyrics.writing.stories.grouping import Group
 from keepsong.engine.lyrics.writing.stories.model import Statement
 from keepsong.engine.lyrics.writing.stories.pronouns import NAMEABLE_PRONOUNS
 from keepsong.engine.lyrics.writing.stories.relationships import find_name_gender
-from keepsong.engine.lyrics.writing.stories.typed_names import is_role_noun
+from keepsong.engine.lyrics.writing.stories.vocabulary import is_role_noun
 
 THING_PRONOUNS = frozenset({"it", "its", "they", "them", "their"})
 # As the first word, these point back: "that was 2018".

@@ -10,9 +10,7 @@ from keepsong.engine.lyrics.writing.parsing.syntax import (
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.stories.vocabulary import (
     CUES,
-    PEOPLE,
-    PERSON_NOUNS,
-    list_relations,
+    is_role_noun,
 )
 
 PLURAL_FORMS = {
@@ -51,13 +49,28 @@ PAST_FORMS = {
 
 def conjugate_for_plural(phrase: Node) -> None:
     """Make the verbs of a clause or verb phrase agree with "you", "we" or "they"."""
-    for verb in list_head_verbs(phrase):
+    for verb in (*list_head_verbs(phrase), *list_misattached_verbs(phrase)):
         if verb.key == "'s":
             verb.replacement = "'ve" if stands_for_has(verb) else "'re"
         elif verb.key in PLURAL_FORMS:
             verb.replacement = PLURAL_FORMS[verb.key]
         elif verb.form == "s":
             verb.replacement = inflect_verb(verb.key, "s", "p")
+
+
+def list_misattached_verbs(phrase: Node) -> list[Node]:
+    """Return "wins" for "bargains where it says fixed price, and wins", parsed under "it"."""
+    if not any(verb.form == "s" for verb in list_head_verbs(phrase)):
+        return []
+    return [
+        verb
+        for node in phrase.leaves[-1].list_ancestors()
+        if node.symbol == "Verb.s"
+        and node.start > phrase.start
+        and node.find_ancestor("Subordinate")
+        if (joint := node.find_child("Joint")) and joint.keys[0] == ","
+        for verb in list_head_verbs(node.children[-1])
+    ]
 
 
 def stands_for_has(clitic: Node) -> bool:
@@ -119,9 +132,7 @@ def is_about_recipient(clause: Node) -> bool:
     subject = clause.find_child("Subject")
     if subject is None or subject.leaves[0].text not in ("you", "your"):
         return False
-    return not any(
-        list_relations(leaf.text) & (PERSON_NOUNS | PEOPLE["pet"]) for leaf in subject.leaves
-    )
+    return not any(is_role_noun(leaf.text) for leaf in subject.leaves)
 
 
 def shift_verb_to_past(verb: Node) -> None:

@@ -6,7 +6,7 @@ from keepsong.engine.lyrics.writing.parsing.morphology import is_plain_noun
 from keepsong.engine.lyrics.writing.parsing.tokens import STRONG_COST, Token
 from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
-from keepsong.engine.lyrics.writing.stories.vocabulary import FRAGMENT_WORDS
+from keepsong.engine.lyrics.writing.stories.vocabulary import FRAGMENT_WORDS, is_role_noun
 
 # The answers to these prompts rarely start with a verb in the present tense.
 NOUN_FIRST_KINDS = frozenset({StoryKind.MEMORY, StoryKind.SUBJECT})
@@ -21,8 +21,11 @@ def apply_opening_costs(tokens: list[Token], kind: StoryKind) -> list[Token]:
     next_key = rest[0].key if rest else ""
     if noun_count := count_opening_nouns(tokens):
         return [*map(prefer_noun, tokens[:noun_count]), *tokens[noun_count:]]
-    if kind is StoryKind.TRAIT and next_key in PARTICLES:
-        return [add_costs(first, {"NOUN.p": 2 * STRONG_COST}), *rest]
+    if kind is StoryKind.TRAIT:
+        return [
+            add_costs(first, get_habit_costs(first, next_key) | get_participle_costs(first)),
+            *rest,
+        ]
     if kind in NOUN_FIRST_KINDS and next_key not in OBJECT_STARTS:
         costs = {"INTRANSITIVE.s": STRONG_COST, "VERB.s": STRONG_COST}
         return [add_costs(first, costs | get_participle_costs(first)), *rest]
@@ -46,6 +49,14 @@ def prefer_noun(token: Token) -> Token:
         token,
         {item: NOUN_PREFERENCE for item in categories if not item.startswith(NON_VERB_LABELS)},
     )
+
+
+def get_habit_costs(token: Token, next_key: str) -> dict[str, float]:
+    """Make the first word of "flops over" and "forecasts rain" a verb, but not "kids"."""
+    if next_key in PARTICLES:
+        return {"NOUN.p": 2 * STRONG_COST}
+    has_object = is_plain_noun(next_key) and not is_role_noun(token.key)
+    return {"NOUN.p": STRONG_COST} if has_object else {}
 
 
 def get_participle_costs(token: Token) -> dict[str, float]:

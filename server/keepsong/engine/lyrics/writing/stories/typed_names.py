@@ -6,7 +6,9 @@ import regex
 
 from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS
 from keepsong.engine.lyrics.writing.stories.relationships import find_bond
-from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE, PERSON_NOUNS, list_relations
+from keepsong.engine.lyrics.writing.stories.vocabulary import (
+    is_role_noun,
+)
 
 NAME_WORD_PATTERN = regex.compile(r"[\p{L}\p{N}][\p{L}\p{M}\p{N}'’.-]*,?|[&+]")
 # What precedes the name in "her name is Ana", "to Ana" and "Robert but we call him Bob".
@@ -49,10 +51,6 @@ def split_description(words: list[str]) -> TypedName:
     description = " ".join(keys[:end])
     start = next((index for index, key in enumerate(keys) if is_form_of_address(key)), end)
     return TypedName(clean_name(" ".join(words[start:])) or description, description)
-
-
-def is_role_noun(word: str) -> bool:
-    return bool(list_relations(word) & (PERSON_NOUNS | PEOPLE["pet"]))
 
 
 def is_form_of_address(key: str) -> bool:

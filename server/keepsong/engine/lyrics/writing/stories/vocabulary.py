@@ -23,6 +23,7 @@ SYNONYMS = {
 }
 STANDARD_RELATIONS = {word: relation for relation, words in SYNONYMS.items() for word in words}
 PERSON_NOUNS = PEOPLE["female"] | PEOPLE["male"] | PEOPLE["other"]
+ROLE_NOUNS = PERSON_NOUNS | PEOPLE["pet"]
 
 
 def list_terms(words: Iterable[str]) -> set[str]:
@@ -35,3 +36,8 @@ def list_terms(words: Iterable[str]) -> set[str]:
 def list_relations(word: str) -> set[str]:
     """Return the lemmas of word, with "mum" and the like replaced by "mother"."""
     return {STANDARD_RELATIONS.get(lemma, lemma) for lemma in list_lemmas(word)}
+
+
+def is_role_noun(word: str) -> bool:
+    """Return whether word is a common noun for a person or a pet."""
+    return not ROLE_NOUNS.isdisjoint(list_relations(word))

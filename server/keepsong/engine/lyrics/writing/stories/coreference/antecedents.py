@@ -15,7 +15,11 @@ from keepsong.engine.lyrics.writing.stories.relationships import (
     find_gender,
     find_name_gender,
 )
-from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE, PERSON_NOUNS, list_relations
+from keepsong.engine.lyrics.writing.stories.vocabulary import (
+    PEOPLE,
+    is_role_noun,
+    list_relations,
+)
 
 ROLE_LABELS = ("Modifier", "Owner", "Partitive", "Predicate", "Prepositional", "Subject", "Verb")
 INDEFINITE_PRONOUNS = frozenset("everyone everybody someone somebody anyone anybody nobody".split())
@@ -74,7 +78,7 @@ def create_antecedent(leaf: Node) -> Antecedent | None:
     if leaf.form == "p" and relations & CONTENT_WORDS["time_nouns"]:  # "For two days"
         return None
     phrase = leaf.find_ancestor("Noun") or leaf
-    is_animate = bool(relations & (PERSON_NOUNS | PEOPLE["pet"])) or leaf.key == "people"
+    is_animate = is_role_noun(leaf.word) or leaf.key == "people"
     if relations & PEOPLE["animals"] and phrase.find_role("Subject") and phrase.start == 0:
         is_animate = True
     if leaf.form == "p" or (phrase.keys[0] in ("every", "each") and is_animate):

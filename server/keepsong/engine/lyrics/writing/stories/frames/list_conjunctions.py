@@ -1,8 +1,9 @@
 """The "and" that a typed list lacks before its last item."""
 
+from keepsong.engine.lyrics.writing.parsing.morphology import list_lemmas
 from keepsong.engine.lyrics.writing.parsing.spelling import is_common_word
 from keepsong.engine.lyrics.writing.parsing.tree import Node
-from keepsong.engine.lyrics.writing.parsing.vocabulary import PROPER_SPELLINGS
+from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS, PROPER_SPELLINGS
 from keepsong.engine.lyrics.writing.stories.frames.fragment_lists import FragmentList, is_list_item
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
 
@@ -64,6 +65,8 @@ def can_end_list(item: Item, labels: tuple[str, ...]) -> bool:
     )
     is_name = first_leaf.label in ("NAME", "RECIPIENT") or not is_common_word(first_leaf.key)
     may_be_address = is_name and first_leaf.key not in PROPER_SPELLINGS
+    if first_leaf.label == "NUMBER" and list_lemmas(item[-1].key) & CONTENT_WORDS["time_nouns"]:
+        return False  # "Best man, seven times"
     return is_phrase and not may_be_address and first_leaf.key not in AFTERTHOUGHT_OPENERS
 
 

@@ -1,5 +1,6 @@
 """Choice of the frame that turns a fragment into a sentence. frames.toml has the wording."""
 
+from keepsong.engine.lyrics.writing.parsing.syntax import find_head_noun
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.prosody import MIN_LINE_SYLLABLES, count_syllables
 from keepsong.engine.lyrics.writing.stories.frames.clause_frames import choose_clause_frame
@@ -30,6 +31,7 @@ from keepsong.engine.lyrics.writing.stories.grouping import Group
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
 from keepsong.engine.lyrics.writing.stories.vocabulary import (
     CUES,
+    is_role_noun,
 )
 from keepsong.engine.options import Occasion
 
@@ -38,7 +40,11 @@ def choose_frame(group: Group, context: FrameContext) -> str:
     """Return a key of frames.toml."""
     if group.subject:
         return group.subject
-    if is_formula(group.head) or (group.head.label == "Subordinate" and group.has_clause):
+    if (
+        is_formula(group.head)
+        or is_detached_subject(group, context)
+        or (group.head.label == "Subordinate" and group.has_clause)
+    ):
         return "none"
     frame = "none" if group.is_misparsed else choose_governing_frame(group.head, context)
     if frame == "none" and context.kind is StoryKind.WISH and is_too_short(group, context):
@@ -49,6 +55,13 @@ def choose_frame(group: Group, context: FrameContext) -> str:
         if is_dangling and not group.has_clause
         else frame
     )
+
+
+def is_detached_subject(group: Group, context: FrameContext) -> bool:
+    """Return True for the start of "my daughter, 6, won him at the fair"."""
+    head = find_head_noun(group.head) if group.head.find_child("Owner") else None
+    is_person = head is not None and head is group.head.leaves[-1] and is_role_noun(head.word)
+    return is_person and context.kind is StoryKind.MEMORY and context.sentence_has_clause
 
 
 def is_too_short(group: Group, context: FrameContext) -> bool:

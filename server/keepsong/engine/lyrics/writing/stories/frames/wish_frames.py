@@ -111,7 +111,7 @@ def can_be_given(segment: Node) -> bool:
     """Return whether segment reads well after "I wish you"."""
     if segment.text == "the world" or segment.text.startswith(("lots of love", "all the")):
         return True
-    is_shared = list_terms(segment.keys) & SHARED_WISH_TERMS
+    is_shared = list_terms(segment.keys) & SHARED_WISH_TERMS or segment.keys[1:] == ["years"]
     is_owned = segment.text.startswith(("the ", "your ", "own ", "dream ", "first "))
     is_definite = is_owned and not is_superlative(segment.keys[1])
     has_only_nouns = all(item.label in NOUN_LABELS for item in list_items(segment))

@@ -64,6 +64,8 @@ def is_shared_wish(phrase: Node, context: FrameContext) -> bool:
 
 
 def choose_infinitive_frame(segment: Node, context: FrameContext) -> str:
+    if segment.keys[1] == "let":  # "To let us spoil him"
+        return "wished_action"
     if list_terms(segment.keys) & RECIPROCAL_WORDS:
         return "wished_action" if context.is_for_couple else "joint_intention"
     is_singers_wish = list_outer_terms(segment) & {*JOINT_WORDS, "say", "thank"}
