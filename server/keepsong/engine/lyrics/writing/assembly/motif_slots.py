@@ -31,7 +31,7 @@ MAX_THING_SYLLABLES = 6
 EXTRA_SYLLABLE_COST = 0.1  # For each one beyond MAX_THING_SYLLABLES.
 MAX_PAIR_SYLLABLES = 11
 SAME_STORY_COST = 0.8  # For a pair that recalls only one story.
-LONE_WORD_COST = 1.0  # "I think of cod" has lost its story, and is better as a keyword.
+LONE_WORD_COST = 1.8  # "I think of cod" has lost its story, and is better as a keyword.
 WISH_COST = 1.2  # The first chorus comes before the wish, so it prefers a memory or a trait.
 MAX_FILLER_COUNT = 3
 # Few phrases have a slot for these kinds, and must win over the many that have two motifs.

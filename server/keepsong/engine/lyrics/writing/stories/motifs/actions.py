@@ -31,7 +31,7 @@ BEST_SYLLABLES = 8
 MAX_SYLLABLES = 12
 # Words that refer to something outside the action.
 REFERRING_WORDS = frozenset(
-    """it its them they their he him his she her there that this one ones mine yours same
+    """it its them they their he him his she her there that this what one ones mine yours same
     too anyway also back even and ,""".split()
 )
 HABITUAL_WORDS = frozenset("always every each mornings nights whenever years".split())
