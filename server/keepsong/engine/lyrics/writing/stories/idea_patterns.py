@@ -15,10 +15,13 @@ NOUN_CLASSES = {
 }
 
 DISLIKE_PATTERN = r"hat(e|es|ing)|can'?t stand|(sick|tired) of|fed up|dread\w*|don'?t like|sucks?"
+JOKE_PATTERN = (
+    r"(funny|silly) (song|one)|(it|something) (funny|silly)|roast(ing)? (him|her)|^i hate \w+ing"
+)
 CAPITALIZED_WORD = r"[A-Z][a-zà-ÿ][\w'’]*"
 PROPER_NAME_PATTERN = re.compile(
     rf"(?<= )(?<!\bin )(?<!\bon )(?:the )?{CAPITALIZED_WORD}"
-    rf"(?: (?:& |and )?{CAPITALIZED_WORD}){{1,2}}"
+    rf"(?: (?:& |and )?{CAPITALIZED_WORD}){{1,3}}"
 )
 
 
@@ -29,11 +32,12 @@ def find_proper_name(subject: str) -> str:
 
 
 def find_cues(stories: Sequence[str]) -> frozenset[str]:
-    """Return the tones of any of stories, and whether the subject tells of dislike or sadness."""
+    """Return the tones of any of stories, and which of "dislike", "joke" and "sadness" apply."""
     word_lists = [split_words(text.replace("’", "'")) for text in stories]
     subject_terms = list_terms(word for words in word_lists[:1] for word in words)
     flags = {
         "dislike": has_match(DISLIKE_PATTERN, "".join(stories[:1])),
+        "joke": has_match(JOKE_PATTERN, "\n".join(stories)),
         "sadness": subject_terms & CUES["sadness"],
     }
     # An apology counts as a hardship, but "sorry, oven" rules out no purpose.

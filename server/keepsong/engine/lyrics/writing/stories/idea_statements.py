@@ -25,7 +25,7 @@ SLOGAN_VERBS = frozenset(
     "flies heals hurts matter matters rock rocks rule rules suck sucks wins".split()
 )
 LONGEST_LEAD = "there's something about"
-DEDICATION_PATTERN = re.compile(r"this (one|lullaby) is for (my|our)( [\w-]+){1,3}")
+DEDICATION_PATTERN = re.compile(r"this (one|lullaby) is for (my|our)( [\w-]+){1,5}")
 DEPENDENT_OPENINGS = frozenset("because but if or so then when where which while who".split())
 
 
@@ -34,6 +34,8 @@ def arrange_idea_statements(statements: Iterable[Statement], purpose: Purpose) -
     story = [replace(statement, topics=frozenset()) for statement in statements]
     if story and story[0].kind is StoryKind.SUBJECT and is_opening_redundant(story, purpose):
         del story[0]
+    elif len(story) > 1 and is_dedication(story[0]):  # It is too slight for an answer of its own.
+        story[1] = replace(story[1], continues_sentence=True)
     parts = [part for item in story for part in join_short_statements(split_images(item))]
     return tuple(complete_line(statement, purpose) for statement in join_short_statements(parts))
 
@@ -109,10 +111,17 @@ def complete_line(statement: Statement, purpose: Purpose) -> Statement:
     if statement.kind is StoryKind.IMAGES and statement.is_fragment and first_word.text == "and":
         image = replace(statement, words=tuple(other_words), continues_sentence=False)
         statement = statement if is_short(image) else image
-    is_thing = statement.is_fragment and statement.kind is not StoryKind.ENDING
-    leads = ("", purpose.lead) if is_thing else ("", "and", purpose.ending_lead)
-    lines = (prepend_words(lead, statement) for lead in leads)
+    lines = (prepend_words(lead, statement) for lead in ("", *list_leads(statement, purpose)))
     return next(filterfalse(is_short, lines), prepend_words(LONGEST_LEAD, statement))
+
+
+def list_leads(statement: Statement, purpose: Purpose) -> tuple[str, str]:
+    """Return a short and a long phrase that can precede statement."""
+    if statement.is_fragment:
+        return "oh,", purpose.ending_lead if statement.kind is StoryKind.ENDING else purpose.lead
+    first_key = statement.words[0].text.lower()
+    is_command = first_key in find_lemmas(first_key).get("VERB", ())
+    return "so" if is_command else "and", purpose.ending_lead
 
 
 def prepend_words(text: str, statement: Statement) -> Statement:

@@ -23,6 +23,7 @@ from keepsong.engine.lyrics.writing.stories.themes import (
 from keepsong.engine.lyrics.writing.stories.vocabulary import (
     DATA_DIRECTORY,
 )
+from keepsong.engine.options import Mood
 from keepsong.engine.request import SongRequest
 
 # Stories with these stances are told to an audience, so they keep their third person.
@@ -87,20 +88,28 @@ IDEA_TAGS = frozenset(THEME_TAG_PREFIX + theme.name for theme in THEMES).union(
 def find_purpose(request: SongRequest) -> Purpose:
     """Return the first purpose that matches a free idea, with the idea's theme."""
     cues = find_cues(request.stories)
+    if "joke" in cues and "hardship" not in cues:  # The words outrank a mood left at its default.
+        request = request.model_copy(update={"mood": Mood.PLAYFUL})
     matches = (
         purpose
         for purpose in PURPOSES.values()
         if purpose.accepts_cues(cues) and matches_request(purpose, request)
     )
     purpose = next(matches, DEFAULT_PURPOSE)
-    team_name = find_proper_name(request.stories[0]) if purpose.name == "team" else ""
     return replace(
         purpose,
-        address=team_name or purpose.address,
+        address=refine_address("".join(request.stories[:1]), purpose),
         theme=choose_theme(request, purpose, cues),
         feeling=find_named_feeling("".join(request.stories[2:])),
         has_name=bool(request.recipient_name),
     )
+
+
+def refine_address(subject: str, purpose: Purpose) -> str:
+    if purpose.name == "team":
+        return find_proper_name(subject) or purpose.address
+    is_partner = purpose.address == "my friend" and has_match("^(for )?my <partner>", subject)
+    return "my love" if is_partner else purpose.address
 
 
 def choose_theme(request: SongRequest, purpose: Purpose, cues: frozenset[str]) -> ThemeChoice:
