@@ -15,6 +15,7 @@ from keepsong.engine.lyrics.writing.stories.analysis import analyze_stories
 from keepsong.engine.lyrics.writing.stories.model import Story
 from keepsong.engine.lyrics.writing.stories.purposes import compile_purpose_patterns
 from keepsong.engine.lyrics.writing.stories.recipient import describe_recipient
+from keepsong.engine.lyrics.writing.stories.sensitivity import correct_occasion
 from keepsong.engine.options import Occasion
 from keepsong.engine.randomness import create_random_stream
 from keepsong.engine.request import SongRequest
@@ -43,6 +44,7 @@ def load_writer() -> None:
 
 def write_lyrics(request: SongRequest, seed: int) -> Lyrics:
     """Return lyrics that depend only on seed and on request without its pronunciations."""
+    request = correct_occasion(request)
     recipient = describe_recipient(request)
     stories = analyze_stories(request, recipient, create_random_stream(seed, "lyrics", "frames"))
     context = build_song_context(request, recipient, stories)

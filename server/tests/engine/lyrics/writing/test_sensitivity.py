@@ -92,6 +92,8 @@ def test_gentle_song_has_no_cheerful_line(occasion):
         ({"relationship": "my late husband"}, "memorial"),
         ({"stories": ["", "", "Happy heavenly birthday"]}, "memorial"),
         ({"relationship": "my late husband's sister"}, "birthday"),
+        ({"relationship": "friend whose mum passed"}, "birthday"),
+        ({"stories": ["And happy heavenly birthday to her twin"]}, "birthday"),
         ({"stories": ["Her dad is in heaven"]}, "birthday"),
     ],
 )

@@ -28,12 +28,14 @@ PERSONAL_HARDSHIPS = frozenset(
 )
 # "My late husband" and "mum (passed)", but not "my late husband's sister".
 LATE_RELATIONSHIP_PATTERN = re.compile(
-    r"(?i)^(my |our )?(late|deceased) (best )?\w+$|\b(deceased|passed( away)?|in heaven|rip)\W*$"
+    r"(?i)^(my |our )?(late|deceased) (?!friend|night|shift|bloomer)\w+$"
+    r"|^(my |our )?\w+\W+(deceased|passed( away)?|in heaven)\W*$"
 )
+# Only words that address the recipient count: "she would have been 60" may be about anyone.
 POSTHUMOUS_PATTERN = re.compile(
-    r"(?i)\b(heavenly (\w+ )?(birthday|bday|anniversary)|(birthday|anniversary) (up )?in heaven"
-    r"|(since|before|after) you (died|passed away)(?! laughing)|your (grave|headstone|funeral was)"
-    r"|you would('?ve| have| of) (been|turned) \d+ today|talk to your (picture|photo))"
+    r"(?i)\b(happy heavenly (\w+ )?(birthday|bday|anniversary)|happy (\w+ )?(birthday|anniversary) (up )?in heaven"
+    r"|(since|before|after) you passed away|(visit|flowers (on|to)) your (grave|headstone)"
+    r"|you would('?ve| have| of) (been|turned) \d+ today)\b(?!,? (to|for) )"
 )
 
 
