@@ -7,15 +7,14 @@ from keepsong.engine.lyrics.writing.assembly.drafting import assemble_lyrics
 from keepsong.engine.lyrics.writing.assembly.song_context import build_song_context
 from keepsong.engine.lyrics.writing.bank.phrases import list_all_lines
 from keepsong.engine.lyrics.writing.bank.rhyme_index import build_rhyme_indexes
-from keepsong.engine.lyrics.writing.parsing.grammar import load_grammar
 from keepsong.engine.lyrics.writing.parsing.morphology import inflect_verb
-from keepsong.engine.lyrics.writing.parsing.spelling import load_spell_checker
+from keepsong.engine.lyrics.writing.parsing.sentence_parser import load_parser
 from keepsong.engine.lyrics.writing.prosody import count_syllables, find_line_ending
 from keepsong.engine.lyrics.writing.stories.analysis import analyze_stories
+from keepsong.engine.lyrics.writing.stories.memorials import correct_occasion
 from keepsong.engine.lyrics.writing.stories.model import Story
 from keepsong.engine.lyrics.writing.stories.purposes import compile_purpose_patterns
 from keepsong.engine.lyrics.writing.stories.recipient import describe_recipient
-from keepsong.engine.lyrics.writing.stories.sensitivity import correct_occasion
 from keepsong.engine.options import Occasion
 from keepsong.engine.randomness import create_random_stream
 from keepsong.engine.request import SongRequest
@@ -30,8 +29,7 @@ RECIPIENT_GREETINGS = {
 
 def load_writer() -> None:
     """Load the lexicons and the phrase bank, which the first song would otherwise wait for."""
-    load_grammar()
-    load_spell_checker()
+    load_parser()
     compile_purpose_patterns()
     inflect_verb("sings", "s", "p")
     find_violation("hello")  # Loads the content classifier.

@@ -4,12 +4,9 @@ import re
 
 import pytest
 
+from keepsong.engine.lyrics.writing.stories.memorials import correct_occasion, is_tragic
 from keepsong.engine.lyrics.writing.stories.recipient import describe_recipient
-from keepsong.engine.lyrics.writing.stories.sensitivity import (
-    correct_occasion,
-    find_sensitivity_tags,
-    is_tragic,
-)
+from keepsong.engine.lyrics.writing.stories.sensitivity import find_sensitivity_tags
 from tests.engine.lyrics.writing.helpers import SISTER, write_versions
 from tests.support.text_stages import build_request
 
@@ -94,6 +91,7 @@ def test_gentle_song_has_no_cheerful_line(occasion):
         ({"relationship": "my late husband's sister"}, "birthday"),
         ({"relationship": "friend whose mum passed"}, "birthday"),
         ({"stories": ["And happy heavenly birthday to her twin"]}, "birthday"),
+        ({"stories": ["Happy heavenly birthday, Grandpa"]}, "birthday"),
         ({"stories": ["Her dad is in heaven"]}, "birthday"),
     ],
 )

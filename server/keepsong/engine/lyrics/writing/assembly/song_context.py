@@ -18,10 +18,11 @@ from keepsong.engine.lyrics.writing.assembly.request_facts import (
     is_infant,
 )
 from keepsong.engine.lyrics.writing.prosody import count_syllables
+from keepsong.engine.lyrics.writing.stories.memorials import is_tragic
 from keepsong.engine.lyrics.writing.stories.model import Story, StoryKind
 from keepsong.engine.lyrics.writing.stories.purposes import find_purpose
 from keepsong.engine.lyrics.writing.stories.recipient import Recipient
-from keepsong.engine.lyrics.writing.stories.sensitivity import find_sensitivity_tags, is_tragic
+from keepsong.engine.lyrics.writing.stories.sensitivity import find_sensitivity_tags
 from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE
 from keepsong.engine.options import Mood, Occasion
 from keepsong.engine.request import SongRequest

@@ -3,13 +3,17 @@
 import re
 
 PLEASE = r"(?:please|pl[sz])"
-LINK = rf"(?:(?:so|but|and|also|just|oh|maybe|obviously|definitely|ps|btw|whatever you do|best to|try (?:to|and)|{PLEASE}),? )"
+LINK = (
+    r"(?:(?:so|but|and|also|just|oh|maybe|obviously|definitely|ps|btw|whatever you do|best to"
+    rf"|try (?:to|and)|{PLEASE}),? )"
+)
 CLAUSE_START = rf"(?:^\W*|[,:] | [-–—] | (?=(?:so|but|{PLEASE}) )){LINK}*"
 CLAUSE_END = r"(?= ?[^\w ']|\W*$)"
 DO_NOT = (
     r"(?:don'?t|do not|(?:try|best|better|prefer|careful) not(?: to)?|no need to|let'?s not"
     r"|(?:i'?d |i would )?(?:rather|prefer) (?:you |it |the song )?(?:didn'?t|not)"
-    r"|(?:can|could) (?:you|u|we) not|i'?d (?:\w+ ){1,2}if (?:you|it|the song) didn'?t|make sure (?:not to|(?:you|it) do(?:es)?n'?t)"
+    r"|(?:can|could) (?:you|u|we) not|i'?d (?:\w+ ){1,2}if (?:you|it|the song) didn'?t"
+    r"|make sure (?:not to|(?:you|it) do(?:es)?n'?t)"
     r"|(?:it|the song) (?:shouldn'?t|should not|mustn'?t|must not|can'?t))"
 )
 # With a subject before it, "don't" tells a story: "we don't talk about Vegas".
@@ -29,8 +33,10 @@ DELICATE_STYLE = (
 )
 # These are instructions wherever they stand, even without punctuation.
 CLEAR_DIRECTIVES = (
-    rf"{DO_NOT} (?:\w+ly |even |ever )?(?:mention|include|refer\w*|hint|allude|touch on|dwell on (?:it|that|his|her)"
-    r"|bring (?:\w+ ){0,2}(?:up|into (?:it|this))|focus on (?:it|that|his|her)|(?:talk|sing|write|joke|go on"
+    rf"{DO_NOT} (?:\w+ly |even |ever )?(?:mention|include|refer\w*|hint|allude|touch on"
+    r"|dwell on (?:it|that|his|her)"
+    r"|bring (?:\w+ ){0,2}(?:up|into (?:it|this))|focus on (?:it|that|his|her)|(?:talk|sing"
+    r"|write|joke|go on"
     r"|\w+ anything) about|sugar ?coat"
     r"|go into (?:it|that|detail)|go there(?= though|\W*$)|(?:word|phrase) (?:it|that|this)"
     r"|(?:use|say) the (?:\w+ )?(?:words?|name|phrase)|draw attention"
@@ -46,15 +52,18 @@ CLEAR_DIRECTIVES = (
     r"(?:it|this|the song) (?:should|can|must)(?:n?'?t| ?not) (?:be too|sound|feel like)",
     r"(?:omit|ignore|skip|cut) (?:the (?:bit|part)|what i (?:said|wrote|put)|that (?:bit|part))",
     r"use (?:easy|simple|plain|short) (?:words|language|english)|use (?:they|she|he)/\w+",
-    r"(?:i |we )?(?:don'?t|do not) want (?:anything about|any mention|(?:it|the song) to (?:mention|say))",
+    r"(?:i |we )?(?:don'?t|do not) want (?:anything about|any mention|(?:it"
+    r"|the song) to (?:mention|say))",
     rf"(?:i |we )?(?:don'?t|do not) want {THE_SONG} (?:to (?:be |sound |feel ))?"
     rf"(?:about|too \w+|like a|mentioned|{DELICATE_STYLE})",
 )
 # These are instructions only at the start of a clause: "he knows nothing about cars" is a story.
 OPENING_DIRECTIVES = (
     rf"(?:{DO_NOT}|never|can'?t) (?:say|promise|imply|suggest)"
-    r"(?! (?:yes|no|never|die|much|sorry|i(?: didn'?t| never|'?m surprised)|\w+ without|(?:\w+ ){0,4}(?:enough|often))\b)",
-    rf"{DO_NOT} (?:name|(?:call|tell|remind|describe|compare|blame|upset|ask|wish) {THEM}|call it|make (?:him|her|them) (?:cry|sad|feel (?:bad|old|guilty))"
+    r"(?! (?:yes|no|never|die|much|sorry|i(?: didn'?t| never|'?m surprised)|\w+ without"
+    r"|(?:\w+ ){0,4}(?:enough|often))\b)",
+    rf"{DO_NOT} (?:name|(?:call|tell|remind|describe|compare|blame|upset|ask|wish) {THEM}"
+    r"|call it|make (?:him|her|them) (?:cry|sad|feel (?:bad|old|guilty))"
     r"|let on|give it away|use (?:his|her|their) \w*\s?name)",
     rf"nothing (?:about|with|personal|like|that (?:sounds|says|mentions|\w+ {THEM})|too \w+"
     rf"|{DELICATE_STYLE})(?! (?:him|her|you|them|it) (?:is|was|has|ever)\b)",
@@ -63,18 +72,21 @@ OPENING_DIRECTIVES = (
     r"(?:(?<=please )|(?<=pl[sz] ))no(?! more)",
     r"leave out|(?:leave|keep) (?:[\w']+ ){1,3}out(?: of (?:it|this))?(?=\W*$|,)"
     r"|steer (?:clear of|away from)",
-    r"avoid(?= (?!(?:the|a|all|getting|being) )\w+ \w)|(?:avoid|skip) (?:the (?:subject|topic|part)|any\w*)",
+    r"avoid(?= (?!(?:the|a|all|getting|being) )\w+ \w)|(?:avoid|skip) (?:the (?:subject|topic"
+    r"|part)|any\w*)",
     rf"go (?:easy|light) on (?:[\w']+ )+{WORDING}|go gentl[ey]|tread (?:carefully|lightly)",
     r"be (?:sensitive|tactful|subtle|vague|careful (?:with|about) (?:the word|that|how))",
     rf"keep {THE_SONG} (?:\w+ )?(?:simple|gentle|vague|general|neutral|positive|light|short|calm"
-    r"|soft|subtle|low[ -]key|about|in the present|upbeat|happy|hopeful|cheerful|platonic|clean)(?! and)",
+    r"|soft|subtle|low[ -]key|about|in the present|upbeat|happy|hopeful|cheerful|platonic"
+    r"|clean)(?! and)",
     rf"not too {DELICATE_STYLE}|be careful(?=, (?:s?he|they))|call me (?:his|her|their|a) friend",
     rf"make {THE_SONG} (?:sound|seem|look) (?:like|normal)|not an? (?:\w+ ){{1,3}}song",
 )
 # Most notes are in the last answer. In a memory, "no phones, no wifi" is a story.
 FINAL_DIRECTIVES = (
     rf"{DO_NOT} (?:use(?! (?:my|your|all|up|it|the)\b)|make {THE_SONG}(?! weird)"
-    rf"|call me (?:his|her|mom|mum|dad)|add|lecture|preach|lay it on|(?:be|get) too {DELICATE_STYLE})",
+    r"|call me (?:his|her|mom|mum|dad)|add|lecture|preach|lay it on|(?:be"
+    rf"|get) too {DELICATE_STYLE})",
     r"(?:i|we) (?:can'?t|cannot|don'?t want to|won'?t|would rather not) say(?! (?:it|this|how)\b)",
     r"no(?! (?:more|one|matter|pressure|regrets?|idea|way|stress|drama|worries|work|alarms?)\b)"
     rf"(?:(?<=so no)|(?<=^no)(?=.* (?:or|no|{PLEASE})\b))",
@@ -84,7 +96,8 @@ FINAL_DIRECTIVES = (
 UNAWARE = r"(?:doesn'?t|don'?t|does not|do not) know"
 # A sentence with one of these is a secret, or is about the song and its audience.
 CONFIDENCES = (
-    rf"(?<!\bi )(?<!\bwe )(?<=\w ){UNAWARE}(?: (?:it|this|that|about \w+))? yet(?! how| what|,? but s?he)",
+    rf"(?<!\bi )(?<!\bwe )(?<=\w ){UNAWARE}(?: (?:it|this|that|about \w+))? yet(?! how| what"
+    r"|,? but s?he)",
     rf"(?:s?he|they|kids|family|friends|parents) {UNAWARE}(?:(?: about)? this|(?=\W*$| so )"
     r"| (?:that )?(?:i|we)(?:'?m|'?re| am| are| know| found)| how (?:bad|ill|sick|long))",
     rf"(?:haven'?t|not|hasn'?t) (?:been told|(?:told|telling) (?:{THEM}|anyone|the \w+))"
@@ -94,8 +107,10 @@ CONFIDENCES = (
     r"(?:it|that|this)(?:'?s| is) (?:still |all )?(?:a secret|a surprise|private|confidential)",
     r"(?:s?he|they) ha(?:s|ve) no (?:idea|clue) (?:that )?(?:i|we)(?:'?m|'?re| am| are)",
     r"(?:not|isn'?t) out to|(?:doesn'?t|don'?t) like (?:people|anyone) (?:to know|knowing)",
-    r"(?:hate|want) (?:for )?(?:that|this) to be in|not (?:very )?religious(?: at all)?(?: btw| so|\W*$)",
-    r"(?:^\W*|, |(?:please|but|just) )(?:keep|bear) in mind|(?:if|whether) (?:this|it|that)(?:'?s| is) relevant",
+    r"(?:hate|want) (?:for )?(?:that|this) to be in|not (?:very )?religious(?: at all)?(?: btw"
+    r"| so|\W*$)",
+    r"(?:^\W*|, |(?:please|but|just) )(?:keep|bear) in mind|(?:if|whether) (?:this|it"
+    r"|that)(?:'?s| is) relevant",
     r"the (?:song|lyrics) (?:needs?|has|have) to|(?:language|words) (?:works?|would be|are) best",
     r"(?:sensitive|touchy|self.conscious) about|(?:sore|touchy|sensitive) (?:subject|topic|point)",
     r"(?:doesn'?t like|hates|can'?t stand|sick of) (?:(?:to talk|talking) about (?:it|that)"

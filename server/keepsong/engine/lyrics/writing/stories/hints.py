@@ -24,11 +24,12 @@ COMMON_WEIGHTS = {"strong": 4, "medium": 2, "weak": 1, "cheerful": -1}
 # The weights of the tables of hints.toml, by prompt.
 HINT_WEIGHTS = {
     StoryKind.MEMORY: COMMON_WEIGHTS,
-    StoryKind.TRAIT: COMMON_WEIGHTS | {"decline": 4, "past_trait": 2},
-    StoryKind.WISH: COMMON_WEIGHTS | {"relief": 1},
+    StoryKind.TRAIT: COMMON_WEIGHTS | {"decline": 4, "past_trait": 2, "unhappy": 1},
+    StoryKind.WISH: COMMON_WEIGHTS | {"news": 1, "relief": 1, "unhappy": 2},
 }
 MAX_PAST_SCORE = 2  # Of one sentence about the past.
-WORDS_PER_CHANCE_POINT = 45  # Cheerful stories score about one point in this many words.
+# Long cheerful stories score by chance. Each span of this many words after the first loses a point.
+WORDS_PER_CHANCE_POINT = 25
 ASIDE_WEIGHT = 5
 UNNAMED_PERSON_WEIGHT = 3
 MOOD_WEIGHTS = {Mood.BITTERSWEET: 2, Mood.JOYFUL: -1, Mood.PLAYFUL: -3}
@@ -59,7 +60,8 @@ def has_unnamed_person(passages: Sequence[Passage], recipient: Recipient) -> boo
 
 
 def score_wording(passages: Sequence[Passage]) -> int:
-    chance_score = sum(len(passage.words) for passage in passages) // WORDS_PER_CHANCE_POINT
+    word_count = sum(len(passage.words) for passage in passages)
+    chance_score = max(word_count // WORDS_PER_CHANCE_POINT - 1, 0)
     return max(sum(map(score_passage, passages)) - chance_score, 0)
 
 

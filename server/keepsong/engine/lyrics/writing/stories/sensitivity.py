@@ -1,7 +1,5 @@
 """How carefully a song must be worded, judged from the whole request."""
 
-import re
-
 from keepsong.engine.lyrics.writing.stories.hardship import (
     Words,
     find_hardship_kinds,
@@ -26,17 +24,6 @@ LASTING_KINDS = frozenset({"memory_loss", "terminal"})
 PERSONAL_HARDSHIPS = frozenset(
     {"absent", "distressed", "ill", "memory_loss", "recovering", "terminal"}
 )
-# "My late husband" and "mum (passed)", but not "my late husband's sister".
-LATE_RELATIONSHIP_PATTERN = re.compile(
-    r"(?i)^(my |our )?(late|deceased) (?!friend|night|shift|bloomer)\w+$"
-    r"|^(my |our )?\w+\W+(deceased|passed( away)?|in heaven)\W*$"
-)
-# Only words that address the recipient count: "she would have been 60" may be about anyone.
-POSTHUMOUS_PATTERN = re.compile(
-    r"(?i)\b(happy heavenly (\w+ )?(birthday|bday|anniversary)|happy (\w+ )?(birthday|anniversary) (up )?in heaven"
-    r"|(since|before|after) you passed away|(visit|flowers (on|to)) your (grave|headstone)"
-    r"|you would('?ve| have| of) (been|turned) \d+ today)\b(?!,? (to|for) )"
-)
 
 
 def find_sensitivity_tags(request: SongRequest, recipient: Recipient) -> frozenset[str]:
@@ -49,26 +36,14 @@ def find_sensitivity_tags(request: SongRequest, recipient: Recipient) -> frozens
     if told := [passage for passage in present if not passage.is_private]:
         kinds = (list_recipient_hardships(passage.words, recipient) for passage in told)
         return frozenset({"gentle", "troubled"}).union(*kinds)
+    is_sad = present or any(map(is_closing_apology, passages))
     return frozenset(
-        {"gentle"} if present or hints_at_hardship(passages, request, recipient) else ()
+        {"gentle"} if is_sad or hints_at_hardship(passages, request, recipient) else ()
     )
 
 
-def is_tragic(request: SongRequest, recipient: Recipient) -> bool:
-    """Return whether a memorial is for a child, for a sudden death, or has something to hide."""
-    return recipient.bond == "child" or any(
-        has_cue(passage.words, "tragedy") or passage.is_serious_aside
-        for passage in split_passages(request, recipient)
-    )
-
-
-def correct_occasion(request: SongRequest) -> SongRequest:
-    """Return a memorial for a request such as a birthday song for "my late husband"."""
-    if request.occasion in (Occasion.MEMORIAL, Occasion.FREE_IDEA):
-        return request
-    is_late = LATE_RELATIONSHIP_PATTERN.search(request.relationship or "")
-    has_died = is_late or any(POSTHUMOUS_PATTERN.search(story) for story in request.stories)
-    return request.model_copy(update={"occasion": Occasion.MEMORIAL}) if has_died else request
+def is_closing_apology(passage: Passage) -> bool:
+    return passage.prompt_kind is StoryKind.WISH and has_cue(passage.words, "apology")
 
 
 def tells_of_present_hardship(passage: Passage, occasion: Occasion) -> bool:
