@@ -69,6 +69,7 @@ OTHER_TAGS = {
     # Of a stanza.
     "deed",
     "first_verse",
+    "hands_on",
     "hope",
     "later_verse",
     "joint",

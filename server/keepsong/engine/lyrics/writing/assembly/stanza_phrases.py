@@ -5,11 +5,12 @@ from collections.abc import Sequence
 from functools import cached_property
 
 from keepsong.engine.lyrics.writing.assembly.candidates import Candidate
-from keepsong.engine.lyrics.writing.assembly.catalog import PhraseCatalog
+from keepsong.engine.lyrics.writing.assembly.catalog import RHYME_COSTS, PhraseCatalog
 from keepsong.engine.lyrics.writing.assembly.closings import LeadIn
 from keepsong.engine.lyrics.writing.assembly.stanza_tags import list_stanza_tags
 from keepsong.engine.lyrics.writing.assembly.topic_phrases import list_topic_phrases
 from keepsong.engine.lyrics.writing.bank.phrases import LINE_SEPARATOR
+from keepsong.engine.lyrics.writing.prosody import have_similar_length, rate_rhyme
 from keepsong.engine.lyrics.writing.stories.model import Statement, StoryKind
 
 COMPOUND_PATTERN = re.compile(r",| (and|but) ")
@@ -70,10 +71,12 @@ class StanzaPhrases:
         return self._list_remarks() or self._catalog.list_candidates(collection, self.tags)
 
     def list_answers(self, line: str) -> list[Candidate]:
-        return self._catalog.list_rhymes(self._answer_collection, self.tags, line)
+        answers = self._catalog.list_rhymes(self._answer_collection, self.tags, line)
+        return [*answers, *keep_rhyming(self._list_remarks(), line)]
 
     def list_two_line_answers(self, line: str) -> list[Candidate]:
-        return self._catalog.list_rhymes("answers/two_lines", self.tags, line)
+        answers = self._catalog.list_rhymes("answers/two_lines", self.tags, line)
+        return [*answers, *keep_rhyming(self._list_topic_phrases(line_count=2), line)]
 
     def list_lead_ins(self, line: str) -> list[LeadIn]:
         """Return the lead-ins that follow line, and whose sentence can end with a rhyme for it."""
@@ -129,6 +132,15 @@ class StanzaPhrases:
 
     def _list_topic_phrases(self, line_count: int) -> list[Candidate]:
         return [phrase for phrase in self.topic_phrases if len(phrase.lines) == line_count]
+
+
+def keep_rhyming(phrases: Sequence[Candidate], line: str) -> list[Candidate]:
+    return [
+        phrase.add_cost(RHYME_COSTS[quality])
+        for phrase in phrases
+        if (quality := rate_rhyme(line, phrase.lines[-1]))
+        and have_similar_length(line, phrase.lines[-1])
+    ]
 
 
 def join_phrases(first: Candidate, second: Candidate) -> Candidate:

@@ -6,13 +6,13 @@ from typing import NamedTuple
 
 from keepsong.engine.lyrics.writing.assembly.candidates import Candidate
 from keepsong.engine.lyrics.writing.assembly.catalog import PhraseCatalog
-from keepsong.engine.lyrics.writing.assembly.stanza_tags import Tags, list_stanza_tags
+from keepsong.engine.lyrics.writing.assembly.stanza_tags import Tags
+from keepsong.engine.lyrics.writing.assembly.topic_tags import choose_situation, list_topic_tags
 from keepsong.engine.lyrics.writing.bank.phrases import Lines
 from keepsong.engine.lyrics.writing.bank.topic_index import SITUATIONS, TOPIC_COLLECTION
 from keepsong.engine.lyrics.writing.stories.model import Statement, StoryKind
 from keepsong.engine.lyrics.writing.stories.motifs.model import MotifKind
 from keepsong.engine.lyrics.writing.stories.topic_keywords import list_parents
-from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE, PERSON_NOUNS, list_relations
 
 # The lines of these situations assume that the statement's main clause is about the topic.
 MAIN_TOPIC_SITUATIONS = frozenset({"memory", "trait", "wish"})
@@ -26,9 +26,6 @@ MENTION_COST = 2.3
 STORY_KIND_COST = 3.0
 EARLIER_STATEMENT_COST = 0.7
 MAX_COST_RANGE = 2.2  # Rules out the side topics when a main topic has phrases.
-DEED_PATTERN = re.compile(r"^(\w+ )?you (?!and\b)|\b(when|how|time) you (?!and\b|were\b)")
-JOINT_PATTERN = re.compile(r"\b(we|let's|us to|our|together|take you|with you)\b")
-OWN_WISH_PATTERN = re.compile(r"\b(hope|wish|want|here's to) your?\b")
 JOURNEY_PATTERN = re.compile(r"\b(see|visit|to|holiday|vacation|trip|travel)\b")
 
 
@@ -68,7 +65,7 @@ def list_statement_phrases(
     statement: Statement, lasting_tags: Tags, catalog: PhraseCatalog
 ) -> list[Candidate]:
     """Without a phrase on a main topic of statement, add those that repeat one of its motifs."""
-    tags = list_subject_tags(statement) | lasting_tags
+    tags = list_topic_tags(statement) | lasting_tags
     situation = choose_situation(statement.kind, tags | catalog.context.tags)
     candidates = [
         candidate
@@ -89,49 +86,6 @@ def run_query(query: TopicQuery, tags: Tags, catalog: PhraseCatalog) -> Iterator
         facts = frozenset({f"<{topic}>"})
         for candidate in catalog.list_candidates(TOPIC_COLLECTION, tags | {query.situation, topic}):
             yield candidate._replace(cost=candidate.cost + cost, facts=facts)
-
-
-def list_subject_tags(statement: Statement) -> Tags:
-    """Add "deed" for an act of the recipient, and "joint" for a wish that the singer shares.
-
-    "Your laugh is loud" is about no third party.
-    """
-    tags = list_stanza_tags([statement])
-    if statement.kind is StoryKind.WISH:
-        return tags | {"joint"} if is_joint_wish(statement) else tags
-    words = [word.text.lower() for word in statement.words[:4]]
-    beings = PERSON_NOUNS | PEOPLE["pet"]
-    if "your" in words[:2] and not any(list_relations(word) & beings for word in words):
-        return tags - {"third_party"}
-    return tags | {"deed"} if DEED_PATTERN.search(statement.text) else tags
-
-
-def is_joint_wish(statement: Statement) -> bool:
-    is_shared = "personal" in statement.tones or JOINT_PATTERN.search(statement.text)
-    return bool(is_shared) and not OWN_WISH_PATTERN.search(statement.text)
-
-
-def choose_situation(kind: StoryKind, tags: Tags) -> str | None:
-    """Return the one of SITUATIONS whose lines suit tags, or None if no topical line does."""
-    if not tags.isdisjoint({"apology", "gentle"}):
-        return None
-    if kind is StoryKind.WISH:
-        return choose_wish_situation(tags)
-    if situation := next((tag for tag in ("hardship", "meeting") if tag in tags), None):
-        return situation
-    if "pet" in tags:
-        return "pet_story"
-    # The singer may not have witnessed a couple's memory.
-    is_secondhand = "third_party" in tags or {"memory", "couple"} <= tags
-    return "mention" if is_secondhand else kind.value
-
-
-def choose_wish_situation(tags: Tags) -> str | None:
-    if "memorial" in tags:
-        return "farewell"
-    if "hardship" in tags:
-        return None
-    return "assurance" if "assurance" in tags else "wish"
 
 
 def list_queries(statement: Statement, situation: str | None) -> Iterator[TopicQuery]:

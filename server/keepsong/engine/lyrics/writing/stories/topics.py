@@ -1,6 +1,7 @@
 """The topics of a statement: what its main clause is about, and what it mentions in passing."""
 
 from collections.abc import Iterator, Sequence
+from functools import cache
 from itertools import filterfalse, pairwise, takewhile
 
 from keepsong.engine.lyrics.writing.bank.topic_index import list_answered_topics
@@ -13,6 +14,7 @@ from keepsong.engine.lyrics.writing.stories.model import StoryKind
 from keepsong.engine.lyrics.writing.stories.tones import find_trouble_tones
 from keepsong.engine.lyrics.writing.stories.topic_keywords import (
     COMIC_TOPICS,
+    TOPIC_TABLES,
     TOPICS_BY_WORD,
     UNHAPPY_TOPICS,
     WORD_ROLES,
@@ -94,7 +96,13 @@ def find_topics(leaves: Sequence[Node], kind: StoryKind, is_memorial: bool) -> f
     """Return the main topics, among those that the phrase bank can answer for kind."""
     wish_situations = ["farewell"] if is_memorial else ["wish", "assurance"]
     situations = wish_situations if kind is StoryKind.WISH else [kind.value]
-    return TopicMatcher(leaves).find_main_topics(list_answered_topics(*situations))
+    return TopicMatcher(leaves).find_main_topics(list_allowed_topics(*situations))
+
+
+@cache
+def list_allowed_topics(*situations: str) -> frozenset[str]:
+    answered = list_answered_topics(*situations)
+    return answered | {name for name in TOPIC_TABLES if list_parents([name]) & answered}
 
 
 def find_side_topics(leaves: Sequence[Node]) -> frozenset[str]:
