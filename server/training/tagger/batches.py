@@ -12,7 +12,8 @@ from keepsong.engine.lyrics.writing.parsing.lexicon import create_token
 from keepsong.engine.lyrics.writing.parsing.spelling import is_common_word
 from keepsong.engine.lyrics.writing.parsing.tagging.features import list_features
 from keepsong.engine.lyrics.writing.parsing.tagging.network import Array
-from training.tagger.corpora import Corpora, draw_passage
+from training.tagger.corpora import Corpora
+from training.tagger.passages import draw_passage
 from training.tagger.treebank import Word
 
 BATCH_SIZE = 1024  # In tokens.
@@ -33,7 +34,8 @@ class Batch(NamedTuple):
 def list_frequent_features(corpora: Corpora) -> list[str]:
     """Return the features that get a vector. A name is known only by its suffixes and readings."""
     counts = Counter[str]()
-    texts = Counter(word.text for words in corpora.sentences + corpora.comments for word in words)
+    sentences = corpora.sentences + corpora.comments + corpora.stories
+    texts = Counter(word.text for words in sentences for word in words)
     for text, count in texts.items():
         features = list_features(create_token(text))
         counts.update(dict.fromkeys(features[0 if is_common_word(text.lower()) else 1 :], count))

@@ -1,26 +1,18 @@
-"""The training passages: sentences and fragments, joined as people type them on phones."""
+"""The sentences and phrases that the tagger's training passages are made of."""
 
-import random
-from collections.abc import Iterator, Sequence
+from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import dataclass
 from pathlib import Path
 
 from keepsong.engine.lyrics.writing.parsing.morphology import inflect_verb
-from keepsong.engine.lyrics.writing.parsing.tagging.labels import Boundary, Tag
 from keepsong.engine.lyrics.writing.parsing.tokenizer import split_sentences
+from training.tagger.stories import convert_nodes, list_phrases, parse_stories
 from training.tagger.treebank import Row, Word, convert_rows, list_subtree, read_treebank
 
 Sentence = list[Word]
 
-SENTENCE_LENGTHS = range(2, 36)
+SENTENCE_LENGTHS = range(2, 30)
 FRAGMENT_RELATIONS = frozenset({"obj", "nsubj"})
-PERSONAL_SUBJECTS = frozenset({"I", "we", "he", "she", "they"})
-SOURCE_WEIGHTS = (0.5, 0.05, 0.08, 0.37)  # In the order of the fields of Corpora.
-MAX_PASSAGE_SENTENCE_COUNT = 4
-SUBJECT_OMISSION_RATE = 0.15
-COMMA_OMISSION_RATE = 0.6
-COMMA_SPLICE_RATE = 0.5
-LOWERCASE_RATE = 0.4
 
 
 @dataclass(frozen=True)
@@ -29,19 +21,43 @@ class Corpora:
     habits: list[Sentence]
     noun_phrases: list[Sentence]
     comments: list[Sentence]  # They have boundaries but no tags.
+    stories: list[Sentence]
+    story_nouns: list[Sentence]
+    story_habits: list[Sentence]
+    story_events: list[Sentence]
+
+    def list_weighted_sources(self) -> list[tuple[list[Sentence], float]]:
+        """Return the sources of whole sentences, each with its share of the passages."""
+        return [
+            (self.sentences, 0.37),
+            (self.habits, 0.06),
+            (self.noun_phrases, 0.03),
+            (self.comments, 0.38),
+            (self.stories, 0.16),
+        ]
 
 
 def load_corpora(treebank_paths: Sequence[Path], comments_path: Path) -> Corpora:
     trees = [rows for path in treebank_paths for rows in read_treebank(path)]
-    sources = (
-        (convert_rows(rows) for rows in trees if rows[-1].text != "?"),
-        (convert_rows(habit) for rows in trees for habit in list_habits(rows)),
-        (convert_rows(phrase) for rows in trees for phrase in list_noun_phrases(rows)),
-        read_comments(comments_path),
-    )
+    stories = parse_stories()
     return Corpora(
-        *([words for words in source if len(words) in SENTENCE_LENGTHS] for source in sources)
+        sentences=convert_trees(rows for rows in trees if rows[-1].text != "?"),
+        habits=convert_trees(habit for rows in trees for habit in list_habits(rows)),
+        noun_phrases=convert_trees(phrase for rows in trees for phrase in list_noun_phrases(rows)),
+        comments=filter_by_length(read_comments(comments_path)),
+        stories=filter_by_length(map(convert_nodes, stories)),
+        story_nouns=list(list_phrases(stories, "Noun.s", "Noun.p")),
+        story_habits=list(list_phrases(stories, "Verb.s")),
+        story_events=list(list_phrases(stories, "Verb.past")),
     )
+
+
+def convert_trees(trees: Iterable[Sequence[Row]]) -> list[Sentence]:
+    return filter_by_length(map(convert_rows, trees))
+
+
+def filter_by_length(sentences: Iterable[Sentence]) -> list[Sentence]:
+    return [words for words in sentences if len(words) in SENTENCE_LENGTHS]
 
 
 def list_noun_phrases(rows: Sequence[Row]) -> list[list[Row]]:
@@ -74,34 +90,3 @@ def read_comments(path: Path) -> Iterator[Sentence]:
         text = line.partition("\t")[0].replace("[NAME]", "Maria").strip()
         if text[0].isupper() and text[-1] in ".!" and "?" not in text:
             yield from ([Word(word) for word in words] for words in split_sentences(text))
-
-
-def draw_passage(corpora: Corpora, stream: random.Random) -> Sentence:
-    sources = (corpora.sentences, corpora.habits, corpora.noun_phrases, corpora.comments)
-    sentence_count = stream.randint(1, MAX_PASSAGE_SENTENCE_COUNT)
-    passage: Sentence = []
-    for source in stream.choices(sources, SOURCE_WEIGHTS, k=sentence_count):
-        first, *rest = omit_subject(stream.choice(source), stream)
-        if passage and stream.random() < COMMA_SPLICE_RATE:
-            passage.append(Word(",", Tag.OTHER))
-        passage.extend([first._replace(boundary=Boundary.STOP), *rest])
-    if stream.random() < LOWERCASE_RATE:
-        passage = list(map(lowercase_word, passage))
-    return omit_commas(passage) if stream.random() < COMMA_OMISSION_RATE else passage
-
-
-def lowercase_word(word: Word) -> Word:
-    return word if word.text == "I" else Word(word.text.lower(), word.tag, word.boundary)
-
-
-def omit_subject(words: Sentence, stream: random.Random) -> Sentence:
-    is_omissible = words[0].text in PERSONAL_SUBJECTS and words[1].text[0].isalpha()
-    return words[1:] if is_omissible and stream.random() < SUBJECT_OMISSION_RATE else words
-
-
-def omit_commas(words: Sentence) -> Sentence:
-    return [
-        word._replace(boundary=max(word.boundary, Boundary.COMMA)) if previous.text == "," else word
-        for previous, word in zip([Word(""), *words], words, strict=False)
-        if word.text != ","
-    ]

@@ -18,7 +18,8 @@ from training.tagger.batches import BATCH_SIZE, NO_LABEL, Batch
 
 VECTOR_SIZE = 48
 STATE_SIZE = 96
-STEP_COUNT = 9000
+STEP_COUNT = 10000
+BOUNDARY_LOSS_WEIGHT = 2
 DROPOUT_RATE = 0.15
 REPORT_INTERVAL = 500
 OPTIMIZER = optax.chain(
@@ -69,7 +70,8 @@ def compute_loss(weights: Weights, batch: Batch, noise: Array) -> Array:
     vectors *= vector_mask[:, :VECTOR_SIZE]
     tag_logits, boundary_logits = compute_logits(weights, vectors, batch.positions, layer_masks)
     tag_loss = compute_cross_entropy(tag_logits, batch.tags)
-    loss: Array = tag_loss + compute_cross_entropy(boundary_logits, batch.boundaries)
+    boundary_loss = compute_cross_entropy(boundary_logits, batch.boundaries)
+    loss: Array = tag_loss + BOUNDARY_LOSS_WEIGHT * boundary_loss
     return loss
 
 

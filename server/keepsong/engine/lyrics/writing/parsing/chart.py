@@ -26,8 +26,10 @@ def create_costs(*shape: int) -> Costs:
 class Chart:
     """The lowest cost of each grammar symbol over each span of tokens."""
 
-    def __init__(self, tokens: Sequence[Token]) -> None:
+    def __init__(self, tokens: Sequence[Token], comma_costs: Sequence[float]) -> None:
+        """comma_costs holds the cost of assuming an omitted comma before each token."""
         self._tokens = tokens
+        self._comma_costs = np.array(comma_costs, dtype=np.float32)[:, np.newaxis]
         self._grammar = load_grammar()
         is_run_on = len(tokens) >= MIN_RUN_ON_LENGTH
         max_length = min(len(tokens), MAX_RUN_ON_PHRASE_LENGTH if is_run_on else MAX_PHRASE_LENGTH)
@@ -88,17 +90,19 @@ class Chart:
         """Apply the unary rules to costs, and store the result."""
         chains = self._grammar.unary_chains if length == 1 else self._grammar.phrase_unary_chains
         chains.relax_parents(costs, costs.take(chains.children[0], axis=1))
-        left_ids, right_ids = self._grammar.phrase_pair_rules.children
-        distance_costs = (length - 1) * self._grammar.phrase_pair_rules.distance_costs
+        rules = self._grammar.phrase_pair_rules
+        left_ids, right_ids = rules.children
+        distance_costs = (length - 1) * rules.distance_costs
+        comma_costs = self._comma_costs[: len(costs)] * rules.omits_comma
         self._costs[length, : len(costs)] = costs
         self._left_costs[length, : len(costs)] = costs.take(left_ids, 1) + distance_costs
-        self._right_costs[length, length:] = costs.take(right_ids, 1)
+        self._right_costs[length, length:] = costs.take(right_ids, 1) + comma_costs
 
     def _find_unary_child(self, symbol: str, start: int, end: int) -> Node | None:
         symbol_ids = self._grammar.symbol_ids
         costs = self._costs[end - start, start]
         max_cost = costs.item(symbol_ids[symbol]) + ROUNDING_TOLERANCE
-        for _, (child,), rule_cost in self._grammar.unary_rules.get(symbol, ()):
+        for _, (child,), rule_cost, _ in self._grammar.unary_rules.get(symbol, ()):
             if costs.item(symbol_ids[child]) + rule_cost <= max_cost:
                 return self.build_tree(child, start, end)
         return None
@@ -113,6 +117,7 @@ class Chart:
         right_costs = self._costs[length - 1 : 0 : -1, start + 1 : end].diagonal().T
         costs = left_costs[:, children[0]] + right_costs[:, children[1]]
         costs += rules.costs_by_split[: length - 1, indexes]
+        costs += self._comma_costs[start + 1 : end] * rules.omits_comma[indexes]
         split_index, rule_index = divmod(int(costs.argmin()), costs.shape[1])
         middle = start + 1 + split_index
         left, right = (self._grammar.symbols[id_] for id_ in children[:, rule_index].tolist())

@@ -27,6 +27,7 @@ KIN_MODIFIERS = frozenset(
 USUAL_VERBS = CONTENT_WORDS["mostly_verbs"] | CONTENT_WORDS["noun_or_verb"]
 SINGULAR_SUBJECTS = frozenset({"he", "nobody", "she"})
 VERB_FOLLOWERS = frozenset("to on for about".split())
+ACTION_FOLLOWERS = WORD_CLASSES["SUBORDINATOR"] | WORD_CLASSES["PARTICLE"] | {"about", "like"}
 OBJECT_STARTS = WORD_CLASSES["OBJECT"] - {"you"} | set("his my our their a an everyone".split())
 
 
@@ -77,6 +78,9 @@ def disfavor_noun(previous_key: str, key: str, next_key: str) -> dict[str, float
         return {"NOUN.p": PROHIBITIVE_COST}
     if has_object or f"{key} {next_key}" in CONTENT_WORDS["verb_collocations"]:
         return {"NOUN.p": STRONG_COST}
+    is_usual_verb = list_lemmas(key) & USUAL_VERBS and key not in CONTENT_WORDS["pastimes"]
+    if previous_key == "and" and is_usual_verb and next_key in ACTION_FOLLOWERS:
+        return {"NOUN.p": STRONG_COST}  # "And moans about it"
     is_transitive = key.endswith("s") and key[:-1] in CONTENT_WORDS["transitive_verbs"]
     if previous_key == "and" and is_transitive:
         return dict.fromkeys(("NOUN.s", "NOUN.p", "MASS"), PROHIBITIVE_COST)  # "And means half"

@@ -5,6 +5,7 @@ from collections.abc import Sequence
 from keepsong.engine.lyrics.writing.parsing.content_word_costs import find_content_word_costs
 from keepsong.engine.lyrics.writing.parsing.her_costs import find_her_costs
 from keepsong.engine.lyrics.writing.parsing.morphology import (
+    LISTED_ADJECTIVES,
     find_lemmas,
     list_lemmas,
 )
@@ -44,6 +45,9 @@ def find_context_costs(
     is_word_pair = previous_key in CLAUSE_BOUNDARIES and later_key == ","
     if key == "its" and is_word_pair and "ADJ" in find_lemmas(next_key):  # "Its temporary"
         return {"POSSESSIVE": PROHIBITIVE_COST}
+    is_participle = later_key.endswith("ed") and later_key not in LISTED_ADJECTIVES
+    if key == "'s" and next_key in ("always", "ever", "never") and is_participle:
+        return {"BE.s": STRONG_COST}  # "She's always wanted"
     if key == "home" and previous_key in HOME_MODIFIERS:  # "Our childhood home" is one noun.
         return {"MASS": PROHIBITIVE_COST, "ADVERB": PROHIBITIVE_COST}
     if key in FUNCTION_WORDS:

@@ -17,6 +17,7 @@ VARIABLES = {"n": ("s", "p"), "t": ("s", "p", "past"), "f": ("s", "p", "past", "
 MAX_PHRASE_LENGTH = 30
 # Joins the children of a symbol that binarization introduces.
 SEQUENCE_SEPARATOR = " "
+OMITTED_COMMA = "_"
 # For each further token of a left child, so that a modifier attaches to the nearest phrase.
 DISTANCE_COST = 0.01
 # Replaces DISTANCE_COST for the phrases that are rarely long.
@@ -31,6 +32,7 @@ class Rule(NamedTuple):
     parent: str
     children: tuple[str, ...]
     cost: float
+    omits_comma: bool = False  # Between its two children, which are both phrases.
 
 
 class RuleTable:
@@ -42,6 +44,7 @@ class RuleTable:
             [[symbol_ids[child] for child in rule.children] for rule in rules]
         ).T
         self.costs: Costs = np.array([rule.cost for rule in rules], dtype=np.float32)
+        self.omits_comma: Costs = np.array([rule.omits_comma for rule in rules], dtype=np.float32)
         self.distance_costs: Costs = np.where(
             [rule.children[0] in SHORT_PHRASES for rule in rules],
             np.float32(SHORT_PHRASE_DISTANCE_COST),
@@ -147,7 +150,8 @@ def parse_rule(text: str) -> Iterator[Rule]:
     cost = float(children.pop()) if children[-1][-1].isdigit() else 0.0
     choices = [(child[:-1], "") if child.endswith("?") else (child,) for child in children]
     for selection in itertools.product(*choices):
-        yield Rule(parent, tuple(filter(None, selection)), cost)
+        symbols = tuple(child for child in selection if child not in ("", OMITTED_COMMA))
+        yield Rule(parent, symbols, cost, omits_comma=OMITTED_COMMA in selection)
 
 
 def binarize_rule(rule: Rule) -> Iterator[Rule]:

@@ -26,6 +26,8 @@ def find_her_costs(previous_key: str, next_key: str, later_key: str) -> dict[str
         return {"OBJECT": PROHIBITIVE_COST}
     if previous_key in WORD_CLASSES["PREPOSITION"] and is_plain_noun(next_key):
         return {"OBJECT": PROHIBITIVE_COST}  # "At her table"
+    if previous_key in ("during", "in", "on") and next_key in ORDINALS:
+        return {"OBJECT": PROHIBITIVE_COST}  # "In her last week"
     if next_key in CONTENT_WORDS["usual_possessions"] and later_key not in OBJECT_STARTS:
         return {"OBJECT": 2 * STRONG_COST}
     if previous_key == "and" and is_plain_noun(next_key):

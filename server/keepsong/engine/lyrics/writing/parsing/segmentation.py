@@ -74,7 +74,7 @@ class Step(NamedTuple):
 
 def segment_tokens(tokens: Sequence[Token], predictions: Sequence[Prediction]) -> list[Node]:
     """Return the cheapest sequence of phrases, connectors and unparsed words that covers tokens."""
-    chart = Chart(tokens)
+    chart = Chart(tokens, [get_boundary_cost(item.pause_probability) for item in predictions])
     steps = find_best_steps(chart, tokens, predictions)
     segments: list[Node] = []
     end = len(tokens)

@@ -1,5 +1,7 @@
 """Repairs of the verb forms, plurals and articles that learners and hasty typists get wrong."""
 
+import re
+
 from keepsong.engine.lyrics.writing.parsing.morphology import (
     inflect_verb,
     is_plain_noun,
@@ -10,15 +12,21 @@ from keepsong.engine.lyrics.writing.parsing.syntax import find_head_noun, list_h
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS
 from keepsong.engine.lyrics.writing.prosody import starts_with_vowel
+from keepsong.engine.lyrics.writing.stories.conjugation import (
+    conjugate_for_plural,
+    shift_verb_to_past,
+)
 
 NONSTANDARD_PAST_FORMS = {"seen": "saw", "begun": "began", "sung": "sang", "swum": "swam"}
+PAST_OPENER_PATTERN = re.compile(r"last \w+|yesterday|.+ ago|when (?:i|we|s?he) (?:was|were)(?: \w+){1,2}")
 SINGULAR_PRONOUNS = frozenset("everybody everyone he it nobody she".split())
 IRREGULAR_PRESENT_FORMS = {"don't": "doesn't", "have": "has", "do": "does"}
 DEFINITE_MODIFIERS = frozenset("best first last only same whole worst wrong".split())
 LOCATING_PREPOSITIONS = frozenset("across at behind in into near on onto through under".split())
 # The object of one of these verbs is usually new to the listener, so it takes "a".
 INTRODUCING_VERBS = frozenset(
-    "adopt be become bring build buy find get give have make need send want wear write".split()
+    """adopt be become bring build buy drive find get give have make need read ride send sing tell
+    want wear write""".split()
 )
 
 
@@ -26,6 +34,7 @@ def repair_grammar(node: Node) -> None:
     match node.label:
         case "Clause":
             repair_verb_form(node)
+            repair_tense(node)
         case "Verb":
             repair_auxiliary_complement(node)
         case "Object":
@@ -43,6 +52,17 @@ def repair_verb_form(clause: Node) -> None:
         elif verb.form == "p" and verb.label != "BE" and subject.text in SINGULAR_PRONOUNS:
             irregular_form = IRREGULAR_PRESENT_FORMS.get(verb.key)
             verb.replacement = irregular_form or inflect_verb(verb.key, "p", "s")
+        elif verb.form == "s" and subject.keys in (["people"], ["all", "people"]):
+            conjugate_for_plural(clause)
+
+
+def repair_tense(clause: Node) -> None:
+    """Turn "last year we go to Paris" into "last year we went to Paris"."""
+    opener = clause.find_child("Opener")
+    if opener and not opener.start and PAST_OPENER_PATTERN.fullmatch(" ".join(opener.keys)):
+        for verb in list_head_verbs(clause):
+            if verb.label not in ("BE", "HAVE", "DO"):
+                shift_verb_to_past(verb)
 
 
 def repair_auxiliary_complement(phrase: Node) -> None:
@@ -83,11 +103,10 @@ def is_plural_quantity(modifiers: list[Node]) -> bool:
 
 def choose_article(phrase: Node, modifiers: list[Node]) -> str | None:
     """Return the article of an object that lacks one, if its governing word shows which."""
-    if phrase.parent is None or any(
-        leaf.label not in ("ADJECTIVE", "DEGREE") for leaf in modifiers
-    ):
+    governing_phrase = phrase.find_ancestor("Verb", "Prepositional", "Partitive", "Gap", "Adjunct")
+    if not (governing_phrase and {leaf.label for leaf in modifiers} <= {"ADJECTIVE", "DEGREE"}):
         return None
-    governor = phrase.parent.leaves[0]
+    governor = governing_phrase.leaves[0]
     if f"{governor.key} {phrase.keys[0]}" in CONTENT_WORDS["bare_idioms"]:
         return None
     if modifiers and modifiers[0].key in DEFINITE_MODIFIERS:

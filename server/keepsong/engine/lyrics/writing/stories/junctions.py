@@ -13,7 +13,7 @@ INSIDE_NAME_COST = 14.0
 AFTER_DETERMINER_COST = 20.0
 # These are added to the cost of the phrase that starts the line.
 NOUN_MODIFIER_COST = 0.5
-AFTER_PRONOUN_COST = 1.2
+AFTER_LIGHT_WORD_COST = 1.2  # After a pronoun or a particle.
 AFTER_VERB_COST = 2.0
 SHORT_PHRASE_COST = 2.5
 AFTER_FUNCTION_WORD_COST = 5.0
@@ -136,7 +136,9 @@ def get_end_cost(junction: Junction) -> float:
     if next_labels.isdisjoint(COMPLEMENT_LABELS):
         return 0.0
     if last_leaf.label == "OBJECT":
-        return AFTER_VERB_COST if "Infinitive" in next_labels else AFTER_PRONOUN_COST
+        return AFTER_VERB_COST if "Infinitive" in next_labels else AFTER_LIGHT_WORD_COST
+    if last_leaf.label == "PARTICLE" and "Prepositional" in next_labels:
+        return AFTER_LIGHT_WORD_COST
     return AFTER_VERB_COST * (last_leaf.label in GOVERNING_CATEGORIES)
 
 
@@ -145,8 +147,8 @@ def is_cohesive(junction: Junction) -> bool:
     last_key, next_keys = junction.left.keys[-1], junction.right.keys
     if junction.right.label == "Circumstance":
         return next_keys[0] != "when"
-    if junction.right.label == "GapClause":
-        return junction.left.label == "PRONOUN"
+    if junction.right.label in ("GapClause", "Clause"):
+        return junction.left.label in ("PRONOUN", "Extent", "'time'")
     if next_keys[0] in MEASURED_PREPOSITIONS:
         return is_time_measure(junction.left.keys)
     if last_key in ("nothing", "anything", "everything") and next_keys[0] == "but":

@@ -4,11 +4,11 @@ from keepsong.engine.lyrics.writing.parsing.morphology import (
     find_lemmas,
     is_mass_noun,
 )
-from keepsong.engine.lyrics.writing.parsing.syntax import list_conjuncts, list_items
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS, FUNCTION_WORDS
 from keepsong.engine.lyrics.writing.stories.conjugation import conjugate_for_plural
 from keepsong.engine.lyrics.writing.stories.grammar_repairs import repair_grammar
+from keepsong.engine.lyrics.writing.stories.list_repairs import punctuate_lists
 from keepsong.engine.lyrics.writing.stories.vocabulary import (
     CUES,
     PEOPLE,
@@ -17,12 +17,7 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import (
     list_terms,
 )
 
-MIN_LIST_LENGTH = 3  # Two nouns with a comma may be in apposition, as in "Rome, the best week".
 SUPERLATIVES = frozenset("best worst most first last same".split())
-AFTERTHOUGHT_OPENERS = frozenset(
-    "all especially even just maybe mostly not really whatever".split()
-)
-NON_ITEM_LABELS = frozenset({"ADJECTIVE", "TIME", "TAKES_GERUND"})
 TERMS_OF_ADDRESS = CONTENT_WORDS["endearments"] | CONTENT_WORDS["family_titles"]
 PHRASE_END_SYMBOLS = frozenset({"OBJECT", "PRONOUN.s"})
 GREETINGS = frozenset({"happy birthday", "happy anniversary", "good luck", "well done"})
@@ -33,12 +28,6 @@ def repair_segment(segment: Node) -> None:
     for node in segment.walk():
         repair_grammar(node)
         match node.label:
-            case "Noun" if len(items := list_items(node)) >= MIN_LIST_LENGTH:
-                join_last_item(segment, items)
-            case "Adjective" if node.find_child("ADJECTIVE") and node.find_child("Adjective"):
-                separate_adjectives(node, has_conjunction="and" in segment.keys)
-            case "Adjective" | "Verb" if node.form != "p":
-                join_last_item(segment, list_conjuncts(node)[::2])
             case "Subject":
                 repair_subject(node)
             case "Modifier" if node.find_child("NOUN") and node.children[0].form == "p":
@@ -47,7 +36,7 @@ def repair_segment(segment: Node) -> None:
                 "thank you to"
             ):
                 node.omit_words()
-            case "Vocative":
+            case "Vocative" | "Destination":
                 append_missing_comma(node)
             case "RECIPIENT" if node.text == "you":
                 move_particle(node)
@@ -55,7 +44,7 @@ def repair_segment(segment: Node) -> None:
                 repair_place(node)
             case "Opener" if node.find_child("Subordinate") or node.text.endswith(" you"):
                 append_missing_comma(node)
-    separate_list_items(segment.leaves)
+    punctuate_lists(segment)
     if len(segment.leaves) > 1 and ends_with_address(segment):
         segment.leaves[-2].suffix = ","
 
@@ -78,46 +67,6 @@ def move_particle(mention: Node) -> None:
     particle = phrase.find_child("PARTICLE") if phrase else None
     if particle and particle.end == mention.start:
         particle.replacement, mention.replacement = mention.text, particle.text
-
-
-def separate_adjectives(phrase: Node, has_conjunction: bool) -> None:
-    """Turn "kind caring funny" into "kind, caring and funny", but leave "bright red"."""
-    first, second, *others = phrase.leaves
-    if not (has_conjunction or second.key in CONTENT_WORDS["trait_adjectives"]):
-        return
-    if has_conjunction or others:
-        first.suffix = ","
-    else:
-        insert_before(second, "and")
-
-
-def separate_list_items(leaves: list[Node]) -> None:
-    """Turn "unicorns rainbows and glitter" into "unicorns, rainbows and glitter"."""
-    for first, second, third in zip(leaves, leaves[1:], leaves[2:], strict=False):
-        keys = {first.key, second.key}
-        if third.key != "and" or keys & FUNCTION_WORDS or first.label in NON_ITEM_LABELS:
-            continue
-        is_alike = keys <= CUES["blessings"] or all(key.endswith("ing") for key in keys)
-        is_plural = first.symbol == "NOUN.p" and second.label in ("NOUN", "MASS")
-        if is_alike or (is_plural and not first.replacement):
-            first.suffix = ","
-
-
-def join_last_item(segment: Node, items: list[Node]) -> None:
-    """Turn "tea, cats, naps" into "tea, cats and naps", unless the list goes on."""
-    if len(items) < 2 or items[0].find_ancestor("Subject") or is_afterthought(items[-1]):
-        return
-    separator = segment.leaves[items[-1].start - segment.start - 1]
-    next_keys = segment.keys[items[-1].end - segment.start :][:1]
-    if separator.word == "," and {"and", "but", ","}.isdisjoint(next_keys):
-        separator.replacement = "and"
-
-
-def is_afterthought(item: Node) -> bool:
-    """Return True for "even naps", and for the participle of "found him, covered in fleas"."""
-    first_leaf = item.leaves[0]
-    is_participle = first_leaf.symbol == "INTRANSITIVE.past" and first_leaf.key.endswith("ed")
-    return is_participle or first_leaf.key in AFTERTHOUGHT_OPENERS
 
 
 def repair_subject(subject: Node) -> None:

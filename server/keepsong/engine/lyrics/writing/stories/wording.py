@@ -53,7 +53,8 @@ def needs_comma(previous_segment: Node, segment: Node) -> bool:
     """Return whether a comma is surely missing. A doubtful boundary may be a parse error."""
     if segment.label == "Vocative":
         return True
-    if {previous_segment.label, segment.label} & {CONNECTOR, UNPARSED}:
+    may_be_adverbial = segment.keys[0] in ("all", "every", "that")
+    if may_be_adverbial or {previous_segment.label, segment.label} & {CONNECTOR, UNPARSED}:
         return False
     is_list = previous_segment.label == segment.label
     min_probability = MIN_LIST_COMMA_PROBABILITY if is_list else MIN_COMMA_PROBABILITY

@@ -1,0 +1,83 @@
+"""Insertion of the commas and the final "and" that typed lists lack."""
+
+from itertools import pairwise
+
+from keepsong.engine.lyrics.writing.parsing.syntax import list_conjuncts, list_items
+from keepsong.engine.lyrics.writing.parsing.tree import Node
+from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS, FUNCTION_WORDS
+from keepsong.engine.lyrics.writing.stories.vocabulary import CUES
+
+MIN_LIST_LENGTH = 3  # Two nouns with a comma may be in apposition, as in "Rome, the best week".
+AFTERTHOUGHT_OPENERS = frozenset(
+    "all especially even just maybe mostly not really whatever".split()
+)
+NON_ITEM_LABELS = frozenset({"ADJECTIVE", "TIME", "TAKES_GERUND"})
+MIN_PAUSE_PROBABILITY = 0.5
+# The adjacent children of the rules of grammar.txt that omit a comma.
+UNSEPARATED_LABELS = frozenset({("Item", "Item"), ("Item", "List"), ("Verb", "Verb")})
+
+
+def punctuate_lists(segment: Node) -> None:
+    for node in segment.walk():
+        for left, right in pairwise(node.children):
+            is_likely = right.leaves[0].pause_probability >= MIN_PAUSE_PROBABILITY
+            if is_likely and (left.label, right.label) in UNSEPARATED_LABELS:
+                left.leaves[-1].suffix = ","
+    for node in segment.walk():
+        insert_conjunction(node, segment)
+    separate_list_items(segment.leaves)
+
+
+def insert_conjunction(node: Node, segment: Node) -> None:
+    match node.label:
+        case "Noun" if len(items := list_items(node)) >= MIN_LIST_LENGTH:
+            join_last_item(segment, items)
+        case "Adjective" if node.find_child("ADJECTIVE") and node.find_child("Adjective"):
+            separate_adjectives(node, segment)
+        case "Adjective" | "Verb" if node.form != "p":
+            join_last_item(segment, list_conjuncts(node)[::2])
+
+
+def separate_adjectives(phrase: Node, segment: Node) -> None:
+    """Turn "kind caring funny" into "kind, caring and funny", but leave "bright red"."""
+    first, second = phrase.leaves[:2]
+    has_conjunction = "and" in segment.keys
+    if not (has_conjunction or second.key in CONTENT_WORDS["trait_adjectives"]):
+        return
+    if has_conjunction or second is not segment.leaves[-1]:
+        first.suffix = ","
+    else:
+        second.prefix = "and "
+
+
+def separate_list_items(leaves: list[Node]) -> None:
+    """Turn "unicorns rainbows and glitter" into "unicorns, rainbows and glitter"."""
+    for first, second, third in zip(leaves, leaves[1:], leaves[2:], strict=False):
+        keys = {first.key, second.key}
+        if third.key != "and" or keys & FUNCTION_WORDS or first.label in NON_ITEM_LABELS:
+            continue
+        is_alike = keys <= CUES["blessings"] or all(key.endswith("ing") for key in keys)
+        is_plural = first.symbol == "NOUN.p" and second.label in ("NOUN", "MASS")
+        if is_alike or (is_plural and not first.replacement):
+            first.suffix = ","
+
+
+def join_last_item(segment: Node, items: list[Node]) -> None:
+    """Turn "tea, cats, naps" into "tea, cats and naps", unless the list goes on."""
+    if len(items) < 2 or items[0].find_ancestor("Subject") or is_afterthought(items[-1]):
+        return
+    separator = segment.leaves[items[-1].start - segment.start - 1]
+    next_keys = segment.keys[items[-1].end - segment.start :][:1]
+    if not {"and", "but", ","}.isdisjoint(next_keys) or items[-1].leaves[-1].suffix:
+        return
+    if separator.word == ",":
+        separator.replacement = "and"
+    elif separator.suffix and not next_keys:
+        separator.suffix, items[-1].leaves[0].prefix = "", "and "
+
+
+def is_afterthought(item: Node) -> bool:
+    """Return True for "even naps", and for the participle of "found him, covered in fleas"."""
+    first_leaf = item.leaves[0]
+    is_participle = first_leaf.symbol == "INTRANSITIVE.past" and first_leaf.key.endswith("ed")
+    return is_participle or first_leaf.key in AFTERTHOUGHT_OPENERS
