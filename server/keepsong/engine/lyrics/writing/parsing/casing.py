@@ -1,5 +1,7 @@
 """Letter case: after normalization, only names have capitals."""
 
+import re
+
 from keepsong.engine.lyrics.writing.parsing.spelling import correct_spelling, is_common_word
 from keepsong.engine.lyrics.writing.parsing.vocabulary import (
     CONTENT_WORDS,
@@ -9,6 +11,7 @@ from keepsong.engine.lyrics.writing.parsing.vocabulary import (
 
 MAX_CAPITALIZED_SHARE = 0.75
 MAX_ACRONYM_LENGTH = 4
+CODE_PATTERN = re.compile(r"[a-zA-Z]-?\d{1,3}")  # As in "M25" and "I-80".
 # Months that are also verbs, and the words after which they are months.
 AMBIGUOUS_MONTHS = frozenset({"may", "march"})
 MONTH_MARKERS = frozenset("in last this next since of every until".split())
@@ -55,6 +58,8 @@ def normalize_case(words: list[str], keeps_capitals: bool) -> list[str]:
         is_month = word.lower() in AMBIGUOUS_MONTHS and previous_key in MONTH_MARKERS
         if word.startswith('"') or (keeps_capitals and is_typed_name(words, index)):
             result.append(word)
+        elif CODE_PATTERN.fullmatch(word):
+            result.append(word.upper())
         elif is_month or word.lower().rstrip(".") in TITLES or is_surname(word, previous_key):
             result.append(word.capitalize())
         else:

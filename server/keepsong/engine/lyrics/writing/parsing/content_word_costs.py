@@ -78,6 +78,8 @@ def disfavor_noun(previous_key: str, key: str, next_key: str) -> dict[str, float
         return {"NOUN.p": PROHIBITIVE_COST}
     if has_object or f"{key} {next_key}" in CONTENT_WORDS["verb_collocations"]:
         return {"NOUN.p": STRONG_COST}
+    if previous_key in CONTENT_WORDS["verb_prefixes"] and next_key in OBJECT_STARTS:
+        return {"NOUN.p": 2 * STRONG_COST}  # "Color codes her notes"
     is_usual_verb = list_lemmas(key) & USUAL_VERBS and key not in CONTENT_WORDS["pastimes"]
     if previous_key == "and" and is_usual_verb and next_key in ACTION_FOLLOWERS:
         return {"NOUN.p": STRONG_COST}  # "And moans about it"

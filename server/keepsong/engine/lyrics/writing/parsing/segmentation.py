@@ -10,7 +10,7 @@ from keepsong.engine.lyrics.writing.parsing.chart import Chart
 from keepsong.engine.lyrics.writing.parsing.grammar import Costs
 from keepsong.engine.lyrics.writing.parsing.lexicon import UNUSUAL_COST
 from keepsong.engine.lyrics.writing.parsing.morphology import CACHE_SIZE
-from keepsong.engine.lyrics.writing.parsing.tagging.costs import get_boundary_cost
+from keepsong.engine.lyrics.writing.parsing.tagging.costs import get_boundary_cost, get_comma_cost
 from keepsong.engine.lyrics.writing.parsing.tagging.labels import Boundary
 from keepsong.engine.lyrics.writing.parsing.tagging.tagger import Prediction
 from keepsong.engine.lyrics.writing.parsing.tokens import CLITICS, Token
@@ -74,7 +74,7 @@ class Step(NamedTuple):
 
 def segment_tokens(tokens: Sequence[Token], predictions: Sequence[Prediction]) -> list[Node]:
     """Return the cheapest sequence of phrases, connectors and unparsed words that covers tokens."""
-    chart = Chart(tokens, [get_boundary_cost(item.pause_probability) for item in predictions])
+    chart = Chart(tokens, list(map(get_comma_cost, tokens, predictions)))
     steps = find_best_steps(chart, tokens, predictions)
     segments: list[Node] = []
     end = len(tokens)

@@ -34,7 +34,7 @@ def parse_sentence(tokens: Sequence[Token]) -> list[Node]:
         token for leaf in leaves for token in respell_token(tokens[leaf.start], leaf)
     ]
     if respelled_tokens != list(tokens):
-        return parse_sentence(respelled_tokens)
+        return parse_sentence(list(map(remove_homographs, respelled_tokens)))
     for previous_leaf, leaf in zip([None, *leaves], leaves, strict=False):
         leaf.pause_probability = predictions[leaf.start].pause_probability
         if leaf.word.islower() and is_in_name_position(leaf, previous_leaf):
@@ -48,9 +48,7 @@ def respell_token(token: Token, leaf: Node) -> list[Token]:
     chosen_reading = min(readings, key=lambda reading: reading.cost, default=None)
     if not (chosen_reading and chosen_reading.respelling):
         return [token]
-    return [
-        remove_homographs(create_token(word)) for word in split_clitic(chosen_reading.respelling)
-    ]
+    return list(map(create_token, split_clitic(chosen_reading.respelling)))
 
 
 def remove_homographs(token: Token) -> Token:

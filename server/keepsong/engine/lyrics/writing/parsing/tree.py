@@ -16,7 +16,6 @@ class Node:
     children: tuple["Node", ...] = ()
     word: str = ""
     replacement: str | None = None  # The text to sing instead of word.
-    prefix: str = ""  # A conjunction to add before the word.
     suffix: str = ""  # Punctuation to add after the word.
     is_omitted: bool = False  # The word is not sung, whatever its replacement.
     pause_probability: float = 0.0  # That a comma or a full stop is missing before the word.

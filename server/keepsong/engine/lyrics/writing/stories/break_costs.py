@@ -24,7 +24,7 @@ def list_story_words(phrase: Node) -> list[StoryWord]:
             words[-1] = StoryWord(words[-1].text + leaf.text, words[-1].break_cost)
         elif leaf.text:
             cost = get_break_cost(previous_leaf, leaf) if words and previous_leaf else 0.0
-            words.extend(split_words(leaf.prefix + leaf.text + leaf.suffix, cost))
+            words.extend(split_words(leaf.text + leaf.suffix, cost))
         previous_leaf = leaf
     return words
 
@@ -46,7 +46,7 @@ def split_words(text: str, first_break_cost: float) -> list[StoryWord]:
 
 
 def get_break_cost(previous_leaf: Node, leaf: Node) -> float:
-    if "," not in (previous_leaf.text, previous_leaf.suffix, leaf.word) and not leaf.prefix:
+    if "," not in (previous_leaf.text, previous_leaf.suffix, leaf.word):
         return get_junction_cost(previous_leaf, leaf)
     is_before_noun = find_junction(leaf).parent.label == "Attribute"  # "A long, quiet walk"
     return COHESION_COST if is_before_noun else AFTER_COMMA_COST

@@ -18,7 +18,9 @@ from keepsong.engine.lyrics.writing.stories.conjugation import (
 )
 
 NONSTANDARD_PAST_FORMS = {"seen": "saw", "begun": "began", "sung": "sang", "swum": "swam"}
-PAST_OPENER_PATTERN = re.compile(r"last \w+|yesterday|.+ ago|when (?:i|we|s?he) (?:was|were)(?: \w+){1,2}")
+PAST_OPENER_PATTERN = re.compile(
+    r"last \w+|yesterday|.+ ago|when (?:i|we|s?he) (?:was|were)(?: \w+){1,2}"
+)
 SINGULAR_PRONOUNS = frozenset("everybody everyone he it nobody she".split())
 IRREGULAR_PRESENT_FORMS = {"don't": "doesn't", "have": "has", "do": "does"}
 DEFINITE_MODIFIERS = frozenset("best first last only same whole worst wrong".split())

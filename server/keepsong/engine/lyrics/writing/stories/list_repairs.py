@@ -12,7 +12,6 @@ AFTERTHOUGHT_OPENERS = frozenset(
     "all especially even just maybe mostly not really whatever".split()
 )
 NON_ITEM_LABELS = frozenset({"ADJECTIVE", "TIME", "TAKES_GERUND"})
-MIN_PAUSE_PROBABILITY = 0.5
 # The adjacent children of the rules of grammar.txt that omit a comma.
 UNSEPARATED_LABELS = frozenset({("Item", "Item"), ("Item", "List"), ("Verb", "Verb")})
 
@@ -20,10 +19,8 @@ UNSEPARATED_LABELS = frozenset({("Item", "Item"), ("Item", "List"), ("Verb", "Ve
 def punctuate_lists(segment: Node) -> None:
     for node in segment.walk():
         for left, right in pairwise(node.children):
-            is_likely = right.leaves[0].pause_probability >= MIN_PAUSE_PROBABILITY
-            if is_likely and (left.label, right.label) in UNSEPARATED_LABELS:
+            if (left.label, right.label) in UNSEPARATED_LABELS:
                 left.leaves[-1].suffix = ","
-    for node in segment.walk():
         insert_conjunction(node, segment)
     separate_list_items(segment.leaves)
 
@@ -39,15 +36,10 @@ def insert_conjunction(node: Node, segment: Node) -> None:
 
 
 def separate_adjectives(phrase: Node, segment: Node) -> None:
-    """Turn "kind caring funny" into "kind, caring and funny", but leave "bright red"."""
+    """Turn "kind caring funny" into "kind, caring, funny", but leave "bright red"."""
     first, second = phrase.leaves[:2]
-    has_conjunction = "and" in segment.keys
-    if not (has_conjunction or second.key in CONTENT_WORDS["trait_adjectives"]):
-        return
-    if has_conjunction or second is not segment.leaves[-1]:
+    if "and" in segment.keys or second.key in CONTENT_WORDS["trait_adjectives"]:
         first.suffix = ","
-    else:
-        second.prefix = "and "
 
 
 def separate_list_items(leaves: list[Node]) -> None:
@@ -68,12 +60,8 @@ def join_last_item(segment: Node, items: list[Node]) -> None:
         return
     separator = segment.leaves[items[-1].start - segment.start - 1]
     next_keys = segment.keys[items[-1].end - segment.start :][:1]
-    if not {"and", "but", ","}.isdisjoint(next_keys) or items[-1].leaves[-1].suffix:
-        return
-    if separator.word == ",":
+    if separator.word == "," and {"and", "but", ","}.isdisjoint(next_keys):
         separator.replacement = "and"
-    elif separator.suffix and not next_keys:
-        separator.suffix, items[-1].leaves[0].prefix = "", "and "
 
 
 def is_afterthought(item: Node) -> bool:

@@ -36,7 +36,7 @@ def repair_segment(segment: Node) -> None:
                 "thank you to"
             ):
                 node.omit_words()
-            case "Vocative" | "Destination":
+            case "Vocative":
                 append_missing_comma(node)
             case "RECIPIENT" if node.text == "you":
                 move_particle(node)

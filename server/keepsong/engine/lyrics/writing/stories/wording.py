@@ -4,6 +4,7 @@ from dataclasses import replace
 from itertools import pairwise
 
 from keepsong.engine.lyrics.writing.parsing.segmentation import CONNECTOR, UNPARSED
+from keepsong.engine.lyrics.writing.parsing.tagging.costs import ADVERBIAL_DETERMINERS
 from keepsong.engine.lyrics.writing.parsing.tokens import is_attached
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.parsing.vocabulary import FUNCTION_WORDS
@@ -53,7 +54,7 @@ def needs_comma(previous_segment: Node, segment: Node) -> bool:
     """Return whether a comma is surely missing. A doubtful boundary may be a parse error."""
     if segment.label == "Vocative":
         return True
-    may_be_adverbial = segment.keys[0] in ("all", "every", "that")
+    may_be_adverbial = segment.keys[0] in ADVERBIAL_DETERMINERS
     if may_be_adverbial or {previous_segment.label, segment.label} & {CONNECTOR, UNPARSED}:
         return False
     is_list = previous_segment.label == segment.label
