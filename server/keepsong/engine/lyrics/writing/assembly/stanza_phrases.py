@@ -63,6 +63,7 @@ class StanzaPhrases:
         return self._list_topic_phrases(line_count=2) or [
             join_phrases(lead_in, ending).add_cost(JOINED_COUPLET_COST)
             for lead_in in self._list_topic_lead_ins()
+            if lead_in.theme
             for ending in self._list_endings(lead_in.theme, lead_in.lines[0])
         ]
 

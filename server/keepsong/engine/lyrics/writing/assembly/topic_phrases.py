@@ -1,7 +1,7 @@
 """The bank phrases that are about the topics of some statements."""
 
 import re
-from collections.abc import Iterator, Sequence
+from collections.abc import Iterable, Iterator, Sequence
 from typing import NamedTuple
 
 from keepsong.engine.lyrics.writing.assembly.candidates import Candidate
@@ -16,17 +16,16 @@ from keepsong.engine.lyrics.writing.stories.topic_keywords import list_parents
 
 # The lines of these situations assume that the statement's main clause is about the topic.
 MAIN_TOPIC_SITUATIONS = frozenset({"memory", "trait", "wish"})
-ECHO_COLLECTION = "answers/echoes"
+STORY_SITUATIONS = frozenset({"memory", "trait", "meeting", "pet_story", "mention"})
 ECHO_COST = 0.4
-MAX_ECHO_COST = 0.0  # A motif that fits its line has a negative cost.
 TOPIC_BONUS = 3.4
 PARENT_TOPIC_COST = 1.2
 SIDE_TOPIC_COST = 0.9
 MENTION_COST = 2.3
 STORY_KIND_COST = 3.0
 EARLIER_STATEMENT_COST = 0.7
-MAX_COST_RANGE = 2.2  # Rules out the side topics when a main topic has phrases.
-JOURNEY_PATTERN = re.compile(r"\b(see|visit|to|holiday|vacation|trip|travel)\b")
+MAX_COST_RANGE = 2.2
+JOURNEY_PATTERN = re.compile(r"\b(see|visit|book|(?<!move )to|holiday|vacation|trip|travel)\b")
 
 
 class TopicQuery(NamedTuple):
@@ -64,22 +63,35 @@ def keep_closest(candidates: Sequence[Candidate]) -> list[Candidate]:
 def list_statement_phrases(
     statement: Statement, lasting_tags: Tags, catalog: PhraseCatalog
 ) -> list[Candidate]:
-    """Without a phrase on a main topic of statement, add those that repeat one of its motifs."""
     tags = list_topic_tags(statement) | lasting_tags
     situation = choose_situation(statement.kind, tags | catalog.context.tags)
-    candidates = [
-        candidate
-        for query in list_queries(statement, situation)
-        for candidate in run_query(query, tags - SITUATIONS, catalog)
-    ]
-    if situation and statement.motifs and all(item.cost > -TOPIC_BONUS for item in candidates):
-        echo_tags = tags - SITUATIONS | {situation}
-        echoes = catalog.list_candidates(ECHO_COLLECTION, echo_tags, statement.motifs)
-        candidates += [echo.add_cost(ECHO_COST) for echo in echoes if echo.cost < MAX_ECHO_COST]
-    return candidates
+    if situation is None:
+        return []
+    tags -= SITUATIONS
+    candidates = run_queries(list_main_queries(statement, situation), tags, catalog)
+    if any(candidate.cost <= -TOPIC_BONUS for candidate in candidates):
+        return candidates
+    candidates += run_queries(list_fallback_queries(statement, situation), tags, catalog)
+    return candidates + list_echoes(statement, tags | {situation}, catalog)
+
+
+def list_echoes(statement: Statement, tags: Tags, catalog: PhraseCatalog) -> list[Candidate]:
+    """Return the phrases that repeat a motif. One that fits its line has a negative cost."""
+    if not statement.motifs:
+        return []
+    echoes = catalog.list_candidates("answers/echoes", tags, statement.motifs)
+    return [echo.add_cost(ECHO_COST) for echo in echoes if echo.cost < 0]
+
+
+def run_queries(
+    queries: Iterable[TopicQuery], tags: Tags, catalog: PhraseCatalog
+) -> list[Candidate]:
+    return [candidate for query in queries for candidate in run_query(query, tags, catalog)]
 
 
 def run_query(query: TopicQuery, tags: Tags, catalog: PhraseCatalog) -> Iterator[Candidate]:
+    if query.situation == "trait" and "couple" in catalog.context.tags:
+        tags |= {"onlooker"}  # What a couple does, they do for each other and not for the singer.
     parents = list_parents(query.topics)
     for topic in sorted(query.topics):
         cost = query.cost + (topic in parents) * PARENT_TOPIC_COST - TOPIC_BONUS
@@ -88,23 +100,26 @@ def run_query(query: TopicQuery, tags: Tags, catalog: PhraseCatalog) -> Iterator
             yield candidate._replace(cost=candidate.cost + cost, facts=facts)
 
 
-def list_queries(statement: Statement, situation: str | None) -> Iterator[TopicQuery]:
-    topics = statement.topics or ({"travel"} if is_wished_journey(statement) else set())
-    main_topics, side_topics = frozenset(topics), statement.side_topics - topics
-    if situation not in (None, "mention"):
-        yield TopicQuery(situation, main_topics - {"hardship"}, 0)
-        if situation not in MAIN_TOPIC_SITUATIONS:
-            yield TopicQuery(situation, side_topics, SIDE_TOPIC_COST)
+def list_main_queries(statement: Statement, situation: str) -> Iterator[TopicQuery]:
+    topics = statement.topics - {"hardship"}
+    yield TopicQuery(situation, topics or find_journey_topics(statement), 0)
+    if situation not in MAIN_TOPIC_SITUATIONS | {"mention"}:
+        yield TopicQuery(situation, statement.side_topics - topics, SIDE_TOPIC_COST)
     if situation == "meeting" and "shared" in statement.tones:
-        yield TopicQuery("memory", main_topics, SIDE_TOPIC_COST)
-    if situation in ("memory", "trait", "meeting", "pet_story", "mention"):
-        yield TopicQuery("mention", main_topics, MENTION_COST)
-        yield TopicQuery("mention", side_topics, MENTION_COST + SIDE_TOPIC_COST)
+        yield TopicQuery("memory", topics, SIDE_TOPIC_COST)
+    if situation in STORY_SITUATIONS:
+        yield TopicQuery("mention", topics, MENTION_COST)
+
+
+def list_fallback_queries(statement: Statement, situation: str) -> Iterator[TopicQuery]:
+    if situation in STORY_SITUATIONS:
+        yield TopicQuery("mention", statement.side_topics, MENTION_COST + SIDE_TOPIC_COST)
     if situation in MAIN_TOPIC_SITUATIONS:
         yield TopicQuery(f"any_{situation}", statement.side_topics, STORY_KIND_COST)
 
 
-def is_wished_journey(statement: Statement) -> bool:
+def find_journey_topics(statement: Statement) -> Tags:
+    """Return the travel topic for a wish such as "I hope you see Japan"."""
     names_place = any(motif.kind is MotifKind.PLACE for motif in statement.motifs)
-    is_wish = statement.kind is StoryKind.WISH
-    return is_wish and names_place and JOURNEY_PATTERN.search(statement.text) is not None
+    is_journey = statement.kind is StoryKind.WISH and JOURNEY_PATTERN.search(statement.text)
+    return frozenset({"travel"} if names_place and is_journey else ())

@@ -15,7 +15,7 @@ TAG_PATTERNS = {
         r"|draw|paint|sketch|doodl|play|practi[cs]|knit|sew|crochet|quilt)(e?[ds]?|ing)\b"
     ),
 }
-JOINT_PATTERN = re.compile(r"\b(we|let's|us to|our|together|take you|with you)\b")
+JOINT_PATTERN = re.compile(r"\b(we|let's|us to|our|together|take you|with (you|me|us))\b")
 OWN_WISH_PATTERN = re.compile(r"\b(hope|wish|want|here's to) your?\b")
 BEINGS = PERSON_NOUNS | PEOPLE["pet"]
 

@@ -78,7 +78,7 @@ def index_phrases() -> dict[str, list[PhraseKeyword]]:
     for name, role, phrase in list_keywords(PHRASE_ROLES):
         steps = tuple(
             PhraseStep(MAX_GAP_LENGTH if joint == "~" else 0, frozenset(lemmas.split("/")))
-            for joint, lemmas in STEP_PATTERN.findall(phrase)
+            for joint, lemmas in STEP_PATTERN.findall(phrase.lower())
         )
         for lemma in steps[0].lemmas:
             keywords[lemma].append(PhraseKeyword(name, role, steps))

@@ -30,6 +30,7 @@ SIDE_CLAUSE_LABELS = ("Subordinate", "Relative", "Opener", "Time")
 SETTING_PREPOSITIONS = frozenset("along at by down in into off on through to under up".split())
 # "Obsessed with dinosaurs" is as much about dinosaurs as "loves dinosaurs".
 OBJECT_PREPOSITIONS = frozenset({"about", "of", "with"})
+LIST_SEPARATORS = frozenset({",", "and"})
 CLAUSE_BOUNDARIES = frozenset(", and because but so until when".split())
 # Praise of cooking would mock "your terrible cooking".
 CRITICISMS = frozenset("awful bad badly burn burnt disaster horrible terrible worst".split())
@@ -80,6 +81,8 @@ class TopicMatcher:
             for role in list_possible_roles(leaf):
                 if (topics := find_word_topics(leaf, role)) and has_main_role(leaf, role):
                     topics_by_role[role] |= topics
+        if any(lemmas & LIST_SEPARATORS for lemmas in self._tokens):  # "More golf and less work"
+            phrase_topics |= topics_by_role["nouns"]
         return [phrase_topics, *topics_by_role.values()]
 
     def _choose_topics(
