@@ -157,6 +157,8 @@ BACKGROUND_PATTERN = re.compile(
 # "Don't mention her age" and "it's a surprise" hint at no hardship.
 LIGHT_ASIDE_PATTERN = re.compile(
     r"(?i)\b(?:(?:mention|say|about|up) (?:\S+ ){0,3}(?:age|old|\d+|(?:thir|for|fif|six)ty)"
-    r"|it (?:\w+ )?(?:light|upbeat|short)|make \w+ (?:laugh|smile|feel)|surprise|propos\w+"
+    r"|it (?:\w+ )?(?:light|upbeat|short|clean|weird)|at (?:\w+ ){1,2}(?:party|dinner|do"
+    r"|ceremony)|make \w+ cry|emotional|only \d|use (?:they|she|he)|make \w+ (?:laugh|smile"
+    r"|feel)|surprise|no (?:idea|clue)|propos\w+"
     r"|chees\w+|s[ao]ppy|mushy|swear\w*)\b"
 )
