@@ -39,6 +39,7 @@ def list_motif_texts(story, prompt_index, **fields):
         ("she backed into my Buick", MEMORY, "my Buick"),
         ("she mends the boiler", TRAIT, "the boiler"),
         ("she charges my phone", TRAIT, "the way you charge my phone"),
+        ("nobody makes gumbo like her", TRAIT, "gumbo"),
         ("blackpool 1977", MEMORY, "Blackpool"),
         ("nursing school", MEMORY, "nursing school"),
         ("we had a picnic at Tramore", MEMORY, "Tramore"),

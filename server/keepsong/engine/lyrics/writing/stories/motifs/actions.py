@@ -14,6 +14,12 @@ from keepsong.engine.lyrics.writing.stories.affirmation import (
     list_asserted_terms,
 )
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
+from keepsong.engine.lyrics.writing.stories.motifs.action_bounds import (
+    MAX_SYLLABLES,
+    is_self_contained,
+    list_complete_actions,
+    list_phrases_from,
+)
 from keepsong.engine.lyrics.writing.stories.motifs.model import Motif, MotifKind
 from keepsong.engine.lyrics.writing.stories.motifs.noun_kinds import NOUN_LABELS
 from keepsong.engine.lyrics.writing.stories.motifs.salience import create_motif
@@ -28,16 +34,7 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import list_terms
 
 HABIT_OPENING = "the way you "
 BEST_SYLLABLES = 8
-MAX_SYLLABLES = 12
-# Words that refer to something outside the action.
-REFERRING_WORDS = frozenset(
-    """it its them they their he him his she her there that this what one ones mine yours same
-    too anyway also back even and ,""".split()
-)
 HABITUAL_WORDS = frozenset("always every each mornings nights whenever years".split())
-TIME_PREPOSITIONS = frozenset("after before during until till since".split())
-PLACE_PREPOSITIONS = frozenset("at behind by in on over through under with".split())
-OPTIONAL_LABELS = frozenset({"Time", "Subordinate", "Gerund"})
 TRANSITIVE_LABELS = ("TRANSITIVE", "DITRANSITIVE", "TAKES_RECEIVER")
 SINGER_WORDS = frozenset({"me", "us", "my", "our"})
 HARMLESS_VERB_LISTS = ("harmless_verbs", "complete_verbs")
@@ -104,11 +101,6 @@ def complete_motif(opening: Opening, leaves: Sequence[Node]) -> Motif | None:
     return create_motif(best_text, opening.kind) if best_text else None
 
 
-def list_phrases_from(leaf: Node) -> list[Node]:
-    """Return the phrases that start with leaf, innermost first."""
-    return [node for node in leaf.list_ancestors() if node.start == leaf.start]
-
-
 def list_action_verbs(leaves: Sequence[Node]) -> list[Node]:
     """Return the first segment's main verbs, looking past "used to", "would" and "remember"."""
     root = [leaves[0], *list_phrases_from(leaves[0])][-1]
@@ -159,42 +151,6 @@ def write_gerund(verb: Node) -> str:
     """Prefer the past reading of verb: "we found" is of "find", and not of "found"."""
     gerund = inflect_verb(verb.key, "past", "ing")
     return gerund if gerund != verb.key else inflect_verb(verb.key, verb.form, "ing")
-
-
-def list_complete_actions(leaves: Sequence[Node]) -> Iterator[Sequence[Node]]:
-    """Yield each short prefix of leaves, which start at a verb, that is a complete action."""
-    if not leaves:
-        return
-    if len(leaves) <= MAX_SYLLABLES:
-        yield leaves
-    for index in range(min(len(leaves) - 1, MAX_SYLLABLES), 1, -1):
-        can_end = leaves[index - 1].label in (*NOUN_LABELS, "PARTICLE", "OBJECT")
-        if can_end and starts_optional_part(leaves[index], leaves[:index]):
-            yield leaves[:index]
-    if has_lemma(leaves[0], "complete_verbs"):
-        yield leaves[:1]
-
-
-def starts_optional_part(leaf: Node, action: Sequence[Node]) -> bool:
-    """A place is optional only after a concrete thing: "picks up the phone at 3am" needs it."""
-    verb = action[0]
-    phrases = list_phrases_from(leaf)
-    labels = {node.label for node in phrases}
-    if "Joint" in labels:
-        return phrases[-1].parent in verb.list_ancestors()
-    is_complete = not has_lemma(verb, "placing_verbs") and any(list_things(action))
-    is_place = leaf.key in PLACE_PREPOSITIONS and is_complete
-    is_optional_phrase = "Prepositional" in labels and (is_place or leaf.key in TIME_PREPOSITIONS)
-    return is_optional_phrase or ("Adjunct" in labels and bool(labels & OPTIONAL_LABELS))
-
-
-def is_self_contained(action: Sequence[Node]) -> bool:
-    segment = action[0].list_ancestors()[-1]
-    return (
-        (len(action) > 1 or has_lemma(action[0], "complete_verbs"))
-        and action[-1].end <= segment.end
-        and not any(leaf.text in REFERRING_WORDS or leaf.label == "QUOTE" for leaf in action)
-    )
 
 
 def is_welcome(action: Sequence[Node], kind: MotifKind) -> bool:

@@ -3,6 +3,7 @@
 A trouble applies to its own scope, such as a clause or a list item, and to the scopes inside it.
 """
 
+import re
 from collections import defaultdict
 from collections.abc import Sequence
 from itertools import groupby
@@ -15,6 +16,9 @@ RELATIVE_LABELS = ("Relative", "GapClause")
 SCOPE_LABELS = ("Subordinate", "Item", *RELATIVE_LABELS)
 CONJUNCT_LABELS = ("Verb", "Adjective", "Predicate")
 PHRASE_NEGATORS = frozenset({"no", "without", "less", "fewer"})
+PRAISE_PATTERN = re.compile(
+    r"^(nobody|no one) .+ (like|better than) you( do| did| can)?$|\blike (nobody|no one) else$"
+)
 BACK_REFERENCES = frozenset({"it", "them", "there", "they"})
 
 
@@ -45,7 +49,9 @@ def has_trouble(leaves: Sequence[Node]) -> bool:
 
 
 def is_harmless(leaf: Node) -> bool:
-    """Return True for "argue" and the noun of "bus stop", which spoil none of the things named."""
+    """Return True for "argue", the noun of "bus stop" and "nobody makes gumbo like you"."""
+    if leaf.key in ("nobody", "no"):
+        return bool(PRAISE_PATTERN.search(leaf.find_root().text))
     return has_lemma(leaf, "harmless_troubles") or (leaf.key == "stop" and leaf.label == "NOUN")
 
 
