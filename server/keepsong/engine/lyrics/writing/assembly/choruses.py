@@ -2,10 +2,7 @@
 
 from collections.abc import Iterable
 
-from keepsong.engine.lyrics.writing.assembly.candidates import (
-    Candidate,
-    list_slot_names,
-)
+from keepsong.engine.lyrics.writing.assembly.candidates import Candidate, list_slot_names
 from keepsong.engine.lyrics.writing.assembly.catalog import PhraseCatalog
 from keepsong.engine.lyrics.writing.assembly.picker import PhrasePicker
 from keepsong.engine.lyrics.writing.assembly.turns import write_turned_chorus

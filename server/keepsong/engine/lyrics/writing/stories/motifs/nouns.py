@@ -45,21 +45,31 @@ def describe_noun(head: Node) -> Motif | None:
     words = shorten_nominal(leaves)
     if kind is None or not words or phrase.find_ancestor("Owner") or is_figurative(phrase):
         return None
-    is_counted = head.form != "p" and not is_uncounted(words)
-    # "Brighton pier" needs no article, but "the Kmart lot" does.
-    is_named = words[0].istitle() and NOUN_KINDS.get(find_entry(words)) is MotifKind.SPOT
-    needs_article = is_counted and kind not in UNCOUNTED_KINDS and not is_named
-    determiner = choose_determiner(phrase, nominal, needs_article)
-    if is_recipients_own(phrase, kind) and determiner is not None:
-        determiner = "your"
-    elif determiner == "my" and len(leaves) < len(nominal.leaves):  # As in "my first Cubs game".
-        determiner = "the"
-    elif is_counted and list_preceding_keys(nominal, 1) == ["every"]:
-        determiner, words = "", [*words[:-1], list_plurals(head.key)[0]]
-    if determiner is None or (kind is MotifKind.FEATURE and determiner != "your"):
+    text = write_noun_phrase(words, kind, nominal)
+    if text is None or (kind is MotifKind.FEATURE and not text.startswith("your ")):
         return None
     prominence = measure_prominence(phrase) + (0 if has_listed_word(words) else GENERIC_PROMINENCE)
-    return create_motif(" ".join([determiner, *words]).strip(), kind, prominence)
+    return create_motif(text, kind, prominence)
+
+
+def write_noun_phrase(words: Sequence[str], kind: MotifKind, nominal: Node) -> str | None:
+    """Return words, which remain of nominal, with the determiner that they need."""
+    head, phrase = nominal.leaves[-1], nominal.find_ancestor("Noun") or nominal
+    is_counted = head.form != "p" and not is_uncounted(words)
+    if is_counted and list_preceding_keys(nominal, 1) == ["every"]:
+        return " ".join([*words[:-1], list_plurals(head.key)[0]])
+    determiner = choose_determiner(phrase, nominal, is_counted and needs_article(words, kind))
+    if determiner is None:
+        return None
+    if determiner == "my" and "first" in nominal.keys:  # "My first Cubs game" is not the singer's.
+        determiner = "the"
+    return " ".join(["your" if is_recipients_own(phrase, kind) else determiner, *words]).strip()
+
+
+def needs_article(words: Sequence[str], kind: MotifKind) -> bool:
+    """Return False for "chess" and "Brighton pier", but True for "Kmart lot"."""
+    is_named = words[0].istitle() and NOUN_KINDS.get(find_entry(words)) is MotifKind.SPOT
+    return kind not in UNCOUNTED_KINDS and not is_named
 
 
 def has_listed_word(words: Sequence[str]) -> bool:

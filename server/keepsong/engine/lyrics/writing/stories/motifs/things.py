@@ -6,9 +6,9 @@ from keepsong.engine.lyrics.writing.parsing.morphology import find_lemmas
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.parsing.vocabulary import FUNCTION_WORDS, PROPER_NOUNS
 from keepsong.engine.lyrics.writing.stories.motifs.model import Motif, MotifKind
+from keepsong.engine.lyrics.writing.stories.motifs.noun_kinds import NOUN_LABELS
 from keepsong.engine.lyrics.writing.stories.motifs.nouns import (
     MAX_WORD_COUNT,
-    NOUN_LABELS,
     UNCOUNTED_KINDS,
     describe_noun,
 )
