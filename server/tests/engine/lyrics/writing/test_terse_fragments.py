@@ -63,12 +63,14 @@ def test_fragment_about_a_graduate_keeps_its_voice(story, prompt_index, expected
     ("story", "expected"),
     [
         ("art school in Glasgow", "here's to art school in Glasgow"),
+        ("surgery goes well", "I hope the surgery goes well"),
+        ("to keep being her", "I want you to keep being you"),
         ("own bakery", "here's to your own bakery"),
         ("peace", "I'm wishing you peace"),
         ("health and family first", "here's my wish for you, health and family first"),
     ],
 )
-def test_wished_noun_gets_a_frame_that_can_govern_it(story, expected):
+def test_terse_wish_gets_a_frame_that_can_govern_it(story, expected):
     assert rewrite_story(story, WISH) == expected
 
 
@@ -92,6 +94,8 @@ def test_news_after_i_want_her_to_know_is_not_a_hope():
         ("brought soup when i was sick", "you brought soup when I was sick"),
         ("riding on my shoulders", "I remember you riding on my shoulders"),
         ("first kiss in the rain", "I remember our first kiss in the rain"),
+        ("sang at my wedding", "you sang at my wedding"),
+        ("lost my passport in Rome", "lost my passport in Rome"),
         ("got matching tattoos", "we got matching tattoos"),
     ],
 )

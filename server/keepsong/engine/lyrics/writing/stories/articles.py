@@ -52,7 +52,13 @@ def is_unique(phrase: Node) -> bool:
         ["of", "our"],
     )
     is_sole = first_leaf.key == "only" and lacks_article(phrase)
-    return is_superlative(first_leaf.key) or is_office or is_sole
+    is_ordinal = first_leaf.key[0].isdigit() and first_leaf.key.endswith(("st", "nd", "rd", "th"))
+    return (
+        is_superlative(first_leaf.key)
+        or is_office
+        or is_sole
+        or (is_ordinal and lacks_article(phrase))
+    )
 
 
 def is_named_or_ranked(phrase: Node) -> bool:

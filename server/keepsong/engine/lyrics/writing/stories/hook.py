@@ -8,8 +8,8 @@ from keepsong.engine.lyrics.writing.parsing.tree import Node, Sentence, list_lea
 from keepsong.engine.lyrics.writing.prosody import count_syllables
 from keepsong.engine.lyrics.writing.stories.analysis import parse_story
 from keepsong.engine.lyrics.writing.stories.articles import insert_article
-from keepsong.engine.lyrics.writing.stories.frames.completion import INDEFINITE_FRAMES
 from keepsong.engine.lyrics.writing.stories.frames.context import NOUN_LABELS
+from keepsong.engine.lyrics.writing.stories.frames.determiners import INDEFINITE_FRAMES
 from keepsong.engine.lyrics.writing.stories.frames.idea_frames import choose_title_frame
 from keepsong.engine.lyrics.writing.stories.idea_statements import (
     MAX_HOOK_SYLLABLES,

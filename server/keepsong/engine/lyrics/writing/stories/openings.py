@@ -35,6 +35,8 @@ def apply_opening_costs(tokens: list[Token], kind: StoryKind) -> list[Token]:
 def count_opening_nouns(tokens: list[Token]) -> int:
     """Return 1 for "flowers every Friday" and 2 for "phone calls", but 0 for "phones me"."""
     first_key, second_key, third_key = [*(token.key for token in tokens), "", ""][:3]
+    if first_key in ("early", "late") and third_key in CONTENT_WORDS["pastimes"]:
+        return 3  # "Late night drives"
     if second_key in OBJECT_STARTS | {"the"} or first_key not in FRAGMENT_WORDS["opening_nouns"]:
         return 0
     is_compound = is_plain_noun(second_key) and third_key not in OBJECT_STARTS | {"the"}

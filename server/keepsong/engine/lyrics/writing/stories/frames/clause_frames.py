@@ -12,6 +12,7 @@ from keepsong.engine.lyrics.writing.stories.frames.context import (
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
 from keepsong.engine.lyrics.writing.stories.vocabulary import (
     CUES,
+    FRAGMENT_WORDS,
     list_terms,
 )
 
@@ -67,8 +68,16 @@ def is_plain_event(clause: Node) -> bool:
     first_leaf = clause.leaves[0]
     is_definite = first_leaf.label in DEFINITE_LABELS or first_leaf.key in DEFINITE_WORDS
     verb = list_head_verbs(clause)[0].key
+    is_outcome = (
+        first_leaf.key not in FUNCTION_WORDS
+        and list_terms([verb]) & FRAGMENT_WORDS["outcome_verbs"]
+    )
     is_doubtful = verb in FUNCTION_WORDS or "," in clause.keys or first_leaf.key == "my"
-    return is_definite and not is_doubtful and CUES["fact_markers"].isdisjoint(clause.keys[1:])
+    return (
+        bool(is_definite or is_outcome)
+        and not is_doubtful
+        and CUES["fact_markers"].isdisjoint(clause.keys[1:])
+    )
 
 
 def is_wished_event(phrase: Node) -> bool:

@@ -59,7 +59,8 @@ def is_verbless(segment: Node) -> bool:
 def mentions_recipient(segment: Node) -> bool:
     """Return whether the recipient is an object in segment, and so cannot be its subject."""
     terms = list_outer_terms(segment)
-    return "you" in terms and not {"your", "with you"} <= terms  # "Take your drums with you"
+    is_reflexive = {"your", "with you"} <= terms  # "Take your drums with you"
+    return "you" in terms and not (is_reflexive or terms & {"be you", "being you"})
 
 
 def list_outer_terms(segment: Node) -> set[str]:

@@ -20,6 +20,9 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import (
 )
 from keepsong.engine.options import Occasion
 
+WEDDING_ROLES = tuple(
+    f"{role} at my " for role in ("best man", "bridesmaid", "maid of honor", "maid of honour")
+)
 CARE_OBJECTS = frozenset({"my back", "my hair", "my hand"})
 # Before "friends", these words show that the friends are not the couple.
 OTHERS_MARKERS = frozenset("her his mutual my our some the their two".split())
@@ -32,6 +35,8 @@ def choose_memory_frame(segment: Node, context: FrameContext) -> str:
         return choose_beginning_frame(segment, context)
     if context.occasion is Occasion.GRADUATION and is_distinction(segment):
         return "you_are" if segment.keys[0] == "first" else "you_were"
+    if segment.text.startswith(WEDDING_ROLES):
+        return "you_were"
     if is_recipients_act(segment, context):
         return "recalled_effort"
     return "none" if has_unknown_agent(segment, context) else "recollection"
@@ -89,4 +94,5 @@ def has_unknown_agent(segment: Node, context: FrameContext) -> bool:
 def has_singer_object(gerund: Node) -> bool:
     verb, *object_keys = gerund.keys[:3]
     is_care = verb in CUES["care_gerunds"] and " ".join(object_keys) in CARE_OBJECTS
-    return is_care or not {"me", "us"}.isdisjoint(object_keys)
+    is_for_singer = list_outer_terms(gerund) & {"to me", "to us", "for me", "for us", "with me"}
+    return bool(is_care or is_for_singer) or not {"me", "us"}.isdisjoint(object_keys)

@@ -57,7 +57,9 @@ def is_thing(segment: Node) -> bool:
 def is_description(segment: Node) -> bool:
     """Return whether segment says what the recipient is: "terrible driver", "always singing"."""
     if segment.label == "Gerund":
-        return segment.leaves[0].label in ("PREVERB", "MANNER") and "being" not in segment.keys
+        return segment.leaves[0].label in ("PREVERB", "MANNER") and {"being", "just"}.isdisjoint(
+            segment.keys[:2]
+        )
     is_center = segment.keys[:3] in (["heart", "of", "the"], ["heart", "of", "our"])
     if is_center or " ".join(segment.keys[:2]) in PEOPLE["description_openings"]:
         return True

@@ -18,6 +18,11 @@ OBJECT_LABELS = frozenset(
     {"DETERMINER", "MASS", "NAME", "NOUN", "NUMBER", "OBJECT", "POSSESSIVE", "PRONOUN", "ADJECTIVE"}
 )
 HABIT_OPENINGS = ("always ", "never ", "used to ", "would ", "made the best ")
+# Passives that keep an object.
+TITLING_PATTERN = re.compile(
+    r"told s?he |(awarded|crowned|elected|voted) (?!(me|us|her|him|for|in|to)\b)"
+    r"|named (captain|valedictorian|\w+ of the)\b"
+)
 IMPERSONAL_PATTERN = re.compile(
     r"took (me|us|you) (\w+ ){0,2}(ages|forever|while|(minute|hour|day|week|month|year)s?)\b"
     r"|would have to be|(cost|hit|scared|shocked|changed|broke|nearly killed) (me|us)\b"
@@ -53,16 +58,12 @@ def has_generic_object(phrase: Node, context: FrameContext) -> bool:
 
 def is_passive(phrase: Node) -> bool:
     """Return True for "laid off at 41" and "voted class clown", but not for "raised five kids"."""
-    first_key, next_labels = phrase.keys[0], [leaf.label for leaf in phrase.leaves[1:3]]
-    if first_key in FRAGMENT_WORDS["titling_participles"]:
-        return (
-            phrase.keys[1:2] in (["he"], ["she"])
-            if first_key == "told"
-            else next_labels[:1] not in (["OBJECT"], ["PREPOSITION"])
-        )
-    has_particle = " ".join(phrase.keys[:2]) in FRAGMENT_WORDS["passive_participles"]
-    is_listed = has_particle or first_key in FRAGMENT_WORDS["passive_participles"]
-    return is_listed and OBJECT_LABELS.isdisjoint(next_labels[has_particle:][:1])
+    if TITLING_PATTERN.match(" ".join(phrase.keys)):
+        return True
+    participles = FRAGMENT_WORDS["passive_participles"]
+    length = 2 if " ".join(phrase.keys[:2]) in participles else 1
+    has_object = any(leaf.label in OBJECT_LABELS for leaf in phrase.leaves[length : length + 1])
+    return " ".join(phrase.keys[:length]) in participles and not has_object
 
 
 def choose_passive_subject(phrase: Node, context: FrameContext) -> str:
@@ -127,7 +128,8 @@ def is_recipients_act(
     if phrase.keys[:2] == ["said", "i"] and "your" in terms:
         return True
     if context.occasion is Occasion.GRADUATION or (context.is_for_child and "go" not in verbs):
-        return terms.isdisjoint({"i", "my", "to your"})
+        is_own = phrase.leaves[1:2] != [] and phrase.leaves[1].text == "your"  # "Did her homework"
+        return is_own or terms.isdisjoint({"i", "my", "to your"})
     return "your first" in terms and terms.isdisjoint({"to your", "at your", "for your"})
 
 
@@ -136,10 +138,15 @@ def is_onlookers_act(terms: set[str], verbs: set[str]) -> bool:
 
 
 def is_favor(terms: set[str], verbs: set[str]) -> bool:
-    is_for_singer = terms & {"my", "when i", "no questions", "up with"} and terms.isdisjoint(
-        {"you", "your"}
-    )
-    return bool(is_for_singer and verbs & FRAGMENT_WORDS["favor_verbs"])
+    """Return True for "sang at my wedding", but not for "lost my passport"."""
+    if terms & {"you", "your"}:
+        return False
+    is_kindness = verbs & FRAGMENT_WORDS["favor_verbs"] and terms & {
+        "when i",
+        "no questions",
+        "up with",
+    }
+    return bool(is_kindness) or ("my" in terms and not verbs & FRAGMENT_WORDS["own_event_verbs"])
 
 
 def is_habit(phrase: Node, terms: set[str], context: FrameContext) -> bool:

@@ -2,13 +2,12 @@
 
 from keepsong.engine.lyrics.writing.parsing.syntax import find_head_noun
 from keepsong.engine.lyrics.writing.parsing.tree import Node
-from keepsong.engine.lyrics.writing.prosody import MIN_LINE_SYLLABLES, count_syllables
 from keepsong.engine.lyrics.writing.stories.frames.clause_frames import choose_clause_frame
 from keepsong.engine.lyrics.writing.stories.frames.context import (
     FrameContext,
-    is_verbless,
     mentions_recipient,
 )
+from keepsong.engine.lyrics.writing.stories.frames.detached_frames import choose_detached_frame
 from keepsong.engine.lyrics.writing.stories.frames.idea_frames import choose_idea_frame
 from keepsong.engine.lyrics.writing.stories.frames.memory_frames import choose_memory_frame
 from keepsong.engine.lyrics.writing.stories.frames.noun_phrases import (
@@ -23,7 +22,6 @@ from keepsong.engine.lyrics.writing.stories.frames.verb_frames import (
     choose_verb_frame,
 )
 from keepsong.engine.lyrics.writing.stories.frames.wish_frames import (
-    choose_stated_wish_frame,
     choose_wish_frame,
 )
 from keepsong.engine.lyrics.writing.stories.frames.wished_actions import choose_infinitive_frame
@@ -33,52 +31,25 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import (
     CUES,
     is_role_noun,
 )
-from keepsong.engine.options import Occasion
 
 
 def choose_frame(group: Group, context: FrameContext) -> str:
     """Return a key of frames.toml."""
     if group.subject:
         return group.subject
-    if (
-        is_formula(group.head)
-        or is_detached_subject(group, context)
-        or (group.head.label == "Subordinate" and group.has_clause)
-    ):
+    if is_formula(group.head) or starts_longer_clause(group, context):
         return "none"
     frame = "none" if group.is_misparsed else choose_governing_frame(group.head, context)
-    if frame == "none" and context.kind is StoryKind.WISH and is_too_short(group, context):
-        return "stated_joint_wish" if context.is_shared_future else "stated_wish"
-    is_dangling = frame == "none" and context.starts_story and is_verbless(group.head)
-    return (
-        choose_detached_frame(group.head, context)
-        if is_dangling and not group.has_clause
-        else frame
-    )
+    return choose_detached_frame(group, context) if frame == "none" else frame
 
 
-def is_detached_subject(group: Group, context: FrameContext) -> bool:
+def starts_longer_clause(group: Group, context: FrameContext) -> bool:
     """Return True for the start of "my daughter, 6, won him at the fair"."""
+    if group.head.label == "Subordinate":
+        return group.has_clause
     head = find_head_noun(group.head) if group.head.find_child("Owner") else None
     is_person = head is not None and head is group.head.leaves[-1] and is_role_noun(head.word)
     return is_person and context.kind is StoryKind.MEMORY and context.sentence_has_clause
-
-
-def is_too_short(group: Group, context: FrameContext) -> bool:
-    """Return whether group is a whole story that does not fill a line even if sung twice."""
-    syllable_count = sum(count_syllables(leaf.text) for leaf in group.leaves[:MIN_LINE_SYLLABLES])
-    return context.is_whole_story and 2 * syllable_count < MIN_LINE_SYLLABLES
-
-
-def choose_detached_frame(segment: Node, context: FrameContext) -> str:
-    """Return a frame that is a whole clause, and so suits a fragment of any form."""
-    if context.kind is StoryKind.WISH:
-        return choose_stated_wish_frame(segment, context)
-    if context.tells_beginning:
-        return "first_scene"
-    if context.kind is StoryKind.TRAIT and context.occasion is not Occasion.GRADUATION:
-        return "past_portrait" if context.is_memorial else "portrait"
-    return "recalled_scene" if context.kind is StoryKind.MEMORY else "none"
 
 
 def choose_governing_frame(segment: Node, context: FrameContext) -> str:
@@ -101,19 +72,25 @@ def choose_governing_frame(segment: Node, context: FrameContext) -> str:
         case "Noun" | "Undetermined" | "Gerund" | "Scene":
             return choose_noun_frame(segment, context)
         case "Embedded" | "Subordinate" if can_be_object(segment):
-            is_living_trait = context.kind is StoryKind.TRAIT and not context.is_memorial
-            frame = "appreciation" if is_living_trait else "recollection"
-            return frame if context.ends_sentence or not is_living_trait else "none"
-        case "Prepositional" | "Adjunct" if segment.keys[0] == "for":
-            return "wished_event" if context.kind is StoryKind.WISH else "thanks"
-        case "Prepositional" if context.kind is StoryKind.TRAIT and segment.keys[0] in (
-            "always",
-            "into",
-        ):
-            return "you_were" if context.is_memorial else "you_are"
-        case "Prepositional" | "Adjunct" if context.tells_beginning:
-            return "first_setting"
+            return choose_embedded_frame(context)
+        case "Prepositional" | "Adjunct":
+            return choose_adverbial_frame(segment, context)
     return "none"
+
+
+def choose_embedded_frame(context: FrameContext) -> str:
+    if context.kind is not StoryKind.TRAIT or context.is_memorial:
+        return "none" if context.kind is StoryKind.WISH else "recollection"
+    return "appreciation" if context.ends_sentence else "none"
+
+
+def choose_adverbial_frame(segment: Node, context: FrameContext) -> str:
+    if segment.keys[0] == "for":
+        return "wished_event" if context.kind is StoryKind.WISH else "thanks"
+    is_state = segment.label == "Prepositional" and segment.keys[0] in ("always", "into")
+    if is_state and context.kind is StoryKind.TRAIT:
+        return "you_were" if context.is_memorial else "you_are"
+    return "first_setting" if context.tells_beginning else "none"
 
 
 def choose_noun_frame(segment: Node, context: FrameContext) -> str:

@@ -87,7 +87,7 @@ def choose_habit_frame(gerund: Node) -> str:
     is_kindness = (
         "me" in gerund.keys and list_terms(gerund.keys[:1]) & FRAGMENT_WORDS["favor_verbs"]
     )
-    if is_kindness or "being" in gerund.keys[:2]:
+    if is_kindness or gerund.keys[0] in ("being", "just"):
         return "gratitude"
     verbs = list_head_verbs(gerund)
     if gerund.leaves[0] is not verbs[0] and gerund.leaves[0].label != "PREVERB":

@@ -13,7 +13,6 @@ from keepsong.engine.lyrics.writing.stories.frames.context import (
     FrameContext,
     mentions_recipient,
 )
-from keepsong.engine.lyrics.writing.stories.frames.noun_phrases import is_foreign
 from keepsong.engine.lyrics.writing.stories.repairs import (
     is_superlative,
 )
@@ -44,19 +43,6 @@ def choose_wish_frame(segment: Node, context: FrameContext) -> str:
             "none" if segment.label == "Gerund" or segment.leaves[0].label == "NAME" else "desire"
         )
     return "wished_toast"
-
-
-def choose_stated_wish_frame(segment: Node, context: FrameContext) -> str:
-    """Return the clause that introduces a wish of nouns which no frame can govern."""
-    is_noun = segment.label in NOUN_LABELS and segment.leaves[0].label != "NUMBER"
-    if (
-        not is_noun
-        or context.sentence_has_clause
-        or is_misread_command(segment)
-        or is_foreign(segment)
-    ):
-        return "none"
-    return "stated_joint_wish" if context.is_shared_future else "stated_wish"
 
 
 def is_later_wish(segment: Node, context: FrameContext) -> bool:

@@ -36,7 +36,7 @@ def choose_action_frame(phrase: Node, context: FrameContext) -> str:
 
 def is_command(phrase: Node, context: FrameContext) -> bool:
     """Return whether phrase sings best as typed, as "keep dancing" does."""
-    if phrase.text.startswith("take you "):
+    if phrase.text.startswith(("take you ", "give you ")):
         return False
     follows_unframed = not context.starts_story and context.previous_frame == "none"
     continues_command = phrase.start > 0 and follows_unframed and not context.previous_subject

@@ -1,0 +1,57 @@
+"""The article or the owner that a noun phrase needs after its frame."""
+
+from keepsong.engine.lyrics.writing.parsing.syntax import list_head_verbs, list_items
+from keepsong.engine.lyrics.writing.parsing.tree import Node
+from keepsong.engine.lyrics.writing.stories.articles import insert_article
+from keepsong.engine.lyrics.writing.stories.frames.context import NOUN_LABELS, FrameContext
+from keepsong.engine.lyrics.writing.stories.model import StoryKind
+from keepsong.engine.lyrics.writing.stories.repairs import insert_before
+from keepsong.engine.lyrics.writing.stories.vocabulary import FRAGMENT_WORDS, list_terms
+
+DEFINITE_FRAMES = frozenset(
+    """admiration admired_result association dedication grievance imagery longing recollection toast
+    you_gave you_give""".split()
+)
+INDEFINITE_FRAMES = frozenset(
+    """beginning desire first_setting_at first_setting_in gift legend shared_wish subject tale topic
+    wished_toast you_are you_had you_have you_were""".split()
+)
+
+
+def insert_determiners(segment: Node, frame: str, context: FrameContext) -> None:
+    if segment.label in NOUN_LABELS and frame in INDEFINITE_FRAMES | DEFINITE_FRAMES:
+        is_idiom = segment.keys[1:3] == ["and", "soul"]
+        for item in [segment] if is_idiom else list_items(segment):
+            insert_determiner(item, frame, context)
+    elif frame == "hope" and context.is_whole_story and has_bare_subject(segment):
+        insert_before(segment, "the")
+
+
+def has_bare_subject(clause: Node) -> bool:
+    """Return True for "surgery goes well", but not for the team of "villa win the league"."""
+    subject = clause.find_child("Subject")
+    is_bare = clause.leaves[0].label in ("NOUN", "MASS")
+    return is_bare and subject is not None and subject.form == list_head_verbs(clause)[0].form
+
+
+def insert_determiner(phrase: Node, frame: str, context: FrameContext) -> None:
+    if owner := find_omitted_owner(phrase, context):
+        insert_before(phrase, owner)
+    elif phrase.keys[0] == "mostly" and frame == "admiration":
+        phrase.leaves[0].omit_words()
+    elif phrase.keys == ["everything"] and frame in ("admiration", "admired_result"):
+        phrase.leaves[0].replacement = "everything you do"
+    else:
+        insert_article(phrase, is_indefinite=frame in INDEFINITE_FRAMES)
+
+
+def find_omitted_owner(phrase: Node, context: FrameContext) -> str:
+    """Return "your" for "own shop" and "first steps", "our" for "first kiss", and else ""."""
+    if context.purpose:
+        return ""
+    if phrase.keys[0] in ("own", "dream") and len(phrase.keys) > 1:
+        return "our" if context.is_shared_future else "your"
+    terms = list_terms(phrase.keys[1:2]) if phrase.keys[0] in ("first", "1st") else set()
+    if terms & FRAGMENT_WORDS["joint_firsts"] and context.kind is StoryKind.MEMORY:
+        return "your" if context.is_for_couple else "our"
+    return "your" if terms & (FRAGMENT_WORDS["own_firsts"] | FRAGMENT_WORDS["joint_firsts"]) else ""
