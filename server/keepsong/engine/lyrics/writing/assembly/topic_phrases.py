@@ -12,13 +12,14 @@ from keepsong.engine.lyrics.writing.bank.phrases import Lines
 from keepsong.engine.lyrics.writing.bank.topic_index import SITUATIONS, TOPIC_COLLECTION
 from keepsong.engine.lyrics.writing.stories.model import Statement, StoryKind
 from keepsong.engine.lyrics.writing.stories.motifs.model import MotifKind
-from keepsong.engine.lyrics.writing.stories.topic_keywords import list_parents
+from keepsong.engine.lyrics.writing.stories.topic_keywords import COMIC_TOPICS, list_parents
 
 # The lines of these situations assume that the statement's main clause is about the topic.
 MAIN_TOPIC_SITUATIONS = frozenset({"memory", "trait", "wish"})
 STORY_SITUATIONS = frozenset({"memory", "trait", "meeting", "pet_story", "mention"})
 ECHO_COST = 0.4
 TOPIC_BONUS = 3.4
+COMIC_TOPIC_BONUS = 4.2  # A mishap or a quirk is usually the point of its story.
 PARENT_TOPIC_COST = 1.2
 SIDE_TOPIC_COST = 0.9
 MENTION_COST = 2.3
@@ -94,7 +95,8 @@ def run_query(query: TopicQuery, tags: Tags, catalog: PhraseCatalog) -> Iterator
         tags |= {"onlooker"}  # What a couple does, they do for each other and not for the singer.
     parents = list_parents(query.topics)
     for topic in sorted(query.topics):
-        cost = query.cost + (topic in parents) * PARENT_TOPIC_COST - TOPIC_BONUS
+        bonus = COMIC_TOPIC_BONUS if topic in COMIC_TOPICS else TOPIC_BONUS
+        cost = query.cost + (topic in parents) * PARENT_TOPIC_COST - bonus
         facts = frozenset({f"<{topic}>"})
         for candidate in catalog.list_candidates(TOPIC_COLLECTION, tags | {query.situation, topic}):
             yield candidate._replace(cost=candidate.cost + cost, facts=facts)
