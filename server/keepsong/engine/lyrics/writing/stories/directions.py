@@ -24,6 +24,7 @@ DIRECTIONS = (
     rf"(?:{DEGREE}{STYLE} )?(?:like|as|think|in) an? (?:[\w'-]+ ){{0,3}}{GENRE}",
     r"(?:[\w'-]+ ){1,3}(?:style|vibes?)|(?:\w+ )?(?:\d0s|synth|acoustic|retro) (?:feel|sound)",
     r"(?:similar to|sounds? like|inspired by) (?-i:[A-Z]).*",
+    r"(?:i'?m )?not (?:going to|gonna) send (?:it|this)",
     r"add (?:some|an?) .*(?:sounds?|solo|jokes?)",
     rf"{DEGREE}{STYLE}(?: (?:and|but|but not|not) {DEGREE}{STYLE})+",
     rf"(?:it )?(?:should|must|needs to|has to) (?:be|sound|feel) {DEGREE}(?:{STYLE}|like)\b.*",
@@ -31,7 +32,7 @@ DIRECTIONS = (
     r"put .* in(?: it| the song| as .*)?|(?:\w+ ){1,3}(?:actions|parts) (?:to|they|we|the kids) .*",
     r"(?:\w+ and )?(?:clap|jump|stomp|wiggle)\w* (?:actions|bits|parts)",
     r".*\b(?:in|for|as) (?:the|every|each|a) (?:chorus|verse)\b.*|.*\b(?:catchy|big|easy) chorus.*",
-    r"don'?t make (?:excuses|me sound|her sound|him sound).*|go easy on (?:him|her|them)",
+    r"don'?t make (?:excuses|(?:me|her|him) (?:sound|the|out)).*|go easy on (?:him|her|them)",
     r"(?:be |go )?(?:gentle|nice|kind|creative|wild) with it|(?:up to you|you decide|surprise me)",
 )
 DIRECTION_PATTERN = re.compile(

@@ -28,6 +28,7 @@ OPENING_REPLACEMENTS = {
     r"| that (?:captures|describes)(?: what it(?:'s| is| was) like(?= \w+ing\b))?)": "",
     rf"{IDEA_START}{SONG_KIND} (?:to )?(?:encourag|ask|urg|get|remind)\w* (?:people|everyone)"
     r" to\b": "come on and",
+    r"^\W*telling (?:my|our) (?:[\w-]+ ){1,4}?(?:that )?(?=s?he'?s )": "",
     r"^\W*an? (?:meditation|reflection|poem|piece) (?:on|about)\b": "",
 }
 # Only for the subject of a free idea: among its images, "bird song" is not a request.

@@ -15,13 +15,14 @@ NOUN_CLASSES = {
 }
 
 DISLIKE_PATTERN = r"hat(e|es|ing)|can'?t stand|(sick|tired) of|fed up|dread\w*|don'?t like|sucks?"
+FICTION_PATTERN = r"(^|about )an? (\w+ ){1,3}(who|that|named|called)"
 JOKE_PATTERN = (
     r"(funny|silly) (song|one)|(it|something) (funny|silly)|roast(ing)? (him|her)|^i hate \w+ing"
 )
 CAPITALIZED_WORD = r"[A-Z][a-zà-ÿ][\w'’]*"
 PROPER_NAME_PATTERN = re.compile(
     rf"(?<= )(?<!\bin )(?<!\bon )(?:the )?{CAPITALIZED_WORD}"
-    rf"(?: (?:& |and )?{CAPITALIZED_WORD}){{1,3}}"
+    rf"(?: (?:& |and |by )?{CAPITALIZED_WORD}){{1,3}}"
 )
 
 
@@ -32,11 +33,12 @@ def find_proper_name(subject: str) -> str:
 
 
 def find_cues(stories: Sequence[str]) -> frozenset[str]:
-    """Return the tones of any of stories, and which of "dislike", "joke" and "sadness" apply."""
+    """Return the tones of any of stories, and the other cues of purposes.toml that apply."""
     word_lists = [split_words(text.replace("’", "'")) for text in stories]
     subject_terms = list_terms(word for words in word_lists[:1] for word in words)
     flags = {
         "dislike": has_match(DISLIKE_PATTERN, "".join(stories[:1])),
+        "fiction": has_match(FICTION_PATTERN, "".join(stories[:1])),
         "joke": has_match(JOKE_PATTERN, "\n".join(stories)),
         "sadness": subject_terms & CUES["sadness"],
     }

@@ -5,6 +5,7 @@ from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import replace
 from itertools import filterfalse, pairwise
 
+from keepsong.engine.lyrics.writing.parsing.lexicon import is_mostly_noun
 from keepsong.engine.lyrics.writing.parsing.morphology import find_lemmas
 from keepsong.engine.lyrics.writing.parsing.vocabulary import FUNCTION_WORDS
 from keepsong.engine.lyrics.writing.prosody import count_syllables
@@ -120,7 +121,8 @@ def list_leads(statement: Statement, purpose: Purpose) -> tuple[str, str]:
     if statement.is_fragment:
         return "oh,", purpose.ending_lead if statement.kind is StoryKind.ENDING else purpose.lead
     first_key = statement.words[0].text.lower()
-    is_command = first_key in find_lemmas(first_key).get("VERB", ())
+    is_verb = first_key in find_lemmas(first_key).get("VERB", ())
+    is_command = is_verb and first_key not in FUNCTION_WORDS and not is_mostly_noun(first_key)
     return "so" if is_command else "and", purpose.ending_lead
 
 

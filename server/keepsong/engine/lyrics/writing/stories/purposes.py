@@ -29,6 +29,7 @@ from keepsong.engine.request import SongRequest
 # Stories with these stances are told to an audience, so they keep their third person.
 NARRATED_STANCES = frozenset({"humorous", "narrative", "united"})
 FEELING_TAG_PREFIX = f"{THEME_TAG_PREFIX}of_"
+PRONOUN_PATTERN = "s?he|s?hes|her|him|his|you|your"
 NO_THEME = ThemeChoice()
 
 
@@ -42,8 +43,10 @@ class Purpose:
     message_pattern: str = ""
     story_pattern: str = ""
     relationship_pattern: str = ""
+    needs_mention: bool = False
     moods: Sequence[str] = ()
     excluding_cues: Sequence[str] = ()
+    default_mood: str = ""
     required_cues: Sequence[str] = ()
     address: str = ""
     subject_frame: str = "imagery"
@@ -121,28 +124,34 @@ def choose_theme(request: SongRequest, purpose: Purpose, cues: frozenset[str]) -
     relationship = request.relationship or request.recipient_name if purpose.address else None
     # Without a subject, the request itself names the theme: "a Halloween song for my class".
     text = subject if is_general and subject else f"{relationship or ''}, {first_story}"
-    return find_theme(text, " ".join(details), purposes)
+    theme = find_theme(text, " ".join(details), purposes)
+    # A theme's lines would enjoy what a goodbye has lost.
+    is_lost = purpose.name == "goodbye" and not find_theme(text, "", {purpose.name}).name
+    return NO_THEME if is_lost else theme
 
 
 def matches_request(purpose: Purpose, request: SongRequest) -> bool:
     if purpose.moods and request.mood not in purpose.moods:
         return False
     subject, _, message, *_ = (*request.stories, "", "", "")
-    relationship = request.relationship or find_mentioned_name(request)
+    relationship = find_relationship(purpose, request) if purpose.relationship_pattern else ""
     return (
-        has_match(purpose.subject_pattern, subject or " ".join(request.stories))
+        request.mood == purpose.default_mood
+        or has_match(purpose.subject_pattern, subject or " ".join(request.stories))
         or has_match(purpose.message_pattern, message)
         or has_match(purpose.story_pattern, "\n".join(request.stories))
         or has_match(purpose.relationship_pattern, relationship)
     )
 
 
-def find_mentioned_name(request: SongRequest) -> str:
-    """Return the name in place of a missing relationship, if the stories are about a person."""
-    is_personal = request.recipient_name and has_match(
-        "s?he|her|him|his", " ".join(request.stories)
-    )
-    return request.recipient_name or "" if is_personal else ""
+def find_relationship(purpose: Purpose, request: SongRequest) -> str:
+    """Return the relationship or else the name, or "" if the answers are not about that person."""
+    text = " ".join(request.stories).lower()
+    name = request.recipient_name or ""
+    is_mentioned = has_match(PRONOUN_PATTERN, text) or (name and name.lower() in text)
+    if is_mentioned:
+        return request.relationship or name
+    return "" if purpose.needs_mention else request.relationship or ""
 
 
 def compile_purpose_patterns() -> None:

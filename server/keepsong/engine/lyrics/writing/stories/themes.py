@@ -31,6 +31,7 @@ class Theme:
     keywords: str  # "_" joins a word pair, and "=time" matches only the whole subject.
     purposes: str = "general"  # The purposes that it suits. "general" is any with has_scenery.
     is_setting: bool = False  # It is often only the time or the place of another subject.
+    is_scenic: bool = False  # Its images can be the background of another subject.
 
 
 class KeywordMatch(NamedTuple):
@@ -66,22 +67,23 @@ def find_theme(subject: str, details: str, purposes: Set[str]) -> ThemeChoice:
     """Return the theme that suits one of purposes. Its name is empty if there is none."""
     words = split_keys(subject)
     all_matches = list_matches([*words, ".", *split_keys(details)], purposes)
-    keywords = dict.fromkeys((match.theme.name, match.keyword) for match in all_matches)
-    keyword_counts = Counter(name for name, _ in keywords)
-    is_general = "general" in purposes
-    if matches := list(list_matches(words, purposes)):
-        best = min(matches, key=lambda match: rank_match(match, words))
-        is_confirmed = not is_general or keyword_counts[best.theme.name] > 1
-        return ThemeChoice(best.theme.name, not (is_confirmed or is_main_topic(best, words)))
-    recurring = (
-        name for name in keyword_counts if keyword_counts[name] >= MIN_DETAIL_KEYWORD_COUNT
-    )
-    return ThemeChoice(next(recurring, ""), is_background=is_general)
+    keywords = dict.fromkeys((match.theme, match.keyword) for match in all_matches)
+    keyword_counts = Counter(theme for theme, _ in keywords)
+    confirmed = [theme for theme, count in keyword_counts.items() if count > 1]
+    matches = list_matches(words, purposes)
+    best = min(matches, key=lambda match: rank_match(match, words, purposes), default=None)
+    theme = best.theme if best else next(iter(confirmed), None)
+    if theme is None:
+        return ThemeChoice()
+    if "general" not in purposes or (best and (theme in confirmed or is_main_topic(best, words))):
+        return ThemeChoice(theme.name)
+    return ThemeChoice(theme.name if theme.is_scenic else "", is_background=True)
 
 
-def rank_match(match: KeywordMatch, words: Sequence[str]) -> tuple[bool, bool, int, bool]:
-    is_single_word = "_" not in match.keyword
-    return match.theme.is_setting, is_modifier(match, words), match.word_index, is_single_word
+def rank_match(match: KeywordMatch, words: Sequence[str], purposes: Set[str]) -> tuple[int, ...]:
+    is_only_general = (purposes - {"general"}).isdisjoint(match.theme.purposes.split())
+    weaknesses = (is_only_general, match.theme.is_setting, is_modifier(match, words))
+    return *weaknesses, match.word_index, "_" not in match.keyword
 
 
 def is_main_topic(match: KeywordMatch, words: Sequence[str]) -> bool:

@@ -21,6 +21,7 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import CUES, PERSON_NOUNS
 TOPIC_LABELS = (*NOUN_LABELS, "Gerund", "Embedded", "Scene")
 OWN_STANCES = frozenset({"determined", "enduring", "reflective", "restful", "wistful"})
 PORTRAYING_STANCES = frozenset({"appreciative", "teasing"})  # Their details are the recipient's.
+BARE_NOUN_LABELS = ("NAME", "NOUN", "MASS", "ADJECTIVE")  # After "battered" in "battered old van".
 SOMBER_STANCES = frozenset({"remorseful", "sorrowful", "supportive"})
 PURPOSE_VERBS = frozenset("ask cheer congratulate encourage help remind tell".split())
 TIME_NOUNS = frozenset("afternoon day evening hour morning night season time weather".split())
@@ -63,7 +64,9 @@ def choose_omitted_subject(phrase: Node, context: FrameContext, purpose: Purpose
         is_recipients = context.previous_subject == "you" or not may_be_noun  # "Kicks at midnight"
         return "you" if is_recipients and purpose.uses_second_person else "none"
     if purpose.stance in PORTRAYING_STANCES and context.kind is StoryKind.IMAGES:
-        return "you" if context.previous_subject in (None, "you") else "none"
+        may_be_adjective = phrase.leaves[1:] and phrase.leaves[1].label in BARE_NOUN_LABELS
+        is_recipients = context.previous_subject in (None, "you") and not may_be_adjective
+        return "you" if is_recipients else "none"
     is_own_story = context.kind is StoryKind.SUBJECT or purpose.stance in OWN_STANCES
     is_own_news = is_own_story and context.starts_story and "my" in phrase.keys[1:4]
     return "i" if is_own_news else "none"  # "Passed my driving test"
@@ -97,7 +100,7 @@ def choose_subject_frame(segment: Node, purpose: Purpose) -> str:
 def choose_title_frame(segment: Node, purpose: Purpose) -> str:
     """Return the frame of a subject that is no sentence, which also decides its article."""
     is_named_time = len(segment.keys) == 2 and segment.keys[1] in TIME_NOUNS  # "Leg day"
-    is_bare_word = len(segment.keys) == 1 and purpose.stance != "narrative"  # "Moss"
+    is_bare_word = len(segment.keys) == 1 and not purpose.theme.name  # Perhaps a mass noun: "moss"
     needs_no_article = is_named_time or is_bare_word
     return purpose.subject_frame if is_topic(segment) and not needs_no_article else "none"
 
