@@ -34,12 +34,15 @@ IMAGES_INDEX = 1
         ("our old dog", "bittersweet", "companion"),
         ("our old dog", "playful", "animal"),
         ("i hate mondays", "playful", "complaint"),
-        ("my love of cheese", "playful", "ode"),
+        ("an ode to my love of cheese", "playful", "ode"),
         ("living with depression", "playful", "struggle"),
         ("a farmer waiting for rain", "heartfelt", "portrait"),
         ("a song for our dog grooming shop", "joyful", "business"),
         ("dragon boat crew song", "uplifting", "team"),
         ("love song to my air fryer", "playful", "ode"),
+        ("she didnt make the team", "uplifting", "encouragement"),
+        ("dial up internet", "nostalgic", "reminiscence"),
+        ("I hate doing laundry", "heartfelt", "complaint"),
         ("my dad has dementia", "heartfelt", "fading"),
         ("teach the planets to 3rd graders", "joyful", "lesson"),
     ],
@@ -84,6 +87,11 @@ def test_subject_is_sung_without_the_request(subject, expected):
 def test_short_address_does_not_join_the_dedication():
     song = write_song(stories=["A lullaby for my son who won't sleep"], **FREE_IDEA)
     assert "This lullaby is for my son" in list_lines(song)
+
+
+def test_relationship_alone_does_not_make_a_tribute():
+    fields = {**FREE_IDEA, "recipient_name": "Vern", "relationship": "aunt", "mood": "calm"}
+    assert find_purpose(build_request(stories=["rain on a tin roof"], **fields)).name == "stillness"
 
 
 def test_thanks_to_god_is_not_a_tribute():

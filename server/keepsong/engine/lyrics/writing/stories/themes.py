@@ -16,10 +16,11 @@ MAX_SETTING_WORD_COUNT = 8
 MIN_DETAIL_KEYWORD_COUNT = 2
 # These do not change what a subject is about: "mango season", "my first day as a nurse".
 NEUTRAL_WORDS = frozenset(
-    """addiction adventure afternoon air anthem big break breeze class club day dinner eve evening
-    fan favorite favourite feeling first game holiday last lesson life little love lover memory
-    morning new night obsession old party practice ride season session smell song sound starter
-    team time trip vacation vibe view weather week weekend""".split()
+    """addiction adventure afternoon air anthem big break breeze candle class club day dinner
+    eve evening fan favorite favourite feeling first game holiday last lesson life little
+    love lover memory morning new night obsession old party practice ride season session
+    smell song sound starter syndrome team time trip vacation vibe view weather week
+    weekend""".split()
 )
 
 
@@ -75,15 +76,20 @@ def find_theme(subject: str, details: str, purposes: Set[str]) -> ThemeChoice:
     theme = best.theme if best else next(iter(confirmed), None)
     if theme is None:
         return ThemeChoice()
-    if "general" not in purposes or (best and (theme in confirmed or is_main_topic(best, words))):
+    if is_special(theme, purposes) or (best and (theme in confirmed or is_main_topic(best, words))):
         return ThemeChoice(theme.name)
     return ThemeChoice(theme.name if theme.is_scenic else "", is_background=True)
 
 
 def rank_match(match: KeywordMatch, words: Sequence[str], purposes: Set[str]) -> tuple[int, ...]:
-    is_only_general = (purposes - {"general"}).isdisjoint(match.theme.purposes.split())
+    is_only_general = not is_special(match.theme, purposes)
     weaknesses = (is_only_general, match.theme.is_setting, is_modifier(match, words))
     return *weaknesses, match.word_index, "_" not in match.keyword
+
+
+def is_special(theme: Theme, purposes: Set[str]) -> bool:
+    """Return whether theme lists the idea's purpose by name."""
+    return not (purposes - {"general"}).isdisjoint(theme.purposes.split())
 
 
 def is_main_topic(match: KeywordMatch, words: Sequence[str]) -> bool:
@@ -101,7 +107,7 @@ def is_significant(word: str) -> bool:
 def is_modifier(match: KeywordMatch, words: Sequence[str]) -> bool:
     """Return True for the first word of "office printer", but not of "mango season"."""
     word, next_word, *_ = (*words[match.word_index :], ".")
-    if "_" in match.keyword or word != match.keyword:  # A modifier is singular.
+    if "_" in match.keyword or word != match.keyword or word.endswith("ing"):
         return False
     return is_significant(next_word) and not next_word.endswith("ing") and is_mostly_noun(next_word)
 
