@@ -95,3 +95,7 @@ def test_background_of_an_aside_in_the_wish_is_removed():
 def test_section_can_be_written_when_every_theme_is_avoided(directory, name, occasion):
     tags = {occasion, "distant", "first_verse", *THEME_TAGS}
     assert list(list_templates(f"{directory}/{name}", tags)) != []
+
+
+def test_substitute_for_an_aside_is_sung_without_its_order():
+    assert remove_asides("Don't mention him. Just say I am here") == "I am here"

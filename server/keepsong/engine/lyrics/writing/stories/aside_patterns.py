@@ -7,7 +7,7 @@ LINK = (
     r"(?:(?:so|but|and|also|just|oh|maybe|obviously|definitely|ps|btw|whatever you do|best to"
     rf"|try (?:to|and)|{PLEASE}),? )"
 )
-CLAUSE_START = rf"(?:^\W*|[,:] | [-–—] | (?=(?:so|but|{PLEASE}) )){LINK}*"
+CLAUSE_START = rf"(?:^\W*|[,:] | [-–—] | (?=(?:so|but|{PLEASE}) )){LINK}{{0,3}}"
 CLAUSE_END = r"(?= ?[^\w ']|\W*$)"
 DO_NOT = (
     r"(?:don'?t|do not|(?:try|best|better|prefer|careful) not(?: to)?|no need to|let'?s not"
@@ -51,7 +51,8 @@ CLEAR_DIRECTIVES = (
     r"(?:stay|keep) (?:away from|off) (?:that(?! \w)|the (?:subject|topic)|anything about)",
     r"(?:it|this|the song) (?:should|can|must)(?:n?'?t| ?not) (?:be too|sound|feel like)",
     r"(?:omit|ignore|skip|cut) (?:the (?:bit|part)|what i (?:said|wrote|put)|that (?:bit|part))",
-    r"use (?:easy|simple|plain|short) (?:words|language|english)|use (?:they|she|he)/\w+",
+    r"use (?:easy|simple|plain|short) (?:words|language|english)|use (?:they|she|he)/\w+|(?:use"
+    r"|say|repeat) (?:his|her|their) name (?:a lot|often|lots)",
     r"(?:i |we )?(?:don'?t|do not) want (?:anything about|any mention|(?:it"
     r"|the song) to (?:mention|say))",
     rf"(?:i |we )?(?:don'?t|do not) want {THE_SONG} (?:to (?:be |sound |feel ))?"
@@ -126,7 +127,7 @@ CONFIDENCES = (
 )
 CONFIDENCE_PATTERN = re.compile(rf"(?i)(?:^|\b)(?:{'|'.join(CONFIDENCES)})(?![a-z])")
 DIRECTIVE_PATTERN = re.compile(
-    rf"(?i)\W*\b{LINK}*{NO_SUBJECT}(?:{'|'.join(CLEAR_DIRECTIVES)})\b"
+    rf"(?i)\W{{0,3}}\b{LINK}{{0,3}}{NO_SUBJECT}(?:{'|'.join(CLEAR_DIRECTIVES)})\b"
     rf"|{CLAUSE_START}(?:{'|'.join(OPENING_DIRECTIVES)})\b"
 )
 FINAL_DIRECTIVE_PATTERN = re.compile(
@@ -147,6 +148,10 @@ EXPLANATION_PATTERN = re.compile(
     r"|(?:s?he|they)(?:'?s|'?d| is| would)? (?:\w+ )?(?:hates? (?:it|that)|upset|livid|sensitive"
     r"|embarrassed|ashamed|mortified|private|sick of|do(?:es)?n'?t (?:like|want) (?:it|that|to))"
     r"|long story|(?:thanks|thank you)\W*$)"
+)
+# "Don't say that. Just say I'm here"
+SUBSTITUTE_PATTERN = re.compile(
+    rf"(?i)(?:^|(?<=[.!] )){LINK}{{0,3}}say (?:that )?(?=(?:i|we|s?he)\b)"
 )
 # Beside an aside in the last answer, a fact that is no wish is the aside's background.
 BACKGROUND_PATTERN = re.compile(

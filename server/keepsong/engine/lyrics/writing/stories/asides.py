@@ -33,7 +33,8 @@ class SplitStory(NamedTuple):
 
 
 def remove_asides(story: str, kind: StoryKind = StoryKind.MEMORY) -> str:
-    return remove_prognosis(split_asides(story, kind).public_text)
+    text, private_text = split_asides(story, kind)
+    return remove_prognosis(patterns.SUBSTITUTE_PATTERN.sub("", text) if private_text else text)
 
 
 @lru_cache(CACHE_SIZE)

@@ -35,7 +35,7 @@ def find_word_tones(words: Words) -> frozenset[str]:
     sentence = read_literally(words)
     kinds = find_hardship_kinds(words)
     is_apology = has_cue(words, "apology")
-    has_hint = any(HINT_CUES[name].matches(sentence) for name in ("strong", "medium"))
+    has_hint = any(HINT_CUES[name].matches(sentence) for name in ("strong", "medium", "unhappy"))
     flags = {
         "apology": is_apology,
         "comic": sentence.terms & CUES["comic"],

@@ -26,6 +26,8 @@ OUTLOOKS = (
     r"(?:(?:we|i) (?:think|know) )?(?:this|it)(?: is|'?s| will| may| might| could)"
     rf"(?: (?:probably|likely|most likely|going to|be))* {OWN} last(?: one| birthday| anniversary"
     r"| christmas)?(?: together| with us)?",
+    r"(?:it|the cancer)(?:'?s| has) spread(?: to (?:\w+ ){1,2}\w+| everywhere)?",
+    r"(?:his|her) (?:mind|memory) is (?:\w+ )?(?:going|slipping|failing|fading)",
     r"(?:the )?doctors? (?:have |has )?(?:says?|said|gave|given|gives?|thinks?) (?:\w+ ){0,5}"
     r"(?:weeks|months)(?: left| to live)?",
 )
