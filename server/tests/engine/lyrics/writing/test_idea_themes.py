@@ -8,7 +8,7 @@ from keepsong.engine.lyrics.writing.bank.labeled_files import (
     LABELS_BY_COLLECTION,
     load_labeled_groups,
 )
-from keepsong.engine.lyrics.writing.bank.phrases import list_templates
+from keepsong.engine.lyrics.writing.bank.phrases import EXCLUSIONS, list_templates
 from keepsong.engine.lyrics.writing.stories.purposes import PURPOSES, find_purpose
 from keepsong.engine.lyrics.writing.stories.themes import THEME_TAG_PREFIX, THEMES, ThemeChoice
 from tests.engine.lyrics.writing.helpers import FREE_IDEA, write_text
@@ -96,6 +96,18 @@ def test_every_purpose_can_fill_a_song(collection, min_count):
         for name, purpose in PURPOSES.items()
     }
     assert [name for name, count in counts.items() if count < min_count] == []
+
+
+@pytest.mark.parametrize("collection", ["choruses", "chorus_tags", "bridge_couplets", "outros"])
+def test_no_exclusion_leaves_a_purpose_without_phrases(collection):
+    song_tags = [tag for tag in EXCLUSIONS if re.match("apart|avoids_|solemn|young", tag)]
+    uncovered_pairs = [
+        (name, tag)
+        for name, purpose in PURPOSES.items()
+        for tag in song_tags
+        if not list_phrases(f"ideas/{collection}", purpose.tags | {tag})
+    ]
+    assert uncovered_pairs == []
 
 
 def test_every_purpose_has_rhyming_answers():

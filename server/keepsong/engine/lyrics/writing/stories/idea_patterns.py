@@ -2,11 +2,12 @@
 
 import re
 from collections.abc import Sequence
-from functools import cache
+from functools import cache, lru_cache
 
 from keepsong.engine.lyrics.writing.stories.hardship import find_word_tones, split_words
 from keepsong.engine.lyrics.writing.stories.vocabulary import CUES, PEOPLE, SYNONYMS, list_terms
 
+CACHE_SIZE = 1024  # More than the matches of one request, whose purpose is looked up twice.
 FAMILY_BONDS = ("grandparent", "parent", "child", "sibling", "relative")
 NOUN_CLASSES = {
     "partner": PEOPLE["bond_partner"] - {"love"},  # As in "my love of cheese".
@@ -47,6 +48,7 @@ def find_cues(stories: Sequence[str]) -> frozenset[str]:
     return frozenset(filter(flags.get, flags)).union(*tone_sets)
 
 
+@lru_cache(CACHE_SIZE)
 def has_match(pattern: str, text: str) -> bool:
     """Return whether pattern matches whole words of text. An empty pattern matches nothing."""
     return bool(pattern and compile_pattern(pattern).search(text.replace("’", "'")))

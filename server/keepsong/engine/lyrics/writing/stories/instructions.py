@@ -1,7 +1,7 @@
 """Removal of the words that a user addresses to the app rather than to the listener."""
 
 import re
-from functools import cache
+from functools import cache, lru_cache
 
 from keepsong.engine.lyrics.writing.stories.directions import (
     STYLE,
@@ -34,6 +34,7 @@ from keepsong.engine.lyrics.writing.stories.usage_errors import (
     HOMOPHONE_REPLACEMENTS,
 )
 
+CACHE_SIZE = 16  # The purpose, the hook and the verses of a free idea each read its subject.
 REPLACEMENTS = {
     rf"{SENTENCE_START}(?:{FILLER}(?:[,. ]+|$))+": " ",
     r"^\W*(?:just|only|mostly|mainly|simply) (?=that |to |for )": "",
@@ -88,6 +89,7 @@ REQUEST_REPLACEMENTS = {
 }
 
 
+@lru_cache(CACHE_SIZE)
 def remove_instructions(story: str, kind: StoryKind) -> str:
     if kind is StoryKind.ENDING and find_named_feeling(story):
         return ""
