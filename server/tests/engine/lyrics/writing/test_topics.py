@@ -1,21 +1,86 @@
 import pytest
 
-from tests.engine.lyrics.writing.helpers import TRAIT, list_statements
+from keepsong.engine.lyrics.writing.bank.phrases import load_groups
+from keepsong.engine.lyrics.writing.bank.topic_index import SITUATIONS, TOPIC_COLLECTION
+from keepsong.engine.lyrics.writing.stories.relationships import BONDS
+from keepsong.engine.lyrics.writing.stories.topic_keywords import TOPIC_TABLES, list_parents
+from keepsong.engine.options import Mood, Occasion
+from tests.engine.lyrics.writing.bank_vocabulary import OTHER_TAGS
+from tests.engine.lyrics.writing.helpers import TRAIT, WISH, list_statements
+
+
+def find_topics(story, prompt_index=TRAIT):
+    [statement] = list_statements(story, prompt_index)
+    return statement.topics
 
 
 @pytest.mark.parametrize(
     ("story", "expected"),
     [
-        ("she names the snails in the garden", {"small_creatures"}),
-        ("she sings to the cat", {"made_up_songs", "singing"}),
+        ("she names the snails in the garden", {"naming"}),
+        ("she watches the snails in the garden", {"small_creatures"}),
         ("she waves when she passes a dog", set()),
         ("she hugs the mailman", set()),
         ("she paints her mom's house", set()),
         ("she naps at the beach", {"sea"}),
         ("she cheats at dominoes", {"cheating"}),
-        ("she never cheats at dominoes", set()),
     ],
 )
 def test_topic_is_what_the_main_clause_is_about(story, expected):
-    [statement] = list_statements(story, TRAIT)
-    assert statement.topics == expected
+    assert find_topics(story) == expected
+
+
+def test_narrow_topic_includes_its_parent():
+    assert find_topics("she makes pancakes") == {"pancakes", "breakfast"}
+
+
+def test_phrase_matches_across_a_gap():
+    assert find_topics("she takes our old radios apart") == {"taking_apart"}
+
+
+def test_phrase_matches_the_sung_pronoun():
+    assert find_topics("she loses her keys") == {"misplacing"}
+
+
+def test_another_sense_of_a_keyword_has_no_topic():
+    assert "running" not in find_topics("she hosts a movie marathon")
+
+
+def test_negated_phrase_has_no_topic():
+    assert find_topics("she never cheats at dominoes") == set()
+
+
+def test_phrase_can_include_its_negation():
+    assert "greeting_dogs" in find_topics("she can't pass a dog without saying hello")
+
+
+def test_double_negative_keeps_the_topic():
+    assert find_topics("never stop dancing", WISH) == {"dancing"}
+
+
+def test_each_item_of_a_list_has_its_topic():
+    assert find_topics("I hope she gets a puppy and a day off", WISH) == {"dogs", "rest"}
+
+
+def test_side_topics_include_a_passing_mention():
+    [statement] = list_statements("she waves when she passes a dog", TRAIT)
+    assert "dogs" in statement.side_topics
+
+
+def test_simile_is_no_side_topic():
+    [statement] = list_statements("she snores like a tractor", TRAIT)
+    assert "countryside" not in statement.side_topics
+
+
+def test_every_parent_is_a_topic():
+    assert list_parents(TOPIC_TABLES) - TOPIC_TABLES.keys() == set()
+
+
+def test_no_topic_has_the_name_of_another_tag():
+    assert TOPIC_TABLES.keys() & {*Occasion, *Mood, *BONDS, *SITUATIONS, *OTHER_TAGS} == set()
+
+
+def test_every_header_names_a_topic_and_then_its_situations():
+    headers = [group.conditions for group in load_groups(TOPIC_COLLECTION)]
+    assert all(topic.present_tags <= TOPIC_TABLES.keys() for topic, *_ in headers)
+    assert all(situation.present_tags <= SITUATIONS for _, situation, *_ in headers)

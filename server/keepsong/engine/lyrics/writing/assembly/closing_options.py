@@ -13,11 +13,12 @@ TOPIC_TERCET_COST = 1.0
 INTRO_COST = 3.2
 ASIDE_COST = 3.6
 TERCET_COST = 2.8
+RESERVE_TERCET_COST = 2.0
 REMARK_COST = 4.0  # A remark before a couplet leaves the story line without a rhyme.
 LATE_RHYME_COST = 6.0  # For a quatrain whose only rhyme is between its last two lines.
 COUPLET_COST = 10.0  # A couplet leaves the story lines before it without a rhyme.
 UNRHYMED_COST = 11.0
-MISSED_TOPIC_COST = 2.0
+MISSED_TOPIC_COST = 2.0  # For general lines, when the bank has a couplet about the story.
 SPECIFIC_COUPLET_BONUS = 2.4
 # With this few rhymes, the rest of the song may use them all, so unrhymed answers are offered too.
 MAX_SCARCE_ANSWER_COUNT = 1
@@ -63,7 +64,7 @@ def close_with_one_line(lines: Lines, phrases: StanzaPhrases) -> Closing:
 
 
 def list_unrhymed_answers(line: str, phrases: StanzaPhrases) -> list[Candidate]:
-    """Return the answers at the end of their file, which lists the most specific ones last."""
+    """Return the remarks on the topic, or else the last and most specific general answers."""
     return [
         answer.add_cost(UNRHYMED_COST + get_pairing_cost(line, answer.lines[0]))
         for answer in phrases.list_unrhymed_answers()[-UNRHYMED_ANSWER_COUNT:]
@@ -86,13 +87,17 @@ def close_with_two_lines(lines: Lines, phrases: StanzaPhrases) -> Closing:
 
 def list_three_line_closings(phrases: StanzaPhrases, cost: float) -> Iterator[Closing]:
     """The lines of these closings rhyme with each other, so the story line needs no rhyme."""
+    tercets = phrases.list_tercets()
+    # Another story on the same topic may have used its phrases.
+    reserves = [tercet.add_cost(RESERVE_TERCET_COST) for tercet in tercets]
     if topic_tercets := phrases.list_topic_tercets():
-        yield Closing(cost + TOPIC_TERCET_COST + FIT_WEIGHT * topic_tercets[0].cost, topic_tercets)
+        cost += TOPIC_TERCET_COST + FIT_WEIGHT * topic_tercets[0].cost
+        yield Closing(cost, topic_tercets + reserves)
     elif lead_ins := phrases.list_lead_ins_after_aside():
-        yield Closing(cost + ASIDE_COST + min(map(get_lead_in_cost, lead_ins)), lead_ins=lead_ins)
+        yield Closing(cost + ASIDE_COST + min(map(get_lead_in_cost, lead_ins)), reserves, lead_ins)
     elif couplets := phrases.list_couplets_after_remark():
-        yield Closing(cost + REMARK_COST, couplets)
-    elif tercets := phrases.list_tercets():
+        yield Closing(cost + REMARK_COST, couplets + reserves)
+    elif tercets:
         yield Closing(cost + TERCET_COST, tercets)
 
 

@@ -5,12 +5,15 @@ from collections.abc import Sequence
 from functools import cached_property
 
 from keepsong.engine.lyrics.writing.assembly.candidates import Candidate
-from keepsong.engine.lyrics.writing.assembly.catalog import RHYME_COSTS, PhraseCatalog
+from keepsong.engine.lyrics.writing.assembly.catalog import PhraseCatalog
 from keepsong.engine.lyrics.writing.assembly.closings import LeadIn
+from keepsong.engine.lyrics.writing.assembly.phrase_pairing import (
+    join_phrases,
+    keep_rhyming,
+    remove_repetitions,
+)
 from keepsong.engine.lyrics.writing.assembly.stanza_tags import list_stanza_tags
 from keepsong.engine.lyrics.writing.assembly.topic_phrases import list_topic_phrases
-from keepsong.engine.lyrics.writing.bank.phrases import LINE_SEPARATOR
-from keepsong.engine.lyrics.writing.prosody import have_similar_length, rate_rhyme
 from keepsong.engine.lyrics.writing.stories.model import Statement, StoryKind
 
 COMPOUND_PATTERN = re.compile(r",| (and|but) ")
@@ -82,8 +85,8 @@ class StanzaPhrases:
     def list_lead_ins(self, line: str) -> list[LeadIn]:
         """Return the lead-ins that follow line, and whose sentence can end with a rhyme for it."""
         topical = [
-            LeadIn(candidate, self._list_endings(candidate.theme, line))
-            for candidate in self._list_topic_lead_ins()
+            LeadIn(item, remove_repetitions(self._list_endings(item.theme, line), item))
+            for item in self._list_topic_lead_ins()
         ]
         return [item for item in (*self._list_general_lead_ins(line), *topical) if item.endings]
 
@@ -133,23 +136,3 @@ class StanzaPhrases:
 
     def _list_topic_phrases(self, line_count: int) -> list[Candidate]:
         return [phrase for phrase in self.topic_phrases if len(phrase.lines) == line_count]
-
-
-def keep_rhyming(phrases: Sequence[Candidate], line: str) -> list[Candidate]:
-    return [
-        phrase.add_cost(RHYME_COSTS[quality])
-        for phrase in phrases
-        if (quality := rate_rhyme(line, phrase.lines[-1]))
-        and have_similar_length(line, phrase.lines[-1])
-    ]
-
-
-def join_phrases(first: Candidate, second: Candidate) -> Candidate:
-    return second._replace(
-        template=f"{first.template}{LINE_SEPARATOR}{second.template}",
-        lines=first.lines + second.lines,
-        cost=first.cost + second.cost,
-        words=first.words | second.words,
-        theme=first.theme or second.theme,
-        facts=first.facts | second.facts,
-    )

@@ -91,7 +91,7 @@ def run_queries(
 
 
 def run_query(query: TopicQuery, tags: Tags, catalog: PhraseCatalog) -> Iterator[Candidate]:
-    if query.situation == "trait" and "couple" in catalog.context.tags:
+    if query.situation in ("trait", "meeting") and "couple" in catalog.context.tags:
         tags |= {"onlooker"}  # What a couple does, they do for each other and not for the singer.
     parents = list_parents(query.topics)
     for topic in sorted(query.topics):

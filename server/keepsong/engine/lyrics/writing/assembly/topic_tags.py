@@ -2,7 +2,7 @@
 
 import re
 
-from keepsong.engine.lyrics.writing.assembly.stanza_tags import Tags, list_stanza_tags
+from keepsong.engine.lyrics.writing.assembly.stanza_tags import WISH_PATTERN, Tags, list_stanza_tags
 from keepsong.engine.lyrics.writing.stories.model import Statement, StoryKind
 from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE, PERSON_NOUNS, list_relations
 
@@ -17,13 +17,18 @@ TAG_PATTERNS = {
 }
 JOINT_PATTERN = re.compile(r"\b(we|let's|us to|our|together|take you|with (you|me|us))\b")
 OWN_WISH_PATTERN = re.compile(r"\b(hope|wish|want|here's to) your?\b")
+REPORT_PATTERN = re.compile(
+    r"((and|but|so) )?(there's|it's|who|\S+'(s|ve) been"
+    r"|(I|we|you|he|she|they) (\w+ed|had|was|were))\b"
+)
 BEINGS = PERSON_NOUNS | PEOPLE["pet"]
 
 
 def list_topic_tags(statement: Statement) -> Tags:
     tags = list_stanza_tags([statement])
     if statement.kind is StoryKind.WISH:
-        return tags | {"joint"} if is_joint_wish(statement) else tags
+        flags = {"joint": is_joint_wish(statement), "report": is_report(statement.text)}
+        return tags | {tag for tag in flags if flags[tag]}
     tags |= {tag for tag, pattern in TAG_PATTERNS.items() if pattern.search(statement.text)}
     return tags - {"third_party"} if is_about_attribute(statement) else tags
 
@@ -32,6 +37,11 @@ def is_joint_wish(statement: Statement) -> bool:
     """Return whether the singer will share what statement wishes for."""
     is_shared = "personal" in statement.tones or JOINT_PATTERN.search(statement.text)
     return bool(is_shared) and not OWN_WISH_PATTERN.search(statement.text)
+
+
+def is_report(text: str) -> bool:
+    """Return True for the background to a wish, such as "we moved in October"."""
+    return bool(REPORT_PATTERN.match(text)) and not WISH_PATTERN.search(text)
 
 
 def is_about_attribute(statement: Statement) -> bool:
@@ -58,6 +68,6 @@ def choose_situation(kind: StoryKind, tags: Tags) -> str | None:
 def choose_wish_situation(tags: Tags) -> str | None:
     if "memorial" in tags:
         return "farewell"
-    if "hardship" in tags:
+    if not tags.isdisjoint({"hardship", "report"}):
         return None
     return "assurance" if "assurance" in tags else "wish"

@@ -89,6 +89,7 @@ TOPICS_BY_WORD = index_words()  # By role and lemma.
 PHRASES_BY_FIRST_LEMMA = index_phrases()
 
 
+@lru_cache(CACHE_SIZE)
 def list_tokens(text: str) -> Tokens:
     return tuple(map(list_lemmas, TOKEN_PATTERN.findall(text)))
 

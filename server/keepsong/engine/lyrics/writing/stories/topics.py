@@ -1,6 +1,6 @@
 """The topics of a statement: what its main clause is about, and what it mentions in passing."""
 
-from collections.abc import Iterator, Sequence
+from collections.abc import Iterable, Sequence, Set
 from functools import cache
 from itertools import filterfalse, pairwise, takewhile
 
@@ -8,7 +8,6 @@ from keepsong.engine.lyrics.writing.bank.topic_index import list_answered_topics
 from keepsong.engine.lyrics.writing.parsing.morphology import list_lemmas
 from keepsong.engine.lyrics.writing.parsing.tokens import join_words
 from keepsong.engine.lyrics.writing.parsing.tree import Node
-from keepsong.engine.lyrics.writing.parsing.vocabulary import PROPER_SPELLINGS
 from keepsong.engine.lyrics.writing.stories.affirmation import has_blocker, list_affirmed_leaves
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
 from keepsong.engine.lyrics.writing.stories.tones import find_trouble_tones
@@ -23,14 +22,17 @@ from keepsong.engine.lyrics.writing.stories.topic_keywords import (
     list_phrase_matches,
     list_tokens,
 )
+from keepsong.engine.lyrics.writing.stories.topic_roles import (
+    has_main_role,
+    is_in_side_clause,
+    is_in_simile,
+    is_unlisted_name,
+    list_possible_roles,
+)
 from keepsong.engine.lyrics.writing.stories.vocabulary import CUES
 
-NOUN_LABELS = ("NOUN", "MASS", "NAME", "PASTIME", "TIME", "ADJECTIVE")
-SIDE_CLAUSE_LABELS = ("Subordinate", "Relative", "Opener", "Time")
-SETTING_PREPOSITIONS = frozenset("along at by down in into off on through to under up".split())
-# "Obsessed with dinosaurs" is as much about dinosaurs as "loves dinosaurs".
-OBJECT_PREPOSITIONS = frozenset({"about", "of", "with"})
 LIST_SEPARATORS = frozenset({",", "and"})
+CLAUSE_OPENERS = frozenset("so when while who without".split())  # As in "while working".
 CLAUSE_BOUNDARIES = frozenset(", and because but so until when".split())
 # Praise of cooking would mock "your terrible cooking".
 CRITICISMS = frozenset("awful bad badly burn burnt disaster horrible terrible worst".split())
@@ -38,73 +40,85 @@ CRITICISMS = frozenset("awful bad badly burn burnt disaster horrible terrible wo
 NEGATIVE_VERBS = frozenset("fail forget lose miss resist stop wait without".split())
 
 
-class TopicMatcher:
-    """The keywords in one statement."""
-
-    def __init__(self, leaves: Sequence[Node]) -> None:
-        self._leaves = leaves
-        self._tokens = list_tokens(join_words(leaf.text for leaf in leaves))
-        self._matches = list_phrase_matches(self._tokens)
-        self._excluded_topics = {match.topic for match in self._matches if match.role == "unless"}
-
-    def find_main_topics(self, allowed_topics: frozenset[str]) -> frozenset[str]:
-        ranks = self._list_ranks(self._leaves)
-        unhappy_topics = self._choose_topics(ranks, allowed_topics & UNHAPPY_TOPICS)
-        if "hardship" in find_trouble_tones(self._leaves):
-            return unhappy_topics | {"hardship"}
-        ranks = self._list_ranks(self._list_literal_leaves(), allows_negation=False)
-        topics = unhappy_topics or self._choose_topics(ranks, allowed_topics & COMIC_TOPICS)
-        is_critical = any(CRITICISMS & lemmas for lemmas in self._tokens)
-        return topics if topics or is_critical else self._choose_topics(ranks, allowed_topics)
-
-    def find_all_topics(self) -> frozenset[str]:
-        topics = {match.topic for match in self._matches}
-        for leaf in self._leaves:
-            if not (is_unlisted_name(leaf) or is_in_simile(leaf)):
-                topics.update(*(find_word_topics(leaf, role) for role in list_possible_roles(leaf)))
-        topics -= self._excluded_topics
-        return list_parents(topics) | topics
-
-    def _list_literal_leaves(self) -> Sequence[Node]:
-        leaves = remove_double_negatives(list(filterfalse(is_in_side_clause, self._leaves)))
-        return () if has_blocker(leaves) else list_affirmed_leaves(leaves)
-
-    def _list_ranks(self, leaves: Sequence[Node], allows_negation: bool = True) -> list[set[str]]:
-        """Return the topics of the statement's phrases, and then those of leaves in each role."""
-        phrase_topics = {
-            topic
-            for topic, role, start in self._matches
-            if role == "phrases" and (allows_negation or not ends_in_negation(self._tokens[:start]))
-        }
-        topics_by_role = {role: set[str]() for role in WORD_ROLES}
-        for leaf in leaves:
-            for role in list_possible_roles(leaf):
-                if (topics := find_word_topics(leaf, role)) and has_main_role(leaf, role):
-                    topics_by_role[role] |= topics
-        if any(lemmas & LIST_SEPARATORS for lemmas in self._tokens):  # "More golf and less work"
-            phrase_topics |= topics_by_role["nouns"]
-        return [phrase_topics, *topics_by_role.values()]
-
-    def _choose_topics(
-        self, ranks: Sequence[set[str]], allowed_topics: frozenset[str]
-    ) -> frozenset[str]:
-        """Return the allowed topics of the first rank that has any, and their parents."""
-        for rank in ranks:
-            if topics := (rank & allowed_topics) - self._excluded_topics:
-                return list_parents(topics) | topics
-        return frozenset()
-
-
 def find_topics(leaves: Sequence[Node], kind: StoryKind, is_memorial: bool) -> frozenset[str]:
     """Return the main topics, among those that the phrase bank can answer for kind."""
-    wish_situations = ["farewell"] if is_memorial else ["wish", "assurance"]
-    situations = wish_situations if kind is StoryKind.WISH else [kind.value]
-    return TopicMatcher(leaves).find_main_topics(list_allowed_topics(*situations))
+    tokens = list_sung_tokens(leaves)
+    allowed_topics = list_allowed_topics(kind, is_memorial) - list_excluded_topics(tokens)
+    phrase_topics = {item.topic for item in list_phrase_matches(tokens) if item.role == "phrases"}
+    ranks = [phrase_topics, *rank_word_topics(leaves, kind)]
+    unhappy_topics = choose_topics(ranks, allowed_topics & UNHAPPY_TOPICS)
+    if "hardship" in find_trouble_tones(leaves):
+        return unhappy_topics | {"hardship"}
+    ranks = rank_affirmed_topics(leaves, kind)
+    topics = unhappy_topics or choose_topics(ranks, allowed_topics & COMIC_TOPICS)
+    is_critical = any(CRITICISMS & lemmas for lemmas in tokens)
+    return topics if topics or is_critical else choose_topics(ranks, allowed_topics)
+
+
+def find_side_topics(leaves: Sequence[Node]) -> frozenset[str]:
+    tokens = list_sung_tokens(leaves)
+    topics = {match.topic for match in list_phrase_matches(tokens)}
+    for leaf in leaves:
+        if not (is_unlisted_name(leaf) or is_in_simile(leaf)):
+            topics.update(*(find_word_topics(leaf, role) for role in list_possible_roles(leaf)))
+    topics -= list_excluded_topics(tokens)
+    return list_parents(topics) | topics
+
+
+def list_sung_tokens(leaves: Iterable[Node]) -> Tokens:
+    """Return the tokens of leaves, with only the marks of a quotation."""
+    return list_tokens(join_words('""' if leaf.label == "QUOTE" else leaf.text for leaf in leaves))
+
+
+def list_excluded_topics(tokens: Tokens) -> set[str]:
+    return {match.topic for match in list_phrase_matches(tokens) if match.role == "unless"}
+
+
+def choose_topics(ranks: Sequence[set[str]], allowed_topics: frozenset[str]) -> frozenset[str]:
+    """Return the allowed topics of the first rank that has any, and their parents."""
+    topics = next(filter(None, (allowed_topics & rank for rank in ranks)), frozenset[str]())
+    return topics | list_parents(topics)
+
+
+def rank_affirmed_topics(leaves: Sequence[Node], kind: StoryKind) -> list[set[str]]:
+    main_leaves = list(filterfalse(is_in_side_clause, leaves))
+    affirmed = remove_double_negatives(main_leaves)
+    literal_leaves = () if has_blocker(affirmed) else list_affirmed_leaves(affirmed)
+    noun_topics, *other_ranks = rank_word_topics(literal_leaves, kind)
+    # The point of a memory is often in a side clause: "our trip when the van broke down".
+    phrase_topics = find_phrase_topics(leaves if kind is StoryKind.MEMORY else main_leaves)
+    phrase_topics |= find_phrase_topics(leaves, first_words=CLAUSE_OPENERS)
+    is_list = any(leaf.key in LIST_SEPARATORS for leaf in leaves)  # "More golf and less work"
+    return [phrase_topics | noun_topics if is_list else phrase_topics, noun_topics, *other_ranks]
+
+
+def find_phrase_topics(leaves: Sequence[Node], first_words: Set[str] | None = None) -> set[str]:
+    """Return the topics of the phrases that are not negated, and start with any of first_words."""
+    tokens = list_sung_tokens(leaves)
+    return {
+        topic
+        for topic, role, start in list_phrase_matches(tokens)
+        if role == "phrases" and not ends_in_negation(tokens[:start])
+        if first_words is None or tokens[start] & first_words
+    }
+
+
+def rank_word_topics(leaves: Sequence[Node], kind: StoryKind) -> list[set[str]]:
+    """Return the topics of leaves in each of WORD_ROLES. A memory is not about its subject."""
+    topics_by_role = {role: set[str]() for role in WORD_ROLES}
+    for leaf in leaves:
+        for role in list_possible_roles(leaf):
+            topics = find_word_topics(leaf, role)
+            is_agent = topics and kind is StoryKind.MEMORY and leaf.find_ancestor("Subject")
+            if topics and not is_agent and has_main_role(leaf, role):
+                topics_by_role[role] |= topics
+    return list(topics_by_role.values())
 
 
 @cache
-def list_allowed_topics(*situations: str) -> frozenset[str]:
-    answered = list_answered_topics(*situations)
+def list_allowed_topics(kind: StoryKind, is_memorial: bool) -> frozenset[str]:
+    wish_situations = ["farewell"] if is_memorial else ["wish", "assurance"]
+    answered = list_answered_topics(*(wish_situations if kind is StoryKind.WISH else [kind]))
     return answered | {name for name in TOPIC_TABLES if list_parents([name]) & answered}
 
 
@@ -132,50 +146,3 @@ def ends_in_negation(tokens: Tokens) -> bool:
 def find_word_topics(leaf: Node, role: str) -> set[str]:
     lemmas = list_lemmas(leaf.word)
     return {name for lemma in lemmas for name in TOPICS_BY_WORD.get((role, lemma), ())}
-
-
-def list_possible_roles(leaf: Node) -> Iterator[str]:
-    if leaf.label in NOUN_LABELS:
-        yield from ("nouns", "settings")
-    elif leaf.form:
-        yield "verbs"
-
-
-def has_main_role(leaf: Node, role: str) -> bool:
-    """Return whether the segment of leaf is about it, in role."""
-    if is_unlisted_name(leaf) or leaf.find_role("Modifier") or is_owned_by_another(leaf):
-        return False  # A cat named Biscuit, "garden gate" or "Mom's house".
-    if is_in_side_clause(leaf):
-        return False
-    preposition = find_preposition(leaf)
-    if role == "settings":
-        return preposition in SETTING_PREPOSITIONS
-    return role == "verbs" or preposition is None or preposition in OBJECT_PREPOSITIONS
-
-
-def is_in_side_clause(leaf: Node) -> bool:
-    inner_ancestors = leaf.list_ancestors()[:-1]
-    return any(
-        node.label in SIDE_CLAUSE_LABELS or node.leaves[0].key == "without"
-        for node in inner_ancestors
-    )
-
-
-def find_preposition(leaf: Node) -> str | None:
-    phrase = leaf.find_ancestor("Prepositional", "Verb")
-    return phrase.keys[0] if phrase and phrase.label == "Prepositional" else None
-
-
-def is_in_simile(leaf: Node) -> bool:
-    return find_preposition(leaf) in ("like", "than")
-
-
-def is_unlisted_name(leaf: Node) -> bool:
-    return leaf.label in ("NAME", "RECIPIENT") and leaf.key not in PROPER_SPELLINGS
-
-
-def is_owned_by_another(leaf: Node) -> bool:
-    """Return True for the last word of "Mom's house"."""
-    phrase = leaf.find_ancestor("Noun")
-    owner = phrase.find_child("Owner") if phrase else None
-    return owner is not None and owner.text.endswith("'s")

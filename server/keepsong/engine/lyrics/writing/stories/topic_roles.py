@@ -1,0 +1,65 @@
+"""The role of a word in its statement, which decides whether the statement is about it."""
+
+from collections.abc import Iterator
+
+from keepsong.engine.lyrics.writing.parsing.tree import Node
+from keepsong.engine.lyrics.writing.parsing.vocabulary import PROPER_SPELLINGS
+
+NOUN_LABELS = ("NOUN", "MASS", "NAME", "PASTIME", "TIME", "ADJECTIVE")
+SIDE_CLAUSE_LABELS = ("Subordinate", "Relative", "Opener", "Time")
+SETTING_PREPOSITIONS = frozenset("along at by down in into off on through to under up".split())
+OBJECT_PREPOSITIONS = frozenset({"about", "of"})
+
+
+def list_possible_roles(leaf: Node) -> Iterator[str]:
+    if leaf.label in NOUN_LABELS:
+        yield from ("nouns", "settings")
+    elif leaf.form:
+        yield "verbs"
+
+
+def has_main_role(leaf: Node, role: str) -> bool:
+    """Return whether the segment of leaf is about it, in role."""
+    if is_unlisted_name(leaf) or leaf.find_role("Modifier") or is_owned_by_another(leaf):
+        return False  # A cat named Biscuit, "garden gate" or "Mom's house".
+    if is_in_side_clause(leaf):
+        return False
+    preposition = find_preposition(leaf)
+    if role == "settings":
+        return preposition in SETTING_PREPOSITIONS
+    return role == "verbs" or preposition in (None, *OBJECT_PREPOSITIONS) or is_complement(leaf)
+
+
+def is_complement(leaf: Node) -> bool:
+    """Return True for the last word of "obsessed with dinosaurs"."""
+    phrase = leaf.find_ancestor("Prepositional")
+    if phrase is None or phrase.keys[0] != "with":
+        return False
+    leaves = leaf.find_root().leaves
+    return any(item.end == phrase.start and item.label == "ADJECTIVE" for item in leaves)
+
+
+def is_in_side_clause(leaf: Node) -> bool:
+    inner_ancestors = leaf.list_ancestors()[:-1]
+    is_in_clause = any(node.label in SIDE_CLAUSE_LABELS for node in inner_ancestors)
+    return is_in_clause or any(node.leaves[0].key == "without" for node in inner_ancestors)
+
+
+def find_preposition(leaf: Node) -> str | None:
+    phrase = leaf.find_ancestor("Prepositional", "Verb")
+    return phrase.keys[0] if phrase and phrase.label == "Prepositional" else None
+
+
+def is_in_simile(leaf: Node) -> bool:
+    return find_preposition(leaf) in ("like", "than")
+
+
+def is_unlisted_name(leaf: Node) -> bool:
+    return leaf.label in ("NAME", "RECIPIENT") and leaf.key not in PROPER_SPELLINGS
+
+
+def is_owned_by_another(leaf: Node) -> bool:
+    """Return True for the last word of "Mom's house"."""
+    phrase = leaf.find_ancestor("Noun")
+    owner = phrase.find_child("Owner") if phrase else None
+    return owner is not None and owner.text.endswith("'s")
