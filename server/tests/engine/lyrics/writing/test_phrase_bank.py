@@ -14,9 +14,9 @@ from keepsong.engine.lyrics.writing.assembly.stanza_tags import WISH_TAG_PATTERN
 from keepsong.engine.lyrics.writing.bank.phrases import (
     SLOT_PATTERN,
     is_excluded,
-    list_all_lines,
     list_all_templates,
     list_collections,
+    list_wordings,
     load_groups,
     split_pattern,
 )
@@ -35,6 +35,7 @@ from keepsong.engine.options import Mood, Occasion
 from keepsong.engine.safety.screening import find_violation
 from tests.engine.lyrics.writing.bank_vocabulary import OTHER_TAGS, SLOT_TEXTS
 
+BATCH_SIZE = 100
 COLLECTIONS = list_collections()
 RHYMED_COLLECTIONS = [
     name
@@ -145,5 +146,9 @@ def test_exclusion_matches_an_optional_word():
     assert is_excluded("I love you for (little) things like this", "graduation")
 
 
-def test_no_line_violates_the_content_policy():
-    assert find_violation("\n".join(sorted(list_all_lines()))) is None
+def test_no_phrase_violates_the_content_policy():
+    texts = ["\n".join(list_wordings(template, False)[-1]) for template in list_all_templates()]
+    # Screening a batch is quicker, but it can also flag two phrases that no song has together.
+    batches = [texts[start : start + BATCH_SIZE] for start in range(0, len(texts), BATCH_SIZE)]
+    suspects = [text for batch in batches if find_violation(".\n".join(batch)) for text in batch]
+    assert [text for text in suspects if find_violation(text)] == []

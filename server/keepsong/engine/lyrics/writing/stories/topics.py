@@ -122,10 +122,6 @@ def list_allowed_topics(kind: StoryKind, is_memorial: bool) -> frozenset[str]:
     return answered | {name for name in TOPIC_TABLES if list_parents([name]) & answered}
 
 
-def find_side_topics(leaves: Sequence[Node]) -> frozenset[str]:
-    return TopicMatcher(leaves).find_all_topics()
-
-
 def remove_double_negatives(leaves: Sequence[Node]) -> list[Node]:
     pairs = [
         (first, second)
