@@ -87,7 +87,7 @@ def join_short_statements(statements: Iterable[Statement]) -> list[Statement]:
         if result and (is_short(result[-1]) or share_line(result[-1], statement)):
             statement = join_statements(result.pop(), statement)
         result.append(statement)
-    if len(result) > 1 and is_short(result[-1]):
+    if len(result) > 1 and is_short(result[-1]) and not is_dedication(result[-2]):
         result[-2:] = [join_statements(*result[-2:])]
     return result
 

@@ -24,6 +24,7 @@ PORTRAYING_STANCES = frozenset({"appreciative", "teasing"})  # Their details are
 BARE_NOUN_LABELS = ("NAME", "NOUN", "MASS", "ADJECTIVE")  # After "battered" in "battered old van".
 SOMBER_STANCES = frozenset({"remorseful", "sorrowful", "supportive"})
 PURPOSE_VERBS = frozenset("ask cheer congratulate encourage help remind tell".split())
+SUNG_FEELINGS = frozenset("alive better brave free lighter ready strong stronger whole".split())
 TIME_NOUNS = frozenset("afternoon day evening hour morning night season time weather".split())
 SINGER_GERUNDS = frozenset("asking missing sending thanking thinking welcoming wishing".split())
 
@@ -78,7 +79,7 @@ def is_topic(segment: Node) -> bool:
 
 def choose_ending_frame(segment: Node) -> str:
     """Most closing fragments, such as "same time next year", are complete as typed."""
-    if segment.label == "Adjective" and len(segment.keys) == 1:
+    if segment.text in SUNG_FEELINGS:
         return "feeling"
     if segment.label in NOUN_LABELS and [leaf.label for leaf in segment.leaves] == ["MASS"]:
         return "conclusion" if is_common_word(segment.keys[0]) else "none"
