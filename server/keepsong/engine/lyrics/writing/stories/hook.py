@@ -8,15 +8,17 @@ from keepsong.engine.lyrics.writing.parsing.tree import Node, Sentence, list_lea
 from keepsong.engine.lyrics.writing.prosody import count_syllables
 from keepsong.engine.lyrics.writing.stories.analysis import parse_story
 from keepsong.engine.lyrics.writing.stories.articles import insert_article
+from keepsong.engine.lyrics.writing.stories.asides import remove_asides
 from keepsong.engine.lyrics.writing.stories.frames.context import NOUN_LABELS
 from keepsong.engine.lyrics.writing.stories.frames.determiners import INDEFINITE_FRAMES
 from keepsong.engine.lyrics.writing.stories.frames.idea_frames import choose_title_frame
+from keepsong.engine.lyrics.writing.stories.idea_patterns import find_proper_name
 from keepsong.engine.lyrics.writing.stories.idea_statements import (
     MAX_HOOK_SYLLABLES,
     is_compound_noun,
 )
 from keepsong.engine.lyrics.writing.stories.model import IDEA_KINDS, StoryKind
-from keepsong.engine.lyrics.writing.stories.purposes import Purpose, find_proper_name
+from keepsong.engine.lyrics.writing.stories.purposes import Purpose
 from keepsong.engine.lyrics.writing.stories.repairs import repair_segment
 from keepsong.engine.lyrics.writing.stories.themes import find_keyword
 from keepsong.engine.request import SongRequest
@@ -38,7 +40,7 @@ DEFAULT_HOOK = Hook("right here and right now", is_noun=False)
 def find_hook(request: SongRequest, purpose: Purpose) -> Hook:
     """Return the longest complete opening of the idea that fits a line."""
     texts = dict(zip(IDEA_KINDS, request.stories, strict=False))
-    subject = texts.get(StoryKind.SUBJECT, "")
+    subject = remove_asides(texts.get(StoryKind.SUBJECT, ""))
     if purpose.name == "business" and (name := find_proper_name(subject)):
         return Hook(name, is_noun=True)
     sources = [
@@ -66,11 +68,15 @@ def read_hook(sentence: Sentence, purpose: Purpose) -> Hook | None:
     openings = [
         text for text in list_openings(sentence) if 0 < count_syllables(text) <= MAX_HOOK_SYLLABLES
     ]
-    text = max(openings, key=len, default="")
+    return describe_hook(max(openings, key=len), phrase) if openings else None
+
+
+def describe_hook(text: str, phrase: Node) -> Hook:
+    """text has the form of its opening phrase, unless it runs on beyond that phrase."""
     label = phrase.label if len(text) <= len(phrase.text) else ""
     if label == "Gerund":
-        return Hook(text, is_noun=" " not in text, is_gerund=True) if text else None
-    return Hook(text, label in NOUN_LABELS or is_compound_noun(text)) if text else None
+        return Hook(text, is_noun=" " not in text, is_gerund=True)
+    return Hook(text, label in NOUN_LABELS or is_compound_noun(text))
 
 
 def list_openings(sentence: Sentence) -> Iterator[str]:

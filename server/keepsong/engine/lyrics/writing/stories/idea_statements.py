@@ -11,9 +11,9 @@ from keepsong.engine.lyrics.writing.parsing.vocabulary import FUNCTION_WORDS
 from keepsong.engine.lyrics.writing.prosody import count_syllables
 from keepsong.engine.lyrics.writing.stories.break_costs import (
     AFTER_COMMA_COST,
-    INSIDE_PHRASE_COST,
     split_words,
 )
+from keepsong.engine.lyrics.writing.stories.junctions import INSIDE_PHRASE_COST
 from keepsong.engine.lyrics.writing.stories.lengths import join_statements
 from keepsong.engine.lyrics.writing.stories.model import Statement, Story, StoryKind, StoryWord
 from keepsong.engine.lyrics.writing.stories.purposes import Purpose

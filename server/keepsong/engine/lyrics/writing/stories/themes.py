@@ -13,7 +13,6 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import DATA_DIRECTORY
 
 THEME_TAG_PREFIX = "theme_"
 MAX_SETTING_WORD_COUNT = 8
-MIN_DETAIL_KEYWORD_COUNT = 2
 # These do not change what a subject is about: "mango season", "my first day as a nurse".
 NEUTRAL_WORDS = frozenset(
     """addiction adventure afternoon air anthem big break breeze candle class club day dinner
@@ -67,10 +66,7 @@ THEMES_BY_KEYWORD = index_themes()
 def find_theme(subject: str, details: str, purposes: Set[str]) -> ThemeChoice:
     """Return the theme that suits one of purposes. Its name is empty if there is none."""
     words = split_keys(subject)
-    all_matches = list_matches([*words, ".", *split_keys(details)], purposes)
-    keywords = dict.fromkeys((match.theme, match.keyword) for match in all_matches)
-    keyword_counts = Counter(theme for theme, _ in keywords)
-    confirmed = [theme for theme, count in keyword_counts.items() if count > 1]
+    confirmed = list_confirmed_themes([*words, ".", *split_keys(details)], purposes)
     matches = list_matches(words, purposes)
     best = min(matches, key=lambda match: rank_match(match, words, purposes), default=None)
     theme = best.theme if best else next(iter(confirmed), None)
@@ -79,6 +75,13 @@ def find_theme(subject: str, details: str, purposes: Set[str]) -> ThemeChoice:
     if is_special(theme, purposes) or (best and (theme in confirmed or is_main_topic(best, words))):
         return ThemeChoice(theme.name)
     return ThemeChoice(theme.name if theme.is_scenic else "", is_background=True)
+
+
+def list_confirmed_themes(words: Sequence[str], purposes: Set[str]) -> list[Theme]:
+    """Return the themes that have at least two different keywords among words."""
+    keywords = dict.fromkeys((item.theme, item.keyword) for item in list_matches(words, purposes))
+    keyword_counts = Counter(theme for theme, _ in keywords)
+    return [theme for theme, count in keyword_counts.items() if count > 1]
 
 
 def rank_match(match: KeywordMatch, words: Sequence[str], purposes: Set[str]) -> tuple[int, ...]:
@@ -118,8 +121,9 @@ def find_keyword(text: str) -> str:
 
 
 def list_matches(words: Sequence[str], purposes: Set[str]) -> Iterator[KeywordMatch]:
+    whole_text = f"={'_'.join(words)}"
     for index, word in enumerate(words):
-        terms = dict.fromkeys(("_".join(words[index : index + 2]), word, f"={'_'.join(words)}"))
+        terms = dict.fromkeys(("_".join(words[index : index + 2]), word, whole_text))
         for keyword in (form for term in terms for form in list_singular_forms(term)):
             for theme in THEMES_BY_KEYWORD.get(keyword, ()):
                 if not purposes.isdisjoint(theme.purposes.split()):
