@@ -79,7 +79,15 @@ def test_unwelcome_thing_is_no_motif(story):
     assert list_motif_texts(story, MEMORY) == []
 
 
-@pytest.mark.parametrize("story", ["she is a peach", "she is a night owl", "she swims like a duck"])
+@pytest.mark.parametrize(
+    "story",
+    [
+        "she is a peach",
+        "she is a night owl",
+        "she swims like a duck",
+        "she is tiny but eats like a horse",
+    ],
+)
 def test_figure_of_speech_names_no_thing(story):
     assert [text for text in list_motif_texts(story, TRAIT) if "the way" not in text] == []
 
@@ -127,6 +135,18 @@ def test_habit_that_may_be_a_trouble_is_no_motif(story):
 )
 def test_thing_that_is_not_wished_for_is_no_motif(wish):
     assert list_motif_texts(wish, WISH) == []
+
+
+@pytest.mark.parametrize(
+    ("story", "prompt_index", "expected"),
+    [
+        ("she steals socks", TRAIT, "the way you steal socks"),
+        ("she had pancakes at Costco", MEMORY, "pancakes"),
+    ],
+)
+def test_prop_or_setting_is_not_the_most_salient_motif(story, prompt_index, expected):
+    motifs = [motif for item in list_statements(story, prompt_index) for motif in item.motifs]
+    assert max(motifs, key=lambda motif: motif.salience).text == expected
 
 
 def test_rare_thing_is_more_salient_than_a_common_one():

@@ -26,11 +26,12 @@ from keepsong.engine.lyrics.writing.stories.motifs.model import Motif, MotifKind
 
 SALIENCE_BONUS = 1.6
 MIN_SALIENCE = 0.9  # "Coffee" and "the hat" could be anyone's.
-MIN_THING_SALIENCE = 1.05  # For a keyword, and for each of a pair.
+MIN_THING_SALIENCE = 1.25  # For a keyword, and for each of a pair.
 MAX_THING_SYLLABLES = 6
 EXTRA_SYLLABLE_COST = 0.1  # For each one beyond MAX_THING_SYLLABLES.
 MAX_PAIR_SYLLABLES = 11
-SAME_STORY_COST = 0.8  # For a pair that recalls only one story.
+PAIR_COST = 0.9  # One good motif beats two weak ones.
+SAME_STORY_COST = 0.6  # For a pair that recalls only one story.
 LONE_WORD_COST = 1.8  # "I think of cod" has lost its story, and is better as a keyword.
 WISH_COST = 1.2  # The first chorus comes before the wish, so it prefers a memory or a trait.
 MAX_FILLER_COUNT = 3
@@ -158,7 +159,8 @@ def join_pair(pair: Pair) -> Filler:
 def create_second_filler(pair: Pair) -> Filler:
     first, second = pair
     filler = create_filler(second)
-    return filler._replace(cost=filler.cost + SAME_STORY_COST * (first.is_trait == second.is_trait))
+    is_one_story = first.is_trait == second.is_trait
+    return filler._replace(cost=filler.cost + PAIR_COST + SAME_STORY_COST * is_one_story)
 
 
 def create_filler(motif: Motif) -> Filler:

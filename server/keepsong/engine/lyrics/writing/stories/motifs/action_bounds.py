@@ -39,6 +39,8 @@ def starts_optional_part(leaf: Node, action: Sequence[Node]) -> bool:
     verb = action[0]
     phrases = list_phrases_from(leaf)
     labels = {node.label for node in phrases}
+    if leaf.label == "COMMA":
+        return leaf.parent in verb.list_ancestors()
     if "Joint" in labels:
         return phrases[-1].parent in verb.list_ancestors()
     is_complete = not has_lemma(verb, "placing_verbs") and any(list_things(action))

@@ -22,6 +22,7 @@ from keepsong.engine.lyrics.writing.stories.motifs.action_bounds import (
 )
 from keepsong.engine.lyrics.writing.stories.motifs.model import Motif, MotifKind
 from keepsong.engine.lyrics.writing.stories.motifs.noun_kinds import NOUN_LABELS
+from keepsong.engine.lyrics.writing.stories.motifs.roles import JOINT_SUBJECTS
 from keepsong.engine.lyrics.writing.stories.motifs.salience import create_motif
 from keepsong.engine.lyrics.writing.stories.motifs.things import list_things
 from keepsong.engine.lyrics.writing.stories.motifs.vocabulary import (
@@ -38,7 +39,6 @@ HABITUAL_WORDS = frozenset("always every each mornings nights whenever years".sp
 TRANSITIVE_LABELS = ("TRANSITIVE", "DITRANSITIVE", "TAKES_RECEIVER")
 SINGER_WORDS = frozenset({"me", "us", "my", "our"})
 HARMLESS_VERB_LISTS = ("harmless_verbs", "complete_verbs")
-JOINT_SUBJECTS = frozenset({"we", "you and I", "we both", "we all"})
 
 
 class Opening(NamedTuple):

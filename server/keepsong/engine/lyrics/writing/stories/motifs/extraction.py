@@ -21,6 +21,8 @@ from keepsong.engine.lyrics.writing.stories.motifs.sayings import list_quoted_mo
 from keepsong.engine.lyrics.writing.stories.motifs.scope import list_welcome_parts
 from keepsong.engine.lyrics.writing.stories.motifs.things import list_things
 
+PROP_KINDS = frozenset({MotifKind.OBJECT, MotifKind.NATURE, MotifKind.SPOT, MotifKind.DRINK})
+PROP_SALIENCE = -0.5
 OWNED_KINDS = frozenset({MotifKind.FOOD, MotifKind.DRINK, MotifKind.NATURE, MotifKind.OBJECT})
 
 
@@ -36,9 +38,11 @@ def find_motifs(
         return (*filter(None, goals), *list_wished_professions(sung_words))
     is_trait = kind is StoryKind.TRAIT
     excluded_kinds = (MotifKind.GOAL,) if is_trait else (MotifKind.GOAL, MotifKind.FEATURE)
+    actions = list(list_action_motifs(leaves, sung_words, kind))
+    nouns = (attribute_thing(head, motif) if is_trait else motif for head, motif in things)
     motifs = (
-        *(attribute_thing(head, motif) if is_trait else motif for head, motif in things),
-        *list_action_motifs(leaves, sung_words, kind),
+        *(demote_prop(motif, actions) for motif in nouns),
+        *actions,
         *list_quoted_motifs(sung_words, kind),
         *list_professions(sung_words),
     )
@@ -52,3 +56,11 @@ def attribute_thing(head: Node, motif: Motif) -> Motif:
     if motif.kind in OWNED_KINDS and is_made_by_recipient(head.find_ancestor("Noun") or head):
         return replace(motif, text=f"your {remove_determiner(motif.text)}")
     return motif
+
+
+def demote_prop(thing: Motif, actions: Sequence[Motif]) -> Motif:
+    """Rank "socks" below "the way you stole socks", without which it means little."""
+    noun = remove_determiner(thing.text)
+    is_plain = noun.isalpha() and thing.kind in PROP_KINDS
+    is_prop = is_plain and any(noun in action.text for action in actions)
+    return replace(thing, salience=thing.salience + PROP_SALIENCE) if is_prop else thing

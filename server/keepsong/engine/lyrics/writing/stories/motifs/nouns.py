@@ -48,7 +48,9 @@ def describe_noun(head: Node) -> Motif | None:
     text = write_noun_phrase(words, kind, nominal)
     if text is None or (kind is MotifKind.FEATURE and not text.startswith("your ")):
         return None
-    prominence = measure_prominence(phrase) + (0 if has_listed_word(words) else GENERIC_PROMINENCE)
+    prominence = measure_prominence(phrase, kind) + (
+        0 if has_listed_word(words) else GENERIC_PROMINENCE
+    )
     return create_motif(text, kind, prominence)
 
 
@@ -63,6 +65,8 @@ def write_noun_phrase(words: Sequence[str], kind: MotifKind, nominal: Node) -> s
         return None
     if determiner == "my" and "first" in nominal.keys:  # "My first Cubs game" is not the singer's.
         determiner = "the"
+    if determiner == "the" and kind is MotifKind.GOAL and not (is_counted or head.form == "p"):
+        determiner = ""  # "A happy retirement" is "retirement".
     return " ".join(["your" if is_recipients_own(phrase, kind) else determiner, *words]).strip()
 
 

@@ -51,7 +51,7 @@ def describe_name(name: Node) -> Motif | None:
         determiner = ""
     if kind is None or determiner is None:
         return None
-    return create_motif(f"{determiner} {text}".strip(), kind, measure_prominence(phrase))
+    return create_motif(f"{determiner} {text}".strip(), kind, measure_prominence(phrase, kind))
 
 
 def classify_name(text: str, phrase: Node) -> MotifKind | None:

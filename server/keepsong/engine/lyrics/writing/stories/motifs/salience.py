@@ -18,7 +18,7 @@ KIND_SALIENCES = {
     MotifKind.PASTIME: 0.9,
     MotifKind.HABIT: 0.9,
     MotifKind.NAME: 0.6,
-    MotifKind.MOMENT: 0.3,
+    MotifKind.MOMENT: 0.6,
 }
 DEFAULT_SALIENCE = 0.8
 MODIFIER_SALIENCE = 0.4  # "Red lipstick" tells more than "lipstick".

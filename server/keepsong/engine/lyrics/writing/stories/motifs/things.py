@@ -50,7 +50,8 @@ def describe_leaf(leaves: Sequence[Node], index: int) -> Motif | None:
 def describe_modifier(leaves: Sequence[Node]) -> Motif | None:
     """Return the modifier that ends leaves, if it can stand alone, as in "welding cert"."""
     leaf = leaves[-1]
-    if leaf.word in PROPER_NOUNS["places"] or leaf.word in PROPER_NOUNS["brands"]:
+    is_opening_brand = leaf.word in PROPER_NOUNS["brands"] and len(leaves) == 1
+    if leaf.word in PROPER_NOUNS["places"] or is_opening_brand:
         return create_motif(leaf.word, MotifKind.NAME, MODIFIER_PROMINENCE)
     entry = find_entry([item.key for item in leaves[-MAX_WORD_COUNT:]])
     is_pursuit = NOUN_KINDS.get(entry) in PURSUIT_KINDS
