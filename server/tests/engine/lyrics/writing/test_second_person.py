@@ -329,3 +329,7 @@ def test_they_that_cannot_be_the_group_is_the_recipient(story, prompt_index, exp
     assert (
         expected in write_text(stories=stories, recipient_name="Wren", relationship="kid").lower()
     )
+
+
+def test_miss_before_the_name_and_a_verb_is_a_title():
+    assert rewrite_story("Miss Ana taught me to read") == "you taught me to read"

@@ -16,6 +16,7 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import (
 )
 
 COMMON_TITLES = r"(?:dr|mrs?|ms)\.?|doctor|nurse|baby"
+FINITE_VERBS = r"'s|is|was|has|had|can|will|always|never|taught|gave|made|(?!lo[at]d?s)\w+(?:s|ed)"
 OWNERS = frozenset({"my", "our"})
 AGE = r"\w+[ -](?:year|month)[ -]old"
 BOTH_PARENTS = "(?:mum|mom|mam|mother) and (?:dad|father)"
@@ -46,7 +47,9 @@ def join_alternatives(words: Set[str]) -> str:
 def build_mention_pattern(recipient: Recipient, keys: Set[str]) -> str:
     names = "|".join(list_name_patterns(recipient)) if recipient.name else NO_MATCH
     titles = join_alternatives(CONTENT_WORDS["name_titles"] & keys)
-    name = f"(?:(?:{COMMON_TITLES}|{titles}) )?(?:{names})"
+    # "Miss" is a title in "Miss Jo is retiring", and a verb in "miss Jo so much".
+    miss = f"miss(?= (?:{names}) (?:{FINITE_VERBS}) )"
+    name = f"(?:(?:{COMMON_TITLES}|{miss}|{titles}) )?(?:{names})"
     owner = f"(?:my|our) (?:(?:{join_alternatives(PEOPLE['mention_adjectives'] & keys)}|{AGE}) )*"
     if not recipient.relationship:  # The story may state it: "my boyfriend Ben".
         return f"(?:my |{owner}(?:{join_alternatives(PERSON_NOUNS & keys)}) )?{name}"

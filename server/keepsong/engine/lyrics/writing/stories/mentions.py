@@ -34,7 +34,7 @@ INFORMAL_SUBJECT_PATTERN = re.compile(
     r"(?= (?:[a-z]+(?:ed|ght|pt)|ate|came|did|drove|fell|gave|got|had|made|ran|took|went|won) )"
 )
 GREETINGS = frozenset(
-    "bye cheers congratulations dear goodbye goodnight hello hey hi thanks".split()
+    "bye cheers congratulations dear goodbye goodnight hello hey hi please sorry thanks".split()
 )
 NAMING_WORDS = frozenset("called named nicknamed became become as spell".split())
 PERSON_WORDS = PERSON_NOUNS.union(STANDARD_RELATIONS)

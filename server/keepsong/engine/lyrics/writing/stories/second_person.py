@@ -60,7 +60,7 @@ def rewrite_references(
                 address_recipient(segment, discourse.references, recipient)
         remove_uncertain_references(discourse.references)
         if recipient.is_plural:
-            address_couple_members(discourse.leaves, recipient)
+            address_couple_members(discourse.leaves, recipient, is_wish=sentences is stories[-1])
         elif not is_idea:
             name_distant_referents(discourse)
             earlier_antecedents.extend(discourse.antecedents)

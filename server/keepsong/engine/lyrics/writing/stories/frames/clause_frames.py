@@ -26,10 +26,17 @@ def choose_clause_frame(segment: Node, context: FrameContext) -> str:
         segment, context
     ):
         return "recollection"
+    if context.kind is StoryKind.MEMORY and context.starts_story and has_subject_both(segment):
+        return "you" if context.is_for_couple else "we"
     if context.kind is not StoryKind.WISH or not is_unmarked_wish(segment, context):
         return "none"
     is_unreal = any(verb.key in UNREAL_VERBS for verb in list_head_verbs(segment))
     return "unreal_wish" if is_unreal else "hope"
+
+
+def has_subject_both(clause: Node) -> bool:
+    subject = clause.find_child("Subject")
+    return subject is not None and subject.keys == ["both"]
 
 
 def is_recalled_time(clause: Node, context: FrameContext) -> bool:

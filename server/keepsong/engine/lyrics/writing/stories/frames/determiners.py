@@ -46,12 +46,21 @@ def insert_determiner(phrase: Node, frame: str, context: FrameContext) -> None:
 
 
 def find_omitted_owner(phrase: Node, context: FrameContext) -> str:
-    """Return "your" for "own shop" and "first steps", "our" for "first kiss", and else ""."""
-    if context.purpose:
-        return ""
-    if phrase.keys[0] in ("own", "dream") and len(phrase.keys) > 1:
-        return "our" if context.is_shared_future else "your"
-    terms = list_terms(phrase.keys[1:2]) if phrase.keys[0] in ("first", "1st") else set()
-    if terms & FRAGMENT_WORDS["joint_firsts"] and context.kind is StoryKind.MEMORY:
-        return "your" if context.is_for_couple else "our"
-    return "your" if terms & (FRAGMENT_WORDS["own_firsts"] | FRAGMENT_WORDS["joint_firsts"]) else ""
+    """Return "your" for "own shop", "my" for "best friend", and "" if phrase needs no owner."""
+    match [] if context.purpose else phrase.keys:
+        case ["own" | "dream", _, *_]:
+            return "our" if context.is_shared_future else "your"
+        case ["best", "friend"]:
+            return "my"
+        case ["first" | "1st", noun, *_]:
+            return find_milestone_owner(noun, context)
+    return ""
+
+
+def find_milestone_owner(noun: str, context: FrameContext) -> str:
+    """Return "our" for a first "kiss" and "your" for first "steps"."""
+    terms = list_terms([noun])
+    if terms & FRAGMENT_WORDS["joint_firsts"]:
+        return "our" if context.kind is StoryKind.MEMORY and not context.is_for_couple else "your"
+    is_childs_day = noun == "day" and (context.is_for_child or context.is_for_pet)
+    return "your" if is_childs_day or terms & FRAGMENT_WORDS["own_firsts"] else ""

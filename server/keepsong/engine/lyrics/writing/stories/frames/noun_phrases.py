@@ -51,7 +51,9 @@ def is_thing(segment: Node) -> bool:
     if first.key.endswith("s") and (is_unknown or is_modifier):
         return first.key in PROPER_SPELLINGS
     is_trait = first.label == "ADJECTIVE" and segment.keys[1:2] == [","]  # "Patient, bad ties"
-    return not (is_trait or first.key in ("no", "not", "every") or first.label == "NUMBER")
+    return not (
+        is_trait or first.key in ("no", "not", "nothing", "every") or first.label == "NUMBER"
+    )
 
 
 def is_description(segment: Node) -> bool:

@@ -127,7 +127,8 @@ def is_recipients_act(
         return "my" in terms or not verbs & FRAGMENT_WORDS["owner_verbs"]
     if phrase.keys[:2] == ["said", "i"] and "your" in terms:
         return True
-    if context.occasion is Occasion.GRADUATION or (context.is_for_child and "go" not in verbs):
+    is_likely_agent = (context.is_for_child or context.is_for_couple) and "go" not in verbs
+    if context.occasion is Occasion.GRADUATION or is_likely_agent:
         is_own = phrase.leaves[1:2] != [] and phrase.leaves[1].text == "your"  # "Did her homework"
         return is_own or terms.isdisjoint({"i", "my", "to your"})
     return "your first" in terms and terms.isdisjoint({"to your", "at your", "for your"})

@@ -32,6 +32,9 @@ OWNED_PATTERN = re.compile(
 MEASURE_PATTERN = re.compile(
     r"(\d\d|\w+ty (one|two|three|four|five|six|seven|eight|nine))$|(\d|four|five|six) (foot|feet)\b"
 )  # An age or a height.
+PRESENCE_PATTERN = re.compile(
+    r"((always|just) )?(existing|being (an?|here|kind|my|so|such|the|there|you|yourself))\b"
+)
 MAX_FEATURE_LENGTH = 3
 
 
@@ -87,7 +90,7 @@ def choose_habit_frame(gerund: Node) -> str:
     is_kindness = (
         "me" in gerund.keys and list_terms(gerund.keys[:1]) & FRAGMENT_WORDS["favor_verbs"]
     )
-    if is_kindness or gerund.keys[0] in ("being", "just"):
+    if is_kindness or PRESENCE_PATTERN.match(gerund.text):
         return "gratitude"
     verbs = list_head_verbs(gerund)
     if gerund.leaves[0] is not verbs[0] and gerund.leaves[0].label != "PREVERB":
@@ -99,8 +102,8 @@ def choose_habit_frame(gerund: Node) -> str:
         and gerund.keys[1] not in FUNCTION_WORDS
     )
     has_bare_object = any(leaf.find_role("Undetermined") for leaf in gerund.leaves[1:2])
-    is_shared = list_outer_terms(gerund) & {"together", "each other"}
-    return "toast" if may_be_modifier or has_bare_object or is_shared else "admired_habit"
+    is_state = list_outer_terms(gerund) & {"being", "together", "each other"}
+    return "toast" if may_be_modifier or has_bare_object or is_state else "admired_habit"
 
 
 def choose_feature_frame(segment: Node, is_memorial: bool) -> str | None:

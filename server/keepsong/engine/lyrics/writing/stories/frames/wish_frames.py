@@ -76,7 +76,11 @@ def is_part_of_saying(segment: Node, context: FrameContext) -> bool:
     is_later_item = segment.start > 1 and context.previous_frame not in NOUN_WISH_FRAMES
     is_blessing = segment.keys[-1] in CUES["blessings"]
     is_bare = (lacks_article(first_item) or len(segment.leaves) == 1) and not is_blessing
-    is_complete = segment.text.endswith("at a time") or segment.keys[0] in ("maybe", "same")
+    is_complete = segment.text.endswith("at a time") or segment.keys[0] in (
+        "fingers",
+        "maybe",
+        "same",
+    )
     return is_age or is_complete or is_later_item or (is_bare and context.sentence_has_clause)
 
 

@@ -1,5 +1,7 @@
 """Frames for a plain verb phrase or an infinitive that answers the wish prompt."""
 
+import re
+
 from keepsong.engine.lyrics.writing.parsing.morphology import find_lemmas
 from keepsong.engine.lyrics.writing.parsing.syntax import (
     list_head_verbs,
@@ -18,26 +20,34 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import (
 )
 
 OBJECT_OPENERS = frozenset("DETERMINER NAME OBJECT PARTICLE POSSESSIVE PRONOUN".split())
+# Wishes that the recipient cannot be the subject of, although they start like a command.
+SINGER_ACTION_PATTERN = re.compile(
+    r"((give|keep|take|watch|be (more |just )?like|be with|dance with) you"
+    r"|meet your (family|parents)|be half the \w+ you)\b"
+)
 COMMAND_VERBS = frozenset({"bring", "drive", "look", "remember", "sit", "stand"})
 PERSONAL_WORDS = frozenset({"me", "your", "yourself"})
 RECIPROCAL_WORDS = frozenset({"together", "each other"})
 
 
 def choose_action_frame(phrase: Node, context: FrameContext) -> str:
+    if is_singers_action(phrase):
+        return "hoped_own_action"
     if is_command(phrase, context) or may_be_noun_phrase(phrase):
         return "none"
-    is_introduction = phrase.text.startswith(("meet your family", "meet your parents"))
-    if mentions_recipient(phrase) or is_introduction:
+    if mentions_recipient(phrase):
         return "hoped_own_action"
     joint_words = {"we", "our"} if context.is_for_couple else {"we", "our", *RECIPROCAL_WORDS}
     is_joint = list_terms(phrase.keys) & joint_words or is_shared_wish(phrase, context)
     return "hoped_joint_action" if is_joint else "hoped_action"
 
 
+def is_singers_action(phrase: Node) -> bool:
+    return SINGER_ACTION_PATTERN.match(phrase.text) is not None
+
+
 def is_command(phrase: Node, context: FrameContext) -> bool:
     """Return whether phrase sings best as typed, as "keep dancing" does."""
-    if phrase.text.startswith(("take you ", "give you ")):
-        return False
     follows_unframed = not context.starts_story and context.previous_frame == "none"
     continues_command = phrase.start > 0 and follows_unframed and not context.previous_subject
     verb_key = list_head_verbs(phrase)[0].key
