@@ -27,7 +27,7 @@ from keepsong.engine.lyrics.writing.stories.coreference.resolution import (
     find_omissible_clause,
     resolve_story,
 )
-from keepsong.engine.lyrics.writing.stories.couples import address_couple_members
+from keepsong.engine.lyrics.writing.stories.couples import name_couple_members
 from keepsong.engine.lyrics.writing.stories.generic_you import (
     FIRST_PERSON_PRONOUNS,
     is_generic_you,
@@ -60,7 +60,7 @@ def rewrite_references(
                 address_recipient(segment, discourse.references, recipient)
         remove_uncertain_references(discourse.references)
         if recipient.is_plural:
-            address_couple_members(discourse.leaves, recipient, is_wish=sentences is stories[-1])
+            name_couple_members(discourse.leaves, recipient)
         elif not is_idea:
             name_distant_referents(discourse)
             earlier_antecedents.extend(discourse.antecedents)
