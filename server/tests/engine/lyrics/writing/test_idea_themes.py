@@ -72,6 +72,11 @@ def test_subject_alone_gives_verses_about_it():
     assert re.search("board|ticket|stairs|back yards", verse)
 
 
+def test_second_verse_without_a_story_is_one_thought():
+    text = write_text(stories=["night shifts at the bakery"], **ANONYMOUS_IDEA)
+    assert "start of the night\nBut a sack and an empty tray\nAnd by the time" in text
+
+
 def test_every_label_has_a_collection():
     labels = {label for _, rows in load_labeled_groups() for label, _ in rows}
     assert labels == set().union(*LABELS_BY_COLLECTION.values())

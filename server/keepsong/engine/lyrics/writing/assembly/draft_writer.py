@@ -114,9 +114,11 @@ class DraftWriter:
 
     def _complete_verse(self, index: int) -> None:
         verse = self._draft.verses[index]
-        if not (verse or self._catalog.context.is_idea):
-            tags = frozenset({"later_verse" if index else "first_verse"})
-            verse.extend(self._picker.pick_lines(self._list_phrases("verses", tags)))
+        tags = frozenset({"later_verse" if index else "first_verse"})
+        # A free idea opens with its images, and not every one has a whole verse to follow them.
+        needs_whole_verse = not verse and (index or not self._catalog.context.is_idea)
+        if needs_whole_verse and (whole_verses := self._list_phrases("verses", tags)):
+            verse.extend(self._picker.pick_lines(whole_verses))
         while len(verse) < MIN_VERSE_LINES:
             self._add_best_couplet([index])
 

@@ -13,6 +13,7 @@ LABELS_BY_COLLECTION = {
     "ideas/choruses": ("chorus",),
     "ideas/chorus_tags": ("tag",),
     "ideas/openers": ("opener",),
+    "ideas/verses": ("verse",),
     "ideas/verse_couplets": ("couplet", "pair"),
     "ideas/pairs": ("pair",),  # Two independent lines, so that a user's line can separate them.
     "ideas/subject_tercets": ("subject", "tercet"),
