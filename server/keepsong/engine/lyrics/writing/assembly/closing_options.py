@@ -14,7 +14,7 @@ INTRO_COST = 3.2
 ASIDE_COST = 3.6
 TERCET_COST = 2.8
 RESERVE_TERCET_COST = 2.0
-REMARK_COST = 4.0  # A remark before a couplet leaves the story line without a rhyme.
+ASIDE_COUPLET_COST = 4.0  # An aside before a couplet leaves the story line without a rhyme.
 LATE_RHYME_COST = 6.0  # For a quatrain whose only rhyme is between its last two lines.
 COUPLET_COST = 10.0  # A couplet leaves the story lines before it without a rhyme.
 UNRHYMED_COST = 11.0
@@ -95,8 +95,8 @@ def list_three_line_closings(phrases: StanzaPhrases, cost: float) -> Iterator[Cl
         yield Closing(cost, topic_tercets + reserves)
     elif lead_ins := phrases.list_lead_ins_after_aside():
         yield Closing(cost + ASIDE_COST + min(map(get_lead_in_cost, lead_ins)), reserves, lead_ins)
-    elif couplets := phrases.list_couplets_after_remark():
-        yield Closing(cost + REMARK_COST, couplets + reserves)
+    elif couplets := phrases.list_couplets_after_aside():
+        yield Closing(cost + ASIDE_COUPLET_COST, couplets + reserves)
     elif tercets:
         yield Closing(cost + TERCET_COST, tercets)
 

@@ -31,10 +31,15 @@ class Closing:
         return bool(self.intros)
 
     @property
-    def line_count(self) -> int:
+    def answer_length(self) -> int:
+        """The number of bank lines after the story lines."""
         if self.lead_ins:
-            return self.has_intro + len(self.lead_ins[0].candidate.lines) + 1
-        return self.has_intro + (len(self.phrases[0].lines) if self.phrases else 0)
+            return len(self.lead_ins[0].candidate.lines) + 1
+        return len(self.phrases[0].lines) if self.phrases else 0
+
+    @property
+    def line_count(self) -> int:
+        return self.has_intro + self.answer_length
 
     def write_stanza(self, story_lines: Lines, picker: PhrasePicker) -> Lines:
         closing_lines = self._write_closing_lines(picker) if self.phrases or self.lead_ins else ()

@@ -25,9 +25,10 @@ MAX_ADDED_COUPLET_COUNT = 4
 MAX_ANSWERED_BRIDGE_LINES = MAX_BRIDGE_LINES + 2  # With a couplet about a long wish.
 VERSE_LINE_COST = 0.6  # For each line that a verse has before a couplet is added.
 CONTINUATION_COST = 1.2  # A couplet after an answer adds less than one that leads into a story.
+SECOND_ANSWER_COST = 6.0  # For a couplet after a verse that is already complete.
 DELAYED_STORY_COST = 1.5  # For a song that does not open with the user's words.
 IDEA_OPENER_BONUS = 1.5  # The subject of a free idea is often too bare to open a song.
-CHORUS_TAG_LINE_COUNT = 6  # A couplet in each of three choruses.
+MIN_MISSING_LINES_FOR_TAG = 4  # A tag adds a couplet to each of three choruses.
 
 
 class DraftWriter:
@@ -62,7 +63,7 @@ class DraftWriter:
             self._draft.outro = self._pick_from("outros")
         if self._count_missing_lines(length) > 0:
             self._extend_bridge()
-        if self._count_missing_lines(length) >= CHORUS_TAG_LINE_COUNT:
+        if self._count_missing_lines(length) >= MIN_MISSING_LINES_FOR_TAG:
             chorus_lines = self._draft.chorus + self._draft.last_chorus
             tag = write_chorus_tag(chorus_lines, self._catalog, self._picker)
             self._draft.chorus.extend(tag)
@@ -100,17 +101,15 @@ class DraftWriter:
     def _add_topic_couplet(
         self, section: list[str], stanzas: Sequence[Stanza], max_line_count: int
     ) -> None:
-        """Add a couplet about the last of stanzas, unless a line of section is about it."""
-        if not stanzas or len(section) >= max_line_count:
+        """Add a couplet about the last of stanzas, if one general line is all its answer."""
+        if not stanzas or len(section) >= max_line_count or stanzas[-1].closing.answer_length > 1:
             return
         phrases = StanzaPhrases(stanzas[-1].statements, self._catalog)
-        topic_lines = {phrase.lines[0] for phrase in phrases.topic_phrases}
-        if topic_lines and topic_lines.isdisjoint(section):
-            sung_lines = set(self._draft.list_lines())
-            couplets = [
-                item for item in phrases.topic_couplets if sung_lines.isdisjoint(item.lines)
-            ]
-            section.extend(self._picker.pick_lines(couplets) if couplets else ())
+        is_answered = any(phrase.lines[0] in section for phrase in phrases.topic_phrases)
+        sung_lines = set(self._draft.list_lines())
+        couplets = [item for item in phrases.topic_couplets if sung_lines.isdisjoint(item.lines)]
+        if couplets and (len(section) < MIN_VERSE_LINES or not is_answered):
+            section.extend(self._picker.pick_lines(couplets))
 
     def _complete_verse(self, index: int) -> None:
         verse = self._draft.verses[index]
@@ -166,7 +165,9 @@ class DraftWriter:
             if stanzas
             else self._list_phrases("verse_couplets")
         )
-        return [couplet.add_cost(CONTINUATION_COST) for couplet in couplets]
+        is_complete = len(self._draft.verses[index]) >= MIN_VERSE_LINES and not is_idea
+        cost = SECOND_ANSWER_COST if is_complete else CONTINUATION_COST
+        return [couplet.add_cost(cost) for couplet in couplets]
 
     def _extend_bridge(self) -> None:
         if len(self._draft.bridge) >= MAX_BRIDGE_LINES:

@@ -13,7 +13,10 @@ from keepsong.engine.lyrics.writing.assembly.phrase_pairing import (
     remove_repetitions,
 )
 from keepsong.engine.lyrics.writing.assembly.stanza_tags import list_stanza_tags
-from keepsong.engine.lyrics.writing.assembly.topic_phrases import list_topic_phrases
+from keepsong.engine.lyrics.writing.assembly.topic_phrases import (
+    is_on_main_topic,
+    list_topic_phrases,
+)
 from keepsong.engine.lyrics.writing.stories.model import Statement, StoryKind
 
 COMPOUND_PATTERN = re.compile(r",| (and|but) ")
@@ -79,8 +82,13 @@ class StanzaPhrases:
         return [*answers, *keep_rhyming(self._list_remarks(), line)]
 
     def list_two_line_answers(self, line: str) -> list[Candidate]:
-        answers = self._catalog.list_rhymes("answers/two_lines", self.tags, line)
-        return [*answers, *keep_rhyming(self._list_topic_phrases(line_count=2), line)]
+        if self._has_main_topic_couplets():
+            return keep_rhyming(self._list_topic_phrases(line_count=2), line)
+        return self._catalog.list_rhymes("answers/two_lines", self.tags, line)
+
+    def _has_main_topic_couplets(self) -> bool:
+        """Such a couplet is better than two general lines, even if only those would rhyme."""
+        return any(map(is_on_main_topic, self._list_topic_phrases(line_count=2)))
 
     def list_lead_ins(self, line: str) -> list[LeadIn]:
         """Return the lead-ins that follow line, and whose sentence can end with a rhyme for it."""
@@ -88,7 +96,8 @@ class StanzaPhrases:
             LeadIn(item, remove_repetitions(self._list_endings(item.theme, line), item))
             for item in self._list_topic_lead_ins()
         ]
-        return [item for item in (*self._list_general_lead_ins(line), *topical) if item.endings]
+        general = [] if self._has_main_topic_couplets() else self._list_general_lead_ins(line)
+        return [item for item in general + topical if item.endings]
 
     def _list_general_lead_ins(self, line: str) -> list[LeadIn]:
         return [
@@ -104,23 +113,25 @@ class StanzaPhrases:
         return [item._replace(lines=(item.lines[0].removeprefix("And "),)) for item in answers]
 
     def list_lead_ins_after_aside(self) -> list[LeadIn]:
-        """Return each remark, or else aside, joined to each lead-in, with the rhymes for it."""
-        asides = self._list_remarks() or self._catalog.list_candidates("answers/asides", self.tags)
+        """Return each aside joined to each lead-in, with the rhymes for it."""
         return [
             LeadIn(join_phrases(aside._replace(cost=0), lead_in), endings)
             for lead_in in self._list_topic_lead_ins()
             if lead_in.theme
-            for aside in asides
+            for aside in self._list_asides()
             if (endings := self._list_endings(lead_in.theme, aside.lines[0]))
         ]
 
-    def list_couplets_after_remark(self) -> list[Candidate]:
+    def list_couplets_after_aside(self) -> list[Candidate]:
         return [
-            join_phrases(remark._replace(cost=0), couplet)
-            for remark in self._list_remarks()
+            join_phrases(aside._replace(cost=0), couplet)
+            for aside in self._list_asides()
             for couplet in self._list_topic_phrases(line_count=2)
-            if remark.words.isdisjoint(couplet.words)  # Or they would make one point twice.
+            if aside.words.isdisjoint(couplet.words)  # Or they would make one point twice.
         ]
+
+    def _list_asides(self) -> list[Candidate]:
+        return self._list_remarks() or self._catalog.list_candidates("answers/asides", self.tags)
 
     def _list_remarks(self) -> list[Candidate]:
         return [phrase for phrase in self._list_topic_lead_ins() if not phrase.theme]

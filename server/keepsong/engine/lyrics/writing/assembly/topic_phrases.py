@@ -20,12 +20,14 @@ STORY_SITUATIONS = frozenset({"memory", "trait", "meeting", "pet_story", "mentio
 ECHO_COST = 0.4
 TOPIC_BONUS = 3.4
 COMIC_TOPIC_BONUS = 4.2  # A mishap or a quirk is usually the point of its story.
-PARENT_TOPIC_COST = 1.2
+PARENT_TOPIC_COST = 2.0
 SIDE_TOPIC_COST = 0.9
 MENTION_COST = 2.3
 STORY_KIND_COST = 3.0
 EARLIER_STATEMENT_COST = 0.7
 MAX_COST_RANGE = 2.2
+MAX_WORD_DISTANCE = 18
+BACK_REFERENCE_PATTERN = re.compile(r"^(It|That|They(?! can keep)|Those)\b|\b(it|that|them)$")
 JOURNEY_PATTERN = re.compile(r"\b(see|visit|book|(?<!move )to|holiday|vacation|trip|travel)\b")
 
 
@@ -39,16 +41,33 @@ def list_topic_phrases(
     statements: Sequence[Statement], stanza_tags: Tags, catalog: PhraseCatalog
 ) -> list[Candidate]:
     """Return the phrases about any of statements, cheapest first."""
-    last = statements[-1]
     lasting_tags = stanza_tags & {"hardship", "support", "meeting"}
-    candidates = [
-        candidate.add_cost(0 if statement is last else EARLIER_STATEMENT_COST)
-        for statement in statements
-        if statement.kind is last.kind
-        for candidate in list_statement_phrases(statement, lasting_tags, catalog)
-        if statement is last or len(candidate.lines) < 3  # A tercet continues its statement.
+    earlier_phrases = [
+        phrase.add_cost(EARLIER_STATEMENT_COST)
+        for statement in list_recent_statements(statements)
+        for phrase in list_statement_phrases(statement, lasting_tags, catalog)
+        if not needs_adjacent_statement(phrase, "meeting" in stanza_tags)
     ]
-    return keep_closest(candidates)
+    return keep_closest(
+        list_statement_phrases(statements[-1], lasting_tags, catalog) + earlier_phrases
+    )
+
+
+def list_recent_statements(statements: Sequence[Statement]) -> Iterator[Statement]:
+    """Yield the statements before the last that a listener still has in mind after it."""
+    for index, statement in enumerate(statements[:-1]):
+        distance = sum(len(later.words) for later in statements[index + 1 :])
+        if statement.kind is statements[-1].kind and distance <= MAX_WORD_DISTANCE:
+            yield statement
+
+
+def needs_adjacent_statement(phrase: Candidate, is_meeting: bool) -> bool:
+    """Return whether phrase continues its statement, or refers to it with a pronoun.
+
+    In the answer to a first meeting, a pronoun refers to the whole story.
+    """
+    has_pronoun = not is_meeting and BACK_REFERENCE_PATTERN.search(phrase.lines[0])
+    return len(phrase.lines) == 3 or bool(has_pronoun)
 
 
 def keep_closest(candidates: Sequence[Candidate]) -> list[Candidate]:
@@ -70,10 +89,14 @@ def list_statement_phrases(
         return []
     tags -= SITUATIONS
     candidates = run_queries(list_main_queries(statement, situation), tags, catalog)
-    if any(candidate.cost <= -TOPIC_BONUS for candidate in candidates):
+    if any(map(is_on_main_topic, candidates)):
         return candidates
     candidates += run_queries(list_fallback_queries(statement, situation), tags, catalog)
     return candidates + list_echoes(statement, tags | {situation}, catalog)
+
+
+def is_on_main_topic(phrase: Candidate) -> bool:
+    return phrase.cost <= -TOPIC_BONUS
 
 
 def list_echoes(statement: Statement, tags: Tags, catalog: PhraseCatalog) -> list[Candidate]:
@@ -106,7 +129,9 @@ def list_main_queries(statement: Statement, situation: str) -> Iterator[TopicQue
     topics = statement.topics - {"hardship"}
     yield TopicQuery(situation, topics or find_journey_topics(statement), 0)
     if situation not in MAIN_TOPIC_SITUATIONS | {"mention"}:
-        yield TopicQuery(situation, statement.side_topics - topics, SIDE_TOPIC_COST)
+        # Only a farewell's main topics were chosen for its situation.
+        cost = SIDE_TOPIC_COST if situation == "farewell" else 0
+        yield TopicQuery(situation, statement.side_topics - topics, cost)
     if situation == "meeting" and "shared" in statement.tones:
         yield TopicQuery("memory", topics, SIDE_TOPIC_COST)
     if situation in STORY_SITUATIONS:

@@ -88,7 +88,8 @@ def rank_affirmed_topics(leaves: Sequence[Node], kind: StoryKind) -> list[set[st
     # The point of a memory is often in a side clause: "our trip when the van broke down".
     phrase_topics = find_phrase_topics(leaves if kind is StoryKind.MEMORY else main_leaves)
     phrase_topics |= find_phrase_topics(leaves, first_words=CLAUSE_OPENERS)
-    is_list = any(leaf.key in LIST_SEPARATORS for leaf in leaves)  # "More golf and less work"
+    # The items of "more golf and less work" are equals, and the events of a memory are not.
+    is_list = kind is not StoryKind.MEMORY and any(leaf.key in LIST_SEPARATORS for leaf in leaves)
     return [phrase_topics | noun_topics if is_list else phrase_topics, noun_topics, *other_ranks]
 
 
