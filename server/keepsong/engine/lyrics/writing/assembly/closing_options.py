@@ -14,7 +14,7 @@ INTRO_COST = 3.2
 ASIDE_COST = 3.6
 TERCET_COST = 2.8
 RESERVE_TERCET_COST = 2.0
-ASIDE_COUPLET_COST = 4.0  # An aside before a couplet leaves the story line without a rhyme.
+ASIDE_COUPLET_COST = 5.5  # An aside before a couplet leaves the story line without a rhyme.
 LATE_RHYME_COST = 6.0  # For a quatrain whose only rhyme is between its last two lines.
 COUPLET_COST = 10.0  # A couplet leaves the story lines before it without a rhyme.
 UNRHYMED_COST = 11.0
@@ -36,7 +36,7 @@ def list_closings(lines: Lines, phrases: StanzaPhrases, starts_story: bool) -> I
             yield close_without_lines(lines)
     # Each story has at most one of these, so that their few phrases are not repeated.
     if starts_story and len(lines) % 2:
-        yield from list_three_line_closings(phrases, LATE_RHYME_COST if len(lines) > 1 else 0)
+        yield from list_three_line_closings(lines, phrases)
     if starts_story:
         yield from list_introduced_closings(lines, phrases)
 
@@ -74,7 +74,7 @@ def list_unrhymed_answers(line: str, phrases: StanzaPhrases) -> list[Candidate]:
 def close_with_two_lines(lines: Lines, phrases: StanzaPhrases) -> Closing:
     lead_ins = phrases.list_lead_ins(lines[-1])
     couplets = phrases.list_couplets()
-    couplet_cost = 0 if rate_rhyme(lines[-2], lines[-1]) else COUPLET_COST
+    couplet_cost = get_pairing_cost(*lines[-2:]) + (0 if rate_rhyme(*lines[-2:]) else COUPLET_COST)
     answers = phrases.list_two_line_answers(lines[-1])
     costs = [
         *(answer.cost for answer in answers),
@@ -85,8 +85,9 @@ def close_with_two_lines(lines: Lines, phrases: StanzaPhrases) -> Closing:
     return Closing(min(costs), alternatives, lead_ins)
 
 
-def list_three_line_closings(phrases: StanzaPhrases, cost: float) -> Iterator[Closing]:
+def list_three_line_closings(lines: Lines, phrases: StanzaPhrases) -> Iterator[Closing]:
     """The lines of these closings rhyme with each other, so the story line needs no rhyme."""
+    cost = LATE_RHYME_COST if len(lines) > 1 else 0
     tercets = phrases.list_tercets()
     # Another story on the same topic may have used its phrases.
     reserves = [tercet.add_cost(RESERVE_TERCET_COST) for tercet in tercets]
@@ -95,7 +96,7 @@ def list_three_line_closings(phrases: StanzaPhrases, cost: float) -> Iterator[Cl
         yield Closing(cost, topic_tercets + reserves)
     elif lead_ins := phrases.list_lead_ins_after_aside():
         yield Closing(cost + ASIDE_COST + min(map(get_lead_in_cost, lead_ins)), reserves, lead_ins)
-    elif couplets := phrases.list_couplets_after_aside():
+    elif couplets := phrases.list_couplets_after_aside(lines[-1]):
         yield Closing(cost + ASIDE_COUPLET_COST, couplets + reserves)
     elif tercets:
         yield Closing(cost + TERCET_COST, tercets)

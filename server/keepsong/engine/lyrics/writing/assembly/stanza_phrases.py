@@ -4,7 +4,7 @@ import re
 from collections.abc import Sequence
 from functools import cached_property
 
-from keepsong.engine.lyrics.writing.assembly.candidates import Candidate
+from keepsong.engine.lyrics.writing.assembly.candidates import Candidate, get_pairing_cost
 from keepsong.engine.lyrics.writing.assembly.catalog import PhraseCatalog
 from keepsong.engine.lyrics.writing.assembly.closings import LeadIn
 from keepsong.engine.lyrics.writing.assembly.phrase_pairing import (
@@ -122,9 +122,10 @@ class StanzaPhrases:
             if (endings := self._list_endings(lead_in.theme, aside.lines[0]))
         ]
 
-    def list_couplets_after_aside(self) -> list[Candidate]:
+    def list_couplets_after_aside(self, line: str) -> list[Candidate]:
+        """Return each aside joined to each couplet, costed by how the aside pairs with line."""
         return [
-            join_phrases(aside._replace(cost=0), couplet)
+            join_phrases(aside._replace(cost=get_pairing_cost(line, aside.lines[0])), couplet)
             for aside in self._list_asides()
             for couplet in self._list_topic_phrases(line_count=2)
             if aside.words.isdisjoint(couplet.words)  # Or they would make one point twice.
