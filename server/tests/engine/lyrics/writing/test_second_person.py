@@ -333,3 +333,17 @@ def test_they_that_cannot_be_the_group_is_the_recipient(story, prompt_index, exp
 
 def test_miss_before_the_name_and_a_verb_is_a_title():
     assert rewrite_story("Miss Ana taught me to read") == "you taught me to read"
+
+
+@pytest.mark.parametrize(
+    ("story", "expected"),
+    [
+        ("she knows when something is wrong and calls", "wrong and call"),
+        ("she insists the map is wrong and keeps driving", "and keep driving"),
+        ("she has a truck that barely runs and loves it", "runs and love it"),
+        ("she calls when mom is sick and needs help", "and needs help"),
+        ("she is someone who comes early and stays late", "and stays late"),
+    ],
+)
+def test_verb_after_an_inner_clause_agrees_with_its_own_subject(story, expected):
+    assert rewrite_story(story).endswith(expected)

@@ -34,7 +34,7 @@ def test_afterthought_is_not_a_list_item():
         ("would give you anything", "you would give anyone anything"),
         ("passion for teaching", "I love your passion for teaching"),
         ("phone calls", "I love your phone calls"),
-        ("flowers every friday", "I love your flowers every Friday"),
+        ("flowers every friday", "here's to flowers every Friday"),
         ("light up a room", "I love the way you light up a room"),
         ("best hugs", "you give the best hugs"),
         ("everything", "I love everything you do"),

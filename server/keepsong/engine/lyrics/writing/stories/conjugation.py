@@ -8,6 +8,7 @@ from keepsong.engine.lyrics.writing.parsing.syntax import (
     list_head_verbs,
 )
 from keepsong.engine.lyrics.writing.parsing.tree import Node
+from keepsong.engine.lyrics.writing.stories.conjunct_attachment import list_misattached_verbs
 from keepsong.engine.lyrics.writing.stories.vocabulary import (
     CUES,
     is_role_noun,
@@ -56,21 +57,6 @@ def conjugate_for_plural(phrase: Node) -> None:
             verb.replacement = PLURAL_FORMS[verb.key]
         elif verb.form == "s":
             verb.replacement = inflect_verb(verb.key, "s", "p")
-
-
-def list_misattached_verbs(phrase: Node) -> list[Node]:
-    """Return "wins" for "bargains where it says fixed price, and wins", parsed under "it"."""
-    if not any(verb.form == "s" for verb in list_head_verbs(phrase)):
-        return []
-    return [
-        verb
-        for node in phrase.leaves[-1].list_ancestors()
-        if node.symbol == "Verb.s"
-        and node.start > phrase.start
-        and node.find_ancestor("Subordinate")
-        if (joint := node.find_child("Joint")) and joint.keys[0] == ","
-        for verb in list_head_verbs(node.children[-1])
-    ]
 
 
 def stands_for_has(clitic: Node) -> bool:

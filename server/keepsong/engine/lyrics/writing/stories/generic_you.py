@@ -20,8 +20,9 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import CUES, list_terms
 FORMULA_WORDS = frozenset({"birthday", "bless", "congratulations", "thank"})  # Before "you".
 SAY_FORMS = frozenset({"say", "says", "said"})  # Unlike "tell", these take no listener as object.
 GENERIC_REMARK_PATTERN = re.compile(
-    r"you (always|never|just|can|could) (\w+ )?(kn[eo]w|tell|feel|felt|hear|smell|leave|left)\b"
+    r"^you (always|never|just|can|could) (\w+ )?(kn[eo]w|tell|feel|felt|hear|smell|leave|left)\b"
 )
+SUPERLATIVE_PATTERN = re.compile(r"st .*\w you (\S+ )?ever \w")  # "Nicest man you'll ever meet"
 # "You're the only person who irons her socks" is addressed to the recipient.
 DESCRIPTION_PATTERN = re.compile(r"you ?('re|are|were) (the|an?|my|our|such|someone|one of)\b")
 FIRST_PERSON_PRONOUNS = {"you": "me", "your": "my", "yours": "mine", "yourself": "myself"}
@@ -39,9 +40,11 @@ def is_generic_you(leaf: Node, segment: Node, references: References) -> bool:
 
 
 def describes_recipient(segment: Node, references: References) -> bool:
+    if segment.label != "Clause" and SUPERLATIVE_PATTERN.search(" ".join(segment.keys)):
+        return True
     if segment.symbol == "Verb.s" or Referent.RECIPIENT in map(references.get, segment.leaves):
         return True
-    is_remark = GENERIC_REMARK_PATTERN.match(" ".join(segment.keys)) is not None
+    is_remark = GENERIC_REMARK_PATTERN.search(" ".join(segment.keys)) is not None
     return is_remark and Referent.RECIPIENT in references.values()
 
 

@@ -49,5 +49,7 @@ def can_refer_to(pronoun: Node, antecedent: Antecedent) -> bool:
         return False
     subject = find_subject(pronoun)
     if pronoun.label == "POSSESSIVE" and gender is not Gender.NEUTRAL:
-        return subject is not None and subject.leaves[0].label != "RECIPIENT"
+        if subject is None:
+            return antecedent.gender is gender and antecedent.noun not in pronoun.find_root().leaves
+        return subject.leaves[0].label != "RECIPIENT"
     return not (pronoun.label == "OBJECT" and subject and antecedent.noun in subject.leaves)

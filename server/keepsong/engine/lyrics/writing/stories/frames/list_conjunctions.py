@@ -6,6 +6,7 @@ from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS, PROPER_SPELLINGS
 from keepsong.engine.lyrics.writing.stories.frames.fragment_lists import FragmentList, is_list_item
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
+from keepsong.engine.lyrics.writing.stories.vocabulary import CUES
 
 MAX_ITEM_LENGTH = 5
 MIN_MEMORY_LIST_LENGTH = 3  # The second of two nouns is often the setting: "lessons, Kmart lot".
@@ -58,16 +59,27 @@ def is_open_list(items: list[Item], kind: StoryKind) -> bool:
 
 
 def can_end_list(item: Item, labels: tuple[str, ...]) -> bool:
-    first_leaf = item[0]
     is_phrase = any(
-        node.label in labels and (node.start, node.end) == (first_leaf.start, item[-1].end)
-        for node in first_leaf.list_ancestors()
+        node.label in labels and (node.start, node.end) == (item[0].start, item[-1].end)
+        for node in item[0].list_ancestors()
     )
-    is_name = first_leaf.label in ("NAME", "RECIPIENT") or not is_common_word(first_leaf.key)
-    may_be_address = is_name and first_leaf.key not in PROPER_SPELLINGS
-    if first_leaf.label == "NUMBER" and list_lemmas(item[-1].key) & CONTENT_WORDS["time_nouns"]:
-        return False  # "Best man, seven times"
-    return is_phrase and not may_be_address and first_leaf.key not in AFTERTHOUGHT_OPENERS
+    return is_phrase and not (may_be_address(item[0]) or is_afterthought(item))
+
+
+def may_be_address(leaf: Node) -> bool:
+    is_name = leaf.label in ("NAME", "RECIPIENT") or not is_common_word(leaf.key)
+    return is_name and leaf.key not in PROPER_SPELLINGS
+
+
+def is_afterthought(item: Item) -> bool:
+    """Return True for "lots of them", "seven times" and "no pressure"."""
+    keys = [leaf.key for leaf in item]
+    is_count = item[0].label == "NUMBER" and list_lemmas(keys[-1]) & CONTENT_WORDS["time_nouns"]
+    return (
+        bool(is_count)
+        or keys[0] in AFTERTHOUGHT_OPENERS
+        or " ".join(keys) in CUES["formulas"] - {"rest"}
+    )
 
 
 def replace_comma(leaf: Node) -> None:

@@ -57,6 +57,10 @@ def choose_governing_frame(segment: Node, context: FrameContext) -> str:
     if context.purpose:
         return choose_idea_frame(segment, context, context.purpose)
     match segment.label:
+        case "Clause" if context.kind is StoryKind.WISH and (
+            wish := find_opening_infinitive(segment)
+        ):
+            return choose_infinitive_frame(wish, context) if context.starts_story else "none"
         case "Clause" | "Content":
             return choose_clause_frame(segment, context)
         case "Verb":
@@ -76,6 +80,13 @@ def choose_governing_frame(segment: Node, context: FrameContext) -> str:
         case "Prepositional" | "Adjunct":
             return choose_adverbial_frame(segment, context)
     return "none"
+
+
+def find_opening_infinitive(clause: Node) -> Node | None:
+    """Return the wish of "to enjoy retirement, he's earned it"."""
+    opener = clause.find_child("Opener")
+    is_aside = clause.keys[:3] == ["to", "be", "honest"]
+    return opener.find_child("Infinitive") if opener and not is_aside else None
 
 
 def choose_embedded_frame(context: FrameContext) -> str:
