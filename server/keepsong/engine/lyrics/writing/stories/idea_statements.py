@@ -119,7 +119,10 @@ def complete_line(statement: Statement, purpose: Purpose) -> Statement:
 def list_leads(statement: Statement, purpose: Purpose) -> tuple[str, str]:
     """Return a short and a long phrase that can precede statement."""
     if statement.is_fragment:
-        return "oh,", purpose.ending_lead if statement.kind is StoryKind.ENDING else purpose.lead
+        return (
+            "oh,",
+            purpose.ending_lead if statement.kind is StoryKind.ENDING else "and then there's",
+        )
     first_key = statement.words[0].text.lower()
     is_verb = first_key in find_lemmas(first_key).get("VERB", ())
     is_command = is_verb and first_key not in FUNCTION_WORDS and not is_mostly_noun(first_key)

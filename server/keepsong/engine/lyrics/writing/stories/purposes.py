@@ -111,6 +111,8 @@ def find_purpose(request: SongRequest) -> Purpose:
 def refine_address(subject: str, purpose: Purpose) -> str:
     if purpose.name == "team":
         return find_proper_name(subject) or purpose.address
+    if purpose.name == "lullaby" and has_match("for (me|myself|adults|grown[ -]?ups)", subject):
+        return "weary heart"
     is_partner = purpose.address == "my friend" and has_match("^(for )?my <partner>", subject)
     return "my love" if is_partner else purpose.address
 

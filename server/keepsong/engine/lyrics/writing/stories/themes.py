@@ -19,7 +19,7 @@ NEUTRAL_WORDS = frozenset(
     eve evening fan favorite favourite feeling first game holiday last lesson life little
     love lover memory morning new night obsession old party practice ride season session
     smell song sound starter syndrome team time trip vacation vibe view weather week
-    weekend""".split()
+    weekend field""".split()
 )
 
 
