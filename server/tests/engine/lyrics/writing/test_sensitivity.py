@@ -105,3 +105,8 @@ def test_birthday_of_someone_who_has_died_is_a_memorial(fields, expected):
 def test_sudden_death_is_tragic(story, expected):
     request = build_request(occasion="memorial", stories=[story], **SISTER)
     assert is_tragic(request, describe_recipient(request)) is expected
+
+
+def test_apology_in_the_wish_gets_no_cheerful_line():
+    text = write_versions(stories=["", "", "I'm sorry I missed your wedding"], **SISTER)
+    assert re.findall(CHEERFUL_PATTERN, text, re.IGNORECASE) == []

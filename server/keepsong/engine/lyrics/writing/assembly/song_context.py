@@ -77,7 +77,7 @@ def build_song_context(
         "young": any(int(age.text) <= MAX_CHILD_AGE for age in slots.get("age", ())),
     }
     tags = {choose_bond_tag(request, recipient), *(tag for tag in flags if flags[tag])}
-    tags |= list_sensitivity_tags(request, recipient)
+    tags |= list_sensitivity_tags(request, recipient, stories)
     wish_motifs = [] if recipient.has_died else list_motifs(stories, StoryKind.WISH)
     motifs = list_motifs(stories, StoryKind.MEMORY, StoryKind.TRAIT)
     if "gentle" in tags:
@@ -117,13 +117,22 @@ def list_common_tags(request: SongRequest, name: str, stories: Sequence[Story]) 
     return frozenset(tags if is_mood_unsuitable else {*tags, request.mood})
 
 
-def list_sensitivity_tags(request: SongRequest, recipient: Recipient) -> frozenset[str]:
+def list_sensitivity_tags(
+    request: SongRequest, recipient: Recipient, stories: Sequence[Story]
+) -> frozenset[str]:
     if not recipient.has_died:
         tags = find_sensitivity_tags(request, recipient)
+        tags |= {"gentle"} if has_sad_wish(stories) else set()
         return tags | {request.mood} if tags else tags  # No gentle line of a light mood is a joke.
     if is_infant(request):  # The other memorial lines assume habits, deeds and years.
         return frozenset({"gentle"})
     return frozenset({"tragic"} if is_tragic(request, recipient) else ())
+
+
+def has_sad_wish(stories: Sequence[Story]) -> bool:
+    """Only the gentle phrases answer a wish that has an apology or a hardship."""
+    wishes = (item for story in stories for item in story if item.kind is StoryKind.WISH)
+    return any("hardship" in wish.tones for wish in wishes)
 
 
 def has_present_hardship(stories: Sequence[Story]) -> bool:

@@ -121,7 +121,7 @@ CONFIDENCES = (
     r"^\W*(?:note|context|background) ?[:-]|^\W*(?:nb|(?:mom|mum|dad) here)",
     r"just so you know,? (?:s?he|my|her|his|they)",
     r"(?:will|ll|gonna|going to|want to|plan to) (?:be listening|(?:be )?(?:play|hear)(?:ing)? "
-    r"(?:this|the song|it (?:at|to|for|down|over|in))(?! but))",
+    r"(?:this|the song|it (?:at|to|for|down|over|in))(?! (?:but|year|season|summer|week)))",
     r"this (?:song )?is (?:only|just) for me|this song is (?:his|her|their) (?:present|gift)",
     r"(?:i|we) (?:just )?need something (?:for|to play|that)",
 )

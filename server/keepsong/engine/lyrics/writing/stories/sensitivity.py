@@ -36,14 +36,8 @@ def find_sensitivity_tags(request: SongRequest, recipient: Recipient) -> frozens
     if told := [passage for passage in present if not passage.is_private]:
         kinds = (list_recipient_hardships(passage.words, recipient) for passage in told)
         return frozenset({"gentle", "troubled"}).union(*kinds)
-    is_sad = present or any(map(is_closing_apology, passages))
-    return frozenset(
-        {"gentle"} if is_sad or hints_at_hardship(passages, request, recipient) else ()
-    )
-
-
-def is_closing_apology(passage: Passage) -> bool:
-    return passage.prompt_kind is StoryKind.WISH and has_cue(passage.words, "apology")
+    is_sad = present or hints_at_hardship(passages, request, recipient)
+    return frozenset({"gentle"} if is_sad else ())
 
 
 def tells_of_present_hardship(passage: Passage, occasion: Occasion) -> bool:
