@@ -6,7 +6,12 @@ from pathlib import Path
 
 from keepsong.engine.lyrics.writing.parsing.morphology import inflect_verb
 from keepsong.engine.lyrics.writing.parsing.tokenizer import split_sentences
-from training.tagger.stories import convert_nodes, list_phrases, parse_stories
+from training.tagger.stories import (
+    convert_nodes,
+    list_phrases,
+    list_relative_phrases,
+    parse_stories,
+)
 from training.tagger.treebank import Row, Word, convert_rows, list_subtree, read_treebank
 
 Sentence = list[Word]
@@ -22,6 +27,7 @@ class Corpora:
     noun_phrases: list[Sentence]
     comments: list[Sentence]  # They have boundaries but no tags.
     stories: list[Sentence]
+    relative_phrases: list[Sentence]
     story_nouns: list[Sentence]
     story_habits: list[Sentence]
     story_events: list[Sentence]
@@ -30,10 +36,11 @@ class Corpora:
         """Return the sources of whole sentences, each with its share of the passages."""
         return [
             (self.sentences, 0.37),
-            (self.habits, 0.06),
+            (self.habits, 0.07),
             (self.noun_phrases, 0.03),
             (self.comments, 0.38),
-            (self.stories, 0.16),
+            (self.stories, 0.13),
+            (self.story_nouns, 0.02),
         ]
 
 
@@ -46,6 +53,7 @@ def load_corpora(treebank_paths: Sequence[Path], comments_path: Path) -> Corpora
         noun_phrases=convert_trees(phrase for rows in trees for phrase in list_noun_phrases(rows)),
         comments=filter_by_length(read_comments(comments_path)),
         stories=filter_by_length(map(convert_nodes, stories)),
+        relative_phrases=filter_by_length(list_relative_phrases(stories)),
         story_nouns=list(list_phrases(stories, "Noun.s", "Noun.p")),
         story_habits=list(list_phrases(stories, "Verb.s")),
         story_events=list(list_phrases(stories, "Verb.past")),

@@ -18,9 +18,9 @@ from training.tagger.batches import BATCH_SIZE, NO_LABEL, Batch
 
 VECTOR_SIZE = 48
 STATE_SIZE = 96
-STEP_COUNT = 10000
+STEP_COUNT = 8000
 BOUNDARY_LOSS_WEIGHT = 2
-DROPOUT_RATE = 0.15
+DROPOUT_RATE = 0.18
 REPORT_INTERVAL = 500
 OPTIMIZER = optax.chain(
     optax.clip_by_global_norm(1),

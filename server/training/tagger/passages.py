@@ -15,11 +15,12 @@ ADDRESSES = (
     sorted(CONTENT_WORDS["endearments"] | CONTENT_WORDS["family_titles"]),
     sorted(map(str.capitalize, GIVEN_NAMES)),
 )
-LIST_OPENINGS = ("", "", "she loves", "he loves", "loves", "he loved", "I wish you", "we had")
+NOUN_OPENINGS = ("", "", "she loves", "he loves", "loves", "he loved", "I wish you", "we had")
 MAX_PASSAGE_SENTENCE_COUNT = 4
 MAX_LIST_LENGTH = 4
-NOUN_LIST_RATE = 0.07
-VERB_LIST_RATE = 0.08
+NOUN_LIST_RATE = 0.03
+RELATIVE_PHRASE_RATE = 0.025
+VERB_LIST_RATE = 0.04
 CONJUNCTION_RATE = 0.5
 ADDRESS_RATE = 0.03
 SUBJECT_OMISSION_RATE = 0.15
@@ -43,9 +44,11 @@ def draw_passage(corpora: Corpora, stream: random.Random) -> Sentence:
 
 
 def draw_sentence(corpora: Corpora, stream: random.Random) -> Sentence:
+    opening = map(Word, stream.choice(NOUN_OPENINGS).split())
     if stream.random() < NOUN_LIST_RATE:
-        opening = map(Word, stream.choice(LIST_OPENINGS).split())
         return [*opening, *draw_list(corpora.story_nouns, stream)]
+    if stream.random() < RELATIVE_PHRASE_RATE:
+        return [*opening, *stream.choice(corpora.relative_phrases)]
     if stream.random() < VERB_LIST_RATE:
         subject = Word(stream.choice(("he", "she")), Tag.SUBJECT)
         verbs = stream.choice((corpora.story_habits, corpora.story_events))
@@ -66,7 +69,8 @@ def lowercase_word(word: Word) -> Word:
 
 
 def omit_subject(words: Sentence, stream: random.Random) -> Sentence:
-    is_omissible = words[0].text in PERSONAL_SUBJECTS and words[1].text[0].isalpha()
+    has_subject = len(words) > 1 and words[0].text in PERSONAL_SUBJECTS
+    is_omissible = has_subject and words[1].text[0].isalpha()
     return words[1:] if is_omissible and stream.random() < SUBJECT_OMISSION_RATE else words
 
 

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.engine.lyrics.writing.helpers import WISH, rewrite_story
+from tests.engine.lyrics.writing.helpers import TRAIT, WISH, rewrite_story
 
 
 @pytest.mark.parametrize(
@@ -36,3 +36,21 @@ def test_final_term_of_address_gets_a_comma(story, expected):
 def test_her_before_an_action_is_an_object():
     story = "i remember her playing doctor with her teddy bears"
     assert rewrite_story(story) == "I remember you playing doctor with your teddy bears"
+
+
+@pytest.mark.parametrize(
+    ("story", "expected"),
+    [
+        (
+            "she loves her dog her garden and her bike",
+            "you love your dog, your garden and your bike",
+        ),
+        ("she feeds the birds knows their names", "you feed the birds, know their names"),
+    ],
+)
+def test_list_without_commas_gets_them(story, expected):
+    assert rewrite_story(story, TRAIT) == expected
+
+
+def test_compound_noun_in_a_list_gets_no_comma():
+    assert rewrite_story("she loves wind chimes and jazz", TRAIT) == "you love wind chimes and jazz"

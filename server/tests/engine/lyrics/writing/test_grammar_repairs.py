@@ -1,6 +1,6 @@
 import pytest
 
-from tests.engine.lyrics.writing.helpers import rewrite_story
+from tests.engine.lyrics.writing.helpers import WISH, rewrite_story
 
 
 @pytest.mark.parametrize(
@@ -36,10 +36,15 @@ def test_correct_bare_noun_is_kept(story):
     [
         ("I seen her at the fair", "I saw you at the fair"),
         ("we didn't went to the party", "we didn't go to the party"),
-        ("she was study by the candle", "you were studying by the candle"),
+        ("she was sit by the window", "you were sitting by the window"),
         ("everybody love her soup", "everybody loves your soup"),
+        ("last year we go to Paris", "last year we went to Paris"),
         ("we walked for two hour", "we walked for two hours"),
     ],
 )
 def test_wrong_inflection_is_corrected(story, expected):
     assert rewrite_story(story) == expected
+
+
+def test_plain_verb_of_a_blessing_is_kept():
+    assert rewrite_story("may it rain on the farm", WISH) == "may it rain on the farm"

@@ -140,3 +140,11 @@ def test_adjacent_key_is_corrected(typo, expected):
 )
 def test_wrong_real_word_is_corrected(story, expected):
     assert rewrite_story(story) == expected
+
+
+def test_acronym_is_not_read_as_a_possessive_name():
+    assert split_sentences("His ALS is worse") == [["his", "ALS", "is", "worse"]]
+
+
+def test_quoted_chat_word_is_kept():
+    assert split_sentences('she types "lol"') == [["she", "types", '"lol"']]

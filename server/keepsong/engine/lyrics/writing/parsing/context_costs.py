@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 
 from keepsong.engine.lyrics.writing.parsing.content_word_costs import find_content_word_costs
-from keepsong.engine.lyrics.writing.parsing.her_costs import find_her_costs
+from keepsong.engine.lyrics.writing.parsing.her_costs import RELATIVE_TIMES, find_her_costs
 from keepsong.engine.lyrics.writing.parsing.morphology import (
     LISTED_ADJECTIVES,
     find_lemmas,
@@ -56,13 +56,16 @@ def find_context_costs(
 
 
 def find_function_word_costs(previous_key: str, key: str, next_key: str) -> dict[str, float]:
-    is_before_boundary = previous_key not in FUNCTION_WORDS and next_key in CLAUSE_BOUNDARIES
+    follows_content_word = previous_key not in FUNCTION_WORDS
+    is_before_boundary = follows_content_word and next_key in CLAUSE_BOUNDARIES
     if key == "'s" and (next_key in ("been", "got", "had") or is_before_boundary):
         return {"BE.s": PROHIBITIVE_COST}
-    if key == "'s" and previous_key not in FUNCTION_WORDS:  # "Ana's wedding day"
+    if key == "'s" and follows_content_word:  # "Ana's wedding day"
         return {"BE.s": STRONG_COST, "HAVE.s": STRONG_COST}
     if key == "it" and previous_key in ("and", "but"):
         return {"OBJECT": PROHIBITIVE_COST}
+    if key in ("last", "next") and next_key in RELATIVE_TIMES and follows_content_word:
+        return dict.fromkeys(("ADJECTIVE", "NOUN.s"), 2 * STRONG_COST)  # "The water last summer"
     if key == "his" and next_key not in FUNCTION_WORDS:
         return {"PRONOUN.s": PROHIBITIVE_COST}
     if key in ("he", "she") and (next_key == "better" or "VERB" in find_lemmas(next_key)):
@@ -86,6 +89,8 @@ def find_function_word_costs(previous_key: str, key: str, next_key: str) -> dict
         return {"PREPOSITION": STRONG_COST}  # "Before I do"
     if key in ("before", "until", "till") and next_key in ("everyone", "everybody", "everything"):
         return {"PREPOSITION": 2 * STRONG_COST}  # "The summer before everyone left"
+    if key == "about" and next_key in CLAUSE_BOUNDARIES:  # "The class she talks about because"
+        return {"FOCUS": PROHIBITIVE_COST, "PARTICLE": STRONG_COST}
     if key in ("in", "on", "over") and next_key == "when":  # "Took her in when"
         return {"PREPOSITION": STRONG_COST}
     if key == "were" and previous_key == "," and next_key.endswith("ing"):

@@ -14,6 +14,7 @@ RELATIVE_TIMES = frozenset(
     "autumn fall month morning night spring summer time week weekend winter year".split()
 )
 OBJECT_STARTS = frozenset("a an her his it me my out the them up".split())
+REACTIONS = frozenset("blush cry giggle jump laugh scream smile".split())
 PERCEPTION_VERBS = frozenset({"hear", "see", "watch"})
 
 
@@ -22,7 +23,8 @@ def find_her_costs(previous_key: str, next_key: str, later_key: str) -> dict[str
     verbs = list_lemmas(previous_key)
     is_compound = f"{next_key} {later_key}" in CONTENT_WORDS["gerund_compounds"]
     is_effort = "give" in verbs and next_key == "all" and later_key in (",", "for", "in", "to")
-    if next_key == "own" or is_compound or is_effort or is_ranked_noun(next_key, later_key):
+    is_owned = next_key == "own" or (next_key == "calling" and "find" in verbs)
+    if is_owned or is_compound or is_effort or is_ranked_noun(next_key, later_key):
         return {"OBJECT": PROHIBITIVE_COST}
     if previous_key in WORD_CLASSES["PREPOSITION"] and is_plain_noun(next_key):
         return {"OBJECT": PROHIBITIVE_COST}  # "At her table"
@@ -37,6 +39,8 @@ def find_her_costs(previous_key: str, next_key: str, later_key: str) -> dict[str
         return {"POSSESSIVE": 2 * STRONG_COST}  # "I kept her company", "I called her crying"
     if verbs & CONTENT_WORDS["object_gerund_verbs"] and starts_action(next_key, later_key):
         return {"POSSESSIVE": 2 * STRONG_COST}
+    if "make" in verbs and next_key in REACTIONS:
+        return {"POSSESSIVE": PROHIBITIVE_COST}
     if verbs & PERCEPTION_VERBS and next_key in CONTENT_WORDS["intransitive_verbs"]:
         return {"POSSESSIVE": SLIGHT_COST}  # "I watched her dance"
     return {}

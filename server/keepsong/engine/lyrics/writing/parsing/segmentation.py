@@ -10,9 +10,7 @@ from keepsong.engine.lyrics.writing.parsing.chart import Chart
 from keepsong.engine.lyrics.writing.parsing.grammar import Costs
 from keepsong.engine.lyrics.writing.parsing.lexicon import UNUSUAL_COST
 from keepsong.engine.lyrics.writing.parsing.morphology import CACHE_SIZE
-from keepsong.engine.lyrics.writing.parsing.tagging.costs import get_boundary_cost, get_comma_cost
-from keepsong.engine.lyrics.writing.parsing.tagging.labels import Boundary
-from keepsong.engine.lyrics.writing.parsing.tagging.tagger import Prediction
+from keepsong.engine.lyrics.writing.parsing.tagging.boundary_costs import BoundaryCosts
 from keepsong.engine.lyrics.writing.parsing.tokens import CLITICS, Token
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.parsing.vocabulary import FUNCTION_WORDS
@@ -60,8 +58,9 @@ RUN_ON_SEGMENT_COSTS = {
     for symbol, cost in SEGMENT_COSTS.items()
 }
 PRONOUN_RUN_ON_COST = 0.7
-# Added so that "a cup of tea she can finish" is one noun phrase.
-AFTER_NOUN_FRAGMENT_COST = 2.0
+# Added so that "a cup of tea she can finish" and "back in 2009 we met" are each one segment.
+AFTER_FRAGMENT_COST = 3.0
+OPEN_FRAGMENTS = frozenset("Adjunct Noun.p Noun.s Prepositional Subordinate Undetermined".split())
 SUBJECTLESS_VERBS = frozenset("love miss hope wish thank".split())
 SUBJECT_PRONOUNS = frozenset("i you he she it we they".split())
 
@@ -72,10 +71,10 @@ class Step(NamedTuple):
     start: int
 
 
-def segment_tokens(tokens: Sequence[Token], predictions: Sequence[Prediction]) -> list[Node]:
+def segment_tokens(tokens: Sequence[Token], boundaries: Sequence[BoundaryCosts]) -> list[Node]:
     """Return the cheapest sequence of phrases, connectors and unparsed words that covers tokens."""
-    chart = Chart(tokens, list(map(get_comma_cost, tokens, predictions)))
-    steps = find_best_steps(chart, tokens, predictions)
+    chart = Chart(tokens, [boundary.list_item for boundary in boundaries])
+    steps = find_best_steps(chart, tokens, boundaries)
     segments: list[Node] = []
     end = len(tokens)
     while end:
@@ -91,7 +90,7 @@ def segment_tokens(tokens: Sequence[Token], predictions: Sequence[Prediction]) -
 
 
 def find_best_steps(
-    chart: Chart, tokens: Sequence[Token], predictions: Sequence[Prediction]
+    chart: Chart, tokens: Sequence[Token], boundaries: Sequence[BoundaryCosts]
 ) -> list[Step]:
     """Return, for each token boundary, the last segment of the cheapest path to it."""
     steps = [Step(0.0, CONNECTOR, 0)]
@@ -102,7 +101,7 @@ def find_best_steps(
         is_run_on = last_symbol != CONNECTOR
         start_costs[index] = path_cost + list_start_costs(token, is_run_on)
         if is_run_on:
-            start_costs[index] += list_boundary_costs(predictions[index], last_symbol)
+            start_costs[index] += list_run_on_costs(boundaries[index], last_symbol)
         phrase_costs = costs_by_end[index + 1, : index + 1]
         costs = phrase_costs + start_costs[index::-1][: len(phrase_costs)]
         row, column = divmod(int(costs.argmin()), len(SEGMENT_SYMBOLS))
@@ -114,12 +113,11 @@ def find_best_steps(
     return steps
 
 
-def list_boundary_costs(prediction: Prediction, last_symbol: str) -> list[float]:
+def list_run_on_costs(boundary: BoundaryCosts, last_symbol: str) -> list[float]:
     """Return the tagger's cost of starting each of SEGMENT_SYMBOLS without punctuation."""
-    costs = {"Clause": get_boundary_cost(prediction.boundaries[Boundary.STOP]), "Vocative": 0.0}
-    costs["Clause"] += AFTER_NOUN_FRAGMENT_COST * last_symbol.startswith("Noun")
-    pause_cost = get_boundary_cost(prediction.pause_probability)
-    return [costs.get(symbol, pause_cost) for symbol in SEGMENT_SYMBOLS]
+    clause_cost = boundary.clause + AFTER_FRAGMENT_COST * (last_symbol in OPEN_FRAGMENTS)
+    costs = {"Clause": clause_cost, "Vocative": 0.0}
+    return [costs.get(symbol, boundary.fragment) for symbol in SEGMENT_SYMBOLS]
 
 
 @lru_cache(CACHE_SIZE)

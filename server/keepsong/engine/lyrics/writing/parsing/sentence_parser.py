@@ -8,6 +8,7 @@ from keepsong.engine.lyrics.writing.parsing.lexicon import create_token
 from keepsong.engine.lyrics.writing.parsing.segmentation import segment_tokens
 from keepsong.engine.lyrics.writing.parsing.spelling import is_dictionary_word, load_typo_corrector
 from keepsong.engine.lyrics.writing.parsing.standardization import split_clitic
+from keepsong.engine.lyrics.writing.parsing.tagging.boundary_costs import list_boundary_costs
 from keepsong.engine.lyrics.writing.parsing.tagging.costs import add_tag_costs
 from keepsong.engine.lyrics.writing.parsing.tagging.tagger import load_tagger, predict_labels
 from keepsong.engine.lyrics.writing.parsing.tokens import Token
@@ -28,7 +29,7 @@ def parse_sentence(tokens: Sequence[Token]) -> list[Node]:
     """Return the segments of a sentence, with homographs respelled and names capitalized."""
     predictions = predict_labels(tokens)
     weighted_tokens = list(map(add_tag_costs, apply_context_costs(tokens), predictions))
-    segments = segment_tokens(weighted_tokens, predictions)
+    segments = segment_tokens(weighted_tokens, list_boundary_costs(tokens, predictions))
     leaves = [leaf for segment in segments for leaf in segment.leaves]
     respelled_tokens = [
         token for leaf in leaves for token in respell_token(tokens[leaf.start], leaf)

@@ -46,7 +46,7 @@ def restore_name_apostrophes(words: list[str], names: Sequence[str]) -> Iterator
     own_names = {name.lower() for name in names} - FUNCTION_WORDS
     for previous_word, word, next_word in zip(["", *words], words, [*words[1:], ","], strict=False):
         key = word.lower()
-        stem = key[:-1] if key.endswith("s") and key not in GIVEN_NAMES else ""
+        stem = key[:-1] if word.endswith("s") and key not in GIVEN_NAMES else ""
         is_free_standing = next_word in LINKING_WORDS or previous_word in NOUN_OR_VERB_MARKERS
         if stem in own_names:
             is_possessive = not (is_common_word(word) and is_free_standing)

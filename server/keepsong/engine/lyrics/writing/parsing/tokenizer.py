@@ -134,7 +134,8 @@ def clean_quotation(quotation: str) -> str:
     content = SENTENCE_OPENER_PATTERN.sub(lowercase_common_word, quotation[1:-1])
     sentences = (trim_commas(replace_decorations(words)) for words in scan_sentences(content))
     text = ", ".join(" ".join(words) for words in sentences if words).replace(" ,", ",")
-    text = " ".join(map(restore_apostrophe, text.split()))
+    # A quotation such as "lol" has only decorations, which are then its words.
+    text = " ".join(map(restore_apostrophe, text.split() or regex.findall(r"\p{L}+", content)))
     return '"{}"'.format(regex.sub(r"\bi\b", "I", text.lower() if text.isupper() else text))
 
 

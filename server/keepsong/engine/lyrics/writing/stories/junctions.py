@@ -92,7 +92,8 @@ class Junction(NamedTuple):
 
 def get_junction_cost(previous_leaf: Node, leaf: Node) -> float:
     junction = find_junction(leaf)
-    if previous_leaf.label in DETERMINER_CATEGORIES and leaf.label not in LEADING_CATEGORIES:
+    continues_noun = leaf.label == "DEGREE" or leaf.label not in LEADING_CATEGORIES
+    if previous_leaf.label in DETERMINER_CATEGORIES and continues_noun:
         return AFTER_DETERMINER_COST
     if is_prepositional_verb(previous_leaf, leaf) or previous_leaf.label == leaf.label == "NAME":
         return INSIDE_NAME_COST

@@ -32,7 +32,11 @@ SHORTHAND_REPLACEMENTS = {
     r"\bcuz(?=\W*$)": "cousin",
     r"^(?=(?:hinge|tinder)(?: lol| haha)? ?(?:[.,!]|$))": "on ",
     r"\bwind up (?=merchant)": "wind-up ",
+    r"\b(absent|bad|big|even|good|kind|light|mild|open|quick|soft|strong|warm) "
+    r"(hearted|mannered|minded|natured|tempered|willed|witted)\b": r"\1-\2",
+    r"\b(hen|buck)s(?= (?:night|party|do)\b)": r"\1's",
     # A question tag
+    r", (?:did|does|is|was|has|can|will) s?he(?= ?(?:[.!?]|$))": "",
     r"(?<=\w\w)(?<!why),? (?:did|does|is|was|has|ai)n'?t s?he(?= ?(?:[.!?]|$))": "",
     r"\bpost (its\b|it(?= notes?\b))": r"post-\1",
     r", like,? (?=really|actually|literally|properly)": ", ",

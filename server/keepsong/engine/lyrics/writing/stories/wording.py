@@ -4,7 +4,7 @@ from dataclasses import replace
 from itertools import pairwise
 
 from keepsong.engine.lyrics.writing.parsing.segmentation import CONNECTOR, UNPARSED
-from keepsong.engine.lyrics.writing.parsing.tagging.costs import ADVERBIAL_DETERMINERS
+from keepsong.engine.lyrics.writing.parsing.tagging.boundary_costs import can_take_comma
 from keepsong.engine.lyrics.writing.parsing.tokens import is_attached
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.parsing.vocabulary import FUNCTION_WORDS
@@ -24,7 +24,7 @@ BETWEEN_SEGMENTS_COST = 1.0
 # Added where the tagger expects no pause before a function word, or before a content word.
 PHRASE_DOUBT_COST = 2.0
 WORD_DOUBT_COST = 7.0
-MIN_COMMA_PROBABILITY = 0.8
+MIN_COMMA_PROBABILITY = 0.88
 MIN_LIST_COMMA_PROBABILITY = 0.3  # Between two segments of one kind.
 
 
@@ -54,8 +54,9 @@ def needs_comma(previous_segment: Node, segment: Node) -> bool:
     """Return whether a comma is surely missing. A doubtful boundary may be a parse error."""
     if segment.label == "Vocative":
         return True
-    may_be_adverbial = segment.keys[0] in ADVERBIAL_DETERMINERS
-    if may_be_adverbial or {previous_segment.label, segment.label} & {CONNECTOR, UNPARSED}:
+    if {previous_segment.label, segment.label} & {CONNECTOR, UNPARSED}:
+        return False
+    if not can_take_comma(previous_segment.keys[-1], segment.keys[0]):
         return False
     is_list = previous_segment.label == segment.label
     min_probability = MIN_LIST_COMMA_PROBABILITY if is_list else MIN_COMMA_PROBABILITY

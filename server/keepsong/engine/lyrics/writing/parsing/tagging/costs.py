@@ -1,18 +1,14 @@
-"""Conversion of the tagger's probabilities to parse costs."""
+"""Conversion of the tagger's part-of-speech probabilities to reading costs."""
 
 import math
 
 from keepsong.engine.lyrics.writing.parsing.tagging.labels import Tag
 from keepsong.engine.lyrics.writing.parsing.tagging.tagger import Prediction
-from keepsong.engine.lyrics.writing.parsing.tokens import PROHIBITIVE_COST, Reading, Token
+from keepsong.engine.lyrics.writing.parsing.tokens import Reading, Token
 
 TAG_WEIGHT = 0.45
-BOUNDARY_WEIGHT = 1.0
-BOUNDARY_BIAS = 1.0  # Stories omit punctuation less often than the tagger's training passages.
 # Added to each probability. It bounds the cost of a wrong prediction, so the grammar can overrule.
-SMOOTHING = 0.02
-MIN_COMMA_PROBABILITY = 0.5
-ADVERBIAL_DETERMINERS = frozenset({"all", "every", "that"})  # As in "tamales every Christmas".
+SMOOTHING = 0.015
 CATEGORY_TAGS = {
     **dict.fromkeys("NOUN MASS NAME RECIPIENT TIME".split(), (Tag.NOUN,)),
     **dict.fromkeys("MANNER PREVERB DEGREE FOCUS".split(), (Tag.ADVERB,)),
@@ -54,17 +50,3 @@ def list_tags(reading: Reading) -> tuple[Tag, ...]:
     """Return the tags that agree with reading, or none if the tagger cannot judge it."""
     label, _, form = reading.category.partition(".")
     return () if reading.respelling else CATEGORY_TAGS.get(label) or VERB_TAGS.get(form, ())
-
-
-def get_boundary_cost(probability: float) -> float:
-    """Return the cost of a segment boundary, which is negative if it is likely."""
-    odds = (probability + SMOOTHING) / (1 - probability + SMOOTHING)
-    return BOUNDARY_BIAS - BOUNDARY_WEIGHT * math.log(odds)
-
-
-def get_comma_cost(token: Token, prediction: Prediction) -> float:
-    """Return the cost of assuming that a list omits a comma before token."""
-    may_be_adverbial = token.key in ADVERBIAL_DETERMINERS
-    if may_be_adverbial or prediction.pause_probability < MIN_COMMA_PROBABILITY:
-        return 2 * PROHIBITIVE_COST
-    return get_boundary_cost(prediction.pause_probability)

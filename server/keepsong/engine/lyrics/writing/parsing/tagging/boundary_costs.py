@@ -1,0 +1,77 @@
+"""The cost of assuming that punctuation is missing before a token."""
+
+import math
+from collections.abc import Sequence
+from typing import NamedTuple
+
+from keepsong.engine.lyrics.writing.parsing.morphology import is_plain_noun
+from keepsong.engine.lyrics.writing.parsing.tagging.costs import SMOOTHING
+from keepsong.engine.lyrics.writing.parsing.tagging.tagger import Prediction
+from keepsong.engine.lyrics.writing.parsing.tokens import PROHIBITIVE_COST, Token
+
+BOUNDARY_WEIGHT = 1.4
+# The tagger is trained on passages that mostly lack punctuation. These correct for that.
+PUNCTUATED_SENTENCE_COST = 2.5
+SHORT_SENTENCE_COST = 1.3
+LONG_SENTENCE_COST = 0.3
+MIN_LONG_SENTENCE_LENGTH = 18
+ONE_PHRASE_COST = 3.0
+COMMA_SPLICE_SHARE = 0.3  # The share of predicted commas that can start a clause.
+MIN_COMMA_PROBABILITY = 0.5
+ADVERBIAL_DETERMINERS = frozenset({"all", "every", "that"})  # As in "tamales every Christmas".
+
+
+class BoundaryCosts(NamedTuple):
+    """By what follows the boundary. A cost is negative where the boundary is likely."""
+
+    clause: float
+    fragment: float
+    list_item: float
+
+
+def list_boundary_costs(
+    tokens: Sequence[Token], predictions: Sequence[Prediction]
+) -> list[BoundaryCosts]:
+    keys = [token.key for token in tokens]
+    sentence_cost = get_sentence_cost(keys)
+    return [
+        get_boundary_costs(previous_key, key, prediction, sentence_cost)
+        for previous_key, key, prediction in zip(["", *keys], keys, predictions, strict=False)
+    ]
+
+
+def get_sentence_cost(keys: Sequence[str]) -> float:
+    if "," in keys:
+        return PUNCTUATED_SENTENCE_COST
+    return LONG_SENTENCE_COST if len(keys) >= MIN_LONG_SENTENCE_LENGTH else SHORT_SENTENCE_COST
+
+
+def get_boundary_costs(
+    previous_key: str, key: str, prediction: Prediction, sentence_cost: float
+) -> BoundaryCosts:
+    _, comma_probability, stop_probability = prediction.boundaries
+    prior_cost = sentence_cost + ONE_PHRASE_COST * may_be_one_phrase(previous_key, key)
+    stop_cost = prior_cost + convert_probability(
+        stop_probability + COMMA_SPLICE_SHARE * comma_probability
+    )
+    pause_cost = prior_cost + convert_probability(prediction.pause_probability)
+    is_likely = prediction.pause_probability >= MIN_COMMA_PROBABILITY
+    allows_comma = is_likely and can_take_comma(previous_key, key)
+    return BoundaryCosts(
+        stop_cost, pause_cost, pause_cost if allows_comma else 2 * PROHIBITIVE_COST
+    )
+
+
+def can_take_comma(previous_key: str, key: str) -> bool:
+    """Return False where a comma would often break a correct phrase."""
+    return not (may_be_one_phrase(previous_key, key) or key in ADVERBIAL_DETERMINERS)
+
+
+def may_be_one_phrase(first_key: str, second_key: str) -> bool:
+    """Return True for "wind chimes" and "her dresses", which the tagger often divides."""
+    is_singular_noun = is_plain_noun(first_key) and not first_key.endswith("s")
+    return (is_singular_noun or first_key == "her") and is_plain_noun(second_key)
+
+
+def convert_probability(probability: float) -> float:
+    return -BOUNDARY_WEIGHT * math.log((probability + SMOOTHING) / (1 - probability + SMOOTHING))
