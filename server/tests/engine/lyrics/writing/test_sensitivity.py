@@ -35,6 +35,10 @@ def test_present_hardship_has_its_kind(trait, kind):
     assert find_tags(trait=trait) == {"gentle", "troubled", kind}
 
 
+def test_quarrel_in_a_memory_is_no_estrangement():
+    assert find_tags(memory="we fell out over a boy and made up in a day") == set()
+
+
 def test_illness_of_a_third_party_is_not_the_recipients():
     assert find_tags(trait="her husband has dementia") == {"gentle", "troubled"}
 

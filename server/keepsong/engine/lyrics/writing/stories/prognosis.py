@@ -15,8 +15,8 @@ CONDITIONS = (
     r"|terminal(?:ly ill)?"
     r"|frail|(?:in|on) (?:a )?(?:hospice|palliative)(?: care)?|not (?:going to get|getting) better"
     r"|(?:near|at) the end(?: of (?:his |her )?life)?)",
-    r"(?: only)?(?: has|'?s got| has been given| was given) (?:\w+ ){0,4}(?:days|weeks|months)"
-    r" (?:left|to live)",
+    r"(?: only)?(?: has|'?s got| has been given| was given) (?:(?:\w+ ){0,4}\w+ to live"
+    r"|(?:only |just |maybe )?(?:a few )?(?:days|weeks|months) left)",
     r"(?: has been|'?s been| was) given (?:\w+ ){1,4}(?:weeks|months|year)",
     r" (?:doesn'?t have|hasn'?t got|does not have) (?:long|much (?:time|longer))(?: left)?",
     r" (?:won'?t|(?:may|might|will) not|probably won'?t) (?:be here|live to see|see another)"

@@ -46,7 +46,7 @@ def tells_of_present_hardship(passage: Passage, occasion: Occasion) -> bool:
     kinds = find_hardship_kinds(words)
     if is_private or not kinds:
         return bool(kinds - AVOIDABLE_KINDS)
-    if prompt_kind is StoryKind.WISH or "estranged" in kinds:
+    if prompt_kind is StoryKind.WISH:
         return True
     is_lasting = bool(kinds & LASTING_KINDS)
     if has_cue(words, "past") or (has_cue(words, "singer") and not is_lasting):
