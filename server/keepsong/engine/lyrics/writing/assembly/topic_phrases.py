@@ -28,7 +28,9 @@ EARLIER_STATEMENT_COST = 0.7
 MAX_COST_RANGE = 2.2
 MAX_WORD_DISTANCE = 18
 BACK_REFERENCE_PATTERN = re.compile(r"^(It|That|They(?! can keep)|Those)\b|\b(it|that|them)$")
-JOURNEY_PATTERN = re.compile(r"\b(see|visit|book|(?<!move )to|holiday|vacation|trip|travel)\b")
+JOURNEY_PATTERN = re.compile(
+    r"\b(see|visit|book|(?<!move )to|holiday|vacation|trip|travel|(week|month|summer)s? in)\b"
+)
 
 
 class TopicQuery(NamedTuple):

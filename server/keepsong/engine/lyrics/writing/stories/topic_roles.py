@@ -50,8 +50,12 @@ def find_preposition(leaf: Node) -> str | None:
     return phrase.keys[0] if phrase and phrase.label == "Prepositional" else None
 
 
-def is_in_simile(leaf: Node) -> bool:
-    return find_preposition(leaf) in ("like", "than")
+def is_literal_mention(leaf: Node) -> bool:
+    """Return False for "like a tractor", "no car" and the first word of "helicopter shot"."""
+    phrase = leaf.find_ancestor("Noun")
+    is_absent = phrase is not None and phrase.leaves[0].key == "no"
+    is_simile = find_preposition(leaf) in ("like", "than")
+    return not (is_absent or is_simile or is_unlisted_name(leaf) or leaf.find_role("Modifier"))
 
 
 def is_unlisted_name(leaf: Node) -> bool:

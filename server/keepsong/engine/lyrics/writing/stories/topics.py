@@ -25,8 +25,7 @@ from keepsong.engine.lyrics.writing.stories.topic_keywords import (
 from keepsong.engine.lyrics.writing.stories.topic_roles import (
     has_main_role,
     is_in_side_clause,
-    is_in_simile,
-    is_unlisted_name,
+    is_literal_mention,
     list_possible_roles,
 )
 from keepsong.engine.lyrics.writing.stories.vocabulary import CUES
@@ -59,7 +58,7 @@ def find_side_topics(leaves: Sequence[Node]) -> frozenset[str]:
     tokens = list_sung_tokens(leaves)
     topics = {match.topic for match in list_phrase_matches(tokens)}
     for leaf in leaves:
-        if not (is_unlisted_name(leaf) or is_in_simile(leaf)):
+        if is_literal_mention(leaf):
             topics.update(*(find_word_topics(leaf, role) for role in list_possible_roles(leaf)))
     topics -= list_excluded_topics(tokens)
     return list_parents(topics) | topics
