@@ -43,6 +43,9 @@ IMAGES_INDEX = 1
         ("she didnt make the team", "uplifting", "encouragement"),
         ("dial up internet", "nostalgic", "reminiscence"),
         ("I hate doing laundry", "heartfelt", "complaint"),
+        ("our old dog being put down tomorrow", "playful", "last_days"),
+        ("my dad's last Christmas with us", "heartfelt", "last_days"),
+        ("my brother who I haven't spoken to in ten years", "heartfelt", "estrangement"),
         ("my dad has dementia", "heartfelt", "fading"),
         ("teach the planets to 3rd graders", "joyful", "lesson"),
     ],
@@ -92,6 +95,10 @@ def test_short_address_does_not_join_the_dedication():
 def test_relationship_alone_does_not_make_a_tribute():
     fields = {**FREE_IDEA, "recipient_name": "Vern", "relationship": "aunt", "mood": "calm"}
     assert find_purpose(build_request(stories=["rain on a tin roof"], **fields)).name == "stillness"
+
+
+def test_diagnosis_is_not_sung_to_its_patient():
+    assert "dementia" not in write_text(stories=["for my mum who has dementia"], **ANONYMOUS_IDEA)
 
 
 def test_thanks_to_god_is_not_a_tribute():

@@ -37,6 +37,10 @@ def test_story_that_resembles_a_request_is_sung(story):
             "I want to thank my mum for all she does",
             "this one is for my mum | I want to thank you for all you do",
         ),
+        (
+            "my brother who I haven't spoken to in ten years",
+            "this one is for my brother | I haven't spoken to you in ten years",
+        ),
         ("my grandpa is turning 90", "this one is for my grandpa | you are turning 90"),
         (
             "my cat pickles who thinks shes a queen",

@@ -4,10 +4,15 @@ import re
 from collections.abc import Sequence
 from functools import cache, lru_cache
 
-from keepsong.engine.lyrics.writing.stories.hardship import find_word_tones, split_words
+from keepsong.engine.lyrics.writing.stories.hardship import (
+    find_hardship_kinds,
+    find_word_tones,
+    split_words,
+)
 from keepsong.engine.lyrics.writing.stories.vocabulary import CUES, PEOPLE, SYNONYMS, list_terms
 
 CACHE_SIZE = 1024  # More than the matches of one request, whose purpose is looked up twice.
+GRAVE_KINDS = frozenset({"baby_loss", "death", "estranged", "terminal"})
 FAMILY_BONDS = ("grandparent", "parent", "child", "sibling", "relative")
 NOUN_CLASSES = {
     "partner": PEOPLE["bond_partner"] - {"love"},  # As in "my love of cheese".
@@ -37,7 +42,10 @@ def find_cues(stories: Sequence[str]) -> frozenset[str]:
     """Return the tones of any of stories, and the other cues of purposes.toml that apply."""
     word_lists = [split_words(text.replace("’", "'")) for text in stories]
     subject_terms = list_terms(word for words in word_lists[:1] for word in words)
+    subject_kinds = find_hardship_kinds(word_lists[0]) if word_lists else frozenset()
     flags = {
+        "estranged": "estranged" in subject_kinds and "death" not in subject_kinds,
+        "grave": subject_kinds & GRAVE_KINDS,
         "dislike": has_match(DISLIKE_PATTERN, "".join(stories[:1])),
         "fiction": has_match(FICTION_PATTERN, "".join(stories[:1])),
         "joke": has_match(JOKE_PATTERN, "\n".join(stories)),

@@ -27,18 +27,31 @@ SLOGAN_VERBS = frozenset(
 )
 LONGEST_LEAD = "there's something about"
 DEDICATION_PATTERN = re.compile(r"this (one|lullaby) is for (my|our)( [\w-]+){1,5}")
+PROGNOSIS_PATTERN = re.compile(
+    r"(?i)\byou(r|'re|'ve)?( \w+){0,3} (dementia|alzheimer|dying|terminal|put (down|to sleep)"
+    r"|(days|weeks|months) (left|to live))|\byour last \w+ with (me|us)\b"
+)
 DEPENDENT_OPENINGS = frozenset("because but if or so then when where which while who".split())
 
 
 def arrange_idea_statements(statements: Iterable[Statement], purpose: Purpose) -> Story:
     """Return one answer's statements, without an opening that the chorus makes redundant."""
-    story = [replace(statement, topics=frozenset()) for statement in statements]
+    story = [
+        replace(statement, topics=frozenset())
+        for statement in statements
+        if not is_prognosis(statement)
+    ]
     if story and story[0].kind is StoryKind.SUBJECT and is_opening_redundant(story, purpose):
         del story[0]
     elif len(story) > 1 and is_dedication(story[0]):  # It is too slight for an answer of its own.
         story[1] = replace(story[1], continues_sentence=True)
     parts = [part for item in story for part in join_short_statements(split_images(item))]
     return tuple(complete_line(statement, purpose) for statement in join_short_statements(parts))
+
+
+def is_prognosis(statement: Statement) -> bool:
+    """Return True for "you have dementia", which is news for the app and not for the listener."""
+    return PROGNOSIS_PATTERN.search(statement.text) is not None
 
 
 def is_opening_redundant(subject: Sequence[Statement], purpose: Purpose) -> bool:

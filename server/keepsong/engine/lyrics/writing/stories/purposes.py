@@ -1,5 +1,6 @@
 """What a free idea is for, such as a lullaby or an apology."""
 
+import re
 import tomllib
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
@@ -28,8 +29,10 @@ from keepsong.engine.request import SongRequest
 
 # Stories with these stances are told to an audience, so they keep their third person.
 NARRATED_STANCES = frozenset({"humorous", "narrative", "united"})
+GRAVE_STANCES = frozenset({"enduring", "remorseful", "sorrowful", "supportive"})
 FEELING_TAG_PREFIX = f"{THEME_TAG_PREFIX}of_"
 PRONOUN_PATTERN = "s?he|s?hes|her|him|his|you|your"
+FAMILY_TITLE_PATTERN = re.compile(r"(?i)(^|for )my (mum|mom|dad|grandma|grandpa|grandad|nana?)\b")
 NO_THEME = ThemeChoice()
 
 
@@ -72,6 +75,8 @@ class Purpose:
         return bool(self.address) and self.stance not in NARRATED_STANCES
 
     def accepts_cues(self, cues: frozenset[str]) -> bool:
+        if "grave" in cues and self.stance not in GRAVE_STANCES and self.name != "gratitude":
+            return False
         return cues.isdisjoint(self.excluding_cues) and cues.issuperset(self.required_cues)
 
 
@@ -81,7 +86,6 @@ def load_purposes() -> dict[str, Purpose]:
 
 
 PURPOSES = load_purposes()
-DEFAULT_PURPOSE = PURPOSES["story"]
 IDEA_TAGS = frozenset(THEME_TAG_PREFIX + theme.name for theme in THEMES).union(
     (FEELING_TAG_PREFIX + name for name in FEELING_WORDS),
     *(purpose.tags for purpose in PURPOSES.values()),
@@ -98,7 +102,7 @@ def find_purpose(request: SongRequest) -> Purpose:
         for purpose in PURPOSES.values()
         if purpose.accepts_cues(cues) and matches_request(purpose, request)
     )
-    purpose = next(matches, DEFAULT_PURPOSE)
+    purpose = next(matches, PURPOSES["hard_times" if "grave" in cues else "story"])
     return replace(
         purpose,
         address=refine_address("".join(request.stories[:1]), purpose),
@@ -113,6 +117,8 @@ def refine_address(subject: str, purpose: Purpose) -> str:
         return find_proper_name(subject) or purpose.address
     if purpose.name == "lullaby" and has_match("for (me|myself|adults|grown[ -]?ups)", subject):
         return "weary heart"
+    if purpose.stance == "supportive" and (title := FAMILY_TITLE_PATTERN.search(subject)):
+        return title[2].title()
     is_partner = purpose.address == "my friend" and has_match("^(for )?my <partner>", subject)
     return "my love" if is_partner else purpose.address
 
@@ -121,7 +127,7 @@ def choose_theme(request: SongRequest, purpose: Purpose, cues: frozenset[str]) -
     """A general theme is fond of its subject, so it suits neither a dislike nor a death."""
     first_story, *details = map(remove_asides, request.stories or [""])
     subject = remove_instructions(first_story, StoryKind.SUBJECT)
-    is_general = purpose.has_scenery and cues.isdisjoint({"death", "dislike"})
+    is_general = purpose.has_scenery and cues.isdisjoint({"death", "dislike", "grave"})
     purposes = {purpose.name, "general"} if is_general else {purpose.name}
     relationship = request.relationship or request.recipient_name if purpose.address else None
     # Without a subject, the request itself names the theme: "a Halloween song for my class".
