@@ -347,3 +347,16 @@ def test_miss_before_the_name_and_a_verb_is_a_title():
 )
 def test_verb_after_an_inner_clause_agrees_with_its_own_subject(story, expected):
     assert rewrite_story(story).endswith(expected)
+
+
+@pytest.mark.parametrize(
+    ("story", "expected"),
+    [
+        ("she always knows what I need", "you always knew what I needed"),
+        ("everybody loves her", "everybody loved you"),
+        ("someone who never gives up", "you were someone who never gave up"),
+        ("she is the reason I bake", "you were the reason I bake"),
+    ],
+)
+def test_memorial_keeps_the_present_only_for_what_continues(story, expected):
+    assert rewrite_story(story, TRAIT, occasion="memorial") == expected

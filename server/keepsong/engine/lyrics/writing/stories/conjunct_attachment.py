@@ -26,6 +26,8 @@ def list_misattached_verbs(phrase: Node) -> list[Node]:
 def list_outer_verbs(clause: Node) -> list[Node]:
     """Return the verbs of the first conjunct of clause that is not its own, and of later ones."""
     predicate = clause.find_child("Verb")
+    if predicate and predicate.find_child("Hedge", "PREVERB"):
+        predicate = predicate.find_child("Verb")
     parts = list_conjuncts(predicate) if predicate and clause.keys[0] != "who" else []
     for index in range(2, len(parts), 2):
         if has_outer_subject(parts[index], parts[index - 1], clause):

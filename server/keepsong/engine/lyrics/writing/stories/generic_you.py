@@ -57,7 +57,7 @@ def is_quoted(pronoun: Node) -> bool:
         and not (pronoun.find_ancestor("Complement", "Speech") or has_speech_verb(phrase))
     ):
         return False  # "She tells you the truth and hands you a mint"
-    aside = pronoun.find_ancestor("Subordinate")
+    aside = pronoun.find_ancestor("Subordinate", "Embedded")
     scope_start = aside.start if aside and not pronoun.find_ancestor("Complement", "Speech") else 0
     verbs = (verb for node in pronoun.list_ancestors() for verb in list_head_verbs(node))
     return any(
@@ -78,8 +78,12 @@ def is_listener(pronoun: Node, verb: Node) -> bool:
 def replace_generic_you(leaf: Node) -> None:
     subject = leaf.find_role("Subject")
     leaf.replacement = "I" if subject else FIRST_PERSON_PRONOUNS[leaf.key]
-    is_hypothetical = any(verb.key in ("would", "'d") for verb in list_enclosing_verbs(leaf))
-    if is_hypothetical and "give me " in leaf.find_root().text:  # "He'd give you his last penny"
+    verbs = {verb.key for verb in list_enclosing_verbs(leaf)}
+    if subject and "should" in verbs and subject.start == 0:  # "You should see her dance"
+        leaf.replacement = "people"
+    if (
+        verbs & {"would", "'d"} and "give me " in leaf.find_root().text
+    ):  # "He'd give you his last penny"
         leaf.replacement = "anyone" if leaf.text == "me" else leaf.replacement
     if subject and subject.parent:
         conjugate_for_singer(subject.parent)

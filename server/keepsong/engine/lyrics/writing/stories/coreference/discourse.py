@@ -32,6 +32,7 @@ class Discourse:
     recipient: Recipient
     antecedents: list[Antecedent] = field(default_factory=list)  # In order of mention.
     earlier_antecedents: tuple[Antecedent, ...] = ()  # Of the previous stories.
+    is_wish: bool = False  # The story answers the last prompt.
     references: References = field(default_factory=dict)
     leaves: list[Node] = field(default_factory=list)  # Of the story, before the current word.
     sentence_leaves: list[Node] = field(default_factory=list)  # Of the whole current sentence.

@@ -6,7 +6,7 @@ from keepsong.engine.lyrics.writing.parsing.morphology import inflect_verb
 from keepsong.engine.lyrics.writing.parsing.segmentation import UNPARSED
 from keepsong.engine.lyrics.writing.parsing.syntax import find_subject, list_head_verbs
 from keepsong.engine.lyrics.writing.parsing.tree import Node
-from keepsong.engine.lyrics.writing.stories.conjugation import conjugate_for_plural, shift_to_past
+from keepsong.engine.lyrics.writing.stories.conjugation import conjugate_for_plural
 from keepsong.engine.lyrics.writing.stories.frames.context import FrameContext
 from keepsong.engine.lyrics.writing.stories.frames.determiners import insert_determiners
 from keepsong.engine.lyrics.writing.stories.frames.memory_frames import has_singer_object
@@ -16,6 +16,7 @@ from keepsong.engine.lyrics.writing.stories.generic_you import (
 )
 from keepsong.engine.lyrics.writing.stories.grouping import Group
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
+from keepsong.engine.lyrics.writing.stories.past_tense import shift_to_past
 from keepsong.engine.lyrics.writing.stories.repairs import insert_before, repair_segment
 from keepsong.engine.lyrics.writing.stories.vocabulary import CUES, list_terms
 
@@ -39,7 +40,7 @@ def shift_group_to_past(group: Group, frame: str) -> None:
         return
     may_be_noun = group.head.symbol == "Verb.s" and frame == "none"
     for segment in group.tail if may_be_noun else (group.head, *group.tail):
-        shift_to_past(segment)
+        shift_to_past(segment, is_description=segment is group.head and frame == "you_were")
 
 
 def conjugate_tail(group: Group) -> None:

@@ -66,7 +66,11 @@ def choose_plain_trait_frame(phrase: Node, context: FrameContext) -> str:
         return "warning"
     if phrase.text.startswith(("ask you ", "give you ")):
         return "i"  # "Ask him anything and he'll answer"
-    is_for_singer = phrase.keys[1:2] == ["me"] and phrase.keys[0] != "like"
+    is_for_singer = phrase.keys[1:2] == ["me"] and phrase.keys[0] not in (
+        "believe",
+        "like",
+        "trust",
+    )
     is_habit = is_for_singer or phrase.keys[0] in {
         "always",
         "still",
