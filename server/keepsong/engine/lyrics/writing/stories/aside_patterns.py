@@ -79,7 +79,7 @@ OPENING_DIRECTIVES = (
     r"be (?:sensitive|tactful|subtle|vague|careful (?:with|about) (?:the word|that|how))",
     rf"keep {THE_SONG} (?:\w+ )?(?:simple|gentle|vague|general|neutral|positive|light|short|calm"
     r"|soft|subtle|low[ -]key|about|in the present|upbeat|happy|hopeful|cheerful|platonic"
-    r"|clean)(?! and)",
+    r"|clean)(?! and (?!don'?t|no\b|not))",
     rf"not too {DELICATE_STYLE}|be careful(?=, (?:s?he|they))|call me (?:his|her|their|a) friend",
     rf"make {THE_SONG} (?:sound|seem|look) (?:like|normal)|not an? (?:\w+ ){{1,3}}song",
 )
@@ -92,7 +92,7 @@ FINAL_DIRECTIVES = (
     r"no(?! (?:more|one|matter|pressure|regrets?|idea|way|stress|drama|worries|work|alarms?)\b)"
     rf"(?:(?<=so no)|(?<=^no)(?=.* (?:or|no|{PLEASE})\b))",
     rf"(?:i )?(?:just )?want {THE_SONG} (?:to be )?(?:gentle|simple|soft)",
-    rf"make {THEM} (?:laugh|smile|feel \w+){CLAUSE_END}",
+    rf"make {THEM} (?:laugh|smile|feel \w+){CLAUSE_END}|(?<=just )take the mick(?:ey)?",
 )
 UNAWARE = r"(?:doesn'?t|don'?t|does not|do not) know"
 # A sentence with one of these is a secret, or is about the song and its audience.

@@ -28,6 +28,7 @@ OUTLOOKS = (
     r"| christmas)?(?: together| with us)?",
     r"(?:it|the cancer)(?:'?s| has) spread(?: to (?:\w+ ){1,2}\w+| everywhere)?",
     r"(?:his|her) (?:mind|memory) is (?:\w+ )?(?:going|slipping|failing|fading)",
+    r"(?:(?:the )?(?:doctors?|nurses|they) (?:\w+ )?(?:says?|said) )it won'?t be long",
     r"(?:the )?doctors? (?:have |has )?(?:says?|said|gave|given|gives?|thinks?) (?:\w+ ){0,5}"
     r"(?:weeks|months)(?: left| to live)?",
 )
