@@ -20,6 +20,7 @@ def find_topics(story, prompt_index=TRAIT):
         ("she names the snails in the garden", {"naming"}),
         ("she watches the snails in the garden", {"small_creatures"}),
         ("she waves when she passes a dog", set()),
+        ("she sings to the cat", {"singing"}),
         ("she hugs the mailman", set()),
         ("she paints her mom's house", set()),
         ("she naps at the beach", {"sea"}),

@@ -1,7 +1,7 @@
 """The bank phrases that are about the topics of some statements."""
 
 import re
-from collections.abc import Iterable, Iterator, Sequence
+from collections.abc import Iterator, Sequence
 from typing import NamedTuple
 
 from keepsong.engine.lyrics.writing.assembly.candidates import Candidate
@@ -12,7 +12,11 @@ from keepsong.engine.lyrics.writing.bank.phrases import Lines
 from keepsong.engine.lyrics.writing.bank.topic_index import SITUATIONS, TOPIC_COLLECTION
 from keepsong.engine.lyrics.writing.stories.model import Statement, StoryKind
 from keepsong.engine.lyrics.writing.stories.motifs.model import MotifKind
-from keepsong.engine.lyrics.writing.stories.topic_keywords import COMIC_TOPICS, list_parents
+from keepsong.engine.lyrics.writing.stories.topic_keywords import (
+    COMIC_TOPICS,
+    MINOR_TOPICS,
+    list_parents,
+)
 
 # The lines of these situations assume that the statement's main clause is about the topic.
 MAIN_TOPIC_SITUATIONS = frozenset({"memory", "trait", "wish"})
@@ -20,6 +24,7 @@ STORY_SITUATIONS = frozenset({"memory", "trait", "meeting", "pet_story", "mentio
 ECHO_COST = 0.4
 TOPIC_BONUS = 3.4
 COMIC_TOPIC_BONUS = 4.2  # A mishap or a quirk is usually the point of its story.
+MINOR_TOPIC_BONUS = 1.6
 PARENT_TOPIC_COST = 2.0
 SIDE_TOPIC_COST = 0.9
 MENTION_COST = 2.3
@@ -85,15 +90,22 @@ def keep_closest(candidates: Sequence[Candidate]) -> list[Candidate]:
 def list_statement_phrases(
     statement: Statement, lasting_tags: Tags, catalog: PhraseCatalog
 ) -> list[Candidate]:
+    """Without a phrase on a main topic, add those on the kind of story and those with a motif."""
     tags = list_topic_tags(statement) | lasting_tags
     situation = choose_situation(statement.kind, tags | catalog.context.tags)
     if situation is None:
         return []
     tags -= SITUATIONS
-    candidates = run_queries(list_main_queries(statement, situation), tags, catalog)
+    candidates = [
+        item
+        for query in list_queries(statement, situation)
+        for item in run_query(query, tags, catalog)
+    ]
     if any(map(is_on_main_topic, candidates)):
         return candidates
-    candidates += run_queries(list_fallback_queries(statement, situation), tags, catalog)
+    candidates += run_query(
+        TopicQuery(f"any_{situation}", statement.side_topics, STORY_KIND_COST), tags, catalog
+    )
     return candidates + list_echoes(statement, tags | {situation}, catalog)
 
 
@@ -109,25 +121,24 @@ def list_echoes(statement: Statement, tags: Tags, catalog: PhraseCatalog) -> lis
     return [echo.add_cost(ECHO_COST) for echo in echoes if echo.cost < 0]
 
 
-def run_queries(
-    queries: Iterable[TopicQuery], tags: Tags, catalog: PhraseCatalog
-) -> list[Candidate]:
-    return [candidate for query in queries for candidate in run_query(query, tags, catalog)]
-
-
 def run_query(query: TopicQuery, tags: Tags, catalog: PhraseCatalog) -> Iterator[Candidate]:
     if query.situation in ("trait", "meeting") and "couple" in catalog.context.tags:
         tags |= {"onlooker"}  # What a couple does, they do for each other and not for the singer.
     parents = list_parents(query.topics)
     for topic in sorted(query.topics):
-        bonus = COMIC_TOPIC_BONUS if topic in COMIC_TOPICS else TOPIC_BONUS
-        cost = query.cost + (topic in parents) * PARENT_TOPIC_COST - bonus
+        cost = query.cost + (topic in parents) * PARENT_TOPIC_COST - get_topic_bonus(topic)
         facts = frozenset({f"<{topic}>"})
         for candidate in catalog.list_candidates(TOPIC_COLLECTION, tags | {query.situation, topic}):
             yield candidate._replace(cost=candidate.cost + cost, facts=facts)
 
 
-def list_main_queries(statement: Statement, situation: str) -> Iterator[TopicQuery]:
+def get_topic_bonus(topic: str) -> float:
+    if topic in COMIC_TOPICS:
+        return COMIC_TOPIC_BONUS
+    return MINOR_TOPIC_BONUS if topic in MINOR_TOPICS else TOPIC_BONUS
+
+
+def list_queries(statement: Statement, situation: str) -> Iterator[TopicQuery]:
     topics = statement.topics - {"hardship"}
     yield TopicQuery(situation, topics or find_journey_topics(statement), 0)
     if situation not in MAIN_TOPIC_SITUATIONS | {"mention"}:
@@ -138,13 +149,6 @@ def list_main_queries(statement: Statement, situation: str) -> Iterator[TopicQue
         yield TopicQuery("memory", topics, SIDE_TOPIC_COST)
     if situation in STORY_SITUATIONS:
         yield TopicQuery("mention", topics, MENTION_COST)
-
-
-def list_fallback_queries(statement: Statement, situation: str) -> Iterator[TopicQuery]:
-    if situation in STORY_SITUATIONS:
-        yield TopicQuery("mention", statement.side_topics, MENTION_COST + SIDE_TOPIC_COST)
-    if situation in MAIN_TOPIC_SITUATIONS:
-        yield TopicQuery(f"any_{situation}", statement.side_topics, STORY_KIND_COST)
 
 
 def find_journey_topics(statement: Statement) -> Tags:

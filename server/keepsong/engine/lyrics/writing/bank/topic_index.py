@@ -15,8 +15,8 @@ SITUATIONS = frozenset(
         "assurance",  # A wish such as "I hope you know".
         "farewell",  # A wish in a memorial.
         "pet_story",  # A memory or a trait of a pet.
-        "mention",  # Any memory or trait that names the topic, even in passing or as a dislike.
-        *("any_memory", "any_trait", "any_wish"),  # As "mention", for one kind of story.
+        "mention",  # Any memory or trait about the topic, whoever it tells of.
+        *("any_memory", "any_trait", "any_wish"),  # The topic can be a side topic.
     }
 )
 

@@ -11,7 +11,8 @@ hints: phrases that only mention the topic, such as "every_sunday".
 unless: phrases that show another sense of a keyword, such as "coffee_table".
 
 parent names a wider topic whose lines suit this one too. A topic with is_comic outranks the others
-and can be a fault. One with is_unhappy also matches a hardship, a complaint or a negation.
+and can be a fault. One with is_unhappy also matches a hardship, a complaint or a negation. One with
+is_minor, such as a snack, is seldom the point of a story, and yields to the others.
 """
 
 import re
@@ -37,6 +38,7 @@ TOPIC_TABLES = {
     for name, table in tomllib.loads(path.read_text(encoding="utf-8")).items()
 }
 UNHAPPY_TOPICS = frozenset(name for name in TOPIC_TABLES if TOPIC_TABLES[name].get("is_unhappy"))
+MINOR_TOPICS = frozenset(name for name in TOPIC_TABLES if TOPIC_TABLES[name].get("is_minor"))
 COMIC_TOPICS = frozenset(name for name in TOPIC_TABLES if TOPIC_TABLES[name].get("is_comic"))
 
 Tokens = tuple[frozenset[str], ...]  # The lemmas of each word, comma and quotation mark.

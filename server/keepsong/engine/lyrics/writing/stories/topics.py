@@ -42,7 +42,8 @@ NEGATIVE_VERBS = frozenset("fail forget lose miss resist stop wait without".spli
 def find_topics(leaves: Sequence[Node], kind: StoryKind, is_memorial: bool) -> frozenset[str]:
     """Return the main topics, among those that the phrase bank can answer for kind."""
     tokens = list_sung_tokens(leaves)
-    allowed_topics = list_allowed_topics(kind, is_memorial) - list_excluded_topics(tokens)
+    excluded_topics = list_excluded_topics(tokens)
+    allowed_topics = list_allowed_topics(kind, is_memorial) - excluded_topics
     phrase_topics = {item.topic for item in list_phrase_matches(tokens) if item.role == "phrases"}
     ranks = [phrase_topics, *rank_word_topics(leaves, kind)]
     unhappy_topics = choose_topics(ranks, allowed_topics & UNHAPPY_TOPICS)
@@ -50,8 +51,10 @@ def find_topics(leaves: Sequence[Node], kind: StoryKind, is_memorial: bool) -> f
         return unhappy_topics | {"hardship"}
     ranks = rank_affirmed_topics(leaves, kind)
     topics = unhappy_topics or choose_topics(ranks, allowed_topics & COMIC_TOPICS)
-    is_critical = any(CRITICISMS & lemmas for lemmas in tokens)
-    return topics if topics or is_critical else choose_topics(ranks, allowed_topics)
+    if topics or any(CRITICISMS & lemmas for lemmas in tokens):
+        return topics
+    mentionable_topics = list_answered_topics("mention") - excluded_topics
+    return choose_topics(ranks, allowed_topics) or choose_topics(ranks, mentionable_topics)
 
 
 def find_side_topics(leaves: Sequence[Node]) -> frozenset[str]:
