@@ -25,6 +25,8 @@ def test_missing_article_is_inserted(story, expected):
         "we went from door to door",
         "we became husband and wife",
         "we took a two hour nap",
+        "we sat on table 9",
+        "I was student of the year",
     ],
 )
 def test_correct_bare_noun_is_kept(story):
@@ -48,3 +50,7 @@ def test_wrong_inflection_is_corrected(story, expected):
 
 def test_plain_verb_of_a_blessing_is_kept():
     assert rewrite_story("may it rain on the farm", WISH) == "may it rain on the farm"
+
+
+def test_command_to_everyone_is_kept():
+    assert rewrite_story("everybody sing along", WISH) == "everybody sing along"

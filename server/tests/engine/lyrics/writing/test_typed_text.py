@@ -36,6 +36,7 @@ def test_typing_style_does_not_change_the_words(story):
         ("she got a full nights sleep", "you got a full night's sleep"),
         ("she never angry with me", "you're never angry with me"),
         ("she woke up at 5 am", "you woke up at 5am"),
+        ("she did my braids b4 school", "you did my braids before school"),
         ("she was 40 min late", "you were 40 minutes late"),
         ("she gave me her fathers watch", "you gave me your father's watch"),
         ("we finish each others crosswords", "we finish each other's crosswords"),
@@ -148,3 +149,12 @@ def test_acronym_is_not_read_as_a_possessive_name():
 
 def test_quoted_chat_word_is_kept():
     assert split_sentences('she types "lol"') == [["she", "types", '"lol"']]
+
+
+def test_run_on_far_past_the_word_limit_ends_with_a_clause():
+    text = "we ran very far and I slept" + " and slept" * 15
+    assert split_sentences(text, max_sentence_start=3) == [["we", "ran", "very", "far"]]
+
+
+def test_sentence_is_cut_after_25_unknown_words():
+    assert split_sentences("zuvoki " * 40) == [["zuvoki"] * 25]

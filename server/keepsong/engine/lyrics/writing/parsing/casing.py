@@ -58,7 +58,7 @@ def normalize_case(words: list[str], keeps_capitals: bool) -> list[str]:
         is_month = word.lower() in AMBIGUOUS_MONTHS and previous_key in MONTH_MARKERS
         if word.startswith('"') or (keeps_capitals and is_typed_name(words, index)):
             result.append(word)
-        elif CODE_PATTERN.fullmatch(word):
+        elif CODE_PATTERN.fullmatch(word) and word.lower() not in RESPELLINGS:
             result.append(word.upper())
         elif is_month or word.lower().rstrip(".") in TITLES or is_surname(word, previous_key):
             result.append(word.capitalize())

@@ -36,6 +36,8 @@ def find_content_word_costs(previous_key: str, key: str, next_key: str) -> dict[
         return {"NOUN.s": 2 * STRONG_COST, "MASS": 2 * STRONG_COST}  # "The sky is the limit son"
     if key in CONTENT_WORDS["verb_prefixes"] and next_key in ("'s", "has", "is", "was"):
         return {"VERB_PREFIX": PROHIBITIVE_COST}  # "Sky's the limit"
+    if previous_key == "but" and key in CONTENT_WORDS["pastimes"]:  # "Hates it but talks to it"
+        return {"PASTIME": PROHIBITIVE_COST, "NOUN.p": STRONG_COST}
     if is_lone_adjective(previous_key, key, next_key):  # "Funny, kind"
         return {"NOUN.s": PROHIBITIVE_COST, "MASS": PROHIBITIVE_COST, "INTRANSITIVE.p": STRONG_COST}
     if previous_key in SINGULAR_SUBJECTS and key.endswith("s") and "VERB" in find_lemmas(key):

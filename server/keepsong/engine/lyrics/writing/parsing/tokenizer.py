@@ -10,6 +10,7 @@ from keepsong.engine.lyrics.writing.parsing.casing import (
     normalize_case,
 )
 from keepsong.engine.lyrics.writing.parsing.morphology import is_mostly_adjective, is_plain_noun
+from keepsong.engine.lyrics.writing.parsing.run_ons import split_run_on, truncate_run_on
 from keepsong.engine.lyrics.writing.parsing.spelling import is_common_word
 from keepsong.engine.lyrics.writing.parsing.standardization import LINKING_WORDS, standardize_words
 from keepsong.engine.lyrics.writing.parsing.vocabulary import (
@@ -48,10 +49,6 @@ SENTENCE_OPENER_PATTERN = regex.compile(r"(?<=\w{3}[.!?] )(?<!Mrs\. )\p{Lu}\p{Ll
 # A decoration such as an emoji separates two phrases unless one of these words is before it.
 OPENING_WORDS = LINKING_WORDS | WORD_CLASSES["POSSESSIVE"] - {"her"} | {"a", "an", "the", "is"}
 DECORATION = "*"
-MIN_RUN_ON_PART_LENGTH = 14
-LONG_RUN_ON_LENGTH = 36
-MAIN_CLAUSE_MARKERS = frozenset("'m 's also always hope is just never still was wish".split())
-RUN_ON_OPENERS = frozenset("he she we they now".split())
 # Bounds the parse time. Only single letters or digits reach it within the length limit of a story.
 MAX_WORD_COUNT = 150
 
@@ -76,7 +73,7 @@ def split_sentences(
 def limit_word_count(sentences: Iterable[list[str]], max_start: int) -> Iterator[list[str]]:
     start = 0
     for words in sentences:
-        yield words[: MAX_WORD_COUNT - start]
+        yield truncate_run_on(words[: MAX_WORD_COUNT - start], max_start - start)
         start += len(words)
         if start >= min(max_start, MAX_WORD_COUNT):
             return
@@ -91,22 +88,6 @@ def separate_noun_pairs(words: list[str]) -> list[str]:
     ):
         return words
     return [word for pair in zip(adjectives, nouns, strict=True) for word in (*pair, ",")]
-
-
-def split_run_on(words: list[str]) -> list[list[str]]:
-    """Cut a very long sentence before "and she" and the like, which shortens its parse."""
-    for index in range(MIN_RUN_ON_PART_LENGTH, len(words) - MIN_RUN_ON_PART_LENGTH):
-        is_joined_clause = words[index] in ("and", "but") and words[index + 1] in RUN_ON_OPENERS
-        if is_joined_clause or (index >= LONG_RUN_ON_LENGTH and starts_main_clause(words, index)):
-            return [words[:index], *split_run_on(words[index:])]
-    return [words]
-
-
-def starts_main_clause(words: list[str], index: int) -> bool:
-    """Return True for "(her tea) she always", but not for "(the cake) she made"."""
-    previous_word, subject, next_word = words[index - 1 : index + 2]
-    is_clause = subject in RUN_ON_OPENERS | {"I"} and next_word in MAIN_CLAUSE_MARKERS
-    return is_clause and is_plain_noun(previous_word) and previous_word not in ("way", "hope")
 
 
 def simplify_text(text: str) -> str:

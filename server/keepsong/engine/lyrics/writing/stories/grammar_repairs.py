@@ -21,7 +21,10 @@ NONSTANDARD_PAST_FORMS = {"seen": "saw", "begun": "began", "sung": "sang", "swum
 PAST_OPENER_PATTERN = re.compile(
     r"last \w+|yesterday|.+ ago|when (?:i|we|s?he) (?:was|were)(?: \w+){1,2}"
 )
-SINGULAR_PRONOUNS = frozenset("everybody everyone he it nobody she".split())
+SINGULAR_PRONOUNS = frozenset({"he", "it", "she"})
+INDEFINITE_PRONOUNS = frozenset({"everybody", "everyone", "nobody"})
+# These are no commands ("everybody sing"), and can be present after a past time ("I remember").
+STATIVE_VERBS = frozenset("believe guess hope know like love miss remember think want wish".split())
 IRREGULAR_PRESENT_FORMS = {"don't": "doesn't", "have": "has", "do": "does"}
 DEFINITE_MODIFIERS = frozenset("best first last only same whole worst wrong".split())
 LOCATING_PREPOSITIONS = frozenset("across at behind in into near on onto through under".split())
@@ -51,11 +54,16 @@ def repair_verb_form(clause: Node) -> None:
     for verb in list_head_verbs(clause)[:1]:
         if verb.form == "en" and verb.key in NONSTANDARD_PAST_FORMS:
             verb.replacement = NONSTANDARD_PAST_FORMS[verb.key]
-        elif verb.form == "p" and verb.label != "BE" and subject.text in SINGULAR_PRONOUNS:
+        elif verb.form == "p" and verb.label != "BE" and needs_singular_verb(subject, verb):
             irregular_form = IRREGULAR_PRESENT_FORMS.get(verb.key)
             verb.replacement = irregular_form or inflect_verb(verb.key, "p", "s")
         elif verb.form == "s" and subject.keys in (["people"], ["all", "people"]):
             conjugate_for_plural(clause)
+
+
+def needs_singular_verb(subject: Node, verb: Node) -> bool:
+    is_statement = subject.text in INDEFINITE_PRONOUNS and verb.key in STATIVE_VERBS
+    return is_statement or subject.text in SINGULAR_PRONOUNS
 
 
 def repair_tense(clause: Node) -> None:
@@ -63,7 +71,7 @@ def repair_tense(clause: Node) -> None:
     opener = clause.find_child("Opener")
     if opener and not opener.start and PAST_OPENER_PATTERN.fullmatch(" ".join(opener.keys)):
         for verb in list_head_verbs(clause):
-            if verb.label not in ("BE", "HAVE", "DO"):
+            if verb.label not in ("BE", "HAVE", "DO") and verb.key not in STATIVE_VERBS:
                 shift_verb_to_past(verb)
 
 
@@ -85,7 +93,7 @@ def repair_object(phrase: Node) -> None:
     if head is None or head.key not in CONTENT_WORDS["determined_nouns"] or head.replacement:
         return
     *modifiers, _ = phrase.leaves[: head.end - phrase.start]
-    if may_be_cut_off(head):
+    if may_stay_bare(head):
         return
     if is_plural_quantity(modifiers):
         head.replacement = list_plurals(head.key)[0]
@@ -93,10 +101,15 @@ def repair_object(phrase: Node) -> None:
         phrase.leaves[0].replacement = f"{article} {phrase.leaves[0].text}"
 
 
-def may_be_cut_off(noun: Node) -> bool:
-    """Return whether a parse error may have cut noun off from the rest of its phrase."""
-    next_keys = [leaf.key for leaf in noun.find_root().leaves if leaf.start == noun.end]
-    return any(key == "or" or is_plain_noun(key) for key in next_keys)
+def may_stay_bare(noun: Node) -> bool:
+    """Return True for "table 9", "boy or girl", "teacher of the year" and a misparsed compound."""
+    next_keys = [leaf.key for leaf in noun.find_root().leaves if leaf.start >= noun.end]
+    is_award = next_keys[:2] == ["of", "the"] and not CONTENT_WORDS["time_nouns"].isdisjoint(
+        next_keys[2:3]
+    )
+    return is_award or any(
+        key == "or" or key.isdigit() or is_plain_noun(key) for key in next_keys[:1]
+    )
 
 
 def is_plural_quantity(modifiers: list[Node]) -> bool:

@@ -31,8 +31,14 @@ def insert_conjunction(node: Node, segment: Node) -> None:
             join_last_item(segment, items)
         case "Adjective" if node.find_child("ADJECTIVE") and node.find_child("Adjective"):
             separate_adjectives(node, segment)
-        case "Adjective" | "Verb" if node.form != "p":
+        case "Adjective" | "Verb" if node.form != "p" and not may_extend_negation(node):
             join_last_item(segment, list_conjuncts(node)[::2])
+
+
+def may_extend_negation(phrase: Node) -> bool:
+    """Return True for "cooks, never sits, sings", where "and sings" would fall under "never"."""
+    keys = (phrase.parent if phrase.parent and phrase.parent.label == "Verb" else phrase).keys
+    return phrase.label == "Verb" and "never" in keys and "," in keys[keys.index("never") :]
 
 
 def separate_adjectives(phrase: Node, segment: Node) -> None:

@@ -71,7 +71,8 @@ SHORTHAND_REPLACEMENTS = {
     r"\b(the|an?|my|our|his|their) \((\w+)\)": r"\1 \2",
     r"\ba[ -]levels\b": "A-levels",
     r"(?<=\d) ([ap])\.?m\b(?:\.(?= (?-i:[a-z])))?": r"\1m",
-    r"(?<!\ba )\b(\d+) (min|hr)\b(?= (?:late|early|away|long|to|in|for|and)\b|\W*$)": r"\1 \2s",
+    r"(?<!\ba )\b(\d+) (min|hr)\b(?= "
+    r"(?:later?|early|away|long|to|in|into|for|and|after|before|ago|of)\b|\W*$)": r"\1 \2s",
     r"\(?\bnot (?:jk|joking|kidding)\b\)?": " ",
     r"\b(?:no cap|on god)\b": " ",
     rf"{SENTENCE_START}(?:just |really )?(?=(?:hoping|praying) (?!wom[ae]n|m[ae]n|hands))": " I'm ",

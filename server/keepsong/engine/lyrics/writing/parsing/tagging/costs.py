@@ -1,7 +1,9 @@
 """Conversion of the tagger's part-of-speech probabilities to reading costs."""
 
 import math
+from functools import lru_cache
 
+from keepsong.engine.lyrics.writing.parsing.morphology import CACHE_SIZE
 from keepsong.engine.lyrics.writing.parsing.tagging.labels import Tag
 from keepsong.engine.lyrics.writing.parsing.tagging.tagger import Prediction
 from keepsong.engine.lyrics.writing.parsing.tokens import Reading, Token
@@ -36,16 +38,22 @@ VERB_TAGS = {
 
 def add_tag_costs(token: Token, prediction: Prediction) -> Token:
     """Raise the cost of each reading by how much less likely it is than token's likeliest."""
+    reading_tags = list(map(list_tags, token.readings))
     costs = {
-        reading: -TAG_WEIGHT * math.log(sum(prediction.tags[tag] for tag in tags) + SMOOTHING)
-        for reading in token.readings
-        if (tags := list_tags(reading))
+        tags: -TAG_WEIGHT * math.log(sum(prediction.tags[tag] for tag in tags) + SMOOTHING)
+        for tags in set(reading_tags) - {()}
     }
-    min_cost = min(costs.values(), default=0.0)
-    readings = (item.add_cost(costs.get(item, min_cost) - min_cost) for item in token.readings)
+    if len(costs) < 2:
+        return token
+    min_cost = min(costs.values())
+    readings = (
+        reading.add_cost(costs.get(tags, min_cost) - min_cost)
+        for reading, tags in zip(token.readings, reading_tags, strict=True)
+    )
     return Token(token.text, tuple(readings))
 
 
+@lru_cache(CACHE_SIZE)
 def list_tags(reading: Reading) -> tuple[Tag, ...]:
     """Return the tags that agree with reading, or none if the tagger cannot judge it."""
     label, _, form = reading.category.partition(".")

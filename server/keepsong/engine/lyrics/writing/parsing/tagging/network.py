@@ -26,22 +26,24 @@ def compute_logits(
     states = vectors @ weights["input"]
     for index, (dilation, mask) in enumerate(zip(DILATIONS, dropout_masks, strict=True)):
         inputs = normalize_rows(states) * mask
-        window = [shift_rows(inputs, positions, offset) for offset in (-dilation, 0, dilation)]
-        terms = xp.concat(window, axis=1) @ weights[f"layer_{index}"] + weights[f"bias_{index}"]
-        values, gate_terms = xp.split(terms, 2, axis=1)
+        left, right = (shift_rows(inputs, positions, offset) for offset in (-dilation, dilation))
+        window = xp.concat([left, inputs, right], axis=1)
+        terms = window @ weights[f"layer_{index}"] + weights[f"bias_{index}"]
+        values, gate_terms = terms[:, : states.shape[1]], terms[:, states.shape[1] :]
         states = states + values * (0.5 + 0.5 * xp.tanh(gate_terms))
     states = normalize_rows(states)
     return states @ weights["tags"], states @ weights["boundaries"]
 
 
 def normalize_rows(rows: Array) -> Array:
-    normalized: Array = rows / ((rows * rows).mean(axis=1, keepdims=True) + 1e-5) ** 0.5
+    mean_squares = (rows * rows).sum(axis=1, keepdims=True) / rows.shape[1]
+    normalized: Array = rows / (mean_squares + 1e-5) ** 0.5
     return normalized
 
 
 def shift_rows(rows: Array, positions: Array, offset: int) -> Array:
     """Return the row at offset from each row, or zeros where that is outside its passage."""
     xp = rows.__array_namespace__()
-    is_in_passage = xp.roll(positions, -offset) == positions + offset
-    shifted: Array = xp.roll(rows, -offset, axis=0) * is_in_passage[:, None]
+    is_in_passage = xp.concat([positions[offset:], positions[:offset]]) == positions + offset
+    shifted: Array = xp.concat([rows[offset:], rows[:offset]]) * is_in_passage[:, None]
     return shifted
