@@ -46,6 +46,7 @@ IMAGES_INDEX = 1
         ("our old dog being put down tomorrow", "playful", "last_days"),
         ("my dad's last Christmas with us", "heartfelt", "last_days"),
         ("my brother who I haven't spoken to in ten years", "heartfelt", "estrangement"),
+        ("finally left my ex and got my own place", "uplifting", "liberation"),
         ("my dad has dementia", "heartfelt", "fading"),
         ("teach the planets to 3rd graders", "joyful", "lesson"),
     ],

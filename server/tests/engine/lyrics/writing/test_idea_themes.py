@@ -39,6 +39,7 @@ def list_phrases(collection, tags):
     ("subject", "mood", "expected"),
     [
         ("night shifts at the bakery", "heartfelt", "baker"),
+        ("our family bakery", "heartfelt", "baker"),
         ("mango season", "joyful", "fruit"),
         ("the office printer", "playful", "printer"),
         ("Lunar New Year at my grandparents", "joyful", "lunar_new_year"),

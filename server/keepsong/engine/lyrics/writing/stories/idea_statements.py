@@ -139,7 +139,7 @@ def list_leads(statement: Statement, purpose: Purpose) -> tuple[str, str]:
     first_key = statement.words[0].text.lower()
     is_verb = first_key in find_lemmas(first_key).get("VERB", ())
     is_command = is_verb and first_key not in FUNCTION_WORDS and not is_mostly_noun(first_key)
-    return "so" if is_command else "and", purpose.ending_lead
+    return "now" if is_command else "and", purpose.ending_lead
 
 
 def prepend_words(text: str, statement: Statement) -> Statement:

@@ -133,9 +133,10 @@ def choose_theme(request: SongRequest, purpose: Purpose, cues: frozenset[str]) -
     # Without a subject, the request itself names the theme: "a Halloween song for my class".
     text = subject if is_general and subject else f"{relationship or ''}, {first_story}"
     theme = find_theme(text, " ".join(details), purposes)
-    # A theme's lines would enjoy what a goodbye has lost.
+    # A theme's lines would enjoy what a goodbye has lost, or crowd out a love story.
     is_lost = purpose.name == "goodbye" and not find_theme(text, "", {purpose.name}).name
-    return NO_THEME if is_lost else theme
+    is_love_story = purpose.name == "romance" and has_match("(falls?|fell) in love", subject)
+    return NO_THEME if is_lost or is_love_story else theme
 
 
 def matches_request(purpose: Purpose, request: SongRequest) -> bool:

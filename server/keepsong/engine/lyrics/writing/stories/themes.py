@@ -109,8 +109,9 @@ def is_significant(word: str) -> bool:
 
 def is_modifier(match: KeywordMatch, words: Sequence[str]) -> bool:
     """Return True for the first word of "office printer", but not of "mango season"."""
-    word, next_word, *_ = (*words[match.word_index :], ".")
-    if "_" in match.keyword or word != match.keyword or word.endswith("ing"):
+    keyword = re.sub("^(my|our|the)_", "", match.keyword)  # "Our family bakery"
+    word, next_word, *_ = (*words[match.word_index + (keyword != match.keyword) :], ".")
+    if word != keyword or word.endswith("ing"):
         return False
     return is_significant(next_word) and not next_word.endswith("ing") and is_mostly_noun(next_word)
 
