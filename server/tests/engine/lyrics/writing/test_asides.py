@@ -48,6 +48,7 @@ def test_reason_for_an_aside_is_removed_too(story):
     [
         "I don't say it enough but she is the best",
         "he knows nothing about cars",
+        "I told her secrets nobody else knows",
         "we don't talk about Vegas",
         "she doesn't know how brilliant she is",
         "never say no to dessert",

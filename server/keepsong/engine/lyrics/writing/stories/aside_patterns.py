@@ -103,7 +103,7 @@ CONFIDENCES = (
     r"| (?:that )?(?:i|we)(?:'?m|'?re| am| are| know| found)| how (?:bad|ill|sick|long))",
     rf"(?:haven'?t|not|hasn'?t) (?:been told|(?:told|telling) (?:{THEM}|anyone|the \w+))"
     r"(?= yet|\W*$|,| so | about)",
-    r"(?:nobody|no one) (?:else )?knows(?= yet| so |\W*$)|only told me",
+    r"(?:^\W*|(?:but|and) )(?:nobody|no one) (?:else )?knows(?= yet| so |\W*$)|only told me",
     r"(?:doesn'?t|don'?t) want (?:\w+ ){1,2}(?:to know|knowing)",
     r"(?:it|that|this)(?:'?s| is) (?:still |all )?(?:a secret|a surprise|private|confidential)",
     r"(?:s?he|they) ha(?:s|ve) no (?:idea|clue) (?:that )?(?:i|we)(?:'?m|'?re| am| are)",

@@ -18,6 +18,7 @@ CONDITIONS = (
     r"(?: only)?(?: has|'?s got| has been given| was given) (?:(?:\w+ ){0,4}\w+ to live"
     r"|(?:only |just |maybe )?(?:a few )?(?:days|weeks|months) left)",
     r"(?: has been|'?s been| was) given (?:\w+ ){1,4}(?:weeks|months|year)",
+    r" (?:forgets (?:a lot|so much|most things|things|everything)|gets (?:very )?confused)(?= now)",
     r" (?:doesn'?t have|hasn'?t got|does not have) (?:long|much (?:time|longer))(?: left)?",
     r" (?:won'?t|(?:may|might|will) not|probably won'?t) (?:be here|live to see|see another)"
     r"(?: \w+){1,3}?",
