@@ -36,6 +36,7 @@ def test_afterthought_is_not_a_list_item():
         ("phone calls", "I love your phone calls"),
         ("flowers every friday", "here's to flowers every Friday"),
         ("light up a room", "I love the way you light up a room"),
+        ("honestly her pancakes", "I love your pancakes"),
         ("best hugs", "you give the best hugs"),
         ("everything", "I love everything you do"),
     ],
@@ -113,3 +114,8 @@ def test_act_in_a_pets_memory_is_the_pets():
 )
 def test_setting_of_a_first_meeting_gets_its_preposition(story, expected):
     assert rewrite_story(story, **WIFE) == expected
+
+
+def test_list_with_things_does_not_follow_you_were():
+    story = "loud, gold shoes, rum cake and no filter"
+    assert rewrite_story(story, TRAIT, occasion="memorial").startswith("that was you")

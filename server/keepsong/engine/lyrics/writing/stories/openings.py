@@ -10,9 +10,18 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import FRAGMENT_WORDS, is
 
 # The answers to these prompts rarely start with a verb in the present tense.
 NOUN_FIRST_KINDS = frozenset({StoryKind.MEMORY, StoryKind.SUBJECT})
+HEDGES = frozenset({",", "basically", "frankly", "honestly", "ideally", "obviously"})
 PARTICLES = frozenset("along around away out over up".split())
 NON_VERB_LABELS = ("NOUN", "MASS", "NAME", "ADJECTIVE", "TIME", "NUMBER", "RECIPIENT")
 NOUN_PREFERENCE = 3 * STRONG_COST
+
+
+def remove_opening_hedges(tokens: list[Token]) -> list[Token]:
+    """Return "that he came" for "honestly, just that he came", so that a frame can precede it."""
+    if len(tokens) < 2:
+        return tokens
+    is_hedge = tokens[0].key in HEDGES or (tokens[0].key, tokens[1].key) == ("just", "that")
+    return remove_opening_hedges(tokens[1:]) if is_hedge else tokens
 
 
 def apply_opening_costs(tokens: list[Token], kind: StoryKind) -> list[Token]:

@@ -13,8 +13,8 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import (
     is_role_noun,
 )
 
-EVERYONE = frozenset({"everybody", "everyone", "no one", "nobody", "people"})
-REPUTATION_PATTERN = re.compile(r"\b(adores?|likes?|loves?|than|knows?) you\b")
+EVERYONE = frozenset({"everybody", "everyone", "people"})
+REPUTATION_PATTERN = re.compile(r"\b(adores?|likes|loves?|knows?) you\b")
 SPEECH_VERBS = frozenset({"said", "say", "says", "tell", "tells", "told"})
 
 

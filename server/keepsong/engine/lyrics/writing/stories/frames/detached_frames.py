@@ -10,7 +10,7 @@ from keepsong.engine.lyrics.writing.stories.model import StoryKind
 
 
 def choose_detached_frame(group: Group, context: FrameContext) -> str:
-    is_dangling = context.starts_story and not group.has_clause
+    is_dangling = context.starts_story and (not group.has_clause or is_too_short(group, context))
     if context.kind is StoryKind.WISH:
         is_bare_wish = (
             is_dangling and is_wished_thing(group.head) and not context.sentence_has_clause
@@ -32,6 +32,16 @@ def is_wished_thing(segment: Node) -> bool:
 
 
 def is_too_short(group: Group, context: FrameContext) -> bool:
-    """Return whether group is a whole story that does not fill a line even if sung twice."""
-    syllable_count = sum(count_syllables(leaf.text) for leaf in group.leaves[:MIN_LINE_SYLLABLES])
-    return context.is_whole_story and 2 * syllable_count < MIN_LINE_SYLLABLES
+    """Return whether group is a whole story that only repetition could stretch to a line.
+
+    A command in a wish can be sung twice.
+    """
+    leaves = group.leaves
+    if (
+        not context.is_whole_story
+        or leaves[0].text in ("I", "we", "you")
+        or leaves[0].key == "that"
+    ):
+        return False
+    repeat_count = 2 if context.kind is StoryKind.WISH and group.has_clause else 1
+    return repeat_count * sum(count_syllables(leaf.text) for leaf in leaves) < MIN_LINE_SYLLABLES

@@ -87,6 +87,8 @@ def has_unknown_agent(segment: Node, context: FrameContext) -> bool:
     is_likely_agent = context.is_for_pet or context.occasion is Occasion.GRADUATION
     if is_likely_agent and list_outer_terms(segment).isdisjoint({"you", *JOINT_WORDS}):
         return True
+    if {", with", "on your"} <= list_outer_terms(segment):  # "Baking, with flour on her sleeve"
+        return True
     objects = {leaf.text for leaf in segment.leaves if not leaf.find_ancestor("Prepositional")}
     return "your" in objects or "me" in words or ("my" in objects and "you" not in words)
 

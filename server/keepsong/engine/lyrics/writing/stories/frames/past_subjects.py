@@ -125,7 +125,8 @@ def is_recipients_act(
         return False
     if context.is_for_pet:
         return "my" in terms or not verbs & FRAGMENT_WORDS["owner_verbs"]
-    if phrase.keys[:2] == ["said", "i"] and "your" in terms:
+    is_dressed = "in your" in terms and phrase.keys[-1] in FRAGMENT_WORDS["garments"]
+    if is_dressed or (phrase.keys[:2] == ["said", "i"] and "your" in terms):
         return True
     is_likely_agent = (context.is_for_child or context.is_for_couple) and "go" not in verbs
     if context.occasion is Occasion.GRADUATION or is_likely_agent:
