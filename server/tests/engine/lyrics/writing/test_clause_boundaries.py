@@ -54,3 +54,7 @@ def test_list_without_commas_gets_them(story, expected):
 
 def test_compound_noun_in_a_list_gets_no_comma():
     assert rewrite_story("she loves wind chimes and jazz", TRAIT) == "you love wind chimes and jazz"
+
+
+def test_object_that_is_also_an_endearment_gets_no_comma():
+    assert rewrite_story("she always brings me honey", TRAIT) == "you always bring me honey"

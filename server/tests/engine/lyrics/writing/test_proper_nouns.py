@@ -38,3 +38,14 @@ def test_brand_gets_its_punctuation(name, expected):
 )
 def test_common_word_stays_lowercase(story):
     assert rewrite_story(story) == story
+
+
+@pytest.mark.parametrize(
+    ("story", "expected"),
+    [
+        ("we grew jasmine at home", "we grew jasmine at home"),
+        ("we went there with jasmine", "we went there with Jasmine"),
+    ],
+)
+def test_plant_name_is_capitalized_only_as_a_person(story, expected):
+    assert rewrite_story(story) == expected

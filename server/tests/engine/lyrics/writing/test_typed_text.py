@@ -37,6 +37,7 @@ def test_typing_style_does_not_change_the_words(story):
         ("she never angry with me", "you're never angry with me"),
         ("she woke up at 5 am", "you woke up at 5am"),
         ("she did my braids b4 school", "you did my braids before school"),
+        ("she always got a's", "you always got A's"),
         ("she was 40 min late", "you were 40 minutes late"),
         ("she gave me her fathers watch", "you gave me your father's watch"),
         ("we finish each others crosswords", "we finish each other's crosswords"),

@@ -15,16 +15,14 @@ CODE_PATTERN = re.compile(r"[a-zA-Z]-?\d{1,3}")  # As in "M25" and "I-80".
 # Months that are also verbs, and the words after which they are months.
 AMBIGUOUS_MONTHS = frozenset({"may", "march"})
 MONTH_MARKERS = frozenset("in last this next since of every until".split())
-# Function words that are also given names.
-AMBIGUOUS_NAMES = frozenset({"May", "Will"})
+# Function words that are also given names or grades.
+AMBIGUOUS_NAMES = frozenset({"A's", "May", "Will"})
 NAME_PHRASES = frozenset(
     {
         "the US",
         "the SAT",
         "the ACT",
         "an A",
-        "straight As",
-        "Straight As",
         "the A",
         "all As",
         "in IT",

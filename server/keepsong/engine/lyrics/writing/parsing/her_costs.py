@@ -39,7 +39,8 @@ def find_her_costs(previous_key: str, next_key: str, later_key: str) -> dict[str
         return {"POSSESSIVE": 2 * STRONG_COST}  # "I kept her company", "I called her crying"
     if verbs & CONTENT_WORDS["object_gerund_verbs"] and starts_action(next_key, later_key):
         return {"POSSESSIVE": 2 * STRONG_COST}
-    if "make" in verbs and next_key in REACTIONS:
+    is_honor = verbs & {"name", "vote"} and next_key in CONTENT_WORDS["honors"]
+    if is_honor or ("make" in verbs and next_key in REACTIONS):
         return {"POSSESSIVE": PROHIBITIVE_COST}
     if verbs & PERCEPTION_VERBS and next_key in CONTENT_WORDS["intransitive_verbs"]:
         return {"POSSESSIVE": SLIGHT_COST}  # "I watched her dance"

@@ -15,6 +15,7 @@ from keepsong.engine.lyrics.writing.parsing.tokens import Token
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS, GIVEN_NAMES
 
+COMPANION_MARKERS = frozenset("called met named to told with".split())
 NAME_MARKERS = frozenset("called named in at to from".split())
 
 
@@ -63,6 +64,10 @@ def is_in_name_position(leaf: Node, previous_leaf: Node | None) -> bool:
             bool(is_label) and " " not in leaf.word
         )
     if leaf.label != "NAME" or "-" in leaf.word or leaf.find_role("Modifier", "Nominal"):
+        return False
+    is_companion = previous_leaf is not None and previous_leaf.key in COMPANION_MARKERS
+    may_be_substance = leaf.word in CONTENT_WORDS["mass_nouns"] and not is_companion  # "Jasmine"
+    if may_be_substance and leaf.find_ancestor("Object") and not leaf.find_ancestor("Owner"):
         return False
     is_listed = leaf.word in CONTENT_WORDS["family_titles"] or leaf.word in GIVEN_NAMES
     if is_listed or leaf.find_role("Subject", "Conjunct") or leaf.find_ancestor("Owner"):

@@ -1,16 +1,16 @@
 """Insertion of the small words and commas that people leave out when they type."""
 
+from keepsong.engine.lyrics.writing.parsing.content_word_costs import USUAL_VOCATIVES
 from keepsong.engine.lyrics.writing.parsing.morphology import (
     find_lemmas,
-    is_mass_noun,
 )
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS, FUNCTION_WORDS
 from keepsong.engine.lyrics.writing.stories.conjugation import conjugate_for_plural
-from keepsong.engine.lyrics.writing.stories.grammar_repairs import repair_grammar
 from keepsong.engine.lyrics.writing.stories.list_repairs import punctuate_lists
+from keepsong.engine.lyrics.writing.stories.noun_repairs import repair_object
+from keepsong.engine.lyrics.writing.stories.verb_repairs import repair_verbs
 from keepsong.engine.lyrics.writing.stories.vocabulary import (
-    CUES,
     PEOPLE,
     PERSON_NOUNS,
     list_relations,
@@ -18,15 +18,14 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import (
 )
 
 SUPERLATIVES = frozenset("best worst most first last same".split())
-TERMS_OF_ADDRESS = CONTENT_WORDS["endearments"] | CONTENT_WORDS["family_titles"]
+TERMS_OF_ADDRESS = USUAL_VOCATIVES | CONTENT_WORDS["family_titles"]
 PHRASE_END_SYMBOLS = frozenset({"OBJECT", "PRONOUN.s"})
 GREETINGS = frozenset({"happy birthday", "happy anniversary", "good luck", "well done"})
-PLACE_PREPOSITIONS = frozenset("at in on into from with".split())
 
 
 def repair_segment(segment: Node) -> None:
     for node in segment.walk():
-        repair_grammar(node)
+        repair_verbs(node)
         match node.label:
             case "Subject":
                 repair_subject(node)
@@ -40,8 +39,8 @@ def repair_segment(segment: Node) -> None:
                 append_missing_comma(node)
             case "RECIPIENT" if node.text == "you":
                 move_particle(node)
-            case "Prepositional":
-                repair_place(node)
+            case "Object":
+                repair_object(node)
             case "Opener" if node.find_child("Subordinate") or node.text.endswith(" you"):
                 append_missing_comma(node)
     punctuate_lists(segment)
@@ -94,18 +93,6 @@ def repair_possessive(noun: Node) -> None:
 def is_quantified(phrase: Node) -> bool:
     outer_phrase = phrase.find_ancestor("Noun") or phrase
     return outer_phrase.keys[0] in ("all", "any", "both")
-
-
-def repair_place(phrase: Node) -> None:
-    """Turn "to beach" into "to the beach"."""
-    preposition, noun = phrase.leaves[:2]
-    is_bare = (
-        noun.find_role("Undetermined", "Mass")
-        and not is_mass_noun(noun.key)
-        and noun.key in CUES["definite_places"]
-    )
-    if preposition.key in PLACE_PREPOSITIONS and is_bare:
-        insert_before(noun, "the")
 
 
 def append_missing_comma(opener: Node) -> None:
