@@ -22,6 +22,8 @@ from keepsong.engine.lyrics.writing.prosody import (
     find_line_ending,
 )
 
+REDUCED_VOWELS = frozenset({"ah", "ax", "er", "ih"})
+
 
 class IndexEntry(NamedTuple):
     template: str
@@ -53,8 +55,14 @@ def list_rhyming_templates(
     excluding_tags = EXCLUSIONS.keys() & tags
     entries = index_by_rhyme(collection, is_past).get(line_ending.rhyme_class, ())
     for template, group, ending in entries:
-        if not group.matches(tags):
+        if not (is_audible_rhyme(line_ending, ending) and group.matches(tags)):
             continue
         quality = compare_endings(line_ending, ending)
         if quality and not any(is_excluded(template, tag) for tag in excluding_tags):
             yield template, group.specificity, quality
+
+
+def is_audible_rhyme(line_ending: LineEnding, ending: LineEnding) -> bool:
+    """Return True for "window" and "go", and False for "Wellington" and "fun"."""
+    has_full_vowel = line_ending.vowel not in REDUCED_VOWELS
+    return line_ending.is_stressed or (has_full_vowel and ending.is_stressed)
