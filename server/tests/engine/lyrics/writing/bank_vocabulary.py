@@ -11,12 +11,12 @@ SLOT_TEXTS = {
     "age years": ("40",),
     # From motifs.
     "detail toast": ("Rome and waffles", "the way you sing to cats"),
-    "quality": ("the way you hum songs",),
-    "place title destination": ("Lisbon", "Argentina"),
-    "pair things": ("Rome and waffles", "the bread van and tacos"),
-    "thing other_thing episode trait food wished": ("the tractor",),
+    "quality": ("your laugh", "the way you hum songs"),
+    "place title": ("Lisbon", "Argentina"),
+    "things": ("Rome and waffles", "the bread van and tacos"),
+    "episode prop trait trademark wished": ("the tractor", "the old red tractor"),
     "habit saying": ("sing to the cat",),
-    "nickname keyword": ("Peanut",),
+    "nickname": ("Peanut",),
     "profession": ("a midwife",),
     # From a free idea.
     "subject": ("rain", "garlic bread", "missing the last train"),
@@ -33,6 +33,7 @@ OTHER_TAGS = {
     "long_name",
     "pet",
     "solemn",
+    "tragic",
     "troubled",
     "young",
     # Of a song whose stories tell of a present hardship.

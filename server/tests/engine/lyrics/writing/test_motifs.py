@@ -15,7 +15,7 @@ def list_motif_texts(story, prompt_index, **fields):
     [
         ("we missed our flight in vegas", MEMORY, "Vegas"),
         ("she let me drive a tractor", MEMORY, "the tractor"),
-        ("she let me drive a tractor", MEMORY, "the time you let me drive a tractor"),
+        ("she drove a tractor", MEMORY, "the time you drove a tractor"),
         ("we ate chips on the beach", MEMORY, "eating chips on the beach"),
         ("she used to line up her teddies", MEMORY, "the way you'd line up your teddies"),
         ("our trip to goa when the scooter broke down", MEMORY, "Goa"),
@@ -43,6 +43,9 @@ def list_motif_texts(story, prompt_index, **fields):
         ("blackpool 1977", MEMORY, "Blackpool"),
         ("nursing school", MEMORY, "nursing school"),
         ("we had a picnic at Tramore", MEMORY, "Tramore"),
+        ("we met at a bus stop in the rain", MEMORY, "how we met at a bus stop"),
+        ("she taught me to knit", MEMORY, "the way you taught me to knit"),
+        ("i hope she gets a puppy", WISH, "that puppy"),
         ("we found a fossil", MEMORY, "finding a fossil"),
         ("we argue about the thermostat", TRAIT, "the thermostat"),
         ("she hates mornings but loves pancakes", TRAIT, "pancakes"),
@@ -101,6 +104,9 @@ def test_action_keeps_the_place_that_its_verb_needs():
     ("story", "unexpected"),
     [
         ("A gentleman.", "the way you a gentleman"),
+        ("picnics on primrose hill", "the primrose hill"),
+        ("she braids b4 school", "the way you braid B4 school"),
+        ("she knows the capital of australia", "Australia"),
         ("she always leaves the porch light on", "the porch"),
         (
             "she picks up the phone at 3am for guys she barely knows",
@@ -131,7 +137,13 @@ def test_habit_that_may_be_a_trouble_is_no_motif(story):
 
 
 @pytest.mark.parametrize(
-    "wish", ["i hope she comes home from dubai", "i hope the heron leaves her pond alone"]
+    "wish",
+    [
+        "i hope she comes home from dubai",
+        "i hope the heron leaves her pond alone",
+        "a printer that works",
+        "a man with a boat",
+    ],
 )
 def test_thing_that_is_not_wished_for_is_no_motif(wish):
     assert list_motif_texts(wish, WISH) == []

@@ -2,15 +2,25 @@
 
 from collections.abc import Iterable
 
-from keepsong.engine.lyrics.writing.assembly.candidates import Candidate, list_slot_names
+from keepsong.engine.lyrics.writing.assembly.candidates import Candidate, Slots, list_slot_names
 from keepsong.engine.lyrics.writing.assembly.catalog import PhraseCatalog
 from keepsong.engine.lyrics.writing.assembly.picker import PhrasePicker
 from keepsong.engine.lyrics.writing.assembly.turns import write_turned_chorus
 from keepsong.engine.lyrics.writing.bank.phrases import Lines
 from keepsong.engine.lyrics.writing.prosody import find_line_ending
 
-NO_MOTIF_COST = 3.5
-TURN_BONUS = 1.2  # For a hook chorus, if the wish has a motif to turn toward.
+NO_MOTIF_COST = 5.5
+SECOND_MOTIF_COST = 1.2  # Without it, the few choruses with two motifs would always win.
+# A thing tells less than an episode or a trait. The rare slots must win with few choruses.
+SLOT_COSTS = {
+    "prop": 1.2,
+    "things": 1.5,
+    "trademark": 0.6,
+    "nickname": -4.5,
+    "profession": -2.5,
+    "saying": -2.0,
+}
+TURN_BONUS = 0.7  # For a hook chorus, if the wish has a motif to turn toward.
 REPEATED_RHYME_COST = 20.0
 
 
@@ -33,14 +43,15 @@ def pick_chorus(
         *(chorus.add_cost(-turn_bonus) for chorus in hook_choruses),
     ]
     return picker.pick_filled_candidate(
-        (
-            chorus.add_cost(NO_MOTIF_COST)
-            if motif_slots.keys().isdisjoint(list_slot_names(chorus.template))
-            else chorus
-            for chorus in choruses
-        ),
-        catalog.slots,
+        (chorus.add_cost(get_motif_cost(chorus, motif_slots)) for chorus in choruses), catalog.slots
     )
+
+
+def get_motif_cost(chorus: Candidate, motif_slots: Slots) -> float:
+    names = motif_slots.keys() & list_slot_names(chorus.template)
+    if not names:
+        return NO_MOTIF_COST
+    return sum(SLOT_COSTS.get(name, 0) for name in names) + SECOND_MOTIF_COST * (len(names) - 1)
 
 
 def write_chorus_tag(

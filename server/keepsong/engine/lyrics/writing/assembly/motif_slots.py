@@ -1,176 +1,145 @@
-"""The slots that repeat motifs. Each takes the motifs for which its lines are true.
+"""The slots that repeat motifs. Each takes only the motifs for which its lines are true.
 
-detail, toast   Any motif or pair: "Vegas and tacos", "the way you whistle"
-things          The same without actions: "Vegas and tacos", "chips on the beach"
-pair            Two things, so always plural: "Vegas and tacos"
-thing           The first of the best pair, whose second is other_thing
-episode         What can name a memory: "Vegas", "the bread van", "dancing in the rain"
-trait           What can name a trait: "iced coffee", "your laugh", "the way you whistle"
-keyword         A thing in quotation marks, without its determiner: '"bread van"'
-habit           An infinitive, which also follows "you": "steal my fries"
-wished          What the wish looks forward to, or destination if that is a place
+episode     Names a memory: "Vegas", "dancing in the rain", "the time you drove the tractor"
+prop        A thing of a memory, which needs a line such as "the story of": "the bread van"
+quality     What a line can praise: "your laugh", "the way you whistle"
+trait       A quality or a specialty: "your jollof", "your terrible dancing"
+trademark   A thing of a trait, which needs "you and": "your spreadsheets", "the thermostat"
+habit       An infinitive, which also follows "you": "steal my fries"
+things      One or two things that bring the recipient to mind: "karaoke and mahjong"
+detail      An episode, a trait or a goal that can follow "I'm thinking of"
+wished      What the wish looks forward to: "Japan", "your bakery"
 
-SLOT_KINDS has the others.
+The other slots take the motifs of the kind that has their name.
 """
 
-from collections.abc import Iterable, Sequence
+from collections.abc import Callable, Iterable, Sequence
 from itertools import combinations
 
 from keepsong.engine.lyrics.writing.assembly.candidates import Filler, list_content_words
 from keepsong.engine.lyrics.writing.prosody import count_syllables
-from keepsong.engine.lyrics.writing.stories.motifs.determiners import (
-    has_determiner,
-    remove_determiner,
-)
-from keepsong.engine.lyrics.writing.stories.motifs.model import Motif, MotifKind
+from keepsong.engine.lyrics.writing.stories.motifs.determiners import SERVED_KINDS, has_determiner
+from keepsong.engine.lyrics.writing.stories.motifs.model import FRAMING_WORDS, Motif, MotifKind
 
 SALIENCE_BONUS = 1.6
 MIN_SALIENCE = 0.9  # "Coffee" and "the hat" could be anyone's.
-MIN_THING_SALIENCE = 1.25  # For a keyword, and for each of a pair.
-MAX_THING_SYLLABLES = 6
-EXTRA_SYLLABLE_COST = 0.1  # For each one beyond MAX_THING_SYLLABLES.
-MAX_PAIR_SYLLABLES = 11
-PAIR_COST = 0.9  # One good motif beats two weak ones.
-SAME_STORY_COST = 0.6  # For a pair that recalls only one story.
-LONE_WORD_COST = 1.8  # "I think of cod" has lost its story, and is better as a keyword.
-WISH_COST = 1.2  # The first chorus comes before the wish, so it prefers a memory or a trait.
+MIN_THING_SALIENCE = 1.15
+PAIR_BONUS = 1.5  # "Vegas and tacos" evokes a person better than either word.
+MAX_PAIR_SYLLABLES = 10
 MAX_FILLER_COUNT = 3
-# Few phrases have a slot for these kinds, and must win over the many that have two motifs.
-KIND_BONUSES = {MotifKind.SAYING: 4.0, MotifKind.NICKNAME: 4.5, MotifKind.PROFESSION: 2.5}
-ACTION_KINDS = frozenset({MotifKind.ACTIVITY, MotifKind.MOMENT, MotifKind.HABIT})
-NAME_KINDS = frozenset({MotifKind.PLACE, MotifKind.TITLE, MotifKind.NAME})
-SLOT_KINDS = {
-    "quality": {MotifKind.HABIT, MotifKind.FEATURE},
-    "place": {MotifKind.PLACE},
-    "title": {MotifKind.TITLE},
-    "food": {MotifKind.FOOD},
-    "saying": {MotifKind.SAYING},
-    "nickname": {MotifKind.NICKNAME},
-    "profession": {MotifKind.PROFESSION},
-}
-FRAMING_WORDS = frozenset({"way", "time"})
-
-Pair = tuple[Motif, Motif]
+EPISODE_KINDS = frozenset(
+    {MotifKind.ACTIVITY, MotifKind.HABIT, MotifKind.MOMENT, MotifKind.PLACE, MotifKind.SCENE}
+)
+SETTING_KINDS = frozenset({MotifKind.EVENT, MotifKind.SPOT})
+SPECIALTY_KINDS = SERVED_KINDS | {MotifKind.PASTIME}
+THING_KINDS = SPECIALTY_KINDS | {MotifKind.NATURE, MotifKind.OBJECT}
+SLOT_KINDS = (
+    MotifKind.NICKNAME,
+    MotifKind.PLACE,
+    MotifKind.PROFESSION,
+    MotifKind.SAYING,
+    MotifKind.TITLE,
+)
 
 
 def build_motif_slots(motifs: Sequence[Motif]) -> dict[str, list[Filler]]:
-    """Return the slots for the motifs of memories, traits and a free idea's images."""
-    pairs = list_best_pairs(motifs)
-    pair_fillers = list(map(join_pair, pairs))
-    details = [*list_single_details(motifs), *pair_fillers]
-    things = [motif for motif in motifs if motif.kind not in ACTION_KINDS]
-    habits = [create_filler(motif)._replace(text=motif.verb_phrase) for motif in motifs]
+    motifs = [motif for motif in motifs if motif.salience >= MIN_SALIENCE]
+    predicates: dict[str, Callable[[Motif], bool]] = {
+        "episode": is_episode,
+        "prop": is_prop,
+        "quality": is_quality,
+        "trait": is_trait,
+        "trademark": is_trademark,
+        "detail": is_detail,
+    }
     return {
-        "detail": details,
-        "toast": details,
-        "things": [*list_single_details(things), *pair_fillers],
-        "pair": pair_fillers,
-        "thing": [create_filler(first) for first, _ in pairs[:1]],
-        "other_thing": [create_second_filler(pair) for pair in pairs[:1]],
-        "episode": list_single_details(filter(names_episode, motifs)),
-        "trait": list_single_details(filter(names_trait, motifs)),
-        "keyword": keep_best(map(create_keyword, list_short_things(motifs))),
-        "habit": keep_best(habit for habit in habits if habit.text),
-    } | {name: list_fillers(motifs, *kinds) for name, kinds in SLOT_KINDS.items()}
+        **{name: list_fillers(filter(predicates[name], motifs)) for name in predicates},
+        **{kind: list_fillers(item for item in motifs if item.kind is kind) for kind in SLOT_KINDS},
+        "habit": list_habit_fillers(motifs),
+        "things": list_reminder_fillers(motifs),
+    }
 
 
 def build_wish_slots(motifs: Sequence[Motif]) -> dict[str, list[Filler]]:
-    wished = [item._replace(cost=item.cost + WISH_COST) for item in list_single_details(motifs)]
-    return {"wished": wished, "destination": list_fillers(motifs, MotifKind.PLACE)}
+    return {"wished": list_fillers(motifs)}
 
 
-def names_episode(motif: Motif) -> bool:
-    """Return False for "peas" and "glitter", which name no single occasion."""
-    is_event = motif.kind in (*NAME_KINDS, MotifKind.SCENE, MotifKind.ACTIVITY, MotifKind.MOMENT)
-    is_definite = has_determiner(motif.text) and motif.kind is not MotifKind.HABIT
-    return not motif.is_trait and (is_event or is_definite)
+def build_image_slots(motifs: Sequence[Motif]) -> dict[str, list[Filler]]:
+    """Return the slots of a free idea, whose images were given to be sung."""
+    slots = build_motif_slots(motifs)
+    images = keep_best([*slots["detail"], *slots["prop"], *slots["things"]])
+    return {"detail": images, "toast": images}
 
 
-def names_trait(motif: Motif) -> bool:
-    """Return False for "my windshield" and "Leeds", which are only where a trait shows."""
-    is_incidental = motif.kind in NAME_KINDS or motif.text.startswith(("the ", "my "))
-    return motif.is_trait and (motif.kind is MotifKind.HABIT or not is_incidental)
+def is_episode(motif: Motif) -> bool:
+    is_setting = motif.kind in SETTING_KINDS and motif.salience >= MIN_THING_SALIENCE
+    return not motif.is_trait and (motif.kind in EPISODE_KINDS or is_setting)
+
+
+def is_prop(motif: Motif) -> bool:
+    is_thing = is_salient_thing(motif) or motif.kind is MotifKind.NAME
+    return not motif.is_trait and is_thing and has_determiner(motif.text)
+
+
+def is_quality(motif: Motif) -> bool:
+    return motif.is_trait and motif.kind in (MotifKind.HABIT, MotifKind.FEATURE)
+
+
+def is_trait(motif: Motif) -> bool:
+    """Return False for "your tongs", which tells nothing without its story."""
+    is_specialty = motif.kind in SPECIALTY_KINDS and motif.text.startswith("your ")
+    return is_quality(motif) or (is_specialty and is_trademark(motif))
+
+
+def is_trademark(motif: Motif) -> bool:
+    return motif.is_trait and is_salient_thing(motif) and motif.text.startswith(("your ", "the "))
 
 
 def is_detail(motif: Motif) -> bool:
-    return motif.salience >= MIN_SALIENCE and motif.kind not in KIND_BONUSES
+    """An activity would read as a plan: "I'm thinking of stealing apricots"."""
+    is_recalled = is_episode(motif) and motif.kind is not MotifKind.ACTIVITY
+    return is_recalled or is_trait(motif) or motif.kind is MotifKind.GOAL
 
 
-def list_single_details(motifs: Iterable[Motif]) -> list[Filler]:
-    fillers = map(create_filler, filter(is_detail, motifs))
-    return keep_best(
-        item._replace(cost=item.cost + LONE_WORD_COST) if is_lone_word(item.text) else item
-        for item in fillers
-    )
+def is_reminder(motif: Motif) -> bool:
+    """The name in a trait, as in "walked from Croydon", is only where the trait shows."""
+    is_recalled_name = motif.kind in (MotifKind.PLACE, MotifKind.NAME) and not motif.is_trait
+    is_evocative = is_recalled_name or motif.kind is MotifKind.TITLE or is_salient_thing(motif)
+    return is_evocative and not has_determiner(motif.text)
 
 
-def is_lone_word(text: str) -> bool:
-    return text.isalpha() and text.islower()
+def is_salient_thing(motif: Motif) -> bool:
+    return motif.kind in THING_KINDS and motif.salience >= MIN_THING_SALIENCE
 
 
-def list_fillers(motifs: Sequence[Motif], *kinds: MotifKind) -> list[Filler]:
-    return keep_best(create_filler(motif) for motif in motifs if motif.kind in kinds)
+def list_habit_fillers(motifs: Iterable[Motif]) -> list[Filler]:
+    habits = (motif for motif in motifs if motif.verb_phrase and motif.is_trait)
+    return keep_best(create_filler(habit)._replace(text=habit.verb_phrase) for habit in habits)
 
 
-def list_short_things(motifs: Sequence[Motif]) -> list[Motif]:
-    return [
-        motif
-        for motif in filter(is_detail, motifs)
-        if motif.kind not in ACTION_KINDS
-        and motif.salience >= MIN_THING_SALIENCE
-        and count_syllables(motif.text) <= MAX_THING_SYLLABLES
-    ]
-
-
-def create_keyword(motif: Motif) -> Filler:
-    return create_filler(motif)._replace(text=f'"{remove_determiner(motif.text)}"')
-
-
-def list_best_pairs(motifs: Sequence[Motif]) -> list[Pair]:
-    """Return the best pairs of short things, each in the order of the stories."""
-    scenes = [motif.text for motif in motifs if motif.kind is MotifKind.SCENE]
+def list_reminder_fillers(motifs: Iterable[Motif]) -> list[Filler]:
+    singles = list(map(create_filler, filter(is_reminder, motifs)))
     pairs = (
-        pair
-        for pair in combinations(list_short_things(motifs), 2)
-        if can_be_paired(pair) and not any(is_one_scene(pair, scene) for scene in scenes)
+        join_fillers(first, second)
+        for first, second in combinations(singles, 2)
+        if first.facts.isdisjoint(second.facts)
     )
-    return sorted(pairs, key=lambda pair: join_pair(pair).cost)[:MAX_FILLER_COUNT]
+    short_pairs = (pair for pair in pairs if count_syllables(pair.text) <= MAX_PAIR_SYLLABLES)
+    return keep_best([*singles, *short_pairs])
 
 
-def is_one_scene(pair: Pair, scene: str) -> bool:
-    """Return True for "our honeymoon" and "Crete" of "our honeymoon in Crete"."""
-    return all(remove_determiner(motif.text) in scene for motif in pair)
+def join_fillers(first: Filler, second: Filler) -> Filler:
+    cost = (first.cost + second.cost) / 2 - PAIR_BONUS
+    return Filler(f"{first.text} and {second.text}", cost, first.facts | second.facts)
 
 
-def can_be_paired(pair: Pair) -> bool:
-    first, second = pair
-    syllable_count = count_syllables(first.text) + count_syllables(second.text) + 1
-    return syllable_count <= MAX_PAIR_SYLLABLES and list_facts(first).isdisjoint(list_facts(second))
-
-
-def join_pair(pair: Pair) -> Filler:
-    first, second = create_filler(pair[0]), create_second_filler(pair)
-    # A first determiner would seem to apply to both, as in "our pajamas and cereal".
-    texts = sorted((first.text, second.text), key=has_determiner)
-    text = " and ".join(texts)
-    return Filler(text, first.cost + second.cost, first.facts | second.facts)
-
-
-def create_second_filler(pair: Pair) -> Filler:
-    first, second = pair
-    filler = create_filler(second)
-    is_one_story = first.is_trait == second.is_trait
-    return filler._replace(cost=filler.cost + PAIR_COST + SAME_STORY_COST * is_one_story)
+def list_fillers(motifs: Iterable[Motif]) -> list[Filler]:
+    return keep_best(map(create_filler, motifs))
 
 
 def create_filler(motif: Motif) -> Filler:
-    extra_syllable_count = max(count_syllables(motif.text) - MAX_THING_SYLLABLES, 0)
-    bonus = SALIENCE_BONUS * motif.salience + KIND_BONUSES.get(motif.kind, 0)
-    return Filler(motif.text, extra_syllable_count * EXTRA_SYLLABLE_COST - bonus, list_facts(motif))
-
-
-def list_facts(motif: Motif) -> frozenset[str]:
-    return list_content_words(motif.text) - FRAMING_WORDS
+    facts = list_content_words(motif.text) - FRAMING_WORDS
+    return Filler(motif.text, -SALIENCE_BONUS * motif.salience, facts)
 
 
 def keep_best(fillers: Iterable[Filler]) -> list[Filler]:

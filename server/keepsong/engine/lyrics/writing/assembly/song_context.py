@@ -8,6 +8,7 @@ from keepsong.engine.lyrics.writing.assembly.candidates import Filler, Slots
 from keepsong.engine.lyrics.writing.assembly.idea_slots import build_idea_slots
 from keepsong.engine.lyrics.writing.assembly.motif_selection import list_motifs, remove_habits
 from keepsong.engine.lyrics.writing.assembly.motif_slots import (
+    build_image_slots,
     build_motif_slots,
     build_wish_slots,
 )
@@ -100,7 +101,7 @@ def build_idea_context(request: SongRequest, name: str, stories: Sequence[Story]
         sung_name,
         list_common_tags(request, name, stories) | purpose.tags,
         slots,
-        build_motif_slots(motifs),
+        build_image_slots(motifs),
     )
 
 

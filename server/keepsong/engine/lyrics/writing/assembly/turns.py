@@ -26,10 +26,7 @@ def write_turned_chorus(
     endings = list(list_fitting(rhymes, replaced[1], hook[1]))
     if not endings:
         return None
-    (opening,) = picker.pick_lines(openings)
-    first_word = opening.split()[0]
-    varied_endings = [item for item in endings if item.lines[0].split()[0] != first_word]
-    turn = (opening, *picker.pick_lines(varied_endings or endings))
+    turn = picker.pick_lines(openings) + picker.pick_lines(endings)
     return hook + turn if starts_with_hook else turn + hook
 
 

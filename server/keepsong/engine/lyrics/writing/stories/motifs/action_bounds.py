@@ -3,11 +3,12 @@
 from collections.abc import Iterator, Sequence
 
 from keepsong.engine.lyrics.writing.parsing.tree import Node
+from keepsong.engine.lyrics.writing.stories.motifs.determiners import has_determiner
+from keepsong.engine.lyrics.writing.stories.motifs.model import MotifKind
 from keepsong.engine.lyrics.writing.stories.motifs.noun_kinds import NOUN_LABELS
+from keepsong.engine.lyrics.writing.stories.motifs.nouns import is_uncounted
 from keepsong.engine.lyrics.writing.stories.motifs.things import list_things
-from keepsong.engine.lyrics.writing.stories.motifs.vocabulary import (
-    has_lemma,
-)
+from keepsong.engine.lyrics.writing.stories.motifs.vocabulary import NOUN_KINDS, has_lemma
 
 MAX_SYLLABLES = 12
 # Words that refer to something outside the action.
@@ -17,6 +18,7 @@ REFERRING_WORDS = frozenset(
 )
 TIME_PREPOSITIONS = frozenset("after before during until till since".split())
 PLACE_PREPOSITIONS = frozenset("at behind by in on over through under with".split())
+COUNTED_KINDS = frozenset({MotifKind.EVENT, MotifKind.NATURE, MotifKind.OBJECT})
 OPTIONAL_LABELS = frozenset({"Time", "Subordinate", "Gerund"})
 
 
@@ -60,4 +62,14 @@ def is_self_contained(action: Sequence[Node]) -> bool:
         (len(action) > 1 or has_lemma(action[0], "complete_verbs"))
         and action[-1].end <= segment.end
         and not any(leaf.text in REFERRING_WORDS or leaf.label == "QUOTE" for leaf in action)
+        and not any(map(is_shorthand, action[1:]))
     )
+
+
+def is_shorthand(leaf: Node) -> bool:
+    """Return True for "b4", and for a noun without its article, as in "finished thesis"."""
+    phrase = leaf.find_ancestor("Noun")
+    is_bare = leaf.symbol == "NOUN.s" and phrase is not None and phrase.leaves == [leaf]
+    is_counted = NOUN_KINDS.get(leaf.key) in COUNTED_KINDS and not is_uncounted([leaf.key])
+    is_mixed = leaf.key.isalnum() and leaf.key[0].isalpha() and not leaf.key.isalpha()
+    return is_mixed or (is_bare and is_counted and not has_determiner(leaf.text))

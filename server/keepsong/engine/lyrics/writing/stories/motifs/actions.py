@@ -135,16 +135,22 @@ def write_opening(
     if subject in JOINT_SUBJECTS:
         gerund = write_gerund(verb)
         return Opening(gerund, MotifKind.ACTIVITY) if gerund != verb.key else None
-    if subject != "you":
-        return None
+    return write_recipient_opening(verb, leaves, kind) if subject == "you" else None
+
+
+def write_recipient_opening(verb: Node, leaves: Sequence[Node], kind: StoryKind) -> Opening | None:
+    """Return "the time you" for a single event, and "the way you" for what may have recurred."""
     if any(leaf.key in ("used", "would") for leaf in leaves[: leaves.index(verb)]):
         return Opening(f"the way you'd {verb.text}", MotifKind.HABIT)
-    is_habitual = not HABITUAL_WORDS.isdisjoint(leaf.key for leaf in leaves)
-    is_kindness = is_habitual and any(leaf.text in SINGER_WORDS for leaf in leaves)
-    if (kind is StoryKind.MEMORY or (kind.is_idea and verb.form == "past")) and not is_kindness:
-        is_single = verb.form == "past" and not is_habitual
-        return Opening(f"the time you {verb.text}", MotifKind.MOMENT) if is_single else None
-    return Opening(HABIT_OPENING + verb.text, MotifKind.HABIT)
+    habit = Opening(HABIT_OPENING + verb.text, MotifKind.HABIT)
+    if kind is not StoryKind.MEMORY and not (kind.is_idea and verb.form == "past"):
+        return habit
+    if not HABITUAL_WORDS.isdisjoint(leaf.key for leaf in leaves):
+        return habit if any(leaf.text in SINGER_WORDS for leaf in leaves) else None
+    if verb.form != "past":
+        return None
+    moment = Opening(f"the time you {verb.text}", MotifKind.MOMENT)
+    return moment._replace(text=habit.text) if has_lemma(verb, "recurring_verbs") else moment
 
 
 def write_gerund(verb: Node) -> str:

@@ -12,6 +12,7 @@ from keepsong.engine.lyrics.writing.stories.motifs.determiners import (
     remove_determiner,
 )
 from keepsong.engine.lyrics.writing.stories.motifs.goals import describe_goal
+from keepsong.engine.lyrics.writing.stories.motifs.meetings import list_meetings
 from keepsong.engine.lyrics.writing.stories.motifs.model import Motif, MotifKind
 from keepsong.engine.lyrics.writing.stories.motifs.professions import (
     list_professions,
@@ -21,8 +22,7 @@ from keepsong.engine.lyrics.writing.stories.motifs.sayings import list_quoted_mo
 from keepsong.engine.lyrics.writing.stories.motifs.scope import list_welcome_parts
 from keepsong.engine.lyrics.writing.stories.motifs.things import list_things
 
-PROP_KINDS = frozenset({MotifKind.OBJECT, MotifKind.NATURE, MotifKind.SPOT, MotifKind.DRINK})
-PROP_SALIENCE = -0.5
+PROP_SALIENCE = -0.3
 OWNED_KINDS = frozenset({MotifKind.FOOD, MotifKind.DRINK, MotifKind.NATURE, MotifKind.OBJECT})
 
 
@@ -38,8 +38,8 @@ def find_motifs(
         return (*filter(None, goals), *list_wished_professions(sung_words))
     is_trait = kind is StoryKind.TRAIT
     excluded_kinds = (MotifKind.GOAL,) if is_trait else (MotifKind.GOAL, MotifKind.FEATURE)
-    actions = list(list_action_motifs(leaves, sung_words, kind))
-    nouns = (attribute_thing(head, motif) if is_trait else motif for head, motif in things)
+    nouns = [attribute_thing(head, motif) if is_trait else motif for head, motif in things]
+    actions = [*list_action_motifs(leaves, sung_words, kind), *list_meetings(nouns, sung_words)]
     motifs = (
         *(demote_prop(motif, actions) for motif in nouns),
         *actions,
@@ -60,7 +60,5 @@ def attribute_thing(head: Node, motif: Motif) -> Motif:
 
 def demote_prop(thing: Motif, actions: Sequence[Motif]) -> Motif:
     """Rank "socks" below "the way you stole socks", without which it means little."""
-    noun = remove_determiner(thing.text)
-    is_plain = noun.isalpha() and thing.kind in PROP_KINDS
-    is_prop = is_plain and any(noun in action.text for action in actions)
+    is_prop = any(remove_determiner(thing.text) in action.text for action in actions)
     return replace(thing, salience=thing.salience + PROP_SALIENCE) if is_prop else thing

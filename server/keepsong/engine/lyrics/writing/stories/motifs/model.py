@@ -3,6 +3,8 @@
 from dataclasses import dataclass
 from enum import StrEnum
 
+FRAMING_WORDS = frozenset({"way", "time"})  # Of "the way you" and "the time you".
+
 
 class MotifKind(StrEnum):
     PLACE = "place"  # "Lisbon"

@@ -60,6 +60,8 @@ def write_noun_phrase(words: Sequence[str], kind: MotifKind, nominal: Node) -> s
     is_counted = head.form != "p" and not is_uncounted(words)
     if is_counted and list_preceding_keys(nominal, 1) == ["every"]:
         return " ".join([*words[:-1], list_plurals(head.key)[0]])
+    if is_lowercase_place_name(words, kind, nominal):
+        return None
     determiner = choose_determiner(phrase, nominal, is_counted and needs_article(words, kind))
     if determiner is None:
         return None
@@ -68,6 +70,12 @@ def write_noun_phrase(words: Sequence[str], kind: MotifKind, nominal: Node) -> s
     if determiner == "the" and kind is MotifKind.GOAL and not (is_counted or head.form == "p"):
         determiner = ""  # "A happy retirement" is "retirement".
     return " ".join(["your" if is_recipients_own(phrase, kind) else determiner, *words]).strip()
+
+
+def is_lowercase_place_name(words: Sequence[str], kind: MotifKind, nominal: Node) -> bool:
+    """Return True for "on primrose hill", which must not get an article."""
+    is_compound_spot = kind is MotifKind.SPOT and len(words) > 1 and words[0].islower()
+    return is_compound_spot and list_preceding_keys(nominal, 1) in (["at"], ["in"], ["on"], ["to"])
 
 
 def needs_article(words: Sequence[str], kind: MotifKind) -> bool:

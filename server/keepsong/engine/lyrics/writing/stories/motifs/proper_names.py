@@ -57,6 +57,8 @@ def describe_name(name: Node) -> Motif | None:
 def classify_name(text: str, phrase: Node) -> MotifKind | None:
     """Return None for a name that may be a person's."""
     may_be_person = text.lower() in GIVEN_NAMES or text in GIVEN_NAMES
+    if follows_listed_word(phrase, "reference_markers"):  # As in "the capital of Australia".
+        return None
     if text in PROPER_NOUNS["places"]:
         is_marked = follows_listed_word(phrase, "place_markers")
         is_agent = may_be_person or phrase.find_role("Subject")

@@ -6,7 +6,7 @@ import re
 from keepsong.engine.lyrics.writing.parsing.morphology import list_lemmas
 from keepsong.engine.lyrics.writing.parsing.spelling import load_spell_checker
 from keepsong.engine.lyrics.writing.parsing.vocabulary import FUNCTION_WORDS
-from keepsong.engine.lyrics.writing.stories.motifs.model import Motif, MotifKind
+from keepsong.engine.lyrics.writing.stories.motifs.model import FRAMING_WORDS, Motif, MotifKind
 from keepsong.engine.lyrics.writing.stories.motifs.vocabulary import MOTIF_WORDS
 
 KIND_SALIENCES = {
@@ -16,9 +16,9 @@ KIND_SALIENCES = {
     MotifKind.TITLE: 0.9,
     MotifKind.FOOD: 0.9,
     MotifKind.PASTIME: 0.9,
-    MotifKind.HABIT: 0.9,
+    MotifKind.HABIT: 1.1,
+    MotifKind.FEATURE: 1.0,
     MotifKind.NAME: 0.6,
-    MotifKind.MOMENT: 0.6,
 }
 DEFAULT_SALIENCE = 0.8
 MODIFIER_SALIENCE = 0.4  # "Red lipstick" tells more than "lipstick".
@@ -30,7 +30,7 @@ RARE_WORD_SALIENCE = 0.8
 
 def create_motif(text: str, kind: MotifKind, prominence: float = 0.0) -> Motif:
     """Return a motif whose salience is that of its kind and its words, plus prominence."""
-    words = set(re.findall(r"[^\W\d]+", text.lower())) - FUNCTION_WORDS - {"way", "time"}
+    words = set(re.findall(r"[^\W\d]+", text.lower())) - FUNCTION_WORDS - FRAMING_WORDS
     salience = (
         KIND_SALIENCES.get(kind, DEFAULT_SALIENCE)
         + MODIFIER_SALIENCE * (len(words) > 1)

@@ -21,7 +21,7 @@ from keepsong.engine.lyrics.writing.stories.motifs.vocabulary import (
 )
 
 MAX_SETTING_LENGTH = 3
-SETTING_SALIENCE = 0.6
+SETTING_SALIENCE = 0.4
 MODIFIER_PROMINENCE = -0.3
 PURSUIT_KINDS = frozenset({MotifKind.PASTIME, MotifKind.STUDY})
 SCENE_PREPOSITIONS = frozenset({"in", "on", "at", "by", "under", "over", "along"})
