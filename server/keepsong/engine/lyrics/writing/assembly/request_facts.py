@@ -72,6 +72,7 @@ ADULT_PATTERN = re.compile(
     r"|(his|her|your) (own )?(wedding|kids|children|son|daughter|husband|wife|students)"
     r"|(turning|turns|happy) (1[3-9]|[2-9]\d))\b"
 )
+# Roles that sound stiff in a line such as "a parent like you".
 FORMAL_ROLES = frozenset({"grandparent", "parent", "pet", "sibling", "spouse"})
 NAMED_ACQUAINTANCES = frozenset(
     "boss coach colleague coworker mentor neighbor neighbour student teacher teammate".split()

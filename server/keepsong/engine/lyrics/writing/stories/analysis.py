@@ -28,7 +28,7 @@ from keepsong.engine.lyrics.writing.stories.openings import (
     apply_opening_costs,
     remove_opening_hedges,
 )
-from keepsong.engine.lyrics.writing.stories.purposes import find_purpose
+from keepsong.engine.lyrics.writing.stories.purposes import Purpose, find_purpose
 from keepsong.engine.lyrics.writing.stories.recipient import Recipient
 from keepsong.engine.lyrics.writing.stories.second_person import rewrite_references
 from keepsong.engine.lyrics.writing.stories.statements import build_statements
@@ -57,24 +57,33 @@ def analyze_stories(
     if is_addressed:
         rewrite_references(parsed_stories, recipient, is_idea=purpose is not None)
     picker = FramePicker(stream)
-    is_own_anniversary = request.occasion is Occasion.ANNIVERSARY and recipient.bond == "partner"
-    stories = []
-    for kind, sentences in zip(kinds, parsed_stories, strict=True):
-        context = FrameContext(
-            kind,
-            request.occasion,
-            is_for_couple=recipient.is_plural,
-            is_for_pet=recipient.bond == "pet",
-            is_for_child=recipient.bond == "child",
-            is_shared_future=is_own_anniversary,
-            purpose=purpose,
+    return [
+        build_story(
+            sentences, create_frame_context(kind, request.occasion, recipient, purpose), picker
         )
-        statements = link_to_antecedents(build_statements(sentences, context, picker))
-        if purpose:
-            stories.append(arrange_idea_statements(statements, purpose))
-        else:
-            stories.append(lengthen_statements(statements, picker))
-    return list(map(spread_hardship, stories))
+        for kind, sentences in zip(kinds, parsed_stories, strict=True)
+    ]
+
+
+def create_frame_context(
+    kind: StoryKind, occasion: Occasion, recipient: Recipient, purpose: Purpose | None
+) -> FrameContext:
+    return FrameContext(
+        kind,
+        occasion,
+        is_for_couple=recipient.is_plural,
+        is_for_pet=recipient.bond == "pet",
+        is_for_child=recipient.bond == "child",
+        is_shared_future=occasion is Occasion.ANNIVERSARY and recipient.bond == "partner",
+        purpose=purpose,
+    )
+
+
+def build_story(sentences: Sequence[Sentence], context: FrameContext, picker: FramePicker) -> Story:
+    statements = link_to_antecedents(build_statements(sentences, context, picker))
+    if context.purpose:
+        return spread_hardship(arrange_idea_statements(statements, context.purpose))
+    return spread_hardship(lengthen_statements(statements, picker))
 
 
 def spread_hardship(story: Story) -> Story:

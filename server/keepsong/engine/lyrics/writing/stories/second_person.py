@@ -54,20 +54,25 @@ def rewrite_references(
             tuple(earlier_antecedents),
             is_wish=sentences is stories[-1],
         )
-        resolve_story(sentences, discourse)
-        for sentence in sentences:
-            for segment in sentence:
-                address_recipient(segment, discourse)
-        remove_uncertain_references(discourse.references)
-        if recipient.is_plural:
-            name_couple_members(discourse.leaves, recipient)
-        elif not is_idea:
-            name_distant_referents(discourse)
-            earlier_antecedents.extend(discourse.antecedents)
+        rewrite_story(sentences, discourse)
         if is_idea:  # After "my friend whose dad died", the other answers can be about the dad.
             shared_antecedents = [other for other in discourse.antecedents if other.has_died]
+        else:
+            earlier_antecedents.extend(discourse.antecedents)
         if is_idea and Referent.BOTH in discourse.references.values():  # "My brother and his wife"
             recipient = replace(recipient, gender=Gender.NEUTRAL, is_plural=True)
+
+
+def rewrite_story(sentences: Sequence[Sentence], discourse: Discourse) -> None:
+    resolve_story(sentences, discourse)
+    for sentence in sentences:
+        for segment in sentence:
+            address_recipient(segment, discourse)
+    remove_uncertain_references(discourse.references)
+    if discourse.recipient.is_plural:
+        name_couple_members(discourse.leaves, discourse.recipient)
+    else:
+        name_distant_referents(discourse)
 
 
 def remove_uncertain_references(references: References) -> None:
@@ -93,8 +98,10 @@ def address_recipient(segment: Node, discourse: Discourse) -> None:
 
 
 def choose_joint_pronoun(leaf: Node, segment: Node) -> str:
-    if leaf.label == "POSSESSIVE" or is_reflexive(leaf):
-        return "yourselves" if is_reflexive(leaf) else "your"
+    if is_reflexive(leaf):
+        return "yourselves"
+    if leaf.label == "POSSESSIVE":
+        return "your"
     has_clitic = any(is_attached(other.word) for other in segment.leaves if other.start == leaf.end)
     return "you" if has_clitic else "you two"
 
@@ -126,15 +133,10 @@ def replace_relative_pronoun(mention: Node, relative: Node) -> None:
 def find_binding_description(leaf: Node, is_wish: bool) -> Node | None:
     """Return the description that binds the "her" of "(she is) someone who speaks her mind"."""
     scope = leaf.find_ancestor("Relative", "Clause", "GapClause")
-    if not (scope and scope.parent and scope.label == "Relative") or scope.parent.keys[:2] == [
-        "the",
-        "one",
-    ]:
+    if not (scope and scope.parent and scope.label == "Relative"):
         return None
-    is_fragment = scope.parent is scope.find_root() and scope.parent.keys[0] in (
-        "a",
-        "an",
-        "someone",
-    )
+    noun = scope.parent
+    is_fragment = noun.parent is None and noun.keys[0] in ("a", "an", "someone")
     is_portrait = is_fragment and "who" in scope.keys[:2] and not is_wish
-    return scope.parent if is_portrait or scope.find_ancestor("Predicate") else None
+    is_predicate = scope.find_ancestor("Predicate") and noun.keys[:2] != ["the", "one"]
+    return noun if is_portrait or is_predicate else None

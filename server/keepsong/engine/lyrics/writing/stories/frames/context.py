@@ -31,7 +31,7 @@ class FrameContext:
     ends_sentence: bool = True
     follows_hope: bool = False  # The segment continues a sentence that began "I hope".
     follows_report: bool = False  # It continues a sentence that began "I want you to know".
-    sentence_has_clause: bool = False
+    sentence_has_clause: bool = False  # A saying counts as a clause.
     purpose: Purpose | None = None  # Only a free idea has one.
 
     @property

@@ -2,6 +2,7 @@
 
 from collections.abc import Iterable
 
+from keepsong.engine.lyrics.writing.parsing.vocabulary import FUNCTION_WORDS
 from keepsong.engine.lyrics.writing.stories.frames.context import NOUN_LABELS
 from keepsong.engine.lyrics.writing.stories.frames.framing import FramedGroup
 from keepsong.engine.lyrics.writing.stories.frames.noun_phrases import (
@@ -23,12 +24,24 @@ def collect_lists(items: Iterable[FramedGroup]) -> list[FragmentList]:
     """Return items in runs that share one frame. Most runs have one item."""
     lists: list[FragmentList] = []
     for item in items:
+        if lists and adds_things_to_description(lists[-1][0], item):
+            for description in lists[-1]:
+                description.frame = "past_portrait"
         if lists and continues_list(lists[-1][-1], item):
             item.frame, item.shares_frame = lists[-1][-1].frame, True
             lists[-1].append(item)
         else:
             lists.append([item])
     return lists
+
+
+def adds_things_to_description(first: FramedGroup, item: FramedGroup) -> bool:
+    """Return True for "loud, gold shoes, rum cake", which cannot all follow "you were"."""
+    is_opening = first.context.starts_story and first.group.head.label == "Adjective"
+    head = item.group.head
+    is_noun = head.label in NOUN_LABELS and item.frame == "none" and is_list_item(item)
+    is_bare = head.keys[0] not in FUNCTION_WORDS and not is_description(head)
+    return is_opening and first.frame == "you_were" and is_noun and is_bare
 
 
 def continues_list(previous: FramedGroup, item: FramedGroup) -> bool:

@@ -93,17 +93,3 @@ def is_attribute(segment: Node) -> bool:
     return is_indefinite and all(
         head and list_relations(head.word) & PEOPLE["attributes"] for head in heads
     )
-
-
-def lists_things(segment: Node) -> bool:
-    """Return True for "loud, gold shoes, rum cake", which cannot follow "you are"."""
-    items = (
-        node
-        for node in segment.walk()
-        if node.label == "Item"
-        and not node.find_ancestor("Prepositional", "Partitive", "Verb", "Gap")
-    )
-    return any(
-        head and head.form == "p" and not is_person_noun(head)
-        for head in map(find_head_noun, items)
-    )

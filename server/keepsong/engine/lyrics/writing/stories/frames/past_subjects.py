@@ -2,22 +2,22 @@
 
 import re
 
-from keepsong.engine.lyrics.writing.parsing.syntax import list_head_verbs
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.stories.frames.context import (
-    JOINT_WORDS,
     FrameContext,
     mentions_recipient,
 )
+from keepsong.engine.lyrics.writing.stories.frames.memory_subjects import (
+    SINGER_OBJECTS,
+    choose_memory_subject,
+)
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
-from keepsong.engine.lyrics.writing.stories.vocabulary import CUES, FRAGMENT_WORDS, list_terms
+from keepsong.engine.lyrics.writing.stories.vocabulary import FRAGMENT_WORDS
 from keepsong.engine.options import Occasion
 
-SINGER_OBJECTS = frozenset({"me", "us"})
 OBJECT_LABELS = frozenset(
     {"DETERMINER", "MASS", "NAME", "NOUN", "NUMBER", "OBJECT", "POSSESSIVE", "PRONOUN", "ADJECTIVE"}
 )
-HABIT_OPENINGS = ("always ", "never ", "used to ", "would ", "made the best ")
 # Passives that keep an object.
 TITLING_PATTERN = re.compile(
     r"told s?he |(awarded|crowned|elected|voted) (?!(me|us|her|him|for|in|to)\b)"
@@ -90,79 +90,3 @@ def choose_repeated_subject(phrase: Node, previous_subject: str) -> str:
     is_impersonal = previous_subject != "you" and not SINGER_OBJECTS.isdisjoint(phrase.text.split())
     may_be_participle = phrase.leaves[-1].label == "INTRANSITIVE"  # "Coupons, usually expired"
     return "none" if is_impersonal or may_be_participle else previous_subject
-
-
-def choose_memory_subject(phrase: Node, context: FrameContext) -> str:
-    terms = list_terms(leaf.text for leaf in phrase.leaves)
-    verbs = list_terms([list_head_verbs(phrase)[0].key])
-    if terms & {"between us", "of us"} and "me" not in terms:
-        return "we"
-    if terms & {*SINGER_OBJECTS, "with our", "for our"} or (
-        context.is_for_couple and context.tells_beginning
-    ):
-        return "you"
-    is_chore = verbs & CUES["chore_verbs"] and phrase.keys[1:2] == ["our"]
-    if is_chore and not context.is_shared_future:  # "Shoveled our drive"
-        return "you"
-    if terms & (JOINT_WORDS | FRAGMENT_WORDS["joint_markers"]) or verbs & CUES["joint_verbs"]:
-        return "we"
-    if is_recipients_act(phrase, terms, verbs, context):
-        return "you"
-    if not (verbs & FRAGMENT_WORDS["outing_verbs"] and context.starts_story):
-        return "none"
-    return "i" if "at your" in terms else "none" if terms & {"i", "my", "your"} else "we"
-
-
-def is_recipients_act(
-    phrase: Node, terms: set[str], verbs: set[str], context: FrameContext
-) -> bool:
-    """Return True for "fixed my sink", "got his first job" and a graduate's "took two buses"."""
-    if context.previous_subject in ("i", "we") or is_onlookers_act(terms, verbs):
-        return False
-    if is_favor(terms, verbs) or is_habit(phrase, terms, context):
-        return True
-    if not context.starts_story:
-        return False
-    if context.is_for_pet:
-        return "my" in terms or not verbs & FRAGMENT_WORDS["owner_verbs"]
-    is_dressed = "in your" in terms and phrase.keys[-1] in FRAGMENT_WORDS["garments"]
-    if is_dressed or (phrase.keys[:2] == ["said", "i"] and "your" in terms):
-        return True
-    is_likely_agent = (context.is_for_child or context.is_for_couple) and "go" not in verbs
-    if context.occasion is Occasion.GRADUATION or is_likely_agent:
-        is_own = phrase.leaves[1:2] != [] and phrase.leaves[1].text == "your"  # "Did her homework"
-        return is_own or terms.isdisjoint({"i", "my", "to your"})
-    return "your first" in terms and terms.isdisjoint({"to your", "at your", "for your"})
-
-
-def is_onlookers_act(terms: set[str], verbs: set[str]) -> bool:
-    return bool(verbs & CUES["onlooker_verbs"]) and "when i" not in terms
-
-
-def is_favor(terms: set[str], verbs: set[str]) -> bool:
-    """Return True for "sang at my wedding", but not for "lost my passport"."""
-    if terms & {"you", "your"}:
-        return False
-    is_kindness = verbs & FRAGMENT_WORDS["favor_verbs"] and terms & {
-        "when i",
-        "no questions",
-        "up with",
-    }
-    return bool(is_kindness) or ("my" in terms and not verbs & FRAGMENT_WORDS["own_event_verbs"])
-
-
-def is_habit(phrase: Node, terms: set[str], context: FrameContext) -> bool:
-    """Return True for "used to cut my hair" and "always had mints in her purse"."""
-    is_personal = terms & {"my", "your"} or context.is_memorial
-    is_singers = terms & {
-        "love",
-        "hate",
-        "like",
-        "forget",
-        "to your",
-        "at your",
-        "on your",
-        "got to",
-        "i",
-    }
-    return phrase.text.startswith(HABIT_OPENINGS) and bool(is_personal) and not is_singers

@@ -12,7 +12,6 @@ from keepsong.engine.lyrics.writing.stories.frames.idea_frames import choose_ide
 from keepsong.engine.lyrics.writing.stories.frames.memory_frames import choose_memory_frame
 from keepsong.engine.lyrics.writing.stories.frames.noun_phrases import (
     is_plain_phrase,
-    lists_things,
 )
 from keepsong.engine.lyrics.writing.stories.frames.predicate_frames import (
     choose_predicate_frame,
@@ -41,8 +40,7 @@ def choose_frame(group: Group, context: FrameContext) -> str:
     if is_formula(group.head) or starts_longer_clause(group, context):
         return "none"
     frame = "none" if group.is_misparsed else choose_governing_frame(group.head, context)
-    is_mixed = frame in ("you_are", "you_were") and any(map(lists_things, group.tail))
-    return choose_detached_frame(group, context) if frame == "none" or is_mixed else frame
+    return choose_detached_frame(group, context) if frame == "none" else frame
 
 
 def starts_longer_clause(group: Group, context: FrameContext) -> bool:

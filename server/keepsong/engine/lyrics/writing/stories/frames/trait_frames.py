@@ -29,9 +29,10 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import FRAGMENT_WORDS, li
 OWNED_PATTERN = re.compile(
     r"((mostly )?your|that|those|the way|(the )?(smell|sound) of|all of it|little things)\b"
 )
+# An age or a height.
 MEASURE_PATTERN = re.compile(
     r"(\d\d|\w+ty (one|two|three|four|five|six|seven|eight|nine))$|(\d|four|five|six) (foot|feet)\b"
-)  # An age or a height.
+)
 PRESENCE_PATTERN = re.compile(
     r"((always|just) )?(existing|being (an?|here|kind|my|so|such|the|there|you|yourself))\b"
 )
@@ -95,15 +96,17 @@ def choose_habit_frame(gerund: Node) -> str:
     verbs = list_head_verbs(gerund)
     if gerund.leaves[0] is not verbs[0] and gerund.leaves[0].label != "PREVERB":
         return "admired_feature"  # "Parallel parking"
-    # As in "caring nature" and "wedding cake".
-    may_be_modifier = (
-        is_mostly_adjective(verbs[0].key)
-        and gerund.keys[1:2] != []
-        and gerund.keys[1] not in FUNCTION_WORDS
-    )
-    has_bare_object = any(leaf.find_role("Undetermined") for leaf in gerund.leaves[1:2])
     is_state = list_outer_terms(gerund) & {"being", "together", "each other"}
-    return "toast" if may_be_modifier or has_bare_object or is_state else "admired_habit"
+    return "toast" if is_state or may_be_modifier(gerund) else "admired_habit"
+
+
+def may_be_modifier(gerund: Node) -> bool:
+    """Return True for "caring nature" and "wedding cake"."""
+    is_adjective = is_mostly_adjective(gerund.keys[0])
+    return any(
+        leaf.find_role("Undetermined") or (is_adjective and leaf.key not in FUNCTION_WORDS)
+        for leaf in gerund.leaves[1:2]
+    )
 
 
 def choose_feature_frame(segment: Node, is_memorial: bool) -> str | None:
