@@ -15,3 +15,8 @@ def test_past_form_is_inflected_as_its_common_verb(word, expected):
 @pytest.mark.parametrize("word", ["found", "saw", "fell", "ground"])
 def test_past_form_is_never_read_as_a_rare_present_verb(word):
     assert "VERB.p" not in {reading.category for reading in create_token(word).readings}
+
+
+@pytest.mark.parametrize("word", ["", "s", "'s"])
+def test_word_without_a_stem_is_not_inflected(word):
+    assert inflect_verb(word, "s", "past") == word

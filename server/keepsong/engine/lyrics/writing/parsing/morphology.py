@@ -59,7 +59,7 @@ def inflect_verb(word: str, source_form: str, target_form: str) -> str:
             return conjugate_verb(lemma)[target_form][0]
     # A noun that is used as a verb, as in "she microwaves it".
     lemma = find_lemmas(word).get("NOUN", (word.removesuffix("s"),))[0]
-    return conjugate_verb(lemma)[target_form][0] if source_form == "s" else word
+    return conjugate_verb(lemma)[target_form][0] if source_form == "s" and len(lemma) > 1 else word
 
 
 @lru_cache(CACHE_SIZE)

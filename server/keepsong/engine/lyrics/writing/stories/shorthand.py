@@ -51,6 +51,7 @@ SHORTHAND_REPLACEMENTS = {
     r"\b(move|drop|pick) (in|off|up)(?= (?:day|line)\b)": r"\1-\2",
     r"\bfarmers(?= market)": "farmers'",
     r"(?<![\w.&-])a's\b|(?<=straight )as\b(?! an? )": "A's",
+    r"\b(associate|bachelor|master)s(?= degree)": r"\1's",
     r"\band/or\b": "or",
     r"\bac/dc\b": "AC-DC",
     r"\b(?-i:([A-D]))\+(?!\w)": r"\1-plus",
