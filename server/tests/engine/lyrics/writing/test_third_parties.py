@@ -122,6 +122,8 @@ def test_newborn_is_not_the_subject_of_an_adults_act():
         ("her daughter drew on the wall and she framed it", "you framed it"),
         ("a cop pulled us over and she talked her way out", "you talked your way out"),
         ("as a little girl she wanted to be a vet", "you wanted to be a vet"),
+        ("she rings my mum to ask how she is", "to ask how she is"),
+        ("she found a boss as nice as she is", "as nice as you are"),
         ("Ana, Dave and I drove to Vegas", "you, Dave and I drove"),
     ],
 )

@@ -51,7 +51,7 @@ def is_unique(phrase: Node) -> bool:
         ["of", "the"],
         ["of", "our"],
     )
-    is_sole = first_leaf.key == "only" and lacks_article(phrase)
+    is_sole = first_leaf.key in ("only", "wrong") and lacks_article(phrase)
     is_ordinal = first_leaf.key[0].isdigit() and first_leaf.key.endswith(("st", "nd", "rd", "th"))
     return (
         is_superlative(first_leaf.key)

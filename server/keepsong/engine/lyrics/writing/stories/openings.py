@@ -30,6 +30,12 @@ def apply_opening_costs(tokens: list[Token], kind: StoryKind) -> list[Token]:
     next_key = rest[0].key if rest else ""
     if noun_count := count_opening_nouns(tokens):
         return [*map(prefer_noun, tokens[:noun_count]), *tokens[noun_count:]]
+    is_modifier = len(tokens) == 2 and first.key in FRAGMENT_WORDS["modifying_participles"]
+    if is_modifier and kind not in NOUN_FIRST_KINDS:
+        return [
+            add_costs(first, {"TRANSITIVE.past": NOUN_PREFERENCE, "TRANSITIVE.p": NOUN_PREFERENCE}),
+            *rest,
+        ]
     if kind is StoryKind.TRAIT:
         return [
             add_costs(first, get_habit_costs(first, next_key) | get_participle_costs(first)),

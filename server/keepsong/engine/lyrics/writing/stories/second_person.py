@@ -102,8 +102,8 @@ def choose_joint_pronoun(leaf: Node, segment: Node) -> str:
         return "yourselves"
     if leaf.label == "POSSESSIVE":
         return "your"
-    has_clitic = any(is_attached(other.word) for other in segment.leaves if other.start == leaf.end)
-    return "you" if has_clitic else "you two"
+    next_word = "".join(other.word for other in segment.leaves if other.start == leaf.end)
+    return "you" if is_attached(next_word) or next_word == "both" else "you two"
 
 
 def replace_reference(leaf: Node, discourse: Discourse) -> None:

@@ -34,6 +34,8 @@ from keepsong.engine.lyrics.writing.stories.coreference.subject_scores import (
 from keepsong.engine.lyrics.writing.stories.mentions import is_literal_mention
 from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE, list_terms
 
+# Words that cannot follow a possessive.
+PHRASE_OPENERS = frozenset("a an how she that the what where why".split())
 # Prepositions whose object can be the subject, as in "she lifts everyone around her".
 REFLEXIVE_PREPOSITIONS = frozenset({"around", "behind"})
 
@@ -107,7 +109,7 @@ def resolve_pronoun(pronoun: Node, rival: Antecedent | None, discourse: Discours
 
 def is_sure_object(pronoun: Node, discourse: Discourse) -> bool:
     """Return False for a "her" that may be a possessive, whatever its parse."""
-    ends_phrase = discourse.get_next_key(pronoun) in ("a", "an", "the", "she", "that")
+    ends_phrase = discourse.get_next_key(pronoun) in PHRASE_OPENERS
     return pronoun.key in ("him", "them") or (pronoun.key == "her" and ends_phrase)
 
 

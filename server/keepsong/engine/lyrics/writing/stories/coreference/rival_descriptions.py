@@ -12,7 +12,7 @@ from keepsong.engine.lyrics.writing.stories.relationships import find_bond
 
 RESEMBLANCE_PATTERN = re.compile(
     r"\b(has|got) (his|her) (eyes|ears|hair|smile|laugh|nose|chin|dimples|curls|temper|name)$"
-    r"|\b(\w+ like|(takes|named) after|looks up to) (him|her)\b"
+    r"|\b(\w+ like|(takes|named) after|looks up to|worships|idoli[sz]es) (him|her)\b"
     r"|\bcalls (him|her) (aunt\w*|uncle|gran\w*|nan\w*|pop\w*)\b"
 )
 AGE_START = r"^\w+ ('s|is|turns|turned) (only |just |now |nearly |almost )?"

@@ -3,6 +3,8 @@
 A positive score favors the recipient, and a negative one the rival.
 """
 
+import re
+
 from keepsong.engine.lyrics.writing.parsing.syntax import (
     CLAUSE_LABELS,
     find_subject,
@@ -26,6 +28,7 @@ MODERATE = 1.5
 STRONG = 2.0
 OVERRIDING = 3.5
 DECISIVE = 8.0
+QUESTION_PATTERN = re.compile(r" (ask|check)(s|ed)? (if|how)$")
 
 
 def score_subject(pronoun: Node, rival: Antecedent, discourse: Discourse) -> float:
@@ -50,7 +53,8 @@ def score_rival(rival: Antecedent) -> float:
 def score_position(pronoun: Node, rival: Antecedent, discourse: Discourse) -> float:
     """Score who was mentioned last, and in which role."""
     between = discourse.list_leaves_after(rival.mention)
-    if rival.mention.find_ancestor("Owner"):
+    is_comparison = [leaf.key for leaf in between[-3::2]] == ["as", "as"]  # "As nice as she is"
+    if is_comparison or rival.mention.find_ancestor("Owner"):
         return OVERRIDING
     if is_rivals_position(pronoun, rival, discourse):
         return -STRONG
@@ -74,8 +78,9 @@ def is_rivals_position(pronoun: Node, rival: Antecedent, discourse: Discourse) -
     between = discourse.list_leaves_after(rival.mention)
     link = " " + " ".join(leaf.key for leaf in between[-2:])
     is_enabled = discourse.get_next_key(pronoun) in ("can", "could")
-    if link.endswith((" asked if", " asks if")):  # "He just asked if he was hungry"
-        return discourse.mentions_recipient(between[-4:]) and not is_enabled
+    if QUESTION_PATTERN.search(link):  # "He just asked if he was hungry"
+        is_recipients_question = not rival.is_subject or discourse.mentions_recipient(between[-4:])
+        return is_recipients_question and not is_enabled
     if link.endswith((" so", " so that")):  # "He carried Grandad up so he could see"
         return (
             is_enabled

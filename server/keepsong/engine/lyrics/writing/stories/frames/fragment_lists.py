@@ -66,5 +66,7 @@ def can_adopt_frame(item: FramedGroup, frame: str) -> bool:
         return False
     if item.context.kind is StoryKind.MEMORY:
         return frame in ("recollection", "beginning") and not item.group.is_misparsed
+    if frame == "admired_feature":  # "Spare key, spare eggs"
+        return item.frame == "toast" and head.keys[0] not in FUNCTION_WORDS
     is_open = frame in OPEN_FRAMES and not (frame == "toast" and is_description(head))
     return is_open and (item.frame != "none" or item.context.is_memorial)
