@@ -58,3 +58,11 @@ def test_compound_noun_in_a_list_gets_no_comma():
 
 def test_object_that_is_also_an_endearment_gets_no_comma():
     assert rewrite_story("she always brings me honey", TRAIT) == "you always bring me honey"
+
+
+@pytest.mark.parametrize(
+    "story",
+    ["we lost roughly one umbrella a month", "we practiced fades on every man in our family"],
+)
+def test_correct_sentence_gets_no_comma(story):
+    assert rewrite_story(story) == story

@@ -26,6 +26,7 @@ def test_missing_article_is_inserted(story, expected):
         "we became husband and wife",
         "we took a two hour nap",
         "we sat on table 9",
+        "we swam in Lake Huron",
         "I was student of the year",
     ],
 )

@@ -20,3 +20,7 @@ def test_past_form_is_never_read_as_a_rare_present_verb(word):
 @pytest.mark.parametrize("word", ["", "s", "'s"])
 def test_word_without_a_stem_is_not_inflected(word):
     assert inflect_verb(word, "s", "past") == word
+
+
+def test_unknown_verb_loses_its_whole_suffix():
+    assert inflect_verb("beatboxes", "s", "p") == "beatbox"

@@ -7,6 +7,7 @@ from keepsong.engine.lyrics.writing.parsing.her_costs import RELATIVE_TIMES, fin
 from keepsong.engine.lyrics.writing.parsing.morphology import (
     LISTED_ADJECTIVES,
     find_lemmas,
+    is_plain_noun,
     list_lemmas,
 )
 from keepsong.engine.lyrics.writing.parsing.tokens import (
@@ -25,6 +26,7 @@ CLAUSE_BOUNDARIES = WORD_CLASSES["SUBORDINATOR"] | WORD_CLASSES["CONJUNCTION"] |
 ITS_PREDICATE_STARTS = FUNCTION_WORDS - WORD_CLASSES["ADVERB 1.5"] | {"time"}
 HOME_MODIFIERS = frozenset("care childhood dream forever foster nursing retirement".split())
 LOCATING_VERBS = frozenset("be been being go going sat stayed stood went".split())
+ING_NOUNS = frozenset("evening king ring spring string swing wedding".split())
 GENERAL_SUBJECTS = frozenset("family friendship happiness home hope kindness life love".split())
 
 
@@ -50,9 +52,20 @@ def find_context_costs(
         return {"BE.s": STRONG_COST}  # "She's always wanted"
     if key == "home" and previous_key in HOME_MODIFIERS:  # "Our childhood home" is one noun.
         return {"MASS": PROHIBITIVE_COST, "ADVERB": PROHIBITIVE_COST}
+    if previous_key == "," and starts_activity(key, next_key, later_key):
+        return dict.fromkeys(("NOUN.s", "VERB.ing"), 2 * STRONG_COST)
     if key in FUNCTION_WORDS:
         return find_function_word_costs(previous_key, key, next_key)
     return find_content_word_costs(previous_key, key, next_key)
+
+
+def starts_activity(key: str, next_key: str, later_key: str) -> bool:
+    """Return True for "cutting pierogi with", but not for "camping trip with"."""
+    is_gerund = key.endswith("ing") and "VERB" in find_lemmas(key) and key not in ING_NOUNS
+    is_compound = f"{key} {next_key}" in CONTENT_WORDS["gerund_compounds"] or bool(
+        list_lemmas(next_key) & CONTENT_WORDS["gerund_heads"]
+    )
+    return is_gerund and not is_compound and is_plain_noun(next_key) and later_key in ("on", "with")
 
 
 def find_function_word_costs(previous_key: str, key: str, next_key: str) -> dict[str, float]:

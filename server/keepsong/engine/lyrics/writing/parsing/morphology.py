@@ -1,5 +1,6 @@
 """Lemmas and inflections, from the LemmInflect lexicon."""
 
+import re
 from functools import lru_cache
 
 from lemminflect import getAllInflections, getAllInflectionsOOV, getAllLemmas
@@ -9,6 +10,7 @@ from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS, FUN
 CACHE_SIZE = 20_000
 ADJECTIVE_SUFFIXES = tuple("able al ant ate ect ed ent ful ic ing ish ite ive less ous ar".split())
 LISTED_ADJECTIVES = CONTENT_WORDS["participle_adjectives"] | CONTENT_WORDS["trait_adjectives"]
+THIRD_PERSON_SUFFIX_PATTERN = re.compile(r"(?:(?<=x)e|(?<=[cs]h|ss|zz)e)?s$")
 PENN_TAGS = {"p": "VB", "s": "VBZ", "past": "VBD", "ing": "VBG", "en": "VBN"}
 EXTRA_VERB_LEMMAS = {
     spelling: lemma
@@ -58,7 +60,7 @@ def inflect_verb(word: str, source_form: str, target_form: str) -> str:
         if source_form in find_verb_forms(word, lemma):
             return conjugate_verb(lemma)[target_form][0]
     # A noun that is used as a verb, as in "she microwaves it".
-    lemma = find_lemmas(word).get("NOUN", (word.removesuffix("s"),))[0]
+    lemma = find_lemmas(word).get("NOUN", (THIRD_PERSON_SUFFIX_PATTERN.sub("", word),))[0]
     return conjugate_verb(lemma)[target_form][0] if source_form == "s" and len(lemma) > 1 else word
 
 

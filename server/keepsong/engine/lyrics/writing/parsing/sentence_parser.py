@@ -67,7 +67,7 @@ def is_in_name_position(leaf: Node, previous_leaf: Node | None) -> bool:
         return False
     is_companion = previous_leaf is not None and previous_leaf.key in COMPANION_MARKERS
     may_be_substance = leaf.word in CONTENT_WORDS["mass_nouns"] and not is_companion  # "Jasmine"
-    if may_be_substance and leaf.find_ancestor("Object") and not leaf.find_ancestor("Owner"):
+    if may_be_substance and not leaf.find_ancestor("Conjunct", "Owner", "Subject"):
         return False
     is_listed = leaf.word in CONTENT_WORDS["family_titles"] or leaf.word in GIVEN_NAMES
     if is_listed or leaf.find_role("Subject", "Conjunct") or leaf.find_ancestor("Owner"):

@@ -26,7 +26,7 @@ def list_head_verbs(node: Node) -> list[Node]:
     """Return the first verb of each conjunct of a clause or a verb phrase."""
     node = find_main_clause(node) or node
     for child in node.children:
-        if child.form and not child.children:
+        if child.form and not child.children and child.label != "SUBJECT":
             return [child]
     phrases = [child for child in node.children if child.label in VERB_PHRASE_LABELS]
     return [verb for phrase in phrases for verb in list_head_verbs(phrase)]

@@ -116,6 +116,8 @@ def is_doubtful_verb(verb: Node, group: Group) -> bool:
     previous_label = group.leaves[-1].label
     if previous_label in ("OBJECT", "ADJECTIVE") and verb.label == "INTRANSITIVE":
         return True  # "Leaves me doodles", "sweet dreams"
+    if group.leaves[-1].symbol == "INTRANSITIVE.past" and verb.symbol == "INTRANSITIVE.s":
+        return True  # "Practiced fades on"
     if previous_label == "ADJECTIVE" and list_lemmas(verb.key) & CONTENT_WORDS["noun_or_verb"]:
         return True  # "Green lights all the way"
     is_command = verb.key in CUES["imperative_verbs"] and group.head.label not in NOUN_LABELS

@@ -24,7 +24,7 @@ INTRODUCING_VERBS = frozenset(
 def repair_object(phrase: Node) -> None:
     """Turn "for two hour" into "for two hours", and "has bad day" into "has a bad day"."""
     head = find_head_noun(phrase)
-    if head is None or head.key not in DETERMINED_NOUNS or head.replacement:
+    if head is None or head.word not in DETERMINED_NOUNS or head.replacement:
         return
     *modifiers, _ = phrase.leaves[: head.end - phrase.start]
     if may_stay_bare(head):

@@ -52,6 +52,7 @@ SHORTHAND_REPLACEMENTS = {
     r"\bfarmers(?= market)": "farmers'",
     r"(?<![\w.&-])a's\b|(?<=straight )as\b(?! an? )": "A's",
     r"\b(associate|bachelor|master)s(?= degree)": r"\1's",
+    r"\bco (?=(?:op|worker|pilot|parent)s?\b)": "co-",
     r"\band/or\b": "or",
     r"\bac/dc\b": "AC-DC",
     r"\b(?-i:([A-D]))\+(?!\w)": r"\1-plus",

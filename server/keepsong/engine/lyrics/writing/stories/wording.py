@@ -56,7 +56,8 @@ def needs_comma(previous_segment: Node, segment: Node) -> bool:
         return True
     if {previous_segment.label, segment.label} & {CONNECTOR, UNPARSED}:
         return False
-    if not can_take_comma(previous_segment.keys[-1], segment.keys[0]):
+    may_take_object = previous_segment.leaves[-1].symbol == "INTRANSITIVE.past"
+    if may_take_object or not can_take_comma(previous_segment.keys[-1], segment.keys[0]):
         return False
     is_list = previous_segment.label == segment.label
     min_probability = MIN_LIST_COMMA_PROBABILITY if is_list else MIN_COMMA_PROBABILITY

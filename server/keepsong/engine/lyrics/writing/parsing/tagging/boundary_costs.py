@@ -56,7 +56,8 @@ def get_boundary_costs(
     )
     pause_cost = prior_cost + convert_probability(prediction.pause_probability)
     is_likely = prediction.pause_probability >= MIN_COMMA_PROBABILITY
-    allows_comma = is_likely and can_take_comma(previous_key, key)
+    has_commas = sentence_cost == PUNCTUATED_SENTENCE_COST
+    allows_comma = is_likely and not has_commas and can_take_comma(previous_key, key)
     return BoundaryCosts(
         stop_cost, pause_cost, pause_cost if allows_comma else 2 * PROHIBITIVE_COST
     )
