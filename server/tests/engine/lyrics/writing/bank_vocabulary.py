@@ -20,7 +20,7 @@ SLOT_TEXTS = {
     "profession": ("a midwife",),
     # From a free idea.
     "subject": ("rain", "garlic bread", "missing the last train"),
-    "hook refrain message": ("missing the last train",),
+    "activity hook image message refrain": ("missing the last train",),
 }
 
 # The tags other than occasions, moods, bonds, purposes, topics and kinds of wish.

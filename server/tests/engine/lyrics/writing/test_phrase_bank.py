@@ -28,12 +28,12 @@ from keepsong.engine.lyrics.writing.prosody import (
     count_syllables,
     rate_rhyme,
 )
-from keepsong.engine.lyrics.writing.stories.purposes import IDEA_TAGS
 from keepsong.engine.lyrics.writing.stories.relationships import BONDS
 from keepsong.engine.lyrics.writing.stories.topic_keywords import TOPIC_TABLES
 from keepsong.engine.options import Mood, Occasion
 from keepsong.engine.safety.screening import find_violation
 from tests.engine.lyrics.writing.bank_vocabulary import OTHER_TAGS, SLOT_TEXTS
+from tests.engine.lyrics.writing.idea_vocabulary import IDEA_TAGS
 
 BATCH_SIZE = 100
 COLLECTIONS = list_collections()

@@ -45,6 +45,7 @@ def find_cues(stories: Sequence[str]) -> frozenset[str]:
     subject_kinds = find_hardship_kinds(word_lists[0]) if word_lists else frozenset()
     flags = {
         "estranged": "estranged" in subject_kinds and "death" not in subject_kinds,
+        "illness": "ill" in subject_kinds,
         "grave": subject_kinds & GRAVE_KINDS,
         "dislike": has_match(DISLIKE_PATTERN, "".join(stories[:1])),
         "fiction": has_match(FICTION_PATTERN, "".join(stories[:1])),

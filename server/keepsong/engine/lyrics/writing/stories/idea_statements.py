@@ -61,7 +61,7 @@ def is_opening_redundant(subject: Sequence[Statement], purpose: Purpose) -> bool
         return bool(rest) and is_dedication(opening)
     is_title = opening.is_fragment or is_short(opening) or is_compound_noun(opening.text)
     fits_line = count_syllables(opening.text) <= MAX_HOOK_SYLLABLES
-    return is_title and fits_line and not (rest or purpose.address or "hardship" in opening.tones)
+    return is_title and fits_line and not (rest or purpose.address)
 
 
 def is_compound_noun(text: str) -> bool:
@@ -125,8 +125,15 @@ def complete_line(statement: Statement, purpose: Purpose) -> Statement:
     if statement.kind is StoryKind.IMAGES and statement.is_fragment and first_word.text == "and":
         image = replace(statement, words=tuple(other_words), continues_sentence=False)
         statement = statement if is_short(image) else image
+    if statement.kind is StoryKind.ENDING and is_short(statement):
+        statement = repeat_statement(statement)
     lines = (prepend_words(lead, statement) for lead in ("", *list_leads(statement, purpose)))
     return next(filterfalse(is_short, lines), prepend_words(LONGEST_LEAD, statement))
+
+
+def repeat_statement(statement: Statement) -> Statement:
+    """Return "it's ours, it's ours" for "it's ours"."""
+    return prepend_words(f"{statement.text},", statement)
 
 
 def list_leads(statement: Statement, purpose: Purpose) -> tuple[str, str]:

@@ -4,36 +4,38 @@ import re
 import tomllib
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
+from functools import cache
+from typing import Literal
 
 from keepsong.engine.lyrics.writing.stories.asides import remove_asides
-from keepsong.engine.lyrics.writing.stories.feelings import FEELING_WORDS, find_named_feeling
 from keepsong.engine.lyrics.writing.stories.idea_patterns import (
     compile_pattern,
     find_cues,
     find_proper_name,
     has_match,
 )
+from keepsong.engine.lyrics.writing.stories.idea_tags import IdeaAnswers, find_answer_tags
 from keepsong.engine.lyrics.writing.stories.instructions import remove_instructions
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
 from keepsong.engine.lyrics.writing.stories.themes import (
+    GENERAL_PURPOSE,
     THEME_TAG_PREFIX,
-    THEMES,
-    ThemeChoice,
-    find_theme,
+    find_first_theme,
+    find_subject_theme,
 )
-from keepsong.engine.lyrics.writing.stories.vocabulary import (
-    DATA_DIRECTORY,
-)
+from keepsong.engine.lyrics.writing.stories.vocabulary import DATA_DIRECTORY
 from keepsong.engine.options import Mood
 from keepsong.engine.request import SongRequest
 
 # Stories with these stances are told to an audience, so they keep their third person.
 NARRATED_STANCES = frozenset({"humorous", "narrative", "united"})
 GRAVE_STANCES = frozenset({"enduring", "remorseful", "sorrowful", "supportive"})
-FEELING_TAG_PREFIX = f"{THEME_TAG_PREFIX}of_"
+# Purposes with these stances have themes of their own, which one mention selects.
+SPECIALIZED_STANCES = frozenset({"coaxing", "narrative", "promotional", "united"})
+# A general theme is fond of its subject, so it suits none of these cues.
+UNFOND_CUES = frozenset({"death", "dislike", "grave", "hardship"})
 PRONOUN_PATTERN = "s?he|s?hes|her|him|his|you|your"
 FAMILY_TITLE_PATTERN = re.compile(r"(?i)(^|for )my (mum|mom|dad|grandma|grandpa|grandad|nana?)\b")
-NO_THEME = ThemeChoice()
 
 
 @dataclass(frozen=True)
@@ -53,26 +55,27 @@ class Purpose:
     required_cues: Sequence[str] = ()
     address: str = ""
     subject_frame: str = "imagery"
-    has_scenery: bool = False
+    general_themes: Literal["never", "without_details", "always"] = "never"
     lead: str = "here's to"
     ending_lead: str = "and after it all,"
     # These describe one request, and are not in the table.
-    theme: ThemeChoice = NO_THEME
-    feeling: str = ""
+    theme: str = ""
+    answer_tags: frozenset[str] = frozenset()
     has_name: bool = False
 
     @property
     def tags(self) -> frozenset[str]:
-        flags = {
-            THEME_TAG_PREFIX + self.theme.name: self.theme.name,
-            FEELING_TAG_PREFIX + self.feeling: self.feeling,
-            "background": self.theme.is_background or not self.theme.name,
-        }
-        return frozenset({f"idea_{self.name}", self.stance, *filter(flags.get, flags)})
+        theme_tags = [THEME_TAG_PREFIX + self.theme] if self.theme else []
+        return self.answer_tags | {f"idea_{self.name}", self.stance, *theme_tags}
 
     @property
     def uses_second_person(self) -> bool:
         return bool(self.address) and self.stance not in NARRATED_STANCES
+
+    def allows_general_themes(self, answers: IdeaAnswers) -> bool:
+        if self.general_themes == "without_details":
+            return not answers.has_details
+        return self.general_themes == "always"
 
     def accepts_cues(self, cues: frozenset[str]) -> bool:
         if "grave" in cues and self.stance not in GRAVE_STANCES and self.name != "gratitude":
@@ -80,16 +83,16 @@ class Purpose:
         return cues.isdisjoint(self.excluding_cues) and cues.issuperset(self.required_cues)
 
 
+@cache
 def load_purposes() -> dict[str, Purpose]:
     tables = tomllib.loads((DATA_DIRECTORY / "purposes.toml").read_text(encoding="utf-8"))
     return {name: Purpose(name, **fields) for name, fields in tables.items()}
 
 
-PURPOSES = load_purposes()
-IDEA_TAGS = frozenset(THEME_TAG_PREFIX + theme.name for theme in THEMES).union(
-    (FEELING_TAG_PREFIX + name for name in FEELING_WORDS),
-    *(purpose.tags for purpose in PURPOSES.values()),
-)
+def read_answers(request: SongRequest) -> IdeaAnswers:
+    subject, images, ending, *_ = (*request.stories, "", "", "")
+    subject = remove_instructions(remove_asides(subject), StoryKind.SUBJECT)
+    return IdeaAnswers(subject, remove_asides(images), ending)
 
 
 def find_purpose(request: SongRequest) -> Purpose:
@@ -99,15 +102,15 @@ def find_purpose(request: SongRequest) -> Purpose:
         request = request.model_copy(update={"mood": Mood.PLAYFUL})
     matches = (
         purpose
-        for purpose in PURPOSES.values()
+        for purpose in load_purposes().values()
         if purpose.accepts_cues(cues) and matches_request(purpose, request)
     )
-    purpose = next(matches, PURPOSES["hard_times" if "grave" in cues else "story"])
+    purpose = next(matches, load_purposes()["hard_times" if "grave" in cues else "story"])
     return replace(
         purpose,
         address=refine_address("".join(request.stories[:1]), purpose),
         theme=choose_theme(request, purpose, cues),
-        feeling=find_named_feeling("".join(request.stories[2:])),
+        answer_tags=find_answer_tags(read_answers(request), purpose.stance),
         has_name=bool(request.recipient_name),
     )
 
@@ -123,20 +126,17 @@ def refine_address(subject: str, purpose: Purpose) -> str:
     return "my love" if is_partner else purpose.address
 
 
-def choose_theme(request: SongRequest, purpose: Purpose, cues: frozenset[str]) -> ThemeChoice:
-    """A general theme is fond of its subject, so it suits neither a dislike nor a death."""
-    first_story, *details = map(remove_asides, request.stories or [""])
-    subject = remove_instructions(first_story, StoryKind.SUBJECT)
-    is_general = purpose.has_scenery and cues.isdisjoint({"death", "dislike", "grave"})
-    purposes = {purpose.name, "general"} if is_general else {purpose.name}
-    relationship = request.relationship or request.recipient_name if purpose.address else None
-    # Without a subject, the request itself names the theme: "a Halloween song for my class".
-    text = subject if is_general and subject else f"{relationship or ''}, {first_story}"
-    theme = find_theme(text, " ".join(details), purposes)
-    # A theme's lines would enjoy what a goodbye has lost, or crowd out a love story.
-    is_lost = purpose.name == "goodbye" and not find_theme(text, "", {purpose.name}).name
-    is_love_story = purpose.name == "romance" and has_match("(falls?|fell) in love", subject)
-    return NO_THEME if is_lost or is_love_story else theme
+def choose_theme(request: SongRequest, purpose: Purpose, cues: frozenset[str]) -> str:
+    answers = read_answers(request)
+    typed_subject = remove_asides("".join(request.stories[:1]))
+    if purpose.address or purpose.stance in SPECIALIZED_STANCES:
+        recipient = request.relationship or request.recipient_name if purpose.address else None
+        return find_first_theme(f"{recipient or ''}, {typed_subject}", purpose.name)
+    is_general = purpose.allows_general_themes(answers) and cues.isdisjoint(UNFOND_CUES)
+    purposes = {purpose.name, GENERAL_PURPOSE} if is_general else {purpose.name}
+    # Without a subject, the request itself names the theme: "a rainy day song".
+    subject = answers.subject or typed_subject
+    return find_subject_theme(subject, f"{answers.images}. {answers.ending}", purposes)
 
 
 def matches_request(purpose: Purpose, request: SongRequest) -> bool:
@@ -164,7 +164,7 @@ def find_relationship(purpose: Purpose, request: SongRequest) -> str:
 
 
 def compile_purpose_patterns() -> None:
-    for purpose in PURPOSES.values():
+    for purpose in load_purposes().values():
         compile_pattern(purpose.subject_pattern)
         compile_pattern(purpose.message_pattern)
         compile_pattern(purpose.story_pattern)

@@ -1,25 +1,34 @@
-"""What a free idea is about, such as rain or knitting. A theme selects the song's imagery."""
+"""What a free idea is about, such as rain or knitting.
 
-import re
+A wrong theme invents a story, so an idea gets none unless the evidence agrees.
+"""
+
 import tomllib
-from collections import Counter, defaultdict
-from collections.abc import Iterator, Sequence, Set
+from collections import defaultdict
+from collections.abc import Sequence, Set
 from dataclasses import dataclass
+from functools import cache
 from typing import NamedTuple
 
 from keepsong.engine.lyrics.writing.parsing.lexicon import is_mostly_noun
-from keepsong.engine.lyrics.writing.parsing.vocabulary import FUNCTION_WORDS
+from keepsong.engine.lyrics.writing.stories.idea_words import (
+    is_content_word,
+    is_significant,
+    list_singular_forms,
+    split_keys,
+)
 from keepsong.engine.lyrics.writing.stories.vocabulary import DATA_DIRECTORY
 
 THEME_TAG_PREFIX = "theme_"
-MAX_SETTING_WORD_COUNT = 8
-# These do not change what a subject is about: "mango season", "my first day as a nurse".
-NEUTRAL_WORDS = frozenset(
-    """addiction adventure afternoon air anthem big break breeze candle class club day dinner
-    eve evening fan favorite favourite feeling first game holiday last lesson life little
-    love lover memory morning new night obsession old party practice ride season session
-    smell song sound starter syndrome team time trip vacation vibe view weather week
-    weekend field""".split()
+GENERAL_PURPOSE = "general"  # Stands for any purpose that allows general themes.
+MAX_OTHER_WORDS_PER_KEYWORD = 2  # More words than this give the subject an angle of its own.
+MIN_KEYWORD_COUNT_WITHOUT_HEAD = 3
+DETERMINERS = frozenset("a an her his my our the their".split())
+# With one of these, a subject may be the opposite of its keyword: "since I left the church".
+REVERSING_WORDS = frozenset(
+    """afraid allergic awful bad broke broken can't cant didn't didnt disaster don't dont failed
+    fear gave giving instead leaving left losing lost never no not quit quitting ruined scared sold
+    stolen stopped terrible terrified versus vs without won't wont worst""".split()
 )
 
 
@@ -29,116 +38,99 @@ class Theme:
 
     name: str
     keywords: str  # "_" joins a word pair, and "=time" matches only the whole subject.
-    purposes: str = "general"  # The purposes that it suits. "general" is any with has_scenery.
+    purposes: str = GENERAL_PURPOSE  # The purposes that it suits.
     is_setting: bool = False  # It is often only the time or the place of another subject.
-    is_scenic: bool = False  # Its images can be the background of another subject.
 
 
 class KeywordMatch(NamedTuple):
     theme: Theme
     keyword: str
-    word_index: int
+    span: range  # The indexes of its words.
 
 
-class ThemeChoice(NamedTuple):
-    name: str = ""
-    is_background: bool = False  # The idea mentions the theme, but is about something else.
-
-
+@cache
 def load_themes() -> list[Theme]:
     paths = sorted((DATA_DIRECTORY / "themes").glob("*.toml"))
     files = [tomllib.loads(path.read_text(encoding="utf-8")) for path in paths]
     return [Theme(name, **fields) for tables in files for name, fields in tables.items()]
 
 
+@cache
 def index_themes() -> dict[str, list[Theme]]:
-    themes = defaultdict(list)
-    for theme in THEMES:
+    themes_by_keyword = defaultdict(list)
+    for theme in load_themes():
         for keyword in theme.keywords.split():
-            themes[keyword].append(theme)
-    return dict(themes)
-
-
-THEMES = load_themes()
-THEMES_BY_KEYWORD = index_themes()
-
-
-def find_theme(subject: str, details: str, purposes: Set[str]) -> ThemeChoice:
-    """Return the theme that suits one of purposes. Its name is empty if there is none."""
-    words = split_keys(subject)
-    confirmed = list_confirmed_themes([*words, ".", *split_keys(details)], purposes)
-    matches = list_matches(words, purposes)
-    best = min(matches, key=lambda match: rank_match(match, words, purposes), default=None)
-    theme = best.theme if best else next(iter(confirmed), None)
-    if theme is None:
-        return ThemeChoice()
-    if is_special(theme, purposes) or (best and (theme in confirmed or is_main_topic(best, words))):
-        return ThemeChoice(theme.name)
-    return ThemeChoice(theme.name if theme.is_scenic else "", is_background=True)
-
-
-def list_confirmed_themes(words: Sequence[str], purposes: Set[str]) -> list[Theme]:
-    """Return the themes that have at least two different keywords among words."""
-    keywords = dict.fromkeys((item.theme, item.keyword) for item in list_matches(words, purposes))
-    keyword_counts = Counter(theme for theme, _ in keywords)
-    return [theme for theme, count in keyword_counts.items() if count > 1]
-
-
-def rank_match(match: KeywordMatch, words: Sequence[str], purposes: Set[str]) -> tuple[int, ...]:
-    is_only_general = not is_special(match.theme, purposes)
-    weaknesses = (is_only_general, match.theme.is_setting, is_modifier(match, words))
-    return *weaknesses, match.word_index, "_" not in match.keyword
-
-
-def is_special(theme: Theme, purposes: Set[str]) -> bool:
-    """Return whether theme lists the idea's purpose by name."""
-    return not (purposes - {"general"}).isdisjoint(theme.purposes.split())
-
-
-def is_main_topic(match: KeywordMatch, words: Sequence[str]) -> bool:
-    """Return True for "fishing alone at dawn", but not for "a cowboy allergic to horses"."""
-    earlier_words = [word for word in words[: match.word_index] if is_significant(word)]
-    is_only_setting = match.theme.is_setting and len(words) > MAX_SETTING_WORD_COUNT
-    return len(earlier_words) <= 1 and not (is_only_setting or is_modifier(match, words))
-
-
-def is_significant(word: str) -> bool:
-    is_neutral = word in FUNCTION_WORDS or not NEUTRAL_WORDS.isdisjoint(list_singular_forms(word))
-    return word.isalpha() and not is_neutral
-
-
-def is_modifier(match: KeywordMatch, words: Sequence[str]) -> bool:
-    """Return True for the first word of "office printer", but not of "mango season"."""
-    keyword = re.sub("^(my|our|the)_", "", match.keyword)  # "Our family bakery"
-    word, next_word, *_ = (*words[match.word_index + (keyword != match.keyword) :], ".")
-    if word != keyword or word.endswith("ing"):
-        return False
-    return is_significant(next_word) and not next_word.endswith("ing") and is_mostly_noun(next_word)
+            themes_by_keyword[keyword].append(theme)
+    return dict(themes_by_keyword)
 
 
 def find_keyword(text: str) -> str:
     """Return the first word of text that names a theme, or else ""."""
-    return next((key for key in split_keys(text) if key in THEMES_BY_KEYWORD), "")
+    return next((key for key in split_keys(text) if key in index_themes()), "")
 
 
-def list_matches(words: Sequence[str], purposes: Set[str]) -> Iterator[KeywordMatch]:
-    whole_text = f"={'_'.join(words)}"
-    for index, word in enumerate(words):
-        terms = dict.fromkeys(("_".join(words[index : index + 2]), word, whole_text))
-        for keyword in (form for term in terms for form in list_singular_forms(term)):
-            for theme in THEMES_BY_KEYWORD.get(keyword, ()):
-                if not purposes.isdisjoint(theme.purposes.split()):
-                    yield KeywordMatch(theme, keyword, index)
+def find_first_theme(text: str, purpose: str) -> str:
+    """Return the first theme of purpose that text mentions, or else ""."""
+    matches = list_matches(split_keys(text), {purpose})
+    return matches[0].theme.name if matches else ""
 
 
-def list_singular_forms(term: str) -> tuple[str, ...]:
-    """Return term, and what it would be without each English plural ending."""
-    if term.endswith("ies"):
-        return term, term[:-1], f"{term[:-3]}y"
-    if term.endswith(("ches", "shes", "xes", "oes", "sses")):
-        return term, term[:-1], term[:-2]
-    return (term, term[:-1].rstrip("'")) if term.endswith("s") else (term,)
+def find_subject_theme(subject: str, details: str, purposes: Set[str]) -> str:
+    """Return the theme that subject is about and that suits one of purposes, or else ""."""
+    words = split_keys(subject)
+    matches = [item for item in list_matches(words, purposes) if not is_dependent(item, words)]
+    all_matches = list_matches([*words, ".", *split_keys(details)], purposes) + matches
+    for match in sorted(matches, key=lambda match: match.theme.is_setting)[:1]:
+        keyword_count = len({item.keyword for item in all_matches if item.theme is match.theme})
+        if is_supported(match, keyword_count, matches, words):
+            return match.theme.name
+    return ""
 
 
-def split_keys(text: str) -> list[str]:
-    return re.findall(r"\w+(?:['-]\w+)*|[.,](?=.)", text.lower().replace("’", "'"))
+def is_supported(
+    match: KeywordMatch, keyword_count: int, matches: Sequence[KeywordMatch], words: Sequence[str]
+) -> bool:
+    """Return whether keyword_count keywords of match's theme outweigh the rest of the subject."""
+    allies = [item for item in matches if is_compatible(item, match)]
+    explained_indexes = {index for item in allies for index in item.span}
+    other_words = [word for index, word in enumerate(words) if index not in explained_indexes]
+    if GENERAL_PURPOSE in match.theme.purposes and not REVERSING_WORDS.isdisjoint(other_words):
+        return False
+    has_rival = len(allies) < len(matches)
+    if has_rival or not is_head(match, explained_indexes, words):
+        return keyword_count >= MIN_KEYWORD_COUNT_WITHOUT_HEAD
+    max_word_count = keyword_count * MAX_OTHER_WORDS_PER_KEYWORD - match.theme.is_setting
+    return sum(map(is_significant, other_words)) <= max_word_count
+
+
+def is_compatible(other: KeywordMatch, match: KeywordMatch) -> bool:
+    return other.theme is match.theme or other.theme.is_setting or other.span.start in match.span
+
+
+def is_head(match: KeywordMatch, explained_indexes: Set[int], words: Sequence[str]) -> bool:
+    """Return True for "rain" in "the sound of heavy rain", but not in "a wedding in the rain"."""
+    boundaries = [index for index in range(match.span.stop) if not is_content_word(words[index])]
+    earlier_indexes = set(range(max(boundaries, default=0))) - explained_indexes
+    return not any(is_significant(words[index]) for index in earlier_indexes)
+
+
+def is_dependent(match: KeywordMatch, words: Sequence[str]) -> bool:
+    """Return True for the first word of "office printer" or of "running a food bank"."""
+    last_word, next_word, *_ = (*words[match.span.stop - 1 :], ".")
+    if last_word.endswith("ing") and next_word in DETERMINERS:
+        return not is_mostly_noun(last_word) or match.span.start == 0
+    is_noun = is_significant(next_word) and is_mostly_noun(next_word)
+    return is_noun and is_content_word(last_word) and not next_word.endswith("ing")
+
+
+def list_matches(words: Sequence[str], purposes: Set[str]) -> list[KeywordMatch]:
+    """Return the matches in the order of words, with a word pair before its first word."""
+    spans = [range(start, start + size) for start in range(len(words)) for size in (2, 1)]
+    terms = [("_".join(words[span.start : span.stop]), span) for span in spans]
+    return [
+        KeywordMatch(theme, keyword, span)
+        for term, span in [(f"={'_'.join(words)}", range(len(words))), *terms]
+        for keyword in list_singular_forms(term)
+        for theme in index_themes().get(keyword, ())
+        if span.stop <= len(words) and not purposes.isdisjoint(theme.purposes.split())
+    ]

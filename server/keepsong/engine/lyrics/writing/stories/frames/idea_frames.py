@@ -101,7 +101,7 @@ def choose_subject_frame(segment: Node, purpose: Purpose) -> str:
 def choose_title_frame(segment: Node, purpose: Purpose) -> str:
     """Return the frame of a subject that is no sentence, which also decides its article."""
     is_named_time = len(segment.keys) == 2 and segment.keys[1] in TIME_NOUNS  # "Leg day"
-    is_bare_word = len(segment.keys) == 1 and not purpose.theme.name  # Perhaps a mass noun: "moss"
+    is_bare_word = len(segment.keys) == 1 and not purpose.theme  # Perhaps a mass noun: "moss"
     needs_no_article = is_named_time or is_bare_word
     return purpose.subject_frame if is_topic(segment) and not needs_no_article else "none"
 

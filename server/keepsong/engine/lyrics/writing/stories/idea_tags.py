@@ -1,0 +1,44 @@
+"""The tags that select a free idea's phrases, besides those of its purpose and its theme."""
+
+import re
+from typing import NamedTuple
+
+from keepsong.engine.lyrics.writing.stories.feelings import find_named_feeling
+from keepsong.engine.lyrics.writing.stories.subject_kinds import find_subject_kind
+from keepsong.engine.lyrics.writing.stories.themes import THEME_TAG_PREFIX
+
+FEELING_TAG_PREFIX = f"{THEME_TAG_PREFIX}of_"
+KIND_TAG_PREFIX = "about_"
+MAX_SPARSE_WORD_COUNT = 2
+MAX_SCENIC_WORD_COUNT = 6
+FIRST_PERSON_PATTERN = re.compile(r"(?i)\b(i|im|ive|me|my|our|us|we)\b")
+
+
+class IdeaAnswers(NamedTuple):
+    """The three answers. The first two are without what only addresses the app."""
+
+    subject: str
+    images: str
+    ending: str
+
+    @property
+    def has_details(self) -> bool:
+        return len(self.images.split()) > MAX_SPARSE_WORD_COUNT
+
+
+def find_answer_tags(answers: IdeaAnswers, stance: str) -> frozenset[str]:
+    """Return the kind of subject, the closing feeling, and how much a theme may add.
+
+    "scenic" allows a theme's scenery, and "sparse" its anecdotes in the first person. Both would
+    compete with the user's own details, or contradict them.
+    """
+    is_personal = FIRST_PERSON_PATTERN.search(f"{answers.subject} {answers.images}")
+    is_brief = len(answers.images.split()) <= MAX_SCENIC_WORD_COUNT
+    kind, feeling = find_subject_kind(answers.subject), find_named_feeling(answers.ending)
+    flags = {
+        KIND_TAG_PREFIX + kind: kind,
+        FEELING_TAG_PREFIX + feeling: feeling,
+        "scenic": not answers.has_details or (is_brief and not is_personal),
+        "sparse": not answers.has_details and (stance == "humorous" or not is_personal),
+    }
+    return frozenset(filter(flags.get, flags))

@@ -1,0 +1,43 @@
+"""The grammatical kind of a free idea's subject, which selects lines when it has no theme."""
+
+import re
+from functools import cache
+from itertools import dropwhile, takewhile
+
+from keepsong.engine.lyrics.writing.parsing.morphology import find_lemmas
+from keepsong.engine.lyrics.writing.stories.idea_words import (
+    is_content_word,
+    list_singular_forms,
+    split_keys,
+)
+from keepsong.engine.lyrics.writing.stories.vocabulary import DATA_DIRECTORY
+from keepsong.engine.lyrics.writing.word_lists import load_table
+
+STATEMENT_PATTERN = re.compile(r"(?i)(i|im|ive|we|finally|just)\b")
+
+
+@cache
+def load_subject_kinds() -> dict[str, str]:
+    """Return the kind of subject that each head word gives."""
+    table = load_table(DATA_DIRECTORY / "subject_kinds.toml")
+    return {word: kind for kind, words in table.items() for word in words.split()}
+
+
+def find_subject_kind(subject: str) -> str:
+    """Return "statement", a key of subject_kinds.toml, or "" if the kind is unknown."""
+    if STATEMENT_PATTERN.match(subject):
+        return "statement"
+    forms = list_singular_forms(find_head_word(split_keys(subject)))
+    return next(filter(None, map(load_subject_kinds().get, forms)), "")
+
+
+def find_head_word(words: list[str]) -> str:
+    """Return an opening gerund, or else the last word of the first noun phrase."""
+    if words and is_gerund(words[0]):
+        return words[0]
+    phrase = takewhile(is_content_word, dropwhile(lambda word: not is_content_word(word), words))
+    return ["", *phrase][-1]
+
+
+def is_gerund(word: str) -> bool:
+    return word.endswith("ing") and word not in find_lemmas(word).get("VERB", (word,))
