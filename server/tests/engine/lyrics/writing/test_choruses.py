@@ -97,6 +97,12 @@ def test_chorus_repeats_no_side_detail_of_a_milestone():
     assert "milkshakes" not in str(choruses)
 
 
+def test_chorus_repeats_no_habit_that_depends_on_another():
+    stories = ["", "she makes brown bread every morning and gives me the heel"]
+    choruses = [write_choruses(seed, stories=stories, **SISTER) for seed in range(5)]
+    assert "heel" not in str(choruses)
+
+
 def test_joyful_memorial_chorus_does_not_dwell_on_grief():
     fields = {"occasion": "memorial", "mood": "joyful", "stories": ["no sad songs at her funeral"]}
     choruses = [write_choruses(seed, **fields, **SISTER) for seed in range(10)]

@@ -46,6 +46,8 @@ def list_motif_texts(story, prompt_index, **fields):
         ("we met at a bus stop in the rain", MEMORY, "how we met at a bus stop"),
         ("she taught me to knit", MEMORY, "the way you taught me to knit"),
         ("i hope she gets a puppy", WISH, "that puppy"),
+        ("the morning we got snowed in", MEMORY, "the morning we got snowed in"),
+        ("her first hackathon", MEMORY, "your first hackathon"),
         ("we found a fossil", MEMORY, "finding a fossil"),
         ("we argue about the thermostat", TRAIT, "the thermostat"),
         ("she hates mornings but loves pancakes", TRAIT, "pancakes"),
@@ -72,6 +74,7 @@ def test_motif_is_clear_away_from_its_story(story, prompt_index, expected):
         "she can't eat peanuts or shrimp",
         "we lived on food stamps",
         "she carried a grudge",
+        "the day she moved away",
         "she fell off the trampoline",
         "she sprained her wrist at the roller rink",
         "the doctor checked her ribs",
@@ -104,6 +107,9 @@ def test_action_keeps_the_place_that_its_verb_needs():
     ("story", "unexpected"),
     [
         ("A gentleman.", "the way you a gentleman"),
+        ("she peels apples in one very long curly strip", "the way you peel apples"),
+        ("she orders a salad and eats my chips", "the way you order a salad"),
+        ("she knows every patients name", "the way you know every patients name"),
         ("picnics on primrose hill", "the primrose hill"),
         ("she braids b4 school", "the way you braid B4 school"),
         ("she knows the capital of australia", "Australia"),
@@ -143,6 +149,7 @@ def test_habit_that_may_be_a_trouble_is_no_motif(story):
         "i hope the heron leaves her pond alone",
         "a printer that works",
         "a man with a boat",
+        "india winning the world cup",
     ],
 )
 def test_thing_that_is_not_wished_for_is_no_motif(wish):

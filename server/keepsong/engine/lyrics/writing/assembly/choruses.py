@@ -14,7 +14,7 @@ SECOND_MOTIF_COST = 1.2  # Without it, the few choruses with two motifs would al
 # A thing tells less than an episode or a trait. The rare slots must win with few choruses.
 SLOT_COSTS = {
     "prop": 1.2,
-    "things": 1.5,
+    "things": 2.3,
     "trademark": 0.6,
     "nickname": -4.5,
     "profession": -2.5,

@@ -18,28 +18,42 @@ def list_motifs(stories: Sequence[Story], *kinds: StoryKind) -> list[Motif]:
     """Return the motifs of the statements of kinds, except any that may recall a hardship."""
     painful_terms = list_painful_terms(stories)
     return [
-        demote_by_position(motif, index)
+        motif
         for story in stories
-        if not has_milestone(story)
-        for index, statement in enumerate(list_welcome_statements(story))
-        if statement.kind in kinds
-        for motif in statement.motifs
-        if painful_terms.isdisjoint(list_terms(motif.text.split()))
+        for motif in list_story_motifs(story, kinds)
+        if painful_terms.isdisjoint(list_text_terms(motif.text))
+        and not is_side_detail(motif, story)
     ]
 
 
-def demote_by_position(motif: Motif, statement_index: int) -> Motif:
-    """A story opens with its subject, and its later statements depend on the earlier ones."""
-    penalty = min(statement_index * POSITION_PENALTY, MAX_POSITION_PENALTY)
-    return replace(motif, salience=motif.salience - penalty)
+def list_story_motifs(story: Story, kinds: Sequence[StoryKind]) -> Iterator[Motif]:
+    """A story opens with its subject, so the motifs of later statements lose salience."""
+    for index, statement in enumerate(list_welcome_statements(story)):
+        penalty = min(index * POSITION_PENALTY, MAX_POSITION_PENALTY)
+        motifs = statement.motifs if statement.kind in kinds else ()
+        for motif in remove_habits(motifs) if is_dependent(story, statement) else motifs:
+            yield replace(motif, salience=motif.salience - penalty)
 
 
-def has_milestone(story: Story) -> bool:
-    return any(list_statement_terms(item) & MOTIF_WORDS["milestone_words"] for item in story)
+def is_dependent(story: Story, statement: Statement) -> bool:
+    """Return True for "and gives me the heel", which means little without "she bakes bread"."""
+    earlier = story[: story.index(statement)]
+    has_habit = any(motif.kind is MotifKind.HABIT for item in earlier for motif in item.motifs)
+    is_joined = statement.continues_sentence or statement.needs_previous
+    return is_joined and (has_habit or len(earlier) > 1)
 
 
-def list_statement_terms(statement: Statement) -> set[str]:
-    return list_terms(statement.text.replace(",", "").split())
+def is_side_detail(motif: Motif, story: Story) -> bool:
+    """Return True for the milkshakes of "the day you told me your new name over milkshakes"."""
+    return any(names_milestone(item.text) for item in story) and not names_milestone(motif.text)
+
+
+def names_milestone(text: str) -> bool:
+    return not list_text_terms(text).isdisjoint(MOTIF_WORDS["milestone_words"])
+
+
+def list_text_terms(text: str) -> set[str]:
+    return list_terms(text.replace(",", "").split())
 
 
 def list_painful_terms(stories: Sequence[Story]) -> set[str]:
@@ -70,7 +84,7 @@ def leads_to_hardship(statements: Story) -> bool:
 
 def is_retraction(statement: Statement) -> bool:
     """Return True for "we hated it", which spoils what was named before it."""
-    terms = list_statement_terms(statement)
+    terms = list_text_terms(statement.text)
     return bool(terms & BACK_REFERENCES and terms & MOTIF_WORDS["retracting_words"])
 
 

@@ -13,7 +13,8 @@ wished      What the wish looks forward to: "Japan", "your bakery"
 The other slots take the motifs of the kind that has their name.
 """
 
-from collections.abc import Callable, Iterable, Sequence
+from collections.abc import Iterable, Sequence
+from dataclasses import replace
 from itertools import combinations
 
 from keepsong.engine.lyrics.writing.assembly.candidates import Filler, list_content_words
@@ -24,13 +25,12 @@ from keepsong.engine.lyrics.writing.stories.motifs.model import FRAMING_WORDS, M
 SALIENCE_BONUS = 1.6
 MIN_SALIENCE = 0.9  # "Coffee" and "the hat" could be anyone's.
 MIN_THING_SALIENCE = 1.15
-PAIR_BONUS = 1.5  # "Vegas and tacos" evokes a person better than either word.
+MIN_SETTING_SALIENCE = 1.25  # Above that of a place that is only mentioned in passing.
+PAIR_BONUS = 2.6  # "Vegas and tacos" evokes a person better than either word.
 MAX_PAIR_SYLLABLES = 10
 MAX_FILLER_COUNT = 3
-EPISODE_KINDS = frozenset(
-    {MotifKind.ACTIVITY, MotifKind.HABIT, MotifKind.MOMENT, MotifKind.PLACE, MotifKind.SCENE}
-)
-SETTING_KINDS = frozenset({MotifKind.EVENT, MotifKind.SPOT})
+EPISODE_KINDS = frozenset({MotifKind.ACTIVITY, MotifKind.HABIT, MotifKind.MOMENT, MotifKind.SCENE})
+SETTING_KINDS = frozenset({MotifKind.EVENT, MotifKind.PLACE, MotifKind.SPOT})
 SPECIALTY_KINDS = SERVED_KINDS | {MotifKind.PASTIME}
 THING_KINDS = SPECIALTY_KINDS | {MotifKind.NATURE, MotifKind.OBJECT}
 SLOT_KINDS = (
@@ -44,19 +44,20 @@ SLOT_KINDS = (
 
 def build_motif_slots(motifs: Sequence[Motif]) -> dict[str, list[Filler]]:
     motifs = [motif for motif in motifs if motif.salience >= MIN_SALIENCE]
-    predicates: dict[str, Callable[[Motif], bool]] = {
-        "episode": is_episode,
-        "prop": is_prop,
-        "quality": is_quality,
-        "trait": is_trait,
-        "trademark": is_trademark,
-        "detail": is_detail,
-    }
     return {
-        **{name: list_fillers(filter(predicates[name], motifs)) for name in predicates},
-        **{kind: list_fillers(item for item in motifs if item.kind is kind) for kind in SLOT_KINDS},
-        "habit": list_habit_fillers(motifs),
+        "episode": list_fillers(filter(is_episode, motifs)),
+        "prop": list_fillers(add_determiner("the", motif) for motif in filter(is_prop, motifs)),
+        "quality": list_fillers(filter(is_quality, motifs)),
+        "trait": list_fillers(filter(is_trait, motifs)),
+        "trademark": list_fillers(
+            add_determiner("your", motif) for motif in filter(is_trademark, motifs)
+        ),
+        "habit": list_fillers(
+            replace(motif, text=motif.verb_phrase) for motif in motifs if motif.verb_phrase
+        ),
         "things": list_reminder_fillers(motifs),
+        "detail": list_fillers(filter(is_detail, motifs)),
+        **{kind: list_fillers(item for item in motifs if item.kind is kind) for kind in SLOT_KINDS},
     }
 
 
@@ -72,13 +73,14 @@ def build_image_slots(motifs: Sequence[Motif]) -> dict[str, list[Filler]]:
 
 
 def is_episode(motif: Motif) -> bool:
-    is_setting = motif.kind in SETTING_KINDS and motif.salience >= MIN_THING_SALIENCE
+    is_setting = motif.kind in SETTING_KINDS and motif.salience >= MIN_SETTING_SALIENCE
     return not motif.is_trait and (motif.kind in EPISODE_KINDS or is_setting)
 
 
 def is_prop(motif: Motif) -> bool:
-    is_thing = is_salient_thing(motif) or motif.kind is MotifKind.NAME
-    return not motif.is_trait and is_thing and has_determiner(motif.text)
+    is_named_thing = motif.kind is MotifKind.NAME and has_determiner(motif.text)  # "My Buick"
+    is_common_thing = is_salient_thing(motif) and motif.kind is not MotifKind.PASTIME
+    return not motif.is_trait and (is_named_thing or is_common_thing)
 
 
 def is_quality(motif: Motif) -> bool:
@@ -92,7 +94,7 @@ def is_trait(motif: Motif) -> bool:
 
 
 def is_trademark(motif: Motif) -> bool:
-    return motif.is_trait and is_salient_thing(motif) and motif.text.startswith(("your ", "the "))
+    return motif.is_trait and is_salient_thing(motif) and not motif.text.startswith(("my ", "our "))
 
 
 def is_detail(motif: Motif) -> bool:
@@ -103,7 +105,8 @@ def is_detail(motif: Motif) -> bool:
 
 def is_reminder(motif: Motif) -> bool:
     """The name in a trait, as in "walked from Croydon", is only where the trait shows."""
-    is_recalled_name = motif.kind in (MotifKind.PLACE, MotifKind.NAME) and not motif.is_trait
+    is_name = motif.kind in (MotifKind.PLACE, MotifKind.NAME)
+    is_recalled_name = is_name and not motif.is_trait and motif.salience >= MIN_SETTING_SALIENCE
     is_evocative = is_recalled_name or motif.kind is MotifKind.TITLE or is_salient_thing(motif)
     return is_evocative and not has_determiner(motif.text)
 
@@ -112,9 +115,9 @@ def is_salient_thing(motif: Motif) -> bool:
     return motif.kind in THING_KINDS and motif.salience >= MIN_THING_SALIENCE
 
 
-def list_habit_fillers(motifs: Iterable[Motif]) -> list[Filler]:
-    habits = (motif for motif in motifs if motif.verb_phrase and motif.is_trait)
-    return keep_best(create_filler(habit)._replace(text=habit.verb_phrase) for habit in habits)
+def add_determiner(determiner: str, motif: Motif) -> Motif:
+    is_determined = has_determiner(motif.text) or "'s " in motif.text
+    return motif if is_determined else replace(motif, text=f"{determiner} {motif.text}")
 
 
 def list_reminder_fillers(motifs: Iterable[Motif]) -> list[Filler]:

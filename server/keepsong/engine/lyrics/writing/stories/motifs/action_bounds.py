@@ -1,6 +1,7 @@
 """Where the words of an action can end and still make sense away from their story."""
 
 from collections.abc import Iterator, Sequence
+from itertools import pairwise, starmap
 
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.stories.motifs.determiners import has_determiner
@@ -11,13 +12,14 @@ from keepsong.engine.lyrics.writing.stories.motifs.things import list_things
 from keepsong.engine.lyrics.writing.stories.motifs.vocabulary import NOUN_KINDS, has_lemma
 
 MAX_SYLLABLES = 12
+MIN_DISTINCTIVE_SALIENCE = 1.5
 # Words that refer to something outside the action.
 REFERRING_WORDS = frozenset(
     """it its them they their he him his she her there that this what one ones mine yours same
     too anyway also back even and ,""".split()
 )
 TIME_PREPOSITIONS = frozenset("after before during until till since".split())
-PLACE_PREPOSITIONS = frozenset("at behind by in on over through under with".split())
+PLACE_PREPOSITIONS = frozenset("at behind by in on through under with".split())
 COUNTED_KINDS = frozenset({MotifKind.EVENT, MotifKind.NATURE, MotifKind.OBJECT})
 OPTIONAL_LABELS = frozenset({"Time", "Subordinate", "Gerund"})
 
@@ -37,7 +39,6 @@ def list_complete_actions(leaves: Sequence[Node]) -> Iterator[Sequence[Node]]:
 
 
 def starts_optional_part(leaf: Node, action: Sequence[Node]) -> bool:
-    """A place is optional only after a concrete thing: "picks up the phone at 3am" needs it."""
     verb = action[0]
     phrases = list_phrases_from(leaf)
     labels = {node.label for node in phrases}
@@ -45,10 +46,16 @@ def starts_optional_part(leaf: Node, action: Sequence[Node]) -> bool:
         return leaf.parent in verb.list_ancestors()
     if "Joint" in labels:
         return phrases[-1].parent in verb.list_ancestors()
-    is_complete = not has_lemma(verb, "placing_verbs") and any(list_things(action))
-    is_place = leaf.key in PLACE_PREPOSITIONS and is_complete
+    is_place = leaf.key in PLACE_PREPOSITIONS and is_complete_without_place(action)
     is_optional_phrase = "Prepositional" in labels and (is_place or leaf.key in TIME_PREPOSITIONS)
     return is_optional_phrase or ("Adjunct" in labels and bool(labels & OPTIONAL_LABELS))
+
+
+def is_complete_without_place(action: Sequence[Node]) -> bool:
+    """After a common thing, the place or the manner is the point: "peeled apples in one strip"."""
+    saliences = (thing.salience for _, thing in list_things(action))
+    is_distinctive = max(saliences, default=0) >= MIN_DISTINCTIVE_SALIENCE
+    return is_distinctive and not has_lemma(action[0], "placing_verbs")
 
 
 def list_phrases_from(leaf: Node) -> list[Node]:
@@ -63,6 +70,7 @@ def is_self_contained(action: Sequence[Node]) -> bool:
         and action[-1].end <= segment.end
         and not any(leaf.text in REFERRING_WORDS or leaf.label == "QUOTE" for leaf in action)
         and not any(map(is_shorthand, action[1:]))
+        and not any(starmap(lacks_apostrophe, pairwise(action)))
     )
 
 
@@ -73,3 +81,8 @@ def is_shorthand(leaf: Node) -> bool:
     is_counted = NOUN_KINDS.get(leaf.key) in COUNTED_KINDS and not is_uncounted([leaf.key])
     is_mixed = leaf.key.isalnum() and leaf.key[0].isalpha() and not leaf.key.isalpha()
     return is_mixed or (is_bare and is_counted and not has_determiner(leaf.text))
+
+
+def lacks_apostrophe(leaf: Node, next_leaf: Node) -> bool:
+    """Return True for "every patients name"."""
+    return leaf.symbol == "NOUN.p" and next_leaf.symbol == "NOUN.s"

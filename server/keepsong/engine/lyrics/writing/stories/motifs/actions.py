@@ -2,10 +2,9 @@
 
 from collections.abc import Iterator, Sequence
 from dataclasses import replace
-from typing import NamedTuple
 
-from keepsong.engine.lyrics.writing.parsing.morphology import find_lemmas, inflect_verb
-from keepsong.engine.lyrics.writing.parsing.syntax import find_subject, list_head_verbs
+from keepsong.engine.lyrics.writing.parsing.morphology import find_lemmas
+from keepsong.engine.lyrics.writing.parsing.syntax import list_head_verbs
 from keepsong.engine.lyrics.writing.parsing.tokens import join_words
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.prosody import count_syllables
@@ -20,9 +19,14 @@ from keepsong.engine.lyrics.writing.stories.motifs.action_bounds import (
     list_complete_actions,
     list_phrases_from,
 )
+from keepsong.engine.lyrics.writing.stories.motifs.action_openings import (
+    HABIT_OPENING,
+    SINGER_WORDS,
+    Opening,
+    write_opening,
+)
 from keepsong.engine.lyrics.writing.stories.motifs.model import Motif, MotifKind
 from keepsong.engine.lyrics.writing.stories.motifs.noun_kinds import NOUN_LABELS
-from keepsong.engine.lyrics.writing.stories.motifs.roles import JOINT_SUBJECTS
 from keepsong.engine.lyrics.writing.stories.motifs.salience import create_motif
 from keepsong.engine.lyrics.writing.stories.motifs.things import list_things
 from keepsong.engine.lyrics.writing.stories.motifs.vocabulary import (
@@ -33,19 +37,10 @@ from keepsong.engine.lyrics.writing.stories.motifs.vocabulary import (
 from keepsong.engine.lyrics.writing.stories.tones import is_affirmative
 from keepsong.engine.lyrics.writing.stories.vocabulary import list_terms
 
-HABIT_OPENING = "the way you "
 BEST_SYLLABLES = 8
-HABITUAL_WORDS = frozenset("always every each mornings nights whenever years".split())
 TRANSITIVE_LABELS = ("TRANSITIVE", "DITRANSITIVE", "TAKES_RECEIVER")
-SINGER_WORDS = frozenset({"me", "us", "my", "our"})
+ARTICLES = frozenset({"a", "an", "some", "the"})
 HARMLESS_VERB_LISTS = ("harmless_verbs", "complete_verbs")
-
-
-class Opening(NamedTuple):
-    """A motif up to and including its verb."""
-
-    text: str
-    kind: MotifKind
 
 
 def list_action_motifs(
@@ -121,44 +116,6 @@ def skip_auxiliary(verb: Node, leaves: Sequence[Node]) -> Node | None:
     return next((leaf for leaf in leaves if leaf.start > verb.start and leaf.form), None)
 
 
-def write_opening(
-    verb: Node, leaves: Sequence[Node], sung_words: Sequence[str], kind: StoryKind
-) -> Opening | None:
-    """Return None if no form suits the subject and tense of verb."""
-    subject_phrase = find_subject(verb)
-    supplied_subjects = (word for word in sung_words[:2] if word in ("you", "we"))
-    subject = subject_phrase.text if subject_phrase else next(supplied_subjects, "")
-    if verb.form == "ing":
-        is_recalled = leaves[leaves.index(verb) - 1].key == "remember"
-        is_scene = (is_recalled or not subject_phrase) and kind is not StoryKind.TRAIT
-        return Opening(verb.text, MotifKind.ACTIVITY) if is_scene else None
-    if subject in JOINT_SUBJECTS:
-        gerund = write_gerund(verb)
-        return Opening(gerund, MotifKind.ACTIVITY) if gerund != verb.key else None
-    return write_recipient_opening(verb, leaves, kind) if subject == "you" else None
-
-
-def write_recipient_opening(verb: Node, leaves: Sequence[Node], kind: StoryKind) -> Opening | None:
-    """Return "the time you" for a single event, and "the way you" for what may have recurred."""
-    if any(leaf.key in ("used", "would") for leaf in leaves[: leaves.index(verb)]):
-        return Opening(f"the way you'd {verb.text}", MotifKind.HABIT)
-    habit = Opening(HABIT_OPENING + verb.text, MotifKind.HABIT)
-    if kind is not StoryKind.MEMORY and not (kind.is_idea and verb.form == "past"):
-        return habit
-    if not HABITUAL_WORDS.isdisjoint(leaf.key for leaf in leaves):
-        return habit if any(leaf.text in SINGER_WORDS for leaf in leaves) else None
-    if verb.form != "past":
-        return None
-    moment = Opening(f"the time you {verb.text}", MotifKind.MOMENT)
-    return moment._replace(text=habit.text) if has_lemma(verb, "recurring_verbs") else moment
-
-
-def write_gerund(verb: Node) -> str:
-    """Prefer the past reading of verb: "we found" is of "find", and not of "found"."""
-    gerund = inflect_verb(verb.key, "past", "ing")
-    return gerund if gerund != verb.key else inflect_verb(verb.key, verb.form, "ing")
-
-
 def is_welcome(action: Sequence[Node], kind: MotifKind) -> bool:
     """An action other than a harmless habit is welcome only with a listed verb or a thing."""
     verb, *other_leaves = action
@@ -166,10 +123,18 @@ def is_welcome(action: Sequence[Node], kind: MotifKind) -> bool:
         return False
     if not other_leaves:
         return kind is not MotifKind.MOMENT
+    if is_commonplace(verb, other_leaves):
+        return False
     if kind is MotifKind.HABIT and is_harmless_habit(verb, other_leaves):
         return True
     is_favor = has_lemma(verb, "favor_verbs") and other_leaves[0].text in SINGER_WORDS
     return is_favor or has_lemma(verb, "activity_verbs") or any(list_things(action))
+
+
+def is_commonplace(verb: Node, other_leaves: Sequence[Node]) -> bool:
+    """Return True for "orders a salad" and "ate toast", which only set up or end a story."""
+    words = [leaf.key for leaf in other_leaves if leaf.key not in ARTICLES]
+    return has_lemma(verb, "commonplace_verbs") and len(words) == 1
 
 
 def is_harmless_habit(verb: Node, other_leaves: Sequence[Node]) -> bool:

@@ -12,8 +12,11 @@ from keepsong.engine.lyrics.writing.stories.motifs.determiners import (
     remove_determiner,
 )
 from keepsong.engine.lyrics.writing.stories.motifs.goals import describe_goal
-from keepsong.engine.lyrics.writing.stories.motifs.meetings import list_meetings
 from keepsong.engine.lyrics.writing.stories.motifs.model import Motif, MotifKind
+from keepsong.engine.lyrics.writing.stories.motifs.occasions import (
+    list_meetings,
+    list_named_occasions,
+)
 from keepsong.engine.lyrics.writing.stories.motifs.professions import (
     list_professions,
     list_wished_professions,
@@ -32,23 +35,42 @@ def find_motifs(
     """Return what a song can safely repeat from the rewritten leaves of a statement."""
     if has_blocker(leaves):
         return ()
-    things = [thing for part in list_welcome_parts(leaves) for thing in list_things(part)]
     if kind is StoryKind.WISH:
-        goals = (describe_goal(head, motif, sung_words) for head, motif in things)
-        return (*filter(None, goals), *list_wished_professions(sung_words))
-    is_trait = kind is StoryKind.TRAIT
-    excluded_kinds = (MotifKind.GOAL,) if is_trait else (MotifKind.GOAL, MotifKind.FEATURE)
-    nouns = [attribute_thing(head, motif) if is_trait else motif for head, motif in things]
-    actions = [*list_action_motifs(leaves, sung_words, kind), *list_meetings(nouns, sung_words)]
+        return tuple(list_wish_motifs(leaves, sung_words))
+    nouns = list_noun_motifs(leaves, kind)
+    actions = [
+        *list_action_motifs(leaves, sung_words, kind),
+        *list_named_occasions(leaves, sung_words),
+        *list_meetings(nouns, sung_words),
+    ]
     motifs = (
         *(demote_prop(motif, actions) for motif in nouns),
         *actions,
         *list_quoted_motifs(sung_words, kind),
         *list_professions(sung_words),
     )
-    return tuple(
-        replace(item, is_trait=is_trait) for item in motifs if item.kind not in excluded_kinds
-    )
+    return tuple(replace(motif, is_trait=kind is StoryKind.TRAIT) for motif in motifs)
+
+
+def list_welcome_things(leaves: Sequence[Node]) -> list[tuple[Node, Motif]]:
+    return [thing for part in list_welcome_parts(leaves) for thing in list_things(part)]
+
+
+def list_wish_motifs(leaves: Sequence[Node], sung_words: Sequence[str]) -> list[Motif]:
+    goals = (describe_goal(head, motif, sung_words) for head, motif in list_welcome_things(leaves))
+    return [*filter(None, goals), *list_wished_professions(sung_words)]
+
+
+def list_noun_motifs(leaves: Sequence[Node], kind: StoryKind) -> list[Motif]:
+    """A goal is a motif only in a wish, and a feature only in a trait."""
+    things = [
+        (head, motif)
+        for head, motif in list_welcome_things(leaves)
+        if motif.kind is not MotifKind.GOAL
+    ]
+    if kind is StoryKind.TRAIT:
+        return [attribute_thing(head, motif) for head, motif in things]
+    return [motif for _, motif in things if motif.kind is not MotifKind.FEATURE]
 
 
 def attribute_thing(head: Node, motif: Motif) -> Motif:

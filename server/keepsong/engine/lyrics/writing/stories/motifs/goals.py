@@ -1,5 +1,6 @@
 """The things of a wish that it looks forward to."""
 
+import re
 from collections.abc import Sequence
 from dataclasses import replace
 
@@ -27,13 +28,17 @@ def describe_goal(head: Node, motif: Motif, sung_words: Sequence[str]) -> Motif 
     if not is_wished_for(head, motif):
         return None
     if motif.kind is MotifKind.PLACE:
-        return motif
+        return None if is_team(motif, sung_words) else motif
     is_repeatable = motif.kind in REPEATABLE_KINDS and not has_determiner(motif.text)
     if is_repeatable and not REPETITION_WORDS.isdisjoint(sung_words):
         return replace(motif, text=f"more {motif.text}", kind=MotifKind.GOAL)
     if motif.kind in GOAL_KINDS or has_lemma(head, "goal_nouns"):
         return replace(motif, text=write_reference(head, motif), kind=MotifKind.GOAL)
     return None
+
+
+def is_team(place: Motif, sung_words: Sequence[str]) -> bool:
+    return re.search(rf"{re.escape(place.text)} (to )?(win|beat)", " ".join(sung_words)) is not None
 
 
 def write_reference(head: Node, motif: Motif) -> str:

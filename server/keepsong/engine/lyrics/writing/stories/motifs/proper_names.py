@@ -10,9 +10,7 @@ from keepsong.engine.lyrics.writing.stories.motifs.determiners import (
     remove_determiner,
 )
 from keepsong.engine.lyrics.writing.stories.motifs.model import Motif, MotifKind
-from keepsong.engine.lyrics.writing.stories.motifs.nouns import (
-    find_nominal,
-)
+from keepsong.engine.lyrics.writing.stories.motifs.nouns import find_nominal
 from keepsong.engine.lyrics.writing.stories.motifs.roles import (
     follows_listed_word,
     is_figurative,

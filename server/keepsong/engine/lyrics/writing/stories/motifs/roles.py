@@ -9,7 +9,8 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import list_terms
 GOVERNOR_LABELS = ("Verb", "Prepositional", "Partitive", "Clause")
 COMPARISONS = frozenset({"like", "as", "than"})
 SETTING_PREPOSITIONS = frozenset(
-    "at behind by down during from in inside into near off on onto outside through to under".split()
+    """against at behind by down during from in inside into near off on onto outside through to
+    under with""".split()
 )
 JOINT_SUBJECTS = frozenset({"we", "you and I", "we both", "we all"})
 SHARING_WORDS = frozenset("I me met my our us we".split())

@@ -17,6 +17,8 @@ KIND_SALIENCES = {
     MotifKind.FOOD: 0.9,
     MotifKind.PASTIME: 0.9,
     MotifKind.HABIT: 1.1,
+    MotifKind.ACTIVITY: 1.1,
+    MotifKind.MOMENT: 1.0,
     MotifKind.FEATURE: 1.0,
     MotifKind.NAME: 0.6,
 }

@@ -109,6 +109,8 @@ def find_shaped_thing(motif: Motif, leaves: Sequence[Node]) -> Motif | None:
 
 def find_scene(motif: Motif, following_leaves: Sequence[Node]) -> Motif | None:
     """Return motif with the setting that follows it, as in "chips on the beach"."""
+    if motif.kind is MotifKind.OBJECT:  # The setting is the verb's: "lost his passport in Rome".
+        return None
     if not following_leaves or following_leaves[0].key not in SCENE_PREPOSITIONS:
         return None
     for index, leaf in enumerate(following_leaves[: MAX_SETTING_LENGTH + 1]):
