@@ -67,7 +67,7 @@ def list_unrhymed_answers(line: str, phrases: StanzaPhrases) -> list[Candidate]:
     """Return the remarks on the topic, or else the last and most specific general answers."""
     return [
         answer.add_cost(UNRHYMED_COST + get_pairing_cost(line, answer.lines[0]))
-        for answer in phrases.list_unrhymed_answers()[-UNRHYMED_ANSWER_COUNT:]
+        for answer in phrases.list_unrhymed_answers(line)[-UNRHYMED_ANSWER_COUNT:]
     ]
 
 

@@ -4,7 +4,7 @@ import re
 from collections.abc import Sequence
 from functools import cached_property
 
-from keepsong.engine.lyrics.writing.assembly.candidates import Candidate, get_pairing_cost
+from keepsong.engine.lyrics.writing.assembly.candidates import Candidate
 from keepsong.engine.lyrics.writing.assembly.catalog import PhraseCatalog
 from keepsong.engine.lyrics.writing.assembly.closings import LeadIn
 from keepsong.engine.lyrics.writing.assembly.phrase_pairing import (
@@ -17,6 +17,7 @@ from keepsong.engine.lyrics.writing.assembly.topic_phrases import (
     is_on_main_topic,
     list_topic_phrases,
 )
+from keepsong.engine.lyrics.writing.prosody import have_similar_length
 from keepsong.engine.lyrics.writing.stories.model import Statement, StoryKind
 
 COMPOUND_PATTERN = re.compile(r",| (and|but) ")
@@ -73,9 +74,9 @@ class StanzaPhrases:
             for ending in self._list_endings(lead_in.theme, lead_in.lines[0])
         ]
 
-    def list_unrhymed_answers(self) -> list[Candidate]:
-        collection = self._answer_collection
-        return self._list_remarks() or self._catalog.list_candidates(collection, self.tags)
+    def list_unrhymed_answers(self, line: str) -> list[Candidate]:
+        remarks = [item for item in self._list_remarks() if have_similar_length(line, *item.lines)]
+        return remarks or self._catalog.list_candidates(self._answer_collection, self.tags)
 
     def list_answers(self, line: str) -> list[Candidate]:
         answers = self._catalog.list_rhymes(self._answer_collection, self.tags, line)
@@ -123,10 +124,11 @@ class StanzaPhrases:
         ]
 
     def list_couplets_after_aside(self, line: str) -> list[Candidate]:
-        """Return each aside joined to each couplet, costed by how the aside pairs with line."""
+        """Return each aside about as long as line, joined to each couplet."""
         return [
-            join_phrases(aside._replace(cost=get_pairing_cost(line, aside.lines[0])), couplet)
+            join_phrases(aside._replace(cost=0), couplet)
             for aside in self._list_asides()
+            if have_similar_length(line, *aside.lines)
             for couplet in self._list_topic_phrases(line_count=2)
             if aside.words.isdisjoint(couplet.words)  # Or they would make one point twice.
         ]
