@@ -90,6 +90,8 @@ def disfavor_noun(previous_key: str, key: str, next_key: str) -> dict[str, float
     is_transitive = key.endswith("s") and key[:-1] in CONTENT_WORDS["transitive_verbs"]
     if previous_key == "and" and is_transitive:
         return dict.fromkeys(("NOUN.s", "NOUN.p", "MASS"), PROHIBITIVE_COST)  # "And means half"
+    if key in ("aunties", "aunts", "uncles") and previous_key == ",":  # "Uncles arguing"
+        return {"OWNER": STRONG_COST}
     if previous_key == "," and key[:-1] in CONTENT_WORDS["family_titles"]:  # "Mums face"
         return {"NOUN.p": 2 * STRONG_COST}
     is_title = key.endswith("s") and key[:-1] in CONTENT_WORDS["family_titles"]

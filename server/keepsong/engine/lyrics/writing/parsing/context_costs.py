@@ -27,6 +27,7 @@ ITS_PREDICATE_STARTS = FUNCTION_WORDS - WORD_CLASSES["ADVERB 1.5"] | {"time"}
 HOME_MODIFIERS = frozenset("care childhood dream forever foster nursing retirement".split())
 LOCATING_VERBS = frozenset("be been being go going sat stayed stood went".split())
 ING_NOUNS = frozenset("evening king ring spring string swing wedding".split())
+VERB_STARTS = CONTENT_WORDS["verb_prefixes"] | {"better"}
 GENERAL_SUBJECTS = frozenset("family friendship happiness home hope kindness life love".split())
 
 
@@ -81,7 +82,8 @@ def find_function_word_costs(previous_key: str, key: str, next_key: str) -> dict
         return dict.fromkeys(("ADJECTIVE", "NOUN.s"), 2 * STRONG_COST)  # "The water last summer"
     if key == "his" and next_key not in FUNCTION_WORDS:
         return {"PRONOUN.s": PROHIBITIVE_COST}
-    if key in ("he", "she") and (next_key == "better" or "VERB" in find_lemmas(next_key)):
+    may_start_verb = next_key in VERB_STARTS or "VERB" in find_lemmas(next_key)
+    if key in ("he", "she") and may_start_verb:
         return {} if next_key.endswith("ing") else {"SUBJECT_BE": PROHIBITIVE_COST}
     if key == "there" and (next_key in FUNCTION_WORDS or previous_key in LOCATING_VERBS):
         return {"POSSESSIVE": PROHIBITIVE_COST}  # "Get there first"

@@ -103,7 +103,7 @@ def list_numeral_readings(word: str) -> list[Reading]:
 
 def list_name_readings(word: str, cost: float) -> Iterator[Reading]:
     yield Reading("NAME", cost)
-    if word.endswith("s") and not word.endswith(("ss", "us", "is", "as")):
+    if word.endswith("s") and not word.endswith(("ss", "us", "is", "as", "-ins", "-ups")):
         yield Reading("OWNER", cost + UNUSUAL_COST, f"{word[:-1]}'s")
 
 
