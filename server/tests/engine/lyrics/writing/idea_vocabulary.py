@@ -1,12 +1,16 @@
 """The tags that the phrases of free ideas can have."""
 
 from keepsong.engine.lyrics.writing.stories.feelings import FEELING_WORDS
-from keepsong.engine.lyrics.writing.stories.idea_tags import FEELING_TAG_PREFIX, KIND_TAG_PREFIX
+from keepsong.engine.lyrics.writing.stories.idea_tags import (
+    FEELING_TAG_PREFIX,
+    KIND_TAG_PREFIX,
+    QUESTION_TAG,
+)
 from keepsong.engine.lyrics.writing.stories.purposes import load_purposes
 from keepsong.engine.lyrics.writing.stories.subject_kinds import load_subject_kinds
 from keepsong.engine.lyrics.writing.stories.themes import THEME_TAG_PREFIX, load_themes
 
-IDEA_TAGS = frozenset({"scenic", "sparse"}).union(
+IDEA_TAGS = frozenset({"scenic", "sparse", QUESTION_TAG}).union(
     (THEME_TAG_PREFIX + theme.name for theme in load_themes()),
     (FEELING_TAG_PREFIX + name for name in FEELING_WORDS),
     (KIND_TAG_PREFIX + kind for kind in ("statement", *load_subject_kinds().values())),

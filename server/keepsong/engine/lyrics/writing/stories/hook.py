@@ -3,6 +3,7 @@
 from collections.abc import Iterator
 from typing import NamedTuple
 
+from keepsong.engine.lyrics.writing.parsing.lexicon import is_mostly_noun
 from keepsong.engine.lyrics.writing.parsing.tokens import join_words
 from keepsong.engine.lyrics.writing.parsing.tree import Node, Sentence, list_leaves
 from keepsong.engine.lyrics.writing.prosody import count_syllables
@@ -17,6 +18,7 @@ from keepsong.engine.lyrics.writing.stories.idea_statements import (
     MAX_HOOK_SYLLABLES,
     is_compound_noun,
 )
+from keepsong.engine.lyrics.writing.stories.idea_words import is_content_word
 from keepsong.engine.lyrics.writing.stories.model import IDEA_KINDS, StoryKind
 from keepsong.engine.lyrics.writing.stories.purposes import Purpose
 from keepsong.engine.lyrics.writing.stories.repairs import repair_segment
@@ -25,7 +27,9 @@ from keepsong.engine.request import SongRequest
 
 # A phrase is still complete when it is cut before one of these.
 OPTIONAL_LABELS = frozenset({"Adjunct", "Relative", "Reduced", "Joint", "COMMA"})
-GENERIC_NOUNS = frozenset("boy day girl guy man people person someone things time woman".split())
+GENERIC_NOUNS = frozenset(
+    "boy day girl guy man one people person someone things time woman".split()
+)
 
 
 class Hook(NamedTuple):
@@ -89,9 +93,15 @@ def list_openings(sentence: Sentence) -> Iterator[str]:
         is_incomplete = (
             last_leaf.label in ("INTRANSITIVE", "OBJECT") or last_leaf.key in GENERIC_NOUNS
         )
-        if end == len(leaves) or not is_incomplete:
+        if end == len(leaves) or not (is_incomplete or splits_compound(last_leaf, leaves[end])):
             text = join_words(leaf.text for leaf in leaves[:end]).replace("how much I ", "I ")
             yield text.removeprefix("me ") if sentence[0].label == "Scene" else text
+
+
+def splits_compound(last_leaf: Node, next_leaf: Node) -> bool:
+    """Return True between the words of "bus stop" or "care home", which the parser can misread."""
+    is_noun = is_content_word(next_leaf.key) and is_mostly_noun(next_leaf.key)
+    return is_noun and last_leaf.label in ("NOUN", "MASS")
 
 
 def list_phrase_ends(phrase: Node) -> Iterator[int]:
@@ -101,8 +111,6 @@ def list_phrase_ends(phrase: Node) -> Iterator[int]:
         if node.label == "GapClause" and node.parent and node.parent.label == "Noun":
             yield node.start
         if node.find_ancestor("Opener", "Modifier", "GapClause") or (subject and subject.start):
-            continue
-        if node.keys == ["home"]:  # The parser takes the end of "a care home" for an adverb.
             continue
         modifies_noun = node.parent is not None and node.parent.label in ("Noun", "Undetermined")
         if node.label in OPTIONAL_LABELS or (node.label == "Prepositional" and modifies_noun):

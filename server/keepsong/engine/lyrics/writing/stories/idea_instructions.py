@@ -42,6 +42,7 @@ SUBJECT_REPLACEMENTS = {
     r"(?: learn| remember)?(?: about)?": "",
     r"\bfrom (?:the (?:point of view|perspective|pov) of ([^.,]+)"
     r"|((?:my|our|an?|the) \w+?)'?s (?:point of view|perspective|pov))": r"\1\2",
+    rf"{IDEA_START}(?:{SONG_KIND}|something) to \w+(?: \w+)? to(?:[.,!]|$)": "",
     rf"{IDEA_START}{SONG_KIND} to (?:get|make) (?:my|our) (?:[\w-]+ ){{1,4}}?to\b": "it's time to",
     rf"{IDEA_START}(?:{SONG_KIND}|something) to (?:play|sing|use|\w+ to) (?:at |for |on )?"
     r"(?=when|my|our|the)": "this one is for ",

@@ -1,7 +1,6 @@
 """Regular expressions over the raw text of a free idea."""
 
 import re
-from collections.abc import Sequence
 from functools import cache, lru_cache
 
 from keepsong.engine.lyrics.writing.stories.hardship import (
@@ -9,7 +8,14 @@ from keepsong.engine.lyrics.writing.stories.hardship import (
     find_word_tones,
     split_words,
 )
-from keepsong.engine.lyrics.writing.stories.vocabulary import CUES, PEOPLE, SYNONYMS, list_terms
+from keepsong.engine.lyrics.writing.stories.vocabulary import (
+    CUES,
+    PEOPLE,
+    PERSON_NOUNS,
+    SYNONYMS,
+    list_terms,
+)
+from keepsong.engine.request import SongRequest
 
 CACHE_SIZE = 1024  # More than the matches of one request, whose purpose is looked up twice.
 GRAVE_KINDS = frozenset({"baby_loss", "death", "estranged", "terminal"})
@@ -21,10 +27,16 @@ NOUN_CLASSES = {
 }
 
 DISLIKE_PATTERN = r"hat(e|es|ing)|can'?t stand|(sick|tired) of|fed up|dread\w*|don'?t like|sucks?"
-FICTION_PATTERN = r"(^|about )an? (\w+ ){1,3}(who|that|named|called)"
+FICTION_PATTERN = (
+    r"(^|about )an? (?!(\w+ ){0,2}(song|lullaby|friend|colleague|coworker|<relative>)\b)"
+    r"(\w+ ){1,3}(who|that|named|called)"
+)
 JOKE_PATTERN = (
     r"(funny|silly) (song|one)|(it|something) (funny|silly)|roast(ing)? (him|her)|^i hate \w+ing"
 )
+OWN_NEWS_PATTERN = r"^(i|we) (?!want|need|love|would)\w+"
+FIRST_PERSON_PATTERN = "i|im|ive|me|my|our|us|we"
+OTHER_PERSON_PATTERN = r"s?he|s?hes|her|him|his|they|their|you|youre?|u"
 CAPITALIZED_WORD = r"[A-Z][a-zà-ÿ][\w'’]*"
 PROPER_NAME_PATTERN = re.compile(
     rf"(?<= )(?<!\bin )(?<!\bon )(?:the )?{CAPITALIZED_WORD}"
@@ -38,8 +50,9 @@ def find_proper_name(subject: str) -> str:
     return match[0].replace("&", "and") if match else ""
 
 
-def find_cues(stories: Sequence[str]) -> frozenset[str]:
-    """Return the tones of any of stories, and the other cues of purposes.toml that apply."""
+def find_cues(request: SongRequest) -> frozenset[str]:
+    """Return the tones of any story of request, and the other cues of purposes.toml that apply."""
+    stories, subject = request.stories, "".join(request.stories[:1])
     word_lists = [split_words(text.replace("’", "'")) for text in stories]
     subject_terms = list_terms(word for words in word_lists[:1] for word in words)
     subject_kinds = find_hardship_kinds(word_lists[0]) if word_lists else frozenset()
@@ -47,14 +60,28 @@ def find_cues(stories: Sequence[str]) -> frozenset[str]:
         "estranged": "estranged" in subject_kinds and "death" not in subject_kinds,
         "illness": "ill" in subject_kinds,
         "grave": subject_kinds & GRAVE_KINDS,
-        "dislike": has_match(DISLIKE_PATTERN, "".join(stories[:1])),
-        "fiction": has_match(FICTION_PATTERN, "".join(stories[:1])),
+        "dislike": has_match(DISLIKE_PATTERN, subject),
+        "fiction": has_match(FICTION_PATTERN, subject),
         "joke": has_match(JOKE_PATTERN, "\n".join(stories)),
+        "own_news": has_match(OWN_NEWS_PATTERN, subject),
+        "addressee": has_addressee(request),
         "sadness": subject_terms & CUES["sadness"],
     }
     # An apology counts as a hardship, but "sorry, oven" rules out no purpose.
     tone_sets = (tones for tones in map(find_word_tones, word_lists) if "apology" not in tones)
     return frozenset(filter(flags.get, flags)).union(*tone_sets)
+
+
+def has_addressee(request: SongRequest) -> bool:
+    """Return False for "retirement in our camper", whose only person is the singer."""
+    subject = "".join(request.stories[:1])
+    return bool(
+        request.recipient_name
+        or request.relationship
+        or not has_match(FIRST_PERSON_PATTERN, subject)
+        or list_terms(split_words(subject)) & (PERSON_NOUNS | PEOPLE["pet"])
+        or has_match(OTHER_PERSON_PATTERN, "\n".join(request.stories))
+    )
 
 
 @lru_cache(CACHE_SIZE)

@@ -13,6 +13,7 @@ from keepsong.engine.lyrics.writing.stories.break_costs import (
     AFTER_COMMA_COST,
     split_words,
 )
+from keepsong.engine.lyrics.writing.stories.idea_words import is_content_word
 from keepsong.engine.lyrics.writing.stories.junctions import INSIDE_PHRASE_COST
 from keepsong.engine.lyrics.writing.stories.lengths import join_statements
 from keepsong.engine.lyrics.writing.stories.model import Statement, Story, StoryKind, StoryWord
@@ -69,7 +70,7 @@ def is_compound_noun(text: str) -> bool:
     keys = text.lower().split()
     lemmas = find_lemmas(keys[-1])
     ends_with_noun = (not lemmas or "NOUN" in lemmas) and keys[-1] not in SLOGAN_VERBS
-    return ends_with_noun and len(keys) <= MAX_COMPOUND_LENGTH and FUNCTION_WORDS.isdisjoint(keys)
+    return ends_with_noun and len(keys) <= MAX_COMPOUND_LENGTH and all(map(is_content_word, keys))
 
 
 def split_images(statement: Statement) -> Iterator[Statement]:

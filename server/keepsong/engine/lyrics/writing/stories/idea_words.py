@@ -31,7 +31,7 @@ def list_singular_forms(term: str) -> tuple[str, ...]:
 
 
 def is_content_word(word: str) -> bool:
-    return word[0].isalnum() and word.partition("'")[0] not in FUNCTION_WORDS
+    return word[:1].isalnum() and word.partition("'")[0] not in FUNCTION_WORDS
 
 
 def is_significant(word: str) -> bool:

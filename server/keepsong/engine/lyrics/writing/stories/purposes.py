@@ -80,6 +80,8 @@ class Purpose:
     def accepts_cues(self, cues: frozenset[str]) -> bool:
         if "grave" in cues and self.stance not in GRAVE_STANCES and self.name != "gratitude":
             return False
+        if "fiction" in cues and self.uses_second_person and self.name != "lullaby":
+            return False
         return cues.isdisjoint(self.excluding_cues) and cues.issuperset(self.required_cues)
 
 
@@ -97,7 +99,7 @@ def read_answers(request: SongRequest) -> IdeaAnswers:
 
 def find_purpose(request: SongRequest) -> Purpose:
     """Return the first purpose that matches a free idea, with the idea's theme."""
-    cues = find_cues(request.stories)
+    cues = find_cues(request)
     if "joke" in cues and "hardship" not in cues:  # The words outrank a mood left at its default.
         request = request.model_copy(update={"mood": Mood.PLAYFUL})
     matches = (

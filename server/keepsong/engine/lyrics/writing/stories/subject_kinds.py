@@ -36,7 +36,8 @@ def find_head_word(words: list[str]) -> str:
     if words and is_gerund(words[0]):
         return words[0]
     phrase = takewhile(is_content_word, dropwhile(lambda word: not is_content_word(word), words))
-    return ["", *phrase][-1]
+    nouns = [word for word in phrase if not is_gerund(word)]
+    return nouns[-1] if nouns else ""
 
 
 def is_gerund(word: str) -> bool:
