@@ -41,7 +41,7 @@ def repair_segment(segment: Node) -> None:
                 move_particle(node)
             case "Object":
                 repair_object(node)
-            case "Opener" if node.find_child("Subordinate") or node.text.endswith(" you"):
+            case "Opener" if needs_opener_comma(node):
                 append_missing_comma(node)
     punctuate_lists(segment)
     if len(segment.leaves) > 1 and ends_with_address(segment):
@@ -93,6 +93,13 @@ def repair_possessive(noun: Node) -> None:
 def is_quantified(phrase: Node) -> bool:
     outer_phrase = phrase.find_ancestor("Noun") or phrase
     return outer_phrase.keys[0] in ("all", "any", "both")
+
+
+def needs_opener_comma(opener: Node) -> bool:
+    """Return False for "when she told Mom | the wind did it", where the opener may go on."""
+    may_take_clause = list_terms(opener.keys[-2:]) & CONTENT_WORDS["object_clause_verbs"]
+    is_clause = opener.find_child("Subordinate") is not None
+    return (is_clause or opener.text.endswith(" you")) and not may_take_clause
 
 
 def append_missing_comma(opener: Node) -> None:

@@ -53,6 +53,7 @@ SHORTHAND_REPLACEMENTS = {
     r"(?<![\w.&-])a's\b|(?<=straight )as\b(?! an? )": "A's",
     r"\b(associate|bachelor|master)s(?= degree)": r"\1's",
     r"\bco (?=(?:op|worker|pilot|parent)s?\b)": "co-",
+    r"\bslip (?:n|and) slide": "slip-and-slide",
     r"\band/or\b": "or",
     r"\bac/dc\b": "AC-DC",
     r"\b(?-i:([A-D]))\+(?!\w)": r"\1-plus",
