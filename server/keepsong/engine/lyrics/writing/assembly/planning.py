@@ -22,6 +22,7 @@ SHARED_VERSE_COST = 12.0  # For a story that starts in the middle of a verse.
 SPLIT_STORY_COST = 1.0  # For a story that continues in the next verse.
 SPLIT_BRIDGE_COST = 6.0  # For a story that starts in a verse and ends in the bridge.
 EMPTY_BRIDGE_COST = 5.0
+EMPTY_VERSE_COST = 3.0  # For a second verse without any story lines.
 # For a section that a separate couplet has to fill.
 SHORT_VERSE_COST = 2.8
 SHORT_BRIDGE_COST = 1.2
@@ -46,6 +47,11 @@ class Position(NamedTuple):
         rhyme_cost = 0 if self.ends_with_rhyme else self.line_count * UNRHYMED_SECTION_COST
         filling_cost = SHORT_BRIDGE_COST if self.section_index == BRIDGE_INDEX else SHORT_VERSE_COST
         return rhyme_cost + (0 < self.line_count < MIN_VERSE_LINES) * filling_cost
+
+    @property
+    def verses_end_cost(self) -> float:
+        """The cost of singing no further stanza in any verse."""
+        return self.section_end_cost + (self.section_index == 0) * EMPTY_VERSE_COST
 
 
 class SectionLimits(NamedTuple):
@@ -86,7 +92,7 @@ def plan_song(
 
     def get_final_cost(position: Position) -> float:
         bridge_cost = 0 if position.section_index == BRIDGE_INDEX else EMPTY_BRIDGE_COST
-        return plans[position].cost + position.section_end_cost + bridge_cost
+        return plans[position].cost + position.verses_end_cost + bridge_cost
 
     return plans[min(plans, key=get_final_cost)]
 
@@ -150,7 +156,7 @@ def list_moves(position: Position, shape: StanzaShape) -> Mapping[Position, floa
             cost + position.section_end_cost
         )
     if limits.allows_bridge and not is_in_bridge and added_count <= MAX_BRIDGE_LINES:
-        cost = (not starts_story) * SPLIT_BRIDGE_COST + position.section_end_cost
+        cost = (not starts_story) * SPLIT_BRIDGE_COST + position.verses_end_cost
         moves[Position(BRIDGE_INDEX, added_count, has_rhyme)] = cost
     return moves
 
