@@ -48,6 +48,12 @@ IMAGES_INDEX = 1
         ("my brother who I haven't spoken to in ten years", "heartfelt", "estrangement"),
         ("finally left my ex and got my own place", "uplifting", "liberation"),
         ("my dad has dementia", "heartfelt", "fading"),
+        ("a sock who lost his partner", "playful", "tale"),
+        ("retirement road trip in our camper", "joyful", "celebration"),
+        ("I burned thanksgiving dinner", "playful", "anecdote"),
+        ("i finally learned to swim at 61", "uplifting", "optimism"),
+        ("deploying on a friday", "playful", "anecdote"),
+        ("save our branch library", "uplifting", "appeal"),
         ("teach the planets to 3rd graders", "joyful", "lesson"),
     ],
 )
@@ -82,6 +88,7 @@ def test_death_among_the_images_selects_grief():
         ("make a funny song roasting my dad", "this one is for my dad"),
         ("motivational gym song", ""),
         ("Write something sad", ""),
+        ("a song to fall asleep to", ""),
     ],
 )
 def test_subject_is_sung_without_the_request(subject, expected):

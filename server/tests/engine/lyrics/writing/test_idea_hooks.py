@@ -6,6 +6,7 @@ from benchmarks.lyrics_measures import list_lines
 from keepsong.engine.lyrics.model import SectionKind
 from keepsong.engine.lyrics.writing.stories.hook import find_hook
 from keepsong.engine.lyrics.writing.stories.purposes import find_purpose
+from keepsong.engine.lyrics.writing.writer import write_lyrics
 from tests.engine.lyrics.writing.helpers import FREE_IDEA, write_song
 from tests.support.text_stages import build_request
 
@@ -32,6 +33,9 @@ def write_chorus(subject, **fields):
         "Hi! Could you please compose a reggae tune celebrating",
         "Generate lyrics about",
         "Topic:",
+        "blues about",
+        "dramatic opera for",
+        "make a slow ambient thing about",
         "can you make one about",
         "I'd like a song that celebrates",
     ],
@@ -47,7 +51,7 @@ def test_hook_is_the_subject_without_the_request(opening):
             "We drive to the coast with the radio on and the windows down",
             "we drive to the coast with the radio on",
         ),
-        ("working the night shift at a very busy care home", "working the night shift"),
+        ("working the night shift at an extremely busy care home", "working the night shift"),
     ],
 )
 def test_long_subject_is_cut_to_a_complete_phrase(subject, expected):
@@ -65,6 +69,27 @@ def test_hook_of_a_jingle_is_the_name_of_the_business():
 
 def test_hook_comes_from_the_request_if_there_is_no_subject():
     assert find_hook_text("a christmas song", "joyful") == "Christmas"
+
+
+def test_hook_is_not_cut_inside_a_compound_noun():
+    subject = "two very old people meeting at a bus stop every single day"
+    assert not find_hook_text(subject).endswith("bus")
+
+
+def test_hook_is_the_name_before_the_kind_of_song():
+    assert "Johnson family reunion" in find_hook_text("Johnson family reunion anthem", "joyful")
+
+
+def test_chorus_can_have_the_closing_message():
+    stories = ["becoming a foster parent", "", "there will always be room"]
+    request = build_request(stories=stories, **ANONYMOUS_IDEA)
+    choruses = [list_lines(write_lyrics(request, seed), SectionKind.CHORUS) for seed in range(5)]
+    assert any("There will always be room" in chorus for chorus in choruses)
+
+
+def test_title_is_sung_before_images_that_refer_to_it():
+    song = write_song(stories=["the old garden gate", "it squeaks all night"], **ANONYMOUS_IDEA)
+    assert "The old garden gate" in list_lines(song, SectionKind.VERSE)
 
 
 def test_chorus_opens_with_the_hook():

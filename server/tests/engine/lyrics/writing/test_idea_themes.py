@@ -158,7 +158,7 @@ def test_every_theme_has_a_chorus():
 @pytest.mark.parametrize(("collection", "min_count"), MIN_PURPOSE_PHRASE_COUNTS.items())
 def test_every_purpose_can_fill_a_song(collection, min_count):
     counts = {
-        name: len(list_phrases(f"ideas/{collection}", purpose.tags))
+        name: len(list_phrases(f"ideas/{collection}", purpose.tags | {"images"}))
         for name, purpose in PURPOSES.items()
     }
     assert [name for name, count in counts.items() if count < min_count] == []

@@ -16,8 +16,8 @@ from keepsong.engine.lyrics.writing.bank.phrases import Lines
 from keepsong.engine.lyrics.writing.stories.model import Statement, StoryKind
 
 INTERLEAVED_COST = -5.0
-INTERLEAVED_CLAUSE_COST = 3.0  # For each story line that is a sentence and not an image.
-ONE_LINE_COST = 3.0  # A single line has room for little but its rhyme.
+INTERLEAVED_CLAUSE_COST = 1.5  # For each story line that is a sentence and not an image.
+ONE_LINE_COST = 6.0  # A single line has room for little but its rhyme.
 TERCET_COST = -3.0
 LATE_TERCET_COST = 8.0  # The story lines before the last one get no rhyme.
 
@@ -45,7 +45,7 @@ def list_idea_closings(
     yield close_with_two_lines(lines, phrases)
     if "hardship" not in phrases.tags:
         yield close_without_lines(lines)
-    pairs = catalog.list_candidates("ideas/pairs")
+    pairs = catalog.list_candidates("ideas/pairs", phrases.tags)
     if len(pairs) > 1 and are_separate_images(lines, statements):
         clause_count = sum(not statement.is_fragment for statement in statements)
         yield InterleavedClosing(INTERLEAVED_COST + clause_count * INTERLEAVED_CLAUSE_COST, pairs)
@@ -53,5 +53,5 @@ def list_idea_closings(
 
 def are_separate_images(lines: Lines, statements: Sequence[Statement]) -> bool:
     last = statements[-1]
-    is_dependent = last.needs_previous or last.words[0].text == "and"
+    is_dependent = last.needs_previous or (last.words[0].text == "and" and not last.is_fragment)
     return last.kind is StoryKind.IMAGES and not is_dependent and len(lines) == len(statements) == 2

@@ -4,9 +4,13 @@ import re
 from collections.abc import Iterable, Sequence
 
 from keepsong.engine.lyrics.writing.assembly.candidates import Filler, Slots
-from keepsong.engine.lyrics.writing.prosody import MIN_LINE_SYLLABLES, count_syllables
+from keepsong.engine.lyrics.writing.prosody import (
+    MAX_LINE_SYLLABLES,
+    MIN_LINE_SYLLABLES,
+    count_syllables,
+)
 from keepsong.engine.lyrics.writing.stories.hook import Hook, find_hook
-from keepsong.engine.lyrics.writing.stories.idea_statements import LONGEST_LEAD, MAX_HOOK_SYLLABLES
+from keepsong.engine.lyrics.writing.stories.idea_statements import LONGEST_LEAD
 from keepsong.engine.lyrics.writing.stories.model import Statement, Story, StoryKind
 from keepsong.engine.lyrics.writing.stories.purposes import Purpose
 from keepsong.engine.request import SongRequest
@@ -71,7 +75,7 @@ def is_independent_image(statement: Statement) -> bool:
 
 
 def fits_line(statement: Statement) -> bool:
-    return MIN_LINE_SYLLABLES <= count_syllables(statement.text) <= MAX_HOOK_SYLLABLES
+    return MIN_LINE_SYLLABLES <= count_syllables(statement.text) <= MAX_LINE_SYLLABLES
 
 
 def truncate_stories(request: SongRequest) -> SongRequest:

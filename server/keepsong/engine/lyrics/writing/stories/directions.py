@@ -11,14 +11,21 @@ GENRE = (
     r"(?:song|jam|ballad|anthem|shanty|lullaby|hymn|rap|musical|opera|chant|jingle|nursery rhyme"
     r"|theme tune|style|vibes?|energy)"
 )
+MUSIC = (
+    r"(?:afrobeats?|blues|bluegrass|bop|calypso|country|disco|duet|folk|funk|gospel|hip[ -]?hop|jam"
+    r"|jazz|metal|musical|number|opera|polka|pop|punk|r&b|reggae|rock|ska|soul|vibes?|waltz)"
+)
 DEGREE = r"(?:(?:a bit|a little|kinda|kind of|quite|really|super|too|totally|very) )*"
 OPENING = r"(?:(?:and|but|just|maybe|please|pl[sz]|can (?:you|u)|could you) )*"
-AUDIENCE = r"(?:\w+ ){0,2}(?:class|students|pupils|graders|preschoolers|toddlers)"
+AUDIENCE = r"(?:\w+ ){0,2}(?:class|students|pupils|graders|kindergarten|preschool\w*|toddlers)"
 # Each matches a whole phrase, from one comma or sentence end to the next.
 DIRECTIONS = (
     rf"(?:don'?t )?(?:make|keep) (?:it|this|the song) .*"
     rf"\b(?:{STYLE}|{GENRE}|clean|short|simple|tragedy|comedy|saga|duet)\b.*",
-    r"(?:not|nothing) too \w+",
+    r"(?:(?:it'?s )?for .*)?(?:not|nothing) too (?!late|old)\w+",
+    r"(?:leave|keep) (?:it|the end\w*) (?:open\w*|unresolved|ambiguous|hanging|vague)\b.*",
+    r"no (?:real |big |particular )?(?:message|moral)\b.*|(?:nicely|gently|politely)(?: but .*)?",
+    r".*\b(?:for|in|as|until|till) the (?:last|final|first) (?:line|verse)",
     r"(?:tell|sing|write|do|make|treat) (?:it|this) (?:sound )?(?:like|as|in|from) .*",
     rf"(?:not|nothing|don'?t be|no) {DEGREE}{STYLE}(?: (?:or|and) \w+| stuff| though| tho)?",
     rf"(?:{DEGREE}{STYLE} )?(?:like|as|think|in) an? (?:[\w'-]+ ){{0,3}}{GENRE}",
@@ -46,7 +53,7 @@ DIRECTION_PATTERN = re.compile(
 QUALIFIER_PATTERN = re.compile(
     rf"(?: (?:but|and make it|but make it|but not|(?<!is )(?<!'m )(?<!'s )not) {DEGREE}{STYLE}"
     r"| for (?:our |my |the )?(?:instagram|insta|tiktok|facebook|youtube|website|radio|socials?)"
-    rf"|(?<=song) for (?:my|our|the) {AUDIENCE})+(?= ?(?:[,.!?\n]|$))",
+    rf"|(?<=song) for (?:(?:my|our|the) )?{AUDIENCE})+(?= ?(?:[,.!?\n]|$))",
     re.IGNORECASE,
 )
 

@@ -1,27 +1,27 @@
 """The words of a free idea that its chorus repeats."""
 
+import re
 from collections.abc import Iterator
 from typing import NamedTuple
 
 from keepsong.engine.lyrics.writing.parsing.lexicon import is_mostly_noun
 from keepsong.engine.lyrics.writing.parsing.tokens import join_words
 from keepsong.engine.lyrics.writing.parsing.tree import Node, Sentence, list_leaves
-from keepsong.engine.lyrics.writing.prosody import count_syllables
+from keepsong.engine.lyrics.writing.prosody import MAX_LINE_SYLLABLES, count_syllables
 from keepsong.engine.lyrics.writing.stories.analysis import parse_story
 from keepsong.engine.lyrics.writing.stories.articles import insert_article
 from keepsong.engine.lyrics.writing.stories.asides import remove_asides
+from keepsong.engine.lyrics.writing.stories.directions import STYLE
 from keepsong.engine.lyrics.writing.stories.frames.context import NOUN_LABELS
 from keepsong.engine.lyrics.writing.stories.frames.determiners import INDEFINITE_FRAMES
 from keepsong.engine.lyrics.writing.stories.frames.idea_frames import choose_title_frame
 from keepsong.engine.lyrics.writing.stories.idea_patterns import find_proper_name
-from keepsong.engine.lyrics.writing.stories.idea_statements import (
-    MAX_HOOK_SYLLABLES,
-    is_compound_noun,
-)
+from keepsong.engine.lyrics.writing.stories.idea_statements import is_compound_noun
 from keepsong.engine.lyrics.writing.stories.idea_words import is_content_word
 from keepsong.engine.lyrics.writing.stories.model import IDEA_KINDS, StoryKind
 from keepsong.engine.lyrics.writing.stories.purposes import Purpose
 from keepsong.engine.lyrics.writing.stories.repairs import repair_segment
+from keepsong.engine.lyrics.writing.stories.request_patterns import COMMAND, SONG
 from keepsong.engine.lyrics.writing.stories.themes import find_keyword
 from keepsong.engine.request import SongRequest
 
@@ -30,6 +30,7 @@ OPTIONAL_LABELS = frozenset({"Adjunct", "Relative", "Reduced", "Joint", "COMMA"}
 GENERIC_NOUNS = frozenset(
     "boy day girl guy man one people person someone things time woman".split()
 )
+NAMED_SONG_PATTERN = re.compile(rf"(?i)((?:(?!(?:an?|{STYLE}|{COMMAND}) )[\w']+ ){{3}}){SONG}\W*")
 
 
 class Hook(NamedTuple):
@@ -49,6 +50,7 @@ def find_hook(request: SongRequest, purpose: Purpose) -> Hook:
         return Hook(name, is_noun=True)
     sources = [
         (subject, StoryKind.SUBJECT),
+        (find_modifiers(subject), StoryKind.SUBJECT),
         (find_keyword(subject), StoryKind.SUBJECT),  # For "a Halloween song".
         *((texts.get(kind, ""), kind) for kind in (StoryKind.ENDING, StoryKind.IMAGES)),
         (request.title, StoryKind.SUBJECT),
@@ -62,6 +64,12 @@ def find_hook(request: SongRequest, purpose: Purpose) -> Hook:
     return next(hooks, DEFAULT_HOOK)
 
 
+def find_modifiers(subject: str) -> str:
+    """Return "Johnson family reunion" for "Johnson family reunion anthem", or else ""."""
+    match = NAMED_SONG_PATTERN.fullmatch(subject)
+    return match[1] if match else ""
+
+
 def read_hook(sentence: Sentence, purpose: Purpose) -> Hook | None:
     for segment in sentence:
         repair_segment(segment)
@@ -70,7 +78,7 @@ def read_hook(sentence: Sentence, purpose: Purpose) -> Hook | None:
     if phrase.label in NOUN_LABELS and frame != "none":
         insert_article(phrase, is_indefinite=frame in INDEFINITE_FRAMES)
     openings = [
-        text for text in list_openings(sentence) if 0 < count_syllables(text) <= MAX_HOOK_SYLLABLES
+        text for text in list_openings(sentence) if 0 < count_syllables(text) <= MAX_LINE_SYLLABLES
     ]
     return describe_hook(max(openings, key=len), phrase) if openings else None
 
@@ -80,7 +88,8 @@ def describe_hook(text: str, phrase: Node) -> Hook:
     label = phrase.label if len(text) <= len(phrase.text) else ""
     if label == "Gerund":
         return Hook(text, is_noun=" " not in text, is_gerund=True)
-    return Hook(text, label in NOUN_LABELS or is_compound_noun(text))
+    is_subject = any(node.label == "Noun" and node.text == text for node in phrase.walk())
+    return Hook(text, label in NOUN_LABELS or is_subject or is_compound_noun(text))
 
 
 def list_openings(sentence: Sentence) -> Iterator[str]:
@@ -99,9 +108,9 @@ def list_openings(sentence: Sentence) -> Iterator[str]:
 
 
 def splits_compound(last_leaf: Node, next_leaf: Node) -> bool:
-    """Return True between the words of "bus stop" or "care home", which the parser can misread."""
+    """Return True between the words of "bus stop", or before the end of "church's"."""
     is_noun = is_content_word(next_leaf.key) and is_mostly_noun(next_leaf.key)
-    return is_noun and last_leaf.label in ("NOUN", "MASS")
+    return next_leaf.key == "'s" or (is_noun and last_leaf.label in ("NOUN", "MASS"))
 
 
 def list_phrase_ends(phrase: Node) -> Iterator[int]:

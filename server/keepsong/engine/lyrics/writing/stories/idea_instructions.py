@@ -1,6 +1,6 @@
 """Replacements that remove the request for a song from a free idea's answers."""
 
-from keepsong.engine.lyrics.writing.stories.directions import AUDIENCE, STYLE
+from keepsong.engine.lyrics.writing.stories.directions import AUDIENCE, MUSIC, STYLE
 from keepsong.engine.lyrics.writing.stories.request_patterns import (
     COMMAND,
     DESIRE,
@@ -23,18 +23,24 @@ OPENING_REPLACEMENTS = {
     r"^\W*(?:hi|hello|hey)(?: there)?(?:[,.!]+ ?| (?=(?:can|could|please|i|we) ))": "",
     r"(?<=[.!?]) (?:thanks|thank you|thx|cheers)(?: so much| in advance)?\W*$": "",
     # "Could you write a fun song for my son about a", "compose a tune celebrating"
-    rf"^\W*{POLITENESS}(?:{COMMAND}|i'?d love)(?: [\w'-]+){{0,5}}? (?:{SONG}|lyrics|poem)"
+    rf"^\W*{POLITENESS}(?:{COMMAND}|i'?d love)(?: [\w'-]+){{0,5}}? (?:{SONG}|lyrics|poem|thing)"
     r"(?:(?: for (?:my|our) (?:\w+ ){0,3}?\w+)? (?:about|abt)(?= an? )| about| celebrating"
     r"| that (?:captures|describes)(?: what it(?:'s| is| was) like(?= \w+ing\b))?)": "",
     rf"{IDEA_START}{SONG_KIND} (?:to )?(?:encourag|ask|urg|get|remind)\w* (?:people|everyone)"
     r" to\b": "come on and",
     r"^\W*telling (?:my|our) (?:[\w-]+ ){1,4}?(?:that )?(?=s?he'?s )": "",
+    # "Blues about", "a dramatic opera for", "smoky jazz number,", "folk ballad of"
+    rf"{IDEA_START}(?:an? )?(?:(?!(?:i|my|our|the|we) )[\w-]+ ){{0,2}}"
+    rf"(?:{MUSIC} about\b|(?:hype|intro|opera|theme) for\b|ballad of(?= an? )"
+    rf"|{MUSIC} (?:number|piece|vibes?)[,:])": "",
+    r"^\W*help me (?:learn|remember|memori[sz]e)\b": "",
     r"^\W*an? (?:meditation|reflection|poem|piece) (?:on|about)\b": "",
 }
 # Only for the subject of a free idea: among its images, "bird song" is not a request.
 SUBJECT_REPLACEMENTS = {
     rf"{IDEA_START}(?:an? |the )?(?:[\w']+ ){{0,2}}(?:story|tale) (?:about|of) (?=an? |the )": "",
-    rf"{IDEA_START}(?:an? )?(?:pep talk|note|letter|reminder) (?:to|for) (?:me|myself)\b[.,:]?": "",
+    rf"{IDEA_START}(?:an? )?(?:pep talk|note|letter|reminder) (?:to|for) (?:me|myself)\b"
+    r"(?! at | when | in )[.,:]?": "",
     r"(?<=\w) (?:ad|advert|commercial)(?=[.,:]|$)|^\W*(?:an? )?(?:\w+ )?(?:ad|advert) for\b": "",
     # "Teach the water cycle to 3rd graders", "a song to help my class learn the planets"
     rf"{IDEA_START}(?:{SONG_KIND} (?:to )?)?teach(?:ing)? ([^.,]+) to {AUDIENCE}": r"\1",
@@ -42,7 +48,8 @@ SUBJECT_REPLACEMENTS = {
     r"(?: learn| remember)?(?: about)?": "",
     r"\bfrom (?:the (?:point of view|perspective|pov) of ([^.,]+)"
     r"|((?:my|our|an?|the) \w+?)'?s (?:point of view|perspective|pov))": r"\1\2",
-    rf"{IDEA_START}(?:{SONG_KIND}|something) to \w+(?: \w+)? to(?:[.,!]|$)": "",
+    rf"{IDEA_START}(?:{SONG_KIND}|something) to \w+(?: \w+)? to"
+    r"(?:[.,!]|$| (?:after|before|while)\b[^.,!]*)": "",
     rf"{IDEA_START}{SONG_KIND} to (?:get|make) (?:my|our) (?:[\w-]+ ){{1,4}}?to\b": "it's time to",
     rf"{IDEA_START}(?:{SONG_KIND}|something) to (?:play|sing|use|\w+ to) (?:at |for |on )?"
     r"(?=when|my|our|the)": "this one is for ",
@@ -77,12 +84,14 @@ IDEA_REPLACEMENTS = {
     rf"(?:{SENTENCE_START}|(?<=,) ){POLITENESS}(?:(?:must|should|has to|needs to) (?:use|say|have)"
     r"|(?:must |should )?(?:mention|include)|use the words?|something about)"
     r"(?: the words?)?\b": " ",
+    r"(?<=\w),? if (?:possible|you can)\b": "",
+    r"(?<=\w),? so maybe (?=\w+ing\b|something\b)[^.!?\n]*": "",
     r"(?<=\w) rather than \w+(?:,? please)?\W*$": "",
     # "Make them cry", "I want her to laugh", "I want it to be funny", "end happy"
     rf"{SENTENCE_START}(?:(?:{EXPECTATION} )?(?:make|leave)|i want) (?:her|him|them)(?: to)? "
     r"(?:cry|laugh|smil|tear up)[^.!?\n]*": " ",
     rf"{SENTENCE_START}(?:{EXPECTATION} be|end) (?:\w+ )?{STYLE}\b[^.!?\n]*": " ",
-    r"^\W*(?:on a high|with a (?:laugh|smile|bang))\W*$": "",
+    r"^\W*(?:on a high|with a (?:laugh|smile|bang)|end(?: it)? \w+ly|fade out)\W*$": "",
     # "It should end on the feeling that", "the message is", "it should feel"
     rf"{REQUEST_START}(?:{EXPECTATION} )?(?:end|finish)s? (?:it )?on an? (\w+) note\b": r" \1",
     rf"{REQUEST_START}(?:{EXPECTATION} )?(?:end|finish)s? (?:it )?(?:on|with|by saying|saying)"

@@ -28,7 +28,7 @@ NOUN_CLASSES = {
 
 DISLIKE_PATTERN = r"hat(e|es|ing)|can'?t stand|(sick|tired) of|fed up|dread\w*|don'?t like|sucks?"
 FICTION_PATTERN = (
-    r"(^|about )an? (?!(\w+ ){0,2}(song|lullaby|friend|colleague|coworker|<relative>)\b)"
+    r"(^|about )(an?|two) (?!(\w+ ){0,2}(song|lullaby|friend|colleague|coworker|<relative>)\b)"
     r"(\w+ ){1,3}(who|that|named|called)"
 )
 JOKE_PATTERN = (
@@ -59,7 +59,9 @@ def find_cues(request: SongRequest) -> frozenset[str]:
     flags = {
         "estranged": "estranged" in subject_kinds and "death" not in subject_kinds,
         "illness": "ill" in subject_kinds,
-        "grave": subject_kinds & GRAVE_KINDS,
+        "grave": subject_kinds & GRAVE_KINDS and not has_match(FICTION_PATTERN, subject),
+        "hard_subject": word_lists and "hardship" in find_word_tones(word_lists[0]),
+        "first_person": has_match(FIRST_PERSON_PATTERN, subject),
         "dislike": has_match(DISLIKE_PATTERN, subject),
         "fiction": has_match(FICTION_PATTERN, subject),
         "joke": has_match(JOKE_PATTERN, "\n".join(stories)),

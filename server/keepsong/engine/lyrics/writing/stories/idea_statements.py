@@ -5,10 +5,8 @@ from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import replace
 from itertools import filterfalse, pairwise
 
-from keepsong.engine.lyrics.writing.parsing.lexicon import is_mostly_noun
 from keepsong.engine.lyrics.writing.parsing.morphology import find_lemmas
-from keepsong.engine.lyrics.writing.parsing.vocabulary import FUNCTION_WORDS
-from keepsong.engine.lyrics.writing.prosody import count_syllables
+from keepsong.engine.lyrics.writing.prosody import MAX_LINE_SYLLABLES, count_syllables
 from keepsong.engine.lyrics.writing.stories.break_costs import (
     AFTER_COMMA_COST,
     split_words,
@@ -21,11 +19,12 @@ from keepsong.engine.lyrics.writing.stories.purposes import Purpose
 
 MIN_STATEMENT_SYLLABLES = 4
 MAX_JOINED_SYLLABLES = 11
-MAX_HOOK_SYLLABLES = 12
 MAX_COMPOUND_LENGTH = 3
+MAX_LABEL_WORD_COUNT = 2
 SLOGAN_VERBS = frozenset(
     "flies heals hurts matter matters rock rocks rule rules suck sucks wins".split()
 )
+LIVELY_STANCES = frozenset({"coaxing", "glad", "humorous", "narrative", "united"})
 LONGEST_LEAD = "there's something about"
 DEDICATION_PATTERN = re.compile(r"this (one|lullaby) is for (my|our)( [\w-]+){1,5}")
 PROGNOSIS_PATTERN = re.compile(
@@ -58,11 +57,13 @@ def is_prognosis(statement: Statement) -> bool:
 def is_opening_redundant(subject: Sequence[Statement], purpose: Purpose) -> bool:
     """The chorus has the name, or else the hook. "This one is for my dog" only names someone."""
     opening, *rest = subject
+    if purpose.address and len(opening.words) <= MAX_LABEL_WORD_COUNT:  # "Long distance"
+        return opening.is_fragment
     if purpose.has_name:
         return bool(rest) and is_dedication(opening)
     is_title = opening.is_fragment or is_short(opening) or is_compound_noun(opening.text)
-    fits_line = count_syllables(opening.text) <= MAX_HOOK_SYLLABLES
-    return is_title and fits_line and not (rest or purpose.address)
+    fits_line = count_syllables(opening.text) <= MAX_LINE_SYLLABLES
+    return is_title and fits_line and not (rest or purpose.address or purpose.has_back_reference)
 
 
 def is_compound_noun(text: str) -> bool:
@@ -126,28 +127,19 @@ def complete_line(statement: Statement, purpose: Purpose) -> Statement:
     if statement.kind is StoryKind.IMAGES and statement.is_fragment and first_word.text == "and":
         image = replace(statement, words=tuple(other_words), continues_sentence=False)
         statement = statement if is_short(image) else image
-    if statement.kind is StoryKind.ENDING and is_short(statement):
-        statement = repeat_statement(statement)
     lines = (prepend_words(lead, statement) for lead in ("", *list_leads(statement, purpose)))
     return next(filterfalse(is_short, lines), prepend_words(LONGEST_LEAD, statement))
 
 
-def repeat_statement(statement: Statement) -> Statement:
-    """Return "it's ours, it's ours" for "it's ours"."""
-    return prepend_words(f"{statement.text},", statement)
-
-
 def list_leads(statement: Statement, purpose: Purpose) -> tuple[str, str]:
-    """Return a short and a long phrase that can precede statement."""
-    if statement.is_fragment:
-        return (
-            "oh,",
-            purpose.ending_lead if statement.kind is StoryKind.ENDING else "and then there's",
-        )
-    first_key = statement.words[0].text.lower()
-    is_verb = first_key in find_lemmas(first_key).get("VERB", ())
-    is_command = is_verb and first_key not in FUNCTION_WORDS and not is_mostly_noun(first_key)
-    return "now" if is_command else "and", purpose.ending_lead
+    """Return two phrases that can precede statement. An ending is best sung twice."""
+    if statement.kind is not StoryKind.ENDING:
+        return ("oh,", "and then there's") if statement.is_fragment else ("oh,", "and after all,")
+    if purpose.stance in LIVELY_STANCES:
+        return f"{statement.text},", "all together now,"
+    key = statement.words[0].text.lower()
+    is_command = key in find_lemmas(key).get("VERB", ()) and not statement.is_fragment
+    return f"{statement.text},", "so go on and" if is_command else "it all comes down to"
 
 
 def prepend_words(text: str, statement: Statement) -> Statement:

@@ -6,13 +6,13 @@ from keepsong.engine.lyrics.writing.parsing.vocabulary import FUNCTION_WORDS
 
 # These do not change what a subject is about: "mango season", "watching the first snow".
 NEUTRAL_WORDS = frozenset(
-    """addiction adventure afternoon air anthem beautiful beauty being best big break breeze class
-    club day dinner doing drinking early eating enjoying eve evening falling fan favorite favourite
-    feeling field first game getting go going good growing hate having holiday importance joy last
-    late learning lesson life listening little living looking love lover magic making memory missing
-    morning new night obsession ode old party perfect playing power practice ride riding season
-    seeing session sitting smell song sound starter syndrome team time trip vacation vibe view
-    visiting watching weather week weekend working""".split()
+    """addiction adventure afternoon air anthem beautiful beauty being best big bowl break breeze
+    class club cup day dinner doing drinking early eating enjoying eve evening falling fan favorite
+    favourite feeling field first game getting glass go going good growing hate having holiday
+    importance joy last late learning lesson life listening little living looking love lover magic
+    making memory mile missing morning new night obsession ode old party perfect playing power
+    practice ride riding season seeing session sitting slice smell song sound starter syndrome team
+    time trip vacation vibe view visiting watching weather week weekend working""".split()
 )
 
 

@@ -57,11 +57,11 @@ class Purpose:
     subject_frame: str = "imagery"
     general_themes: Literal["never", "without_details", "always"] = "never"
     lead: str = "here's to"
-    ending_lead: str = "and after it all,"
     # These describe one request, and are not in the table.
     theme: str = ""
     answer_tags: frozenset[str] = frozenset()
     has_name: bool = False
+    has_back_reference: bool = False
 
     @property
     def tags(self) -> frozenset[str]:
@@ -108,11 +108,13 @@ def find_purpose(request: SongRequest) -> Purpose:
         if purpose.accepts_cues(cues) and matches_request(purpose, request)
     )
     purpose = next(matches, load_purposes()["hard_times" if "grave" in cues else "story"])
+    answers = read_answers(request)
     return replace(
         purpose,
         address=refine_address("".join(request.stories[:1]), purpose),
         theme=choose_theme(request, purpose, cues),
-        answer_tags=find_answer_tags(read_answers(request), purpose.stance),
+        answer_tags=find_answer_tags(answers, purpose.stance),
+        has_back_reference=answers.has_back_reference,
         has_name=bool(request.recipient_name),
     )
 

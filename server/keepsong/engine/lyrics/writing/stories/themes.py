@@ -119,8 +119,9 @@ def is_dependent(match: KeywordMatch, words: Sequence[str]) -> bool:
     last_word, next_word, *_ = (*words[match.span.stop - 1 :], ".")
     if last_word.endswith("ing") and next_word in DETERMINERS:
         return not is_mostly_noun(last_word) or match.span.start == 0
-    is_noun = is_significant(next_word) and is_mostly_noun(next_word)
-    return is_noun and is_content_word(last_word) and not next_word.endswith("ing")
+    # "Snow melting" is about snow, but "3am feeding" is not about the night.
+    is_noun = match.theme.is_setting if next_word.endswith("ing") else is_mostly_noun(next_word)
+    return is_noun and is_significant(next_word) and is_content_word(last_word)
 
 
 def list_matches(words: Sequence[str], purposes: Set[str]) -> list[KeywordMatch]:
