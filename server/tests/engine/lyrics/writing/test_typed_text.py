@@ -159,3 +159,7 @@ def test_run_on_far_past_the_word_limit_ends_with_a_clause():
 
 def test_sentence_is_cut_after_25_unknown_words():
     assert split_sentences("zuvoki " * 40) == [["zuvoki"] * 25]
+
+
+def test_cited_mispronunciation_is_not_corrected():
+    assert rewrite_story("she always says hopital") == "you always say hopital"

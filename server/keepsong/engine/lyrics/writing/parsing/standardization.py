@@ -17,14 +17,15 @@ from keepsong.engine.lyrics.writing.parsing.vocabulary import (
 
 CLITIC_PATTERN = regex.compile(r"(?i)(?<=\w)(?<!^let)(?='(?:s|re|ve|ll|d|m|)$)")
 NOUN_OR_VERB_MARKERS = frozenset("he she the her his their all other".split())
+CITING_VERBS = frozenset({"said", "say", "saying", "says"})
 LINKING_WORDS = WORD_CLASSES["PREPOSITION"] | {"and", "or", "but", "of", "&", ","}
 
 
 def standardize_words(words: list[str], names: Sequence[str]) -> list[str]:
     name_spellings = {name.lower(): name for name in names if not is_common_word(name.lower())}
     standard_words: list[str] = []
-    for word in restore_name_apostrophes(words, names):
-        if word.startswith('"'):
+    for index, word in enumerate(restore_name_apostrophes(words, names)):
+        if word.startswith('"') or is_cited_word(words, index):
             standard_words.append(word)
             continue
         spelling = name_spellings.get(word.lower()) or standardize_spelling(word)
@@ -34,6 +35,13 @@ def standardize_words(words: list[str], names: Sequence[str]) -> list[str]:
             )
     standard_words = ["I" if word == "i" else word for word in standard_words]
     return capitalize_names(merge_listed_nouns(standard_words))
+
+
+def is_cited_word(words: list[str], index: int) -> bool:
+    """Return True for the deliberate misspelling in "says hopital (instead of hospital)"."""
+    previous_word, word, next_word = ["", *words, ","][index : index + 3]
+    is_alone = previous_word in CITING_VERBS and next_word in (",", "and", "for", "instead")
+    return is_alone and word.isalpha() and word not in RESPELLINGS
 
 
 def standardize_spelling(word: str) -> str:
