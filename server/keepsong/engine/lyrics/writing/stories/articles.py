@@ -6,6 +6,7 @@ from keepsong.engine.lyrics.writing.parsing.morphology import (
     can_be_mass_noun,
     find_lemmas,
     is_mass_noun,
+    is_mostly_adjective,
 )
 from keepsong.engine.lyrics.writing.parsing.syntax import find_head_noun
 from keepsong.engine.lyrics.writing.parsing.tree import Node
@@ -87,7 +88,7 @@ def lacks_article(phrase: Node) -> bool:
     is_activity = is_gerund and head.key not in CUES["counted_ing_nouns"]
     # As in "mile 20".
     is_numbered = any(leaf.start == head.end and leaf.key.isdigit() for leaf in phrase.leaves)
-    is_predicate = first_leaf.key in ("getting", "growing", "staying")  # "Growing old"
+    is_predicate = starts_with_gerund(first_leaf, head)
     if is_activity or is_numbered or is_predicate or first_leaf.key in CUES["quantity_adjectives"]:
         return False
     is_counted = first_leaf.key in CUES["counting_adjectives"] or first_leaf.key.endswith("day")
@@ -97,6 +98,20 @@ def lacks_article(phrase: Node) -> bool:
     is_bare = nominal and (nominal.label == "Undetermined" or nominal.find_child("Mass"))
     return bool(is_bare) and not is_idiomatic_without_article(
         head, is_modified=first_leaf is not head
+    )
+
+
+def starts_with_gerund(first_leaf: Node, head: Node) -> bool:
+    """Return True for "growing old" and "cutting turf", but not for "fishing trip"."""
+    if first_leaf.key in ("getting", "growing", "staying"):
+        return True
+    is_gerund = first_leaf.key.endswith("ing") and first_leaf.key not in CUES["counted_ing_nouns"]
+    is_mass = head.label == "MASS" or can_be_mass_noun(head.key)
+    return (
+        is_gerund
+        and "VERB" in find_lemmas(first_leaf.key)
+        and is_mass
+        and not is_mostly_adjective(first_leaf.key)
     )
 
 

@@ -79,6 +79,11 @@ def is_plain_event(clause: Node) -> bool:
         first_leaf.key not in FUNCTION_WORDS
         and list_terms([verb]) & FRAGMENT_WORDS["outcome_verbs"]
     )
+    if any(
+        leaf.key in ("after", "before", "until") and leaf.find_ancestor("Subject")
+        for leaf in clause.leaves
+    ):
+        return False  # "Peru before our knees go" is a noun phrase.
     is_doubtful = verb in FUNCTION_WORDS or "," in clause.keys or first_leaf.key == "my"
     return (
         bool(is_definite or is_outcome)

@@ -20,6 +20,8 @@ SINGER_HABIT_TERMS = VISIT_TERMS | {"forget", "got to", "hate", "i", "like", "lo
 
 def choose_memory_subject(phrase: Node, context: FrameContext) -> str:
     terms = list_sung_terms(phrase)
+    if "myself" in terms:
+        return "you" if "me" in terms else "i"
     if terms & {"between us", "of us"} and "me" not in terms:
         return "we"
     if is_for_singer(phrase, context) or (context.is_for_couple and context.tells_beginning):

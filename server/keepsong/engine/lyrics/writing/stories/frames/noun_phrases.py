@@ -74,7 +74,7 @@ def is_description(segment: Node) -> bool:
         or (head.label == "NAME" and head.word.istitle())
     ):
         return False
-    is_rated = not CUES["ratings"].isdisjoint(segment.keys[:2])
+    is_rated = not {"first", *CUES["ratings"]}.isdisjoint(segment.keys[:2])
     is_rated_agent = is_rated and head.key.endswith(("er", "ian", "ist"))
     return (is_rated_agent or is_person_noun(head)) and "you" not in list_outer_terms(item)
 

@@ -70,7 +70,8 @@ def may_be_noun_phrase(phrase: Node) -> bool:
 
 
 def is_shared_wish(phrase: Node, context: FrameContext) -> bool:
-    return context.is_shared_future and list_outer_terms(phrase).isdisjoint(PERSONAL_WORDS)
+    terms = list_outer_terms(phrase)
+    return context.is_shared_future and ("grow old" in terms or terms.isdisjoint(PERSONAL_WORDS))
 
 
 def choose_infinitive_frame(segment: Node, context: FrameContext) -> str:
