@@ -125,6 +125,11 @@ def test_proposal_is_sung_to_the_recipient():
     assert rewrite_story(story, **fields) == "I'm asking you to marry me"
 
 
+def test_recipient_and_singer_become_we():
+    text = write_text(stories=["My best friend and I don't talk anymore"], **ANONYMOUS_IDEA)
+    assert "We don't talk anymore" in text
+
+
 def test_third_party_of_the_subject_keeps_its_pronoun():
     stories = ["for my friend whose dad just died", "he taught us both to drive"]
     assert "He taught us both to drive" in write_text(stories=stories, **ANONYMOUS_IDEA)

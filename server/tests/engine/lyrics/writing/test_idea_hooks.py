@@ -76,6 +76,12 @@ def test_hook_is_not_cut_inside_a_compound_noun():
     assert not find_hook_text(subject).endswith("bus")
 
 
+def test_closing_message_is_the_hook_of_a_subject_that_cannot_be_cut():
+    stories = ["The summer my grandmother taught me to make tortillas", "", "I still make them"]
+    request = build_request(stories=stories, **ANONYMOUS_IDEA)
+    assert find_hook(request, find_purpose(request)).text == "I still make them"
+
+
 def test_hook_is_the_name_before_the_kind_of_song():
     assert "Johnson family reunion" in find_hook_text("Johnson family reunion anthem", "joyful")
 

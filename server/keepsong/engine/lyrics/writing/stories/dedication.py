@@ -24,6 +24,8 @@ def split_dedication(tokens: list[Token], recipient: Recipient) -> list[list[Tok
     if is_mention(first) and clause and clause[0].key in RELATIVE_PRONOUNS:
         genitive = [create_token("'s")] if clause[0].key == "whose" else []
         return [[first], [first, *genitive, *clause[1:]]]
+    if is_descriptive_mention(first) and [token.key for token in rest[:2]] == ["and", "i"]:
+        return [[first], [create_token("we"), *rest[2:]]] if rest[2:] else [[first]]
     if is_descriptive_mention(first):
         has_own_subject = clause != rest or any(token.key in ("he", "she") for token in clause[:1])
         return [[first], clause if has_own_subject else tokens] if clause else [tokens]

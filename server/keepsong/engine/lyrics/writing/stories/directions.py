@@ -1,4 +1,7 @@
-"""Removal of the remarks in a free idea that say how to write or perform the song."""
+"""Removal of the remarks in a free idea that say how to write or perform the song.
+
+The patterns are compiled on first use, since no other occasion needs them.
+"""
 
 import re
 
@@ -42,26 +45,23 @@ DIRECTIONS = (
     r"don'?t make (?:excuses|(?:me|her|him) (?:sound|the|out)).*|go easy on (?:him|her|them)",
     r"(?:be |go )?(?:gentle|nice|kind|creative|wild) with it|(?:up to you|you decide|surprise me)",
 )
-DIRECTION_PATTERN = re.compile(
-    rf"(?:^|(?<=[,.!?;(\n])) ?{OPENING}(?:{'|'.join(DIRECTIONS)})(?: please| pl[sz]| lol)?".replace(
-        ".*", r"[^,.!?;)\n]*"
-    )
-    + r" ?(?:[,;]|(?=[.!?)\n]|$))",
-    re.IGNORECASE,
+PHRASE_PART = r"[^,.!?;)\n]*"  # Replaces ".*" in DIRECTIONS.
+DIRECTION = (
+    rf"(?i)(?:^|(?<=[,.!?;(\n])) ?{OPENING}(?:{'|'.join(DIRECTIONS).replace('.*', PHRASE_PART)})"
+    r"(?: please| pl[sz]| lol)? ?(?:[,;]|(?=[.!?)\n]|$))"
 )
 # These are only the end of a phrase.
-QUALIFIER_PATTERN = re.compile(
-    rf"(?: (?:but|and make it|but make it|but not|(?<!is )(?<!'m )(?<!'s )not) {DEGREE}{STYLE}"
+QUALIFIER = (
+    rf"(?i)(?: (?:but|and make it|but make it|but not|(?<!is )(?<!'m )(?<!'s )not) {DEGREE}{STYLE}"
     r"| for (?:our |my |the )?(?:instagram|insta|tiktok|facebook|youtube|website|radio|socials?)"
-    rf"|(?<=song) for (?:(?:my|our|the) )?{AUDIENCE})+(?= ?(?:[,.!?\n]|$))",
-    re.IGNORECASE,
+    rf"|(?<=song) for (?:(?:my|our|the) )?{AUDIENCE})+(?= ?(?:[,.!?\n]|$))"
 )
 
 
 def remove_directions(story: str) -> str:
-    return DIRECTION_PATTERN.sub("", story)
+    return re.sub(DIRECTION, "", story)
 
 
 def remove_qualifiers(subject: str) -> str:
     """Remove "but upbeat" and "for Instagram" from the end of the phrases of subject."""
-    return QUALIFIER_PATTERN.sub("", subject)
+    return re.sub(QUALIFIER, "", subject)

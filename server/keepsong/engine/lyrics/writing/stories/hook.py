@@ -4,7 +4,7 @@ import re
 from collections.abc import Iterator
 from typing import NamedTuple
 
-from keepsong.engine.lyrics.writing.parsing.lexicon import is_mostly_noun
+from keepsong.engine.lyrics.writing.parsing.morphology import find_lemmas
 from keepsong.engine.lyrics.writing.parsing.tokens import join_words
 from keepsong.engine.lyrics.writing.parsing.tree import Node, Sentence, list_leaves
 from keepsong.engine.lyrics.writing.prosody import MAX_LINE_SYLLABLES, count_syllables
@@ -18,17 +18,19 @@ from keepsong.engine.lyrics.writing.stories.frames.idea_frames import choose_tit
 from keepsong.engine.lyrics.writing.stories.idea_patterns import find_proper_name
 from keepsong.engine.lyrics.writing.stories.idea_statements import is_compound_noun
 from keepsong.engine.lyrics.writing.stories.idea_words import is_content_word
-from keepsong.engine.lyrics.writing.stories.model import IDEA_KINDS, StoryKind
-from keepsong.engine.lyrics.writing.stories.purposes import Purpose
+from keepsong.engine.lyrics.writing.stories.model import StoryKind
+from keepsong.engine.lyrics.writing.stories.purposes import Purpose, read_answers
 from keepsong.engine.lyrics.writing.stories.repairs import repair_segment
 from keepsong.engine.lyrics.writing.stories.request_patterns import COMMAND, SONG
 from keepsong.engine.lyrics.writing.stories.themes import find_keyword
 from keepsong.engine.request import SongRequest
 
+MIN_SUBJECT_SHARE = 0.45
 # A phrase is still complete when it is cut before one of these.
 OPTIONAL_LABELS = frozenset({"Adjunct", "Relative", "Reduced", "Joint", "COMMA"})
 GENERIC_NOUNS = frozenset(
-    "boy day girl guy man one people person someone things time woman".split()
+    """anyone boy day everyone girl guy man moment nobody one people person someone things time way
+    woman""".split()
 )
 NAMED_SONG_PATTERN = re.compile(rf"(?i)((?:(?!(?:an?|{STYLE}|{COMMAND}) )[\w']+ ){{3}}){SONG}\W*")
 
@@ -39,29 +41,43 @@ class Hook(NamedTuple):
     is_gerund: bool = False
 
 
+class HookSource(NamedTuple):
+    text: str
+    kind: StoryKind
+    min_share: float = 0  # The hook keeps at least this share of the first sentence's syllables.
+
+
 DEFAULT_HOOK = Hook("right here and right now", is_noun=False)
 
 
 def find_hook(request: SongRequest, purpose: Purpose) -> Hook:
     """Return the longest complete opening of the idea that fits a line."""
-    texts = dict(zip(IDEA_KINDS, request.stories, strict=False))
-    subject = remove_asides(texts.get(StoryKind.SUBJECT, ""))
+    subject = remove_asides("".join(request.stories[:1]))
     if purpose.name == "business" and (name := find_proper_name(subject)):
         return Hook(name, is_noun=True)
-    sources = [
-        (subject, StoryKind.SUBJECT),
-        (find_modifiers(subject), StoryKind.SUBJECT),
-        (find_keyword(subject), StoryKind.SUBJECT),  # For "a Halloween song".
-        *((texts.get(kind, ""), kind) for kind in (StoryKind.ENDING, StoryKind.IMAGES)),
-        (request.title, StoryKind.SUBJECT),
-    ]
     hooks = (
         hook
-        for text, kind in sources
-        for sentence in parse_story(text, kind)[:1]
-        if (hook := read_hook(sentence, purpose))
+        for source in list_sources(subject, request)
+        for sentence in parse_story(source.text, source.kind)[:1]
+        if (hook := read_hook(sentence, purpose, source.min_share))
     )
     return next(hooks, DEFAULT_HOOK)
+
+
+def list_sources(subject: str, request: SongRequest) -> list[HookSource]:
+    """Return the sources in order of preference. A closing message beats a scrap of subject."""
+    answers = read_answers(request)
+    # "A Halloween song" is only a request, and has no subject but its modifiers.
+    modifiers = "" if answers.subject else find_modifiers(subject) or find_keyword(subject)
+    return [
+        HookSource(modifiers or subject, StoryKind.SUBJECT, MIN_SUBJECT_SHARE),
+        HookSource(answers.ending, StoryKind.ENDING, min_share=1),
+        HookSource(subject, StoryKind.SUBJECT),
+        HookSource(answers.ending, StoryKind.ENDING),
+        HookSource(find_keyword(subject), StoryKind.SUBJECT),
+        HookSource(answers.images, StoryKind.IMAGES),
+        HookSource(request.title, StoryKind.SUBJECT),
+    ]
 
 
 def find_modifiers(subject: str) -> str:
@@ -70,15 +86,19 @@ def find_modifiers(subject: str) -> str:
     return match[1] if match else ""
 
 
-def read_hook(sentence: Sentence, purpose: Purpose) -> Hook | None:
+def read_hook(sentence: Sentence, purpose: Purpose, min_share: float) -> Hook | None:
     for segment in sentence:
         repair_segment(segment)
     phrase = sentence[0]
     frame = choose_title_frame(phrase, purpose)
     if phrase.label in NOUN_LABELS and frame != "none":
         insert_article(phrase, is_indefinite=frame in INDEFINITE_FRAMES)
+    whole_text, *prefixes = list_openings(sentence)
+    min_count = max(min_share * count_syllables(whole_text), 1)
     openings = [
-        text for text in list_openings(sentence) if 0 < count_syllables(text) <= MAX_LINE_SYLLABLES
+        text
+        for text in (whole_text, *prefixes)
+        if min_count <= count_syllables(text) <= MAX_LINE_SYLLABLES
     ]
     return describe_hook(max(openings, key=len), phrase) if openings else None
 
@@ -109,7 +129,7 @@ def list_openings(sentence: Sentence) -> Iterator[str]:
 
 def splits_compound(last_leaf: Node, next_leaf: Node) -> bool:
     """Return True between the words of "bus stop", or before the end of "church's"."""
-    is_noun = is_content_word(next_leaf.key) and is_mostly_noun(next_leaf.key)
+    is_noun = is_content_word(next_leaf.key) and "NOUN" in find_lemmas(next_leaf.key)
     return next_leaf.key == "'s" or (is_noun and last_leaf.label in ("NOUN", "MASS"))
 
 

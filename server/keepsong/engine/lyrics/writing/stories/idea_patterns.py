@@ -1,6 +1,7 @@
 """Regular expressions over the raw text of a free idea."""
 
 import re
+from collections.abc import Iterator
 from functools import cache, lru_cache
 
 from keepsong.engine.lyrics.writing.stories.hardship import (
@@ -15,6 +16,7 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import (
     SYNONYMS,
     list_terms,
 )
+from keepsong.engine.options import Mood
 from keepsong.engine.request import SongRequest
 
 CACHE_SIZE = 1024  # More than the matches of one request, whose purpose is looked up twice.
@@ -34,9 +36,14 @@ FICTION_PATTERN = (
 JOKE_PATTERN = (
     r"(funny|silly) (song|one)|(it|something) (funny|silly)|roast(ing)? (him|her)|^i hate \w+ing"
 )
-OWN_NEWS_PATTERN = r"^(i|we) (?!want|need|love|would)\w+"
 FIRST_PERSON_PATTERN = "i|im|ive|me|my|our|us|we"
 OTHER_PERSON_PATTERN = r"s?he|s?hes|her|him|his|they|their|you|youre?|u"
+SUBJECT_CUE_PATTERNS = {
+    "dislike": DISLIKE_PATTERN,
+    "fiction": FICTION_PATTERN,
+    "first_person": FIRST_PERSON_PATTERN,
+    "own_news": r"^(i|we) (?!want|need|love|would)\w+",
+}
 CAPITALIZED_WORD = r"[A-Z][a-zà-ÿ][\w'’]*"
 PROPER_NAME_PATTERN = re.compile(
     rf"(?<= )(?<!\bin )(?<!\bon )(?:the )?{CAPITALIZED_WORD}"
@@ -52,26 +59,35 @@ def find_proper_name(subject: str) -> str:
 
 def find_cues(request: SongRequest) -> frozenset[str]:
     """Return the tones of any story of request, and the other cues of purposes.toml that apply."""
-    stories, subject = request.stories, "".join(request.stories[:1])
-    word_lists = [split_words(text.replace("’", "'")) for text in stories]
-    subject_terms = list_terms(word for words in word_lists[:1] for word in words)
-    subject_kinds = find_hardship_kinds(word_lists[0]) if word_lists else frozenset()
+    subject = "".join(request.stories[:1])
     flags = {
-        "estranged": "estranged" in subject_kinds and "death" not in subject_kinds,
-        "illness": "ill" in subject_kinds,
-        "grave": subject_kinds & GRAVE_KINDS and not has_match(FICTION_PATTERN, subject),
-        "hard_subject": word_lists and "hardship" in find_word_tones(word_lists[0]),
-        "first_person": has_match(FIRST_PERSON_PATTERN, subject),
-        "dislike": has_match(DISLIKE_PATTERN, subject),
-        "fiction": has_match(FICTION_PATTERN, subject),
-        "joke": has_match(JOKE_PATTERN, "\n".join(stories)),
-        "own_news": has_match(OWN_NEWS_PATTERN, subject),
+        **{cue: has_match(pattern, subject) for cue, pattern in SUBJECT_CUE_PATTERNS.items()},
         "addressee": has_addressee(request),
-        "sadness": subject_terms & CUES["sadness"],
+        "joke": has_match(JOKE_PATTERN, "\n".join(request.stories)),
     }
-    # An apology counts as a hardship, but "sorry, oven" rules out no purpose.
-    tone_sets = (tones for tones in map(find_word_tones, word_lists) if "apology" not in tones)
-    return frozenset(filter(flags.get, flags)).union(*tone_sets)
+    cues = frozenset(filter(flags.get, flags))
+    if "fiction" in cues and request.mood is Mood.PLAYFUL:  # "A sock who lost his partner"
+        return cues
+    return cues.union(find_hardship_cues(subject), *map(find_tones, request.stories))
+
+
+def find_hardship_cues(subject: str) -> Iterator[str]:
+    words = split_words(subject.replace("’", "'"))
+    kinds = find_hardship_kinds(words)
+    flags = {
+        "estranged": "estranged" in kinds and "death" not in kinds,
+        "grave": kinds & GRAVE_KINDS and not has_match(FICTION_PATTERN, subject),
+        "hard_subject": "hardship" in find_tones(subject),
+        "illness": "ill" in kinds,
+        "sadness": list_terms(words) & CUES["sadness"],
+    }
+    return filter(flags.get, flags)
+
+
+def find_tones(story: str) -> frozenset[str]:
+    """An apology counts as a hardship, but "sorry, oven" rules out no purpose."""
+    tones = frozenset(find_word_tones(split_words(story.replace("’", "'"))))
+    return frozenset() if "apology" in tones else tones
 
 
 def has_addressee(request: SongRequest) -> bool:
@@ -89,7 +105,8 @@ def has_addressee(request: SongRequest) -> bool:
 @lru_cache(CACHE_SIZE)
 def has_match(pattern: str, text: str) -> bool:
     """Return whether pattern matches whole words of text. An empty pattern matches nothing."""
-    return bool(pattern and compile_pattern(pattern).search(text.replace("’", "'")))
+    key = text.lower().replace("’", "'")  # re.IGNORECASE would slow down compilation.
+    return bool(pattern and text and compile_pattern(pattern).search(key))
 
 
 @cache
@@ -98,4 +115,4 @@ def compile_pattern(pattern: str) -> re.Pattern[str]:
     for name, nouns in NOUN_CLASSES.items():
         words = nouns.union(*(SYNONYMS.get(noun, ()) for noun in nouns))
         expression = expression.replace(f"<{name}>", f"(?:{'|'.join(sorted(words))})")
-    return re.compile(rf"\b(?:{expression})\b", re.IGNORECASE | re.MULTILINE)
+    return re.compile(rf"\b(?:{expression})\b", re.MULTILINE)
