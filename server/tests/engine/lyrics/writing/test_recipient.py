@@ -79,3 +79,8 @@ def test_singers_own_role_is_inverted(name, relationship, expected):
 def test_mutual_relationship_with_one_name_is_one_person():
     recipient = describe_recipient(build_request(recipient_name="Jo", relationship="best friends"))
     assert (recipient.is_plural, recipient.relationship) == (False, ("best", "friend"))
+
+
+def test_free_idea_for_the_singer_has_no_name():
+    request = build_request(recipient_name="myself", occasion="free_idea")
+    assert describe_recipient(request).name == ""

@@ -124,6 +124,7 @@ def test_newborn_is_not_the_subject_of_an_adults_act():
         ("as a little girl she wanted to be a vet", "you wanted to be a vet"),
         ("she rings my mum to ask how she is", "to ask how she is"),
         ("she found a boss as nice as she is", "as nice as you are"),
+        ("gave my daughter her first haircut", "her first haircut"),
         ("Ana, Dave and I drove to Vegas", "you, Dave and I drove"),
     ],
 )

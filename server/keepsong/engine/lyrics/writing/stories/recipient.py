@@ -20,6 +20,7 @@ from keepsong.engine.lyrics.writing.stories.typed_names import read_name_field
 from keepsong.engine.options import Mood, Occasion
 from keepsong.engine.request import SongRequest
 
+SINGER_PRONOUNS = frozenset({"me", "myself", "us"})
 PRONOUN_PATTERNS = {
     Gender.FEMALE: re.compile(r"(?i)\b(shes?|hers?)\b"),
     Gender.MALE: re.compile(r"(?i)\b(hes?|him|his)\b"),
@@ -42,6 +43,8 @@ class Recipient:
 
 def describe_recipient(request: SongRequest) -> Recipient:
     name, note = read_name_field(request.recipient_name or "")
+    if request.occasion is Occasion.FREE_IDEA and name.lower() in SINGER_PRONOUNS:
+        name = ""
     typed_text = request.relationship or (note if find_bond(split_relationship(note)) else "")
     relationship = split_relationship(typed_text)
     has_died = request.occasion is Occasion.MEMORIAL

@@ -35,8 +35,10 @@ def resolve_possessive(pronoun: Node, rival: Antecedent, discourse: Discourse) -
         return Referent.RECIPIENT
     is_cared_for = rival.is_child or list_verb_terms(rival.mention) & PEOPLE["care_verbs"]
     is_helped = "help" in list_terms(leaf.key for leaf in discourse.leaves[-4:])
+    is_milestone = discourse.leaves[-1] is rival.mention and "first" in possessed
     is_rivals = (
-        is_rivals_infinitive(pronoun, rival)
+        is_milestone  # "Gave my son his first haircut"
+        or is_rivals_infinitive(pronoun, rival)
         or (is_helped and discourse.leaves[-2] is rival.mention)  # "Helps my sister with her baby"
         or (rival.gender and possessed & PEOPLE["object_possessions"])
         or (is_cared_for and possessed & PEOPLE["care_objects"])
