@@ -15,6 +15,7 @@ from keepsong.engine.lyrics.writing.stories.memorials import correct_occasion
 from keepsong.engine.lyrics.writing.stories.model import Story
 from keepsong.engine.lyrics.writing.stories.purposes import compile_purpose_patterns
 from keepsong.engine.lyrics.writing.stories.recipient import describe_recipient
+from keepsong.engine.lyrics.writing.stories.sentence_classifier import Label, load_model
 from keepsong.engine.options import Occasion
 from keepsong.engine.randomness import create_random_stream
 from keepsong.engine.request import SongRequest
@@ -32,6 +33,8 @@ def load_writer() -> None:
     load_parser()
     compile_purpose_patterns()
     inflect_verb("sings", "s", "p")
+    for label in Label:
+        load_model(label)
     find_violation("hello")  # Loads the content classifier.
     for word in {word for line in list_all_lines() for word in line.split()}:
         find_line_ending(word)

@@ -27,6 +27,7 @@ SLOT_TEXTS = {
 OTHER_TAGS = {
     # Of a song.
     "apart",
+    "cautious",
     "couple",
     "distant",
     "helped",
@@ -59,6 +60,7 @@ OTHER_TAGS = {
     "lesson",
     "meeting",
     "negative",
+    "prayer",
     "shared",
     "support",
     "third_party",

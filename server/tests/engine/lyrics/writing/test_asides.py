@@ -100,3 +100,15 @@ def test_section_can_be_written_when_every_theme_is_avoided(directory, name, occ
 
 def test_substitute_for_an_aside_is_sung_without_its_order():
     assert remove_asides("Don't mention him. Just say I am here") == "I am here"
+
+
+@pytest.mark.parametrize("aside", ["skip the empty nest stuff", "none of the warrior talk please"])
+def test_aside_that_no_pattern_lists_is_removed(aside):
+    assert remove_asides(f"A quiet year. {aside}", StoryKind.WISH) == "A quiet year."
+
+
+@pytest.mark.parametrize(
+    "wish", ["skip a few meetings", "keep the jokes coming", "no bad hair days"]
+)
+def test_wish_in_the_form_of_an_instruction_is_kept(wish):
+    assert remove_asides(wish, StoryKind.WISH) == wish

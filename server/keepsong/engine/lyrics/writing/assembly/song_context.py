@@ -92,7 +92,7 @@ def build_idea_context(request: SongRequest, name: str, stories: Sequence[Story]
     sung_name = name or choose_address(request, purpose)
     slots = {
         "name": [Filler(sung_name)] if sung_name else [],
-        **build_idea_slots(request, purpose, name, stories[-1]),
+        **build_idea_slots(request, purpose, name, *stories),
     }
     motifs = list_motifs(stories, StoryKind.IMAGES)
     if has_present_hardship(stories):
@@ -124,7 +124,8 @@ def list_sensitivity_tags(
     if not recipient.has_died:
         tags = find_sensitivity_tags(request, recipient)
         tags |= {"gentle"} if has_sad_wish(stories) else set()
-        return tags | {request.mood} if tags else tags  # No gentle line of a light mood is a joke.
+        # No gentle line of a light mood is a joke.
+        return tags | {request.mood} if "gentle" in tags else tags
     if is_infant(request):  # The other memorial lines assume habits, deeds and years.
         return frozenset({"gentle"})
     return frozenset({"tragic"} if is_tragic(request, recipient) else ())

@@ -31,7 +31,7 @@ WISH_TAG_PATTERNS = {
 # A trait without this, such as "I love your laugh", has no verb for "and you always will".
 RECIPIENT_CLAUSE_PATTERN = re.compile(r"\byou('\w+)? \w")
 # Tones that apply to a whole stanza when any of its statements has them.
-LASTING_TONES = frozenset({"hardship", "death", "negative", "meeting", "lesson"})
+LASTING_TONES = frozenset({"hardship", "death", "negative", "meeting", "lesson", "prayer"})
 # Tones that restrict only the answers to a trait.
 TRAIT_TONES = frozenset({"third_party", "declaration"})
 

@@ -35,7 +35,7 @@ KIND_TAGS = frozenset({"memory", "trait", "wish", "idea", "subject", "images", "
 # Tags of circumstances whose few lines must win over the many general ones.
 RARE_TAGS = frozenset(
     """absent apology baby_loss bereaved caregiving distressed estranged heartbroken helped
-    ill memory_loss recovering setback support terminal troubled""".split()
+    ill memory_loss prayer recovering setback support terminal troubled""".split()
 )
 RARE_TAG_WEIGHT = 4
 THEME_TAG_WEIGHT = 7  # A free idea takes its purpose's lines only when its theme has run out.

@@ -133,6 +133,13 @@ DIRECTIVE_PATTERN = re.compile(
 FINAL_DIRECTIVE_PATTERN = re.compile(
     rf"{DIRECTIVE_PATTERN.pattern}|{CLAUSE_START}(?:{'|'.join(FINAL_DIRECTIVES)})\b"
 )
+# A clause that starts like an instruction, or denies something of the song.
+# The classifier decides whether it is an aside.
+CANDIDATE_PATTERN = re.compile(
+    rf"(?i){CLAUSE_START}(?:{DO_NOT}|not?|nothing|none|zero|skip|avoid|omit|leave|keep|make|use"
+    r"|say|stick|focus|only|lay off|tone down|careful|(?:can|could) you|i'?d (?:rather|prefer)"
+    r"|[^,]*(?:not|n'?t) [^,]*(?:the song|lyrics|mention\w*))\b"
+)
 # "Don't mention it" and "he doesn't know yet" withhold what was told just before.
 BACK_REFERENCE_PATTERN = re.compile(
     r"(?i)\b(?:(?:mention|include|refer to|bring|about|into|put|leave|say|on|at|from|want) "

@@ -3,14 +3,21 @@
 import re
 from collections.abc import Sequence
 from functools import lru_cache
-from itertools import pairwise
+from itertools import chain, pairwise
 from typing import NamedTuple
 
+from keepsong.engine.lyrics.writing.parsing.tokenizer import split_sentences
 from keepsong.engine.lyrics.writing.stories import aside_patterns as patterns
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
 from keepsong.engine.lyrics.writing.stories.prognosis import remove_prognosis
+from keepsong.engine.lyrics.writing.stories.sentence_classifier import (
+    Label,
+    Sentence,
+    score_sentences,
+)
 
 CACHE_SIZE = 100
+MIN_ASIDE_SCORE = 1.5  # In log-odds.
 PLAIN_QUOTES = str.maketrans("’“”", '\'""')
 # A bracketed note, or a sentence. A quotation and an abbreviation do not end a sentence.
 SENTENCE_PATTERN = re.compile(
@@ -77,14 +84,27 @@ def find_aside_start(sentence: str, kind: StoryKind) -> int:
     """Return the index of a directive or of the reason for it, or else the length of sentence."""
     if confidence := patterns.CONFIDENCE_PATTERN.search(sentence):
         return find_reason_start(sentence[: confidence.end()])
-    is_final = kind is StoryKind.WISH
-    pattern = patterns.FINAL_DIRECTIVE_PATTERN if is_final else patterns.DIRECTIVE_PATTERN
-    directive = pattern.search(sentence)
+    directive = find_directive(sentence, kind)
     if not directive or is_reported_speech(sentence, directive):
         return len(sentence)
     aside = sentence[directive.start() :]
     has_reason = CONSEQUENCE_PATTERN.match(aside) or patterns.BACK_REFERENCE_PATTERN.search(aside)
     return find_reason_start(sentence[: directive.start()]) if has_reason else directive.start()
+
+
+def find_directive(sentence: str, kind: StoryKind) -> re.Match[str] | None:
+    """Most notes are in the last answer, so it needs less evidence than the others."""
+    if kind is not StoryKind.WISH:
+        return patterns.DIRECTIVE_PATTERN.search(sentence)
+    candidates = patterns.CANDIDATE_PATTERN.finditer(sentence)
+    accepted = (match for match in candidates if is_classified_as_aside(sentence[match.start() :]))
+    return patterns.FINAL_DIRECTIVE_PATTERN.search(sentence) or next(accepted, None)
+
+
+def is_classified_as_aside(clause: str) -> bool:
+    words = tuple(chain.from_iterable(split_sentences(clause)))
+    [score] = score_sentences([Sentence(words, StoryKind.WISH)], Label.ASIDE)
+    return bool(score >= MIN_ASIDE_SCORE)
 
 
 def is_reported_speech(sentence: str, directive: re.Match[str]) -> bool:

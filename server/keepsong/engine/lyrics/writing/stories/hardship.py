@@ -13,7 +13,6 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import (
 
 CACHE_SIZE = 2000
 HARDSHIP_CUES = load_cues("hardships.toml")
-HINT_CUES = load_cues("hints.toml")
 TONE_CUES = load_cues("tone_cues.toml")
 LITERAL_PERSON_WORDS = frozenset({"baby", "doctor", "ex", "nurse"})  # Patterns name these.
 PERSON_WORDS = PERSON_NOUNS.union(STANDARD_RELATIONS, ("he", "she")) - LITERAL_PERSON_WORDS
@@ -35,7 +34,7 @@ def find_word_tones(words: Words) -> frozenset[str]:
     sentence = read_literally(words)
     kinds = find_hardship_kinds(words)
     is_apology = has_cue(words, "apology")
-    has_hint = any(HINT_CUES[name].matches(sentence) for name in ("strong", "medium", "unhappy"))
+    has_hint = has_cue(words, "hint") or has_cue(words, "unhappy")
     flags = {
         "apology": is_apology,
         "comic": sentence.terms & CUES["comic"],

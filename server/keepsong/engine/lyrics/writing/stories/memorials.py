@@ -5,20 +5,24 @@ import re
 from keepsong.engine.lyrics.writing.stories.hardship import has_cue
 from keepsong.engine.lyrics.writing.stories.passages import split_passages
 from keepsong.engine.lyrics.writing.stories.recipient import Recipient
+from keepsong.engine.lyrics.writing.stories.vocabulary import is_role_noun
 from keepsong.engine.options import Occasion
 from keepsong.engine.request import SongRequest
 
 # "My late husband" and "mum (passed away)", but not "my late husband's sister".
 LATE_RELATIONSHIP_PATTERN = re.compile(
-    r"(?i)(my |our )?((late|deceased) (?!friend|night|shift|bloomer)\w+"
+    r"(?i)(my |our )?((late|deceased) (?!baby|friend)(?P<relation>\w+)"
     r"|\w+ ?[(,-]\W*(deceased|passed away|in heaven)\W*)"
 )
 # Only words that address the recipient count: "she would have been 60" may be about anyone.
 POSTHUMOUS_PATTERN = re.compile(
-    r"(?im)(^|[.!] +)happy (heavenly (\w+ )?(birthday|anniversary)|birthday in heaven)"
-    r"(,? (?P<addressee>\w+))?? *([^\w ,]|$|, (i|we|you|s?he)\b)"
-    r"|\b(since you passed away|(visit|flowers (on|to)) your grave)\b"
+    r"(?im)(^|[.!] +)(happy (heavenly (\w+ )?(birthday|anniversary)|birthday in heaven)"
+    r"(,? (?P<addressee>\w+))?? *([.!]|[^\w\n]*$|, (i|we|you|s?he)\b)"
+    r"|((it'?s|it has) been (\w+ ){1,3})?since you passed away\b"
+    r"|(i|we) (still )?(visit|\w+ flowers (on|to)) your grave\b)"
 )
+# "She makes the best pie" is about someone who is alive.
+PRESENT_HABIT_PATTERN = re.compile(r"(?i)\bs?he (always |never |still )?(?!was|always)\w+s\b")
 
 
 def correct_occasion(request: SongRequest) -> SongRequest:
@@ -29,10 +33,24 @@ def correct_occasion(request: SongRequest) -> SongRequest:
 
 
 def has_died(request: SongRequest) -> bool:
-    match = POSTHUMOUS_PATTERN.search("\n".join(request.stories))
-    addressees = ("", *(request.recipient_name or "").lower().split())
-    is_late = LATE_RELATIONSHIP_PATTERN.fullmatch(request.relationship or "")
-    return bool(is_late or (match and (match["addressee"] or "").lower() in addressees))
+    return is_late_relationship(request.relationship or "") or has_posthumous_greeting(request)
+
+
+def is_late_relationship(relationship: str) -> bool:
+    """Return False for "late bloomer" and "late arrival"."""
+    match = LATE_RELATIONSHIP_PATTERN.fullmatch(relationship)
+    return match is not None and (not match["relation"] or is_role_noun(match["relation"]))
+
+
+def has_posthumous_greeting(request: SongRequest) -> bool:
+    text = "\n".join(request.stories)
+    match = POSTHUMOUS_PATTERN.search(text)
+    if not match or PRESENT_HABIT_PATTERN.search(text):
+        return False
+    return (match["addressee"] or "").lower() in (
+        "",
+        *(request.recipient_name or "").lower().split(),
+    )
 
 
 def is_tragic(request: SongRequest, recipient: Recipient) -> bool:

@@ -5,7 +5,7 @@ from keepsong.engine.lyrics.writing.stories.hardship import (
     find_hardship_kinds,
     has_cue,
 )
-from keepsong.engine.lyrics.writing.stories.hints import hints_at_hardship
+from keepsong.engine.lyrics.writing.stories.hints import score_hardship
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
 from keepsong.engine.lyrics.writing.stories.passages import (
     Passage,
@@ -17,6 +17,8 @@ from keepsong.engine.lyrics.writing.stories.recipient import Recipient
 from keepsong.engine.options import Occasion
 from keepsong.engine.request import SongRequest
 
+MIN_GENTLE_SCORE = 0.0  # About 2% of ordinary requests reach it.
+MIN_CAUTIOUS_SCORE = -1.5  # About 25% do, so a cautious song only omits the riskiest lines.
 # After "don't mention the divorce", a playful song only has to leave it out.
 AVOIDABLE_KINDS = frozenset({"heartbroken", "setback"})
 LASTING_KINDS = frozenset({"memory_loss", "terminal"})
@@ -27,7 +29,7 @@ PERSONAL_HARDSHIPS = frozenset(
 
 
 def find_sensitivity_tags(request: SongRequest, recipient: Recipient) -> frozenset[str]:
-    """Return "gentle" if a living recipient may be in a hardship.
+    """Return "gentle" if a living recipient is probably in a hardship, or "cautious" if possibly.
 
     If the sung words tell of it, the tags also have "troubled" and the kinds of the hardship.
     """
@@ -36,8 +38,9 @@ def find_sensitivity_tags(request: SongRequest, recipient: Recipient) -> frozens
     if told := [passage for passage in present if not passage.is_private]:
         kinds = (list_recipient_hardships(passage.words, recipient) for passage in told)
         return frozenset({"gentle", "troubled"}).union(*kinds)
-    is_sad = present or hints_at_hardship(passages, request, recipient)
-    return frozenset({"gentle"} if is_sad else ())
+    if present or (score := score_hardship(passages, request)) >= MIN_GENTLE_SCORE:
+        return frozenset({"gentle"})
+    return frozenset({"cautious"} if score >= MIN_CAUTIOUS_SCORE else ())
 
 
 def tells_of_present_hardship(passage: Passage, occasion: Occasion) -> bool:

@@ -122,8 +122,11 @@ def find_subject_tones(phrase: Node) -> frozenset[str]:
 
 
 def find_occasion_tones(words: Sequence[str], context: FrameContext) -> frozenset[str]:
-    """Return the tones that the sung words have only on one occasion."""
-    if context.is_memorial and has_cue(split_words(" ".join(words)), "grief"):
+    """Return the tones that the sung words have only for one occasion or prompt."""
+    sung_words = split_words(" ".join(words))
+    if context.kind is StoryKind.WISH and has_cue(sung_words, "prayer"):
+        return frozenset({"prayer"})
+    if context.is_memorial and has_cue(sung_words, "grief"):
         return frozenset({"hardship", "death"})
     if context.is_shared_future and context.kind is StoryKind.WISH:
         return frozenset({"personal"})
