@@ -48,6 +48,7 @@ def list_motif_texts(story, prompt_index, **fields):
         ("i hope she gets a puppy", WISH, "that puppy"),
         ("the morning we got snowed in", MEMORY, "the morning we got snowed in"),
         ("her first hackathon", MEMORY, "your first hackathon"),
+        ("oiling my hair with coconut oil", MEMORY, "you oiling my hair with coconut oil"),
         ("we found a fossil", MEMORY, "finding a fossil"),
         ("we argue about the thermostat", TRAIT, "the thermostat"),
         ("she hates mornings but loves pancakes", TRAIT, "pancakes"),
@@ -98,6 +99,11 @@ def test_figure_of_speech_names_no_thing(story):
     assert [text for text in list_motif_texts(story, TRAIT) if "the way" not in text] == []
 
 
+def test_passive_verb_is_no_activity():
+    motifs = list_motif_texts("locked out in galway in our slippers", MEMORY)
+    assert [text for text in motifs if "locking" in text] == []
+
+
 def test_action_keeps_the_place_that_its_verb_needs():
     motifs = list_motif_texts("she puts her freezing feet on my side of the bed", TRAIT)
     assert "the way you put your freezing feet" not in motifs
@@ -110,6 +116,7 @@ def test_action_keeps_the_place_that_its_verb_needs():
         ("she peels apples in one very long curly strip", "the way you peel apples"),
         ("she orders a salad and eats my chips", "the way you order a salad"),
         ("she knows every patients name", "the way you know every patients name"),
+        ("she knows the weather wherever i am in the world", "the way you know the weather"),
         ("picnics on primrose hill", "the primrose hill"),
         ("she braids b4 school", "the way you braid B4 school"),
         ("she knows the capital of australia", "Australia"),

@@ -4,7 +4,7 @@ episode     Names a memory: "Vegas", "dancing in the rain", "the time you drove 
 prop        A thing of a memory, which needs a line such as "the story of": "the bread van"
 quality     What a line can praise: "your laugh", "the way you whistle"
 trait       A quality or a specialty: "your jollof", "your terrible dancing"
-trademark   A thing of a trait, which needs "you and": "your spreadsheets", "the thermostat"
+trademark   A thing of a trait, which needs "you and": "your spreadsheets"
 habit       An infinitive, which also follows "you": "steal my fries"
 things      One or two things that bring the recipient to mind: "karaoke and mahjong"
 detail      An episode, a trait or a goal that can follow "I'm thinking of"
@@ -19,20 +19,23 @@ from itertools import combinations
 
 from keepsong.engine.lyrics.writing.assembly.candidates import Filler, list_content_words
 from keepsong.engine.lyrics.writing.prosody import count_syllables
-from keepsong.engine.lyrics.writing.stories.motifs.determiners import SERVED_KINDS, has_determiner
+from keepsong.engine.lyrics.writing.stories.motifs.categories import (
+    is_detail,
+    is_episode,
+    is_prop,
+    is_quality,
+    is_reminder,
+    is_trademark,
+    is_trait,
+)
+from keepsong.engine.lyrics.writing.stories.motifs.determiners import has_determiner
 from keepsong.engine.lyrics.writing.stories.motifs.model import FRAMING_WORDS, Motif, MotifKind
 
 SALIENCE_BONUS = 1.6
 MIN_SALIENCE = 0.9  # "Coffee" and "the hat" could be anyone's.
-MIN_THING_SALIENCE = 1.15
-MIN_SETTING_SALIENCE = 1.25  # Above that of a place that is only mentioned in passing.
 PAIR_BONUS = 2.6  # "Vegas and tacos" evokes a person better than either word.
 MAX_PAIR_SYLLABLES = 10
 MAX_FILLER_COUNT = 3
-EPISODE_KINDS = frozenset({MotifKind.ACTIVITY, MotifKind.HABIT, MotifKind.MOMENT, MotifKind.SCENE})
-SETTING_KINDS = frozenset({MotifKind.EVENT, MotifKind.PLACE, MotifKind.SPOT})
-SPECIALTY_KINDS = SERVED_KINDS | {MotifKind.PASTIME}
-THING_KINDS = SPECIALTY_KINDS | {MotifKind.NATURE, MotifKind.OBJECT}
 SLOT_KINDS = (
     MotifKind.NICKNAME,
     MotifKind.PLACE,
@@ -70,49 +73,6 @@ def build_image_slots(motifs: Sequence[Motif]) -> dict[str, list[Filler]]:
     slots = build_motif_slots(motifs)
     images = keep_best([*slots["detail"], *slots["prop"], *slots["things"]])
     return {"detail": images, "toast": images}
-
-
-def is_episode(motif: Motif) -> bool:
-    is_setting = motif.kind in SETTING_KINDS and motif.salience >= MIN_SETTING_SALIENCE
-    return not motif.is_trait and (motif.kind in EPISODE_KINDS or is_setting)
-
-
-def is_prop(motif: Motif) -> bool:
-    is_named_thing = motif.kind is MotifKind.NAME and has_determiner(motif.text)  # "My Buick"
-    is_common_thing = is_salient_thing(motif) and motif.kind is not MotifKind.PASTIME
-    return not motif.is_trait and (is_named_thing or is_common_thing)
-
-
-def is_quality(motif: Motif) -> bool:
-    return motif.is_trait and motif.kind in (MotifKind.HABIT, MotifKind.FEATURE)
-
-
-def is_trait(motif: Motif) -> bool:
-    """Return False for "your tongs", which tells nothing without its story."""
-    is_specialty = motif.kind in SPECIALTY_KINDS and motif.text.startswith("your ")
-    return is_quality(motif) or (is_specialty and is_trademark(motif))
-
-
-def is_trademark(motif: Motif) -> bool:
-    return motif.is_trait and is_salient_thing(motif) and not motif.text.startswith(("my ", "our "))
-
-
-def is_detail(motif: Motif) -> bool:
-    """An activity would read as a plan: "I'm thinking of stealing apricots"."""
-    is_recalled = is_episode(motif) and motif.kind is not MotifKind.ACTIVITY
-    return is_recalled or is_trait(motif) or motif.kind is MotifKind.GOAL
-
-
-def is_reminder(motif: Motif) -> bool:
-    """The name in a trait, as in "walked from Croydon", is only where the trait shows."""
-    is_name = motif.kind in (MotifKind.PLACE, MotifKind.NAME)
-    is_recalled_name = is_name and not motif.is_trait and motif.salience >= MIN_SETTING_SALIENCE
-    is_evocative = is_recalled_name or motif.kind is MotifKind.TITLE or is_salient_thing(motif)
-    return is_evocative and not has_determiner(motif.text)
-
-
-def is_salient_thing(motif: Motif) -> bool:
-    return motif.kind in THING_KINDS and motif.salience >= MIN_THING_SALIENCE
 
 
 def add_determiner(determiner: str, motif: Motif) -> Motif:

@@ -18,9 +18,10 @@ REFERRING_WORDS = frozenset(
     """it its them they their he him his she her there that this what one ones mine yours same
     too anyway also back even and ,""".split()
 )
+SHORTHAND_WORDS = frozenset("2 4 b4 lol oops".split())
 TIME_PREPOSITIONS = frozenset("after before during until till since".split())
 PLACE_PREPOSITIONS = frozenset("at behind by in on through under with".split())
-COUNTED_KINDS = frozenset({MotifKind.EVENT, MotifKind.NATURE, MotifKind.OBJECT})
+COUNTED_KINDS = frozenset({MotifKind.EVENT, MotifKind.GOAL, MotifKind.NATURE, MotifKind.OBJECT})
 OPTIONAL_LABELS = frozenset({"Time", "Subordinate", "Gerund"})
 
 
@@ -46,6 +47,8 @@ def starts_optional_part(leaf: Node, action: Sequence[Node]) -> bool:
         return leaf.parent in verb.list_ancestors()
     if "Joint" in labels:
         return phrases[-1].parent in verb.list_ancestors()
+    if has_lemma(verb, "habit_verbs"):  # "Knows the weather" needs its "wherever I am".
+        return False
     is_place = leaf.key in PLACE_PREPOSITIONS and is_complete_without_place(action)
     is_optional_phrase = "Prepositional" in labels and (is_place or leaf.key in TIME_PREPOSITIONS)
     return is_optional_phrase or ("Adjunct" in labels and bool(labels & OPTIONAL_LABELS))
@@ -79,8 +82,8 @@ def is_shorthand(leaf: Node) -> bool:
     phrase = leaf.find_ancestor("Noun")
     is_bare = leaf.symbol == "NOUN.s" and phrase is not None and phrase.leaves == [leaf]
     is_counted = NOUN_KINDS.get(leaf.key) in COUNTED_KINDS and not is_uncounted([leaf.key])
-    is_mixed = leaf.key.isalnum() and leaf.key[0].isalpha() and not leaf.key.isalpha()
-    return is_mixed or (is_bare and is_counted and not has_determiner(leaf.text))
+    lacks_article = is_bare and is_counted and not has_determiner(leaf.text)
+    return lacks_article or leaf.key in SHORTHAND_WORDS
 
 
 def lacks_apostrophe(leaf: Node, next_leaf: Node) -> bool:

@@ -1,6 +1,7 @@
 """The opening of an action's motif: "the way you steal", "the time you drove" or "getting"."""
 
 from collections.abc import Sequence
+from itertools import pairwise
 from typing import NamedTuple
 
 from keepsong.engine.lyrics.writing.parsing.morphology import inflect_verb
@@ -29,17 +30,33 @@ def write_opening(
     verb: Node, leaves: Sequence[Node], sung_words: Sequence[str], kind: StoryKind
 ) -> Opening | None:
     """Return None if no form suits the subject and tense of verb."""
-    subject_phrase = find_subject(verb)
-    supplied_subjects = (word for word in sung_words[:2] if word in ("you", "we"))
-    subject = subject_phrase.text if subject_phrase else next(supplied_subjects, "")
     if verb.form == "ing":
-        is_recalled = leaves[leaves.index(verb) - 1].key == "remember"
-        is_scene = (is_recalled or not subject_phrase) and kind is not StoryKind.TRAIT
-        return Opening(verb.text, MotifKind.ACTIVITY) if is_scene else None
+        return None if kind is StoryKind.TRAIT else write_scene_opening(verb, leaves)
+    subject = find_sung_subject(verb, sung_words)
     if subject in JOINT_SUBJECTS:
         gerund = write_gerund(verb)
         return Opening(gerund, MotifKind.ACTIVITY) if gerund != verb.key else None
     return write_recipient_opening(verb, leaves, kind) if subject == "you" else None
+
+
+def find_sung_subject(verb: Node, sung_words: Sequence[str]) -> str:
+    """Return "" if verb is only part of a predicate, as in "were locked" and "color coded"."""
+    previous_word = next((word for word, item in pairwise(sung_words) if item == verb.text), "")
+    if previous_word not in MOTIF_WORDS["preverbal_words"] and not previous_word.endswith("ly"):
+        return ""
+    if subject := find_subject(verb):
+        return subject.text
+    return next((word for word in sung_words[:2] if word in ("you", "we")), "")
+
+
+def write_scene_opening(verb: Node, leaves: Sequence[Node]) -> Opening | None:
+    """Return "picking" for "picking figs", and "you oiling" for "oiling my hair"."""
+    index = leaves.index(verb)
+    if find_subject(verb) and leaves[index - 1].key != "remember":
+        return None
+    is_for_singer = any(leaf.text in ("me", "my", "us") for leaf in leaves[index + 1 : index + 2])
+    needs_subject = is_for_singer and has_lemma(verb, "favor_verbs") and " " not in verb.text
+    return Opening(f"you {verb.text}" if needs_subject else verb.text, MotifKind.ACTIVITY)
 
 
 def write_recipient_opening(verb: Node, leaves: Sequence[Node], kind: StoryKind) -> Opening | None:

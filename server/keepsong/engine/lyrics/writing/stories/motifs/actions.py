@@ -133,7 +133,7 @@ def is_welcome(action: Sequence[Node], kind: MotifKind) -> bool:
 
 def is_commonplace(verb: Node, other_leaves: Sequence[Node]) -> bool:
     """Return True for "orders a salad" and "ate toast", which only set up or end a story."""
-    words = [leaf.key for leaf in other_leaves if leaf.key not in ARTICLES]
+    words = [leaf for leaf in other_leaves if leaf.key not in ARTICLES and not leaf.key.isdigit()]
     return has_lemma(verb, "commonplace_verbs") and len(words) == 1
 
 
