@@ -10,9 +10,7 @@ from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
 from keepsong.engine.lyrics.writing.stories.motifs.model import MotifKind
 from keepsong.engine.lyrics.writing.stories.motifs.roles import JOINT_SUBJECTS
-from keepsong.engine.lyrics.writing.stories.motifs.vocabulary import (
-    has_lemma,
-)
+from keepsong.engine.lyrics.writing.stories.motifs.vocabulary import MOTIF_WORDS, has_lemma
 
 HABIT_OPENING = "the way you "
 HABITUAL_WORDS = frozenset("always every each mornings nights whenever years".split())

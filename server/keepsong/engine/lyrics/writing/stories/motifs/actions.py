@@ -122,7 +122,7 @@ def is_welcome(action: Sequence[Node], kind: MotifKind) -> bool:
     if not is_affirmative(other_leaves):
         return False
     if not other_leaves:
-        return kind is not MotifKind.MOMENT
+        return kind is MotifKind.HABIT
     if is_commonplace(verb, other_leaves):
         return False
     if kind is MotifKind.HABIT and is_harmless_habit(verb, other_leaves):

@@ -13,7 +13,8 @@ THING_KINDS = SPECIALTY_KINDS | {MotifKind.NATURE, MotifKind.OBJECT}
 
 def is_episode(motif: Motif) -> bool:
     is_setting = motif.kind in SETTING_KINDS and motif.salience >= MIN_SETTING_SALIENCE
-    return not motif.is_trait and (motif.kind in EPISODE_KINDS or is_setting)
+    is_shared_setting = is_setting and not motif.text.startswith("my ")
+    return not motif.is_trait and (motif.kind in EPISODE_KINDS or is_shared_setting)
 
 
 def is_prop(motif: Motif) -> bool:

@@ -8,6 +8,7 @@ from keepsong.engine.lyrics.writing.stories.affirmation import has_blocker
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
 from keepsong.engine.lyrics.writing.stories.motifs.actions import list_action_motifs
 from keepsong.engine.lyrics.writing.stories.motifs.determiners import (
+    SERVED_KINDS,
     is_made_by_recipient,
     remove_determiner,
 )
@@ -74,8 +75,9 @@ def list_noun_motifs(leaves: Sequence[Node], kind: StoryKind) -> list[Motif]:
 
 
 def attribute_thing(head: Node, motif: Motif) -> Motif:
-    """Return "your tomatoes" for the traits "grows tomatoes" and "tomatoes"."""
-    if motif.kind in OWNED_KINDS and is_made_by_recipient(head.find_ancestor("Noun") or head):
+    """Return "your gumbo" for "makes gumbo". A food that is only listed may be just a favorite."""
+    owned_kinds = OWNED_KINDS if head.find_ancestor("Verb") else OWNED_KINDS - SERVED_KINDS
+    if motif.kind in owned_kinds and is_made_by_recipient(head.find_ancestor("Noun") or head):
         return replace(motif, text=f"your {remove_determiner(motif.text)}")
     return motif
 
