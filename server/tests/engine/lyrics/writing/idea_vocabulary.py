@@ -13,6 +13,6 @@ from keepsong.engine.lyrics.writing.stories.themes import THEME_TAG_PREFIX, load
 IDEA_TAGS = frozenset({"scenic", "sparse", QUESTION_TAG}).union(
     (THEME_TAG_PREFIX + theme.name for theme in load_themes()),
     (FEELING_TAG_PREFIX + name for name in FEELING_WORDS),
-    (KIND_TAG_PREFIX + kind for kind in ("statement", *load_subject_kinds().values())),
+    (KIND_TAG_PREFIX + kind for kind in ("group", "statement", *load_subject_kinds().values())),
     *(purpose.tags for purpose in load_purposes().values()),
 )

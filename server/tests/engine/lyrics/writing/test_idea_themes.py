@@ -112,7 +112,9 @@ def test_own_details_limit_what_a_theme_adds(stories, expected):
         ("summers in Punjab", "time"),
         ("watching my fish tank", "activity"),
         ("becoming a foster parent", "change"),
-        ("we paid off the mortgage", "statement"),
+        ("I paid off the mortgage", "statement"),
+        ("we paid off the mortgage", "group"),
+        ("the woman who paid for my groceries", "person"),
         ("moss", ""),
     ],
 )

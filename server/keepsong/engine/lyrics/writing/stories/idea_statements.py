@@ -133,7 +133,7 @@ def complete_line(statement: Statement, purpose: Purpose) -> Statement:
 
 def list_leads(statement: Statement, purpose: Purpose) -> tuple[str, str]:
     """Return two phrases that can precede statement. An ending is best sung twice."""
-    if statement.kind is not StoryKind.ENDING:
+    if statement.kind is not StoryKind.ENDING or "," in statement.text:
         return ("oh,", "and then there's") if statement.is_fragment else ("oh,", "and after all,")
     if purpose.stance in LIVELY_STANCES:
         return f"{statement.text},", "all together now,"

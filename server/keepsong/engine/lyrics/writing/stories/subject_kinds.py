@@ -10,25 +10,28 @@ from keepsong.engine.lyrics.writing.stories.idea_words import (
     list_singular_forms,
     split_keys,
 )
-from keepsong.engine.lyrics.writing.stories.vocabulary import DATA_DIRECTORY
+from keepsong.engine.lyrics.writing.stories.vocabulary import DATA_DIRECTORY, PERSON_NOUNS
 from keepsong.engine.lyrics.writing.word_lists import load_table
 
-STATEMENT_PATTERN = re.compile(r"(?i)(i|im|ive|we|finally|just)\b")
+STATEMENT_PATTERN = re.compile(r"(?i)(i|im|ive|finally|just)\b")
+GROUP_PATTERN = re.compile(r"(?i)(our|we)\b")
 
 
 @cache
 def load_subject_kinds() -> dict[str, str]:
     """Return the kind of subject that each head word gives."""
     table = load_table(DATA_DIRECTORY / "subject_kinds.toml")
-    return {word: kind for kind, words in table.items() for word in words.split()}
+    kinds = {word: kind for kind, words in table.items() for word in words.split()}
+    return dict.fromkeys(PERSON_NOUNS, "person") | kinds
 
 
 def find_subject_kind(subject: str) -> str:
-    """Return "statement", a key of subject_kinds.toml, or "" if the kind is unknown."""
+    """Return "statement", "group", a value of load_subject_kinds, or "" for an unknown kind."""
     if STATEMENT_PATTERN.match(subject):
         return "statement"
     forms = list_singular_forms(find_head_word(split_keys(subject)))
-    return next(filter(None, map(load_subject_kinds().get, forms)), "")
+    default_kind = "group" if GROUP_PATTERN.match(subject) else ""
+    return next(filter(None, map(load_subject_kinds().get, forms)), default_kind)
 
 
 def find_head_word(words: list[str]) -> str:
