@@ -97,6 +97,7 @@ def test_news_after_i_want_her_to_know_is_not_a_hope():
         ("first kiss in the rain", "I remember our first kiss in the rain"),
         ("sang at my wedding", "you sang at my wedding"),
         ("lost my passport in Rome", "lost my passport in Rome"),
+        ("brought soup the day we moved in", "brought soup the day we moved in"),
         ("got matching tattoos", "we got matching tattoos"),
     ],
 )

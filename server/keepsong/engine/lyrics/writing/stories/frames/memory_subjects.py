@@ -5,6 +5,7 @@ from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.stories.frames.context import (
     JOINT_WORDS,
     FrameContext,
+    list_outer_terms,
 )
 from keepsong.engine.lyrics.writing.stories.vocabulary import CUES, FRAGMENT_WORDS, list_terms
 from keepsong.engine.options import Occasion
@@ -26,8 +27,10 @@ def choose_memory_subject(phrase: Node, context: FrameContext) -> str:
         return "we"
     if is_for_singer(phrase, context) or (context.is_for_couple and context.tells_beginning):
         return "you"
+    if "we" in terms - list_outer_terms(phrase) and has_verb(phrase, FRAGMENT_WORDS["favor_verbs"]):
+        return "none"  # "Brought soup the day we moved in"
     is_joint = terms & (JOINT_WORDS | FRAGMENT_WORDS["joint_markers"])
-    if is_joint or has_verb(phrase, CUES["joint_verbs"]):
+    if is_joint or (has_verb(phrase, CUES["joint_verbs"]) and not context.is_for_pet):
         return "we"
     if is_recipients_act(phrase, context):
         return "you"
