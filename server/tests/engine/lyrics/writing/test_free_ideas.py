@@ -54,6 +54,13 @@ IMAGES_INDEX = 1
         ("i finally learned to swim at 61", "uplifting", "optimism"),
         ("deploying on a friday", "playful", "anecdote"),
         ("save our branch library", "uplifting", "appeal"),
+        ("selling my wedding dress", "bittersweet", "goodbye"),
+        ("an old couple dancing at a wedding", "romantic", "romance"),
+        ("my mother singing while she ironed", "nostalgic", "reminiscence"),
+        ("my laptop died before the exam", "uplifting", "optimism"),
+        ("the lullaby my mother sang", "nostalgic", "reminiscence"),
+        ("dragon fruit is a scam", "playful", "anecdote"),
+        ("mondays are actually great", "joyful", "celebration"),
         ("teach the planets to 3rd graders", "joyful", "lesson"),
     ],
 )

@@ -71,6 +71,10 @@ def test_images_are_sung_without_a_frame():
     assert rewrite_story(story, IMAGES, **ANONYMOUS_IDEA) == expected
 
 
+def test_regret_is_not_an_instruction():
+    assert "should have" in rewrite_story("should have moved years ago", ENDING, **ANONYMOUS_IDEA)
+
+
 def test_abstract_ending_gets_a_main_clause():
     expected = "it all comes down to new beginnings"
     assert rewrite_story("new beginnings", ENDING, **ANONYMOUS_IDEA) == expected

@@ -25,7 +25,7 @@ from keepsong.engine.lyrics.writing.stories.request_patterns import COMMAND, SON
 from keepsong.engine.lyrics.writing.stories.themes import find_keyword
 from keepsong.engine.request import SongRequest
 
-MIN_SUBJECT_SHARE = 0.45
+MIN_SUBJECT_SHARE = 0.35
 # A phrase is still complete when it is cut before one of these.
 OPTIONAL_LABELS = frozenset({"Adjunct", "Relative", "Reduced", "Joint", "COMMA"})
 GENERIC_NOUNS = frozenset(

@@ -81,7 +81,8 @@ IDEA_REPLACEMENTS = {
     rf"{SENTENCE_START}(?:{EXPECTATION} (?:also )?{MENTION}"
     r"|use (?:the|an?) (?:metaphor|image|imagery|idea) of\b)": " ",
     r"^\W*ask (?:him|her|them) out\b": "will you come out",
-    rf"(?:{SENTENCE_START}|(?<=,) ){POLITENESS}(?:(?:must|should|has to|needs to) (?:use|say|have)"
+    rf"(?:{SENTENCE_START}|(?<=,) ){POLITENESS}(?:(?:must|should|has to|needs to)"
+    r" (?:use|say|have(?= the word))"
     r"|(?:must |should )?(?:mention|include)|use the words?|something about)"
     r"(?: the words?)?\b": " ",
     r"(?<=\w),? if (?:possible|you can)\b": "",

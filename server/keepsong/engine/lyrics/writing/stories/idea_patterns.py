@@ -4,6 +4,7 @@ import re
 from collections.abc import Iterator
 from functools import cache, lru_cache
 
+from keepsong.engine.lyrics.writing.parsing.vocabulary import GIVEN_NAMES
 from keepsong.engine.lyrics.writing.stories.hardship import (
     find_hardship_kinds,
     find_word_tones,
@@ -12,7 +13,6 @@ from keepsong.engine.lyrics.writing.stories.hardship import (
 from keepsong.engine.lyrics.writing.stories.vocabulary import (
     CUES,
     PEOPLE,
-    PERSON_NOUNS,
     SYNONYMS,
     list_terms,
 )
@@ -20,6 +20,7 @@ from keepsong.engine.options import Mood
 from keepsong.engine.request import SongRequest
 
 CACHE_SIZE = 1024  # More than the matches of one request, whose purpose is looked up twice.
+MAX_OCCASION_WORD_COUNT = 4  # As in "first day of school".
 GRAVE_KINDS = frozenset({"baby_loss", "death", "estranged", "terminal"})
 FAMILY_BONDS = ("grandparent", "parent", "child", "sibling", "relative")
 NOUN_CLASSES = {
@@ -37,7 +38,10 @@ JOKE_PATTERN = (
     r"(funny|silly) (song|one)|(it|something) (funny|silly)|roast(ing)? (him|her)|^i hate \w+ing"
 )
 FIRST_PERSON_PATTERN = "i|im|ive|me|my|our|us|we"
-OTHER_PERSON_PATTERN = r"s?he|s?hes|her|him|his|they|their|you|youre?|u"
+SECOND_PERSON_PATTERN = "you|youre?|u"
+ADDRESSED_SUBJECT_PATTERN = r"""song(?! about)|^(for|to|welcom\w+|congrat\w+|happy|s?he|s?hes
+|they|<relative>)|(^|about |for |to |\w+ing )(my|our) (\w+ ){0,3}(<relative>|<partner>
+|<pet>|baby|boss|colleague|coworker|friend|mate|neighbou?r|old|teacher)s?"""
 SUBJECT_CUE_PATTERNS = {
     "dislike": DISLIKE_PATTERN,
     "fiction": FICTION_PATTERN,
@@ -91,14 +95,18 @@ def find_tones(story: str) -> frozenset[str]:
 
 
 def has_addressee(request: SongRequest) -> bool:
-    """Return False for "retirement in our camper", whose only person is the singer."""
-    subject = "".join(request.stories[:1])
+    """Return True for "my sister's wedding", but not for "selling my wedding dress"."""
+    subject, text = "".join(request.stories[:1]), "\n".join(request.stories)
+    is_only_occasion = len(subject.split()) <= MAX_OCCASION_WORD_COUNT
     return bool(
         request.recipient_name
         or request.relationship
-        or not has_match(FIRST_PERSON_PATTERN, subject)
-        or list_terms(split_words(subject)) & (PERSON_NOUNS | PEOPLE["pet"])
-        or has_match(OTHER_PERSON_PATTERN, "\n".join(request.stories))
+        or has_match(ADDRESSED_SUBJECT_PATTERN, subject)
+        or has_match(SECOND_PERSON_PATTERN, text)
+        or not GIVEN_NAMES.isdisjoint(
+            word.lower() for word in split_words(subject) if word.istitle()
+        )
+        or (is_only_occasion and not has_match("i|im|me|my", text))
     )
 
 

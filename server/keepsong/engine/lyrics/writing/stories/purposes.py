@@ -100,7 +100,7 @@ def read_answers(request: SongRequest) -> IdeaAnswers:
 def find_purpose(request: SongRequest) -> Purpose:
     """Return the first purpose that matches a free idea, with the idea's theme."""
     cues = find_cues(request)
-    if "joke" in cues and "hardship" not in cues:  # The words outrank a mood left at its default.
+    if is_comic(request.mood, cues):
         request = request.model_copy(update={"mood": Mood.PLAYFUL})
     matches = (
         purpose
@@ -119,12 +119,20 @@ def find_purpose(request: SongRequest) -> Purpose:
     )
 
 
+def is_comic(mood: Mood, cues: frozenset[str]) -> bool:
+    """The words outrank a mood that was left at its default."""
+    is_joyful_complaint = "dislike" in cues and mood is Mood.JOYFUL
+    return ("joke" in cues or is_joyful_complaint) and "hardship" not in cues
+
+
 def refine_address(subject: str, purpose: Purpose) -> str:
     if purpose.name == "team":
         return find_proper_name(subject) or purpose.address
     if purpose.name == "lullaby" and has_match("for (me|myself|adults|grown[ -]?ups)", subject):
         return "weary heart"
-    if purpose.stance == "supportive" and (title := FAMILY_TITLE_PATTERN.search(subject)):
+    if purpose.stance in ("supportive", "teasing") and (
+        title := FAMILY_TITLE_PATTERN.search(subject)
+    ):
         return title[2].title()
     is_partner = purpose.address == "my friend" and has_match("^(for )?my <partner>", subject)
     return "my love" if is_partner else purpose.address
@@ -140,7 +148,7 @@ def choose_theme(request: SongRequest, purpose: Purpose, cues: frozenset[str]) -
     purposes = {purpose.name, GENERAL_PURPOSE} if is_general else {purpose.name}
     # Without a subject, the request itself names the theme: "a rainy day song".
     subject = answers.subject or typed_subject
-    return find_subject_theme(subject, f"{answers.images}. {answers.ending}", purposes)
+    return find_subject_theme(subject, answers.images, purposes)
 
 
 def matches_request(purpose: Purpose, request: SongRequest) -> bool:

@@ -3,6 +3,7 @@
 A wrong theme invents a story, so an idea gets none unless the evidence agrees.
 """
 
+import math
 import tomllib
 from collections import defaultdict
 from collections.abc import Sequence, Set
@@ -21,8 +22,8 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import DATA_DIRECTORY
 
 THEME_TAG_PREFIX = "theme_"
 GENERAL_PURPOSE = "general"  # Stands for any purpose that allows general themes.
-MAX_OTHER_WORDS_PER_KEYWORD = 2  # More words than this give the subject an angle of its own.
-MIN_KEYWORD_COUNT_WITHOUT_HEAD = 3
+OTHER_WORDS_PER_KEYWORD = 2  # Other words give the subject an angle of its own.
+MIN_KEYWORD_COUNT_WITHOUT_HEAD = 3  # Also for a subject that has a second theme.
 DETERMINERS = frozenset("a an her his my our the their".split())
 # With one of these, a subject may be the opposite of its keyword: "since I left the church".
 REVERSING_WORDS = frozenset(
@@ -79,28 +80,29 @@ def find_subject_theme(subject: str, details: str, purposes: Set[str]) -> str:
     """Return the theme that subject is about and that suits one of purposes, or else ""."""
     words = split_keys(subject)
     matches = [item for item in list_matches(words, purposes) if not is_dependent(item, words)]
-    all_matches = list_matches([*words, ".", *split_keys(details)], purposes) + matches
-    for match in sorted(matches, key=lambda match: match.theme.is_setting)[:1]:
-        keyword_count = len({item.keyword for item in all_matches if item.theme is match.theme})
-        if is_supported(match, keyword_count, matches, words):
-            return match.theme.name
-    return ""
+    if not matches:
+        return ""
+    best = min(matches, key=lambda match: match.theme.is_setting)
+    evidence = [*list_matches(words, purposes), *list_matches(split_keys(details), purposes)]
+    keyword_count = len({item.keyword for item in evidence if item.theme is best.theme})
+    # Without details, the general lines would have little of the user's to surround.
+    required_count = count_required_keywords(best, matches, words) - (not details.strip())
+    return best.theme.name if keyword_count >= required_count else ""
 
 
-def is_supported(
-    match: KeywordMatch, keyword_count: int, matches: Sequence[KeywordMatch], words: Sequence[str]
-) -> bool:
-    """Return whether keyword_count keywords of match's theme outweigh the rest of the subject."""
-    allies = [item for item in matches if is_compatible(item, match)]
-    explained_indexes = {index for item in allies for index in item.span}
+def count_required_keywords(
+    match: KeywordMatch, matches: Sequence[KeywordMatch], words: Sequence[str]
+) -> float:
+    """Return how many keywords of match's theme would outweigh the rest of the subject."""
+    compatible_matches = [item for item in matches if is_compatible(item, match)]
+    explained_indexes = {index for item in compatible_matches for index in item.span}
     other_words = [word for index, word in enumerate(words) if index not in explained_indexes]
     if GENERAL_PURPOSE in match.theme.purposes and not REVERSING_WORDS.isdisjoint(other_words):
-        return False
-    has_rival = len(allies) < len(matches)
-    if has_rival or not is_head(match, explained_indexes, words):
-        return keyword_count >= MIN_KEYWORD_COUNT_WITHOUT_HEAD
-    max_word_count = keyword_count * MAX_OTHER_WORDS_PER_KEYWORD - match.theme.is_setting
-    return sum(map(is_significant, other_words)) <= max_word_count
+        return math.inf
+    if len(compatible_matches) < len(matches) or not is_head(match, explained_indexes, words):
+        return MIN_KEYWORD_COUNT_WITHOUT_HEAD
+    other_count = sum(map(is_significant, other_words))
+    return 1 + (other_count if match.theme.is_setting else other_count // OTHER_WORDS_PER_KEYWORD)
 
 
 def is_compatible(other: KeywordMatch, match: KeywordMatch) -> bool:
