@@ -4,7 +4,11 @@ import re
 
 import pytest
 
-from keepsong.engine.lyrics.writing.stories.memorials import correct_occasion, is_tragic
+from keepsong.engine.lyrics.writing.stories.memorials import (
+    correct_occasion,
+    is_tragic,
+    tells_of_newborn,
+)
 from keepsong.engine.lyrics.writing.stories.recipient import describe_recipient
 from keepsong.engine.lyrics.writing.stories.sensitivity import find_sensitivity_tags
 from tests.engine.lyrics.writing.helpers import SISTER, write_versions
@@ -126,3 +130,19 @@ def test_sudden_death_is_tragic(story, expected):
 def test_apology_in_the_wish_gets_no_cheerful_line():
     text = write_versions(stories=["", "", "I'm sorry I missed your wedding"], **SISTER)
     assert re.findall(CHEERFUL_PATTERN, text, re.IGNORECASE) == []
+
+
+@pytest.mark.parametrize(
+    ("story", "expected"), [("we had one afternoon", True), ("we had one day at Disney", False)]
+)
+def test_newborn_is_recognized_without_the_word_baby(story, expected):
+    request = build_request(occasion="memorial", relationship="son", stories=[story])
+    assert tells_of_newborn(request, describe_recipient(request)) is expected
+
+
+@pytest.mark.parametrize("occasion", ["birthday", "memorial"])
+def test_prayer_gets_no_flippant_answer(occasion):
+    text = write_versions(
+        occasion=occasion, stories=["", "", "May Allah grant her Jannah"], **SISTER
+    )
+    assert re.findall(r"up there|show them how|fingers|magic wand", text) == []

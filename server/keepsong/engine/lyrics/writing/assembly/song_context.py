@@ -19,7 +19,7 @@ from keepsong.engine.lyrics.writing.assembly.request_facts import (
     is_infant,
 )
 from keepsong.engine.lyrics.writing.prosody import count_syllables
-from keepsong.engine.lyrics.writing.stories.memorials import is_tragic
+from keepsong.engine.lyrics.writing.stories.memorials import is_tragic, tells_of_newborn
 from keepsong.engine.lyrics.writing.stories.model import Story, StoryKind
 from keepsong.engine.lyrics.writing.stories.purposes import find_purpose
 from keepsong.engine.lyrics.writing.stories.recipient import Recipient
@@ -126,7 +126,8 @@ def list_sensitivity_tags(
         tags |= {"gentle"} if has_sad_wish(stories) else set()
         # No gentle line of a light mood is a joke.
         return tags | {request.mood} if "gentle" in tags else tags
-    if is_infant(request):  # The other memorial lines assume habits, deeds and years.
+    # The other memorial lines assume habits, deeds and years.
+    if is_infant(request) or tells_of_newborn(request, recipient):
         return frozenset({"gentle"})
     return frozenset({"tragic"} if is_tragic(request, recipient) else ())
 

@@ -16,8 +16,8 @@ from keepsong.engine.options import Mood, Tempo
 from keepsong.engine.request import SongRequest
 
 # Each weight is in log-odds.
-ASIDE_WEIGHT = 2.5
-HINT_CUE_WEIGHT = 1.0
+ASIDE_WEIGHT = 3.0
+CUE_WEIGHTS = {"hint": 1.0, "unhappy": 0.4}
 MOOD_WEIGHTS = {Mood.BITTERSWEET: 0.7, Mood.JOYFUL: -0.35, Mood.PLAYFUL: -0.7}
 TEMPO_WEIGHTS = {Tempo.SLOW: 0.2, Tempo.FAST: -0.2}
 POOLING_TEMPERATURE = 2
@@ -27,7 +27,7 @@ def score_hardship(passages: Sequence[Passage], request: SongRequest) -> float:
     return (
         score_wording(passages)
         + any(passage.is_serious_aside for passage in passages) * ASIDE_WEIGHT
-        + any(map(has_present_hint, passages)) * HINT_CUE_WEIGHT
+        + sum(CUE_WEIGHTS[name] for name in CUE_WEIGHTS if has_present_cue(passages, name))
         + MOOD_WEIGHTS.get(request.mood, 0)
         + TEMPO_WEIGHTS.get(request.tempo, 0)
     )
@@ -45,5 +45,6 @@ def score_wording(passages: Sequence[Passage]) -> float:
     return float(POOLING_TEMPERATURE * np.log(np.exp(scores / POOLING_TEMPERATURE).mean()))
 
 
-def has_present_hint(passage: Passage) -> bool:
-    return passage.prompt_kind is not StoryKind.MEMORY and has_cue(passage.words, "hint")
+def has_present_cue(passages: Sequence[Passage], name: str) -> bool:
+    present_passages = (item for item in passages if item.prompt_kind is not StoryKind.MEMORY)
+    return any(has_cue(passage.words, name) for passage in present_passages)
