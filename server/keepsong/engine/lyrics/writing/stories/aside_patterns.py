@@ -133,12 +133,16 @@ DIRECTIVE_PATTERN = re.compile(
 FINAL_DIRECTIVE_PATTERN = re.compile(
     rf"{DIRECTIVE_PATTERN.pattern}|{CLAUSE_START}(?:{'|'.join(FINAL_DIRECTIVES)})\b"
 )
-# A clause that starts like an instruction, or denies something of the song.
-# The classifier decides whether it is an aside.
+CANDIDATE_WORD = (
+    r"(?:avoid|skip|omit|ignore|delete|scra(?:p|tch)|leave|stick to|focus on|mention\w*|say(?:ing)?"
+    r"|write|put|use|includ\w+|refer|talk|tell(?:ing)?|told|s[iou]ng|lyrics|words?|lines?|jokes"
+    r"|tone|tense|sounds?|part|bit|context|background|note|(?:not|\w+n'?t|supposed to|you) know"
+    r"|private|limits|quiet|upsets?|embarrass\w*|mortified|careful\w*|subtle|vague|discreet"
+    rf"|(?:any|no)thing (?:about|on)|{DELICATE_STYLE}|{PLEASE})"
+)
+# The start of a clause with a word about wording or secrecy, which the classifier then scores.
 CANDIDATE_PATTERN = re.compile(
-    rf"(?i){CLAUSE_START}(?:{DO_NOT}|not?|nothing|none|zero|skip|avoid|omit|leave|keep|make|use"
-    r"|say|stick|focus|only|lay off|tone down|careful|(?:can|could) you|i'?d (?:rather|prefer)"
-    r"|[^,]*(?:not|n'?t) [^,]*(?:the song|lyrics|mention\w*))\b"
+    rf"(?i){CLAUSE_START}(?=(?:(?! so | but )[^,])*\b{CANDIDATE_WORD}\b)"
 )
 # "Don't mention it" and "he doesn't know yet" withhold what was told just before.
 BACK_REFERENCE_PATTERN = re.compile(

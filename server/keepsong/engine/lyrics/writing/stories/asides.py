@@ -39,7 +39,7 @@ class SplitStory(NamedTuple):
     private_text: str
 
 
-def remove_asides(story: str, kind: StoryKind = StoryKind.MEMORY) -> str:
+def remove_asides(story: str, kind: StoryKind = StoryKind.SUBJECT) -> str:
     text, private_text = split_asides(story, kind)
     return remove_prognosis(patterns.SUBSTITUTE_PATTERN.sub("", text) if private_text else text)
 
@@ -93,17 +93,17 @@ def find_aside_start(sentence: str, kind: StoryKind) -> int:
 
 
 def find_directive(sentence: str, kind: StoryKind) -> re.Match[str] | None:
-    """Most notes are in the last answer, so it needs less evidence than the others."""
-    if kind is not StoryKind.WISH:
-        return patterns.DIRECTIVE_PATTERN.search(sentence)
-    candidates = patterns.CANDIDATE_PATTERN.finditer(sentence)
-    accepted = (match for match in candidates if is_classified_as_aside(sentence[match.start() :]))
-    return patterns.FINAL_DIRECTIVE_PATTERN.search(sentence) or next(accepted, None)
+    """Return the first instruction that a pattern lists, or else that the classifier accepts."""
+    is_final = kind is StoryKind.WISH
+    pattern = patterns.FINAL_DIRECTIVE_PATTERN if is_final else patterns.DIRECTIVE_PATTERN
+    candidates = () if kind.is_idea else patterns.CANDIDATE_PATTERN.finditer(sentence)
+    accepted = (item for item in candidates if is_probable_aside(sentence[item.start() :], kind))
+    return pattern.search(sentence) or next(accepted, None)
 
 
-def is_classified_as_aside(clause: str) -> bool:
+def is_probable_aside(clause: str, kind: StoryKind) -> bool:
     words = tuple(chain.from_iterable(split_sentences(clause)))
-    [score] = score_sentences([Sentence(words, StoryKind.WISH)], Label.ASIDE)
+    [score] = score_sentences([Sentence(words, kind)], Label.ASIDE)
     return bool(score >= MIN_ASIDE_SCORE)
 
 
