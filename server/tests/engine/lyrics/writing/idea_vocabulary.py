@@ -2,6 +2,7 @@
 
 from keepsong.engine.lyrics.writing.stories.feelings import FEELING_WORDS
 from keepsong.engine.lyrics.writing.stories.idea_tags import (
+    FAMILY_PATTERNS,
     FEELING_TAG_PREFIX,
     KIND_TAG_PREFIX,
     QUESTION_TAG,
@@ -10,7 +11,7 @@ from keepsong.engine.lyrics.writing.stories.purposes import load_purposes
 from keepsong.engine.lyrics.writing.stories.subject_kinds import load_subject_kinds
 from keepsong.engine.lyrics.writing.stories.themes import THEME_TAG_PREFIX, load_themes
 
-IDEA_TAGS = frozenset({"scenic", "sparse", QUESTION_TAG}).union(
+IDEA_TAGS = frozenset({"scenic", "sparse", QUESTION_TAG, *FAMILY_PATTERNS}).union(
     (THEME_TAG_PREFIX + theme.name for theme in load_themes()),
     (FEELING_TAG_PREFIX + name for name in FEELING_WORDS),
     (KIND_TAG_PREFIX + kind for kind in ("group", "statement", *load_subject_kinds().values())),

@@ -36,8 +36,8 @@ def build_idea_slots(request: SongRequest, purpose: Purpose, name: str, *stories
     hook = find_hook(truncate_stories(request), purpose)
     return {
         **build_hook_slots(hook, purpose, name),
-        "message": list_companion_lines(list_messages(stories[-1]), hook, HOOK_MESSAGE_BONUS),
-        "image": list_companion_lines(list_images(stories), hook, IMAGE_BONUS),
+        "message": build_line_fillers(list_messages(stories[-1]), hook, HOOK_MESSAGE_BONUS),
+        "image": build_line_fillers(list_images(stories), hook, IMAGE_BONUS),
     }
 
 
@@ -55,7 +55,7 @@ def build_hook_slots(hook: Hook, purpose: Purpose, name: str) -> Slots:
     }
 
 
-def list_companion_lines(statements: Iterable[Statement], hook: Hook, bonus: float) -> list[Filler]:
+def build_line_fillers(statements: Iterable[Statement], hook: Hook, bonus: float) -> list[Filler]:
     """Return a filler for each of statements that does not repeat hook."""
     texts = (statement.text for statement in statements)
     return [Filler(text, -bonus) for text in texts if hook.text.lower() not in text.lower()]

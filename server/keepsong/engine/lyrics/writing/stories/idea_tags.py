@@ -1,58 +1,51 @@
 """The tags that select a free idea's phrases, besides those of its purpose and its theme."""
 
-from typing import NamedTuple
-
-from keepsong.engine.lyrics.writing.parsing.lexicon import is_mostly_noun
-from keepsong.engine.lyrics.writing.parsing.morphology import find_lemmas
 from keepsong.engine.lyrics.writing.stories.feelings import find_named_feeling
+from keepsong.engine.lyrics.writing.stories.idea_answers import IdeaAnswers
 from keepsong.engine.lyrics.writing.stories.idea_patterns import FIRST_PERSON_PATTERN, has_match
-from keepsong.engine.lyrics.writing.stories.idea_words import split_keys
 from keepsong.engine.lyrics.writing.stories.subject_kinds import find_subject_kind
 from keepsong.engine.lyrics.writing.stories.themes import THEME_TAG_PREFIX
 
-FEELING_TAG_PREFIX = f"{THEME_TAG_PREFIX}of_"
+FEELING_TAG_PREFIX = f"{THEME_TAG_PREFIX}of_"  # A feeling's lines get the weight of a theme's.
 QUESTION_TAG = f"{FEELING_TAG_PREFIX}doubt"
 KIND_TAG_PREFIX = "about_"
-MAX_SPARSE_WORD_COUNT = 2
 MAX_SCENIC_WORD_COUNT = 6
-THIRD_PERSON_PRONOUNS = frozenset("he hes her his it its she shes their they".split())
+FAMILY_PATTERNS = {
+    "with_child": r"(my|our) (\w+ )?(baby|kid|toddler|(grand)?(child|children|daughter|son))s?",
+    "with_elder": r"""(^|my |our |with |at )(m[ou]m|mother|dad|father|parents|nana?|nonna|abuela
+|granny|grand(ma|pa|d?ad|mother|father|parents))""",
+}
 QUESTION_PATTERN = r"""^((how|what|when|where|who|why) (am|are|can|did|do|does|is|was|will)
 |(am|are|is|was|will|would|can|did|does) (i|it|you|we|this|that|anyone)|what (if|now))"""
 
 
-class IdeaAnswers(NamedTuple):
-    """The three answers. The first two are without what only addresses the app."""
-
-    subject: str
-    images: str
-    ending: str
-
-    @property
-    def has_details(self) -> bool:
-        return len(self.images.split()) > MAX_SPARSE_WORD_COUNT
-
-    @property
-    def has_back_reference(self) -> bool:
-        """Whether images needs the subject before it, as "it leaks" and "steals socks" do."""
-        word, *_ = (*split_keys(self.images), "")
-        is_verb = word.endswith("s") and "VERB" in find_lemmas(word) and not is_mostly_noun(word)
-        return is_verb or word.partition("'")[0] in THIRD_PERSON_PRONOUNS
-
-
 def find_answer_tags(answers: IdeaAnswers, stance: str) -> frozenset[str]:
-    """Return the kind of subject, the closing feeling, and how much a theme may add.
+    return frozenset[str]().union(
+        find_subject_tags(answers.subject),
+        find_ending_tags(answers.ending),
+        find_scenery_tags(answers, stance),
+    )
 
-    "scenic" allows a theme's scenery, and "sparse" its anecdotes in the first person. Both would
-    compete with the user's own details, or contradict them.
+
+def find_subject_tags(subject: str) -> set[str]:
+    tags = {tag for tag, pattern in FAMILY_PATTERNS.items() if has_match(pattern, subject)}
+    kind = find_subject_kind(subject)
+    return tags | {KIND_TAG_PREFIX + kind} if kind else tags
+
+
+def find_ending_tags(ending: str) -> set[str]:
+    if feeling := find_named_feeling(ending):
+        return {FEELING_TAG_PREFIX + feeling}
+    return {QUESTION_TAG} if has_match(QUESTION_PATTERN, ending) else set()
+
+
+def find_scenery_tags(answers: IdeaAnswers, stance: str) -> set[str]:
+    """Return "scenic" to allow a theme's scenery, and "sparse" for its first-person anecdotes.
+
+    Both would compete with the user's own details, or contradict them.
     """
     is_personal = has_match(FIRST_PERSON_PATTERN, f"{answers.subject} {answers.images}")
+    if not answers.has_details:
+        return {"scenic"} if is_personal and stance != "humorous" else {"scenic", "sparse"}
     is_brief = len(answers.images.split()) <= MAX_SCENIC_WORD_COUNT
-    kind, feeling = find_subject_kind(answers.subject), find_named_feeling(answers.ending)
-    flags = {
-        KIND_TAG_PREFIX + kind: kind,
-        FEELING_TAG_PREFIX + feeling: feeling,
-        QUESTION_TAG: has_match(QUESTION_PATTERN, answers.ending),
-        "scenic": not answers.has_details or (is_brief and not is_personal),
-        "sparse": not answers.has_details and (stance == "humorous" or not is_personal),
-    }
-    return frozenset(filter(flags.get, flags))
+    return {"scenic"} if is_brief and not is_personal else set()

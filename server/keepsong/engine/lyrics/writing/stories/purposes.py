@@ -7,16 +7,14 @@ from dataclasses import dataclass, replace
 from functools import cache
 from typing import Literal
 
-from keepsong.engine.lyrics.writing.stories.asides import remove_asides
+from keepsong.engine.lyrics.writing.stories.idea_answers import IdeaAnswers, read_answers
+from keepsong.engine.lyrics.writing.stories.idea_cues import find_cues
 from keepsong.engine.lyrics.writing.stories.idea_patterns import (
     compile_pattern,
-    find_cues,
     find_proper_name,
     has_match,
 )
-from keepsong.engine.lyrics.writing.stories.idea_tags import IdeaAnswers, find_answer_tags
-from keepsong.engine.lyrics.writing.stories.instructions import remove_instructions
-from keepsong.engine.lyrics.writing.stories.model import StoryKind
+from keepsong.engine.lyrics.writing.stories.idea_tags import find_answer_tags
 from keepsong.engine.lyrics.writing.stories.themes import (
     GENERAL_PURPOSE,
     THEME_TAG_PREFIX,
@@ -32,8 +30,8 @@ NARRATED_STANCES = frozenset({"humorous", "narrative", "united"})
 GRAVE_STANCES = frozenset({"enduring", "remorseful", "sorrowful", "supportive"})
 # Purposes with these stances have themes of their own, which one mention selects.
 SPECIALIZED_STANCES = frozenset({"coaxing", "narrative", "promotional", "united"})
-# A general theme is fond of its subject, so it suits none of these cues.
-UNFOND_CUES = frozenset({"death", "dislike", "grave", "hardship"})
+# A general theme approves of its subject, so it suits none of these cues.
+NEGATIVE_CUES = frozenset({"death", "dislike", "grave", "hardship"})
 PRONOUN_PATTERN = "s?he|s?hes|her|him|his|you|your"
 FAMILY_TITLE_PATTERN = re.compile(r"(?i)(^|for )my (mum|mom|dad|grandma|grandpa|grandad|nana?)\b")
 
@@ -53,6 +51,7 @@ class Purpose:
     excluding_cues: Sequence[str] = ()
     default_mood: str = ""
     required_cues: Sequence[str] = ()
+    ignored_cues: Sequence[str] = ()
     address: str = ""
     subject_frame: str = "imagery"
     general_themes: Literal["never", "without_details", "always"] = "never"
@@ -78,9 +77,10 @@ class Purpose:
         return self.general_themes == "always"
 
     def accepts_cues(self, cues: frozenset[str]) -> bool:
-        if "grave" in cues and self.stance not in GRAVE_STANCES and self.name != "gratitude":
+        cues = cues.difference(self.ignored_cues)
+        if "grave" in cues and self.stance not in GRAVE_STANCES:
             return False
-        if "fiction" in cues and self.uses_second_person and self.name != "lullaby":
+        if "fiction" in cues and self.uses_second_person:
             return False
         return cues.isdisjoint(self.excluding_cues) and cues.issuperset(self.required_cues)
 
@@ -91,27 +91,13 @@ def load_purposes() -> dict[str, Purpose]:
     return {name: Purpose(name, **fields) for name, fields in tables.items()}
 
 
-def read_answers(request: SongRequest) -> IdeaAnswers:
-    subject, images, ending, *_ = (*request.stories, "", "", "")
-    subject = remove_instructions(remove_asides(subject), StoryKind.SUBJECT)
-    return IdeaAnswers(subject, remove_asides(images), ending)
-
-
 def find_purpose(request: SongRequest) -> Purpose:
-    """Return the first purpose that matches a free idea, with the idea's theme."""
-    cues = find_cues(request)
-    if is_comic(request.mood, cues):
-        request = request.model_copy(update={"mood": Mood.PLAYFUL})
-    matches = (
-        purpose
-        for purpose in load_purposes().values()
-        if purpose.accepts_cues(cues) and matches_request(purpose, request)
-    )
-    purpose = next(matches, load_purposes()["hard_times" if "grave" in cues else "story"])
-    answers = read_answers(request)
+    """Return the purpose of a free idea, with the fields that describe request."""
+    cues, answers = find_cues(request), read_answers(request)
+    purpose = choose_purpose(request, cues)
     return replace(
         purpose,
-        address=refine_address("".join(request.stories[:1]), purpose),
+        address=refine_address(answers.typed_subject, purpose),
         theme=choose_theme(request, purpose, cues),
         answer_tags=find_answer_tags(answers, purpose.stance),
         has_back_reference=answers.has_back_reference,
@@ -119,7 +105,20 @@ def find_purpose(request: SongRequest) -> Purpose:
     )
 
 
-def is_comic(mood: Mood, cues: frozenset[str]) -> bool:
+def choose_purpose(request: SongRequest, cues: frozenset[str]) -> Purpose:
+    """Return the first table of purposes.toml that matches request."""
+    if implies_playful_mood(request.mood, cues):
+        request = request.model_copy(update={"mood": Mood.PLAYFUL})
+    purposes = load_purposes()
+    matches = (
+        purpose
+        for purpose in purposes.values()
+        if purpose.accepts_cues(cues) and matches_request(purpose, request)
+    )
+    return next(matches, purposes["hard_times" if "grave" in cues else "story"])
+
+
+def implies_playful_mood(mood: Mood, cues: frozenset[str]) -> bool:
     """The words outrank a mood that was left at its default."""
     is_joyful_complaint = "dislike" in cues and mood is Mood.JOYFUL
     return ("joke" in cues or is_joyful_complaint) and "hardship" not in cues
@@ -130,9 +129,8 @@ def refine_address(subject: str, purpose: Purpose) -> str:
         return find_proper_name(subject) or purpose.address
     if purpose.name == "lullaby" and has_match("for (me|myself|adults|grown[ -]?ups)", subject):
         return "weary heart"
-    if purpose.stance in ("supportive", "teasing") and (
-        title := FAMILY_TITLE_PATTERN.search(subject)
-    ):
+    title = FAMILY_TITLE_PATTERN.search(subject)
+    if title and purpose.stance in ("supportive", "teasing"):
         return title[2].title()
     is_partner = purpose.address == "my friend" and has_match("^(for )?my <partner>", subject)
     return "my love" if is_partner else purpose.address
@@ -140,14 +138,13 @@ def refine_address(subject: str, purpose: Purpose) -> str:
 
 def choose_theme(request: SongRequest, purpose: Purpose, cues: frozenset[str]) -> str:
     answers = read_answers(request)
-    typed_subject = remove_asides("".join(request.stories[:1]))
     if purpose.address or purpose.stance in SPECIALIZED_STANCES:
         recipient = request.relationship or request.recipient_name if purpose.address else None
-        return find_first_theme(f"{recipient or ''}, {typed_subject}", purpose.name)
-    is_general = purpose.allows_general_themes(answers) and cues.isdisjoint(UNFOND_CUES)
+        return find_first_theme(f"{recipient or ''}, {answers.typed_subject}", purpose.name)
+    is_general = purpose.allows_general_themes(answers) and cues.isdisjoint(NEGATIVE_CUES)
     purposes = {purpose.name, GENERAL_PURPOSE} if is_general else {purpose.name}
     # Without a subject, the request itself names the theme: "a rainy day song".
-    subject = answers.subject or typed_subject
+    subject = answers.subject or answers.typed_subject
     return find_subject_theme(subject, answers.images, purposes)
 
 

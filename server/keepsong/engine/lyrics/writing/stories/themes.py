@@ -23,7 +23,7 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import DATA_DIRECTORY
 THEME_TAG_PREFIX = "theme_"
 GENERAL_PURPOSE = "general"  # Stands for any purpose that allows general themes.
 OTHER_WORDS_PER_KEYWORD = 2  # Other words give the subject an angle of its own.
-MIN_KEYWORD_COUNT_WITHOUT_HEAD = 3  # Also for a subject that has a second theme.
+MIN_KEYWORD_COUNT_WITHOUT_HEAD = 3
 DETERMINERS = frozenset("a an her his my our the their".split())
 # With one of these, a subject may be the opposite of its keyword: "since I left the church".
 REVERSING_WORDS = frozenset(
@@ -85,7 +85,7 @@ def find_subject_theme(subject: str, details: str, purposes: Set[str]) -> str:
     best = min(matches, key=lambda match: match.theme.is_setting)
     evidence = [*list_matches(words, purposes), *list_matches(split_keys(details), purposes)]
     keyword_count = len({item.keyword for item in evidence if item.theme is best.theme})
-    # Without details, the general lines would have little of the user's to surround.
+    # Without details, a song with no theme would say little, so one keyword fewer is enough.
     required_count = count_required_keywords(best, matches, words) - (not details.strip())
     return best.theme.name if keyword_count >= required_count else ""
 
@@ -99,10 +99,11 @@ def count_required_keywords(
     other_words = [word for index, word in enumerate(words) if index not in explained_indexes]
     if GENERAL_PURPOSE in match.theme.purposes and not REVERSING_WORDS.isdisjoint(other_words):
         return math.inf
-    if len(compatible_matches) < len(matches) or not is_head(match, explained_indexes, words):
+    if not is_head(match, explained_indexes, words):
         return MIN_KEYWORD_COUNT_WITHOUT_HEAD
     other_count = sum(map(is_significant, other_words))
-    return 1 + (other_count if match.theme.is_setting else other_count // OTHER_WORDS_PER_KEYWORD)
+    is_contested = match.theme.is_setting or len(compatible_matches) < len(matches)
+    return 1 + (other_count if is_contested else other_count // OTHER_WORDS_PER_KEYWORD)
 
 
 def is_compatible(other: KeywordMatch, match: KeywordMatch) -> bool:

@@ -1,0 +1,40 @@
+"""The text of a free idea's three answers, before it is parsed."""
+
+from typing import NamedTuple
+
+from keepsong.engine.lyrics.writing.parsing.lexicon import is_mostly_noun
+from keepsong.engine.lyrics.writing.parsing.morphology import find_lemmas
+from keepsong.engine.lyrics.writing.stories.asides import remove_asides
+from keepsong.engine.lyrics.writing.stories.idea_words import split_keys
+from keepsong.engine.lyrics.writing.stories.instructions import remove_instructions
+from keepsong.engine.lyrics.writing.stories.model import StoryKind
+from keepsong.engine.request import SongRequest
+
+MIN_DETAIL_WORD_COUNT = 3
+THIRD_PERSON_PRONOUNS = frozenset("he hes her his it its she shes their they".split())
+
+
+class IdeaAnswers(NamedTuple):
+    typed_subject: str  # "A song about rain"
+    subject: str  # "rain"
+    images: str
+    ending: str
+
+    @property
+    def has_details(self) -> bool:
+        return len(self.images.split()) >= MIN_DETAIL_WORD_COUNT
+
+    @property
+    def has_back_reference(self) -> bool:
+        """Whether images needs the subject before it, as "it leaks" and "steals socks" do."""
+        word, *_ = (*split_keys(self.images), "")
+        is_verb = word.endswith("s") and "VERB" in find_lemmas(word) and not is_mostly_noun(word)
+        return is_verb or word.partition("'")[0] in THIRD_PERSON_PRONOUNS
+
+
+def read_answers(request: SongRequest) -> IdeaAnswers:
+    """Return the answers of request, with private notes removed from the first two."""
+    first_story, second_story, ending, *_ = (*request.stories, "", "", "")
+    typed_subject = remove_asides(first_story)
+    subject = remove_instructions(typed_subject, StoryKind.SUBJECT)
+    return IdeaAnswers(typed_subject, subject, remove_asides(second_story), ending)
