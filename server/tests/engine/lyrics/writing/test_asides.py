@@ -108,7 +108,7 @@ def test_aside_that_no_pattern_lists_is_removed(aside):
 
 
 @pytest.mark.parametrize(
-    "wish", ["skip a few meetings", "keep the jokes coming", "no bad hair days"]
+    "wish", ["skip a few meetings", "keep the jokes coming", "no pain, no worries"]
 )
 def test_wish_in_the_form_of_an_instruction_is_kept(wish):
     assert remove_asides(wish, StoryKind.WISH) == wish

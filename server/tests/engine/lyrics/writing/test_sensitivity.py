@@ -146,3 +146,8 @@ def test_prayer_gets_no_flippant_answer(occasion):
         occasion=occasion, stories=["", "", "May Allah grant her Jannah"], **SISTER
     )
     assert re.findall(r"up there|show them how|fingers|magic wand", text) == []
+
+
+def test_cautious_song_predicts_nothing():
+    text = write_versions(mood="playful", stories=["", "she is quieter now", ""], **SISTER)
+    assert re.findall(r"in store|next year|round the sun|hope you always will", text) == []

@@ -83,8 +83,8 @@ OPENING_DIRECTIVES = (
     rf"not too {DELICATE_STYLE}|be careful(?=, (?:s?he|they))|call me (?:his|her|their|a) friend",
     rf"make {THE_SONG} (?:sound|seem|look) (?:like|normal)|not an? (?:\w+ ){{1,3}}song",
 )
-# Most notes are in the last answer. In a memory, "no phones, no wifi" is a story.
-FINAL_DIRECTIVES = (
+# These are usually instructions, but "no pain, no worries" is a wish.
+LIKELY_DIRECTIVES = (
     rf"{DO_NOT} (?:use(?! (?:my|your|all|up|it|the)\b)|make {THE_SONG}(?! weird)"
     r"|call me (?:his|her|mom|mum|dad)|add|lecture|preach|lay it on|(?:be"
     rf"|get) too {DELICATE_STYLE})",
@@ -130,9 +130,7 @@ DIRECTIVE_PATTERN = re.compile(
     rf"(?i)\W{{0,3}}\b{LINK}{{0,3}}{NO_SUBJECT}(?:{'|'.join(CLEAR_DIRECTIVES)})\b"
     rf"|{CLAUSE_START}(?:{'|'.join(OPENING_DIRECTIVES)})\b"
 )
-FINAL_DIRECTIVE_PATTERN = re.compile(
-    rf"{DIRECTIVE_PATTERN.pattern}|{CLAUSE_START}(?:{'|'.join(FINAL_DIRECTIVES)})\b"
-)
+LIKELY_DIRECTIVE_PATTERN = re.compile(rf"(?i){CLAUSE_START}(?:{'|'.join(LIKELY_DIRECTIVES)})\b")
 CANDIDATE_WORD = (
     r"(?:avoid|skip|omit|ignore|delete|scra(?:p|tch)|leave|stick to|focus on|mention\w*|say(?:ing)?"
     r"|write|put|use|includ\w+|refer|talk|tell(?:ing)?|told|s[iou]ng|lyrics|words?|lines?|jokes"
@@ -140,7 +138,7 @@ CANDIDATE_WORD = (
     r"|private|limits|quiet|upsets?|embarrass\w*|mortified|careful\w*|subtle|vague|discreet"
     rf"|(?:any|no)thing (?:about|on)|{DELICATE_STYLE}|{PLEASE})"
 )
-# The start of a clause with a word about wording or secrecy, which the classifier then scores.
+# The start of a clause with a word about wording or secrecy.
 CANDIDATE_PATTERN = re.compile(
     rf"(?i){CLAUSE_START}(?=(?:(?! so | but )[^,])*\b{CANDIDATE_WORD}\b)"
 )

@@ -17,7 +17,8 @@ from keepsong.engine.lyrics.writing.stories.sentence_classifier import (
 )
 
 CACHE_SIZE = 100
-MIN_ASIDE_SCORE = 1.5  # In log-odds.
+# The log-odds that the classifier must give a clause, by the pattern that found the clause.
+MIN_ASIDE_SCORES = {patterns.LIKELY_DIRECTIVE_PATTERN: 0.0, patterns.CANDIDATE_PATTERN: 1.5}
 PLAIN_QUOTES = str.maketrans("’“”", '\'""')
 # A bracketed note, or a sentence. A quotation and an abbreviation do not end a sentence.
 SENTENCE_PATTERN = re.compile(
@@ -93,18 +94,19 @@ def find_aside_start(sentence: str, kind: StoryKind) -> int:
 
 
 def find_directive(sentence: str, kind: StoryKind) -> re.Match[str] | None:
-    """Return the first instruction that a pattern lists, or else that the classifier accepts."""
-    is_final = kind is StoryKind.WISH
-    pattern = patterns.FINAL_DIRECTIVE_PATTERN if is_final else patterns.DIRECTIVE_PATTERN
-    candidates = () if kind.is_idea else patterns.CANDIDATE_PATTERN.finditer(sentence)
-    accepted = (item for item in candidates if is_probable_aside(sentence[item.start() :], kind))
-    return pattern.search(sentence) or next(accepted, None)
+    directive = patterns.DIRECTIVE_PATTERN.search(sentence)
+    if directive or kind.is_idea:  # The classifier is not trained on free ideas.
+        return directive
+    for pattern, min_score in MIN_ASIDE_SCORES.items():
+        for match in pattern.finditer(sentence):
+            if score_aside(sentence[match.start() :], kind) >= min_score:
+                return match
+    return None
 
 
-def is_probable_aside(clause: str, kind: StoryKind) -> bool:
+def score_aside(clause: str, kind: StoryKind) -> float:
     words = tuple(chain.from_iterable(split_sentences(clause)))
-    [score] = score_sentences([Sentence(words, kind)], Label.ASIDE)
-    return bool(score >= MIN_ASIDE_SCORE)
+    return float(score_sentences([Sentence(words, kind)], Label.ASIDE)[0])
 
 
 def is_reported_speech(sentence: str, directive: re.Match[str]) -> bool:

@@ -12,13 +12,14 @@ from keepsong.engine.lyrics.writing.stories.sentence_classifier import (
     Sentence,
     score_sentences,
 )
-from keepsong.engine.options import Mood, Tempo
+from keepsong.engine.options import Mood, Occasion, Tempo
 from keepsong.engine.request import SongRequest
 
 # Each weight is in log-odds.
 ASIDE_WEIGHT = 3.0
 CUE_WEIGHTS = {"hint": 1.0, "unhappy": 0.4}
-MOOD_WEIGHTS = {Mood.BITTERSWEET: 0.7, Mood.JOYFUL: -0.35, Mood.PLAYFUL: -0.7}
+MOOD_WEIGHTS = {Mood.BITTERSWEET: 1.7, Mood.JOYFUL: -0.35, Mood.PLAYFUL: -0.7}
+PARTING_WEIGHT = 0.7
 TEMPO_WEIGHTS = {Tempo.SLOW: 0.2, Tempo.FAST: -0.2}
 POOLING_TEMPERATURE = 2
 
@@ -28,9 +29,15 @@ def score_hardship(passages: Sequence[Passage], request: SongRequest) -> float:
         score_wording(passages)
         + any(passage.is_serious_aside for passage in passages) * ASIDE_WEIGHT
         + sum(CUE_WEIGHTS[name] for name in CUE_WEIGHTS if has_present_cue(passages, name))
-        + MOOD_WEIGHTS.get(request.mood, 0)
-        + TEMPO_WEIGHTS.get(request.tempo, 0)
+        + score_style(request)
     )
+
+
+def score_style(request: SongRequest) -> float:
+    """A parting makes a graduation bittersweet, but other occasions need a sadder reason."""
+    is_parting = request.mood is Mood.BITTERSWEET and request.occasion is Occasion.GRADUATION
+    mood_score = PARTING_WEIGHT if is_parting else MOOD_WEIGHTS.get(request.mood, 0)
+    return mood_score + TEMPO_WEIGHTS.get(request.tempo, 0)
 
 
 def score_wording(passages: Sequence[Passage]) -> float:

@@ -1,6 +1,6 @@
 """Linear models that recognize a hardship or a private note in everyday words.
 
-training/tone has their sentences and writes their weights.
+training/tone has their sentences and writes their weights, which depend on every feature here.
 """
 
 import zlib
