@@ -19,7 +19,7 @@ MESSAGE_BONUS = 0.7
 HOOK_MESSAGE_BONUS = 2.0  # The hook and the message together say what the song is for.
 IMAGE_BONUS = 1.2
 SUBJECT_BONUS = 0.9
-DEPENDENT_IMAGE_PATTERN = re.compile(r"^(and|but|or)\b|\b(it|them|too)\b")
+DEPENDENT_IMAGE_PATTERN = re.compile(r"^(after|and|because|but|even|or)\b|\b(it|them|too)\b")
 # The first 100 characters, and the rest of their last phrase. A slot takes no later words.
 OPENING_PATTERN = re.compile(r"^.{,100}[^,.!?\n]{,50}", re.DOTALL)
 

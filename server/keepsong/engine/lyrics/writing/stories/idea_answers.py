@@ -11,7 +11,10 @@ from keepsong.engine.lyrics.writing.stories.model import StoryKind
 from keepsong.engine.request import SongRequest
 
 MIN_DETAIL_WORD_COUNT = 3
-THIRD_PERSON_PRONOUNS = frozenset("he hes her his it its she shes their they".split())
+DEPENDENT_WORDS = frozenset(
+    "after because but even from he her hes his it its only she shes so their they theyre".split()
+)
+VERB_COMPLEMENTS = frozenset("a an her him his it me my our the their them up us when".split())
 
 
 class IdeaAnswers(NamedTuple):
@@ -27,9 +30,10 @@ class IdeaAnswers(NamedTuple):
     @property
     def has_back_reference(self) -> bool:
         """Whether images needs the subject before it, as "it leaks" and "steals socks" do."""
-        word, *_ = (*split_keys(self.images), "")
-        is_verb = word.endswith("s") and "VERB" in find_lemmas(word) and not is_mostly_noun(word)
-        return is_verb or word.partition("'")[0] in THIRD_PERSON_PRONOUNS
+        word, next_word, *_ = (*split_keys(self.images), "", "")
+        is_verb = "VERB" in find_lemmas(word) and not word.endswith("ing")
+        is_predicate = is_verb and (next_word in VERB_COMPLEMENTS or not is_mostly_noun(word))
+        return is_predicate or word.partition("'")[0] in DEPENDENT_WORDS
 
 
 def read_answers(request: SongRequest) -> IdeaAnswers:
