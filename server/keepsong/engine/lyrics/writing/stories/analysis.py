@@ -24,10 +24,7 @@ from keepsong.engine.lyrics.writing.stories.model import (
     Story,
     StoryKind,
 )
-from keepsong.engine.lyrics.writing.stories.openings import (
-    apply_opening_costs,
-    remove_opening_hedges,
-)
+from keepsong.engine.lyrics.writing.stories.openings import prepare_opening
 from keepsong.engine.lyrics.writing.stories.purposes import Purpose, find_purpose
 from keepsong.engine.lyrics.writing.stories.recipient import Recipient
 from keepsong.engine.lyrics.writing.stories.second_person import rewrite_references
@@ -122,7 +119,7 @@ def parse_story(
     ]
     if not sentences:
         return []
-    sentences[0] = apply_opening_costs(remove_opening_hedges(sentences[0]), kind)
+    sentences[0] = prepare_opening(sentences[0], kind)
     if recipient and kind is StoryKind.SUBJECT:
         sentences[:1] = split_dedication(sentences[0], recipient)
     return list(map(parse_sentence, sentences))

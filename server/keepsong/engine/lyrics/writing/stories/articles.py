@@ -38,6 +38,8 @@ def insert_article(phrase: Node, is_indefinite: bool) -> None:
         return
     if is_unique(phrase):
         insert_before(phrase, "the")
+    elif first_leaf.key in FRAGMENT_WORDS["acquaintances"] and phrase.keys[1:2] == ["'s"]:
+        insert_before(phrase, "a")
     elif lacks_article(phrase):
         indefinite_article = "an" if starts_with_vowel(first_leaf.word) else "a"
         insert_before(phrase, indefinite_article if is_indefinite else "the")

@@ -22,7 +22,13 @@ SAY_FORMS = frozenset({"say", "says", "said"})  # Unlike "tell", these take no l
 GENERIC_REMARK_PATTERN = re.compile(
     r"^you (always|never|just|can|could) (\w+ )?(kn[eo]w|tell|feel|felt|hear|smell|leave|left)\b"
 )
-SUPERLATIVE_PATTERN = re.compile(r"st .*\w you (\S+ )?ever \w")  # "Nicest man you'll ever meet"
+# Fragments that describe the recipient without a pronoun for them.
+GENERIC_FRAGMENT_PATTERN = re.compile(
+    r"st .*\w you (\S+ )?ever \w"  # "Nicest man you'll ever meet"
+    r"|\b(friend|guy|man|one|person|somebody|someone|woman) (that |who )?you (always )?"
+    r"('d|call|called|can|could|need|needed|want|wanted)\b"
+    r"|\b((forgot|knew|remembered) your (birthday|name)|had your back|made your day)\b"
+)
 # "You're the only person who irons her socks" is addressed to the recipient.
 DESCRIPTION_PATTERN = re.compile(r"you ?('re|are|were) (the|an?|my|our|such|someone|one of)\b")
 FIRST_PERSON_PRONOUNS = {"you": "me", "your": "my", "yours": "mine", "yourself": "myself"}
@@ -40,7 +46,7 @@ def is_generic_you(leaf: Node, segment: Node, references: References) -> bool:
 
 
 def describes_recipient(segment: Node, references: References) -> bool:
-    if segment.label != "Clause" and SUPERLATIVE_PATTERN.search(" ".join(segment.keys)):
+    if segment.label != "Clause" and GENERIC_FRAGMENT_PATTERN.search(" ".join(segment.keys)):
         return True
     if segment.symbol == "Verb.s" or Referent.RECIPIENT in map(references.get, segment.leaves):
         return True

@@ -1,57 +1,69 @@
 """The likelier readings of a story's first words, given the prompt that it answers."""
 
+import re
+
 from keepsong.engine.lyrics.writing.parsing.content_word_costs import OBJECT_STARTS
 from keepsong.engine.lyrics.writing.parsing.context_costs import add_costs
-from keepsong.engine.lyrics.writing.parsing.morphology import is_plain_noun
+from keepsong.engine.lyrics.writing.parsing.morphology import is_mass_noun, is_plain_noun
 from keepsong.engine.lyrics.writing.parsing.tokens import STRONG_COST, Token
 from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS
+from keepsong.engine.lyrics.writing.stories.compound_modifiers import merge_compound_modifiers
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
 from keepsong.engine.lyrics.writing.stories.vocabulary import FRAGMENT_WORDS, is_role_noun
 
 # The answers to these prompts rarely start with a verb in the present tense.
 NOUN_FIRST_KINDS = frozenset({StoryKind.MEMORY, StoryKind.SUBJECT})
-HEDGES = frozenset({",", "basically", "frankly", "honestly", "ideally", "obviously"})
+HEDGE = r",|basically|frankly|honestly|ideally|obviously|just(?= (that|who|how)\b)"
+# These continue the question "what makes you proud?".
+REASON_MARKER = r"((just )?because|the fact( that)?)(?= (he|she|they|you)\b)"
+LEAD_IN_PATTERN = re.compile(rf"(({HEDGE}) )+")
+TRAIT_LEAD_IN_PATTERN = re.compile(rf"(({HEDGE}|{REASON_MARKER}) )+")
 PARTICLES = frozenset("along around away out over up".split())
+SETTING_PREPOSITIONS = frozenset("along at by in on to with".split())
 NON_VERB_LABELS = ("NOUN", "MASS", "NAME", "ADJECTIVE", "TIME", "NUMBER", "RECIPIENT")
 NOUN_PREFERENCE = 3 * STRONG_COST
 
 
-def remove_opening_hedges(tokens: list[Token]) -> list[Token]:
+def prepare_opening(tokens: list[Token], kind: StoryKind) -> list[Token]:
+    """Return the tokens of a story's first sentence, ready to be parsed."""
+    tokens = remove_lead_in(tokens, kind)
+    if kind is StoryKind.TRAIT:
+        tokens = merge_compound_modifiers(tokens)
+    if noun_count := count_opening_nouns(tokens, kind):
+        return [*map(prefer_noun, tokens[:noun_count]), *tokens[noun_count:]]
+    return [add_costs(tokens[0], get_first_word_costs(tokens, kind)), *tokens[1:]]
+
+
+def remove_lead_in(tokens: list[Token], kind: StoryKind) -> list[Token]:
     """Return "that he came" for "honestly, just that he came", so that a frame can precede it."""
-    if len(tokens) < 2:
-        return tokens
-    is_hedge = tokens[0].key in HEDGES or (tokens[0].key, tokens[1].key) == ("just", "that")
-    return remove_opening_hedges(tokens[1:]) if is_hedge else tokens
+    pattern = TRAIT_LEAD_IN_PATTERN if kind is StoryKind.TRAIT else LEAD_IN_PATTERN
+    match = pattern.match(" ".join(token.key.replace(" ", "_") for token in tokens))
+    return tokens[len(match[0].split()) :] if match else tokens
 
 
-def apply_opening_costs(tokens: list[Token], kind: StoryKind) -> list[Token]:
+def get_first_word_costs(tokens: list[Token], kind: StoryKind) -> dict[str, float]:
     """Make "rides on his bike" a noun phrase as a memory, and "flops over" a habit as a trait."""
     first, *rest = tokens
     next_key = rest[0].key if rest else ""
-    if noun_count := count_opening_nouns(tokens):
-        return [*map(prefer_noun, tokens[:noun_count]), *tokens[noun_count:]]
     is_modifier = len(tokens) == 2 and first.key in FRAGMENT_WORDS["modifying_participles"]
     if is_modifier and kind not in NOUN_FIRST_KINDS:
-        return [
-            add_costs(first, {"TRANSITIVE.past": NOUN_PREFERENCE, "TRANSITIVE.p": NOUN_PREFERENCE}),
-            *rest,
-        ]
+        return {"TRANSITIVE.past": NOUN_PREFERENCE, "TRANSITIVE.p": NOUN_PREFERENCE}
     if kind is StoryKind.TRAIT:
-        return [
-            add_costs(first, get_habit_costs(first, next_key) | get_participle_costs(first)),
-            *rest,
-        ]
+        return get_habit_costs(first, next_key) | get_participle_costs(first)
     if kind in NOUN_FIRST_KINDS and next_key not in OBJECT_STARTS:
-        costs = {"INTRANSITIVE.s": STRONG_COST, "VERB.s": STRONG_COST}
-        return [add_costs(first, costs | get_participle_costs(first)), *rest]
-    return tokens
+        return {"INTRANSITIVE.s": STRONG_COST, "VERB.s": STRONG_COST} | get_participle_costs(first)
+    return {}
 
 
-def count_opening_nouns(tokens: list[Token]) -> int:
+def count_opening_nouns(tokens: list[Token], kind: StoryKind) -> int:
     """Return 1 for "flowers every Friday" and 2 for "phone calls", but 0 for "phones me"."""
     first_key, second_key, third_key = [*(token.key for token in tokens), "", ""][:3]
     if first_key in ("early", "late") and third_key in CONTENT_WORDS["pastimes"]:
         return 3  # "Late night drives"
+    if first_key in CONTENT_WORDS["pastimes"] and second_key in SETTING_PREPOSITIONS:
+        return int(kind is not StoryKind.TRAIT)  # "Talks in the car"
+    if is_mass_noun(first_key) and second_key in ("he", "she") and kind is StoryKind.WISH:
+        return int(first_key != "hope")  # "Work he loves"
     if second_key in OBJECT_STARTS | {"the"} or first_key not in FRAGMENT_WORDS["opening_nouns"]:
         return 0
     is_compound = is_plain_noun(second_key) and third_key not in OBJECT_STARTS | {"the"}

@@ -9,7 +9,7 @@ from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.stories.conjugation import conjugate_for_plural
 from keepsong.engine.lyrics.writing.stories.frames.context import FrameContext
 from keepsong.engine.lyrics.writing.stories.frames.determiners import insert_determiners
-from keepsong.engine.lyrics.writing.stories.frames.memory_frames import has_singer_object
+from keepsong.engine.lyrics.writing.stories.frames.recalled_acts import has_singer_object
 from keepsong.engine.lyrics.writing.stories.generic_you import (
     FIRST_PERSON_PRONOUNS,
     replace_generic_you,
@@ -70,5 +70,5 @@ def adapt_verbs(segment: Node, frame: str) -> None:
         case "Gerund", "admired_habit":
             for verb in list_head_verbs(segment):
                 verb.replacement = inflect_verb(verb.key, "ing", "p")
-        case "Gerund", "recollection" | "beginning" if has_singer_object(segment):
+        case "Gerund", "beginning" if has_singer_object(segment):
             insert_before(segment, "you")

@@ -8,22 +8,47 @@ from keepsong.engine.lyrics.writing.stories.frames.wish_frames import is_misread
 from keepsong.engine.lyrics.writing.stories.grouping import Group
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
 
+REQUEST_WORDS = frozenset({"don't", "me", "never", "please", "us"})
+
 
 def choose_detached_frame(group: Group, context: FrameContext) -> str:
-    is_dangling = context.starts_story and (not group.has_clause or is_too_short(group, context))
     if context.kind is StoryKind.WISH:
-        is_bare_wish = (
-            is_dangling and is_wished_thing(group.head) and not context.sentence_has_clause
-        )
-        frame = "stated_joint_wish" if context.is_shared_future else "stated_wish"
-        return frame if is_bare_wish or is_too_short(group, context) else "none"
-    if is_dangling and context.kind is StoryKind.MEMORY:
+        return choose_detached_wish_frame(group, context)
+    needs_length = is_too_short(group, context) and not has_personal_subject(group)
+    if not context.starts_story or (group.has_clause and not needs_length):
+        return "none"
+    if context.kind is StoryKind.MEMORY:
         return "first_scene" if context.tells_beginning else "recalled_scene"
-    if is_dangling and context.tells_achievement:
-        return "none" if context.sentence_has_clause else "graduate_portrait"
-    if is_dangling and context.kind is StoryKind.TRAIT:
-        return "past_portrait" if context.is_memorial else "portrait"
-    return "none"
+    is_complete = context.tells_achievement and context.sentence_has_clause
+    is_portrait = context.kind is StoryKind.TRAIT and not is_complete
+    return choose_portrait_frame(context) if is_portrait else "none"
+
+
+def choose_portrait_frame(context: FrameContext) -> str:
+    if context.tells_achievement:
+        return "graduate_portrait"
+    return "past_portrait" if context.is_memorial else "portrait"
+
+
+def choose_detached_wish_frame(group: Group, context: FrameContext) -> str:
+    is_bare_wish = (
+        context.starts_story and is_wished_thing(group.head) and not context.sentence_has_clause
+    )
+    if not (is_bare_wish or is_too_short(group, context)):
+        return "none"
+    if has_personal_subject(group) and group.has_clause:
+        return "message"
+    if group.head.symbol == "Verb.p" and not REQUEST_WORDS.isdisjoint(group.head.keys):
+        return "stated_request"
+    return "stated_joint_wish" if context.is_shared_future else "stated_wish"
+
+
+def choose_formula_frame(group: Group, context: FrameContext) -> str:
+    """Return the frame that makes a line of a lone "thank you" or "happy birthday"."""
+    if context.kind is not StoryKind.WISH or not is_too_short(group, context):
+        return "none"
+    is_wish = group.head.keys[0] in ("forever", "rest")
+    return choose_detached_wish_frame(group, context) if is_wish else "message"
 
 
 def is_wished_thing(segment: Node) -> bool:
@@ -32,16 +57,11 @@ def is_wished_thing(segment: Node) -> bool:
 
 
 def is_too_short(group: Group, context: FrameContext) -> bool:
-    """Return whether group is a whole story that only repetition could stretch to a line.
+    """Return whether group is a whole story that is shorter than a line."""
+    syllable_count = sum(count_syllables(leaf.text) for leaf in group.leaves)
+    return context.is_whole_story and syllable_count < MIN_LINE_SYLLABLES
 
-    A command in a wish can be sung twice.
-    """
-    leaves = group.leaves
-    if (
-        not context.is_whole_story
-        or leaves[0].text in ("I", "we", "you")
-        or leaves[0].key == "that"
-    ):
-        return False
-    repeat_count = 2 if context.kind is StoryKind.WISH and group.has_clause else 1
-    return repeat_count * sum(count_syllables(leaf.text) for leaf in leaves) < MIN_LINE_SYLLABLES
+
+def has_personal_subject(group: Group) -> bool:
+    first_leaf = group.leaves[0]
+    return first_leaf.text in ("I", "we", "you") or first_leaf.key == "that"

@@ -4,6 +4,7 @@ from collections.abc import Iterable
 
 from keepsong.engine.lyrics.writing.parsing.vocabulary import FUNCTION_WORDS
 from keepsong.engine.lyrics.writing.stories.frames.context import NOUN_LABELS
+from keepsong.engine.lyrics.writing.stories.frames.detached_frames import choose_portrait_frame
 from keepsong.engine.lyrics.writing.stories.frames.framing import FramedGroup
 from keepsong.engine.lyrics.writing.stories.frames.noun_phrases import (
     is_description,
@@ -13,8 +14,10 @@ from keepsong.engine.lyrics.writing.stories.frames.selection import is_formula
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
 
 MAX_ITEM_LENGTH = 5
+PORTRAIT_FRAMES = frozenset({"graduate_portrait", "past_portrait", "portrait"})
 # Frames that suit any noun phrase, and so replace the frames of later items.
-OPEN_FRAMES = frozenset({"past_portrait", "portrait", "shared_wish", "toast", "wished_toast"})
+OPEN_FRAMES = PORTRAIT_FRAMES | {"shared_wish", "toast", "wished_toast"}
+DESCRIPTION_FRAMES = ("you_are", "you_were")
 LIST_LABELS = (*NOUN_LABELS, "Adjective", "Gerund", "Predicate")
 
 FragmentList = list[FramedGroup]
@@ -26,7 +29,7 @@ def collect_lists(items: Iterable[FramedGroup]) -> list[FragmentList]:
     for item in items:
         if lists and adds_things_to_description(lists[-1][0], item):
             for description in lists[-1]:
-                description.frame = "past_portrait"
+                description.frame = choose_portrait_frame(description.context)
         if lists and continues_list(lists[-1][-1], item):
             item.frame, item.shares_frame = lists[-1][-1].frame, True
             lists[-1].append(item)
@@ -37,11 +40,11 @@ def collect_lists(items: Iterable[FramedGroup]) -> list[FragmentList]:
 
 def adds_things_to_description(first: FramedGroup, item: FramedGroup) -> bool:
     """Return True for "loud, gold shoes, rum cake", which cannot all follow "you were"."""
-    is_opening = first.context.starts_story and first.group.head.label == "Adjective"
+    is_opening = first.context.starts_story and first.frame in DESCRIPTION_FRAMES
     head = item.group.head
     is_noun = head.label in NOUN_LABELS and item.frame == "none" and is_list_item(item)
     is_bare = head.keys[0] not in FUNCTION_WORDS and not is_description(head)
-    return is_opening and first.frame == "you_were" and is_noun and is_bare
+    return is_opening and is_noun and is_bare
 
 
 def continues_list(previous: FramedGroup, item: FramedGroup) -> bool:
@@ -62,6 +65,8 @@ def is_list_item(item: FramedGroup) -> bool:
 
 def can_adopt_frame(item: FramedGroup, frame: str) -> bool:
     head = item.group.head
+    if frame in PORTRAIT_FRAMES and item.frame in DESCRIPTION_FRAMES and head.start:
+        return True
     if head.label not in NOUN_LABELS or is_formula(head) or not is_plain_phrase(head):
         return False
     if item.context.kind is StoryKind.MEMORY:

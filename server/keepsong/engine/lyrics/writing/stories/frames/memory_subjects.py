@@ -29,7 +29,7 @@ def choose_memory_subject(phrase: Node, context: FrameContext) -> str:
         return "you"
     if "we" in terms - list_outer_terms(phrase) and has_verb(phrase, FRAGMENT_WORDS["favor_verbs"]):
         return "none"  # "Brought soup the day we moved in"
-    is_joint = terms & (JOINT_WORDS | FRAGMENT_WORDS["joint_markers"])
+    is_joint = terms & JOINT_WORDS or has_joint_marker(terms)
     if is_joint or (has_verb(phrase, CUES["joint_verbs"]) and not context.is_for_pet):
         return "we"
     if is_recipients_act(phrase, context):
@@ -44,6 +44,11 @@ def list_sung_terms(phrase: Node) -> set[str]:
 
 def has_verb(phrase: Node, lemmas: frozenset[str]) -> bool:
     return not lemmas.isdisjoint(list_terms([list_head_verbs(phrase)[0].key]))
+
+
+def has_joint_marker(terms: set[str]) -> bool:
+    """Return True for "wore the same dress", but not for "told the same joke every year"."""
+    return "every" not in terms and not terms.isdisjoint(FRAGMENT_WORDS["joint_markers"])
 
 
 def is_for_singer(phrase: Node, context: FrameContext) -> bool:

@@ -50,10 +50,13 @@ def is_thing(segment: Node) -> bool:
     is_unknown = first.label == "NAME" and len(list_items(segment)) == 1
     if first.key.endswith("s") and (is_unknown or is_modifier):
         return first.key in PROPER_SPELLINGS
-    is_trait = first.label == "ADJECTIVE" and segment.keys[1:2] == [","]  # "Patient, bad ties"
-    return not (
-        is_trait or first.key in ("no", "not", "nothing", "every") or first.label == "NUMBER"
-    )
+    is_quantified = first.key in ("no", "not", "nothing", "every") or first.label == "NUMBER"
+    return not (is_quantified or starts_with_trait(segment))
+
+
+def starts_with_trait(segment: Node) -> bool:
+    """Return True for "patient, bad ties", whose first adjective describes the recipient."""
+    return segment.leaves[0].label == "ADJECTIVE" and segment.keys[1:2] == [","]
 
 
 def is_description(segment: Node) -> bool:
@@ -63,7 +66,8 @@ def is_description(segment: Node) -> bool:
             segment.keys[:2]
         )
     is_center = segment.keys[:3] in (["heart", "of", "the"], ["heart", "of", "our"])
-    if is_center or " ".join(segment.keys[:2]) in PEOPLE["description_openings"]:
+    is_someone = segment.keys[0] in ("somebody", "someone")
+    if is_center or is_someone or " ".join(segment.keys[:2]) in PEOPLE["description_openings"]:
         return True
     item = list_items(segment)[0]
     head = find_head_noun(item)

@@ -13,25 +13,29 @@ from keepsong.engine.lyrics.writing.stories.model import StoryKind
 from keepsong.engine.lyrics.writing.stories.vocabulary import CUES, FRAGMENT_WORDS
 
 SENDER_WORDS = GIVEN_NAMES | CONTENT_WORDS["family_titles"] - {"god"}
+EMPTY_WORDS = FUNCTION_WORDS - {"abroad", "online", "overseas"}
 SIGN_OFF_FILLERS = frozenset({",", "and", "always", "from"})
 
 
 def is_sung(group: Group, context: FrameContext) -> bool:
-    is_remark = is_remark_to_app(group, context.kind) or is_sign_off(group, context)
+    is_remark = is_remark_to_app(group, context) or is_sign_off(group, context)
     return not (is_remark or is_unsingable(group, context))
 
 
-def is_remark_to_app(group: Group, kind: StoryKind) -> bool:
-    """Return True for "so many" as a memory, and for "upbeat" as the ending of a free idea."""
+def is_remark_to_app(group: Group, context: FrameContext) -> bool:
+    """Return True for "so many things", and for "upbeat" as the ending of a free idea."""
     keys = {leaf.key for leaf in group.leaves}
-    content_words = keys - FUNCTION_WORDS
-    if kind is StoryKind.ENDING:
-        return bool(content_words) and content_words <= CUES["styles"]
-    has_owner = any(leaf.label == "POSSESSIVE" for leaf in group.leaves)
-    is_empty_memory = kind is StoryKind.MEMORY and not (
-        content_words or group.has_clause or has_owner
+    if context.kind is StoryKind.ENDING:
+        return not keys <= FUNCTION_WORDS and keys - FUNCTION_WORDS <= CUES["styles"]
+    is_quantity = context.starts_story and keys <= FRAGMENT_WORDS["quantity_remarks"]
+    is_empty_memory = context.kind is StoryKind.MEMORY and not has_content(group)
+    return is_quantity or is_empty_memory or keys <= FRAGMENT_WORDS["interjections"]
+
+
+def has_content(group: Group) -> bool:
+    return group.has_clause or any(
+        leaf.label == "POSSESSIVE" or leaf.key not in EMPTY_WORDS for leaf in group.leaves
     )
-    return is_empty_memory or keys <= FRAGMENT_WORDS["interjections"]
 
 
 def is_sign_off(group: Group, context: FrameContext) -> bool:

@@ -38,9 +38,9 @@ def choose_past_subject(phrase: Node, context: FrameContext) -> str:
     is_trait = context.kind is StoryKind.TRAIT
     if is_trait and any(leaf.key == leaf.text == "you" for leaf in phrase.leaves):
         return "generic_object" if has_generic_object(phrase, context) else "none"
-    if mentions_recipient(phrase) and SINGER_OBJECTS.isdisjoint(phrase.keys[:3]):
+    if has_recipient_object(phrase):
         return choose_singer_subject(phrase, context)
-    if context.kind is StoryKind.WISH:
+    if context.kind is StoryKind.WISH or may_continue_noun_list(phrase, context):
         return "none"
     if phrase.start and context.previous_subject:
         return choose_repeated_subject(phrase, context.previous_subject)
@@ -49,11 +49,24 @@ def choose_past_subject(phrase: Node, context: FrameContext) -> str:
     return "you" if is_trait else choose_memory_subject(phrase, context)
 
 
+def may_continue_noun_list(phrase: Node, context: FrameContext) -> bool:
+    """Return True for the second item of "missed train, shared umbrella"."""
+    has_bare_noun = [leaf.label for leaf in phrase.leaves[1:]] in (["MASS"], ["NOUN"])
+    return has_bare_noun and context.previous_frame in ("beginning", "recollection")
+
+
+def has_recipient_object(phrase: Node) -> bool:
+    """Return True for "met her", but not for "took me with her" or "never let it stop her"."""
+    is_causative = "let" in phrase.keys[:2] and "let you " not in phrase.text
+    may_be_reflexive = is_causative or not SINGER_OBJECTS.isdisjoint(phrase.keys[:3])
+    return mentions_recipient(phrase) and not may_be_reflexive
+
+
 def has_generic_object(phrase: Node, context: FrameContext) -> bool:
     """Return True for "would give you anything", but not for "never said I love you"."""
     is_portrait = context.previous_frame in ("you_are", "you_were") or context.is_memorial
     is_quoted = not {"i", "said", "say"}.isdisjoint(phrase.keys)
-    return (is_portrait or phrase.keys[0] == "would") and not is_quoted
+    return (is_portrait or phrase.keys[0] in ("will", "would")) and not is_quoted
 
 
 def is_passive(phrase: Node) -> bool:

@@ -29,10 +29,16 @@ def choose_predicate_frame(segment: Node, context: FrameContext) -> str:
     if not can_describe_recipient(segment, context):
         return "none"
     if context.kind is StoryKind.WISH:
-        return "blessed_state" if CUES["wished_states"].intersection(segment.keys[:2]) else "none"
+        return "blessed_state" if is_wished_state(segment) else "none"
     if context.kind is StoryKind.MEMORY and segment.keys[0] != "born":
         return "none"  # It may describe the event, as "so funny" does.
     return "you_were" if context.is_memorial or segment.keys[0] == "born" else "you_are"
+
+
+def is_wished_state(segment: Node) -> bool:
+    """Return True for "happy" and "pain free", but not for the command "fly free"."""
+    is_command = segment.keys[0] in CUES["imperative_verbs"]
+    return not (is_command or CUES["wished_states"].isdisjoint(segment.keys[:2]))
 
 
 def can_describe_recipient(segment: Node, context: FrameContext) -> bool:

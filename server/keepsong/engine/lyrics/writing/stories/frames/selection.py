@@ -7,7 +7,10 @@ from keepsong.engine.lyrics.writing.stories.frames.context import (
     FrameContext,
     mentions_recipient,
 )
-from keepsong.engine.lyrics.writing.stories.frames.detached_frames import choose_detached_frame
+from keepsong.engine.lyrics.writing.stories.frames.detached_frames import (
+    choose_detached_frame,
+    choose_formula_frame,
+)
 from keepsong.engine.lyrics.writing.stories.frames.idea_frames import choose_idea_frame
 from keepsong.engine.lyrics.writing.stories.frames.memory_frames import choose_memory_frame
 from keepsong.engine.lyrics.writing.stories.frames.noun_phrases import (
@@ -32,12 +35,17 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import (
     is_role_noun,
 )
 
+# After "thanks" or "cheers", these show a habit: "thanks the driver".
+HABIT_OBJECT_STARTS = frozenset({"every", "everyone", "me", "on", "people", "the", "us", "you"})
+
 
 def choose_frame(group: Group, context: FrameContext) -> str:
     """Return a key of frames.toml."""
     if group.subject:
         return group.subject
-    if is_formula(group.head) or starts_longer_clause(group, context):
+    if is_formula(group.head):
+        return choose_formula_frame(group, context)
+    if starts_longer_clause(group, context):
         return "none"
     frame = "none" if group.is_misparsed else choose_governing_frame(group.head, context)
     return choose_detached_frame(group, context) if frame == "none" else frame
@@ -124,7 +132,7 @@ def can_be_object(clause: Node) -> bool:
 
 def is_formula(segment: Node) -> bool:
     keys = segment.keys
-    if segment.symbol == "Verb.s" and keys[1:2] in (["the"], ["every"]):  # "Thanks the driver"
+    if segment.symbol == "Verb.s" and not HABIT_OBJECT_STARTS.isdisjoint(keys[1:2]):
         return False
     if keys[:2] in (["rest"], ["rest", "and"]):  # As a noun, it needs a frame.
         return False

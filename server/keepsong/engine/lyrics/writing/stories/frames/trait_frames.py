@@ -21,6 +21,7 @@ from keepsong.engine.lyrics.writing.stories.frames.noun_phrases import (
     is_person_noun,
     is_rated_plural,
     is_thing,
+    starts_with_trait,
 )
 from keepsong.engine.lyrics.writing.stories.hardship import find_hardship_kinds
 from keepsong.engine.lyrics.writing.stories.repairs import is_superlative
@@ -117,6 +118,8 @@ def choose_feature_frame(segment: Node, is_memorial: bool) -> str | None:
         return "you_gave" if is_memorial else "you_give"
     if not is_attribute(segment) or segment.find_child("GapClause"):
         return None
+    if starts_with_trait(segment):
+        return "none"
     if len(list_items(segment)[0].leaves) == 1:
         return "missed_feature" if is_memorial else "admired_feature"
     return "you_had" if is_memorial else "you_have"

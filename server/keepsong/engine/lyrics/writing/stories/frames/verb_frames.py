@@ -3,7 +3,6 @@
 import re
 
 from keepsong.engine.lyrics.writing.parsing.lexicon import is_mostly_noun
-from keepsong.engine.lyrics.writing.parsing.morphology import find_lemmas
 from keepsong.engine.lyrics.writing.parsing.spelling import is_common_word
 from keepsong.engine.lyrics.writing.parsing.syntax import (
     list_head_verbs,
@@ -14,10 +13,14 @@ from keepsong.engine.lyrics.writing.stories.frames.context import (
     FrameContext,
     mentions_recipient,
 )
+from keepsong.engine.lyrics.writing.stories.frames.noun_readings import (
+    is_misread_noun,
+    may_be_compound,
+    may_be_noun_phrase,
+)
 from keepsong.engine.lyrics.writing.stories.frames.past_subjects import choose_past_subject
 from keepsong.engine.lyrics.writing.stories.frames.wished_actions import (
     choose_action_frame,
-    may_be_noun_phrase,
 )
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
 from keepsong.engine.lyrics.writing.stories.vocabulary import (
@@ -39,7 +42,7 @@ SINGER_PATTERN = re.compile(
 def choose_verb_frame(phrase: Node, context: FrameContext) -> str:
     """Return the frame with the omitted subject of a verb phrase."""
     if has_singer_subject(phrase):
-        return "own_feeling" if phrase.keys[0] in ("hope", "miss") else "i"
+        return "own_feeling" if phrase.keys[0] in ("hope", "love", "miss") else "i"
     if context.kind is StoryKind.MEMORY and phrase.keys[:2] == ["never", "forget"]:
         return "i_will"
     verb_key = list_head_verbs(phrase)[0].key
@@ -80,11 +83,8 @@ def choose_plain_trait_frame(phrase: Node, context: FrameContext) -> str:
     if is_habit or context.is_for_couple:
         return "you"
     is_answer = context.is_whole_story and phrase.keys[0] not in FUNCTION_WORDS  # "Fix things"
-    return (
-        "admired_habit"
-        if is_answer and not (context.is_memorial or mentions_recipient(phrase))
-        else "none"
-    )
+    is_doubtful = context.is_memorial or mentions_recipient(phrase) or may_be_compound(phrase)
+    return "admired_habit" if is_answer and not is_doubtful else "none"
 
 
 def is_warning(phrase: Node) -> bool:
@@ -120,9 +120,3 @@ def choose_present_subject(phrase: Node, context: FrameContext) -> str:
     if not is_wish:
         return "you"
     return "none" if may_be_noun_phrase(phrase) else "hoped_action"
-
-
-def is_misread_noun(verb: Node) -> bool:
-    """Return True for the first words of "weekends, at last" and "masters next"."""
-    lemmas = find_lemmas(verb.key).get("VERB", ())
-    return verb.label in ("INTRANSITIVE", "VERB") and all(map(is_mostly_noun, lemmas))

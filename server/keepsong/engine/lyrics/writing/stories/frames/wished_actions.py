@@ -2,24 +2,22 @@
 
 import re
 
-from keepsong.engine.lyrics.writing.parsing.morphology import find_lemmas
 from keepsong.engine.lyrics.writing.parsing.syntax import (
     list_head_verbs,
 )
 from keepsong.engine.lyrics.writing.parsing.tree import Node
-from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS
 from keepsong.engine.lyrics.writing.stories.frames.context import (
     JOINT_WORDS,
     FrameContext,
     list_outer_terms,
     mentions_recipient,
 )
+from keepsong.engine.lyrics.writing.stories.frames.noun_readings import may_be_noun_phrase
 from keepsong.engine.lyrics.writing.stories.vocabulary import (
     CUES,
     list_terms,
 )
 
-OBJECT_OPENERS = frozenset("DETERMINER NAME OBJECT PARTICLE POSSESSIVE PRONOUN".split())
 # Wishes that the recipient cannot be the subject of, although they start like a command.
 SINGER_ACTION_PATTERN = re.compile(
     r"((give|keep|take|watch|be (more |just )?like|be with|dance with) you"
@@ -60,13 +58,6 @@ def is_command(phrase: Node, context: FrameContext) -> bool:
     is_listed = is_advice or verb_key in CUES["imperative_verbs"] | COMMAND_VERBS
     is_request = phrase.keys[0] in ("please", "go", "come") or phrase.text.endswith(" for you")
     return continues_command or is_listed or is_request
-
-
-def may_be_noun_phrase(phrase: Node) -> bool:
-    """Return True for "vet school" and "naps for all", but not for "visit her sister"."""
-    lemmas = find_lemmas(phrase.keys[0])
-    is_ambiguous = "NOUN" in lemmas and CONTENT_WORDS["mostly_verbs"].isdisjoint(lemmas["NOUN"])
-    return is_ambiguous and not any(leaf.label in OBJECT_OPENERS for leaf in phrase.leaves[1:2])
 
 
 def is_shared_wish(phrase: Node, context: FrameContext) -> bool:

@@ -1,0 +1,25 @@
+"""Compound modifiers that were typed without a hyphen, and so look like verb phrases."""
+
+from keepsong.engine.lyrics.writing.parsing.morphology import is_plain_noun
+from keepsong.engine.lyrics.writing.parsing.tokens import Reading, Token
+from keepsong.engine.lyrics.writing.stories.vocabulary import FRAGMENT_WORDS
+
+
+def merge_compound_modifiers(tokens: list[Token]) -> list[Token]:
+    """Make one adjective of the first two words of each list item such as "hand knitted socks"."""
+    if starts_with_compound_modifier(tokens):
+        modifier = Token(f"{tokens[0].text} {tokens[1].text}", (Reading("ADJECTIVE"),))
+        tokens = [modifier, *tokens[2:]]
+    keys = [token.key for token in tokens]
+    if "," not in keys:
+        return tokens
+    item_end = keys.index(",") + 1
+    return [*tokens[:item_end], *merge_compound_modifiers(tokens[item_end:])]
+
+
+def starts_with_compound_modifier(tokens: list[Token]) -> bool:
+    match tokens:
+        case [prefix, verb, noun, *_] if prefix.key in FRAGMENT_WORDS["modifier_prefixes"]:
+            is_participle = any(reading.category == "VERB.en" for reading in verb.readings)
+            return is_participle and is_plain_noun(noun.key)
+    return False
