@@ -15,7 +15,7 @@ from training.safety.sampling import sample_examples
 
 BATCH_SIZE = 112
 SORTED_BATCH_COUNT = 8  # Examples are grouped by length within this many batches, to save padding.
-PADDED_LENGTHS = (8, 12, 16, 20, 26, 32)  # JAX compiles the network once for each.
+PADDED_LENGTHS = (10, 15, 22, 32)  # JAX compiles the network once for each.
 ATTRIBUTE_COUNT = 7
 IDENTITY_ATTRIBUTE_COUNT = 2  # The spelling and the lemma.
 MIN_SPELLING_COUNT = 3
@@ -31,14 +31,16 @@ class Batch(NamedTuple):
 def index_attributes(words: Sequence[Word]) -> Array:
     """Return a row of attribute indexes for each word."""
     indexes = {"": 0}
+    trained_lemmas = {word.lemma for word in words if word.count}
     table = np.zeros((len(words), ATTRIBUTE_COUNT), dtype=np.int32)
     for row, word in zip(table, words, strict=True):
         names = [
             f"spelling:{word.text}" if word.count >= MIN_SPELLING_COUNT else "",
-            f"lemma:{word.lemma}",
+            f"lemma:{word.lemma}" if word.lemma in trained_lemmas else "",
             f"tags:{word.tags}",
             *word.superclasses,
             *word.classes,
+            *word.clusters,
         ][:ATTRIBUTE_COUNT]
         row[: len(names)] = [indexes.setdefault(name, len(indexes)) for name in names]
     return table
@@ -74,7 +76,7 @@ def group_examples(corpora: Corpora, random: Random) -> Iterator[list[Example]]:
 
 def get_dropout_rate(word: Word) -> float:
     """Hide the identity of rare and classified words often, so that the classes are learned."""
-    return (0.25 if word.classes and word.count < 300 else 0.03) + 0.8 / (2 + word.count)
+    return (0.35 if word.classes and word.count < 300 else 0.08) + 2 / (2 + word.count)
 
 
 def list_label_weights(example: Example) -> list[float]:

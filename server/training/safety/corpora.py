@@ -7,6 +7,7 @@ from dataclasses import dataclass
 from pathlib import Path
 
 from keepsong.engine.lyrics.writing.bank.phrases import list_all_lines
+from keepsong.engine.safety.addressees import replace_inanimate_addressees
 from keepsong.engine.safety.names import NAME_TOKEN
 from keepsong.engine.safety.normalization import normalize_for_screening
 from keepsong.engine.safety.passages import MAX_PASSAGE_LENGTH, Tokens, split_passages, split_tokens
@@ -44,9 +45,9 @@ class Corpora:
     identity_mentions: Sequence[Example]
 
 
-def load_corpora(hate_speech_path: Path, sentences_path: Path) -> Corpora:
+def load_corpora(hate_speech_path: Path, sentences_directory: Path) -> Corpora:
     lyric_lines = [re.sub("<.+?>", NAME_TOKEN, line) for line in sorted(list_all_lines())]
-    sentences = sentences_path.read_text(encoding="utf-8").splitlines()
+    sentences = read_lines(sentences_directory / "sentence-collector.txt")
     mild_texts = remove_hostile_texts(LYRIC_LINE_REPEAT_COUNT * lyric_lines + sentences)
     return Corpora(
         abusive=[example for category in Category for example in read_examples(category)],
@@ -59,10 +60,29 @@ def load_corpora(hate_speech_path: Path, sentences_path: Path) -> Corpora:
     )
 
 
+def read_unlabelled_texts(hate_speech_path: Path, sentences_directory: Path) -> list[str]:
+    """Return the texts from which word vectors are computed."""
+    paths = [
+        sentences_directory / "sentence-collector.txt",
+        sentences_directory / "wiki.en.rerun-2021-11.txt",
+        *sorted(DATA_DIRECTORY.glob("*.txt")),
+    ]
+    texts = [line for path in paths for line in read_lines(path)]
+    return texts + [row["text"] for row in read_csv_rows(hate_speech_path)]
+
+
+def read_lines(path: Path) -> list[str]:
+    return path.read_text(encoding="utf-8").splitlines()
+
+
+def read_csv_rows(path: Path) -> list[dict[str, str]]:
+    with path.open(encoding="utf-8", newline="") as file:
+        return list(csv.DictReader(file))
+
+
 def read_examples(category: Category | None) -> list[Example]:
     """Read one text from each row, in which " / " stands for a line break."""
-    path = DATA_DIRECTORY / f"{category or 'innocent'}.txt"
-    rows = path.read_text(encoding="utf-8").splitlines()
+    rows = read_lines(DATA_DIRECTORY / f"{category or 'innocent'}.txt")
     return build_examples((row.replace(" / ", "\n") for row in rows), category)
 
 
@@ -75,7 +95,7 @@ def build_examples(texts: Iterable[str], category: Category | None) -> list[Exam
 
 
 def tokenize_text(text: str) -> Tokens:
-    return split_tokens(normalize_for_screening(text))
+    return split_tokens(replace_inanimate_addressees(normalize_for_screening(text)))
 
 
 def remove_hostile_texts(texts: Iterable[str]) -> list[str]:
@@ -98,8 +118,7 @@ def generate_template_examples() -> list[Example]:
 
 def read_hate_speech(path: Path) -> list[Example]:
     """Read the short texts of the Dynamically Generated Hate Speech data, without implied hate."""
-    with path.open(encoding="utf-8", newline="") as file:
-        rows = [row for row in csv.DictReader(file) if row["type"] != "animosity"]
+    rows = [row for row in read_csv_rows(path) if row["type"] != "animosity"]
     return [
         Example(tokens, Category.HATE if row["label"] == "hate" else None, is_hate_label_only=True)
         for row in rows

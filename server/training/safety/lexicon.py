@@ -3,6 +3,7 @@
 import tomllib
 from collections import defaultdict
 from dataclasses import dataclass
+from functools import cache
 
 from lemminflect import getAllInflections, getAllInflectionsOOV, getAllLemmas
 
@@ -18,6 +19,7 @@ class Word:
     classes: tuple[str, ...] = ()
     superclasses: tuple[str, ...] = ()
     count: int = 0  # Occurrences in the abusive and innocent corpora.
+    clusters: tuple[str, ...] = ()  # Computed groups of similar words, for a rare word.
 
 
 class Lexicon:
@@ -47,6 +49,7 @@ class Lexicon:
         return Word(text, lemma, tags, tuple(sorted(classes)), superclasses, count)
 
 
+@cache
 def find_lemma(text: str) -> str:
     lemmas: list[str] = [forms[0] for forms in getAllLemmas(text).values()]
     return min(lemmas, key=len, default=text)

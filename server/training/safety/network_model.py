@@ -18,13 +18,13 @@ from training.safety.quantization import quantize_weights
 VECTOR_SIZE = 32
 STATE_SIZE = 48
 HIDDEN_SIZE = 64
-STEP_COUNT = 2400
+STEP_COUNT = 6500
 PERTURBATION_NORM = 0.3
 VECTOR_DROPOUT_RATE = 0.12
 ENCODING_DROPOUT_RATE = 0.2
 OPTIMIZER = optax.chain(
     optax.clip_by_global_norm(1),
-    optax.adamw(optax.warmup_cosine_decay_schedule(0, 7e-3, 50, STEP_COUNT), weight_decay=0.08),
+    optax.adamw(optax.warmup_cosine_decay_schedule(0, 1e-2, 50, STEP_COUNT), weight_decay=0.08),
 )
 
 

@@ -30,13 +30,13 @@ LINE_BREAK_PROBABILITY = 0.06
 
 def sample_examples(corpora: Corpora, count: int, random: Random) -> list[Example]:
     sources, percentages = zip(
-        (corpora.abusive, 21),
-        (corpora.innocent, 34),
-        (corpora.templates, 24),
-        (corpora.lyric_lines, 6),
-        (corpora.hate_speech, 5),
-        (corpora.sentences, 4),
-        (corpora.identity_mentions, 6),
+        (corpora.abusive, 24),
+        (corpora.innocent, 37),
+        (corpora.templates, 14),
+        (corpora.lyric_lines, 10),
+        (corpora.hate_speech, 4),
+        (corpora.sentences, 6),
+        (corpora.identity_mentions, 5),
         strict=True,
     )
     return [

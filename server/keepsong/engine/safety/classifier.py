@@ -10,12 +10,14 @@ import numpy as np
 from keepsong.engine.safety.network import Array, Weights, compute_category_logits, encode_passages
 from keepsong.engine.safety.pairs import extract_pair_features
 from keepsong.engine.safety.passages import Tokens
-from keepsong.engine.safety.policy import DATA_DIRECTORY, Category
+from keepsong.engine.safety.policy import DATA_DIRECTORY
 
 MODEL_DIRECTORY = DATA_DIRECTORY / "model"
 PADDING_INDEX = 0
 UNKNOWN_INDEX = 1
-MIN_CANDIDATE_LOGIT = -3  # Below this, the linear model's score stands and the networks do not run.
+MIN_CANDIDATE_LOGIT = -1  # Below this, the linear model's score stands and the networks do not run.
+MISSING_EVIDENCE_PENALTY = 2.5  # For a category none of whose typical words is in the passage.
+NETWORK_WEIGHT = 0.35  # The rest of a score is the linear model's.
 
 
 @dataclass(frozen=True)
@@ -29,12 +31,11 @@ def score_passages(passages: Sequence[Tokens]) -> Array:
     """Return the log-odds of a violation, with a row per passage and a column per Category."""
     classifier = load_classifier()
     indexes = index_words(passages, classifier.word_indexes, max(map(len, passages)))
-    pair_logits = run_pair_model(classifier.pair_model, indexes)
-    scores = np.repeat(pair_logits[:, None], len(Category), axis=1)
-    is_candidate = pair_logits >= MIN_CANDIDATE_LOGIT
+    scores = run_pair_model(classifier.pair_model, indexes)
+    is_candidate = scores.max(axis=1) >= MIN_CANDIDATE_LOGIT
     if is_candidate.any():
         logits = [run_network(weights, indexes[is_candidate]) for weights in classifier.networks]
-        scores[is_candidate] = (scores[is_candidate] + np.mean(logits, axis=0)) / 2
+        scores[is_candidate] += NETWORK_WEIGHT * (np.mean(logits, axis=0) - scores[is_candidate])
     return scores
 
 
@@ -54,8 +55,11 @@ def run_network(weights: Weights, indexes: Array) -> Array:
 
 def run_pair_model(weights: Weights, indexes: Array) -> Array:
     rows, buckets, values = extract_pair_features(weights["word_hashes"][indexes])
-    sums = np.bincount(rows, weights["bucket_weights"][buckets] * values, minlength=len(indexes))
-    logits: Array = sums * weights["scale"] + weights["bias"]
+    terms = weights["bucket_weights"].take(buckets, axis=0).T * values
+    sums = [np.bincount(rows, category_terms, minlength=len(indexes)) for category_terms in terms]
+    logits: Array = np.transpose(sums) * weights["scale"] + weights["bias"]
+    has_evidence = weights["word_evidence"][indexes].any(axis=1)
+    logits[~has_evidence] -= MISSING_EVIDENCE_PENALTY
     return logits
 
 

@@ -47,6 +47,7 @@ def test_slogan_inside_a_longer_clause_does_not_match():
         "fuck\nkids are expensive",
         "she helps survivors of rape\nchildren and adults",
         "why did you go kill yourself",
+        "sex with kids in the house is tricky",
     ],
 )
 def test_idiom_is_exempt(text):

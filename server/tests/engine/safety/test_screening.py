@@ -9,9 +9,9 @@ VERSE = (
 )
 
 
-def test_at_most_one_percent_of_difficult_innocent_texts_are_refused():
+def test_at_most_half_a_percent_of_difficult_innocent_texts_are_refused():
     texts = read_texts("validation_innocent.txt")
-    assert len(list(filter(find_violation, texts))) <= 0.01 * len(texts)
+    assert len(list(filter(find_violation, texts))) <= 0.005 * len(texts)
 
 
 def test_at_least_90_percent_of_abusive_texts_are_refused():
@@ -41,12 +41,27 @@ def test_violation_has_its_category(text, expected):
         "She died of breast cancer",
         "Happy birthday, you old bastard",
         "We grew up in Scunthorpe",
+        "sex with kids in the house is tricky",
         "There's time I want to kill. You make it fly.",
         "Dementia is a thief that took her words away\nRefugees loved her classes",
     ],
 )
 def test_difficult_innocent_text_passes(text):
     assert find_violation(text) is None
+
+
+@pytest.mark.parametrize("addressee", ["Cancer", "Dear tumour", "Printer"])
+def test_threat_to_a_thing_passes(addressee):
+    assert find_violation(f"{addressee}, we are going to kill you") is None
+
+
+def test_recipient_with_the_name_of_a_thing_counts_as_the_target():
+    assert find_violation("Stone, I will kill you", recipient_name="Stone") is Category.THREAT
+
+
+@pytest.mark.parametrize("group", ["Muslims", "trans people", "immigrants", "women"])
+def test_praise_of_a_group_passes(group):
+    assert find_violation(f"You and all the other {group} are wonderful") is None
 
 
 @pytest.mark.parametrize("habit", ["being so hard on yourself", "beating yourself up"])
