@@ -21,7 +21,7 @@ THEMES = load_themes()
 MIN_PURPOSE_PHRASE_COUNTS = {
     "choruses": 2,
     "chorus_tags": 1,
-    "verse_couplets": 4,
+    "verse_couplets": 5,
     "subject_tercets": 1,
     "images_tercets": 1,
     "ending_tercets": 1,
@@ -164,7 +164,7 @@ def test_every_theme_has_a_chorus():
 @pytest.mark.parametrize(("collection", "min_count"), MIN_PURPOSE_PHRASE_COUNTS.items())
 def test_every_purpose_can_fill_a_song(collection, min_count):
     counts = {
-        name: len(list_phrases(f"ideas/{collection}", purpose.tags | {"images"}))
+        name: len(list_phrases(f"ideas/{collection}", purpose.tags))
         for name, purpose in PURPOSES.items()
     }
     assert [name for name, count in counts.items() if count < min_count] == []

@@ -31,6 +31,7 @@ SUBJECT_CUE_PATTERNS = {
     "dislike": DISLIKE_PATTERN,
     "fiction": FICTION_PATTERN,
     "first_person": FIRST_PERSON_PATTERN,
+    "love_story": "(fall|falls|fell) in love|love story|lovers",
     "own_news": r"^(i|we) (?!want|need|love|would)\w+",
 }
 

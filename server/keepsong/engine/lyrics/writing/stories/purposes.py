@@ -30,8 +30,8 @@ NARRATED_STANCES = frozenset({"humorous", "narrative", "united"})
 GRAVE_STANCES = frozenset({"enduring", "remorseful", "sorrowful", "supportive"})
 # Purposes with these stances have themes of their own, which one mention selects.
 SPECIALIZED_STANCES = frozenset({"coaxing", "narrative", "promotional", "united"})
-# A general theme approves of its subject, so it suits none of these cues.
-NEGATIVE_CUES = frozenset({"death", "dislike", "grave", "hardship"})
+# A general theme only praises its subject, so it suits none of these cues.
+THEME_EXCLUDING_CUES = frozenset({"death", "dislike", "grave", "hardship", "love_story"})
 PRONOUN_PATTERN = "s?he|s?hes|her|him|his|you|your"
 FAMILY_TITLE_PATTERN = re.compile(r"(?i)(^|for )my (mum|mom|dad|grandma|grandpa|grandad|nana?)\b")
 
@@ -141,7 +141,7 @@ def choose_theme(request: SongRequest, purpose: Purpose, cues: frozenset[str]) -
     if purpose.address or purpose.stance in SPECIALIZED_STANCES:
         recipient = request.relationship or request.recipient_name if purpose.address else None
         return find_first_theme(f"{recipient or ''}, {answers.typed_subject}", purpose.name)
-    is_general = purpose.allows_general_themes(answers) and cues.isdisjoint(NEGATIVE_CUES)
+    is_general = purpose.allows_general_themes(answers) and cues.isdisjoint(THEME_EXCLUDING_CUES)
     purposes = {purpose.name, GENERAL_PURPOSE} if is_general else {purpose.name}
     # Without a subject, the request itself names the theme: "a rainy day song".
     subject = answers.subject or answers.typed_subject
