@@ -1,7 +1,7 @@
 import pytest
 
 from keepsong.engine.lyrics.writing.assembly.line_breaking import list_layouts
-from tests.engine.lyrics.writing.helpers import list_statements
+from tests.engine.lyrics.writing.helpers import WISH, list_statements
 
 
 def list_breakings(story):
@@ -62,3 +62,8 @@ def test_short_remainder_does_not_get_a_line_of_its_own():
     statement = list_statements("We finished it on my phone in a Waffle House")[0]
     best_layout = min(list_layouts(statement), key=lambda layout: layout.cost)
     assert best_layout.lines == ("we finished it on my phone in a Waffle House",)
+
+
+def test_list_item_is_set_apart_from_a_preceding_time_phrase():
+    (statement,) = list_statements("a fresh start after the fire and some peace", WISH)
+    assert statement.text.endswith("after the fire, and some peace")

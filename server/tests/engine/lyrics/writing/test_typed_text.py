@@ -163,3 +163,7 @@ def test_sentence_is_cut_after_25_unknown_words():
 
 def test_cited_mispronunciation_is_not_corrected():
     assert rewrite_story("she always says hopital") == "you always say hopital"
+
+
+def test_run_on_without_a_clause_ends_25_words_past_the_word_limit():
+    assert split_sentences("go " * 60, max_sentence_start=5) == [["go"] * 30]

@@ -18,15 +18,7 @@ MONTH_MARKERS = frozenset("in last this next since of every until".split())
 # Function words that are also given names or grades.
 AMBIGUOUS_NAMES = frozenset({"A's", "May", "Will"})
 NAME_PHRASES = frozenset(
-    {
-        "the US",
-        "the SAT",
-        "the ACT",
-        "an A",
-        "the A",
-        "all As",
-        "in IT",
-    }
+    "the US,the SAT,the ACT,a A,an A,the A,her A,his A,your A,all As,in IT".split(",")
 )
 PERSONAL_WORDS = frozenset("I And You Your He Him His She Her We They Them Their".split())
 DERIVATION_SUFFIXES = tuple(
@@ -83,11 +75,15 @@ def is_typed_name(words: list[str], index: int) -> bool:
         return False
     if word.isupper():
         return len(word) <= MAX_ACRONYM_LENGTH and not is_common_word(stem)
-    if index > 0:
-        return True
+    return index > 0 or starts_with_name(words)
+
+
+def starts_with_name(words: list[str]) -> bool:
+    """Judge the first word of a sentence, whose capital proves nothing."""
     if " ".join(words[:2]).lower() in CONTENT_WORDS["extra_nouns"]:  # "Med school"
         return False
-    is_name_prefix = len(stem) == 1 and stem != key  # As in "O'Brien".
+    stem, apostrophe, _ = words[0].lower().partition("'")
+    is_name_prefix = len(stem) == 1 and bool(apostrophe)  # As in "O'Brien".
     is_derived = stem.endswith(DERIVATION_SUFFIXES)
     return is_name_prefix or not (
         is_derived or is_common_word(correct_spelling(stem.partition("-")[0]))

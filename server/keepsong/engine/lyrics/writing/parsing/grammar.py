@@ -53,7 +53,6 @@ class RuleTable:
         # Indexed by the length of the left child minus one, and by rule.
         distances = np.arange(MAX_PHRASE_LENGTH, dtype=np.float32)[:, np.newaxis]
         self.costs_by_split: Costs = self.costs + distances * self.distance_costs
-        self._distinct_parents, self._group_starts = np.unique(self.parents, return_index=True)
         self._offsets: list[int] = self.parents.searchsorted(range(len(symbol_ids) + 1)).tolist()
 
     def get_rule_slice(self, parent_id: int) -> slice:
@@ -61,10 +60,17 @@ class RuleTable:
 
     def relax_parents(self, costs: Costs, child_costs: Costs) -> None:
         """Lower costs (spans, symbols) where a rule is cheaper, from child_costs (spans, rules)."""
-        best_costs = np.minimum.reduceat(child_costs + self.costs, self._group_starts, axis=1)
-        costs[:, self._distinct_parents] = np.minimum(
-            costs.take(self._distinct_parents, axis=1), best_costs
+        matches = np.flatnonzero(child_costs < np.inf)  # About 5% of the entries.
+        spans, rules = np.divmod(matches, len(self.costs))
+        lower_costs(
+            costs, spans, self.parents[rules], child_costs.take(matches) + self.costs[rules]
         )
+
+
+def lower_costs(costs: Costs, spans: Indexes, symbols: Indexes, new_costs: Costs) -> None:
+    """Set each costs[span, symbol] to the minimum of itself and its new_costs."""
+    # ufunc.at is faster with one index array than with two.
+    np.minimum.at(costs.reshape(-1, copy=False), spans * costs.shape[1] + symbols, new_costs)
 
 
 @dataclass(frozen=True)

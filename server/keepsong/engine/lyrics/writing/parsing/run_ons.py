@@ -7,6 +7,7 @@ MIN_RUN_ON_PART_LENGTH = 14
 LONG_RUN_ON_LENGTH = 36
 MAIN_CLAUSE_MARKERS = frozenset("'m 's also always hope is just never still was wish".split())
 RUN_ON_OPENERS = frozenset("he she we they now".split())
+CONNECTORS = frozenset({"and", "because", "but"})
 MAX_EXCESS_LENGTH = 25  # How far a sentence can run past its story's word limit.
 MAX_UNKNOWN_WORD_COUNT = 25  # Each needs a guessed pronunciation, and English never reaches it.
 
@@ -14,10 +15,14 @@ MAX_UNKNOWN_WORD_COUNT = 25  # Each needs a guessed pronunciation, and English n
 def split_run_on(words: list[str]) -> list[list[str]]:
     """Cut a very long sentence before "and she" and the like, which shortens its parse."""
     for index in range(MIN_RUN_ON_PART_LENGTH, len(words) - MIN_RUN_ON_PART_LENGTH):
-        is_joined_clause = words[index] in ("and", "but") and words[index + 1] in RUN_ON_OPENERS
-        if is_joined_clause or (index >= LONG_RUN_ON_LENGTH and starts_main_clause(words, index)):
+        is_long = index >= LONG_RUN_ON_LENGTH
+        if joins_clause(words, index) or (is_long and starts_main_clause(words, index)):
             return [words[:index], *split_run_on(words[index:])]
     return [words]
+
+
+def joins_clause(words: list[str], index: int) -> bool:
+    return words[index] in ("and", "but") and words[index + 1] in RUN_ON_OPENERS
 
 
 def starts_main_clause(words: list[str], index: int) -> bool:
@@ -32,9 +37,18 @@ def truncate_run_on(words: list[str], word_limit: int) -> list[str]:
     unknown_indexes = [
         index for index, word in enumerate(words) if word.islower() and not is_common_word(word)
     ]
-    clause_ends = [
-        index
-        for index in range(word_limit, len(words) - MAX_EXCESS_LENGTH)
-        if words[index] in ("and", "but", "so") and words[index + 1] in RUN_ON_OPENERS | {"I"}
+    return words[
+        : min([find_cut_index(words, word_limit), *unknown_indexes[MAX_UNKNOWN_WORD_COUNT:]])
     ]
-    return words[: min(unknown_indexes[MAX_UNKNOWN_WORD_COUNT:] + clause_ends, default=len(words))]
+
+
+def find_cut_index(words: list[str], word_limit: int) -> int:
+    """Return the best end for words among the MAX_EXCESS_LENGTH indexes after word_limit."""
+    indexes = range(word_limit, word_limit + MAX_EXCESS_LENGTH)
+    if len(words) <= indexes.stop:
+        return len(words)
+    clause_starts = [
+        index for index in indexes if joins_clause(words, index) or starts_main_clause(words, index)
+    ]
+    connectors = [index for index in indexes if words[index] in CONNECTORS]
+    return [*clause_starts, *connectors, indexes.stop][0]

@@ -8,8 +8,8 @@ import numpy as np
 
 from keepsong.engine.lyrics.writing.parsing.chart import Chart
 from keepsong.engine.lyrics.writing.parsing.grammar import Costs
-from keepsong.engine.lyrics.writing.parsing.lexicon import UNUSUAL_COST
 from keepsong.engine.lyrics.writing.parsing.morphology import CACHE_SIZE
+from keepsong.engine.lyrics.writing.parsing.open_classes import UNUSUAL_COST
 from keepsong.engine.lyrics.writing.parsing.tagging.boundary_costs import BoundaryCosts
 from keepsong.engine.lyrics.writing.parsing.tokens import CLITICS, Token
 from keepsong.engine.lyrics.writing.parsing.tree import Node

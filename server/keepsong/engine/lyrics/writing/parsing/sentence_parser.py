@@ -16,7 +16,7 @@ from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS, GIVEN_NAMES
 
 COMPANION_MARKERS = frozenset("called met named to told with".split())
-NAME_MARKERS = frozenset("called named in at to from".split())
+NAME_MARKERS = frozenset("called named in at to from".split()) | CONTENT_WORDS["owner_nouns"]
 
 
 def load_parser() -> None:
@@ -72,6 +72,5 @@ def is_in_name_position(leaf: Node, previous_leaf: Node | None) -> bool:
     is_listed = leaf.word in CONTENT_WORDS["family_titles"] or leaf.word in GIVEN_NAMES
     if is_listed or leaf.find_role("Subject", "Conjunct") or leaf.find_ancestor("Owner"):
         return is_listed or not is_dictionary_word(leaf.word)
-    if previous_leaf is None or is_dictionary_word(leaf.word):
-        return False
-    return previous_leaf.key in NAME_MARKERS or previous_leaf.key in CONTENT_WORDS["owner_nouns"]
+    follows_marker = previous_leaf is not None and previous_leaf.key in NAME_MARKERS
+    return follows_marker and not is_dictionary_word(leaf.word)

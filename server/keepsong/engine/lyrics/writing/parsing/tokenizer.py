@@ -2,6 +2,7 @@
 
 import unicodedata
 from collections.abc import Iterable, Iterator, Sequence
+from functools import lru_cache
 
 import regex
 
@@ -34,7 +35,8 @@ TOKEN_PATTERN = regex.compile(
     r"""
       (?P<quotation> "(?=[^"\n]*\p{L})[^"\n]{1,160}" )
     | (?P<decoration> \p{Extended_Pictographic} | <3 | [:;]-?[()DP](?!\w)
-        | \b(?i: a?(?:ha){2,}h? | (?:he){2,} | x{2,} | (?:xo)+x? | x$ | lol | lmao )\b )
+        | \b(?i: a?(?:ha){2,}h? | (?:he){2,} | x{2,} | (?:xo)+x? | x$ | lmao
+            | lol(?!\ (?:is|means|stands)\b) )\b )
     | (?P<word> \b(?i: mrs? | ms | dr | st | mt | jr )\. | (?:\p{L}\.){2,}
         | \b(?i: w/o\b | w/ | b/c\b ) | '\d\ds?\b | [$£€]?\d+(?:[.,:/]\d+)+\w*
         | \b\p{L}&\p{L}s?\b | \b\d+\ &\ \d+\b
@@ -49,8 +51,9 @@ SENTENCE_OPENER_PATTERN = regex.compile(r"(?<=\w{3}[.!?] )(?<!Mrs\. )\p{Lu}\p{Ll
 # A decoration such as an emoji separates two phrases unless one of these words is before it.
 OPENING_WORDS = LINKING_WORDS | WORD_CLASSES["POSSESSIVE"] - {"her"} | {"a", "an", "the", "is"}
 DECORATION = "*"
-# Bounds the parse time. Only single letters or digits reach it within the length limit of a story.
-MAX_WORD_COUNT = 150
+# Bounds the parse time. Only very short words reach it within the length limit of a story.
+MAX_WORD_COUNT = 135
+SENTENCE_CACHE_SIZE = 64  # The verses and the tone of a song each read its sentences.
 
 
 def split_sentences(
@@ -63,11 +66,19 @@ def split_sentences(
     plain_text = simplify_text(text)
     keeps_capitals = has_reliable_capitals(plain_text)
     sentences = (
-        standardize_words(normalize_case(replace_decorations(words), keeps_capitals), names)
+        list(normalize_sentence(tuple(words), keeps_capitals, tuple(names)))
         for words in scan_sentences(plain_text)
     )
-    parts = (part for sentence in sentences for part in split_run_on(separate_noun_pairs(sentence)))
+    parts = (part for sentence in sentences for part in split_run_on(sentence))
     return list(limit_word_count(filter(None, map(trim_commas, parts)), max_sentence_start))
+
+
+@lru_cache(SENTENCE_CACHE_SIZE)
+def normalize_sentence(
+    words: tuple[str, ...], keeps_capitals: bool, names: tuple[str, ...]
+) -> tuple[str, ...]:
+    cased_words = normalize_case(replace_decorations(words), keeps_capitals)
+    return tuple(separate_noun_pairs(standardize_words(cased_words, names)))
 
 
 def limit_word_count(sentences: Iterable[list[str]], max_start: int) -> Iterator[list[str]]:
@@ -129,7 +140,7 @@ def restore_apostrophe(word: str) -> str:
     return spelling if "'" in spelling else word
 
 
-def replace_decorations(words: list[str]) -> list[str]:
+def replace_decorations(words: Sequence[str]) -> list[str]:
     result: list[str] = []
     for word, next_word in zip(words, [*words[1:], ","], strict=False):
         if word != DECORATION:

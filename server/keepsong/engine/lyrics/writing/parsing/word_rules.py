@@ -2,7 +2,7 @@
 
 import numpy as np
 
-from keepsong.engine.lyrics.writing.parsing.grammar import Costs, RuleTable
+from keepsong.engine.lyrics.writing.parsing.grammar import Costs, RuleTable, lower_costs
 
 LEFT, RIGHT = range(2)  # The side of a rule that its one-token child is on.
 
@@ -26,6 +26,4 @@ class WordRules:
         starts = self._token_indexes[matches] - offset
         phrase_costs = shorter_costs[starts + (1 - self._word_side), self._phrases[matches]]
         rule_costs = self._costs[matches] + (length - 2) * self._distance_costs[matches]
-        # ufunc.at is faster with one index array than with two.
-        flat_indexes = starts * costs.shape[1] + self._parents[matches]
-        np.minimum.at(costs.reshape(-1, copy=False), flat_indexes, phrase_costs + rule_costs)
+        lower_costs(costs, starts, self._parents[matches], phrase_costs + rule_costs)

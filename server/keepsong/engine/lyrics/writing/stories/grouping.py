@@ -92,23 +92,25 @@ def continues_group(group: Group, segment: Node, connectors: list[str]) -> bool:
     is_cut_off = group.leaves[-1].label == UNPARSED or group.leaves[-1].key in ("like", "time")
     # "Stuck in a Pringles can" parses as a clause, but real run-on clauses start less oddly.
     has_bare_subject = segment.label == "Clause" and segment.leaves[0].label in ("MASS", "NOUN")
-    is_dependent = segment.label not in INDEPENDENT_LABELS or may_be_relative(segment, group)
+    is_dependent = segment.label not in INDEPENDENT_LABELS or may_be_relative(
+        segment, group.leaves[-1]
+    )
     is_doubtful = segment.label == "Clause" and (
         segment.leaves[0].pause_probability < MIN_CLAUSE_PAUSE_PROBABILITY
     )
     return is_cut_off or has_bare_subject or is_dependent or is_doubtful
 
 
-def may_be_relative(segment: Node, group: Group) -> bool:
+def may_be_relative(segment: Node, previous_leaf: Node) -> bool:
     """Return True for a clause such as "she saved" or "we ever gave her" right after a noun."""
-    if segment.label != "Clause" or group.leaves[-1].label != "NOUN":
+    if segment.label != "Clause" or previous_leaf.label != "NOUN":
         return False
     last_leaf = segment.leaves[-1]
     is_intransitive = list_lemmas(last_leaf.key) & CONTENT_WORDS["intransitive_verbs"]
     lacks_object = last_leaf.label == "INTRANSITIVE" and not is_intransitive
-    is_short = len(segment.leaves) <= MAX_RELATIVE_LENGTH
-    is_about_recipient = segment.leaves[0].text == "you"
-    return "ever" in segment.keys[1:3] or (is_about_recipient and is_short and lacks_object)
+    needs_object = bool(list_lemmas(last_leaf.key) & CONTENT_WORDS["transitive_verbs"])
+    is_short = len(segment.leaves) <= MAX_RELATIVE_LENGTH and segment.leaves[0].text == "you"
+    return "ever" in segment.keys[1:3] or (lacks_object and (is_short or needs_object))
 
 
 def is_doubtful_verb(verb: Node, group: Group) -> bool:

@@ -6,6 +6,7 @@ from keepsong.engine.lyrics.writing.parsing.morphology import list_lemmas
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS, WORD_CLASSES
 
+AFTER_SHORT_SUBJECT_COSTS = {1: 5.0, 2: 3.6, 3: 2.7}  # By the subject's word count.
 AFTER_LONG_SUBJECT_COST = 1.2
 COHESION_COST = 5.5  # Between words that are heard as one unit, although the parse divides them.
 INSIDE_PHRASE_COST = 9.0
@@ -69,7 +70,7 @@ DETERMINER_CATEGORIES = frozenset(
 )
 GOVERNING_CATEGORIES = frozenset({"INTRANSITIVE", "TRANSITIVE", "DITRANSITIVE", "ADJECTIVE"})
 COMPLEMENT_LABELS = frozenset({"Prepositional", "Object", "Infinitive"})
-PRONOUN_PHRASE = ["PREPOSITION", "OBJECT"]
+PRONOUN_PHRASES = (["PREPOSITION", "OBJECT"], ["OF", "OBJECT"])
 # A time noun measures these: "ten minutes into", "the night before".
 MEASURED_PREPOSITIONS = frozenset({"after", "before", "into"})
 
@@ -119,8 +120,8 @@ def get_start_cost(junction: Junction) -> float:
     labels = junction.starting_labels
     if len(labels) > 1 and (nested_cost := NESTED_START_COSTS.get((labels[0], labels[1]))):
         return nested_cost
-    if junction.left.label == "Subject" and len(junction.left.leaves) > MAX_SHORT_PHRASE_LENGTH:
-        return AFTER_LONG_SUBJECT_COST
+    if junction.left.label == "Subject":
+        return AFTER_SHORT_SUBJECT_COSTS.get(len(junction.left.leaves), AFTER_LONG_SUBJECT_COST)
     modifies_noun = labels[0] == "Prepositional" and junction.parent.label == "Noun"
     cost = min(PHRASE_START_COSTS.get(label, INSIDE_PHRASE_COST) for label in labels)
     return cost + NOUN_MODIFIER_COST * modifies_noun
@@ -156,7 +157,7 @@ def is_cohesive(junction: Junction) -> bool:
         return True
     if next_keys[0] == "than":
         return last_key.endswith("er") or last_key in ("more", "less", "worse")
-    has_pronoun_object = [leaf.label for leaf in junction.right.leaves[:2]] == PRONOUN_PHRASE
+    has_pronoun_object = [leaf.label for leaf in junction.right.leaves[:2]] in PRONOUN_PHRASES
     return has_pronoun_object or is_word_pair(junction)
 
 

@@ -7,7 +7,7 @@ from keepsong.engine.lyrics.writing.parsing.morphology import (
 )
 from keepsong.engine.lyrics.writing.parsing.syntax import find_head_noun
 from keepsong.engine.lyrics.writing.parsing.tree import Node
-from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS
+from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS, WORD_CLASSES
 from keepsong.engine.lyrics.writing.prosody import starts_with_vowel
 from keepsong.engine.lyrics.writing.stories.vocabulary import CUES
 
@@ -41,7 +41,9 @@ def may_stay_bare(noun: Node) -> bool:
     first, second, third, *_ = [*later_keys, "", "", ""]
     is_award = (first, second) == ("of", "the") and third in CONTENT_WORDS["time_nouns"]
     is_pair = first == "or" or (first == "to" and second in DETERMINED_NOUNS)  # "Farm to table"
-    return is_award or is_pair or first.isdigit() or is_plain_noun(first)
+    is_repeated = noun.find_root().keys.count(noun.key) > 1  # "Coast to coast"
+    is_numbered = first.isdigit() or first in WORD_CLASSES["NUMBER"]
+    return is_award or is_pair or is_repeated or is_numbered or is_plain_noun(first)
 
 
 def is_plural_quantity(modifiers: list[Node]) -> bool:

@@ -85,7 +85,9 @@ def repair_possessive(noun: Node) -> None:
     is_apposition = f"us {noun.key}" in noun.find_root().text  # "Taught us grandkids poker"
     has_possession = phrase.keys[-1] not in FUNCTION_WORDS  # Not "keeps her friends close".
     if is_owner and has_possession and not is_apposition:
-        is_listed = noun.key in PEOPLE["usually_plural"] and phrase.keys[0] not in ("every", "each")
+        is_one = phrase.keys[0] == "a" and noun.key not in ("boys", "girls", "kids")
+        is_singular = is_one or phrase.keys[0] in ("every", "each")
+        is_listed = noun.key in PEOPLE["usually_plural"] and not is_singular
         is_plural = is_listed or is_quantified(phrase)
         noun.replacement = f"{noun.word}'" if is_plural else f"{noun.word[:-1]}'s"
 

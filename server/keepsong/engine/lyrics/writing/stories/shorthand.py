@@ -3,7 +3,7 @@
 SENTENCE_START = r"(?:^|(?<=[.!?\n]))[^\w\"“]{0,8}"
 
 SHORTHAND_REPLACEMENTS = {
-    rf"{SENTENCE_START}r\.?i\.?p\b\.?|\brip\W*$": " rest in peace, ",
+    rf"{SENTENCE_START}r\.?i\.?p\b\.?|(?<!it )(?<!er )(?<!\ba )\brip\W*$": " rest in peace, ",
     r"\b(born) (?=\d{4}\b)": r"\1 in ",
     r"\b(?:(\d+)x|(?-i:x)(\d+))\b|(?<!\d) (?-i:x) (\d+)\b": r" \1\2\3 times",
     r"(?-i:\bX(\d+)\b)": r"X-\1",  # "BMW X5" at the end of a line would repeat the line.
@@ -15,32 +15,42 @@ SHORTHAND_REPLACEMENTS = {
     r"\b((?:my|our) (?:son|daughter|sister|brother|friend|niece|nephew|dog|cat))s"
     r"(?= (?:first|last|\d+(?:st|nd|rd|th)|birthday|wedding|graduation|new|face)\b)": r"\1's",
     r"\b(s[aiu]ng(?:s|ing)?|danc\w+ to) ((?-i:let it go|let it be|my way|my girl|stand by me"
-    r"|lean on me|you are my sunshine|i will survive|shake it off|at last))\b": r'\1 "\2"',
+    r"|lean on me|you are my sunshine|i will survive|shake it off|at last))"
+    r"\b(?!'| home)": r'\1 "\2"',
     r"\b(?=r rated|u turn|v neck|t shirt|t rex|x ray)(\w) ": r"\1-",
-    rf"{SENTENCE_START}(?=known (?:her|him|them|you|u)\b)": " I've ",
-    rf"{SENTENCE_START}(?=(?:best )?friends for \w+ \w+,? (?:before|until|then))": " we were ",
-    rf"{SENTENCE_START}(?:been )?(?=(?:best )?friends (?:since|for \d|\d+ y))": " we've been ",
-    rf"{SENTENCE_START}(?=do anything for)": " would ",
+    rf"{SENTENCE_START}known(?= (?:her|him|them|you|u)\b)": " I've known",
+    rf"{SENTENCE_START}friends(?= for \w+ \w+,? (?:before|until|then))": " we were friends",
+    rf"{SENTENCE_START}(?:been )?(best )?friends(?= since| for \d| \d+ y)": (
+        r" we've been \1friends"
+    ),
+    rf"{SENTENCE_START}do(?= anything for (?!h[ie][mr]\b))": " would do",
     r"\b(\w*parents)(?= (?:\d+(?:st|nd|rd|th)|anniversary|wedding|golden|farm|house)\b)": r"\1'",
     r"\b((?:the|my|a|her|his|our)(?: [\w']+)?(?<! to) drive) thru\b(?! the\b)": r"\1-thru",
-    r"\b((?:a|more|long|good) (?:lie|sleep)) (ins?)\b(?! (?:the|a|her|his|my|bed)\b)": r"\1-\2",
-    rf"{SENTENCE_START}(?=(?:promise|swear)\W*$)": " I ",
+    r"\b((?:a|more|long|good) (?:lie|sleep)) (ins\b|in(?= (?:and|on|every|for)\b| ?[.,!]|$))": (
+        r"\1-\2"
+    ),
+    rf"{SENTENCE_START}promise\W*$": " I promise",
     r"\b(under) (\d+s)\b": r"\1-\2",
-    r"\b(one|left|right|single|empty|red) (handed(?:ly)?)\b(?! (?:me|us|it|him|her|the|a)\b)": (
+    r"\b(one|left|right|single|empty|red) (handed(?:ly)?)\b(?! (?:me|us|it|him|her|the|a|out)\b)": (
         r"\1-\2"
     ),
     r"\bcuz(?=\W*$)": "cousin",
     r"^(?=(?:hinge|tinder)(?: lol| haha)? ?(?:[.,!]|$))": "on ",
+    r"\b((?:her|his|your|their|the|a) never) (?=ending\b)": r"\1-",
+    r"\b(?<!he )(colou?r) (?=coded \w+s\b)": r"\1-",
+    r"\b((?:an?|her|his|with|for|of) (?:store|shop|home|hand)) "
+    r"(?=(?:bought|cooked|grown|knitted|painted|sewn|written) (?!(?:a|the|by|in|me|us)\b))": r"\1-",
     r"\bwind up (?=merchant)": "wind-up ",
     r"\b(absent|bad|big|even|good|kind|light|mild|open|quick|soft|strong|warm) "
     r"(hearted|mannered|minded|natured|tempered|willed|witted)\b": r"\1-\2",
-    r"\b(hen|buck)s(?= (?:night|party|do)\b)": r"\1's",
+    r"\b(hen|buck)s(?= (?:night|party)\b)": r"\1's",
     # A question tag
     r", (?:did|does|is|was|has|can|will) s?he(?= ?(?:[.!?]|$))": "",
     r"(?<=\w\w)(?<!why),? (?:did|does|is|was|has|ai)n'?t s?he(?= ?(?:[.!?]|$))": "",
-    r"\bpost (its\b|it(?= notes?\b))": r"post-\1",
+    r"\bpost (its(?= (?:on|in|all|and|everywhere)\b|\W*$)|it(?= notes?\b))": r"post-\1",
     r", like,? (?=really|actually|literally|properly)": ", ",
     r"\bin n out\b": "In-N-Out",
+    r"\b((?:good|full|decent|proper) night)s(?= (?:sleep|rest)\b)": r"\1's",
     r"\beach others\b": "each other's",
     r"\b((?:at|out of|round|back to) (?:my )?(?:mum|mom|dad|nan|gran|grandma|nana|nonna))s"
     r"(?= ?[.,!]|$)": r"\1's",
@@ -50,7 +60,8 @@ SHORTHAND_REPLACEMENTS = {
     r"\bph\. ?d\b(?:\.(?= (?-i:[a-z])))?": "PhD",
     r"\b(move|drop|pick) (in|off|up)(?= (?:day|line)\b)": r"\1-\2",
     r"\bfarmers(?= market)": "farmers'",
-    r"(?<![\w.&-])a's\b|(?<=straight )as\b(?! an? )": "A's",
+    r"(?<![\w.&-])a's\b": "A's",
+    r"(?<=straight )(?<!as straight )as(?= (?:in|all|and|while)\b| ?[.,!]|$)": "A's",
     r"\b(associate|bachelor|master)s(?= degree)": r"\1's",
     r"\bco (?=(?:op|worker|pilot|parent)s?\b)": "co-",
     r"\bslip (?:n|and) slide": "slip-and-slide",
@@ -78,7 +89,8 @@ SHORTHAND_REPLACEMENTS = {
     r"(?<!\ba )\b(\d+) (min|hr)\b(?= "
     r"(?:later?|early|away|long|to|in|into|for|and|after|before|ago|of)\b|\W*$)": r"\1 \2s",
     r"\(?\bnot (?:jk|joking|kidding)\b\)?": " ",
-    r"\b(?:no cap|on god)\b": " ",
-    rf"{SENTENCE_START}(?:just |really )?(?=(?:hoping|praying) (?!wom[ae]n|m[ae]n|hands))": " I'm ",
+    r"\bno cap(?= ?[.,!]|\W*$| s?he\b)|(?:^|, )on god\b": " ",
+    rf"{SENTENCE_START}(?:just |really )?hoping(?= )": " I'm hoping",
+    rf"{SENTENCE_START}(?:just |really )?praying(?= (?:for|that|s?he|they|you)\b)": " I'm praying",
     rf"{SENTENCE_START}(?=both (?:\w+ed|got|had|went|were|took)\b)": " we ",
 }

@@ -13,7 +13,7 @@ from keepsong.engine.lyrics.writing.stories.break_costs import (
     list_story_words,
     split_words,
 )
-from keepsong.engine.lyrics.writing.stories.grouping import Group
+from keepsong.engine.lyrics.writing.stories.grouping import Group, may_be_relative
 from keepsong.engine.lyrics.writing.stories.junctions import INSIDE_PHRASE_COST
 from keepsong.engine.lyrics.writing.stories.model import StoryWord
 
@@ -56,8 +56,11 @@ def needs_comma(previous_segment: Node, segment: Node) -> bool:
         return True
     if {previous_segment.label, segment.label} & {CONNECTOR, UNPARSED}:
         return False
-    may_take_object = previous_segment.leaves[-1].symbol == "INTRANSITIVE.past"
-    if may_take_object or not can_take_comma(previous_segment.keys[-1], segment.keys[0]):
+    previous_leaf = previous_segment.leaves[-1]
+    may_continue = previous_leaf.symbol == "INTRANSITIVE.past" or may_be_relative(
+        segment, previous_leaf
+    )
+    if may_continue or not can_take_comma(previous_leaf.key, segment.keys[0]):
         return False
     is_list = previous_segment.label == segment.label
     min_probability = MIN_LIST_COMMA_PROBABILITY if is_list else MIN_COMMA_PROBABILITY

@@ -8,6 +8,7 @@ from keepsong.engine.lyrics.writing.parsing.morphology import is_plain_noun
 from keepsong.engine.lyrics.writing.parsing.tagging.costs import SMOOTHING
 from keepsong.engine.lyrics.writing.parsing.tagging.tagger import Prediction
 from keepsong.engine.lyrics.writing.parsing.tokens import PROHIBITIVE_COST, Token
+from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS
 
 BOUNDARY_WEIGHT = 1.4
 # The tagger is trained on passages that mostly lack punctuation. These correct for that.
@@ -18,7 +19,7 @@ MIN_LONG_SENTENCE_LENGTH = 18
 ONE_PHRASE_COST = 3.0
 COMMA_SPLICE_SHARE = 0.3  # The share of predicted commas that can start a clause.
 MIN_COMMA_PROBABILITY = 0.5
-ADVERBIAL_DETERMINERS = frozenset({"all", "every", "that"})  # As in "tamales every Christmas".
+ADVERBIAL_DETERMINERS = frozenset({"all", "every", "that", "this"})  # "Tamales every Christmas"
 
 
 class BoundaryCosts(NamedTuple):
@@ -65,13 +66,15 @@ def get_boundary_costs(
 
 def can_take_comma(previous_key: str, key: str) -> bool:
     """Return False where a comma would often break a correct phrase."""
-    return not (may_be_one_phrase(previous_key, key) or key in ADVERBIAL_DETERMINERS)
+    is_bound = previous_key in ("later", "this") or key in ADVERBIAL_DETERMINERS
+    return not (is_bound or may_be_one_phrase(previous_key, key))
 
 
 def may_be_one_phrase(first_key: str, second_key: str) -> bool:
     """Return True for "wind chimes" and "her dresses", which the tagger often divides."""
     is_singular_noun = is_plain_noun(first_key) and not first_key.endswith("s")
-    return (is_singular_noun or first_key == "her") and is_plain_noun(second_key)
+    is_modifier = first_key == "her" or first_key in CONTENT_WORDS["plural_modifiers"]
+    return (is_singular_noun or is_modifier) and is_plain_noun(second_key)
 
 
 def convert_probability(probability: float) -> float:

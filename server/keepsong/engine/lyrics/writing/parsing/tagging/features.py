@@ -1,6 +1,6 @@
 """The tagger's input features."""
 
-from keepsong.engine.lyrics.writing.parsing.lexicon import UNUSUAL_COST
+from keepsong.engine.lyrics.writing.parsing.open_classes import UNUSUAL_COST
 from keepsong.engine.lyrics.writing.parsing.tokens import Token
 
 SUFFIX_LENGTHS = (1, 2, 3)

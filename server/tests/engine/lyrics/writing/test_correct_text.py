@@ -1,0 +1,59 @@
+import pytest
+
+from tests.engine.lyrics.writing.helpers import rewrite_story
+
+
+@pytest.mark.parametrize(
+    "story",
+    [
+        "the boy we met threw a snowball at us",
+        "it did not amount to much",
+        "we were on our way to early mass",
+        "we felt the first drops of rain",
+        "we put the past away",
+        "we were finally past the worst of it",
+        "we found magic in the everyday",
+        "the screw was not loose at all",
+        "I was someone to laugh with with no shame",
+    ],
+)
+def test_word_that_resembles_a_homophone_error_is_kept(story):
+    assert rewrite_story(story) == story
+
+
+@pytest.mark.parametrize(
+    "story",
+    [
+        "we saw the peoples of the world",
+        "we gave my son birthday money",
+        "we drove from coast to coast",
+        "we always lost at pool",
+    ],
+)
+def test_phrase_that_resembles_a_learner_error_is_kept(story):
+    assert rewrite_story(story) == story
+
+
+@pytest.mark.parametrize(
+    "story",
+    [
+        "we had a good sleep in Paris",
+        "we sat as straight as arrows",
+        "I wore no cap in the snow",
+        "we danced to my girl's favorite song",
+        "the whole band let it rip",
+    ],
+)
+def test_phrase_that_resembles_shorthand_is_kept(story):
+    assert rewrite_story(story) == story
+
+
+@pytest.mark.parametrize(
+    "story",
+    [
+        "we spent the morning fishing and talking",
+        "we loved arts festivals and music",
+    ],
+)
+def test_phrase_that_resembles_a_list_gets_no_comma(story):
+    assert rewrite_story(story) == story
