@@ -25,7 +25,7 @@ CHILD_PATTERN = re.compile(
 )
 # The words before an addressee's noun: "thank my big", but not "in front of my".
 INTRODUCTION_PATTERN = re.compile(
-    r"(^|\b(about|for|to|with|lost|(ask|los|lov|miss|roast|tell|thank|wish)(e|ing)?"
+    r"(^|(?=my late )|\b(about|for|to|with|lost|(ask|los|lov|miss|roast|tell|thank|wish)(e|ing)?"
     r"|calm|comfort|congratulate|encourage|get|help|motivate|remind|teach|welcome) )"
     r"((?P<determiner>my|our|the) (?P<modifiers>((?!and |for |to |of )[\w-]+ ){0,3}))?$"
 )

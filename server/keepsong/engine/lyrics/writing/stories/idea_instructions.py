@@ -46,6 +46,7 @@ SUBJECT_REPLACEMENTS = {
     rf"{IDEA_START}(?:{SONG_KIND} (?:to )?)?teach(?:ing)? ([^.,]+) to {AUDIENCE}": r"\1",
     rf"{IDEA_START}(?:{SONG_KIND} (?:to )?)?(?:teach|help)(?:ing)? (?:my |the )?{AUDIENCE}"
     r"(?: learn| remember)?(?: about)?": "",
+    rf"(?:{IDEA_START}{SONG_KIND} )?"
     r"\bfrom (?:the (?:point of view|perspective|pov) of ([^.,]+)"
     r"|((?:my|our|an?|the) \w+?)'?s (?:point of view|perspective|pov))": r"\1\2",
     rf"{IDEA_START}(?:{SONG_KIND}|something) to \w+(?: \w+)? to"

@@ -127,7 +127,7 @@ def implies_playful_mood(mood: Mood, cues: frozenset[str]) -> bool:
 def refine_address(subject: str, purpose: Purpose) -> str:
     if purpose.name == "team":
         return find_proper_name(subject) or purpose.address
-    if purpose.name == "lullaby" and has_match("for (me|myself|adults|grown[ -]?ups)", subject):
+    if purpose.name == "lullaby" and has_match("for (me|myself|adults|my .*(brain|mind))", subject):
         return "weary heart"
     title = FAMILY_TITLE_PATTERN.search(subject)
     if title and purpose.stance in ("supportive", "teasing"):
