@@ -37,6 +37,7 @@ def test_aside_without_punctuation_is_removed():
         "The tumor is back. He doesn't know yet",
         "She lost her job. Please don't mention it.",
         "Don't bring up his age. He hates it",
+        "people call her an inspiration and she loathes that so don't",
     ],
 )
 def test_reason_for_an_aside_is_removed_too(story):
@@ -94,7 +95,7 @@ def test_background_of_an_aside_in_the_wish_is_removed():
 @pytest.mark.parametrize("name", ["choruses", "verses", "bridge_couplets", "outros"])
 @pytest.mark.parametrize("occasion", sorted(set(Occasion) - {Occasion.FREE_IDEA}))
 def test_section_can_be_written_when_every_theme_is_avoided(directory, name, occasion):
-    tags = {occasion, "distant", "first_verse", *THEME_TAGS}
+    tags = {occasion, "cautious", "distant", "first_verse", *THEME_TAGS}
     assert list(list_templates(f"{directory}/{name}", tags)) != []
 
 

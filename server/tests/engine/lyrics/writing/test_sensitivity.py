@@ -43,8 +43,13 @@ def test_quarrel_in_a_memory_is_no_estrangement():
     assert "gentle" not in find_tags(memory="we fell out over a boy and made up in a day")
 
 
-def test_illness_of_a_third_party_is_not_the_recipients():
-    assert find_tags(trait="her husband has dementia") == {"gentle", "troubled"}
+@pytest.mark.parametrize("trait", ["her husband has dementia", "Her Peter is in the ICU"])
+def test_illness_of_a_third_party_is_not_the_recipients(trait):
+    assert find_tags(trait=trait) == {"gentle", "troubled"}
+
+
+def test_forgetful_singer_is_no_memory_loss():
+    assert "memory_loss" not in find_tags(memory="karaoke, I don't remember much of it")
 
 
 def test_private_hardship_is_not_acknowledged():

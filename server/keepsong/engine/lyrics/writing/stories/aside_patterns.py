@@ -81,6 +81,7 @@ OPENING_DIRECTIVES = (
     r"|soft|subtle|low[ -]key|about|in the present|upbeat|happy|hopeful|cheerful|platonic"
     r"|clean)(?! and (?!don'?t|no\b|not))",
     rf"not too {DELICATE_STYLE}|be careful(?=, (?:s?he|they))|call me (?:his|her|their|a) friend",
+    rf"(?<=so )(?:{PLEASE} )?don'?t(?=\W*$)|make {THE_SONG} (?:all )?about (?!you|(?:him|her)self)",
     rf"make {THE_SONG} (?:sound|seem|look) (?:like|normal)|not an? (?:\w+ ){{1,3}}song",
 )
 # These are usually instructions, but "no pain, no worries" is a wish.
@@ -115,8 +116,9 @@ CONFIDENCES = (
     r"the (?:song|lyrics) (?:needs?|has|have) to|(?:language|words) (?:works?|would be|are) best",
     r"(?:sensitive|touchy|self.conscious) about|(?:sore|touchy|sensitive) (?:subject|topic|point)",
     r"(?:doesn'?t like|hates|can'?t stand|sick of) (?:(?:to talk|talking) about (?:it|that)"
-    r"|being (?:reminded|pitied|(?:called|told s?he'?s) (?:an? )?(?:brave|strong|inspir\w+|hero))"
-    r"|the word|pity|(?:\w+ ){0,3}(?:warrior|fighter|battle|journey|hero) (?:stuff|talk|language))",
+    r"|being (?:reminded|pitied|(?:called|told s?he'?s) (?:an? )?(?:brave|strong|inspir\w+|hero"
+    r"|special|angel))|the word|pity"
+    r"|(?:\w+ ){0,3}(?:warrior|fighter|battle|journey|hero) (?:stuff|talk|language))",
     r"fyi|for context|for background|for your info\w*|between (?:you and me|us),|off the record",
     r"^\W*(?:note|context|background) ?[:-]|^\W*(?:nb|(?:mom|mum|dad) here)",
     r"just so you know,? (?:s?he|my|her|his|they)",

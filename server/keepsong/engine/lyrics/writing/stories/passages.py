@@ -4,6 +4,7 @@ from collections.abc import Iterator
 from typing import NamedTuple
 
 from keepsong.engine.lyrics.writing.parsing.tokenizer import split_sentences
+from keepsong.engine.lyrics.writing.parsing.vocabulary import GIVEN_NAMES
 from keepsong.engine.lyrics.writing.stories.asides import is_serious, split_asides
 from keepsong.engine.lyrics.writing.stories.hardship import Words
 from keepsong.engine.lyrics.writing.stories.model import PERSONAL_KINDS, StoryKind
@@ -37,7 +38,9 @@ def split_passages(request: SongRequest, recipient: Recipient) -> Iterator[Passa
 def has_third_party_noun(words: Words, recipient: Recipient) -> bool:
     own_words = (*recipient.relationship, *recipient.name_words)
     nouns = THIRD_PARTY_NOUNS.difference(*map(list_relations, own_words))
-    return any(list_relations(word) & nouns for word in words)
+    names = {word.lower() for word in words[1:] if word.istitle()} & GIVEN_NAMES
+    has_other_name = bool(names.difference(map(str.lower, own_words)))
+    return has_other_name or any(list_relations(word) & nouns for word in words)
 
 
 def has_third_party_pronoun(words: Words, recipient: Recipient) -> bool:

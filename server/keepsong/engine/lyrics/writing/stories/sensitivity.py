@@ -17,8 +17,8 @@ from keepsong.engine.lyrics.writing.stories.recipient import Recipient
 from keepsong.engine.options import Occasion
 from keepsong.engine.request import SongRequest
 
-MIN_GENTLE_SCORE = 0.0  # About 2% of ordinary requests reach it.
-MIN_CAUTIOUS_SCORE = -1.5  # About 25% do, so a cautious song only omits the riskiest lines.
+MIN_GENTLE_SCORE = -0.2  # About 2% of ordinary requests reach it.
+MIN_CAUTIOUS_SCORE = -1.5  # About 20% do, so a cautious song only omits the riskiest lines.
 # After "don't mention the divorce", a playful song only has to leave it out.
 AVOIDABLE_KINDS = frozenset({"heartbroken", "setback"})
 LASTING_KINDS = frozenset({"memory_loss", "terminal"})
