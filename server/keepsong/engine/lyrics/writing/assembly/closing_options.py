@@ -1,6 +1,7 @@
 """The ways to bring story lines to an even count and a rhyme, each with its cost."""
 
-from collections.abc import Iterator
+from collections.abc import Iterable, Iterator
+from dataclasses import replace
 
 from keepsong.engine.lyrics.writing.assembly.candidates import Candidate, get_pairing_cost
 from keepsong.engine.lyrics.writing.assembly.closings import Closing, LeadIn
@@ -11,15 +12,16 @@ from keepsong.engine.lyrics.writing.prosody import rate_rhyme
 LEAD_IN_COST = 0.8
 TOPIC_TERCET_COST = 1.0
 INTRO_COST = 3.2
-ASIDE_COST = 3.6
+ASIDE_COST = 4.6
 TERCET_COST = 2.8
 RESERVE_TERCET_COST = 12.0
-ASIDE_COUPLET_COST = 4.5  # An aside before a couplet leaves the story line without a rhyme.
-LATE_RHYME_COST = 6.0  # For a quatrain whose only rhyme is between its last two lines.
+ASIDE_COUPLET_COST = 6.0  # An aside before a couplet leaves the story line without a rhyme.
+LATE_RHYME_COST = 8.5  # For a quatrain whose only rhyme is between its last two lines.
 COUPLET_COST = 10.0  # A couplet leaves the story lines before it without a rhyme.
 UNRHYMED_COST = 11.0
-MISSED_TOPIC_COST = 2.0  # For general lines, when the bank has a couplet about the story.
-SPECIFIC_COUPLET_BONUS = 2.4
+RHYMING_INTRO_COST = 1.5
+ONE_LINE_COST = 1.5  # A single line has room for little but its rhyme.
+MISSED_TOPIC_COST = 2.0  # For a single line, when the bank has a couplet about the story.
 # With this few rhymes, the rest of the song may use them all, so unrhymed answers are offered too.
 MAX_SCARCE_ANSWER_COUNT = 1
 UNRHYMED_ANSWER_COUNT = 12
@@ -29,7 +31,7 @@ FIT_WEIGHT = 0.6
 
 def list_closings(lines: Lines, phrases: StanzaPhrases, starts_story: bool) -> Iterator[Closing]:
     if len(lines) % 2:
-        yield close_with_one_line(lines, phrases)
+        yield close_with_one_line(lines, phrases).add_cost(get_one_line_cost(phrases))
     else:
         yield close_with_two_lines(lines, phrases)
         if "hardship" not in phrases.tags:  # A hardship always gets a gentle answer.
@@ -39,6 +41,11 @@ def list_closings(lines: Lines, phrases: StanzaPhrases, starts_story: bool) -> I
         yield from list_three_line_closings(lines, phrases)
     if starts_story:
         yield from list_introduced_closings(lines, phrases)
+        yield from list_rhyming_intro_closings(lines, phrases)
+
+
+def get_one_line_cost(phrases: StanzaPhrases) -> float:
+    return ONE_LINE_COST + bool(phrases.topic_couplets) * MISSED_TOPIC_COST
 
 
 def close_without_lines(lines: Lines) -> Closing:
@@ -58,9 +65,7 @@ def close_with_one_line(lines: Lines, phrases: StanzaPhrases) -> Closing:
         return Closing(UNRHYMED_COST, list_unrhymed_answers(partner, phrases), has_rhyme=False)
     if len({answer.template for answer in answers}) <= MAX_SCARCE_ANSWER_COUNT:
         answers += list_unrhymed_answers(partner, phrases)
-    # A specific couplet is a good way to fill the rest of the section.
-    bonus = SPECIFIC_COUPLET_BONUS if len(lines) == 1 and phrases.has_specific_couplets() else 0
-    return Closing(min(answer.cost for answer in answers) - bonus, answers)
+    return Closing(get_min_cost(answers), answers)
 
 
 def list_unrhymed_answers(line: str, phrases: StanzaPhrases) -> list[Candidate]:
@@ -109,10 +114,30 @@ def list_introduced_closings(lines: Lines, phrases: StanzaPhrases) -> Iterator[C
         cost = INTRO_COST + min(map(get_lead_in_cost, lead_ins))
         yield Closing(cost, lead_ins=lead_ins, intros=intros)
     if intros and len(lines) == 2 and (answers := phrases.list_answers(lines[0])):
-        cost = INTRO_COST + bool(phrases.topic_couplets) * MISSED_TOPIC_COST
-        yield Closing(cost + min(answer.cost for answer in answers), answers, intros=intros)
+        cost = INTRO_COST + get_one_line_cost(phrases) + get_min_cost(answers)
+        yield Closing(cost, answers, intros=intros)
+
+
+def list_rhyming_intro_closings(lines: Lines, phrases: StanzaPhrases) -> Iterator[Closing]:
+    """An intro forms a couplet with the first story line, so only the others need a rhyme."""
+    if intros := phrases.list_rhyming_intros(lines[0]):
+        cost = RHYMING_INTRO_COST + get_min_cost(intros)
+        for closing in list_closings_after_couplet(lines[1:], phrases):
+            yield replace(closing, intros=intros).add_cost(cost)
+
+
+def list_closings_after_couplet(lines: Lines, phrases: StanzaPhrases) -> Iterator[Closing]:
+    if len(lines) % 2:
+        yield from list_three_line_closings(lines, phrases)
+    elif lines:
+        yield close_with_two_lines(lines, phrases)
+    elif couplets := phrases.topic_couplets:
+        yield Closing(FIT_WEIGHT * get_min_cost(couplets), phrases.list_couplets())
 
 
 def get_lead_in_cost(lead_in: LeadIn) -> float:
-    ending_cost = min(ending.cost for ending in lead_in.endings)
-    return LEAD_IN_COST + FIT_WEIGHT * lead_in.candidate.cost + ending_cost
+    return LEAD_IN_COST + FIT_WEIGHT * lead_in.candidate.cost + get_min_cost(lead_in.endings)
+
+
+def get_min_cost(candidates: Iterable[Candidate]) -> float:
+    return min(candidate.cost for candidate in candidates)

@@ -1,7 +1,7 @@
 """Closings: the bank lines of a stanza, held as alternatives until they are written."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from keepsong.engine.lyrics.writing.assembly.candidates import Candidate
 from keepsong.engine.lyrics.writing.assembly.picker import PhrasePicker
@@ -40,6 +40,9 @@ class Closing:
     @property
     def line_count(self) -> int:
         return self.has_intro + self.answer_length
+
+    def add_cost(self, cost: float) -> "Closing":
+        return replace(self, cost=self.cost + cost)
 
     def write_stanza(self, story_lines: Lines, picker: PhrasePicker) -> Lines:
         closing_lines = self._write_closing_lines(picker) if self.phrases or self.lead_ins else ()

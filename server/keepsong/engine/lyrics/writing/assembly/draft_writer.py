@@ -1,7 +1,6 @@
 """Writes out one plan, and fills it up to its length with bank lines."""
 
 from collections.abc import Iterable, Sequence
-from itertools import repeat
 
 from keepsong.engine.lyrics.writing.assembly.candidates import Candidate
 from keepsong.engine.lyrics.writing.assembly.catalog import PhraseCatalog
@@ -9,7 +8,6 @@ from keepsong.engine.lyrics.writing.assembly.choruses import write_chorus_tag, w
 from keepsong.engine.lyrics.writing.assembly.picker import PhrasePicker
 from keepsong.engine.lyrics.writing.assembly.planning import (
     BRIDGE_INDEX,
-    MAX_BRIDGE_LINES,
     MAX_VERSE_COUNT,
     MAX_VERSE_LINES,
     MIN_VERSE_LINES,
@@ -22,7 +20,7 @@ from keepsong.engine.lyrics.writing.assembly.stanzas import Stanza
 
 MIN_VERSE_COUNT = 2
 MAX_ADDED_COUPLET_COUNT = 4
-MAX_ANSWERED_BRIDGE_LINES = MAX_BRIDGE_LINES + 2  # With a couplet about a long wish.
+FULL_BRIDGE_LINES = 4  # Only a long wish takes a bridge further.
 VERSE_LINE_COST = 0.6  # For each line that a verse has before a couplet is added.
 CONTINUATION_COST = 1.2  # A couplet after an answer adds less than one that leads into a story.
 SECOND_ANSWER_COST = 6.0  # For a couplet after a verse that is already complete.
@@ -53,12 +51,10 @@ class DraftWriter:
         )
 
     def write_draft(self, length: SongLength) -> Draft:
-        for index, verse in enumerate(self._draft.verses):
-            self._add_topic_couplet(verse, self._verse_plans[index], MIN_VERSE_LINES)
+        for index in range(len(self._draft.verses)):
             self._complete_verse(index)
         if not self._draft.bridge:
             self._extend_bridge()
-        self._answer_remaining_topics(length)
         if self._count_missing_lines(length) > 0:
             self._draft.outro = self._pick_from("outros")
         if self._count_missing_lines(length) > 0:
@@ -89,27 +85,6 @@ class DraftWriter:
 
     def _pick_from(self, collection: str) -> list[str]:
         return list(self._picker.pick_lines(self._list_phrases(collection)))
-
-    def _answer_remaining_topics(self, length: SongLength) -> None:
-        """Lengthen the sections that have only general answers, while the song has room."""
-        verses = zip(self._draft.verses, self._verse_plans, repeat(MAX_VERSE_LINES))
-        bridge = (self._draft.bridge, self._bridge_plan, MAX_ANSWERED_BRIDGE_LINES)
-        for section, stanzas, max_line_count in (bridge, *verses):
-            if self._draft.has_room_for_couplet(length):
-                self._add_topic_couplet(section, stanzas, max_line_count)
-
-    def _add_topic_couplet(
-        self, section: list[str], stanzas: Sequence[Stanza], max_line_count: int
-    ) -> None:
-        """Add a couplet about the last of stanzas, if one general line is all its answer."""
-        if not stanzas or len(section) >= max_line_count or stanzas[-1].closing.answer_length > 1:
-            return
-        phrases = StanzaPhrases(stanzas[-1].statements, self._catalog)
-        is_answered = any(phrase.lines[0] in section for phrase in phrases.topic_phrases)
-        sung_lines = set(self._draft.list_lines())
-        couplets = [item for item in phrases.topic_couplets if sung_lines.isdisjoint(item.lines)]
-        if couplets and (len(section) < MIN_VERSE_LINES or not is_answered):
-            section.extend(self._picker.pick_lines(couplets))
 
     def _complete_verse(self, index: int) -> None:
         verse = self._draft.verses[index]
@@ -170,7 +145,7 @@ class DraftWriter:
         return [couplet.add_cost(cost) for couplet in couplets]
 
     def _extend_bridge(self) -> None:
-        if len(self._draft.bridge) >= MAX_BRIDGE_LINES:
+        if len(self._draft.bridge) >= FULL_BRIDGE_LINES:
             return
         couplets = (
             StanzaPhrases(self._bridge_plan[-1].statements, self._catalog).list_couplets()

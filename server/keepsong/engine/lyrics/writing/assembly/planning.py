@@ -11,7 +11,7 @@ from keepsong.engine.lyrics.writing.stories.model import Story
 MAX_VERSE_COUNT = 3
 MIN_VERSE_LINES = 4
 MAX_VERSE_LINES = 8
-MAX_BRIDGE_LINES = 4
+MAX_BRIDGE_LINES = 6
 BRIDGE_INDEX = MAX_VERSE_COUNT  # The verses are the sections before it.
 OMISSION_COST = 26.0  # Exceeds the cost of singing a statement without a rhyme.
 OMITTED_DETAIL_COST = 9.0
@@ -25,7 +25,7 @@ EMPTY_BRIDGE_COST = 5.0
 EMPTY_VERSE_COST = 3.0  # For a second verse without any story lines.
 # For a section that a separate couplet has to fill.
 SHORT_VERSE_COST = 2.8
-SHORT_BRIDGE_COST = 1.2
+SHORT_BRIDGE_COST = 6.0  # No opener can precede its story, so the couplet is a second answer.
 UNRHYMED_SECTION_COST = 2.5  # For each line of a section that does not end with a rhyme.
 
 

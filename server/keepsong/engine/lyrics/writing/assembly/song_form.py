@@ -3,7 +3,7 @@
 from dataclasses import dataclass, field
 
 from keepsong.engine.lyrics.model import Line, Lyrics, Section, SectionKind
-from keepsong.engine.lyrics.writing.prosody import MAX_LINE_SYLLABLES, count_syllables
+from keepsong.engine.lyrics.writing.prosody import count_syllables
 from keepsong.engine.options import Genre, Tempo, Vocal
 from keepsong.engine.request import SongRequest
 
@@ -56,16 +56,7 @@ class Draft:
         return [line for _, lines in self.list_sections() for line in lines]
 
     def fits(self, length: SongLength) -> bool:
-        return self._has_room(length, added_line_count=0)
-
-    def has_room_for_couplet(self, length: SongLength) -> bool:
-        return self._has_room(length, added_line_count=2)
-
-    def _has_room(self, length: SongLength, added_line_count: int) -> bool:
-        counts = [
-            *map(count_syllables, self.list_lines()),
-            *[MAX_LINE_SYLLABLES] * added_line_count,
-        ]
+        counts = [count_syllables(line) for line in self.list_lines()]
         return len(counts) <= length.max_line_count and sum(counts) <= length.max_syllable_count
 
     def build_lyrics(self) -> Lyrics:

@@ -4,7 +4,7 @@ import re
 from collections.abc import Sequence
 from functools import cached_property
 
-from keepsong.engine.lyrics.writing.assembly.candidates import Candidate
+from keepsong.engine.lyrics.writing.assembly.candidates import Candidate, list_salient_words
 from keepsong.engine.lyrics.writing.assembly.catalog import PhraseCatalog
 from keepsong.engine.lyrics.writing.assembly.closings import LeadIn
 from keepsong.engine.lyrics.writing.assembly.phrase_pairing import (
@@ -12,7 +12,7 @@ from keepsong.engine.lyrics.writing.assembly.phrase_pairing import (
     keep_rhyming,
     remove_repetitions,
 )
-from keepsong.engine.lyrics.writing.assembly.stanza_tags import list_stanza_tags
+from keepsong.engine.lyrics.writing.assembly.stanza_tags import Tags, list_stanza_tags
 from keepsong.engine.lyrics.writing.assembly.topic_phrases import (
     is_on_main_topic,
     list_topic_phrases,
@@ -42,8 +42,16 @@ class StanzaPhrases:
         return list_topic_phrases(self._statements, self.tags, self._catalog)
 
     def list_intros(self) -> list[Candidate]:
-        tags = list_stanza_tags(self._statements[:1]) | (self.tags & {"hardship"})
-        return self._catalog.list_candidates("answers/intros", tags)
+        return self._catalog.list_candidates("answers/intros", self._intro_tags)
+
+    def list_rhyming_intros(self, line: str) -> list[Candidate]:
+        """Return the intros that rhyme with line and have none of its content words."""
+        intros = self._catalog.list_rhymes("answers/rhyming_intros", self._intro_tags, line)
+        return [intro for intro in intros if intro.words.isdisjoint(list_salient_words((line,)))]
+
+    @cached_property
+    def _intro_tags(self) -> Tags:
+        return list_stanza_tags(self._statements[:1]) | (self.tags & {"hardship"})
 
     def list_tercets(self) -> list[Candidate]:
         return self._catalog.list_candidates("people/tercets", self.tags)
@@ -59,10 +67,6 @@ class StanzaPhrases:
         name = "bridge_couplets" if is_last else "verse_couplets"
         collection = f"{self._catalog.context.directory}/{name}"
         return [*self._catalog.list_candidates(collection, self.tags), *self.topic_couplets]
-
-    def has_specific_couplets(self) -> bool:
-        """Return whether some couplets are about the statements' topic or the idea's purpose."""
-        return self._kind.is_idea or bool(self.topic_couplets)
 
     @cached_property
     def topic_couplets(self) -> list[Candidate]:
