@@ -87,7 +87,7 @@ def close_with_two_lines(lines: Lines, phrases: StanzaPhrases) -> Closing:
         *(couplet_cost + FIT_WEIGHT * couplet.cost for couplet in couplets),
     ]
     alternatives = [*answers, *(couplet.add_cost(couplet_cost) for couplet in couplets)]
-    return Closing(min(costs), alternatives, lead_ins)
+    return Closing(min(costs), alternatives, lead_ins) if costs else close_without_lines(lines)
 
 
 def list_three_line_closings(lines: Lines, phrases: StanzaPhrases) -> Iterator[Closing]:
