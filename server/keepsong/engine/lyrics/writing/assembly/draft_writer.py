@@ -89,8 +89,8 @@ class DraftWriter:
     def _complete_verse(self, index: int) -> None:
         verse = self._draft.verses[index]
         tags = frozenset({"later_verse" if index else "first_verse"})
-        # A free idea opens with its images, and not every one has a whole verse to follow them.
-        needs_whole_verse = not verse and (index or not self._catalog.context.is_idea)
+        # A free idea opens with its theme's images, and not every one has a whole verse.
+        needs_whole_verse = not verse and (index or "themed" not in self._catalog.context.tags)
         if needs_whole_verse and (whole_verses := self._list_phrases("verses", tags)):
             verse.extend(self._picker.pick_lines(whole_verses))
         while len(verse) < MIN_VERSE_LINES:

@@ -64,7 +64,7 @@ class Purpose:
 
     @property
     def tags(self) -> frozenset[str]:
-        theme_tags = [THEME_TAG_PREFIX + self.theme] if self.theme else []
+        theme_tags = ["themed", THEME_TAG_PREFIX + self.theme] if self.theme else []
         return self.answer_tags | {f"idea_{self.name}", self.stance, *theme_tags}
 
     @property
