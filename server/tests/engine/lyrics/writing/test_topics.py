@@ -6,7 +6,7 @@ from keepsong.engine.lyrics.writing.stories.relationships import BONDS
 from keepsong.engine.lyrics.writing.stories.topic_keywords import TOPIC_TABLES, list_parents
 from keepsong.engine.options import Mood, Occasion
 from tests.engine.lyrics.writing.bank_vocabulary import OTHER_TAGS
-from tests.engine.lyrics.writing.helpers import TRAIT, WISH, list_statements
+from tests.engine.lyrics.writing.helpers import MEMORY, TRAIT, WISH, list_statements
 
 
 def find_topics(story, prompt_index=TRAIT):
@@ -22,7 +22,7 @@ def find_topics(story, prompt_index=TRAIT):
         ("she waves when she passes a dog", set()),
         ("she sings to the cat", {"singing"}),
         ("she hugs the mailman", set()),
-        ("she paints her mom's house", set()),
+        ("she loves her mom's garden", set()),
         ("she naps at the beach", {"sea"}),
         ("she cheats at dominoes", {"cheating"}),
     ],
@@ -61,6 +61,55 @@ def test_double_negative_keeps_the_topic():
 
 def test_each_item_of_a_list_has_its_topic():
     assert find_topics("I hope she gets a puppy and a day off", WISH) == {"dogs", "rest"}
+
+
+def test_phrase_can_require_the_end_of_the_statement():
+    assert find_topics("she really listens") == {"listening"}
+    assert "listening" not in find_topics("she listens to the cricket")
+
+
+def test_rejected_item_has_no_topic():
+    assert "travel" not in find_topics("I wish her less travel", WISH)
+
+
+def test_phrase_that_only_dates_a_story_has_no_topic():
+    assert find_topics("she braided my hair before the school dance", MEMORY) == {"hair_care"}
+
+
+def test_intended_act_has_no_topic():
+    assert find_topics("she pretended to swim", MEMORY) == set()
+
+
+def test_setting_is_no_topic_when_the_clause_has_an_object():
+    assert find_topics("she brought a toaster to the library", MEMORY) == set()
+
+
+@pytest.mark.parametrize("story", ["my uncle stood up for her", "I stood up for her"])
+def test_act_of_another_person_has_no_topic(story):
+    assert find_topics(story, MEMORY) == set()
+
+
+def test_mishap_of_the_singer_keeps_its_topic():
+    assert find_topics("I threw up in her car", MEMORY) == {"sickness_mishap"}
+
+
+def test_quality_of_another_subject_has_no_topic():
+    assert find_topics("I hope the wind is gentle", WISH) == set()
+
+
+def test_topic_that_gives_thanks_requires_the_singer():
+    assert find_topics("she peels my oranges") == {"cut_fruit"}
+    assert find_topics("she peels oranges") == set()
+
+
+def test_noun_has_its_topic_only_after_a_suitable_verb():
+    assert "guitar" in find_topics("she played her guitar", MEMORY)
+    assert find_topics("she dusted her guitar", MEMORY) == set()
+
+
+def test_negated_mention_is_no_side_topic():
+    [statement] = list_statements("she never wanted a dog", TRAIT)
+    assert "dogs" not in statement.side_topics
 
 
 def test_side_topics_include_a_passing_mention():

@@ -4,6 +4,7 @@ A table of data/topics/*.toml has these keys, each a list of lemmas:
 
 phrases: sung words anywhere in a statement. "_" joins adjacent words, "~" allows up to
     MAX_GAP_LENGTH words between two, and "/" separates alternatives: "take/pull~apart".
+    "$" is the end of the statement.
 nouns: the subject, the object or the predicate of the main clause, or the head of a fragment.
 verbs: a verb of the main clause.
 settings: where it happens, as in "at the lake".
@@ -12,7 +13,8 @@ unless: phrases that show another sense of a keyword, such as "coffee_table".
 
 parent names a wider topic whose lines suit this one too. A topic with is_comic outranks the others
 and can be a fault. One with is_unhappy also matches a hardship, a complaint or a negation. One with
-is_minor, such as a snack, is seldom the point of a story, and yields to the others.
+is_minor, such as a snack, is seldom the point of a story, and yields to the others. One with
+needs_singer requires "me" or "my", because its lines give thanks for what the singer received.
 """
 
 import re
@@ -24,22 +26,26 @@ from typing import NamedTuple
 
 from keepsong.engine.lyrics.writing.parsing.morphology import list_lemmas
 from keepsong.engine.lyrics.writing.stories.vocabulary import DATA_DIRECTORY
+from keepsong.engine.lyrics.writing.word_lists import load_word_sets
 
 WORD_ROLES = ("nouns", "verbs", "settings")  # In order of precedence.
 PHRASE_ROLES = ("phrases", "hints", "unless")
 MAX_GAP_LENGTH = 4
 CACHE_SIZE = 100
+END_TOKEN = frozenset({"$"})
 TOKEN_PATTERN = re.compile(r"[\w']+|[,\"]")
 STEP_PATTERN = re.compile(r"(^|[_~])([^_~]+)")
 
 TOPIC_TABLES = {
-    name: table
+    name: {"theme": path.stem, **table}
     for path in sorted((DATA_DIRECTORY / "topics").glob("*.toml"))
     for name, table in tomllib.loads(path.read_text(encoding="utf-8")).items()
 }
 UNHAPPY_TOPICS = frozenset(name for name in TOPIC_TABLES if TOPIC_TABLES[name].get("is_unhappy"))
 MINOR_TOPICS = frozenset(name for name in TOPIC_TABLES if TOPIC_TABLES[name].get("is_minor"))
 COMIC_TOPICS = frozenset(name for name in TOPIC_TABLES if TOPIC_TABLES[name].get("is_comic"))
+SINGER_TOPICS = frozenset(name for name in TOPIC_TABLES if TOPIC_TABLES[name].get("needs_singer"))
+VERBS_BY_THEME = load_word_sets(DATA_DIRECTORY / "topic_verbs.toml")
 
 Tokens = tuple[frozenset[str], ...]  # The lemmas of each word, comma and quotation mark.
 
@@ -103,7 +109,7 @@ def list_phrase_matches(tokens: Tokens) -> Sequence[PhraseMatch]:
         for start, lemmas in enumerate(tokens)
         for lemma in lemmas
         for topic, role, steps in PHRASES_BY_FIRST_LEMMA.get(lemma, ())
-        if matches_steps(tokens[start + 1 :], steps[1:])
+        if matches_steps((*tokens[start + 1 :], END_TOKEN), steps[1:])
     ]
 
 

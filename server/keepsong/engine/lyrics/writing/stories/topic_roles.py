@@ -1,14 +1,21 @@
 """The role of a word in its statement, which decides whether the statement is about it."""
 
-from collections.abc import Iterator
+from collections.abc import Iterator, Sequence
 
+from keepsong.engine.lyrics.writing.parsing.morphology import list_lemmas
+from keepsong.engine.lyrics.writing.parsing.syntax import VERB_PHRASE_LABELS
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.parsing.vocabulary import PROPER_SPELLINGS
+from keepsong.engine.lyrics.writing.stories.vocabulary import PERSON_NOUNS, list_relations
 
 NOUN_LABELS = ("NOUN", "MASS", "NAME", "PASTIME", "TIME", "ADJECTIVE")
 SIDE_CLAUSE_LABELS = ("Subordinate", "Relative", "Opener", "Time")
 SETTING_PREPOSITIONS = frozenset("along at by down in into off on through to under up".split())
 OBJECT_PREPOSITIONS = frozenset({"about", "of"})
+# In "our day at the lake", these leave the setting as the topic.
+OCCASION_NOUNS = frozenset(
+    "afternoon day evening holiday hour memory morning night time trip visit week weekend".split()
+)
 
 
 def list_possible_roles(leaf: Node) -> Iterator[str]:
@@ -16,6 +23,10 @@ def list_possible_roles(leaf: Node) -> Iterator[str]:
         yield from ("nouns", "settings")
     elif leaf.form:
         yield "verbs"
+
+
+def is_verb(leaf: Node) -> bool:
+    return bool(leaf.form) and leaf.parent is not None and leaf.parent.label in VERB_PHRASE_LABELS
 
 
 def has_main_role(leaf: Node, role: str) -> bool:
@@ -28,6 +39,17 @@ def has_main_role(leaf: Node, role: str) -> bool:
     if role == "settings":
         return preposition in SETTING_PREPOSITIONS
     return role == "verbs" or preposition in (None, *OBJECT_PREPOSITIONS) or is_complement(leaf)
+
+
+def names_object(leaves: Sequence[Node]) -> bool:
+    """Return True for "you took a toaster to the library", whose setting is incidental."""
+    return any(
+        leaf.label in ("NOUN", "MASS")
+        and list_relations(leaf.word).isdisjoint(PERSON_NOUNS)
+        and list_lemmas(leaf.word).isdisjoint(OCCASION_NOUNS)
+        and has_main_role(leaf, "nouns")
+        for leaf in leaves
+    )
 
 
 def is_complement(leaf: Node) -> bool:
