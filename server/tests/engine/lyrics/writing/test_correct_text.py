@@ -57,3 +57,17 @@ def test_phrase_that_resembles_shorthand_is_kept(story):
 )
 def test_phrase_that_resembles_a_list_gets_no_comma(story):
     assert rewrite_story(story) == story
+
+
+@pytest.mark.parametrize(
+    "story",
+    [
+        "we both worked in HR",
+        "I became an RN in the ICU",
+        "we met Min and Ty at the park",
+        "we had a US flag on the porch",
+        "we met at the U of M",
+    ],
+)
+def test_name_that_resembles_shorthand_keeps_its_capitals(story):
+    assert rewrite_story(story) == story

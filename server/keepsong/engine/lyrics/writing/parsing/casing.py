@@ -15,11 +15,14 @@ CODE_PATTERN = re.compile(r"[a-zA-Z]-?\d{1,3}")  # As in "M25" and "I-80".
 # Months that are also verbs, and the words after which they are months.
 AMBIGUOUS_MONTHS = frozenset({"may", "march"})
 MONTH_MARKERS = frozenset("in last this next since of every until".split())
-# Function words that are also given names or grades.
-AMBIGUOUS_NAMES = frozenset({"A's", "May", "Will"})
-NAME_PHRASES = frozenset(
-    "the US,the SAT,the ACT,a A,an A,the A,her A,his A,your A,all As,in IT".split(",")
-)
+# Names and grades that are function words or shorthand in lowercase, and at a sentence's start.
+AMBIGUOUS_NAMES = frozenset("A's May Min Ong Wen Will".split())
+# Names and acronyms that are ordinary words or shorthand only in lowercase.
+CASED_NAMES = frozenset("AC-DC BC BT HR ID PA RN Ty".split())
+# Acronyms and letters that can be emphasized words, unless one of ACRONYM_MARKERS is before them.
+AMBIGUOUS_ACRONYMS = frozenset("A ACT AM CAT IT OR SAT U US V W WHO".split())
+ACRONYM_MARKERS = frozenset("a an grade her his my our plan the type vitamin your".split())
+NAME_PHRASES = frozenset({"all As", "in IT"})
 PERSONAL_WORDS = frozenset("I And You Your He Him His She Her We They Them Their".split())
 DERIVATION_SUFFIXES = tuple(
     "able ally ssed pped tted ked dly ely ful gly iest ish less ness ous sly tion".split()
@@ -65,10 +68,8 @@ def is_typed_name(words: list[str], index: int) -> bool:
     word = words[index]
     key = word.lower()
     stem = key if key.endswith("n't") else key.partition("'")[0]
-    if word in AMBIGUOUS_NAMES or " ".join(words[index - 1 : index + 1]) in NAME_PHRASES:
-        return index > 0
-    is_named = index > 0 and words[index - 1] in ("called", "named") and word not in PERSONAL_WORDS
-    if is_in_title(words, index) or (is_named and word.istitle()):
+    is_marked = index > 0 and is_marked_name(words[index - 1].lower(), word)
+    if is_marked or word in CASED_NAMES or is_in_title(words, index):
         return True
     is_numeral = key[0].isdigit() and key.endswith(("st", "nd", "rd", "th", "am", "pm"))
     if word == key or is_numeral or stem in FUNCTION_WORDS or stem in RESPELLINGS:
@@ -76,6 +77,14 @@ def is_typed_name(words: list[str], index: int) -> bool:
     if word.isupper():
         return len(word) <= MAX_ACRONYM_LENGTH and not is_common_word(stem)
     return index > 0 or starts_with_name(words)
+
+
+def is_marked_name(previous_key: str, word: str) -> bool:
+    """Return True for "gave Will", "the US" and "named Lucky"."""
+    is_named = previous_key in ("called", "named") and word.istitle() and word not in PERSONAL_WORDS
+    is_acronym = previous_key in ACRONYM_MARKERS and word in AMBIGUOUS_ACRONYMS
+    is_listed = word in AMBIGUOUS_NAMES or f"{previous_key} {word}" in NAME_PHRASES
+    return is_named or is_acronym or is_listed
 
 
 def starts_with_name(words: list[str]) -> bool:

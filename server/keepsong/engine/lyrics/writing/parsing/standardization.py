@@ -18,6 +18,7 @@ from keepsong.engine.lyrics.writing.parsing.vocabulary import (
 CLITIC_PATTERN = regex.compile(r"(?i)(?<=\w)(?<!^let)(?='(?:s|re|ve|ll|d|m|)$)")
 NOUN_OR_VERB_MARKERS = frozenset("he she the her his their all other".split())
 CITING_VERBS = frozenset({"said", "say", "saying", "says"})
+FILLERS = frozenset({"erm", "ugh", "uh", "um"})
 LINKING_WORDS = WORD_CLASSES["PREPOSITION"] | {"and", "or", "but", "of", "&", ","}
 
 
@@ -38,10 +39,11 @@ def standardize_words(words: list[str], names: Sequence[str]) -> list[str]:
 
 
 def is_cited_word(words: list[str], index: int) -> bool:
-    """Return True for the deliberate misspelling in "says hopital (instead of hospital)"."""
+    """Return True for the last word of "says hopital" and "says um", which is sung as typed."""
     previous_word, word, next_word = ["", *words, ","][index : index + 3]
     is_alone = previous_word in CITING_VERBS and next_word in (",", "and", "for", "instead")
-    return is_alone and word.isalpha() and word not in RESPELLINGS
+    is_filler = previous_word in CITING_VERBS and word in FILLERS
+    return is_filler or (is_alone and word.isalpha() and word not in RESPELLINGS)
 
 
 def standardize_spelling(word: str) -> str:

@@ -56,7 +56,8 @@ def choose_article(phrase: Node, modifiers: list[Node]) -> str | None:
     if not (governing_phrase and {leaf.label for leaf in modifiers} <= {"ADJECTIVE", "DEGREE"}):
         return None
     governor = governing_phrase.leaves[0]
-    if f"{governor.key} {phrase.keys[0]}" in CONTENT_WORDS["bare_idioms"]:
+    word_pairs = {f"{governor.key} {phrase.keys[0]}", " ".join(phrase.keys[:2])}
+    if not word_pairs.isdisjoint(CONTENT_WORDS["bare_idioms"]):
         return None
     if modifiers and modifiers[0].key in DEFINITE_MODIFIERS:
         return "the"

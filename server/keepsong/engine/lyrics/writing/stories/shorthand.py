@@ -4,8 +4,8 @@ SENTENCE_START = r"(?:^|(?<=[.!?\n]))[^\w\"“]{0,8}"
 
 SHORTHAND_REPLACEMENTS = {
     rf"{SENTENCE_START}r\.?i\.?p\b\.?|(?<!it )(?<!er )(?<!\ba )\brip\W*$": " rest in peace, ",
-    r"\b(born) (?=\d{4}\b)": r"\1 in ",
-    r"\b(?:(\d+)x|(?-i:x)(\d+))\b|(?<!\d) (?-i:x) (\d+)\b": r" \1\2\3 times",
+    r"\b(born) (?=\d{4}\b(?! miles| km))": r"\1 in ",
+    r"\b(?:(?<!\ba )(\d+)x|(?-i:x)(\d+))\b|(?<!\d) (?-i:x) (\d+)\b": r" \1\2\3 times",
     r"(?-i:\bX(\d+)\b)": r"X-\1",  # "BMW X5" at the end of a line would repeat the line.
     r"\b((?:more|less|fewer)(?: (?!(?:and|or|but|with|for|of|to|no|than|is)\b)\w+){1,2})"
     r" (?=(?:more|less|fewer) )": r"\1, ",
@@ -13,7 +13,8 @@ SHORTHAND_REPLACEMENTS = {
     r"(?m)^ ?\d[.)] |(?<= )[2-5]\) ": ". ",  # List numbers
     r"\b((big|good|bad|great|long) (?!and|or)\w+) (?=\2 )": r"\1, ",
     r"\b((?:my|our) (?:son|daughter|sister|brother|friend|niece|nephew|dog|cat))s"
-    r"(?= (?:first|last|\d+(?:st|nd|rd|th)|birthday|wedding|graduation|new|face)\b)": r"\1's",
+    r"(?= (?:first(?= (?!aid)\w)|last (?:day|game)|\d+(?:st|nd|rd|th)|birthday|wedding|graduation"
+    r"|new|face(?! down))\b)": r"\1's",
     r"\b(s[aiu]ng(?:s|ing)?|danc\w+ to) ((?-i:let it go|let it be|my way|my girl|stand by me"
     r"|lean on me|you are my sunshine|i will survive|shake it off|at last))"
     r"\b(?!'| home)": r'\1 "\2"',
@@ -35,7 +36,7 @@ SHORTHAND_REPLACEMENTS = {
         r"\1-\2"
     ),
     r"\bcuz(?=\W*$)": "cousin",
-    r"^(?=(?:hinge|tinder)(?: lol| haha)? ?(?:[.,!]|$))": "on ",
+    r"^(?=(?:hinge|tinder)(?: lol| haha)? ?(?:[.!]|,[^,]*$|$))": "on ",
     r"\b((?:her|his|your|their|the|a) never) (?=ending\b)": r"\1-",
     r"\b(?<!he )(colou?r) (?=coded \w+s\b)": r"\1-",
     r"\b((?:an?|her|his|with|for|of) (?:store|shop|home|hand)) "
@@ -66,6 +67,9 @@ SHORTHAND_REPLACEMENTS = {
     r"\bco (?=(?:op|worker|pilot|parent)s?\b)": "co-",
     r"\bslip (?:n|and) slide": "slip-and-slide",
     r"\band/or\b": "or",
+    r"\b(an) rn\b": r"\1 RN",
+    r"\b(in|from) hr\b": r"\1 HR",
+    r"^ty(?= for\b| so much\b|\W*$)": "thank you",
     r"\bac/dc\b": "AC-DC",
     r"\b(?-i:([A-D]))\+(?!\w)": r"\1-plus",
     r"\b(an? (?-i:[A-D]))-(?!\w)": r"\1-minus",
@@ -75,8 +79,8 @@ SHORTHAND_REPLACEMENTS = {
     r"\b([4-7])(?:'| ?ft\.? ?)(\d\d?)\b(?:\"|''|”)?": r"\1 foot \2",
     r"\b((?:an?|my|our|her|his|the) \d\d?) ?(?:yo|y/o)\b": r"\1-year-old",
     r"(?<=\d) ?(?:yo|y/o)\b": " years old",
-    r"\b(\w+) (year|month|week) (olds?)\b(?<!one year old)(?<!\ba year old)": r"\1-\2-\3",
-    r"\b((?:mother|father|sister|brother|son|daughter)s?) in law\b": r"\1-in-law",
+    r"\b(?!the |a year|one year)(\w+) (year|month|week) (olds?)\b": r"\1-\2-\3",
+    r"\b((?:mother|father|sister|brother|son|daughter)s?) in law\b(?! school| enf)": r"\1-in-law",
     r"\b(mother|father|sister|brother|son|daughter) in laws\b": r"\1-in-law's",
     r"\b(my|our|the|her|his) in laws\b": r"\1 in-laws",
     r"\b(walk|check|drive|sit|push|pull|grown) (ins|ups)\b": r"\1-\2",
