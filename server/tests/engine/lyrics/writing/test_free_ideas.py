@@ -61,6 +61,8 @@ IMAGES_INDEX = 1
         ("the lullaby my mother sang", "nostalgic", "reminiscence"),
         ("dragon fruit is a scam", "playful", "anecdote"),
         ("mondays are actually great", "joyful", "celebration"),
+        ("the day my husband came home from deployment", "heartfelt", "story"),
+        ("for all the moms who lost a child", "heartfelt", "comfort"),
         ("teach the planets to 3rd graders", "joyful", "lesson"),
     ],
 )
@@ -95,6 +97,7 @@ def test_death_among_the_images_selects_grief():
         ("make a funny song roasting my dad", "this one is for my dad"),
         ("motivational gym song", ""),
         ("Write something sad", ""),
+        ("i want a song that makes me feel powerful", ""),
         ("a song to fall asleep to", ""),
     ],
 )

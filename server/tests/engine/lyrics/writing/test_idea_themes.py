@@ -89,6 +89,10 @@ def test_hardship_in_another_answer_rules_out_a_general_theme():
     assert find_theme("fishing", "it got me through chemo") == ""
 
 
+def test_denial_in_another_answer_rules_out_a_general_theme():
+    assert find_theme("home", "not a place, its my people") == ""
+
+
 def test_comic_theme_does_not_suit_an_earnest_mood():
     assert find_theme("golf", mood="heartfelt") == ""
 

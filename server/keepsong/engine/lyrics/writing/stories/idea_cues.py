@@ -23,6 +23,7 @@ FICTION_PATTERN = (
 JOKE_PATTERN = (
     r"(funny|silly) (song|one)|(it|something) (funny|silly)|roast(ing)? (him|her)|^i hate \w+ing"
 )
+DENIAL_PATTERN = "^(it'?s )?not (an?|the|about|really)"  # "Home": "not a place, but my people"
 SECOND_PERSON_PATTERN = "you|youre?|u"
 ADDRESSED_SUBJECT_PATTERN = r"""song(?! about)|^(for|to|welcom\w+|congrat\w+|happy|s?he|s?hes
 |they|<relative>)|(^|about |for |to |\w+ing )(my|our) (\w+ ){0,3}(<relative>|<partner>
@@ -33,6 +34,7 @@ SUBJECT_CUE_PATTERNS = {
     "first_person": FIRST_PERSON_PATTERN,
     "love_story": "(fall|falls|fell) in love|love story|lovers",
     "own_news": r"^(i|we) (?!want|need|love|would)\w+",
+    "relief": r"(came|coming|is|back) home|recover\w*|surviv\w+|got through|healing|remission",
 }
 
 
@@ -42,6 +44,7 @@ def find_cues(request: SongRequest) -> frozenset[str]:
     flags = {
         **{cue: has_match(pattern, subject) for cue, pattern in SUBJECT_CUE_PATTERNS.items()},
         "addressee": has_addressee(request),
+        "denial": has_match(DENIAL_PATTERN, "".join(request.stories[1:2])),
         "joke": has_match(JOKE_PATTERN, "\n".join(request.stories)),
     }
     cues = frozenset(filter(flags.get, flags))

@@ -33,6 +33,8 @@ OPENING_REPLACEMENTS = {
     rf"{IDEA_START}(?:an? )?(?:(?!(?:i|my|our|the|we) )[\w-]+ ){{0,2}}"
     rf"(?:{MUSIC} about\b|(?:hype|intro|opera|theme) for\b|ballad of(?= an? )"
     rf"|{MUSIC} (?:number|piece|vibes?)[,:])": "",
+    rf"{IDEA_START}(?:{SONG_KIND}|something) (?:that(?:'ll| will)? |to )makes? (?:me|you|people)"
+    r" (?:feel|cry|laugh|dance|smile)\b(?:(?! about )[^.,!])*": "",
     r"^\W*help me (?:learn|remember|memori[sz]e)\b": "",
     r"^\W*an? (?:meditation|reflection|poem|piece) (?:on|about)\b": "",
 }

@@ -31,7 +31,7 @@ GRAVE_STANCES = frozenset({"enduring", "remorseful", "sorrowful", "supportive"})
 # Purposes with these stances have themes of their own, which one mention selects.
 SPECIALIZED_STANCES = frozenset({"coaxing", "narrative", "promotional", "united"})
 # A general theme only praises its subject, so it suits none of these cues.
-THEME_EXCLUDING_CUES = frozenset({"death", "dislike", "grave", "hardship", "love_story"})
+THEME_EXCLUDING_CUES = frozenset({"death", "denial", "dislike", "grave", "hardship", "love_story"})
 PRONOUN_PATTERN = "s?he|s?hes|her|him|his|you|your"
 FAMILY_TITLE_PATTERN = re.compile(r"(?i)(^|for )my (mum|mom|dad|grandma|grandpa|grandad|nana?)\b")
 
