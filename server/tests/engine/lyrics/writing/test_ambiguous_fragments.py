@@ -74,3 +74,30 @@ def test_generic_you_in_a_fragment_is_the_singer(story, expected):
 
 def test_recipient_can_be_both_subject_and_object_of_let():
     assert rewrite_story("didn't let fear stop her", TRAIT) == "you didn't let fear stop you"
+
+
+def test_each_bare_noun_of_a_list_gets_its_article():
+    assert rewrite_story("job, apartment, cat", WISH) == "I wish you a job, an apartment and a cat"
+
+
+def test_infinitive_with_the_singer_as_object_is_the_recipients_act():
+    story = "to stop worrying about us"
+    assert rewrite_story(story, WISH) == f"I want you {story}"
+
+
+def test_memorial_infinitive_with_an_unknown_subject_follows_a_clause():
+    story = "to see how big the kids got"
+    assert rewrite_story(story, WISH, occasion="memorial") == f"here's my wish, {story}"
+
+
+@pytest.mark.parametrize(
+    ("story", "prompt_index"),
+    [("let me stay up past midnight", MEMORY), ("stuck with it for years", TRAIT)],
+)
+def test_ambiguous_verb_form_is_read_as_past_tense(story, prompt_index):
+    assert rewrite_story(story, prompt_index) == f"you {story}"
+
+
+def test_vocative_is_not_a_list_item():
+    story = "all the happiness, idiot"
+    assert rewrite_story(story, WISH) == f"I wish you {story}"

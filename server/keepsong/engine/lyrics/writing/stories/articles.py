@@ -29,12 +29,7 @@ ABSTRACT_SUFFIXES = tuple("ance dom ence ery hood ion ism ity ment ness ude".spl
 def insert_article(phrase: Node, is_indefinite: bool) -> None:
     """Give a noun phrase such as "best hugs" or "road trip" the article that it lacks."""
     first_leaf = phrase.leaves[0]
-    is_date = (
-        first_leaf.key == "last"
-        and CONTENT_WORDS["time_nouns"].intersection(phrase.keys[1:2])
-        and "of" not in phrase.keys
-    )
-    if is_date or is_named_or_ranked(phrase):
+    if is_adverbial(phrase) or is_named_or_ranked(phrase):
         return
     if is_unique(phrase):
         insert_before(phrase, "the")
@@ -43,6 +38,15 @@ def insert_article(phrase: Node, is_indefinite: bool) -> None:
     elif lacks_article(phrase):
         indefinite_article = "an" if starts_with_vowel(first_leaf.word) else "a"
         insert_before(phrase, indefinite_article if is_indefinite else "the")
+
+
+def is_adverbial(phrase: Node) -> bool:
+    """Return True for "last summer" and "full volume", but not for "last day of school"."""
+    if " ".join(phrase.keys[:2]) in FRAGMENT_WORDS["adverbial_openings"]:
+        return True
+    has_time_noun = not CONTENT_WORDS["time_nouns"].isdisjoint(phrase.keys[1:2])
+    is_date = phrase.keys[0] == "last" and has_time_noun and "of" not in phrase.keys
+    return is_date or phrase.keys[0] in ("even", "mid")
 
 
 def is_unique(phrase: Node) -> bool:
@@ -89,7 +93,10 @@ def lacks_article(phrase: Node) -> bool:
     is_gerund = head.key.endswith("ing") and "VERB" in find_lemmas(head.key)
     is_activity = is_gerund and head.key not in CUES["counted_ing_nouns"]
     # As in "mile 20".
-    is_numbered = any(leaf.start == head.end and leaf.key.isdigit() for leaf in phrase.leaves)
+    is_numbered = any(
+        leaf.start == head.end and (leaf.key.isdigit() or leaf.key == "number")
+        for leaf in phrase.leaves
+    )
     is_predicate = starts_with_gerund(first_leaf, head)
     if is_activity or is_numbered or is_predicate or first_leaf.key in CUES["quantity_adjectives"]:
         return False
@@ -105,7 +112,7 @@ def lacks_article(phrase: Node) -> bool:
 
 def starts_with_gerund(first_leaf: Node, head: Node) -> bool:
     """Return True for "growing old" and "cutting turf", but not for "fishing trip"."""
-    if first_leaf.key in ("getting", "growing", "staying"):
+    if first_leaf.key in FRAGMENT_WORDS["verbal_gerunds"]:
         return True
     is_gerund = first_leaf.key.endswith("ing") and first_leaf.key not in CUES["counted_ing_nouns"]
     is_mass = head.label == "MASS" or can_be_mass_noun(head.key)

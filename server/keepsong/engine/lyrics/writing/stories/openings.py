@@ -15,11 +15,12 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import FRAGMENT_WORDS, is
 NOUN_FIRST_KINDS = frozenset({StoryKind.MEMORY, StoryKind.SUBJECT})
 HEDGE = r",|basically|frankly|honestly|ideally|obviously|just(?= (that|who|how)\b)"
 # These continue the question "what makes you proud?".
-REASON_MARKER = r"((just )?because|the fact( that)?)(?= (he|she|they|you)\b)"
+REASON_MARKER = r"(just )?because(?! of\b)|the fact( that)?(?= (he|she|they|you)\b)"
 LEAD_IN_PATTERN = re.compile(rf"(({HEDGE}) )+")
 TRAIT_LEAD_IN_PATTERN = re.compile(rf"(({HEDGE}|{REASON_MARKER}) )+")
 PARTICLES = frozenset("along around away out over up".split())
 SETTING_PREPOSITIONS = frozenset("along at by in on to with".split())
+PERSEVERANCE_ENDINGS = (["at", "it"], ["with", "it"])  # Before these, "stuck" is a verb.
 NON_VERB_LABELS = ("NOUN", "MASS", "NAME", "ADJECTIVE", "TIME", "NUMBER", "RECIPIENT")
 NOUN_PREFERENCE = 3 * STRONG_COST
 
@@ -48,6 +49,8 @@ def get_first_word_costs(tokens: list[Token], kind: StoryKind) -> dict[str, floa
     is_modifier = len(tokens) == 2 and first.key in FRAGMENT_WORDS["modifying_participles"]
     if is_modifier and kind not in NOUN_FIRST_KINDS:
         return {"TRANSITIVE.past": NOUN_PREFERENCE, "TRANSITIVE.p": NOUN_PREFERENCE}
+    if kind is StoryKind.TRAIT and [token.key for token in rest[:2]] in PERSEVERANCE_ENDINGS:
+        return {"ADJECTIVE": STRONG_COST} | get_participle_costs(first)
     if kind is StoryKind.TRAIT:
         return get_habit_costs(first, next_key) | get_participle_costs(first)
     if kind in NOUN_FIRST_KINDS and next_key not in OBJECT_STARTS:

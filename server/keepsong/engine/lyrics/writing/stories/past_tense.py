@@ -30,10 +30,7 @@ def shift_to_past(segment: Node, is_description: bool) -> None:
 
 
 def shift_clauses_to_past(node: Node, is_in_past: bool) -> None:
-    is_reported_speech = (
-        node.parent and node.parent.keys[0] in SPEECH_VERBS and node.keys[0] == "you"
-    )
-    if is_reported_speech:
+    if is_direct_speech(node):
         return
     if node.label == "GapClause" and node.keys == ["i", "know"] and is_ranked(node):
         node.leaves[-1].replacement = "ever knew"
@@ -50,11 +47,19 @@ def shift_clauses_to_past(node: Node, is_in_past: bool) -> None:
         shift_clauses_to_past(child, is_in_past)
 
 
+def is_direct_speech(node: Node) -> bool:
+    """Return True for the ends of "said you can do it" and "said don't you dare"."""
+    follows_speech_verb = node.parent is not None and node.parent.keys[0] in SPEECH_VERBS
+    return follows_speech_verb and node.keys[0] in ("don't", "you")
+
+
 def is_singers_present(clause: Node) -> bool:
     """Return True in "the reason I bake", but not in "when I call" or "knows what I need"."""
     governor = clause.find_ancestor("Verb")
     is_known = governor is not None and governor.keys[0] in ("know", "knows")
-    return clause.keys[0] == "i" and not (is_known or clause.find_ancestor("Subordinate"))
+    adverbial = clause.find_ancestor("Subordinate")
+    is_simultaneous = adverbial is not None and adverbial.keys[0] not in ("where", "whereas")
+    return clause.keys[0] == "i" and not (is_known or is_simultaneous)
 
 
 def is_ranked(clause: Node) -> bool:

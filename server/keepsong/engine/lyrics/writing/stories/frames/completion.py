@@ -7,8 +7,9 @@ from keepsong.engine.lyrics.writing.parsing.segmentation import UNPARSED
 from keepsong.engine.lyrics.writing.parsing.syntax import find_subject, list_head_verbs
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.stories.conjugation import conjugate_for_plural
-from keepsong.engine.lyrics.writing.stories.frames.context import FrameContext
+from keepsong.engine.lyrics.writing.stories.frames.context import NOUN_LABELS, FrameContext
 from keepsong.engine.lyrics.writing.stories.frames.determiners import insert_determiners
+from keepsong.engine.lyrics.writing.stories.frames.noun_phrases import may_be_vocative
 from keepsong.engine.lyrics.writing.stories.frames.recalled_acts import has_singer_object
 from keepsong.engine.lyrics.writing.stories.generic_you import (
     FIRST_PERSON_PRONOUNS,
@@ -32,7 +33,16 @@ def complete_group(group: Group, frame: str, context: FrameContext) -> None:
         repair_segment(segment)
     if context.is_memorial and context.kind is not StoryKind.WISH:
         shift_group_to_past(group, frame)
-    insert_determiners(group.head, frame, context)
+    for segment in (group.head, *list_later_nouns(group)):
+        insert_determiners(segment, frame, context)
+
+
+def list_later_nouns(group: Group) -> list[Node]:
+    """Return the tail of "job, apartment, cat", whose items are separate segments."""
+    separators, nouns = group.tail[::2], group.tail[1::2]
+    has_only_nouns = all(noun.label in NOUN_LABELS for noun in (group.head, *nouns))
+    is_list = has_only_nouns and all(separator.key == "," for separator in separators)
+    return [noun for noun in nouns if not may_be_vocative(noun.leaves)] if is_list else []
 
 
 def shift_group_to_past(group: Group, frame: str) -> None:

@@ -5,13 +5,14 @@ from keepsong.engine.lyrics.writing.parsing.spelling import is_common_word
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS, PROPER_SPELLINGS
 from keepsong.engine.lyrics.writing.stories.frames.fragment_lists import FragmentList, is_list_item
+from keepsong.engine.lyrics.writing.stories.frames.noun_phrases import may_be_vocative
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
 from keepsong.engine.lyrics.writing.stories.vocabulary import CUES
 
 MAX_ITEM_LENGTH = 5
 MIN_MEMORY_LIST_LENGTH = 3  # The second of two nouns is often the setting: "lessons, Kmart lot".
 AFTERTHOUGHT_OPENERS = frozenset(
-    "all any even every just lots maybe mostly not only part same".split()
+    "all any even every just lots maybe mostly not only part same so still too".split()
 )
 ITEM_LABELS = ("Noun", "Undetermined", "Gerund")
 DESCRIPTION_LABELS = (*ITEM_LABELS, "Adjective", "Predicate")
@@ -63,10 +64,12 @@ def can_end_list(item: Item, labels: tuple[str, ...]) -> bool:
         node.label in labels and (node.start, node.end) == (item[0].start, item[-1].end)
         for node in item[0].list_ancestors()
     )
-    return is_phrase and not (may_be_address(item[0]) or is_afterthought(item))
+    return is_phrase and not (
+        may_be_name(item[0]) or may_be_vocative(item) or is_afterthought(item)
+    )
 
 
-def may_be_address(leaf: Node) -> bool:
+def may_be_name(leaf: Node) -> bool:
     is_name = leaf.label in ("NAME", "RECIPIENT") or not is_common_word(leaf.key)
     return is_name and leaf.key not in PROPER_SPELLINGS
 
@@ -84,5 +87,7 @@ def is_afterthought(item: Item) -> bool:
 
 def replace_comma(leaf: Node) -> None:
     """Replace leaf, or the comma after it, with "and"."""
-    leaf.replacement = "and" if leaf.text == "," else f"{leaf.text} and"
-    leaf.suffix = ""
+    if leaf.text == ",":
+        leaf.word = leaf.replacement = "and"
+    else:
+        leaf.replacement, leaf.suffix = f"{leaf.text} and", ""

@@ -1,12 +1,18 @@
 """What a noun phrase or a gerund that was typed alone stands for."""
 
+import re
+
 from keepsong.engine.lyrics.writing.parsing.spelling import is_common_word
 from keepsong.engine.lyrics.writing.parsing.syntax import (
     find_head_noun,
     list_items,
 )
 from keepsong.engine.lyrics.writing.parsing.tree import Node
-from keepsong.engine.lyrics.writing.parsing.vocabulary import FUNCTION_WORDS, PROPER_SPELLINGS
+from keepsong.engine.lyrics.writing.parsing.vocabulary import (
+    CONTENT_WORDS,
+    FUNCTION_WORDS,
+    PROPER_SPELLINGS,
+)
 from keepsong.engine.lyrics.writing.stories.frames.context import (
     list_outer_terms,
 )
@@ -16,6 +22,9 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import (
     PERSON_NOUNS,
     list_relations,
 )
+
+VOCATIVE_NOUNS = CONTENT_WORDS["endearments"] | {"dork", "idiot", "loser", "nerd", "weirdo"}
+DESCRIPTION_PATTERN = re.compile(r"((the )?heart of (the|our)|somebody|someone)\b")
 
 
 def is_plain_phrase(segment: Node) -> bool:
@@ -62,29 +71,32 @@ def starts_with_trait(segment: Node) -> bool:
 def is_description(segment: Node) -> bool:
     """Return whether segment says what the recipient is: "terrible driver", "always singing"."""
     if segment.label == "Gerund":
-        return segment.leaves[0].label in ("PREVERB", "MANNER") and {"being", "just"}.isdisjoint(
-            segment.keys[:2]
-        )
-    is_center = segment.keys[:3] in (["heart", "of", "the"], ["heart", "of", "our"])
-    is_someone = segment.keys[0] in ("somebody", "someone")
-    if is_center or is_someone or " ".join(segment.keys[:2]) in PEOPLE["description_openings"]:
-        return True
+        has_adverb = segment.leaves[0].label in ("PREVERB", "MANNER")
+        return has_adverb and {"being", "just"}.isdisjoint(segment.keys[:2])
+    is_listed = " ".join(segment.keys[:2]) in PEOPLE["description_openings"]
+    is_idiom = DESCRIPTION_PATTERN.match(" ".join(segment.keys)) is not None
+    return is_listed or is_idiom or starts_with_person(segment)
+
+
+def starts_with_person(segment: Node) -> bool:
+    """Return whether the first item of segment is a common noun for one person."""
     item = list_items(segment)[0]
     head = find_head_noun(item)
-    if (
-        head is None
-        or head.form == "p"
-        or item.text.startswith("your ")
-        or (head.label == "NAME" and head.word.istitle())
-    ):
+    if head is None or head.form == "p" or (head.label == "NAME" and head.word.istitle()):
+        return False
+    if item.text.startswith("your ") or "you" in list_outer_terms(item):
         return False
     is_rated = not {"first", *CUES["ratings"]}.isdisjoint(segment.keys[:2])
-    is_rated_agent = is_rated and head.key.endswith(("er", "ian", "ist"))
-    return (is_rated_agent or is_person_noun(head)) and "you" not in list_outer_terms(item)
+    return is_person_noun(head) or (is_rated and head.key.endswith(("er", "ian", "ist")))
 
 
 def is_person_noun(noun: Node) -> bool:
     return bool(list_relations(noun.word) & (PERSON_NOUNS | PEOPLE["descriptions"]))
+
+
+def may_be_vocative(leaves: list[Node]) -> bool:
+    """Return True for the end of "all the happiness, idiot"."""
+    return len(leaves) == 1 and leaves[0].key in VOCATIVE_NOUNS
 
 
 def is_attribute(segment: Node) -> bool:

@@ -29,7 +29,8 @@ def choose_predicate_frame(segment: Node, context: FrameContext) -> str:
     if not can_describe_recipient(segment, context):
         return "none"
     if context.kind is StoryKind.WISH:
-        return "blessed_state" if is_wished_state(segment) else "none"
+        frame = "joint_blessed_state" if context.is_shared_future else "blessed_state"
+        return frame if is_wished_state(segment) else "none"
     if context.kind is StoryKind.MEMORY and segment.keys[0] != "born":
         return "none"  # It may describe the event, as "so funny" does.
     return "you_were" if context.is_memorial or segment.keys[0] == "born" else "you_are"

@@ -25,7 +25,7 @@ from keepsong.engine.lyrics.writing.stories.frames.noun_phrases import (
 )
 from keepsong.engine.lyrics.writing.stories.hardship import find_hardship_kinds
 from keepsong.engine.lyrics.writing.stories.repairs import is_superlative
-from keepsong.engine.lyrics.writing.stories.vocabulary import FRAGMENT_WORDS, list_terms
+from keepsong.engine.lyrics.writing.stories.vocabulary import CUES, FRAGMENT_WORDS, list_terms
 
 OWNED_PATTERN = re.compile(
     r"((mostly )?your|that|those|the way|(the )?(smell|sound) of|all of it|little things)\b"
@@ -41,6 +41,8 @@ MAX_FEATURE_LENGTH = 3
 
 
 def choose_trait_frame(segment: Node, context: FrameContext) -> str:
+    if starts_with_trait(segment) and not CUES["ratings"].isdisjoint(segment.keys[2:]):
+        return "none"  # "Smart, gorgeous, terrible singer" is a list and not one noun phrase.
     if describes_recipient(segment, context):
         return "you_were" if context.is_memorial else "you_are"
     if segment.label == "Scene" and segment.keys[0] == "her" and not context.is_memorial:

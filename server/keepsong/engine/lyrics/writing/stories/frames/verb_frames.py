@@ -42,22 +42,34 @@ SINGER_PATTERN = re.compile(
 def choose_verb_frame(phrase: Node, context: FrameContext) -> str:
     """Return the frame with the omitted subject of a verb phrase."""
     if has_singer_subject(phrase):
-        return "own_feeling" if phrase.keys[0] in ("hope", "love", "miss") else "i"
+        is_declaration = phrase.keys[0] == "love" and context.starts_story
+        return "own_feeling" if is_declaration or phrase.keys[0] in ("hope", "miss") else "i"
     if context.kind is StoryKind.MEMORY and phrase.keys[:2] == ["never", "forget"]:
         return "i_will"
-    verb_key = list_head_verbs(phrase)[0].key
-    if not (
-        is_common_word(verb_key) or verb_key.endswith(("s", "ed")) or phrase.form == "past"
-    ):  # Another language
+    if has_foreign_verb(phrase):
         return "none"
     if phrase.form == "s":
         return choose_present_subject(phrase, context)
-    verbs = list_terms([verb_key])
-    # "Put" and "quit" are also plain forms, which a wish is likelier to have.
-    is_plain_wish = context.kind is StoryKind.WISH and verbs <= CUES["invariable_verbs"]
-    if phrase.form == "past" and not is_plain_wish:
+    if is_in_past_tense(phrase, context.kind):
         return choose_past_subject(phrase, context)
-    if is_mostly_noun(verb_key):  # "Vet school, here you come"
+    return choose_plain_verb_frame(phrase, context)
+
+
+def has_foreign_verb(phrase: Node) -> bool:
+    verb_key = list_head_verbs(phrase)[0].key
+    return not (is_common_word(verb_key) or verb_key.endswith(("s", "ed")) or phrase.form == "past")
+
+
+def is_in_past_tense(phrase: Node, kind: StoryKind) -> bool:
+    """Decide by the prompt for "let" and "quit", whose past tense is their plain form."""
+    is_invariable = list_head_verbs(phrase)[0].key in CUES["invariable_verbs"]
+    if is_invariable and kind is not StoryKind.TRAIT:
+        return kind is StoryKind.MEMORY and phrase.keys[:3] != ["let", "me", "tell"]
+    return phrase.form == "past"
+
+
+def choose_plain_verb_frame(phrase: Node, context: FrameContext) -> str:
+    if is_mostly_noun(list_head_verbs(phrase)[0].key):  # "Vet school, here you come"
         return "none"
     if context.kind is StoryKind.WISH:
         return choose_action_frame(phrase, context)

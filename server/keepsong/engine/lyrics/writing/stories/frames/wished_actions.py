@@ -66,16 +66,23 @@ def is_shared_wish(phrase: Node, context: FrameContext) -> bool:
 
 
 def choose_infinitive_frame(segment: Node, context: FrameContext) -> str:
-    if segment.keys[1] == "let":  # "To let us spoil him"
-        return "wished_action"
+    terms = list_outer_terms(segment)
     if list_terms(segment.keys) & RECIPROCAL_WORDS:
         return "wished_action" if context.is_for_couple else "joint_intention"
-    is_singers_wish = list_outer_terms(segment) & {*JOINT_WORDS, "say", "thank"}
-    is_close = " your " in segment.text and list_outer_terms(segment) & CUES["closeness"]
-    if is_singers_wish or is_close or mentions_recipient(segment):
+    has_singer_object = "us" in terms and not (context.is_shared_future or "you" in terms)
+    if has_singer_object or segment.keys[1] == "let":  # "To let us spoil him"
+        return "wished_action"
+    if is_singers_infinitive(segment):
         return "intention"
-    if context.is_memorial and not list_outer_terms(segment) & CUES["repose"]:
-        return "intention"
+    if context.is_memorial and not terms & CUES["repose"]:
+        return "unattributed_wish"
     if is_shared_wish(segment, context):
         return "intention" if "i" in segment.keys else "joint_intention"
     return "wished_action"
+
+
+def is_singers_infinitive(segment: Node) -> bool:
+    """Return True for "to see her again" and "to hold her hand"."""
+    terms = list_outer_terms(segment)
+    is_close = " your " in segment.text and terms & CUES["closeness"]
+    return bool(is_close or terms & {*JOINT_WORDS, "say", "thank"}) or mentions_recipient(segment)
