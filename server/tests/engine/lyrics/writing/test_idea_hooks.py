@@ -51,6 +51,7 @@ def test_hook_is_the_subject_without_the_request(opening):
             "We drive to the coast with the radio on and the windows down",
             "we drive to the coast with the radio on",
         ),
+        ("a lighthouse keeper writing to a woman he's never met", "a lighthouse keeper"),
         ("working the night shift at an extremely busy care home", "working the night shift"),
     ],
 )

@@ -89,8 +89,6 @@ def write_hook_line(hook: Hook, purpose: Purpose) -> str:
     if hook.is_noun:
         leads = ["", purpose.lead, f"oh, {purpose.lead}", LONGEST_LEAD]
     else:
-        leads = (
-            ["", LONGEST_LEAD] if hook.is_gerund else ["", f"{hook.text},", "I keep on thinking,"]
-        )
+        leads = ["", f"{hook.text},", LONGEST_LEAD if hook.is_gerund else "I keep on thinking,"]
     lines = (f"{lead} {hook.text}".strip() for lead in leads)
     return next(line for line in lines if count_syllables(line) >= MIN_LINE_SYLLABLES)

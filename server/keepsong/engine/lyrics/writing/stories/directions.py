@@ -54,7 +54,8 @@ DIRECTION = (
 QUALIFIER = (
     rf"(?i)(?: (?:but|and make it|but make it|but not|(?<!is )(?<!'m )(?<!'s )not) {DEGREE}{STYLE}"
     r"| for (?:our |my |the )?(?:instagram|insta|tiktok|facebook|youtube|website|radio|socials?)"
-    rf"|(?<=song) for (?:(?:my|our|the) )?{AUDIENCE})+(?= ?(?:[,.!?\n]|$))"
+    rf"|(?<=song) for (?:(?:my|our|the) {AUDIENCE}|kindergarten|preschool))"
+    r"+(?= ?(?:[,.!?\n]|$))"
 )
 
 

@@ -6,6 +6,7 @@ from keepsong.engine.lyrics.writing.parsing.morphology import find_lemmas
 from keepsong.engine.lyrics.writing.parsing.tokens import join_words
 from keepsong.engine.lyrics.writing.parsing.tree import Node, Sentence, list_leaves
 from keepsong.engine.lyrics.writing.stories.idea_words import is_content_word
+from keepsong.engine.lyrics.writing.stories.subject_kinds import is_gerund
 
 # A phrase is still complete when it is cut before one of these.
 OPTIONAL_LABELS = frozenset({"Adjunct", "Relative", "Reduced", "Joint", "COMMA"})
@@ -29,7 +30,7 @@ def can_cut_between(leaf: Node, next_leaf: Node) -> bool:
     """Return False for "a robot who falls | in love", "bus | stop" and "church | 's"."""
     needs_complement = leaf.label in ("INTRANSITIVE", "OBJECT") or leaf.key in GENERIC_NOUNS
     precedes_noun = is_content_word(next_leaf.key) and "NOUN" in find_lemmas(next_leaf.key)
-    is_compound = leaf.label in ("NOUN", "MASS") and precedes_noun
+    is_compound = leaf.label in ("NOUN", "MASS") and precedes_noun and not is_gerund(next_leaf.key)
     return not (needs_complement or is_compound or next_leaf.key == "'s")
 
 

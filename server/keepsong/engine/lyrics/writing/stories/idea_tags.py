@@ -13,7 +13,7 @@ MAX_SCENIC_WORD_COUNT = 6
 FAMILY_PATTERNS = {
     "with_child": r"(my|our) (\w+ )?(baby|kid|toddler|(grand)?(child|children|daughter|son))s?",
     "with_elder": r"""(^|my |our |with |at )(m[ou]m|mother|dad|father|parents|nana?|nonna|abuela
-|granny|grand(ma|pa|d?ad|mother|father|parents))""",
+|granny|grand(ma|pa|d?ad|mother|father|parents))(?![ -]in[ -]law)""",
 }
 QUESTION_PATTERN = r"""^((how|what|when|where|who|why) (am|are|can|did|do|does|is|was|will)
 |(am|are|is|was|will|would|can|did|does) (i|it|you|we|this|that|anyone)|what (if|now))"""
