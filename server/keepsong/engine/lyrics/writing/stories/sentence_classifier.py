@@ -60,8 +60,13 @@ def load_model(label: Label) -> Weights:
 
 
 def extract_features(sentences: Sequence[Sentence]) -> PairFeatures:
-    parts = (extract_pair_features(hash_tokens(sentences)), extract_cue_features(sentences))
-    return PairFeatures(*map(np.concatenate, zip(*parts, strict=True)))
+    pairs = extract_pair_features(hash_tokens(sentences))
+    cues = extract_cue_features(sentences)
+    return PairFeatures(
+        rows=np.concatenate([pairs.rows, cues.rows]),
+        buckets=np.concatenate([pairs.buckets, cues.buckets]),
+        values=np.concatenate([pairs.values, cues.values]),
+    )
 
 
 def hash_tokens(sentences: Sequence[Sentence]) -> Array:
