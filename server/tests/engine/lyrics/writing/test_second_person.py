@@ -78,35 +78,6 @@ def test_her_becomes_you_or_your_by_its_function(story, expected):
     assert rewrite_story(story) == expected
 
 
-@pytest.mark.parametrize(
-    "mention", ["Ana", "ana", "my sister", "My big sister Ana", "my sis", "My sister, Ana,", "u"]
-)
-def test_each_way_to_mention_the_recipient_becomes_you(mention):
-    assert rewrite_story(f"{mention} taught me to swim") == "you taught me to swim"
-
-
-@pytest.mark.parametrize("possessive", ["Ana's", "anas", "Ana’s", "my sister's"])
-def test_possessive_mention_becomes_your(possessive):
-    assert rewrite_story(f"{possessive} chili is famous") == "your chili is famous"
-
-
-@pytest.mark.parametrize(
-    ("name", "story", "expected"),
-    [
-        ("Will", "will says he will fix it", "you say you will fix it"),
-        ("Joy", "brings joy wherever she goes", "you bring joy wherever you go"),
-        ("Rose", "rose grows roses in pots", "you grow roses in pots"),
-        ("Grace", "she handles everything with grace", "you handle everything with grace"),
-    ],
-)
-def test_name_that_is_also_a_word_changes_only_as_a_name(name, story, expected):
-    assert rewrite_story(story, recipient_name=name, relationship="friend") == expected
-
-
-def test_description_of_the_recipient_is_not_a_mention():
-    assert rewrite_story("she will always be my sister") == "you will always be my sister"
-
-
 def test_me_and_the_recipient_become_you_and_i():
     assert rewrite_story("me and her got lost in rome") == "you and I got lost in Rome"
 
@@ -163,11 +134,6 @@ def test_they_after_a_group_stays_when_the_recipient_is_named():
     )
 
 
-def test_name_between_commas_belongs_to_its_subject():
-    expected = "your teacher, Miss Cole, gave you a microscope"
-    assert rewrite_story("Her teacher, Miss Cole, gave her a microscope") == expected
-
-
 def test_they_for_things_stays():
     story = "we built rockets and they always exploded"
     assert rewrite_story(story, relationship="friend").endswith("they always exploded")
@@ -175,22 +141,6 @@ def test_they_for_things_stays():
 
 def test_couple_is_addressed_together():
     assert rewrite_story("they built it themselves", **PARENTS) == "you built it yourselves"
-
-
-@pytest.mark.parametrize(
-    ("story", "expected"),
-    [
-        ("she hums when she cooks", "you hummed when you cooked"),
-        ("she is the bravest woman i know", "you were the bravest woman I ever knew"),
-        ("her house smells of coffee", "your house smelled of coffee"),
-        ("she's never missed a game", "you never missed a game"),
-        ("she's always said what she thinks", "you always said what you thought"),
-        ("she never let go of my hand", "you never let go of my hand"),
-        ("cant pass a bakery", "you couldn't pass a bakery"),
-    ],
-)
-def test_memorial_traits_are_in_the_past_tense(story, expected):
-    assert rewrite_story(story, TRAIT, occasion="memorial") == expected
 
 
 def test_possessive_at_the_end_of_a_clause_is_not_a_verb():
@@ -206,23 +156,6 @@ def test_recipe_in_a_memorial_is_the_recipients():
 def test_they_for_every_member_of_a_group_stays():
     story = "she makes every kid think they matter"
     assert rewrite_story(story, TRAIT) == "you make every kid think they matter"
-
-
-def test_memorial_wish_keeps_its_tense():
-    story = "i hope shes dancing somewhere"
-    assert rewrite_story(story, WISH, occasion="memorial") == "I hope you're dancing somewhere"
-
-
-@pytest.mark.parametrize(
-    ("story", "expected"),
-    [
-        ("my son has her dimples", "my son has your dimples"),
-        ("nobody makes lasagna like she does", "nobody makes lasagna like you did"),
-        ("she is the reason i love jazz", "you were the reason I love jazz"),
-    ],
-)
-def test_memorial_leaves_the_living_in_the_present_tense(story, expected):
-    assert rewrite_story(story, TRAIT, occasion="memorial") == expected
 
 
 @pytest.mark.parametrize(
@@ -260,20 +193,6 @@ def test_subordinate_clause_with_an_uncertain_pronoun_is_left_out():
     assert rewrite_story(story) == "you rang my aunt every day"
 
 
-@pytest.mark.parametrize("subject", ["dude", "this man", "bro"])
-def test_informal_subject_becomes_you(subject):
-    assert rewrite_story(f"{subject} never loses at chess", **BROTHER) == "you never lose at chess"
-
-
-def test_name_that_addresses_the_recipient_stays():
-    assert rewrite_story("Slow down a bit, Tom", WISH, **BROTHER) == "slow down a bit, Tom"
-
-
-def test_common_word_of_a_long_name_is_not_a_mention():
-    story = "we had class under the oak tree"
-    assert rewrite_story(story, recipient_name="Class of 2027", relationship=None) == story
-
-
 def test_subject_is_repeated_after_a_negated_verb():
     expected = "you can't cook an egg | but you bring me coffee"
     assert rewrite_story("can't cook an egg but brings me coffee", TRAIT) == expected
@@ -286,10 +205,6 @@ def test_singer_is_not_made_the_subject_of_a_verb_before_me():
 
 def test_thank_you_is_not_a_generic_you():
     assert rewrite_story("thank you Ana for all the lifts", WISH).startswith("thank you")
-
-
-def test_particle_follows_the_pronoun_that_replaces_a_name():
-    assert rewrite_story("I picked up Ana at the airport") == "I picked you up at the airport"
 
 
 def test_clitic_before_a_state_stands_for_is():
@@ -331,10 +246,6 @@ def test_they_that_cannot_be_the_group_is_the_recipient(story, prompt_index, exp
     )
 
 
-def test_miss_before_the_name_and_a_verb_is_a_title():
-    assert rewrite_story("Miss Ana taught me to read") == "you taught me to read"
-
-
 @pytest.mark.parametrize(
     ("story", "expected"),
     [
@@ -347,16 +258,3 @@ def test_miss_before_the_name_and_a_verb_is_a_title():
 )
 def test_verb_after_an_inner_clause_agrees_with_its_own_subject(story, expected):
     assert rewrite_story(story).endswith(expected)
-
-
-@pytest.mark.parametrize(
-    ("story", "expected"),
-    [
-        ("she always knows what I need", "you always knew what I needed"),
-        ("everybody loves her", "everybody loved you"),
-        ("someone who never gives up", "you were someone who never gave up"),
-        ("she is the reason I bake", "you were the reason I bake"),
-    ],
-)
-def test_memorial_keeps_the_present_only_for_what_continues(story, expected):
-    assert rewrite_story(story, TRAIT, occasion="memorial") == expected

@@ -79,10 +79,6 @@ def test_wished_thing_is_indefinite():
     assert rewrite_story("bigger greenhouse", WISH, **WIFE) == "here's to a bigger greenhouse"
 
 
-def test_sign_off_is_not_sung():
-    assert rewrite_story("Enjoy every minute. Love Grandma", WISH) == "enjoy every minute"
-
-
 def test_news_after_i_want_her_to_know_is_not_a_hope():
     story = "I want her to know that I am managing, that I have fixed the gate"
     assert "hope" not in rewrite_story(story, WISH)

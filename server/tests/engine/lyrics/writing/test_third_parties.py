@@ -73,7 +73,7 @@ def test_clause_with_an_uncertain_subject_is_left_out():
     assert rewrite_story(story, TRAIT, **BROTHER) == "you take care of your little cousin Ben"
 
 
-def test_unlisted_name_is_no_rival():
+def test_unlisted_name_is_no_candidate():
     story = "He bought a beat up Civic when he was 17"
     assert rewrite_story(story, **BROTHER).endswith("when you were 17")
 

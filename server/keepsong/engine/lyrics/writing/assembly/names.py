@@ -4,9 +4,7 @@ import re
 
 from keepsong.engine.lyrics.writing.assembly.request_facts import find_relation
 from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS
-from keepsong.engine.lyrics.writing.prosody import (
-    count_syllables,
-)
+from keepsong.engine.lyrics.writing.prosody import count_syllables
 from keepsong.engine.lyrics.writing.stories.addressee import describe_addressee
 from keepsong.engine.lyrics.writing.stories.purposes import Purpose
 from keepsong.engine.lyrics.writing.stories.typed_names import NAME_JOINERS, NAME_PARTICLES

@@ -1,43 +1,17 @@
-"""The age, the count of years, the date and the relationship that a request states."""
+"""The facts about the recipient that a request states or implies."""
 
 import calendar
 import re
 
 from num2words import num2words
 
+from keepsong.engine.lyrics.writing.assembly.stated_counts import COUNT_SLOTS, find_count
 from keepsong.engine.lyrics.writing.prosody import starts_with_vowel
 from keepsong.engine.lyrics.writing.stories.recipient import Recipient, get_title
 from keepsong.engine.lyrics.writing.stories.relationships import find_bond, split_relationship
-from keepsong.engine.lyrics.writing.stories.vocabulary import (
-    PEOPLE,
-    is_role_noun,
-)
-from keepsong.engine.options import Occasion
+from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE, is_role_noun
 from keepsong.engine.request import SongRequest
 
-COUNT = r"(?P<count>[2-9]|[1-9]\d|10\d)"
-ORDINAL = rf"{COUNT}(?:st|nd|rd|th)"
-SENTENCE_START = r"(?:^|[.!,]\s*)"
-# Within a longer sentence, a count may belong to the past or to someone else.
-PHRASE_END = r"(?=\s*(?:$|[.,](?!\d)|[^\w\s.,:/%-]|(?:today|tomorrow|this|now|already|and)\b))"
-RECIPIENT_IS = r"\b(?:s?he|you|u|<name>)(?: is| are|['’]?s|['’]?re) "
-AGE_PATTERNS = (
-    rf"(?:{SENTENCE_START}|{RECIPIENT_IS})turning {COUNT}{PHRASE_END}",
-    rf"{SENTENCE_START}(?:s?he|you|<name>) turns? {COUNT}{PHRASE_END}",
-    rf"(?:{SENTENCE_START}|{RECIPIENT_IS}){COUNT} today",
-    rf"\bhappy {ORDINAL}\b(?! (?:of|anniv|wedding))",
-)
-YEAR_COUNT_PATTERNS = (
-    rf"{SENTENCE_START}{COUNT} years (?:together|married|of marriage|today)",
-    rf"(?:{SENTENCE_START}|(?:['’]?ve|have) been )(?:married|together) (?:for )?"
-    rf"{COUNT} years{PHRASE_END}",
-    rf"\bhappy {ORDINAL}\b(?! (?:of|b))",
-)
-TITLE_PATTERN = rf"(?:['’]s |^our |\b(?=\w+ (?:birthday|bday|anniv|wedding))){ORDINAL}\b"
-COUNT_SLOTS = {
-    Occasion.BIRTHDAY: ("age", AGE_PATTERNS),
-    Occasion.ANNIVERSARY: ("years", YEAR_COUNT_PATTERNS),
-}
 INFANT_RELATIONSHIP_PATTERN = r"(?i)\b(baby(?! (bro|sis|cousin))|infant|newborn|stillborn|unborn)\b"
 YOUNG_RELATIVE_PATTERN = r"(?i)^$|\b(niece|nephew|(grand|god)(son|daughter|child))\b"
 SHORT_DURATION = (
@@ -92,18 +66,6 @@ def find_request_facts(request: SongRequest, recipient: Recipient) -> dict[str, 
     if count := find_count(request, recipient):
         facts["count"] = {COUNT_SLOTS[request.occasion][0]: count}
     return facts
-
-
-def find_count(request: SongRequest, recipient: Recipient) -> str:
-    """Return the age of a birthday or the years of an anniversary, if exactly one is stated."""
-    if request.occasion not in COUNT_SLOTS:
-        return ""
-    text = "\n".join((request.title, *request.stories))
-    counts = set(re.findall(TITLE_PATTERN, request.title, re.IGNORECASE))
-    for pattern in COUNT_SLOTS[request.occasion][1] if re.search(r"\d", text) else ():
-        expression = pattern.replace("<name>", re.escape(recipient.name))
-        counts.update(re.findall(expression, text, re.IGNORECASE | re.MULTILINE))
-    return counts.pop() if len(counts) == 1 else ""
 
 
 def find_relation(recipient: Recipient) -> str:

@@ -101,8 +101,10 @@ def list_word_limits(texts: Sequence[str]) -> list[int]:
     The first is a narrative, whose ending matters. The other two share what it leaves.
     """
     first_count, second_count, third_count = (len(text.split()) for text in texts)
-    room = max(SINGABLE_WORD_COUNT - first_count, 2 * MIN_WORD_LIMIT)
-    return [MAX_WORD_COUNT, max(room // 2, room - third_count), max(room // 2, room - second_count)]
+    shared_limit = max(SINGABLE_WORD_COUNT - first_count, 2 * MIN_WORD_LIMIT)
+    second_limit = max(shared_limit // 2, shared_limit - third_count)
+    third_limit = max(shared_limit // 2, shared_limit - second_count)
+    return [MAX_WORD_COUNT, second_limit, third_limit]
 
 
 def parse_story(

@@ -22,6 +22,8 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import (
 )
 
 RANKED_NOUNS = frozenset({"class", "grade", "period", "place", "prize"})
+# These need no article even after a modifier: "art school".
+ALWAYS_BARE_NOUNS = frozenset("class college graduation night practice school work".split())
 RANK_PATTERN = re.compile(r"last|first|second|third|\w+th|\d\w\w")
 ABSTRACT_SUFFIXES = tuple("ance dom ence ery hood ion ism ity ment ness ude".split())
 
@@ -54,18 +56,11 @@ def is_unique(phrase: Node) -> bool:
     first_leaf, opening = phrase.leaves[0], " ".join(phrase.keys[:2])
     if opening in FRAGMENT_WORDS["definite_openings"] | FRAGMENT_WORDS["unranked_openings"]:
         return opening in FRAGMENT_WORDS["definite_openings"]
-    is_office = first_leaf.symbol in ("NOUN.s", "MASS") and phrase.keys[1:3] in (
-        ["of", "the"],
-        ["of", "our"],
-    )
-    is_sole = first_leaf.key in ("only", "wrong") and lacks_article(phrase)
+    has_definite_complement = phrase.keys[1:3] in (["of", "the"], ["of", "our"])
+    is_role = first_leaf.symbol in ("NOUN.s", "MASS") and has_definite_complement
     is_ordinal = first_leaf.key[0].isdigit() and first_leaf.key.endswith(("st", "nd", "rd", "th"))
-    return (
-        is_superlative(first_leaf.key)
-        or is_office
-        or is_sole
-        or (is_ordinal and lacks_article(phrase))
-    )
+    is_sole = (is_ordinal or first_leaf.key in ("only", "wrong")) and lacks_article(phrase)
+    return is_superlative(first_leaf.key) or is_role or is_sole
 
 
 def is_named_or_ranked(phrase: Node) -> bool:
@@ -90,6 +85,12 @@ def lacks_article(phrase: Node) -> bool:
         return first_leaf is not head and not is_mass_noun(first_leaf.key)
     if head is None or head.symbol not in ("NOUN.s", "MASS") or is_mass_noun(head.key):
         return False
+    return is_bare_count_phrase(phrase, head)
+
+
+def is_bare_count_phrase(phrase: Node, head: Node) -> bool:
+    """Return whether head, a noun that can be counted, is counted in phrase and undetermined."""
+    first_leaf = phrase.leaves[0]
     is_gerund = head.key.endswith("ing") and "VERB" in find_lemmas(head.key)
     is_activity = is_gerund and head.key not in CUES["counted_ing_nouns"]
     # As in "mile 20".
@@ -131,13 +132,5 @@ def is_idiomatic_without_article(noun: Node, is_modified: bool) -> bool:
     if noun.key in FRAGMENT_WORDS["uncounted_nouns"]:
         return not is_modified
     if noun.key in CONTENT_WORDS["bare_nouns"]:
-        return not is_modified or noun.key in (
-            "school",
-            "college",
-            "class",
-            "work",
-            "practice",
-            "night",
-            "graduation",
-        )
+        return not is_modified or noun.key in ALWAYS_BARE_NOUNS
     return noun.key.endswith(ABSTRACT_SUFFIXES) and can_be_mass_noun(noun.key)

@@ -1,15 +1,10 @@
 """Changes of the person and the tense of verbs."""
 
 from keepsong.engine.lyrics.writing.parsing.morphology import inflect_verb
-from keepsong.engine.lyrics.writing.parsing.syntax import (
-    VERB_PHRASE_LABELS,
-    list_head_verbs,
-)
+from keepsong.engine.lyrics.writing.parsing.syntax import VERB_PHRASE_LABELS, list_head_verbs
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.stories.conjunct_attachment import list_misattached_verbs
-from keepsong.engine.lyrics.writing.stories.vocabulary import (
-    CUES,
-)
+from keepsong.engine.lyrics.writing.stories.vocabulary import CUES
 
 PLURAL_FORMS = {
     "is": "are",

@@ -3,17 +3,11 @@
 from collections.abc import Sequence
 
 from keepsong.engine.lyrics.writing.parsing.morphology import list_lemmas
-from keepsong.engine.lyrics.writing.parsing.syntax import (
-    list_head_verbs,
-)
+from keepsong.engine.lyrics.writing.parsing.syntax import list_head_verbs
 from keepsong.engine.lyrics.writing.parsing.tree import Node
-from keepsong.engine.lyrics.writing.parsing.vocabulary import (
-    FUNCTION_WORDS,
-)
+from keepsong.engine.lyrics.writing.parsing.vocabulary import FUNCTION_WORDS
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
-from keepsong.engine.lyrics.writing.stories.vocabulary import (
-    CUES,
-)
+from keepsong.engine.lyrics.writing.stories.vocabulary import CUES
 from keepsong.engine.options import Occasion
 
 MODALS = frozenset("can can't cannot will won't 'll would 'd could must should".split())

@@ -8,13 +8,8 @@ from keepsong.engine.lyrics.writing.parsing.syntax import (
     list_head_verbs,
 )
 from keepsong.engine.lyrics.writing.parsing.tree import Node
-from keepsong.engine.lyrics.writing.stories.conjugation import (
-    conjugate_for_singer,
-)
-from keepsong.engine.lyrics.writing.stories.coreference.discourse import (
-    References,
-    Referent,
-)
+from keepsong.engine.lyrics.writing.stories.conjugation import conjugate_for_singer
+from keepsong.engine.lyrics.writing.stories.coreference.discourse import References, Referent
 from keepsong.engine.lyrics.writing.stories.vocabulary import CUES, list_terms
 
 FORMULA_WORDS = frozenset({"birthday", "bless", "congratulations", "thank"})  # Before "you".
@@ -87,9 +82,7 @@ def replace_generic_you(leaf: Node) -> None:
     verbs = {verb.key for verb in list_enclosing_verbs(leaf)}
     if subject and "should" in verbs and subject.start == 0:  # "You should see her dance"
         leaf.replacement = "people"
-    if (
-        verbs & {"would", "'d"} and "give me " in leaf.find_root().text
-    ):  # "He'd give you his last penny"
-        leaf.replacement = "anyone" if leaf.text == "me" else leaf.replacement
+    if leaf.text == "me" and verbs & {"would", "'d"} and "give me " in leaf.find_root().text:
+        leaf.replacement = "anyone"  # "He'd give you his last penny"
     if subject and subject.parent:
         conjugate_for_singer(subject.parent)

@@ -9,9 +9,7 @@ from keepsong.engine.lyrics.writing.parsing.syntax import (
 )
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.stories.conjugation import shift_verb_to_past
-from keepsong.engine.lyrics.writing.stories.vocabulary import (
-    is_role_noun,
-)
+from keepsong.engine.lyrics.writing.stories.vocabulary import is_role_noun
 
 EVERYONE = frozenset({"everybody", "everyone", "people"})
 REPUTATION_PATTERN = re.compile(r"\b(adores?|likes|loves?|knows?) you\b")

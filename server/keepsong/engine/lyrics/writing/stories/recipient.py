@@ -16,7 +16,7 @@ from keepsong.engine.lyrics.writing.stories.relationships import (
     split_relationship,
     states_singer_role,
 )
-from keepsong.engine.lyrics.writing.stories.typed_names import read_name_field
+from keepsong.engine.lyrics.writing.stories.typed_names import parse_name_field
 from keepsong.engine.options import Mood, Occasion
 from keepsong.engine.request import SongRequest
 
@@ -42,7 +42,7 @@ class Recipient:
 
 
 def describe_recipient(request: SongRequest) -> Recipient:
-    name, note = read_name_field(request.recipient_name or "")
+    name, note = parse_name_field(request.recipient_name or "")
     if request.occasion is Occasion.FREE_IDEA and name.lower() in SINGER_PRONOUNS:
         name = ""
     typed_text = request.relationship or (note if find_bond(split_relationship(note)) else "")
@@ -81,10 +81,8 @@ def is_group(name: str, relationship: Relationship) -> bool:
 
 def contradicts_request(relationship: Relationship, name: str, request: SongRequest) -> bool:
     """Return whether relationship can only be the singer's role: "daughter" with the name "Dad"."""
-    if find_bond(relationship) == "child" and find_bond(get_title(name)) in (
-        "parent",
-        "grandparent",
-    ):
+    has_parental_title = find_bond(get_title(name)) in ("parent", "grandparent")
+    if has_parental_title and find_bond(relationship) == "child":
         return True
     gender = find_role_gender(relationship)
     if gender is None or request.occasion is Occasion.FREE_IDEA:

@@ -5,9 +5,7 @@ from dataclasses import replace
 
 from keepsong.engine.lyrics.writing.parsing.tokens import is_attached
 from keepsong.engine.lyrics.writing.parsing.tree import Node, Sentence
-from keepsong.engine.lyrics.writing.stories.conjugation import (
-    conjugate_for_plural,
-)
+from keepsong.engine.lyrics.writing.stories.conjugation import conjugate_for_plural
 from keepsong.engine.lyrics.writing.stories.coreference.antecedents import Antecedent
 from keepsong.engine.lyrics.writing.stories.coreference.discourse import (
     Discourse,

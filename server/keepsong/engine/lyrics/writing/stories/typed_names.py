@@ -6,9 +6,7 @@ import regex
 
 from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS
 from keepsong.engine.lyrics.writing.stories.relationships import find_bond
-from keepsong.engine.lyrics.writing.stories.vocabulary import (
-    is_role_noun,
-)
+from keepsong.engine.lyrics.writing.stories.vocabulary import is_role_noun
 
 NAME_WORD_PATTERN = regex.compile(r"[\p{L}\p{N}][\p{L}\p{M}\p{N}'’.-]*,?|[&+]")
 # What precedes the name in "her name is Ana", "to Ana" and "Robert but we call him Bob".
@@ -28,12 +26,12 @@ class TypedName(NamedTuple):
     note: str  # The rest of the field, which may state the relationship.
 
 
-def read_name_field(text: str) -> TypedName:
+def parse_name_field(text: str) -> TypedName:
     text = INTRODUCTION_PATTERN.sub("", text)
     if match := NICKNAME_PATTERN.search(text):
         return TypedName(clean_name(match["nickname"]), "")
     if (match := NOTE_PATTERN.search(text)) and is_note(match):
-        return TypedName(read_name_field(text[: match.start()]).name, match["note"])
+        return TypedName(parse_name_field(text[: match.start()]).name, match["note"])
     return split_description(NAME_WORD_PATTERN.findall(text))
 
 
@@ -67,5 +65,5 @@ def clean_name(typed_name: str) -> str:
 def capitalize_name_word(word: str) -> str:
     if word.lower() in NAME_JOINERS:
         return "&" if word == "&" else "and"
-    is_shouted = word.isupper() and len(word.replace(".", "")) > MAX_INITIALS_LENGTH
-    return word.title() if is_shouted or (word.islower() and word not in NAME_PARTICLES) else word
+    is_all_caps = word.isupper() and len(word.replace(".", "")) > MAX_INITIALS_LENGTH
+    return word.title() if is_all_caps or (word.islower() and word not in NAME_PARTICLES) else word

@@ -15,11 +15,7 @@ from keepsong.engine.lyrics.writing.stories.relationships import (
     find_gender,
     find_name_gender,
 )
-from keepsong.engine.lyrics.writing.stories.vocabulary import (
-    PEOPLE,
-    is_role_noun,
-    list_relations,
-)
+from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE, is_role_noun, list_relations
 
 ROLE_LABELS = ("Modifier", "Owner", "Partitive", "Predicate", "Prepositional", "Subject", "Verb")
 INDEFINITE_PRONOUNS = frozenset("everyone everybody someone somebody anyone anybody nobody".split())
@@ -68,7 +64,7 @@ class Antecedent:
 def create_antecedent(leaf: Node) -> Antecedent | None:
     if leaf.key in INDEFINITE_PRONOUNS and leaf.find_role("Subject"):  # "Everyone has their say"
         return Antecedent(leaf, leaf, Gender.NEUTRAL, is_animate=False)
-    if leaf.label not in ("NOUN", "MASS", "NAME") or is_description(leaf):
+    if leaf.label not in ("NOUN", "MASS", "NAME") or is_non_referring(leaf):
         return None
     if leaf.label == "NAME":
         return (
@@ -97,14 +93,14 @@ def is_personal_name(leaf: Node) -> bool:
     if leaf.key in PROPER_SPELLINGS:
         return leaf.word in PROPER_NOUNS["entertainment"] and leaf.key.split()[0] in GIVEN_NAMES
     phrase = leaf.find_ancestor("Prepositional")
-    is_place = phrase and phrase.keys[0] in ("in", "at", "from", "to", "on")
+    is_location = phrase and phrase.keys[0] in ("in", "at", "from", "to", "on")
     is_participant = leaf.find_ancestor("Subject", "Verb") and not (
-        is_place or leaf.find_ancestor("Partitive")
+        is_location or leaf.find_ancestor("Partitive")
     )
     return bool(find_name_gender(leaf.word) or (leaf.word.istitle() and is_participant))
 
 
-def is_description(noun: Node) -> bool:
+def is_non_referring(noun: Node) -> bool:
     """Return whether noun introduces nobody, as in "she is a nurse" and "as a girl"."""
     function = find_noun_function(noun)
     if function:

@@ -4,11 +4,16 @@ from collections.abc import Iterable
 from dataclasses import dataclass, field
 from enum import Enum, auto
 
-from keepsong.engine.lyrics.writing.parsing.syntax import find_head_noun, find_subject
+from keepsong.engine.lyrics.writing.parsing.syntax import (
+    find_head_noun,
+    find_subject,
+    list_enclosing_verbs,
+)
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.stories.coreference.antecedents import Antecedent
 from keepsong.engine.lyrics.writing.stories.recipient import Recipient
 from keepsong.engine.lyrics.writing.stories.relationships import Gender
+from keepsong.engine.lyrics.writing.stories.vocabulary import list_terms
 
 PRONOUN_GENDERS = {
     **dict.fromkeys("she her hers herself".split(), Gender.FEMALE),
@@ -38,7 +43,7 @@ class Discourse:
     sentence_leaves: list[Node] = field(default_factory=list)  # Of the whole current sentence.
     is_second_person: bool = False  # The story called the recipient "you" first.
 
-    def find_rival(self, gender: Gender) -> Antecedent | None:
+    def find_candidate(self, gender: Gender) -> Antecedent | None:
         """Return the last mentioned third party that a pronoun of gender can stand for."""
         return next((other for other in reversed(self.antecedents) if other.accepts(gender)), None)
 
@@ -66,3 +71,7 @@ def has_recipient_subject(node: Node, references: References) -> bool:
 
 def is_reflexive(pronoun: Node) -> bool:
     return pronoun.key.endswith(("self", "selves"))
+
+
+def list_verb_terms(leaf: Node) -> set[str]:
+    return list_terms(verb.word for verb in list_enclosing_verbs(leaf))

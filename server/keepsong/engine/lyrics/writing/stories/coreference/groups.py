@@ -8,13 +8,15 @@ from keepsong.engine.lyrics.writing.stories.relationships import Gender
 CONCESSIONS = frozenset({"even when", "even if", "even though"})
 
 
-def is_group_reference(rival: Antecedent, discourse: Discourse) -> bool:
+def is_group_reference(candidate: Antecedent, discourse: Discourse) -> bool:
     """Return True for "they" after "my parents", unless it already stood for the recipient."""
     pronouns = (leaf for leaf in discourse.leaves if leaf.key in PRONOUN_GENDERS)
-    is_group = rival.gender is Gender.NEUTRAL and rival.is_animate
-    is_near = rival.noun.key == "people" and rival.noun in discourse.sentence_leaves
+    is_group = candidate.gender is Gender.NEUTRAL and candidate.is_animate
+    is_people_in_sentence = (
+        candidate.noun.key == "people" and candidate.noun in discourse.sentence_leaves
+    )
     is_established = discourse.mentions_recipient(pronouns) or discourse.recipient.is_plural
-    return is_group and (is_near or not is_established)
+    return is_group and (is_people_in_sentence or not is_established)
 
 
 def is_joint_reference(pronoun: Node, discourse: Discourse) -> bool:

@@ -6,55 +6,61 @@ from keepsong.engine.lyrics.writing.stories.coreference.antecedents import (
     INDEFINITE_PRONOUNS,
     Antecedent,
 )
+from keepsong.engine.lyrics.writing.stories.coreference.candidate_descriptions import (
+    resembles_recipient,
+)
 from keepsong.engine.lyrics.writing.stories.coreference.discourse import (
     Discourse,
     Referent,
     find_subject_head,
     is_reflexive,
-)
-from keepsong.engine.lyrics.writing.stories.coreference.rival_descriptions import (
-    resembles_recipient,
-)
-from keepsong.engine.lyrics.writing.stories.coreference.subject_scores import (
     list_verb_terms,
 )
 from keepsong.engine.lyrics.writing.stories.relationships import Gender, find_bond
 from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE, list_terms
 
 
-def resolve_possessive(pronoun: Node, rival: Antecedent, discourse: Discourse) -> Referent:
+def resolve_possessive(pronoun: Node, candidate: Antecedent, discourse: Discourse) -> Referent:
     """Resolve a possessive or reflexive pronoun by its clause's subject and what it owns."""
     possessed = list_possessed_terms(pronoun, discourse)
-    if rival.is_pet and possessed & PEOPLE["pet_possessions"]:
+    if candidate.is_pet and possessed & PEOPLE["pet_possessions"]:
         return Referent.OTHER
-    if rival.has_died and possessed & PEOPLE["keepsakes"]:
+    if candidate.has_died and possessed & PEOPLE["keepsakes"]:
         return Referent.OTHER
-    if find_subject_head(pronoun) is rival.mention:
-        return resolve_subject_possessive(pronoun, rival, discourse)
-    if rival.mention not in discourse.sentence_leaves or rival.gender is Gender.NEUTRAL:
+    if find_subject_head(pronoun) is candidate.mention:
+        return resolve_subject_possessive(pronoun, candidate, discourse)
+    if candidate.mention not in discourse.sentence_leaves or candidate.gender is Gender.NEUTRAL:
         return Referent.RECIPIENT
-    is_cared_for = rival.is_child or list_verb_terms(rival.mention) & PEOPLE["care_verbs"]
+    is_cared_for = candidate.is_child or list_verb_terms(candidate.mention) & PEOPLE["care_verbs"]
     is_helped = "help" in list_terms(leaf.key for leaf in discourse.leaves[-4:])
-    is_milestone = discourse.leaves[-1] is rival.mention and "first" in possessed
-    is_rivals = (
+    is_milestone = discourse.leaves[-1] is candidate.mention and "first" in possessed
+    is_candidate = (
         is_milestone  # "Gave my son his first haircut"
-        or is_rivals_infinitive(pronoun, rival)
-        or (is_helped and discourse.leaves[-2] is rival.mention)  # "Helps my sister with her baby"
-        or (rival.gender and possessed & PEOPLE["object_possessions"])
+        or is_candidate_infinitive(pronoun, candidate)
+        or (
+            is_helped and discourse.leaves[-2] is candidate.mention
+        )  # "Helps my sister with her baby"
+        or (candidate.gender and possessed & PEOPLE["object_possessions"])
         or (is_cared_for and possessed & PEOPLE["care_objects"])
-        or (rival.is_child and rival.is_indefinite and find_bond(tuple(possessed)) == "parent")
-        or (rival.noun.label == "NAME" and possessed & PEOPLE["works"])
-        or (rival.gender and is_celebration(pronoun, discourse))
-        or (rival.is_listed_in("animals") and not discourse.mentions_recipient(discourse.leaves))
+        or (
+            candidate.is_child
+            and candidate.is_indefinite
+            and find_bond(tuple(possessed)) == "parent"
+        )
+        or (candidate.noun.label == "NAME" and possessed & PEOPLE["works"])
+        or (candidate.gender and is_celebration(pronoun, discourse))
+        or (
+            candidate.is_listed_in("animals") and not discourse.mentions_recipient(discourse.leaves)
+        )
     )
-    return Referent.OTHER if is_rivals else Referent.RECIPIENT
+    return Referent.OTHER if is_candidate else Referent.RECIPIENT
 
 
-def is_rivals_infinitive(pronoun: Node, rival: Antecedent) -> bool:
+def is_candidate_infinitive(pronoun: Node, candidate: Antecedent) -> bool:
     """Return True for "she taught our daughter to ride her bike"."""
     infinitive = pronoun.find_ancestor("Infinitive")
     is_taught = list_verb_terms(pronoun) & {"get", "help", "remind", "teach"}
-    return bool(is_taught and infinitive and 0 <= infinitive.start - rival.mention.end <= 1)
+    return bool(is_taught and infinitive and 0 <= infinitive.start - candidate.mention.end <= 1)
 
 
 def list_possessed_terms(pronoun: Node, discourse: Discourse) -> set[str]:
@@ -67,13 +73,15 @@ def is_celebration(pronoun: Node, discourse: Discourse) -> bool:
     return keys[:1] == ["for"] and (keys[-1] == "birthday" or keys[-1][0].isdigit())
 
 
-def resolve_subject_possessive(pronoun: Node, rival: Antecedent, discourse: Discourse) -> Referent:
-    """Resolve a possessive or reflexive pronoun in a clause whose subject is rival."""
+def resolve_subject_possessive(
+    pronoun: Node, candidate: Antecedent, discourse: Discourse
+) -> Referent:
+    """Resolve a possessive or reflexive pronoun in a clause whose subject is candidate."""
     clause = pronoun.find_ancestor(*CLAUSE_LABELS) or pronoun
-    between = discourse.list_leaves_after(rival.mention)
-    if is_reflexive(pronoun) or "own" in clause.keys or rival.noun.key in INDEFINITE_PRONOUNS:
+    between = discourse.list_leaves_after(candidate.mention)
+    if is_reflexive(pronoun) or "own" in clause.keys or candidate.noun.key in INDEFINITE_PRONOUNS:
         return Referent.OTHER
-    if resembles_recipient(clause, rival) or any(leaf.key == pronoun.key for leaf in between):
+    if resembles_recipient(clause, candidate) or any(leaf.key == pronoun.key for leaf in between):
         return Referent.RECIPIENT  # The second "her" of "Mum sold her car to pay her fees".
     verbs = list_verb_terms(pronoun)
     possessed = list_possessed_terms(pronoun, discourse)
@@ -82,6 +90,6 @@ def resolve_subject_possessive(pronoun: Node, rival: Antecedent, discourse: Disc
     is_present = any(verb.form == "s" for verb in list_enclosing_verbs(pronoun))
     is_inherited = discourse.recipient.has_died and is_present  # "My son wears his watch"
     is_dated = possessed & {"semester", "term", "year"}  # "Her mum passed in her second year"
-    if not rival.gender or is_inherited or is_dated or verbs & PEOPLE["admirer_verbs"]:
+    if not candidate.gender or is_inherited or is_dated or verbs & PEOPLE["admirer_verbs"]:
         return Referent.RECIPIENT
     return Referent.UNCERTAIN

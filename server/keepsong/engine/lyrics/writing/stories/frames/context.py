@@ -3,13 +3,12 @@
 from dataclasses import dataclass
 
 from keepsong.engine.lyrics.writing.parsing.lexicon import is_mostly_noun
+from keepsong.engine.lyrics.writing.parsing.syntax import list_head_verbs
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.parsing.vocabulary import FUNCTION_WORDS
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
 from keepsong.engine.lyrics.writing.stories.purposes import Purpose
-from keepsong.engine.lyrics.writing.stories.vocabulary import (
-    list_terms,
-)
+from keepsong.engine.lyrics.writing.stories.vocabulary import list_terms
 from keepsong.engine.options import Occasion
 
 NOUN_LABELS = ("Noun", "Undetermined")
@@ -67,3 +66,11 @@ def list_outer_terms(segment: Node) -> set[str]:
     """Return the terms of a fragment, without those of the clauses inside it."""
     inner_labels = ("Clause", "GapClause", "Relative", "Embedded")
     return list_terms(leaf.text for leaf in segment.leaves if not leaf.find_ancestor(*inner_labels))
+
+
+def list_sung_terms(phrase: Node) -> set[str]:
+    return list_terms(leaf.text for leaf in phrase.leaves)
+
+
+def has_verb(phrase: Node, lemmas: frozenset[str]) -> bool:
+    return not lemmas.isdisjoint(list_terms([list_head_verbs(phrase)[0].key]))

@@ -32,7 +32,7 @@ def choose_portrait_frame(context: FrameContext) -> str:
 
 def choose_detached_wish_frame(group: Group, context: FrameContext) -> str:
     is_bare_wish = (
-        context.starts_story and is_wished_thing(group.head) and not context.sentence_has_clause
+        context.starts_story and is_wished_noun(group.head) and not context.sentence_has_clause
     )
     if not (is_bare_wish or is_too_short(group, context)):
         return "none"
@@ -51,7 +51,7 @@ def choose_formula_frame(group: Group, context: FrameContext) -> str:
     return choose_detached_wish_frame(group, context) if is_wish else "message"
 
 
-def is_wished_thing(segment: Node) -> bool:
+def is_wished_noun(segment: Node) -> bool:
     is_noun = segment.label in NOUN_LABELS and segment.leaves[0].label != "NUMBER"
     return is_noun and not (is_misread_command(segment) or is_foreign(segment))
 

@@ -13,7 +13,7 @@ DEFINITE_FRAMES = frozenset(
     you_gave you_give""".split()
 )
 INDEFINITE_FRAMES = frozenset(
-    """beginning desire first_setting_at first_setting_in gift legend shared_wish subject tale topic
+    """beginning desire first_setting_at first_setting_in gift legend shared_wish tale topic
     wished_toast you_are you_had you_have you_were""".split()
 )
 

@@ -27,7 +27,7 @@ def collect_lists(items: Iterable[FramedGroup]) -> list[FragmentList]:
     """Return items in runs that share one frame. Most runs have one item."""
     lists: list[FragmentList] = []
     for item in items:
-        if lists and adds_things_to_description(lists[-1][0], item):
+        if lists and adds_noun_to_description(lists[-1][0], item):
             for description in lists[-1]:
                 description.frame = choose_portrait_frame(description.context)
         if lists and continues_list(lists[-1][-1], item):
@@ -38,7 +38,7 @@ def collect_lists(items: Iterable[FramedGroup]) -> list[FragmentList]:
     return lists
 
 
-def adds_things_to_description(first: FramedGroup, item: FramedGroup) -> bool:
+def adds_noun_to_description(first: FramedGroup, item: FramedGroup) -> bool:
     """Return True for "loud, gold shoes, rum cake", which cannot all follow "you were"."""
     is_opening = first.context.starts_story and first.frame in DESCRIPTION_FRAMES
     head = item.group.head

@@ -30,7 +30,7 @@ def frame_story(sentences: Sequence[Sentence], context: FrameContext) -> Iterato
     context = replace(context, is_whole_story=sum(map(len, sentence_groups)) == 1)
     for all_groups in sentence_groups:
         groups = [group for group in all_groups if is_sung(group, context)]
-        has_clause = any(group.has_clause for group in groups) or is_saying(groups)
+        has_clause = any(group.has_clause for group in groups) or is_contrast_idiom(groups)
         context = replace(
             context, follows_hope=False, follows_report=False, sentence_has_clause=has_clause
         )
@@ -42,7 +42,7 @@ def frame_story(sentences: Sequence[Sentence], context: FrameContext) -> Iterato
             context = get_next_context(item)
 
 
-def is_saying(groups: Sequence[Group]) -> bool:
+def is_contrast_idiom(groups: Sequence[Group]) -> bool:
     """Return True for "new city, same idiot", which is as complete as a clause."""
     return ", same " in " ".join(
         " ".join([*group.connectors, *(leaf.key for leaf in group.leaves)]) for group in groups

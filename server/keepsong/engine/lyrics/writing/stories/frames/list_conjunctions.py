@@ -4,12 +4,15 @@ from keepsong.engine.lyrics.writing.parsing.morphology import list_lemmas
 from keepsong.engine.lyrics.writing.parsing.spelling import is_common_word
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS, PROPER_SPELLINGS
-from keepsong.engine.lyrics.writing.stories.frames.fragment_lists import FragmentList, is_list_item
+from keepsong.engine.lyrics.writing.stories.frames.fragment_lists import (
+    MAX_ITEM_LENGTH,
+    FragmentList,
+    is_list_item,
+)
 from keepsong.engine.lyrics.writing.stories.frames.noun_phrases import may_be_vocative
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
 from keepsong.engine.lyrics.writing.stories.vocabulary import CUES
 
-MAX_ITEM_LENGTH = 5
 MIN_MEMORY_LIST_LENGTH = 3  # The second of two nouns is often the setting: "lessons, Kmart lot".
 AFTERTHOUGHT_OPENERS = frozenset(
     "all any even every just lots maybe mostly not only part same so still too".split()

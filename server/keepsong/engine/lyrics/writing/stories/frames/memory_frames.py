@@ -1,18 +1,11 @@
 """Frames for a noun phrase or a gerund that answers the memory prompt."""
 
-from keepsong.engine.lyrics.writing.parsing.syntax import (
-    find_head_noun,
-)
+from keepsong.engine.lyrics.writing.parsing.syntax import find_head_noun
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.parsing.vocabulary import PROPER_NOUNS
-from keepsong.engine.lyrics.writing.stories.frames.context import (
-    FrameContext,
-)
+from keepsong.engine.lyrics.writing.stories.frames.context import FrameContext
 from keepsong.engine.lyrics.writing.stories.frames.recalled_acts import choose_recalled_act_frame
-from keepsong.engine.lyrics.writing.stories.vocabulary import (
-    FRAGMENT_WORDS,
-    PEOPLE,
-)
+from keepsong.engine.lyrics.writing.stories.vocabulary import FRAGMENT_WORDS, PEOPLE
 from keepsong.engine.options import Occasion
 
 WEDDING_ROLES = tuple(
@@ -46,10 +39,10 @@ def choose_beginning_frame(segment: Node, context: FrameContext) -> str:
         return "none"
     if head and head.key in FRAGMENT_WORDS["settings_at"]:
         return "first_setting_at"
-    is_place = head and (
+    is_location = head and (
         head.key in FRAGMENT_WORDS["settings_in"] or head.word in PROPER_NOUNS["places"]
     )
-    return "first_setting_in" if is_place else "beginning"
+    return "first_setting_in" if is_location else "beginning"
 
 
 def is_distinction(segment: Node) -> bool:

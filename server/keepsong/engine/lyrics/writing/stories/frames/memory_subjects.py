@@ -1,13 +1,14 @@
 """Who acted in a memory that was typed without a subject."""
 
-from keepsong.engine.lyrics.writing.parsing.syntax import list_head_verbs
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.stories.frames.context import (
     JOINT_WORDS,
     FrameContext,
+    has_verb,
     list_outer_terms,
+    list_sung_terms,
 )
-from keepsong.engine.lyrics.writing.stories.vocabulary import CUES, FRAGMENT_WORDS, list_terms
+from keepsong.engine.lyrics.writing.stories.vocabulary import CUES, FRAGMENT_WORDS
 from keepsong.engine.options import Occasion
 
 SINGER_OBJECTS = frozenset({"me", "us"})
@@ -38,14 +39,6 @@ def choose_memory_subject(phrase: Node, context: FrameContext) -> str:
     return choose_outing_subject(terms) if is_outing else "none"
 
 
-def list_sung_terms(phrase: Node) -> set[str]:
-    return list_terms(leaf.text for leaf in phrase.leaves)
-
-
-def has_verb(phrase: Node, lemmas: frozenset[str]) -> bool:
-    return not lemmas.isdisjoint(list_terms([list_head_verbs(phrase)[0].key]))
-
-
 def has_joint_marker(terms: set[str]) -> bool:
     """Return True for "wore the same dress", but not for "told the same joke every year"."""
     return "every" not in terms and not terms.isdisjoint(FRAGMENT_WORDS["joint_markers"])
@@ -65,8 +58,8 @@ def choose_outing_subject(terms: set[str]) -> str:
 
 
 def is_recipients_act(phrase: Node, context: FrameContext) -> bool:
-    is_onlookers = has_verb(phrase, CUES["onlooker_verbs"]) and "when I" not in phrase.text
-    if is_onlookers or context.previous_subject in ("i", "we"):
+    has_observer_verb = has_verb(phrase, CUES["onlooker_verbs"]) and "when I" not in phrase.text
+    if has_observer_verb or context.previous_subject in ("i", "we"):
         return False
     if is_favor(phrase) or is_habit(phrase, context):
         return True
@@ -95,17 +88,19 @@ def has_own_possession(phrase: Node) -> bool:
     """Return True for "got his first job", "ran out in his towel" and "said I was his hero"."""
     terms = list_sung_terms(phrase)
     is_milestone = "your first" in terms and terms.isdisjoint(VISIT_TERMS)
-    is_dressed = "in your" in terms and phrase.keys[-1] in FRAGMENT_WORDS["garments"]
-    return is_milestone or is_dressed or {"said i", "your"} <= terms
+    has_own_garment = "in your" in terms and phrase.keys[-1] in FRAGMENT_WORDS["garments"]
+    return is_milestone or has_own_garment or {"said i", "your"} <= terms
 
 
 def is_likely_agent(phrase: Node, context: FrameContext) -> bool:
     """Return whether the recipient is one whom the singer watches: a pet, a child or a graduate."""
     terms = list_sung_terms(phrase)
-    is_carers = has_verb(phrase, FRAGMENT_WORDS["carer_verbs"])
+    has_caregiver_verb = has_verb(phrase, FRAGMENT_WORDS["carer_verbs"])
     if context.is_for_pet:
-        return "my" in terms or not is_carers
+        return "my" in terms or not has_caregiver_verb
     is_own = phrase.text.split()[1:2] == ["your"]  # "Did her homework at my table"
-    is_watched = (context.is_for_child or context.is_for_couple) and (is_own or not is_carers)
-    is_free = is_own or terms.isdisjoint({"i", "my", "to your"})
-    return is_free and (is_watched or context.occasion is Occasion.GRADUATION)
+    is_default_agent = (context.is_for_child or context.is_for_couple) and (
+        is_own or not has_caregiver_verb
+    )
+    lacks_other_agent = is_own or terms.isdisjoint({"i", "my", "to your"})
+    return lacks_other_agent and (is_default_agent or context.occasion is Occasion.GRADUATION)

@@ -3,19 +3,14 @@
 import re
 
 from keepsong.engine.lyrics.writing.parsing.spelling import is_common_word
-from keepsong.engine.lyrics.writing.parsing.syntax import (
-    find_head_noun,
-    list_items,
-)
+from keepsong.engine.lyrics.writing.parsing.syntax import find_head_noun, list_items
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.parsing.vocabulary import (
     CONTENT_WORDS,
     FUNCTION_WORDS,
     PROPER_SPELLINGS,
 )
-from keepsong.engine.lyrics.writing.stories.frames.context import (
-    list_outer_terms,
-)
+from keepsong.engine.lyrics.writing.stories.frames.context import list_outer_terms
 from keepsong.engine.lyrics.writing.stories.vocabulary import (
     CUES,
     PEOPLE,
@@ -52,7 +47,7 @@ def is_rated_plural(segment: Node) -> bool:
     return segment.keys[0] in CUES["ratings"] and head is not None and head.form == "p"
 
 
-def is_thing(segment: Node) -> bool:
+def is_inanimate_noun(segment: Node) -> bool:
     """Return False for "no fuss" and "7 years", and for an unknown verb: "headbutts shoes"."""
     first = segment.leaves[0]
     is_modifier = first.symbol == "NOUN.p" and first.find_role("Modifier")

@@ -18,8 +18,8 @@ def may_be_compound(phrase: Node) -> bool:
     """Return True for "care packages" and "pay rise", but not for "find love"."""
     match phrase.leaves:
         case [first, second, *_] if second.label in ("MASS", "NAME", "NOUN"):
-            is_doubtful = is_often_noun(first.key) or not can_be_bare_object(second)
-            return "NOUN" in find_lemmas(first.key) and second.word.islower() and is_doubtful
+            is_ambiguous = is_often_noun(first.key) or not can_be_bare_object(second)
+            return "NOUN" in find_lemmas(first.key) and second.word.islower() and is_ambiguous
     return False
 
 

@@ -3,10 +3,7 @@
 import re
 
 from keepsong.engine.lyrics.writing.parsing.tree import Node
-from keepsong.engine.lyrics.writing.stories.frames.context import (
-    FrameContext,
-    mentions_recipient,
-)
+from keepsong.engine.lyrics.writing.stories.frames.context import FrameContext, mentions_recipient
 from keepsong.engine.lyrics.writing.stories.frames.memory_subjects import (
     SINGER_OBJECTS,
     choose_memory_subject,

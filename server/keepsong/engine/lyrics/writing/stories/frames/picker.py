@@ -36,5 +36,5 @@ class FramePicker:
 
 
 def can_be_line(wording: str) -> bool:
-    is_cut_off = wording.rpartition(" ")[2] in FUNCTION_WORDS
-    return count_syllables(wording) >= MIN_LINE_SYLLABLES and not is_cut_off
+    ends_with_function_word = wording.rpartition(" ")[2] in FUNCTION_WORDS
+    return count_syllables(wording) >= MIN_LINE_SYLLABLES and not ends_with_function_word

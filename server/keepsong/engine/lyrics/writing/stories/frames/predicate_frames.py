@@ -3,18 +3,10 @@
 from keepsong.engine.lyrics.writing.parsing.syntax import find_head_noun
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS
-from keepsong.engine.lyrics.writing.stories.frames.context import (
-    FrameContext,
-    mentions_recipient,
-)
-from keepsong.engine.lyrics.writing.stories.frames.noun_phrases import (
-    is_description,
-)
+from keepsong.engine.lyrics.writing.stories.frames.context import FrameContext, mentions_recipient
+from keepsong.engine.lyrics.writing.stories.frames.noun_phrases import is_description
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
-from keepsong.engine.lyrics.writing.stories.vocabulary import (
-    CUES,
-    list_terms,
-)
+from keepsong.engine.lyrics.writing.stories.vocabulary import CUES, list_terms
 
 SINGER_FEELINGS = frozenset({"proud that", "so proud"})
 

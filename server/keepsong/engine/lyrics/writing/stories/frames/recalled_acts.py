@@ -6,13 +6,13 @@ from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.stories.frames.context import (
     JOINT_WORDS,
     FrameContext,
+    has_verb,
     list_outer_terms,
+    list_sung_terms,
 )
 from keepsong.engine.lyrics.writing.stories.frames.memory_subjects import (
     VISIT_TERMS,
     has_joint_marker,
-    has_verb,
-    list_sung_terms,
 )
 from keepsong.engine.lyrics.writing.stories.vocabulary import CUES, FRAGMENT_WORDS, list_terms
 from keepsong.engine.options import Occasion

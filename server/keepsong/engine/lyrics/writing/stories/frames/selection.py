@@ -3,37 +3,25 @@
 from keepsong.engine.lyrics.writing.parsing.syntax import find_head_noun
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.stories.frames.clause_frames import choose_clause_frame
-from keepsong.engine.lyrics.writing.stories.frames.context import (
-    FrameContext,
-    mentions_recipient,
-)
+from keepsong.engine.lyrics.writing.stories.frames.context import FrameContext, mentions_recipient
 from keepsong.engine.lyrics.writing.stories.frames.detached_frames import (
     choose_detached_frame,
     choose_formula_frame,
 )
 from keepsong.engine.lyrics.writing.stories.frames.idea_frames import choose_idea_frame
 from keepsong.engine.lyrics.writing.stories.frames.memory_frames import choose_memory_frame
-from keepsong.engine.lyrics.writing.stories.frames.noun_phrases import (
-    is_plain_phrase,
-)
+from keepsong.engine.lyrics.writing.stories.frames.noun_phrases import is_plain_phrase
 from keepsong.engine.lyrics.writing.stories.frames.predicate_frames import (
     choose_predicate_frame,
     find_leading_noun,
 )
 from keepsong.engine.lyrics.writing.stories.frames.trait_frames import choose_trait_frame
-from keepsong.engine.lyrics.writing.stories.frames.verb_frames import (
-    choose_verb_frame,
-)
-from keepsong.engine.lyrics.writing.stories.frames.wish_frames import (
-    choose_wish_frame,
-)
+from keepsong.engine.lyrics.writing.stories.frames.verb_frames import choose_verb_frame
+from keepsong.engine.lyrics.writing.stories.frames.wish_frames import choose_wish_frame
 from keepsong.engine.lyrics.writing.stories.frames.wished_actions import choose_infinitive_frame
 from keepsong.engine.lyrics.writing.stories.grouping import Group
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
-from keepsong.engine.lyrics.writing.stories.vocabulary import (
-    CUES,
-    is_role_noun,
-)
+from keepsong.engine.lyrics.writing.stories.vocabulary import CUES, is_role_noun
 
 # After "thanks" or "cheers", these show a habit: "thanks the driver".
 HABIT_OBJECT_STARTS = frozenset({"every", "everyone", "me", "on", "people", "the", "us", "you"})

@@ -2,25 +2,16 @@
 
 import re
 
-from keepsong.engine.lyrics.writing.parsing.morphology import is_mostly_adjective
-from keepsong.engine.lyrics.writing.parsing.syntax import (
-    find_head_noun,
-    list_head_verbs,
-    list_items,
-)
+from keepsong.engine.lyrics.writing.parsing.syntax import find_head_noun, list_items
 from keepsong.engine.lyrics.writing.parsing.tree import Node
-from keepsong.engine.lyrics.writing.parsing.vocabulary import FUNCTION_WORDS
-from keepsong.engine.lyrics.writing.stories.frames.context import (
-    FrameContext,
-    list_outer_terms,
-    mentions_recipient,
-)
+from keepsong.engine.lyrics.writing.stories.frames.context import FrameContext
+from keepsong.engine.lyrics.writing.stories.frames.habit_frames import choose_habit_frame
+from keepsong.engine.lyrics.writing.stories.frames.inanimate_frames import choose_inanimate_frame
 from keepsong.engine.lyrics.writing.stories.frames.noun_phrases import (
     is_attribute,
     is_description,
     is_person_noun,
     is_rated_plural,
-    is_thing,
     starts_with_trait,
 )
 from keepsong.engine.lyrics.writing.stories.hardship import find_hardship_kinds
@@ -34,10 +25,6 @@ OWNED_PATTERN = re.compile(
 MEASURE_PATTERN = re.compile(
     r"(\d\d|\w+ty (one|two|three|four|five|six|seven|eight|nine))$|(\d|four|five|six) (foot|feet)\b"
 )
-PRESENCE_PATTERN = re.compile(
-    r"((always|just) )?(existing|being (an?|here|kind|my|so|such|the|there|you|yourself))\b"
-)
-MAX_FEATURE_LENGTH = 3
 
 
 def choose_trait_frame(segment: Node, context: FrameContext) -> str:
@@ -58,7 +45,7 @@ def choose_trait_frame(segment: Node, context: FrameContext) -> str:
         return "longing" if context.is_memorial else living_frame
     if context.is_memorial:  # Its noun may be a description.
         return "missed_feature" if is_rated_plural(segment) else "none"
-    return choose_thing_frame(segment, context)
+    return choose_inanimate_frame(segment, context)
 
 
 def describes_recipient(segment: Node, context: FrameContext) -> bool:
@@ -88,30 +75,6 @@ def is_recipients(segment: Node) -> bool:
     return is_owned or has_own_relative(segment)
 
 
-def choose_habit_frame(gerund: Node) -> str:
-    if mentions_recipient(gerund):
-        return "appreciation"  # "Watching her dance"
-    is_kindness = (
-        "me" in gerund.keys and list_terms(gerund.keys[:1]) & FRAGMENT_WORDS["favor_verbs"]
-    )
-    if is_kindness or PRESENCE_PATTERN.match(gerund.text):
-        return "gratitude"
-    verbs = list_head_verbs(gerund)
-    if gerund.leaves[0] is not verbs[0] and gerund.leaves[0].label != "PREVERB":
-        return "admired_feature"  # "Parallel parking"
-    is_state = list_outer_terms(gerund) & {"being", "together", "each other"}
-    return "toast" if is_state or may_be_modifier(gerund) else "admired_habit"
-
-
-def may_be_modifier(gerund: Node) -> bool:
-    """Return True for "caring nature" and "wedding cake"."""
-    is_adjective = is_mostly_adjective(gerund.keys[0])
-    return any(
-        leaf.find_role("Undetermined") or (is_adjective and leaf.key not in FUNCTION_WORDS)
-        for leaf in gerund.leaves[1:2]
-    )
-
-
 def choose_feature_frame(segment: Node, is_memorial: bool) -> str | None:
     if (
         is_superlative(segment.keys[0])
@@ -125,51 +88,3 @@ def choose_feature_frame(segment: Node, is_memorial: bool) -> str | None:
     if len(list_items(segment)[0].leaves) == 1:
         return "missed_feature" if is_memorial else "admired_feature"
     return "you_had" if is_memorial else "you_have"
-
-
-def choose_thing_frame(segment: Node, context: FrameContext) -> str:
-    # After a clause, a noun is a comment on it or an example of it.
-    is_comment = context.previous_subject and (segment.form != "p" or segment.start > 0)
-    follows_description = segment.start > 0 and context.previous_frame == "you_are"
-    may_be_description = follows_description or any(map(is_description, list_items(segment)))
-    if is_comment or may_be_description:
-        return "none"
-    if context.tells_achievement and is_achievement(segment):
-        return "admired_achievement"
-    if not is_thing(segment):
-        return "none"
-    is_quality = segment.keys[0] in FRAGMENT_WORDS["qualities"]
-    is_own = is_quality or (
-        segment.start == 0 and is_speciality(segment) and not context.tells_achievement
-    )
-    return "admired_feature" if is_own else "toast"
-
-
-def is_achievement(segment: Node) -> bool:
-    """Return whether segment can follow "your", as "full scholarship" and "hard work" can."""
-    item = list_items(segment)[0]
-    head = find_head_noun(item)
-    is_quality = head is not None and head.label == "MASS" and head.word.islower()
-    is_award = not FRAGMENT_WORDS["achievements"].isdisjoint(list_terms(item.keys[:3]))
-    return segment.start == 0 and is_bare(item) and (is_award or (is_quality and is_thing(item)))
-
-
-def is_bare(phrase: Node) -> bool:
-    return phrase.keys[0] not in FUNCTION_WORDS or phrase.leaves[0].label in ("ADJECTIVE", "NOUN")
-
-
-def is_speciality(segment: Node) -> bool:
-    """Return True for "dad jokes" and "lasagna", but not for "golf" or "coffee in bed"."""
-    is_compound = (
-        is_bare(segment)
-        and FUNCTION_WORDS.isdisjoint(segment.keys[1:])
-        and not is_superlative(segment.keys[0])
-    )
-    is_interest = list_terms(segment.keys[-1:]) & FRAGMENT_WORDS["interests"]
-    is_common_noun = segment.leaves[-1].word.islower()
-    return (
-        is_compound
-        and is_common_noun
-        and len(segment.keys) <= MAX_FEATURE_LENGTH
-        and not is_interest
-    )

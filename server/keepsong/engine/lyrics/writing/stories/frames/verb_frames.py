@@ -4,33 +4,25 @@ import re
 
 from keepsong.engine.lyrics.writing.parsing.lexicon import is_mostly_noun
 from keepsong.engine.lyrics.writing.parsing.spelling import is_common_word
-from keepsong.engine.lyrics.writing.parsing.syntax import (
-    list_head_verbs,
-)
+from keepsong.engine.lyrics.writing.parsing.syntax import list_head_verbs
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.parsing.vocabulary import FUNCTION_WORDS
-from keepsong.engine.lyrics.writing.stories.frames.context import (
-    FrameContext,
-    mentions_recipient,
-)
+from keepsong.engine.lyrics.writing.stories.frames.context import FrameContext, mentions_recipient
 from keepsong.engine.lyrics.writing.stories.frames.noun_readings import (
     is_misread_noun,
     may_be_compound,
     may_be_noun_phrase,
 )
 from keepsong.engine.lyrics.writing.stories.frames.past_subjects import choose_past_subject
-from keepsong.engine.lyrics.writing.stories.frames.wished_actions import (
-    choose_action_frame,
-)
+from keepsong.engine.lyrics.writing.stories.frames.wished_actions import choose_action_frame
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
-from keepsong.engine.lyrics.writing.stories.vocabulary import (
-    CUES,
-    list_terms,
-)
+from keepsong.engine.lyrics.writing.stories.vocabulary import CUES, list_terms
 
 # Their omitted subject is "it".
 COMMENT_VERBS = frozenset({"feels", "seems", "sounds", "tastes"})
 IMPERSONAL_OPENINGS = ("turns out", "depends", "doesn't matter", "goes to show")
+ASIDE_OPENERS = frozenset({"believe", "like", "trust"})  # Before "me".
+HABIT_OPENERS = CUES["invariable_verbs"] | {"ain't", "always", "still"}
 SINGER_PATTERN = re.compile(
     r"(just |still |really |honestly )?(wanted (to (say|tell|let|thank)|\w+ to know)"
     r"|(can't|cannot|couldn't) (wait|believe|imagine|ask for|thank|have (asked|done)|be \w+er$"
@@ -81,22 +73,12 @@ def choose_plain_trait_frame(phrase: Node, context: FrameContext) -> str:
         return "warning"
     if phrase.text.startswith(("ask you ", "give you ")):
         return "i"  # "Ask him anything and he'll answer"
-    is_for_singer = phrase.keys[1:2] == ["me"] and phrase.keys[0] not in (
-        "believe",
-        "like",
-        "trust",
-    )
-    is_habit = is_for_singer or phrase.keys[0] in {
-        "always",
-        "still",
-        "ain't",
-        *CUES["invariable_verbs"],
-    }
-    if is_habit or context.is_for_couple:
+    is_for_singer = phrase.keys[1:2] == ["me"] and phrase.keys[0] not in ASIDE_OPENERS
+    if is_for_singer or phrase.keys[0] in HABIT_OPENERS or context.is_for_couple:
         return "you"
     is_answer = context.is_whole_story and phrase.keys[0] not in FUNCTION_WORDS  # "Fix things"
-    is_doubtful = context.is_memorial or mentions_recipient(phrase) or may_be_compound(phrase)
-    return "admired_habit" if is_answer and not is_doubtful else "none"
+    is_ambiguous = context.is_memorial or mentions_recipient(phrase) or may_be_compound(phrase)
+    return "admired_habit" if is_answer and not is_ambiguous else "none"
 
 
 def is_warning(phrase: Node) -> bool:

@@ -1,9 +1,6 @@
 """Frames for a noun phrase or a gerund that answers the wish prompt."""
 
-from keepsong.engine.lyrics.writing.parsing.syntax import (
-    find_head_noun,
-    list_items,
-)
+from keepsong.engine.lyrics.writing.parsing.syntax import find_head_noun, list_items
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.parsing.vocabulary import FUNCTION_WORDS
 from keepsong.engine.lyrics.writing.stories.articles import lacks_article
@@ -13,9 +10,7 @@ from keepsong.engine.lyrics.writing.stories.frames.context import (
     FrameContext,
     mentions_recipient,
 )
-from keepsong.engine.lyrics.writing.stories.repairs import (
-    is_superlative,
-)
+from keepsong.engine.lyrics.writing.stories.repairs import is_superlative
 from keepsong.engine.lyrics.writing.stories.vocabulary import (
     CUES,
     FRAGMENT_WORDS,
@@ -24,13 +19,14 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import (
 )
 
 NOUN_WISH_FRAMES = frozenset({"desire", "gift", "shared_wish", "wished_toast"})
+IDIOM_OPENERS = frozenset({"fingers", "maybe", "same"})  # "Fingers crossed", "same again"
 SHARED_WISH_TERMS = JOINT_WORDS | {"another", "for me", "more years", "one more"}
 
 
 def choose_wish_frame(segment: Node, context: FrameContext) -> str:
     if segment.keys[0] in CUES["singer_participles"]:
         return "i_am"
-    if is_misread_command(segment) or is_part_of_saying(segment, context):
+    if is_misread_command(segment) or is_part_of_idiom(segment, context):
         return "none"
     if is_wished_agent(segment):
         return "intention"
@@ -39,9 +35,8 @@ def choose_wish_frame(segment: Node, context: FrameContext) -> str:
     if can_be_given(segment):
         return "shared_wish" if context.is_shared_future else "gift"
     if context.is_memorial:
-        return (
-            "none" if segment.label == "Gerund" or segment.leaves[0].label == "NAME" else "desire"
-        )
+        is_common_noun = segment.label != "Gerund" and segment.leaves[0].label != "NAME"
+        return "desire" if is_common_noun else "none"
     return "wished_toast"
 
 
@@ -68,7 +63,7 @@ def is_misread_command(segment: Node) -> bool:
     )
 
 
-def is_part_of_saying(segment: Node, context: FrameContext) -> bool:
+def is_part_of_idiom(segment: Node, context: FrameContext) -> bool:
     """Return True for the nouns of "new city, same idiot" and "thirty, flirty and thriving"."""
     first_item = list_items(segment)[0]
     is_number = [leaf.label for leaf in first_item.leaves] == ["NUMBER"]
@@ -76,11 +71,7 @@ def is_part_of_saying(segment: Node, context: FrameContext) -> bool:
     is_later_item = segment.start > 1 and context.previous_frame not in NOUN_WISH_FRAMES
     is_blessing = segment.keys[-1] in CUES["blessings"]
     is_bare = (lacks_article(first_item) or len(segment.leaves) == 1) and not is_blessing
-    is_complete = segment.text.endswith("at a time") or segment.keys[0] in (
-        "fingers",
-        "maybe",
-        "same",
-    )
+    is_complete = segment.text.endswith("at a time") or segment.keys[0] in IDIOM_OPENERS
     return is_age or is_complete or is_later_item or (is_bare and context.sentence_has_clause)
 
 

@@ -2,9 +2,7 @@
 
 import re
 
-from keepsong.engine.lyrics.writing.parsing.syntax import (
-    list_head_verbs,
-)
+from keepsong.engine.lyrics.writing.parsing.syntax import list_head_verbs
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.stories.frames.context import (
     JOINT_WORDS,
@@ -13,10 +11,7 @@ from keepsong.engine.lyrics.writing.stories.frames.context import (
     mentions_recipient,
 )
 from keepsong.engine.lyrics.writing.stories.frames.noun_readings import may_be_noun_phrase
-from keepsong.engine.lyrics.writing.stories.vocabulary import (
-    CUES,
-    list_terms,
-)
+from keepsong.engine.lyrics.writing.stories.vocabulary import CUES, list_terms
 
 # Wishes that the recipient cannot be the subject of, although they start like a command.
 SINGER_ACTION_PATTERN = re.compile(
@@ -84,5 +79,7 @@ def choose_infinitive_frame(segment: Node, context: FrameContext) -> str:
 def is_singers_infinitive(segment: Node) -> bool:
     """Return True for "to see her again" and "to hold her hand"."""
     terms = list_outer_terms(segment)
-    is_close = " your " in segment.text and terms & CUES["closeness"]
-    return bool(is_close or terms & {*JOINT_WORDS, "say", "thank"}) or mentions_recipient(segment)
+    has_intimacy_cue = " your " in segment.text and terms & CUES["closeness"]
+    return bool(has_intimacy_cue or terms & {*JOINT_WORDS, "say", "thank"}) or mentions_recipient(
+        segment
+    )

@@ -2,9 +2,7 @@
 
 import re
 
-from keepsong.engine.lyrics.writing.parsing.syntax import (
-    list_enclosing_verbs,
-)
+from keepsong.engine.lyrics.writing.parsing.syntax import list_enclosing_verbs
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.stories.coreference.antecedents import Antecedent
 from keepsong.engine.lyrics.writing.stories.recipient import Recipient
@@ -29,23 +27,25 @@ OPINION_PATTERN = re.compile(
 )
 
 
-def describes_rival(clause: Node, rival: Antecedent, recipient: Recipient) -> bool:
+def describes_candidate(clause: Node, candidate: Antecedent, recipient: Recipient) -> bool:
     text = " ".join(clause.keys)
     is_death = DEATH_PATTERN.match(text) and not recipient.has_died
-    is_adoptive = rival.is_listed_in("bond_parent") and text.endswith(("him son", "her daughter"))
+    is_adoptive = candidate.is_listed_in("bond_parent") and text.endswith(
+        ("him son", "her daughter")
+    )
     if is_death or is_adoptive or OPINION_PATTERN.search(text):
         return True
     return (
-        states_rivals_age(text, rival, recipient)
+        states_candidate_age(text, candidate, recipient)
         or states_other_bond(clause, recipient)
-        or resembles_recipient(clause, rival)
+        or resembles_recipient(clause, candidate)
     )
 
 
-def states_rivals_age(text: str, rival: Antecedent, recipient: Recipient) -> bool:
-    if rival.is_child or rival.is_pet:
+def states_candidate_age(text: str, candidate: Antecedent, recipient: Recipient) -> bool:
+    if candidate.is_child or candidate.is_pet:
         return recipient.bond != "child" and YOUNG_AGE_PATTERN.search(text) is not None
-    is_elder = rival.is_listed_in("bond_grandparent") or rival.is_listed_in("bond_parent")
+    is_elder = candidate.is_listed_in("bond_grandparent") or candidate.is_listed_in("bond_parent")
     return is_elder and recipient.bond != "grandparent" and OLD_AGE_PATTERN.search(text) is not None
 
 
@@ -60,6 +60,6 @@ def is_copular(clause: Node) -> bool:
     return any(verb.label == "BE" for verb in list_enclosing_verbs(clause.leaves[0]))
 
 
-def resembles_recipient(clause: Node, rival: Antecedent) -> bool:
+def resembles_recipient(clause: Node, candidate: Antecedent) -> bool:
     """Return True for "she has her eyes" after a child, who is then the subject."""
-    return rival.is_child and RESEMBLANCE_PATTERN.search(" ".join(clause.keys)) is not None
+    return candidate.is_child and RESEMBLANCE_PATTERN.search(" ".join(clause.keys)) is not None

@@ -1,0 +1,73 @@
+"""Resolution of an object pronoun: "him", "her" or "them"."""
+
+from keepsong.engine.lyrics.writing.parsing.syntax import CLAUSE_LABELS
+from keepsong.engine.lyrics.writing.parsing.tree import Node
+from keepsong.engine.lyrics.writing.stories.coreference.antecedents import Antecedent
+from keepsong.engine.lyrics.writing.stories.coreference.discourse import (
+    Discourse,
+    Referent,
+    find_subject_head,
+    has_recipient_subject,
+)
+from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE, list_terms
+
+# Words that cannot follow a possessive.
+PHRASE_OPENERS = frozenset("a an how she that the what where why".split())
+# Prepositions whose object can be the subject, as in "she lifts everyone around her".
+REFLEXIVE_PREPOSITIONS = frozenset({"around", "behind"})
+
+
+def is_unambiguous_object(pronoun: Node, discourse: Discourse) -> bool:
+    """Return False for a "her" that may be a possessive, whatever its parse."""
+    ends_phrase = discourse.get_next_key(pronoun) in PHRASE_OPENERS
+    return pronoun.key in ("him", "them") or (pronoun.key == "her" and ends_phrase)
+
+
+def resolve_object(pronoun: Node, candidate: Antecedent, discourse: Discourse) -> Referent:
+    """An object differs from the subject of its clause, as in "he walks him"."""
+    is_trait = pronoun.find_root().symbol == "Verb.s" and not pronoun.find_ancestor(*CLAUSE_LABELS)
+    subject = find_subject_head(pronoun)
+    is_inanimate_in_sentence = (
+        not candidate.is_animate and candidate.mention in discourse.sentence_leaves
+    )
+    is_personal = (
+        list_terms(leaf.key for leaf in discourse.leaves[-1:]) & PEOPLE["person_governors"]
+    )
+    if is_inanimate_in_sentence and subject and not is_personal:
+        return Referent.OTHER  # "They knit hats for the cat and he hates them"
+    # As in "she held her all night and wouldn't let us take her".
+    repeats_object = (
+        candidate.mention.label == "OBJECT"
+        and subject
+        and find_subject_head(candidate.mention) is subject
+    )
+    is_other = is_trait or repeats_object or is_recipients_object(pronoun, discourse)
+    is_agent = not candidate.is_animate and discourse.get_next_key(pronoun).endswith("ing")
+    is_candidate = is_sole_candidate(candidate, discourse) and not is_agent
+    return Referent.OTHER if is_other or is_candidate else Referent.RECIPIENT
+
+
+def is_recipients_object(pronoun: Node, discourse: Discourse) -> bool:
+    """Return True for "he helps him", but not "he takes it with him" or "he lets me help him"."""
+    subject = find_subject_head(pronoun)
+    if not (subject and has_recipient_subject(pronoun, discourse.references)):
+        return False
+    between = discourse.list_leaves_after(subject)
+    is_carrying = list_terms(leaf.key for leaf in between) & PEOPLE["carrying_verbs"]
+    preposition = "".join(leaf.key for leaf in between[-1:])
+    if preposition in REFLEXIVE_PREPOSITIONS or (is_carrying and preposition == "with"):
+        return False
+    inner_phrase = pronoun.find_ancestor("Bare", "Infinitive", "Relative", "Reduced")
+    has_other_agent = inner_phrase and any(
+        leaf.start < inner_phrase.start and leaf.label in ("OBJECT", "PRONOUN", "NOUN", "NAME")
+        for leaf in between
+    )
+    return not has_other_agent
+
+
+def is_sole_candidate(candidate: Antecedent, discourse: Discourse) -> bool:
+    """Return whether the sentence has named only candidate, as in "we got a dog and named him"."""
+    is_likely = not candidate.is_animate or (candidate.is_pet and discourse.recipient.bond != "pet")
+    if not is_likely or candidate.mention not in discourse.sentence_leaves or candidate.is_subject:
+        return False
+    return not discourse.mentions_recipient(discourse.sentence_leaves)
