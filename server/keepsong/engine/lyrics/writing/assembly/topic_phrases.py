@@ -31,6 +31,7 @@ MENTION_COST = 2.3
 STORY_KIND_COST = 3.0
 EARLIER_STATEMENT_COST = 0.7
 MAX_COST_RANGE = 2.2
+MAX_MENTION_DETAIL_COUNT = 3  # Among more details, a reminder of one seldom picks the point.
 MAX_WORD_DISTANCE = 18
 BACK_REFERENCE_PATTERN = re.compile(r"^(It|That|They(?! can keep)|Those)\b|\b(it|that|them)$")
 JOURNEY_PATTERN = re.compile(
@@ -147,7 +148,7 @@ def list_queries(statement: Statement, situation: str) -> Iterator[TopicQuery]:
         yield TopicQuery(situation, statement.side_topics - topics, cost)
     if situation == "meeting" and "shared" in statement.tones:
         yield TopicQuery("memory", topics, SIDE_TOPIC_COST)
-    if situation in STORY_SITUATIONS:
+    if situation in STORY_SITUATIONS and len(statement.details) <= MAX_MENTION_DETAIL_COUNT:
         yield TopicQuery("mention", topics, MENTION_COST)
 
 

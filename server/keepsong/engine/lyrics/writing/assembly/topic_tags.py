@@ -8,11 +8,15 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE, PERSON_NOU
 
 TAG_PATTERNS = {
     # An act of the recipient alone.
-    "deed": re.compile(r"^(\w+ )?you (?!and\b)|\b(when|how|time) you (?!and\b|were\b)"),
+    "deed": re.compile(
+        r"(^|, )(\w+ )?you('d|'ve)? (?!and\b)"
+        r"|\b(day|how|night|remember|time|way|when) you (?!and\b|were\b)"
+    ),
     # "You bake pies" and "your pies", but not "you love pies".
     "hands_on": re.compile(
-        r"\b(your|best|grew|drew|ma[dk]|bak|cook|fold|roll|grill|smok|grow|garden|plant"
-        r"|draw|paint|sketch|doodl|play|practi[cs]|knit|sew|crochet|quilt)(e?[ds]?|ing)\b"
+        r"\b((?<!me )(?<!share )your|best|grew|drew|ma[dk]|bak|cook|fold|roll|grill|smok"
+        r"|grow|garden|plant|draw|paint|sketch|doodl|play|practi[cs]|knit|sew|crochet|quilt)"
+        r"(e?[ds]?|ing)\b"
     ),
 }
 JOINT_PATTERN = re.compile(r"\b(we|let's|us to|our|together|take you|with (you|me|us))\b")
@@ -52,7 +56,7 @@ def is_about_attribute(statement: Statement) -> bool:
 
 def choose_situation(kind: StoryKind, tags: Tags) -> str | None:
     """Return the one of SITUATIONS whose lines suit tags, or None if no topical line does."""
-    if not tags.isdisjoint({"apology", "gentle"}):
+    if not tags.isdisjoint({"apology", "gentle", "prayer"}):
         return None
     if kind is StoryKind.WISH:
         return choose_wish_situation(tags)
@@ -68,6 +72,6 @@ def choose_situation(kind: StoryKind, tags: Tags) -> str | None:
 def choose_wish_situation(tags: Tags) -> str | None:
     if "memorial" in tags:
         return "farewell"
-    if not tags.isdisjoint({"hardship", "report"}):
+    if not tags.isdisjoint({"cautious", "hardship", "report"}):
         return None
     return "assurance" if "assurance" in tags else "wish"

@@ -17,6 +17,7 @@ REJECTIONS = frozenset("afraid allergic fewer instead less quit scared terrified
 REJECTION_DISTANCE = 3
 BACKGROUND_MARKERS = frozenset({"after", "before", "despite"})
 DETERMINERS = frozenset("a an every my our the your".split())
+INTENT_DISTANCE = 4
 INTENT_VERBS = frozenset("forget mean plan pretend promise refuse suppose try want".split())
 
 
@@ -53,5 +54,6 @@ def ends_in_background_marker(tokens: Tokens) -> bool:
 
 
 def ends_in_intent(tokens: Tokens) -> bool:
-    """Return True for "you wanted to" and "you pretend to", whose verb did not happen."""
-    return len(tokens) > 1 and "to" in tokens[-1] and not INTENT_VERBS.isdisjoint(tokens[-2])
+    """Return True for "you wanted to" and "you pretend to be a", whose act did not happen."""
+    pairs = pairwise(tokens[-INTENT_DISTANCE:])
+    return any(first & INTENT_VERBS and "to" in second for first, second in pairs)

@@ -47,7 +47,7 @@ def names_object(leaves: Sequence[Node]) -> bool:
         leaf.label in ("NOUN", "MASS")
         and list_relations(leaf.word).isdisjoint(PERSON_NOUNS)
         and list_lemmas(leaf.word).isdisjoint(OCCASION_NOUNS)
-        and has_main_role(leaf, "nouns")
+        and (has_main_role(leaf, "nouns") or find_preposition(leaf) == "with")
         for leaf in leaves
     )
 

@@ -9,13 +9,15 @@ from keepsong.engine.lyrics.writing.stories.topic_keywords import (
     TOPIC_TABLES,
     VERBS_BY_THEME,
 )
-from keepsong.engine.lyrics.writing.stories.topic_roles import is_verb
+from keepsong.engine.lyrics.writing.stories.topic_roles import find_preposition, is_verb
 
 # Subjects that leave the act to the recipient, as in "nobody cooks like you" and "it rained".
 RECIPIENT_SUBJECT_WORDS = frozenset("it no nobody our that us we who you your".split())
 
 
 def supports_topic(keyword: Node, topic: str, kind: StoryKind) -> bool:
+    if kind is not StoryKind.WISH and keyword.key != "for" and find_preposition(keyword) == "for":
+        return False  # "You lit candles for my driving test".
     if keyword.label == "ADJECTIVE":  # Not in "I hope the wind is gentle".
         return bool(keyword.find_ancestor("Noun")) or not has_other_subject(keyword)
     if keyword.label in ("NOUN", "MASS", "NAME"):
