@@ -72,6 +72,11 @@ def test_hook_comes_from_the_request_if_there_is_no_subject():
     assert find_hook_text("a christmas song", "joyful") == "Christmas"
 
 
+def test_hook_is_not_cut_inside_a_time_clause():
+    subject = "A lighthouse keeper on his last night before the light is automated"
+    assert find_hook_text(subject) == "a lighthouse keeper on his last night"
+
+
 def test_hook_is_not_cut_inside_a_compound_noun():
     subject = "two very old people meeting at a bus stop every single day"
     assert not find_hook_text(subject).endswith("bus")

@@ -22,7 +22,7 @@ from keepsong.engine.lyrics.writing.stories.request_patterns import COMMAND, SON
 from keepsong.engine.lyrics.writing.stories.themes import find_keyword
 from keepsong.engine.request import SongRequest
 
-MIN_SUBJECT_SHARE = 0.35
+MIN_SUBJECT_SHARE = 0.4
 NAMED_SONG_PATTERN = re.compile(rf"(?i)((?:(?!(?:an?|{STYLE}|{COMMAND}) )[\w']+ ){{3}}){SONG}\W*")
 
 
