@@ -4,11 +4,8 @@ import re
 
 import pytest
 
-from keepsong.engine.lyrics.writing.stories.memorials import (
-    correct_occasion,
-    is_tragic,
-    tells_of_newborn,
-)
+from keepsong.engine.lyrics.writing.stories.infants import is_infant
+from keepsong.engine.lyrics.writing.stories.memorials import correct_occasion, is_tragic
 from keepsong.engine.lyrics.writing.stories.recipient import describe_recipient
 from keepsong.engine.lyrics.writing.stories.sensitivity import find_sensitivity_tags
 from tests.engine.lyrics.writing.helpers import SISTER, write_versions
@@ -140,9 +137,9 @@ def test_apology_in_the_wish_gets_no_cheerful_line():
 @pytest.mark.parametrize(
     ("story", "expected"), [("we had one afternoon", True), ("we had one day at Disney", False)]
 )
-def test_newborn_is_recognized_without_the_word_baby(story, expected):
+def test_infant_is_recognized_without_the_word_baby(story, expected):
     request = build_request(occasion="memorial", relationship="son", stories=[story])
-    assert tells_of_newborn(request, describe_recipient(request)) is expected
+    assert is_infant(request) is expected
 
 
 @pytest.mark.parametrize("occasion", ["birthday", "memorial"])

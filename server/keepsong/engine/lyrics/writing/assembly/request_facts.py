@@ -8,26 +8,10 @@ from num2words import num2words
 from keepsong.engine.lyrics.writing.assembly.stated_counts import COUNT_SLOTS, find_count
 from keepsong.engine.lyrics.writing.prosody import starts_with_vowel
 from keepsong.engine.lyrics.writing.stories.recipient import Recipient, get_title
-from keepsong.engine.lyrics.writing.stories.relationships import find_bond, split_relationship
+from keepsong.engine.lyrics.writing.stories.relationships import find_bond
 from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE, is_role_noun
 from keepsong.engine.request import SongRequest
 
-INFANT_RELATIONSHIP_PATTERN = r"(?i)\b(baby(?! (bro|sis|cousin))|infant|newborn|stillborn|unborn)\b"
-YOUNG_RELATIVE_PATTERN = r"(?i)^$|\b(niece|nephew|(grand|god)(son|daughter|child))\b"
-SHORT_DURATION = (
-    r"(an?|\d+|one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|\w+teen|\w+ty|few)"
-    r" (\w+ )?(minute|hour|day|week)s?\b(?! (a|an|every|each|after|when|at|in)\b)"
-)
-INFANT_STORY_PATTERN = (
-    r"(?i)\b(still ?b(orn|irth)|born (sleeping|asleep|still)|miscarri|sids\b|cot death"
-    r"|only (had|lived) (\w+ ){1,3}(minute|hour|day|week)s?\b"
-    r"|((held|had) (her|him|you|them)|lived|with us|was here)"
-    rf" ((for|only|just|a) )*{SHORT_DURATION}"
-    r"|(died|passed|lost \w+) (\w+ ){1,4}(hours?|days?|weeks?|months?) old"
-    r"|lost \w+ at \d+ weeks"
-    r"|(never|didn['’]?t) (g[eo]t to )?(meet (her|him|you)\b|(take|took) a breath"
-    r"|(bring|brought|take|took) (her|him|you) home))"
-)
 CIRCUMSTANCE_PATTERNS = {
     "apart": re.compile(
         r"(?i)\b(deploy|long.distance|overseas|abroad|(far|miles|moved|moving) away|lived? closer"
@@ -85,14 +69,3 @@ def find_circumstances(request: SongRequest) -> set[str]:
     text = " ".join(request.stories)
     tags = {tag for tag, pattern in CIRCUMSTANCE_PATTERNS.items() if pattern.search(text)}
     return tags - {"young"} if ADULT_PATTERN.search(text) else tags
-
-
-def is_infant(request: SongRequest) -> bool:
-    """Return whether the subject of a memorial died as a baby."""
-    relationship = request.relationship or ""
-    bond = find_bond(split_relationship(relationship))
-    may_be_child = bond == "child" or re.search(YOUNG_RELATIVE_PATTERN, relationship)
-    has_baby_name = re.match(r"(?i)baby \w", request.recipient_name or "")
-    has_short_life = re.search(INFANT_STORY_PATTERN, " ".join(request.stories))
-    is_implied = may_be_child and (has_baby_name or has_short_life)
-    return bool(is_implied or re.search(INFANT_RELATIONSHIP_PATTERN, relationship))

@@ -16,10 +16,10 @@ from keepsong.engine.lyrics.writing.assembly.names import choose_address, shorte
 from keepsong.engine.lyrics.writing.assembly.request_facts import (
     find_circumstances,
     find_request_facts,
-    is_infant,
 )
 from keepsong.engine.lyrics.writing.prosody import count_syllables
-from keepsong.engine.lyrics.writing.stories.memorials import is_tragic, tells_of_newborn
+from keepsong.engine.lyrics.writing.stories.infants import is_infant
+from keepsong.engine.lyrics.writing.stories.memorials import is_tragic
 from keepsong.engine.lyrics.writing.stories.model import Story, StoryKind
 from keepsong.engine.lyrics.writing.stories.purposes import find_purpose
 from keepsong.engine.lyrics.writing.stories.recipient import Recipient
@@ -127,7 +127,7 @@ def list_sensitivity_tags(
         # No gentle line of a light mood is a joke.
         return tags | {request.mood} if "gentle" in tags else tags
     # The other memorial lines assume habits, deeds and years.
-    if is_infant(request) or tells_of_newborn(request, recipient):
+    if is_infant(request):
         return frozenset({"gentle"})
     return frozenset({"tragic"} if is_tragic(request, recipient) else ())
 

@@ -53,11 +53,6 @@ def has_posthumous_greeting(request: SongRequest) -> bool:
     )
 
 
-def tells_of_newborn(request: SongRequest, recipient: Recipient) -> bool:
-    passages = split_passages(request, recipient)
-    return recipient.bond == "child" and any(has_cue(item.words, "newborn") for item in passages)
-
-
 def is_tragic(request: SongRequest, recipient: Recipient) -> bool:
     """Return whether a memorial is for a child, for a sudden death, or has something to hide."""
     return recipient.bond == "child" or any(
