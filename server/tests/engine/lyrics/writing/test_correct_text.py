@@ -71,3 +71,20 @@ def test_phrase_that_resembles_a_list_gets_no_comma(story):
 )
 def test_name_that_resembles_shorthand_keeps_its_capitals(story):
     assert rewrite_story(story) == story
+
+
+@pytest.mark.parametrize(
+    "story",
+    [
+        "there's so much I wish I'd said",
+        "there's nowhere else I'd rather be",
+        "I finally finished some paperwork I've been working on",
+        "that's a day I won't let go",
+    ],
+)
+def test_relative_clause_without_a_pronoun_gets_no_comma(story):
+    assert rewrite_story(story) == story
+
+
+def test_unknown_verb_after_to_gets_no_capital():
+    assert rewrite_story("we had to rehome the hens") == "we had to rehome the hens"

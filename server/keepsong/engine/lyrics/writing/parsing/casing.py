@@ -21,7 +21,7 @@ AMBIGUOUS_NAMES = frozenset("A's May Min Ong Wen Will".split())
 CASED_NAMES = frozenset("AC-DC BC BT HR ID PA RN Ty".split())
 # Acronyms and letters that can be emphasized words, unless one of ACRONYM_MARKERS is before them.
 AMBIGUOUS_ACRONYMS = frozenset("A ACT AM CAT IT OR SAT U US V W WHO".split())
-ACRONYM_MARKERS = frozenset("a an grade her his my our plan the type vitamin your".split())
+ACRONYM_MARKERS = frozenset("a an grade her his my our plan straight the type vitamin your".split())
 NAME_PHRASES = frozenset({"all As", "in IT"})
 PERSONAL_WORDS = frozenset("I And You Your He Him His She Her We They Them Their".split())
 DERIVATION_SUFFIXES = tuple(

@@ -56,10 +56,16 @@ def find_homograph_costs(previous_key: str, key: str, next_key: str) -> dict[str
             return {"POSSESSIVE": PROHIBITIVE_COST}  # "Its so loud"
         case "too" if next_key in ADVERBS or is_mostly_adjective(next_key):
             return dict.fromkeys(("PREPOSITION", "'to'"), 2 * PROHIBITIVE_COST)  # "Too close"
+        case "to" if not (next_key in FUNCTION_WORDS or "ADJ" in find_lemmas(next_key)):
+            return {"DEGREE": 2 * PROHIBITIVE_COST}  # "How to resize"
+        case "well" if previous_key in ("as", "very", "you"):
+            return {"SUBJECT_MODAL": 2 * PROHIBITIVE_COST}  # "As you well know"
         case "were" if next_key in WORD_CLASSES["SUBJECT.p"]:
             return {"SUBJECT_BE": 2 * PROHIBITIVE_COST}  # "Where were you"
         case "were" if previous_key == "," and next_key.endswith("ing"):
             return {"BE.past": PROHIBITIVE_COST}  # "Were going"
+        case "were" if previous_key in ("and", "me") and is_mostly_adjective(next_key):
+            return {"SUBJECT_BE": PROHIBITIVE_COST}  # "And were able"
     return {}
 
 

@@ -5,6 +5,7 @@ from collections.abc import Sequence
 from keepsong.engine.lyrics.writing.parsing.context_costs import apply_context_costs
 from keepsong.engine.lyrics.writing.parsing.grammar import load_grammar
 from keepsong.engine.lyrics.writing.parsing.lexicon import create_token
+from keepsong.engine.lyrics.writing.parsing.morphology import list_lemmas
 from keepsong.engine.lyrics.writing.parsing.segmentation import segment_tokens
 from keepsong.engine.lyrics.writing.parsing.spelling import is_dictionary_word, load_typo_corrector
 from keepsong.engine.lyrics.writing.parsing.standardization import split_clitic
@@ -16,7 +17,10 @@ from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS, GIVEN_NAMES
 
 COMPANION_MARKERS = frozenset("called met named to told with".split())
-NAME_MARKERS = frozenset("called named in at to from".split()) | CONTENT_WORDS["owner_nouns"]
+NAME_MARKERS = frozenset("called named in at from".split()) | CONTENT_WORDS["owner_nouns"]
+TRAVEL_WORDS = frozenset(
+    "back bus come drive ferry flight fly go move ride take train travel trip".split()
+)
 
 
 def load_parser() -> None:
@@ -72,5 +76,13 @@ def is_in_name_position(leaf: Node, previous_leaf: Node | None) -> bool:
     is_listed = leaf.word in CONTENT_WORDS["family_titles"] or leaf.word in GIVEN_NAMES
     if is_listed or leaf.find_role("Subject", "Conjunct") or leaf.find_ancestor("Owner"):
         return is_listed or not is_dictionary_word(leaf.word)
-    follows_marker = previous_leaf is not None and previous_leaf.key in NAME_MARKERS
-    return follows_marker and not is_dictionary_word(leaf.word)
+    return bool(previous_leaf and is_name_marker(previous_leaf)) and not is_dictionary_word(
+        leaf.word
+    )
+
+
+def is_name_marker(leaf: Node) -> bool:
+    """Return True for the "to" of "drove to", but not for that of "had to"."""
+    if leaf.key != "to":
+        return leaf.key in NAME_MARKERS
+    return any(list_lemmas(key) & TRAVEL_WORDS for key in leaf.find_root().keys)

@@ -128,7 +128,8 @@ def clean_quotation(quotation: str) -> str:
     text = ", ".join(" ".join(words) for words in sentences if words).replace(" ,", ",")
     # A quotation such as "lol" has only decorations, which are then its words.
     text = " ".join(map(restore_apostrophe, text.split() or regex.findall(r"\p{L}+", content)))
-    return '"{}"'.format(regex.sub(r"\bi\b", "I", text.lower() if text.isupper() else text))
+    is_all_capitals = text.isupper() and len(text) > 1
+    return '"{}"'.format(regex.sub(r"\bi\b", "I", text.lower() if is_all_capitals else text))
 
 
 def lowercase_common_word(match: regex.Match[str]) -> str:

@@ -16,10 +16,10 @@ from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS
 from keepsong.engine.lyrics.writing.prosody import MIN_LINE_SYLLABLES, count_syllables
 from keepsong.engine.lyrics.writing.stories.frames.context import NOUN_LABELS, is_verbless
 from keepsong.engine.lyrics.writing.stories.frames.noun_phrases import is_description
+from keepsong.engine.lyrics.writing.stories.relative_clauses import may_be_relative
 from keepsong.engine.lyrics.writing.stories.vocabulary import CUES
 
 MAX_GROUP_LENGTH = 36
-MAX_RELATIVE_LENGTH = 4
 MIN_CLAUSE_PAUSE_PROBABILITY = 0.25  # Below it, a run-on clause more likely shows a parse error.
 MIN_CONJUNCT_SYLLABLES = MIN_LINE_SYLLABLES - 2  # "And you" makes it a line.
 REPEATABLE_SUBJECTS = frozenset({"I", "you", "we"})
@@ -99,18 +99,6 @@ def continues_group(group: Group, segment: Node, connectors: list[str]) -> bool:
         segment.leaves[0].pause_probability < MIN_CLAUSE_PAUSE_PROBABILITY
     )
     return is_cut_off or has_bare_subject or is_dependent or is_doubtful
-
-
-def may_be_relative(segment: Node, previous_leaf: Node) -> bool:
-    """Return True for a clause such as "she saved" or "we ever gave her" right after a noun."""
-    if segment.label != "Clause" or previous_leaf.label != "NOUN":
-        return False
-    last_leaf = segment.leaves[-1]
-    is_intransitive = list_lemmas(last_leaf.key) & CONTENT_WORDS["intransitive_verbs"]
-    lacks_object = last_leaf.label == "INTRANSITIVE" and not is_intransitive
-    needs_object = bool(list_lemmas(last_leaf.key) & CONTENT_WORDS["transitive_verbs"])
-    is_short = len(segment.leaves) <= MAX_RELATIVE_LENGTH and segment.leaves[0].text == "you"
-    return "ever" in segment.keys[1:3] or (lacks_object and (is_short or needs_object))
 
 
 def is_doubtful_verb(verb: Node, group: Group) -> bool:

@@ -17,6 +17,7 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import (
     list_terms,
 )
 
+CLAUSE_INTRODUCERS = frozenset("appear believe hear hope out realize say seem think write".split())
 SUPERLATIVES = frozenset("best worst most first last same".split())
 TERMS_OF_ADDRESS = USUAL_VOCATIVES | CONTENT_WORDS["family_titles"]
 PHRASE_END_SYMBOLS = frozenset({"OBJECT", "PRONOUN.s"})
@@ -99,9 +100,16 @@ def is_quantified(phrase: Node) -> bool:
 
 def needs_opener_comma(opener: Node) -> bool:
     """Return False for "when she told Mom | the wind did it", where the opener may go on."""
-    may_take_clause = list_terms(opener.keys[-2:]) & CONTENT_WORDS["object_clause_verbs"]
+    may_take_clause = (
+        list_terms(opener.keys[-2:]) & CONTENT_WORDS["object_clause_verbs"]
+        or list_terms(opener.keys[-1:]) & CLAUSE_INTRODUCERS
+    )
     is_clause = opener.find_child("Subordinate") is not None
-    return (is_clause or opener.text.endswith(" you")) and not may_take_clause
+    # In "when it rained yesterday I", the second opener may belong to the first.
+    has_second_opener = opener.parent and opener.parent.children[-1].find_child("Opener")
+    return (is_clause or opener.text.endswith(" you")) and not (
+        may_take_clause or has_second_opener
+    )
 
 
 def append_missing_comma(opener: Node) -> None:

@@ -13,9 +13,10 @@ from keepsong.engine.lyrics.writing.stories.break_costs import (
     list_story_words,
     split_words,
 )
-from keepsong.engine.lyrics.writing.stories.grouping import Group, may_be_relative
+from keepsong.engine.lyrics.writing.stories.grouping import Group
 from keepsong.engine.lyrics.writing.stories.junctions import INSIDE_PHRASE_COST
 from keepsong.engine.lyrics.writing.stories.model import StoryWord
+from keepsong.engine.lyrics.writing.stories.relative_clauses import may_be_relative
 
 SUNG_CONNECTORS = ("and", "but", "so", "or", "then")
 AFTER_FRAME_COST = 4.0
@@ -24,6 +25,7 @@ BETWEEN_SEGMENTS_COST = 1.0
 # Added where the tagger expects no pause before a function word, or before a content word.
 PHRASE_DOUBT_COST = 2.0
 WORD_DOUBT_COST = 7.0
+AFTERTHOUGHT_STARTS = frozenset({"even", "let's", "no"})
 MIN_COMMA_PROBABILITY = 0.88
 MIN_LIST_COMMA_PROBABILITY = 0.3  # Between two segments of one kind.
 
@@ -52,19 +54,30 @@ def append_segment(words: list[StoryWord], previous_segment: Node, segment: Node
 
 def needs_comma(previous_segment: Node, segment: Node) -> bool:
     """Return whether a comma is surely missing. A doubtful boundary may be a parse error."""
-    if segment.label == "Vocative":
-        return True
     if {previous_segment.label, segment.label} & {CONNECTOR, UNPARSED}:
         return False
-    previous_leaf = previous_segment.leaves[-1]
-    may_continue = previous_leaf.symbol == "INTRANSITIVE.past" or may_be_relative(
-        segment, previous_leaf
-    )
-    if may_continue or not can_take_comma(previous_leaf.key, segment.keys[0]):
+    if segment.label == "Vocative":
+        return True
+    if may_continue(previous_segment, segment):
         return False
-    is_list = previous_segment.label == segment.label
-    min_probability = MIN_LIST_COMMA_PROBABILITY if is_list else MIN_COMMA_PROBABILITY
-    return segment.leaves[0].pause_probability >= min_probability
+    pause_probability = segment.leaves[0].pause_probability
+    if previous_segment.label == segment.label:
+        return pause_probability >= MIN_LIST_COMMA_PROBABILITY
+    can_stand_alone = segment.label == "Clause" or segment.keys[0] in AFTERTHOUGHT_STARTS
+    return can_stand_alone and pause_probability >= MIN_COMMA_PROBABILITY
+
+
+def may_continue(previous_segment: Node, segment: Node) -> bool:
+    """Return True for "a project | I've been working on" and "there's a place | that's yours"."""
+    previous_leaf = previous_segment.leaves[-1]
+    is_new_noun = previous_leaf.label == "NOUN" and {"a", "an"} & set(previous_segment.keys[-3:])
+    return (
+        bool(is_new_noun and segment.leaves[0].label == "SUBJECT")
+        or previous_segment.keys[0] == "there"
+        or previous_leaf.symbol == "INTRANSITIVE.past"
+        or may_be_relative(segment, previous_leaf)
+        or not can_take_comma(previous_leaf.key, segment.keys[0])
+    )
 
 
 def get_run_on_cost(previous_segment: Node, segment: Node) -> float:

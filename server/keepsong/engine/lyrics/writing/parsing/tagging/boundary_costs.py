@@ -19,7 +19,7 @@ MIN_LONG_SENTENCE_LENGTH = 18
 ONE_PHRASE_COST = 3.0
 COMMA_SPLICE_SHARE = 0.3  # The share of predicted commas that can start a clause.
 MIN_COMMA_PROBABILITY = 0.5
-ADVERBIAL_DETERMINERS = frozenset({"all", "every", "that", "this"})  # "Tamales every Christmas"
+ADVERBIAL_DETERMINERS = frozenset("all each every most that this".split())  # "Tea every day"
 
 
 class BoundaryCosts(NamedTuple):
@@ -66,7 +66,7 @@ def get_boundary_costs(
 
 def can_take_comma(previous_key: str, key: str) -> bool:
     """Return False where a comma would often break a correct phrase."""
-    is_bound = previous_key in ("later", "this") or key in ADVERBIAL_DETERMINERS
+    is_bound = previous_key in ("best", "later", "that", "this") or key in ADVERBIAL_DETERMINERS
     return not (is_bound or may_be_one_phrase(previous_key, key))
 
 
