@@ -21,6 +21,7 @@ from keepsong.engine.lyrics.writing.prosody import have_similar_length
 from keepsong.engine.lyrics.writing.stories.model import Statement, StoryKind
 
 COMPOUND_PATTERN = re.compile(r",| (and|but) ")
+ANSWER_AFTER_REMARK_COST = 2.0  # The two lines are separate thoughts.
 JOINED_COUPLET_COST = 1.0  # A lead-in and an ending were not written for each other.
 MAX_LEAD_IN_COUNT = 6
 PLAIN_LEAD_IN_COST = 1.0  # Without a pattern, the two halves of the sentence fit loosely.
@@ -147,7 +148,8 @@ class StanzaPhrases:
         """Return the rhymes for line that end pattern. Any answer can follow a remark."""
         if pattern:
             return self._catalog.list_rhymes(f"endings/{pattern}", self.tags, line)
-        return self._catalog.list_rhymes(self._answer_collection, self.tags | {"remarked"}, line)
+        answers = self._catalog.list_rhymes(self._answer_collection, self.tags | {"remarked"}, line)
+        return [answer.add_cost(ANSWER_AFTER_REMARK_COST) for answer in answers]
 
     def _list_topic_lead_ins(self) -> list[Candidate]:
         return self._list_topic_phrases(line_count=1)[:MAX_LEAD_IN_COUNT]
