@@ -27,6 +27,13 @@ MAX_LEAD_IN_COUNT = 6
 PLAIN_LEAD_IN_COST = 1.0  # Without a pattern, the two halves of the sentence fit loosely.
 
 
+def list_section_phrases(
+    catalog: PhraseCatalog, name: str, tags: Tags = frozenset()
+) -> list[Candidate]:
+    """Return the phrases of people/name or, for a free idea, of ideas/name."""
+    return catalog.list_candidates(f"{catalog.context.directory}/{name}", tags)
+
+
 class StanzaPhrases:
     def __init__(self, statements: Sequence[Statement], catalog: PhraseCatalog) -> None:
         self._statements = statements
@@ -66,8 +73,7 @@ class StanzaPhrases:
         """Return the couplets that continue the thought of the statements."""
         is_last = self._kind in (StoryKind.WISH, StoryKind.ENDING)
         name = "bridge_couplets" if is_last else "verse_couplets"
-        collection = f"{self._catalog.context.directory}/{name}"
-        return [*self._catalog.list_candidates(collection, self.tags), *self.topic_couplets]
+        return [*list_section_phrases(self._catalog, name, self.tags), *self.topic_couplets]
 
     @cached_property
     def topic_couplets(self) -> list[Candidate]:

@@ -6,7 +6,6 @@ from functools import cached_property
 
 from keepsong.engine.lyrics.writing.assembly.candidates import get_pairing_cost
 from keepsong.engine.lyrics.writing.assembly.catalog import PhraseCatalog
-from keepsong.engine.lyrics.writing.assembly.closing_options import list_closings
 from keepsong.engine.lyrics.writing.assembly.closings import Closing
 from keepsong.engine.lyrics.writing.assembly.idea_closings import list_idea_closings
 from keepsong.engine.lyrics.writing.assembly.line_breaking import (
@@ -15,6 +14,7 @@ from keepsong.engine.lyrics.writing.assembly.line_breaking import (
     list_layouts,
 )
 from keepsong.engine.lyrics.writing.assembly.stanza_phrases import StanzaPhrases
+from keepsong.engine.lyrics.writing.assembly.story_closings import list_story_closings
 from keepsong.engine.lyrics.writing.bank.phrases import Lines
 from keepsong.engine.lyrics.writing.prosody import count_syllables
 from keepsong.engine.lyrics.writing.stories.model import Statement, Story, StoryKind
@@ -70,7 +70,7 @@ def list_opening_stanzas(
             closings = (
                 list_idea_closings(passage.lines, story[:end], catalog, starts_story)
                 if catalog.context.is_idea
-                else list_closings(passage.lines, phrases, starts_story)
+                else list_story_closings(passage.lines, phrases, starts_story)
             )
             for closing in closings:
                 yield Stanza(story[:end], passage.lines, closing, cost + closing.cost, starts_story)
