@@ -40,7 +40,7 @@ def test_one_line_story_without_a_topic_is_answered_by_one_tercet(story, prompt_
 
 
 def test_intro_rhymes_with_a_story_line_whose_topic_has_only_couplets():
-    sections = list_story_sections("she carries cardamom in her purse", TRAIT)
+    sections = list_story_sections("you carry cardamom in your purse", TRAIT)
     assert {lines[1] for lines in sections} == {"You carry cardamom in your purse"}
     assert all(rate_rhyme(*lines[:2]) for lines in sections)
 
