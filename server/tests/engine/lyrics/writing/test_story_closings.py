@@ -4,11 +4,27 @@ import re
 
 import pytest
 
+from keepsong.engine.lyrics.writing.assembly.catalog import PhraseCatalog
+from keepsong.engine.lyrics.writing.assembly.song_context import build_song_context
+from keepsong.engine.lyrics.writing.assembly.stanza_phrases import StanzaPhrases
+from keepsong.engine.lyrics.writing.assembly.story_closings import (
+    list_rhyming_intro_closings,
+    list_story_closings,
+)
 from keepsong.engine.lyrics.writing.bank.phrases import list_templates, list_wordings, load_groups
 from keepsong.engine.lyrics.writing.prosody import rate_rhyme
-from tests.engine.lyrics.writing.helpers import MEMORY, SISTER, TRAIT, WISH, write_song
+from keepsong.engine.lyrics.writing.stories.recipient import describe_recipient
+from tests.engine.lyrics.writing.helpers import MEMORY, SISTER, WISH, list_statements, write_song
+from tests.support.text_stages import build_request
 
 SEEDS = range(4)
+
+
+def build_phrases(memory):
+    request = build_request(stories=[memory], **SISTER)
+    statements = list_statements(memory)
+    context = build_song_context(request, describe_recipient(request), [statements])
+    return StanzaPhrases(statements, PhraseCatalog(context))
 
 
 def list_story_sections(story, prompt_index):
@@ -39,10 +55,21 @@ def test_one_line_story_without_a_topic_is_answered_by_one_tercet(story, prompt_
     assert [lines[1:] in tercets for lines in sections] == [True] * len(SEEDS)
 
 
-def test_intro_rhymes_with_a_story_line_whose_topic_has_only_couplets():
-    sections = list_story_sections("you carry cardamom in your purse", TRAIT)
-    assert {lines[1] for lines in sections} == {"You carry cardamom in your purse"}
-    assert all(rate_rhyme(*lines[:2]) for lines in sections)
+def test_rhyming_intros_rhyme_with_the_first_story_line():
+    lines = ("You guessed it that day", "Before anybody else did", "And we won")
+    (closing,) = list_rhyming_intro_closings(lines, build_phrases("she guessed it that day"))
+    assert closing.intros
+    assert all(rate_rhyme(*intro.lines, lines[0]) for intro in closing.intros)
+
+
+@pytest.mark.parametrize(
+    ("line", "expected"),
+    [("You guessed it that day", True), ("I can picture it now, that day", False)],
+)
+def test_story_line_gets_an_intro_unless_it_introduces_itself(line, expected):
+    phrases = build_phrases("she guessed it that day")
+    closings = list_story_closings((line, "And we won"), phrases, starts_story=True)
+    assert any(closing.has_intro for closing in closings) is expected
 
 
 @pytest.mark.parametrize("kind", ["memory", "trait"])

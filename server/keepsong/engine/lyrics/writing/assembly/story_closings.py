@@ -1,5 +1,6 @@
 """The closings of the stanzas about a recipient, each with its cost."""
 
+import re
 from collections.abc import Iterator
 from dataclasses import replace
 
@@ -29,6 +30,13 @@ ASIDE_COUPLET_COST = 6.0  # An aside before a couplet leaves the story line with
 MISSED_TOPIC_COST = 2.0  # For a single line, when the bank has a couplet about the story.
 FALLBACK_COST = 12.0
 
+# A story line that introduces itself, so that an intro would be a second introduction.
+ANNOUNCEMENT_PATTERN = re.compile(
+    r"this is|here's (my|all|what)|that('s| was) (the )?you|I just want to say"
+    r"|I (can \w+|remember) it",
+    re.IGNORECASE,
+)
+
 
 def list_story_closings(
     lines: Lines, phrases: StanzaPhrases, starts_story: bool
@@ -42,7 +50,7 @@ def list_story_closings(
     # Each story has at most one of these, so that their few phrases are not repeated.
     if starts_story and len(lines) % 2:
         yield from list_three_line_closings(lines, phrases)
-    if starts_story:
+    if starts_story and not ANNOUNCEMENT_PATTERN.match(lines[0]):
         yield from list_plain_intro_closings(lines, phrases)
         yield from list_rhyming_intro_closings(lines, phrases)
 
