@@ -1,7 +1,10 @@
 import pytest
 
+from keepsong.engine.lyrics.writing.assembly.topic_phrases import list_recent_statements
+from keepsong.engine.lyrics.writing.assembly.topic_tags import choose_situation
 from keepsong.engine.lyrics.writing.bank.phrases import load_groups
 from keepsong.engine.lyrics.writing.bank.topic_index import SITUATIONS, TOPIC_COLLECTION
+from keepsong.engine.lyrics.writing.stories.model import StoryKind
 from keepsong.engine.lyrics.writing.stories.relationships import BONDS
 from keepsong.engine.lyrics.writing.stories.topic_keywords import TOPIC_TABLES, list_parents
 from keepsong.engine.options import Mood, Occasion
@@ -110,6 +113,18 @@ def test_noun_has_its_topic_only_after_a_suitable_verb():
 def test_negated_mention_is_no_side_topic():
     [statement] = list_statements("she never wanted a dog", TRAIT)
     assert "dogs" not in statement.side_topics
+
+
+@pytest.mark.parametrize("tag", ["prayer", "cautious"])
+def test_wish_has_no_topical_situation(tag):
+    assert choose_situation(StoryKind.WISH, frozenset({tag})) is None
+
+
+def test_later_trait_ends_the_topic_of_an_earlier_one():
+    story = "She tells bad jokes at the dinner table. She carries mints in every pocket."
+    statements = list_statements(story, TRAIT)
+    assert len(statements) == 2
+    assert list(list_recent_statements(statements)) == []
 
 
 def test_side_topics_include_a_passing_mention():

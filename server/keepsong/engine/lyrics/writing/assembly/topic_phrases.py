@@ -22,17 +22,17 @@ from keepsong.engine.lyrics.writing.stories.topic_keywords import (
 MAIN_TOPIC_SITUATIONS = frozenset({"memory", "trait", "wish"})
 STORY_SITUATIONS = frozenset({"memory", "trait", "meeting", "pet_story", "mention"})
 ECHO_COST = 0.4
-TOPIC_BONUS = 3.4
-COMIC_TOPIC_BONUS = 4.2  # A mishap or a quirk is usually the point of its story.
-MINOR_TOPIC_BONUS = 1.6
+TOPIC_BONUS = 5.4
+COMIC_TOPIC_BONUS = 6.2  # A mishap or a quirk is usually the point of its story.
+MINOR_TOPIC_BONUS = 3.0
 PARENT_TOPIC_COST = 2.0
 SIDE_TOPIC_COST = 0.9
-MENTION_COST = 2.3
-STORY_KIND_COST = 3.0
+MENTION_COST = 4.8
+STORY_KIND_COST = 3.6
 EARLIER_STATEMENT_COST = 0.7
 MAX_COST_RANGE = 2.2
 MAX_MENTION_DETAIL_COUNT = 3  # Among more details, a reminder of one seldom picks the point.
-MAX_WORD_DISTANCE = 18
+MAX_WORD_DISTANCE = 12
 BACK_REFERENCE_PATTERN = re.compile(r"^(It|That|They(?! can keep)|Those)\b|\b(it|that|them)$")
 JOURNEY_PATTERN = re.compile(
     r"\b(see|visit|book|(?<!move )to|holiday|vacation|trip|travel|(week|month|summer)s? in)\b"
@@ -63,6 +63,8 @@ def list_topic_phrases(
 
 def list_recent_statements(statements: Sequence[Statement]) -> Iterator[Statement]:
     """Yield the statements before the last that a listener still has in mind after it."""
+    if statements[-1].kind is StoryKind.TRAIT and not statements[-1].needs_previous:
+        return  # Each trait is about something else, whereas a memory is one story.
     for index, statement in enumerate(statements[:-1]):
         distance = sum(len(later.words) for later in statements[index + 1 :])
         if statement.kind is statements[-1].kind and distance <= MAX_WORD_DISTANCE:
