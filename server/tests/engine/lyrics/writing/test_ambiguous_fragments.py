@@ -35,7 +35,7 @@ def test_wish_that_is_too_short_for_a_line_gets_an_introduction(story, expected)
 @pytest.mark.parametrize(
     ("story", "prompt_index", "expected"),
     [
-        ("color coded spreadsheets", TRAIT, "I love your color coded spreadsheets"),
+        ("slow cooked ribs", TRAIT, "I love your slow cooked ribs"),
         ("talks in the car", MEMORY, "I remember talks in the car"),
         ("work she loves", WISH, "I wish you work you love"),
     ],
@@ -101,3 +101,8 @@ def test_ambiguous_verb_form_is_read_as_past_tense(story, prompt_index):
 def test_vocative_is_not_a_list_item():
     story = "all the happiness, idiot"
     assert rewrite_story(story, WISH) == f"I wish you {story}"
+
+
+def test_adjective_and_noun_of_a_portrait_get_no_conjunction():
+    story = "loud!! red lipstick"
+    assert rewrite_story(story, TRAIT, occasion="memorial") == "that was you, loud, red lipstick"

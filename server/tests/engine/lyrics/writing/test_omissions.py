@@ -32,3 +32,7 @@ def test_story_with_a_question_tag_is_sung_without_it():
 
 def test_sign_off_is_not_sung():
     assert rewrite_story("Enjoy every minute. Love Grandma", WISH) == "enjoy every minute"
+
+
+def test_final_hedge_is_not_sung():
+    assert rewrite_story("sleep, honestly", WISH) == "I'm wishing you sleep"

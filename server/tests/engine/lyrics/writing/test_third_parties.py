@@ -130,3 +130,8 @@ def test_newborn_is_not_the_subject_of_an_adults_act():
 )
 def test_structure_of_the_sentence_decides_the_referent(story, expected):
     assert expected in rewrite_story(story)
+
+
+def test_person_who_was_lost_is_not_a_living_recipient():
+    story = "His dad helped him move in three weeks before we lost him"
+    assert rewrite_story(story, **BROTHER).endswith("before we lost him")

@@ -1,7 +1,7 @@
 """Compound modifiers that were typed without a hyphen, and so look like verb phrases."""
 
-from keepsong.engine.lyrics.writing.parsing.morphology import is_plain_noun
 from keepsong.engine.lyrics.writing.parsing.tokens import Reading, Token
+from keepsong.engine.lyrics.writing.parsing.vocabulary import FUNCTION_WORDS
 from keepsong.engine.lyrics.writing.stories.vocabulary import FRAGMENT_WORDS
 
 
@@ -21,5 +21,5 @@ def starts_with_compound_modifier(tokens: list[Token]) -> bool:
     match tokens:
         case [prefix, verb, noun, *_] if prefix.key in FRAGMENT_WORDS["modifier_prefixes"]:
             is_participle = any(reading.category == "VERB.en" for reading in verb.readings)
-            return is_participle and is_plain_noun(noun.key)
+            return is_participle and noun.key not in FUNCTION_WORDS
     return False

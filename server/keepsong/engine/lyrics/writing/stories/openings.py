@@ -27,7 +27,7 @@ NOUN_PREFERENCE = 3 * STRONG_COST
 
 def prepare_opening(tokens: list[Token], kind: StoryKind) -> list[Token]:
     """Return the tokens of a story's first sentence, ready to be parsed."""
-    tokens = remove_lead_in(tokens, kind)
+    tokens = remove_final_hedge(remove_lead_in(tokens, kind))
     if kind is StoryKind.TRAIT:
         tokens = merge_compound_modifiers(tokens)
     if noun_count := count_opening_nouns(tokens, kind):
@@ -40,6 +40,12 @@ def remove_lead_in(tokens: list[Token], kind: StoryKind) -> list[Token]:
     pattern = TRAIT_LEAD_IN_PATTERN if kind is StoryKind.TRAIT else LEAD_IN_PATTERN
     match = pattern.match(" ".join(token.key.replace(" ", "_") for token in tokens))
     return tokens[len(match[0].split()) :] if match else tokens
+
+
+def remove_final_hedge(tokens: list[Token]) -> list[Token]:
+    """Return "sleep" for "sleep, honestly"."""
+    is_set_off = len(tokens) > 2 and tokens[-2].key == ","
+    return tokens[:-2] if is_set_off and re.fullmatch(HEDGE, tokens[-1].key) else tokens
 
 
 def get_first_word_costs(tokens: list[Token], kind: StoryKind) -> dict[str, float]:

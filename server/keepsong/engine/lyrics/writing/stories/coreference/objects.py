@@ -1,5 +1,7 @@
 """Resolution of an object pronoun: "him", "her" or "them"."""
 
+import re
+
 from keepsong.engine.lyrics.writing.parsing.syntax import CLAUSE_LABELS
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.stories.coreference.antecedents import Antecedent
@@ -15,6 +17,9 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE, list_terms
 PHRASE_OPENERS = frozenset("a an how she that the what where why".split())
 # Prepositions whose object can be the subject, as in "she lifts everyone around her".
 REFLEXIVE_PREPOSITIONS = frozenset({"around", "behind"})
+BEREAVEMENT_PATTERN = re.compile(
+    r"(buried|lost) (him|her)($| (,|and|but|last|this|to|in \d+|\w+ (months?|years?))( |$))"
+)
 
 
 def is_unambiguous_object(pronoun: Node, discourse: Discourse) -> bool:
@@ -25,6 +30,8 @@ def is_unambiguous_object(pronoun: Node, discourse: Discourse) -> bool:
 
 def resolve_object(pronoun: Node, candidate: Antecedent, discourse: Discourse) -> Referent:
     """An object differs from the subject of its clause, as in "he walks him"."""
+    if states_death(pronoun, discourse):
+        return Referent.OTHER
     is_trait = pronoun.find_root().symbol == "Verb.s" and not pronoun.find_ancestor(*CLAUSE_LABELS)
     subject = find_subject_head(pronoun)
     is_inanimate_in_sentence = (
@@ -45,6 +52,12 @@ def resolve_object(pronoun: Node, candidate: Antecedent, discourse: Discourse) -
     is_agent = not candidate.is_animate and discourse.get_next_key(pronoun).endswith("ing")
     is_candidate = is_sole_candidate(candidate, discourse) and not is_agent
     return Referent.OTHER if is_other or is_candidate else Referent.RECIPIENT
+
+
+def states_death(pronoun: Node, discourse: Discourse) -> bool:
+    """Return True for "before we lost him" in a song for the living, but not "lost him at IKEA"."""
+    words = " ".join(leaf.key for leaf in discourse.sentence_leaves[max(pronoun.start - 1, 0) :])
+    return not discourse.recipient.has_died and BEREAVEMENT_PATTERN.match(words) is not None
 
 
 def is_recipients_object(pronoun: Node, discourse: Discourse) -> bool:

@@ -4,6 +4,7 @@ from keepsong.engine.lyrics.writing.parsing.syntax import list_head_verbs, list_
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.stories.articles import insert_article
 from keepsong.engine.lyrics.writing.stories.frames.context import NOUN_LABELS, FrameContext
+from keepsong.engine.lyrics.writing.stories.frames.predicate_frames import find_leading_noun
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
 from keepsong.engine.lyrics.writing.stories.repairs import insert_before
 from keepsong.engine.lyrics.writing.stories.vocabulary import FRAGMENT_WORDS, list_terms
@@ -23,6 +24,8 @@ def insert_determiners(segment: Node, frame: str, context: FrameContext) -> None
         is_idiom = segment.keys[1:3] == ["and", "soul"]
         for item in [segment] if is_idiom else list_items(segment):
             insert_determiner(item, frame, context)
+    elif segment.label == "Predicate" and (noun := find_leading_noun(segment)) and not noun.start:
+        insert_determiners(noun, frame, context)
     elif frame == "hope" and context.is_whole_story and has_bare_subject(segment):
         insert_before(segment, "the")
 

@@ -6,6 +6,7 @@ from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS, PROPER_SPELLINGS
 from keepsong.engine.lyrics.writing.stories.frames.fragment_lists import (
     MAX_ITEM_LENGTH,
+    PORTRAIT_FRAMES,
     FragmentList,
     is_list_item,
 )
@@ -25,11 +26,7 @@ Item = list[Node]  # The leaves between two separators.
 
 def insert_conjunction(fragments: FragmentList) -> None:
     last = fragments[-1]
-    if (
-        last.context.purpose
-        or not is_list_item(last)
-        or (last.frame == "none" and len(fragments) == 1)
-    ):
+    if not can_take_conjunction(fragments):
         return
     items = [item for fragment in fragments for item in split_items(fragment.group.leaves)]
     labels = DESCRIPTION_LABELS if last.frame in ("you_are", "you_were") else ITEM_LABELS
@@ -39,6 +36,15 @@ def insert_conjunction(fragments: FragmentList) -> None:
         replace_comma(previous_leaves[-1])
     elif last.group.connectors in ([], [","]):
         last.group.connectors = ["and"]
+
+
+def can_take_conjunction(fragments: FragmentList) -> bool:
+    last = fragments[-1]
+    is_unframed = last.frame == "none" and len(fragments) == 1
+    # "Loud and red lipstick" would read as one noun phrase.
+    follows_adjective = [item.group.head.label for item in fragments[-2:-1]] == ["Adjective"]
+    is_mixed = follows_adjective and last.frame in PORTRAIT_FRAMES
+    return is_list_item(last) and not (last.context.purpose or is_unframed or is_mixed)
 
 
 def split_items(leaves: list[Node]) -> list[Item]:

@@ -47,7 +47,8 @@ def has_recipient_agent(gerund: Node, context: FrameContext) -> bool:
         return True
     if context.occasion is Occasion.GRADUATION:
         is_effort = gerund.keys[0] in CUES["effort_gerunds"] or "the stage" in terms
-        return is_effort and terms.isdisjoint({"my", "at your"})
+        may_be_singers = terms & {"my", "at your"} or has_verb(gerund, CUES["onlooker_verbs"])
+        return is_effort and not may_be_singers
     return gerund.keys[0] == "learning" and context.is_for_child
 
 
