@@ -15,7 +15,7 @@ CODE_PATTERN = re.compile(r"[a-zA-Z]-?\d{1,3}")  # As in "M25" and "I-80".
 # Months that are also verbs, and the words after which they are months.
 AMBIGUOUS_MONTHS = frozenset({"may", "march"})
 MONTH_MARKERS = frozenset("in last this next since of every until".split())
-# Names and grades that are function words or shorthand in lowercase, and at a sentence's start.
+# Names and grades that count as such only after the first word of a sentence.
 AMBIGUOUS_NAMES = frozenset("A's May Min Ong Wen Will".split())
 # Names and acronyms that are ordinary words or shorthand only in lowercase.
 CASED_NAMES = frozenset("AC-DC BC BT HR ID PA RN Ty".split())
