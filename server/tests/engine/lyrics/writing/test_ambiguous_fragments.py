@@ -36,6 +36,7 @@ def test_wish_that_is_too_short_for_a_line_gets_an_introduction(story, expected)
     ("story", "prompt_index", "expected"),
     [
         ("slow cooked ribs", TRAIT, "I love your slow cooked ribs"),
+        ("self taught, brave", TRAIT, "you're self taught and brave"),
         ("talks in the car", MEMORY, "I remember talks in the car"),
         ("work she loves", WISH, "I wish you work you love"),
     ],

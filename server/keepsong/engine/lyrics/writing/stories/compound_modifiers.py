@@ -18,8 +18,10 @@ def merge_compound_modifiers(tokens: list[Token]) -> list[Token]:
 
 
 def starts_with_compound_modifier(tokens: list[Token]) -> bool:
+    """Return True for "self taught" and "self taught coder", but not for "hand made my dress"."""
     match tokens:
-        case [prefix, verb, noun, *_] if prefix.key in FRAGMENT_WORDS["modifier_prefixes"]:
+        case [prefix, verb, *rest] if prefix.key in FRAGMENT_WORDS["modifier_prefixes"]:
             is_participle = any(reading.category == "VERB.en" for reading in verb.readings)
-            return is_participle and noun.key not in FUNCTION_WORDS
+            has_complement = any(token.key in FUNCTION_WORDS - {","} for token in rest[:1])
+            return is_participle and not has_complement
     return False
