@@ -6,7 +6,7 @@ import numpy as np
 from scipy import sparse
 from sklearn.linear_model import LogisticRegression
 
-from keepsong.engine.lyrics.writing.stories.sentence_classifier import (
+from keepsong.engine.lyrics.writing.stories.tone.sentence_classifier import (
     Label,
     Sentence,
     extract_features,

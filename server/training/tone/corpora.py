@@ -7,9 +7,9 @@ from pathlib import Path
 from benchmarks.lyrics_requests import load_cases
 from keepsong.engine.lyrics.writing.bank.phrases import parse_groups
 from keepsong.engine.lyrics.writing.parsing.tokenizer import split_sentences
-from keepsong.engine.lyrics.writing.stories.hardship import find_hardship_kinds, has_cue
 from keepsong.engine.lyrics.writing.stories.model import PERSONAL_KINDS, StoryKind
-from keepsong.engine.lyrics.writing.stories.sentence_classifier import Sentence
+from keepsong.engine.lyrics.writing.stories.tone.hardship import find_hardship_kinds, has_cue
+from keepsong.engine.lyrics.writing.stories.tone.sentence_classifier import Sentence
 from keepsong.engine.options import Occasion
 
 DATA_DIRECTORY = Path(__file__).parent / "data"

@@ -11,11 +11,11 @@ from keepsong.engine.lyrics.writing.parsing.morphology import inflect_verb
 from keepsong.engine.lyrics.writing.parsing.sentence_parser import load_parser
 from keepsong.engine.lyrics.writing.prosody import count_syllables, find_line_ending
 from keepsong.engine.lyrics.writing.stories.analysis import analyze_stories
-from keepsong.engine.lyrics.writing.stories.memorials import correct_occasion
+from keepsong.engine.lyrics.writing.stories.ideas.purposes import compile_purpose_patterns
 from keepsong.engine.lyrics.writing.stories.model import Story
-from keepsong.engine.lyrics.writing.stories.purposes import compile_purpose_patterns
-from keepsong.engine.lyrics.writing.stories.recipient import describe_recipient
-from keepsong.engine.lyrics.writing.stories.sentence_classifier import Label, load_model
+from keepsong.engine.lyrics.writing.stories.recipients.recipient import describe_recipient
+from keepsong.engine.lyrics.writing.stories.tone.memorials import correct_occasion
+from keepsong.engine.lyrics.writing.stories.tone.sentence_classifier import Label, load_model
 from keepsong.engine.options import Occasion
 from keepsong.engine.randomness import create_random_stream
 from keepsong.engine.request import SongRequest

@@ -4,7 +4,7 @@ import random
 
 from keepsong.engine.lyrics.formatter import format_lyrics
 from keepsong.engine.lyrics.writing.stories.analysis import analyze_stories
-from keepsong.engine.lyrics.writing.stories.recipient import describe_recipient
+from keepsong.engine.lyrics.writing.stories.recipients.recipient import describe_recipient
 from keepsong.engine.lyrics.writing.writer import write_lyrics
 from tests.support.text_stages import build_request
 

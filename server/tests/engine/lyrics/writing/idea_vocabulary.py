@@ -1,15 +1,15 @@
 """The tags that the phrases of free ideas can have."""
 
-from keepsong.engine.lyrics.writing.stories.feelings import FEELING_WORDS
-from keepsong.engine.lyrics.writing.stories.idea_tags import (
+from keepsong.engine.lyrics.writing.stories.ideas.feelings import FEELING_WORDS
+from keepsong.engine.lyrics.writing.stories.ideas.purposes import load_purposes
+from keepsong.engine.lyrics.writing.stories.ideas.subject_kinds import load_subject_kinds
+from keepsong.engine.lyrics.writing.stories.ideas.tags import (
     FAMILY_PATTERNS,
     FEELING_TAG_PREFIX,
     KIND_TAG_PREFIX,
     QUESTION_TAG,
 )
-from keepsong.engine.lyrics.writing.stories.purposes import load_purposes
-from keepsong.engine.lyrics.writing.stories.subject_kinds import load_subject_kinds
-from keepsong.engine.lyrics.writing.stories.themes import THEME_TAG_PREFIX, load_themes
+from keepsong.engine.lyrics.writing.stories.ideas.themes import THEME_TAG_PREFIX, load_themes
 
 IDEA_TAGS = frozenset({"scenic", "sparse", QUESTION_TAG, *FAMILY_PATTERNS}).union(
     (THEME_TAG_PREFIX + theme.name for theme in load_themes()),

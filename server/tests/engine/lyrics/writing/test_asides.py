@@ -4,8 +4,8 @@ import pytest
 
 from keepsong.engine.lyrics.writing.assembly.avoided_themes import THEME_TAGS, find_avoided_themes
 from keepsong.engine.lyrics.writing.bank.phrases import list_templates
-from keepsong.engine.lyrics.writing.stories.asides import remove_asides
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
+from keepsong.engine.lyrics.writing.stories.tone.asides import remove_asides
 from keepsong.engine.options import Occasion
 
 

@@ -1,7 +1,7 @@
 import pytest
 
 from keepsong.engine.lyrics.writing.stories.analysis import analyze_stories
-from keepsong.engine.lyrics.writing.stories.recipient import describe_recipient
+from keepsong.engine.lyrics.writing.stories.recipients.recipient import describe_recipient
 from tests.engine.lyrics.writing.helpers import BROTHER, FirstChoiceStream, list_statements
 from tests.support.text_stages import build_request
 

@@ -4,7 +4,7 @@ import pytest
 
 from benchmarks.lyrics_measures import list_lines
 from keepsong.engine.lyrics.model import SectionKind
-from keepsong.engine.lyrics.writing.stories.purposes import find_purpose
+from keepsong.engine.lyrics.writing.stories.ideas.purposes import find_purpose
 from tests.engine.lyrics.writing.helpers import FREE_IDEA, rewrite_story, write_song, write_text
 from tests.support.text_stages import build_request
 

@@ -4,8 +4,8 @@ import pytest
 
 from benchmarks.lyrics_measures import list_lines
 from keepsong.engine.lyrics.model import SectionKind
-from keepsong.engine.lyrics.writing.stories.hook import find_hook
-from keepsong.engine.lyrics.writing.stories.purposes import find_purpose
+from keepsong.engine.lyrics.writing.stories.ideas.hook import find_hook
+from keepsong.engine.lyrics.writing.stories.ideas.purposes import find_purpose
 from keepsong.engine.lyrics.writing.writer import write_lyrics
 from tests.engine.lyrics.writing.helpers import FREE_IDEA, write_song
 from tests.support.text_stages import build_request

@@ -2,7 +2,7 @@
 
 import pytest
 
-from keepsong.engine.lyrics.writing.stories.purposes import find_purpose
+from keepsong.engine.lyrics.writing.stories.ideas.purposes import find_purpose
 from tests.engine.lyrics.writing.helpers import FREE_IDEA, rewrite_story, write_text
 from tests.support.text_stages import build_request
 

@@ -9,9 +9,9 @@ from keepsong.engine.lyrics.writing.bank.labeled_files import (
     load_labeled_groups,
 )
 from keepsong.engine.lyrics.writing.bank.phrases import EXCLUSIONS, list_templates
-from keepsong.engine.lyrics.writing.stories.purposes import find_purpose, load_purposes
-from keepsong.engine.lyrics.writing.stories.subject_kinds import find_subject_kind
-from keepsong.engine.lyrics.writing.stories.themes import THEME_TAG_PREFIX, load_themes
+from keepsong.engine.lyrics.writing.stories.ideas.purposes import find_purpose, load_purposes
+from keepsong.engine.lyrics.writing.stories.ideas.subject_kinds import find_subject_kind
+from keepsong.engine.lyrics.writing.stories.ideas.themes import THEME_TAG_PREFIX, load_themes
 from tests.engine.lyrics.writing.helpers import FREE_IDEA, write_text
 from tests.support.text_stages import build_request
 

@@ -28,8 +28,8 @@ from keepsong.engine.lyrics.writing.prosody import (
     count_syllables,
     rate_rhyme,
 )
-from keepsong.engine.lyrics.writing.stories.relationships import BONDS
-from keepsong.engine.lyrics.writing.stories.topic_keywords import TOPIC_TABLES
+from keepsong.engine.lyrics.writing.stories.recipients.relationships import BONDS
+from keepsong.engine.lyrics.writing.stories.topics.keywords import TOPIC_TABLES
 from keepsong.engine.options import Mood, Occasion
 from keepsong.engine.safety.screening import find_violation
 from tests.engine.lyrics.writing.bank_vocabulary import OTHER_TAGS, SLOT_TEXTS

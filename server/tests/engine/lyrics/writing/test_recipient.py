@@ -1,6 +1,6 @@
 import pytest
 
-from keepsong.engine.lyrics.writing.stories.recipient import describe_recipient
+from keepsong.engine.lyrics.writing.stories.recipients.recipient import describe_recipient
 from tests.support.text_stages import build_request
 
 

@@ -2,7 +2,7 @@ import pytest
 
 from keepsong.engine.lyrics.writing.assembly.request_facts import find_circumstances, find_relation
 from keepsong.engine.lyrics.writing.assembly.stated_counts import find_count
-from keepsong.engine.lyrics.writing.stories.recipient import describe_recipient
+from keepsong.engine.lyrics.writing.stories.recipients.recipient import describe_recipient
 from tests.support.text_stages import build_request
 
 

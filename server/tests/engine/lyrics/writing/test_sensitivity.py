@@ -4,10 +4,10 @@ import re
 
 import pytest
 
-from keepsong.engine.lyrics.writing.stories.infants import is_infant
-from keepsong.engine.lyrics.writing.stories.memorials import correct_occasion, is_tragic
-from keepsong.engine.lyrics.writing.stories.recipient import describe_recipient
-from keepsong.engine.lyrics.writing.stories.sensitivity import find_sensitivity_tags
+from keepsong.engine.lyrics.writing.stories.recipients.recipient import describe_recipient
+from keepsong.engine.lyrics.writing.stories.tone.infants import is_infant
+from keepsong.engine.lyrics.writing.stories.tone.memorials import correct_occasion, is_tragic
+from keepsong.engine.lyrics.writing.stories.tone.sensitivity import find_sensitivity_tags
 from tests.engine.lyrics.writing.helpers import SISTER, write_versions
 from tests.support.text_stages import build_request
 

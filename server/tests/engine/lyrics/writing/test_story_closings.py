@@ -13,7 +13,7 @@ from keepsong.engine.lyrics.writing.assembly.story_closings import (
 )
 from keepsong.engine.lyrics.writing.bank.phrases import list_templates, list_wordings, load_groups
 from keepsong.engine.lyrics.writing.prosody import rate_rhyme
-from keepsong.engine.lyrics.writing.stories.recipient import describe_recipient
+from keepsong.engine.lyrics.writing.stories.recipients.recipient import describe_recipient
 from tests.engine.lyrics.writing.helpers import MEMORY, SISTER, WISH, list_statements, write_song
 from tests.support.text_stages import build_request
 

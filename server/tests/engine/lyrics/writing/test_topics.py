@@ -5,8 +5,8 @@ from keepsong.engine.lyrics.writing.assembly.topic_tags import choose_situation
 from keepsong.engine.lyrics.writing.bank.phrases import load_groups
 from keepsong.engine.lyrics.writing.bank.topic_index import SITUATIONS, TOPIC_COLLECTION
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
-from keepsong.engine.lyrics.writing.stories.relationships import BONDS
-from keepsong.engine.lyrics.writing.stories.topic_keywords import TOPIC_TABLES, list_parents
+from keepsong.engine.lyrics.writing.stories.recipients.relationships import BONDS
+from keepsong.engine.lyrics.writing.stories.topics.keywords import TOPIC_TABLES, list_parents
 from keepsong.engine.options import Mood, Occasion
 from tests.engine.lyrics.writing.bank_vocabulary import OTHER_TAGS
 from tests.engine.lyrics.writing.helpers import MEMORY, TRAIT, WISH, list_statements

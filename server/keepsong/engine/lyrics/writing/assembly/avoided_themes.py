@@ -4,8 +4,8 @@ import re
 from collections.abc import Sequence
 
 from keepsong.engine.lyrics.writing.bank.phrases import EXCLUSIONS
-from keepsong.engine.lyrics.writing.stories.asides import split_asides
 from keepsong.engine.lyrics.writing.stories.model import PERSONAL_KINDS
+from keepsong.engine.lyrics.writing.stories.tone.asides import split_asides
 
 THEME_TAGS = tuple(tag for tag in EXCLUSIONS if tag.startswith("avoids_"))
 

@@ -9,10 +9,10 @@ from keepsong.engine.lyrics.writing.prosody import (
     MIN_LINE_SYLLABLES,
     count_syllables,
 )
-from keepsong.engine.lyrics.writing.stories.hook import Hook, find_hook
-from keepsong.engine.lyrics.writing.stories.idea_statements import LONGEST_LEAD
+from keepsong.engine.lyrics.writing.stories.ideas.hook import Hook, find_hook
+from keepsong.engine.lyrics.writing.stories.ideas.purposes import Purpose
+from keepsong.engine.lyrics.writing.stories.ideas.statements import LONGEST_LEAD
 from keepsong.engine.lyrics.writing.stories.model import Statement, Story, StoryKind
-from keepsong.engine.lyrics.writing.stories.purposes import Purpose
 from keepsong.engine.request import SongRequest
 
 MESSAGE_BONUS = 0.7

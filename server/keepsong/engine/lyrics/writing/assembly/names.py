@@ -5,9 +5,12 @@ import re
 from keepsong.engine.lyrics.writing.assembly.request_facts import find_relation
 from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS
 from keepsong.engine.lyrics.writing.prosody import count_syllables
-from keepsong.engine.lyrics.writing.stories.addressee import describe_addressee
-from keepsong.engine.lyrics.writing.stories.purposes import Purpose
-from keepsong.engine.lyrics.writing.stories.typed_names import NAME_JOINERS, NAME_PARTICLES
+from keepsong.engine.lyrics.writing.stories.ideas.addressee import describe_addressee
+from keepsong.engine.lyrics.writing.stories.ideas.purposes import Purpose
+from keepsong.engine.lyrics.writing.stories.recipients.typed_names import (
+    NAME_JOINERS,
+    NAME_PARTICLES,
+)
 from keepsong.engine.lyrics.writing.stories.vocabulary import PERSON_NOUNS, list_relations
 from keepsong.engine.request import SongRequest
 

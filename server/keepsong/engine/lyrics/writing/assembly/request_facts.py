@@ -7,8 +7,8 @@ from num2words import num2words
 
 from keepsong.engine.lyrics.writing.assembly.stated_counts import COUNT_SLOTS, find_count
 from keepsong.engine.lyrics.writing.prosody import starts_with_vowel
-from keepsong.engine.lyrics.writing.stories.recipient import Recipient, get_title
-from keepsong.engine.lyrics.writing.stories.relationships import find_bond
+from keepsong.engine.lyrics.writing.stories.recipients.recipient import Recipient, get_title
+from keepsong.engine.lyrics.writing.stories.recipients.relationships import find_bond
 from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE, is_role_noun
 from keepsong.engine.request import SongRequest
 

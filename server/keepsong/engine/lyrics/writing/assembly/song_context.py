@@ -18,12 +18,12 @@ from keepsong.engine.lyrics.writing.assembly.request_facts import (
     find_request_facts,
 )
 from keepsong.engine.lyrics.writing.prosody import count_syllables
-from keepsong.engine.lyrics.writing.stories.infants import is_infant
-from keepsong.engine.lyrics.writing.stories.memorials import is_tragic
+from keepsong.engine.lyrics.writing.stories.ideas.purposes import find_purpose
 from keepsong.engine.lyrics.writing.stories.model import Story, StoryKind
-from keepsong.engine.lyrics.writing.stories.purposes import find_purpose
-from keepsong.engine.lyrics.writing.stories.recipient import Recipient
-from keepsong.engine.lyrics.writing.stories.sensitivity import find_sensitivity_tags
+from keepsong.engine.lyrics.writing.stories.recipients.recipient import Recipient
+from keepsong.engine.lyrics.writing.stories.tone.infants import is_infant
+from keepsong.engine.lyrics.writing.stories.tone.memorials import is_tragic
+from keepsong.engine.lyrics.writing.stories.tone.sensitivity import find_sensitivity_tags
 from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE
 from keepsong.engine.options import Mood, Occasion
 from keepsong.engine.request import SongRequest

@@ -2,7 +2,7 @@
 
 import re
 
-from keepsong.engine.lyrics.writing.stories.recipient import Recipient
+from keepsong.engine.lyrics.writing.stories.recipients.recipient import Recipient
 from keepsong.engine.options import Occasion
 from keepsong.engine.request import SongRequest
 

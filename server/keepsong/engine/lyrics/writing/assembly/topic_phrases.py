@@ -12,7 +12,7 @@ from keepsong.engine.lyrics.writing.bank.phrases import Lines
 from keepsong.engine.lyrics.writing.bank.topic_index import SITUATIONS, TOPIC_COLLECTION
 from keepsong.engine.lyrics.writing.stories.model import Statement, StoryKind
 from keepsong.engine.lyrics.writing.stories.motifs.model import MotifKind
-from keepsong.engine.lyrics.writing.stories.topic_keywords import (
+from keepsong.engine.lyrics.writing.stories.topics.keywords import (
     COMIC_TOPICS,
     MINOR_TOPICS,
     list_parents,

@@ -22,7 +22,7 @@ from keepsong.engine.lyrics.writing.bank.labeled_files import (
     LABELS_BY_COLLECTION,
     read_labeled_text,
 )
-from keepsong.engine.lyrics.writing.stories.themes import THEME_TAG_PREFIX
+from keepsong.engine.lyrics.writing.stories.ideas.themes import THEME_TAG_PREFIX
 from keepsong.engine.lyrics.writing.word_lists import load_table
 
 DATA_DIRECTORY = Path(__file__).parent / "data"

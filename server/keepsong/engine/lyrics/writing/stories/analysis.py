@@ -8,16 +8,15 @@ from keepsong.engine.lyrics.writing.parsing.lexicon import create_token
 from keepsong.engine.lyrics.writing.parsing.sentence_parser import parse_sentence
 from keepsong.engine.lyrics.writing.parsing.tokenizer import MAX_WORD_COUNT, split_sentences
 from keepsong.engine.lyrics.writing.parsing.tree import Sentence
-from keepsong.engine.lyrics.writing.stories.addressee import describe_addressee
-from keepsong.engine.lyrics.writing.stories.asides import remove_asides
 from keepsong.engine.lyrics.writing.stories.back_references import link_to_antecedents
-from keepsong.engine.lyrics.writing.stories.dedication import split_dedication
 from keepsong.engine.lyrics.writing.stories.frames.context import FrameContext
 from keepsong.engine.lyrics.writing.stories.frames.picker import FramePicker
-from keepsong.engine.lyrics.writing.stories.idea_statements import arrange_idea_statements
+from keepsong.engine.lyrics.writing.stories.ideas.addressee import describe_addressee
+from keepsong.engine.lyrics.writing.stories.ideas.dedication import split_dedication
+from keepsong.engine.lyrics.writing.stories.ideas.purposes import Purpose, find_purpose
+from keepsong.engine.lyrics.writing.stories.ideas.statements import arrange_idea_statements
 from keepsong.engine.lyrics.writing.stories.instructions import remove_instructions
 from keepsong.engine.lyrics.writing.stories.lengths import lengthen_statements
-from keepsong.engine.lyrics.writing.stories.mentions import create_tokens
 from keepsong.engine.lyrics.writing.stories.model import (
     IDEA_KINDS,
     PERSONAL_KINDS,
@@ -25,10 +24,11 @@ from keepsong.engine.lyrics.writing.stories.model import (
     StoryKind,
 )
 from keepsong.engine.lyrics.writing.stories.openings import prepare_opening
-from keepsong.engine.lyrics.writing.stories.purposes import Purpose, find_purpose
-from keepsong.engine.lyrics.writing.stories.recipient import Recipient
-from keepsong.engine.lyrics.writing.stories.second_person import rewrite_references
+from keepsong.engine.lyrics.writing.stories.recipients.mentions import create_tokens
+from keepsong.engine.lyrics.writing.stories.recipients.recipient import Recipient
+from keepsong.engine.lyrics.writing.stories.rewriting.second_person import rewrite_references
 from keepsong.engine.lyrics.writing.stories.statements import build_statements
+from keepsong.engine.lyrics.writing.stories.tone.asides import remove_asides
 from keepsong.engine.options import Occasion
 from keepsong.engine.request import MAX_STORY_COUNT, SongRequest
 

@@ -12,7 +12,7 @@ from keepsong.engine.lyrics.writing.parsing.syntax import find_head_noun
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS
 from keepsong.engine.lyrics.writing.prosody import starts_with_vowel
-from keepsong.engine.lyrics.writing.stories.repairs import insert_before, is_superlative
+from keepsong.engine.lyrics.writing.stories.repairs.insertions import insert_before, is_superlative
 from keepsong.engine.lyrics.writing.stories.vocabulary import (
     CUES,
     FRAGMENT_WORDS,

@@ -7,8 +7,8 @@ from itertools import takewhile
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.stories.grouping import Group
 from keepsong.engine.lyrics.writing.stories.model import Statement
-from keepsong.engine.lyrics.writing.stories.pronouns import NAMEABLE_PRONOUNS
-from keepsong.engine.lyrics.writing.stories.relationships import find_name_gender
+from keepsong.engine.lyrics.writing.stories.recipients.relationships import find_name_gender
+from keepsong.engine.lyrics.writing.stories.rewriting.pronouns import NAMEABLE_PRONOUNS
 from keepsong.engine.lyrics.writing.stories.vocabulary import is_role_noun
 
 INANIMATE_PRONOUNS = frozenset({"it", "its", "they", "them", "their"})

@@ -16,7 +16,7 @@ from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS
 from keepsong.engine.lyrics.writing.prosody import MIN_LINE_SYLLABLES, count_syllables
 from keepsong.engine.lyrics.writing.stories.frames.context import NOUN_LABELS, is_verbless
 from keepsong.engine.lyrics.writing.stories.frames.noun_phrases import is_description
-from keepsong.engine.lyrics.writing.stories.relative_clauses import may_be_relative
+from keepsong.engine.lyrics.writing.stories.repairs.relative_clauses import may_be_relative
 from keepsong.engine.lyrics.writing.stories.vocabulary import CUES
 
 MAX_GROUP_LENGTH = 36

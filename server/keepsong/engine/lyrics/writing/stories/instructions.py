@@ -3,18 +3,26 @@
 import re
 from functools import cache, lru_cache
 
-from keepsong.engine.lyrics.writing.stories.directions import (
+from keepsong.engine.lyrics.writing.stories.ideas.directions import (
     STYLE,
     remove_directions,
     remove_qualifiers,
 )
-from keepsong.engine.lyrics.writing.stories.feelings import find_named_feeling
-from keepsong.engine.lyrics.writing.stories.idea_instructions import (
+from keepsong.engine.lyrics.writing.stories.ideas.feelings import find_named_feeling
+from keepsong.engine.lyrics.writing.stories.ideas.instructions import (
     IDEA_REPLACEMENTS,
     OPENING_REPLACEMENTS,
     SUBJECT_REPLACEMENTS,
 )
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
+from keepsong.engine.lyrics.writing.stories.repairs.shorthand import (
+    SENTENCE_START,
+    SHORTHAND_REPLACEMENTS,
+)
+from keepsong.engine.lyrics.writing.stories.repairs.usage_errors import (
+    GRAMMAR_REPLACEMENTS,
+    HOMOPHONE_REPLACEMENTS,
+)
 from keepsong.engine.lyrics.writing.stories.request_patterns import (
     ABOUT,
     DESIRE,
@@ -27,11 +35,6 @@ from keepsong.engine.lyrics.writing.stories.request_patterns import (
     REQUEST_START,
     SONG,
     SONG_KIND,
-)
-from keepsong.engine.lyrics.writing.stories.shorthand import SENTENCE_START, SHORTHAND_REPLACEMENTS
-from keepsong.engine.lyrics.writing.stories.usage_errors import (
-    GRAMMAR_REPLACEMENTS,
-    HOMOPHONE_REPLACEMENTS,
 )
 
 CACHE_SIZE = 16  # The purpose, the hook and the verses of a free idea each read its subject.

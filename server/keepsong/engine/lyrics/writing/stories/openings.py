@@ -7,8 +7,10 @@ from keepsong.engine.lyrics.writing.parsing.context_costs import add_costs
 from keepsong.engine.lyrics.writing.parsing.morphology import is_mass_noun, is_plain_noun
 from keepsong.engine.lyrics.writing.parsing.tokens import STRONG_COST, Token
 from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS
-from keepsong.engine.lyrics.writing.stories.compound_modifiers import merge_compound_modifiers
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
+from keepsong.engine.lyrics.writing.stories.repairs.compound_modifiers import (
+    merge_compound_modifiers,
+)
 from keepsong.engine.lyrics.writing.stories.vocabulary import FRAGMENT_WORDS, is_role_noun
 
 # The answers to these prompts rarely start with a verb in the present tense.

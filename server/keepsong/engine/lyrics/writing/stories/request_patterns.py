@@ -1,6 +1,6 @@
 """Parts of the regular expressions that match a request to the app."""
 
-from keepsong.engine.lyrics.writing.stories.shorthand import SENTENCE_START
+from keepsong.engine.lyrics.writing.stories.repairs.shorthand import SENTENCE_START
 
 POLITENESS = r"(?:(?:please|pls|plz|can you|could you|can u|also|and|just|maybe) ){0,3}"
 REQUEST_START = SENTENCE_START + POLITENESS

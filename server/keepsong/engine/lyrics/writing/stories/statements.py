@@ -16,12 +16,12 @@ from keepsong.engine.lyrics.writing.stories.frames.selection import is_formula
 from keepsong.engine.lyrics.writing.stories.grouping import Group
 from keepsong.engine.lyrics.writing.stories.model import Statement, StoryWord
 from keepsong.engine.lyrics.writing.stories.motifs.extraction import find_motifs
-from keepsong.engine.lyrics.writing.stories.tones import (
+from keepsong.engine.lyrics.writing.stories.tone.statement_tones import (
     find_occasion_tones,
     find_subject_tones,
     find_tones,
 )
-from keepsong.engine.lyrics.writing.stories.topics import find_side_topics, find_topics
+from keepsong.engine.lyrics.writing.stories.topics.detection import find_side_topics, find_topics
 from keepsong.engine.lyrics.writing.stories.wording import word_group
 
 

@@ -16,7 +16,7 @@ from keepsong.engine.lyrics.writing.stories.break_costs import (
 from keepsong.engine.lyrics.writing.stories.grouping import Group
 from keepsong.engine.lyrics.writing.stories.junctions import INSIDE_PHRASE_COST
 from keepsong.engine.lyrics.writing.stories.model import StoryWord
-from keepsong.engine.lyrics.writing.stories.relative_clauses import may_be_relative
+from keepsong.engine.lyrics.writing.stories.repairs.relative_clauses import may_be_relative
 
 SUNG_CONNECTORS = ("and", "but", "so", "or", "then")
 AFTER_FRAME_COST = 4.0

@@ -10,7 +10,7 @@ from keepsong.engine.lyrics.writing.parsing.vocabulary import (
     PROPER_NOUNS,
     PROPER_SPELLINGS,
 )
-from keepsong.engine.lyrics.writing.stories.relationships import (
+from keepsong.engine.lyrics.writing.stories.recipients.relationships import (
     Gender,
     find_gender,
     find_name_gender,

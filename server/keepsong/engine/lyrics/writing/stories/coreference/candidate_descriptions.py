@@ -5,8 +5,8 @@ import re
 from keepsong.engine.lyrics.writing.parsing.syntax import list_enclosing_verbs
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.stories.coreference.antecedents import Antecedent
-from keepsong.engine.lyrics.writing.stories.recipient import Recipient
-from keepsong.engine.lyrics.writing.stories.relationships import find_bond
+from keepsong.engine.lyrics.writing.stories.recipients.recipient import Recipient
+from keepsong.engine.lyrics.writing.stories.recipients.relationships import find_bond
 
 RESEMBLANCE_PATTERN = re.compile(
     r"\b(has|got) (his|her) (eyes|ears|hair|smile|laugh|nose|chin|dimples|curls|temper|name)$"

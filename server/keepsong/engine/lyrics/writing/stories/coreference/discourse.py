@@ -11,8 +11,8 @@ from keepsong.engine.lyrics.writing.parsing.syntax import (
 )
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.stories.coreference.antecedents import Antecedent
-from keepsong.engine.lyrics.writing.stories.recipient import Recipient
-from keepsong.engine.lyrics.writing.stories.relationships import Gender
+from keepsong.engine.lyrics.writing.stories.recipients.recipient import Recipient
+from keepsong.engine.lyrics.writing.stories.recipients.relationships import Gender
 from keepsong.engine.lyrics.writing.stories.vocabulary import list_terms
 
 PRONOUN_GENDERS = {

@@ -10,8 +10,11 @@ from keepsong.engine.lyrics.writing.stories.coreference.discourse import (
     Discourse,
     Referent,
 )
-from keepsong.engine.lyrics.writing.stories.pronouns import NAMEABLE_PRONOUNS, replace_with_name
-from keepsong.engine.lyrics.writing.stories.relationships import Gender, find_name_gender
+from keepsong.engine.lyrics.writing.stories.recipients.relationships import Gender, find_name_gender
+from keepsong.engine.lyrics.writing.stories.rewriting.pronouns import (
+    NAMEABLE_PRONOUNS,
+    replace_with_name,
+)
 
 # What is said of someone who has died.
 POSTHUMOUS_PATTERN = re.compile(

@@ -9,7 +9,7 @@ from keepsong.engine.lyrics.writing.stories.coreference.antecedents import (
     create_antecedent,
 )
 from keepsong.engine.lyrics.writing.stories.coreference.discourse import PRONOUN_GENDERS
-from keepsong.engine.lyrics.writing.stories.relationships import Gender, find_name_gender
+from keepsong.engine.lyrics.writing.stories.recipients.relationships import Gender, find_name_gender
 
 
 def infer_gender(stories: Sequence[Sequence[Sentence]], name: str, is_idea: bool) -> Gender | None:

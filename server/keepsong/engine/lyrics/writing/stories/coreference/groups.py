@@ -3,7 +3,7 @@
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.stories.coreference.antecedents import Antecedent
 from keepsong.engine.lyrics.writing.stories.coreference.discourse import PRONOUN_GENDERS, Discourse
-from keepsong.engine.lyrics.writing.stories.relationships import Gender
+from keepsong.engine.lyrics.writing.stories.recipients.relationships import Gender
 
 CONCESSIONS = frozenset({"even when", "even if", "even though"})
 

@@ -16,7 +16,7 @@ from keepsong.engine.lyrics.writing.stories.coreference.discourse import (
     is_reflexive,
     list_verb_terms,
 )
-from keepsong.engine.lyrics.writing.stories.relationships import Gender, find_bond
+from keepsong.engine.lyrics.writing.stories.recipients.relationships import Gender, find_bond
 from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE, list_terms
 
 

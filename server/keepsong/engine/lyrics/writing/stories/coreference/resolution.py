@@ -36,7 +36,7 @@ from keepsong.engine.lyrics.writing.stories.coreference.objects import (
 )
 from keepsong.engine.lyrics.writing.stories.coreference.possessives import resolve_possessive
 from keepsong.engine.lyrics.writing.stories.coreference.subject_scores import WEAK, score_subject
-from keepsong.engine.lyrics.writing.stories.mentions import is_literal_mention
+from keepsong.engine.lyrics.writing.stories.recipients.mentions import is_literal_mention
 from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE
 
 

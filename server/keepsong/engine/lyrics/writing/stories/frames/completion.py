@@ -6,19 +6,19 @@ from keepsong.engine.lyrics.writing.parsing.morphology import inflect_verb
 from keepsong.engine.lyrics.writing.parsing.segmentation import UNPARSED
 from keepsong.engine.lyrics.writing.parsing.syntax import find_subject, list_head_verbs
 from keepsong.engine.lyrics.writing.parsing.tree import Node
-from keepsong.engine.lyrics.writing.stories.conjugation import conjugate_for_plural
 from keepsong.engine.lyrics.writing.stories.frames.context import NOUN_LABELS, FrameContext
 from keepsong.engine.lyrics.writing.stories.frames.determiners import insert_determiners
 from keepsong.engine.lyrics.writing.stories.frames.noun_phrases import may_be_vocative
 from keepsong.engine.lyrics.writing.stories.frames.recalled_acts import has_singer_object
-from keepsong.engine.lyrics.writing.stories.generic_you import (
+from keepsong.engine.lyrics.writing.stories.grouping import Group
+from keepsong.engine.lyrics.writing.stories.model import StoryKind
+from keepsong.engine.lyrics.writing.stories.repairs.insertions import insert_before, repair_segment
+from keepsong.engine.lyrics.writing.stories.rewriting.conjugation import conjugate_for_plural
+from keepsong.engine.lyrics.writing.stories.rewriting.generic_you import (
     FIRST_PERSON_PRONOUNS,
     replace_generic_you,
 )
-from keepsong.engine.lyrics.writing.stories.grouping import Group
-from keepsong.engine.lyrics.writing.stories.model import StoryKind
-from keepsong.engine.lyrics.writing.stories.past_tense import shift_to_past
-from keepsong.engine.lyrics.writing.stories.repairs import insert_before, repair_segment
+from keepsong.engine.lyrics.writing.stories.rewriting.past_tense import shift_to_past
 from keepsong.engine.lyrics.writing.stories.vocabulary import CUES, list_terms
 
 CONTINUING_TERMS = CUES["continuing"] | {"always will"}

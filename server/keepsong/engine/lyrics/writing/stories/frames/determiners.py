@@ -6,7 +6,7 @@ from keepsong.engine.lyrics.writing.stories.articles import insert_article
 from keepsong.engine.lyrics.writing.stories.frames.context import NOUN_LABELS, FrameContext
 from keepsong.engine.lyrics.writing.stories.frames.predicate_frames import find_leading_noun
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
-from keepsong.engine.lyrics.writing.stories.repairs import insert_before
+from keepsong.engine.lyrics.writing.stories.repairs.insertions import insert_before
 from keepsong.engine.lyrics.writing.stories.vocabulary import FRAGMENT_WORDS, list_terms
 
 DEFINITE_FRAMES = frozenset(

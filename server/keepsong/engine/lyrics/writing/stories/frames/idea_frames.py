@@ -14,8 +14,8 @@ from keepsong.engine.lyrics.writing.stories.frames.context import (
 )
 from keepsong.engine.lyrics.writing.stories.frames.noun_phrases import is_plain_phrase
 from keepsong.engine.lyrics.writing.stories.frames.verb_frames import has_singer_subject
+from keepsong.engine.lyrics.writing.stories.ideas.purposes import Purpose
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
-from keepsong.engine.lyrics.writing.stories.purposes import Purpose
 from keepsong.engine.lyrics.writing.stories.vocabulary import CUES, PERSON_NOUNS, list_relations
 
 TOPIC_LABELS = (*NOUN_LABELS, "Gerund", "Embedded", "Scene")

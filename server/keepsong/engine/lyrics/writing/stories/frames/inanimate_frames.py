@@ -8,7 +8,7 @@ from keepsong.engine.lyrics.writing.stories.frames.noun_phrases import (
     is_description,
     is_inanimate_noun,
 )
-from keepsong.engine.lyrics.writing.stories.repairs import is_superlative
+from keepsong.engine.lyrics.writing.stories.repairs.insertions import is_superlative
 from keepsong.engine.lyrics.writing.stories.vocabulary import FRAGMENT_WORDS, list_terms
 
 MAX_FEATURE_LENGTH = 3

@@ -14,8 +14,8 @@ from keepsong.engine.lyrics.writing.stories.frames.noun_phrases import (
     is_rated_plural,
     starts_with_trait,
 )
-from keepsong.engine.lyrics.writing.stories.hardship import find_hardship_kinds
-from keepsong.engine.lyrics.writing.stories.repairs import is_superlative
+from keepsong.engine.lyrics.writing.stories.repairs.insertions import is_superlative
+from keepsong.engine.lyrics.writing.stories.tone.hardship import find_hardship_kinds
 from keepsong.engine.lyrics.writing.stories.vocabulary import CUES, FRAGMENT_WORDS, list_terms
 
 OWNED_PATTERN = re.compile(

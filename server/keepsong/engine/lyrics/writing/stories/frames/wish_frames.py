@@ -10,7 +10,7 @@ from keepsong.engine.lyrics.writing.stories.frames.context import (
     FrameContext,
     mentions_recipient,
 )
-from keepsong.engine.lyrics.writing.stories.repairs import is_superlative
+from keepsong.engine.lyrics.writing.stories.repairs.insertions import is_superlative
 from keepsong.engine.lyrics.writing.stories.vocabulary import (
     CUES,
     FRAGMENT_WORDS,

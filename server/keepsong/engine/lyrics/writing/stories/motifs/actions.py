@@ -8,10 +8,6 @@ from keepsong.engine.lyrics.writing.parsing.syntax import list_head_verbs
 from keepsong.engine.lyrics.writing.parsing.tokens import join_words
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.prosody import count_syllables
-from keepsong.engine.lyrics.writing.stories.affirmation import (
-    list_affirmed_leaves,
-    list_asserted_terms,
-)
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
 from keepsong.engine.lyrics.writing.stories.motifs.action_bounds import (
     MAX_SYLLABLES,
@@ -34,7 +30,11 @@ from keepsong.engine.lyrics.writing.stories.motifs.vocabulary import (
     MOTIF_WORDS,
     has_lemma,
 )
-from keepsong.engine.lyrics.writing.stories.tones import is_affirmative
+from keepsong.engine.lyrics.writing.stories.tone.affirmation import (
+    list_affirmed_leaves,
+    list_asserted_terms,
+)
+from keepsong.engine.lyrics.writing.stories.tone.statement_tones import is_affirmative
 from keepsong.engine.lyrics.writing.stories.vocabulary import list_terms
 
 BEST_SYLLABLES = 8

@@ -7,7 +7,7 @@ from keepsong.engine.lyrics.writing.parsing.tokens import join_words
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.stories.motifs.model import MotifKind
 from keepsong.engine.lyrics.writing.stories.motifs.roles import GOVERNOR_LABELS, is_object_of
-from keepsong.engine.lyrics.writing.stories.repairs import is_superlative
+from keepsong.engine.lyrics.writing.stories.repairs.insertions import is_superlative
 
 OPENING_DETERMINER_PATTERN = re.compile(r"^((an?|and|the|your|our|my) )+")
 KEPT_DETERMINER_PATTERN = re.compile(r"my|y?our|[A-Z]\w+'s")

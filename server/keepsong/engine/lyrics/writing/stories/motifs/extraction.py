@@ -4,7 +4,6 @@ from collections.abc import Sequence
 from dataclasses import replace
 
 from keepsong.engine.lyrics.writing.parsing.tree import Node
-from keepsong.engine.lyrics.writing.stories.affirmation import has_blocker
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
 from keepsong.engine.lyrics.writing.stories.motifs.actions import list_action_motifs
 from keepsong.engine.lyrics.writing.stories.motifs.determiners import (
@@ -25,6 +24,7 @@ from keepsong.engine.lyrics.writing.stories.motifs.professions import (
 from keepsong.engine.lyrics.writing.stories.motifs.sayings import list_quoted_motifs
 from keepsong.engine.lyrics.writing.stories.motifs.scope import list_welcome_parts
 from keepsong.engine.lyrics.writing.stories.motifs.things import list_things
+from keepsong.engine.lyrics.writing.stories.tone.affirmation import has_blocker
 
 PROP_SALIENCE = -0.3
 OWNED_KINDS = frozenset({MotifKind.FOOD, MotifKind.DRINK, MotifKind.NATURE, MotifKind.OBJECT})

@@ -26,7 +26,7 @@ from keepsong.engine.lyrics.writing.stories.motifs.vocabulary import (
     NOUN_KINDS,
     find_entry,
 )
-from keepsong.engine.lyrics.writing.stories.repairs import is_superlative
+from keepsong.engine.lyrics.writing.stories.repairs.insertions import is_superlative
 from keepsong.engine.lyrics.writing.stories.vocabulary import PERSON_NOUNS
 
 MAX_WORD_COUNT = 4

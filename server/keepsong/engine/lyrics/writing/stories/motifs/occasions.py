@@ -9,7 +9,7 @@ from keepsong.engine.lyrics.writing.stories.motifs.determiners import remove_det
 from keepsong.engine.lyrics.writing.stories.motifs.model import Motif, MotifKind
 from keepsong.engine.lyrics.writing.stories.motifs.roles import VENUE_KINDS
 from keepsong.engine.lyrics.writing.stories.motifs.vocabulary import MOTIF_WORDS
-from keepsong.engine.lyrics.writing.stories.tones import is_affirmative
+from keepsong.engine.lyrics.writing.stories.tone.statement_tones import is_affirmative
 
 OCCASION_SALIENCE = 2.3
 EXCLUDED_WORDS = REFERRING_WORDS | MOTIF_WORDS["parting_words"]

@@ -10,7 +10,7 @@ from itertools import groupby
 
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.stories.motifs.vocabulary import has_lemma
-from keepsong.engine.lyrics.writing.stories.tones import is_affirmative
+from keepsong.engine.lyrics.writing.stories.tone.statement_tones import is_affirmative
 
 RELATIVE_LABELS = ("Relative", "GapClause")
 SCOPE_LABELS = ("Subordinate", "Item", *RELATIVE_LABELS)

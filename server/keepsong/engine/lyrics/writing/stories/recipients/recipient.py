@@ -1,0 +1,110 @@
+"""Who the song is for, as far as the name and relationship fields tell."""
+
+import re
+from dataclasses import dataclass
+
+from keepsong.engine.lyrics.writing.stories.recipients.relationships import (
+    Gender,
+    Relationship,
+    find_bond,
+    find_name_gender,
+    find_role_gender,
+    invert_relationship,
+    is_group_noun,
+    is_indirect,
+    singularize_role,
+    split_relationship,
+    states_singer_role,
+)
+from keepsong.engine.lyrics.writing.stories.recipients.typed_names import parse_name_field
+from keepsong.engine.options import Mood, Occasion
+from keepsong.engine.request import SongRequest
+
+SINGER_PRONOUNS = frozenset({"me", "myself", "us"})
+PRONOUN_PATTERNS = {
+    Gender.FEMALE: re.compile(r"(?i)\b(shes?|hers?)\b"),
+    Gender.MALE: re.compile(r"(?i)\b(hes?|him|his)\b"),
+}
+
+
+@dataclass(frozen=True)
+class Recipient:
+    name: str  # As sung; empty for a free idea without a name.
+    relationship: Relationship
+    bond: str | None  # One of relationships.BONDS.
+    gender: Gender | None
+    is_plural: bool
+    has_died: bool
+
+    @property
+    def name_words(self) -> list[str]:
+        return split_name(self.name)
+
+
+def describe_recipient(request: SongRequest) -> Recipient:
+    name, note = parse_name_field(request.recipient_name or "")
+    if request.occasion is Occasion.FREE_IDEA and name.lower() in SINGER_PRONOUNS:
+        name = ""
+    typed_text = request.relationship or (note if find_bond(split_relationship(note)) else "")
+    relationship = split_relationship(typed_text)
+    has_died = request.occasion is Occasion.MEMORIAL
+    if is_group(name, relationship):
+        return Recipient(
+            name, relationship, None, Gender.NEUTRAL, is_plural=True, has_died=has_died
+        )
+    relationship = tuple(map(singularize_role, relationship))
+    if states_singer_role(typed_text) or contradicts_request(relationship, name, request):
+        relationship = invert_relationship(relationship, find_stated_gender(name, request.stories))
+        typed_text = " ".join(relationship)
+    gender = find_role_gender(relationship) or find_role_gender(get_title(name))
+    bond = choose_bond(typed_text) if typed_text else infer_bond(name, request)
+    return Recipient(name, relationship, bond, gender, is_plural=False, has_died=has_died)
+
+
+def split_name(name: str) -> list[str]:
+    return name.replace("&", "and").split()
+
+
+def get_title(name: str) -> Relationship:
+    """Return the first word of a name such as "Dad" or "Uncle Ray"."""
+    return tuple(name.lower().removeprefix("my ").replace(".", " ").split()[:1])
+
+
+def is_group(name: str, relationship: Relationship) -> bool:
+    """With the name of one person, "sisters" includes the singer and names no group."""
+    if "and" in split_name(name) or (name.lower().startswith("the ") and name.endswith("s")):
+        return True
+    is_one_person = len(split_name(name)) == 1 and (find_name_gender(name) or name[-1] != "s")
+    is_collective = name.lower() in ("everyone", "everybody") or is_group_noun(name.lower())
+    return any(map(is_group_noun, relationship[-1:])) and (is_collective or not is_one_person)
+
+
+def contradicts_request(relationship: Relationship, name: str, request: SongRequest) -> bool:
+    """Return whether relationship can only be the singer's role: "daughter" with the name "Dad"."""
+    has_parental_title = find_bond(get_title(name)) in ("parent", "grandparent")
+    if has_parental_title and find_bond(relationship) == "child":
+        return True
+    gender = find_role_gender(relationship)
+    if gender is None or request.occasion is Occasion.FREE_IDEA:
+        return False
+    return find_stated_gender(name, request.stories) not in (None, gender)
+
+
+def find_stated_gender(name: str, stories: tuple[str, ...]) -> Gender | None:
+    """Return the gender of all pronouns in stories, if name or a story's first word confirms it."""
+    text = " ".join(stories)
+    genders = [gender for gender, pattern in PRONOUN_PATTERNS.items() if pattern.search(text)]
+    if len(genders) != 1:
+        return None
+    opening_gender = genders[0] if PRONOUN_PATTERNS[genders[0]].match(text.lstrip()) else None
+    return genders[0] if (find_name_gender(name) or opening_gender) is genders[0] else None
+
+
+def choose_bond(typed_relationship: str) -> str | None:
+    bond = find_bond(split_relationship(typed_relationship))
+    return "relative" if bond not in (None, "pet") and is_indirect(typed_relationship) else bond
+
+
+def infer_bond(name: str, request: SongRequest) -> str | None:
+    is_romance = request.occasion is Occasion.ANNIVERSARY and request.mood is Mood.ROMANTIC
+    return find_bond(get_title(name)) or ("partner" if is_romance else None)

@@ -1,0 +1,48 @@
+"""Correction of a "her" that was parsed as an object instead of a possessive, or the reverse."""
+
+from keepsong.engine.lyrics.writing.parsing.tree import Node
+from keepsong.engine.lyrics.writing.stories.coreference.discourse import (
+    Discourse,
+    References,
+    has_recipient_subject,
+)
+from keepsong.engine.lyrics.writing.stories.recipients.recipient import Recipient
+
+COOKING_VERBS = frozenset("make makes bake bakes cook cooks".split())
+DETERMINING_LABELS = frozenset({"DETERMINER", "POSSESSIVE", "PRONOUN", "WH", "WH_ADVERB"})
+
+
+def correct_case(leaf: Node, discourse: Discourse) -> None:
+    if is_wish_receiver(leaf):
+        leaf.replacement = "you"
+    elif leaf.label == "OBJECT" and is_misread_owner(
+        leaf, discourse.references, discourse.recipient
+    ):
+        leaf.replacement = "your"
+
+
+def is_misread_owner(leaf: Node, references: References, recipient: Recipient) -> bool:
+    """Return whether leaf is a "her" that was parsed as an object but cannot be one."""
+    phrase = leaf.find_ancestor("Verb")
+    if phrase is None or not precedes_bare_noun(leaf, phrase):
+        return False
+    is_recipe = recipient.has_died and phrase.keys[0] in COOKING_VERBS  # "I still make her scones"
+    return is_recipe or has_recipient_subject(leaf, references)  # "She makes her dresses"
+
+
+def is_wish_receiver(leaf: Node) -> bool:
+    """Return True for "I wish her green lights", but not for "I wish her knee would heal"."""
+    phrase = leaf.find_ancestor("Verb", "Clause")
+    is_wish = phrase and phrase.label == "Verb" and phrase.keys[0] in ("wish", "wishing")
+    return bool(phrase and is_wish and phrase.leaves[1] is leaf)
+
+
+def precedes_bare_noun(pronoun: Node, verb_phrase: Node) -> bool:
+    """Return whether a second object without a determiner, or "last" or "next", follows pronoun."""
+    next_leaves = [leaf for leaf in pronoun.find_root().leaves if leaf.start == pronoun.end]
+    if any(leaf.key in ("last", "next") for leaf in next_leaves):
+        follows_verb = pronoun.start == verb_phrase.start + 1
+        return follows_verb and verb_phrase.find_ancestor("Bare", "Infinitive") is None
+    direct_object = verb_phrase.find_child("Object")
+    is_adjacent = direct_object is not None and direct_object.start == pronoun.end
+    return is_adjacent and next_leaves[0].label not in DETERMINING_LABELS

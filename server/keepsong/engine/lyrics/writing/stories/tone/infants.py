@@ -1,0 +1,39 @@
+"""Detection of a memorial for a baby."""
+
+import re
+
+from keepsong.engine.lyrics.writing.stories.recipients.relationships import (
+    find_bond,
+    split_relationship,
+)
+from keepsong.engine.request import SongRequest
+
+INFANT_RELATIONSHIP_PATTERN = r"(?i)\b(baby(?! (bro|sis|cousin))|infant|newborn|stillborn|unborn)\b"
+YOUNG_RELATIVE_PATTERN = r"(?i)^$|\b(niece|nephew|(grand|god)(son|daughter|child))\b"
+SHORT_DURATION = (
+    r"(an?|\d+|one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|\w+teen|\w+ty|few)"
+    r" (\w+ )?(minute|hour|day|week)s?\b(?! (a|an|every|each|after|when|at|in)\b)"
+)
+INFANT_STORY_PATTERN = (
+    r"(?i)\b(still ?b(orn|irth)|born (sleeping|asleep|still)|miscarri|sids\b|cot death"
+    r"|only (had|lived) (\w+ ){1,3}(minute|hour|day|week)s?\b"
+    r"|((held|had) (her|him|you|them)|lived|with us|was here)"
+    rf" ((for|only|just|a) )*{SHORT_DURATION}"
+    r"|(died|passed|lost \w+) (\w+ ){1,4}(hours?|days?|weeks?|months?) old"
+    r"|lost \w+ at \d+ weeks"
+    r"|(never|didn['’]?t) (g[eo]t to )?(meet (her|him|you)\b|(take|took) a breath"
+    r"|(bring|brought|take|took) (her|him|you) home))"
+    r"|\bkicked (when|whenever)\b|\b(we|i) had (just |only )?one (hour|afternoon|night)(?! \w)"
+    r"|\b(tiny (hands|feet|fingers|toes)|never took a breath|flicker on the screen)\b"
+)
+
+
+def is_infant(request: SongRequest) -> bool:
+    """Return whether the subject of a memorial died as a baby."""
+    relationship = request.relationship or ""
+    bond = find_bond(split_relationship(relationship))
+    may_be_child = bond == "child" or re.search(YOUNG_RELATIVE_PATTERN, relationship)
+    has_baby_name = re.match(r"(?i)baby \w", request.recipient_name or "")
+    has_short_life = re.search(INFANT_STORY_PATTERN, " ".join(request.stories))
+    is_implied = may_be_child and (has_baby_name or has_short_life)
+    return bool(is_implied or re.search(INFANT_RELATIONSHIP_PATTERN, relationship))
