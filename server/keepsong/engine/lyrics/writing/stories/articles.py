@@ -11,14 +11,13 @@ from keepsong.engine.lyrics.writing.parsing.morphology import (
 from keepsong.engine.lyrics.writing.parsing.syntax import find_head_noun
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS
-from keepsong.engine.lyrics.writing.prosody import starts_with_vowel
 from keepsong.engine.lyrics.writing.stories.repairs.insertions import insert_before, is_superlative
+from keepsong.engine.lyrics.writing.stories.repairs.noun_repairs import choose_indefinite_article
 from keepsong.engine.lyrics.writing.stories.vocabulary import (
     CUES,
     FRAGMENT_WORDS,
     PEOPLE,
-    PERSON_NOUNS,
-    list_relations,
+    is_person_noun,
 )
 
 RANKED_NOUNS = frozenset({"class", "grade", "period", "place", "prize"})
@@ -38,7 +37,7 @@ def insert_article(phrase: Node, is_indefinite: bool) -> None:
     elif first_leaf.key in FRAGMENT_WORDS["acquaintances"] and phrase.keys[1:2] == ["'s"]:
         insert_before(phrase, "a")
     elif lacks_article(phrase):
-        indefinite_article = "an" if starts_with_vowel(first_leaf.word) else "a"
+        indefinite_article = choose_indefinite_article(first_leaf.word)
         insert_before(phrase, indefinite_article if is_indefinite else "the")
 
 
@@ -77,7 +76,7 @@ def lacks_article(phrase: Node) -> bool:
     first_leaf, head = phrase.leaves[0], find_head_noun(phrase)
     if first_leaf.key in ("a", "an", "the"):
         return False
-    if head and head.label == "MASS" and list_relations(head.key) & PERSON_NOUNS:
+    if head and head.label == "MASS" and is_person_noun(head.key):
         return first_leaf.label == "ADJECTIVE"  # "Amazing nan"
     if head and head.label == "NAME" and head.word in PEOPLE["descriptions"]:
         return first_leaf.label in ("ADJECTIVE", "NAME")
@@ -91,15 +90,13 @@ def lacks_article(phrase: Node) -> bool:
 def is_bare_count_phrase(phrase: Node, head: Node) -> bool:
     """Return whether head, a noun that can be counted, is counted in phrase and undetermined."""
     first_leaf = phrase.leaves[0]
-    is_gerund = head.key.endswith("ing") and "VERB" in find_lemmas(head.key)
-    is_activity = is_gerund and head.key not in CUES["counted_ing_nouns"]
     # As in "mile 20".
     is_numbered = any(
         leaf.start == head.end and (leaf.key.isdigit() or leaf.key == "number")
         for leaf in phrase.leaves
     )
-    is_predicate = starts_with_gerund(first_leaf, head)
-    if is_activity or is_numbered or is_predicate or first_leaf.key in CUES["quantity_adjectives"]:
+    is_activity = is_gerund(head.key) or starts_with_gerund(first_leaf, head)
+    if is_activity or is_numbered or first_leaf.key in CUES["quantity_adjectives"]:
         return False
     is_counted = first_leaf.key in CUES["counting_adjectives"] or first_leaf.key.endswith("day")
     if first_leaf is not head and is_counted and head.key != "school":
@@ -111,18 +108,18 @@ def is_bare_count_phrase(phrase: Node, head: Node) -> bool:
     )
 
 
+def is_gerund(word: str) -> bool:
+    """Return True for "dancing", but not for "wedding"."""
+    is_verb_form = word.endswith("ing") and "VERB" in find_lemmas(word)
+    return is_verb_form and word not in CUES["counted_ing_nouns"]
+
+
 def starts_with_gerund(first_leaf: Node, head: Node) -> bool:
     """Return True for "growing old" and "cutting turf", but not for "fishing trip"."""
     if first_leaf.key in FRAGMENT_WORDS["verbal_gerunds"]:
         return True
-    is_gerund = first_leaf.key.endswith("ing") and first_leaf.key not in CUES["counted_ing_nouns"]
     is_mass = head.label == "MASS" or can_be_mass_noun(head.key)
-    return (
-        is_gerund
-        and "VERB" in find_lemmas(first_leaf.key)
-        and is_mass
-        and not is_mostly_adjective(first_leaf.key)
-    )
+    return is_gerund(first_leaf.key) and is_mass and not is_mostly_adjective(first_leaf.key)
 
 
 def is_idiomatic_without_article(noun: Node, is_modified: bool) -> bool:

@@ -17,12 +17,12 @@ from keepsong.engine.lyrics.writing.prosody import MIN_LINE_SYLLABLES, count_syl
 from keepsong.engine.lyrics.writing.stories.frames.context import NOUN_LABELS, is_verbless
 from keepsong.engine.lyrics.writing.stories.frames.noun_phrases import is_description
 from keepsong.engine.lyrics.writing.stories.repairs.relative_clauses import may_be_relative
+from keepsong.engine.lyrics.writing.stories.tree_queries import PERSONAL_SUBJECTS
 from keepsong.engine.lyrics.writing.stories.vocabulary import CUES
 
 MAX_GROUP_LENGTH = 36
 MIN_CLAUSE_PAUSE_PROBABILITY = 0.25  # Below it, a run-on clause more likely shows a parse error.
 MIN_CONJUNCT_SYLLABLES = MIN_LINE_SYLLABLES - 2  # "And you" makes it a line.
-REPEATABLE_SUBJECTS = frozenset({"I", "you", "we"})
 # Segments that continue the previous one even after a comma or "and".
 DEPENDENT_LABELS = frozenset(
     {"Subordinate", "Prepositional", "Adjunct", "Adjective", "Vocative", UNPARSED}
@@ -123,13 +123,13 @@ def split_conjuncts(group: Group) -> list[Group]:
     clause = find_main_clause(group.head) if group.head.label == "Clause" else None
     subject = find_subject(clause) if clause else None
     predicate = clause.find_child("Verb") if clause else None
-    if not (clause and subject and predicate and subject.text in REPEATABLE_SUBJECTS):
+    if not (clause and subject and predicate and subject.text in PERSONAL_SUBJECTS):
         return [group]
     first, *others = list_conjuncts(predicate)
     joints, conjuncts = others[::2], others[1::2]
     # In "you sold it so I could go and told me", the last verb belongs to an earlier subject.
     is_misattached = subject.text != "you" and any("me" in item.keys for item in conjuncts)
-    if not conjuncts or is_misattached or not can_stand_apart([first, *conjuncts], joints):
+    if not conjuncts or is_misattached or not can_split_conjuncts([first, *conjuncts], joints):
         return [group]
     clause.replace_last_child(first)
     groups = [Group(group.head, group.connectors)]
@@ -150,10 +150,10 @@ def split_contrast(group: Group) -> list[Group]:
     return [group]
 
 
-def can_stand_apart(conjuncts: Sequence[Node], joints: Sequence[Node]) -> bool:
+def can_split_conjuncts(conjuncts: Sequence[Node], joints: Sequence[Node]) -> bool:
     # A negation can extend over "or", as in "you never shout or slam the door".
     is_alternative = any({"or", "nor"} & set(joint.keys) for joint in joints)
-    is_wish = conjuncts[0].list_ancestors()[-1].keys[0] in ("may", "hopefully")
+    is_wish = conjuncts[0].find_root().keys[0] in ("may", "hopefully")
     lengths = [count_syllables(conjunct.text) for conjunct in conjuncts]
     is_long = sum(lengths) >= 2 * MIN_LINE_SYLLABLES and lengths[0] >= MIN_LINE_SYLLABLES - 1
     return is_long and min(lengths) >= MIN_CONJUNCT_SYLLABLES and not (is_alternative or is_wish)

@@ -94,8 +94,19 @@ REQUEST_REPLACEMENTS = {
 
 @lru_cache(CACHE_SIZE)
 def remove_instructions(story: str, kind: StoryKind) -> str:
+    """Return story without its requests to the app, and with shorthand and wrong words repaired."""
     if kind is StoryKind.ENDING and find_named_feeling(story):
         return ""
+    story = re.sub(r"[^\S\n]+", " ", story.replace("’", "'"))
+    story = remove_qualifiers(story) if kind is StoryKind.SUBJECT else story
+    story = remove_directions(story).strip() if kind.is_idea else story
+    for pattern, replacement in compile_replacements(kind):
+        story = pattern.sub(replacement, story)
+    return story.strip()
+
+
+@cache
+def compile_replacements(kind: StoryKind) -> list[tuple[re.Pattern[str], str]]:
     replacements = (
         (OPENING_REPLACEMENTS if kind is StoryKind.SUBJECT else {})
         | REPLACEMENTS
@@ -106,12 +117,9 @@ def remove_instructions(story: str, kind: StoryKind) -> str:
         | (IDEA_REPLACEMENTS if kind.is_idea else {})
         | REQUEST_REPLACEMENTS
     )
-    story = re.sub(r"[^\S\n]+", " ", story.replace("’", "'"))
-    story = remove_qualifiers(story) if kind is StoryKind.SUBJECT else story
-    story = remove_directions(story).strip() if kind.is_idea else story
-    for pattern, replacement in replacements.items():
-        story = compile_pattern(pattern).sub(replacement, story)
-    return story.strip()
+    return [
+        (compile_pattern(pattern), replacement) for pattern, replacement in replacements.items()
+    ]
 
 
 @cache

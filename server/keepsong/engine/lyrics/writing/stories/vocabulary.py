@@ -41,3 +41,12 @@ def list_relations(word: str) -> set[str]:
 def is_role_noun(word: str) -> bool:
     """Return whether word is a common noun for a person or a pet."""
     return not ROLE_NOUNS.isdisjoint(list_relations(word))
+
+
+def is_person_noun(word: str) -> bool:
+    return not PERSON_NOUNS.isdisjoint(list_relations(word))
+
+
+def can_describe_person(word: str) -> bool:
+    """Return True for "sister", and also for "legend" and "rock"."""
+    return is_person_noun(word) or not PEOPLE["descriptions"].isdisjoint(list_relations(word))

@@ -30,7 +30,7 @@ MIN_COMMA_PROBABILITY = 0.88
 MIN_LIST_COMMA_PROBABILITY = 0.3  # Between two segments of one kind.
 
 
-def word_group(group: Group, frame_text: str) -> list[StoryWord]:
+def list_group_words(group: Group, frame_text: str) -> list[StoryWord]:
     """Return the connectors, frame_text and the segments of group."""
     connectors = [connector for connector in group.connectors if connector in SUNG_CONNECTORS]
     words = split_words(" ".join([*connectors[-2:], frame_text]), 0.0)

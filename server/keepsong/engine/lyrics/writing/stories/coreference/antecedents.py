@@ -15,6 +15,7 @@ from keepsong.engine.lyrics.writing.stories.recipients.relationships import (
     find_gender,
     find_name_gender,
 )
+from keepsong.engine.lyrics.writing.stories.tree_queries import list_verb_terms
 from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE, is_role_noun, list_relations
 
 ROLE_LABELS = ("Modifier", "Owner", "Partitive", "Predicate", "Prepositional", "Subject", "Verb")
@@ -46,6 +47,10 @@ class Antecedent:
     @property
     def is_indefinite(self) -> bool:
         return (self.mention.find_ancestor("Noun") or self.mention).keys[0] in ("a", "an", "some")
+
+    @property
+    def is_cared_for(self) -> bool:
+        return bool(list_verb_terms(self.mention) & PEOPLE["care_verbs"])
 
     @property
     def has_died(self) -> bool:

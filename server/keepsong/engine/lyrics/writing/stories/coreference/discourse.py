@@ -4,16 +4,11 @@ from collections.abc import Iterable
 from dataclasses import dataclass, field
 from enum import Enum, auto
 
-from keepsong.engine.lyrics.writing.parsing.syntax import (
-    find_head_noun,
-    find_subject,
-    list_enclosing_verbs,
-)
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.stories.coreference.antecedents import Antecedent
 from keepsong.engine.lyrics.writing.stories.recipients.recipient import Recipient
 from keepsong.engine.lyrics.writing.stories.recipients.relationships import Gender
-from keepsong.engine.lyrics.writing.stories.vocabulary import list_terms
+from keepsong.engine.lyrics.writing.stories.tree_queries import find_subject_head
 
 PRONOUN_GENDERS = {
     **dict.fromkeys("she her hers herself".split(), Gender.FEMALE),
@@ -43,6 +38,10 @@ class Discourse:
     sentence_leaves: list[Node] = field(default_factory=list)  # Of the whole current sentence.
     is_second_person: bool = False  # The story called the recipient "you" first.
 
+    @property
+    def has_mentioned_recipient(self) -> bool:
+        return self.mentions_recipient(self.leaves)
+
     def find_candidate(self, gender: Gender) -> Antecedent | None:
         """Return the last mentioned third party that a pronoun of gender can stand for."""
         return next((other for other in reversed(self.antecedents) if other.accepts(gender)), None)
@@ -59,19 +58,6 @@ class Discourse:
         return Referent.RECIPIENT in map(self.references.get, leaves)
 
 
-def find_subject_head(node: Node) -> Node | None:
-    subject = find_subject(node)
-    return find_head_noun(subject) if subject else None
-
-
 def has_recipient_subject(node: Node, references: References) -> bool:
     head = find_subject_head(node)
     return head is not None and references.get(head) is Referent.RECIPIENT
-
-
-def is_reflexive(pronoun: Node) -> bool:
-    return pronoun.key.endswith(("self", "selves"))
-
-
-def list_verb_terms(leaf: Node) -> set[str]:
-    return list_terms(verb.word for verb in list_enclosing_verbs(leaf))

@@ -40,7 +40,8 @@ def list_unexplained_genders(story: Sequence[Sentence]) -> Iterator[Gender]:
         gender = PRONOUN_GENDERS.get(leaf.key)
         if gender and not any(can_refer_to(leaf, other) for other in antecedents):
             yield gender
-        antecedents.extend(filter(None, [create_antecedent(leaf)]))
+        if antecedent := create_antecedent(leaf):
+            antecedents.append(antecedent)
 
 
 def can_refer_to(pronoun: Node, antecedent: Antecedent) -> bool:

@@ -35,8 +35,8 @@ def is_joint_reference(pronoun: Node, discourse: Discourse) -> bool:
         pronoun.find_root().symbol == "Verb.s" and "with" in pronoun.find_root().keys
     )
     has_gender = any(other.gender for other in discourse.antecedents)
-    is_mentioned = discourse.mentions_recipient(discourse.leaves)
-    return len(companions) == 1 and (is_mentioned or (is_omitted_subject and has_gender))
+    includes_recipient = discourse.has_mentioned_recipient or (is_omitted_subject and has_gender)
+    return len(companions) == 1 and includes_recipient
 
 
 def excludes_group(pronoun: Node, group: Antecedent, discourse: Discourse) -> bool:

@@ -8,9 +8,9 @@ from keepsong.engine.lyrics.writing.stories.coreference.antecedents import Antec
 from keepsong.engine.lyrics.writing.stories.coreference.discourse import (
     Discourse,
     Referent,
-    find_subject_head,
     has_recipient_subject,
 )
+from keepsong.engine.lyrics.writing.stories.tree_queries import find_subject_head
 from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE, list_terms
 
 # Words that cannot follow a possessive.

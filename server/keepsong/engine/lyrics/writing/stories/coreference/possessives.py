@@ -1,6 +1,6 @@
 """Resolution of a possessive or reflexive pronoun that a third party could own."""
 
-from keepsong.engine.lyrics.writing.parsing.syntax import CLAUSE_LABELS, list_enclosing_verbs
+from keepsong.engine.lyrics.writing.parsing.syntax import list_enclosing_verbs
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.stories.coreference.antecedents import (
     INDEFINITE_PRONOUNS,
@@ -9,14 +9,14 @@ from keepsong.engine.lyrics.writing.stories.coreference.antecedents import (
 from keepsong.engine.lyrics.writing.stories.coreference.candidate_descriptions import (
     resembles_recipient,
 )
-from keepsong.engine.lyrics.writing.stories.coreference.discourse import (
-    Discourse,
-    Referent,
+from keepsong.engine.lyrics.writing.stories.coreference.discourse import Discourse, Referent
+from keepsong.engine.lyrics.writing.stories.recipients.relationships import Gender, find_bond
+from keepsong.engine.lyrics.writing.stories.tree_queries import (
     find_subject_head,
+    get_enclosing_clause,
     is_reflexive,
     list_verb_terms,
 )
-from keepsong.engine.lyrics.writing.stories.recipients.relationships import Gender, find_bond
 from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE, list_terms
 
 
@@ -31,29 +31,36 @@ def resolve_possessive(pronoun: Node, candidate: Antecedent, discourse: Discours
         return resolve_subject_possessive(pronoun, candidate, discourse)
     if candidate.mention not in discourse.sentence_leaves or candidate.gender is Gender.NEUTRAL:
         return Referent.RECIPIENT
-    is_cared_for = candidate.is_child or list_verb_terms(candidate.mention) & PEOPLE["care_verbs"]
-    is_helped = "help" in list_terms(leaf.key for leaf in discourse.leaves[-4:])
-    is_milestone = discourse.leaves[-1] is candidate.mention and "first" in possessed
+    is_only_character = candidate.is_listed_in("animals") and not discourse.has_mentioned_recipient
     is_candidate = (
-        is_milestone  # "Gave my son his first haircut"
-        or is_candidate_infinitive(pronoun, candidate)
-        or (
-            is_helped and discourse.leaves[-2] is candidate.mention
-        )  # "Helps my sister with her baby"
-        or (candidate.gender and possessed & PEOPLE["object_possessions"])
-        or (is_cared_for and possessed & PEOPLE["care_objects"])
-        or (
-            candidate.is_child
-            and candidate.is_indefinite
-            and find_bond(tuple(possessed)) == "parent"
-        )
-        or (candidate.noun.label == "NAME" and possessed & PEOPLE["works"])
-        or (candidate.gender and is_celebration(pronoun, discourse))
-        or (
-            candidate.is_listed_in("animals") and not discourse.mentions_recipient(discourse.leaves)
-        )
+        is_only_character
+        or is_beneficiary(candidate, pronoun, discourse)
+        or is_typical_owner(candidate, possessed)
     )
     return Referent.OTHER if is_candidate else Referent.RECIPIENT
+
+
+def is_beneficiary(candidate: Antecedent, pronoun: Node, discourse: Discourse) -> bool:
+    """Return True for "gave my son his first haircut" and "helps my sister with her baby"."""
+    leaves = discourse.leaves
+    if leaves[-1] is candidate.mention and "first" in list_possessed_terms(pronoun, discourse):
+        return True
+    if "help" in list_terms(leaf.key for leaf in leaves[-4:]) and leaves[-2] is candidate.mention:
+        return True
+    is_celebrated = candidate.gender is not None and is_celebration(pronoun, discourse)
+    return is_celebrated or is_candidate_infinitive(pronoun, candidate)
+
+
+def is_typical_owner(candidate: Antecedent, possessed: set[str]) -> bool:
+    """Return whether the terms in possessed suit candidate better than the recipient."""
+    is_cared_for = candidate.is_child or candidate.is_cared_for
+    is_unknown_child = candidate.is_child and candidate.is_indefinite
+    return bool(
+        (candidate.gender and possessed & PEOPLE["object_possessions"])
+        or (is_cared_for and possessed & PEOPLE["care_objects"])
+        or (is_unknown_child and any(find_bond((term,)) == "parent" for term in possessed))
+        or (candidate.noun.label == "NAME" and possessed & PEOPLE["works"])
+    )
 
 
 def is_candidate_infinitive(pronoun: Node, candidate: Antecedent) -> bool:
@@ -77,7 +84,7 @@ def resolve_subject_possessive(
     pronoun: Node, candidate: Antecedent, discourse: Discourse
 ) -> Referent:
     """Resolve a possessive or reflexive pronoun in a clause whose subject is candidate."""
-    clause = pronoun.find_ancestor(*CLAUSE_LABELS) or pronoun
+    clause = get_enclosing_clause(pronoun)
     between = discourse.list_leaves_after(candidate.mention)
     if is_reflexive(pronoun) or "own" in clause.keys or candidate.noun.key in INDEFINITE_PRONOUNS:
         return Referent.OTHER

@@ -6,7 +6,7 @@ A pronoun's candidate is the last mentioned third party of its gender.
 from collections.abc import Sequence
 from dataclasses import replace
 
-from keepsong.engine.lyrics.writing.parsing.syntax import CLAUSE_LABELS, find_subject
+from keepsong.engine.lyrics.writing.parsing.syntax import CLAUSE_LABELS
 from keepsong.engine.lyrics.writing.parsing.tree import Node, Sentence, list_leaves
 from keepsong.engine.lyrics.writing.stories.coreference.antecedents import (
     Antecedent,
@@ -16,9 +16,6 @@ from keepsong.engine.lyrics.writing.stories.coreference.discourse import (
     PRONOUN_GENDERS,
     Discourse,
     Referent,
-    has_recipient_subject,
-    is_reflexive,
-    list_verb_terms,
 )
 from keepsong.engine.lyrics.writing.stories.coreference.distant_referents import (
     is_posthumous_subject,
@@ -28,6 +25,7 @@ from keepsong.engine.lyrics.writing.stories.coreference.groups import (
     is_group_reference,
     is_joint_reference,
 )
+from keepsong.engine.lyrics.writing.stories.coreference.literal_mentions import is_referring_mention
 from keepsong.engine.lyrics.writing.stories.coreference.objects import (
     is_recipients_object,
     is_sole_candidate,
@@ -36,7 +34,7 @@ from keepsong.engine.lyrics.writing.stories.coreference.objects import (
 )
 from keepsong.engine.lyrics.writing.stories.coreference.possessives import resolve_possessive
 from keepsong.engine.lyrics.writing.stories.coreference.subject_scores import WEAK, score_subject
-from keepsong.engine.lyrics.writing.stories.recipients.mentions import is_literal_mention
+from keepsong.engine.lyrics.writing.stories.tree_queries import is_reflexive, list_verb_terms
 from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE
 
 
@@ -58,34 +56,13 @@ def visit_leaf(leaf: Node, discourse: Discourse) -> None:
         referent = discourse.references[leaf] = resolve_pronoun(leaf, candidate, discourse)
         if candidate and referent is not Referent.RECIPIENT and leaf.label != "POSSESSIVE":
             discourse.antecedents.append(replace(candidate, mention=leaf))
-    elif leaf.key in ("you", "your") and not discourse.mentions_recipient(discourse.leaves):
+    elif leaf.key in ("you", "your") and not discourse.has_mentioned_recipient:
         discourse.is_second_person = True
     elif antecedent := create_antecedent(leaf):
         is_recipients_kind = leaf.key in discourse.recipient.relationship
         # In a song for a dog, "he didn't want a dog" introduces no second one.
         if not (antecedent.is_indefinite and is_recipients_kind):
             discourse.antecedents.append(antecedent)
-
-
-def is_referring_mention(mention: Node, discourse: Discourse) -> bool:
-    """Return False for "she is my sister", "we named her Ana" and "love you, Ana"."""
-    if mention.find_ancestor("Owner") or mention.find_role("Subject", "Conjunct"):
-        return True
-    if starts_listed_subject(mention):
-        return True
-    is_literal = is_literal_mention(mention, discourse.sentence_leaves)
-    is_address = discourse.is_second_person and mention is discourse.sentence_leaves[-1]
-    if is_literal or is_address or mention.find_role("Predicate", "Vocative"):
-        return False
-    is_alone = len(mention.find_root().leaves) == 1
-    return not (is_alone or has_recipient_subject(mention, discourse.references))
-
-
-def starts_listed_subject(mention: Node) -> bool:
-    """Return True for "Mike, Dave and I drove", which parses as an address to Mike."""
-    subject = find_subject(mention) if mention.find_role("Vocative") else None
-    is_list = subject is not None and subject.keys[-2:] in (["and", "i"], ["and", "me"])
-    return is_list and {"you", "your"}.isdisjoint(mention.find_root().keys)
 
 
 def resolve_pronoun(pronoun: Node, candidate: Antecedent | None, discourse: Discourse) -> Referent:
@@ -99,10 +76,10 @@ def resolve_pronoun(pronoun: Node, candidate: Antecedent | None, discourse: Disc
             pronoun, discourse
         )
         return Referent.OTHER if is_other else Referent.RECIPIENT
-    if discourse.is_second_person or is_group_reference(candidate, discourse):
-        is_recipient = not discourse.is_second_person and excludes_group(
-            pronoun, candidate, discourse
-        )
+    if discourse.is_second_person:
+        return Referent.OTHER
+    if is_group_reference(candidate, discourse):
+        is_recipient = excludes_group(pronoun, candidate, discourse)
         return Referent.RECIPIENT if is_recipient else Referent.OTHER
     if pronoun.label == "SUBJECT":
         return resolve_subject(pronoun, candidate, discourse)

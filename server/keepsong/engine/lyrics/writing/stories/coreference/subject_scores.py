@@ -20,6 +20,9 @@ from keepsong.engine.lyrics.writing.stories.coreference.discourse import (
     PRONOUN_GENDERS,
     Discourse,
     Referent,
+)
+from keepsong.engine.lyrics.writing.stories.tree_queries import (
+    get_enclosing_clause,
     list_verb_terms,
 )
 from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE, list_terms
@@ -33,7 +36,7 @@ QUESTION_PATTERN = re.compile(r" (ask|check)(s|ed)? (if|how)$")
 
 
 def score_subject(pronoun: Node, candidate: Antecedent, discourse: Discourse) -> float:
-    clause = pronoun.find_ancestor(*CLAUSE_LABELS) or pronoun
+    clause = get_enclosing_clause(pronoun)
     return (
         score_position(pronoun, candidate, discourse)
         + score_other_mentions(pronoun, clause, candidate)
@@ -70,10 +73,10 @@ def score_position(pronoun: Node, candidate: Antecedent, discourse: Discourse) -
             return MODERATE
         return score_after_subject(pronoun, candidate, [leaf.key for leaf in between])
     if pronoun.find_ancestor("Subordinate") and candidate.mention in discourse.sentence_leaves:
-        is_cared_for = list_verb_terms(candidate.mention) & PEOPLE["care_verbs"]
-        return -STRONG if is_cared_for and between[-1].key in ("when", "whenever", "until") else 0.0
+        is_care_time = candidate.is_cared_for and between[-1].key in ("when", "whenever", "until")
+        return -STRONG if is_care_time else 0.0
     is_fragment = find_subject(candidate.mention) is None
-    return MODERATE * (is_fragment or discourse.mentions_recipient(discourse.leaves))
+    return MODERATE * (is_fragment or discourse.has_mentioned_recipient)
 
 
 def is_candidate_position(pronoun: Node, candidate: Antecedent, discourse: Discourse) -> bool:
@@ -87,11 +90,7 @@ def is_candidate_position(pronoun: Node, candidate: Antecedent, discourse: Disco
         )
         return is_recipients_question and not is_enabled
     if link.endswith((" so", " so that")):  # "He carried Grandad up so he could see"
-        return (
-            is_enabled
-            and not candidate.is_subject
-            and bool(list_verb_terms(candidate.mention) & PEOPLE["care_verbs"])
-        )
+        return is_enabled and not candidate.is_subject and candidate.is_cared_for
     return link.endswith(" than") and candidate.is_subject  # "Mum loves her more than she loves me"
 
 
@@ -137,7 +136,7 @@ def score_other_mentions(pronoun: Node, clause: Node, candidate: Antecedent) -> 
         if leaf.label == "OBJECT" and PRONOUN_GENDERS.get(leaf.key) is PRONOUN_GENDERS[pronoun.key]:
             is_own_object = leaf.find_ancestor(*CLAUSE_LABELS) is clause
             return OVERRIDING if is_own_object else -MODERATE  # "She said I'd like her"
-    candidate_clause = candidate.mention.find_ancestor(*CLAUSE_LABELS) or candidate.mention
+    candidate_clause = get_enclosing_clause(candidate.mention)
     continues_action = "us" in clause.keys and not {"we", "us"}.isdisjoint(candidate_clause.keys)
     # As in "Mum caught us and she made us weed".
     return -OVERRIDING * (candidate.is_subject and continues_action)

@@ -3,8 +3,9 @@
 from keepsong.engine.lyrics.writing.parsing.syntax import find_subject, list_head_verbs
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.parsing.vocabulary import FUNCTION_WORDS, PROPER_NOUNS
-from keepsong.engine.lyrics.writing.stories.frames.context import FrameContext, has_verb
+from keepsong.engine.lyrics.writing.stories.frames.context import FrameContext
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
+from keepsong.engine.lyrics.writing.stories.tree_queries import PERSONAL_SUBJECTS, has_verb
 from keepsong.engine.lyrics.writing.stories.vocabulary import CUES, FRAGMENT_WORDS
 
 DEFINITE_LABELS = frozenset({"SUBJECT", "POSSESSIVE", "NAME"})
@@ -16,7 +17,7 @@ UNREAL_VERBS = frozenset({"could", "would", "had", "hadn't", "were"})  # "That h
 def choose_clause_frame(segment: Node, context: FrameContext) -> str:
     if is_recalled_time(segment, context):
         return "recollection"
-    if context.kind is StoryKind.MEMORY and context.starts_story and has_subject_both(segment):
+    if context.starts_memory and has_subject_both(segment):
         return "you" if context.is_for_couple else "we"
     if context.kind is not StoryKind.WISH or not is_unmarked_wish(segment, context):
         return "none"
@@ -34,11 +35,9 @@ def is_recalled_time(clause: Node, context: FrameContext) -> bool:
     if clause.keys[:2] in (["that", "time"], ["the", "time"]):
         return True
     subject = find_subject(clause)
-    has_personal_subject = subject is not None and subject.text in ("I", "you", "we")
-    is_opening = context.kind is StoryKind.MEMORY and context.starts_story
-    return (
-        is_opening and clause.keys[0] == "when" and not (has_personal_subject or "," in clause.keys)
-    )
+    has_personal_subject = subject is not None and subject.text in PERSONAL_SUBJECTS
+    has_main_clause = has_personal_subject or "," in clause.keys
+    return context.starts_memory and clause.keys[0] == "when" and not has_main_clause
 
 
 def is_unmarked_wish(segment: Node, context: FrameContext) -> bool:

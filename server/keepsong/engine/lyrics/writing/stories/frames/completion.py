@@ -56,7 +56,9 @@ def shift_group_to_past(group: Group, frame: str) -> None:
 def conjugate_tail(group: Group) -> None:
     """Make the verb of a later segment such as "and says hello" agree with the head's "you"."""
     subject = find_subject(group.head)
-    for connector, segment in pairwise(group.tail) if subject and subject.text == "you" else ():
+    if subject is None or subject.text != "you":
+        return
+    for connector, segment in pairwise(group.tail):
         if connector.key in ("and", "but", "then") and segment.symbol == "Verb.s":
             conjugate_for_plural(segment)
 

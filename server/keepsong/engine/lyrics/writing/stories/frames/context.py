@@ -3,14 +3,15 @@
 from dataclasses import dataclass
 
 from keepsong.engine.lyrics.writing.parsing.lexicon import is_mostly_noun
-from keepsong.engine.lyrics.writing.parsing.syntax import list_head_verbs
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.parsing.vocabulary import FUNCTION_WORDS
 from keepsong.engine.lyrics.writing.stories.ideas.purposes import Purpose
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
-from keepsong.engine.lyrics.writing.stories.vocabulary import list_terms
+from keepsong.engine.lyrics.writing.stories.recipients.recipient import Recipient
+from keepsong.engine.lyrics.writing.stories.tree_queries import list_outer_terms
 from keepsong.engine.options import Occasion
 
+DESCRIPTION_FRAMES = ("you_are", "you_were")
 NOUN_LABELS = ("Noun", "Undetermined")
 JOINT_WORDS = frozenset({"we", "us", "our", "together", "each other"})
 
@@ -19,7 +20,7 @@ JOINT_WORDS = frozenset({"we", "us", "our", "together", "each other"})
 class FrameContext:
     kind: StoryKind  # The prompt that the story answers.
     occasion: Occasion
-    is_for_couple: bool
+    is_for_couple: bool  # Also for a family or a team.
     is_for_pet: bool
     is_for_child: bool  # The recipient is the singer's child or grandchild, of any age.
     is_shared_future: bool  # The singer's own anniversary, where "to travel" is a wish for both.
@@ -38,15 +39,23 @@ class FrameContext:
         return self.occasion is Occasion.MEMORIAL
 
     @property
+    def description_frame(self) -> str:
+        """The frame of a fragment that says what the recipient is like."""
+        return "you_were" if self.is_memorial else "you_are"
+
+    @property
     def tells_achievement(self) -> bool:
         """Whether the segment answers a graduation's "what makes you proud"."""
         return self.kind is StoryKind.TRAIT and self.occasion is Occasion.GRADUATION
 
     @property
+    def starts_memory(self) -> bool:
+        return self.kind is StoryKind.MEMORY and self.starts_story
+
+    @property
     def tells_beginning(self) -> bool:
         """Whether the segment opens the answer to an anniversary's "how it all began"."""
-        is_opening = self.kind is StoryKind.MEMORY and self.starts_story
-        return is_opening and self.occasion is Occasion.ANNIVERSARY
+        return self.starts_memory and self.occasion is Occasion.ANNIVERSARY
 
 
 def is_verbless(segment: Node) -> bool:
@@ -62,15 +71,15 @@ def mentions_recipient(segment: Node) -> bool:
     return "you" in terms and not (is_reflexive or terms & {"be you", "being you"})
 
 
-def list_outer_terms(segment: Node) -> set[str]:
-    """Return the terms of a fragment, without those of the clauses inside it."""
-    inner_labels = ("Clause", "GapClause", "Relative", "Embedded")
-    return list_terms(leaf.text for leaf in segment.leaves if not leaf.find_ancestor(*inner_labels))
-
-
-def list_sung_terms(phrase: Node) -> set[str]:
-    return list_terms(leaf.text for leaf in phrase.leaves)
-
-
-def has_verb(phrase: Node, lemmas: frozenset[str]) -> bool:
-    return not lemmas.isdisjoint(list_terms([list_head_verbs(phrase)[0].key]))
+def create_frame_context(
+    kind: StoryKind, occasion: Occasion, recipient: Recipient, purpose: Purpose | None
+) -> FrameContext:
+    return FrameContext(
+        kind,
+        occasion,
+        is_for_couple=recipient.is_plural,
+        is_for_pet=recipient.bond == "pet",
+        is_for_child=recipient.bond == "child",
+        is_shared_future=occasion is Occasion.ANNIVERSARY and recipient.bond == "partner",
+        purpose=purpose,
+    )

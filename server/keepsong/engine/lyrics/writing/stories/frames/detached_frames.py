@@ -7,6 +7,7 @@ from keepsong.engine.lyrics.writing.stories.frames.noun_phrases import is_foreig
 from keepsong.engine.lyrics.writing.stories.frames.wish_frames import is_misread_command
 from keepsong.engine.lyrics.writing.stories.grouping import Group
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
+from keepsong.engine.lyrics.writing.stories.tree_queries import PERSONAL_SUBJECTS
 
 REQUEST_WORDS = frozenset({"don't", "me", "never", "please", "us"})
 
@@ -64,4 +65,4 @@ def is_too_short(group: Group, context: FrameContext) -> bool:
 
 def has_personal_subject(group: Group) -> bool:
     first_leaf = group.leaves[0]
-    return first_leaf.text in ("I", "we", "you") or first_leaf.key == "that"
+    return first_leaf.text in PERSONAL_SUBJECTS or first_leaf.key == "that"

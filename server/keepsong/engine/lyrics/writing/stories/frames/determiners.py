@@ -1,5 +1,6 @@
 """The article or the owner that a noun phrase needs after its frame."""
 
+from keepsong.engine.lyrics.writing.parsing.morphology import list_lemmas
 from keepsong.engine.lyrics.writing.parsing.syntax import list_head_verbs, list_items
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.stories.articles import insert_article
@@ -7,7 +8,7 @@ from keepsong.engine.lyrics.writing.stories.frames.context import NOUN_LABELS, F
 from keepsong.engine.lyrics.writing.stories.frames.predicate_frames import find_leading_noun
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
 from keepsong.engine.lyrics.writing.stories.repairs.insertions import insert_before
-from keepsong.engine.lyrics.writing.stories.vocabulary import FRAGMENT_WORDS, list_terms
+from keepsong.engine.lyrics.writing.stories.vocabulary import FRAGMENT_WORDS
 
 DEFINITE_FRAMES = frozenset(
     """admiration admired_result association dedication grievance imagery longing recollection toast
@@ -50,7 +51,9 @@ def insert_determiner(phrase: Node, frame: str, context: FrameContext) -> None:
 
 def find_omitted_owner(phrase: Node, context: FrameContext) -> str:
     """Return "your" for "own shop", "my" for "best friend", and "" if phrase needs no owner."""
-    match [] if context.purpose else phrase.keys:
+    if context.purpose:
+        return ""
+    match phrase.keys:
         case ["own" | "dream", _, *_]:
             return "our" if context.is_shared_future else "your"
         case ["best", "friend"]:
@@ -62,7 +65,7 @@ def find_omitted_owner(phrase: Node, context: FrameContext) -> str:
 
 def find_milestone_owner(noun: str, context: FrameContext) -> str:
     """Return "our" for a first "kiss" and "your" for first "steps"."""
-    terms = list_terms([noun])
+    terms = list_lemmas(noun)
     if terms & FRAGMENT_WORDS["joint_firsts"]:
         return "our" if context.kind is StoryKind.MEMORY and not context.is_for_couple else "your"
     is_childs_day = noun == "day" and (context.is_for_child or context.is_for_pet)

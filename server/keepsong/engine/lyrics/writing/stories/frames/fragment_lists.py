@@ -3,7 +3,7 @@
 from collections.abc import Iterable
 
 from keepsong.engine.lyrics.writing.parsing.vocabulary import FUNCTION_WORDS
-from keepsong.engine.lyrics.writing.stories.frames.context import NOUN_LABELS
+from keepsong.engine.lyrics.writing.stories.frames.context import DESCRIPTION_FRAMES, NOUN_LABELS
 from keepsong.engine.lyrics.writing.stories.frames.detached_frames import choose_portrait_frame
 from keepsong.engine.lyrics.writing.stories.frames.framing import FramedGroup
 from keepsong.engine.lyrics.writing.stories.frames.noun_phrases import (
@@ -17,7 +17,6 @@ MAX_ITEM_LENGTH = 5
 PORTRAIT_FRAMES = frozenset({"graduate_portrait", "past_portrait", "portrait"})
 # Frames that suit any noun phrase, and so replace the frames of later items.
 OPEN_FRAMES = PORTRAIT_FRAMES | {"shared_wish", "toast", "wished_toast"}
-DESCRIPTION_FRAMES = ("you_are", "you_were")
 LIST_LABELS = (*NOUN_LABELS, "Adjective", "Gerund", "Predicate")
 
 FragmentList = list[FramedGroup]

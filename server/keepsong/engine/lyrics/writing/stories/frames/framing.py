@@ -9,6 +9,7 @@ from keepsong.engine.lyrics.writing.stories.frames.context import FrameContext
 from keepsong.engine.lyrics.writing.stories.frames.omissions import is_sung
 from keepsong.engine.lyrics.writing.stories.frames.selection import choose_frame
 from keepsong.engine.lyrics.writing.stories.grouping import Group, group_segments
+from keepsong.engine.lyrics.writing.stories.tree_queries import PERSONAL_SUBJECTS
 from keepsong.engine.lyrics.writing.stories.vocabulary import FRAMES
 
 
@@ -70,4 +71,4 @@ def find_personal_subject(item: FramedGroup) -> str | None:
     if not subject and item.group.head.label != "Verb":
         return None
     candidates = [subject.text] if subject else item.opening_words[:2]
-    return next((text.lower() for text in candidates if text in ("I", "we", "you")), None)
+    return next((text.lower() for text in candidates if text in PERSONAL_SUBJECTS), None)

@@ -6,10 +6,8 @@ from keepsong.engine.lyrics.writing.parsing.morphology import is_mostly_adjectiv
 from keepsong.engine.lyrics.writing.parsing.syntax import list_head_verbs
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.parsing.vocabulary import FUNCTION_WORDS
-from keepsong.engine.lyrics.writing.stories.frames.context import (
-    list_outer_terms,
-    mentions_recipient,
-)
+from keepsong.engine.lyrics.writing.stories.frames.context import mentions_recipient
+from keepsong.engine.lyrics.writing.stories.tree_queries import list_outer_terms
 from keepsong.engine.lyrics.writing.stories.vocabulary import FRAGMENT_WORDS, list_terms
 
 PRESENCE_PATTERN = re.compile(

@@ -4,6 +4,7 @@ from keepsong.engine.lyrics.writing.parsing.morphology import list_lemmas
 from keepsong.engine.lyrics.writing.parsing.spelling import is_common_word
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS, PROPER_SPELLINGS
+from keepsong.engine.lyrics.writing.stories.frames.context import DESCRIPTION_FRAMES
 from keepsong.engine.lyrics.writing.stories.frames.fragment_lists import (
     MAX_ITEM_LENGTH,
     PORTRAIT_FRAMES,
@@ -24,12 +25,12 @@ DESCRIPTION_LABELS = (*ITEM_LABELS, "Adjective", "Predicate")
 Item = list[Node]  # The leaves between two separators.
 
 
-def insert_conjunction(fragments: FragmentList) -> None:
+def insert_final_conjunction(fragments: FragmentList) -> None:
     last = fragments[-1]
     if not can_take_conjunction(fragments):
         return
     items = [item for fragment in fragments for item in split_items(fragment.group.leaves)]
-    labels = DESCRIPTION_LABELS if last.frame in ("you_are", "you_were") else ITEM_LABELS
+    labels = DESCRIPTION_LABELS if last.frame in DESCRIPTION_FRAMES else ITEM_LABELS
     if not (is_open_list(items, last.context.kind) and can_end_list(items[-1], labels)):
         return
     if previous_leaves := last.group.leaves[: last.group.leaves.index(items[-1][0])]:
@@ -50,7 +51,8 @@ def can_take_conjunction(fragments: FragmentList) -> bool:
 def split_items(leaves: list[Node]) -> list[Item]:
     items: list[Item] = [[]]
     for leaf in leaves:
-        items[-1].extend([] if leaf.text == "," else [leaf])
+        if leaf.text != ",":
+            items[-1].append(leaf)
         if "," in (leaf.text, leaf.suffix):
             items.append([])
     return [item for item in items if item]

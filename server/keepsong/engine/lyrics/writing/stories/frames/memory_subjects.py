@@ -1,9 +1,9 @@
 """Who acted in a memory that was typed without a subject."""
 
 from keepsong.engine.lyrics.writing.parsing.tree import Node
-from keepsong.engine.lyrics.writing.stories.frames.context import (
-    JOINT_WORDS,
-    FrameContext,
+from keepsong.engine.lyrics.writing.stories.frames.context import JOINT_WORDS, FrameContext
+from keepsong.engine.lyrics.writing.stories.tree_queries import (
+    SINGER_OBJECTS,
     has_verb,
     list_outer_terms,
     list_sung_terms,
@@ -11,7 +11,6 @@ from keepsong.engine.lyrics.writing.stories.frames.context import (
 from keepsong.engine.lyrics.writing.stories.vocabulary import CUES, FRAGMENT_WORDS
 from keepsong.engine.options import Occasion
 
-SINGER_OBJECTS = frozenset({"me", "us"})
 BENEFICIARY_TERMS = SINGER_OBJECTS | {"for our", "with our"}
 NEED_TERMS = frozenset({"no questions", "up with", "when i"})  # "Showed up with soup"
 # Before these, the subject is a guest: "went to her first game".
@@ -58,7 +57,7 @@ def choose_outing_subject(terms: set[str]) -> str:
 
 
 def is_recipients_act(phrase: Node, context: FrameContext) -> bool:
-    has_observer_verb = has_verb(phrase, CUES["onlooker_verbs"]) and "when I" not in phrase.text
+    has_observer_verb = has_verb(phrase, CUES["observer_verbs"]) and "when I" not in phrase.text
     if has_observer_verb or context.previous_subject in ("i", "we"):
         return False
     if is_favor(phrase) or is_habit(phrase, context):
@@ -95,7 +94,7 @@ def has_own_possession(phrase: Node) -> bool:
 def is_likely_agent(phrase: Node, context: FrameContext) -> bool:
     """Return whether the recipient is one whom the singer watches: a pet, a child or a graduate."""
     terms = list_sung_terms(phrase)
-    has_caregiver_verb = has_verb(phrase, FRAGMENT_WORDS["carer_verbs"])
+    has_caregiver_verb = has_verb(phrase, FRAGMENT_WORDS["caregiver_verbs"])
     if context.is_for_pet:
         return "my" in terms or not has_caregiver_verb
     is_own = phrase.text.split()[1:2] == ["your"]  # "Did her homework at my table"

@@ -10,11 +10,11 @@ from keepsong.engine.lyrics.writing.parsing.vocabulary import (
     FUNCTION_WORDS,
     PROPER_SPELLINGS,
 )
-from keepsong.engine.lyrics.writing.stories.frames.context import list_outer_terms
+from keepsong.engine.lyrics.writing.stories.tree_queries import list_outer_terms
 from keepsong.engine.lyrics.writing.stories.vocabulary import (
     CUES,
     PEOPLE,
-    PERSON_NOUNS,
+    can_describe_person,
     list_relations,
 )
 
@@ -82,11 +82,7 @@ def starts_with_person(segment: Node) -> bool:
     if item.text.startswith("your ") or "you" in list_outer_terms(item):
         return False
     is_rated = not {"first", *CUES["ratings"]}.isdisjoint(segment.keys[:2])
-    return is_person_noun(head) or (is_rated and head.key.endswith(("er", "ian", "ist")))
-
-
-def is_person_noun(noun: Node) -> bool:
-    return bool(list_relations(noun.word) & (PERSON_NOUNS | PEOPLE["descriptions"]))
+    return can_describe_person(head.word) or (is_rated and head.key.endswith(("er", "ian", "ist")))
 
 
 def may_be_vocative(leaves: list[Node]) -> bool:

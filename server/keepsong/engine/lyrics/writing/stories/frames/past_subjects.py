@@ -3,12 +3,14 @@
 import re
 
 from keepsong.engine.lyrics.writing.parsing.tree import Node
-from keepsong.engine.lyrics.writing.stories.frames.context import FrameContext, mentions_recipient
-from keepsong.engine.lyrics.writing.stories.frames.memory_subjects import (
-    SINGER_OBJECTS,
-    choose_memory_subject,
+from keepsong.engine.lyrics.writing.stories.frames.context import (
+    DESCRIPTION_FRAMES,
+    FrameContext,
+    mentions_recipient,
 )
+from keepsong.engine.lyrics.writing.stories.frames.memory_subjects import choose_memory_subject
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
+from keepsong.engine.lyrics.writing.stories.tree_queries import SINGER_OBJECTS
 from keepsong.engine.lyrics.writing.stories.vocabulary import FRAGMENT_WORDS
 from keepsong.engine.options import Occasion
 
@@ -61,7 +63,7 @@ def has_recipient_object(phrase: Node) -> bool:
 
 def has_generic_object(phrase: Node, context: FrameContext) -> bool:
     """Return True for "would give you anything", but not for "never said I love you"."""
-    is_portrait = context.previous_frame in ("you_are", "you_were") or context.is_memorial
+    is_portrait = context.previous_frame in DESCRIPTION_FRAMES or context.is_memorial
     is_quoted = not {"i", "said", "say"}.isdisjoint(phrase.keys)
     return (is_portrait or phrase.keys[0] in ("will", "would")) and not is_quoted
 

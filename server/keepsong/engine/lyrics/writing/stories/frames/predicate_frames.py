@@ -6,6 +6,7 @@ from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS
 from keepsong.engine.lyrics.writing.stories.frames.context import FrameContext, mentions_recipient
 from keepsong.engine.lyrics.writing.stories.frames.noun_phrases import is_description
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
+from keepsong.engine.lyrics.writing.stories.tree_queries import find_innermost_predicate
 from keepsong.engine.lyrics.writing.stories.vocabulary import CUES, list_terms
 
 SINGER_FEELINGS = frozenset({"proud that", "so proud"})
@@ -23,9 +24,10 @@ def choose_predicate_frame(segment: Node, context: FrameContext) -> str:
     if context.kind is StoryKind.WISH:
         frame = "joint_blessed_state" if context.is_shared_future else "blessed_state"
         return frame if is_wished_state(segment) else "none"
-    if context.kind is StoryKind.MEMORY and segment.keys[0] != "born":
-        return "none"  # It may describe the event, as "so funny" does.
-    return "you_were" if context.is_memorial or segment.keys[0] == "born" else "you_are"
+    if segment.keys[0] == "born":
+        return "you_were"
+    # In a memory, it may describe the event, as "so funny" does.
+    return "none" if context.kind is StoryKind.MEMORY else context.description_frame
 
 
 def is_wished_state(segment: Node) -> bool:
@@ -46,17 +48,15 @@ def can_describe_recipient(segment: Node, context: FrameContext) -> bool:
         segment.leaves[0].label in ("OBJECT", "NOUN", "MASS", "NAME") and "free" not in keys
     )
     is_other = is_verbal or is_comment or is_afterthought or starts_with_noun
-    return not (is_other or starts_with_thing(segment) or mentions_recipient(segment))
+    return not (is_other or starts_with_inanimate_noun(segment) or mentions_recipient(segment))
 
 
-def starts_with_thing(predicate: Node) -> bool:
+def starts_with_inanimate_noun(predicate: Node) -> bool:
     """Return True for "never a bad word", but not for "always a gentleman"."""
     noun = find_leading_noun(predicate)
     return noun is not None and find_head_noun(noun) is not None and not is_description(noun)
 
 
 def find_leading_noun(predicate: Node) -> Node | None:
-    while inner_predicate := predicate.find_child("Predicate"):
-        predicate = inner_predicate
-    complement = predicate.find_child("Object")
+    complement = find_innermost_predicate(predicate).find_child("Object")
     return complement.find_child("Noun") if complement else None

@@ -3,16 +3,16 @@
 from itertools import pairwise
 
 from keepsong.engine.lyrics.writing.parsing.tree import Node
-from keepsong.engine.lyrics.writing.stories.frames.context import (
-    JOINT_WORDS,
-    FrameContext,
-    has_verb,
-    list_outer_terms,
-    list_sung_terms,
-)
+from keepsong.engine.lyrics.writing.stories.frames.context import JOINT_WORDS, FrameContext
 from keepsong.engine.lyrics.writing.stories.frames.memory_subjects import (
     VISIT_TERMS,
     has_joint_marker,
+)
+from keepsong.engine.lyrics.writing.stories.tree_queries import (
+    SINGER_OBJECTS,
+    has_verb,
+    list_outer_terms,
+    list_sung_terms,
 )
 from keepsong.engine.lyrics.writing.stories.vocabulary import CUES, FRAGMENT_WORDS, list_terms
 from keepsong.engine.options import Occasion
@@ -34,7 +34,7 @@ def has_singer_object(gerund: Node) -> bool:
     verb, *object_keys = gerund.keys[:3]
     is_care = verb in CUES["care_gerunds"] and " ".join(object_keys) in CARE_OBJECTS
     is_for_singer = list_outer_terms(gerund) & BENEFICIARY_TERMS
-    return bool(is_care or is_for_singer) or not {"me", "us"}.isdisjoint(object_keys)
+    return bool(is_care or is_for_singer) or not SINGER_OBJECTS.isdisjoint(object_keys)
 
 
 def has_recipient_agent(gerund: Node, context: FrameContext) -> bool:
@@ -47,7 +47,7 @@ def has_recipient_agent(gerund: Node, context: FrameContext) -> bool:
         return True
     if context.occasion is Occasion.GRADUATION:
         is_effort = gerund.keys[0] in CUES["effort_gerunds"] or "the stage" in terms
-        may_be_singers = terms & {"my", "at your"} or has_verb(gerund, CUES["onlooker_verbs"])
+        may_be_singers = terms & {"my", "at your"} or has_verb(gerund, CUES["observer_verbs"])
         return is_effort and not may_be_singers
     return gerund.keys[0] == "learning" and context.is_for_child
 

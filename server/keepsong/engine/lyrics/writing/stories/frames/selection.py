@@ -96,7 +96,7 @@ def choose_adverbial_frame(segment: Node, context: FrameContext) -> str:
         return "wished_event" if context.kind is StoryKind.WISH else "thanks"
     is_state = segment.label == "Prepositional" and segment.keys[0] in ("always", "into")
     if is_state and context.kind is StoryKind.TRAIT:
-        return "you_were" if context.is_memorial else "you_are"
+        return context.description_frame
     return "first_setting" if context.tells_beginning else "none"
 
 

@@ -10,13 +10,17 @@ from keepsong.engine.lyrics.writing.stories.frames.inanimate_frames import choos
 from keepsong.engine.lyrics.writing.stories.frames.noun_phrases import (
     is_attribute,
     is_description,
-    is_person_noun,
     is_rated_plural,
     starts_with_trait,
 )
 from keepsong.engine.lyrics.writing.stories.repairs.insertions import is_superlative
 from keepsong.engine.lyrics.writing.stories.tone.hardship import find_hardship_kinds
-from keepsong.engine.lyrics.writing.stories.vocabulary import CUES, FRAGMENT_WORDS, list_terms
+from keepsong.engine.lyrics.writing.stories.vocabulary import (
+    CUES,
+    FRAGMENT_WORDS,
+    can_describe_person,
+    list_terms,
+)
 
 OWNED_PATTERN = re.compile(
     r"((mostly )?your|that|those|the way|(the )?(smell|sound) of|all of it|little things)\b"
@@ -31,7 +35,7 @@ def choose_trait_frame(segment: Node, context: FrameContext) -> str:
     if starts_with_trait(segment) and not CUES["ratings"].isdisjoint(segment.keys[2:]):
         return "none"  # "Smart, gorgeous, terrible singer" is a list and not one noun phrase.
     if describes_recipient(segment, context):
-        return "you_were" if context.is_memorial else "you_are"
+        return context.description_frame
     if segment.label == "Scene" and segment.keys[0] == "her" and not context.is_memorial:
         return "appreciation" if segment.find_child("Gerund") else "association"
     if segment.label == "Gerund" and not context.is_memorial:
@@ -40,7 +44,7 @@ def choose_trait_frame(segment: Node, context: FrameContext) -> str:
         return frame
     if find_hardship_kinds(tuple(segment.keys)):
         return "association"
-    if is_recipients(segment):
+    if is_owned_by_recipient(segment):
         living_frame = "admired_result" if context.tells_achievement else "admiration"
         return "longing" if context.is_memorial else living_frame
     if context.is_memorial:  # Its noun may be a description.
@@ -54,8 +58,8 @@ def describes_recipient(segment: Node, context: FrameContext) -> bool:
         return (
             head is not None
             and head.form == "p"
-            and is_person_noun(head)
-            and not is_recipients(segment)
+            and can_describe_person(head.word)
+            and not is_owned_by_recipient(segment)
         )
     # As in "she feeds people, the postman, the inspector".
     is_example = segment.start > 0 and context.previous_subject and len(list_items(segment)) > 1
@@ -70,7 +74,7 @@ def has_own_relative(segment: Node) -> bool:
     return segment.keys[0] == "the" and has_subject and "who" not in segment.keys
 
 
-def is_recipients(segment: Node) -> bool:
+def is_owned_by_recipient(segment: Node) -> bool:
     is_owned = OWNED_PATTERN.match(segment.text) is not None or segment.keys[0] == "everything"
     return is_owned or has_own_relative(segment)
 

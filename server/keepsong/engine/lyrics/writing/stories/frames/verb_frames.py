@@ -3,6 +3,7 @@
 import re
 
 from keepsong.engine.lyrics.writing.parsing.lexicon import is_mostly_noun
+from keepsong.engine.lyrics.writing.parsing.morphology import list_lemmas
 from keepsong.engine.lyrics.writing.parsing.spelling import is_common_word
 from keepsong.engine.lyrics.writing.parsing.syntax import list_head_verbs
 from keepsong.engine.lyrics.writing.parsing.tree import Node
@@ -16,7 +17,7 @@ from keepsong.engine.lyrics.writing.stories.frames.noun_readings import (
 from keepsong.engine.lyrics.writing.stories.frames.past_subjects import choose_past_subject
 from keepsong.engine.lyrics.writing.stories.frames.wished_actions import choose_action_frame
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
-from keepsong.engine.lyrics.writing.stories.vocabulary import CUES, list_terms
+from keepsong.engine.lyrics.writing.stories.vocabulary import CUES
 
 # Their omitted subject is "it".
 COMMENT_VERBS = frozenset({"feels", "seems", "sounds", "tastes"})
@@ -109,7 +110,7 @@ def choose_present_subject(phrase: Node, context: FrameContext) -> str:
         or (is_misread_noun(verb) and not is_trait)
     ):
         return "none"
-    is_fact = list_terms([verb.word]) & CUES["stative_verbs"]
+    is_fact = list_lemmas(verb.word) & CUES["stative_verbs"]
     is_wish = context.kind is StoryKind.WISH and not is_fact and "me" not in phrase.keys[:3]
     if not is_wish:
         return "you"

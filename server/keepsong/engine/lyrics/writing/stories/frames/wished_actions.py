@@ -7,10 +7,10 @@ from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.stories.frames.context import (
     JOINT_WORDS,
     FrameContext,
-    list_outer_terms,
     mentions_recipient,
 )
 from keepsong.engine.lyrics.writing.stories.frames.noun_readings import may_be_noun_phrase
+from keepsong.engine.lyrics.writing.stories.tree_queries import list_outer_terms
 from keepsong.engine.lyrics.writing.stories.vocabulary import CUES, list_terms
 
 # Wishes that the recipient cannot be the subject of, although they start like a command.
@@ -80,6 +80,5 @@ def is_singers_infinitive(segment: Node) -> bool:
     """Return True for "to see her again" and "to hold her hand"."""
     terms = list_outer_terms(segment)
     has_intimacy_cue = " your " in segment.text and terms & CUES["closeness"]
-    return bool(has_intimacy_cue or terms & {*JOINT_WORDS, "say", "thank"}) or mentions_recipient(
-        segment
-    )
+    has_singer_cue = terms & {*JOINT_WORDS, "say", "thank"}
+    return bool(has_intimacy_cue or has_singer_cue) or mentions_recipient(segment)

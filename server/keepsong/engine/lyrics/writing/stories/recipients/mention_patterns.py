@@ -79,7 +79,7 @@ def list_name_patterns(recipient: Recipient) -> list[str]:
 def can_stand_alone(name_word: str) -> bool:
     """Return True for both words of "Uncle Ray", but not for the first of "Big Al"."""
     key = name_word.lower()
-    return key not in FUNCTION_WORDS | PEOPLE["name_prefixes"] and not key.isdigit()
+    return not (key in FUNCTION_WORDS or key in PEOPLE["name_prefixes"] or key.isdigit())
 
 
 def list_short_forms(name: str) -> list[str]:

@@ -6,19 +6,13 @@ from collections.abc import Sequence
 from keepsong.engine.lyrics.writing.parsing.lexicon import create_token
 from keepsong.engine.lyrics.writing.parsing.spelling import is_common_word
 from keepsong.engine.lyrics.writing.parsing.tokens import Reading, Token
-from keepsong.engine.lyrics.writing.parsing.tree import Node
-from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS, FUNCTION_WORDS
+from keepsong.engine.lyrics.writing.parsing.vocabulary import FUNCTION_WORDS
 from keepsong.engine.lyrics.writing.stories.recipients.mention_patterns import (
     compile_mention_pattern,
     fold_word,
 )
 from keepsong.engine.lyrics.writing.stories.recipients.recipient import Recipient
-from keepsong.engine.lyrics.writing.stories.vocabulary import (
-    CUES,
-    PERSON_NOUNS,
-    STANDARD_RELATIONS,
-    list_relations,
-)
+from keepsong.engine.lyrics.writing.stories.vocabulary import PERSON_NOUNS, STANDARD_RELATIONS
 
 # After one of these words, "mum" or "rose" is an ordinary noun.
 DETERMINERS = frozenset(
@@ -33,10 +27,6 @@ INFORMAL_SUBJECT_PATTERN = re.compile(
     r"|(?:this (?:man|woman|guy|girl)|dude|bro|homegirl|homeboy|man|girl)"
     r"(?= (?:[a-z]+(?:ed|ght|pt)|ate|came|did|drove|fell|gave|got|had|made|ran|took|went|won) )"
 )
-GREETINGS = frozenset(
-    "bye cheers congratulations dear goodbye goodnight hello hey hi please sorry thanks".split()
-)
-NAMING_WORDS = frozenset("called named nicknamed became become as spell".split())
 PERSON_WORDS = PERSON_NOUNS.union(STANDARD_RELATIONS)
 COMMON_READING_COST = 1.5
 
@@ -84,38 +74,3 @@ def create_mention_token(words: Sequence[str], recipient: Recipient) -> Token:
     if text.islower() and is_common_word(text):  # As for the names Will, Hope and Mum.
         readings.extend(item.add_cost(COMMON_READING_COST) for item in create_token(text).readings)
     return Token(text, tuple(readings))
-
-
-def is_literal_mention(mention: Node, leaves: Sequence[Node]) -> bool:
-    """Return whether mention, one of a sentence's leaves, must not become "you"."""
-    preceding = leaves[max(0, mention.start - 2) : mention.start]
-    if not preceding:
-        return False
-    following = [leaf.key for leaf in leaves[mention.end : mention.end + 1]]
-    is_set_off = preceding[-1].key in GREETINGS or (
-        preceding[-1].key == "," and following in ([], [","])
-    )
-    is_address = (
-        is_set_off
-        or ends_command(mention, preceding[-1])
-        or mention.key in CONTENT_WORDS["endearments"]
-    )
-    is_naming = preceding[-1].key in NAMING_WORDS and preceding[0].label != "SUBJECT"
-    return is_address or is_naming or preceding[-1].label == "OBJECT" or is_ordinary_word(mention)
-
-
-def ends_command(mention: Node, previous_leaf: Node) -> bool:
-    """Return True for "go fishing dad", but not for "miss dad" or "dance with dad"."""
-    phrase = mention.find_root()
-    if phrase.symbol != "Verb.p" or mention.end != phrase.end:
-        return False
-    is_governed = (
-        previous_leaf.label in ("PREPOSITION", "OF") or previous_leaf.start == phrase.start
-    )
-    return not is_governed and phrase.keys[0] not in CUES["singer_verbs"]
-
-
-def is_ordinary_word(mention: Node) -> bool:
-    """Return True for the "joy" of "brings joy" in a song for Joy, but not for "mum"."""
-    is_person = list_relations(mention.word) & PERSON_NOUNS
-    return mention.word.islower() and is_common_word(mention.word) and not is_person

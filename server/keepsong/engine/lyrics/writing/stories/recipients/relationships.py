@@ -26,9 +26,8 @@ LEAD_PATTERN = regex.compile(r"^(s?he|they|this|it|we|you)('?s|'?re| is| are| wa
 SINGER_ROLE_PATTERN = regex.compile(
     r"(?i)(i(['’]?m| am) |(from )?(his|her|their|your) |from |proud )"
 )
-OWNER_PATTERN = regex.compile(
-    r".*('s|s'|(?<!\bbonu)(?<=[^s\W])(?<!ou)s) (?!in\b)"
-)  # "My brother's"
+# The owner in "my brother's wife".
+OWNER_PATTERN = regex.compile(r".*('s|s'|(?<!\bbonu)(?<=[^s\W])(?<!ou)s) (?!in\b)")
 ROLE_SEPARATOR_PATTERN = regex.compile(r"[,;/&+(]| - | and ")
 # What follows the role in "friend of 20 years" and "son turning 9".
 ROLE_TAIL_PATTERN = regex.compile(r" (of|from|since|for|to|at|who|aged?|turning|\d+)\b.*")

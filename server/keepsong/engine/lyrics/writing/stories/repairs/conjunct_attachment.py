@@ -45,10 +45,10 @@ def has_outer_subject(conjunct: Node, joint: Node, clause: Node) -> bool:
     if is_set_off or SINGULAR_PRONOUNS.intersection(conjunct.keys):
         return True
     is_state = list_terms(conjunct.keys[:1]) & PEOPLE["condition_verbs"]
-    return not (is_state or has_personal_subject(clause))
+    return not (is_state or has_animate_subject(clause))
 
 
-def has_personal_subject(clause: Node) -> bool:
+def has_animate_subject(clause: Node) -> bool:
     subject = clause.find_child("Subject")
     head = find_head_noun(subject) if subject else None
     return head is not None and (head.label == "NAME" or is_role_noun(head.word))

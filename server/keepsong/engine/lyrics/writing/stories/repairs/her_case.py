@@ -3,10 +3,9 @@
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.stories.coreference.discourse import (
     Discourse,
-    References,
     has_recipient_subject,
 )
-from keepsong.engine.lyrics.writing.stories.recipients.recipient import Recipient
+from keepsong.engine.lyrics.writing.stories.tree_queries import list_following_leaves
 
 COOKING_VERBS = frozenset("make makes bake bakes cook cooks".split())
 DETERMINING_LABELS = frozenset({"DETERMINER", "POSSESSIVE", "PRONOUN", "WH", "WH_ADVERB"})
@@ -15,19 +14,18 @@ DETERMINING_LABELS = frozenset({"DETERMINER", "POSSESSIVE", "PRONOUN", "WH", "WH
 def correct_case(leaf: Node, discourse: Discourse) -> None:
     if is_wish_receiver(leaf):
         leaf.replacement = "you"
-    elif leaf.label == "OBJECT" and is_misread_owner(
-        leaf, discourse.references, discourse.recipient
-    ):
+    elif leaf.label == "OBJECT" and is_misread_owner(leaf, discourse):
         leaf.replacement = "your"
 
 
-def is_misread_owner(leaf: Node, references: References, recipient: Recipient) -> bool:
+def is_misread_owner(leaf: Node, discourse: Discourse) -> bool:
     """Return whether leaf is a "her" that was parsed as an object but cannot be one."""
     phrase = leaf.find_ancestor("Verb")
     if phrase is None or not precedes_bare_noun(leaf, phrase):
         return False
-    is_recipe = recipient.has_died and phrase.keys[0] in COOKING_VERBS  # "I still make her scones"
-    return is_recipe or has_recipient_subject(leaf, references)  # "She makes her dresses"
+    # As in "I still make her scones".
+    is_recipe = discourse.recipient.has_died and phrase.keys[0] in COOKING_VERBS
+    return is_recipe or has_recipient_subject(leaf, discourse.references)  # "She makes her dresses"
 
 
 def is_wish_receiver(leaf: Node) -> bool:
@@ -39,7 +37,7 @@ def is_wish_receiver(leaf: Node) -> bool:
 
 def precedes_bare_noun(pronoun: Node, verb_phrase: Node) -> bool:
     """Return whether a second object without a determiner, or "last" or "next", follows pronoun."""
-    next_leaves = [leaf for leaf in pronoun.find_root().leaves if leaf.start == pronoun.end]
+    next_leaves = list_following_leaves(pronoun)[:1]
     if any(leaf.key in ("last", "next") for leaf in next_leaves):
         follows_verb = pronoun.start == verb_phrase.start + 1
         return follows_verb and verb_phrase.find_ancestor("Bare", "Infinitive") is None

@@ -9,6 +9,7 @@ from keepsong.engine.lyrics.writing.parsing.syntax import find_head_noun
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS, WORD_CLASSES
 from keepsong.engine.lyrics.writing.prosody import starts_with_vowel
+from keepsong.engine.lyrics.writing.stories.tree_queries import list_following_leaves
 from keepsong.engine.lyrics.writing.stories.vocabulary import CUES
 
 DETERMINED_NOUNS = CONTENT_WORDS["determined_nouns"] | CUES["definite_places"]
@@ -37,7 +38,7 @@ def repair_object(phrase: Node) -> None:
 
 def may_stay_bare(noun: Node) -> bool:
     """Return True for "table 9", "boy or girl", "teacher of the year" and a misparsed compound."""
-    later_keys = [leaf.key for leaf in noun.find_root().leaves if leaf.start >= noun.end]
+    later_keys = [leaf.key for leaf in list_following_leaves(noun)]
     first, second, third, *_ = [*later_keys, "", "", ""]
     is_award = (first, second) == ("of", "the") and third in CONTENT_WORDS["time_nouns"]
     is_pair = first == "or" or (first == "to" and second in DETERMINED_NOUNS)  # "Farm to table"
@@ -66,5 +67,9 @@ def choose_article(phrase: Node, modifiers: list[Node]) -> str | None:
         return "the"
     is_introduced = governor.label == "BE" or list_lemmas(governor.key) & INTRODUCING_VERBS
     if is_introduced or governor.key in LOCATING_PREPOSITIONS | {"like", "with"}:
-        return "an" if starts_with_vowel(phrase.keys[0]) else "a"
+        return choose_indefinite_article(phrase.keys[0])
     return None
+
+
+def choose_indefinite_article(next_word: str) -> str:
+    return "an" if starts_with_vowel(next_word) else "a"

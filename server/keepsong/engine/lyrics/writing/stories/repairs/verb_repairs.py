@@ -2,16 +2,12 @@
 
 import re
 
-from keepsong.engine.lyrics.writing.parsing.morphology import (
-    inflect_verb,
-)
+from keepsong.engine.lyrics.writing.parsing.morphology import inflect_verb
 from keepsong.engine.lyrics.writing.parsing.syntax import list_head_verbs
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS
-from keepsong.engine.lyrics.writing.stories.rewriting.conjugation import (
-    conjugate_for_plural,
-    shift_verb_to_past,
-)
+from keepsong.engine.lyrics.writing.stories.rewriting.conjugation import conjugate_for_plural
+from keepsong.engine.lyrics.writing.stories.rewriting.past_forms import shift_verb_to_past
 
 NONSTANDARD_PAST_FORMS = {"seen": "saw", "begun": "began", "sung": "sang", "swum": "swam"}
 PAST_OPENER_PATTERN = re.compile(
@@ -21,6 +17,7 @@ SINGULAR_PRONOUNS = frozenset({"he", "it", "she"})
 INDEFINITE_PRONOUNS = frozenset({"everybody", "everyone", "nobody"})
 # These are no commands ("everybody sing"), and can be present after a past time ("I remember").
 STATIVE_VERBS = frozenset("believe guess hope know like love miss remember think want wish".split())
+ACTION_VERBS = CONTENT_WORDS["mostly_verbs"] - CONTENT_WORDS["clause_verbs"]
 IRREGULAR_PRESENT_FORMS = {"don't": "doesn't", "have": "has", "do": "does"}
 
 
@@ -69,6 +66,6 @@ def repair_auxiliary_complement(phrase: Node) -> None:
         verb.replacement = inflect_verb(verb.key, "past", "p")
     subject = phrase.parent.find_child("Subject") if phrase.parent else None
     is_personal = subject is not None and subject.text in ("I", "you", "we", "he", "she", "they")
-    is_action = verb.key in CONTENT_WORDS["mostly_verbs"] - CONTENT_WORDS["clause_verbs"]
+    is_action = verb.key in ACTION_VERBS
     if auxiliary.label == "BE" and phrase.find_child("Bare") and is_personal and is_action:
         verb.replacement = inflect_verb(verb.key, "p", "ing")

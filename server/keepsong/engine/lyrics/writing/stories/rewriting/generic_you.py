@@ -2,6 +2,7 @@
 
 import re
 
+from keepsong.engine.lyrics.writing.parsing.morphology import list_lemmas
 from keepsong.engine.lyrics.writing.parsing.syntax import (
     find_subject,
     list_enclosing_verbs,
@@ -62,7 +63,7 @@ def is_quoted(pronoun: Node) -> bool:
     scope_start = aside.start if aside and not pronoun.find_ancestor("Complement", "Speech") else 0
     verbs = (verb for node in pronoun.list_ancestors() for verb in list_head_verbs(node))
     return any(
-        list_terms([verb.word]) & CUES["speech_verbs"] and not is_listener(pronoun, verb)
+        list_lemmas(verb.word) & CUES["speech_verbs"] and not is_listener(pronoun, verb)
         for verb in verbs
         if scope_start <= verb.start < pronoun.start
     )

@@ -8,7 +8,7 @@ from keepsong.engine.lyrics.writing.parsing.syntax import (
     list_head_verbs,
 )
 from keepsong.engine.lyrics.writing.parsing.tree import Node
-from keepsong.engine.lyrics.writing.stories.rewriting.conjugation import shift_verb_to_past
+from keepsong.engine.lyrics.writing.stories.rewriting.past_forms import shift_verb_to_past
 from keepsong.engine.lyrics.writing.stories.vocabulary import is_role_noun
 
 EVERYONE = frozenset({"everybody", "everyone", "people"})
@@ -22,8 +22,9 @@ def shift_to_past(segment: Node, is_description: bool) -> None:
     If is_description, segment says what the recipient was: "someone who never gives up".
     """
     lacks_subject = segment.symbol in ("Verb.s", "Verb.past")
-    for verb in list_head_verbs(segment) if lacks_subject else ():
-        shift_verb_to_past(verb)
+    if lacks_subject:
+        for verb in list_head_verbs(segment):
+            shift_verb_to_past(verb)
     shift_clauses_to_past(segment, is_in_past=lacks_subject or is_description)
 
 

@@ -2,8 +2,8 @@
 
 from keepsong.engine.lyrics.writing.parsing.syntax import find_noun_function
 from keepsong.engine.lyrics.writing.parsing.tree import Node
-from keepsong.engine.lyrics.writing.stories.coreference.discourse import is_reflexive
 from keepsong.engine.lyrics.writing.stories.rewriting.conjugation import conjugate_for_plural
+from keepsong.engine.lyrics.writing.stories.tree_queries import is_reflexive
 
 SECOND_PERSON_PRONOUNS = {"POSSESSIVE": "your", "PRONOUN": "yours"}
 NAMEABLE_PRONOUNS = frozenset({"he", "she", "him", "her", "his", "hers"})

@@ -10,7 +10,6 @@ from keepsong.engine.lyrics.writing.stories.coreference.discourse import (
     Discourse,
     References,
     Referent,
-    is_reflexive,
 )
 from keepsong.engine.lyrics.writing.stories.coreference.distant_referents import (
     name_distant_referents,
@@ -31,6 +30,7 @@ from keepsong.engine.lyrics.writing.stories.rewriting.generic_you import (
     replace_generic_you,
 )
 from keepsong.engine.lyrics.writing.stories.rewriting.pronouns import replace_with_you
+from keepsong.engine.lyrics.writing.stories.tree_queries import is_reflexive
 
 GENERAL_PRONOUNS = {"your": "their", "yourself": "themselves"}
 

@@ -6,7 +6,7 @@ from keepsong.engine.lyrics.writing.parsing.morphology import list_lemmas
 from keepsong.engine.lyrics.writing.parsing.syntax import VERB_PHRASE_LABELS
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.parsing.vocabulary import PROPER_SPELLINGS
-from keepsong.engine.lyrics.writing.stories.vocabulary import PERSON_NOUNS, list_relations
+from keepsong.engine.lyrics.writing.stories.vocabulary import is_person_noun
 
 NOUN_LABELS = ("NOUN", "MASS", "NAME", "PASTIME", "TIME", "ADJECTIVE")
 SIDE_CLAUSE_LABELS = ("Subordinate", "Relative", "Opener", "Time")
@@ -45,7 +45,7 @@ def names_object(leaves: Sequence[Node]) -> bool:
     """Return True for "you took a toaster to the library", whose setting is incidental."""
     return any(
         leaf.label in ("NOUN", "MASS")
-        and list_relations(leaf.word).isdisjoint(PERSON_NOUNS)
+        and not is_person_noun(leaf.word)
         and list_lemmas(leaf.word).isdisjoint(OCCASION_NOUNS)
         and (has_main_role(leaf, "nouns") or find_preposition(leaf) == "with")
         for leaf in leaves

@@ -22,7 +22,7 @@ def supports_topic(keyword: Node, topic: str, kind: StoryKind) -> bool:
         return bool(keyword.find_ancestor("Noun")) or not has_other_subject(keyword)
     if keyword.label in ("NOUN", "MASS", "NAME"):
         return follows_suitable_verb(keyword, topic)
-    return not is_anothers_act(keyword, topic, kind)
+    return not has_other_agent(keyword, topic, kind)
 
 
 def follows_suitable_verb(noun: Node, topic: str) -> bool:
@@ -41,7 +41,7 @@ def follows_suitable_verb(noun: Node, topic: str) -> bool:
     return bool(list_lemmas(verbs[-1].word) & suitable_verbs)
 
 
-def is_anothers_act(verb: Node, topic: str, kind: StoryKind) -> bool:
+def has_other_agent(verb: Node, topic: str, kind: StoryKind) -> bool:
     """Return whether the lines on topic would credit the recipient with the act of someone else.
 
     The singer's own promise or mishap keeps its topic.
