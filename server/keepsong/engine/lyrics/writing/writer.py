@@ -9,6 +9,7 @@ from keepsong.engine.lyrics.writing.bank.phrases import list_all_lines
 from keepsong.engine.lyrics.writing.bank.rhyme_index import build_rhyme_indexes
 from keepsong.engine.lyrics.writing.parsing.morphology import inflect_verb
 from keepsong.engine.lyrics.writing.parsing.sentence_parser import load_parser
+from keepsong.engine.lyrics.writing.patterns.lazy_pattern import compile_lazy_patterns
 from keepsong.engine.lyrics.writing.prosody import count_syllables, find_line_ending
 from keepsong.engine.lyrics.writing.stories.analysis import analyze_stories
 from keepsong.engine.lyrics.writing.stories.ideas.purposes import compile_purpose_patterns
@@ -32,6 +33,7 @@ def load_writer() -> None:
     """Load the lexicons and the phrase bank, which the first song would otherwise wait for."""
     load_parser()
     compile_purpose_patterns()
+    compile_lazy_patterns()
     inflect_verb("sings", "s", "p")
     for label in Label:
         load_model(label)

@@ -2,6 +2,8 @@
 
 import re
 
+from keepsong.engine.lyrics.writing.patterns.lazy_pattern import CompositePattern, LazyPattern
+
 PLEASE = r"(?:please|pl[sz])"
 LINK = (
     r"(?:(?:so|but|and|also|just|oh|maybe|obviously|definitely|ps|btw|whatever you do|best to"
@@ -127,12 +129,18 @@ CONFIDENCES = (
     r"this (?:song )?is (?:only|just) for me|this song is (?:his|her|their) (?:present|gift)",
     r"(?:i|we) (?:just )?need something (?:for|to play|that)",
 )
-CONFIDENCE_PATTERN = re.compile(rf"(?i)(?:^|\b)(?:{'|'.join(CONFIDENCES)})(?![a-z])")
-DIRECTIVE_PATTERN = re.compile(
-    rf"(?i)\W{{0,3}}\b{LINK}{{0,3}}{NO_SUBJECT}(?:{'|'.join(CLEAR_DIRECTIVES)})\b"
-    rf"|{CLAUSE_START}(?:{'|'.join(OPENING_DIRECTIVES)})\b"
+CONFIDENCE_PATTERN = CompositePattern(
+    rf"(?:^|\b)(?:{'|'.join(CONFIDENCES)})(?![a-z])", CONFIDENCES, re.IGNORECASE
 )
-LIKELY_DIRECTIVE_PATTERN = re.compile(rf"(?i){CLAUSE_START}(?:{'|'.join(LIKELY_DIRECTIVES)})\b")
+DIRECTIVE_PATTERN = CompositePattern(
+    rf"\W{{0,3}}\b{LINK}{{0,3}}{NO_SUBJECT}(?:{'|'.join(CLEAR_DIRECTIVES)})\b"
+    rf"|{CLAUSE_START}(?:{'|'.join(OPENING_DIRECTIVES)})\b",
+    CLEAR_DIRECTIVES + OPENING_DIRECTIVES,
+    re.IGNORECASE,
+)
+LIKELY_DIRECTIVE_PATTERN = CompositePattern(
+    rf"{CLAUSE_START}(?:{'|'.join(LIKELY_DIRECTIVES)})\b", LIKELY_DIRECTIVES, re.IGNORECASE
+)
 CANDIDATE_WORD = (
     r"(?:avoid|skip|omit|ignore|delete|scra(?:p|tch)|leave|stick to|focus on|mention\w*|say(?:ing)?"
     r"|write|put|use|includ\w+|refer|talk|tell(?:ing)?|told|s[iou]ng|lyrics|words?|lines?|jokes"
@@ -141,11 +149,11 @@ CANDIDATE_WORD = (
     rf"|(?:any|no)thing (?:about|on)|{DELICATE_STYLE}|{PLEASE})"
 )
 # The start of a clause with a word about wording or secrecy.
-CANDIDATE_PATTERN = re.compile(
+CANDIDATE_PATTERN = LazyPattern(
     rf"(?i){CLAUSE_START}(?=(?:(?! so | but )[^,])*\b{CANDIDATE_WORD}\b)"
 )
 # "Don't mention it" and "he doesn't know yet" withhold what was told just before.
-BACK_REFERENCE_PATTERN = re.compile(
+BACK_REFERENCE_PATTERN = LazyPattern(
     r"(?i)\b(?:(?:mention|include|refer to|bring|about|into|put|leave|say|on|at|from|want) "
     r"(?:any of |all )?(?:that|this|it)"
     rf"(?:{CLAUSE_END}|(?= (?:out|up|in|at all|part|bit|though|directly|mentioned|{PLEASE})\b))"
@@ -153,7 +161,7 @@ BACK_REFERENCE_PATTERN = re.compile(
     rf"|(?:knows?|told|telling|tell)(?: (?:{THEM}|anyone|it|this|that))?(?: yet)?\W*$)"
 )
 # After an aside, "it upsets him" explains it.
-EXPLANATION_PATTERN = re.compile(
+EXPLANATION_PATTERN = LazyPattern(
     r"(?i)\W*(?:(?:it|that)(?:'?s|'?ll| is| will| would)? (?:\w+ ){0,2}"
     rf"(?:upsets?|sore|raw|sensitive|touchy|painful|complicated|soon|makes? {THEM})\b"
     r"|(?:s?he|they)(?:'?s|'?d| is| would)? (?:\w+ )?(?:hates? (?:it|that)|upset|livid|sensitive"
@@ -161,17 +169,17 @@ EXPLANATION_PATTERN = re.compile(
     r"|long story|(?:thanks|thank you)\W*$)"
 )
 # "Don't say that. Just say I'm here"
-SUBSTITUTE_PATTERN = re.compile(
+SUBSTITUTE_PATTERN = LazyPattern(
     rf"(?i)(?:^|(?<=[.!] )){LINK}{{0,3}}say (?:that )?(?=(?:i|we|s?he)\b)"
 )
 # Beside an aside in the last answer, a fact that is no wish is the aside's background.
-BACKGROUND_PATTERN = re.compile(
+BACKGROUND_PATTERN = LazyPattern(
     r"(?i)\W*(?:(?:s?he|they|we|honestly)(?:'?s|'?re|'?ve)?"
     r"|(?:his|her|their|both|my) (?:\w+ ){1,2}(?:is|are|was|will|has|had|just|\w+n'?t))\b"
     r"(?!.*\b(?:hop(?:e|ing)|wish|wants?|deserves?|loves?|loved|proud|miss|dreams?|own)\b)"
 )
 # "Don't mention her age" and "it's a surprise" hint at no hardship.
-LIGHT_ASIDE_PATTERN = re.compile(
+LIGHT_ASIDE_PATTERN = LazyPattern(
     r"(?i)\b(?:(?:mention|say|about|up) (?:\S+ ){0,3}(?:age|old|\d+|(?:thir|for|fif|six)ty)"
     r"|it (?:\w+ )?(?:light|upbeat|short|clean|weird)|at (?:\w+ ){1,2}(?:party|dinner|do"
     r"|ceremony)|make \w+ cry|emotional|only \d|use (?:they|she|he)|make \w+ (?:laugh|smile"

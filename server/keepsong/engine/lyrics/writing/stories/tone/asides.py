@@ -98,7 +98,7 @@ def find_directive(sentence: str, kind: StoryKind) -> re.Match[str] | None:
     if directive or kind.is_idea:  # The classifier is not trained on free ideas.
         return directive
     for pattern, min_score in MIN_ASIDE_SCORES.items():
-        for match in pattern.finditer(sentence):
+        for match in pattern.list_matches(sentence):
             if score_aside(sentence[match.start() :], kind) >= min_score:
                 return match
     return None

@@ -8,10 +8,11 @@ the entry "own" of cue_macros.toml.
 
 import re
 import tomllib
-from collections.abc import Mapping, Set
+from collections.abc import Mapping, Sequence, Set
 from functools import cache
 from typing import NamedTuple
 
+from keepsong.engine.lyrics.writing.patterns.lazy_pattern import CompositePattern
 from keepsong.engine.lyrics.writing.stories.vocabulary import DATA_DIRECTORY
 from keepsong.engine.lyrics.writing.word_lists import load_table
 
@@ -29,13 +30,10 @@ class CueText(NamedTuple):
 
 class Cue(NamedTuple):
     terms: frozenset[str]
-    pattern: re.Pattern[str]
+    pattern: CompositePattern
 
     def matches(self, sentence: CueText) -> bool:
         return not self.terms.isdisjoint(sentence.terms) or bool(self.pattern.search(sentence.text))
-
-    def count_matches(self, sentence: CueText) -> int:
-        return len(self.terms & sentence.terms) + len(self.pattern.findall(sentence.text))
 
 
 @cache
@@ -44,14 +42,17 @@ def load_cues(file_name: str) -> Mapping[str, Cue]:
     return {
         name: Cue(
             frozenset(term.replace("_", " ") for term in table.get("terms", "").split()),
-            compile_patterns(table["patterns"]),
+            build_pattern(table["patterns"].strip().splitlines()),
         )
         for name, table in tables.items()
     }
 
 
-def compile_patterns(lines: str) -> re.Pattern[str]:
-    alternatives = "|".join(lines.strip().splitlines())
+def build_pattern(lines: Sequence[str]) -> CompositePattern:
+    return CompositePattern(expand_expression("|".join(lines)), map(expand_expression, lines))
+
+
+def expand_expression(alternatives: str) -> str:
     expression = MACRO_PATTERN.sub(lambda match: f"({MACROS[match[1]]})", alternatives)
     # Groups that capture nothing match about twice as fast.
-    return re.compile(CAPTURING_GROUP_PATTERN.sub("(?:", rf"(?<!\S)({expression})\b"))
+    return CAPTURING_GROUP_PATTERN.sub("(?:", rf"(?<!\S)({expression})\b")

@@ -2,19 +2,22 @@
 
 import re
 
+from keepsong.engine.lyrics.writing.patterns.lazy_pattern import LazyPattern
 from keepsong.engine.lyrics.writing.stories.recipients.relationships import (
     find_bond,
     split_relationship,
 )
 from keepsong.engine.request import SongRequest
 
-INFANT_RELATIONSHIP_PATTERN = r"(?i)\b(baby(?! (bro|sis|cousin))|infant|newborn|stillborn|unborn)\b"
-YOUNG_RELATIVE_PATTERN = r"(?i)^$|\b(niece|nephew|(grand|god)(son|daughter|child))\b"
+INFANT_RELATIONSHIP_PATTERN = LazyPattern(
+    r"(?i)\b(baby(?! (bro|sis|cousin))|infant|newborn|stillborn|unborn)\b"
+)
+YOUNG_RELATIVE_PATTERN = LazyPattern(r"(?i)^$|\b(niece|nephew|(grand|god)(son|daughter|child))\b")
 SHORT_DURATION = (
     r"(an?|\d+|one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|\w+teen|\w+ty|few)"
     r" (\w+ )?(minute|hour|day|week)s?\b(?! (a|an|every|each|after|when|at|in)\b)"
 )
-INFANT_STORY_PATTERN = (
+INFANT_STORY_PATTERN = LazyPattern(
     r"(?i)\b(still ?b(orn|irth)|born (sleeping|asleep|still)|miscarri|sids\b|cot death"
     r"|only (had|lived) (\w+ ){1,3}(minute|hour|day|week)s?\b"
     r"|((held|had) (her|him|you|them)|lived|with us|was here)"
@@ -32,8 +35,8 @@ def is_infant(request: SongRequest) -> bool:
     """Return whether the subject of a memorial died as a baby."""
     relationship = request.relationship or ""
     bond = find_bond(split_relationship(relationship))
-    may_be_child = bond == "child" or re.search(YOUNG_RELATIVE_PATTERN, relationship)
+    may_be_child = bond == "child" or YOUNG_RELATIVE_PATTERN.search(relationship)
     has_baby_name = re.match(r"(?i)baby \w", request.recipient_name or "")
-    has_short_life = re.search(INFANT_STORY_PATTERN, " ".join(request.stories))
+    has_short_life = INFANT_STORY_PATTERN.search(" ".join(request.stories))
     is_implied = may_be_child and (has_baby_name or has_short_life)
-    return bool(is_implied or re.search(INFANT_RELATIONSHIP_PATTERN, relationship))
+    return bool(is_implied or INFANT_RELATIONSHIP_PATTERN.search(relationship))

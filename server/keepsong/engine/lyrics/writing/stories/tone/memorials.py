@@ -2,6 +2,7 @@
 
 import re
 
+from keepsong.engine.lyrics.writing.patterns.lazy_pattern import LazyPattern
 from keepsong.engine.lyrics.writing.stories.recipients.recipient import Recipient
 from keepsong.engine.lyrics.writing.stories.tone.hardship import has_cue
 from keepsong.engine.lyrics.writing.stories.tone.passages import split_passages
@@ -15,7 +16,7 @@ LATE_RELATIONSHIP_PATTERN = re.compile(
     r"|\w+ ?[(,-]\W*(deceased|passed away|in heaven)\W*)"
 )
 # Only words that address the recipient count: "she would have been 60" may be about anyone.
-POSTHUMOUS_PATTERN = re.compile(
+POSTHUMOUS_PATTERN = LazyPattern(
     r"(?im)(^|[.!] +)(happy (heavenly (\w+ )?(birthday|anniversary)|birthday in heaven)"
     r"(,? (?P<addressee>\w+))?? *([.!]|[^\w\n]*$|, (i|we|you|s?he)\b)"
     r"|((it'?s|it has) been (\w+ ){1,3})?since you passed away\b"

@@ -5,6 +5,8 @@
 
 import re
 
+from keepsong.engine.lyrics.writing.patterns.lazy_pattern import LazyPattern
+
 OWN = r"(?:his|her|their|our)"
 DEGREE = r"(?:(?:early|late|advanced|severe|vascular|mild|bad|some|onset|stage)[ -])*"
 CONDITIONS = (
@@ -38,7 +40,7 @@ CLAUSE_END = (
     r"(?: now| sadly| unfortunately)?(?:(?P<joiner>,? (?:and|but|so) |, )|\s*(?:[.!\n]+|$))"
 )
 NEXT_VERB = r"(?=(?P<verb>(?:still|always|never|can|can'?t|doesn'?t|is|has|\w+[^is\W]s)\b)?)"
-PROGNOSIS_PATTERN = re.compile(
+PROGNOSIS_PATTERN = LazyPattern(
     rf"(?i){CLAUSE_START}(?:(?P<subject>s?he)(?:{'|'.join(CONDITIONS)})|{'|'.join(OUTLOOKS)})"
     rf"{CLAUSE_END}{NEXT_VERB}"
 )

@@ -1,0 +1,53 @@
+"""The literal strings that a regular expression requires, found without compiling it.
+
+Verbose expressions, conditional groups and escapes such as "\\x41" are not supported.
+"""
+
+import re
+from collections.abc import Iterator
+
+QUANTIFIER = r"(?:[?*+]|\{[\d,]+\})[?+]?"
+TOKEN_PATTERN = re.compile(
+    r"(?P<literal>(?:[\w ',-](?![?*+{]))+)"
+    r"|(?P<separator>\|)"
+    r"|(?P<group_start>\((?:\?:|\?P<\w+>|(?!\?)))"
+    r"|(?P<extension_start>\()"  # A lookaround, a back reference or flags.
+    r"|(?P<group_end>\)(?![?*{]))"
+    r"|(?P<optional_group_end>\))"
+    rf"|\[\^?\]?(?:\\.|[^\]\\])*\]|\\.|{QUANTIFIER}"
+)
+
+Literals = tuple[str, ...]
+UNCONSTRAINED: Literals = ("",)  # Every text contains the empty string.
+
+
+def find_required_literals(expression: str) -> Literals:
+    """Return strings of which every match of expression contains at least one."""
+    return parse_group(TOKEN_PATTERN.finditer(expression))
+
+
+def parse_group(tokens: Iterator[re.Match[str]]) -> Literals:
+    """Consume tokens to the end of their group, and return the literals of its alternatives."""
+    alternatives = [UNCONSTRAINED]
+    for token in tokens:
+        match token.lastgroup:
+            case "literal":
+                alternatives[-1] = choose_rarer(alternatives[-1], (token[0],))
+            case "separator":
+                alternatives.append(UNCONSTRAINED)
+            case "group_start":
+                alternatives[-1] = choose_rarer(alternatives[-1], parse_group(tokens))
+            case "extension_start":
+                parse_group(tokens)
+            case "group_end":
+                break
+            case "optional_group_end":
+                return UNCONSTRAINED
+    return sum(alternatives, ())
+
+
+def choose_rarer(first: Literals, second: Literals) -> Literals:
+    """Return the literals whose shortest string is longer, since fewer texts contain them."""
+    if first is UNCONSTRAINED or min(map(len, second)) > min(map(len, first)):
+        return second
+    return first
