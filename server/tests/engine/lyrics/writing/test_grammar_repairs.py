@@ -55,3 +55,29 @@ def test_plain_verb_of_a_blessing_is_kept():
 
 def test_command_to_everyone_is_kept():
     assert rewrite_story("everybody sing along", WISH) == "everybody sing along"
+
+
+@pytest.mark.parametrize(
+    "event", ["the scan comes back clear", "that you find peace", "we can travel more"]
+)
+def test_wish_for_a_possible_event_is_a_hope(event):
+    assert rewrite_story(f"I wish {event}", WISH) == f"I hope {event}"
+
+
+@pytest.mark.parametrize(
+    "story", ["I wish you were here", "I wish we had more time", "I wish you rest and love"]
+)
+def test_unreal_wish_or_blessing_is_kept(story):
+    assert rewrite_story(story, WISH) == story
+
+
+@pytest.mark.parametrize(
+    ("story", "expected"),
+    [
+        ("go save the turtles cuz", "go save the turtles, cousin"),
+        ("she will always be my cuz", "you will always be my cousin"),
+        ("buy the red boots just cuz", "I hope you buy the red boots just because"),
+    ],
+)
+def test_final_cuz_is_read_by_its_position(story, expected):
+    assert rewrite_story(story, WISH) == expected

@@ -17,6 +17,7 @@ from tests.support.text_stages import build_request
         ("Robert (Bob)", "Robert"),
         ("美玲", "美玲"),
         ("my wife", "my wife"),
+        ("The Girls", "my girls"),
         ("my best friend jo", "Jo"),
         ("my uncle Ray", "Uncle Ray"),
         ("Sarah, my wife", "Sarah"),
@@ -84,3 +85,19 @@ def test_mutual_relationship_with_one_name_is_one_person():
 def test_free_idea_for_the_singer_has_no_name():
     request = build_request(recipient_name="myself", occasion="free_idea")
     assert describe_recipient(request).name == ""
+
+
+@pytest.mark.parametrize(
+    ("name", "relationship", "expected"),
+    [
+        ("Tom and Ana", "family", True),
+        ("the Smiths", "neighbors", True),
+        ("Tom, Ana and Jo", "friends", False),
+        ("Book club", "friends", False),
+        ("the girls", "friends", False),
+        ("Ana", "friend", False),
+    ],
+)
+def test_only_two_people_are_a_couple(name, relationship, expected):
+    request = build_request(recipient_name=name, relationship=relationship)
+    assert describe_recipient(request).is_couple is expected

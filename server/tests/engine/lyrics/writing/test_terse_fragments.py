@@ -116,3 +116,12 @@ def test_setting_of_a_first_meeting_gets_its_preposition(story, expected):
 def test_list_with_things_does_not_follow_you_were():
     story = "loud, gold shoes, rum cake and no filter"
     assert rewrite_story(story, TRAIT, occasion="memorial").startswith("that was you")
+
+
+@pytest.mark.parametrize("story", ["thank you", "I love you"])
+def test_short_message_is_introduced_and_not_repeated(story):
+    assert rewrite_story(story, TRAIT) == f"I just want to say, {story}"
+
+
+def test_part_of_a_named_day_takes_no_article():
+    assert rewrite_story("christmas morning") == "I remember Christmas morning"

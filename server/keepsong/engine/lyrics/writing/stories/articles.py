@@ -10,7 +10,7 @@ from keepsong.engine.lyrics.writing.parsing.morphology import (
 )
 from keepsong.engine.lyrics.writing.parsing.syntax import find_head_noun
 from keepsong.engine.lyrics.writing.parsing.tree import Node
-from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS
+from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS, PROPER_NOUNS
 from keepsong.engine.lyrics.writing.stories.repairs.insertions import insert_before, is_superlative
 from keepsong.engine.lyrics.writing.stories.repairs.noun_repairs import choose_indefinite_article
 from keepsong.engine.lyrics.writing.stories.vocabulary import (
@@ -42,11 +42,14 @@ def insert_article(phrase: Node, is_indefinite: bool) -> None:
 
 
 def is_adverbial(phrase: Node) -> bool:
-    """Return True for "last summer" and "full volume", but not for "last day of school"."""
+    """Return True for "last summer" and "Sunday night", but not "last day of school"."""
     if " ".join(phrase.keys[:2]) in FRAGMENT_WORDS["adverbial_openings"]:
         return True
     has_time_noun = not CONTENT_WORDS["time_nouns"].isdisjoint(phrase.keys[1:2])
-    is_date = phrase.keys[0] == "last" and has_time_noun and "of" not in phrase.keys
+    is_named_day = len(phrase.keys) == 2 and phrase.leaves[0].word in PROPER_NOUNS["calendar"]
+    is_date = has_time_noun and (
+        is_named_day or (phrase.keys[0] == "last" and "of" not in phrase.keys)
+    )
     return is_date or phrase.keys[0] in ("even", "mid")
 
 

@@ -7,6 +7,7 @@ from keepsong.engine.lyrics.writing.prosody import MIN_LINE_SYLLABLES, count_syl
 from keepsong.engine.lyrics.writing.stories.break_costs import split_words
 from keepsong.engine.lyrics.writing.stories.frames.picker import FramePicker
 from keepsong.engine.lyrics.writing.stories.model import Statement, Story, StoryKind
+from keepsong.engine.lyrics.writing.stories.vocabulary import CUES
 from keepsong.engine.lyrics.writing.stories.wording import SUNG_CONNECTORS, append_comma
 
 MAX_EXTENDED_SYLLABLES = 36
@@ -21,13 +22,8 @@ def lengthen_statements(statements: Iterable[Statement], picker: FramePicker) ->
         result.append(statement)
     if result and is_short(result[-1]):
         last = result.pop()
-        # After the dedication "this one is for my son", "you" starts a line of its own.
-        is_address = last.kind is StoryKind.SUBJECT and last.text.startswith(
-            ("you ", "you'", "your ")
-        )
-        can_join = result and not is_address
         result.append(
-            join_statements(result.pop(), last) if can_join else pad_statement(last, picker)
+            join_statements(result.pop(), last) if result else pad_statement(last, picker)
         )
     return tuple(result)
 
@@ -59,16 +55,15 @@ def join_statements(first: Statement, second: Statement) -> Statement:
 
 
 def pad_statement(statement: Statement, picker: FramePicker) -> Statement:
-    """Introduce a short memory or trait, and repeat anything else: "run free, run free"."""
-    has_subject = statement.words[0].text.partition("'")[0] in ("you", "we")
-    if has_subject and statement.kind in (StoryKind.MEMORY, StoryKind.TRAIT):
-        padding = split_words(picker.pick_wording(f"padding_{statement.kind}"), 0.0)
-        return replace(statement, words=(*padding, *statement.words))
-    exclamation = replace(statement, words=(*split_words("oh,", 0.0), *statement.words))
-    is_message = statement.kind in (StoryKind.WISH, StoryKind.ENDING)
-    if not is_message and not is_short(exclamation):
-        return exclamation
-    repeated = statement
-    for _ in range(MIN_LINE_SYLLABLES):
-        repeated = join_statements(repeated, statement) if is_short(repeated) else repeated
-    return repeated
+    padding = picker.pick_wording(choose_padding_frame(statement))
+    return replace(statement, words=(*split_words(padding, 0.0), *statement.words))
+
+
+def choose_padding_frame(statement: Statement) -> str:
+    subject = statement.words[0].text.partition("'")[0]
+    if subject in ("you", "we") and statement.kind is not StoryKind.WISH:
+        return f"padding_{statement.kind}"
+    first_word, *other_words = statement.text.split()
+    is_own_act = first_word == "I" and CUES["singer_verbs"].isdisjoint(other_words)
+    is_own_memory = is_own_act and statement.kind is StoryKind.MEMORY
+    return "recalled_scene" if is_own_memory else "message"

@@ -71,7 +71,8 @@ def build_mention_pattern(recipient: Recipient, keys: Set[str]) -> str:
 def list_name_patterns(recipient: Recipient) -> list[str]:
     words = [build_word_pattern(fold_word(word)) for word in recipient.name_words]
     if recipient.is_plural:
-        return [" ".join(words), " ".join(reversed(words))]
+        is_own_group = recipient.name_words[0] == "my"  # A story can call "my girls" "the girls".
+        return [" ".join(words), " ".join(["the", *words[1:]] if is_own_group else reversed(words))]
     parts = [words[index] for index in (0, -1) if can_stand_alone(recipient.name_words[index])]
     return [" ".join(words), *parts, *list_short_forms(recipient.name_words[0])]
 

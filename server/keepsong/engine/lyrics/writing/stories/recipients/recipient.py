@@ -17,6 +17,7 @@ from keepsong.engine.lyrics.writing.stories.recipients.relationships import (
     states_singer_role,
 )
 from keepsong.engine.lyrics.writing.stories.recipients.typed_names import parse_name_field
+from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE
 from keepsong.engine.options import Mood, Occasion
 from keepsong.engine.request import SongRequest
 
@@ -39,6 +40,18 @@ class Recipient:
     @property
     def name_words(self) -> list[str]:
         return split_name(self.name)
+
+    @property
+    def member_names(self) -> list[str]:
+        return re.split(r",? and |, ", " ".join(self.name_words))
+
+    @property
+    def is_couple(self) -> bool:
+        """Whether the song is for two people, and not for one person or a larger group."""
+        if len(self.member_names) > 1:
+            return self.is_plural and len(self.member_names) == 2
+        words = (*self.name.lower().split(), *self.relationship)
+        return self.is_plural and PEOPLE["large_groups"].isdisjoint(words)
 
 
 def describe_recipient(request: SongRequest) -> Recipient:
@@ -72,11 +85,22 @@ def get_title(name: str) -> Relationship:
 
 def is_group(name: str, relationship: Relationship) -> bool:
     """With the name of one person, "sisters" includes the singer and names no group."""
-    if "and" in split_name(name) or (name.lower().startswith("the ") and name.endswith("s")):
+    if is_group_name(name):
         return True
     is_one_person = len(split_name(name)) == 1 and (find_name_gender(name) or name[-1] != "s")
     is_collective = name.lower() in ("everyone", "everybody") or is_group_noun(name.lower())
     return any(map(is_group_noun, relationship[-1:])) and (is_collective or not is_one_person)
+
+
+def is_group_name(name: str) -> bool:
+    """Return True for "Tom and Ana", "the Smiths" and "Book Club"."""
+    match split_name(name.lower()):
+        case ["the", *_, noun] if noun.endswith("s"):
+            return True
+        case ["my" | "our", *_, noun] if is_group_noun(noun):
+            return True
+        case words:
+            return "and" in words or (len(words) > 1 and words[-1] in PEOPLE["large_groups"])
 
 
 def contradicts_request(relationship: Relationship, name: str, request: SongRequest) -> bool:

@@ -6,7 +6,7 @@ import regex
 
 from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS
 from keepsong.engine.lyrics.writing.stories.recipients.relationships import find_bond
-from keepsong.engine.lyrics.writing.stories.vocabulary import is_role_noun
+from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE, is_role_noun
 
 NAME_WORD_PATTERN = regex.compile(r"[\p{L}\p{N}][\p{L}\p{M}\p{N}'’.-]*,?|[&+]")
 # What precedes the name in "her name is Ana", "to Ana" and "Robert but we call him Bob".
@@ -43,6 +43,8 @@ def is_note(match: regex.Match[str]) -> bool:
 def split_description(words: list[str]) -> TypedName:
     """Split "my wife Sarah". Without a name, "my mum" is sung as "Mum" and "my wife" as typed."""
     keys = [word.lower().rstrip(",") for word in words]
+    if len(keys) == 2 and keys[0] == "the" and keys[1] in PEOPLE["own_groups"]:
+        return TypedName(f"my {keys[1]}", "")
     end = max((index + 1 for index, key in enumerate(keys) if is_role_noun(key)), default=0)
     if not end or keys[0] not in ("my", "our"):
         return TypedName(clean_name(" ".join(words)), "")

@@ -35,7 +35,8 @@ SHORTHAND_REPLACEMENTS = {
     r"\b(one|left|right|single|empty|red) (handed(?:ly)?)\b(?! (?:me|us|it|him|her|the|a|out)\b)": (
         r"\1-\2"
     ),
-    r"\bcuz(?=\W*$)": "cousin",
+    r"\b(a|my|our|best|big|little|lil|fav\w*) cuz\b(?=\W*$)|\b(my|our) cuz\b": r"\1\2 cousin",
+    r"(?<!just),? cuz(?= ?[.!]|\W*$)": ", cousin",
     r"^(?=(?:hinge|tinder)(?: lol| haha)? ?(?:[.!]|,[^,]*$|$))": "on ",
     r"\b((?:her|his|your|their|the|a) never) (?=ending\b)": r"\1-",
     r"\b(?<!he )(colou?r) (?=coded \w+s\b)": r"\1-",

@@ -6,6 +6,7 @@ from keepsong.engine.lyrics.writing.parsing.morphology import inflect_verb
 from keepsong.engine.lyrics.writing.parsing.syntax import list_head_verbs
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS
+from keepsong.engine.lyrics.writing.stories.repairs.wish_repairs import repair_wish
 from keepsong.engine.lyrics.writing.stories.rewriting.conjugation import conjugate_for_plural
 from keepsong.engine.lyrics.writing.stories.rewriting.past_forms import shift_verb_to_past
 
@@ -28,6 +29,7 @@ def repair_verbs(node: Node) -> None:
             repair_tense(node)
         case "Verb":
             repair_auxiliary_complement(node)
+            repair_wish(node)
 
 
 def repair_verb_form(clause: Node) -> None:

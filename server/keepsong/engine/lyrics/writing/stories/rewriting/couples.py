@@ -1,6 +1,5 @@
 """Pronouns for one member of a couple, or of another group of named recipients."""
 
-import re
 from collections.abc import Sequence
 
 from keepsong.engine.lyrics.writing.parsing.tree import Node
@@ -12,7 +11,7 @@ from keepsong.engine.lyrics.writing.stories.rewriting.pronouns import replace_wi
 
 def name_couple_members(leaves: Sequence[Node], recipient: Recipient) -> None:
     """Turn "he stood on her foot" into "Dad stood on Mum's foot" in a song for "Mum and Dad"."""
-    members = re.split(r",? and |, ", " ".join(recipient.name_words))
+    members = recipient.member_names
     for gender in (Gender.FEMALE, Gender.MALE):
         mentions = (
             leaf
