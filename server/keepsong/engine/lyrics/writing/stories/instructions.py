@@ -3,6 +3,7 @@
 import re
 from functools import cache, lru_cache
 
+from keepsong.engine.lyrics.writing.patterns.lazy_pattern import LazyPattern
 from keepsong.engine.lyrics.writing.stories.ideas.directions import (
     STYLE,
     remove_directions,
@@ -100,13 +101,13 @@ def remove_instructions(story: str, kind: StoryKind) -> str:
     story = re.sub(r"[^\S\n]+", " ", story.replace("’", "'"))
     story = remove_qualifiers(story) if kind is StoryKind.SUBJECT else story
     story = remove_directions(story).strip() if kind.is_idea else story
-    for pattern, replacement in compile_replacements(kind):
+    for pattern, replacement in list_replacements(kind):
         story = pattern.sub(replacement, story)
     return story.strip()
 
 
 @cache
-def compile_replacements(kind: StoryKind) -> list[tuple[re.Pattern[str], str]]:
+def list_replacements(kind: StoryKind) -> list[tuple[LazyPattern, str]]:
     replacements = (
         (OPENING_REPLACEMENTS if kind is StoryKind.SUBJECT else {})
         | REPLACEMENTS
@@ -117,11 +118,9 @@ def compile_replacements(kind: StoryKind) -> list[tuple[re.Pattern[str], str]]:
         | (IDEA_REPLACEMENTS if kind.is_idea else {})
         | REQUEST_REPLACEMENTS
     )
-    return [
-        (compile_pattern(pattern), replacement) for pattern, replacement in replacements.items()
-    ]
+    return [(build_pattern(pattern), replacement) for pattern, replacement in replacements.items()]
 
 
 @cache
-def compile_pattern(pattern: str) -> re.Pattern[str]:
-    return re.compile(pattern, re.IGNORECASE)
+def build_pattern(expression: str) -> LazyPattern:
+    return LazyPattern(expression, re.IGNORECASE)

@@ -1,8 +1,7 @@
 """The omitted subject of a verb phrase in the past tense."""
 
-import re
-
 from keepsong.engine.lyrics.writing.parsing.tree import Node
+from keepsong.engine.lyrics.writing.patterns.lazy_pattern import LazyPattern
 from keepsong.engine.lyrics.writing.stories.frames.context import (
     DESCRIPTION_FRAMES,
     FrameContext,
@@ -18,11 +17,11 @@ OBJECT_LABELS = frozenset(
     {"DETERMINER", "MASS", "NAME", "NOUN", "NUMBER", "OBJECT", "POSSESSIVE", "PRONOUN", "ADJECTIVE"}
 )
 # Passives that keep an object.
-TITLING_PATTERN = re.compile(
+TITLING_PATTERN = LazyPattern(
     r"told s?he |(awarded|crowned|elected|voted) (?!(me|us|her|him|for|in|to)\b)"
     r"|named (captain|valedictorian|\w+ of the)\b"
 )
-IMPERSONAL_PATTERN = re.compile(
+IMPERSONAL_PATTERN = LazyPattern(
     r"took (me|us|you) (\w+ ){0,2}(ages|forever|while|(minute|hour|day|week|month|year)s?)\b"
     r"|would have to be|(cost|hit|scared|shocked|changed|broke|nearly killed) (me|us)\b"
 )

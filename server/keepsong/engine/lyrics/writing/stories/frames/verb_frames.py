@@ -1,13 +1,12 @@
 """Frames for verb phrases that lack a subject."""
 
-import re
-
 from keepsong.engine.lyrics.writing.parsing.lexicon import is_mostly_noun
 from keepsong.engine.lyrics.writing.parsing.morphology import list_lemmas
 from keepsong.engine.lyrics.writing.parsing.spelling import is_common_word
 from keepsong.engine.lyrics.writing.parsing.syntax import list_head_verbs
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.parsing.vocabulary import FUNCTION_WORDS
+from keepsong.engine.lyrics.writing.patterns.lazy_pattern import LazyPattern
 from keepsong.engine.lyrics.writing.stories.frames.context import FrameContext, mentions_recipient
 from keepsong.engine.lyrics.writing.stories.frames.noun_readings import (
     is_misread_noun,
@@ -24,7 +23,7 @@ COMMENT_VERBS = frozenset({"feels", "seems", "sounds", "tastes"})
 IMPERSONAL_OPENINGS = ("turns out", "depends", "doesn't matter", "goes to show")
 ASIDE_OPENERS = frozenset({"believe", "like", "trust"})  # Before "me".
 HABIT_OPENERS = CUES["invariable_verbs"] | {"ain't", "always", "still"}
-SINGER_PATTERN = re.compile(
+SINGER_PATTERN = LazyPattern(
     r"(just |still |really |honestly )?(wanted (to (say|tell|let|thank)|\w+ to know)"
     r"|(can't|cannot|couldn't) (wait|believe|imagine|ask for|thank|have (asked|done)|be \w+er$"
     r"|be more)|wouldn't (trade|change|swap|have it)|would (love|give anything|be lost)"

@@ -22,12 +22,13 @@ INTENT_VERBS = frozenset("forget mean plan pretend promise refuse suppose try wa
 
 
 def remove_double_negatives(leaves: Sequence[Node]) -> list[Node]:
-    pairs = [
-        (first, second)
+    paired_leaves = {
+        leaf
         for first, second in pairwise(leaves)
         if first.key in CUES["negation"] and list_lemmas(second.word) & NEGATIVE_VERBS
-    ]
-    return [leaf for leaf in leaves if not any(leaf in pair for pair in pairs)]
+        for leaf in (first, second)
+    }
+    return [leaf for leaf in leaves if leaf not in paired_leaves]
 
 
 def asserts_next_word(tokens: Tokens, kind: StoryKind) -> bool:
