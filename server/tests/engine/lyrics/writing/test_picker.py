@@ -23,3 +23,13 @@ def test_cheapest_phrase_wins_unless_its_filler_does_not_fit(detail, expected):
     ]
     picker = PhrasePicker(random.Random(1), temperature=0)
     assert picker.pick_filled_candidate(unfilled, {"detail": [Filler(detail)]}).lines == (expected,)
+
+
+def test_phrase_that_shares_a_line_with_the_song_is_avoided():
+    picker = PhrasePicker(random.Random(1), temperature=0)
+    picker.record_lines(("I think of you",))
+    candidates = [
+        *list_unfilled_candidates("I think of you / The whole day through", 9, is_past=False),
+        *list_unfilled_candidates("You're on my mind / All of the time", 0, is_past=False),
+    ]
+    assert picker.pick_lines(candidates) == ("You're on my mind", "All of the time")

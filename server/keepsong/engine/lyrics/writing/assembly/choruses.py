@@ -61,6 +61,8 @@ def write_chorus_tag(
     endings = set(map(find_line_ending, chorus_lines))
     tags = catalog.list_candidates(f"{catalog.context.directory}/chorus_tags")
     return picker.pick_lines(
-        tag.add_cost(REPEATED_RHYME_COST * len(endings & set(map(find_line_ending, tag.lines))))
-        for tag in tags
+        [
+            tag.add_cost(REPEATED_RHYME_COST * len(endings & set(map(find_line_ending, tag.lines))))
+            for tag in tags
+        ]
     )

@@ -3,7 +3,7 @@
 import math
 import random
 from collections import Counter, defaultdict
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 from operator import itemgetter
 
 from keepsong.engine.lyrics.writing.assembly.candidates import (
@@ -32,6 +32,7 @@ class PhrasePicker:
         # The minimum under Gumbel noise is a softmax sample.
         self._noise = defaultdict[str, float](lambda: temperature * math.log(stream.expovariate(1)))
         self._used_templates: set[str] = set()
+        self._used_lines: set[str] = set()  # Two templates can have a line in common.
         self._used_themes: set[str] = set()
         self._used_endings: set[LineEnding] = set()
         self._used_facts: Counter[str] = Counter()
@@ -41,7 +42,7 @@ class PhrasePicker:
         best = min(candidates, key=self._get_noisy_cost)
         self._used_templates.add(best.template)
         self._used_themes.update(filter(None, [best.theme]))
-        self.record_facts(best.facts)
+        self._used_facts.update(best.facts)
         self.record_lines(best.lines)
         return best
 
@@ -73,13 +74,12 @@ class PhrasePicker:
     def _get_noisy_cost(self, candidate: Candidate) -> float:
         return self.get_cost(candidate) + self._noise[candidate.template]
 
-    def pick_lines(self, candidates: Iterable[Candidate]) -> Lines:
-        return self.pick_candidate(candidates).lines
-
-    def record_facts(self, facts: Iterable[str]) -> None:
-        self._used_facts.update(facts)
+    def pick_lines(self, candidates: Sequence[Candidate]) -> Lines:
+        """Return the lines of one of candidates, or no lines if candidates is empty."""
+        return self.pick_candidate(candidates).lines if candidates else ()
 
     def record_lines(self, lines: Lines) -> None:
+        self._used_lines.update(lines)
         self._used_words.update(list_salient_words(lines))
         self._used_endings.update(map(find_line_ending, lines))
 
@@ -89,11 +89,12 @@ class PhrasePicker:
             for word in self._used_words.keys() & candidate.words
         )
         fact_count = max((self._used_facts[fact] for fact in candidate.facts), default=0)
+        has_used_line = not self._used_lines.isdisjoint(candidate.lines)
         return (
             candidate.cost
             + word_count * REPEATED_WORD_COST / len(candidate.lines)
             + fact_count * REPEATED_FACT_COST
             + (candidate.theme in self._used_themes) * REPEATED_THEME_COST
             + (find_line_ending(candidate.lines[-1]) in self._used_endings) * REPEATED_ENDING_COST
-            + (candidate.template in self._used_templates) * REPEATED_PHRASE_COST
+            + (has_used_line or candidate.template in self._used_templates) * REPEATED_PHRASE_COST
         )

@@ -150,7 +150,7 @@ def list_moves(position: Position, shape: StanzaShape) -> Mapping[Position, floa
     if line_count + added_count <= (MAX_BRIDGE_LINES if is_in_bridge else MAX_VERSE_LINES):
         cost = SHARED_VERSE_COST if starts_story and line_count else 0
         moves[Position(section_index, line_count + added_count, has_rhyme)] = cost
-    if line_count and section_index + 1 < limits.verse_count:
+    if line_count and section_index + 1 < limits.verse_count and added_count <= MAX_VERSE_LINES:
         cost = (not starts_story) * SPLIT_STORY_COST + (section_index > 0) * THIRD_VERSE_COST
         moves[Position(section_index + 1, added_count, has_rhyme)] = (
             cost + position.section_end_cost

@@ -45,12 +45,14 @@ class Draft:
     outro: list[str] = field(default_factory=list)
 
     def list_sections(self) -> list[tuple[SectionKind, list[str]]]:
+        """Return the sections that have lines, in sung order."""
         chorus = (SectionKind.CHORUS, self.chorus)
         first, second, *others = ((SectionKind.VERSE, verse) for verse in self.verses)
-        outros = [(SectionKind.OUTRO, self.outro)] if self.outro else []
         bridge = (SectionKind.BRIDGE, self.bridge)
         last_chorus = (SectionKind.CHORUS, self.last_chorus)
-        return [first, chorus, second, chorus, *others, bridge, last_chorus, *outros]
+        outro = (SectionKind.OUTRO, self.outro)
+        sections = [first, chorus, second, chorus, *others, bridge, last_chorus, outro]
+        return [(kind, lines) for kind, lines in sections if lines]
 
     def list_lines(self) -> list[str]:
         return [line for _, lines in self.list_sections() for line in lines]

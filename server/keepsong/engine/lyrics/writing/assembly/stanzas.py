@@ -73,7 +73,11 @@ def list_opening_stanzas(
                 else list_story_closings(passage.lines, phrases, starts_story)
             )
             for closing in closings:
-                yield Stanza(story[:end], passage.lines, closing, cost + closing.cost, starts_story)
+                # The count is odd if the song's tags rule out every one-line answer.
+                if (len(passage.lines) + closing.line_count) % 2 == 0:
+                    yield Stanza(
+                        story[:end], passage.lines, closing, cost + closing.cost, starts_story
+                    )
 
 
 def extend_passages(passages: list[Layout], layouts: list[Layout]) -> list[Layout]:

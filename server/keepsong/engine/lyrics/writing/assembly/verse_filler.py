@@ -39,12 +39,10 @@ class VerseFiller:
         verse = self._verses[index]
         tags = frozenset({"later_verse" if index else "first_verse"})
         # A free idea opens with its theme's images, and not every one has a whole verse.
-        needs_whole_verse = not verse and (index or "themed" not in self._catalog.context.tags)
-        if needs_whole_verse and (
-            whole_verses := list_section_phrases(self._catalog, "verses", tags)
-        ):
+        if not verse and (index or "themed" not in self._catalog.context.tags):
+            whole_verses = list_section_phrases(self._catalog, "verses", tags)
             verse.extend(self._picker.pick_lines(whole_verses))
-        while len(verse) < MIN_VERSE_LINES:
+        for _ in range((MIN_VERSE_LINES - len(verse)) // 2):
             self.add_best_couplet([index])
 
     def add_best_couplet(self, verse_indexes: Iterable[int]) -> None:
