@@ -81,3 +81,17 @@ def test_unreal_wish_or_blessing_is_kept(story):
 )
 def test_final_cuz_is_read_by_its_position(story, expected):
     assert rewrite_story(story, WISH) == expected
+
+
+@pytest.mark.parametrize(
+    "expected",
+    [
+        "don't ever change, Ana",
+        "thanks for everything, Ana",
+        "keep making us proud, Ana",
+        "I love your cooking, especially the jollof",
+        "you are kind to everyone, even strangers",
+    ],
+)
+def test_comma_is_inserted_before_an_address_or_an_afterthought(expected):
+    assert rewrite_story(expected.replace(",", ""), WISH) == expected

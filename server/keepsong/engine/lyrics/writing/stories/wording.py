@@ -13,6 +13,7 @@ from keepsong.engine.lyrics.writing.stories.break_costs import (
     list_story_words,
     split_words,
 )
+from keepsong.engine.lyrics.writing.stories.coreference.literal_mentions import is_ordinary_word
 from keepsong.engine.lyrics.writing.stories.grouping import Group
 from keepsong.engine.lyrics.writing.stories.junctions import INSIDE_PHRASE_COST
 from keepsong.engine.lyrics.writing.stories.model import StoryWord
@@ -56,7 +57,7 @@ def needs_comma(previous_segment: Node, segment: Node) -> bool:
     """Return whether a comma is surely missing. A doubtful boundary may be a parse error."""
     if {previous_segment.label, segment.label} & {CONNECTOR, UNPARSED}:
         return False
-    if segment.label == "Vocative":
+    if is_parenthetical(segment):
         return True
     if may_continue(previous_segment, segment):
         return False
@@ -65,6 +66,16 @@ def needs_comma(previous_segment: Node, segment: Node) -> bool:
         return pause_probability >= MIN_LIST_COMMA_PROBABILITY
     can_stand_alone = segment.label == "Clause" or segment.keys[0] in AFTERTHOUGHT_STARTS
     return can_stand_alone and pause_probability >= MIN_COMMA_PROBABILITY
+
+
+def is_parenthetical(segment: Node) -> bool:
+    """Return True for a term of address, and for the end of "everyone, even the cat"."""
+    match segment.leaves:
+        case [Node(label="RECIPIENT", replacement=None) as mention]:
+            return not is_ordinary_word(mention)
+        case [Node(key="even"), *_]:
+            return segment.label == "Noun"
+    return segment.label == "Vocative"
 
 
 def may_continue(previous_segment: Node, segment: Node) -> bool:

@@ -46,6 +46,11 @@ SHORTHAND_REPLACEMENTS = {
     r"\b(absent|bad|big|even|good|kind|light|mild|open|quick|soft|strong|warm) "
     r"(hearted|mannered|minded|natured|tempered|willed|witted)\b": r"\1-\2",
     r"\b(hen|buck)s(?= (?:night|party)\b)": r"\1's",
+    # An afterthought
+    r"\b(?!(?:and|but|or|so|is|was|not)\b)(\w+)"
+    r" (?=especially (?:the|his|her|their|my|your|me|when|at|on|in|with|after)\b)": r"\1, ",
+    r"\b(?!(?:and|but|so|if|because|think|guess|hope|know|said|says|sure|maybe)\b)(\w+)"
+    r" (?=that'?s all(?: ?[.!]|\W*$))": r"\1, ",
     # A question tag
     r", (?:did|does|is|was|has|can|will) s?he(?= ?(?:[.!?]|$))": "",
     r"(?<=\w\w)(?<!why),? (?:did|does|is|was|has|ai)n'?t s?he(?= ?(?:[.!?]|$))": "",
