@@ -5,22 +5,19 @@ import gc
 from keepsong.engine.lyrics.model import Line, Lyrics
 from keepsong.engine.lyrics.writing.assembly.drafting import assemble_lyrics
 from keepsong.engine.lyrics.writing.assembly.song_context import build_song_context
-from keepsong.engine.lyrics.writing.bank.phrases import list_all_lines
-from keepsong.engine.lyrics.writing.bank.rhyme_index import build_rhyme_indexes
-from keepsong.engine.lyrics.writing.parsing.morphology import inflect_verb
-from keepsong.engine.lyrics.writing.parsing.sentence_parser import load_parser
 from keepsong.engine.lyrics.writing.patterns.lazy_pattern import compile_lazy_patterns
-from keepsong.engine.lyrics.writing.prosody import count_syllables, find_line_ending
 from keepsong.engine.lyrics.writing.stories.analysis import analyze_stories
-from keepsong.engine.lyrics.writing.stories.ideas.purposes import compile_purpose_patterns
 from keepsong.engine.lyrics.writing.stories.model import Story
 from keepsong.engine.lyrics.writing.stories.recipients.recipient import describe_recipient
 from keepsong.engine.lyrics.writing.stories.tone.memorials import correct_occasion
-from keepsong.engine.lyrics.writing.stories.tone.sentence_classifier import Label, load_model
+from keepsong.engine.lyrics.writing.warm_up import (
+    WARM_UP_IDEA_REQUEST,
+    WARM_UP_REQUEST,
+    load_resources,
+)
 from keepsong.engine.options import Occasion
 from keepsong.engine.randomness import create_random_stream
 from keepsong.engine.request import SongRequest
-from keepsong.engine.safety.screening import find_violation
 
 RECIPIENT_GREETINGS = {
     Occasion.BIRTHDAY: "Happy birthday",
@@ -30,19 +27,16 @@ RECIPIENT_GREETINGS = {
 
 
 def load_writer() -> None:
-    """Load the lexicons and the phrase bank, which the first song would otherwise wait for."""
-    load_parser()
-    compile_purpose_patterns()
-    compile_lazy_patterns()
-    inflect_verb("sings", "s", "p")
-    for label in Label:
-        load_model(label)
-    find_violation("hello")  # Loads the content classifier.
-    for word in {word for line in list_all_lines() for word in line.split()}:
-        find_line_ending(word)
-        count_syllables(word)
-    build_rhyme_indexes()
-    gc.freeze()  # The lexicons are permanent, and scanning them would pause a song for 150 ms.
+    """Load and compile everything that the first songs would otherwise wait for."""
+    gc.disable()  # Each collection would scan all that is loaded so far.
+    try:
+        load_resources()
+        for request in (WARM_UP_REQUEST, WARM_UP_IDEA_REQUEST):
+            write_lyrics(request, seed=0)
+        compile_lazy_patterns()
+        gc.freeze()  # The lexicons are permanent, and scanning them would pause a song for 150 ms.
+    finally:
+        gc.enable()
 
 
 def write_lyrics(request: SongRequest, seed: int) -> Lyrics:

@@ -6,8 +6,8 @@ from itertools import takewhile
 
 from keepsong.engine.lyrics.writing.stories.model import Statement, Story, StoryKind
 from keepsong.engine.lyrics.writing.stories.motifs.model import Motif, MotifKind
-from keepsong.engine.lyrics.writing.stories.motifs.scope import BACK_REFERENCES
 from keepsong.engine.lyrics.writing.stories.motifs.vocabulary import MOTIF_WORDS
+from keepsong.engine.lyrics.writing.stories.tone.affirmation import BACK_REFERENCES
 from keepsong.engine.lyrics.writing.stories.vocabulary import list_terms
 
 POSITION_PENALTY = 0.1  # Salience, for each earlier statement of the story.

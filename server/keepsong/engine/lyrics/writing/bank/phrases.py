@@ -15,6 +15,7 @@ from collections import defaultdict
 from collections.abc import Iterator, Mapping, Sequence, Set
 from dataclasses import dataclass
 from functools import cache, cached_property
+from operator import itemgetter
 from pathlib import Path
 from typing import NamedTuple
 
@@ -148,14 +149,18 @@ def split_pattern(template: str) -> tuple[str, str]:
 
 
 def apply_tense(template: str, is_past: bool) -> str:
-    return TENSE_PATTERN.sub(r"\2" if is_past else r"\1", template)
+    return TENSE_PATTERN.sub(itemgetter(2 if is_past else 1), template)
 
 
 @cache
 def list_wordings(template: str, is_past: bool) -> tuple[Lines, ...]:
     """Return the lines of template with and without each optional part."""
-    text = apply_tense(split_pattern(template)[1], is_past)
-    parts = OPTIONAL_PATTERN.split(text)
+    return expand_optional_parts(apply_tense(split_pattern(template)[1], is_past))
+
+
+@cache  # Most templates are the same in both tenses.
+def expand_optional_parts(template: str) -> tuple[Lines, ...]:
+    parts = OPTIONAL_PATTERN.split(template)
     choices = [("", part) if index % 2 else (part,) for index, part in enumerate(parts)]
     texts = (" ".join("".join(selection).split()) for selection in itertools.product(*choices))
     return tuple(tuple(text.split(LINE_SEPARATOR)) for text in texts)

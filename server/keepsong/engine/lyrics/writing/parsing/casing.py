@@ -37,9 +37,8 @@ def has_reliable_capitals(text: str) -> bool:
     has_capitalized_function_word = any(
         word.lower() in FUNCTION_WORDS for word in capitalized_words
     )
-    is_mostly_capitalized = len(capitalized_words) > max(
-        MAX_CAPITALIZED_SHARE * (len(words) - 1), 1
-    )
+    max_capitalized_count = max(MAX_CAPITALIZED_SHARE * (len(words) - 1), 1)
+    is_mostly_capitalized = len(capitalized_words) > max_capitalized_count
     return not (text.isupper() or (is_mostly_capitalized and has_capitalized_function_word))
 
 

@@ -110,15 +110,16 @@ class Chart:
     def _find_binary_children(self, symbol: str, start: int, end: int) -> tuple[Node, Node]:
         rules = self._grammar.binary_rules
         indexes = rules.get_rule_slice(self._grammar.symbol_ids[symbol])
-        children = rules.children[:, indexes]
+        left_ids, right_ids = rules.children[0, indexes], rules.children[1, indexes]
         length = end - start
         # Both are indexed by split point and symbol.
         left_costs = self._costs[1:length, start]
         right_costs = self._costs[length - 1 : 0 : -1, start + 1 : end].diagonal().T
-        costs = left_costs[:, children[0]] + right_costs[:, children[1]]
+        costs = left_costs[:, left_ids] + right_costs[:, right_ids]
         costs += rules.costs_by_split[: length - 1, indexes]
         costs += self._comma_costs[start + 1 : end] * rules.omits_comma[indexes]
         split_index, rule_index = divmod(int(costs.argmin()), costs.shape[1])
         middle = start + 1 + split_index
-        left, right = (self._grammar.symbols[id_] for id_ in children[:, rule_index].tolist())
+        left = self._grammar.symbols[left_ids.item(rule_index)]
+        right = self._grammar.symbols[right_ids.item(rule_index)]
         return self.build_tree(left, start, middle), self.build_tree(right, middle, end)

@@ -60,7 +60,7 @@ class RuleTable:
 
     def relax_parents(self, costs: Costs, child_costs: Costs) -> None:
         """Lower costs (spans, symbols) where a rule is cheaper, from child_costs (spans, rules)."""
-        matches = np.flatnonzero(child_costs < np.inf)  # About 5% of the entries.
+        (matches,) = (child_costs.ravel() < np.inf).nonzero()  # About 5% of the entries.
         spans, rules = np.divmod(matches, len(self.costs))
         lower_costs(
             costs, spans, self.parents[rules], child_costs.take(matches) + self.costs[rules]

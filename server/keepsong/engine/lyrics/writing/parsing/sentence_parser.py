@@ -3,15 +3,14 @@
 from collections.abc import Sequence
 
 from keepsong.engine.lyrics.writing.parsing.context_costs import apply_context_costs
-from keepsong.engine.lyrics.writing.parsing.grammar import load_grammar
 from keepsong.engine.lyrics.writing.parsing.lexicon import create_token
 from keepsong.engine.lyrics.writing.parsing.morphology import list_lemmas
 from keepsong.engine.lyrics.writing.parsing.segmentation import segment_tokens
-from keepsong.engine.lyrics.writing.parsing.spelling import is_dictionary_word, load_typo_corrector
+from keepsong.engine.lyrics.writing.parsing.spelling import is_dictionary_word
 from keepsong.engine.lyrics.writing.parsing.standardization import split_clitic
 from keepsong.engine.lyrics.writing.parsing.tagging.boundary_costs import list_boundary_costs
 from keepsong.engine.lyrics.writing.parsing.tagging.costs import add_tag_costs
-from keepsong.engine.lyrics.writing.parsing.tagging.tagger import load_tagger, predict_labels
+from keepsong.engine.lyrics.writing.parsing.tagging.tagger import predict_labels
 from keepsong.engine.lyrics.writing.parsing.tokens import Token
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS, GIVEN_NAMES
@@ -21,13 +20,6 @@ NAME_MARKERS = frozenset("called named in at from".split()) | CONTENT_WORDS["own
 TRAVEL_WORDS = frozenset(
     "back bus come drive ferry flight fly go move ride take train travel trip".split()
 )
-
-
-def load_parser() -> None:
-    """Load the grammar, the tagger and the lexicons, which the first parse would wait for."""
-    load_grammar()
-    load_tagger()
-    load_typo_corrector()
 
 
 def parse_sentence(tokens: Sequence[Token]) -> list[Node]:
@@ -76,9 +68,8 @@ def is_in_name_position(leaf: Node, previous_leaf: Node | None) -> bool:
     is_listed = leaf.word in CONTENT_WORDS["family_titles"] or leaf.word in GIVEN_NAMES
     if is_listed or leaf.find_role("Subject", "Conjunct") or leaf.find_ancestor("Owner"):
         return is_listed or not is_dictionary_word(leaf.word)
-    return bool(previous_leaf and is_name_marker(previous_leaf)) and not is_dictionary_word(
-        leaf.word
-    )
+    is_marked = previous_leaf is not None and is_name_marker(previous_leaf)
+    return is_marked and not is_dictionary_word(leaf.word)
 
 
 def is_name_marker(leaf: Node) -> bool:

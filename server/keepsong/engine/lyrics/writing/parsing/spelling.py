@@ -63,7 +63,7 @@ def correct_spelling(word: str) -> str:
             return variant
     if past_form := correct_past_form(word):
         return past_form
-    if look_up_dictionary(word):  # A name or slang. Most songs thus never load the spell checker.
+    if look_up_dictionary(word):  # A name or slang.
         return word
     return word if is_dictionary_word(word) else load_typo_corrector().correct_word(word)
 

@@ -94,9 +94,8 @@ def separate_noun_pairs(words: list[str]) -> list[str]:
     """Put commas in a sentence such as "rough hands soft heart"."""
     adjectives, nouns = words[::2], words[1::2]
     is_paired = len(adjectives) == len(nouns) and all(map(is_plain_noun, nouns))
-    if not (is_paired and all(map(is_mostly_adjective, adjectives))) or any(
-        map(is_mostly_adjective, nouns)
-    ):
+    has_adjectives = is_paired and all(map(is_mostly_adjective, adjectives))
+    if not has_adjectives or any(map(is_mostly_adjective, nouns)):
         return words
     return [word for pair in zip(adjectives, nouns, strict=True) for word in (*pair, ",")]
 

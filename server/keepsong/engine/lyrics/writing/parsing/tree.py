@@ -74,7 +74,10 @@ class Node:
         return ancestor
 
     def find_child(self, *labels: str) -> "Node | None":
-        return next((child for child in self.children if child.label in labels), None)
+        for child in self.children:
+            if child.label in labels:
+                return child
+        return None
 
     def find_role(self, *labels: str) -> "Node | None":
         """Return the innermost ancestor with one of labels that spans only this node."""

@@ -4,7 +4,7 @@ import re
 from collections import defaultdict
 from collections.abc import Iterator, Mapping
 from enum import IntEnum
-from itertools import zip_longest
+from itertools import accumulate, chain, zip_longest
 
 DOUBLE_LETTER_PATTERN = re.compile(r"(.)\1")
 KEYBOARD_ROWS = "qwertyuiop asdfghjkl zxcvbnm"
@@ -36,7 +36,7 @@ class TypoCorrector:
         self._frequencies = {
             word: count for word, count in word_frequencies.items() if count >= min_frequency
         }
-        prefixes = {word[: index + 1] for word in self._frequencies for index in range(len(word))}
+        prefixes = set(chain.from_iterable(map(accumulate, self._frequencies)))
         self._letters_by_prefix: defaultdict[str, str] = defaultdict(str)
         for prefix in prefixes:
             self._letters_by_prefix[prefix[:-1]] += prefix[-1]

@@ -52,10 +52,10 @@ def get_boundary_costs(
 ) -> BoundaryCosts:
     _, comma_probability, stop_probability = prediction.boundaries
     prior_cost = sentence_cost + ONE_PHRASE_COST * may_be_one_phrase(previous_key, key)
-    stop_cost = prior_cost + convert_probability(
+    stop_cost = prior_cost + convert_to_cost(
         stop_probability + COMMA_SPLICE_SHARE * comma_probability
     )
-    pause_cost = prior_cost + convert_probability(prediction.pause_probability)
+    pause_cost = prior_cost + convert_to_cost(prediction.pause_probability)
     is_likely = prediction.pause_probability >= MIN_COMMA_PROBABILITY
     has_commas = sentence_cost == PUNCTUATED_SENTENCE_COST
     allows_comma = is_likely and not has_commas and can_take_comma(previous_key, key)
@@ -77,5 +77,5 @@ def may_be_one_phrase(first_key: str, second_key: str) -> bool:
     return (is_singular_noun or is_modifier) and is_plain_noun(second_key)
 
 
-def convert_probability(probability: float) -> float:
+def convert_to_cost(probability: float) -> float:
     return -BOUNDARY_WEIGHT * math.log((probability + SMOOTHING) / (1 - probability + SMOOTHING))

@@ -58,8 +58,8 @@ def describe_action(opening: Opening, verb: Node, leaves: Sequence[Node]) -> Mot
         return None
     index = leaves.index(verb)
     if leaves[index - 1].key == "never" and has_lemma(verb, "never_verbs"):
-        virtue = opening._replace(text=opening.text.replace(verb.text, f"never {verb.text}"))
-        return complete_motif(virtue, leaves[index:]) if opening.kind is MotifKind.HABIT else None
+        negated = opening._replace(text=opening.text.replace(verb.text, f"never {verb.text}"))
+        return complete_motif(negated, leaves[index:]) if opening.kind is MotifKind.HABIT else None
     if not is_action_verb(verb, opening.kind):
         return None
     motif = complete_motif(opening, list_affirmed_leaves(leaves)[index:])
@@ -85,11 +85,12 @@ def is_action_verb(verb: Node, kind: MotifKind) -> bool:
 
 def complete_motif(opening: Opening, leaves: Sequence[Node]) -> Motif | None:
     """Return opening with the words after its verb, which is the first of leaves."""
-    is_virtue = "never" in opening.text.split() and is_affirmative(leaves[1:])
+    is_negated_fault = "never" in opening.text.split() and is_affirmative(leaves[1:])
     texts = [
         join_words([opening.text, *(leaf.text for leaf in action[1:])])
         for action in list_complete_actions(leaves)
-        if is_self_contained(action) and (is_virtue or is_welcome(action, opening.kind))
+        if is_self_contained(action)
+        and (is_negated_fault or is_suitable_action(action, opening.kind))
     ]
     counts = {text: count for text in texts if (count := count_syllables(text)) <= MAX_SYLLABLES}
     best_text = min(counts, key=lambda text: abs(counts[text] - BEST_SYLLABLES), default="")
@@ -116,14 +117,14 @@ def skip_auxiliary(verb: Node, leaves: Sequence[Node]) -> Node | None:
     return next((leaf for leaf in leaves if leaf.start > verb.start and leaf.form), None)
 
 
-def is_welcome(action: Sequence[Node], kind: MotifKind) -> bool:
-    """An action other than a harmless habit is welcome only with a listed verb or a thing."""
+def is_suitable_action(action: Sequence[Node], kind: MotifKind) -> bool:
+    """An action other than a harmless habit needs a listed verb or a listed noun."""
     verb, *other_leaves = action
     if not is_affirmative(other_leaves):
         return False
     if not other_leaves:
         return kind is MotifKind.HABIT
-    if is_commonplace(verb, other_leaves):
+    if is_generic_action(verb, other_leaves):
         return False
     if kind is MotifKind.HABIT and is_harmless_habit(verb, other_leaves):
         return True
@@ -131,10 +132,10 @@ def is_welcome(action: Sequence[Node], kind: MotifKind) -> bool:
     return is_favor or has_lemma(verb, "activity_verbs") or any(list_things(action))
 
 
-def is_commonplace(verb: Node, other_leaves: Sequence[Node]) -> bool:
+def is_generic_action(verb: Node, other_leaves: Sequence[Node]) -> bool:
     """Return True for "orders a salad" and "ate toast", which only set up or end a story."""
     words = [leaf for leaf in other_leaves if leaf.key not in ARTICLES and not leaf.key.isdigit()]
-    return has_lemma(verb, "commonplace_verbs") and len(words) == 1
+    return has_lemma(verb, "generic_verbs") and len(words) == 1
 
 
 def is_harmless_habit(verb: Node, other_leaves: Sequence[Node]) -> bool:

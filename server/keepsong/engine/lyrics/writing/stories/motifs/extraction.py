@@ -22,11 +22,11 @@ from keepsong.engine.lyrics.writing.stories.motifs.professions import (
     list_wished_professions,
 )
 from keepsong.engine.lyrics.writing.stories.motifs.sayings import list_quoted_motifs
-from keepsong.engine.lyrics.writing.stories.motifs.scope import list_welcome_parts
+from keepsong.engine.lyrics.writing.stories.motifs.scope import list_positive_spans
 from keepsong.engine.lyrics.writing.stories.motifs.things import list_things
 from keepsong.engine.lyrics.writing.stories.tone.affirmation import has_blocker
 
-PROP_SALIENCE = -0.3
+ACTION_OBJECT_SALIENCE = -0.3
 OWNED_KINDS = frozenset({MotifKind.FOOD, MotifKind.DRINK, MotifKind.NATURE, MotifKind.OBJECT})
 
 
@@ -45,7 +45,7 @@ def find_motifs(
         *list_meetings(nouns, sung_words),
     ]
     motifs = (
-        *(demote_prop(motif, actions) for motif in nouns),
+        *(demote_action_object(motif, actions) for motif in nouns),
         *actions,
         *list_quoted_motifs(sung_words, kind),
         *list_professions(sung_words),
@@ -53,12 +53,12 @@ def find_motifs(
     return tuple(replace(motif, is_trait=kind is StoryKind.TRAIT) for motif in motifs)
 
 
-def list_welcome_things(leaves: Sequence[Node]) -> list[tuple[Node, Motif]]:
-    return [thing for part in list_welcome_parts(leaves) for thing in list_things(part)]
+def list_positive_things(leaves: Sequence[Node]) -> list[tuple[Node, Motif]]:
+    return [thing for part in list_positive_spans(leaves) for thing in list_things(part)]
 
 
 def list_wish_motifs(leaves: Sequence[Node], sung_words: Sequence[str]) -> list[Motif]:
-    goals = (describe_goal(head, motif, sung_words) for head, motif in list_welcome_things(leaves))
+    goals = (describe_goal(head, motif, sung_words) for head, motif in list_positive_things(leaves))
     return [*filter(None, goals), *list_wished_professions(sung_words)]
 
 
@@ -66,7 +66,7 @@ def list_noun_motifs(leaves: Sequence[Node], kind: StoryKind) -> list[Motif]:
     """A goal is a motif only in a wish, and a feature only in a trait."""
     things = [
         (head, motif)
-        for head, motif in list_welcome_things(leaves)
+        for head, motif in list_positive_things(leaves)
         if motif.kind is not MotifKind.GOAL
     ]
     if kind is StoryKind.TRAIT:
@@ -82,7 +82,7 @@ def attribute_thing(head: Node, motif: Motif) -> Motif:
     return motif
 
 
-def demote_prop(thing: Motif, actions: Sequence[Motif]) -> Motif:
+def demote_action_object(thing: Motif, actions: Sequence[Motif]) -> Motif:
     """Rank "socks" below "the way you stole socks", without which it means little."""
-    is_prop = any(remove_determiner(thing.text) in action.text for action in actions)
-    return replace(thing, salience=thing.salience + PROP_SALIENCE) if is_prop else thing
+    is_object = any(remove_determiner(thing.text) in action.text for action in actions)
+    return replace(thing, salience=thing.salience + ACTION_OBJECT_SALIENCE) if is_object else thing

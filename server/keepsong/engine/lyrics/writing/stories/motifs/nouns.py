@@ -34,13 +34,13 @@ MAX_SYLLABLES = 6
 GENERIC_PROMINENCE = -0.3  # An unlisted noun or compound may be a mistake of the parser.
 NOMINAL_LABELS = ("Nominal", "Mass")
 UNCOUNTED_KINDS = SERVED_KINDS | {MotifKind.PASTIME, MotifKind.STUDY}
-UNSUITABLE_WORDS = FUNCTION_WORDS - {"little"} | MOTIF_WORDS["unwelcome_modifiers"]
+UNSUITABLE_WORDS = FUNCTION_WORDS - {"little"} | MOTIF_WORDS["excluded_modifiers"]
 
 
 def describe_noun(head: Node) -> Motif | None:
     nominal = find_nominal(head)
     phrase = nominal.find_ancestor("Noun") or nominal
-    leaves = list_lasting_leaves(nominal)
+    leaves = list_context_free_leaves(nominal)
     kind = find_noun_kind(leaves, phrase)
     words = shorten_nominal(leaves)
     if kind is None or not words or phrase.find_ancestor("Owner") or is_figurative(phrase):
@@ -48,10 +48,8 @@ def describe_noun(head: Node) -> Motif | None:
     text = write_noun_phrase(words, kind, nominal)
     if text is None or (kind is MotifKind.FEATURE and not text.startswith("your ")):
         return None
-    prominence = measure_prominence(phrase, kind) + (
-        0 if has_listed_word(words) else GENERIC_PROMINENCE
-    )
-    return create_motif(text, kind, prominence)
+    prominence = 0 if has_listed_word(words) else GENERIC_PROMINENCE
+    return create_motif(text, kind, prominence + measure_prominence(phrase, kind))
 
 
 def write_noun_phrase(words: Sequence[str], kind: MotifKind, nominal: Node) -> str | None:
@@ -103,7 +101,7 @@ def find_nominal(head: Node) -> Node:
     return nominal
 
 
-def list_lasting_leaves(nominal: Node) -> list[Node]:
+def list_context_free_leaves(nominal: Node) -> list[Node]:
     """Return the leaves of nominal without modifiers such as "best", which need their story."""
     modifiers, entry = split_entry(nominal.leaves)
     return [

@@ -31,6 +31,8 @@ def list_named_occasions(leaves: Sequence[Node], sung_words: Sequence[str]) -> I
 
 def list_meetings(things: Iterable[Motif], sung_words: Sequence[str]) -> Iterator[Motif]:
     """Yield the meeting whose venue is one of things."""
+    if "met" not in sung_words:  # Saves compiling a pattern for each venue.
+        return
     for venue in (remove_determiner(item.text) for item in things if item.kind in VENUE_KINDS):
         if match := re.search(MEETING + re.escape(venue) + VENUE_END, " ".join(sung_words)):
             yield Motif(f"how {match[0]}", MotifKind.MOMENT, OCCASION_SALIENCE)

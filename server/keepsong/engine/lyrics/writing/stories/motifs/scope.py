@@ -1,6 +1,6 @@
 """The words of a statement that no negation, dislike or mishap applies to.
 
-A trouble applies to its own scope, such as a clause or a list item, and to the scopes inside it.
+Such a negative cue applies to its own scope, such as a clause or a list item, and to nested scopes.
 """
 
 import re
@@ -10,6 +10,7 @@ from itertools import groupby
 
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.stories.motifs.vocabulary import has_lemma
+from keepsong.engine.lyrics.writing.stories.tone.affirmation import BACK_REFERENCES
 from keepsong.engine.lyrics.writing.stories.tone.statement_tones import is_affirmative
 
 RELATIVE_LABELS = ("Relative", "GapClause")
@@ -19,40 +20,39 @@ PHRASE_NEGATORS = frozenset({"no", "without", "less", "fewer"})
 PRAISE_PATTERN = re.compile(
     r"^(nobody|no one) .+ (like|better than) you( do| did| can)?$|\blike (nobody|no one) else$"
 )
-BACK_REFERENCES = frozenset({"it", "them", "there", "they"})
 
 
-def list_welcome_parts(leaves: Sequence[Node]) -> list[list[Node]]:
-    """Return the runs of welcome leaves, such as "loved sticks" of "loved sticks, hated baths"."""
-    unwelcome_leaves = list_unwelcome_leaves(leaves)
-    runs = groupby(leaves, key=lambda leaf: leaf not in unwelcome_leaves)
-    return [list(run) for is_welcome, run in runs if is_welcome]
+def list_positive_spans(leaves: Sequence[Node]) -> list[list[Node]]:
+    """Return the spans outside negative scopes: "loved sticks" of "loved sticks, hated baths"."""
+    negative_leaves = find_negative_leaves(leaves)
+    runs = groupby(leaves, key=lambda leaf: leaf not in negative_leaves)
+    return [list(run) for is_positive, run in runs if is_positive]
 
 
-def list_unwelcome_leaves(leaves: Sequence[Node]) -> set[Node]:
-    if not has_trouble(leaves):
+def find_negative_leaves(leaves: Sequence[Node]) -> set[Node]:
+    if not has_negative_cue(leaves):
         return set()
     leaves_by_scope = defaultdict[Node, list[Node]](list)
     for leaf in leaves:
         leaves_by_scope[find_scope(leaf)].append(leaf)
-    spoiled_leaves = {
+    negative_leaves = {
         leaf
         for scope, own_leaves in leaves_by_scope.items()
-        if has_trouble(own_leaves)
-        for leaf in list_spoiled_leaves(scope, leaves)
+        if has_negative_cue(own_leaves)
+        for leaf in list_affected_leaves(scope, leaves)
     }
-    return spoiled_leaves or set(leaves)  # The trouble's words are in several scopes.
+    return negative_leaves or set(leaves)  # The cue's words are in several scopes.
 
 
-def has_trouble(leaves: Sequence[Node]) -> bool:
-    return not is_affirmative([leaf for leaf in leaves if not is_harmless(leaf)])
+def has_negative_cue(leaves: Sequence[Node]) -> bool:
+    return not is_affirmative([leaf for leaf in leaves if not is_exempt_cue(leaf)])
 
 
-def is_harmless(leaf: Node) -> bool:
+def is_exempt_cue(leaf: Node) -> bool:
     """Return True for "argue", the noun of "bus stop" and "nobody makes gumbo like you"."""
     if leaf.key in ("nobody", "no"):
         return bool(PRAISE_PATTERN.search(leaf.find_root().text))
-    return has_lemma(leaf, "harmless_troubles") or (leaf.key == "stop" and leaf.label == "NOUN")
+    return has_lemma(leaf, "exempt_cues") or (leaf.key == "stop" and leaf.label == "NOUN")
 
 
 def find_scope(leaf: Node) -> Node:
@@ -72,7 +72,7 @@ def is_conjunct(node: Node) -> bool:
     return is_coordinated and node.label in CONJUNCT_LABELS and "or" not in siblings[1].keys
 
 
-def list_spoiled_leaves(scope: Node, leaves: Sequence[Node]) -> Sequence[Node]:
+def list_affected_leaves(scope: Node, leaves: Sequence[Node]) -> Sequence[Node]:
     """Return the leaves of scope, those that it refers back to, and a fragment that follows it."""
     indexes = [index for index, leaf in enumerate(leaves) if leaf in scope.leaves]
     start, end = indexes[0], indexes[-1] + 1

@@ -1,4 +1,4 @@
-"""The part of a statement that names literal and welcome things."""
+"""The part of a statement that is literal, and has no negation or hardship."""
 
 from collections.abc import Sequence
 from itertools import pairwise

@@ -29,7 +29,7 @@ WORDING = (
     r"(?:lines?|lyrics|mentions?|references?|jokes?|talk|stuff|language|clich[eé]s|words?|wording"
     r"|images?|imagery|bits|metaphors?|platitudes|vibes?)"
 )
-DELICATE_STYLE = (
+SENSITIVE_STYLE = (
     r"(?:romantic|religious|sad|gushy|mushy|soppy|sappy|heavy|morbid|depressing|sentimental|jolly"
     r"|emotional|preachy|dark|serious|deep|final|babyish|patroni[sz]ing|obvious|weird|awkward)"
 )
@@ -43,7 +43,7 @@ CLEAR_DIRECTIVES = (
     r"|go into (?:it|that|detail)|go there(?= though|\W*$)|(?:word|phrase) (?:it|that|this)"
     r"|(?:use|say) the (?:\w+ )?(?:words?|name|phrase)|draw attention"
     rf"|put (?:any of )?(?:that|this|it)(?: part| bit)? in(?: the song| there| though|{CLAUSE_END})"
-    rf"|make {THE_SONG} (?:about|a goodbye|(?:too |all )?{DELICATE_STYLE})"
+    rf"|make {THE_SONG} (?:about|a goodbye|(?:too |all )?{SENSITIVE_STYLE})"
     rf"|make (?:{THE_SONG}|{THEM}|me|us) (?:sound|seem|out to be))",
     rf"(?:(?:make )?no|without(?: any)?|avoid(?: any)?) {WORDING} (?:about|of|to|on|like)",
     r"(?:avoid|without) (?:mentioning|saying the|the (?:\w+ )?words?|going into)|only mention",
@@ -58,7 +58,7 @@ CLEAR_DIRECTIVES = (
     r"(?:i |we )?(?:don'?t|do not) want (?:anything about|any mention|(?:it"
     r"|the song) to (?:mention|say))",
     rf"(?:i |we )?(?:don'?t|do not) want {THE_SONG} (?:to (?:be |sound |feel ))?"
-    rf"(?:about|too \w+|like a|mentioned|{DELICATE_STYLE})",
+    rf"(?:about|too \w+|like a|mentioned|{SENSITIVE_STYLE})",
 )
 # These are instructions only at the start of a clause: "he knows nothing about cars" is a story.
 OPENING_DIRECTIVES = (
@@ -69,7 +69,7 @@ OPENING_DIRECTIVES = (
     r"|call it|make (?:him|her|them) (?:cry|sad|feel (?:bad|old|guilty))"
     r"|let on|give it away|use (?:his|her|their) \w*\s?name)",
     rf"nothing (?:about|with|personal|like|that (?:sounds|says|mentions|\w+ {THEM})|too \w+"
-    rf"|{DELICATE_STYLE})(?! (?:him|her|you|them|it) (?:is|was|has|ever)\b)",
+    rf"|{SENSITIVE_STYLE})(?! (?:him|her|you|them|it) (?:is|was|has|ever)\b)",
     rf"no (?:[\w'-]+,? ){{1,7}}{WORDING}(?:{CLAUSE_END}|(?= (?:{PLEASE}|or|s?he|they|it)\b))",
     r"no (?:angels?|heaven|god|religion|pity|battles?|demons|warrior|get well|clich[eé]s|'\w+)",
     r"(?:(?<=please )|(?<=pl[sz] ))no(?! more)",
@@ -82,7 +82,7 @@ OPENING_DIRECTIVES = (
     rf"keep {THE_SONG} (?:\w+ )?(?:simple|gentle|vague|general|neutral|positive|light|short|calm"
     r"|soft|subtle|low[ -]key|about|in the present|upbeat|happy|hopeful|cheerful|platonic"
     r"|clean)(?! and (?!don'?t|no\b|not))",
-    rf"not too {DELICATE_STYLE}|be careful(?=, (?:s?he|they))|call me (?:his|her|their|a) friend",
+    rf"not too {SENSITIVE_STYLE}|be careful(?=, (?:s?he|they))|call me (?:his|her|their|a) friend",
     rf"(?<=so )(?:{PLEASE} )?don'?t(?=\W*$)|make {THE_SONG} (?:all )?about (?!you|(?:him|her)self)",
     rf"make {THE_SONG} (?:sound|seem|look) (?:like|normal)|not an? (?:\w+ ){{1,3}}song",
 )
@@ -90,7 +90,7 @@ OPENING_DIRECTIVES = (
 LIKELY_DIRECTIVES = (
     rf"{DO_NOT} (?:use(?! (?:my|your|all|up|it|the)\b)|make {THE_SONG}(?! weird)"
     r"|call me (?:his|her|mom|mum|dad)|add|lecture|preach|lay it on|(?:be"
-    rf"|get) too {DELICATE_STYLE})",
+    rf"|get) too {SENSITIVE_STYLE})",
     r"(?:i|we) (?:can'?t|cannot|don'?t want to|won'?t|would rather not) say(?! (?:it|this|how)\b)",
     r"no(?! (?:more|one|matter|pressure|regrets?|idea|way|stress|drama|worries|work|alarms?)\b)"
     rf"(?:(?<=so no)|(?<=^no)(?=.* (?:or|no|{PLEASE})\b))",
@@ -99,7 +99,7 @@ LIKELY_DIRECTIVES = (
 )
 UNAWARE = r"(?:doesn'?t|don'?t|does not|do not) know"
 # A sentence with one of these is a secret, or is about the song and its audience.
-CONFIDENCES = (
+PRIVACY_MARKERS = (
     rf"(?<!\bi )(?<!\bwe )(?<=\w ){UNAWARE}(?: (?:it|this|that|about \w+))? yet(?! how| what"
     r"|,? but s?he)",
     rf"(?:s?he|they|kids|family|friends|parents) {UNAWARE}(?:(?: about)? this|(?=\W*$| so )"
@@ -129,8 +129,8 @@ CONFIDENCES = (
     r"this (?:song )?is (?:only|just) for me|this song is (?:his|her|their) (?:present|gift)",
     r"(?:i|we) (?:just )?need something (?:for|to play|that)",
 )
-CONFIDENCE_PATTERN = CompositePattern(
-    rf"(?:^|\b)(?:{'|'.join(CONFIDENCES)})(?![a-z])", CONFIDENCES, re.IGNORECASE
+PRIVACY_MARKER_PATTERN = CompositePattern(
+    rf"(?:^|\b)(?:{'|'.join(PRIVACY_MARKERS)})(?![a-z])", PRIVACY_MARKERS, re.IGNORECASE
 )
 DIRECTIVE_PATTERN = CompositePattern(
     rf"\W{{0,3}}\b{LINK}{{0,3}}{NO_SUBJECT}(?:{'|'.join(CLEAR_DIRECTIVES)})\b"
@@ -146,7 +146,7 @@ CANDIDATE_WORD = (
     r"|write|put|use|includ\w+|refer|talk|tell(?:ing)?|told|s[iou]ng|lyrics|words?|lines?|jokes"
     r"|tone|tense|sounds?|part|bit|context|background|note|(?:not|\w+n'?t|supposed to|you) know"
     r"|private|limits|quiet|upsets?|embarrass\w*|mortified|careful\w*|subtle|vague|discreet"
-    rf"|(?:any|no)thing (?:about|on)|{DELICATE_STYLE}|{PLEASE})"
+    rf"|(?:any|no)thing (?:about|on)|{SENSITIVE_STYLE}|{PLEASE})"
 )
 # The start of a clause with a word about wording or secrecy.
 CANDIDATE_PATTERN = LazyPattern(
@@ -178,8 +178,8 @@ BACKGROUND_PATTERN = LazyPattern(
     r"|(?:his|her|their|both|my) (?:\w+ ){1,2}(?:is|are|was|will|has|had|just|\w+n'?t))\b"
     r"(?!.*\b(?:hop(?:e|ing)|wish|wants?|deserves?|loves?|loved|proud|miss|dreams?|own)\b)"
 )
-# "Don't mention her age" and "it's a surprise" hint at no hardship.
-LIGHT_ASIDE_PATTERN = LazyPattern(
+# "Don't mention her age" and "it's a surprise" are no evidence of a hardship.
+MINOR_ASIDE_PATTERN = LazyPattern(
     r"(?i)\b(?:(?:mention|say|about|up) (?:\S+ ){0,3}(?:age|old|\d+|(?:thir|for|fif|six)ty)"
     r"|it (?:\w+ )?(?:light|upbeat|short|clean|weird)|at (?:\w+ ){1,2}(?:party|dinner|do"
     r"|ceremony)|make \w+ cry|emotional|only \d|use (?:they|she|he)|make \w+ (?:laugh|smile"

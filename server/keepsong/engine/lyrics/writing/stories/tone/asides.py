@@ -61,7 +61,7 @@ def split_asides(story: str, kind: StoryKind) -> SplitStory:
 
 
 def is_serious(aside: str) -> bool:
-    return bool(aside) and not patterns.LIGHT_ASIDE_PATTERN.search(aside)
+    return bool(aside) and not patterns.MINOR_ASIDE_PATTERN.search(aside)
 
 
 def withhold_background(part: SplitStory) -> SplitStory:
@@ -83,8 +83,8 @@ def list_aside_starts(sentences: Sequence[str], kind: StoryKind) -> list[int]:
 
 def find_aside_start(sentence: str, kind: StoryKind) -> int:
     """Return the index of a directive or of the reason for it, or else the length of sentence."""
-    if confidence := patterns.CONFIDENCE_PATTERN.search(sentence):
-        return find_reason_start(sentence[: confidence.end()])
+    if marker := patterns.PRIVACY_MARKER_PATTERN.search(sentence):
+        return find_reason_start(sentence[: marker.end()])
     directive = find_directive(sentence, kind)
     if not directive or is_reported_speech(sentence, directive):
         return len(sentence)

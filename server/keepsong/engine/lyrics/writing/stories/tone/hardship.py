@@ -31,16 +31,16 @@ def split_words(text: str) -> Words:
 @lru_cache(CACHE_SIZE)
 def find_word_tones(words: Words) -> frozenset[str]:
     """Return which of "apology", "comic", "death", "hardship" and "negative" apply to words."""
-    sentence = read_literally(words)
+    sentence = build_cue_text(words)
     kinds = find_hardship_kinds(words)
     is_apology = has_cue(words, "apology")
-    has_hint = has_cue(words, "hint") or has_cue(words, "unhappy")
+    has_unhappy_cue = has_cue(words, "hint") or has_cue(words, "unhappy")
     flags = {
         "apology": is_apology,
         "comic": sentence.terms & CUES["comic"],
         "death": "death" in kinds,
         "hardship": kinds or is_apology,
-        "negative": sentence.terms & NEGATIVE_CUES or has_hint,
+        "negative": sentence.terms & NEGATIVE_CUES or has_unhappy_cue,
     }
     return frozenset(tone for tone in flags if flags[tone])
 
@@ -48,17 +48,17 @@ def find_word_tones(words: Words) -> frozenset[str]:
 @lru_cache(CACHE_SIZE)
 def find_hardship_kinds(words: Words) -> frozenset[str]:
     """Return the names of the tables of hardships.toml that match words."""
-    sentence = read_literally(words)
+    sentence = build_cue_text(words)
     return frozenset(kind for kind, cue in HARDSHIP_CUES.items() if cue.matches(sentence))
 
 
 def has_cue(words: Words, name: str) -> bool:
     """Return whether the table of tone_cues.toml called name matches words."""
-    return TONE_CUES[name].matches(read_literally(words))
+    return TONE_CUES[name].matches(build_cue_text(words))
 
 
 @lru_cache(CACHE_SIZE)
-def read_literally(words: Words) -> CueText:
+def build_cue_text(words: Words) -> CueText:
     """Return words without harmless phrases, such as "died laughing" and "hospice nurse"."""
     keys = TONE_CUES["harmless"].pattern.sub("_", " ".join(words).lower()).split()
     text = " ".join(PERSON_PLACEHOLDER if key in PERSON_WORDS else key for key in keys)

@@ -48,8 +48,8 @@ def find_tones(leaves: Sequence[Node]) -> frozenset[str]:
         tones |= {"favor"} if SACRIFICE_PATTERN.search(text) else find_favor_tones(leaves)
     flags = {
         "shared": bool(SHARED_PATTERN.search(text)),
-        "meeting": tells_of_meeting(leaves),
-        "support": tells_of_support(leaves, text),
+        "meeting": describes_meeting(leaves),
+        "support": describes_support(leaves, text),
     }
     return tones | {tone for tone in flags if flags[tone]}
 
@@ -57,10 +57,10 @@ def find_tones(leaves: Sequence[Node]) -> frozenset[str]:
 def find_trouble_tones(leaves: Sequence[Node]) -> frozenset[str]:
     """Return the tones of the words of leaves, and any hardship that only their parse shows."""
     tones = find_word_tones(tuple(leaf.word for leaf in leaves))
-    return tones | {"hardship"} if tells_of_loss(leaves) or tells_of_desertion(leaves) else tones
+    return tones | {"hardship"} if describes_loss(leaves) or describes_desertion(leaves) else tones
 
 
-def tells_of_loss(leaves: Sequence[Node]) -> bool:
+def describes_loss(leaves: Sequence[Node]) -> bool:
     """Return True for "lost my dad" and "we lost her", but not for "lost her keys"."""
     objects = [
         leaf.parent.children[-1] for leaf in leaves if leaf.key in LOSS_VERBS and leaf.parent
@@ -70,20 +70,20 @@ def tells_of_loss(leaves: Sequence[Node]) -> bool:
     return any(list_relations(head.word) & losses for head in heads)
 
 
-def tells_of_desertion(leaves: Sequence[Node]) -> bool:
+def describes_desertion(leaves: Sequence[Node]) -> bool:
     """Return True for "after Tom left" and "when Tom left me"."""
     ending = [leaf for leaf in leaves if leaf.key not in ("me", "us")][-2:]
     return any(name.label == "NAME" and verb.key == "left" for name, verb in pairwise(ending))
 
 
-def tells_of_meeting(leaves: Sequence[Node]) -> bool:
+def describes_meeting(leaves: Sequence[Node]) -> bool:
     """Return True for "we met on a train" and "our first date", but not for "we met Santa"."""
     is_mutual = any(leaf.key == "met" and leaf.label == "INTRANSITIVE" for leaf in leaves)
     return is_mutual or bool(list_terms(leaf.text for leaf in leaves) & CUES["meeting"])
 
 
-def tells_of_support(leaves: Sequence[Node], text: str) -> bool:
-    """Return True for "you sat with me". In a story of hardship, such a deed gets thanks."""
+def describes_support(leaves: Sequence[Node], text: str) -> bool:
+    """Return True for "you sat with me". In a story of hardship, such an action gets thanks."""
     if SUPPORT_PATTERN.search(text):
         return True
     if OWN_HARDSHIP_PATTERN.search(text):
@@ -111,7 +111,7 @@ def find_favor_tones(leaves: Sequence[Node]) -> set[str]:
 
 
 def is_affirmative(leaves: Sequence[Node]) -> bool:
-    """Return whether the things that leaves name can be celebrated."""
+    """Return whether leaves have no negation, dislike, mishap or hardship."""
     return find_trouble_tones(leaves).isdisjoint({"negative", "hardship"})
 
 
