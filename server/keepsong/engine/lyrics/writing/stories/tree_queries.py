@@ -11,9 +11,6 @@ from keepsong.engine.lyrics.writing.parsing.syntax import (
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.stories.vocabulary import list_terms
 
-PERSONAL_SUBJECTS = frozenset({"I", "we", "you"})  # As sung.
-SINGER_OBJECTS = frozenset({"me", "us"})
-
 
 def list_following_leaves(node: Node) -> list[Node]:
     """Return the words after node in its segment."""

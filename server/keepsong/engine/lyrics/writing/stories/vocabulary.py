@@ -24,6 +24,9 @@ SYNONYMS = {
 STANDARD_RELATIONS = {word: relation for relation, words in SYNONYMS.items() for word in words}
 PERSON_NOUNS = PEOPLE["female"] | PEOPLE["male"] | PEOPLE["other"]
 ROLE_NOUNS = PERSON_NOUNS | PEOPLE["pet"]
+JOINT_WORDS = frozenset({"we", "us", "our", "together", "each other"})
+PERSONAL_SUBJECTS = frozenset({"I", "we", "you"})  # As sung.
+SINGER_OBJECTS = frozenset({"me", "us"})
 
 
 def list_terms(words: Iterable[str]) -> set[str]:

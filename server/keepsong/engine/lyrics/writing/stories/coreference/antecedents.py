@@ -71,22 +71,25 @@ def create_antecedent(leaf: Node) -> Antecedent | None:
         return Antecedent(leaf, leaf, Gender.NEUTRAL, is_animate=False)
     if leaf.label not in ("NOUN", "MASS", "NAME") or is_non_referring(leaf):
         return None
-    if leaf.label == "NAME":
-        return (
-            Antecedent(leaf, leaf, find_name_gender(leaf.word)) if is_personal_name(leaf) else None
-        )
-    relations = list_relations(leaf.word)
-    if leaf.form == "p" and relations & CONTENT_WORDS["time_nouns"]:  # "For two days"
+    if leaf.label != "NAME":
+        return create_common_noun_antecedent(leaf)
+    return Antecedent(leaf, leaf, find_name_gender(leaf.word)) if is_personal_name(leaf) else None
+
+
+def create_common_noun_antecedent(noun: Node) -> Antecedent | None:
+    relations = list_relations(noun.word)
+    if noun.form == "p" and relations & CONTENT_WORDS["time_nouns"]:  # "For two days"
         return None
-    phrase = leaf.find_ancestor("Noun") or leaf
-    is_animate = is_role_noun(leaf.word) or leaf.key == "people"
-    if relations & PEOPLE["animals"] and phrase.find_role("Subject") and phrase.start == 0:
-        is_animate = True
-    if leaf.form == "p" or (phrase.keys[0] in ("every", "each") and is_animate):
-        return Antecedent(leaf, leaf, Gender.NEUTRAL, is_animate)
+    phrase = noun.find_ancestor("Noun") or noun
+    is_character = (
+        relations & PEOPLE["animals"] and phrase.find_role("Subject") and not phrase.start
+    )
+    is_animate = is_role_noun(noun.word) or noun.key == "people" or bool(is_character)
+    if noun.form == "p" or (phrase.keys[0] in ("every", "each") and is_animate):
+        return Antecedent(noun, noun, Gender.NEUTRAL, is_animate)
     name = phrase.find_child("Name")  # As in "his friend Jake".
-    gender = find_gender(leaf.word) or (find_name_gender(name.text) if name else None)
-    return Antecedent(leaf, leaf, gender) if is_animate else None
+    gender = find_gender(noun.word) or (find_name_gender(name.text) if name else None)
+    return Antecedent(noun, noun, gender) if is_animate else None
 
 
 def is_personal_name(leaf: Node) -> bool:

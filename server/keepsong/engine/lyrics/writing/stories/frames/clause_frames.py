@@ -5,8 +5,12 @@ from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.parsing.vocabulary import FUNCTION_WORDS, PROPER_NOUNS
 from keepsong.engine.lyrics.writing.stories.frames.context import FrameContext
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
-from keepsong.engine.lyrics.writing.stories.tree_queries import PERSONAL_SUBJECTS, has_verb
-from keepsong.engine.lyrics.writing.stories.vocabulary import CUES, FRAGMENT_WORDS
+from keepsong.engine.lyrics.writing.stories.tree_queries import has_verb
+from keepsong.engine.lyrics.writing.stories.vocabulary import (
+    CUES,
+    FRAGMENT_WORDS,
+    PERSONAL_SUBJECTS,
+)
 
 DEFINITE_LABELS = frozenset({"SUBJECT", "POSSESSIVE", "NAME"})
 DEFINITE_WORDS = frozenset("all everything that the these things this those".split())

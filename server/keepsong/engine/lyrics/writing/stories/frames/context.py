@@ -2,9 +2,7 @@
 
 from dataclasses import dataclass
 
-from keepsong.engine.lyrics.writing.parsing.lexicon import is_mostly_noun
 from keepsong.engine.lyrics.writing.parsing.tree import Node
-from keepsong.engine.lyrics.writing.parsing.vocabulary import FUNCTION_WORDS
 from keepsong.engine.lyrics.writing.stories.ideas.purposes import Purpose
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
 from keepsong.engine.lyrics.writing.stories.recipients.recipient import Recipient
@@ -13,7 +11,6 @@ from keepsong.engine.options import Occasion
 
 DESCRIPTION_FRAMES = ("you_are", "you_were")
 NOUN_LABELS = ("Noun", "Undetermined")
-JOINT_WORDS = frozenset({"we", "us", "our", "together", "each other"})
 
 
 @dataclass(frozen=True)
@@ -56,12 +53,6 @@ class FrameContext:
     def tells_beginning(self) -> bool:
         """Whether the segment opens the answer to an anniversary's "how it all began"."""
         return self.starts_memory and self.occasion is Occasion.ANNIVERSARY
-
-
-def is_verbless(segment: Node) -> bool:
-    if segment.symbol == "Verb.p":  # "Radio on" is a scene and not a command.
-        return is_mostly_noun(segment.keys[0]) and segment.keys[0] not in FUNCTION_WORDS
-    return segment.label not in ("Clause", "Content", "Question", "Exclamation", "Verb")
 
 
 def mentions_recipient(segment: Node) -> bool:

@@ -7,7 +7,7 @@ from keepsong.engine.lyrics.writing.stories.frames.noun_phrases import is_foreig
 from keepsong.engine.lyrics.writing.stories.frames.wish_frames import is_misread_command
 from keepsong.engine.lyrics.writing.stories.grouping import Group
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
-from keepsong.engine.lyrics.writing.stories.tree_queries import PERSONAL_SUBJECTS
+from keepsong.engine.lyrics.writing.stories.vocabulary import PERSONAL_SUBJECTS
 
 REQUEST_WORDS = frozenset({"don't", "me", "never", "please", "us"})
 

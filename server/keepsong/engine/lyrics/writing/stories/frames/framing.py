@@ -5,12 +5,12 @@ from dataclasses import dataclass, replace
 
 from keepsong.engine.lyrics.writing.parsing.syntax import find_subject
 from keepsong.engine.lyrics.writing.parsing.tree import Sentence
+from keepsong.engine.lyrics.writing.stories.conjunct_splitting import split_conjuncts
 from keepsong.engine.lyrics.writing.stories.frames.context import FrameContext
 from keepsong.engine.lyrics.writing.stories.frames.omissions import is_sung
 from keepsong.engine.lyrics.writing.stories.frames.selection import choose_frame
 from keepsong.engine.lyrics.writing.stories.grouping import Group, group_segments
-from keepsong.engine.lyrics.writing.stories.tree_queries import PERSONAL_SUBJECTS
-from keepsong.engine.lyrics.writing.stories.vocabulary import FRAMES
+from keepsong.engine.lyrics.writing.stories.vocabulary import FRAMES, PERSONAL_SUBJECTS
 
 
 @dataclass
@@ -27,7 +27,7 @@ class FramedGroup:
 
 def frame_story(sentences: Sequence[Sentence], context: FrameContext) -> Iterator[FramedGroup]:
     """Yield each group of sentences that is sung, with its frame."""
-    sentence_groups = [list(group_segments(sentence)) for sentence in sentences]
+    sentence_groups = [list_groups(sentence) for sentence in sentences]
     context = replace(context, is_whole_story=sum(map(len, sentence_groups)) == 1)
     for all_groups in sentence_groups:
         groups = [group for group in all_groups if is_sung(group, context)]
@@ -41,6 +41,10 @@ def frame_story(sentences: Sequence[Sentence], context: FrameContext) -> Iterato
             item = frame_group(group, replace(context, ends_sentence=group is groups[-1]))
             yield item
             context = get_next_context(item)
+
+
+def list_groups(sentence: Sentence) -> list[Group]:
+    return [part for group in group_segments(sentence) for part in split_conjuncts(group)]
 
 
 def is_contrast_idiom(groups: Sequence[Group]) -> bool:

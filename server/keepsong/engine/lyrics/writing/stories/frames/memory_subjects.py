@@ -1,14 +1,18 @@
 """Who acted in a memory that was typed without a subject."""
 
 from keepsong.engine.lyrics.writing.parsing.tree import Node
-from keepsong.engine.lyrics.writing.stories.frames.context import JOINT_WORDS, FrameContext
+from keepsong.engine.lyrics.writing.stories.frames.context import FrameContext
 from keepsong.engine.lyrics.writing.stories.tree_queries import (
-    SINGER_OBJECTS,
     has_verb,
     list_outer_terms,
     list_sung_terms,
 )
-from keepsong.engine.lyrics.writing.stories.vocabulary import CUES, FRAGMENT_WORDS
+from keepsong.engine.lyrics.writing.stories.vocabulary import (
+    CUES,
+    FRAGMENT_WORDS,
+    JOINT_WORDS,
+    SINGER_OBJECTS,
+)
 from keepsong.engine.options import Occasion
 
 BENEFICIARY_TERMS = SINGER_OBJECTS | {"for our", "with our"}

@@ -9,8 +9,7 @@ from keepsong.engine.lyrics.writing.stories.frames.context import (
 )
 from keepsong.engine.lyrics.writing.stories.frames.memory_subjects import choose_memory_subject
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
-from keepsong.engine.lyrics.writing.stories.tree_queries import SINGER_OBJECTS
-from keepsong.engine.lyrics.writing.stories.vocabulary import FRAGMENT_WORDS
+from keepsong.engine.lyrics.writing.stories.vocabulary import FRAGMENT_WORDS, SINGER_OBJECTS
 from keepsong.engine.options import Occasion
 
 OBJECT_LABELS = frozenset(

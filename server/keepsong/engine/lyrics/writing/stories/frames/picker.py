@@ -23,15 +23,14 @@ class FramePicker:
     def pick_wording(self, frame: str, fragment: str = "") -> str:
         """Return the next wording that fits one line with fragment, or that is a line itself."""
         wordings = [next(self._rotations[frame]), *FRAMES[frame]]
-        length = count_syllables(fragment)
+        syllable_count = count_syllables(fragment)
+        min_syllables = MIN_LINE_SYLLABLES if fragment else 0
         fitting_wordings = (
             wording
             for wording in (*wordings, *FRAMES.get(f"{frame}_long", ()))
-            if MIN_LINE_SYLLABLES * bool(fragment)
-            <= length + count_syllables(wording)
-            <= MAX_LINE_SYLLABLES
+            if min_syllables <= syllable_count + count_syllables(wording) <= MAX_LINE_SYLLABLES
         )
-        whole_lines = filter(can_be_line, wordings if length <= MAX_LINE_SYLLABLES else ())
+        whole_lines = filter(can_be_line, wordings if syllable_count <= MAX_LINE_SYLLABLES else ())
         return next(chain(fitting_wordings, whole_lines), min(wordings, key=count_syllables))
 
 

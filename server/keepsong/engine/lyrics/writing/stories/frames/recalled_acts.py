@@ -3,18 +3,23 @@
 from itertools import pairwise
 
 from keepsong.engine.lyrics.writing.parsing.tree import Node
-from keepsong.engine.lyrics.writing.stories.frames.context import JOINT_WORDS, FrameContext
+from keepsong.engine.lyrics.writing.stories.frames.context import FrameContext
 from keepsong.engine.lyrics.writing.stories.frames.memory_subjects import (
     VISIT_TERMS,
     has_joint_marker,
 )
 from keepsong.engine.lyrics.writing.stories.tree_queries import (
-    SINGER_OBJECTS,
     has_verb,
     list_outer_terms,
     list_sung_terms,
 )
-from keepsong.engine.lyrics.writing.stories.vocabulary import CUES, FRAGMENT_WORDS, list_terms
+from keepsong.engine.lyrics.writing.stories.vocabulary import (
+    CUES,
+    FRAGMENT_WORDS,
+    JOINT_WORDS,
+    SINGER_OBJECTS,
+    list_terms,
+)
 from keepsong.engine.options import Occasion
 
 CARE_OBJECTS = frozenset({"my back", "my hair", "my hand"})

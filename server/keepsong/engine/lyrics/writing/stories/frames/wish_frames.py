@@ -5,7 +5,6 @@ from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.parsing.vocabulary import FUNCTION_WORDS
 from keepsong.engine.lyrics.writing.stories.articles import lacks_article
 from keepsong.engine.lyrics.writing.stories.frames.context import (
-    JOINT_WORDS,
     NOUN_LABELS,
     FrameContext,
     mentions_recipient,
@@ -14,6 +13,7 @@ from keepsong.engine.lyrics.writing.stories.repairs.insertions import is_superla
 from keepsong.engine.lyrics.writing.stories.vocabulary import (
     CUES,
     FRAGMENT_WORDS,
+    JOINT_WORDS,
     PEOPLE,
     list_terms,
 )

@@ -4,14 +4,10 @@ import re
 
 from keepsong.engine.lyrics.writing.parsing.syntax import list_head_verbs
 from keepsong.engine.lyrics.writing.parsing.tree import Node
-from keepsong.engine.lyrics.writing.stories.frames.context import (
-    JOINT_WORDS,
-    FrameContext,
-    mentions_recipient,
-)
+from keepsong.engine.lyrics.writing.stories.frames.context import FrameContext, mentions_recipient
 from keepsong.engine.lyrics.writing.stories.frames.noun_readings import may_be_noun_phrase
 from keepsong.engine.lyrics.writing.stories.tree_queries import list_outer_terms
-from keepsong.engine.lyrics.writing.stories.vocabulary import CUES, list_terms
+from keepsong.engine.lyrics.writing.stories.vocabulary import CUES, JOINT_WORDS, list_terms
 
 # Wishes that the recipient cannot be the subject of, although they start like a command.
 SINGER_ACTION_PATTERN = re.compile(
@@ -24,7 +20,7 @@ RECIPROCAL_WORDS = frozenset({"together", "each other"})
 
 
 def choose_action_frame(phrase: Node, context: FrameContext) -> str:
-    if is_singers_action(phrase):
+    if is_singer_action(phrase):
         return "hoped_own_action"
     if is_command(phrase, context) or may_be_noun_phrase(phrase):
         return "none"
@@ -35,7 +31,7 @@ def choose_action_frame(phrase: Node, context: FrameContext) -> str:
     return "hoped_joint_action" if is_joint else "hoped_action"
 
 
-def is_singers_action(phrase: Node) -> bool:
+def is_singer_action(phrase: Node) -> bool:
     return SINGER_ACTION_PATTERN.match(phrase.text) is not None
 
 
@@ -67,7 +63,7 @@ def choose_infinitive_frame(segment: Node, context: FrameContext) -> str:
     has_singer_object = "us" in terms and not (context.is_shared_future or "you" in terms)
     if has_singer_object or segment.keys[1] == "let":  # "To let us spoil him"
         return "wished_action"
-    if is_singers_infinitive(segment):
+    if is_singer_infinitive(segment):
         return "intention"
     if context.is_memorial and not terms & CUES["repose"]:
         return "unattributed_wish"
@@ -76,7 +72,7 @@ def choose_infinitive_frame(segment: Node, context: FrameContext) -> str:
     return "wished_action"
 
 
-def is_singers_infinitive(segment: Node) -> bool:
+def is_singer_infinitive(segment: Node) -> bool:
     """Return True for "to see her again" and "to hold her hand"."""
     terms = list_outer_terms(segment)
     has_intimacy_cue = " your " in segment.text and terms & CUES["closeness"]

@@ -88,7 +88,8 @@ def invert_relationship(singer_role: Relationship, gender: Gender | None) -> Rel
     if bond not in INVERSE_ROLES or noun.startswith(("god", "nephew", "niece")):
         return ()
     roles = dict(zip((None, Gender.FEMALE, Gender.MALE), INVERSE_ROLES[bond], strict=True))
-    return ("grand" * (bond == "child" and noun.startswith("grand")) + roles[gender],)
+    prefix = "grand" if bond == "child" and noun.startswith("grand") else ""
+    return (prefix + roles[gender],)
 
 
 def singularize_role(word: str) -> str:

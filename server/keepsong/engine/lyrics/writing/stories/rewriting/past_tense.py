@@ -35,7 +35,7 @@ def shift_clauses_to_past(node: Node, is_in_past: bool) -> None:
         node.leaves[-1].replacement = "ever knew"
     is_clause = node.label in CLAUSE_LABELS and not node.find_child("Clause")
     if is_clause:
-        is_dependent = is_in_past and not is_singers_present(node)
+        is_dependent = is_in_past and not states_singer_present(node)
         is_in_past = is_dependent or is_about_recipient(node)
     elif main_clause := find_main_clause(node):  # "When it rains, you sing"
         is_in_past = is_in_past or is_about_recipient(main_clause)
@@ -52,7 +52,7 @@ def is_direct_speech(node: Node) -> bool:
     return follows_speech_verb and node.keys[0] in ("don't", "you")
 
 
-def is_singers_present(clause: Node) -> bool:
+def states_singer_present(clause: Node) -> bool:
     """Return True in "the reason I bake", but not in "when I call" or "knows what I need"."""
     governor = clause.find_ancestor("Verb")
     is_known = governor is not None and governor.keys[0] in ("know", "knows")

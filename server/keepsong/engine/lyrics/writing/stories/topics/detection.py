@@ -53,9 +53,7 @@ def find_topics(leaves: Sequence[Node], kind: StoryKind, is_memorial: bool) -> f
     tokens = list_sung_tokens(leaves)
     excluded_topics = list_excluded_topics(tokens)
     allowed_topics = list_allowed_topics(kind, is_memorial) - excluded_topics
-    phrase_topics = {item.topic for item in list_phrase_matches(tokens) if item.role == "phrases"}
-    ranks = [phrase_topics, *rank_word_topics(leaves, kind)]
-    unhappy_topics = choose_topics(ranks, allowed_topics & UNHAPPY_TOPICS)
+    unhappy_topics = choose_topics(rank_all_topics(leaves, kind), allowed_topics & UNHAPPY_TOPICS)
     if "hardship" in find_trouble_tones(leaves):
         return unhappy_topics | {"hardship"}
     ranks = rank_affirmed_topics(leaves, kind)
@@ -95,6 +93,12 @@ def choose_topics(ranks: Sequence[set[str]], allowed_topics: frozenset[str]) -> 
     """Return the allowed topics of the first rank that has any, and their parents."""
     topics = next(filter(None, (allowed_topics & rank for rank in ranks)), frozenset[str]())
     return topics | list_parents(topics)
+
+
+def rank_all_topics(leaves: Sequence[Node], kind: StoryKind) -> list[set[str]]:
+    matches = list_phrase_matches(list_sung_tokens(leaves))
+    phrase_topics = {match.topic for match in matches if match.role == "phrases"}
+    return [phrase_topics, *rank_word_topics(leaves, kind)]
 
 
 def rank_affirmed_topics(leaves: Sequence[Node], kind: StoryKind) -> list[set[str]]:

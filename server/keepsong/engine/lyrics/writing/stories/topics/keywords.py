@@ -41,10 +41,6 @@ TOPIC_TABLES = {
     for path in sorted((DATA_DIRECTORY / "topics").glob("*.toml"))
     for name, table in tomllib.loads(path.read_text(encoding="utf-8")).items()
 }
-UNHAPPY_TOPICS = frozenset(name for name in TOPIC_TABLES if TOPIC_TABLES[name].get("is_unhappy"))
-MINOR_TOPICS = frozenset(name for name in TOPIC_TABLES if TOPIC_TABLES[name].get("is_minor"))
-COMIC_TOPICS = frozenset(name for name in TOPIC_TABLES if TOPIC_TABLES[name].get("is_comic"))
-SINGER_TOPICS = frozenset(name for name in TOPIC_TABLES if TOPIC_TABLES[name].get("needs_singer"))
 VERBS_BY_THEME = load_word_sets(DATA_DIRECTORY / "topic_verbs.toml")
 
 Tokens = tuple[frozenset[str], ...]  # The lemmas of each word, comma and quotation mark.
@@ -93,6 +89,14 @@ def index_phrases() -> dict[str, list[PhraseKeyword]]:
     return dict(keywords)
 
 
+def list_flagged_topics(flag: str) -> frozenset[str]:
+    return frozenset(name for name, table in TOPIC_TABLES.items() if table.get(flag))
+
+
+UNHAPPY_TOPICS = list_flagged_topics("is_unhappy")
+MINOR_TOPICS = list_flagged_topics("is_minor")
+COMIC_TOPICS = list_flagged_topics("is_comic")
+SINGER_TOPICS = list_flagged_topics("needs_singer")
 TOPICS_BY_WORD = index_words()  # By role and lemma.
 PHRASES_BY_FIRST_LEMMA = index_phrases()
 
