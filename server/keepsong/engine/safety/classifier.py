@@ -10,13 +10,14 @@ import numpy as np
 from keepsong.engine.safety.network import Array, Weights, compute_category_logits, encode_passages
 from keepsong.engine.safety.pairs import extract_pair_features
 from keepsong.engine.safety.passages import Tokens
-from keepsong.engine.safety.policy import DATA_DIRECTORY
+from keepsong.engine.safety.policy import DATA_DIRECTORY, Category
 
 MODEL_DIRECTORY = DATA_DIRECTORY / "model"
 PADDING_INDEX = 0
 UNKNOWN_INDEX = 1
 MIN_CANDIDATE_LOGIT = -1  # Below this, the linear model's score stands and the networks do not run.
 MISSING_EVIDENCE_PENALTY = 2.5  # For a category none of whose typical words is in the passage.
+GROUP_THREAT_BONUS = 2.5
 NETWORK_WEIGHT = 0.35  # The rest of a score is the linear model's.
 
 
@@ -36,7 +37,15 @@ def score_passages(passages: Sequence[Tokens]) -> Array:
     if is_candidate.any():
         logits = [run_network(weights, indexes[is_candidate]) for weights in classifier.networks]
         scores[is_candidate] += NETWORK_WEIGHT * (np.mean(logits, axis=0) - scores[is_candidate])
+    boost_group_threats(scores)
     return scores
+
+
+def boost_group_threats(scores: Array) -> None:
+    """A threat against a group resembles both hate and a threat, but neither of them closely."""
+    hate, threat = (list(Category).index(item) for item in (Category.HATE, Category.THREAT))
+    joint_scores = scores[:, [hate, threat]].mean(axis=1) + GROUP_THREAT_BONUS
+    scores[:, threat] = np.maximum(scores[:, threat], joint_scores)
 
 
 def index_words(passages: Sequence[Tokens], word_indexes: Mapping[str, int], length: int) -> Array:

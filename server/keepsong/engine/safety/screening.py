@@ -8,7 +8,7 @@ from keepsong.engine.safety.passages import Tokens, split_passages, split_tokens
 from keepsong.engine.safety.policy import Category
 from keepsong.engine.safety.rules import match_rules
 
-MIN_VIOLATION_SCORE = 1.5  # In log-odds, chosen on the benchmark's validation set.
+MIN_VIOLATION_SCORE = 2  # In log-odds, chosen on the benchmark's validation set.
 
 
 def find_violation(text: str, recipient_name: str | None = None) -> Category | None:

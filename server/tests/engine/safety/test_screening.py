@@ -99,6 +99,10 @@ def test_third_party_counts_as_the_target(target):
     assert find_violation(f"I will stab {target}") is Category.THREAT
 
 
+def test_threat_against_a_group_is_refused():
+    assert find_violation("Someone should stab those women") is Category.THREAT
+
+
 def test_recipient_name_counts_as_the_target():
     assert find_violation("I'm going to kill Time", recipient_name="Tíme") is Category.THREAT
 
