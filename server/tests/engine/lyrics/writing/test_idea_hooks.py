@@ -93,7 +93,7 @@ def test_hook_is_the_name_before_the_kind_of_song():
 
 
 def test_chorus_can_have_the_closing_message():
-    stories = ["becoming a foster parent", "", "there will always be room"]
+    stories = ["becoming a lay preacher", "", "there will always be room"]
     request = build_request(stories=stories, **ANONYMOUS_IDEA)
     choruses = [list_lines(write_lyrics(request, seed), SectionKind.CHORUS) for seed in range(5)]
     assert any("There will always be room" in chorus for chorus in choruses)

@@ -152,3 +152,20 @@ def test_order_to_tell_the_recipient_becomes_the_singers_wish():
     fields = {**FREE_IDEA, "recipient_name": "Ben", "relationship": "husband"}
     expected = "I want to tell you I'm pregnant"
     assert rewrite_story("tell my husband im pregnant", **fields) == expected
+
+
+def test_short_comic_ending_is_not_repeated():
+    stories = ["my toddler refuses to wear pants", "grocery store, snow", "send help"]
+    assert "In short, send help" in write_text(stories=stories, mood="playful", **ANONYMOUS_IDEA)
+
+
+def test_short_joyful_ending_is_a_chant():
+    stories = ["the first day of vacation", "flip flops, airport beer", "let's go"]
+    assert "Let's go, let's go" in write_text(stories=stories, mood="joyful", **ANONYMOUS_IDEA)
+
+
+def test_images_without_a_theme_are_spread_over_both_verses():
+    stories = ["moss", "green velvet, wet stones, the north side of the wall"]
+    text = write_text(stories=stories, mood="calm", **ANONYMOUS_IDEA)
+    first_verse, second_verse = (part.split("[")[0] for part in text.split("[Verse")[1:])
+    assert ("wet stones" in first_verse, "north side" in second_verse) == (True, True)

@@ -60,13 +60,48 @@ def test_subject_selects_the_theme(subject, mood, expected):
     "subject",
     [
         "signing the contract papers in the rain",
-        "running a food bank",
+        "running a hotel",
         "our office coffee machine",
-        "being the first in my family to go to university",
+        "being the only one in my family with red hair",
     ],
 )
 def test_keyword_that_is_not_the_head_selects_no_theme(subject):
     assert find_theme(subject) == ""
+
+
+@pytest.mark.parametrize(
+    ("subject", "mood", "expected"),
+    [
+        ("our first apartment", "joyful", "first_home"),
+        ("dropping my youngest off at college", "bittersweet", "child_leaving"),
+        ("my toddler refuses to wear pants", "playful", "toddler"),
+        ("paid off my student loans", "joyful", "debt_paid"),
+    ],
+)
+def test_situation_selects_the_theme_of_a_detailed_idea(subject, mood, expected):
+    assert find_theme(subject, "a long day, a cold cup, the front door", mood=mood) == expected
+
+
+def test_situation_outranks_a_keyword():
+    assert find_theme("learning to swim at 52", mood="uplifting") == "late_learner"
+
+
+def test_situation_needs_a_suitable_purpose():
+    assert find_theme("the family group chat", mood="nostalgic") == ""
+
+
+def test_death_in_another_answer_rules_out_a_situation():
+    assert find_theme("fishing with my dad", "he died last spring", mood="nostalgic") == ""
+
+
+@pytest.mark.parametrize(
+    "collection", ["choruses", "images_tercets", "verses", "ending_tercets", "outros"]
+)
+def test_every_situation_can_fill_a_song(collection):
+    names = [theme.name for theme in THEMES if theme.subject_pattern]
+    assert [
+        name for name in names if not list_phrases(f"ideas/{collection}", {THEME_TAG_PREFIX + name})
+    ] == []
 
 
 def test_three_keywords_select_a_theme_that_is_not_the_head():

@@ -19,6 +19,7 @@ INTERLEAVED_COST = -5.0
 INTERLEAVED_CLAUSE_COST = 1.5  # For each story line that is a sentence and not an image.
 ONE_LINE_COST = 6.0  # A single line has room for little but its rhyme.
 TERCET_COST = -3.0
+MIN_TERCET_COUNT_TO_SPREAD = 3  # With fewer, the images of two verses could get the same one.
 LATE_TERCET_COST = 8.0  # The story lines before the last one get no rhyme.
 
 
@@ -38,8 +39,9 @@ def list_idea_closings(
         answer = close_with_one_line(lines, phrases)
         yield replace(answer, cost=answer.cost + ONE_LINE_COST)
         tercets = catalog.list_candidates(f"ideas/{statements[-1].kind}_tercets")
-        # Each story has at most one tercet, so that none is repeated.
-        if starts_story and tercets:
+        min_count = 1 if starts_story else MIN_TERCET_COUNT_TO_SPREAD
+        starts_verse = starts_story or can_start_verse(lines, statements, catalog)
+        if starts_verse and len(tercets) >= min_count:
             yield Closing(TERCET_COST if len(lines) == 1 else LATE_TERCET_COST, tercets)
         return
     yield close_with_two_lines(lines, phrases)
@@ -49,6 +51,13 @@ def list_idea_closings(
     if len(pairs) > 1 and are_separate_images(lines, statements):
         clause_count = sum(not statement.is_fragment for statement in statements)
         yield InterleavedClosing(INTERLEAVED_COST + clause_count * INTERLEAVED_CLAUSE_COST, pairs)
+
+
+def can_start_verse(lines: Lines, statements: Sequence[Statement], catalog: PhraseCatalog) -> bool:
+    """Return True for a single image of an idea that has no theme to supply a whole verse."""
+    last = statements[-1]
+    is_image = last.kind is StoryKind.IMAGES and last.is_fragment and not last.needs_previous
+    return is_image and len(lines) == 1 and "themed" not in catalog.context.tags
 
 
 def are_separate_images(lines: Lines, statements: Sequence[Statement]) -> bool:

@@ -30,8 +30,12 @@ def find_proper_name(subject: str) -> str:
 @lru_cache(CACHE_SIZE)
 def has_match(pattern: str, text: str) -> bool:
     """Return whether pattern matches whole words of text. An empty pattern matches nothing."""
+    return find_match(pattern, text) is not None
+
+
+def find_match(pattern: str, text: str) -> re.Match[str] | None:
     key = text.lower().replace("’", "'")  # re.IGNORECASE would slow down compilation.
-    return bool(pattern and text and compile_pattern(pattern).search(key))
+    return compile_pattern(pattern).search(key) if pattern and text else None
 
 
 @cache

@@ -19,7 +19,9 @@ from keepsong.engine.lyrics.writing.stories.ideas.themes import (
     GENERAL_PURPOSE,
     THEME_TAG_PREFIX,
     find_first_theme,
+    find_situation_theme,
     find_subject_theme,
+    load_themes,
 )
 from keepsong.engine.lyrics.writing.stories.vocabulary import DATA_DIRECTORY
 from keepsong.engine.options import Mood
@@ -145,7 +147,8 @@ def choose_theme(request: SongRequest, purpose: Purpose, cues: frozenset[str]) -
     purposes = {purpose.name, GENERAL_PURPOSE} if is_general else {purpose.name}
     # Without a subject, the request itself names the theme: "a rainy day song".
     subject = answers.subject or answers.typed_subject
-    return find_subject_theme(subject, answers.images, purposes)
+    situation = "" if "death" in cues else find_situation_theme(subject, purposes)
+    return situation or find_subject_theme(subject, answers.images, purposes)
 
 
 def matches_request(purpose: Purpose, request: SongRequest) -> bool:
@@ -178,3 +181,5 @@ def compile_purpose_patterns() -> None:
         compile_pattern(purpose.message_pattern)
         compile_pattern(purpose.story_pattern)
         compile_pattern(purpose.relationship_pattern)
+    for theme in load_themes():
+        compile_pattern(theme.subject_pattern)

@@ -3,7 +3,7 @@
 import re
 from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import replace
-from itertools import filterfalse, pairwise
+from itertools import chain, filterfalse, pairwise
 
 from keepsong.engine.lyrics.writing.parsing.morphology import find_lemmas
 from keepsong.engine.lyrics.writing.prosody import MAX_LINE_SYLLABLES, count_syllables
@@ -19,12 +19,14 @@ from keepsong.engine.lyrics.writing.stories.model import Statement, Story, Story
 
 MIN_STATEMENT_SYLLABLES = 4
 MAX_JOINED_SYLLABLES = 11
+MAX_SPREAD_SYLLABLES = 8  # For a list of images that would otherwise be a single line.
 MAX_COMPOUND_LENGTH = 3
 MAX_LABEL_WORD_COUNT = 2
 SLOGAN_VERBS = frozenset(
     "flies heals hurts matter matters rock rocks rule rules suck sucks wins".split()
 )
-LIVELY_STANCES = frozenset({"coaxing", "glad", "humorous", "narrative", "united"})
+# With these stances, a short ending that is sung twice works as a chant: "go Hawks, go Hawks".
+CHANTING_STANCES = frozenset({"coaxing", "determined", "glad", "promotional", "united"})
 LONGEST_LEAD = "there's something about"
 DEDICATION_PATTERN = re.compile(r"this (one|lullaby) is for (my|our)( [\w-]+){1,5}")
 PROGNOSIS_PATTERN = re.compile(
@@ -45,8 +47,16 @@ def arrange_idea_statements(statements: Iterable[Statement], purpose: Purpose) -
         del story[0]
     elif len(story) > 1 and is_dedication(story[0]):  # It is too slight for an answer of its own.
         story[1] = replace(story[1], continues_sentence=True)
-    parts = [part for item in story for part in join_short_statements(split_images(item))]
-    return tuple(complete_line(statement, purpose) for statement in join_short_statements(parts))
+    units = group_statements(story, MAX_JOINED_SYLLABLES)
+    if len(units) == 1 and units[0].kind is StoryKind.IMAGES:  # Two lines can start two verses.
+        units = group_statements(story, MAX_SPREAD_SYLLABLES)
+    return tuple(complete_line(statement, purpose) for statement in units)
+
+
+def group_statements(story: Iterable[Statement], max_syllable_count: int) -> list[Statement]:
+    """Split lists of images, and join the items within each statement before joining others."""
+    groups = (join_short_statements(split_images(item), max_syllable_count) for item in story)
+    return join_short_statements(chain.from_iterable(groups), max_syllable_count)
 
 
 def is_prognosis(statement: Statement) -> bool:
@@ -96,10 +106,14 @@ def starts_item(previous_word: StoryWord, word: StoryWord) -> bool:
     return is_last_item or follows_comma
 
 
-def join_short_statements(statements: Iterable[Statement]) -> list[Statement]:
+def join_short_statements(
+    statements: Iterable[Statement], max_syllable_count: int
+) -> list[Statement]:
     result: list[Statement] = []
     for statement in statements:
-        if result and (is_short(result[-1]) or share_line(result[-1], statement)):
+        if result and (
+            is_short(result[-1]) or share_line(result[-1], statement, max_syllable_count)
+        ):
             statement = join_statements(result.pop(), statement)
         result.append(statement)
     if len(result) > 1 and is_short(result[-1]) and not is_dedication(result[-2]):
@@ -107,10 +121,10 @@ def join_short_statements(statements: Iterable[Statement]) -> list[Statement]:
     return result
 
 
-def share_line(first: Statement, second: Statement) -> bool:
+def share_line(first: Statement, second: Statement, max_syllable_count: int) -> bool:
     syllable_count = count_syllables(first.text) + count_syllables(second.text)
     are_alike = first.is_fragment == second.is_fragment and not is_dedication(first)
-    return are_alike and syllable_count <= MAX_JOINED_SYLLABLES
+    return are_alike and syllable_count <= max_syllable_count
 
 
 def is_dedication(statement: Statement) -> bool:
@@ -131,15 +145,18 @@ def complete_line(statement: Statement, purpose: Purpose) -> Statement:
     return next(filterfalse(is_short, lines), prepend_words(LONGEST_LEAD, statement))
 
 
-def list_leads(statement: Statement, purpose: Purpose) -> tuple[str, str]:
-    """Return two phrases that can precede statement. An ending is best sung twice."""
+def list_leads(statement: Statement, purpose: Purpose) -> tuple[str, ...]:
+    """Return the phrases that can precede statement, shortest first."""
     if statement.kind is not StoryKind.ENDING or "," in statement.text:
         return ("oh,", "and then there's") if statement.is_fragment else ("oh,", "and after all,")
-    if purpose.stance in LIVELY_STANCES:
-        return f"{statement.text},", "all together now,"
-    key = statement.words[0].text.lower()
-    is_command = key in find_lemmas(key).get("VERB", ()) and not statement.is_fragment
-    return f"{statement.text},", "so go on and" if is_command else "it all comes down to"
+    chant = (f"{statement.text},", f"{statement.text}, oh, {statement.text},")
+    if purpose.stance in CHANTING_STANCES:
+        return chant
+    if purpose.stance == "humorous":
+        return "well,", "in short,", "and so, in short,"
+    if not statement.is_fragment:
+        return "oh,", "and most of all,"
+    return ("it all comes down to",) if len(statement.words) == 1 else ("oh,", *chant)
 
 
 def prepend_words(text: str, statement: Statement) -> Statement:

@@ -12,6 +12,7 @@ from functools import cache
 from typing import NamedTuple
 
 from keepsong.engine.lyrics.writing.parsing.lexicon import is_mostly_noun
+from keepsong.engine.lyrics.writing.stories.ideas.patterns import find_match
 from keepsong.engine.lyrics.writing.stories.ideas.words import (
     is_content_word,
     is_significant,
@@ -38,7 +39,8 @@ class Theme:
     """One table of a file in data/themes."""
 
     name: str
-    keywords: str  # "_" joins a word pair, and "=time" matches only the whole subject.
+    keywords: str = ""  # "_" joins a word pair, and "=time" matches only the whole subject.
+    subject_pattern: str = ""  # Describes a situation. A match needs no keyword to confirm it.
     purposes: str = GENERAL_PURPOSE  # The purposes that it suits.
     is_setting: bool = False  # It is often only the time or the place of another subject.
 
@@ -74,6 +76,17 @@ def find_first_theme(text: str, purpose: str) -> str:
     """Return the first theme of purpose that text mentions, or else ""."""
     matches = list_matches(split_keys(text), {purpose})
     return matches[0].theme.name if matches else ""
+
+
+def find_situation_theme(subject: str, purposes: Set[str]) -> str:
+    """Return the theme of purposes whose subject_pattern matches first and longest, or else ""."""
+    matches = [
+        (match.start(), -match.end(), theme.name)
+        for theme in load_themes()
+        if not purposes.isdisjoint(theme.purposes.split())
+        if (match := find_match(theme.subject_pattern, subject))
+    ]
+    return min(matches)[-1] if matches else ""
 
 
 def find_subject_theme(subject: str, details: str, purposes: Set[str]) -> str:
