@@ -49,6 +49,7 @@ def test_name_is_cleaned_for_singing(typed_name, expected):
         ("friend from work", "friend"),
         ("bonus mom", "parent"),
         ("dog walker", None),
+        ("our nanny", None),
         ("mother of my children", None),
     ],
 )

@@ -258,3 +258,25 @@ def test_they_that_cannot_be_the_group_is_the_recipient(story, prompt_index, exp
 )
 def test_verb_after_an_inner_clause_agrees_with_its_own_subject(story, expected):
     assert rewrite_story(story).endswith(expected)
+
+
+def test_object_in_a_free_relative_clause_is_the_recipient():
+    expected = "you always do what makes you happy"
+    assert rewrite_story("he always does what makes him happy", **BROTHER) == expected
+
+
+@pytest.mark.parametrize(
+    ("story", "expected"),
+    [
+        ("he has his whole life ahead of him", "you have your whole life ahead of you"),
+        ("he always has a pen on him", "you always have a pen on you"),
+        ("he found work that excites him", "you found work that excites you"),
+    ],
+)
+def test_later_object_without_a_third_party_is_the_recipient(story, expected):
+    assert rewrite_story(story, **BROTHER) == expected
+
+
+def test_you_after_an_impersonal_verb_is_the_recipient():
+    story = "seems like yesterday you were learning to ride a bike"
+    assert rewrite_story(story) == story

@@ -125,3 +125,16 @@ def test_short_message_is_introduced_and_not_repeated(story):
 
 def test_part_of_a_named_day_takes_no_article():
     assert rewrite_story("christmas morning") == "I remember Christmas morning"
+
+
+@pytest.mark.parametrize(
+    "story",
+    ["our beach trips every summer", "our lunch breaks in the car", "late night pizza runs"],
+)
+def test_plural_that_ends_a_compound_in_a_memory_is_a_noun(story):
+    assert rewrite_story(story) == f"I remember {story}"
+
+
+@pytest.mark.parametrize("story", ["the car breaks down in Wales", "the cat walks on the piano"])
+def test_present_verb_in_a_memory_is_kept(story):
+    assert rewrite_story(story) == story

@@ -5,6 +5,7 @@ from dataclasses import replace
 
 from keepsong.engine.lyrics.writing.prosody import MIN_LINE_SYLLABLES, count_syllables
 from keepsong.engine.lyrics.writing.stories.break_costs import split_words
+from keepsong.engine.lyrics.writing.stories.frames.context import FrameContext
 from keepsong.engine.lyrics.writing.stories.frames.picker import FramePicker
 from keepsong.engine.lyrics.writing.stories.model import Statement, Story, StoryKind
 from keepsong.engine.lyrics.writing.stories.vocabulary import CUES
@@ -13,7 +14,9 @@ from keepsong.engine.lyrics.writing.stories.wording import SUNG_CONNECTORS, appe
 MAX_EXTENDED_SYLLABLES = 36
 
 
-def lengthen_statements(statements: Iterable[Statement], picker: FramePicker) -> Story:
+def lengthen_statements(
+    statements: Iterable[Statement], context: FrameContext, picker: FramePicker
+) -> Story:
     """Join each short statement to a neighbor, or pad it if the story has no other."""
     result: list[Statement] = []
     for statement in statements:
@@ -23,7 +26,7 @@ def lengthen_statements(statements: Iterable[Statement], picker: FramePicker) ->
     if result and is_short(result[-1]):
         last = result.pop()
         result.append(
-            join_statements(result.pop(), last) if result else pad_statement(last, picker)
+            join_statements(result.pop(), last) if result else pad_statement(last, context, picker)
         )
     return tuple(result)
 
@@ -54,16 +57,16 @@ def join_statements(first: Statement, second: Statement) -> Statement:
     )
 
 
-def pad_statement(statement: Statement, picker: FramePicker) -> Statement:
-    padding = picker.pick_wording(choose_padding_frame(statement))
+def pad_statement(statement: Statement, context: FrameContext, picker: FramePicker) -> Statement:
+    padding = picker.pick_wording(choose_padding_frame(statement, context))
     return replace(statement, words=(*split_words(padding, 0.0), *statement.words))
 
 
-def choose_padding_frame(statement: Statement) -> str:
-    subject = statement.words[0].text.partition("'")[0]
-    if subject in ("you", "we") and statement.kind is not StoryKind.WISH:
-        return f"padding_{statement.kind}"
+def choose_padding_frame(statement: Statement, context: FrameContext) -> str:
     first_word, *other_words = statement.text.split()
+    is_memory = statement.kind is StoryKind.MEMORY
+    if first_word.partition("'")[0] in ("you", "we") and statement.kind is not StoryKind.WISH:
+        is_witnessed = not (context.is_for_couple and context.tells_beginning)
+        return "padding_memory" if is_memory and is_witnessed else "padding_trait"
     is_own_act = first_word == "I" and CUES["singer_verbs"].isdisjoint(other_words)
-    is_own_memory = is_own_act and statement.kind is StoryKind.MEMORY
-    return "recalled_scene" if is_own_memory else "message"
+    return "recalled_scene" if is_memory and is_own_act else "message"

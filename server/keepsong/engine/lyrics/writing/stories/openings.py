@@ -8,6 +8,7 @@ from keepsong.engine.lyrics.writing.parsing.morphology import is_mass_noun, is_p
 from keepsong.engine.lyrics.writing.parsing.tokens import STRONG_COST, Token
 from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
+from keepsong.engine.lyrics.writing.stories.repairs.activity_nouns import find_activity_index
 from keepsong.engine.lyrics.writing.stories.repairs.compound_modifiers import (
     merge_compound_modifiers,
 )
@@ -32,6 +33,8 @@ def prepare_opening(tokens: list[Token], kind: StoryKind) -> list[Token]:
     tokens = remove_final_hedge(remove_lead_in(tokens, kind))
     if kind is StoryKind.TRAIT:
         tokens = merge_compound_modifiers(tokens)
+    if kind is StoryKind.MEMORY and (index := find_activity_index(tokens)):
+        tokens = [*tokens[:index], prefer_noun(tokens[index]), *tokens[index + 1 :]]
     if noun_count := count_opening_nouns(tokens, kind):
         return [*map(prefer_noun, tokens[:noun_count]), *tokens[noun_count:]]
     return [add_costs(tokens[0], get_first_word_costs(tokens, kind)), *tokens[1:]]

@@ -33,7 +33,7 @@ def build_story(sentences: Sequence[Sentence], context: FrameContext, picker: Fr
     statements = link_to_antecedents(build_statements(sentences, context, picker))
     if context.purpose:
         return propagate_hardship(arrange_idea_statements(statements, context.purpose))
-    return propagate_hardship(lengthen_statements(statements, picker))
+    return propagate_hardship(lengthen_statements(statements, context, picker))
 
 
 def build_statements(

@@ -6,10 +6,12 @@ from keepsong.engine.lyrics.writing.parsing.syntax import CLAUSE_LABELS
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.stories.coreference.antecedents import Antecedent
 from keepsong.engine.lyrics.writing.stories.coreference.discourse import (
+    PRONOUN_GENDERS,
     Discourse,
     Referent,
     has_recipient_subject,
 )
+from keepsong.engine.lyrics.writing.stories.recipients.relationships import Gender
 from keepsong.engine.lyrics.writing.stories.tree_queries import find_subject_head
 from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE, list_terms
 
@@ -17,9 +19,26 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE, list_terms
 PHRASE_OPENERS = frozenset("a an how she that the what where why".split())
 # Prepositions whose object can be the subject, as in "she lifts everyone around her".
 REFLEXIVE_PREPOSITIONS = frozenset({"around", "behind"})
+AGENT_LABELS = ("OBJECT", "PRONOUN", "NOUN", "MASS", "NAME")
 BEREAVEMENT_PATTERN = re.compile(
     r"(buried|lost) (him|her)($| (,|and|but|last|this|to|in \d+|\w+ (months?|years?))( |$))"
 )
+
+
+def is_unnamed_third_party(pronoun: Node, discourse: Discourse) -> bool:
+    """Return True for "he helps him" without a candidate, but not for "he has a pen on him"."""
+    subject = find_subject_head(pronoun)
+    if not (subject and is_unambiguous_object(pronoun, discourse)):
+        return False
+    gender = PRONOUN_GENDERS[pronoun.key]
+    is_known = any(other.accepts(gender) for other in discourse.earlier_antecedents)
+    is_first_object = not any(map(can_be_agent, discourse.list_leaves_after(subject)))
+    is_likely = is_known or is_first_object or gender is Gender.NEUTRAL
+    return is_likely and is_recipients_object(pronoun, discourse)
+
+
+def can_be_agent(leaf: Node) -> bool:
+    return leaf.label in AGENT_LABELS or leaf.key in ("whatever", "whoever")
 
 
 def is_unambiguous_object(pronoun: Node, discourse: Discourse) -> bool:
@@ -61,21 +80,32 @@ def states_death(pronoun: Node, discourse: Discourse) -> bool:
 
 
 def is_recipients_object(pronoun: Node, discourse: Discourse) -> bool:
-    """Return True for "he helps him", but not "he takes it with him" or "he lets me help him"."""
+    """Return whether the recipient acts on pronoun, as in "he helps him"."""
     subject = find_subject_head(pronoun)
     if not (subject and has_recipient_subject(pronoun, discourse.references)):
         return False
     between = discourse.list_leaves_after(subject)
-    is_carrying = list_terms(leaf.key for leaf in between) & PEOPLE["carrying_verbs"]
+    return not (allows_reflexive_object(between) or has_inner_agent(pronoun, between))
+
+
+def allows_reflexive_object(between: list[Node]) -> bool:
+    """Return True for the words between the pronouns of "he takes it with him"."""
+    is_carrying = bool(list_terms(leaf.key for leaf in between) & PEOPLE["carrying_verbs"])
     preposition = "".join(leaf.key for leaf in between[-1:])
-    if preposition in REFLEXIVE_PREPOSITIONS or (is_carrying and preposition == "with"):
-        return False
-    inner_phrase = pronoun.find_ancestor("Bare", "Infinitive", "Relative", "Reduced")
-    has_other_agent = inner_phrase and any(
-        leaf.start < inner_phrase.start and leaf.label in ("OBJECT", "PRONOUN", "NOUN", "NAME")
-        for leaf in between
+    is_ahead = [leaf.key for leaf in between[-2:]] == ["ahead", "of"]
+    return (
+        is_ahead or preposition in REFLEXIVE_PREPOSITIONS or (is_carrying and preposition == "with")
     )
-    return not has_other_agent
+
+
+def has_inner_agent(pronoun: Node, between: list[Node]) -> bool:
+    """Return True for "he lets me help him" and "he finds what makes him happy"."""
+    phrase = pronoun.find_ancestor("Bare", "Infinitive", "Relative", "Reduced", "Embedded")
+    if phrase is None:
+        return False
+    if phrase.label == "Embedded":
+        return phrase.find_child("Verb") is not None and phrase.leaves[0] in between
+    return any(leaf.start < phrase.start and can_be_agent(leaf) for leaf in between)
 
 
 def is_sole_candidate(candidate: Antecedent, discourse: Discourse) -> bool:

@@ -27,9 +27,8 @@ from keepsong.engine.lyrics.writing.stories.coreference.groups import (
 )
 from keepsong.engine.lyrics.writing.stories.coreference.literal_mentions import is_referring_mention
 from keepsong.engine.lyrics.writing.stories.coreference.objects import (
-    is_recipients_object,
     is_sole_candidate,
-    is_unambiguous_object,
+    is_unnamed_third_party,
     resolve_object,
 )
 from keepsong.engine.lyrics.writing.stories.coreference.possessives import resolve_possessive
@@ -72,10 +71,7 @@ def resolve_pronoun(pronoun: Node, candidate: Antecedent | None, discourse: Disc
     if is_posthumous_subject(pronoun, discourse):
         return Referent.OTHER
     if candidate is None:
-        is_other = is_unambiguous_object(pronoun, discourse) and is_recipients_object(
-            pronoun, discourse
-        )
-        return Referent.OTHER if is_other else Referent.RECIPIENT
+        return Referent.OTHER if is_unnamed_third_party(pronoun, discourse) else Referent.RECIPIENT
     if discourse.is_second_person:
         return Referent.OTHER
     if is_group_reference(candidate, discourse):

@@ -19,10 +19,16 @@ def choose_detached_frame(group: Group, context: FrameContext) -> str:
     if not context.starts_story or (group.has_clause and not needs_length):
         return "none"
     if context.kind is StoryKind.MEMORY:
-        return "first_scene" if context.tells_beginning else "recalled_scene"
+        return choose_scene_frame(group, context)
     is_complete = context.tells_achievement and context.sentence_has_clause
     is_portrait = context.kind is StoryKind.TRAIT and not is_complete
     return choose_portrait_frame(context) if is_portrait else "none"
+
+
+def choose_scene_frame(group: Group, context: FrameContext) -> str:
+    if "since" in group.head.keys:  # "One year since the wedding" is no scene.
+        return "none"
+    return "first_scene" if context.tells_beginning else "recalled_scene"
 
 
 def choose_portrait_frame(context: FrameContext) -> str:

@@ -30,13 +30,11 @@ def choose_memory_frame(segment: Node, context: FrameContext) -> str:
 
 
 def choose_beginning_frame(segment: Node, context: FrameContext) -> str:
+    if "since" in segment.keys or segment.keys[0].isdigit():
+        return "none"
     head = find_head_noun(segment)
     if head and head.key in PEOPLE["pairs"] and segment.keys[0] not in OTHERS_MARKERS:
-        if "since" in segment.keys:
-            return "none"
         return "couples_first_role" if context.is_for_couple else "first_role"
-    if segment.keys[0].isdigit():
-        return "none"
     if head and head.key in FRAGMENT_WORDS["settings_at"]:
         return "first_setting_at"
     is_location = head and (

@@ -16,10 +16,9 @@ from keepsong.engine.lyrics.writing.stories.frames.noun_readings import (
 from keepsong.engine.lyrics.writing.stories.frames.past_subjects import choose_past_subject
 from keepsong.engine.lyrics.writing.stories.frames.wished_actions import choose_action_frame
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
-from keepsong.engine.lyrics.writing.stories.vocabulary import CUES
+from keepsong.engine.lyrics.writing.stories.vocabulary import CUES, FRAGMENT_WORDS
 
 # Their omitted subject is "it".
-COMMENT_VERBS = frozenset({"feels", "seems", "sounds", "tastes"})
 IMPERSONAL_OPENINGS = ("turns out", "depends", "doesn't matter", "goes to show")
 ASIDE_OPENERS = frozenset({"believe", "like", "trust"})  # Before "me".
 HABIT_OPENERS = CUES["invariable_verbs"] | {"ain't", "always", "still"}
@@ -99,7 +98,9 @@ def has_singer_subject(phrase: Node) -> bool:
 
 def choose_present_subject(phrase: Node, context: FrameContext) -> str:
     is_trait = context.kind is StoryKind.TRAIT
-    is_comment = phrase.keys[0] in COMMENT_VERBS and not (is_trait and context.starts_story)
+    is_comment = phrase.keys[0] in FRAGMENT_WORDS["comment_verbs"] and not (
+        is_trait and context.starts_story
+    )
     verb = list_head_verbs(phrase)[0]
     has_other_subject = mentions_recipient(phrase) and verb.label != "TAKES_OBJECT_INFINITIVE"
     if (

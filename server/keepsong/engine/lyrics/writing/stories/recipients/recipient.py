@@ -22,6 +22,8 @@ from keepsong.engine.options import Mood, Occasion
 from keepsong.engine.request import SongRequest
 
 SINGER_PRONOUNS = frozenset({"me", "myself", "us"})
+# Unlike "my nanny", this is seldom a grandmother.
+CAREGIVER_PATTERN = re.compile(r"(?i)\b(our|the|family|kids['’]?) nanny\b")
 PRONOUN_PATTERNS = {
     Gender.FEMALE: re.compile(r"(?i)\b(shes?|hers?)\b"),
     Gender.MALE: re.compile(r"(?i)\b(hes?|him|his)\b"),
@@ -125,6 +127,8 @@ def find_stated_gender(name: str, stories: tuple[str, ...]) -> Gender | None:
 
 
 def choose_bond(typed_relationship: str) -> str | None:
+    if CAREGIVER_PATTERN.search(typed_relationship):
+        return None
     bond = find_bond(split_relationship(typed_relationship))
     return "relative" if bond not in (None, "pet") and is_indirect(typed_relationship) else bond
 

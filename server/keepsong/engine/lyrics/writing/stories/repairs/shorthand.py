@@ -66,6 +66,8 @@ SHORTHAND_REPLACEMENTS = {
     r",? \(?i\.e\b\.?,?": ",",
     r"\bph\. ?d\b(?:\.(?= (?-i:[a-z])))?": "PhD",
     r"\b(move|drop|pick) (in|off|up)(?= (?:day|line)\b)": r"\1-\2",
+    r"\b((?:school|daycare|nursery|at|after) (?:drop|pick)) (off|up)\b": r"\1-\2",
+    r"\btrick or treating\b": "trick-or-treating",
     r"\bfarmers(?= market)": "farmers'",
     r"(?<![\w.&-])a's\b": "A's",
     r"(?<=straight )(?<!as straight )as(?= (?:in|all|and|while)\b| ?[.,!]|$)": "A's",

@@ -11,7 +11,7 @@ from keepsong.engine.lyrics.writing.parsing.syntax import (
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.stories.coreference.discourse import References, Referent
 from keepsong.engine.lyrics.writing.stories.rewriting.conjugation import conjugate_for_singer
-from keepsong.engine.lyrics.writing.stories.vocabulary import CUES, list_terms
+from keepsong.engine.lyrics.writing.stories.vocabulary import CUES, FRAGMENT_WORDS, list_terms
 
 FORMULA_WORDS = frozenset({"birthday", "bless", "congratulations", "thank"})  # Before "you".
 SAY_FORMS = frozenset({"say", "says", "said"})  # Unlike "tell", these take no listener as object.
@@ -44,7 +44,8 @@ def is_generic_you(leaf: Node, segment: Node, references: References) -> bool:
 def describes_recipient(segment: Node, references: References) -> bool:
     if segment.label != "Clause" and GENERIC_FRAGMENT_PATTERN.search(" ".join(segment.keys)):
         return True
-    if segment.symbol == "Verb.s" or Referent.RECIPIENT in map(references.get, segment.leaves):
+    is_habit = segment.symbol == "Verb.s" and segment.keys[0] not in FRAGMENT_WORDS["comment_verbs"]
+    if is_habit or Referent.RECIPIENT in map(references.get, segment.leaves):
         return True
     is_remark = GENERIC_REMARK_PATTERN.search(" ".join(segment.keys)) is not None
     return is_remark and Referent.RECIPIENT in references.values()

@@ -21,7 +21,7 @@ import re
 import tomllib
 from collections import defaultdict
 from collections.abc import Iterable, Iterator, Sequence
-from functools import lru_cache
+from functools import cache, lru_cache
 from typing import NamedTuple
 
 from keepsong.engine.lyrics.writing.parsing.morphology import list_lemmas
@@ -54,7 +54,7 @@ class PhraseStep(NamedTuple):
 class PhraseKeyword(NamedTuple):
     topic: str
     role: str
-    steps: tuple[PhraseStep, ...]
+    phrase: str
 
 
 class PhraseMatch(NamedTuple):
@@ -80,13 +80,18 @@ def index_words() -> dict[tuple[str, str], set[str]]:
 def index_phrases() -> dict[str, list[PhraseKeyword]]:
     keywords = defaultdict(list)
     for name, role, phrase in list_keywords(PHRASE_ROLES):
-        steps = tuple(
-            PhraseStep(MAX_GAP_LENGTH if joint == "~" else 0, frozenset(lemmas.split("/")))
-            for joint, lemmas in STEP_PATTERN.findall(phrase.lower())
-        )
-        for lemma in steps[0].lemmas:
-            keywords[lemma].append(PhraseKeyword(name, role, steps))
+        first_step = phrase.lower().replace("~", "_").partition("_")[0]
+        for lemma in first_step.split("/"):
+            keywords[lemma].append(PhraseKeyword(name, role, phrase))
     return dict(keywords)
+
+
+@cache
+def parse_steps(phrase: str) -> tuple[PhraseStep, ...]:
+    return tuple(
+        PhraseStep(MAX_GAP_LENGTH if joint == "~" else 0, frozenset(lemmas.split("/")))
+        for joint, lemmas in STEP_PATTERN.findall(phrase.lower())
+    )
 
 
 def list_flagged_topics(flag: str) -> frozenset[str]:
@@ -112,8 +117,8 @@ def list_phrase_matches(tokens: Tokens) -> Sequence[PhraseMatch]:
         PhraseMatch(topic, role, start)
         for start, lemmas in enumerate(tokens)
         for lemma in lemmas
-        for topic, role, steps in PHRASES_BY_FIRST_LEMMA.get(lemma, ())
-        if matches_steps((*tokens[start + 1 :], END_TOKEN), steps[1:])
+        for topic, role, phrase in PHRASES_BY_FIRST_LEMMA.get(lemma, ())
+        if matches_steps((*tokens[start + 1 :], END_TOKEN), parse_steps(phrase)[1:])
     ]
 
 
