@@ -280,3 +280,8 @@ def test_later_object_without_a_third_party_is_the_recipient(story, expected):
 def test_you_after_an_impersonal_verb_is_the_recipient():
     story = "seems like yesterday you were learning to ride a bike"
     assert rewrite_story(story) == story
+
+
+@pytest.mark.parametrize("act", ["walk across the stage", "fight for every grade"])
+def test_her_before_a_watched_act_becomes_you(act):
+    assert rewrite_story(f"I watched her {act}") == f"I watched you {act}"

@@ -138,3 +138,7 @@ def test_plural_that_ends_a_compound_in_a_memory_is_a_noun(story):
 @pytest.mark.parametrize("story", ["the car breaks down in Wales", "the cat walks on the piano"])
 def test_present_verb_in_a_memory_is_kept(story):
     assert rewrite_story(story) == story
+
+
+def test_verdict_on_a_memory_is_not_a_list_item():
+    assert rewrite_story("rain, mud, best day ever") == "I remember rain, mud, the best day ever"

@@ -13,11 +13,11 @@ from keepsong.engine.lyrics.writing.stories.frames.fragment_lists import (
 )
 from keepsong.engine.lyrics.writing.stories.frames.noun_phrases import may_be_vocative
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
-from keepsong.engine.lyrics.writing.stories.repairs.list_repairs import AFTERTHOUGHT_OPENERS
+from keepsong.engine.lyrics.writing.stories.repairs.list_repairs import is_comment
 from keepsong.engine.lyrics.writing.stories.vocabulary import CUES
 
 MIN_MEMORY_LIST_LENGTH = 3  # The second of two nouns is often the setting: "lessons, Kmart lot".
-NON_ITEM_OPENERS = AFTERTHOUGHT_OPENERS.union("any every lots only part same so still too".split())
+QUALIFIERS = frozenset("any every lots only part same so still too".split())
 ITEM_LABELS = ("Noun", "Undetermined", "Gerund")
 DESCRIPTION_LABELS = (*ITEM_LABELS, "Adjective", "Predicate")
 
@@ -90,7 +90,8 @@ def is_afterthought(item: Item) -> bool:
     is_count = item[0].label == "NUMBER" and list_lemmas(keys[-1]) & CONTENT_WORDS["time_nouns"]
     return (
         bool(is_count)
-        or keys[0] in NON_ITEM_OPENERS
+        or is_comment(keys)
+        or keys[0] in QUALIFIERS
         or " ".join(keys) in CUES["formulas"] - {"rest"}
     )
 

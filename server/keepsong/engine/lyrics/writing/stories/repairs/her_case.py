@@ -1,18 +1,21 @@
 """Correction of a "her" that was parsed as an object instead of a possessive, or the reverse."""
 
+from keepsong.engine.lyrics.writing.parsing.morphology import list_lemmas
+from keepsong.engine.lyrics.writing.parsing.syntax import find_head_noun
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.stories.coreference.discourse import (
     Discourse,
     has_recipient_subject,
 )
 from keepsong.engine.lyrics.writing.stories.tree_queries import list_following_leaves
+from keepsong.engine.lyrics.writing.stories.vocabulary import FRAGMENT_WORDS
 
 COOKING_VERBS = frozenset("make makes bake bakes cook cooks".split())
 DETERMINING_LABELS = frozenset({"DETERMINER", "POSSESSIVE", "PRONOUN", "WH", "WH_ADVERB"})
 
 
 def correct_case(leaf: Node, discourse: Discourse) -> None:
-    if is_wish_receiver(leaf):
+    if is_wish_receiver(leaf) or is_misread_agent(leaf):
         leaf.replacement = "you"
     elif leaf.label == "OBJECT" and is_misread_owner(leaf, discourse):
         leaf.replacement = "your"
@@ -26,6 +29,16 @@ def is_misread_owner(leaf: Node, discourse: Discourse) -> bool:
     # As in "I still make her scones".
     is_recipe = discourse.recipient.has_died and phrase.keys[0] in COOKING_VERBS
     return is_recipe or has_recipient_subject(leaf, discourse.references)  # "She makes her dresses"
+
+
+def is_misread_agent(leaf: Node) -> bool:
+    """Return True for "I watched her walk across the stage", but not "I loved her walk"."""
+    phrase, noun = leaf.find_ancestor("Verb"), leaf.find_ancestor("Noun")
+    if not (phrase and noun and phrase.start + 1 == leaf.start):
+        return False
+    head = find_head_noun(noun)
+    is_act = head is not None and head.start == leaf.end and head.key in FRAGMENT_WORDS["acts"]
+    return is_act and not list_lemmas(phrase.keys[0]).isdisjoint({"help", "see", "watch"})
 
 
 def is_wish_receiver(leaf: Node) -> bool:

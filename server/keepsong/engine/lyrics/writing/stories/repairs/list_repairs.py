@@ -99,4 +99,9 @@ def is_afterthought(item: Node) -> bool:
     """Return True for "even naps", and for the participle of "found him, covered in fleas"."""
     first_leaf = item.leaves[0]
     is_participle = first_leaf.symbol == "INTRANSITIVE.past" and first_leaf.key.endswith("ed")
-    return is_participle or first_leaf.key in AFTERTHOUGHT_OPENERS
+    return is_participle or is_comment(item.keys)
+
+
+def is_comment(keys: list[str]) -> bool:
+    """Return True for "especially naps" and "best day ever"."""
+    return keys[0] in AFTERTHOUGHT_OPENERS or (keys[0] == "best" and keys[-1] == "ever")
