@@ -24,7 +24,7 @@ from keepsong.engine.lyrics.writing.prosody import (
 SPECIFICITY_BONUS = 0.7
 OPTIONAL_WORD_COST = 0.5
 SYLLABLE_DIFFERENCE_COST = 0.25
-UNEVEN_PAIR_COST = 3.0
+UNEVEN_PAIR_COST = 4.0
 UNSINGABLE_LINE_COST = 100.0
 LONG_LINE_COSTS = {11: 0.3, 12: 0.7, 13: 2.5}  # By syllable count.
 

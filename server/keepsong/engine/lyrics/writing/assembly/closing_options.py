@@ -10,8 +10,8 @@ from keepsong.engine.lyrics.writing.prosody import rate_rhyme
 
 LEAD_IN_COST = 0.8
 LATE_RHYME_COST = 8.5  # For a quatrain whose only rhyme is between its last two lines.
-COUPLET_COST = 10.0  # A couplet leaves the story lines before it without a rhyme.
-UNRHYMED_COST = 11.0
+COUPLET_COST = 11.0  # A couplet leaves the story lines before it without a rhyme.
+UNRHYMED_COST = 14.0
 # With this few rhymes, the rest of the song may use them all, so unrhymed answers are offered too.
 MAX_SCARCE_ANSWER_COUNT = 1
 UNRHYMED_ANSWER_COUNT = 12

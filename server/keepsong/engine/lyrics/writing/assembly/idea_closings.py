@@ -1,9 +1,7 @@
 """The closings of a free idea's stanzas, which prefer lines about its subject to a bare rhyme."""
 
 from collections.abc import Iterator, Sequence
-from dataclasses import replace
 
-from keepsong.engine.lyrics.writing.assembly.catalog import PhraseCatalog
 from keepsong.engine.lyrics.writing.assembly.closing_options import (
     close_with_one_line,
     close_with_two_lines,
@@ -31,13 +29,10 @@ class InterleavedClosing(Closing):
         return tuple(line for pair in pairs for line in pair)
 
 
-def list_idea_closings(
-    lines: Lines, statements: Sequence[Statement], catalog: PhraseCatalog, starts_story: bool
-) -> Iterator[Closing]:
-    phrases = StanzaPhrases(statements, catalog)
+def list_idea_closings(lines: Lines, phrases: StanzaPhrases, starts_story: bool) -> Iterator[Closing]:
+    statements, catalog = phrases.statements, phrases.catalog
     if len(lines) % 2:
-        answer = close_with_one_line(lines, phrases)
-        yield replace(answer, cost=answer.cost + ONE_LINE_COST)
+        yield close_with_one_line(lines, phrases).add_cost(ONE_LINE_COST)
         tercets = catalog.list_candidates(f"ideas/{statements[-1].kind}_tercets")
         min_count = 1 if starts_story else MIN_TERCET_COUNT_TO_SPREAD
         starts_verse = starts_story or can_start_verse(lines, statements, catalog)

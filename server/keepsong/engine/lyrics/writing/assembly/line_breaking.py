@@ -2,10 +2,12 @@
 
 import math
 from bisect import bisect_left, bisect_right
+from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
 from itertools import accumulate
 
+from keepsong.engine.lyrics.writing.assembly.candidates import get_pairing_cost
 from keepsong.engine.lyrics.writing.bank.phrases import Lines
 from keepsong.engine.lyrics.writing.prosody import (
     MAX_LINE_SYLLABLES,
@@ -27,19 +29,29 @@ DANGLING_LINE_COST = 2.5
 MAX_DANGLING_WORDS = 3
 # No saving in lines or gain in rhyme is worth a layout that is this much worse than the best.
 MAX_EXTRA_LAYOUT_COST = 5.0
+# Layouts with one line count end their lines with different words, so only some can be rhymed.
+MAX_ALTERNATIVE_COUNT = 2
+MAX_EXTRA_ALTERNATIVE_COST = 1.5
+UNEVENNESS_WEIGHT = 0.5
 
 
 @dataclass(frozen=True)
 class Layout:
     lines: Lines = ()
-    cost: float = 0.0
+    cost: float = 0.0  # Of the breaks and of each line's length.
+
+    @property
+    def total_cost(self) -> float:
+        """The sum of cost and the cost of each pair's difference in length."""
+        unevenness = sum(map(get_pairing_cost, self.lines[::2], self.lines[1::2]))
+        return self.cost + unevenness * UNEVENNESS_WEIGHT
 
     def extend(self, other: "Layout") -> "Layout":
         return Layout(self.lines + other.lines, self.cost + other.cost)
 
 
 def list_layouts(statement: Statement) -> list[Layout]:
-    """Return the cheapest layout of statement for each line count that breaks it well."""
+    """Return the cheapest layouts of statement for each line count that breaks it well."""
     # The sums are approximate, since "June 3" is longer than its two words.
     offsets = [0, *accumulate(count_syllables(word.text) for word in statement.words)]
     layouts_by_end = [[Layout()]]
@@ -96,8 +108,17 @@ def get_boundary_cost(break_costs: list[float], end_cost: float) -> float:
 
 
 def keep_cheapest(layouts: list[Layout]) -> list[Layout]:
-    """Return the cheapest of layouts for each line count, if it is near the best cost."""
+    """Return the cheapest few of layouts for each line count, if they are near the best cost."""
+    ranked = sorted(layouts, key=lambda layout: layout.total_cost)
     max_cost = min((layout.cost for layout in layouts), default=0) + MAX_EXTRA_LAYOUT_COST
-    by_falling_cost = sorted(layouts, key=lambda layout: -layout.cost)
-    cheapest = {len(layout.lines): layout for layout in by_falling_cost if layout.cost <= max_cost}
-    return list(cheapest.values())
+    by_line_count = defaultdict[int, list[Layout]](list)
+    for layout in ranked:
+        if layout.cost <= max_cost:
+            by_line_count[len(layout.lines)].append(layout)
+    return [layout for group in by_line_count.values() for layout in list_alternatives(group)]
+
+
+def list_alternatives(layouts: list[Layout]) -> list[Layout]:
+    """Return the first few of layouts whose breaks are nearly as good as the best."""
+    max_cost = min(layout.cost for layout in layouts) + MAX_EXTRA_ALTERNATIVE_COST
+    return [layout for layout in layouts if layout.cost <= max_cost][:MAX_ALTERNATIVE_COUNT]

@@ -36,8 +36,8 @@ def list_section_phrases(
 
 class StanzaPhrases:
     def __init__(self, statements: Sequence[Statement], catalog: PhraseCatalog) -> None:
-        self._statements = statements
-        self._catalog = catalog
+        self.statements = statements
+        self.catalog = catalog
         self._kind = statements[-1].kind
         self._answer_collection = f"answers/{self._kind.answer_kind}"
         self.tags = list_stanza_tags(statements)
@@ -47,33 +47,33 @@ class StanzaPhrases:
         """The phrases of any line count about the statements, cheapest first."""
         if self._kind.is_idea:
             return []
-        return list_topic_phrases(self._statements, self.tags, self._catalog)
+        return list_topic_phrases(self.statements, self.tags, self.catalog)
 
     def list_intros(self) -> list[Candidate]:
-        return self._catalog.list_candidates("answers/intros", self._intro_tags)
+        return self.catalog.list_candidates("answers/intros", self._intro_tags)
 
     def list_rhyming_intros(self, line: str) -> list[Candidate]:
         """Return the intros that rhyme with line and have none of its content words."""
-        intros = self._catalog.list_rhymes("answers/rhyming_intros", self._intro_tags, line)
+        intros = self.catalog.list_rhymes("answers/rhyming_intros", self._intro_tags, line)
         return [intro for intro in intros if intro.words.isdisjoint(list_salient_words((line,)))]
 
     @cached_property
     def _intro_tags(self) -> Tags:
-        return list_stanza_tags(self._statements[:1]) | (self.tags & {"hardship"})
+        return list_stanza_tags(self.statements[:1]) | (self.tags & {"hardship"})
 
     def list_tercets(self) -> list[Candidate]:
-        return self._catalog.list_candidates("people/tercets", self.tags)
+        return self.catalog.list_candidates("people/tercets", self.tags)
 
     def list_topic_tercets(self) -> list[Candidate]:
         """A tercet continues the sentence, so the whole statement must be on its topic."""
-        is_compound = COMPOUND_PATTERN.search(self._statements[-1].text)
+        is_compound = COMPOUND_PATTERN.search(self.statements[-1].text)
         return [] if is_compound else self._list_topic_phrases(line_count=3)
 
     def list_couplets(self) -> list[Candidate]:
         """Return the couplets that continue the thought of the statements."""
         is_last = self._kind in (StoryKind.WISH, StoryKind.ENDING)
         name = "bridge_couplets" if is_last else "verse_couplets"
-        return [*list_section_phrases(self._catalog, name, self.tags), *self.topic_couplets]
+        return [*list_section_phrases(self.catalog, name, self.tags), *self.topic_couplets]
 
     @cached_property
     def topic_couplets(self) -> list[Candidate]:
@@ -87,16 +87,16 @@ class StanzaPhrases:
 
     def list_unrhymed_answers(self, line: str) -> list[Candidate]:
         remarks = [item for item in self._list_remarks() if have_similar_length(line, *item.lines)]
-        return remarks or self._catalog.list_candidates(self._answer_collection, self.tags)
+        return remarks or self.catalog.list_candidates(self._answer_collection, self.tags)
 
     def list_answers(self, line: str) -> list[Candidate]:
-        answers = self._catalog.list_rhymes(self._answer_collection, self.tags, line)
+        answers = self.catalog.list_rhymes(self._answer_collection, self.tags, line)
         return [*answers, *keep_rhyming(self._list_remarks(), line)]
 
     def list_two_line_answers(self, line: str) -> list[Candidate]:
         if self._has_main_topic_couplets():
             return keep_rhyming(self._list_topic_phrases(line_count=2), line)
-        return self._catalog.list_rhymes("answers/two_lines", self.tags, line)
+        return self.catalog.list_rhymes("answers/two_lines", self.tags, line)
 
     def _has_main_topic_couplets(self) -> bool:
         """Such a couplet is better than two general lines, even if only those would rhyme."""
@@ -116,12 +116,12 @@ class StanzaPhrases:
             LeadIn(candidate, self._list_endings(candidate.theme, line))
             if candidate.theme
             else LeadIn(candidate.add_cost(PLAIN_LEAD_IN_COST), self._list_main_clauses(line))
-            for candidate in self._catalog.list_candidates("answers/lead_ins", self.tags)
+            for candidate in self.catalog.list_candidates("answers/lead_ins", self.tags)
         ]
 
     def _list_main_clauses(self, line: str) -> list[Candidate]:
         """Return the answers to line that can end the sentence of a lead-in without a pattern."""
-        answers = self._catalog.list_rhymes(self._answer_collection, self.tags | {"led"}, line)
+        answers = self.catalog.list_rhymes(self._answer_collection, self.tags | {"led"}, line)
         return [item._replace(lines=(item.lines[0].removeprefix("And "),)) for item in answers]
 
     def list_lead_ins_after_aside(self) -> list[LeadIn]:
@@ -145,7 +145,7 @@ class StanzaPhrases:
         ]
 
     def _list_asides(self) -> list[Candidate]:
-        return self._list_remarks() or self._catalog.list_candidates("answers/asides", self.tags)
+        return self._list_remarks() or self.catalog.list_candidates("answers/asides", self.tags)
 
     def _list_remarks(self) -> list[Candidate]:
         return [phrase for phrase in self._list_topic_lead_ins() if not phrase.theme]
@@ -153,8 +153,8 @@ class StanzaPhrases:
     def _list_endings(self, pattern: str, line: str) -> list[Candidate]:
         """Return the rhymes for line that end pattern. Any answer can follow a remark."""
         if pattern:
-            return self._catalog.list_rhymes(f"endings/{pattern}", self.tags, line)
-        answers = self._catalog.list_rhymes(self._answer_collection, self.tags | {"remarked"}, line)
+            return self.catalog.list_rhymes(f"endings/{pattern}", self.tags, line)
+        answers = self.catalog.list_rhymes(self._answer_collection, self.tags | {"remarked"}, line)
         return [answer.add_cost(ANSWER_AFTER_REMARK_COST) for answer in answers]
 
     def _list_topic_lead_ins(self) -> list[Candidate]:

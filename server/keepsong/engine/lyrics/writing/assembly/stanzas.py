@@ -4,7 +4,6 @@ from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
 from functools import cached_property
 
-from keepsong.engine.lyrics.writing.assembly.candidates import get_pairing_cost
 from keepsong.engine.lyrics.writing.assembly.catalog import PhraseCatalog
 from keepsong.engine.lyrics.writing.assembly.closings import Closing
 from keepsong.engine.lyrics.writing.assembly.idea_closings import list_idea_closings
@@ -16,16 +15,16 @@ from keepsong.engine.lyrics.writing.assembly.line_breaking import (
 from keepsong.engine.lyrics.writing.assembly.stanza_phrases import StanzaPhrases
 from keepsong.engine.lyrics.writing.assembly.story_closings import list_story_closings
 from keepsong.engine.lyrics.writing.bank.phrases import Lines
-from keepsong.engine.lyrics.writing.prosody import count_syllables
+from keepsong.engine.lyrics.writing.prosody import count_syllables, rate_rhyme
 from keepsong.engine.lyrics.writing.stories.model import Statement, Story, StoryKind
 
 MAX_STORY_LINE_COUNT = 7
 BANK_LINE_SYLLABLES = 9  # An estimate, for planning.
 MAX_LINES_BEFORE_RHYME = 3
-DELAYED_RHYME_COST = 5.0  # For each story line beyond MAX_LINES_BEFORE_RHYME.
+DELAYED_RHYME_COST = 7.5  # For each story line beyond MAX_LINES_BEFORE_RHYME.
 INTERRUPTED_NARRATIVE_COST = 2.0
-INTERRUPTED_SENTENCE_COST = 8.0
-INTERRUPTED_REFERENCE_COST = 4.0
+INTERRUPTED_SENTENCE_COST = 11.0
+INTERRUPTED_REFERENCE_COST = 5.0
 
 
 @dataclass(frozen=True)
@@ -66,18 +65,17 @@ def list_opening_stanzas(
         interruption_cost = get_interruption_cost(story[end]) if end < len(story) else 0
         phrases = StanzaPhrases(story[:end], catalog)
         for passage in passages:
-            cost = get_passage_cost(passage) + interruption_cost
-            closings = (
-                list_idea_closings(passage.lines, story[:end], catalog, starts_story)
-                if catalog.context.is_idea
-                else list_story_closings(passage.lines, phrases, starts_story)
-            )
-            for closing in closings:
-                # The count is odd if the song's tags rule out every one-line answer.
-                if (len(passage.lines) + closing.line_count) % 2 == 0:
-                    yield Stanza(
-                        story[:end], passage.lines, closing, cost + closing.cost, starts_story
-                    )
+            for closing in list_closings(passage.lines, phrases, starts_story):
+                delay_cost = get_delay_cost(passage.lines, closing)
+                cost = passage.total_cost + closing.cost + delay_cost + interruption_cost
+                yield Stanza(story[:end], passage.lines, closing, cost, starts_story)
+
+
+def list_closings(lines: Lines, phrases: StanzaPhrases, starts_story: bool) -> list[Closing]:
+    """Return the closings that give lines an even count. One without phrases may not."""
+    list_all = list_idea_closings if phrases.catalog.context.is_idea else list_story_closings
+    closings = list_all(lines, phrases, starts_story)
+    return [closing for closing in closings if (len(lines) + closing.line_count) % 2 == 0]
 
 
 def extend_passages(passages: list[Layout], layouts: list[Layout]) -> list[Layout]:
@@ -94,8 +92,10 @@ def get_interruption_cost(next_statement: Statement) -> float:
     )
 
 
-def get_passage_cost(passage: Layout) -> float:
-    pairs = zip(passage.lines[::2], passage.lines[1::2], strict=False)
-    unevenness = sum(get_pairing_cost(*pair) for pair in pairs) / 2
-    delay = max(len(passage.lines) - MAX_LINES_BEFORE_RHYME, 0)
-    return passage.cost + unevenness + delay * DELAYED_RHYME_COST
+def get_delay_cost(lines: Lines, closing: Closing) -> float:
+    """Return the cost of the lines before the closing rhyme, not counting opening couplets."""
+    if closing.has_intro:
+        lines = lines[1:]
+    while len(lines) > MAX_LINES_BEFORE_RHYME and rate_rhyme(*lines[:2]):
+        lines = lines[2:]
+    return max(len(lines) - MAX_LINES_BEFORE_RHYME, 0) * DELAYED_RHYME_COST

@@ -7,7 +7,6 @@ from dataclasses import replace
 from keepsong.engine.lyrics.writing.assembly.candidates import Candidate
 from keepsong.engine.lyrics.writing.assembly.closing_options import (
     FIT_WEIGHT,
-    LATE_RHYME_COST,
     close_with_one_line,
     close_with_two_lines,
     close_without_lines,
@@ -28,6 +27,7 @@ ASIDE_COST = 4.6
 ASIDE_COUPLET_COST = 6.0  # An aside before a couplet leaves the story line without a rhyme.
 
 MISSED_TOPIC_COST = 2.0  # For a single line, when the bank has a couplet about the story.
+LATE_TERCET_COST = 11.0  # The story lines before the last one get no rhyme.
 FALLBACK_COST = 12.0
 
 # A story line that introduces itself, so that an intro would be a second introduction.
@@ -61,7 +61,7 @@ def get_one_line_cost(phrases: StanzaPhrases) -> float:
 
 def list_three_line_closings(lines: Lines, phrases: StanzaPhrases) -> Iterator[Closing]:
     """The lines of these closings rhyme with each other, so the story line needs no rhyme."""
-    cost = LATE_RHYME_COST if len(lines) > 1 else 0
+    cost = LATE_TERCET_COST if len(lines) > 1 else 0
     tercets = phrases.list_tercets()
     fallbacks = list_fallbacks(tercets)
     if topic_tercets := phrases.list_topic_tercets():
@@ -97,7 +97,9 @@ def list_rhyming_intro_closings(lines: Lines, phrases: StanzaPhrases) -> Iterato
 
 def list_closings_after_couplet(lines: Lines, phrases: StanzaPhrases) -> Iterator[Closing]:
     if len(lines) % 2:
-        yield from list_three_line_closings(lines, phrases)
+        yield close_with_one_line(lines, phrases).add_cost(get_one_line_cost(phrases))
+        if len(lines) == 1:
+            yield from list_three_line_closings(lines, phrases)
     elif lines:
         yield close_with_two_lines(lines, phrases)
     elif couplets := phrases.topic_couplets:
