@@ -1,4 +1,4 @@
-"""Train the parser's tagger and replace its file. docs/lyrics.md names the inputs."""
+"""Train the parser's tagger and replace its file. docs/story-analysis.md names the inputs."""
 
 import argparse
 from pathlib import Path

@@ -25,9 +25,9 @@ def test_cheapest_phrase_wins_unless_its_filler_does_not_fit(detail, expected):
     assert picker.pick_filled_candidate(unfilled, {"detail": [Filler(detail)]}).lines == (expected,)
 
 
-def test_phrase_that_shares_a_line_with_the_song_is_avoided():
+def test_phrase_that_shares_a_line_with_an_earlier_one_is_avoided():
     picker = PhrasePicker(random.Random(1), temperature=0)
-    picker.record_lines(("I think of you",))
+    picker.pick_lines(list_unfilled_candidates("I think of you", 0, is_past=False))
     candidates = [
         *list_unfilled_candidates("I think of you / The whole day through", 9, is_past=False),
         *list_unfilled_candidates("You're on my mind / All of the time", 0, is_past=False),

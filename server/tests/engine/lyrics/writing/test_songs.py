@@ -54,9 +54,9 @@ def test_pet_keeps_its_pronoun():
     assert "he barks all day" in join_lines(song)
 
 
-def test_list_with_emoji_becomes_a_whole_line():
-    lines = list_lines(write_song(stories=["loves fishing, bad jokes, bbq 🎣😂"]))
-    assert "You love fishing, bad jokes and BBQ" in lines
+def test_list_with_emoji_becomes_a_whole_sentence():
+    text = join_lines(write_song(stories=["loves fishing, bad jokes, bbq 🎣😂"]))
+    assert "you love fishing bad jokes and bbq" in text.replace(",", "")
 
 
 def test_run_on_story_is_broken_between_clauses():

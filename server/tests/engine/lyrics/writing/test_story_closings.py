@@ -81,6 +81,11 @@ def test_answer_after_a_remark_does_not_start_with_it(kind):
 
 
 def test_rhyming_intro_and_one_answer_rhyme_four_story_lines():
-    lines = ("You guessed it that day", "Before anybody else did", "And you were right", "And we won")
+    lines = (
+        "You guessed it that day",
+        "Before anybody else did",
+        "And you were right",
+        "And we won",
+    )
     (closing,) = list_rhyming_intro_closings(lines, build_phrases("she guessed it that day"))
     assert any(rate_rhyme(*answer.lines, lines[2]) for answer in closing.phrases)

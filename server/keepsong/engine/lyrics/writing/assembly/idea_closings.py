@@ -29,7 +29,9 @@ class InterleavedClosing(Closing):
         return tuple(line for pair in pairs for line in pair)
 
 
-def list_idea_closings(lines: Lines, phrases: StanzaPhrases, starts_story: bool) -> Iterator[Closing]:
+def list_idea_closings(
+    lines: Lines, phrases: StanzaPhrases, starts_story: bool
+) -> Iterator[Closing]:
     statements, catalog = phrases.statements, phrases.catalog
     if len(lines) % 2:
         yield close_with_one_line(lines, phrases).add_cost(ONE_LINE_COST)

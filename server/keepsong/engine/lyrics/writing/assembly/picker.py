@@ -41,6 +41,7 @@ class PhrasePicker:
     def pick_candidate(self, candidates: Iterable[Candidate]) -> Candidate:
         best = min(candidates, key=self._get_noisy_cost)
         self._used_templates.add(best.template)
+        self._used_lines.update(best.lines)
         self._used_themes.update(filter(None, [best.theme]))
         self._used_facts.update(best.facts)
         self.record_lines(best.lines)
@@ -79,7 +80,6 @@ class PhrasePicker:
         return self.pick_candidate(candidates).lines if candidates else ()
 
     def record_lines(self, lines: Lines) -> None:
-        self._used_lines.update(lines)
         self._used_words.update(list_salient_words(lines))
         self._used_endings.update(map(find_line_ending, lines))
 

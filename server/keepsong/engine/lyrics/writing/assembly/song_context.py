@@ -73,7 +73,7 @@ def build_song_context(
         for slot, text in wordings.items()
     }
     flags = {
-        "couple": recipient.is_plural,
+        "couple": recipient.is_couple,
         "earnest": request.mood in EARNEST_MOODS and request.occasion is not Occasion.GRADUATION,
         "young": any(int(age.text) <= MAX_CHILD_AGE for age in slots.get("age", ())),
     }
