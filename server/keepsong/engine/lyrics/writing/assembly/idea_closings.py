@@ -2,6 +2,7 @@
 
 from collections.abc import Iterator, Sequence
 
+from keepsong.engine.lyrics.writing.assembly.catalog import PhraseCatalog
 from keepsong.engine.lyrics.writing.assembly.closing_options import (
     close_with_one_line,
     close_with_two_lines,
