@@ -1,6 +1,6 @@
 import pytest
 
-from tests.engine.lyrics.writing.helpers import WISH, rewrite_story
+from tests.engine.lyrics.writing.helpers import TRAIT, WISH, rewrite_story
 
 
 @pytest.mark.parametrize(
@@ -95,3 +95,13 @@ def test_final_cuz_is_read_by_its_position(story, expected):
 )
 def test_comma_is_inserted_before_an_address_or_an_afterthought(expected):
     assert rewrite_story(expected.replace(",", ""), WISH) == expected
+
+
+def test_room_that_lights_up_is_not_the_object_of_walking_in():
+    expected = "when you walk in, the room lights up"
+    assert rewrite_story("when she walks in the room lights up", TRAIT) == expected
+
+
+def test_now_before_a_reason_gets_that():
+    expected = "I hope you rest now that you're retired"
+    assert rewrite_story("I hope she rests now shes retired", WISH) == expected

@@ -285,3 +285,14 @@ def test_you_after_an_impersonal_verb_is_the_recipient():
 @pytest.mark.parametrize("act", ["walk across the stage", "fight for every grade"])
 def test_her_before_a_watched_act_becomes_you(act):
     assert rewrite_story(f"I watched her {act}") == f"I watched you {act}"
+
+
+@pytest.mark.parametrize(
+    ("story", "expected"),
+    [
+        ("I will always have her back", "I will always have your back"),
+        ("it's good to have her back", "it's good to have you back"),
+    ],
+)
+def test_her_back_is_possessive_only_in_the_idiom(story, expected):
+    assert rewrite_story(story) == expected

@@ -142,3 +142,11 @@ def test_present_verb_in_a_memory_is_kept(story):
 
 def test_verdict_on_a_memory_is_not_a_list_item():
     assert rewrite_story("rain, mud, best day ever") == "I remember rain, mud, the best day ever"
+
+
+def test_added_noun_is_not_a_habit():
+    assert rewrite_story("kids adore her, dogs too", TRAIT) == "kids adore you, dogs too"
+
+
+def test_recalled_act_of_the_singer_needs_no_pronoun():
+    assert rewrite_story("me teaching her to drive") == "I remember teaching you to drive"

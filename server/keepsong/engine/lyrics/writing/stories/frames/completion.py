@@ -79,6 +79,8 @@ def adapt_verbs(segment: Node, frame: str) -> None:
             segment.leaves[0].replacement = ""
         case "Scene", "appreciation" if segment.leaves[0].text == "you":
             segment.leaves[0].replacement = "your"
+        case "Scene", "recollection" if segment.keys[0] == "me" and segment.find_child("Gerund"):
+            segment.leaves[0].omit_words()
         case "Gerund", "admired_habit":
             for verb in list_head_verbs(segment):
                 verb.replacement = inflect_verb(verb.key, "ing", "p")

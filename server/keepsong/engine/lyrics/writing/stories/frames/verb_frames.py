@@ -1,7 +1,6 @@
 """Frames for verb phrases that lack a subject."""
 
 from keepsong.engine.lyrics.writing.parsing.lexicon import is_mostly_noun
-from keepsong.engine.lyrics.writing.parsing.morphology import list_lemmas
 from keepsong.engine.lyrics.writing.parsing.spelling import is_common_word
 from keepsong.engine.lyrics.writing.parsing.syntax import list_head_verbs
 from keepsong.engine.lyrics.writing.parsing.tree import Node
@@ -16,7 +15,8 @@ from keepsong.engine.lyrics.writing.stories.frames.noun_readings import (
 from keepsong.engine.lyrics.writing.stories.frames.past_subjects import choose_past_subject
 from keepsong.engine.lyrics.writing.stories.frames.wished_actions import choose_action_frame
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
-from keepsong.engine.lyrics.writing.stories.vocabulary import CUES, FRAGMENT_WORDS
+from keepsong.engine.lyrics.writing.stories.tree_queries import has_verb
+from keepsong.engine.lyrics.writing.stories.vocabulary import CUES, FRAGMENT_WORDS, is_role_noun
 
 # Their omitted subject is "it".
 IMPERSONAL_OPENINGS = ("turns out", "depends", "doesn't matter", "goes to show")
@@ -97,21 +97,22 @@ def has_singer_subject(phrase: Node) -> bool:
 
 
 def choose_present_subject(phrase: Node, context: FrameContext) -> str:
-    is_trait = context.kind is StoryKind.TRAIT
-    is_comment = phrase.keys[0] in FRAGMENT_WORDS["comment_verbs"] and not (
-        is_trait and context.starts_story
-    )
-    verb = list_head_verbs(phrase)[0]
-    has_other_subject = mentions_recipient(phrase) and verb.label != "TAKES_OBJECT_INFINITIVE"
-    if (
-        is_comment
-        or phrase.text.startswith(IMPERSONAL_OPENINGS)
-        or has_other_subject
-        or (is_misread_noun(verb) and not is_trait)
-    ):
+    if not can_have_recipient_subject(phrase, context):
         return "none"
-    is_fact = list_lemmas(verb.word) & CUES["stative_verbs"]
-    is_wish = context.kind is StoryKind.WISH and not is_fact and "me" not in phrase.keys[:3]
-    if not is_wish:
+    is_fact = has_verb(phrase, CUES["stative_verbs"]) or "me" in phrase.keys[:3]
+    if is_fact or context.kind is not StoryKind.WISH:
         return "you"
     return "none" if may_be_noun_phrase(phrase) else "hoped_action"
+
+
+def can_have_recipient_subject(phrase: Node, context: FrameContext) -> bool:
+    """Return False for "seems like yesterday", "makes her laugh" and "dogs too"."""
+    verb = list_head_verbs(phrase)[0]
+    is_trait = context.kind is StoryKind.TRAIT
+    starts_trait = is_trait and context.starts_story
+    is_comment = phrase.keys[0] in FRAGMENT_WORDS["comment_verbs"] and not starts_trait
+    is_impersonal = is_comment or phrase.text.startswith(IMPERSONAL_OPENINGS)
+    has_other_subject = mentions_recipient(phrase) and verb.label != "TAKES_OBJECT_INFINITIVE"
+    is_noun = is_misread_noun(verb) and not is_trait
+    is_addition = phrase.keys[1:] == ["too"] and is_role_noun(verb.key)
+    return not (is_impersonal or has_other_subject or is_noun or is_addition)

@@ -1,5 +1,7 @@
 """Correction of a "her" that was parsed as an object instead of a possessive, or the reverse."""
 
+import re
+
 from keepsong.engine.lyrics.writing.parsing.morphology import list_lemmas
 from keepsong.engine.lyrics.writing.parsing.syntax import find_head_noun
 from keepsong.engine.lyrics.writing.parsing.tree import Node
@@ -11,6 +13,7 @@ from keepsong.engine.lyrics.writing.stories.tree_queries import list_following_l
 from keepsong.engine.lyrics.writing.stories.vocabulary import FRAGMENT_WORDS
 
 COOKING_VERBS = frozenset("make makes bake bakes cook cooks".split())
+SUPPORT_PATTERN = re.compile(r"((\b(who|that|always|all|will)|'ll) ha(ve|s|d)|'ve got) her back$")
 DETERMINING_LABELS = frozenset({"DETERMINER", "POSSESSIVE", "PRONOUN", "WH", "WH_ADVERB"})
 
 
@@ -23,12 +26,20 @@ def correct_case(leaf: Node, discourse: Discourse) -> None:
 
 def is_misread_owner(leaf: Node, discourse: Discourse) -> bool:
     """Return whether leaf is a "her" that was parsed as an object but cannot be one."""
+    if states_support(leaf) and not discourse.recipient.has_died:
+        return True
     phrase = leaf.find_ancestor("Verb")
     if phrase is None or not precedes_bare_noun(leaf, phrase):
         return False
     # As in "I still make her scones".
     is_recipe = discourse.recipient.has_died and phrase.keys[0] in COOKING_VERBS
     return is_recipe or has_recipient_subject(leaf, discourse.references)  # "She makes her dresses"
+
+
+def states_support(leaf: Node) -> bool:
+    """Return True for "I'll always have her back", but not for "it's good to have her back"."""
+    root = leaf.find_root()
+    return SUPPORT_PATTERN.search(" ".join(root.keys[: leaf.end + 1 - root.start])) is not None
 
 
 def is_misread_agent(leaf: Node) -> bool:

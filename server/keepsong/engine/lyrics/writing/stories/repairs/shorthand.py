@@ -46,6 +46,8 @@ SHORTHAND_REPLACEMENTS = {
     r"\b(absent|bad|big|even|good|kind|light|mild|open|quick|soft|strong|warm) "
     r"(hearted|mannered|minded|natured|tempered|willed|witted)\b": r"\1-\2",
     r"\b(hen|buck)s(?= (?:night|party)\b)": r"\1's",
+    r"\b((?:walk\w*|comes?|came) in) (?=the (?:\w+ )?room (?:just )?(?:lights|lit) up)": r"\1, ",
+    r"(?<=\w) now (?=(?:s?he(?:'?s| is)|(?:you|they)(?:'?re| are)) retired\b)": " now that ",
     # An afterthought
     r"\b(?!(?:and|but|or|so|is|was|not)\b)(\w+)"
     r" (?=especially (?:the|his|her|their|my|your|me|when|at|on|in|with|after)\b)": r"\1, ",
