@@ -150,3 +150,15 @@ def test_added_noun_is_not_a_habit():
 
 def test_recalled_act_of_the_singer_needs_no_pronoun():
     assert rewrite_story("me teaching her to drive") == "I remember teaching you to drive"
+
+
+def test_plural_before_a_school_year_is_no_possessive():
+    assert (
+        rewrite_story("being roommates freshman year") == "I remember being roommates freshman year"
+    )
+
+
+def test_noun_before_an_outcome_is_not_a_gift():
+    assert (
+        rewrite_story("good things to come her way", WISH) == "I want good things to come your way"
+    )

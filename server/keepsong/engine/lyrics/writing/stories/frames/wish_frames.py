@@ -1,5 +1,7 @@
 """Frames for a noun phrase or a gerund that answers the wish prompt."""
 
+import re
+
 from keepsong.engine.lyrics.writing.parsing.syntax import find_head_noun, list_items
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.parsing.vocabulary import FUNCTION_WORDS
@@ -20,6 +22,7 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import (
 
 NOUN_WISH_FRAMES = frozenset({"desire", "gift", "shared_wish", "wished_toast"})
 IDIOM_OPENERS = frozenset({"fingers", "maybe", "same"})  # "Fingers crossed", "same again"
+OUTCOME_PATTERN = re.compile(r" (behave|end|heal|stop|come (true|your way)|(find|happen to) you)$")
 SHARED_WISH_TERMS = JOINT_WORDS | {"another", "for me", "more years", "one more"}
 
 
@@ -82,7 +85,7 @@ def is_wished_agent(segment: Node) -> bool:
     reduced = segment.find_child("Reduced") or item.find_child("Reduced")
     if not (reduced and reduced.find_child("Infinitive")):
         return False
-    if segment.keys[0] == "the" or reduced.keys[-1] in ("behave", "end", "heal", "stop"):
+    if segment.keys[0] == "the" or OUTCOME_PATTERN.search(reduced.text):
         return CUES["resources"].isdisjoint(segment.keys[: reduced.start - segment.start])
     is_definite = segment.leaves[0].label in ("NAME", "POSSESSIVE")
     return is_definite or segment.keys[0] in {"all", "everything", *PEOPLE["usually_plural"]}

@@ -4,6 +4,8 @@ from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS, FUNCTION_WORDS
 from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE, can_describe_person
 
+SCHOOL_PERIODS = frozenset({"semester", "term", "year"})  # "Roommates freshman year"
+
 
 def repair_possessive(noun: Node) -> None:
     """Turn "my sisters wedding" into "my sister's wedding"."""
@@ -18,7 +20,8 @@ def is_owner(noun: Node, phrase: Node) -> bool:
     can_own = noun.key.endswith("s") and (is_duration or can_describe_person(noun.word))
     is_apposition = f"us {noun.key}" in noun.find_root().text  # "Taught us grandkids poker"
     has_possession = phrase.keys[-1] not in FUNCTION_WORDS  # Not "keeps her friends close".
-    return can_own and has_possession and not is_apposition
+    is_dated = phrase.leaves[0] is noun and phrase.keys[-1] in SCHOOL_PERIODS
+    return can_own and has_possession and not (is_apposition or is_dated)
 
 
 def is_plural_owner(noun: Node, phrase: Node) -> bool:
