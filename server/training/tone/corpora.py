@@ -54,4 +54,4 @@ def guess_prompt_kind(story: str) -> StoryKind:
 
 
 def has_no_hardship_cue(sentence: Sentence) -> bool:
-    return not (find_hardship_kinds(sentence.words) or has_cue(sentence.words, "hint"))
+    return not (find_hardship_kinds(sentence.words) or has_cue(sentence.words, "indirect_hardship"))

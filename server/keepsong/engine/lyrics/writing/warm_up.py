@@ -7,7 +7,7 @@ from keepsong.engine.lyrics.writing.bank.phrases import (
 )
 from keepsong.engine.lyrics.writing.bank.rhyme_index import build_rhyme_indexes
 from keepsong.engine.lyrics.writing.parsing.spelling import load_typo_corrector
-from keepsong.engine.lyrics.writing.prosody import count_syllables, find_line_ending
+from keepsong.engine.lyrics.writing.prosody import find_line_ending
 from keepsong.engine.lyrics.writing.stories.ideas.purposes import compile_purpose_patterns
 from keepsong.engine.lyrics.writing.stories.tone.sentence_classifier import Label, load_model
 from keepsong.engine.options import Occasion
@@ -57,9 +57,6 @@ def load_resources() -> None:
 def load_phrase_bank() -> None:
     for collection in list_collections():
         index_groups(collection)
-    word_lists = [line.split() for line in list_all_lines()]
-    for word in {word for words in word_lists for word in words}:
-        count_syllables(word)
-    for word in {word for words in word_lists for word in words[-1:]}:
-        find_line_ending(word)
+    for last_word in {line.rpartition(" ")[2] for line in list_all_lines()}:
+        find_line_ending(last_word)
     build_rhyme_indexes()

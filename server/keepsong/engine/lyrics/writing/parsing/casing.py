@@ -66,12 +66,14 @@ def is_surname(word: str, previous_key: str) -> bool:
 def is_typed_name(words: list[str], index: int) -> bool:
     word = words[index]
     key = word.lower()
+    if word == key:
+        return False
     stem = key if key.endswith("n't") else key.partition("'")[0]
     is_marked = index > 0 and is_marked_name(words[index - 1].lower(), word)
     if is_marked or word in CASED_NAMES or is_in_title(words, index):
         return True
     is_numeral = key[0].isdigit() and key.endswith(("st", "nd", "rd", "th", "am", "pm"))
-    if word == key or is_numeral or stem in FUNCTION_WORDS or stem in RESPELLINGS:
+    if is_numeral or stem in FUNCTION_WORDS or stem in RESPELLINGS:
         return False
     if word.isupper():
         return len(word) <= MAX_ACRONYM_LENGTH and not is_common_word(stem)

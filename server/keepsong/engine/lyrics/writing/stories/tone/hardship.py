@@ -34,7 +34,7 @@ def find_word_tones(words: Words) -> frozenset[str]:
     sentence = build_cue_text(words)
     kinds = find_hardship_kinds(words)
     is_apology = has_cue(words, "apology")
-    has_unhappy_cue = has_cue(words, "hint") or has_cue(words, "unhappy")
+    has_unhappy_cue = has_cue(words, "indirect_hardship") or has_cue(words, "unhappy")
     flags = {
         "apology": is_apology,
         "comic": sentence.terms & CUES["comic"],

@@ -17,7 +17,7 @@ from keepsong.engine.request import SongRequest
 
 # Each weight is in log-odds.
 ASIDE_WEIGHT = 3.0
-CUE_WEIGHTS = {"hint": 1.0, "unhappy": 0.4}
+CUE_WEIGHTS = {"indirect_hardship": 1.0, "unhappy": 0.4}
 MOOD_WEIGHTS = {Mood.BITTERSWEET: 1.7, Mood.JOYFUL: -0.35, Mood.PLAYFUL: -0.7}
 PARTING_WEIGHT = 0.7
 TEMPO_WEIGHTS = {Tempo.SLOW: 0.2, Tempo.FAST: -0.2}

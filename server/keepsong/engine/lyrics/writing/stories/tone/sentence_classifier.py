@@ -26,7 +26,7 @@ from keepsong.engine.safety.passages import split_tokens
 CACHE_SIZE = 20_000
 WORD_CLASSES = load_word_sets(DATA_DIRECTORY / "tone_classes.toml")
 ATTRIBUTE_COUNT = 3  # A lemma and two classes.
-CUE_NAMES = ("hint", "past", "recent", "singer", "unhappy")
+CUE_NAMES = ("indirect_hardship", "past", "recent", "singer", "unhappy")
 CUE_FEATURE_VALUE = 0.15  # About twice the value of a word pair.
 END_TOKEN = "<end>"
 
