@@ -37,8 +37,10 @@ def list_frequent_features(corpora: Corpora) -> list[str]:
     sentences = corpora.sentences + corpora.comments + corpora.stories
     texts = Counter(word.text for words in sentences for word in words)
     for text, count in texts.items():
-        features = list_features(create_token(text))
-        counts.update(dict.fromkeys(features[0 if is_common_word(text.lower()) else 1 :], count))
+        word_feature, *other_features = list_features(create_token(text))
+        counts.update(dict.fromkeys(other_features, count))
+        if is_common_word(text.lower()):
+            counts[word_feature] += count
     frequent = [feature for feature, count in counts.items() if count >= MIN_FEATURE_FREQUENCY]
     return [PADDING_FEATURE, *sorted(frequent)]
 

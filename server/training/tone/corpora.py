@@ -11,9 +11,9 @@ from keepsong.engine.lyrics.writing.stories.model import PERSONAL_KINDS, StoryKi
 from keepsong.engine.lyrics.writing.stories.tone.hardship import find_hardship_kinds, has_cue
 from keepsong.engine.lyrics.writing.stories.tone.sentence_classifier import Sentence
 from keepsong.engine.options import Occasion
+from training.tagger.stories import STORIES_PATH
 
 DATA_DIRECTORY = Path(__file__).parent / "data"
-TAGGER_STORIES_PATH = Path(__file__).parents[1] / "tagger" / "data" / "stories.txt"
 WISH_PATTERN = re.compile(r"(?i)(i )?(hope|wish|want)|(that|to|may|more) ")
 TRAIT_PATTERN = re.compile(r"(?i)s?he('s| \w+s\b| never)|(his|her) ")
 
@@ -43,7 +43,7 @@ def list_unlabelled_stories() -> Iterator[tuple[str, StoryKind]]:
     for case in load_cases("tuning"):
         if case.request.occasion not in (Occasion.FREE_IDEA, Occasion.MEMORIAL):
             yield from zip(case.request.stories, PERSONAL_KINDS, strict=False)
-    for story in TAGGER_STORIES_PATH.read_text(encoding="utf-8").splitlines():
+    for story in STORIES_PATH.read_text(encoding="utf-8").splitlines():
         yield story, guess_prompt_kind(story)
 
 

@@ -13,6 +13,11 @@ SISTER = {"recipient_name": "Ana", "relationship": "sister"}
 BROTHER = {"recipient_name": "Tom", "relationship": "brother"}
 PARENTS = {"recipient_name": "Mum and Dad", "relationship": "parents", "occasion": "anniversary"}
 FREE_IDEA = {"recipient_name": None, "occasion": "free_idea"}
+MEMORIAL_WITH_STORIES = {
+    "occasion": "memorial",
+    "recipient_name": "Guido",
+    "stories": ["He died of cancer in May. We sang at Guido's funeral!", "He loves opera"],
+}
 
 
 class FirstChoiceStream(random.Random):

@@ -29,23 +29,24 @@ def test_chorus_has_a_detail(occasion):
     assert re.search("Vegas|tacos", " ".join(chorus))
 
 
-def list_turned_versions():
+@pytest.fixture(scope="module")
+def turned_choruses():
     versions = (write_choruses(seed, stories=STORIES, **SISTER) for seed in range(10))
-    turned_versions = [(first, last) for first, _, last in versions if first != last]
-    assert turned_versions
-    return turned_versions
+    choruses = [last for first, _, last in versions if first != last]
+    assert choruses
+    return choruses
 
 
-def test_last_chorus_turns_toward_the_wish():
-    assert all("northern lights" in " ".join(last).lower() for _, last in list_turned_versions())
+def test_last_chorus_turns_toward_the_wish(turned_choruses):
+    assert all("northern lights" in " ".join(last).lower() for last in turned_choruses)
 
 
-def test_turn_keeps_the_name():
-    assert all("Ana" in " ".join(last[:4]) for _, last in list_turned_versions())
+def test_turn_keeps_the_name(turned_choruses):
+    assert all("Ana" in " ".join(last[:4]) for last in turned_choruses)
 
 
-def test_turn_rhymes_with_the_hook():
-    assert all(rate_rhyme(last[1], last[3]) for _, last in list_turned_versions())
+def test_turn_rhymes_with_the_hook(turned_choruses):
+    assert all(rate_rhyme(last[1], last[3]) for last in turned_choruses)
 
 
 def test_hook_has_the_name_and_no_motif():
@@ -142,6 +143,6 @@ def test_chorus_tag_repeats_no_last_word_of_its_chorus(seed):
         (["we went to blackpool. we hated it"], "Blackpool"),
     ],
 )
-def test_chorus_repeats_nothing_that_another_statement_spoils(stories, noun):
+def test_chorus_repeats_nothing_that_another_statement_rules_out(stories, noun):
     fields = {"occasion": "memorial", "stories": stories, **BROTHER}
     assert noun not in str([write_choruses(seed, **fields) for seed in range(5)])

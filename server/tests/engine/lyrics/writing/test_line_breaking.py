@@ -49,6 +49,7 @@ def test_no_layout_joins_the_end_of_a_clause_to_the_next():
         ),
         ("The last night in our childhood home before it gets sold", "childhood home"),
         ("I wish somebody would look after her the way she looks after us", "the way you"),
+        ("I admire the way she looks after her little brother", "look after"),
         ("We slow danced in the garage the night before she shipped out", "the night before"),
         ("She fell asleep ten minutes into the movie that she picked", "ten minutes into"),
         ("We finally had a long, quiet holiday without the children", "long, quiet holiday"),

@@ -7,9 +7,9 @@ from benchmarks.lyrics_measures import pair_lines
 from keepsong.engine.lyrics.writing.assembly.candidates import (
     Filler,
     fill_slots,
-    get_fit_cost,
     list_unfilled_candidates,
 )
+from keepsong.engine.lyrics.writing.assembly.length_costs import get_fit_cost
 from keepsong.engine.lyrics.writing.assembly.stanza_tags import WISH_TAG_PATTERNS
 from keepsong.engine.lyrics.writing.bank.phrases import (
     SLOT_PATTERN,

@@ -51,7 +51,7 @@ class ChorusOnlyContext(SongContext):
 
 
 def build_context(tags, context_class=SongContext):
-    return context_class("Ana", frozenset(tags), {"name": [Filler("Ana")]}, {})
+    return context_class(frozenset(tags), {"name": [Filler("Ana")]}, {})
 
 
 @settings(max_examples=80, derandomize=True, deadline=None, database=None)

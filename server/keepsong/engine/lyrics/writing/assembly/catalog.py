@@ -6,9 +6,9 @@ from keepsong.engine.lyrics.writing.assembly.candidates import (
     Candidate,
     Slots,
     fill_slots,
-    get_pairing_cost,
     list_unfilled_candidates,
 )
+from keepsong.engine.lyrics.writing.assembly.length_costs import get_pairing_cost
 from keepsong.engine.lyrics.writing.assembly.motif_slots import build_motif_slots
 from keepsong.engine.lyrics.writing.assembly.song_context import SongContext
 from keepsong.engine.lyrics.writing.assembly.stanza_tags import Tags
@@ -41,9 +41,13 @@ class PhraseCatalog:
             self._candidates[key] = [
                 candidate
                 for template, specificity in self._list_templates(collection, tags)
-                for candidate in self.expand_template(template, specificity, slots)
+                for candidate in self._expand_template(template, specificity, slots)
             ]
         return self._candidates[key]
+
+    def list_section_phrases(self, name: str, tags: Tags = frozenset()) -> list[Candidate]:
+        """Return the phrases of people/name or, for a free idea, of ideas/name."""
+        return self.list_candidates(f"{self.context.directory}/{name}", tags)
 
     def list_unfilled_candidates(self, collection: str) -> list[Candidate]:
         return [
@@ -73,7 +77,9 @@ class PhraseCatalog:
             ]
         return self._rhymes[key]
 
-    def expand_template(self, template: str, specificity: int, slots: Slots) -> Sequence[Candidate]:
+    def _expand_template(
+        self, template: str, specificity: int, slots: Slots
+    ) -> Sequence[Candidate]:
         candidates = list_unfilled_candidates(template, specificity, self._is_past)
         if "<" not in template:
             return candidates

@@ -59,7 +59,7 @@ def write_chorus_tag(
 ) -> Lines:
     """Return a couplet to follow chorus_lines, preferably with none of their last words."""
     endings = set(map(find_line_ending, chorus_lines))
-    tags = catalog.list_candidates(f"{catalog.context.directory}/chorus_tags")
+    tags = catalog.list_section_phrases("chorus_tags")
     return picker.pick_lines(
         [
             tag.add_cost(REPEATED_RHYME_COST * len(endings & set(map(find_line_ending, tag.lines))))

@@ -2,8 +2,9 @@
 
 from collections.abc import Iterable
 
-from keepsong.engine.lyrics.writing.assembly.candidates import Candidate, get_pairing_cost
+from keepsong.engine.lyrics.writing.assembly.candidates import Candidate
 from keepsong.engine.lyrics.writing.assembly.closings import Closing, LeadIn
+from keepsong.engine.lyrics.writing.assembly.length_costs import get_pairing_cost
 from keepsong.engine.lyrics.writing.assembly.stanza_phrases import StanzaPhrases
 from keepsong.engine.lyrics.writing.bank.phrases import Lines
 from keepsong.engine.lyrics.writing.prosody import rate_rhyme

@@ -11,10 +11,7 @@ from keepsong.engine.lyrics.writing.assembly.planning import (
     SongPlan,
 )
 from keepsong.engine.lyrics.writing.assembly.song_form import Draft, SongLength
-from keepsong.engine.lyrics.writing.assembly.stanza_phrases import (
-    StanzaPhrases,
-    list_section_phrases,
-)
+from keepsong.engine.lyrics.writing.assembly.stanza_phrases import StanzaPhrases
 from keepsong.engine.lyrics.writing.assembly.stanzas import Stanza
 from keepsong.engine.lyrics.writing.assembly.verse_filler import VerseFiller
 
@@ -75,7 +72,7 @@ class DraftWriter:
         ]
 
     def _add_outro(self) -> None:
-        outros = list_section_phrases(self._catalog, "outros")
+        outros = self._catalog.list_section_phrases("outros")
         self._draft.outro.extend(self._picker.pick_lines(outros))
 
     def _add_chorus_tag(self) -> None:
@@ -90,6 +87,6 @@ class DraftWriter:
         couplets = (
             StanzaPhrases(self._bridge_plan[-1].statements, self._catalog).list_couplets()
             if self._bridge_plan
-            else list_section_phrases(self._catalog, "bridge_couplets")
+            else self._catalog.list_section_phrases("bridge_couplets")
         )
         self._draft.bridge.extend(self._picker.pick_lines(couplets))

@@ -7,7 +7,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from itertools import accumulate
 
-from keepsong.engine.lyrics.writing.assembly.candidates import get_pairing_cost
+from keepsong.engine.lyrics.writing.assembly.length_costs import get_pairing_cost
 from keepsong.engine.lyrics.writing.bank.phrases import Lines
 from keepsong.engine.lyrics.writing.prosody import (
     MAX_LINE_SYLLABLES,

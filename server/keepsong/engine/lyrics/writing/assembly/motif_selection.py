@@ -16,19 +16,19 @@ MAX_POSITION_PENALTY = 0.3
 
 def list_motifs(stories: Sequence[Story], *kinds: StoryKind) -> list[Motif]:
     """Return the motifs of the statements of kinds, except any that may recall a hardship."""
-    painful_terms = list_painful_terms(stories)
+    hardship_terms = list_hardship_terms(stories)
     return [
         motif
         for story in stories
         for motif in list_story_motifs(story, kinds)
-        if painful_terms.isdisjoint(list_text_terms(motif.text))
+        if hardship_terms.isdisjoint(list_text_terms(motif.text))
         and not is_side_detail(motif, story)
     ]
 
 
 def list_story_motifs(story: Story, kinds: Sequence[StoryKind]) -> Iterator[Motif]:
     """A story opens with its subject, so the motifs of later statements lose salience."""
-    for index, statement in enumerate(list_welcome_statements(story)):
+    for index, statement in enumerate(list_eligible_statements(story)):
         penalty = min(index * POSITION_PENALTY, MAX_POSITION_PENALTY)
         motifs = statement.motifs if statement.kind in kinds else ()
         for motif in remove_habits(motifs) if is_dependent(story, statement) else motifs:
@@ -56,14 +56,14 @@ def list_text_terms(text: str) -> set[str]:
     return list_terms(text.replace(",", "").split())
 
 
-def list_painful_terms(stories: Sequence[Story]) -> set[str]:
+def list_hardship_terms(stories: Sequence[Story]) -> set[str]:
     """Return the details of each hardship and, if there is one, the risky nouns."""
     hardships = [item for story in stories for item in story if "hardship" in item.tones]
     details = list_terms(word for statement in hardships for word in sorted(statement.details))
     return details | MOTIF_WORDS["risky_nouns"] if hardships else set()
 
 
-def list_welcome_statements(story: Story) -> Iterator[Statement]:
+def list_eligible_statements(story: Story) -> Iterator[Statement]:
     """Yield the statements before the sentence of the first hardship, except retracted ones."""
     for index, statement in enumerate(story):
         if leads_to_hardship(story[index:]):
@@ -83,7 +83,7 @@ def leads_to_hardship(statements: Story) -> bool:
 
 
 def is_retraction(statement: Statement) -> bool:
-    """Return True for "we hated it", which spoils what was named before it."""
+    """Return True for "we hated it", which retracts what was named before it."""
     terms = list_text_terms(statement.text)
     return bool(terms & BACK_REFERENCES and terms & MOTIF_WORDS["retracting_words"])
 

@@ -71,7 +71,7 @@ def build_wish_slots(motifs: Sequence[Motif]) -> dict[str, list[Filler]]:
 def build_image_slots(motifs: Sequence[Motif]) -> dict[str, list[Filler]]:
     """Return the slots of a free idea, whose images were given to be sung."""
     slots = build_motif_slots(motifs)
-    images = keep_best([*slots["detail"], *slots["prop"], *slots["things"]])
+    images = keep_cheapest_fillers([*slots["detail"], *slots["prop"], *slots["things"]])
     return {"detail": images, "toast": images}
 
 
@@ -88,7 +88,7 @@ def list_reminder_fillers(motifs: Iterable[Motif]) -> list[Filler]:
         if first.facts.isdisjoint(second.facts)
     )
     short_pairs = (pair for pair in pairs if count_syllables(pair.text) <= MAX_PAIR_SYLLABLES)
-    return keep_best([*singles, *short_pairs])
+    return keep_cheapest_fillers([*singles, *short_pairs])
 
 
 def join_fillers(first: Filler, second: Filler) -> Filler:
@@ -97,7 +97,7 @@ def join_fillers(first: Filler, second: Filler) -> Filler:
 
 
 def list_fillers(motifs: Iterable[Motif]) -> list[Filler]:
-    return keep_best(map(create_filler, motifs))
+    return keep_cheapest_fillers(map(create_filler, motifs))
 
 
 def create_filler(motif: Motif) -> Filler:
@@ -105,5 +105,5 @@ def create_filler(motif: Motif) -> Filler:
     return Filler(motif.text, -SALIENCE_BONUS * motif.salience, facts)
 
 
-def keep_best(fillers: Iterable[Filler]) -> list[Filler]:
+def keep_cheapest_fillers(fillers: Iterable[Filler]) -> list[Filler]:
     return sorted(dict.fromkeys(fillers), key=lambda filler: filler.cost)[:MAX_FILLER_COUNT]

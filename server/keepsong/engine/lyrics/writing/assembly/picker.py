@@ -49,15 +49,15 @@ class PhrasePicker:
 
     def pick_filled_candidate(self, unfilled: Iterable[Candidate], slots: Slots) -> Candidate:
         """Pick among all the fillings of unfilled, but fill only the candidates that can win."""
-        shortlist: list[Candidate] = []
+        filled_candidates: list[Candidate] = []
         best_cost = math.inf
         for min_cost, candidate in self._sort_by_min_cost(unfilled, slots):
             if min_cost >= best_cost:
                 break
             for filled in fill_slots(candidate, slots):
-                shortlist.append(filled)
+                filled_candidates.append(filled)
                 best_cost = min(best_cost, self._get_noisy_cost(filled))
-        return self.pick_candidate(shortlist)
+        return self.pick_candidate(filled_candidates)
 
     def _sort_by_min_cost(
         self, unfilled: Iterable[Candidate], slots: Slots

@@ -105,7 +105,7 @@ def add_story(
         sources = plans_by_index[index]
         end = find_reference_end(options.story, index)
         omit_statements(sources, plans_by_index[end], get_omission_cost(options.story, index, end))
-        for stanza, stanza_cost in price_stanzas(stanzas, syllable_cost):
+        for stanza, stanza_cost in keep_cheapest_stanzas(stanzas, syllable_cost):
             shape = StanzaShape(stanza.line_count, stanza.closing.has_rhyme, index == 0, limits)
             targets = plans_by_index[index + len(stanza.statements)]
             add_stanza(sources, targets, stanza, stanza_cost, shape)
@@ -130,12 +130,14 @@ def add_stanza(
                 targets[target] = SongPlan(cost, (*plan.placements, (target.section_index, stanza)))
 
 
-def price_stanzas(stanzas: Iterable[Stanza], syllable_cost: float) -> list[tuple[Stanza, float]]:
+def keep_cheapest_stanzas(
+    stanzas: Iterable[Stanza], syllable_cost: float
+) -> list[tuple[Stanza, float]]:
     """Return the cheapest of each set of interchangeable stanzas, with its cost."""
-    priced = [(stanza, stanza.cost + stanza.syllable_count * syllable_cost) for stanza in stanzas]
+    costed = [(stanza, stanza.cost + stanza.syllable_count * syllable_cost) for stanza in stanzas]
     cheapest = {
         (len(stanza.statements), stanza.line_count, stanza.closing.has_rhyme): (stanza, cost)
-        for stanza, cost in sorted(priced, key=lambda item: -item[1])
+        for stanza, cost in sorted(costed, key=lambda item: -item[1])
     }
     return list(cheapest.values())
 

@@ -27,13 +27,6 @@ MAX_LEAD_IN_COUNT = 6
 PLAIN_LEAD_IN_COST = 1.0  # Without a pattern, the two halves of the sentence fit loosely.
 
 
-def list_section_phrases(
-    catalog: PhraseCatalog, name: str, tags: Tags = frozenset()
-) -> list[Candidate]:
-    """Return the phrases of people/name or, for a free idea, of ideas/name."""
-    return catalog.list_candidates(f"{catalog.context.directory}/{name}", tags)
-
-
 class StanzaPhrases:
     def __init__(self, statements: Sequence[Statement], catalog: PhraseCatalog) -> None:
         self.statements = statements
@@ -55,7 +48,8 @@ class StanzaPhrases:
     def list_rhyming_intros(self, line: str) -> list[Candidate]:
         """Return the intros that rhyme with line and have none of its content words."""
         intros = self.catalog.list_rhymes("answers/rhyming_intros", self._intro_tags, line)
-        return [intro for intro in intros if intro.words.isdisjoint(list_salient_words((line,)))]
+        words = list_salient_words((line,))
+        return [intro for intro in intros if intro.words.isdisjoint(words)]
 
     @cached_property
     def _intro_tags(self) -> Tags:
@@ -73,7 +67,7 @@ class StanzaPhrases:
         """Return the couplets that continue the thought of the statements."""
         is_last = self._kind in (StoryKind.WISH, StoryKind.ENDING)
         name = "bridge_couplets" if is_last else "verse_couplets"
-        return [*list_section_phrases(self.catalog, name, self.tags), *self.topic_couplets]
+        return [*self.catalog.list_section_phrases(name, self.tags), *self.topic_couplets]
 
     @cached_property
     def topic_couplets(self) -> list[Candidate]:
@@ -94,10 +88,11 @@ class StanzaPhrases:
         return [*answers, *keep_rhyming(self._list_remarks(), line)]
 
     def list_two_line_answers(self, line: str) -> list[Candidate]:
-        if self._has_main_topic_couplets():
+        if self._has_main_topic_couplets:
             return keep_rhyming(self._list_topic_phrases(line_count=2), line)
         return self.catalog.list_rhymes("answers/two_lines", self.tags, line)
 
+    @cached_property
     def _has_main_topic_couplets(self) -> bool:
         """Such a couplet is better than two general lines, even if only those would rhyme."""
         return any(map(is_on_main_topic, self._list_topic_phrases(line_count=2)))
@@ -108,14 +103,15 @@ class StanzaPhrases:
             LeadIn(item, remove_repetitions(self._list_endings(item.theme, line), item))
             for item in self._list_topic_lead_ins()
         ]
-        general = [] if self._has_main_topic_couplets() else self._list_general_lead_ins(line)
+        general = [] if self._has_main_topic_couplets else self._list_general_lead_ins(line)
         return [item for item in general + topical if item.endings]
 
     def _list_general_lead_ins(self, line: str) -> list[LeadIn]:
+        main_clauses = self._list_main_clauses(line)
         return [
             LeadIn(candidate, self._list_endings(candidate.theme, line))
             if candidate.theme
-            else LeadIn(candidate.add_cost(PLAIN_LEAD_IN_COST), self._list_main_clauses(line))
+            else LeadIn(candidate.add_cost(PLAIN_LEAD_IN_COST), main_clauses)
             for candidate in self.catalog.list_candidates("answers/lead_ins", self.tags)
         ]
 
@@ -124,8 +120,9 @@ class StanzaPhrases:
         answers = self.catalog.list_rhymes(self._answer_collection, self.tags | {"led"}, line)
         return [item._replace(lines=(item.lines[0].removeprefix("And "),)) for item in answers]
 
-    def list_lead_ins_after_aside(self) -> list[LeadIn]:
-        """Return each aside joined to each lead-in, with the rhymes for it."""
+    @cached_property
+    def lead_ins_after_aside(self) -> list[LeadIn]:
+        """Each aside joined to each lead-in, with the rhymes for it."""
         return [
             LeadIn(join_phrases(aside._replace(cost=0), lead_in), endings)
             for lead_in in self._list_topic_lead_ins()

@@ -1,7 +1,7 @@
 """The phrase bank's tags for the lines that follow some statements."""
 
 import re
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 
 from keepsong.engine.lyrics.writing.stories.model import Statement, StoryKind
 
@@ -36,6 +36,10 @@ LASTING_TONES = frozenset({"hardship", "death", "negative", "meeting", "lesson",
 TRAIT_TONES = frozenset({"third_party", "declaration"})
 
 Tags = frozenset[str]
+
+
+def select_tags(flags: Mapping[str, bool]) -> Tags:
+    return frozenset(tag for tag, applies in flags.items() if applies)
 
 
 def list_stanza_tags(statements: Sequence[Statement]) -> Tags:

@@ -67,7 +67,7 @@ def list_three_line_closings(lines: Lines, phrases: StanzaPhrases) -> Iterator[C
     if topic_tercets := phrases.list_topic_tercets():
         cost += TOPIC_TERCET_COST + FIT_WEIGHT * get_min_cost(topic_tercets)
         yield Closing(cost, topic_tercets + fallbacks)
-    elif lead_ins := phrases.list_lead_ins_after_aside():
+    elif lead_ins := phrases.lead_ins_after_aside:
         cost += ASIDE_COST + min(map(get_lead_in_cost, lead_ins))
         yield Closing(cost, fallbacks, lead_ins)
     elif couplets := phrases.list_couplets_after_aside(lines[-1]):

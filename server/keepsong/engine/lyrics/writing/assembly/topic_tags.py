@@ -2,7 +2,12 @@
 
 import re
 
-from keepsong.engine.lyrics.writing.assembly.stanza_tags import WISH_PATTERN, Tags, list_stanza_tags
+from keepsong.engine.lyrics.writing.assembly.stanza_tags import (
+    WISH_PATTERN,
+    Tags,
+    list_stanza_tags,
+    select_tags,
+)
 from keepsong.engine.lyrics.writing.stories.model import Statement, StoryKind
 from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE, PERSON_NOUNS, list_relations
 
@@ -25,14 +30,14 @@ REPORT_PATTERN = re.compile(
     r"((and|but|so) )?(there's|it's|who|\S+'(s|ve) been"
     r"|(I|we|you|he|she|they) (\w+ed|had|was|were))\b"
 )
-BEINGS = PERSON_NOUNS | PEOPLE["pet"]
+ANIMATE_NOUNS = PERSON_NOUNS | PEOPLE["pet"]
 
 
 def list_topic_tags(statement: Statement) -> Tags:
     tags = list_stanza_tags([statement])
     if statement.kind is StoryKind.WISH:
         flags = {"joint": is_joint_wish(statement), "report": is_report(statement.text)}
-        return tags | {tag for tag in flags if flags[tag]}
+        return tags | select_tags(flags)
     tags |= {tag for tag, pattern in TAG_PATTERNS.items() if pattern.search(statement.text)}
     return tags - {"third_party"} if is_about_attribute(statement) else tags
 
@@ -51,7 +56,7 @@ def is_report(text: str) -> bool:
 def is_about_attribute(statement: Statement) -> bool:
     """Return True for "your laugh is loud", and False for "your dog is loud"."""
     words = [word.text.lower() for word in statement.words[:4]]
-    return "your" in words[:2] and not any(list_relations(word) & BEINGS for word in words)
+    return "your" in words[:2] and not any(list_relations(word) & ANIMATE_NOUNS for word in words)
 
 
 def choose_situation(kind: StoryKind, tags: Tags) -> str | None:

@@ -1,7 +1,5 @@
 """The last chorus's turn toward the wish, which replaces the half that is not the hook."""
 
-from collections.abc import Iterator
-
 from keepsong.engine.lyrics.writing.assembly.candidates import Candidate
 from keepsong.engine.lyrics.writing.assembly.catalog import PhraseCatalog
 from keepsong.engine.lyrics.writing.assembly.picker import PhrasePicker
@@ -21,19 +19,20 @@ def write_turned_chorus(
     starts_with_hook = "<name>" in "".join(chorus.template.split(LINE_SEPARATOR)[:2])
     halves = (chorus.lines[:2], chorus.lines[2:])
     hook, replaced = halves if starts_with_hook else halves[::-1]
-    openings = list(list_fitting(catalog.list_candidates("turns/openings"), replaced[0]))
+    openings = filter_by_length(catalog.list_candidates("turns/openings"), replaced[0])
     rhymes = catalog.list_rhymes("turns/endings", frozenset(), hook[1]) if openings else []
-    endings = list(list_fitting(rhymes, replaced[1], hook[1]))
+    endings = filter_by_length(rhymes, replaced[1], hook[1])
     if not endings:
         return None
     turn = picker.pick_lines(openings) + picker.pick_lines(endings)
     return hook + turn if starts_with_hook else turn + hook
 
 
-def list_fitting(candidates: list[Candidate], *models: str) -> Iterator[Candidate]:
-    """Yield the singable one-line candidates whose length is similar to that of each of models."""
-    for candidate in candidates:
-        (line,) = candidate.lines
-        is_singable = MIN_LINE_SYLLABLES <= count_syllables(line) <= MAX_LINE_SYLLABLES
-        if is_singable and all(have_similar_length(line, model) for model in models):
-            yield candidate
+def filter_by_length(candidates: list[Candidate], *reference_lines: str) -> list[Candidate]:
+    """Return the singable one-line candidates that are about as long as all reference_lines."""
+    return [
+        candidate
+        for candidate in candidates
+        if MIN_LINE_SYLLABLES <= count_syllables(candidate.lines[0]) <= MAX_LINE_SYLLABLES
+        and all(have_similar_length(candidate.lines[0], line) for line in reference_lines)
+    ]

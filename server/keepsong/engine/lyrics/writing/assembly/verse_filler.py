@@ -6,10 +6,7 @@ from keepsong.engine.lyrics.writing.assembly.candidates import Candidate
 from keepsong.engine.lyrics.writing.assembly.catalog import PhraseCatalog
 from keepsong.engine.lyrics.writing.assembly.picker import PhrasePicker
 from keepsong.engine.lyrics.writing.assembly.planning import MAX_VERSE_LINES, MIN_VERSE_LINES
-from keepsong.engine.lyrics.writing.assembly.stanza_phrases import (
-    StanzaPhrases,
-    list_section_phrases,
-)
+from keepsong.engine.lyrics.writing.assembly.stanza_phrases import StanzaPhrases
 from keepsong.engine.lyrics.writing.assembly.stanza_tags import list_stanza_tags
 from keepsong.engine.lyrics.writing.assembly.stanzas import Stanza
 
@@ -40,7 +37,7 @@ class VerseFiller:
         tags = frozenset({"later_verse" if index else "first_verse"})
         # A free idea opens with its theme's images, and not every one has a whole verse.
         if not verse and (index or "themed" not in self._catalog.context.tags):
-            whole_verses = list_section_phrases(self._catalog, "verses", tags)
+            whole_verses = self._catalog.list_section_phrases("verses", tags)
             verse.extend(self._picker.pick_lines(whole_verses))
         for _ in range((MIN_VERSE_LINES - len(verse)) // 2):
             self.add_best_couplet([index])
@@ -72,12 +69,12 @@ class VerseFiller:
         if has_opening or index in self._opened_verse_indexes:
             return []
         if self._catalog.context.is_idea:
-            openers = list_section_phrases(self._catalog, "openers") if index == 0 else []
+            openers = self._catalog.list_section_phrases("openers") if index == 0 else []
             return [opener.add_cost(-IDEA_OPENER_BONUS) for opener in openers]
         tags = list_stanza_tags(first_stanzas[0].statements[:1]) if first_stanzas else frozenset()
         if index:
-            return list_section_phrases(self._catalog, "openers", tags)
-        openers = list_section_phrases(self._catalog, "openers", tags | {"first_verse"})
+            return self._catalog.list_section_phrases("openers", tags)
+        openers = self._catalog.list_section_phrases("openers", tags | {"first_verse"})
         return [opener.add_cost(DELAYED_STORY_COST * bool(first_stanzas)) for opener in openers]
 
     def _list_continuations(self, index: int) -> list[Candidate]:
@@ -87,7 +84,7 @@ class VerseFiller:
         couplets = (
             StanzaPhrases(stanzas[-1].statements, self._catalog).list_couplets()
             if stanzas
-            else list_section_phrases(self._catalog, "verse_couplets")
+            else self._catalog.list_section_phrases("verse_couplets")
         )
         is_complete = len(self._verses[index]) >= MIN_VERSE_LINES and not is_idea
         cost = SECOND_ANSWER_COST if is_complete else CONTINUATION_COST
