@@ -3,6 +3,7 @@
 import re
 from functools import cache, lru_cache
 
+from keepsong.engine.lyrics.writing.patterns.lazy_pattern import LazyPattern
 from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE, SYNONYMS
 
 CACHE_SIZE = 1024  # More than the matches of one request, whose purpose is looked up twice.
@@ -39,9 +40,9 @@ def find_match(pattern: str, text: str) -> re.Match[str] | None:
 
 
 @cache
-def compile_pattern(pattern: str) -> re.Pattern[str]:
+def compile_pattern(pattern: str) -> LazyPattern:
     expression = pattern.replace("\n", "")
     for name, nouns in NOUN_CLASSES.items():
         words = nouns.union(*(SYNONYMS.get(noun, ()) for noun in nouns))
         expression = expression.replace(f"<{name}>", f"(?:{'|'.join(sorted(words))})")
-    return re.compile(rf"\b(?:{expression})\b", re.MULTILINE)
+    return LazyPattern(rf"\b(?:{expression})\b", re.MULTILINE)

@@ -5,6 +5,7 @@ from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import replace
 from itertools import chain, filterfalse, pairwise
 
+from keepsong.engine.lyrics.writing.parsing.lexicon import is_mostly_noun
 from keepsong.engine.lyrics.writing.parsing.morphology import find_lemmas
 from keepsong.engine.lyrics.writing.prosody import MAX_LINE_SYLLABLES, count_syllables
 from keepsong.engine.lyrics.writing.stories.break_costs import (
@@ -149,14 +150,14 @@ def list_leads(statement: Statement, purpose: Purpose) -> tuple[str, ...]:
     """Return the phrases that can precede statement, shortest first."""
     if statement.kind is not StoryKind.ENDING or "," in statement.text:
         return ("oh,", "and then there's") if statement.is_fragment else ("oh,", "and after all,")
-    chant = (f"{statement.text},", f"{statement.text}, oh, {statement.text},")
     if purpose.stance in CHANTING_STANCES:
-        return chant
+        return f"{statement.text},", f"{statement.text}, oh, {statement.text},"
     if purpose.stance == "humorous":
         return "well,", "in short,", "and so, in short,"
-    if not statement.is_fragment:
-        return "oh,", "and most of all,"
-    return ("it all comes down to",) if len(statement.words) == 1 else ("oh,", *chant)
+    if statement.is_fragment and len(statement.words) == 1 and is_mostly_noun(statement.text):
+        return ("it all comes down to",)
+    interjections = ("oh,", "oh, yes,") if statement.is_fragment else ("oh,",)
+    return *interjections, "and most of all,"
 
 
 def prepend_words(text: str, statement: Statement) -> Statement:

@@ -23,7 +23,7 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import DATA_DIRECTORY
 
 THEME_TAG_PREFIX = "theme_"
 GENERAL_PURPOSE = "general"  # Stands for any purpose that allows general themes.
-OTHER_WORDS_PER_KEYWORD = 2  # Other words give the subject an angle of its own.
+OTHER_WORDS_PER_KEYWORD = 5  # Other words give the subject an angle of its own.
 MIN_KEYWORD_COUNT_WITHOUT_HEAD = 3
 DETERMINERS = frozenset("a an her his my our the their".split())
 # With one of these, a subject may be the opposite of its keyword: "since I left the church".
