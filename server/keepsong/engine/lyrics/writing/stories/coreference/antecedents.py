@@ -40,6 +40,10 @@ class Antecedent:
         return self.is_listed_in("bond_child") or self.is_listed_in("young")
 
     @property
+    def is_first_mention(self) -> bool:
+        return self.mention is self.noun
+
+    @property
     def is_subject(self) -> bool:
         function = find_noun_function(self.mention)
         return function is None or function.label == "Subject"

@@ -40,15 +40,17 @@ def is_posthumous_subject(pronoun: Node, discourse: Discourse) -> bool:
 def name_distant_referents(discourse: Discourse) -> None:
     """Turn "he would be proud" into "your dad would be proud" in a story that has not named him."""
     for gender in (Gender.FEMALE, Gender.MALE):
-        leaf = next(
-            (leaf for leaf in discourse.leaves if may_be_third_party(leaf, gender, discourse)), None
-        )
-        if (
-            leaf
-            and leaf.key in NAMEABLE_PRONOUNS
-            and (referent := find_distant_referent(leaf, discourse))
-        ):
-            replace_with_name(leaf, describe_antecedent(referent))
+        pronoun = find_unintroduced_pronoun(gender, discourse)
+        if pronoun and (referent := find_distant_referent(pronoun, discourse)):
+            replace_with_name(pronoun, describe_antecedent(referent))
+
+
+def find_unintroduced_pronoun(gender: Gender, discourse: Discourse) -> Node | None:
+    """Return the story's first word for a third party of gender, if it is a pronoun."""
+    for leaf in discourse.leaves:
+        if may_be_third_party(leaf, gender, discourse):
+            return leaf if leaf.key in NAMEABLE_PRONOUNS else None
+    return None
 
 
 def may_be_third_party(leaf: Node, gender: Gender, discourse: Discourse) -> bool:

@@ -14,10 +14,12 @@ from keepsong.engine.lyrics.writing.stories.recipients.relationships import Gend
 
 def infer_gender(stories: Sequence[Sequence[Sentence]], name: str, is_idea: bool) -> Gender | None:
     """Return the gender of the pronouns that no third party explains, or else that of name."""
+    story_leaves = [[leaf for item in story for leaf in list_leaves(item)] for story in stories]
     # A pronoun that no story explains comes before one that an earlier story may explain.
-    genders = list(list_unexplained_genders([item for story in stories for item in story]))
-    if not (is_idea and names_living_third_party(stories[0])):
-        genders.extend(gender for story in stories for gender in list_unexplained_genders(story))
+    genders = list(list_unexplained_genders([leaf for leaves in story_leaves for leaf in leaves]))
+    if not (is_idea and names_living_third_party(story_leaves[0])):
+        for leaves in story_leaves:
+            genders.extend(list_unexplained_genders(leaves))
     name_gender = find_name_gender(name)
     return min(
         genders,
@@ -26,17 +28,16 @@ def infer_gender(stories: Sequence[Sequence[Sentence]], name: str, is_idea: bool
     )
 
 
-def names_living_third_party(story: Sequence[Sentence]) -> bool:
-    leaves = (leaf for sentence in story for leaf in list_leaves(sentence))
+def names_living_third_party(leaves: Sequence[Node]) -> bool:
     return any(
         other.gender in (Gender.FEMALE, Gender.MALE) and not other.has_died
         for other in filter(None, map(create_antecedent, leaves))
     )
 
 
-def list_unexplained_genders(story: Sequence[Sentence]) -> Iterator[Gender]:
+def list_unexplained_genders(leaves: Sequence[Node]) -> Iterator[Gender]:
     antecedents: list[Antecedent] = []
-    for leaf in (leaf for sentence in story for leaf in list_leaves(sentence)):
+    for leaf in leaves:
         gender = PRONOUN_GENDERS.get(leaf.key)
         if gender and not any(can_refer_to(leaf, other) for other in antecedents):
             yield gender

@@ -51,9 +51,8 @@ def score_candidate(candidate: Antecedent) -> float:
     """Score how unlikely any pronoun is to stand for candidate."""
     if candidate.gender is None and candidate.mention.label == "NAME" and not candidate.is_subject:
         return OVERRIDING  # It may name a car or a band.
-    return (
-        WEAK * (candidate.gender is None and not candidate.is_pet) - WEAK * candidate.is_indefinite
-    )
+    lacks_gender = candidate.gender is None and not candidate.is_pet
+    return WEAK * lacks_gender - WEAK * candidate.is_indefinite
 
 
 def score_position(pronoun: Node, candidate: Antecedent, discourse: Discourse) -> float:
@@ -85,10 +84,8 @@ def is_candidate_position(pronoun: Node, candidate: Antecedent, discourse: Disco
     link = " " + " ".join(leaf.key for leaf in between[-2:])
     is_enabled = discourse.get_next_key(pronoun) in ("can", "could")
     if QUESTION_PATTERN.search(link):  # "He just asked if he was hungry"
-        is_recipients_question = not candidate.is_subject or discourse.mentions_recipient(
-            between[-4:]
-        )
-        return is_recipients_question and not is_enabled
+        follows_recipient = discourse.mentions_recipient(between[-4:])
+        return (follows_recipient or not candidate.is_subject) and not is_enabled
     if link.endswith((" so", " so that")):  # "He carried Grandad up so he could see"
         return is_enabled and not candidate.is_subject and candidate.is_cared_for
     return link.endswith(" than") and candidate.is_subject  # "Mum loves her more than she loves me"
@@ -102,7 +99,7 @@ def precedes_recipient_action(candidate: Antecedent, discourse: Discourse) -> bo
     has_acted = discourse.mentions_recipient(participants) or any(
         leaf.key in ("we", "us") for leaf in participants
     )
-    return is_event and candidate.mention is candidate.noun and not has_acted
+    return is_event and candidate.is_first_mention and not has_acted
 
 
 def is_main_subject(leaf: Node) -> bool:
@@ -114,15 +111,12 @@ def score_after_subject(pronoun: Node, candidate: Antecedent, between_keys: list
         return MODERATE
     if "born" in between_keys and not list_verb_terms(pronoun) & PEOPLE["newborn_verbs"]:
         return MODERATE
-    if "ask" in list_terms(between_keys[-2:-1]) and candidate.mention is candidate.noun:
+    if "ask" in list_terms(between_keys[-2:-1]) and candidate.is_first_mention:
         return STRONG  # "The nurse asked if she was hungry"
     if pronoun.find_ancestor("Complement", "Embedded", "GapClause"):
         is_attitude = list_terms(pronoun.list_ancestors()[1].keys) & PEOPLE["attitude_verbs"]
         return -MODERATE if is_attitude else MODERATE  # "Dad said he didn't want a dog"
-    if (
-        candidate.mention.find_ancestor("Complement", "Content")
-        and candidate.mention is candidate.noun
-    ):
+    if candidate.mention.find_ancestor("Complement", "Content") and candidate.is_first_mention:
         return 0.0
     includes_recipient = not {"we", "us"}.isdisjoint(between_keys)
     return -STRONG + OVERRIDING * includes_recipient
@@ -149,9 +143,8 @@ def score_description(clause: Node, candidate: Antecedent, discourse: Discourse)
     if list_terms(clause.keys) & PEOPLE["praise"]:
         return OVERRIDING
     # A state more often describes the person who was just introduced.
-    return -WEAK * (
-        (is_copular(clause) or clause.keys[1:2] == ["has"]) and not candidate.is_subject
-    )
+    is_state = is_copular(clause) or clause.keys[1:2] == ["has"]
+    return -WEAK if is_state and not candidate.is_subject else 0.0
 
 
 def score_species(

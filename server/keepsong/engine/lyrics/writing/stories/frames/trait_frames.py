@@ -53,22 +53,25 @@ def choose_trait_frame(segment: Node, context: FrameContext) -> str:
 
 
 def describes_recipient(segment: Node, context: FrameContext) -> bool:
-    head = find_head_noun(segment)
     if context.is_for_couple:
-        return (
-            head is not None
-            and head.form == "p"
-            and can_describe_person(head.word)
-            and not is_owned_by_recipient(segment)
-        )
+        return describes_couple(segment)
     # As in "she feeds people, the postman, the inspector".
     is_example = segment.start > 0 and context.previous_subject and len(list_items(segment)) > 1
     is_everything = context.is_memorial and segment.keys[0] == "everything"
-    is_described = is_everything or (is_description(segment) and not has_own_relative(segment))
+    is_described = is_everything or (
+        is_description(segment) and not has_recipient_relative_clause(segment)
+    )
     return bool(is_described or MEASURE_PATTERN.match(segment.text)) and not is_example
 
 
-def has_own_relative(segment: Node) -> bool:
+def describes_couple(segment: Node) -> bool:
+    """Return True for "great parents", but not for "their kids"."""
+    head = find_head_noun(segment)
+    names_people = head is not None and head.form == "p" and can_describe_person(head.word)
+    return names_people and not is_owned_by_recipient(segment)
+
+
+def has_recipient_relative_clause(segment: Node) -> bool:
     """Return True for "the man he has become", but not for "the one who calls when he can"."""
     has_subject = any(leaf.label == "SUBJECT" and leaf.text == "you" for leaf in segment.leaves)
     return segment.keys[0] == "the" and has_subject and "who" not in segment.keys
@@ -76,7 +79,7 @@ def has_own_relative(segment: Node) -> bool:
 
 def is_owned_by_recipient(segment: Node) -> bool:
     is_owned = OWNED_PATTERN.match(segment.text) is not None or segment.keys[0] == "everything"
-    return is_owned or has_own_relative(segment)
+    return is_owned or has_recipient_relative_clause(segment)
 
 
 def choose_feature_frame(segment: Node, is_memorial: bool) -> str | None:

@@ -54,14 +54,11 @@ def describes_recipient(segment: Node, references: References) -> bool:
 def is_quoted(pronoun: Node) -> bool:
     """Return True for "she says you can do it", but not for "she tells you when you're wrong"."""
     phrase = pronoun.find_ancestor("Verb", "Clause")
-    if (
-        phrase
-        and phrase.form == "s"
-        and not (pronoun.find_ancestor("Complement", "Speech") or has_speech_verb(phrase))
-    ):
+    is_reported = pronoun.find_ancestor("Complement", "Speech") is not None
+    if phrase and phrase.form == "s" and not (is_reported or has_speech_verb(phrase)):
         return False  # "She tells you the truth and hands you a mint"
     aside = pronoun.find_ancestor("Subordinate", "Embedded")
-    scope_start = aside.start if aside and not pronoun.find_ancestor("Complement", "Speech") else 0
+    scope_start = aside.start if aside and not is_reported else 0
     verbs = (verb for node in pronoun.list_ancestors() for verb in list_head_verbs(node))
     return any(
         list_lemmas(verb.word) & CUES["speech_verbs"] and not is_listener(pronoun, verb)
