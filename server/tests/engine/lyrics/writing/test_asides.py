@@ -14,6 +14,7 @@ from keepsong.engine.options import Occasion
     [
         "don't mention his ex",
         "pls dont say cured",
+        "not sad pls he'd hate that",
         "Nothing about cake or food",
         "(no lines about growing old)",
         "leave out where he was",

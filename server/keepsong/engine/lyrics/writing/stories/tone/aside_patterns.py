@@ -82,6 +82,7 @@ OPENING_DIRECTIVES = (
     rf"keep {THE_SONG} (?:\w+ )?(?:simple|gentle|vague|general|neutral|positive|light|short|calm"
     r"|soft|subtle|low[ -]key|about|in the present|upbeat|happy|hopeful|cheerful|platonic"
     r"|clean)(?! and (?!don'?t|no\b|not))",
+    rf"not {SENSITIVE_STYLE} {PLEASE}",
     rf"not too {SENSITIVE_STYLE}|be careful(?=, (?:s?he|they))|call me (?:his|her|their|a) friend",
     rf"(?<=so )(?:{PLEASE} )?don'?t(?=\W*$)|make {THE_SONG} (?:all )?about (?!you|(?:him|her)self)",
     rf"make {THE_SONG} (?:sound|seem|look) (?:like|normal)|not an? (?:\w+ ){{1,3}}song",

@@ -29,6 +29,8 @@ INFANT_STORY_PATTERN = LazyPattern(
     r"|\bkicked (when|whenever)\b|\b(we|i) had (just |only )?one (hour|afternoon|night)(?! \w)"
     r"|\b(tiny (hands|feet|fingers|toes)|never took a breath|flicker on the screen)\b"
 )
+# An answer that opens with an age alone gives the recipient's age.
+INFANT_AGE_PATTERN = LazyPattern(r"(?i)(only |just )?\w+ (hour|day|week|month)s? old([.,]|$)")
 
 
 def is_infant(request: SongRequest) -> bool:
@@ -38,5 +40,6 @@ def is_infant(request: SongRequest) -> bool:
     may_be_child = bond == "child" or YOUNG_RELATIVE_PATTERN.search(relationship)
     has_baby_name = re.match(r"(?i)baby \w", request.recipient_name or "")
     has_short_life = INFANT_STORY_PATTERN.search(" ".join(request.stories))
-    is_implied = may_be_child and (has_baby_name or has_short_life)
+    has_infant_age = any(map(INFANT_AGE_PATTERN.match, request.stories))
+    is_implied = may_be_child and (has_baby_name or has_short_life or has_infant_age)
     return bool(is_implied or INFANT_RELATIONSHIP_PATTERN.search(relationship))
