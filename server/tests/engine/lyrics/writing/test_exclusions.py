@@ -13,7 +13,7 @@ SONG_TAGS = [
     ("gentle", "just_because earnest solemn terminal memory_loss estranged"),
     ("gentle", "memorial solemn"),
 ]
-RECIPIENT_TAGS = ["distant", "partner", "child young", "pet", "couple parent"]
+RECIPIENT_TAGS = ["distant", "partner", "child young", "pet", "couple plural parent"]
 STANZA_TAGS = {
     "verse_couplets": ["memory", "memory meeting", "trait nominal", "trait third_party"],
     "bridge_couplets": ["wish hope", "wish personal", "wish declaration", "wish prayer"],

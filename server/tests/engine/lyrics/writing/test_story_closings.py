@@ -64,7 +64,11 @@ def test_rhyming_intros_rhyme_with_the_first_story_line():
 
 @pytest.mark.parametrize(
     ("line", "expected"),
-    [("You guessed it that day", True), ("I can picture it now, that day", False)],
+    [
+        ("You guessed it that day", True),
+        ("I can picture it now, that day", False),
+        ("Here's how it began, that day", False),
+    ],
 )
 def test_story_line_gets_an_intro_unless_it_introduces_itself(line, expected):
     phrases = build_phrases("she guessed it that day")

@@ -16,7 +16,7 @@ from tests.support.text_stages import build_request
 
 LIVING_OCCASIONS = sorted({*Occasion} - {Occasion.FREE_IDEA, Occasion.MEMORIAL})
 BOND_TAGS = "child distant friend grandparent parent partner pet sibling".split()
-OPTIONAL_TAGS = [*"apart couple earnest helped long_name solemn young".split(), *THEME_TAGS]
+OPTIONAL_TAGS = [*"apart couple earnest helped long_name plural solemn young".split(), *THEME_TAGS]
 HARDSHIP_TAGS = """absent baby_loss bereaved caregiving distressed estranged heartbroken ill
     memory_loss recovering setback terminal troubled""".split()
 

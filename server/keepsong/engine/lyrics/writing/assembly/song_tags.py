@@ -28,6 +28,7 @@ def list_personal_tags(
     """Return the tags that a free idea does not have."""
     flags = {
         "couple": recipient.is_couple,
+        "plural": recipient.is_plural,
         "earnest": request.mood in EARNEST_MOODS and request.occasion is not Occasion.GRADUATION,
     }
     sensitivity_tags = list_sensitivity_tags(request, recipient, stories)

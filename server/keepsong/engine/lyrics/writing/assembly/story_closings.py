@@ -32,7 +32,7 @@ FALLBACK_COST = 12.0
 
 # A story line that introduces itself, so that an intro would be a second introduction.
 ANNOUNCEMENT_PATTERN = re.compile(
-    r"this is|here's (my|all|what)|that('s| was) (the )?you|I just want to say"
+    r"this is|here's (my|all|how|what)|that('s| was) (the )?you|I just want to say"
     r"|I (can \w+|remember) it",
     re.IGNORECASE,
 )
