@@ -296,3 +296,12 @@ def test_her_before_a_watched_act_becomes_you(act):
 )
 def test_her_back_is_possessive_only_in_the_idiom(story, expected):
     assert rewrite_story(story) == expected
+
+
+def test_object_of_a_later_verb_of_the_recipient_is_a_third_party():
+    expected = "you found a stray and gave him a home"
+    assert rewrite_story("he found a stray and gave him a home", **BROTHER) == expected
+
+
+def test_her_before_the_subject_of_a_watched_act_becomes_your():
+    assert rewrite_story("I watched her train leave") == "I watched your train leave"

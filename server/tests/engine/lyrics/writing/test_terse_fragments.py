@@ -135,7 +135,14 @@ def test_plural_that_ends_a_compound_in_a_memory_is_a_noun(story):
     assert rewrite_story(story) == f"I remember {story}"
 
 
-@pytest.mark.parametrize("story", ["the car breaks down in Wales", "the cat walks on the piano"])
+@pytest.mark.parametrize(
+    "story",
+    [
+        "the car breaks down in Wales",
+        "the cat walks on the piano",
+        "our friendship dates back to 1999",
+    ],
+)
 def test_present_verb_in_a_memory_is_kept(story):
     assert rewrite_story(story) == story
 

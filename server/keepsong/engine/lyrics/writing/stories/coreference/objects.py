@@ -2,7 +2,7 @@
 
 import re
 
-from keepsong.engine.lyrics.writing.parsing.syntax import CLAUSE_LABELS
+from keepsong.engine.lyrics.writing.parsing.syntax import CLAUSE_LABELS, list_enclosing_verbs
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.stories.coreference.antecedents import Antecedent
 from keepsong.engine.lyrics.writing.stories.coreference.discourse import (
@@ -27,14 +27,20 @@ BEREAVEMENT_PATTERN = re.compile(
 
 def is_unnamed_third_party(pronoun: Node, discourse: Discourse) -> bool:
     """Return True for "he helps him" without a candidate, but not for "he has a pen on him"."""
-    subject = find_subject_head(pronoun)
-    if not (subject and is_unambiguous_object(pronoun, discourse)):
+    if not is_unambiguous_object(pronoun, discourse):
         return False
     gender = PRONOUN_GENDERS[pronoun.key]
     is_known = any(other.accepts(gender) for other in discourse.earlier_antecedents)
-    is_first_object = not any(map(can_be_agent, discourse.list_leaves_after(subject)))
-    is_likely = is_known or is_first_object or gender is Gender.NEUTRAL
+    is_likely = is_known or is_first_object(pronoun) or gender is Gender.NEUTRAL
     return is_likely and is_recipients_object(pronoun, discourse)
+
+
+def is_first_object(pronoun: Node) -> bool:
+    """Return whether no noun stands between pronoun and the last main verb before it."""
+    verb_ends = (verb.end for verb in list_enclosing_verbs(pronoun) if verb.end <= pronoun.start)
+    start = max(verb_ends, default=pronoun.start)
+    leaves = pronoun.find_root().leaves
+    return not any(start <= leaf.start < pronoun.start and can_be_agent(leaf) for leaf in leaves)
 
 
 def can_be_agent(leaf: Node) -> bool:

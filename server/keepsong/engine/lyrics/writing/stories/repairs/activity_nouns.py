@@ -13,7 +13,7 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import FRAGMENT_WORDS, is
 MAX_ACTIVITY_LENGTH = 4
 ACTIVITY_DETERMINERS = frozenset({"her", "his", "our", "the", "their", "those"})
 ACTIVITY_NOUNS = CONTENT_WORDS["pastimes"] | FRAGMENT_WORDS["outings"]
-VERB_COMPLEMENT_STARTS = (OBJECT_STARTS - {"every"}) | {"down", "off", "out", "the", "up"}
+VERB_COMPLEMENT_STARTS = (OBJECT_STARTS - {"every"}) | {"back", "down", "off", "out", "the", "up"}
 
 
 def find_activity_index(tokens: list[Token]) -> int | None:

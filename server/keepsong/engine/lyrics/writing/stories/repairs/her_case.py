@@ -47,6 +47,8 @@ def is_misread_agent(leaf: Node) -> bool:
     phrase, noun = leaf.find_ancestor("Verb"), leaf.find_ancestor("Noun")
     if not (phrase and noun and phrase.start + 1 == leaf.start):
         return False
+    if phrase.find_child("Bare", "Gerund", "Complement"):  # "I watched her train pull away"
+        return False
     head = find_head_noun(noun)
     is_act = head is not None and head.start == leaf.end and head.key in FRAGMENT_WORDS["acts"]
     return is_act and not list_lemmas(phrase.keys[0]).isdisjoint({"help", "see", "watch"})

@@ -22,13 +22,12 @@ def repair_wish(phrase: Node) -> None:
 
 
 def is_possible_event(clause: Node, wish: Node) -> bool:
-    """Return False for "she could see us", and for "she is here", which means "were here"."""
+    """Return False for "she could see us", and for "she is here" and "I know", which are unreal."""
     verb = list_head_verbs(clause)[0]
     if verb.key in UNMARKED_VERBS or not {"here", "still"}.isdisjoint(clause.keys):
         return False
-    return verb.key in REAL_MODALS or (
-        verb.form in ("s", "p") and not may_be_double_object(clause, wish)
-    )
+    is_present = verb.form in ("s", "p") and clause.keys[0] != "i"
+    return verb.key in REAL_MODALS or (is_present and not may_be_double_object(clause, wish))
 
 
 def may_be_double_object(clause: Node, wish: Node) -> bool:
