@@ -153,3 +153,12 @@ def test_prayer_gets_no_flippant_answer(occasion):
 def test_cautious_song_predicts_nothing():
     text = write_versions(mood="playful", stories=["", "she is quieter now", ""], **SISTER)
     assert re.findall(r"in store|next year|round the sun|hope you always will", text) == []
+
+
+@pytest.mark.parametrize(
+    ("story", "expected"),
+    [("five months old, one dimple", True), ("he got his puppy at two months old", False)],
+)
+def test_infant_is_recognized_by_an_age_that_opens_an_answer(story, expected):
+    request = build_request(occasion="memorial", relationship="son", stories=[story])
+    assert is_infant(request) is expected
