@@ -105,3 +105,7 @@ def test_room_that_lights_up_is_not_the_object_of_walking_in():
 def test_now_before_a_reason_gets_that():
     expected = "I hope you rest now that you're retired"
     assert rewrite_story("I hope she rests now shes retired", WISH) == expected
+
+
+def test_plural_of_a_grade_keeps_its_capital():
+    assert rewrite_story("She went from Ds to As") == "you went from D's to A's"

@@ -50,6 +50,7 @@ def test_bare_trait_belongs_to_the_recipient(story, expected):
     [
         ("first in our family to graduate", MEMORY, "you're the first in our family to graduate"),
         ("captain of the debate team", MEMORY, "you were the captain of the debate team"),
+        ("homecoming queen", MEMORY, "you were the homecoming queen"),
         ("diagnosed with dyslexia at 9", MEMORY, "you were diagnosed with dyslexia at 9"),
         ("accepted into med school", TRAIT, "you were accepted into med school"),
         ("raised three kids", TRAIT, "I love that you raised three kids"),

@@ -72,6 +72,7 @@ SHORTHAND_REPLACEMENTS = {
     r"\btrick or treating\b": "trick-or-treating",
     r"\bfarmers(?= market)": "farmers'",
     r"(?<![\w.&-])a's\b": "A's",
+    r"(?-i:(?<=[a-z] )([A-DF])s\b)(?= (?:and|to|in)\b| ?[.,!]|$)": r"\1's",  # Grades
     r"(?<=straight )(?<!as straight )as(?= (?:in|all|and|while)\b| ?[.,!]|$)": "A's",
     r"\b(associate|bachelor|master)s(?= degree)": r"\1's",
     r"\bco (?=(?:op|worker|pilot|parent)s?\b)": "co-",
