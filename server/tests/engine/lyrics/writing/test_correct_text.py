@@ -88,3 +88,7 @@ def test_relative_clause_without_a_pronoun_gets_no_comma(story):
 
 def test_unknown_verb_after_to_gets_no_capital():
     assert rewrite_story("we had to rehome the hens") == "we had to rehome the hens"
+
+
+def test_coordinated_adverbs_stay_with_their_verb():
+    assert rewrite_story("she quietly and patiently helped") == "you quietly and patiently helped"

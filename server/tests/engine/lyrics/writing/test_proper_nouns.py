@@ -1,6 +1,6 @@
 import pytest
 
-from tests.engine.lyrics.writing.helpers import rewrite_story
+from tests.engine.lyrics.writing.helpers import BROTHER, rewrite_story
 
 
 @pytest.mark.parametrize(
@@ -49,3 +49,15 @@ def test_common_word_stays_lowercase(story):
 )
 def test_plant_name_is_capitalized_only_as_a_person(story, expected):
     assert rewrite_story(story) == expected
+
+
+def test_holiday_with_an_apostrophe_is_capitalized():
+    assert rewrite_story("we met on new year's eve") == "we met on New Year's Eve"
+
+
+def test_opening_gerund_is_not_a_name():
+    assert rewrite_story("Stargazing on the roof").endswith(" stargazing on the roof")
+
+
+def test_capitalized_pronoun_for_god_is_not_the_recipient():
+    assert rewrite_story("He always trusted His plan", **BROTHER) == "you always trusted God's plan"

@@ -90,6 +90,10 @@ def test_past_or_figurative_hardship_leaves_the_song_cheerful(trait):
     assert "gentle" not in find_tags(trait=trait)
 
 
+def test_hardship_of_strangers_leaves_the_song_cheerful():
+    assert "gentle" not in find_tags(trait="she visits people who are lonely")
+
+
 @pytest.mark.parametrize("occasion", ["birthday", "graduation", "anniversary", "just_because"])
 def test_gentle_song_has_no_cheerful_line(occasion):
     stories = ["we baked bread", "she is in a hospice", "one more summer"]

@@ -2,7 +2,11 @@
 
 import re
 
-from keepsong.engine.lyrics.writing.parsing.spelling import correct_spelling, is_common_word
+from keepsong.engine.lyrics.writing.parsing.spelling import (
+    correct_spelling,
+    is_common_word,
+    is_dictionary_word,
+)
 from keepsong.engine.lyrics.writing.parsing.vocabulary import (
     CONTENT_WORDS,
     FUNCTION_WORDS,
@@ -94,7 +98,8 @@ def starts_with_name(words: list[str]) -> bool:
         return False
     stem, apostrophe, _ = words[0].lower().partition("'")
     is_name_prefix = len(stem) == 1 and bool(apostrophe)  # As in "O'Brien".
-    is_derived = stem.endswith(DERIVATION_SUFFIXES)
+    is_gerund = stem.endswith("ing") and is_dictionary_word(stem)
+    is_derived = is_gerund or stem.endswith(DERIVATION_SUFFIXES)
     return is_name_prefix or not (
         is_derived or is_common_word(correct_spelling(stem.partition("-")[0]))
     )

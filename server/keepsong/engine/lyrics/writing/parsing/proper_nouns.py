@@ -35,7 +35,7 @@ def merge_listed_nouns(words: Sequence[str]) -> list[str]:
 
 def look_up_noun(text: str) -> list[str]:
     """Return the tokens of text, or an empty list if it is not a listed noun."""
-    if name := PROPER_SPELLINGS.get(text.lower()):
+    if name := PROPER_SPELLINGS.get(text.lower().replace(" 's", "'s")):
         return name.split() if name in PROPER_NOUNS["in_context"] else [name]
     return [text] if text.removesuffix("s") in CONTENT_WORDS["extra_nouns"] else []
 
