@@ -114,3 +114,8 @@ def test_memorial_for_a_newborn_assumes_no_long_life(story):
 def test_memorial_expects_no_replacement():
     stories = ["", "she snored like a tractor and I can't sleep without it"]
     assert "like you yet" not in write_versions(occasion="memorial", stories=stories, **SISTER)
+
+
+def test_idiom_with_a_conjunction_is_not_split_into_a_death():
+    [statement] = list_statements("she is my ride or die")
+    assert "death" not in statement.tones

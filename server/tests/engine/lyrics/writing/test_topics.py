@@ -1,3 +1,5 @@
+import tomllib
+
 import pytest
 
 from keepsong.engine.lyrics.writing.assembly.topic_phrases import list_recent_statements
@@ -7,6 +9,7 @@ from keepsong.engine.lyrics.writing.bank.topic_index import SITUATIONS, TOPIC_CO
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
 from keepsong.engine.lyrics.writing.stories.recipients.relationships import BONDS
 from keepsong.engine.lyrics.writing.stories.topics.keywords import TOPIC_TABLES, list_parents
+from keepsong.engine.lyrics.writing.stories.vocabulary import DATA_DIRECTORY
 from keepsong.engine.options import Mood, Occasion
 from tests.engine.lyrics.writing.bank_vocabulary import OTHER_TAGS
 from tests.engine.lyrics.writing.helpers import MEMORY, TRAIT, WISH, list_statements
@@ -162,3 +165,10 @@ def test_every_header_starts_with_a_topic():
 def test_second_condition_of_every_header_names_situations():
     conditions = [group.conditions[1] for group in load_groups(TOPIC_COLLECTION)]
     assert all(condition.present_tags <= SITUATIONS for condition in conditions)
+
+
+@pytest.mark.parametrize("directory_name", ["topics", "themes"])
+def test_no_name_is_defined_in_two_files(directory_name):
+    paths = (DATA_DIRECTORY / directory_name).glob("*.toml")
+    names = [name for path in paths for name in tomllib.loads(path.read_text(encoding="utf-8"))]
+    assert sorted(names) == sorted(set(names))

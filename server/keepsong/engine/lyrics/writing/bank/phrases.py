@@ -39,7 +39,7 @@ RARE_TAGS = frozenset(
     ill memory_loss prayer recovering setback support terminal troubled""".split()
 )
 RARE_TAG_WEIGHT = 4
-THEME_TAG_WEIGHT = 7  # A free idea takes its purpose's lines only when its theme has run out.
+THEME_TAG_WEIGHT = 10  # A free idea takes its purpose's lines only when its theme has run out.
 EXCLUSIONS = load_table(DATA_DIRECTORY / "exclusions.toml")
 
 Lines = tuple[str, ...]
