@@ -87,3 +87,8 @@ def test_lack_is_not_approved_of():
 def test_memorial_for_a_baby_recalls_no_deeds():
     text = write_versions(occasion="memorial", relationship="baby son", stories=[])
     assert find_matches(r"stories|kindness|should call", text) == []
+
+
+def test_anniversary_of_months_counts_no_years():
+    text = write_versions(occasion="anniversary", relationship="boyfriend", title="Six months")
+    assert find_matches(r"\byears?\b", text) == []

@@ -10,6 +10,7 @@ from keepsong.engine.lyrics.writing.prosody import starts_with_vowel
 from keepsong.engine.lyrics.writing.stories.recipients.recipient import Recipient, get_title
 from keepsong.engine.lyrics.writing.stories.recipients.relationships import find_bond
 from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE, is_role_noun
+from keepsong.engine.options import Occasion
 from keepsong.engine.request import SongRequest
 
 CIRCUMSTANCE_PATTERNS = {
@@ -29,6 +30,10 @@ ADULT_PATTERN = re.compile(
     r"|driving|apartment|mortgage|retire\w*|grown|used to|when (s?he was|you were|we were)"
     r"|(his|her|your) (own )?(wedding|kids|children|son|daughter|husband|wife|students)"
     r"|(turning|turns|happy) (1[3-9]|[2-9]\d))\b"
+)
+SHORT_PERIOD_PATTERN = re.compile(
+    r"(?i)\b(monthi?(ver)?sary|\d00 days|half a year"
+    r"|(\d\d?|one|two|three|four|five|six|seven|eight|nine|ten|eleven)[ -]months?)\b"
 )
 # Roles that sound stiff in a line such as "a parent like you".
 FORMAL_ROLES = frozenset({"grandparent", "parent", "pet", "sibling", "spouse"})
@@ -62,6 +67,12 @@ def find_relation(recipient: Recipient) -> str:
     is_known = bond and is_role_noun(noun)
     is_plain = PEOPLE["mention_adjectives"].issuperset(modifiers)
     return noun if is_direct and is_plain and (is_known or noun in NAMED_ACQUAINTANCES) else ""
+
+
+def may_count_months(request: SongRequest) -> bool:
+    """Return True for an anniversary that may be one of months or days instead of years."""
+    text = " ".join([request.title, *request.stories])
+    return request.occasion is Occasion.ANNIVERSARY and bool(SHORT_PERIOD_PATTERN.search(text))
 
 
 def find_circumstances(request: SongRequest) -> set[str]:

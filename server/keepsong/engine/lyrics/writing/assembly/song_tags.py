@@ -5,6 +5,7 @@ from collections.abc import Sequence
 from keepsong.engine.lyrics.writing.assembly.avoided_themes import find_avoided_themes
 from keepsong.engine.lyrics.writing.assembly.request_facts import (
     find_circumstances,
+    may_count_months,
 )
 from keepsong.engine.lyrics.writing.assembly.stanza_tags import Tags, select_tags
 from keepsong.engine.lyrics.writing.prosody import count_syllables
@@ -29,6 +30,7 @@ def list_personal_tags(
     flags = {
         "couple": recipient.is_couple,
         "plural": recipient.is_plural,
+        "monthly": may_count_months(request),
         "earnest": request.mood in EARNEST_MOODS and request.occasion is not Occasion.GRADUATION,
     }
     sensitivity_tags = list_sensitivity_tags(request, recipient, stories)
