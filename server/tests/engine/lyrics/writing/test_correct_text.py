@@ -1,6 +1,6 @@
 import pytest
 
-from tests.engine.lyrics.writing.helpers import rewrite_story
+from tests.engine.lyrics.writing.helpers import TRAIT, rewrite_story
 
 
 @pytest.mark.parametrize(
@@ -92,3 +92,12 @@ def test_unknown_verb_after_to_gets_no_capital():
 
 def test_coordinated_adverbs_stay_with_their_verb():
     assert rewrite_story("she quietly and patiently helped") == "you quietly and patiently helped"
+
+
+def test_qualifier_of_the_previous_sentence_gets_no_subject():
+    story = "She turns up. Usually with chips."
+    assert rewrite_story(story, TRAIT) == "you turn up, usually with chips"
+
+
+def test_short_echo_is_joined_with_a_comma():
+    assert rewrite_story("Dogs trust her. So do people.") == "dogs trust you, so do people"

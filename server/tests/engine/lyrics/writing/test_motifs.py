@@ -178,3 +178,8 @@ def test_prop_or_setting_is_not_the_most_salient_motif(story, prompt_index, expe
 def test_rare_thing_is_more_salient_than_a_common_one():
     (statement,) = list_statements("she loves coffee and pierogi", TRAIT)
     assert max(statement.motifs, key=lambda motif: motif.salience).text == "pierogi"
+
+
+def test_gerund_with_an_unknown_agent_is_no_motif():
+    [statement] = list_statements("sleeping on my keyboard", relationship="cat")
+    assert [motif.text for motif in statement.motifs if "sleeping" in motif.text] == []

@@ -135,3 +135,12 @@ def test_structure_of_the_sentence_decides_the_referent(story, expected):
 def test_person_who_was_lost_is_not_a_living_recipient():
     story = "His dad helped him move in three weeks before we lost him"
     assert rewrite_story(story, **BROTHER).endswith("before we lost him")
+
+
+def test_pronoun_in_an_event_addressed_to_the_recipient_is_someone_else():
+    story = "you drove four hours when he dumped me"
+    assert rewrite_story(story, recipient_name="Sam", relationship="friend") == story
+
+
+def test_pronoun_after_a_generic_you_is_the_recipient():
+    assert rewrite_story("you felt safe with her") == "I felt safe with you"

@@ -45,8 +45,8 @@ class Closing:
         return replace(self, cost=self.cost + cost)
 
     def write_stanza(self, story_lines: Lines, picker: PhrasePicker) -> Lines:
-        closing_lines = self._write_closing_lines(picker) if self.phrases or self.lead_ins else ()
         intro_lines = picker.pick_lines(self.intros)
+        closing_lines = self._write_closing_lines(picker) if self.phrases or self.lead_ins else ()
         return (*intro_lines, *story_lines, *closing_lines)
 
     def _write_closing_lines(self, picker: PhrasePicker) -> Lines:

@@ -43,7 +43,7 @@ def is_short(statement: Statement) -> bool:
 
 def join_statements(first: Statement, second: Statement) -> Statement:
     words = list(first.words)
-    if second.words[0].text not in SUNG_CONNECTORS:
+    if second.words[0].text not in SUNG_CONNECTORS or second.words[0].text == "so":
         append_comma(words)
     return replace(
         first,

@@ -68,7 +68,7 @@ def resolve_pronoun(pronoun: Node, candidate: Antecedent | None, discourse: Disc
     if PRONOUN_GENDERS[pronoun.key] is not discourse.recipient.gender:
         is_joint = candidate is None and is_joint_reference(pronoun, discourse)
         return Referent.BOTH if is_joint else Referent.OTHER
-    if is_posthumous_subject(pronoun, discourse):
+    if is_posthumous_subject(pronoun, discourse) or is_in_addressed_event(pronoun):
         return Referent.OTHER
     if candidate is None:
         return Referent.OTHER if is_unnamed_third_party(pronoun, discourse) else Referent.RECIPIENT
@@ -82,6 +82,17 @@ def resolve_pronoun(pronoun: Node, candidate: Antecedent | None, discourse: Disc
     if pronoun.label == "OBJECT" and not is_reflexive(pronoun):
         return resolve_object(pronoun, candidate, discourse)
     return resolve_possessive(pronoun, candidate, discourse)
+
+
+def is_in_addressed_event(pronoun: Node) -> bool:
+    """Return True for "you came when he left", but not for "you knew where you stood with him"."""
+    segment = pronoun.find_root()
+    if segment.keys[0] != "you":
+        return False
+    verb = segment.leaves[1]
+    if verb.key == "were":
+        return segment.keys[2] == "there"
+    return verb.form == "past" and verb.key not in PEOPLE["generic_you_verbs"]
 
 
 def resolve_subject(pronoun: Node, candidate: Antecedent, discourse: Discourse) -> Referent:

@@ -10,6 +10,8 @@ from keepsong.engine.lyrics.writing.stories.tree_queries import find_innermost_p
 from keepsong.engine.lyrics.writing.stories.vocabulary import CUES, list_terms
 
 SINGER_FEELINGS = frozenset({"proud that", "so proud"})
+# A fragment that opens with one of these continues the sentence before it: "usually with chips".
+QUALIFIERS = frozenset({"just", "mostly", "not", "only", "preferably", "usually"})
 
 
 def choose_predicate_frame(segment: Node, context: FrameContext) -> str:
@@ -42,7 +44,7 @@ def can_describe_recipient(segment: Node, context: FrameContext) -> bool:
     is_verbal = has_passive and keys[0] != "born" and segment.leaves[0].label != "ADJECTIVE"
     is_comment = not context.starts_story and keys[-1] in CUES["comments"]
     is_afterthought = keys[0] in ("same", "even", "especially") or (
-        keys[0] in ("not", "just", "only") and not context.starts_story
+        keys[0] in QUALIFIERS and not context.starts_story
     )
     starts_with_noun = (
         segment.leaves[0].label in ("OBJECT", "NOUN", "MASS", "NAME") and "free" not in keys

@@ -54,7 +54,11 @@ def write_scene_opening(verb: Node, leaves: Sequence[Node]) -> Opening | None:
         return None
     is_for_singer = any(leaf.text in ("me", "my", "us") for leaf in leaves[index + 1 : index + 2])
     needs_subject = is_for_singer and has_lemma(verb, "favor_verbs") and " " not in verb.text
-    return Opening(f"you {verb.text}" if needs_subject else verb.text, MotifKind.ACTIVITY)
+    if needs_subject:
+        return Opening(f"you {verb.text}", MotifKind.ACTIVITY)
+    # After "I think back to", "sleeping on my keyboard" would be the singer's own act.
+    has_unknown_agent = any(leaf.text == "my" for leaf in leaves[index:])
+    return None if has_unknown_agent else Opening(verb.text, MotifKind.ACTIVITY)
 
 
 def write_recipient_opening(verb: Node, leaves: Sequence[Node], kind: StoryKind) -> Opening | None:
