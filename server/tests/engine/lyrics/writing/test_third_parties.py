@@ -142,5 +142,13 @@ def test_pronoun_in_an_event_addressed_to_the_recipient_is_someone_else():
     assert rewrite_story(story, recipient_name="Sam", relationship="friend") == story
 
 
-def test_pronoun_after_a_generic_you_is_the_recipient():
-    assert rewrite_story("you felt safe with her") == "I felt safe with you"
+@pytest.mark.parametrize(
+    ("story", "expected"),
+    [
+        ("you felt safe with her", "I felt safe with you"),
+        ("you can hear her from the street", "I can hear you from the street"),
+        ("you will love her", "people will love you"),
+    ],
+)
+def test_pronoun_after_a_generic_you_is_the_recipient(story, expected):
+    assert rewrite_story(story) == expected

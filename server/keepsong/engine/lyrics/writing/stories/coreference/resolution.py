@@ -92,7 +92,8 @@ def is_in_addressed_event(pronoun: Node) -> bool:
     verb = segment.leaves[1]
     if verb.key == "were":
         return segment.keys[2] == "there"
-    return verb.form == "past" and verb.key not in PEOPLE["generic_you_verbs"]
+    is_event = verb.form == "past" and verb.label != "DO"  # The label DO includes the modal verbs.
+    return is_event and verb.key not in PEOPLE["generic_you_verbs"]
 
 
 def resolve_subject(pronoun: Node, candidate: Antecedent, discourse: Discourse) -> Referent:

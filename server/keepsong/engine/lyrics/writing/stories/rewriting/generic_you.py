@@ -79,8 +79,8 @@ def replace_generic_you(leaf: Node) -> None:
     subject = leaf.find_role("Subject")
     leaf.replacement = "I" if subject else FIRST_PERSON_PRONOUNS[leaf.key]
     verbs = {verb.key for verb in list_enclosing_verbs(leaf)}
-    if subject and "should" in verbs and subject.start == 0:  # "You should see her dance"
-        leaf.replacement = "people"
+    if subject and subject.start == 0 and verbs & {"must", "should", "will"}:
+        leaf.replacement = "people"  # "You should see her dance"
     if leaf.text == "me" and verbs & {"would", "'d"} and "give me " in leaf.find_root().text:
         leaf.replacement = "anyone"  # "He'd give you his last penny"
     if subject and subject.parent:
