@@ -58,7 +58,7 @@ def test_words_that_continue_the_prompt_are_not_sung(lead_in):
 
 def test_list_of_traits_and_things_follows_a_clause():
     story = "bossy, big heart, always late"
-    assert rewrite_story(story, TRAIT) == f"that's you, {story}"
+    assert rewrite_story(story, TRAIT) == f"this is how I see you, {story}"
 
 
 @pytest.mark.parametrize(
@@ -106,4 +106,7 @@ def test_vocative_is_not_a_list_item():
 
 def test_adjective_and_noun_of_a_portrait_get_no_conjunction():
     story = "loud!! red lipstick"
-    assert rewrite_story(story, TRAIT, occasion="memorial") == "that was you, loud, red lipstick"
+    assert (
+        rewrite_story(story, TRAIT, occasion="memorial")
+        == "this is how I picture you, loud, red lipstick"
+    )

@@ -101,3 +101,7 @@ def test_qualifier_of_the_previous_sentence_gets_no_subject():
 
 def test_short_echo_is_joined_with_a_comma():
     assert rewrite_story("Dogs trust her. So do people.") == "dogs trust you, so do people"
+
+
+def test_plural_of_a_name_gets_no_apostrophe():
+    assert rewrite_story("we met no more Kevins") == "we met no more Kevins"

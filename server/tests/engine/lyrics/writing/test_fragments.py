@@ -131,7 +131,12 @@ def test_anniversary_fragment_tells_how_it_began():
     [
         ("writing her thesis", MEMORY, "birthday", "I can picture it now, writing your thesis"),
         ("stuck in a lift", MEMORY, "anniversary", "here's how it began, stuck in a lift"),
-        ("sunshine in human form", TRAIT, "memorial", "that was you, sunshine in human form"),
+        (
+            "sunshine in human form",
+            TRAIT,
+            "memorial",
+            "this is how I picture you, sunshine in human form",
+        ),
     ],
 )
 def test_fragment_that_cannot_be_an_object_follows_a_clause(

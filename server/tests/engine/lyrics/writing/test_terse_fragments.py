@@ -116,7 +116,7 @@ def test_setting_of_a_first_meeting_gets_its_preposition(story, expected):
 
 def test_list_with_things_does_not_follow_you_were():
     story = "loud, gold shoes, rum cake and no filter"
-    assert rewrite_story(story, TRAIT, occasion="memorial").startswith("that was you")
+    assert rewrite_story(story, TRAIT, occasion="memorial").startswith("this is how I picture you")
 
 
 @pytest.mark.parametrize("story", ["thank you", "I love you"])

@@ -64,7 +64,8 @@ def restore_name_apostrophes(words: list[str], names: Sequence[str]) -> Iterator
             is_titled = previous_word.lower() in CONTENT_WORDS["name_titles"]
             is_listed = f"{previous_word} {word}".lower() in PROPER_SPELLINGS
             is_town = previous_word == "in" and is_free_standing  # "In Jos"
-            is_ordinary = is_common_word(key) or is_listed or previous_word == "the" or is_town
+            is_plural = previous_word in ("the", "more")  # "No more Kevins"
+            is_ordinary = is_common_word(key) or is_listed or is_plural or is_town
             is_name = stem in GIVEN_NAMES or (is_titled and word.istitle() and is_common_word(stem))
             is_possessive = is_name and (is_titled or not is_ordinary)
         yield f"{word[:-1]}'s" if is_possessive else word

@@ -107,7 +107,7 @@ def get_run_on_cost(previous_segment: Node, segment: Node) -> float:
 
 
 def get_frame_break_cost(frame_words: list[StoryWord]) -> float:
-    if not frame_words:
+    if not frame_words or frame_words[-1].text.endswith(","):
         return 0.0
     is_open = frame_words[-1].text.lower() in FUNCTION_WORDS
     return AFTER_OPEN_FRAME_COST if is_open else AFTER_FRAME_COST
