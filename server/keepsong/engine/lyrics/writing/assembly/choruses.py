@@ -20,7 +20,8 @@ SLOT_COSTS = {
     "profession": -2.5,
     "saying": -2.0,
 }
-TURN_BONUS = 0.7  # For a hook chorus, if the wish has a motif to turn toward.
+# Scales the specificity bonus, so that a chorus for the mood or the relationship usually wins.
+TEMPLATE_COST_WEIGHTS = {"people/choruses": 2.2}
 REPEATED_RHYME_COST = 20.0
 
 
@@ -36,15 +37,14 @@ def write_choruses(catalog: PhraseCatalog, picker: PhrasePicker) -> tuple[Lines,
 def pick_chorus(
     hook_choruses: Iterable[Candidate], catalog: PhraseCatalog, picker: PhrasePicker
 ) -> Candidate:
-    motif_slots = catalog.context.motif_slots
-    turn_bonus = TURN_BONUS * bool(motif_slots.get("wished"))
-    choruses = [
-        *catalog.list_unfilled_candidates(f"{catalog.context.directory}/choruses"),
-        *(chorus.add_cost(-turn_bonus) for chorus in hook_choruses),
-    ]
-    return picker.pick_filled_candidate(
-        (chorus.add_cost(get_motif_cost(chorus, motif_slots)) for chorus in choruses), catalog.slots
+    context = catalog.context
+    collection = context.resolve_collection(f"{context.directory}/choruses")
+    weight = TEMPLATE_COST_WEIGHTS.get(collection, 1.0)
+    choruses = (
+        chorus._replace(cost=weight * chorus.cost + get_motif_cost(chorus, context.motif_slots))
+        for chorus in [*catalog.list_unfilled_candidates(collection), *hook_choruses]
     )
+    return picker.pick_filled_candidate(choruses, catalog.slots)
 
 
 def get_motif_cost(chorus: Candidate, motif_slots: Slots) -> float:
