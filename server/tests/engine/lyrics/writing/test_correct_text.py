@@ -105,3 +105,12 @@ def test_short_echo_is_joined_with_a_comma():
 
 def test_plural_of_a_name_gets_no_apostrophe():
     assert rewrite_story("we met no more Kevins") == "we met no more Kevins"
+
+
+def test_comparison_gets_no_article():
+    assert rewrite_story("we got as far as next door") == "we got as far as next door"
+
+
+@pytest.mark.parametrize("city", ["Lagos", "Dallas", "Naples", "Athens", "Leeds"])
+def test_city_that_ends_in_s_is_no_owner(city):
+    assert rewrite_story(f"we met at {city} airport") == f"we met at {city} airport"

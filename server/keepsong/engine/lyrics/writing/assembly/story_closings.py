@@ -32,8 +32,8 @@ FALLBACK_COST = 12.0
 
 # A story line that introduces itself, so that an intro would be a second introduction.
 ANNOUNCEMENT_PATTERN = re.compile(
-    r"this is|here's (my|all|how|what)|that('s| was) (the )?you|I just want to say"
-    r"|I (can \w+|remember) it",
+    r"this is|here's (my|all|how|what)|I just want to say|I (can \w+|remember) it"
+    r"|I'll never forget|I still think about|I think back to",
     re.IGNORECASE,
 )
 

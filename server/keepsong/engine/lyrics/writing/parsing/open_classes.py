@@ -16,6 +16,7 @@ from keepsong.engine.lyrics.writing.parsing.vocabulary import (
     FUNCTION_WORDS,
     GIVEN_NAMES,
     HOMOGRAPHS,
+    PROPER_SPELLINGS,
 )
 
 COMMON_COST = 0.7
@@ -168,5 +169,7 @@ def list_modifier_readings(word: str) -> Iterator[Reading]:
 
 def list_name_readings(word: str, cost: float) -> Iterator[Reading]:
     yield Reading("NAME", cost)
+    if word.lower() in PROPER_SPELLINGS:  # The "s" of "Leeds airport" is part of the name.
+        return
     if word.endswith("s") and not word.endswith(("ss", "us", "is", "as", "-ins", "-ups")):
         yield Reading("OWNER", cost + UNUSUAL_COST, f"{word[:-1]}'s")

@@ -14,6 +14,7 @@ from keepsong.engine.lyrics.writing.stories.vocabulary import CUES
 
 DETERMINED_NOUNS = CONTENT_WORDS["determined_nouns"] | CUES["definite_places"]
 DEFINITE_MODIFIERS = frozenset("best first last only same whole worst wrong".split())
+COMPARISON_WORDS = frozenset({"as", "how", "so", "too"})  # No article can precede them.
 LOCATING_PREPOSITIONS = frozenset("across at behind in into near on onto through under".split())
 # The object of one of these verbs is usually new to the listener, so it takes "a".
 INTRODUCING_VERBS = frozenset(
@@ -58,7 +59,7 @@ def choose_article(phrase: Node, modifiers: list[Node]) -> str | None:
         return None
     governor = governing_phrase.leaves[0]
     word_pairs = {f"{governor.key} {phrase.keys[0]}", " ".join(phrase.keys[:2])}
-    if not word_pairs.isdisjoint(CONTENT_WORDS["bare_idioms"]):
+    if phrase.keys[0] in COMPARISON_WORDS or word_pairs & CONTENT_WORDS["bare_idioms"]:
         return None
     if modifiers and modifiers[0].key in DEFINITE_MODIFIERS:
         return "the"
