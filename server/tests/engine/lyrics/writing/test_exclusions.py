@@ -5,7 +5,7 @@ from itertools import product
 import pytest
 
 from keepsong.engine.lyrics.writing.assembly.avoided_themes import THEME_TAGS
-from keepsong.engine.lyrics.writing.bank.phrases import list_templates
+from keepsong.engine.lyrics.writing.bank.phrases import is_excluded, list_templates
 
 SONG_TAGS = [
     ("people", "just_because cautious earnest solemn"),
@@ -31,3 +31,7 @@ def test_every_stanza_has_a_couplet_that_is_not_excluded(directory, song_tags, n
         if not any(list_templates(f"{directory}/{name}", common_tags.union(tags.split())))
     ]
     assert unanswered_cases == []
+
+
+def test_partner_does_not_sing_for_a_group():
+    assert is_excluded("And you {mean|meant} so much to (all of) us", "partner")
