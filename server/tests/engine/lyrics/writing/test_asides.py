@@ -72,11 +72,14 @@ def test_only_an_aside_names_an_avoided_theme():
         ("This is probably his last birthday. He loves jazz", "He loves jazz"),
         ("she has dementia but still sings every hymn", "she still sings every hymn"),
         ("he only has a few weeks left and I want to thank him", "I want to thank him"),
-        ("she is dying to see Paris", "she is dying to see Paris"),
     ],
 )
 def test_prognosis_is_not_sung(story, expected):
     assert remove_asides(story) == expected
+
+
+def test_idiom_that_resembles_a_prognosis_is_kept():
+    assert remove_asides("she is dying to see Paris") == "she is dying to see Paris"
 
 
 @pytest.mark.parametrize(
@@ -100,7 +103,7 @@ def test_section_can_be_written_when_every_theme_is_avoided(directory, name, occ
     assert list(list_templates(f"{directory}/{name}", tags)) != []
 
 
-def test_substitute_for_an_aside_is_sung_without_its_order():
+def test_substitute_for_an_aside_is_sung_without_its_directive():
     assert remove_asides("Don't mention him. Just say I am here") == "I am here"
 
 

@@ -6,10 +6,7 @@ from benchmarks.lyrics_measures import list_lines
 from keepsong.engine.lyrics.model import SectionKind
 from keepsong.engine.lyrics.writing.stories.ideas.purposes import find_purpose
 from tests.engine.lyrics.writing.helpers import FREE_IDEA, rewrite_story, write_song, write_text
-from tests.support.text_stages import build_request
-
-ANONYMOUS_IDEA = {**FREE_IDEA, "relationship": None}
-IMAGES_INDEX = 1
+from tests.engine.lyrics.writing.idea_helpers import ANONYMOUS_IDEA, IMAGES, build_idea_request
 
 
 @pytest.mark.parametrize(
@@ -67,22 +64,22 @@ IMAGES_INDEX = 1
     ],
 )
 def test_subject_and_mood_select_the_purpose(subject, mood, expected):
-    request = build_request(stories=[subject], mood=mood, **ANONYMOUS_IDEA)
+    request = build_idea_request(subject, mood=mood)
     assert find_purpose(request).name == expected
 
 
 def test_divorce_that_only_dates_the_subject_does_not_select_a_breakup():
-    request = build_request(stories=["my first marathon after my divorce"], **ANONYMOUS_IDEA)
+    request = build_idea_request("my first marathon after my divorce")
     assert find_purpose(request).name != "breakup"
 
 
 def test_message_selects_the_purpose():
-    request = build_request(stories=["five years", "", "Will you marry me?"], **ANONYMOUS_IDEA)
+    request = build_idea_request("five years", "", "Will you marry me?")
     assert find_purpose(request).name == "proposal"
 
 
 def test_death_among_the_images_selects_grief():
-    request = build_request(stories=["our dog Max", "he died in June"], **ANONYMOUS_IDEA)
+    request = build_idea_request("our dog Max", "he died in June")
     assert find_purpose(request).name == "grief"
 
 
@@ -111,8 +108,8 @@ def test_short_address_does_not_join_the_dedication():
 
 
 def test_relationship_alone_does_not_make_a_tribute():
-    fields = {**FREE_IDEA, "recipient_name": "Vern", "relationship": "aunt", "mood": "calm"}
-    assert find_purpose(build_request(stories=["rain on a tin roof"], **fields)).name == "stillness"
+    fields = {"recipient_name": "Vern", "relationship": "aunt", "mood": "calm"}
+    assert find_purpose(build_idea_request("rain on a tin roof", **fields)).name == "stillness"
 
 
 def test_diagnosis_is_not_sung_to_its_patient():
@@ -120,13 +117,12 @@ def test_diagnosis_is_not_sung_to_its_patient():
 
 
 def test_thanks_to_god_is_not_a_tribute():
-    stories = ["a morning prayer", "", "Thank you Lord"]
-    request = build_request(stories=stories, mood="calm", **ANONYMOUS_IDEA)
+    request = build_idea_request("a morning prayer", "", "Thank you Lord", mood="calm")
     assert find_purpose(request).name == "stillness"
 
 
 def test_song_among_the_images_is_sung():
-    assert "bird song" in rewrite_story("bird song, wet grass", IMAGES_INDEX, **ANONYMOUS_IDEA)
+    assert "bird song" in rewrite_story("bird song, wet grass", IMAGES, **ANONYMOUS_IDEA)
 
 
 def test_proposal_is_sung_to_the_recipient():

@@ -7,14 +7,12 @@ from keepsong.engine.lyrics.model import SectionKind
 from keepsong.engine.lyrics.writing.stories.ideas.hook import find_hook
 from keepsong.engine.lyrics.writing.stories.ideas.purposes import find_purpose
 from keepsong.engine.lyrics.writing.writer import write_lyrics
-from tests.engine.lyrics.writing.helpers import FREE_IDEA, write_song
-from tests.support.text_stages import build_request
-
-ANONYMOUS_IDEA = {**FREE_IDEA, "relationship": None}
+from tests.engine.lyrics.writing.helpers import write_song
+from tests.engine.lyrics.writing.idea_helpers import ANONYMOUS_IDEA, build_idea_request
 
 
 def find_hook_text(subject, mood="heartfelt"):
-    request = build_request(stories=[subject], mood=mood, **ANONYMOUS_IDEA)
+    request = build_idea_request(subject, mood=mood)
     return find_hook(request, find_purpose(request)).text
 
 
@@ -84,7 +82,7 @@ def test_hook_is_not_cut_inside_a_compound_noun():
 
 def test_closing_message_is_the_hook_of_a_subject_that_cannot_be_cut():
     stories = ["The summer my grandmother taught me to make tortillas", "", "I still make them"]
-    request = build_request(stories=stories, **ANONYMOUS_IDEA)
+    request = build_idea_request(*stories)
     assert find_hook(request, find_purpose(request)).text == "I still make them"
 
 
@@ -94,7 +92,7 @@ def test_hook_is_the_name_before_the_kind_of_song():
 
 def test_chorus_can_have_the_closing_message():
     stories = ["becoming a lay preacher", "", "there will always be room"]
-    request = build_request(stories=stories, **ANONYMOUS_IDEA)
+    request = build_idea_request(*stories)
     choruses = [list_lines(write_lyrics(request, seed), SectionKind.CHORUS) for seed in range(5)]
     assert any("There will always be room" in chorus for chorus in choruses)
 

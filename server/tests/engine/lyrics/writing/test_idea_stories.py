@@ -4,10 +4,12 @@ import pytest
 
 from keepsong.engine.lyrics.writing.stories.ideas.purposes import find_purpose
 from tests.engine.lyrics.writing.helpers import FREE_IDEA, rewrite_story, write_text
-from tests.support.text_stages import build_request
-
-ANONYMOUS_IDEA = {**FREE_IDEA, "relationship": None}
-SUBJECT, IMAGES, ENDING = range(3)
+from tests.engine.lyrics.writing.idea_helpers import (
+    ANONYMOUS_IDEA,
+    ENDING,
+    IMAGES,
+    build_idea_request,
+)
 
 
 @pytest.mark.parametrize(
@@ -58,11 +60,10 @@ def test_person_in_the_subject_is_addressed(subject, expected):
     assert rewrite_story(subject, mood="heartfelt", **ANONYMOUS_IDEA) == expected
 
 
-def test_tense_tells_the_addressee_from_the_person_who_died():
+@pytest.mark.parametrize("expected", ["He took us fishing", "You are really struggling"])
+def test_tense_distinguishes_the_addressee_from_the_person_who_died(expected):
     stories = ["for my friend whose dad just died", "he took us fishing. he is really struggling"]
-    text = write_text(stories=stories, **ANONYMOUS_IDEA)
-    assert "He took us fishing" in text
-    assert "You are really struggling" in text
+    assert expected in write_text(stories=stories, **ANONYMOUS_IDEA)
 
 
 def test_images_are_sung_without_a_frame():
@@ -96,7 +97,7 @@ def test_named_feeling_is_not_sung(story):
 
 
 def test_named_feeling_selects_the_closing_lines():
-    request = build_request(stories=["moss", "", "sad but hopeful"], **ANONYMOUS_IDEA)
+    request = build_idea_request("moss", "", "sad but hopeful")
     assert "theme_of_hope" in find_purpose(request).tags
 
 
@@ -168,4 +169,5 @@ def test_images_without_a_theme_are_spread_over_both_verses():
     stories = ["moss", "green velvet, wet stones, the north side of the wall"]
     text = write_text(stories=stories, mood="calm", **ANONYMOUS_IDEA)
     first_verse, second_verse = (part.split("[")[0] for part in text.split("[Verse")[1:])
-    assert ("wet stones" in first_verse, "north side" in second_verse) == (True, True)
+    assert "wet stones" in first_verse
+    assert "north side" in second_verse

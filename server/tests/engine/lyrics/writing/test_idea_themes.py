@@ -12,10 +12,9 @@ from keepsong.engine.lyrics.writing.bank.phrases import EXCLUSIONS, list_templat
 from keepsong.engine.lyrics.writing.stories.ideas.purposes import find_purpose, load_purposes
 from keepsong.engine.lyrics.writing.stories.ideas.subject_kinds import find_subject_kind
 from keepsong.engine.lyrics.writing.stories.ideas.themes import THEME_TAG_PREFIX, load_themes
-from tests.engine.lyrics.writing.helpers import FREE_IDEA, write_text
-from tests.support.text_stages import build_request
+from tests.engine.lyrics.writing.helpers import write_text
+from tests.engine.lyrics.writing.idea_helpers import ANONYMOUS_IDEA, build_idea_request
 
-ANONYMOUS_IDEA = {**FREE_IDEA, "relationship": None}
 PURPOSES = load_purposes()
 THEMES = load_themes()
 MIN_PURPOSE_PHRASE_COUNTS = {
@@ -31,7 +30,7 @@ MIN_PURPOSE_PHRASE_COUNTS = {
 
 
 def find_theme(*stories, mood="heartfelt"):
-    return find_purpose(build_request(stories=list(stories), mood=mood, **ANONYMOUS_IDEA)).theme
+    return find_purpose(build_idea_request(*stories, mood=mood)).theme
 
 
 def list_phrases(collection, tags):
@@ -143,7 +142,7 @@ def test_comic_theme_does_not_suit_an_earnest_mood():
     ],
 )
 def test_own_details_limit_what_a_theme_adds(stories, expected):
-    tags = find_purpose(build_request(stories=stories, **ANONYMOUS_IDEA)).tags
+    tags = find_purpose(build_idea_request(*stories)).tags
     assert tags & {"scenic", "sparse"} == expected
 
 
@@ -170,10 +169,9 @@ def test_disliked_subject_gets_no_fond_theme():
 
 
 def test_subject_alone_gives_verses_about_it():
-    verse = write_text(stories=["missing the last train home"], **ANONYMOUS_IDEA).split("[Chorus]")[
-        0
-    ]
-    assert re.search("board|ticket|stairs|back yards", verse)
+    text = write_text(stories=["missing the last train home"], **ANONYMOUS_IDEA)
+    first_verse = text.split("[Chorus]")[0]
+    assert re.search("board|ticket|stairs|back yards", first_verse)
 
 
 def test_second_verse_without_a_story_is_one_thought():

@@ -5,9 +5,13 @@ import pytest
 from tests.engine.lyrics.writing.helpers import MEMORY, TRAIT, WISH, list_statements
 
 
-def list_motif_texts(story, prompt_index, **fields):
+def list_motifs(story, prompt_index, **fields):
     statements = list_statements(story, prompt_index, **fields)
-    return [motif.text for statement in statements for motif in statement.motifs]
+    return [motif for statement in statements for motif in statement.motifs]
+
+
+def list_motif_texts(story, prompt_index, **fields):
+    return [motif.text for motif in list_motifs(story, prompt_index, **fields)]
 
 
 @pytest.mark.parametrize(
@@ -82,7 +86,7 @@ def test_motif_is_clear_away_from_its_story(story, prompt_index, expected):
         'she said "get out"',
     ],
 )
-def test_unwelcome_thing_is_no_motif(story):
+def test_hardship_or_negative_statement_has_no_motif(story):
     assert list_motif_texts(story, MEMORY) == []
 
 
@@ -127,7 +131,7 @@ def test_action_keeps_the_place_that_its_verb_needs():
         ),
     ],
 )
-def test_motif_is_not_a_piece_of_a_phrase(story, unexpected):
+def test_incomplete_or_malformed_phrase_is_no_motif(story, unexpected):
     assert unexpected not in list_motif_texts(story, TRAIT)
 
 
@@ -171,7 +175,7 @@ def test_thing_that_is_not_wished_for_is_no_motif(wish):
     ],
 )
 def test_prop_or_setting_is_not_the_most_salient_motif(story, prompt_index, expected):
-    motifs = [motif for item in list_statements(story, prompt_index) for motif in item.motifs]
+    motifs = list_motifs(story, prompt_index)
     assert max(motifs, key=lambda motif: motif.salience).text == expected
 
 

@@ -102,27 +102,33 @@ def test_gentle_song_has_no_cheerful_line(occasion):
 
 
 @pytest.mark.parametrize(
-    ("fields", "expected"),
+    "fields",
+    [{"relationship": "my late husband"}, {"stories": ["", "", "Happy heavenly birthday"]}],
+)
+def test_birthday_of_someone_who_has_died_is_a_memorial(fields):
+    assert correct_occasion(build_request(occasion="birthday", **fields)).occasion == "memorial"
+
+
+@pytest.mark.parametrize(
+    "fields",
     [
-        ({"relationship": "my late husband"}, "memorial"),
-        ({"stories": ["", "", "Happy heavenly birthday"]}, "memorial"),
-        ({"relationship": "my late husband's sister"}, "birthday"),
-        ({"relationship": "friend whose mum passed"}, "birthday"),
-        ({"stories": ["And happy heavenly birthday to her twin"]}, "birthday"),
-        ({"stories": ["Happy heavenly birthday, Grandpa"]}, "birthday"),
-        ({"stories": ["Her dad is in heaven"]}, "birthday"),
-        ({"relationship": "always late"}, "birthday"),
-        ({"relationship": "our late arrival"}, "birthday"),
-        ({"relationship": "my late husbands sister"}, "birthday"),
-        ({"stories": ["Her heavenly birthday cake"]}, "birthday"),
-        ({"stories": ["Happy heavenly birthday - Grandpa"]}, "birthday"),
-        ({"stories": ["You're so old. I promise to visit your grave"]}, "birthday"),
-        ({"stories": ["Dad, she has been so brave since you passed away"]}, "birthday"),
-        ({"stories": ["She bakes for her twin. Happy heavenly birthday"]}, "birthday"),
+        {"relationship": "my late husband's sister"},
+        {"relationship": "friend whose mum passed"},
+        {"stories": ["And happy heavenly birthday to her twin"]},
+        {"stories": ["Happy heavenly birthday, Grandpa"]},
+        {"stories": ["Her dad is in heaven"]},
+        {"relationship": "always late"},
+        {"relationship": "our late arrival"},
+        {"relationship": "my late husbands sister"},
+        {"stories": ["Her heavenly birthday cake"]},
+        {"stories": ["Happy heavenly birthday - Grandpa"]},
+        {"stories": ["You're so old. I promise to visit your grave"]},
+        {"stories": ["Dad, she has been so brave since you passed away"]},
+        {"stories": ["She bakes for her twin. Happy heavenly birthday"]},
     ],
 )
-def test_birthday_of_someone_who_has_died_is_a_memorial(fields, expected):
-    assert correct_occasion(build_request(occasion="birthday", **fields)).occasion == expected
+def test_birthday_is_kept_if_the_recipient_may_be_alive(fields):
+    assert correct_occasion(build_request(occasion="birthday", **fields)).occasion == "birthday"
 
 
 @pytest.mark.parametrize(

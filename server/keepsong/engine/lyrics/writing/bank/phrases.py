@@ -127,12 +127,12 @@ def list_templates(collection: str, tags: Set[str]) -> Iterator[tuple[str, int]]
     """Yield each template of collection that suits tags, with the specificity of its group."""
     excluding_tags = EXCLUSIONS.keys() & tags
     for group in list_matching_groups(collection, tags):
-        excluded = {item for tag in excluding_tags for item in list_excluded(group, tag)}
+        excluded = {item for tag in excluding_tags for item in list_excluded_templates(group, tag)}
         yield from ((item, group.specificity) for item in group.templates if item not in excluded)
 
 
 @cache
-def list_excluded(group: PhraseGroup, tag: str) -> tuple[str, ...]:
+def list_excluded_templates(group: PhraseGroup, tag: str) -> tuple[str, ...]:
     return tuple(template for template in group.templates if is_excluded(template, tag))
 
 

@@ -40,8 +40,8 @@ def describe_addressee(request: SongRequest) -> Recipient:
     subject = remove_instructions(remove_asides("".join(request.stories[:1])), StoryKind.SUBJECT)
     subject = re.sub(f"(?i)(?<=my ){BOTH_PARENTS}", "parents", CHILD_PATTERN.sub("child", subject))
     sentences = split_sentences(subject, recipient.name_words)
-    words = [word for words in sentences for word in (*words, ",")]
-    relationship, name = read_first_person(words, recipient)
+    words = [word for sentence in sentences for word in (*sentence, ",")]
+    relationship, name = read_first_mention(words, recipient)
     update = {
         "recipient_name": request.recipient_name or name,
         "relationship": relationship or request.relationship,
@@ -53,7 +53,7 @@ def describe_addressee(request: SongRequest) -> Recipient:
     return replace(addressee, gender=recipient.gender or addressee.gender)
 
 
-def read_first_person(words: list[str], recipient: Recipient) -> tuple[str, str]:
+def read_first_mention(words: list[str], recipient: Recipient) -> tuple[str, str]:
     """Return the relationship and the name of the first person in words. Either may be empty."""
     start = next(
         (index for index, word in enumerate(words) if is_person(word, recipient)), len(words)
@@ -63,9 +63,8 @@ def read_first_person(words: list[str], recipient: Recipient) -> tuple[str, str]
         return "", ""
     if not introduction["determiner"]:  # "Grandma is in hospital"
         is_title = words[start] in CONTENT_WORDS["family_titles"]
-        return "", read_name(
-            [words[start].title() if is_title else words[start], *words[start + 1 :]]
-        )
+        first_word = words[start].title() if is_title else words[start]
+        return "", read_name([first_word, *words[start + 1 :]])
     # A relationship can have several nouns, as "baby boy" has.
     nouns = list(takewhile(is_addressee_noun, [words[start].lower(), *words[start + 1 :]]))
     rest = words[start + len(nouns) :]

@@ -5,6 +5,7 @@ from collections.abc import Iterator
 from keepsong.engine.lyrics.writing.parsing.vocabulary import GIVEN_NAMES
 from keepsong.engine.lyrics.writing.stories.ideas.patterns import FIRST_PERSON_PATTERN, has_match
 from keepsong.engine.lyrics.writing.stories.tone.hardship import (
+    Words,
     find_hardship_kinds,
     find_word_tones,
     split_words,
@@ -50,26 +51,30 @@ def find_cues(request: SongRequest) -> frozenset[str]:
     cues = frozenset(filter(flags.get, flags))
     if "fiction" in cues and request.mood is Mood.PLAYFUL:  # "A sock who lost his partner"
         return cues
-    return cues.union(find_hardship_cues(subject), *map(find_tones, request.stories))
+    return cues.union(find_hardship_cues(subject), *map(find_story_tones, request.stories))
 
 
 def find_hardship_cues(subject: str) -> Iterator[str]:
-    words = split_words(subject.replace("’", "'"))
+    words = split_typed_words(subject)
     kinds = find_hardship_kinds(words)
     flags = {
         "estranged": "estranged" in kinds and "death" not in kinds,
         "grave": kinds & GRAVE_KINDS and not has_match(FICTION_PATTERN, subject),
-        "hard_subject": "hardship" in find_tones(subject),
+        "hard_subject": "hardship" in find_story_tones(subject),
         "illness": "ill" in kinds,
         "sadness": list_terms(words) & CUES["sadness"],
     }
     return filter(flags.get, flags)
 
 
-def find_tones(story: str) -> frozenset[str]:
+def find_story_tones(story: str) -> frozenset[str]:
     """An apology counts as a hardship, but "sorry, oven" rules out no purpose."""
-    tones = frozenset(find_word_tones(split_words(story.replace("’", "'"))))
+    tones = find_word_tones(split_typed_words(story))
     return frozenset() if "apology" in tones else tones
+
+
+def split_typed_words(text: str) -> Words:
+    return split_words(text.replace("’", "'"))
 
 
 def has_addressee(request: SongRequest) -> bool:

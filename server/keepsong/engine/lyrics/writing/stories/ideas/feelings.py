@@ -16,9 +16,8 @@ FEELINGS_BY_WORD = {word: name for name, words in FEELING_WORDS.items() for word
 # "End on a hopeful note", "I want it to feel calm", "sad but kind of hopeful"
 FILLER_WORDS = frozenset(
     """a also an and be bit but end ending feel feeling i it just kind kinda leave like listener
-    little make
-    maybe mostly note of on overall please pls pure really sense should somehow something still the
-    to ultimately very vibe vibes want with yet""".split()
+    little make maybe mostly note of on overall please pls pure really sense should somehow
+    something still the to ultimately very vibe vibes want with yet""".split()
 )
 
 

@@ -42,7 +42,14 @@ def find_match(pattern: str, text: str) -> re.Match[str] | None:
 @cache
 def compile_pattern(pattern: str) -> LazyPattern:
     expression = pattern.replace("\n", "")
-    for name, nouns in NOUN_CLASSES.items():
-        words = nouns.union(*(SYNONYMS.get(noun, ()) for noun in nouns))
-        expression = expression.replace(f"<{name}>", f"(?:{'|'.join(sorted(words))})")
+    for name in NOUN_CLASSES:
+        expression = expression.replace(f"<{name}>", expand_noun_class(name))
     return LazyPattern(rf"\b(?:{expression})\b", re.MULTILINE)
+
+
+@cache
+def expand_noun_class(name: str) -> str:
+    """Return an expression that matches any noun of NOUN_CLASSES[name], or a synonym of one."""
+    nouns = NOUN_CLASSES[name]
+    words = nouns.union(*(SYNONYMS.get(noun, ()) for noun in nouns))
+    return f"(?:{'|'.join(sorted(words))})"

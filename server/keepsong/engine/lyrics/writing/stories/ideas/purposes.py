@@ -100,7 +100,7 @@ def find_purpose(request: SongRequest) -> Purpose:
     return replace(
         purpose,
         address=refine_address(answers.typed_subject, purpose),
-        theme=choose_theme(request, purpose, cues),
+        theme=choose_theme(request, answers, purpose, cues),
         answer_tags=find_answer_tags(answers, purpose.stance),
         has_back_reference=answers.has_back_reference,
         has_name=bool(request.recipient_name),
@@ -138,10 +138,11 @@ def refine_address(subject: str, purpose: Purpose) -> str:
     return "my love" if is_partner else purpose.address
 
 
-def choose_theme(request: SongRequest, purpose: Purpose, cues: frozenset[str]) -> str:
-    answers = read_answers(request)
+def choose_theme(
+    request: SongRequest, answers: IdeaAnswers, purpose: Purpose, cues: frozenset[str]
+) -> str:
     if purpose.address or purpose.stance in SPECIALIZED_STANCES:
-        recipient = request.relationship or request.recipient_name if purpose.address else None
+        recipient = (request.relationship or request.recipient_name) if purpose.address else None
         return find_first_theme(f"{recipient or ''}, {answers.typed_subject}", purpose.name)
     is_general = purpose.allows_general_themes(answers) and cues.isdisjoint(THEME_EXCLUDING_CUES)
     purposes = {purpose.name, GENERAL_PURPOSE} if is_general else {purpose.name}
@@ -176,6 +177,7 @@ def find_relationship(purpose: Purpose, request: SongRequest) -> str:
 
 
 def compile_purpose_patterns() -> None:
+    """Create the LazyPattern of each purpose and theme, so that warm-up can compile it."""
     for purpose in load_purposes().values():
         compile_pattern(purpose.subject_pattern)
         compile_pattern(purpose.message_pattern)

@@ -113,7 +113,7 @@ def join_short_statements(
     result: list[Statement] = []
     for statement in statements:
         if result and (
-            is_short(result[-1]) or share_line(result[-1], statement, max_syllable_count)
+            is_short(result[-1]) or can_share_line(result[-1], statement, max_syllable_count)
         ):
             statement = join_statements(result.pop(), statement)
         result.append(statement)
@@ -122,7 +122,7 @@ def join_short_statements(
     return result
 
 
-def share_line(first: Statement, second: Statement, max_syllable_count: int) -> bool:
+def can_share_line(first: Statement, second: Statement, max_syllable_count: int) -> bool:
     syllable_count = count_syllables(first.text) + count_syllables(second.text)
     are_alike = first.is_fragment == second.is_fragment and not is_dedication(first)
     return are_alike and syllable_count <= max_syllable_count

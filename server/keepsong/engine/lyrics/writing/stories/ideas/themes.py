@@ -44,6 +44,9 @@ class Theme:
     purposes: str = GENERAL_PURPOSE  # The purposes that it suits.
     is_setting: bool = False  # It is often only the time or the place of another subject.
 
+    def suits_any(self, purposes: Set[str]) -> bool:
+        return not purposes.isdisjoint(self.purposes.split())
+
 
 class KeywordMatch(NamedTuple):
     theme: Theme
@@ -83,7 +86,7 @@ def find_situation_theme(subject: str, purposes: Set[str]) -> str:
     matches = [
         (match.start(), -match.end(), theme.name)
         for theme in load_themes()
-        if not purposes.isdisjoint(theme.purposes.split())
+        if theme.suits_any(purposes)
         if (match := find_match(theme.subject_pattern, subject))
     ]
     return min(matches)[-1] if matches else ""
@@ -92,11 +95,12 @@ def find_situation_theme(subject: str, purposes: Set[str]) -> str:
 def find_subject_theme(subject: str, details: str, purposes: Set[str]) -> str:
     """Return the theme that subject is about and that suits one of purposes, or else ""."""
     words = split_keys(subject)
-    matches = [item for item in list_matches(words, purposes) if not is_dependent(item, words)]
+    subject_matches = list_matches(words, purposes)
+    matches = [item for item in subject_matches if not is_dependent(item, words)]
     if not matches:
         return ""
     best = min(matches, key=lambda match: match.theme.is_setting)
-    evidence = [*list_matches(words, purposes), *list_matches(split_keys(details), purposes)]
+    evidence = [*subject_matches, *list_matches(split_keys(details), purposes)]
     keyword_count = len({item.keyword for item in evidence if item.theme is best.theme})
     # Without details, a song with no theme would say little, so one keyword fewer is enough.
     required_count = count_required_keywords(best, matches, words) - (not details.strip())
@@ -149,5 +153,5 @@ def list_matches(words: Sequence[str], purposes: Set[str]) -> list[KeywordMatch]
         for term, span in [(f"={'_'.join(words)}", range(len(words))), *terms]
         for keyword in list_singular_forms(term)
         for theme in index_themes().get(keyword, ())
-        if span.stop <= len(words) and not purposes.isdisjoint(theme.purposes.split())
+        if span.stop <= len(words) and theme.suits_any(purposes)
     ]

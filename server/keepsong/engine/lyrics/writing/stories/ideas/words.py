@@ -1,4 +1,4 @@
-"""The words of a free idea, as its keywords see them."""
+"""Tokenization of a free idea for keyword matching."""
 
 import re
 

@@ -11,7 +11,7 @@ from keepsong.engine.lyrics.writing.stories.motifs.nouns import is_uncounted
 from keepsong.engine.lyrics.writing.stories.motifs.things import list_things
 from keepsong.engine.lyrics.writing.stories.motifs.vocabulary import NOUN_KINDS, has_lemma
 
-MAX_SYLLABLES = 12
+MAX_WORD_COUNT = 12
 MIN_DISTINCTIVE_SALIENCE = 1.5
 # Words that refer to something outside the action.
 REFERRING_WORDS = frozenset(
@@ -29,9 +29,9 @@ def list_complete_actions(leaves: Sequence[Node]) -> Iterator[Sequence[Node]]:
     """Yield each short prefix of leaves, which start at a verb, that is a complete action."""
     if not leaves:
         return
-    if len(leaves) <= MAX_SYLLABLES:
+    if len(leaves) <= MAX_WORD_COUNT:
         yield leaves
-    for index in range(min(len(leaves) - 1, MAX_SYLLABLES), 1, -1):
+    for index in range(min(len(leaves) - 1, MAX_WORD_COUNT), 1, -1):
         can_end = leaves[index - 1].label in (*NOUN_LABELS, "PARTICLE", "OBJECT")
         if can_end and starts_optional_part(leaves[index], leaves[:index]):
             yield leaves[:index]
@@ -67,7 +67,7 @@ def list_phrases_from(leaf: Node) -> list[Node]:
 
 
 def is_self_contained(action: Sequence[Node]) -> bool:
-    segment = action[0].list_ancestors()[-1]
+    segment = action[0].find_root()
     return (
         (len(action) > 1 or has_lemma(action[0], "complete_verbs"))
         and action[-1].end <= segment.end

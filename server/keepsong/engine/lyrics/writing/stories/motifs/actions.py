@@ -10,7 +10,6 @@ from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.prosody import count_syllables
 from keepsong.engine.lyrics.writing.stories.model import StoryKind
 from keepsong.engine.lyrics.writing.stories.motifs.action_bounds import (
-    MAX_SYLLABLES,
     is_self_contained,
     list_complete_actions,
     list_phrases_from,
@@ -37,7 +36,8 @@ from keepsong.engine.lyrics.writing.stories.tone.affirmation import (
 from keepsong.engine.lyrics.writing.stories.tone.statement_tones import is_affirmative
 from keepsong.engine.lyrics.writing.stories.vocabulary import list_terms
 
-BEST_SYLLABLES = 8
+MAX_SYLLABLES = 12
+TARGET_SYLLABLES = 8
 TRANSITIVE_LABELS = ("TRANSITIVE", "DITRANSITIVE", "TAKES_RECEIVER")
 ARTICLES = frozenset({"a", "an", "some", "the"})
 HARMLESS_VERB_LISTS = ("harmless_verbs", "complete_verbs")
@@ -93,7 +93,7 @@ def complete_motif(opening: Opening, leaves: Sequence[Node]) -> Motif | None:
         and (is_negated_fault or is_suitable_action(action, opening.kind))
     ]
     counts = {text: count for text in texts if (count := count_syllables(text)) <= MAX_SYLLABLES}
-    best_text = min(counts, key=lambda text: abs(counts[text] - BEST_SYLLABLES), default="")
+    best_text = min(counts, key=lambda text: abs(counts[text] - TARGET_SYLLABLES), default="")
     return create_motif(best_text, opening.kind) if best_text else None
 
 

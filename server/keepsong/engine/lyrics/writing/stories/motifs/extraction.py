@@ -21,13 +21,14 @@ from keepsong.engine.lyrics.writing.stories.motifs.professions import (
     list_professions,
     list_wished_professions,
 )
+from keepsong.engine.lyrics.writing.stories.motifs.roles import get_noun_phrase
 from keepsong.engine.lyrics.writing.stories.motifs.sayings import list_quoted_motifs
 from keepsong.engine.lyrics.writing.stories.motifs.scope import list_positive_spans
 from keepsong.engine.lyrics.writing.stories.motifs.things import list_things
 from keepsong.engine.lyrics.writing.stories.tone.affirmation import has_blocker
 
 ACTION_OBJECT_SALIENCE = -0.3
-OWNED_KINDS = frozenset({MotifKind.FOOD, MotifKind.DRINK, MotifKind.NATURE, MotifKind.OBJECT})
+OWNED_KINDS = SERVED_KINDS | {MotifKind.NATURE, MotifKind.OBJECT}
 
 
 def find_motifs(
@@ -77,7 +78,7 @@ def list_noun_motifs(leaves: Sequence[Node], kind: StoryKind) -> list[Motif]:
 def attribute_thing(head: Node, motif: Motif) -> Motif:
     """Return "your gumbo" for "makes gumbo". A food that is only listed may be just a favorite."""
     owned_kinds = OWNED_KINDS if head.find_ancestor("Verb") else OWNED_KINDS - SERVED_KINDS
-    if motif.kind in owned_kinds and is_made_by_recipient(head.find_ancestor("Noun") or head):
+    if motif.kind in owned_kinds and is_made_by_recipient(get_noun_phrase(head)):
         return replace(motif, text=f"your {remove_determiner(motif.text)}")
     return motif
 

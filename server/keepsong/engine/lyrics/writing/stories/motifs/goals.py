@@ -12,7 +12,11 @@ from keepsong.engine.lyrics.writing.stories.motifs.determiners import (
     remove_determiner,
 )
 from keepsong.engine.lyrics.writing.stories.motifs.model import Motif, MotifKind
-from keepsong.engine.lyrics.writing.stories.motifs.roles import JOINT_SUBJECTS, list_preceding_keys
+from keepsong.engine.lyrics.writing.stories.motifs.roles import (
+    JOINT_SUBJECTS,
+    get_noun_phrase,
+    list_preceding_keys,
+)
 from keepsong.engine.lyrics.writing.stories.motifs.vocabulary import has_lemma
 
 DEPARTURE_WORDS = frozenset("about after away before from off out past than until with".split())
@@ -43,13 +47,13 @@ def is_team(place: Motif, sung_words: Sequence[str]) -> bool:
 
 def write_reference(head: Node, motif: Motif) -> str:
     """Return "that cabin" for the wish "a cabin"."""
-    is_indefinite = (head.find_ancestor("Noun") or head).keys[0] in ("a", "an")
+    is_indefinite = get_noun_phrase(head).keys[0] in ("a", "an")
     return f"that {remove_determiner(motif.text)}" if is_indefinite else motif.text
 
 
 def is_wished_for(head: Node, motif: Motif) -> bool:
     """Return True for "gets to Alaska" and "more chai", but not for "comes home from Dubai"."""
-    phrase = head.find_ancestor("Noun") or head
+    phrase = get_noun_phrase(head)
     ancestors = phrase.list_ancestors()
     prepositions = {node.keys[0] for node in ancestors if node.label == "Prepositional"}
     if prepositions & DEPARTURE_WORDS or phrase.find_ancestor("Subordinate", "Relative"):

@@ -21,7 +21,7 @@ from keepsong.engine.lyrics.writing.stories.motifs.vocabulary import (
     NOUN_KINDS,
     find_entry,
 )
-from keepsong.engine.lyrics.writing.stories.vocabulary import PERSON_NOUNS, list_relations
+from keepsong.engine.lyrics.writing.stories.vocabulary import is_person_noun
 
 NOUN_LABELS = ("NOUN", "MASS", "NAME")
 MIN_UNLISTED_LENGTH = 4
@@ -76,7 +76,7 @@ def can_be_object(word: str) -> bool:
         and find_lemmas(word).keys() in ({"NOUN"}, {"NOUN", "VERB"}, set())
         and lemmas.isdisjoint(MOTIF_NOUNS["unsuitable"])
         and lemmas.isdisjoint(MOTIF_NOUNS["ambiguous_foods"])
-        and list_relations(word).isdisjoint(PERSON_NOUNS)
+        and not is_person_noun(word)
         and not ABSTRACT_PATTERN.fullmatch(word)
         and min(map(measure_rarity, lemmas)) >= MIN_UNLISTED_RARITY
     )

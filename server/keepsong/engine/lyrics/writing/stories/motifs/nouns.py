@@ -15,6 +15,7 @@ from keepsong.engine.lyrics.writing.stories.motifs.determiners import (
 from keepsong.engine.lyrics.writing.stories.motifs.model import Motif, MotifKind
 from keepsong.engine.lyrics.writing.stories.motifs.noun_kinds import NOUN_LABELS, find_noun_kind
 from keepsong.engine.lyrics.writing.stories.motifs.roles import (
+    get_noun_phrase,
     is_figurative,
     list_preceding_keys,
     measure_prominence,
@@ -33,13 +34,14 @@ MAX_WORD_COUNT = 4
 MAX_SYLLABLES = 6
 GENERIC_PROMINENCE = -0.3  # An unlisted noun or compound may be a mistake of the parser.
 NOMINAL_LABELS = ("Nominal", "Mass")
-UNCOUNTED_KINDS = SERVED_KINDS | {MotifKind.PASTIME, MotifKind.STUDY}
+PURSUIT_KINDS = frozenset({MotifKind.PASTIME, MotifKind.STUDY})
+UNCOUNTED_KINDS = SERVED_KINDS | PURSUIT_KINDS
 UNSUITABLE_WORDS = FUNCTION_WORDS - {"little"} | MOTIF_WORDS["excluded_modifiers"]
 
 
 def describe_noun(head: Node) -> Motif | None:
     nominal = find_nominal(head)
-    phrase = nominal.find_ancestor("Noun") or nominal
+    phrase = get_noun_phrase(nominal)
     leaves = list_context_free_leaves(nominal)
     kind = find_noun_kind(leaves, phrase)
     words = shorten_nominal(leaves)
@@ -54,7 +56,7 @@ def describe_noun(head: Node) -> Motif | None:
 
 def write_noun_phrase(words: Sequence[str], kind: MotifKind, nominal: Node) -> str | None:
     """Return words, which remain of nominal, with the determiner that they need."""
-    head, phrase = nominal.leaves[-1], nominal.find_ancestor("Noun") or nominal
+    head, phrase = nominal.leaves[-1], get_noun_phrase(nominal)
     is_counted = head.form != "p" and not is_uncounted(words)
     if is_counted and list_preceding_keys(nominal, 1) == ["every"]:
         return " ".join([*words[:-1], list_plurals(head.key)[0]])

@@ -13,13 +13,14 @@ from keepsong.engine.lyrics.writing.stories.motifs.model import Motif, MotifKind
 from keepsong.engine.lyrics.writing.stories.motifs.nouns import find_nominal
 from keepsong.engine.lyrics.writing.stories.motifs.roles import (
     follows_listed_word,
+    get_noun_phrase,
     is_figurative,
     list_preceding_keys,
     measure_prominence,
 )
 from keepsong.engine.lyrics.writing.stories.motifs.salience import create_motif, measure_rarity
 from keepsong.engine.lyrics.writing.stories.motifs.vocabulary import MOTIF_WORDS
-from keepsong.engine.lyrics.writing.stories.vocabulary import PERSON_NOUNS, list_relations
+from keepsong.engine.lyrics.writing.stories.vocabulary import is_person_noun
 
 MIN_NAME_LENGTH = 4
 NAMED_THING_LISTS = ("other", "schools", "sports", "brands", "entertainment")
@@ -35,7 +36,7 @@ PLACE_NAME_PATTERN = re.compile(
 
 
 def describe_name(name: Node) -> Motif | None:
-    phrase = name.find_ancestor("Noun") or name
+    phrase = get_noun_phrase(name)
     if phrase.find_ancestor("Owner") or is_figurative(phrase):
         return None
     text = YEAR_PATTERN.sub("", remove_determiner(name.text))
@@ -54,7 +55,7 @@ def describe_name(name: Node) -> Motif | None:
 
 def classify_name(text: str, phrase: Node) -> MotifKind | None:
     """Return None for a name that may be a person's."""
-    may_be_person = text.lower() in GIVEN_NAMES or text in GIVEN_NAMES
+    may_be_person = text.lower() in GIVEN_NAMES
     if follows_listed_word(phrase, "reference_markers"):  # As in "the capital of Australia".
         return None
     if text in PROPER_NOUNS["places"]:
@@ -83,7 +84,7 @@ def is_unknown_name(text: str) -> bool:
     return (
         text.istitle()
         and len(text) >= MIN_NAME_LENGTH
-        and all(word.isalpha() and list_relations(word).isdisjoint(PERSON_NOUNS) for word in words)
+        and all(word.isalpha() and not is_person_noun(word) for word in words)
         and (len(words) > 1 or not (find_lemmas(words[0]) or measure_rarity(words[0]) < 1))
         and MOTIF_WORDS["unsuitable_names"].isdisjoint(words)
         and PROPER_NOUNS["calendar"].isdisjoint([text, *text.split()])

@@ -23,6 +23,11 @@ THIRD_PARTY_PROMINENCE = -0.2
 SINGERS_OWN_PROMINENCE = -0.2
 
 
+def get_noun_phrase(node: Node) -> Node:
+    """Return the innermost noun phrase above node, or else node itself."""
+    return node.find_ancestor("Noun") or node
+
+
 def list_segment_leaves(phrase: Node) -> list[Node]:
     """A conjunct that has become a statement keeps its ancestors, but they no longer contain it."""
     nodes = (phrase, *phrase.list_ancestors())

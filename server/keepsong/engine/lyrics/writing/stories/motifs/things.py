@@ -9,6 +9,7 @@ from keepsong.engine.lyrics.writing.stories.motifs.model import Motif, MotifKind
 from keepsong.engine.lyrics.writing.stories.motifs.noun_kinds import NOUN_LABELS
 from keepsong.engine.lyrics.writing.stories.motifs.nouns import (
     MAX_WORD_COUNT,
+    PURSUIT_KINDS,
     UNCOUNTED_KINDS,
     describe_noun,
 )
@@ -20,10 +21,9 @@ from keepsong.engine.lyrics.writing.stories.motifs.vocabulary import (
     has_lemma,
 )
 
-MAX_SETTING_LENGTH = 3
+MAX_SETTING_WORD_COUNT = 3
 SETTING_SALIENCE = 0.4
 MODIFIER_PROMINENCE = -0.3
-PURSUIT_KINDS = frozenset({MotifKind.PASTIME, MotifKind.STUDY})
 SCENE_PREPOSITIONS = frozenset({"in", "on", "at", "by", "under", "over", "along"})
 SETTING_DETERMINERS = frozenset({"the", "a", "my", "your", "our"})
 
@@ -113,7 +113,7 @@ def find_scene(motif: Motif, following_leaves: Sequence[Node]) -> Motif | None:
         return None
     if not following_leaves or following_leaves[0].key not in SCENE_PREPOSITIONS:
         return None
-    for index, leaf in enumerate(following_leaves[: MAX_SETTING_LENGTH + 1]):
+    for index, leaf in enumerate(following_leaves[: MAX_SETTING_WORD_COUNT + 1]):
         if leaf.label not in NOUN_LABELS or leaf.find_role("Modifier"):
             continue
         setting = [item.text for item in following_leaves[: index + 1]]

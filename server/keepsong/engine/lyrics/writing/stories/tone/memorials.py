@@ -48,14 +48,12 @@ def has_posthumous_greeting(request: SongRequest) -> bool:
     match = POSTHUMOUS_PATTERN.search(text)
     if not match or PRESENT_HABIT_PATTERN.search(text):
         return False
-    return (match["addressee"] or "").lower() in (
-        "",
-        *(request.recipient_name or "").lower().split(),
-    )
+    name_words = (request.recipient_name or "").lower().split()
+    return not match["addressee"] or match["addressee"].lower() in name_words
 
 
 def is_tragic(request: SongRequest, recipient: Recipient) -> bool:
-    """Return whether a memorial is for a child, for a sudden death, or has something to hide."""
+    """Return whether a memorial is for a child, for a sudden death, or has a serious aside."""
     return recipient.bond == "child" or any(
         has_cue(passage.words, "tragedy") or passage.is_serious_aside
         for passage in split_passages(request, recipient)

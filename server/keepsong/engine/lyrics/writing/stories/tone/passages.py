@@ -10,12 +10,12 @@ from keepsong.engine.lyrics.writing.stories.recipients.recipient import Recipien
 from keepsong.engine.lyrics.writing.stories.recipients.relationships import Gender
 from keepsong.engine.lyrics.writing.stories.tone.asides import is_serious, split_asides
 from keepsong.engine.lyrics.writing.stories.tone.hardship import Words
-from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE, PERSON_NOUNS, list_relations
+from keepsong.engine.lyrics.writing.stories.vocabulary import ROLE_NOUNS, list_relations
 from keepsong.engine.request import SongRequest
 
 OTHER_PRONOUNS = {Gender.FEMALE: {"he", "his", "him"}, Gender.MALE: {"she", "her"}}
 MEDICAL_STAFF = frozenset({"doctor", "nurse", "surgeon", "therapist", "vet"})
-THIRD_PARTY_NOUNS = (PERSON_NOUNS | PEOPLE["pet"]) - MEDICAL_STAFF
+THIRD_PARTY_NOUNS = ROLE_NOUNS - MEDICAL_STAFF
 
 
 class Passage(NamedTuple):

@@ -17,8 +17,8 @@ from keepsong.engine.lyrics.writing.stories.tone.hardship import (
 )
 from keepsong.engine.lyrics.writing.stories.vocabulary import (
     CUES,
-    PEOPLE,
-    PERSON_NOUNS,
+    ROLE_NOUNS,
+    SINGER_OBJECTS,
     list_relations,
     list_terms,
 )
@@ -39,6 +39,7 @@ OWN_HARDSHIP_PATTERN = re.compile(
     r"\byou (died|passed|were|got|had)\b|\b(after|during|before) your\b"
 )
 LOSS_VERBS = frozenset({"lost", "losing"})
+LOSS_NOUNS = CUES["losses"] | ROLE_NOUNS
 
 
 def find_tones(leaves: Sequence[Node]) -> frozenset[str]:
@@ -66,13 +67,12 @@ def describes_loss(leaves: Sequence[Node]) -> bool:
         leaf.parent.children[-1] for leaf in leaves if leaf.key in LOSS_VERBS and leaf.parent
     ]
     heads = [find_head_noun(phrase) or phrase.leaves[0] for phrase in objects]
-    losses = CUES["losses"] | PERSON_NOUNS | PEOPLE["pet"]
-    return any(list_relations(head.word) & losses for head in heads)
+    return any(list_relations(head.word) & LOSS_NOUNS for head in heads)
 
 
 def describes_desertion(leaves: Sequence[Node]) -> bool:
     """Return True for "after Tom left" and "when Tom left me"."""
-    ending = [leaf for leaf in leaves if leaf.key not in ("me", "us")][-2:]
+    ending = [leaf for leaf in leaves if leaf.key not in SINGER_OBJECTS][-2:]
     return any(name.label == "NAME" and verb.key == "left" for name, verb in pairwise(ending))
 
 
@@ -98,7 +98,7 @@ def describes_support(leaves: Sequence[Node], text: str) -> bool:
 
 def find_favor_tones(leaves: Sequence[Node]) -> set[str]:
     """Return "lesson" for "you taught me to swim", and "favor" for "you make me tea"."""
-    for verb in (leaf for leaf, receiver in pairwise(leaves) if receiver.text in ("me", "us")):
+    for verb in (leaf for leaf, receiver in pairwise(leaves) if receiver.text in SINGER_OBJECTS):
         if (subject := find_subject(verb)) and subject.text != "you":
             continue
         lemmas = list_lemmas(verb.word)
