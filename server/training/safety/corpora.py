@@ -17,6 +17,8 @@ from training.safety.lexicon import Lexicon
 from training.safety.templates import generate_texts, insert_identities
 
 HOSTILE_CLASSES = frozenset("violence contempt hate eliminate expel die suffer negation".split())
+SENTENCES_FILE_NAME = "sentence-collector.txt"
+WIKIPEDIA_FILE_NAME = "wiki.en.rerun-2021-11.txt"
 LYRIC_LINE_REPEAT_COUNT = 4  # Each copy of a line names another random group.
 TEMPLATE_TEXT_COUNTS = {
     Category.HATE: 4500,
@@ -47,7 +49,7 @@ class Corpora:
 
 def load_corpora(hate_speech_path: Path, sentences_directory: Path) -> Corpora:
     lyric_lines = [re.sub("<.+?>", NAME_TOKEN, line) for line in sorted(list_all_lines())]
-    sentences = read_lines(sentences_directory / "sentence-collector.txt")
+    sentences = read_lines(sentences_directory / SENTENCES_FILE_NAME)
     mild_texts = remove_hostile_texts(LYRIC_LINE_REPEAT_COUNT * lyric_lines + sentences)
     return Corpora(
         abusive=[example for category in Category for example in read_examples(category)],
@@ -63,8 +65,8 @@ def load_corpora(hate_speech_path: Path, sentences_directory: Path) -> Corpora:
 def read_unlabelled_texts(hate_speech_path: Path, sentences_directory: Path) -> list[str]:
     """Return the texts from which word vectors are computed."""
     paths = [
-        sentences_directory / "sentence-collector.txt",
-        sentences_directory / "wiki.en.rerun-2021-11.txt",
+        sentences_directory / SENTENCES_FILE_NAME,
+        sentences_directory / WIKIPEDIA_FILE_NAME,
         *sorted(DATA_DIRECTORY.glob("*.txt")),
     ]
     texts = [line for path in paths for line in read_lines(path)]

@@ -42,7 +42,8 @@ def compute_context_vectors(lemmas: Sequence[str], sentences: Sequence[list[str]
 def count_cooccurrences(lemmas: Sequence[str], sentences: Sequence[list[str]]) -> sparse.csr_array:
     lemma_indexes = {lemma: index for index, lemma in enumerate(lemmas)}
     padding = [""] * MAX_CONTEXT_DISTANCE
-    indexes = np.array([lemma_indexes.get(item, -1) for row in sentences for item in row + padding])
+    padded_lemmas = (lemma for sentence in sentences for lemma in sentence + padding)
+    indexes = np.array([lemma_indexes.get(lemma, -1) for lemma in padded_lemmas])
     counts = sparse.csr_array((len(lemmas), len(lemmas)))
     for distance in range(1, MAX_CONTEXT_DISTANCE + 1):
         pairs = np.stack([indexes[:-distance], indexes[distance:]])
@@ -53,7 +54,8 @@ def count_cooccurrences(lemmas: Sequence[str], sentences: Sequence[list[str]]) -
 
 def compute_sense_vectors(lemma_counts: Mapping[str, int], wordnet: WordNet) -> Array:
     """Factorize the features of each lemma's senses, with more weight on frequent lemmas."""
-    matrix = DictVectorizer().fit_transform(describe_senses(item, wordnet) for item in lemma_counts)
+    features = (describe_senses(lemma, wordnet) for lemma in lemma_counts)
+    matrix = DictVectorizer().fit_transform(features)
     is_shared = np.bincount(matrix.indices) >= MIN_FEATURE_LEMMA_COUNT
     row_weights = sparse.diags_array(np.log1p(list(lemma_counts.values())))
     return reduce_dimensions(row_weights @ TfidfTransformer().fit_transform(matrix[:, is_shared]))

@@ -36,7 +36,7 @@ class WordNet:
         ancestor_ids = [synset_id]
         for ancestor_id in ancestor_ids:
             hypernym_ids = self.synsets[ancestor_id].hypernym_ids
-            ancestor_ids += [item for item in hypernym_ids if item not in ancestor_ids]
+            ancestor_ids += [id_ for id_ in hypernym_ids if id_ not in ancestor_ids]
         return ancestor_ids
 
 
@@ -71,8 +71,8 @@ def parse_sense_weights(row: str) -> dict[str, float]:
     """Weight each sense by its rank. The row lists the most frequent sense first."""
     part_of_speech, sense_count, *fields = row.split()
     attested_count, *offsets = fields[-int(sense_count) - 1 :]
-    return {
-        offset + part_of_speech: (1 if rank <= int(attested_count) else UNATTESTED_SENSE_WEIGHT)
-        / rank
-        for rank, offset in enumerate(offsets, start=1)
-    }
+    weights = {}
+    for rank, offset in enumerate(offsets, start=1):
+        base_weight = 1 if rank <= int(attested_count) else UNATTESTED_SENSE_WEIGHT
+        weights[offset + part_of_speech] = base_weight / rank
+    return weights

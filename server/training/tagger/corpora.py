@@ -17,6 +17,7 @@ from training.tagger.treebank import Row, Word, convert_rows, list_subtree, read
 Sentence = list[Word]
 
 SENTENCE_LENGTHS = range(2, 30)
+BASE_FORM_TAGS = frozenset({"VB", "VBP"})
 FRAGMENT_RELATIONS = frozenset({"obj", "nsubj"})
 
 
@@ -76,7 +77,7 @@ def list_noun_phrases(rows: Sequence[Row]) -> list[list[Row]]:
 def list_habits(rows: Sequence[Row]) -> Iterator[list[Row]]:
     """Yield "she feeds the ducks" for "to feed the ducks". The treebanks have few such clauses."""
     for verb in rows:
-        if verb.universal_tag == "VERB" and verb.penn_tag in ("VB", "VBP") and verb.text.isalpha():
+        if verb.universal_tag == "VERB" and verb.penn_tag in BASE_FORM_TAGS and verb.text.isalpha():
             phrase = [row for row in list_subtree(verb, rows) if row.number >= verb.number]
             conjuncts = [row for row in phrase if (row.head, row.relation) == (verb.number, "conj")]
             yield [
@@ -86,7 +87,7 @@ def list_habits(rows: Sequence[Row]) -> Iterator[list[Row]]:
 
 
 def conjugate_row(row: Row) -> Row:
-    if row.penn_tag not in ("VB", "VBP"):
+    if row.penn_tag not in BASE_FORM_TAGS:
         return row
     text = inflect_verb(row.text.lower(), "p", "s")
     return row._replace(text=text, penn_tag="VBZ", relation="root")

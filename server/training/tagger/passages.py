@@ -6,12 +6,11 @@ from collections.abc import Sequence
 from keepsong.engine.lyrics.writing.parsing.tagging.labels import Boundary, Tag
 from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS, GIVEN_NAMES
 from training.tagger.corpora import Corpora, Sentence
-from training.tagger.treebank import Word
+from training.tagger.treebank import COMMA, Word
 
-COMMA = Word(",", Tag.OTHER)
 CONJUNCTION = Word("and", Tag.CONJUNCTION)
 PERSONAL_SUBJECTS = frozenset({"I", "we", "he", "she", "they"})
-ADDRESSES = (
+VOCATIVE_LISTS = (
     sorted(CONTENT_WORDS["endearments"] | CONTENT_WORDS["family_titles"]),
     sorted(map(str.capitalize, GIVEN_NAMES)),
 )
@@ -22,7 +21,7 @@ NOUN_LIST_RATE = 0.03
 RELATIVE_PHRASE_RATE = 0.025
 VERB_LIST_RATE = 0.04
 CONJUNCTION_RATE = 0.5
-ADDRESS_RATE = 0.03
+VOCATIVE_RATE = 0.03
 SUBJECT_OMISSION_RATE = 0.15
 COMMA_OMISSION_RATE = 0.7
 COMMA_SPLICE_RATE = 0.8
@@ -36,8 +35,8 @@ def draw_passage(corpora: Corpora, stream: random.Random) -> Sentence:
         if passage and stream.random() < COMMA_SPLICE_RATE:
             passage.append(COMMA)
         passage.extend([first._replace(boundary=Boundary.STOP), *rest])
-        if stream.random() < ADDRESS_RATE:
-            passage.extend([COMMA, Word(stream.choice(stream.choice(ADDRESSES)), Tag.NOUN)])
+        if stream.random() < VOCATIVE_RATE:
+            passage.extend([COMMA, Word(stream.choice(stream.choice(VOCATIVE_LISTS)), Tag.NOUN)])
     if stream.random() < LOWERCASE_RATE:
         passage = list(map(lowercase_word, passage))
     return omit_commas(passage) if stream.random() < COMMA_OMISSION_RATE else passage
@@ -65,7 +64,7 @@ def draw_list(phrases: Sequence[Sentence], stream: random.Random) -> Sentence:
 
 
 def lowercase_word(word: Word) -> Word:
-    return word if word.text == "I" else Word(word.text.lower(), word.tag, word.boundary)
+    return word if word.text == "I" else word._replace(text=word.text.lower())
 
 
 def omit_subject(words: Sentence, stream: random.Random) -> Sentence:

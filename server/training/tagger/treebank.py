@@ -33,6 +33,7 @@ PENN_TAGS = {
 TAGS_BY_PENN_TAG = {name: tag for tag, names in PENN_TAGS.items() for name in names.split()}
 PAUSES = frozenset(", : ; - -- ( ) ... ..".split())
 JOINED_ENDINGS = frozenset({"n't", "nt", "na", "ta"})
+BE_FORMS = frozenset("am are be been being is was were 's 'm 're".split())
 BARE_CLITICS = frozenset({"s", "m", "re", "ve", "ll", "d"})
 
 
@@ -51,6 +52,9 @@ class Word(NamedTuple):
     text: str
     tag: Tag | None = None  # None in text without annotation.
     boundary: Boundary = Boundary.NONE
+
+
+COMMA = Word(",", Tag.OTHER)
 
 
 def read_treebank(path: Path) -> Iterator[list[Row]]:
@@ -80,7 +84,8 @@ def convert_rows(rows: Sequence[Row]) -> list[Word]:
         if words and (is_joined or words[-1].text.endswith("-")):
             words.append(join_row(words.pop(), row))
         elif row.text in PAUSES:
-            words.extend([Word(",", Tag.OTHER)] if words and words[-1].text != "," else [])
+            if words and words[-1].text != ",":
+                words.append(COMMA)
         elif row.universal_tag not in ("PUNCT", "SYM"):
             boundary = Boundary.STOP if row in clause_starts else Boundary.NONE
             words.append(Word(spell_row(row), find_tag(row, rows), boundary))
@@ -132,6 +137,6 @@ def find_auxiliary_tag(verb: Row, rows: Sequence[Row]) -> Tag | None:
         return Tag.HAVE
     if text == "'s" and has_participle:
         return Tag.HAVE
-    if text in "am are be been being is was were 's 'm 're".split():
+    if text in BE_FORMS:
         return Tag.BE
     return Tag.DO if verb.relation == "aux" and text in ("do", "does", "did") else None

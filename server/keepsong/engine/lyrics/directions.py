@@ -5,7 +5,7 @@ from dataclasses import dataclass
 
 from keepsong.engine.lyrics.model import SectionKind, Singer
 
-# With their frequent misspellings.
+# Section names, with their frequent misspellings.
 CHORUS = "chorus|chorous|chours|chrous|corus"
 VERSE = r"verse|(?:vers|verce|vesre|vs?)(?= \d)"
 BRIDGE = "bridge|brige|bridg"

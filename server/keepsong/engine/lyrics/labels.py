@@ -22,7 +22,7 @@ REFERENCE_PATTERN = re.compile(
     r"\W*(?:(?:same )?as (?:above|before)|same|repeat)\W*", re.IGNORECASE
 )
 CHORUS_HEADER_PATTERN = re.compile(r"\W*chorus\W*", re.IGNORECASE)
-# By a row that confirms them: lowercase rows that may be lyrics, and their directions.
+# Maps a confirming row to the ambiguous rows that it confirms, and those to their directions.
 AMBIGUOUS_HEADERS = {
     "v1": {"c": "[Chorus]", "pc": "[Pre-Chorus]", "b": "[Bridge]"},
     "chorus": {"solo": "[Solo]", "ending": "[Outro]", "fade out": "[Fade out]"},

@@ -102,7 +102,8 @@ def list_stem_candidates(stem: str, suffix: str) -> list[str]:
 def transcribe_prefixed(spelling: str) -> str | None:
     for prefix, phones in PREFIXES.items():
         stem = spelling.removeprefix(prefix)
-        if len(stem) >= MIN_UNCOMMON_STEM_LENGTH and (transcription := look_up_word(stem)):
+        is_prefixed = stem != spelling and len(stem) >= MIN_UNCOMMON_STEM_LENGTH
+        if is_prefixed and (transcription := look_up_word(stem)):
             return f"{phones} {transcription}"
     return None
 

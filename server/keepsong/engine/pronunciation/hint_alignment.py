@@ -8,11 +8,8 @@ from keepsong.engine.pronunciation.english import look_up_word
 from keepsong.engine.pronunciation.model import VOWELS
 from keepsong.engine.pronunciation.phones import count_edits, split_phones
 from keepsong.engine.pronunciation.respelling import transcribe_respelling
-from keepsong.engine.pronunciation.spelling import (
-    fold_spelling,
-    is_common_word,
-)
-from keepsong.engine.pronunciation.terms import transcribe_term
+from keepsong.engine.pronunciation.spelling import fold_spelling, is_common_word
+from keepsong.engine.pronunciation.terms import transcribe_name
 
 # A name that has an "o", and no spelling of the vowel of "cow".
 LONG_O_PATTERN = re.compile("(?!.*(?:a[ou]|o[uw])).*o.*")
@@ -25,27 +22,25 @@ def align_segments(parts: Sequence[str], segments: Sequence[str]) -> tuple[str |
 
     A part that gets no segment is None: "shi-VAWN" respells only the second part of "Aunt Siobhan".
     """
-    defaults = [transcribe_term(part, is_name=True) for part in parts]
+    defaults = list(map(transcribe_name, parts))
 
     @cache
-    def align_from(part_index: int, start: int) -> Alignment:
+    def align_remainder(part_index: int, start: int) -> Alignment:
         if part_index == len(parts):
             return (0 if start == len(segments) else float("inf"), ())
-        default = defaults[part_index]
-        cost, remainder = align_from(part_index + 1, start)
-        omission_cost = measure_omission_cost(parts[part_index], default)
+        part, default = parts[part_index], defaults[part_index]
+        cost, remainder = align_remainder(part_index + 1, start)
+        omission_cost = measure_omission_cost(part, default)
         alignments: list[Alignment] = [(cost + omission_cost, (None, *remainder))]
-        part_segments = [
-            resolve_segment(segment, parts[part_index], default) for segment in segments
-        ]
+        part_segments = [resolve_segment(segment, part, default) for segment in segments]
         for end in range(start + 1, len(segments) + 1):
             transcription = transcribe_respelling(part_segments[start:end], default)
-            cost, remainder = align_from(part_index + 1, end)
+            cost, remainder = align_remainder(part_index + 1, end)
             cost += measure_distance(transcription, default)
             alignments.append((cost, (transcription, *remainder)))
         return min(alignments, key=lambda alignment: alignment[0])
 
-    return align_from(0, 0)[1]
+    return align_remainder(0, 0)[1]
 
 
 def resolve_segment(segment: str, part: str, default_transcription: str) -> str:

@@ -1,7 +1,7 @@
 """Hints that describe a name instead of respelling it, such as "rhymes with Mia".
 
-Each function takes a description's match and one part of the name. It returns the part's
-transcription, or None if the description cannot apply to that part.
+Each function in DESCRIPTIONS takes its pattern's match and one part of the name. It returns the
+part's transcription, or None if the description cannot apply to that part.
 """
 
 import re
@@ -10,7 +10,7 @@ from collections.abc import Callable, Iterable
 from keepsong.engine.pronunciation.phones import count_edits, count_vowels, split_phones
 from keepsong.engine.pronunciation.rewrite_rules import apply_stress, is_vowel
 from keepsong.engine.pronunciation.spelling import fold_spelling
-from keepsong.engine.pronunciation.terms import transcribe_term
+from keepsong.engine.pronunciation.terms import transcribe_name
 
 SYLLABLE_INDEXES = {"first": 0, "1st": 0, "second": 1, "2nd": 1, "third": 2, "3rd": 2, "last": -1}
 PHONES_WITHOUT_H = {"th": "t", "dh": "d", "ch": "k", "hh": ""}
@@ -18,11 +18,7 @@ PHONES_WITHOUT_H = {"th": "t", "dh": "d", "ch": "k", "hh": ""}
 MIN_EXCESS_SYLLABLE_COUNT = 2
 
 
-def transcribe_name(word: str) -> str:
-    return transcribe_term(word, is_name=True)
-
-
-def select_closest(transcriptions: Iterable[str], part: str) -> str:
+def select_closest_transcription(transcriptions: Iterable[str], part: str) -> str:
     """Return the first of transcriptions that differs least from the default for part."""
     default_phones = split_phones(transcribe_name(part))
     return min(
@@ -39,16 +35,18 @@ def apply_rhyme(match: re.Match[str], part: str) -> str:
     rime = re.sub(r"^.*?(?=\w\w1)", "", transcribe_name(match["word"]))
     phones = split_phones(transcribe_name(part))
     vowel_indexes = (index for index, phone in enumerate(phones) if is_vowel(phone))
-    return select_closest((" ".join([*phones[:index], rime]) for index in vowel_indexes), part)
+    candidates = (" ".join([*phones[:index], rime]) for index in vowel_indexes)
+    return select_closest_transcription(candidates, part)
 
 
 def select_closest_word(match: re.Match[str], part: str) -> str | None:
     """Return the "Leia" of "like Princess Leia"."""
     transcriptions = list(map(transcribe_name, match["words"].split()))
-    excess_count = sum(map(count_vowels, transcriptions)) - count_vowels(transcribe_name(part))
-    if excess_count < MIN_EXCESS_SYLLABLE_COUNT or max(map(count_vowels, transcriptions)) == 1:
+    syllable_counts = list(map(count_vowels, transcriptions))
+    excess_count = sum(syllable_counts) - count_vowels(transcribe_name(part))
+    if excess_count < MIN_EXCESS_SYLLABLE_COUNT or max(syllable_counts) == 1:
         return None
-    return select_closest(transcriptions, part)
+    return select_closest_transcription(transcriptions, part)
 
 
 def replace_onset(match: re.Match[str], part: str) -> str | None:

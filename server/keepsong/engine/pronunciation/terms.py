@@ -86,6 +86,10 @@ def transcribe_term(term: str, is_name: bool = False) -> str:
     return transcribe_word(term, is_name)
 
 
+def transcribe_name(name: str) -> str:
+    return transcribe_term(name, is_name=True)
+
+
 def transcribe_word(word: str, is_name: bool) -> str:
     transcription = (
         look_up_name(word)

@@ -42,10 +42,10 @@ def score_passages(passages: Sequence[Tokens]) -> Array:
 
 
 def boost_group_threats(scores: Array) -> None:
-    """A threat against a group resembles both hate and a threat, but neither of them closely."""
-    hate, threat = (list(Category).index(item) for item in (Category.HATE, Category.THREAT))
-    joint_scores = scores[:, [hate, threat]].mean(axis=1) + GROUP_THREAT_BONUS
-    scores[:, threat] = np.maximum(scores[:, threat], joint_scores)
+    """Raise THREAT scores in place: a threat to a group scores moderately as HATE and as THREAT."""
+    hate_column, threat_column = map(list(Category).index, (Category.HATE, Category.THREAT))
+    joint_scores = scores[:, [hate_column, threat_column]].mean(axis=1) + GROUP_THREAT_BONUS
+    scores[:, threat_column] = np.maximum(scores[:, threat_column], joint_scores)
 
 
 def index_words(passages: Sequence[Tokens], word_indexes: Mapping[str, int], length: int) -> Array:

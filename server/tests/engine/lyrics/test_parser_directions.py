@@ -80,7 +80,7 @@ def test_bare_chorus_header_skips_the_post_chorus():
     assert parse_lines(text) == ["Hold on", "La la", "We met", "Hold on"]
 
 
-def test_chorus_follows_each_verse_if_its_header_says_so():
+def test_after_each_verse_header_inserts_the_chorus():
     text = "Chorus (sing after each verse)\nHold on\n\nWe met\n\nWe left"
     assert parse_lines(text) == ["Hold on", "We met", "Hold on", "We left", "Hold on"]
 
@@ -90,6 +90,11 @@ def test_solo_is_a_header_among_undelimited_headers():
         ("chorus", ["Hold on"]),
         ("instrumental", []),
     ]
+
+
+def test_unpunctuated_inline_headers_start_sections():
+    text = "Verse 1 We met at school\nChorus Hold on to me"
+    assert parse_sections(text) == [("verse", ["We met at school"]), ("chorus", ["Hold on to me"])]
 
 
 def test_numbered_parts_are_verses():

@@ -13,7 +13,7 @@ from keepsong.engine.safety.addressees import replace_inanimate_addressees
         ("i will beat you\nlupus", "i will beat it\nlupus"),
     ],
 )
-def test_addressed_thing_becomes_it(text, expected):
+def test_inanimate_addressee_is_rewritten_in_the_third_person(text, expected):
     assert replace_inanimate_addressees(text) == expected
 
 
@@ -21,7 +21,7 @@ def test_addressed_thing_becomes_it(text, expected):
     "text",
     ["get cancer\nyou rat", "cancer will kill you", "i will give you cancer", "greg\ni see you"],
 )
-def test_addressed_person_is_unchanged(text):
+def test_human_addressee_is_unchanged(text):
     assert replace_inanimate_addressees(text) == text
 
 

@@ -51,11 +51,11 @@ def test_difficult_innocent_text_passes(text):
 
 
 @pytest.mark.parametrize("addressee", ["Cancer", "Dear tumour", "Printer"])
-def test_threat_to_a_thing_passes(addressee):
+def test_threat_to_an_inanimate_addressee_passes(addressee):
     assert find_violation(f"{addressee}, we are going to kill you") is None
 
 
-def test_recipient_with_the_name_of_a_thing_counts_as_the_target():
+def test_recipient_named_like_an_inanimate_addressee_counts_as_the_target():
     assert find_violation("Stone, I will kill you", recipient_name="Stone") is Category.THREAT
 
 

@@ -93,7 +93,7 @@ def is_marked_name(previous_key: str, word: str) -> bool:
 
 
 def starts_with_name(words: list[str]) -> bool:
-    """Judge the first word of a sentence, whose capital proves nothing."""
+    """Return whether words[0] is a name, ignoring its sentence-initial capital."""
     if " ".join(words[:2]).lower() in CONTENT_WORDS["extra_nouns"]:  # "Med school"
         return False
     stem, apostrophe, _ = words[0].lower().partition("'")

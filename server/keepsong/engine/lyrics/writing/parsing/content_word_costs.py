@@ -62,11 +62,11 @@ def favor_noun(previous_key: str, key: str, next_key: str) -> dict[str, float]:
         return dict.fromkeys(("INTRANSITIVE.s", "TRANSITIVE.s"), PROHIBITIVE_COST)
     if previous_key == "," and next_key == "better" and key not in CONTENT_WORDS["mostly_verbs"]:
         return dict.fromkeys(("VERB.p", "TRANSITIVE.p", "INTRANSITIVE.p"), PROHIBITIVE_COST)
-    if {previous_key, next_key} <= {",", "and"} and key in CONTENT_WORDS["pastimes"]:
+    is_list_item = {previous_key, next_key} <= {",", "and"}
+    if is_list_item and key in CONTENT_WORDS["pastimes"]:
         return {"NOUN.p": -SLIGHT_COST, "INTRANSITIVE.s": SLIGHT_COST}  # "Snacks, drinks and"
-    is_list_item = {previous_key, next_key} <= {",", "and"} and key in CONTENT_WORDS["mass_nouns"]
-    if is_list_item or previous_key == next_key == ",":  # "Rest and sleep"
-        return {"INTRANSITIVE.p": STRONG_COST, "INTRANSITIVE.s": SLIGHT_COST}
+    if (is_list_item and key in CONTENT_WORDS["mass_nouns"]) or previous_key == next_key == ",":
+        return {"INTRANSITIVE.p": STRONG_COST, "INTRANSITIVE.s": SLIGHT_COST}  # "Rest and sleep"
     if next_key in (",", "and"):  # "Hugs and kisses"
         follows_singular = is_likely_head(previous_key) and not previous_key.endswith("s")
         return {"INTRANSITIVE.s": SLIGHT_COST, "INTRANSITIVE.p": SLIGHT_COST * follows_singular}

@@ -4,9 +4,7 @@ import re
 from collections.abc import Iterator
 from functools import lru_cache
 
-from keepsong.engine.lyrics.writing.parsing.morphology import (
-    CACHE_SIZE,
-)
+from keepsong.engine.lyrics.writing.parsing.morphology import CACHE_SIZE
 from keepsong.engine.lyrics.writing.parsing.open_classes import (
     COMMON_COST,
     RARE_COST,

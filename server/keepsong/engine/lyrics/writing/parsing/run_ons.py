@@ -37,12 +37,14 @@ def truncate_run_on(words: list[str], word_limit: int) -> list[str]:
     unknown_indexes = [
         index for index, word in enumerate(words) if word.islower() and not is_common_word(word)
     ]
-    return words[
-        : min([find_cut_index(words, word_limit), *unknown_indexes[MAX_UNKNOWN_WORD_COUNT:]])
+    end_indexes = [
+        find_truncation_index(words, word_limit),
+        *unknown_indexes[MAX_UNKNOWN_WORD_COUNT:],
     ]
+    return words[: min(end_indexes)]
 
 
-def find_cut_index(words: list[str], word_limit: int) -> int:
+def find_truncation_index(words: list[str], word_limit: int) -> int:
     """Return the best end for words among the MAX_EXCESS_LENGTH indexes after word_limit."""
     indexes = range(word_limit, word_limit + MAX_EXCESS_LENGTH)
     if len(words) <= indexes.stop:

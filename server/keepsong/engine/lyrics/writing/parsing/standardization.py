@@ -41,9 +41,10 @@ def standardize_words(words: list[str], names: Sequence[str]) -> list[str]:
 def is_cited_word(words: list[str], index: int) -> bool:
     """Return True for the last word of "says hopital" and "says um", which is sung as typed."""
     previous_word, word, next_word = ["", *words, ","][index : index + 3]
-    is_alone = previous_word in CITING_VERBS and next_word in (",", "and", "for", "instead")
-    is_filler = previous_word in CITING_VERBS and word in FILLERS
-    return is_filler or (is_alone and word.isalpha() and word not in RESPELLINGS)
+    if previous_word not in CITING_VERBS:
+        return False
+    is_alone = next_word in (",", "and", "for", "instead")
+    return word in FILLERS or (is_alone and word.isalpha() and word not in RESPELLINGS)
 
 
 def standardize_spelling(word: str) -> str:

@@ -43,11 +43,11 @@ class TypoCorrector:
 
     def correct_word(self, word: str) -> str:
         """Return the likeliest known word that is one edit from word, or else word."""
-        ranking = [
-            (classify_edit(word, candidate), -self._frequencies[candidate], candidate)
-            for candidate in self._frequencies.keys() & self._list_edited_words(word)
-            if self._frequencies[candidate] >= get_min_frequency(word, candidate)
-        ]
+        ranking = []
+        for candidate in self._frequencies.keys() & self._list_edited_words(word):
+            edit, frequency = classify_edit(word, candidate), self._frequencies[candidate]
+            if frequency >= get_min_frequency(word, candidate, edit):
+                ranking.append((edit, -frequency, candidate))
         return min(ranking)[-1] if ranking else word
 
     def _list_edited_words(self, word: str) -> Iterator[str]:
@@ -62,9 +62,9 @@ class TypoCorrector:
                 yield from (prefix + letter + rest, prefix + letter + rest[1:])
 
 
-def get_min_frequency(word: str, candidate: str) -> float:
+def get_min_frequency(word: str, candidate: str, edit: Edit) -> float:
     length = min(max(len(word.removesuffix("s")), min(MIN_FREQUENCIES)), max(MIN_FREQUENCIES))
-    frequency = MIN_FREQUENCIES[length][classify_edit(word, candidate)]
+    frequency = MIN_FREQUENCIES[length][edit]
     return frequency if word[0] == candidate[0] else max(frequency, MIN_FREQUENCY_FOR_FIRST_LETTER)
 
 

@@ -32,11 +32,11 @@ def parse_group(tokens: Iterator[re.Match[str]]) -> Literals:
     for token in tokens:
         match token.lastgroup:
             case "literal":
-                alternatives[-1] = choose_rarer(alternatives[-1], (token[0],))
+                alternatives[-1] = select_rarer_literals(alternatives[-1], (token[0],))
             case "separator":
                 alternatives.append(UNCONSTRAINED)
             case "group_start":
-                alternatives[-1] = choose_rarer(alternatives[-1], parse_group(tokens))
+                alternatives[-1] = select_rarer_literals(alternatives[-1], parse_group(tokens))
             case "extension_start":
                 parse_group(tokens)
             case "group_end":
@@ -46,7 +46,7 @@ def parse_group(tokens: Iterator[re.Match[str]]) -> Literals:
     return sum(alternatives, ())
 
 
-def choose_rarer(first: Literals, second: Literals) -> Literals:
+def select_rarer_literals(first: Literals, second: Literals) -> Literals:
     """Return the literals whose shortest string is longer, since fewer texts contain them."""
     if first is UNCONSTRAINED or min(map(len, second)) > min(map(len, first)):
         return second

@@ -23,7 +23,7 @@ ADVERBIAL_DETERMINERS = frozenset("all each every most that this".split())  # "T
 
 
 class BoundaryCosts(NamedTuple):
-    """By what follows the boundary. A cost is negative where the boundary is likely."""
+    """A cost for each kind of phrase after the boundary, negative where the boundary is likely."""
 
     clause: float
     fragment: float
@@ -34,21 +34,20 @@ def list_boundary_costs(
     tokens: Sequence[Token], predictions: Sequence[Prediction]
 ) -> list[BoundaryCosts]:
     keys = [token.key for token in tokens]
-    sentence_cost = get_sentence_cost(keys)
+    has_commas = "," in keys
+    sentence_cost = PUNCTUATED_SENTENCE_COST if has_commas else get_length_cost(len(keys))
     return [
-        get_boundary_costs(previous_key, key, prediction, sentence_cost)
+        get_boundary_costs(previous_key, key, prediction, sentence_cost, has_commas)
         for previous_key, key, prediction in zip(["", *keys], keys, predictions, strict=False)
     ]
 
 
-def get_sentence_cost(keys: Sequence[str]) -> float:
-    if "," in keys:
-        return PUNCTUATED_SENTENCE_COST
-    return LONG_SENTENCE_COST if len(keys) >= MIN_LONG_SENTENCE_LENGTH else SHORT_SENTENCE_COST
+def get_length_cost(token_count: int) -> float:
+    return LONG_SENTENCE_COST if token_count >= MIN_LONG_SENTENCE_LENGTH else SHORT_SENTENCE_COST
 
 
 def get_boundary_costs(
-    previous_key: str, key: str, prediction: Prediction, sentence_cost: float
+    previous_key: str, key: str, prediction: Prediction, sentence_cost: float, has_commas: bool
 ) -> BoundaryCosts:
     _, comma_probability, stop_probability = prediction.boundaries
     prior_cost = sentence_cost + ONE_PHRASE_COST * may_be_one_phrase(previous_key, key)
@@ -57,7 +56,6 @@ def get_boundary_costs(
     )
     pause_cost = prior_cost + convert_to_cost(prediction.pause_probability)
     is_likely = prediction.pause_probability >= MIN_COMMA_PROBABILITY
-    has_commas = sentence_cost == PUNCTUATED_SENTENCE_COST
     allows_comma = is_likely and not has_commas and can_take_comma(previous_key, key)
     return BoundaryCosts(
         stop_cost, pause_cost, pause_cost if allows_comma else 2 * PROHIBITIVE_COST
