@@ -78,8 +78,9 @@ def have_similar_length(first_line: str, second_line: str) -> bool:
     return abs(count_syllables(first_line) - count_syllables(second_line)) <= MAX_PAIR_DIFFERENCE
 
 
-def starts_with_vowel(word: str) -> bool:
-    return any(syllable.phones[0] in VOWELS for syllable in list_syllables(word)[:1])
+def choose_indefinite_article(next_word: str) -> str:
+    starts_with_vowel = any(item.phones[0] in VOWELS for item in list_syllables(next_word)[:1])
+    return "an" if starts_with_vowel else "a"
 
 
 @lru_cache(CACHE_SIZE)

@@ -6,7 +6,7 @@ import re
 from num2words import num2words
 
 from keepsong.engine.lyrics.writing.assembly.stated_counts import COUNT_SLOTS, find_count
-from keepsong.engine.lyrics.writing.prosody import starts_with_vowel
+from keepsong.engine.lyrics.writing.prosody import choose_indefinite_article
 from keepsong.engine.lyrics.writing.stories.recipients.recipient import Recipient, get_title
 from keepsong.engine.lyrics.writing.stories.recipients.relationships import find_bond
 from keepsong.engine.lyrics.writing.stories.vocabulary import PEOPLE, is_role_noun
@@ -46,7 +46,7 @@ def find_request_facts(request: SongRequest, recipient: Recipient) -> dict[str, 
     """Return each known fact with its wordings, by slot name."""
     facts = {}
     if relation := find_relation(recipient):
-        article = "an" if starts_with_vowel(relation) else "a"
+        article = choose_indefinite_article(relation)
         facts["relation"] = {"relation": relation, "a_relation": f"{article} {relation}"}
     if request.event_date:
         month = calendar.month_name[request.event_date.month]

@@ -11,8 +11,8 @@ from keepsong.engine.lyrics.writing.parsing.morphology import (
 from keepsong.engine.lyrics.writing.parsing.syntax import find_head_noun
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS, PROPER_NOUNS
+from keepsong.engine.lyrics.writing.prosody import choose_indefinite_article
 from keepsong.engine.lyrics.writing.stories.repairs.insertions import insert_before, is_superlative
-from keepsong.engine.lyrics.writing.stories.repairs.noun_repairs import choose_indefinite_article
 from keepsong.engine.lyrics.writing.stories.vocabulary import (
     CUES,
     FRAGMENT_WORDS,

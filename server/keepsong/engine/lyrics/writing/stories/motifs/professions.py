@@ -3,7 +3,7 @@
 from collections.abc import Iterator, Sequence
 
 from keepsong.engine.lyrics.writing.patterns.lazy_pattern import LazyPattern
-from keepsong.engine.lyrics.writing.prosody import starts_with_vowel
+from keepsong.engine.lyrics.writing.prosody import choose_indefinite_article
 from keepsong.engine.lyrics.writing.stories.motifs.model import Motif, MotifKind
 from keepsong.engine.lyrics.writing.stories.motifs.salience import create_motif
 from keepsong.engine.lyrics.writing.stories.motifs.vocabulary import MOTIF_NOUNS
@@ -31,4 +31,4 @@ def list_wished_professions(sung_words: Sequence[str]) -> Iterator[Motif]:
 
 
 def add_article(noun: str) -> str:
-    return f"an {noun}" if starts_with_vowel(noun) else f"a {noun}"
+    return f"{choose_indefinite_article(noun)} {noun}"

@@ -8,7 +8,7 @@ from keepsong.engine.lyrics.writing.parsing.morphology import (
 from keepsong.engine.lyrics.writing.parsing.syntax import find_head_noun
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.parsing.vocabulary import CONTENT_WORDS, WORD_CLASSES
-from keepsong.engine.lyrics.writing.prosody import starts_with_vowel
+from keepsong.engine.lyrics.writing.prosody import choose_indefinite_article
 from keepsong.engine.lyrics.writing.stories.tree_queries import list_following_leaves
 from keepsong.engine.lyrics.writing.stories.vocabulary import CUES
 
@@ -70,7 +70,3 @@ def choose_article(phrase: Node, modifiers: list[Node]) -> str | None:
     if is_introduced or governor.key in LOCATING_PREPOSITIONS | {"like", "with"}:
         return choose_indefinite_article(phrase.keys[0])
     return None
-
-
-def choose_indefinite_article(next_word: str) -> str:
-    return "an" if starts_with_vowel(next_word) else "a"
