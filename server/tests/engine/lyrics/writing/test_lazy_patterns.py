@@ -47,3 +47,11 @@ def test_composite_pattern_rules_out_text_that_has_only_the_literal_of_a_part():
     pattern = CompositePattern(r"no (?:\w+ jokes|pity)", (r"\w+ jokes", "pity"))
 
     assert not pattern.could_match("no, jokes")
+
+
+@pytest.mark.parametrize(
+    ("expression", "flags"),
+    [("(?x) c a t", re.NOFLAG), ("c a t", re.VERBOSE), (r"\x63at", re.NOFLAG)],
+)
+def test_syntax_without_extractable_literals_still_matches(expression, flags):
+    assert LazyPattern(expression, flags).search("the cat")[0] == "cat"

@@ -9,7 +9,11 @@ from collections.abc import Callable, Iterable
 from functools import cached_property
 from weakref import WeakSet
 
-from keepsong.engine.lyrics.writing.patterns.literals import Literals, find_required_literals
+from keepsong.engine.lyrics.writing.patterns.literals import (
+    UNCONSTRAINED,
+    Literals,
+    find_required_literals,
+)
 
 LAZY_PATTERNS: "WeakSet[LazyPattern]" = WeakSet()
 
@@ -27,6 +31,8 @@ class LazyPattern:
     @cached_property
     def literals(self) -> Literals:
         """Lowercase strings of which every match contains at least one."""
+        if self._flags & re.VERBOSE:
+            return UNCONSTRAINED
         return tuple(dict.fromkeys(map(str.lower, find_required_literals(self.expression))))
 
     def could_match(self, text: str) -> bool:

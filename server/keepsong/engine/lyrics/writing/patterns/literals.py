@@ -1,7 +1,4 @@
-"""The literal strings that a regular expression requires, found without compiling it.
-
-Verbose expressions, conditional groups and escapes such as "\\x41" are not supported.
-"""
+"""The literal strings that a regular expression requires, found without compiling it."""
 
 import re
 from collections.abc import Iterator
@@ -16,6 +13,8 @@ TOKEN_PATTERN = re.compile(
     r"|(?P<optional_group_end>\))"
     rf"|\[\^?\]?(?:\\.|[^\]\\])*\]|\\.|{QUANTIFIER}"
 )
+# The verbose flag, conditional groups and character codes, which TOKEN_PATTERN would misread.
+UNSUPPORTED_SYNTAX_PATTERN = re.compile(r"\(\?[a-z]*x|\(\?\(|\\[xuUN0]")
 
 Literals = tuple[str, ...]
 UNCONSTRAINED: Literals = ("",)  # Every text contains the empty string.
@@ -23,6 +22,8 @@ UNCONSTRAINED: Literals = ("",)  # Every text contains the empty string.
 
 def find_required_literals(expression: str) -> Literals:
     """Return strings of which every match of expression contains at least one."""
+    if UNSUPPORTED_SYNTAX_PATTERN.search(expression):
+        return UNCONSTRAINED
     return parse_group(TOKEN_PATTERN.finditer(expression))
 
 
