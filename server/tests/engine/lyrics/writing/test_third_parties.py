@@ -152,3 +152,8 @@ def test_pronoun_in_an_event_addressed_to_the_recipient_is_someone_else():
 )
 def test_pronoun_after_a_generic_you_is_the_recipient(story, expected):
     assert rewrite_story(story) == expected
+
+
+def test_two_generic_pronouns_become_the_same_person():
+    story = "you will always know where you stand with her"
+    assert rewrite_story(story) == "I will always know where I stand with you"

@@ -11,6 +11,7 @@ from keepsong.engine.lyrics.writing.parsing.syntax import (
 from keepsong.engine.lyrics.writing.parsing.tree import Node
 from keepsong.engine.lyrics.writing.stories.coreference.discourse import References, Referent
 from keepsong.engine.lyrics.writing.stories.rewriting.conjugation import conjugate_for_singer
+from keepsong.engine.lyrics.writing.stories.tree_queries import list_following_leaves
 from keepsong.engine.lyrics.writing.stories.vocabulary import CUES, FRAGMENT_WORDS, list_terms
 
 FORMULA_WORDS = frozenset({"birthday", "bless", "congratulations", "thank"})  # Before "you".
@@ -79,9 +80,14 @@ def replace_generic_you(leaf: Node) -> None:
     subject = leaf.find_role("Subject")
     leaf.replacement = "I" if subject else FIRST_PERSON_PRONOUNS[leaf.key]
     verbs = {verb.key for verb in list_enclosing_verbs(leaf)}
-    if subject and subject.start == 0 and verbs & {"must", "should", "will"}:
+    is_advice = subject and subject.start == 0 and verbs & {"must", "should", "will"}
+    if is_advice and not has_later_you(leaf):  # A later "you" becomes "I", which must agree.
         leaf.replacement = "people"  # "You should see her dance"
     if leaf.text == "me" and verbs & {"would", "'d"} and "give me " in leaf.find_root().text:
         leaf.replacement = "anyone"  # "He'd give you his last penny"
     if subject and subject.parent:
         conjugate_for_singer(subject.parent)
+
+
+def has_later_you(leaf: Node) -> bool:
+    return any(item.key in FIRST_PERSON_PRONOUNS for item in list_following_leaves(leaf))
